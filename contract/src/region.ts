@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { instantSchema } from './basics';
+import { endpoint } from './endpoint';
+import { pointSchema } from './geo';
+
+export const regionSchema = z.object({
+  name: z.string(),
+  timeZone: z.string(),
+  centre: pointSchema,
+  now: instantSchema,
+  /** The timetable's first and last service day. */
+  timetable: z.object({ firstDay: z.iso.date(), lastDay: z.iso.date() }),
+  credits: z.array(z.object({ name: z.string(), url: z.string().nullable() })),
+  onSale: z.object({ tickets: z.boolean(), monthlyTicket: z.boolean(), checkIn: z.boolean() }),
+  /** Both need staff to answer. */
+  offered: z.object({ chat: z.boolean(), taxiBusBooking: z.boolean() }),
+});
+export type Region = z.infer<typeof regionSchema>;
+
+export const feedHealthSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['realtime', 'gbfs']),
+  up: z.boolean(),
+  /** By the feed's own timestamp. */
+  updatedAt: instantSchema.nullable(),
+  /** The share of its updates that matched a run, or of its rows that could be read. */
+  matchedShare: z.number().nullable(),
+  problem: z.string().nullable(),
+});
+export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+export const healthSchema = z.object({
+  status: z.enum(['ok', 'degraded']),
+  database: z.enum(['up', 'down']),
+  timetable: z.object({ lastDay: z.iso.date(), daysLeft: z.int() }),
+  feeds: z.array(feedHealthSchema),
+});
+export type Health = z.infer<typeof healthSchema>;
+
+export const regionApi = {
+  read: endpoint({
+    method: 'get',
+    path: '/region',
+    summary: 'The region, its clock and what it offers',
+    access: 'public',
+    response: regionSchema,
+  }),
+  health: endpoint({
+    method: 'get',
+    path: '/health',
+    summary: 'The state of the database, the timetable and the feeds',
+    access: 'public',
+    response: healthSchema,
+  }),
+};

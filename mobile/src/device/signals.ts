@@ -1,0 +1,35 @@
+export interface Speech {
+  /** Queues behind what is being said. Never rejects: a phone with no voice stays silent. */
+  speak(text: string): Promise<void>;
+  stop(): void;
+}
+
+export interface LocalNotification {
+  /** A notification with the same id replaces this one, whether shown or scheduled. */
+  id: string;
+  title: string;
+  body: string;
+  sound: boolean;
+  vibrate: boolean;
+}
+
+export interface Notifications {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  show(notification: LocalNotification): Promise<void>;
+  /** A delay and no instant, since the phone's clock may differ from the server's. */
+  schedule(notification: LocalNotification, inMilliseconds: number): Promise<void>;
+  /** Removes every scheduled notification whose id starts with `idPrefix`. */
+  cancel(idPrefix: string): Promise<void>;
+}
+
+export interface PushMessage {
+  title: string;
+  body: string;
+}
+
+export interface Push {
+  requestPermission(): Promise<boolean>;
+  register(): Promise<void>;
+  show(message: PushMessage): Promise<void>;
+}

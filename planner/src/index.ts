@@ -1,0 +1,7 @@
+export * from './departures';
+export * from './errors';
+export * from './fares';
+export * from './journeys';
+export * from './live';
+export * from './places';
+export * from './region';
