@@ -1,0 +1,69 @@
+import {
+  NONE,
+  type Column,
+  type Day,
+  type RunIndex,
+  type StopIndex,
+  type UpdateIndex,
+} from './indexes';
+
+/** A cancelled run is shown struck through, a deleted one not at all. */
+export const RunStatus = { running: 0, cancelled: 1, deleted: 2 } as const;
+
+/** Bits of `LiveOverlay.callState`. */
+export const CallState = { liveArrival: 1, liveDeparture: 2, skipped: 4 } as const;
+
+/**
+ * What live data says about runs. It is never changed, only replaced whole, and its arrays are on
+ * shared memory. An update is one run on one service day, and lists every call of its pattern.
+ *
+ *   run        [7           9      ]    in order of run, then day
+ *   firstCall  [0           3     5]
+ *   stop       [A   B   C   C   D  ]
+ *   timings    [a d a d a d a d a d]    call i is at 2 * i
+ */
+export interface LiveOverlay {
+  /** Differs between any two overlays of one process, since threads cache what they derive by it. */
+  version: number;
+  run: Column<RunIndex>;
+  day: Column<Day>;
+  status: Uint8Array;
+  /** The timestamp of the update's feed, in epoch seconds. */
+  feedTime: Float64Array;
+  firstCall: Int32Array;
+  /** The pattern's stop, or the platform that replaces it. */
+  stop: Column<StopIndex>;
+  callState: Uint8Array;
+  /**
+   * Expected times in seconds from the run's planned start, like a row of `Runs.timings`: the
+   * planned ones where there is no live data. An update's times never decrease.
+   */
+  timings: Int32Array;
+}
+
+export const EMPTY_OVERLAY: LiveOverlay = {
+  version: 0,
+  run: new Int32Array(),
+  day: new Int32Array(),
+  status: new Uint8Array(),
+  feedTime: new Float64Array(),
+  firstCall: new Int32Array(1),
+  stop: new Int32Array(),
+  callState: new Uint8Array(),
+  timings: new Int32Array(),
+};
+
+/** The update of a run on a service day, or NONE. */
+export function findUpdate(overlay: LiveOverlay, run: RunIndex, day: Day): UpdateIndex {
+  let low = 0;
+  let high = overlay.run.length;
+
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const order = overlay.run[middle] - run || overlay.day[middle] - day;
+    if (order === 0) return middle;
+    if (order < 0) low = middle + 1;
+    else high = middle;
+  }
+  return NONE;
+}

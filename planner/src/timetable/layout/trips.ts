@@ -1,0 +1,20 @@
+import type { RunIndex } from './indexes';
+import type { Timetable } from './timetable';
+
+const runsByTripId = new WeakMap<Timetable, Map<string, RunIndex[]>>();
+
+/** The runs of `feed:trip_id`, in order of their start. The index is built on first use. */
+export function runsOfTrip(timetable: Timetable, tripId: string): readonly RunIndex[] {
+  let index = runsByTripId.get(timetable);
+
+  if (!index) {
+    index = new Map();
+    for (const [run, trip] of timetable.runs.trip.entries()) {
+      const runs = index.get(timetable.tripIds[trip]);
+      if (runs) runs.push(run);
+      else index.set(timetable.tripIds[trip], [run]);
+    }
+    runsByTripId.set(timetable, index);
+  }
+  return index.get(tripId) ?? [];
+}
