@@ -1,0 +1,18 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DEMO_FEED_ID } from './landmarks';
+import { demoMap } from './map';
+import { demoGtfs } from './network/gtfs';
+import { DEMO_TARIFF } from './tariff';
+
+/** Writes Lindach as a region folder whose timetable is valid around `today`. */
+export async function writeDemoRegion(dir: string, today: Date): Promise<void> {
+  const settings = { name: 'Lindach', tariff: DEMO_TARIFF };
+
+  await mkdir(dir, { recursive: true });
+  await Promise.all([
+    writeFile(join(dir, `${DEMO_FEED_ID}.zip`), demoGtfs(today)),
+    writeFile(join(dir, `${DEMO_FEED_ID}.osm.pbf`), demoMap()),
+    writeFile(join(dir, 'region.json'), `${JSON.stringify(settings, null, 2)}\n`),
+  ]);
+}
