@@ -43,10 +43,10 @@ export const CAR_STATION_SITES: StationSite[] = [
 export const BIKE_STATION_SITES: StationSite[] = [
   site('marktplatz', 'Marktplatz', 'Marktstraße 16', 0.1, 0.5),
   site('hauptbahnhof', 'Hauptbahnhof', 'Poststraße 3', -0.5, 9.9),
-  site('stadtpark', 'Stadtpark', 'Schillerstraße 13', 5.46, 3.6),
+  site('stadtpark', 'Stadtpark', 'Schillerstraße 9', 5.43, 3.57),
   site('alte-bruecke', 'Alte Brücke', 'Südstraße 2', -0.1, -5.17),
   site('westbahnhof', 'Westbahnhof', 'Kasernenstraße 22', -13.9, 9.5),
-  site('stadion', 'Stadion', 'Stadionstraße 19', 13.17, -11.9),
+  site('stadion', 'Stadion', 'Stadionstraße 43', 13.17, -11.9),
   site('klinik', 'Universitätsklinik', 'Klinikstraße 2', 13.83, 25.1),
   site('campus', 'Campus', 'Campusallee 2', 22.17, 35.9),
 ];
