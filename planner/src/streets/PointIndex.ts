@@ -1,0 +1,71 @@
+import { metresBetween, type BoundingBox, type Point } from '@halto/contract';
+import KDBush from 'kdbush';
+import { METRES_PER_DEGREE_NORTH, metresPerDegreeEast } from './plane';
+
+export interface Positions {
+  lat: ArrayLike<number>;
+  lon: ArrayLike<number>;
+}
+
+export interface Neighbour {
+  index: number;
+  metres: number;
+}
+
+const FIRST_LOOK_METRES = 50;
+
+/** Finds positions by their straight-line distance from a point. */
+export class PointIndex {
+  private readonly tree: KDBush;
+
+  constructor(private readonly positions: Positions) {
+    const { lat, lon } = positions;
+    this.tree = new KDBush(lat.length);
+    for (let index = 0; index < lat.length; index++) this.tree.add(lon[index], lat[index]);
+    this.tree.finish();
+  }
+
+  static of(points: readonly Point[]): PointIndex {
+    return new PointIndex({
+      lat: points.map(point => point.lat),
+      lon: points.map(point => point.lon),
+    });
+  }
+
+  point(index: number): Point {
+    return { lat: this.positions.lat[index], lon: this.positions.lon[index] };
+  }
+
+  inBox(box: BoundingBox): number[] {
+    return this.tree.range(...box);
+  }
+
+  /** Nearest first. */
+  within(centre: Point, metres: number): Neighbour[] {
+    const north = metres / METRES_PER_DEGREE_NORTH;
+    const east = metres / metresPerDegreeEast(centre.lat);
+
+    return this.inBox([
+      centre.lon - east,
+      centre.lat - north,
+      centre.lon + east,
+      centre.lat + north,
+    ])
+      .map(index => ({ index, metres: metresBetween(centre, this.point(index)) }))
+      .filter(neighbour => neighbour.metres <= metres)
+      .sort((a, b) => a.metres - b.metres);
+  }
+
+  nearest(
+    centre: Point,
+    maxMetres: number,
+    accepts: (index: number) => boolean = () => true,
+  ): Neighbour | null {
+    for (let metres = FIRST_LOOK_METRES; ; metres *= 2) {
+      const found = this.within(centre, Math.min(metres, maxMetres)).find(({ index }) =>
+        accepts(index),
+      );
+      if (found || metres >= maxMetres) return found ?? null;
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import type { Point } from '@halto/contract';
+import { LineIndex } from './LineIndex';
+import {
+  CENTIMETRES_PER_METRE,
+  EdgeFlag,
+  START_FLAG,
+  type Anchor,
+  type StreetNetwork,
+} from './network';
+import { toSpot, type Spot } from './plane';
+import type { StreetProfile } from './travel';
+
+/** Beyond this, the map has no way near a point. A car may have to stop outside a pedestrian zone. */
+const NEAR_METRES: Record<StreetProfile, number> = {
+  walk: 150,
+  stepFree: 150,
+  bike: 150,
+  car: 500,
+};
+/** Most points have a way this close, and a small circle is quick to search. */
+const FIRST_LOOK_METRES = 40;
+const UNLIKELY_START_METRES = 20;
+
+/** Joins points to the nearest way that a profile can start on. */
+export class Snapper {
+  private readonly edges: LineIndex;
+
+  constructor(
+    private readonly network: Pick<StreetNetwork, 'plane' | 'graph' | 'edges' | 'edgeFlags'>,
+  ) {
+    this.edges = new LineIndex(network.edges);
+  }
+
+  snap(point: Point, profile: StreetProfile): Anchor | null {
+    const spot = toSpot(this.network.plane, point);
+    return (
+      this.nearest(spot, START_FLAG[profile], FIRST_LOOK_METRES) ??
+      this.nearest(spot, START_FLAG[profile], NEAR_METRES[profile])
+    );
+  }
+
+  private nearest(spot: Spot, startFlag: number, withinMetres: number): Anchor | null {
+    const { edgeFlags, graph } = this.network;
+    let best: Anchor | null = null;
+    let bestRating = withinMetres;
+
+    for (const edge of this.edges.around(spot, withinMetres)) {
+      if (!(edgeFlags[edge] & startFlag)) continue;
+
+      const { metres, share } = this.edges.approach(edge, spot);
+      const rating =
+        metres + (edgeFlags[edge] & EdgeFlag.unlikelyStart ? UNLIKELY_START_METRES : 0);
+      if (rating >= bestRating) continue;
+
+      bestRating = rating;
+      best = {
+        edge,
+        along: Math.round(share * graph.edgeLength[edge]),
+        gap: Math.round(metres * CENTIMETRES_PER_METRE),
+      };
+    }
+    return best;
+  }
+}

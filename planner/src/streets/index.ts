@@ -1,0 +1,5 @@
+export { buildStreetNetwork } from './buildStreetNetwork';
+export type { StreetNetwork } from './network';
+export { PointIndex } from './PointIndex';
+export { StreetRouter } from './StreetRouter';
+export * from './travel';

@@ -1,0 +1,49 @@
+import { WALK_SPEED_FACTORS, type Point, type StreetStep, type WalkSpeed } from '@halto/contract';
+
+export const STREET_PROFILES = ['walk', 'stepFree', 'bike', 'car'] as const;
+export type StreetProfile = (typeof STREET_PROFILES)[number];
+
+/** Whether a search's own point is where its ways start or where they end. */
+export type Heading = 'leaving' | 'arriving';
+
+/** What a journey needs to know of a way before anyone looks at its map. */
+export interface Stretch {
+  metres: number;
+  /** The map has no way here, so `metres` comes from the straight line. */
+  estimated: boolean;
+  /** Known only for walks on mapped ways. */
+  stepFree: boolean | null;
+  /** For a car alone, whose speed depends on the streets. */
+  driveSeconds?: number;
+}
+
+export interface StreetRoute extends Stretch {
+  path: Point[];
+  steps: StreetStep[];
+}
+
+export interface ReachedStop extends Stretch {
+  stop: number;
+}
+
+export interface StopWalk extends ReachedStop {
+  /** Null when no step-free way is short enough for a transfer. */
+  stepFreeMetres: number | null;
+}
+
+export const MAX_TRANSFER_METRES = 600;
+export const CYCLING_METRES_PER_SECOND = 4.2;
+
+const WALKING_METRES_PER_SECOND = 1.25;
+
+export function walkingMetresPerSecond(speed: WalkSpeed): number {
+  return WALKING_METRES_PER_SECOND * WALK_SPEED_FACTORS[speed];
+}
+
+export function walkSeconds(metres: number, speed: WalkSpeed): number {
+  return Math.ceil(metres / walkingMetresPerSecond(speed));
+}
+
+export function cycleSeconds(metres: number): number {
+  return Math.ceil(metres / CYCLING_METRES_PER_SECOND);
+}
