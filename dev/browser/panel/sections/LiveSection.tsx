@@ -1,0 +1,3 @@
+export function LiveSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OperatorSection(): null {
+  return null;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { updatePhone, usePhone } from '../../phone/store';
+import { Choice, Section, Toggle } from '../parts';
+
+const permissions = { undetermined: 'Not asked yet', denied: 'Denied', granted: 'Allowed' };
+
+export function PhoneSection(): ReactElement {
+  const phone = usePhone();
+
+  return (
+    <Section title="Phone">
+      <Toggle label="Offline" value={!phone.online} onChange={on => updatePhone({ online: !on })} />
+      <Toggle
+        label="No maps key"
+        value={!phone.hasMapsKey}
+        onChange={on => updatePhone({ hasMapsKey: !on })}
+      />
+      <Toggle
+        label="Map tiles fail"
+        value={phone.tilesFail}
+        onChange={on => updatePhone({ tilesFail: on })}
+      />
+      <Toggle
+        label="Speak aloud"
+        value={phone.speaksAloud}
+        onChange={on => updatePhone({ speaksAloud: on })}
+      />
+      <Toggle
+        label="Decline permission prompts"
+        value={!phone.allowsWhenAsked}
+        onChange={on => updatePhone({ allowsWhenAsked: !on })}
+      />
+      <Choice
+        label="Notifications"
+        value={phone.notificationPermission}
+        options={permissions}
+        onChange={value => updatePhone({ notificationPermission: value })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export function RideSection(): null {
+  return null;
+}

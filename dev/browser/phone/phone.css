@@ -1,0 +1,4 @@
+/* A phone's scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}
