@@ -1,0 +1,3 @@
+export * from './feedText';
+export * from './times';
+export * from './timetables';

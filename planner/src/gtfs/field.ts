@@ -1,0 +1,140 @@
+import { DAY_SECONDS } from '../timetable/layout';
+import { BadRow } from './skips';
+
+export const NO_TIME = -1;
+export const LAST_SEQUENCE = 2 ** 32 - 1;
+
+const LATEST_HOUR = 7 * 24;
+const LONGEST_ID = 1000;
+const LONGEST_NAME = 200;
+const ZERO = '0'.charCodeAt(0);
+const COLON = ':'.charCodeAt(0);
+
+/** The row that a table's reader stands on. */
+export interface Cursor {
+  cells: string[];
+  /** Reports a value that is left out while the rest of its row is kept. */
+  ignore(reason: string, value: string): void;
+}
+
+/** One column of the current row. A value that cannot be read throws `BadRow`. */
+export class Field {
+  /** The column's place in the header, or -1 if the file has no such column. */
+  index = -1;
+
+  constructor(
+    private readonly column: string,
+    private readonly cursor: Cursor,
+  ) {}
+
+  text(): string {
+    const { cells } = this.cursor;
+    return this.index >= 0 && this.index < cells.length ? cells[this.index].trim() : '';
+  }
+
+  /** Text for riders, on one line. */
+  name(): string {
+    const oneLine = this.text().replace(/[\s\p{Cc}]+/gu, ' ');
+    return oneLine.normalize().slice(0, LONGEST_NAME).toWellFormed().trim();
+  }
+
+  id(): string {
+    const id = this.text();
+    if (id === '') this.refuse('is empty');
+    if (id.length > LONGEST_ID) this.refuse(`is longer than ${LONGEST_ID} characters`);
+    return id;
+  }
+
+  newId(known: ReadonlyMap<string, unknown>): string {
+    const id = this.id();
+    return known.has(id) ? this.refuse('is used by an earlier row') : id;
+  }
+
+  /** The row of another file that this value names. */
+  lookUp<Row>(known: ReadonlyMap<string, Row>, file: string): Row {
+    return known.get(this.id()) ?? this.refuse(`is not in ${file}`);
+  }
+
+  optionalLookUp<Row>(known: ReadonlyMap<string, Row>, file: string): Row | null {
+    return this.text() === '' ? null : this.lookUp(known, file);
+  }
+
+  integer(most: number, ifEmpty?: number): number {
+    const text = this.text();
+    if (text === '') return ifEmpty ?? this.refuse('is empty');
+
+    const value = text.length === 1 ? digit(text, 0) : Number(text);
+    return Number.isInteger(value) && value >= 0 && value <= most
+      ? value
+      : this.refuse(`is not a whole number from 0 to ${most}`);
+  }
+
+  /** NaN if there is no number. Spreadsheets that save semicolons also save decimal commas. */
+  decimal(): number {
+    const text = this.text();
+    return text === '' ? NaN : Number(text.replace(',', '.'));
+  }
+
+  degrees(most: number): number {
+    const value = this.decimal();
+    return Math.abs(value) <= most
+      ? value
+      : this.refuse(`is not a number from -${most} to ${most}`);
+  }
+
+  /** GTFS's three states: 1 is yes, 2 is no, and 0 or nothing is unknown. */
+  yesNo(): boolean | null {
+    const value = Number(this.text());
+    if (value === 1 || value === 2) return value === 1;
+    if (value !== 0) this.ignore('is not 0, 1 or 2');
+    return null;
+  }
+
+  /** Seconds into the service day, or `NO_TIME` if the value is empty. */
+  time(): number {
+    const text = this.text();
+    if (text === '') return NO_TIME;
+
+    const seconds = secondsOf(text);
+    return seconds < LATEST_HOUR * 3600 ? seconds : this.refuse('is not a time such as 08:05:00');
+  }
+
+  /** Days since 1970. */
+  date(): number {
+    const [, year, month, day] = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(this.text()) ?? [];
+    const date = new Date(`${year}-${month}-${day}T00:00:00Z`);
+    return date.getUTCDate() === Number(day)
+      ? date.getTime() / 1000 / DAY_SECONDS
+      : this.refuse('is not a date such as 20270131');
+  }
+
+  ignore(fault: string): void {
+    this.cursor.ignore(`${this.column} ${fault}, so it counts as empty`, this.text());
+  }
+
+  refuse(fault: string): never {
+    throw new BadRow(`${this.column} ${fault}`, this.text());
+  }
+}
+
+function digit(text: string, at: number): number {
+  const value = text.charCodeAt(at) - ZERO;
+  return value >= 0 && value <= 9 ? value : NaN;
+}
+
+/** Reads `:MM` or `:SS`. */
+function sixtieths(text: string, colon: number): number {
+  const value = digit(text, colon + 1) * 10 + digit(text, colon + 2);
+  return text.charCodeAt(colon) === COLON && value < 60 ? value : NaN;
+}
+
+/** `H:MM:SS` or `H:MM`, else NaN. No regular expression: a large feed has ten million times. */
+function secondsOf(text: string): number {
+  let hours = digit(text, 0);
+  let at = 1;
+  while (at < text.length && text.charCodeAt(at) !== COLON) hours = hours * 10 + digit(text, at++);
+
+  const rest = text.length - at;
+  if (rest !== 3 && rest !== 6) return NaN;
+  return hours * 3600 + sixtieths(text, at) * 60 + (rest === 6 ? sixtieths(text, at + 3) : 0);
+}

@@ -1,0 +1,69 @@
+import type { Feed, FeedStop } from './feed';
+import { BadRow, type Skip } from './skips';
+import { table, type Table } from './table';
+
+const FILE = 'stops.txt';
+const STATION = 1;
+const BOARDING_AREA = 4;
+
+/** Leaves room for the feed's name in a place id. */
+const LONGEST_STOP_ID = 200;
+
+export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Skip): Table {
+  const children: { stop: FeedStop; parentId: string; line: number }[] = [];
+
+  return table({
+    file: FILE,
+    required: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'],
+    optional: [
+      'location_type',
+      'parent_station',
+      'platform_code',
+      'zone_id',
+      'wheelchair_boarding',
+    ],
+    read(row, line) {
+      // No vehicle calls at entrances, nodes and boarding areas.
+      const type = row.location_type.integer(BOARDING_AREA, 0);
+      if (type > STATION) return;
+
+      const parentId = type === STATION ? '' : row.parent_station.text();
+      const stop: FeedStop = {
+        index: feed.stops.length,
+        id: row.stop_id.newId(stopsById),
+        name: row.stop_name.name(),
+        lat: row.stop_lat.degrees(90),
+        lon: row.stop_lon.degrees(180),
+        isStation: type === STATION,
+        station: null,
+        platform: row.platform_code.name(),
+        zone: row.zone_id.name(),
+        stepFree: row.wheelchair_boarding.yesNo(),
+      };
+      if (stop.id.length > LONGEST_STOP_ID)
+        row.stop_id.refuse(`is longer than ${LONGEST_STOP_ID} characters`);
+      if (stop.name === '' && parentId === '') row.stop_name.refuse('is empty');
+      if (stop.lat === 0 && stop.lon === 0)
+        throw new BadRow('stop_lat and stop_lon are both 0', stop.id);
+
+      feed.stops.push(stop);
+      stopsById.set(stop.id, stop);
+      if (parentId !== '') children.push({ stop, parentId, line });
+    },
+    finish() {
+      for (const { stop, parentId, line } of children) {
+        const parent = stopsById.get(parentId);
+        if (parent?.isStation) inherit(stop, parent);
+        else skip(FILE, line, 'parent_station is not a station, so it counts as empty', parentId);
+        stop.name ||= stop.id;
+      }
+    },
+  });
+}
+
+function inherit(platform: FeedStop, station: FeedStop): void {
+  platform.station = station;
+  platform.name ||= station.name;
+  platform.zone ||= station.zone;
+  platform.stepFree ??= station.stepFree;
+}

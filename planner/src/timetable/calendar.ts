@@ -1,0 +1,79 @@
+import { RegionFileError } from '../errors';
+import { daysOf, type FeedService } from '../gtfs';
+import { serviceDayStart, type Calendar, type Day, type ServiceIndex } from './layout';
+import { groupBy, remembered } from './lists';
+
+const MOST_BITS = 2 ** 31;
+
+/** Those days of a feed's service on which its times are `shift` seconds off the region's. */
+interface ShiftedService {
+  service: ServiceIndex;
+  shift: number;
+}
+
+/** Collects the services of all feeds, on the clock of the region's time zone. */
+export class CalendarBuilder {
+  /** A bit for each day, since lists of days that reach to the century's end would fill the memory. */
+  private readonly services: { firstDay: Day; lastDay: Day; bits: Uint8Array }[] = [];
+  private readonly onOwnDay = new Map<FeedService, ShiftedService[]>();
+  private readonly onDayBefore = new Map<FeedService, ShiftedService[]>();
+
+  constructor(private readonly timeZone: string) {}
+
+  /** One service, unless the feed's clocks change on other days than the region's. */
+  servicesOfRun(service: FeedService, feedZone: string, start: number): ShiftedService[] {
+    const shifted = remembered(this.onOwnDay, service, () => this.add(service, feedZone, 0));
+    if (shifted.every(({ shift }) => start + shift >= 0)) return shifted;
+
+    return remembered(this.onDayBefore, service, () => this.add(service, feedZone, 1));
+  }
+
+  build(latestTime: number): Calendar {
+    const { services } = this;
+    const firstDay = services.reduce(
+      (day, service) => Math.min(day, service.firstDay),
+      services[0]?.firstDay ?? 0,
+    );
+    const dayCount = services.reduce(
+      (count, service) => Math.max(count, service.lastDay + 1 - firstDay),
+      0,
+    );
+    if (services.length * dayCount > MOST_BITS) {
+      throw new RegionFileError(
+        `The calendars hold ${services.length} services over ${dayCount} days, which is past the limit. Give them an earlier end_date.`,
+      );
+    }
+
+    const activeBits = new Uint8Array(Math.ceil((services.length * dayCount) / 8));
+    for (const [index, service] of services.entries()) {
+      const firstBit = index * dayCount + service.firstDay - firstDay;
+      for (let bit = 0; bit <= service.lastDay - service.firstDay; bit++) {
+        if (service.bits[bit >>> 3] & (1 << (bit & 7))) setBit(activeBits, firstBit + bit);
+      }
+    }
+    return { firstDay, dayCount, activeBits, latestTime };
+  }
+
+  private add(service: FeedService, feedZone: string, daysEarlier: number): ShiftedService[] {
+    const shiftOn = (day: Day): number =>
+      feedZone === this.timeZone
+        ? 0
+        : serviceDayStart(feedZone, day + daysEarlier) - serviceDayStart(this.timeZone, day);
+    const daysByShift = groupBy(
+      daysOf(service).map(day => day - daysEarlier),
+      shiftOn,
+    );
+
+    return Array.from(daysByShift, ([shift, days]) => {
+      const [firstDay, lastDay] = [days[0], days[days.length - 1]];
+      const bits = new Uint8Array(((lastDay - firstDay) >>> 3) + 1);
+      for (const day of days) setBit(bits, day - firstDay);
+
+      return { service: this.services.push({ firstDay, lastDay, bits }) - 1, shift };
+    });
+  }
+}
+
+function setBit(bits: Uint8Array, bit: number): void {
+  bits[bit >>> 3] |= 1 << (bit & 7);
+}

@@ -1,0 +1,25 @@
+/** The `first…` column of a list of lists with these lengths. */
+export function firstsOf(lengths: ArrayLike<number>): Int32Array {
+  const firsts = new Int32Array(lengths.length + 1);
+  for (let list = 0; list < lengths.length; list++) firsts[list + 1] = firsts[list] + lengths[list];
+  return firsts;
+}
+
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) remembered(groups, keyOf(item), () => []).push(item);
+  return groups;
+}
+
+export function remembered<Key, Value>(
+  known: Map<Key, Value>,
+  key: Key,
+  make: () => NoInfer<Value>,
+): Value {
+  let value = known.get(key);
+  if (value === undefined) known.set(key, (value = make()));
+  return value;
+}

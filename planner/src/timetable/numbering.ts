@@ -1,0 +1,79 @@
+import type { Mode, Vehicle } from '@halto/contract';
+import type { Feed, FeedRoute, FeedStop } from '../gtfs';
+import {
+  NONE,
+  type LineIndex,
+  type StopIndex,
+  type Timetable,
+  type TimetableLine,
+  type TripIndex,
+} from './layout';
+import { remembered } from './lists';
+
+/** A feed, with the indexes that its rows have in the region's timetable. */
+export interface NumberedFeed extends Feed {
+  firstTrip: TripIndex;
+  /** By `FeedStop.index`. NONE for a station. */
+  stopIndexes: StopIndex[];
+  lineIndexOf(route: FeedRoute): LineIndex;
+  /** NONE for an empty one. */
+  headsignIndexOf(headsign: string): number;
+}
+
+const MODES: Record<Vehicle, Mode> = {
+  bus: 'bus',
+  ferry: 'bus',
+  tram: 'rail',
+  metro: 'rail',
+  train: 'rail',
+  cablecar: 'rail',
+  funicular: 'rail',
+  taxibus: 'taxibus',
+};
+
+export function numberFeeds(
+  feeds: readonly Feed[],
+  stopIndexes: ReadonlyMap<FeedStop, StopIndex>,
+): { feeds: NumberedFeed[] } & Pick<Timetable, 'lines' | 'tripIds' | 'headsigns'> {
+  const lines: TimetableLine[] = [];
+  const lineIndexes = new Map<FeedRoute, LineIndex>();
+  const tripIds: string[] = [];
+  const headsigns = new Map<string, number>();
+  const addHeadsign = (headsign: string): void => {
+    if (headsign !== '') remembered(headsigns, headsign, () => headsigns.size);
+  };
+
+  const numbered = feeds.map((feed): NumberedFeed => {
+    const firstTrip = tripIds.length;
+    for (const route of feed.routes.values())
+      lineIndexes.set(route, lines.push(toLine(feed, route)) - 1);
+    for (const trip of feed.trips.values()) {
+      tripIds.push(`${feed.id}:${trip.id}`);
+      addHeadsign(trip.headsign);
+    }
+    feed.headsigns.forEach(addHeadsign);
+
+    return {
+      ...feed,
+      firstTrip,
+      stopIndexes: feed.stops.map(stop => stopIndexes.get(stop) ?? NONE),
+      lineIndexOf: route => lineIndexes.get(route) ?? NONE,
+      headsignIndexOf: headsign => (headsign === '' ? NONE : (headsigns.get(headsign) ?? NONE)),
+    };
+  });
+
+  return { feeds: numbered, lines, tripIds, headsigns: [...headsigns.keys()] };
+}
+
+function toLine(feed: Feed, route: FeedRoute): TimetableLine {
+  return {
+    id: `${feed.id}:${route.id}`,
+    feed: feed.id,
+    agencyId: route.agencyId,
+    routeType: route.type,
+    name: route.shortName || route.longName || route.id,
+    mode: MODES[route.vehicle],
+    vehicle: route.vehicle,
+    color: route.color,
+  };
+}
