@@ -1,0 +1,71 @@
+import type { Feature, Services } from './feature';
+import { createAuth, type Auth } from './features/auth';
+import { createCarshare, type Carshare } from './features/carshare';
+import { createChat, type Chat } from './features/chat';
+import { createCheckIn, type CheckIn } from './features/checkin';
+import { createConsole } from './features/console';
+import { createDeletion } from './features/deletion';
+import { createFavourites } from './features/favourites';
+import { createPayments, type PaymentProvider, type Payments } from './features/payments';
+import { createPlanning, type Planning } from './features/planning';
+import { createPreferences } from './features/preferences';
+import { createRealtime, type Realtime } from './features/realtime';
+import { createStations, type Stations } from './features/stations';
+import { createSubscriptions, type Subscriptions } from './features/subscriptions';
+import { createTaxiBus, type TaxiBus } from './features/taxibus';
+import { createTickets, type Tickets } from './features/tickets';
+
+export interface Features {
+  auth: Auth;
+  realtime: Realtime;
+  stations: Stations;
+  planning: Planning;
+  carshare: Carshare;
+  payments: Payments;
+  tickets: Tickets;
+  subscriptions: Subscriptions;
+  checkIn: CheckIn;
+  taxiBus: TaxiBus;
+  chat: Chat;
+  favourites: Feature;
+  preferences: Feature;
+  console: Feature;
+  deletion: Feature;
+}
+
+/** Each feature is handed the ones it builds on, so this order is also the order of dependence. */
+export async function createFeatures(
+  services: Services,
+  provider: PaymentProvider | null,
+): Promise<Features> {
+  const auth = createAuth(services);
+
+  const realtime = createRealtime(services);
+  const stations = createStations(services);
+  const planning = await createPlanning({ ...services, realtime, stations });
+  const carshare = createCarshare({ ...services, stations });
+
+  const payments = createPayments({ ...services, provider });
+  const tickets = createTickets({ ...services, payments, planning });
+  const subscriptions = createSubscriptions({ ...services, payments });
+  const checkIn = createCheckIn({ ...services, payments, planning, subscriptions });
+  const sales = { payments, tickets, subscriptions, checkIn };
+
+  const taxiBus = createTaxiBus({ ...services, planning });
+  const chat = createChat(services);
+
+  return {
+    auth,
+    realtime,
+    stations,
+    planning,
+    carshare,
+    ...sales,
+    taxiBus,
+    chat,
+    favourites: createFavourites(services),
+    preferences: createPreferences(services),
+    console: createConsole({ ...services, ...sales, auth, taxiBus, chat }),
+    deletion: createDeletion({ ...services, ...sales, auth, taxiBus, carshare }),
+  };
+}

@@ -1,0 +1,11 @@
+import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/** Every feature's tables refer to this one. */
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  displayName: text().notNull().default(''),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export type Customer = typeof users.$inferSelect;

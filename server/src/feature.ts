@@ -1,0 +1,31 @@
+import type { FeedHealth } from '@halto/contract';
+import type { LoadedRegion } from '@halto/planner';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { Api } from './http/api';
+import type { Sweep, TaskHandler } from './jobs/tasks';
+import type { Log } from './log';
+import type { Mailer } from './mail/mailer';
+import type { Secrets } from './secrets';
+import type { Settings } from './settings';
+
+/** What every feature is given. */
+export interface Services {
+  settings: Settings;
+  region: LoadedRegion;
+  db: Database;
+  clock: Clock;
+  log: Log;
+  mailer: Mailer;
+  secrets: Secrets;
+}
+
+/** What a feature adds to the server. */
+export interface Feature {
+  routes?(api: Api): void;
+  sweeps?: Sweep[];
+  tasks?: TaskHandler[];
+  /** The state of the feeds that it polls, for /health. */
+  feedHealth?(): FeedHealth[];
+  close?(): Promise<void>;
+}

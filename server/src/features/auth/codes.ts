@@ -1,0 +1,140 @@
+import { randomInt } from 'node:crypto';
+import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from '@halto/contract';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { ApiError } from '../../errors';
+import type { Services } from '../../feature';
+import { MailError, type Mail } from '../../mail/mailer';
+import type { Secrets } from '../../secrets';
+import { enforceCodeLimits, lockAddress } from './codeLimits';
+import { signInCodes } from './tables';
+
+const MOST_TRIES = 5;
+
+/** A code opens only the door that it was asked for at. */
+export interface Visitor {
+  email: string;
+  door: 'app' | 'console';
+}
+
+const hashEmail = (secrets: Secrets, email: string): string =>
+  secrets.hash('sign-in address', email);
+
+const hashCode = (secrets: Secrets, email: string, code: string): string =>
+  secrets.hash('sign-in code', `${email} ${code}`);
+
+function usableCodeOf(secrets: Secrets, { email, door }: Visitor): SQL | undefined {
+  return and(
+    eq(signInCodes.emailHash, hashEmail(secrets, email)),
+    eq(signInCodes.door, door),
+    eq(signInCodes.usable, true),
+  );
+}
+
+function codeMail({ email, door }: Visitor, code: string): Mail {
+  const product = door === 'app' ? 'Halto' : 'Halto service console';
+
+  return {
+    to: email,
+    subject: `Your ${product} sign-in code`,
+    text: [
+      `Your code is ${code}.`,
+      `It works once, for ${SIGN_IN_CODE_MINUTES} minutes. Never give it to anyone.`,
+      'If you did not ask for it, you can ignore this message.',
+    ].join('\n\n'),
+  };
+}
+
+function notMailed(cause: unknown): ApiError {
+  return cause instanceof MailError && cause.addressRefused
+    ? new ApiError(
+        422,
+        'address_refused',
+        'We cannot send mail to this address. Check its spelling.',
+        { cause },
+      )
+    : new ApiError(
+        503,
+        'mail_down',
+        'We cannot send e-mail right now. Try again in a few minutes.',
+        { cause },
+      );
+}
+
+/** Mails a new code, which replaces any earlier one. It never looks at who has an account. */
+export async function sendCode(
+  { db, clock, mailer, secrets, settings }: Services,
+  visitor: Visitor,
+  client: string,
+): Promise<void> {
+  const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
+  const row = {
+    door: visitor.door,
+    emailHash: hashEmail(secrets, visitor.email),
+    clientHash: secrets.hash('sign-in client', client),
+    codeHash: hashCode(secrets, visitor.email, code),
+    createdAt: clock.now(),
+  };
+
+  const [{ id }] = await db.transaction(async transaction => {
+    await enforceCodeLimits(transaction, row, settings.signInCodesPerHour);
+    return transaction.insert(signInCodes).values(row).returning({ id: signInCodes.id });
+  });
+
+  try {
+    await mailer.send(codeMail(visitor, code));
+  } catch (error) {
+    const refusal = notMailed(error);
+    // An outage on our side must not use up the rider's limit.
+    if (refusal.status >= 500) await db.delete(signInCodes).where(eq(signInCodes.id, id));
+    throw refusal;
+  }
+
+  // Only now can the code be tried: one that was never mailed is not there to be guessed.
+  await db.transaction(async transaction => {
+    await lockAddress(transaction, row.emailHash);
+    await transaction
+      .update(signInCodes)
+      .set({ usable: false })
+      .where(usableCodeOf(secrets, visitor));
+    await transaction.update(signInCodes).set({ usable: true }).where(eq(signInCodes.id, id));
+  });
+}
+
+/** Resolves if the code is right, and spends it. */
+export async function redeemCode(
+  { db, clock, secrets }: Services,
+  visitor: Visitor,
+  code: string,
+): Promise<void> {
+  const alive = and(
+    usableCodeOf(secrets, visitor),
+    lt(signInCodes.tries, MOST_TRIES),
+    gt(signInCodes.createdAt, subMinutes(clock.now(), SIGN_IN_CODE_MINUTES)),
+  );
+
+  // One statement counts the try and spends the code, so guesses side by side gain nothing.
+  const [tried] = await db
+    .update(signInCodes)
+    .set({
+      tries: sql`${signInCodes.tries} + 1`,
+      usable: ne(signInCodes.codeHash, hashCode(secrets, visitor.email, code)),
+    })
+    .where(alive)
+    .returning({ usable: signInCodes.usable, tries: signInCodes.tries });
+
+  if (tried && !tried.usable) return;
+  if (tried && tried.tries < MOST_TRIES) {
+    throw new ApiError(
+      400,
+      'wrong_code',
+      'That code is not right. Check the newest e-mail and try again.',
+    );
+  }
+  throw new ApiError(400, 'code_expired', 'That code no longer works. Ask for a new one.');
+}
+
+export async function forgetCodesOf(db: Queryable, secrets: Secrets, email: string): Promise<void> {
+  await db.delete(signInCodes).where(eq(signInCodes.emailHash, hashEmail(secrets, email)));
+}

@@ -1,0 +1,42 @@
+import type { User } from '@halto/contract';
+import { eq } from 'drizzle-orm';
+import { users, type Customer } from '../../db/tables';
+import type { Services } from '../../feature';
+import { redeemCode } from './codes';
+import { openSession } from './sessions';
+
+export function profileOf({ id, email, displayName, createdAt }: Customer): User {
+  return {
+    id,
+    email,
+    displayName,
+    authSubject: `mailto:${email}`,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function signIn(
+  services: Services,
+  email: string,
+  code: string,
+): Promise<{ token: string; user: User }> {
+  await redeemCode(services, { email, door: 'app' }, code);
+
+  // The update changes nothing. It makes the statement return a row that is there already.
+  const [customer] = await services.db
+    .insert(users)
+    .values({ email, createdAt: services.clock.now() })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning();
+
+  return { token: await openSession(services, customer.id), user: profileOf(customer) };
+}
+
+export async function rename(
+  { db }: Services,
+  customer: Customer,
+  displayName: string,
+): Promise<User> {
+  await db.update(users).set({ displayName }).where(eq(users.id, customer.id));
+  return profileOf({ ...customer, displayName });
+}

@@ -1,0 +1,32 @@
+import type { MiddlewareHandler } from 'hono';
+import type { Queryable } from '../../db/database';
+import type { Feature, Services } from '../../feature';
+import type { HttpEnvironment } from '../../http/environment';
+import { forgetOldCodes } from './codeLimits';
+import { forgetCodesOf, redeemCode, sendCode, type Visitor } from './codes';
+import { requireCustomer, serveAccount } from './routes';
+import { forgetLapsedSessions } from './sessions';
+
+export interface Auth extends Feature {
+  requireCustomer: MiddlewareHandler<HttpEnvironment>;
+  sendCode(visitor: Visitor, client: string): Promise<void>;
+  redeemCode(visitor: Visitor, code: string): Promise<void>;
+  /** For deleting an account: codes are kept by address, so they do not go with the user's row. */
+  forgetCodesOf(transaction: Queryable, email: string): Promise<void>;
+}
+
+export function createAuth(services: Services): Auth {
+  async function forgetSignIns(now: Date): Promise<void> {
+    await forgetOldCodes(services.db, now);
+    await forgetLapsedSessions(services.db, now);
+  }
+
+  return {
+    requireCustomer: requireCustomer(services),
+    sendCode: (visitor, client) => sendCode(services, visitor, client),
+    redeemCode: (visitor, code) => redeemCode(services, visitor, code),
+    forgetCodesOf: (transaction, email) => forgetCodesOf(transaction, services.secrets, email),
+    routes: api => serveAccount(api, services),
+    sweeps: [{ name: 'forget_sign_ins', cron: '17 * * * *', run: forgetSignIns }],
+  };
+}

@@ -1,0 +1,29 @@
+import { regionApi, type FeedHealth, type Region } from '@halto/contract';
+import type { Services } from '../../feature';
+import type { Api } from '../../http/api';
+import { checkHealth } from './health';
+
+interface RegionParts extends Services {
+  onSale: Region['onSale'];
+  feedHealth(): FeedHealth[];
+}
+
+function describeRegion({ region, clock, settings, onSale }: RegionParts): Region {
+  const hasStaff = settings.staffEmails.length > 0;
+
+  return {
+    name: region.name,
+    timeZone: region.timeZone,
+    centre: region.centre,
+    now: clock.now().toISOString(),
+    timetable: { firstDay: region.firstDay, lastDay: region.lastDay },
+    credits: region.credits,
+    onSale,
+    offered: { chat: hasStaff, taxiBusBooking: hasStaff },
+  };
+}
+
+export function serveRegion(api: Api, parts: RegionParts): void {
+  api.serve(regionApi.read, () => describeRegion(parts));
+  api.serve(regionApi.health, () => checkHealth(parts, parts.feedHealth()));
+}

@@ -1,0 +1,27 @@
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../errors';
+import type { HttpEnvironment } from './environment';
+
+const MAX_BODY_KILOBYTES = 256;
+
+/** Counts in memory, so that planning needs no database. */
+export function limitRate(callsPerMinute: number): MiddlewareHandler<HttpEnvironment> {
+  const limiter = new RateLimiterMemory({ points: callsPerMinute, duration: 60 });
+
+  return async (context, next) => {
+    await limiter.consume(context.var.client).catch(({ msBeforeNext }: RateLimiterRes) => {
+      context.header('Retry-After', String(Math.ceil(msBeforeNext / 1000)));
+      throw new ApiError(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+    });
+    await next();
+  };
+}
+
+export const limitBody = bodyLimit({
+  maxSize: MAX_BODY_KILOBYTES * 1024,
+  onError() {
+    throw new ApiError(413, 'too_large', `A request may hold at most ${MAX_BODY_KILOBYTES} kB.`);
+  },
+});

@@ -1,0 +1,10 @@
+// What another entry point needs to run the server with parts of its own.
+export { createApp, type App } from './app';
+export type { Clock } from './clock';
+export { connectClient, migrateDatabase } from './db/migrate';
+export { SetupError } from './errors';
+export type * from './features/payments';
+export { listen, type FetchHandler, type Listener } from './http/listen';
+export { runCommand, untilToldToStop } from './lifecycle';
+export { createLog } from './log';
+export { DEFAULT_CACHE_DIR, loadEnvironment, readSettings, type Environment } from './settings';

@@ -1,0 +1,28 @@
+import { loadRegion } from '@halto/planner';
+import { run as runJobs } from 'graphile-worker';
+import { createApp } from './app';
+import { systemClock } from './clock';
+import { migrateDatabase } from './db/migrate';
+import { listen } from './http/listen';
+import { runCommand, untilToldToStop } from './lifecycle';
+import { createLog } from './log';
+import { loadEnvironment, readSettings } from './settings';
+
+await runCommand(async () => {
+  const settings = readSettings(loadEnvironment());
+  const log = createLog(settings.logLevel);
+
+  await migrateDatabase(settings.databaseUrl);
+  const region = await loadRegion(settings.regionDir, { cacheDir: settings.cacheDir });
+
+  const app = await createApp({ settings, region, log, clock: systemClock, paymentProvider: null });
+  const jobs = await runJobs(app.jobs);
+  const listener = await listen(app.router.fetch, settings);
+  const toldToStop = untilToldToStop();
+  log.info({ url: listener.url, region: region.name }, 'Halto is listening');
+
+  await toldToStop;
+  log.info('Halto is stopping');
+  await Promise.all([listener.close(), jobs.stop()]);
+  await app.close();
+});
