@@ -1,0 +1,79 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { test as base, expect } from '@playwright/test';
+import type { SignedInClient } from '../../server/apiClient';
+import { backstageOf, type Backstage } from './backstage';
+import { phoneOf, type Phone } from './phone';
+
+export { expectAccessible } from './accessibility';
+export { expect };
+
+// Chromium itself logs each refused or dropped call, and tests cause those on purpose.
+const FAILED_CALL = /^Failed to load resource/;
+
+function nextMessage(child: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const fail = () => reject(new Error('The server stopped; its output is above.'));
+    child.once('exit', fail).once('message', message => {
+      child.off('exit', fail);
+      resolve(String(message));
+    });
+  });
+}
+
+interface Fixtures {
+  phone: Phone;
+  backstage: Backstage;
+  /** Asking for this starts the app signed in, as a new customer. */
+  rider: SignedInClient;
+  browserErrors: string[];
+}
+
+export const test = base.extend<Fixtures, { stack: { child: ChildProcess; appUrl: string } }>({
+  stack: [
+    async ({}, provide) => {
+      const child = fork(new URL('stackProcess.ts', import.meta.url), {
+        execArgv: ['--import', 'tsx'],
+      });
+      const exited = once(child, 'exit');
+
+      await provide({ child, appUrl: await nextMessage(child) });
+      child.disconnect();
+      await exited;
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  async baseURL({ stack }, provide) {
+    stack.child.send('reset');
+    await nextMessage(stack.child);
+    await provide(stack.appUrl);
+  },
+
+  phone: ({ page }, provide) => provide(phoneOf(page)),
+  backstage: ({ baseURL }, provide) => provide(backstageOf(baseURL!)),
+
+  async rider({ backstage, phone }, provide) {
+    const rider = await backstage.signIn();
+    await phone.set({ token: rider.token });
+    await provide(rider);
+  },
+
+  browserErrors: [
+    async ({ context }, provide) => {
+      const errors: string[] = [];
+      context.on('weberror', fault => errors.push(String(fault.error().stack)));
+      context.on('console', message => {
+        if (message.type() === 'error' && !FAILED_CALL.test(message.text()))
+          errors.push(message.text());
+      });
+      context.on('response', response => {
+        if (response.status() === 500) errors.push(`${response.url()} answered 500`);
+      });
+
+      await provide(errors);
+      expect(errors, "the browser's console").toEqual([]);
+    },
+    { auto: true },
+  ],
+});
