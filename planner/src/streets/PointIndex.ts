@@ -56,16 +56,10 @@ export class PointIndex {
       .sort((a, b) => a.metres - b.metres);
   }
 
-  nearest(
-    centre: Point,
-    maxMetres: number,
-    accepts: (index: number) => boolean = () => true,
-  ): Neighbour | null {
-    for (let metres = FIRST_LOOK_METRES; ; metres *= 2) {
-      const found = this.within(centre, Math.min(metres, maxMetres)).find(({ index }) =>
-        accepts(index),
-      );
-      if (found || metres >= maxMetres) return found ?? null;
+  nearest(centre: Point, maxMetres: number, count: number): Neighbour[] {
+    for (let metres = FIRST_LOOK_METRES; ; metres *= 3) {
+      const found = this.within(centre, Math.min(metres, maxMetres));
+      if (found.length >= count || metres >= maxMetres) return found.slice(0, count);
     }
   }
 }

@@ -1,0 +1,121 @@
+import { metresBetween } from '@halto/contract';
+import type { Entry } from './catalogue';
+import type { Town } from './gazetteer';
+import { NameIndex, type WordMatches } from './text/NameIndex';
+import { shareOfName } from './text/terms';
+
+export interface Match {
+  entry: Entry;
+  /** From 0 to 1: how well the typed words fit, on average. */
+  quality: number;
+  /** From 0 to 1: how much of the name was typed. */
+  share: number;
+  /** The words name a town, and the entry lies in its neighbour. */
+  inOtherTown: boolean;
+}
+
+/** What a search overlooks: nothing, a typo in each word, or also one word that fits nothing. */
+export type Leniency = 'none' | 'typos' | 'strayWord';
+
+const NAME_WEIGHT = { own: 1, alias: 0.9, category: 0.75 };
+const LEAST_QUALITY = 0.45;
+const TOWN_REACH_METRES = 12_000;
+
+/** Finds the entries that all typed words fit, each word by the entry's name or by its town. */
+export class EntryMatcher {
+  private readonly nameIndex = new NameIndex();
+  private readonly townIndex = new NameIndex();
+  private readonly names: { entry: Entry; weight: number }[] = [];
+
+  constructor(
+    entries: readonly Entry[],
+    private readonly towns: readonly Town[],
+  ) {
+    for (const town of towns) this.townIndex.add(town.name);
+
+    for (const entry of entries) {
+      const { name, kind, category } = entry.listing;
+      this.addName(name, entry, NAME_WEIGHT.own);
+      for (const alias of entry.aliases) this.addName(alias, entry, NAME_WEIGHT.alias);
+      if (kind === 'poi') this.addName(category, entry, NAME_WEIGHT.category);
+    }
+  }
+
+  /** An entry is there once for each of its names that fits. */
+  match(words: readonly string[], leniency: Leniency, wanted: (entry: Entry) => boolean): Match[] {
+    const inNames = words.map(word => this.nameIndex.match(word, leniency !== 'none'));
+    const inTowns = words.map(word => this.townIndex.match(word, leniency !== 'none'));
+    const strayWords = leniency === 'strayWord' ? 1 : 0;
+
+    const matches: Match[] = [];
+    for (const name of candidates(inNames, inTowns, strayWords)) {
+      const match =
+        wanted(this.names[name].entry) && this.judge(name, inNames, inTowns, strayWords);
+      if (match) matches.push(match);
+    }
+    return matches;
+  }
+
+  private addName(name: string, entry: Entry, weight: number): void {
+    this.names.push({ entry, weight });
+    this.nameIndex.add(name, weight === NAME_WEIGHT.own ? (entry.address ?? '') : '');
+  }
+
+  private judge(
+    name: number,
+    inNames: WordMatches[],
+    inTowns: WordMatches[],
+    strayWords: number,
+  ): Match | null {
+    const { entry, weight } = this.names[name];
+    let [total, parts, strays, inOtherTown] = [0, 0, 0, false];
+
+    for (const [word, { quality, part }] of inNames.entries()) {
+      const asTown = quality[name] < LEAST_QUALITY ? this.townFit(entry, inTowns[word]) : null;
+      if (asTown && asTown.quality > quality[name]) {
+        total += asTown.quality;
+        inOtherTown ||= asTown.inOtherTown;
+      } else if (quality[name] > 0) {
+        total += quality[name];
+        parts |= part[name];
+      } else if (++strays > strayWords) {
+        return null;
+      }
+    }
+
+    const [quality, share] = [total / inNames.length, shareOfName(parts)];
+    const fits = quality >= LEAST_QUALITY && share > 0 && (strays === 0 || share === 1);
+    return fits ? { entry, quality: quality * weight, share: share * weight, inOtherTown } : null;
+  }
+
+  /** Town limits are not known exactly, so a place near a town fits it a little too. */
+  private townFit(entry: Entry, typed: WordMatches): Pick<Match, 'quality' | 'inOtherTown'> | null {
+    let best = 0;
+    for (const town of typed.names) {
+      if (this.towns[town].name === entry.town)
+        return { quality: typed.quality[town], inOtherTown: false };
+      best = Math.max(
+        best,
+        typed.quality[town] * (1 - metresBetween(entry, this.towns[town]) / TOWN_REACH_METRES),
+      );
+    }
+
+    const inOtherTown = entry.town !== null;
+    return best > 0 ? { quality: inOtherTown ? best / 2 : best, inOtherTown } : null;
+  }
+}
+
+/** A word that is no town must be in the name, so the rarest of them narrows the search. */
+function candidates(
+  inNames: WordMatches[],
+  inTowns: WordMatches[],
+  strayWords: number,
+): Iterable<number> {
+  const required = inNames
+    .filter((_, word) => inTowns[word].names.length === 0)
+    .sort((a, b) => a.names.length - b.names.length);
+  const sources = required.length > strayWords ? required.slice(0, strayWords + 1) : inNames;
+  return sources.length === 1
+    ? sources[0].names
+    : new Set(sources.flatMap(matches => matches.names));
+}

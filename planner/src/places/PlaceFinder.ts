@@ -1,0 +1,151 @@
+import {
+  metresBetween,
+  NEARBY_STOP_METRES,
+  type BoundingBox,
+  type ListedPlace,
+  type Place,
+  type Point,
+} from '@halto/contract';
+import { groupBy } from '../groupBy';
+import { PointIndex, StreetNames, type StreetNetwork } from '../streets';
+import type { Timetable } from '../timetable/layout';
+import {
+  houseListing,
+  listing,
+  poiEntry,
+  stopEntries,
+  streetEntry,
+  type Entry,
+  type Listing,
+} from './catalogue';
+import { TownLocator, type Gazetteer } from './gazetteer';
+import { mapPlace, UNNAMED_POINT } from './placeIds';
+import { typedPoint } from './text/query';
+import { TextSearch } from './TextSearch';
+
+export interface PlaceQuery extends Partial<Point> {
+  q: string;
+  kind?: Place['kind'];
+}
+
+const MAX_STOPS_IN_BOX = 200;
+/** How near each kind of thing must be to lend a map point its name. */
+const NAMING_METRES = { house: 50, poi: 50, street: 100 };
+const LANDMARK_METRES = 3000;
+
+/** Answers all that riders ask about places. It builds its indexes once, so make one and keep it. */
+export class PlaceFinder {
+  private readonly towns: TownLocator;
+  private readonly streetNames: StreetNames;
+  /** Busiest first. */
+  private readonly stops: Entry[];
+  private readonly pois: Entry[];
+  private readonly near: Record<'stops' | 'pois' | 'houses', PointIndex>;
+  private readonly text: TextSearch;
+
+  constructor(
+    private readonly gazetteer: Gazetteer,
+    timetable: Pick<Timetable, 'groups' | 'lines'>,
+    streets: StreetNetwork,
+  ) {
+    this.towns = new TownLocator(gazetteer);
+    this.streetNames = new StreetNames(streets);
+    this.stops = stopEntries(timetable, this.towns);
+    this.pois = gazetteer.pois.map(poiEntry);
+    this.near = {
+      stops: PointIndex.of(this.stops),
+      pois: PointIndex.of(this.pois),
+      houses: new PointIndex(gazetteer.houses),
+    };
+
+    const entries = [...this.stops, ...gazetteer.streets.map(streetEntry), ...this.pois];
+    this.text = new TextSearch(entries, gazetteer, this.stops.at(0));
+  }
+
+  search({ q, lat, lon, kind }: PlaceQuery): ListedPlace[] {
+    const position = lat === undefined || lon === undefined ? null : { lat, lon };
+    const point = typedPoint(q);
+    const rows = point
+      ? [this.nameOf(point)].filter(row => !kind || row.kind === kind)
+      : this.text.find(q, position, kind);
+
+    return this.toldApart(rows).map(row => seenFrom(position, row));
+  }
+
+  /** First the very point under the best name for it, then the stop there, if there is one. */
+  reverse(point: Point): ListedPlace[] {
+    const stops = this.near.stops.nearest(point, NAMING_METRES.street, 1);
+    return [this.nameOf(point), ...stops.map(({ index }) => this.stops[index].listing)].map(row =>
+      seenFrom(point, row),
+    );
+  }
+
+  nearbyStops(point: Point): ListedPlace[] {
+    return this.near.stops
+      .within(point, NEARBY_STOP_METRES)
+      .map(({ index }) => seenFrom(point, this.stops[index].listing));
+  }
+
+  stopsInBox(box: BoundingBox): ListedPlace[] {
+    return this.near.stops
+      .inBox(box)
+      .sort((a, b) => a - b)
+      .slice(0, MAX_STOPS_IN_BOX)
+      .map(index => seenFrom(null, this.stops[index].listing));
+  }
+
+  private nameOf(point: Point): Listing {
+    const [house] = this.near.houses.nearest(point, NAMING_METRES.house, 1);
+    if (house) {
+      const { name, category, locality } = houseListing(this.gazetteer, house.index);
+      return listing(mapPlace('address', name, point), category, locality);
+    }
+
+    const [poi] = this.near.pois.nearest(point, NAMING_METRES.poi, 1);
+    if (poi) {
+      const { name, category, locality } = this.pois[poi.index].listing;
+      return listing(mapPlace('poi', name, point), category, locality);
+    }
+
+    const street = this.streetNames.nearest(point, NAMING_METRES.street);
+    const [stop] = this.stopNamesNear(point, NEARBY_STOP_METRES, 1);
+    const name = street ?? (stop ? `Near ${stop}` : UNNAMED_POINT);
+    return listing(
+      mapPlace('address', name, point),
+      street ? 'Street' : 'Place',
+      this.towns.townAt(point),
+    );
+  }
+
+  /** Rows that would read alike, and streets in no known town, each get a nearby stop. */
+  private toldApart(rows: Listing[]): Listing[] {
+    const wording = (row: Listing): string => [row.name, row.category, row.locality].join('\n');
+    const alike = groupBy(rows, wording);
+    const taken = new Set<string>();
+
+    return rows.map(row => {
+      const count = alike.get(wording(row))?.length ?? 1;
+      if (count === 1 && (row.locality !== null || row.category !== 'Street')) return row;
+
+      const located = this.stopNamesNear(row, LANDMARK_METRES, count * 2)
+        .filter(stop => stop !== row.name)
+        .map(stop => ({
+          ...row,
+          locality: [`near ${stop}`, row.locality].filter(Boolean).join(', '),
+        }))
+        .find(candidate => !taken.has(wording(candidate)));
+      if (located) taken.add(wording(located));
+      return located ?? row;
+    });
+  }
+
+  private stopNamesNear(point: Point, maxMetres: number, count: number): string[] {
+    return this.near.stops
+      .nearest(point, maxMetres, count)
+      .map(({ index }) => this.stops[index].listing.name);
+  }
+}
+
+function seenFrom(position: Point | null, row: Listing): ListedPlace {
+  return { ...row, distanceMetres: position && Math.round(metresBetween(position, row)) };
+}

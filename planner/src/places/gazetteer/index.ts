@@ -1,0 +1,3 @@
+export { buildGazetteer } from './buildGazetteer';
+export * from './gazetteer';
+export { TownLocator } from './towns';

@@ -1,0 +1,50 @@
+import { pointSchema, type Point } from '@halto/contract';
+import { withoutStop, wordsOf } from './words';
+
+export interface AddressQuery {
+  /** In lower case and without spaces, as in "83a" or "12-14". */
+  houseNumber: string;
+  words: string[];
+}
+
+/** Far more than any name and its town have. */
+const MAX_WORDS = 12;
+const POSTCODE = /\b(\d{5}|\d\d-\d{3})\b/g;
+const HOUSE_NUMBER = /(?<![\d]|\b\p{L})\d{1,4}(?:\s?[a-z]|\s?[-–/]\s?\d{1,4})?(?![\p{L}\d])/giu;
+const DEGREES = String.raw`([-+]?\d{1,3}[.,]\d+)\s*°?\s*`;
+const COORDINATE = new RegExp(String.raw`^\(?${DEGREES}([ns])?[\s,;]+${DEGREES}([eow])?\)?$`, 'i');
+
+export function queryWords(text: string): string[] {
+  const words = wordsOf(text.replace(POSTCODE, ' '));
+  return (words.length > 0 ? words : wordsOf(text)).map(withoutStop).slice(0, MAX_WORDS);
+}
+
+/** The text read as an address, with its first or its last number as the house's. */
+export function addressQueries(text: string): AddressQuery[] {
+  const plain = text.replace(POSTCODE, ' ');
+  const numbers = [...plain.matchAll(HOUSE_NUMBER)];
+
+  return numbers
+    .filter((_, at) => at === 0 || at === numbers.length - 1)
+    .map(({ 0: number, index }) => ({
+      houseNumber: plainHouseNumber(number),
+      words: queryWords(`${plain.slice(0, index)} ${plain.slice(index + number.length)}`),
+    }));
+}
+
+export function plainHouseNumber(number: string): string {
+  return number.toLowerCase().replace(/\s/g, '').replace('–', '-');
+}
+
+/** Reads "49.41, 8.69", "49,41 8,69" and "49.41° N, 8.69° E". */
+export function typedPoint(text: string): Point | null {
+  const match = COORDINATE.exec(text.trim());
+  if (!match) return null;
+
+  const degrees = (number: string, side = ''): number =>
+    Number(number.replace(',', '.')) * (/[sw]/i.test(side) ? -1 : 1);
+  return (
+    pointSchema.safeParse({ lat: degrees(match[1], match[2]), lon: degrees(match[3], match[4]) })
+      .data ?? null
+  );
+}
