@@ -1,0 +1,1 @@
+export { departureBoard } from './departureBoard';

@@ -1,0 +1,88 @@
+import { CallState, type Position } from '../timetable/layout';
+import type { CallUpdate } from './matchCalls';
+import type { Prediction } from './message';
+import type { PlannedRun } from './plannedRun';
+
+// Beyond these, a prediction is a fault of the feed, such as a wrong date or milliseconds.
+export const LONGEST_DELAY_SECONDS = 12 * 3600;
+export const MOST_SECONDS_EARLY = 3600;
+
+/** One run's rows of the overlay. */
+export interface ExpectedCalls {
+  stop: ArrayLike<number>;
+  callState: ArrayLike<number>;
+  timings: ArrayLike<number>;
+}
+
+function ifBelievable(delay: number | null): number | null {
+  return delay !== null && delay > -MOST_SECONDS_EARLY && delay <= LONGEST_DELAY_SECONDS
+    ? delay
+    : null;
+}
+
+function delayOf(prediction: Prediction | null | undefined, plannedTime: number): number | null {
+  if (!prediction) return null;
+
+  const { time, delay } = prediction;
+  return ifBelievable(time === null ? null : time - plannedTime) ?? ifBelievable(delay);
+}
+
+/** Makes the times rise. A time that the feed stated outranks one that was carried or planned. */
+function repair(timings: number[], stated: boolean[]): void {
+  let floor = -Infinity;
+  for (let event = 0; event < timings.length; event++) {
+    if (stated[event]) floor = timings[event] = Math.max(floor, timings[event]);
+  }
+
+  let ceiling = Infinity;
+  for (let event = timings.length - 1; event >= 0; event--) {
+    if (stated[event]) ceiling = timings[event];
+    else timings[event] = Math.min(ceiling, timings[event]);
+  }
+
+  for (let event = 1; event < timings.length; event++) {
+    timings[event] = Math.max(timings[event - 1], timings[event]);
+  }
+}
+
+/** Carries each delay forward to the next prediction, over skipped stops, until NO_DATA. */
+export function expectedCalls(
+  planned: PlannedRun,
+  calls: Map<Position, CallUpdate>,
+  runDelay: number | null,
+): ExpectedCalls {
+  const stop: number[] = [];
+  const callState: number[] = [];
+  const timings: number[] = [];
+  const stated: boolean[] = [];
+  let delay = ifBelievable(runDelay);
+
+  function addEvent(statedDelay: number | null, liveBit: number): number {
+    delay = statedDelay ?? delay;
+    timings.push(planned.timings[timings.length] + (delay ?? 0));
+    stated.push(statedDelay !== null);
+    return delay === null ? 0 : liveBit;
+  }
+
+  for (let position = 0; position < planned.stops.length; position++) {
+    const call = calls.get(position);
+    const status = call?.update.status;
+    const predicted = status === 'calling' ? call?.update : undefined;
+    const arrival = delayOf(predicted?.arrival, planned.start + planned.timings[2 * position]);
+    const departure = delayOf(
+      predicted?.departure,
+      planned.start + planned.timings[2 * position + 1],
+    );
+
+    // With nothing else known, a vehicle that leaves late is taken to arrive late too.
+    delay = status === 'noData' ? null : (delay ?? departure);
+
+    const live =
+      addEvent(arrival, CallState.liveArrival) | addEvent(departure, CallState.liveDeparture);
+    callState.push(status === 'skipped' ? live | CallState.skipped : live);
+    stop.push(call?.stop ?? planned.stops[position]);
+  }
+
+  repair(timings, stated);
+  return { stop, callState, timings };
+}
