@@ -1,1 +1,2 @@
-export {};
+export * from './products';
+export * from './validity';

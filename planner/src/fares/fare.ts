@@ -1,0 +1,58 @@
+import type { Fare } from '@halto/contract';
+import type { StopIndex, Timetable } from '../timetable/layout';
+import { priceLevel } from './prices';
+import type { Tariff } from './tariff';
+
+export interface ZoneSpan {
+  tariffZoneFrom: string;
+  tariffZoneTo: string;
+  /** Each zone once, in the order in which they are reached. */
+  zones: string[];
+}
+
+/** Takes the zone of each stop on the way. Null with no stop, or one outside the tariff area. */
+export function zonesTouched(
+  tariff: Tariff,
+  stopZones: readonly (string | null)[],
+): ZoneSpan | null {
+  const zones: string[] = [];
+  let last: string | null = null;
+
+  for (const zone of stopZones) {
+    if (zone === null) return null;
+    if (zone === last) continue;
+    if (!tariff.zones.includes(zone)) return null;
+
+    if (!zones.includes(zone)) zones.push(zone);
+    last = zone;
+  }
+  return last === null ? null : { tariffZoneFrom: zones[0], tariffZoneTo: last, zones };
+}
+
+/** The cheapest ticket for one passenger. Each ride is its stops, from boarding to alighting. */
+export function fareFor(
+  tariff: Tariff | null,
+  timetable: Timetable,
+  rides: readonly (readonly StopIndex[])[],
+): Fare | null {
+  if (!tariff) return null;
+
+  const span = zonesTouched(
+    tariff,
+    rides.flatMap(ride => ride.map(stop => timetable.stops[stop].zone)),
+  );
+  if (!span) return null;
+
+  const { tariffZoneFrom, tariffZoneTo, zones } = span;
+  const fares = tariff.products
+    .filter(product => product.groupSize === null)
+    .map(product => ({
+      tariffZoneFrom,
+      tariffZoneTo,
+      productName: product.name,
+      currency: tariff.currency,
+      validity: product.validity,
+      ...priceLevel(product, zones.length),
+    }));
+  return fares.sort((a, b) => a.priceCents - b.priceCents).at(0) ?? null;
+}

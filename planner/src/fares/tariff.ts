@@ -1,0 +1,96 @@
+import { MAX_TICKET_PASSENGERS, type Validity } from '@halto/contract';
+import { z } from 'zod';
+
+export const SMALLEST_GROUP = 2;
+
+const MOST_CENTS = 100_000_000;
+const MOST_VALID_MINUTES = 31 * 24 * 60;
+
+export interface Product {
+  code: string;
+  name: string;
+  validity: Validity;
+  /** The price levels. The last one also covers any more zones. */
+  centsByZonesTouched: number[];
+  /** How many passengers one price covers. Null when each pays the price. */
+  groupSize: number | null;
+}
+
+/** Plain data, so that it can be handed to worker threads. */
+export interface Tariff {
+  currency: string;
+  /** The tariff area. */
+  zones: string[];
+  products: Product[];
+  monthly: { name: string; cents: number } | null;
+}
+
+const name = z.string().trim().normalize().min(1, 'It is empty').max(80);
+const cents = z.int('It must be a whole number of cents, such as 280').min(1).max(MOST_CENTS);
+
+/** Zones are often numbers, which people and GIS tools write without quotes. */
+export const zoneNameSchema = z
+  .union([z.string(), z.number()], 'It must be the name or number of a zone')
+  .transform(String)
+  .pipe(name);
+
+const timeOfDay = z
+  .string()
+  .trim()
+  .regex(/^(([01]?\d|2[0-3]):[0-5]\d|24:00)(:00)?$/, 'It must be a time of day, such as 03:00')
+  .transform(time => {
+    const [hour, minute] = time.split(':');
+    return `${String(Number(hour) % 24).padStart(2, '0')}:${minute}`;
+  });
+
+const productSchema = z
+  .strictObject({
+    code: z
+      .string()
+      .trim()
+      .regex(/^[\w-]{1,40}$/, 'It must be up to 40 letters, digits, - or _'),
+    name,
+    validMinutes: z.int().min(1).max(MOST_VALID_MINUTES).nullish(),
+    validUntil: timeOfDay.nullish(),
+    centsByZonesTouched: z
+      .array(cents)
+      .min(1, 'It needs at least one price')
+      .max(100)
+      .refine(neverFalls, 'More zones must not cost less than fewer'),
+    groupSize: z.int().min(SMALLEST_GROUP).max(MAX_TICKET_PASSENGERS).nullable().default(null),
+  })
+  .transform(({ validMinutes: minutes, validUntil: until, ...product }, context): Product => {
+    if (minutes && !until) return { ...product, validity: { minutes } };
+    if (until && !minutes) return { ...product, validity: { until } };
+
+    context.addIssue('It needs either validMinutes or validUntil');
+    return z.NEVER;
+  });
+
+export const tariffSchema: z.ZodType<Tariff> = z
+  .strictObject({
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, 'It must be a code such as EUR'),
+    zones: z.array(zoneNameSchema).max(5000).default([]),
+    products: z
+      .array(productSchema)
+      .max(20)
+      .refine(haveOwnCodes, 'Each product needs a code of its own')
+      .default([]),
+    monthly: z.strictObject({ name, cents }).nullable().default(null),
+  })
+  .refine(tariff => tariff.products.length === 0 || tariff.zones.length > 0, {
+    path: ['zones'],
+    error: 'It must list the zones in which the products are valid',
+  });
+
+function neverFalls(prices: number[]): boolean {
+  return prices.slice(1).every((price, before) => price >= prices[before]);
+}
+
+function haveOwnCodes(products: Product[]): boolean {
+  return new Set(products.map(product => product.code)).size === products.length;
+}
