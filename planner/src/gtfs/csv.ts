@@ -57,6 +57,9 @@ export class CsvReader {
     if (!oneRowPerLine || rows.length === 0) return this.readLineByLine(text, atEnd);
 
     for (const cells of rows) this.listener.row(cells, this.line++);
+
+    // papaparse's closures would keep the rows alive until a full collection, which doubles the time.
+    rows.length = 0;
     return '';
   }
 

@@ -101,11 +101,8 @@ export class Field {
 
   /** Days since 1970. */
   date(): number {
-    const [, year, month, day] = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(this.text()) ?? [];
-    const date = new Date(`${year}-${month}-${day}T00:00:00Z`);
-    return date.getUTCDate() === Number(day)
-      ? date.getTime() / 1000 / DAY_SECONDS
-      : this.refuse('is not a date such as 20270131');
+    const day = dayOf(this.text());
+    return Number.isNaN(day) ? this.refuse('is not a date such as 20270131') : day;
   }
 
   ignore(fault: string): void {
@@ -129,7 +126,7 @@ function sixtieths(text: string, colon: number): number {
 }
 
 /** `H:MM:SS` or `H:MM`, else NaN. No regular expression: a large feed has ten million times. */
-function secondsOf(text: string): number {
+export function secondsOf(text: string): number {
   let hours = digit(text, 0);
   let at = 1;
   while (at < text.length && text.charCodeAt(at) !== COLON) hours = hours * 10 + digit(text, at++);
@@ -137,4 +134,11 @@ function secondsOf(text: string): number {
   const rest = text.length - at;
   if (rest !== 3 && rest !== 6) return NaN;
   return hours * 3600 + sixtieths(text, at) * 60 + (rest === 6 ? sixtieths(text, at + 3) : 0);
+}
+
+/** `YYYYMMDD` or `YYYY-MM-DD` as days since 1970, else NaN. */
+export function dayOf(text: string): number {
+  const [, year, month, day] = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(text) ?? [];
+  const date = new Date(`${year}-${month}-${day}T00:00:00Z`);
+  return date.getUTCDate() === Number(day) ? date.getTime() / 1000 / DAY_SECONDS : NaN;
 }

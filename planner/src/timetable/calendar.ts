@@ -1,7 +1,8 @@
 import { RegionFileError } from '../errors';
 import { daysOf, type FeedService } from '../gtfs';
 import { serviceDayStart, type Calendar, type Day, type ServiceIndex } from './layout';
-import { groupBy, remembered } from './lists';
+import { groupBy } from '../groupBy';
+import { remembered } from './lists';
 
 const MOST_BITS = 2 ** 31;
 

@@ -8,7 +8,8 @@ import {
   type RunIndex,
   type Stop,
 } from './layout';
-import { groupBy, remembered } from './lists';
+import { groupBy } from '../groupBy';
+import { remembered } from './lists';
 import type { DraftRun } from './patterns';
 import { endOf } from './runs';
 

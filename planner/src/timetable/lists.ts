@@ -5,15 +5,6 @@ export function firstsOf(lengths: ArrayLike<number>): Int32Array {
   return firsts;
 }
 
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) remembered(groups, keyOf(item), () => []).push(item);
-  return groups;
-}
-
 export function remembered<Key, Value>(
   known: Map<Key, Value>,
   key: Key,
@@ -23,3 +14,4 @@ export function remembered<Key, Value>(
   if (value === undefined) known.set(key, (value = make()));
   return value;
 }
+export { groupBy } from '../groupBy';

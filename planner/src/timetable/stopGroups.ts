@@ -1,7 +1,8 @@
 import { metresBetween } from '@halto/contract';
 import type { Feed, FeedStop } from '../gtfs';
 import { NONE, type Stop, type StopGroup, type StopIndex } from './layout';
-import { groupBy, remembered } from './lists';
+import { groupBy } from '../groupBy';
+import { remembered } from './lists';
 
 const NAMESAKE_METRES = 300;
 const METRES_PER_DEGREE_NORTH = 111_000;

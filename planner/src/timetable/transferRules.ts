@@ -1,6 +1,6 @@
 import type { FeedTransfer, TransferEnd } from '../gtfs';
 import { NONE, type TransferRule, type TransferSide } from './layout';
-import { groupBy } from './lists';
+import { groupBy } from '../groupBy';
 import type { NumberedFeed } from './numbering';
 
 export function transferRulesOf(feed: NumberedFeed): TransferRule[] {

@@ -1,0 +1,109 @@
+import { basename } from 'node:path';
+import type { Point } from '@halto/contract';
+import { RegionFileError } from '../errors';
+import { zoneAt, zonesSchema } from '../fares/zones';
+import { createSkipLog, readFeed, type Credit, type Feed } from '../gtfs';
+import { readOsm, type OsmMap } from '../osm';
+import { buildGazetteer, type Gazetteer } from '../places/gazetteer';
+import type { StreetNetwork } from '../streets';
+import { buildTimetable, mainFeed } from '../timetable/buildTimetable';
+import { joinStreets } from '../timetable/footpaths';
+import type { StopGroup, Timetable } from '../timetable/layout';
+import { codeFingerprint } from './codeFingerprint';
+import type { RegionFolder } from './folder';
+import { readJsonFile } from './jsonFile';
+import { describeSkipped, reportOn, type FeedReport } from './report';
+
+/** All that comes from a region's feeds, map and zones. */
+export interface CompiledRegion {
+  /** That of the main feed's agency, unless region.json gives one. */
+  name: string;
+  centre: Point;
+  credits: Credit[];
+  feeds: FeedReport[];
+  mapFile: string | null;
+  timetable: Timetable;
+  streets: StreetNetwork;
+  gazetteer: Gazetteer;
+}
+
+export type Progress = (step: string) => void;
+
+const MAP_CREDIT: Credit = {
+  name: '© OpenStreetMap contributors',
+  url: 'https://www.openstreetmap.org/copyright',
+};
+
+/** Changes whenever `compileRegion` might make something else of the same files. */
+export function compilerVersion(): string {
+  return codeFingerprint(import.meta.url);
+}
+
+export async function compileRegion(
+  folder: RegionFolder,
+  onProgress: Progress,
+): Promise<CompiledRegion> {
+  const zones = folder.zones === null ? null : await readJsonFile(folder.zones, zonesSchema);
+  const { name, credits, feeds, timetable } = await compileFeeds(folder, onProgress);
+  if (zones) for (const stop of timetable.stops) stop.zone ??= zoneAt(zones, stop);
+
+  let map: OsmMap | null = null;
+  if (folder.map !== null) {
+    onProgress(`Reading ${basename(folder.map)}`);
+    map = await readOsm(folder.map);
+    credits.push(MAP_CREDIT);
+  }
+
+  onProgress('Finding the walks between stops');
+  return {
+    name,
+    credits,
+    feeds,
+    mapFile: folder.map && basename(folder.map),
+    centre: centreOf(timetable.groups),
+    ...joinStreets(timetable, map),
+    gazetteer: buildGazetteer(map),
+  };
+}
+
+/** A function of its own, so that the feeds' rows are freed before the map is read. */
+async function compileFeeds(
+  folder: RegionFolder,
+  onProgress: Progress,
+): Promise<Pick<CompiledRegion, 'name' | 'credits' | 'feeds' | 'timetable'>> {
+  const feeds: Feed[] = [];
+  const reports: FeedReport[] = [];
+
+  for (const { id, path } of folder.feeds) {
+    onProgress(`Reading ${basename(path)}`);
+    const { skip, skipped } = createSkipLog();
+    const feed = await readFeed(id, path, skip);
+    feeds.push(feed);
+    reports.push(reportOn(basename(path), feed, skipped));
+  }
+
+  onProgress('Building the timetable');
+  const timetable = buildTimetable(feeds);
+  if (timetable.runs.start.length === 0) {
+    const summary = `No trip in ${reports.map(report => report.zip).join(' or ')} has both fixed times and a day on which it runs.`;
+    throw new RegionFileError([summary, ...reports.flatMap(describeSkipped)].join('\n'));
+  }
+
+  const main = mainFeed(feeds);
+  const credits = feeds
+    .flatMap(feed => [...feed.agencies, ...feed.publishers])
+    .map(({ name, url }) => ({ name, url }));
+  return { name: main.agencies[0].name || main.id, credits, feeds: reports, timetable };
+}
+
+/** The median of all calls, which a few long-distance stops cannot pull out of town. */
+function centreOf(groups: StopGroup[]): Point {
+  const allCalls = groups.reduce((sum, group) => sum + group.callCount, 0);
+
+  const median = (axis: 'lat' | 'lon'): number => {
+    const sorted = groups.toSorted((a, b) => a[axis] - b[axis]);
+    let calls = 0;
+    return (sorted.find(group => (calls += group.callCount) >= allCalls / 2) ?? sorted[0])[axis];
+  };
+  return { lat: median('lat'), lon: median('lon') };
+}

@@ -1,0 +1,3 @@
+export type { RegionConfig } from './config';
+export { describeRegion } from './describeRegion';
+export { loadRegion, type LoadedRegion } from './loadRegion';

@@ -1,0 +1,36 @@
+import type { Feed, Skipped } from '../gtfs';
+
+/** What was found in one feed, and what was left out. */
+export interface FeedReport {
+  zip: string;
+  stops: number;
+  routes: number;
+  trips: number;
+  stopTimes: number;
+  skipped: Skipped[];
+}
+
+export function reportOn(zip: string, feed: Feed, skipped: Skipped[]): FeedReport {
+  const trips = [...feed.trips.values()].filter(trip => trip.callCount > 0);
+
+  return {
+    zip,
+    stops: feed.stops.filter(stop => !stop.isStation).length,
+    routes: feed.routes.size,
+    trips: trips.length,
+    stopTimes: trips.reduce((sum, trip) => sum + trip.callCount, 0),
+    skipped,
+  };
+}
+
+export function describeSkipped({ zip, skipped }: FeedReport): string[] {
+  return skipped.flatMap(({ file, reason, count, examples }) => {
+    const lines = examples.map(
+      ({ line, value }) =>
+        `${zip}, ${file} line ${line}: ${reason}${value && ` (${JSON.stringify(value)})`}`,
+    );
+    return count > examples.length
+      ? [...lines, `${zip}, ${file}: ${count} such rows in all`]
+      : lines;
+  });
+}

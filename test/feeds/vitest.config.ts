@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+const IMPORT_TIMEOUT_MS = 300_000;
+
+export default defineConfig({
+  test: {
+    setupFiles: ['test/seedProperties.ts'],
+    include: ['test/feeds/*.test.ts'],
+    // Each file may hold a whole region in memory.
+    maxWorkers: 2,
+    testTimeout: IMPORT_TIMEOUT_MS,
+    hookTimeout: IMPORT_TIMEOUT_MS,
+  },
+});
