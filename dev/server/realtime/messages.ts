@@ -1,0 +1,60 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
+import bindings, { type transit_realtime as Wire } from 'gtfs-realtime-bindings';
+import type { Call } from '../../demo-region/network/courses';
+import type { Incident, NOTICES } from './incidents';
+import { timeInto, type Run } from './runs';
+
+const { FeedMessage, TripDescriptor, TripUpdate } = bindings.transit_realtime;
+const { CANCELED } = TripDescriptor.ScheduleRelationship;
+const { SKIPPED } = TripUpdate.StopTimeUpdate.ScheduleRelationship;
+
+function stopUpdate(run: Run, call: Call, incident: Incident): Wire.TripUpdate.IStopTimeUpdate {
+  const { delayMinutes, newPlatform, skippedStop } = incident;
+  const { stop } = call.platform;
+  if (stop.id === skippedStop)
+    return { stopSequence: call.sequence, scheduleRelationship: SKIPPED };
+
+  return {
+    stopSequence: call.sequence,
+    arrival: { time: getUnixTime(timeInto(run, call.arrival + delayMinutes)) },
+    departure: { time: getUnixTime(timeInto(run, call.departure + delayMinutes)) },
+    ...(stop.id === newPlatform?.stop
+      ? { stopTimeProperties: { assignedStopId: `${stop.id}:${newPlatform.code}` } }
+      : { stopId: call.platform.id }),
+  };
+}
+
+export function tripUpdateEntity(run: Run, incident: Incident): Wire.IFeedEntity {
+  const { id, course } = run.trip;
+  const trip = { tripId: id, startDate: run.date };
+
+  return {
+    id: `${id}@${run.date}`,
+    tripUpdate: incident.cancelled
+      ? { trip: { ...trip, scheduleRelationship: CANCELED } }
+      : { trip, stopTimeUpdate: course.calls.map(call => stopUpdate(run, call, incident)) },
+  };
+}
+
+export function alertEntity({
+  id,
+  title,
+  text,
+  about,
+}: (typeof NOTICES)[number]): Wire.IFeedEntity {
+  return {
+    id,
+    alert: {
+      informedEntity: [about],
+      headerText: { translation: [{ text: title, language: 'en' }] },
+      descriptionText: { translation: [{ text, language: 'en' }] },
+    },
+  };
+}
+
+export function feedResponse(entity: Wire.IFeedEntity[], now: Date): Response {
+  const header = { gtfsRealtimeVersion: '2.0', timestamp: getUnixTime(now) };
+  const bytes = new Uint8Array(FeedMessage.encode({ header, entity }).finish());
+
+  return new Response(bytes, { headers: { 'content-type': 'application/x-protobuf' } });
+}

@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import type { FeedHealth } from '@halto/contract';
+import {
+  isSilent,
+  LiveMessageError,
+  SILENT_AFTER_MINUTES,
+  type LiveFeed,
+  type RegionConfig,
+} from '@halto/planner';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import type { Services } from '../../feature';
+import { download, DownloadError } from '../../feeds/download';
+import type { MessageReader } from './MessageReader';
+
+const LIMITS = { maxBytes: 32 * 1024 * 1024, timeoutMs: 10_000 };
+const SILENCE = `Its last message is more than ${SILENT_AFTER_MINUTES} minutes old.`;
+
+/** One address that serves GTFS-Realtime. */
+export class LiveSource {
+  /** A failed poll leaves it in place, and it expires by its own timestamp. */
+  latest: LiveFeed | null = null;
+  private latestDigest = '';
+  private problem: string | null = 'It has not answered yet.';
+
+  constructor(
+    private readonly id: string,
+    private readonly config: RegionConfig['realtime'][number],
+    private readonly parts: Pick<Services, 'clock' | 'log'> & { reader: MessageReader },
+  ) {}
+
+  async poll(signal: AbortSignal): Promise<void> {
+    try {
+      await this.fetchMessage(signal);
+      this.problem = null;
+    } catch (error) {
+      const isFeedsFault = error instanceof DownloadError || error instanceof LiveMessageError;
+      if (signal.aborted || !isFeedsFault) throw error;
+
+      // The error's cause stays out of the log, since it can quote an address with a key in it.
+      const problem = error.message;
+      if (problem !== this.problem)
+        this.parts.log.warn({ feed: this.id, problem }, 'A live feed failed');
+      this.problem = problem;
+    }
+  }
+
+  health(): FeedHealth {
+    const { latest } = this;
+    const problem =
+      this.problem ?? (latest && isSilent(latest, this.parts.clock.now()) ? SILENCE : null);
+
+    return {
+      id: this.id,
+      kind: 'realtime',
+      up: problem === null,
+      updatedAt: latest && fromUnixTime(latest.time).toISOString(),
+      matchedShare: latest?.matchedShare ?? null,
+      problem,
+    };
+  }
+
+  private async fetchMessage(signal: AbortSignal): Promise<void> {
+    const { feed, url, headers } = this.config;
+    const bytes = await download(url, { ...LIMITS, headers, signal });
+
+    // The same message again is no news, so a frozen feed falls silent even without a timestamp.
+    const digest = createHash('sha256').update(bytes).digest('hex');
+    if (digest === this.latestDigest) return;
+
+    this.latest = await this.parts.reader.read({ feed, bytes, receivedAt: this.parts.clock.now() });
+    this.latestDigest = digest;
+  }
+}

@@ -1,0 +1,63 @@
+import { LiveMessageError, type LiveFeed, type LoadedRegion } from '@halto/planner';
+import { Piscina } from 'piscina';
+import type { Log } from '../../log';
+import { workerEntry } from '../../workerEntry';
+
+export interface ReadRequest {
+  feed: string;
+  bytes: Uint8Array;
+  receivedAt: Date;
+}
+
+/** An error loses its class between threads, so a refusal comes back as its sentence. */
+export type ReadAnswer = { feed: LiveFeed } | { refusal: string };
+
+const HEAP_LIMIT_MB = 1024;
+const TIME_LIMIT_MS = 60_000;
+
+/** Reads messages on a thread of its own, so that a huge one holds up no request. */
+export class MessageReader {
+  private readonly thread: Piscina<ReadRequest, ReadAnswer>;
+  private closed = false;
+
+  constructor(
+    timetable: LoadedRegion['timetable'],
+    private readonly log: Log,
+  ) {
+    this.thread = new Piscina({
+      ...workerEntry('liveWorker'),
+      name: 'read',
+      workerData: timetable,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: Infinity,
+      resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
+    });
+    this.thread.on('error', error => this.report(error));
+  }
+
+  /** Throws `LiveMessageError`. */
+  async read(request: ReadRequest): Promise<LiveFeed> {
+    const answer = await this.thread
+      .run(request, { signal: AbortSignal.timeout(TIME_LIMIT_MS) })
+      .catch((cause: unknown) => {
+        this.report(cause);
+        throw new LiveMessageError(
+          'Its message could not be read within the limits of time and memory.',
+          { cause },
+        );
+      });
+
+    if ('refusal' in answer) throw new LiveMessageError(answer.refusal);
+    return answer.feed;
+  }
+
+  close(): Promise<void> {
+    this.closed = true;
+    return this.thread.destroy();
+  }
+
+  private report(error: unknown): void {
+    if (!this.closed) this.log.error({ err: error }, 'The thread that reads live feeds failed');
+  }
+}
