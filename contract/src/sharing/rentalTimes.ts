@@ -1,0 +1,102 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+import { instantSchema } from '../basics';
+
+export const rentalTimesSchema = z.object({ pickUpAt: instantSchema, returnAt: instantSchema });
+export type RentalTimes = z.infer<typeof rentalTimesSchema>;
+
+export const rentalLimitsSchema = z.object({
+  /** Divides an hour. */
+  gridMinutes: z.int().positive(),
+  minMinutes: z.int().positive(),
+  maxDays: z.int().positive(),
+  daysAhead: z.int().positive(),
+});
+export type RentalLimits = z.infer<typeof rentalLimitsSchema>;
+
+function onGrid(time: number, limits: RentalLimits, round: (steps: number) => number): Date {
+  const step = limits.gridMinutes * millisecondsInMinute;
+  return new Date(round(time / step) * step);
+}
+
+export function nextOnGrid(instant: Date, limits: RentalLimits): Date {
+  return onGrid(instant.getTime(), limits, Math.ceil);
+}
+
+export function rentalMinutes({ pickUpAt, returnAt }: RentalTimes): number {
+  return (Date.parse(returnAt) - Date.parse(pickUpAt)) / millisecondsInMinute;
+}
+
+export interface AllowedTimes {
+  earliest: Date;
+  latest: Date;
+}
+
+/** The step that has begun can still be booked, so a rider at the car need not wait. */
+export function allowedPickUps(limits: RentalLimits, now: Date): AllowedTimes {
+  return {
+    earliest: onGrid(now.getTime(), limits, Math.floor),
+    latest: onGrid(now.getTime() + limits.daysAhead * millisecondsInDay, limits, Math.floor),
+  };
+}
+
+export function allowedReturns(limits: RentalLimits, pickUp: Date): AllowedTimes {
+  const start = pickUp.getTime();
+  return {
+    earliest: onGrid(start + limits.minMinutes * millisecondsInMinute, limits, Math.ceil),
+    latest: onGrid(start + limits.maxDays * millisecondsInDay, limits, Math.floor),
+  };
+}
+
+const USUAL_RENTAL_MS = 120 * millisecondsInMinute;
+
+/** The bookable times nearest to a wish. A pick-up that has to move takes the return with it. */
+export function fitRentalTimes(
+  wish: Partial<RentalTimes>,
+  limits: RentalLimits,
+  now: Date,
+): RentalTimes {
+  const fit = (time: number, { earliest, latest }: AllowedTimes): Date =>
+    onGrid(Math.min(Math.max(time, earliest.getTime()), latest.getTime()), limits, Math.ceil);
+
+  const wishedPickUp = wish.pickUpAt ? Date.parse(wish.pickUpAt) : now.getTime();
+  const length = wish.returnAt ? Date.parse(wish.returnAt) - wishedPickUp : USUAL_RENTAL_MS;
+
+  const pickUp = fit(wishedPickUp, allowedPickUps(limits, now));
+  const back = fit(pickUp.getTime() + length, allowedReturns(limits, pickUp));
+  return { pickUpAt: pickUp.toISOString(), returnAt: back.toISOString() };
+}
+
+function gridProblem(instant: Date, limits: RentalLimits): string | null {
+  return nextOnGrid(instant, limits) > instant
+    ? `Choose times in steps of ${limits.gridMinutes} minutes.`
+    : null;
+}
+
+function days(count: number): string {
+  return count === 1 ? 'one day' : `${count} days`;
+}
+
+export function returnTimeProblem(times: RentalTimes, limits: RentalLimits): string | null {
+  const back = new Date(times.returnAt);
+  const { earliest, latest } = allowedReturns(limits, new Date(times.pickUpAt));
+
+  if (rentalMinutes(times) <= 0) return 'The return must be after the pick-up.';
+  if (back < earliest) return `A booking lasts at least ${limits.minMinutes} minutes.`;
+  if (back > latest) return `A booking lasts at most ${days(limits.maxDays)}.`;
+  return gridProblem(back, limits);
+}
+
+/** Why these times cannot be booked, in a rider's words, or null if they can. */
+export function rentalTimesProblem(
+  times: RentalTimes,
+  limits: RentalLimits,
+  now: Date,
+): string | null {
+  const pickUp = new Date(times.pickUpAt);
+  const { earliest, latest } = allowedPickUps(limits, now);
+
+  if (pickUp < earliest) return 'This pick-up time has passed. Choose a later one.';
+  if (pickUp > latest) return `Cars can be booked up to ${days(limits.daysAhead)} ahead.`;
+  return gridProblem(pickUp, limits) ?? returnTimeProblem(times, limits);
+}
