@@ -45,7 +45,6 @@ await runCommand(async () => {
   const demo = options.region === undefined;
   const regionDir = options.region ?? (await mkdtemp(join(tmpdir(), 'halto-demo-')));
   if (demo) await writeDemoRegion(regionDir, new Date(options.now ?? Date.now()));
-  else console.log(`Loading ${regionDir}…`);
 
   const stack = await startStack({
     databaseUrl,

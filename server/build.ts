@@ -11,11 +11,7 @@ const libraries = [contract, planner, server]
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: {
-    main: 'src/main.ts',
-    plannerWorker: 'src/plannerWorker.ts',
-    importRegion: 'src/importRegion.ts',
-  },
+  entryPoints: ['src/main.ts', 'src/importRegion.ts', 'src/*Worker.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -53,7 +53,10 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const control = await listenEarly(options.controlPort);
   const [page, region, inbox] = await Promise.all([
     options.serveApp({ apiUrl: api.url, controlUrl: control.url }),
-    loadRegion(regionDir, { cacheDir: options.settings.CACHE_DIR || DEFAULT_CACHE_DIR }),
+    loadRegion(regionDir, {
+      cacheDir: options.settings.CACHE_DIR || DEFAULT_CACHE_DIR,
+      onProgress: demo ? undefined : console.log,
+    }),
     startInbox(clock),
     migrateDatabase(databaseUrl),
   ]);

@@ -13,7 +13,10 @@ await runCommand(async () => {
   const log = createLog(settings.logLevel);
 
   await migrateDatabase(settings.databaseUrl);
-  const region = await loadRegion(settings.regionDir, { cacheDir: settings.cacheDir });
+  const region = await loadRegion(settings.regionDir, {
+    cacheDir: settings.cacheDir,
+    onProgress: step => log.info(step),
+  });
 
   const app = await createApp({ settings, region, log, clock: systemClock, paymentProvider: null });
   const jobs = await runJobs(app.jobs);

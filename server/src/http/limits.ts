@@ -21,7 +21,9 @@ export function limitRate(callsPerMinute: number): MiddlewareHandler<HttpEnviron
 
 export const limitBody = bodyLimit({
   maxSize: MAX_BODY_KILOBYTES * 1024,
-  onError() {
+  onError(context) {
+    // The rest of the body is never read, so the connection cannot carry another request.
+    context.header('Connection', 'close');
     throw new ApiError(413, 'too_large', `A request may hold at most ${MAX_BODY_KILOBYTES} kB.`);
   },
 });
