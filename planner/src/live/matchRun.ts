@@ -16,6 +16,7 @@ import type { TripReference, TripUpdate } from './message';
 const PAST_WEIGHT = 3;
 /** How far a run of frequencies.txt without exact times may start from its nominal time. */
 const HEADWAY_TOLERANCE_SECONDS = 1800;
+const FURTHEST_PREDICTION_SECONDS = 30 * DAY_SECONDS;
 
 /** The one with the lowest cost. A tie is no answer, since a guess would mislead riders. */
 function clearBest<Item>(items: readonly Item[], costOf: (item: Item) => number): Item | null {
@@ -76,19 +77,20 @@ function distanceInTime(timetable: Timetable, { run, day }: DatedRun, time: numb
   return distance < DAY_SECONDS ? distance : Infinity;
 }
 
-function firstPredictedTime({ stops }: TripUpdate): number | null {
+/** When the run is under way, going by its first believable prediction, else by the feed's clock. */
+function timeOfUpdate({ stops }: TripUpdate, feedTime: number): number {
   for (const { arrival, departure } of stops) {
     const time = arrival?.time ?? departure?.time;
-    if (time) return time;
+    if (time && Math.abs(time - feedTime) < FURTHEST_PREDICTION_SECONDS) return time;
   }
-  return null;
+  return feedTime;
 }
 
 /** The run and service day that an update is about. Without a date, the one nearest in time. */
 export function matchRun(index: FeedIndex, update: TripUpdate, feedTime: number): DatedRun | null {
   const { timetable } = index;
   const { calendar, runs } = timetable;
-  const time = firstPredictedTime(update) ?? feedTime;
+  const time = timeOfUpdate(update, feedTime);
 
   const candidates = referredRuns(index, update.trip).flatMap(run => {
     const givenDay = referredDay(timetable, update.trip, run);

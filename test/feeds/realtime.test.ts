@@ -1,0 +1,80 @@
+import { readFile } from 'node:fs/promises';
+import {
+  decodeLiveMessage,
+  departureBoard,
+  FeedIndex,
+  readLiveFeed,
+  SnapshotBuilder,
+} from '@halto/planner';
+import bindings from 'gtfs-realtime-bindings';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { dataPath, loadRealRegion } from './realData';
+
+const { FeedMessage } = bindings.transit_realtime;
+
+describe('the Caltrain capture', () => {
+  const now = new Date('2023-11-08T01:05:40Z');
+  let timetable;
+  let bytes;
+
+  const read = message => readLiveFeed(new FeedIndex(timetable, 'caltrain'), message, now);
+
+  beforeAll(async () => {
+    ({ timetable } = await loadRealRegion('samples/realtime-caltrain'));
+    bytes = await readFile(dataPath('samples/realtime-caltrain/trip-updates.pb'));
+  });
+
+  test('matches 19 of 19 runs', () => {
+    const { rows, matchedShare } = read(bytes);
+    expect([rows.run.length, matchedShare]).toEqual([19, 1]);
+  });
+
+  test('puts each predicted departure on its board at the time that the feed gives', () => {
+    const live = new SnapshotBuilder().build([read(bytes)], now);
+    const predictions = FeedMessage.decode(bytes)
+      .entity.flatMap(({ tripUpdate }) =>
+        tripUpdate!.stopTimeUpdate!.slice(0, -1).map(({ stopId, departure }) => ({
+          tripId: `caltrain:${tripUpdate!.trip.tripId}`,
+          stopId: `caltrain:${stopId}`,
+          time: new Date(Number(departure?.time ?? 0) * 1000),
+        })),
+      )
+      .filter(({ time }) => time >= now);
+
+    expect(predictions.length).toBeGreaterThan(150);
+    for (const { tripId, stopId, time } of predictions) {
+      const { departures } = departureBoard(timetable, stopId, now, { now, live });
+      expect(departures.find(row => row.tripId === tripId)?.liveDep, `${tripId} at ${stopId}`).toBe(
+        time.toISOString(),
+      );
+    }
+  });
+
+  test.each(['tripId', 'startDate', 'stopSequence', 'stopId'])(
+    'gives the same times without %s',
+    field => {
+      const message = FeedMessage.decode(bytes);
+      for (const { tripUpdate } of message.entity) {
+        for (const part of [tripUpdate!.trip, ...tripUpdate!.stopTimeUpdate!])
+          Reflect.deleteProperty(part, field);
+      }
+      expect(read(FeedMessage.encode(message).finish()).rows).toEqual(read(bytes).rows);
+    },
+  );
+});
+
+test("Brest's 12 notices decode with no timetable", async () => {
+  const { alerts } = decodeLiveMessage(await readFile(dataPath('samples/alerts-brest.pb')));
+
+  expect(alerts).toHaveLength(12);
+  expect(alerts.some(({ notice }) => notice.title.includes('Déviation'))).toBe(true);
+  for (const { notice, entities, periods } of alerts) {
+    expect(notice.text).toBeTruthy();
+    expect(entities[0]).toMatchObject({
+      routeId: expect.any(String),
+      routeType: null,
+      direction: null,
+    });
+    expect(periods[0].start).toBeLessThan(periods[0].end);
+  }
+});
