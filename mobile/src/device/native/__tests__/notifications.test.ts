@@ -1,0 +1,101 @@
+import { NativeModules, Platform } from 'react-native';
+
+// notifee's own JavaScript validates every call before it reaches this native module.
+const triggers = new Map();
+const settings = { authorizationStatus: 1, android: { alarm: 1 } };
+const native = {
+  ANDROID_API_LEVEL: 36,
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  createChannel: jest.fn(async () => undefined),
+  displayNotification: jest.fn(async () => undefined),
+  stopForegroundService: jest.fn(async () => undefined),
+  getNotificationSettings: async () => settings,
+  requestPermission: async () => settings,
+  getTriggerNotificationIds: async () => [...triggers.keys()],
+  createTriggerNotification: async ({ id }, trigger) => triggers.set(id, trigger),
+  cancelAllNotificationsWithIds: async ids => ids.forEach(id => triggers.delete(id)),
+};
+Platform.OS = 'android';
+NativeModules.NotifeeApiModule = native;
+const { createForegroundService, createNotifications } = jest.requireActual('../notifications');
+
+const notifications = createNotifications();
+const cue = { id: 'cue:1', title: 'Get off soon', body: 'Marktplatz', sound: true, vibrate: true };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  triggers.clear();
+});
+
+test('each pairing of sound and vibration has its own channel', async () => {
+  await notifications.show({ ...cue, vibrate: false });
+  await notifications.show({ ...cue, sound: false });
+
+  const [[ringing], [buzzing]] = native.createChannel.mock.calls;
+  expect([ringing.sound, ringing.vibration]).toEqual(['default', false]);
+  expect([buzzing.sound, buzzing.vibration]).toEqual([undefined, true]);
+  expect(ringing.id).not.toBe(buzzing.id);
+  expect(native.displayNotification.mock.lastCall[0].android.channelId).toBe(buzzing.id);
+});
+
+test('text stays text', async () => {
+  await notifications.show({ ...cue, body: '<b>Park & Ride' });
+
+  expect(native.displayNotification.mock.lastCall[0].body).toBe('&lt;b>Park &amp; Ride');
+});
+
+test('showing a notification replaces its scheduled twin', async () => {
+  await notifications.schedule(cue, 0);
+  expect(triggers.size).toBe(1);
+
+  await notifications.show(cue);
+  expect(triggers.size).toBe(0);
+});
+
+test('cancels by prefix, in the order of the calls', async () => {
+  await Promise.all([
+    notifications.schedule(cue, 60_000),
+    notifications.schedule({ ...cue, id: 'car:1' }, 60_000),
+    notifications.cancel('cue:'),
+    notifications.schedule({ ...cue, id: 'cue:2' }, 60_000),
+  ]);
+
+  expect([...triggers.keys()]).toEqual(['car:1', 'cue:2']);
+});
+
+test.each([
+  [1, { type: 3 }],
+  [0, undefined],
+])('with the alarm permission at %d, the exact alarm is %j', async (alarm, alarmManager) => {
+  settings.android.alarm = alarm;
+  const before = Date.now();
+  await notifications.schedule(cue, 60_000);
+
+  expect(triggers.get(cue.id).alarmManager).toEqual(alarmManager);
+  expect(triggers.get(cue.id).timestamp).toBeGreaterThanOrEqual(before + 60_000);
+});
+
+test.each([
+  [-1, false],
+  [0, false],
+  [1, true],
+  [2, true],
+])('authorisation status %d is a permission: %s', async (status, allowed) => {
+  settings.authorizationStatus = status;
+
+  expect(await notifications.hasPermission()).toBe(allowed);
+  expect(await notifications.requestPermission()).toBe(allowed);
+});
+
+test('the foreground service is of the location type', async () => {
+  const service = createForegroundService();
+  await service.show('Checked in');
+  await service.stop();
+
+  expect(native.displayNotification.mock.lastCall[0]).toMatchObject({
+    title: 'Checked in',
+    android: { asForegroundService: true, foregroundServiceTypes: [8] },
+  });
+  expect(native.stopForegroundService).toHaveBeenCalled();
+});
