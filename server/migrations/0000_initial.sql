@@ -23,6 +23,77 @@ CREATE TABLE "sign_in_codes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payment_methods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"label" text NOT NULL,
+	"active" boolean NOT NULL,
+	"added_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "payment_methods_once" UNIQUE("user_id","reference")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"purpose" text NOT NULL,
+	"description" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"reference" text,
+	"receipt_digest" text,
+	"charge_key" text,
+	"method_reference" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"refunded_at" timestamp with time zone,
+	CONSTRAINT "payments_receiptDigest_unique" UNIQUE("receipt_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "subscription_months" (
+	"subscription_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"status" text NOT NULL,
+	"payment_id" uuid,
+	CONSTRAINT "subscription_months_subscription_id_month_pk" PRIMARY KEY("subscription_id","month"),
+	CONSTRAINT "subscription_months_paid_once" UNIQUE("payment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"number" text NOT NULL,
+	"product_name" text NOT NULL,
+	"price_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"start_month" date NOT NULL,
+	"last_month" date,
+	"ordered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "subscriptions_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"number" text NOT NULL,
+	"product_code" text NOT NULL,
+	"product_name" text NOT NULL,
+	"passengers" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"span" jsonb NOT NULL,
+	"validity" jsonb NOT NULL,
+	"valid_from" timestamp with time zone NOT NULL,
+	"valid_until" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"barcode" text,
+	"payment_id" uuid,
+	"ordered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tickets_number_unique" UNIQUE("number"),
+	CONSTRAINT "tickets_paid_once" UNIQUE("payment_id"),
+	CONSTRAINT "tickets_barcode_if_issued" CHECK (barcode is null or status = 'issued')
+);
+--> statement-breakpoint
 CREATE TABLE "outgoing_mail" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"about_user_id" uuid NOT NULL,
@@ -32,8 +103,21 @@ CREATE TABLE "outgoing_mail" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_months" ADD CONSTRAINT "subscription_months_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outgoing_mail" ADD CONSTRAINT "outgoing_mail_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_client" ON "sign_in_codes" USING btree ("client_hash","created_at");--> statement-breakpoint
+CREATE INDEX "payments_user" ON "payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payments_open" ON "payments" USING btree ("status","created_at") WHERE status in ('pending', 'refund_due');--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_charged_once" ON "payments" USING btree ("charge_key") WHERE status <> 'refused';--> statement-breakpoint
+CREATE INDEX "subscription_months_status" ON "subscription_months" USING btree ("status","month");--> statement-breakpoint
+CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "subscriptions_one_running" ON "subscriptions" USING btree ("user_id") WHERE last_month is null;--> statement-breakpoint
+CREATE INDEX "tickets_wallet" ON "tickets" USING btree ("user_id","valid_until","id");--> statement-breakpoint
+CREATE INDEX "tickets_unpaid" ON "tickets" USING btree ("user_id","ordered_at") WHERE payment_id is null;--> statement-breakpoint
 CREATE INDEX "outgoing_mail_user" ON "outgoing_mail" USING btree ("about_user_id");
