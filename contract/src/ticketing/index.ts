@@ -1,2 +1,6 @@
+export * from './months';
+export * from './payments';
 export * from './products';
+export * from './subscriptions';
+export * from './tickets';
 export * from './validity';

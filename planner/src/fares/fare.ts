@@ -1,14 +1,7 @@
-import type { Fare } from '@halto/contract';
+import type { Fare, ZoneSpan } from '@halto/contract';
 import type { StopIndex, Timetable } from '../timetable/layout';
 import { priceLevel } from './prices';
 import type { Tariff } from './tariff';
-
-export interface ZoneSpan {
-  tariffZoneFrom: string;
-  tariffZoneTo: string;
-  /** Each zone once, in the order in which they are reached. */
-  zones: string[];
-}
 
 /** Takes the zone of each stop on the way. Null with no stop, or one outside the tariff area. */
 export function zonesTouched(

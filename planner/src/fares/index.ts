@@ -1,4 +1,4 @@
-export { fareFor, zonesTouched, type ZoneSpan } from './fare';
+export { fareFor, zonesTouched } from './fare';
 export { priceLevel, productsFor } from './prices';
 export { tariffSchema, type Product, type Tariff } from './tariff';
 export { zoneAt, zonesSchema, type Zones } from './zones';

@@ -1,9 +1,34 @@
-import type { Feature, Services } from '../../feature';
-import type { Payments } from '../payments';
+import { monthAt, type Subscription } from '@halto/contract';
+import type { Queryable } from '../../db/database';
+import type { Feature } from '../../feature';
+import { forgetSubscriber } from './orders';
+import { currentTerms, holdsMonth, readSubscription, type SubscriptionParts } from './records';
+import { renewSubscriptions } from './renewals';
+import { serveSubscriptions } from './routes';
 
-export type Subscriptions = Feature & { onSale: boolean };
+export interface Subscriptions extends Feature {
+  onSale: boolean;
+  read(userId: string): Promise<Subscription | null>;
+  /** Whether the customer has a paid monthly ticket for an instant, past ones included. */
+  covers(db: Queryable, userId: string, instant: Date): Promise<boolean>;
+  /** For deleting an account: cancels it, which lists a month paid ahead for a refund. */
+  forget(tx: Queryable, userId: string): Promise<void>;
+}
 
-export function createSubscriptions(parts: Services & { payments: Payments }): Subscriptions {
-  void parts;
-  return { onSale: false };
+export function createSubscriptions(parts: SubscriptionParts): Subscriptions {
+  return {
+    onSale: currentTerms(parts) !== null,
+    read: userId => readSubscription(parts, userId),
+    covers: (db, userId, instant) =>
+      holdsMonth(db, userId, monthAt(instant, parts.region.timeZone)),
+    forget: (tx, userId) => forgetSubscriber(parts, tx, userId),
+    routes: api => serveSubscriptions(api, parts),
+    sweeps: [
+      {
+        name: 'renew_subscriptions',
+        cron: '7 * * * *',
+        run: now => renewSubscriptions(parts, now),
+      },
+    ],
+  };
 }

@@ -1,12 +1,62 @@
-import type { Feature, Services } from '../../feature';
-import type { Payments } from '../payments';
+import { ticketsApi, type TicketOffer } from '@halto/contract';
+import type { Queryable } from '../../db/database';
+import type { Feature } from '../../feature';
+import type { Api } from '../../http/api';
+import { salesUnavailable } from '../payments';
 import type { Planning } from '../planning';
+import { forgetHolder } from './forget';
+import { redeemTicket, type TicketParts } from './issue';
+import { createOfferMaker } from './offers';
+import { dropUnpaidOrders, failTicket, orderTicket } from './orders';
+import { findTickets, refundTicket, type FoundTicket } from './staff';
+import { countUsable, readWallet } from './wallet';
 
-export type Tickets = Feature & { onSale: boolean };
+export type { FoundTicket } from './staff';
 
-export function createTickets(
-  parts: Services & { payments: Payments; planning: Planning },
-): Tickets {
-  void parts;
-  return { onSale: false };
+export interface Tickets extends Feature {
+  onSale: boolean;
+  /** For staff: by a ticket's number or a customer's address. */
+  find(search: string): Promise<FoundTicket[]>;
+  /** For staff: pays the ticket back and removes its barcode. Safe to repeat. */
+  refund(ticketId: string): Promise<void>;
+  countUsable(userId: string): Promise<number>;
+  /** For deleting an account. */
+  forget(tx: Queryable, userId: string): Promise<void>;
+}
+
+export function createTickets(parts: TicketParts & { planning: Planning }): Tickets {
+  const { db, clock, region, payments, planning } = parts;
+  const onSale = payments.available && Boolean(region.tariff?.products.length);
+  const makeOffer = createOfferMaker(region);
+
+  async function offerFor(ridesId: string): Promise<TicketOffer> {
+    if (!onSale) throw salesUnavailable();
+    return makeOffer(await planning.readJourney(ridesId));
+  }
+
+  function routes(api: Api): void {
+    api.serve(ticketsApi.offer, ({ query }) => offerFor(query.ridesId));
+    api.serve(ticketsApi.order, async ({ customer, body }) =>
+      orderTicket(parts, customer.id, await offerFor(body.ridesId), body),
+    );
+    api.serve(ticketsApi.redeem, ({ customer, body }) => redeemTicket(parts, customer.id, body));
+    api.serve(ticketsApi.reportRefusal, ({ customer, params }) =>
+      failTicket(parts, customer.id, params.id),
+    );
+    api.serve(ticketsApi.list, ({ customer, query }) =>
+      readWallet(parts, customer.id, query.cursor),
+    );
+  }
+
+  return {
+    onSale,
+    find: search => findTickets(db, search),
+    refund: ticketId => refundTicket(parts, ticketId),
+    countUsable: userId => countUsable(db, userId, clock.now()),
+    forget: forgetHolder,
+    routes,
+    sweeps: [
+      { name: 'drop_unpaid_orders', cron: '23 2 * * *', run: now => dropUnpaidOrders(db, now) },
+    ],
+  };
 }

@@ -1,0 +1,102 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { kindOfProduct, type ReceiptClaim, type ReceiptRefusal } from '@halto/contract';
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { lockName } from '../../db/locks';
+import { ApiError } from '../../errors';
+import { lockSales } from './lock';
+import { storeMethod } from './methods';
+import { askProvider, type PaymentParts, type Purchase } from './provider';
+import { payments, type PaymentRow } from './tables';
+
+export interface Redemption extends ReceiptClaim {
+  userId: string;
+  /**
+   * Hands over what was bought and names it for the ledger, or gives null if no order fits. It
+   * runs under the customer's sales lock, and succeeds once for each payment.
+   */
+  fulfil(tx: Queryable, purchase: Purchase, paymentId: string): Promise<string | null>;
+}
+
+function refusal(code: ReceiptRefusal, message: string): ApiError {
+  return new ApiError(code === 'receipt_invalid' ? 422 : 409, code, message);
+}
+
+export function receiptUsed(): ApiError {
+  return refusal('receipt_used', 'This payment has already been used.');
+}
+
+/** Gives the payment's id, also when its owner sends the receipt again. */
+export async function redeem(parts: PaymentParts, redemption: Redemption): Promise<string> {
+  const purchase = await askProvider(parts, provider => provider.verify(redemption.receipt));
+  if (!purchase)
+    throw refusal('receipt_invalid', 'The payment service does not know this payment.');
+
+  const payment = await parts.db.transaction(tx =>
+    enter(tx, redemption, purchase, parts.clock.now()),
+  );
+  if (!payment) throw refusal('receipt_mismatch', 'This payment was for something else.');
+  if (payment.purpose === 'unmatched') {
+    throw refusal(
+      'receipt_mismatch',
+      'Your payment does not match the order. Customer service will refund it.',
+    );
+  }
+  return payment.id;
+}
+
+async function enter(
+  tx: Queryable,
+  redemption: Redemption,
+  purchase: Purchase,
+  now: Date,
+): Promise<PaymentRow | null> {
+  const { userId, orderId } = redemption;
+  const { reference, amountCents, currency, method } = purchase;
+  const receiptDigest = createHash('sha256').update(reference).digest('base64url');
+  await lockSales(tx, userId);
+  await lockName(tx, `receipt ${receiptDigest}`);
+
+  const [known] = await tx
+    .select()
+    .from(payments)
+    .where(eq(payments.receiptDigest, receiptDigest))
+    .for('update');
+  if (known && (known.userId !== userId || known.status === 'refunded')) throw receiptUsed();
+  if (known && known.purpose !== 'unmatched') return known;
+
+  const id = known?.id ?? randomUUID();
+  const bought = await redemption.fulfil(tx, purchase, id);
+  // A restored receipt that fits nothing may belong to another account on the same phone.
+  if (bought === null && (!orderId || amountCents === 0)) return null;
+
+  const entry = ledgerEntry(purchase, bought);
+  if (method && (entry.purpose === 'enrolment' || entry.purpose === 'monthly'))
+    await storeMethod(tx, userId, method, now);
+
+  const [payment] = await tx
+    .insert(payments)
+    .values({
+      id,
+      userId,
+      reference,
+      receiptDigest,
+      amountCents,
+      currency,
+      createdAt: now,
+      ...entry,
+    })
+    .onConflictDoUpdate({ target: payments.id, set: entry })
+    .returning();
+  return payment;
+}
+
+/** Money that bought nothing is owed back. */
+function ledgerEntry(
+  { productCode, passengers }: Purchase,
+  bought: string | null,
+): Pick<PaymentRow, 'purpose' | 'status' | 'description'> {
+  return bought === null
+    ? { purpose: 'unmatched', status: 'refund_due', description: `${passengers} × ${productCode}` }
+    : { purpose: kindOfProduct(productCode), status: 'paid', description: bought };
+}

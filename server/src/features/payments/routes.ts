@@ -1,0 +1,28 @@
+import { ENROLMENT_PRODUCT, paymentsApi, type PaymentMethod } from '@halto/contract';
+import type { Api } from '../../http/api';
+import type { Barcodes } from './barcodes';
+import { listMethods, removeMethod } from './methods';
+import type { PaymentParts } from './provider';
+import { redeem, type Redemption } from './receipts';
+
+const acceptEnrolment: Redemption['fulfil'] = (_, { productCode }) =>
+  Promise.resolve(productCode === ENROLMENT_PRODUCT ? 'Payment method added' : null);
+
+export function servePayments(api: Api, parts: PaymentParts, barcodes: Barcodes): void {
+  async function methodList(userId: string): Promise<{ paymentMethods: PaymentMethod[] }> {
+    return { paymentMethods: await listMethods(parts.db, userId) };
+  }
+
+  api.serve(paymentsApi.barcodeKeys, () => barcodes.publicKeys);
+  api.serve(paymentsApi.listMethods, ({ customer }) => methodList(customer.id));
+
+  api.serve(paymentsApi.addMethod, async ({ customer, body }) => {
+    await redeem(parts, { ...body, userId: customer.id, fulfil: acceptEnrolment });
+    return methodList(customer.id);
+  });
+
+  api.serve(paymentsApi.removeMethod, async ({ customer, params }) => {
+    await removeMethod(parts.db, customer.id, params.id);
+    return methodList(customer.id);
+  });
+}
