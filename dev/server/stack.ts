@@ -63,7 +63,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const appUrl = new URL(page.url).origin;
   const publicUrl = `${appUrl}/api`;
 
-  const payments = createLocalPayments({ clock });
+  const payments = createLocalPayments({ tariff: region.tariff });
   const standIns: Record<string, StandIn> = { payments };
   if (demo) {
     standIns.live = await startLiveSimulator({ region, clock });
