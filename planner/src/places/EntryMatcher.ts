@@ -1,7 +1,7 @@
 import { metresBetween } from '@halto/contract';
 import type { Entry } from './catalogue';
 import type { Town } from './gazetteer';
-import { NameIndex, type WordMatches } from './text/NameIndex';
+import { NameIndex, VAGUE_QUALITY, type WordMatches } from './text/NameIndex';
 import { shareOfName } from './text/terms';
 
 export interface Match {
@@ -14,11 +14,15 @@ export interface Match {
   inOtherTown: boolean;
 }
 
-/** What a search overlooks: nothing, a typo in each word, or also one word that fits nothing. */
-export type Leniency = 'none' | 'typos' | 'strayWord';
+/** How a typed word fits the names of entries and of towns. */
+export interface TypedWord {
+  inNames: WordMatches;
+  inTowns: WordMatches;
+}
 
 const NAME_WEIGHT = { own: 1, alias: 0.9, category: 0.75 };
 const LEAST_QUALITY = 0.45;
+const CONFIRMED_GUESS_QUALITY = 0.8;
 const TOWN_REACH_METRES = 12_000;
 
 /** Finds the entries that all typed words fit, each word by the entry's name or by its town. */
@@ -41,16 +45,25 @@ export class EntryMatcher {
     }
   }
 
-  /** An entry is there once for each of its names that fits. */
-  match(words: readonly string[], leniency: Leniency, wanted: (entry: Entry) => boolean): Match[] {
-    const inNames = words.map(word => this.nameIndex.match(word, leniency !== 'none'));
-    const inTowns = words.map(word => this.townIndex.match(word, leniency !== 'none'));
-    const strayWords = leniency === 'strayWord' ? 1 : 0;
+  lookUp(word: string, forgiveTypo: boolean): TypedWord {
+    return {
+      inNames: this.nameIndex.match(word, forgiveTypo),
+      inTowns: this.townIndex.match(word, forgiveTypo),
+    };
+  }
 
+  /**
+   * An entry is there once for each of its names that fits. Beside a whole name, `strayWords`
+   * words may fit nothing.
+   */
+  match(
+    words: readonly TypedWord[],
+    strayWords: number,
+    wanted: (entry: Entry) => boolean,
+  ): Match[] {
     const matches: Match[] = [];
-    for (const name of candidates(inNames, inTowns, strayWords)) {
-      const match =
-        wanted(this.names[name].entry) && this.judge(name, inNames, inTowns, strayWords);
+    for (const name of candidates(words, strayWords)) {
+      const match = wanted(this.names[name].entry) && this.judge(name, words, strayWords);
       if (match) matches.push(match);
     }
     return matches;
@@ -61,31 +74,32 @@ export class EntryMatcher {
     this.nameIndex.add(name, weight === NAME_WEIGHT.own ? (entry.address ?? '') : '');
   }
 
-  private judge(
-    name: number,
-    inNames: WordMatches[],
-    inTowns: WordMatches[],
-    strayWords: number,
-  ): Match | null {
+  private judge(name: number, words: readonly TypedWord[], strayWords: number): Match | null {
     const { entry, weight } = this.names[name];
-    let [total, parts, strays, inOtherTown] = [0, 0, 0, false];
+    let [total, parts, strays, guesses, inOtherTown] = [0, 0, 0, 0, false];
 
-    for (const [word, { quality, part }] of inNames.entries()) {
-      const asTown = quality[name] < LEAST_QUALITY ? this.townFit(entry, inTowns[word]) : null;
-      if (asTown && asTown.quality > quality[name]) {
+    for (const { inNames, inTowns } of words) {
+      const fit = inNames.quality[name];
+      const asTown = fit <= VAGUE_QUALITY ? this.townFit(entry, inTowns) : null;
+
+      if (asTown) {
         total += asTown.quality;
         inOtherTown ||= asTown.inOtherTown;
-      } else if (quality[name] > 0) {
-        total += quality[name];
-        parts |= part[name];
+      } else if (fit > 0) {
+        if (fit === VAGUE_QUALITY) guesses++;
+        total += fit === VAGUE_QUALITY ? CONFIRMED_GUESS_QUALITY : fit;
+        parts |= inNames.part[name];
       } else if (++strays > strayWords) {
         return null;
       }
     }
 
-    const [quality, share] = [total / inNames.length, shareOfName(parts)];
-    const fits = quality >= LEAST_QUALITY && share > 0 && (strays === 0 || share === 1);
-    return fits ? { entry, quality: quality * weight, share: share * weight, inOtherTown } : null;
+    const [quality, share] = [total / words.length, shareOfName(parts)];
+    const doubts = strays + guesses;
+    const confirmed = doubts === 0 ? share > 0 : share === 1 && doubts < words.length;
+    return confirmed && quality >= LEAST_QUALITY
+      ? { entry, quality: quality * weight, share: share * weight, inOtherTown }
+      : null;
   }
 
   /** Town limits are not known exactly, so a place near a town fits it a little too. */
@@ -106,15 +120,12 @@ export class EntryMatcher {
 }
 
 /** A word that is no town must be in the name, so the rarest of them narrows the search. */
-function candidates(
-  inNames: WordMatches[],
-  inTowns: WordMatches[],
-  strayWords: number,
-): Iterable<number> {
-  const required = inNames
-    .filter((_, word) => inTowns[word].names.length === 0)
-    .sort((a, b) => a.names.length - b.names.length);
-  const sources = required.length > strayWords ? required.slice(0, strayWords + 1) : inNames;
+function candidates(words: readonly TypedWord[], strayWords: number): Iterable<number> {
+  const required = words
+    .filter(word => word.inTowns.names.length === 0)
+    .sort((a, b) => a.inNames.names.length - b.inNames.names.length);
+  const narrowest = required.length > strayWords ? required.slice(0, strayWords + 1) : words;
+  const sources = narrowest.map(word => word.inNames);
   return sources.length === 1
     ? sources[0].names
     : new Set(sources.flatMap(matches => matches.names));

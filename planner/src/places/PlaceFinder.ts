@@ -6,7 +6,6 @@ import {
   type Place,
   type Point,
 } from '@halto/contract';
-import { groupBy } from '../groupBy';
 import { PointIndex, StreetNames, type StreetNetwork } from '../streets';
 import type { Timetable } from '../timetable/layout';
 import {
@@ -20,6 +19,7 @@ import {
 } from './catalogue';
 import { TownLocator, type Gazetteer } from './gazetteer';
 import { mapPlace, UNNAMED_POINT } from './placeIds';
+import { tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
 import { TextSearch } from './TextSearch';
 
@@ -31,7 +31,6 @@ export interface PlaceQuery extends Partial<Point> {
 const MAX_STOPS_IN_BOX = 200;
 /** How near each kind of thing must be to lend a map point its name. */
 const NAMING_METRES = { house: 50, poi: 50, street: 100 };
-const LANDMARK_METRES = 3000;
 
 /** Answers all that riders ask about places. It builds its indexes once, so make one and keep it. */
 export class PlaceFinder {
@@ -69,7 +68,7 @@ export class PlaceFinder {
       ? [this.nameOf(point)].filter(row => !kind || row.kind === kind)
       : this.text.find(q, position, kind);
 
-    return this.toldApart(rows).map(row => seenFrom(position, row));
+    return tellApart(rows, this.landmarksNear).map(row => seenFrom(position, row));
   }
 
   /** First the very point under the best name for it, then the stop there, if there is one. */
@@ -94,6 +93,11 @@ export class PlaceFinder {
       .map(index => seenFrom(null, this.stops[index].listing));
   }
 
+  private readonly landmarksNear: FindLandmarks = (point, maxMetres, count) =>
+    this.near.stops
+      .nearest(point, maxMetres, count)
+      .map(({ index, metres }) => ({ name: this.stops[index].listing.name, metres }));
+
   private nameOf(point: Point): Listing {
     const [house] = this.near.houses.nearest(point, NAMING_METRES.house, 1);
     if (house) {
@@ -108,41 +112,13 @@ export class PlaceFinder {
     }
 
     const street = this.streetNames.nearest(point, NAMING_METRES.street);
-    const [stop] = this.stopNamesNear(point, NEARBY_STOP_METRES, 1);
-    const name = street ?? (stop ? `Near ${stop}` : UNNAMED_POINT);
+    const [stop] = this.landmarksNear(point, NEARBY_STOP_METRES, 1);
+    const name = street ?? (stop ? `Near ${stop.name}` : UNNAMED_POINT);
     return listing(
       mapPlace('address', name, point),
       street ? 'Street' : 'Place',
       this.towns.townAt(point),
     );
-  }
-
-  /** Rows that would read alike, and streets in no known town, each get a nearby stop. */
-  private toldApart(rows: Listing[]): Listing[] {
-    const wording = (row: Listing): string => [row.name, row.category, row.locality].join('\n');
-    const alike = groupBy(rows, wording);
-    const taken = new Set<string>();
-
-    return rows.map(row => {
-      const count = alike.get(wording(row))?.length ?? 1;
-      if (count === 1 && (row.locality !== null || row.category !== 'Street')) return row;
-
-      const located = this.stopNamesNear(row, LANDMARK_METRES, count * 2)
-        .filter(stop => stop !== row.name)
-        .map(stop => ({
-          ...row,
-          locality: [`near ${stop}`, row.locality].filter(Boolean).join(', '),
-        }))
-        .find(candidate => !taken.has(wording(candidate)));
-      if (located) taken.add(wording(located));
-      return located ?? row;
-    });
-  }
-
-  private stopNamesNear(point: Point, maxMetres: number, count: number): string[] {
-    return this.near.stops
-      .nearest(point, maxMetres, count)
-      .map(({ index }) => this.stops[index].listing.name);
   }
 }
 

@@ -1,6 +1,7 @@
 import { metresBetween, type Place, type Point } from '@halto/contract';
+import { remembered } from '../timetable/lists';
 import { houseListing, type Entry, type Listing } from './catalogue';
-import { EntryMatcher, type Leniency, type Match } from './EntryMatcher';
+import { EntryMatcher, type Match, type TypedWord } from './EntryMatcher';
 import type { Gazetteer } from './gazetteer';
 import { findHouses } from './houseNumbers';
 import { addressQueries, queryWords } from './text/query';
@@ -8,6 +9,8 @@ import { addressQueries, queryWords } from './text/query';
 interface Hit extends Match {
   houseNumber?: string;
 }
+
+type WordReader = (word: string) => TypedWord;
 
 interface Ranked<Item> {
   item: Item;
@@ -17,7 +20,9 @@ interface Ranked<Item> {
 const MAX_RESULTS = 12;
 /** House numbers are looked up on this many of the best streets. */
 const SHORTLIST = 60;
+/** Typos are looked for only with fewer hits than this, none of which is a whole name. */
 const FEW_HITS = 3;
+const WHOLE_NAME_SHARE = 0.8;
 
 /** What each consideration adds to a score at most. Importance adds up to 1. */
 const POINTS = {
@@ -47,10 +52,12 @@ export class TextSearch {
   }
 
   find(text: string, position: Point | null, kind?: Place['kind']): Listing[] {
-    let hits = this.hits(text, 'none', kind);
-    if (hits.length < FEW_HITS && !hits.some(hit => hit.share > 0.8))
-      hits = this.hits(text, 'typos', kind);
-    if (hits.length === 0) hits = this.hits(text, 'strayWord', kind);
+    const forgiving = this.wordReader({ forgiveTypo: true });
+    let hits = this.hits(text, this.wordReader({ forgiveTypo: false }), 0, kind);
+    if (hits.length < FEW_HITS && !hits.some(hit => hit.share > WHOLE_NAME_SHARE)) {
+      hits = this.hits(text, forgiving, 0, kind);
+    }
+    if (hits.length === 0) hits = this.hits(text, forgiving, 1, kind);
 
     const inTown = hits.filter(hit => !hit.inOtherTown);
     const ranked = (inTown.length > 0 ? inTown : hits).map(hit => ({
@@ -65,17 +72,22 @@ export class TextSearch {
     return [...distinct.values()].slice(0, MAX_RESULTS);
   }
 
-  private hits(text: string, leniency: Leniency, kind?: Place['kind']): Hit[] {
+  private wordReader({ forgiveTypo }: { forgiveTypo: boolean }): WordReader {
+    const known = new Map<string, TypedWord>();
+    return word => remembered(known, word, () => this.matcher.lookUp(word, forgiveTypo));
+  }
+
+  private hits(text: string, read: WordReader, strayWords: number, kind?: Place['kind']): Hit[] {
     const byName = this.matcher.match(
-      queryWords(text),
-      leniency,
+      queryWords(text).map(read),
+      strayWords,
       entry => !kind || entry.listing.kind === kind,
     );
     if (kind && kind !== 'address') return byName;
 
     const byAddress = addressQueries(text).flatMap(({ words, houseNumber }) =>
       this.matcher
-        .match(words, leniency, entry => entry.street !== undefined)
+        .match(words.map(read), strayWords, entry => entry.street !== undefined)
         .map(match => ({ ...match, houseNumber })),
     );
     return byName.concat(byAddress);

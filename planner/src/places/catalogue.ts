@@ -20,7 +20,7 @@ export interface Entry extends Point {
 }
 
 const STREET_IMPORTANCE = 0.35;
-const QUIETEST_STOP_IMPORTANCE = 0.6;
+const QUIETEST_STOP_IMPORTANCE = 0.65;
 
 /** One entry for each stop group where something calls, busiest first. */
 export function stopEntries(

@@ -19,7 +19,8 @@ const NEAR_METRES: Record<StreetProfile, number> = {
 };
 /** Most points have a way this close, and a small circle is quick to search. */
 const FIRST_LOOK_METRES = 40;
-const UNLIKELY_START_METRES = 20;
+/** Some ways count as this much further off, since a point beside them rarely means them. */
+const HANDICAP_METRES = { behindSteps: 20, outOfSight: 60 };
 
 /** Joins points to the nearest way that a profile can start on. */
 export class Snapper {
@@ -48,17 +49,21 @@ export class Snapper {
       if (!(edgeFlags[edge] & startFlag)) continue;
 
       const { metres, share } = this.edges.approach(edge, spot);
-      const rating =
-        metres + (edgeFlags[edge] & EdgeFlag.unlikelyStart ? UNLIKELY_START_METRES : 0);
+      const rating = metres + handicap(edgeFlags[edge]);
       if (rating >= bestRating) continue;
 
       bestRating = rating;
       best = {
         edge,
-        along: Math.round(share * graph.edgeLength[edge]),
+        along: Math.round(share * graph.arcLength[graph.edgeArc[edge]]),
         gap: Math.round(metres * CENTIMETRES_PER_METRE),
       };
     }
     return best;
   }
+}
+
+function handicap(flags: number): number {
+  if (flags & EdgeFlag.outOfSight) return HANDICAP_METRES.outOfSight;
+  return flags & EdgeFlag.behindSteps ? HANDICAP_METRES.behindSteps : 0;
 }

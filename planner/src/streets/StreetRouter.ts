@@ -98,8 +98,9 @@ export class StreetRouter {
       { lat: from.lat, lon: from.lon },
       { lat: to.lat, lon: to.lon },
     ];
-    const course = survey.way
-      ? describeWay(this.network, this.edges, survey.way, ends)
+    const way = survey.way && { ...survey.way, arcs: this.surveyor.arcsOf(survey.way) };
+    const course = way
+      ? describeWay(this.network, this.edges, way, ends)
       : { path: ends, steps: [] };
     return { ...stretchOf(survey, profile), ...course };
   }

@@ -1,10 +1,10 @@
 import { metresBetween, type Point } from '@halto/contract';
-import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH } from './access';
+import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH, UNPLEASANT_EFFORT } from './access';
 import { LineIndex } from './LineIndex';
-import { CENTIMETRES_PER_METRE, CLOSED, type Anchor, type StreetNetwork } from './network';
+import { CENTIMETRES_PER_METRE, type Anchor, type StreetNetwork } from './network';
 import { toSpot } from './plane';
-import type { Heading, StreetProfile, Stretch } from './travel';
-import { lengthAfter, WaySearch, type Way } from './WaySearch';
+import { estimateStretch, type Heading, type StreetProfile, type Stretch } from './travel';
+import { WaySearch, type Way } from './WaySearch';
 
 export interface End {
   point: Point;
@@ -17,8 +17,6 @@ export interface Survey extends Stretch {
   way: Way | null;
 }
 
-const ESTIMATE_FACTOR = 1.3;
-
 // A way is absurd beyond this many times the straight line plus the profile's usual detour:
 // to the next crossing on foot, round a one-way system on wheels.
 const ABSURD_FACTOR = 4;
@@ -29,11 +27,12 @@ const USUAL_DETOUR_METRES: Record<StreetProfile, number> = {
   car: 5000,
 };
 
-const WORST_EFFORT: Record<StreetProfile, number> = {
-  walk: 1,
-  stepFree: 1,
-  bike: PUSHING_EFFORT,
-  car: TOP_KMH / LOWEST_KMH,
+/** Turns a limit on a way's length into one on its cost, at which the search gives up. */
+const WORST_COST: Record<StreetProfile, { factor: number; extraMetres: number }> = {
+  walk: { factor: 1, extraMetres: 1 },
+  stepFree: { factor: 1, extraMetres: 1 },
+  bike: { factor: UNPLEASANT_EFFORT, extraMetres: 300 * PUSHING_EFFORT },
+  car: { factor: TOP_KMH / LOWEST_KMH, extraMetres: 10 },
 };
 
 /**
@@ -72,15 +71,15 @@ export class Surveyor {
     return survey && survey.metres <= maxMetres ? survey : null;
   }
 
+  /** Of a way measured since the last `start`. */
+  arcsOf(way: Way): number[] {
+    return this.search.arcsOf(way);
+  }
+
   private choose({ point, anchor }: End, maxMetres: number): Survey | null {
     const { origin, profile, search } = this;
     const straight = metresBetween(origin.point, point);
-    const estimate = {
-      metres: Math.round(straight * ESTIMATE_FACTOR),
-      estimated: true,
-      stepFree: null,
-      way: null,
-    };
+    const estimate = { ...estimateStretch(origin.point, point), way: null };
 
     if (!origin.anchor || !anchor) return estimate;
     if (estimate.metres > maxMetres) return this.mapped(search, anchor, maxMetres);
@@ -107,29 +106,15 @@ export class Surveyor {
   }
 
   private mapped(search: WaySearch, target: Anchor, maxMetres: number): Survey | null {
-    const way = search.wayTo(
-      target,
-      (maxMetres + 1) * CENTIMETRES_PER_METRE * WORST_EFFORT[this.profile],
-    );
+    const { factor, extraMetres } = WORST_COST[this.profile];
+    const way = search.wayTo(target, (maxMetres * factor + extraMetres) * CENTIMETRES_PER_METRE);
     if (!way) return null;
 
-    const { graph } = this.network;
-    let centimetres = way.origin.gap + target.gap;
-    let stepFree = true;
-    way.arcs.forEach((arc, at) => {
-      const entered =
-        at === 0 ? lengthAfter(graph, arc, way.origin) : graph.edgeLength[graph.arcEdge[arc]];
-      const used = entered - (at === way.arcs.length - 1 ? lengthAfter(graph, arc, target) : 0);
-      const merelyTouched = used === 0 && (at === 0 || at === way.arcs.length - 1);
-
-      centimetres += used;
-      if (graph.arcCost.stepFree[arc] === CLOSED && !merelyTouched) stepFree = false;
-    });
-
+    const centimetres = way.origin.gap + way.centimetres + target.gap;
     const metres = Math.round(centimetres / CENTIMETRES_PER_METRE);
     const onFoot = this.profile === 'walk' || this.profile === 'stepFree';
     return metres > maxMetres
       ? null
-      : { metres, estimated: false, stepFree: onFoot ? stepFree : null, way };
+      : { metres, estimated: false, stepFree: onFoot ? !way.overSteps : null, way };
   }
 }

@@ -8,6 +8,8 @@ export type Access = Record<StreetProfile, Effort>;
 export const SHUT = Infinity;
 /** Pushing a bike is about this many times slower than riding it. */
 export const PUSHING_EFFORT = 3;
+/** A cyclist takes a way this much longer to avoid heavy traffic or a crowd. */
+export const UNPLEASANT_EFFORT = 1.2;
 /** A car's effort is this speed over the street's, which makes its cost a time. */
 export const TOP_KMH = 120;
 export const LOWEST_KMH = 10;
@@ -36,7 +38,8 @@ const ROAD_KMH = new Map(
   }),
 );
 /** Lights, junctions and other traffic keep a car below the limit. */
-const SHARE_OF_LIMIT = 0.75;
+const SHARE_OF_LIMIT = { inTown: 0.6, elsewhere: 0.8 };
+const TOWN_KMH = 50;
 const KMH_PER_MPH = 1.609;
 
 const oneOf =
@@ -143,7 +146,7 @@ function bikeEffort(tags: Tags, walkable: boolean): Effort {
 
   if (signed || (isOrdinaryWay(tags) && !forbids(permission) && permission !== 'dismount')) {
     const unpleasant = isBusyRoad(kind) || isFootway(kind) || permission === 'use_sidepath';
-    return oneWay(unpleasant ? 1.2 : 1, bikeDirection(tags));
+    return oneWay(unpleasant ? UNPLEASANT_EFFORT : 1, bikeDirection(tags));
   }
 
   const pushable = walkable && (kind !== 'steps' || tags['ramp:bicycle'] === 'yes');
@@ -160,7 +163,8 @@ function carEffort(tags: Tags): Effort {
   // A narrow lane is slow whatever the law allows on it.
   const limitKmh = Math.min(signedKmh || usualKmh, usualKmh * 1.5);
   const shunned = permission === 'destination' || permission === 'customers';
-  const kmh = shunned ? LOWEST_KMH : Math.max(limitKmh * SHARE_OF_LIMIT, LOWEST_KMH);
+  const share = limitKmh <= TOWN_KMH ? SHARE_OF_LIMIT.inTown : SHARE_OF_LIMIT.elsewhere;
+  const kmh = shunned ? LOWEST_KMH : Math.max(limitKmh * share, LOWEST_KMH);
 
   return oneWay(Math.max(TOP_KMH / kmh, 1), trafficDirection(tags));
 }

@@ -4,7 +4,7 @@ import { sharedArray, sharedCopy } from '../sharedArrays';
 import { SHUT } from './access';
 import type { Draft } from './cutEdges';
 import { findIslands } from './islands';
-import { CENTIMETRES_PER_METRE, CLOSED, type Plane, type StreetGraph } from './network';
+import { CENTIMETRES_PER_METRE, CLOSED, FORK, NONE, type Plane, type StreetGraph } from './network';
 import { toSpot } from './plane';
 import type { StreetProfile } from './travel';
 
@@ -14,10 +14,7 @@ export function buildGraph(scattered: Draft, plane: Plane): StreetGraph {
   const draft = withNeighboursTogether(scattered);
   const arcs = layArcs(draft);
   const spots = draft.junctions.map(junction => toSpot(plane, junction));
-  const edgeLength = sharedCopy(
-    Int32Array,
-    draft.edges.map(edge => centimetresAlong(edge.points)),
-  );
+  const edgeLength = draft.edges.map(edge => centimetresAlong(edge.points));
 
   const arcCost = byProfile(profile => {
     const costs = sharedArray(Int32Array, arcs.arcEnd.length);
@@ -43,8 +40,12 @@ export function buildGraph(scattered: Draft, plane: Plane): StreetGraph {
       Float32Array,
       spots.map(spot => spot.y),
     ),
+    arcLength: sharedCopy(
+      Int32Array,
+      arcs.arcEdge.map(edge => edgeLength[edge]),
+    ),
     arcCost,
-    edgeLength,
+    arcOnward: byProfile(profile => onwardArcs(arcs, arcCost[profile])),
     island: byProfile(profile => sharedCopy(Int32Array, findIslands(arcs, arcCost[profile]))),
   };
 }
@@ -92,6 +93,19 @@ function layArcs({ junctions, edges }: Draft): Arcs {
     arcEdge[along] = arcEdge[against] = edge;
   });
   return { junctionArcs, arcEnd, arcTwin, arcEdge, edgeArc };
+}
+
+function onwardArcs({ junctionArcs, arcEnd, arcTwin }: Arcs, cost: Int32Array): Int32Array {
+  const onward = sharedArray(Int32Array, arcEnd.length).fill(NONE);
+
+  arcEnd.forEach((junction, arc) => {
+    for (let next = junctionArcs[junction]; next < junctionArcs[junction + 1]; next++) {
+      // Either direction counts, since searches also run backwards.
+      const usable = cost[next] !== CLOSED || cost[arcTwin[next]] !== CLOSED;
+      if (usable && next !== arcTwin[arc]) onward[arc] = onward[arc] === NONE ? next : FORK;
+    }
+  });
+  return onward;
 }
 
 function centimetresAlong(points: readonly Point[]): number {

@@ -6,11 +6,13 @@ import { lengthOf, slice, toPoint } from './plane';
 import type { StreetRoute } from './travel';
 import { lengthAfter, type Way } from './WaySearch';
 
+type TracedWay = Way & { arcs: number[] };
+
 /** The path and steps of a way that was searched from its start. */
 export function describeWay(
   network: StreetNetwork,
   edges: LineIndex,
-  way: Way,
+  way: TracedWay,
   [from, to]: [Point, Point],
 ): Pick<StreetRoute, 'path' | 'steps'> {
   const all = way.arcs.map((_, at) => sectionOf(network, edges, way, at));
@@ -27,11 +29,11 @@ export function describeWay(
   };
 }
 
-function sectionOf(network: StreetNetwork, edges: LineIndex, way: Way, at: number): Section {
+function sectionOf(network: StreetNetwork, edges: LineIndex, way: TracedWay, at: number): Section {
   const { graph } = network;
   const arc = way.arcs[at];
   const edge = graph.arcEdge[arc];
-  const length = graph.edgeLength[edge];
+  const length = graph.arcLength[arc];
 
   const from = at === 0 ? length - lengthAfter(graph, arc, way.origin) : 0;
   const to = at === way.arcs.length - 1 ? length - lengthAfter(graph, arc, way.target) : length;

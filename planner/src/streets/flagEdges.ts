@@ -22,7 +22,8 @@ export function flagEdges(edges: readonly DraftEdge[], graph: StreetGraph): numb
 
     return (
       (stairs ? EdgeFlag.stairs : 0) |
-      (behindSteps || isOutOfSight(tags) ? EdgeFlag.unlikelyStart : 0) |
+      (behindSteps ? EdgeFlag.behindSteps : 0) |
+      (isOutOfSight(tags) ? EdgeFlag.outOfSight : 0) |
       (leadsOnByFoot(edge) ? EdgeFlag.walkStart : 0) |
       (leadsOnByBike(edge) ? EdgeFlag.bikeStart : 0) |
       (leadsOnByCar(edge) && !noStopping ? EdgeFlag.carStart : 0)
@@ -31,24 +32,25 @@ export function flagEdges(edges: readonly DraftEdge[], graph: StreetGraph): numb
 }
 
 function isOutOfSight(tags: Tags): boolean {
-  return tags.tunnel === 'yes' || tags.indoor === 'yes' || tags.highway === 'corridor';
+  const belowGround = tags.tunnel === 'yes' || tags.level?.includes('-') === true;
+  return belowGround || tags.indoor === 'yes' || tags.highway === 'corridor';
 }
 
 /** Tells whether an edge is open to a profile and belongs to the largest island or a sizeable one. */
 function mainlandTest(graph: StreetGraph, profile: StreetProfile): (edge: number) => boolean {
-  const { arcEnd, arcTwin, edgeArc, edgeLength } = graph;
+  const { arcEnd, arcTwin, arcLength, edgeArc } = graph;
   const [cost, island] = [graph.arcCost[profile], graph.island[profile]];
 
   const islandOf = (edge: number): number => island[arcEnd[edgeArc[edge]]];
   const isUsable = (edge: number): boolean => {
     const against = arcTwin[edgeArc[edge]];
     const open = cost[edgeArc[edge]] !== CLOSED || cost[against] !== CLOSED;
-    return open && edgeLength[edge] > 0 && island[arcEnd[against]] === islandOf(edge);
+    return open && arcLength[against] > 0 && island[arcEnd[against]] === islandOf(edge);
   };
 
   const sizes = new Float64Array(island.length);
-  edgeLength.forEach((length, edge) => {
-    if (isUsable(edge)) sizes[islandOf(edge)] += length;
+  edgeArc.forEach((arc, edge) => {
+    if (isUsable(edge)) sizes[islandOf(edge)] += arcLength[arc];
   });
 
   const largest = sizes.reduce((most, size) => Math.max(most, size), 0);

@@ -31,10 +31,12 @@ export interface StreetGraph {
   arcEnd: Int32Array;
   arcTwin: Int32Array;
   arcEdge: Int32Array;
+  arcLength: Int32Array;
   /** The arc's length times the profile's effort, or `CLOSED`. */
   arcCost: Record<StreetProfile, Int32Array>;
+  /** The only arc that a profile can go on by, else `FORK`, or `NONE` at a dead end. */
+  arcOnward: Record<StreetProfile, Int32Array>;
   edgeArc: Int32Array;
-  edgeLength: Int32Array;
   /** Junctions have the same number when a profile can get from each to the other. */
   island: Record<StreetProfile, Int32Array>;
 }
@@ -67,16 +69,19 @@ export interface Anchor {
 export type AnchorTable = Record<keyof Anchor, Int32Array>;
 
 export const NONE = -1;
+export const FORK = -2;
 export const CLOSED = -1;
 export const CENTIMETRES_PER_METRE = 100;
 
 export const EdgeFlag = {
   stairs: 1,
-  /** A tunnel, steps or the like: a point beside it more likely means another way. */
-  unlikelyStart: 2,
-  walkStart: 4,
-  bikeStart: 8,
-  carStart: 16,
+  /** Steps, or a few ways that only steps lead to. */
+  behindSteps: 2,
+  /** Below the ground or inside a building. */
+  outOfSight: 4,
+  walkStart: 8,
+  bikeStart: 16,
+  carStart: 32,
 } as const;
 
 /** A step-free walk starts where any walk does, or it would jump the steps in front of a door. */

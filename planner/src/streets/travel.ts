@@ -1,4 +1,10 @@
-import { WALK_SPEED_FACTORS, type Point, type StreetStep, type WalkSpeed } from '@halto/contract';
+import {
+  metresBetween,
+  WALK_SPEED_FACTORS,
+  type Point,
+  type StreetStep,
+  type WalkSpeed,
+} from '@halto/contract';
 
 export const STREET_PROFILES = ['walk', 'stepFree', 'bike', 'car'] as const;
 export type StreetProfile = (typeof STREET_PROFILES)[number];
@@ -35,6 +41,16 @@ export const MAX_TRANSFER_METRES = 600;
 export const CYCLING_METRES_PER_SECOND = 4.2;
 
 const WALKING_METRES_PER_SECOND = 1.25;
+const ESTIMATE_FACTOR = 1.3;
+
+/** Stands in for a way that the map lacks. */
+export function estimateStretch(from: Point, to: Point): Stretch {
+  return {
+    metres: Math.round(metresBetween(from, to) * ESTIMATE_FACTOR),
+    estimated: true,
+    stepFree: null,
+  };
+}
 
 export function walkingMetresPerSecond(speed: WalkSpeed): number {
   return WALKING_METRES_PER_SECOND * WALK_SPEED_FACTORS[speed];

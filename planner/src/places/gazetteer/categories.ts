@@ -69,13 +69,15 @@ const RIDERS_WORDS = new Map(
 );
 
 const IMPORTANCE: [Set<string>, number][] = [
-  [SETTLEMENTS, 0.6],
-  [MAJOR, 0.55],
-  [COMMON, 0.3],
+  [SETTLEMENTS, 0.5],
+  [MAJOR, 0.4],
+  [COMMON, 0.25],
   [MINOR, 0.15],
   [TRIVIAL, 0],
 ];
 const VAGUE_IMPORTANCE = 0.1;
+/** For a place that has an article in Wikipedia. */
+const FAME_IMPORTANCE = 0.1;
 
 /** Null for what nobody searches for. Stops come from the timetable, and streets stand apart. */
 export function categorise(tags: Tags): Pick<Poi, 'category' | 'importance'> | null {
@@ -92,5 +94,6 @@ export function categorise(tags: Tags): Pick<Poi, 'category' | 'importance'> | n
     return { category: GENERAL_WORDS.get(keys[0]) ?? '', importance: VAGUE_IMPORTANCE };
 
   const spelledOut = value[0].toUpperCase() + value.slice(1).replaceAll('_', ' ');
-  return { category: RIDERS_WORDS.get(value) ?? spelledOut, importance: rank[1] };
+  const importance = rank[1] + (tags.wikipedia ? FAME_IMPORTANCE : 0);
+  return { category: RIDERS_WORDS.get(value) ?? spelledOut, importance };
 }

@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { termsOf } from './terms';
+import { beginningOf, termsOf } from './terms';
 import { foldUmlauts, readingsOf } from './words';
 
 /** How one typed word fits each name, by the name's number. */
@@ -18,14 +18,9 @@ interface Posting {
 }
 
 const WEIGHT = { word: 1, inner: 0.85, context: 0.6 };
-const QUALITY = {
-  exact: 1,
-  beginning: 0.75,
-  mostOfIt: 0.2,
-  clearStem: 0.9,
-  vagueStem: 0.3,
-  typo: 0.7,
-};
+/** "Fr." fits "Friedrich", but also "Friedhof". It takes the rest of the name to confirm it. */
+export const VAGUE_QUALITY = 0.125;
+const QUALITY = { exact: 1, beginning: 0.72, mostOfIt: 0.15, clearStem: 0.9, typo: 0.75 };
 const TYPOS_FROM_LENGTH = 4;
 
 /** Finds the names that a word fits: whole, as a beginning, abbreviated or with one typo. */
@@ -54,21 +49,16 @@ export class NameIndex {
       quality: new Float32Array(this.size),
       part: new Int32Array(this.size),
     };
-    const folded = foldUmlauts(word);
+    const isNumber = /^\d/.test(word);
 
     for (const reading of readingsOf(word).map(foldUmlauts)) {
       note(matches, this.postings.get(reading), QUALITY.exact);
-      note(matches, this.postings.get(`${reading}.`), QUALITY.exact);
+      this.noteAbbreviations(matches, reading);
     }
-    this.noteBeginnings(matches, folded, 1);
+    if (isNumber) return matches;
 
-    for (let length = 1; length < folded.length; length++) {
-      const quality =
-        length > 4 && length >= folded.length / 2 ? QUALITY.clearStem : QUALITY.vagueStem;
-      note(matches, this.postings.get(`${folded.slice(0, length)}.`), quality);
-    }
-
-    if (forgiveTypo && word.length >= TYPOS_FROM_LENGTH && !/^\d/.test(word)) {
+    this.noteBeginnings(matches, foldUmlauts(word), 1);
+    if (forgiveTypo && word.length >= TYPOS_FROM_LENGTH) {
       for (const meant of this.corrections(word)) this.noteBeginnings(matches, meant, QUALITY.typo);
     }
     return matches;
@@ -81,13 +71,21 @@ export class NameIndex {
     postings.push(posting);
   }
 
-  private noteBeginnings(matches: WordMatches, beginning: string, factor: number): void {
-    for (const [term, postings] of this.postings.atPrefix(beginning)) {
+  private noteAbbreviations(matches: WordMatches, word: string): void {
+    for (let length = 1; length <= word.length; length++) {
+      const clear = length === word.length || (length > 5 && length >= word.length / 2);
       note(
         matches,
-        postings,
-        factor * (QUALITY.beginning + (QUALITY.mostOfIt * beginning.length) / term.length),
+        this.postings.get(`${word.slice(0, length)}.`),
+        clear ? QUALITY.clearStem : VAGUE_QUALITY,
       );
+    }
+  }
+
+  private noteBeginnings(matches: WordMatches, beginning: string, factor: number): void {
+    for (const [term, postings] of this.postings.atPrefix(beginning)) {
+      const typed = beginning.length / term.length;
+      note(matches, postings, factor * (QUALITY.beginning + QUALITY.mostOfIt * typed), typed);
     }
   }
 
@@ -113,11 +111,11 @@ export class NameIndex {
   }
 }
 
-function note(matches: WordMatches, postings: Posting[] = [], quality: number): void {
+function note(matches: WordMatches, postings: Posting[] = [], quality: number, typed = 1): void {
   for (const { name, part, weight } of postings) {
     if (quality * weight <= matches.quality[name]) continue;
     if (matches.quality[name] === 0) matches.names.push(name);
     matches.quality[name] = quality * weight;
-    matches.part[name] = part;
+    matches.part[name] = beginningOf(part, typed);
   }
 }

@@ -47,3 +47,8 @@ export function shareOfName(parts: number): number {
   for (let left = parts; left !== 0; left &= left - 1) bits++;
   return bits / NAME_BITS;
 }
+
+/** The first bits of a part, for a term of which only a share was typed. */
+export function beginningOf(part: number, share: number): number {
+  return part & (part >> Math.floor(shareOfName(part) * NAME_BITS * (1 - share)));
+}

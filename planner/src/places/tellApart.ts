@@ -1,0 +1,39 @@
+import type { Point } from '@halto/contract';
+import type { Listing } from './catalogue';
+
+interface Landmark {
+  name: string;
+  metres: number;
+}
+
+/** Nearest first. */
+export type FindLandmarks = (point: Point, maxMetres: number, count: number) => Landmark[];
+
+const NEAR_METRES = 1500;
+const FURTHEST_LANDMARK_METRES = 30_000;
+
+/** Rows that a rider could take for each other each get a landmark of their own. */
+export function tellApart(rows: readonly Listing[], findLandmarks: FindLandmarks): Listing[] {
+  const told: Listing[] = [];
+
+  for (const row of rows) {
+    const isNamesake = (other: Listing): boolean =>
+      other.name === row.name && other.category === row.category;
+    const alike = rows.filter(
+      other => isNamesake(other) && (!row.locality || other.locality === row.locality),
+    );
+    const landmarks =
+      alike.length > 1 ? findLandmarks(row, FURTHEST_LANDMARK_METRES, alike.length * 2) : [];
+
+    const locality = landmarks
+      .filter(landmark => row.kind !== 'stop' || landmark.name !== row.name)
+      .map(landmark => [whereabouts(landmark), row.locality].filter(Boolean).join(', '))
+      .find(wording => !told.some(other => isNamesake(other) && other.locality === wording));
+    told.push(locality ? { ...row, locality } : row);
+  }
+  return told;
+}
+
+function whereabouts({ name, metres }: Landmark): string {
+  return metres <= NEAR_METRES ? `near ${name}` : `${Math.round(metres / 1000)} km from ${name}`;
+}
