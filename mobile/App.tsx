@@ -1,16 +1,54 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { setApiUrl } from './src/api/client';
+import { driveQueriesBy, queryClient } from './src/api/queryClient';
+import { ConfirmHost } from './src/components/ui/confirm';
+import { ToastHost } from './src/components/ui/toast';
 import { DeviceContext, type Device } from './src/device';
+import { followLocationPermission } from './src/hooks/useLocation';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { restoreSession } from './src/store/session';
+import { loadStoredStores } from './src/store/storedStore';
 
 interface AppProps {
   device: Device;
   apiUrl: string;
 }
 
-export function App({ device }: AppProps): ReactElement {
+/** Reads the phone alone, so the app opens as quickly with no network as with one. */
+async function prepare({ device, apiUrl }: AppProps): Promise<void> {
+  setApiUrl(apiUrl);
+  driveQueriesBy(device);
+
+  await loadStoredStores();
+  await Promise.allSettled([
+    restoreSession(device.keystore),
+    followLocationPermission(device.location),
+  ]);
+}
+
+export function App({ device, apiUrl }: AppProps): ReactElement | null {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    void prepare({ device, apiUrl }).then(() => setIsReady(true));
+  }, [device, apiUrl]);
+
+  if (!isReady) return null;
+
   return (
-    <DeviceContext value={device}>
-      <Text>Halto</Text>
-    </DeviceContext>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DeviceContext value={device}>
+          <QueryClientProvider client={queryClient}>
+            <AppNavigator />
+            <ConfirmHost />
+            <ToastHost />
+          </QueryClientProvider>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

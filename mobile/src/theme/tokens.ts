@@ -71,7 +71,16 @@ function scaled(size: number): number {
 
 export const fontSizes = { xs: 12, s: 14, m: 16, l: scaled(18), xl: scaled(24) } as const;
 
-export const spacing = { xxs: 2, xs: 4, s: 8, m: 12, l: scaled(16), xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  s: 8,
+  m: 12,
+  card: scaled(14),
+  l: scaled(16),
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const radii = { s: 6, m: 8, l: 12, xl: 16, round: 999 } as const;
 

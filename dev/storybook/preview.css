@@ -1,0 +1,4 @@
+#storybook-root {
+  display: flex;
+  height: 100vh;
+}

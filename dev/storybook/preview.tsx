@@ -1,0 +1,32 @@
+import type { Preview } from '@storybook/react-vite';
+import { rememberRegion } from '../../mobile/src/store/region';
+import { region } from '../../test/fixtures';
+import { browserDevice } from '../browser/device';
+import '../browser/fonts.css';
+import '../browser/phone/phone.css';
+import { updatePhone } from '../browser/phone/store';
+import './preview.css';
+import { StoryFrame } from './StoryFrame';
+
+// Storybook has no server to draw map tiles from.
+updatePhone({ tilesFail: true });
+
+const viewports = {
+  phone: { name: 'Phone', styles: { width: '390px', height: '844px' } },
+  smallPhone: { name: 'Small phone', styles: { width: '320px', height: '568px' } },
+};
+
+const preview: Preview = {
+  parameters: { layout: 'fullscreen', viewport: { options: viewports } },
+  initialGlobals: { viewport: { value: 'phone' } },
+  beforeEach: () => rememberRegion(region),
+  decorators: [
+    Story => (
+      <StoryFrame device={browserDevice}>
+        <Story />
+      </StoryFrame>
+    ),
+  ],
+};
+
+export default preview;

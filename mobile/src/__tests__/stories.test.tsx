@@ -1,0 +1,45 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { StoryFrame } from '../../../dev/storybook/StoryFrame';
+import { createTestDevice } from '../../../test/app/testDevice';
+import { region } from '../../../test/fixtures';
+import { rememberRegion } from '../store/region';
+
+// Storybook ships as ES modules alone.
+jest.mock('storybook/actions', () => ({ action: () => jest.fn() }), { virtual: true });
+
+const source = join(__dirname, '..');
+const files = readdirSync(source, { recursive: true, encoding: 'utf8' });
+const storyFiles = files.filter(file => file.endsWith('.stories.tsx'));
+
+afterEach(() => jest.mocked(console.error).mockRestore?.());
+
+test('every screen has stories', () => {
+  const views = files.filter(file => file.endsWith('Screen.view.tsx'));
+  const expected = views.map(view => view.replace('Screen.view.tsx', '.stories.tsx'));
+
+  expect(expected.filter(file => !storyFiles.includes(file))).toEqual([]);
+});
+
+describe.each(storyFiles)('%s', file => {
+  const { default: meta, ...stories } = jest.requireActual(join(source, file));
+
+  test.each(Object.keys(stories))('%s renders with no warning', async name => {
+    const complaints = jest.spyOn(console, 'error');
+    const story = stories[name];
+    const Story = story.render ?? meta.render ?? meta.component;
+    rememberRegion(region);
+
+    await renderAsync(
+      <StoryFrame device={createTestDevice().device}>
+        <Story {...meta.args} {...story.args} />
+      </StoryFrame>,
+    );
+
+    expect([...screen.queryAllByText(/\S/), ...screen.queryAllByLabelText(/\S/)]).not.toHaveLength(
+      0,
+    );
+    expect(complaints).not.toHaveBeenCalled();
+  });
+});

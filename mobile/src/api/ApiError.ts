@@ -1,0 +1,52 @@
+import { errorBodySchema } from '@halto/contract';
+import { AxiosError, isAxiosError } from 'axios';
+
+/**
+ * `refused` is a 4xx, so the server did nothing. After `unreachable`, `timeout` or `failed`
+ * (a 5xx), the request may or may not have taken effect.
+ */
+type ApiErrorKind = 'unreachable' | 'timeout' | 'refused' | 'failed' | 'signedOut';
+
+const OWN_MESSAGES: Record<ApiErrorKind, string> = {
+  unreachable: 'No connection. Check your signal and try again.',
+  timeout: 'No connection. The server took too long to answer.',
+  refused: 'That did not work. Please try again.',
+  failed: 'Something went wrong on our side. Please try again.',
+  signedOut: 'Sign in to continue.',
+};
+
+/** What every failed call throws. Its message is fit to show a rider. */
+export class ApiError extends Error {
+  readonly kind: ApiErrorKind;
+  /** The server's code for the refusal, if it gave one. */
+  readonly code: string | null;
+
+  constructor(kind: ApiErrorKind, reason?: { code: string; message: string }) {
+    super(reason?.message ?? OWN_MESSAGES[kind]);
+    this.kind = kind;
+    this.code = reason?.code ?? null;
+  }
+
+  get noConnection(): boolean {
+    return this.kind === 'unreachable' || this.kind === 'timeout';
+  }
+
+  /** The same request may well succeed later. */
+  get temporary(): boolean {
+    return this.noConnection || this.kind === 'failed';
+  }
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError(error)) return new ApiError('failed');
+
+  if (!error.response) {
+    const timedOut = error.code === AxiosError.ETIMEDOUT;
+    return new ApiError(timedOut ? 'timeout' : 'unreachable');
+  }
+
+  const { status, data } = error.response;
+  if (status === 401) return new ApiError('signedOut');
+  return new ApiError(status < 500 ? 'refused' : 'failed', errorBodySchema.safeParse(data).data);
+}

@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { requestSignIn } from '../navigation/requestSignIn';
+import { toApiError, type ApiError } from './ApiError';
+
+interface ActionOptions<Input, Result> {
+  /** Takes a guest through sign-in first. */
+  signedIn?: boolean;
+  onSuccess?: (result: Result, input: Input) => unknown;
+  onError?: (error: ApiError, input: Input) => unknown;
+}
+
+interface Action<Input> {
+  /** Does nothing while a run is under way, and never throws. */
+  run: (input: Input) => void;
+  pending: boolean;
+  error: ApiError | null;
+  reset: () => void;
+}
+
+/** Something the rider sets off that changes data on the server. */
+export function useAction<Result, Input = void>(
+  perform: (input: Input) => Promise<Result>,
+  { signedIn, onSuccess, onError }: ActionOptions<Input, Result> = {},
+): Action<Input> {
+  // A second tap can land before the render that disables the button.
+  const isRunning = useRef(false);
+
+  const mutation = useMutation({
+    mutationFn: (input: Input) => perform(input),
+    onSuccess: (result, input) => onSuccess?.(result, input),
+    onError: (error, input) => void onError?.(toApiError(error), input),
+  });
+
+  async function run(input: Input): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+
+    const mayRun = !signedIn || (await requestSignIn());
+    if (mayRun) await Promise.allSettled([mutation.mutateAsync(input)]);
+    isRunning.current = false;
+  }
+
+  return {
+    run: input => void run(input),
+    pending: mutation.isPending,
+    error: mutation.error && toApiError(mutation.error),
+    reset: mutation.reset,
+  };
+}

@@ -1,0 +1,23 @@
+import { regionApi, type Region } from '@halto/contract';
+import { useQuery } from '@tanstack/react-query';
+import { rememberRegion } from '../store/region';
+import { call } from './client';
+import { queryKeyOf } from './queryClient';
+import { recoveryInterval } from './remote';
+
+async function readRegion(): Promise<Region> {
+  const region = await call(regionApi.read);
+  rememberRegion(region);
+  return region;
+}
+
+/** Reads the region, and with it the server's clock, whenever the app comes to the front. */
+export function useRegionSync(): void {
+  useQuery({
+    queryKey: queryKeyOf(regionApi.read),
+    queryFn: readRegion,
+    staleTime: 0,
+    refetchInterval: ({ state }) => recoveryInterval(state.error),
+    notifyOnChangeProps: [],
+  });
+}

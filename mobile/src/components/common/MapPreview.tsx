@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice, type MapProps } from '../../device';
+import { colors } from '../../theme/tokens';
+
+/** A strip of map for the `hero` of a screen, or nothing in a build with no map. */
+export function MapPreview({
+  height = 140,
+  ...map
+}: MapProps & { height?: number }): ReactElement | null {
+  const { Map } = useDevice();
+  if (!Map) return null;
+
+  return (
+    <View style={[styles.strip, { height }]}>
+      <Map interactive={false} {...map} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { overflow: 'hidden', backgroundColor: colors.muted } });

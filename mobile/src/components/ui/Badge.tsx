@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tones, type Tone } from '../../theme/tokens';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconSource;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+  const { text, background } = tones[tone];
+
+  return (
+    <View style={[styles.badge, { backgroundColor: background }]}>
+      {icon && <Icon source={icon} size={13} color={text} />}
+      <Text variant="captionStrong" numberOfLines={2} style={[styles.label, { color: text }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A red count, or nothing at zero. `label` says what is counted: "2 unread messages". */
+export function CountBadge({
+  count,
+  label,
+}: {
+  count: number;
+  label: string;
+}): ReactElement | null {
+  if (count === 0) return null;
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.count}>
+      <Text variant="captionStrong" color="white" centred maxFontSizeMultiplier={1.2}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: radii.s,
+  },
+  label: { flexShrink: 1 },
+  count: {
+    minWidth: 17,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.danger,
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, type Tone } from '../../theme/tokens';
+import { Button } from './Button';
+import { Icon, type IconSource } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconSource;
+  title?: string;
+  message?: string | null;
+  /** A short link at the right. */
+  action?: { label: string; onPress: () => void; busy?: boolean };
+  /** Goes under the text, such as a full-width button. */
+  children?: ReactNode;
+}
+
+/** News within a screen. A `danger` banner is read out as soon as it appears. */
+export function Banner({
+  tone = 'neutral',
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: BannerProps): ReactElement {
+  const { text: color, background, border } = tones[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: background, borderColor: border }]}
+    >
+      <Row gap="m">
+        {icon && <Icon source={icon} color={color} />}
+        <View accessible aria-live="polite" style={styles.texts}>
+          {title ? (
+            <Text variant="strong" style={{ color }}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant={title ? 'caption' : 'body'} style={{ color }}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action && <Button {...action} variant="link" style={styles.action} />}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: 10,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: radii.l,
+  },
+  texts: { flex: 1, gap: 1 },
+  action: { maxWidth: '45%', marginVertical: -spacing.s, marginHorizontal: -spacing.s },
+});

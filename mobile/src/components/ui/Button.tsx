@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsSlow } from '../../hooks/useIsSlow';
+import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const looks = {
+  primary: { text: 'white', fill: colors.primary, pressed: colors.primaryPressed },
+  secondary: { text: 'primary', fill: colors.surface, pressed: colors.primaryTint },
+  danger: { text: 'white', fill: colors.danger, pressed: colors.dangerPressed },
+  link: { text: 'primary', fill: undefined, pressed: colors.primaryTint },
+  dangerLink: { text: 'danger', fill: undefined, pressed: tones.danger.background },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof looks;
+  icon?: IconSource;
+  /** Ignores taps at once, and shows a spinner after a second. */
+  busy?: boolean;
+  disabled?: boolean;
+  compact?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  busy = false,
+  disabled,
+  compact,
+  style,
+  ...rest
+}: ButtonProps): ReactElement {
+  const look = looks[variant];
+  const isSmall = compact || !look.fill;
+  const isSlow = useIsSlow(busy);
+
+  return (
+    <Touchable
+      {...rest}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      pressedStyle={{ backgroundColor: look.pressed }}
+      style={[
+        styles.button,
+        { backgroundColor: busy ? look.pressed : look.fill },
+        variant === 'secondary' && styles.outlined,
+        isSmall && styles.small,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isSlow && <ActivityIndicator aria-hidden color={colors[look.text]} />}
+      {icon && !isSlow && <Icon source={icon} size={18} color={colors[look.text]} />}
+      <Text variant={isSmall ? 'strong' : 'heading'} color={look.text} centred style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconSource;
+  label: string;
+  onPress: () => void;
+  color?: string;
+  disabled?: boolean;
+  /** A white disc with a border, for use beside chips or over a map. */
+  outlined?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  color = colors.text,
+  outlined,
+  style,
+  ...rest
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      {...rest}
+      aria-label={label}
+      style={[
+        styles.iconButton,
+        outlined && [styles.outlined, styles.disc],
+        rest.disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Icon source={icon} size={outlined ? 18 : 22} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.s,
+    paddingHorizontal: spacing.m,
+    paddingVertical: spacing.s,
+    borderRadius: radii.l,
+  },
+  small: { minHeight: sizes.touch },
+  outlined: { borderWidth: 1, borderColor: colors.border },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1 },
+  iconButton: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  disc: { backgroundColor: colors.surface },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { Icon, type IconSource } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconSource;
+  selected?: boolean;
+  /** `checkbox` for a filter that is on or off. */
+  role?: 'button' | 'checkbox' | 'radio';
+  'aria-label'?: string;
+  'aria-expanded'?: boolean;
+}
+
+export function Chip({
+  label,
+  icon,
+  selected = false,
+  role = 'button',
+  ...rest
+}: ChipProps): ReactElement {
+  return (
+    <Touchable
+      {...rest}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={[styles.chip, selected && styles.selected]}
+      pressedStyle={styles.pressed}
+    >
+      {icon && <Icon source={icon} size={16} color={selected ? colors.primary : undefined} />}
+      <Text variant="strong" color={selected ? 'primary' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconSource }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Chips of which one is chosen. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.m,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.round,
+  },
+  selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
+  pressed: { backgroundColor: colors.muted },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../theme/tokens';
+import { Button } from './Button';
+import { IconTile, type IconSource } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconSource;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void; busy?: boolean };
+  children?: ReactNode;
+}
+
+/** Says why there is nothing to show, and what to do next. */
+export function EmptyState({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <IconTile source={icon} tone={tone} size={72} />
+      <View aria-live="polite" style={styles.texts}>
+        <Text variant="title" role="heading" centred>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" centred>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} variant="secondary" compact style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    gap: spacing.l,
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.xl,
+  },
+  texts: { maxWidth: '100%', gap: 6 },
+  action: { paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,65 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme/tokens';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  /** Text, or a control such as a search field. It is large on a screen with no way back. */
+  title?: ReactNode;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Icon buttons at the right. */
+  actions?: ReactNode;
+  /** Tabs or chips under the title. */
+  toolbar?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, actions, toolbar }: HeaderProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+        <View style={[styles.titles, !onBack && styles.first, !actions && styles.last]}>
+          {typeof title === 'string' ? (
+            <Text variant={onBack ? 'heading' : 'display'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.s,
+  },
+  titles: { flex: 1, marginLeft: spacing.xxs },
+  first: { marginLeft: spacing.l - spacing.xs },
+  last: { marginRight: spacing.l - spacing.xs },
+  toolbar: { paddingHorizontal: spacing.l },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsVisible } from '../../hooks/useIsVisible';
+import { colors, spacing } from '../../theme/tokens';
+import { Header, type HeaderProps } from './Header';
+
+interface ScreenProps extends HeaderProps {
+  /** Runs from edge to edge above the body, and scrolls with it. */
+  hero?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False gives a bare body that fills the screen, for a map or a list that scrolls itself. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+function ScreenStatusBar({ onDark }: { onDark: boolean }): ReactElement | null {
+  const isVisible = useIsVisible();
+  return isVisible ? <StatusBar barStyle={onDark ? 'light-content' : 'dark-content'} /> : null;
+}
+
+/** The frame of every screen. With no title it has no header, and starts in the hero's blue. */
+export function Screen({
+  hero,
+  footer,
+  scroll = true,
+  scrollRef,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const hasHeader = header.title !== undefined;
+  const clearOfHomeBar = { paddingBottom: footer ? 0 : bottom };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
+      <ScreenStatusBar onDark={!hasHeader} />
+      {hasHeader ? <Header {...header} /> : <View style={[styles.heroTop, { height: top }]} />}
+
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={clearOfHomeBar}
+        >
+          {hero}
+          <View style={styles.body}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, clearOfHomeBar]}>
+          {hero}
+          {children}
+        </View>
+      )}
+
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.m) }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  heroTop: { backgroundColor: colors.hero },
+  fill: { flex: 1 },
+  body: {
+    gap: spacing.m,
+    paddingHorizontal: spacing.l,
+    paddingTop: spacing.m,
+    paddingBottom: spacing.xl,
+  },
+  footer: {
+    gap: spacing.s,
+    paddingHorizontal: spacing.l,
+    paddingTop: spacing.m,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

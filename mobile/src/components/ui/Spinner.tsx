@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsSlow } from '../../hooks/useIsSlow';
+import { colors } from '../../theme/tokens';
+
+/** Holds its place at once and starts to spin after a second, so quick answers do not flicker. */
+export function Spinner({ label = 'Loading' }: { label?: string }): ReactElement {
+  const isSlow = useIsSlow(true);
+
+  return (
+    <View style={styles.place}>
+      {isSlow && <ActivityIndicator aria-label={label} size="large" color={colors.primary} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ place: { height: 96, justifyContent: 'center' } });

@@ -1,0 +1,53 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/tokens';
+import { IconButton } from './Button';
+import type { IconSource } from './Icon';
+import { ListRow } from './ListRow';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface StepperProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconSource;
+  /** The plural of what is counted, for the buttons "Fewer passengers" and "More passengers". */
+  unit: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+/** A list row that counts up and down. */
+export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProps): ReactElement {
+  const controls = (
+    <Row gap="xs">
+      <IconButton
+        outlined
+        icon={Minus}
+        label={`Fewer ${unit}`}
+        color={colors.primary}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="heading" tabular centred aria-live="polite" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        outlined
+        icon={Plus}
+        label={`More ${unit}`}
+        color={colors.primary}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+
+  return <ListRow {...row} trailing={controls} />;
+}
+
+const styles = StyleSheet.create({ value: { minWidth: 24 } });

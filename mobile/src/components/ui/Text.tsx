@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { colors, fonts, fontSizes, type ColorName } from '../../theme/tokens';
+
+const variants = StyleSheet.create({
+  display: { fontFamily: fonts.bold, fontSize: fontSizes.xl, lineHeight: 32 },
+  title: { fontFamily: fonts.bold, fontSize: fontSizes.l, lineHeight: 24 },
+  section: { fontFamily: fonts.bold, fontSize: fontSizes.m, lineHeight: 22 },
+  heading: { fontFamily: fonts.semibold, fontSize: fontSizes.m, lineHeight: 22 },
+  bodyLarge: { fontFamily: fonts.regular, fontSize: fontSizes.m, lineHeight: 22 },
+  strong: { fontFamily: fonts.semibold, fontSize: fontSizes.s, lineHeight: 20 },
+  medium: { fontFamily: fonts.medium, fontSize: fontSizes.s, lineHeight: 20 },
+  body: { fontFamily: fonts.regular, fontSize: fontSizes.s, lineHeight: 20 },
+  captionStrong: { fontFamily: fonts.semibold, fontSize: fontSizes.xs, lineHeight: 17 },
+  caption: { fontFamily: fonts.regular, fontSize: fontSizes.xs, lineHeight: 17 },
+});
+
+export type TextVariant = keyof typeof variants;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Captions and struck text are secondary unless told otherwise. */
+  color?: ColorName;
+  /** Figures of equal width, for times and prices. */
+  tabular?: boolean;
+  struck?: boolean;
+  centred?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  tabular,
+  struck,
+  centred,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const isQuiet = struck || variant === 'caption' || variant === 'captionStrong';
+
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        variants[variant],
+        { color: colors[color ?? (isQuiet ? 'textSecondary' : 'text')] },
+        tabular && styles.tabular,
+        struck && styles.struck,
+        centred && styles.centred,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+  centred: { textAlign: 'center' },
+});

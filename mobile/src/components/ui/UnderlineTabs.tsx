@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme/tokens';
+import type { ChoiceProps } from './Chip';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Sections of one screen. It belongs in the `toolbar` of a `Screen`. */
+export function UnderlineTabs<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="tablist" aria-label={label} style={styles.tabs}>
+      {options.map(option => {
+        const selected = option.value === value;
+
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Text variant="strong" color={selected ? 'primary' : 'textSecondary'} centred>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', gap: spacing.xl },
+  tab: {
+    flexShrink: 1,
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderBottomColor: colors.surface,
+  },
+  selected: { borderBottomColor: colors.primary },
+});

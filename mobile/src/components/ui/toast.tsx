@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { colors, floatingShadow, radii, spacing } from '../../theme/tokens';
+import { Text } from './Text';
+
+const SHORTEST_MS = 3000;
+const READING_MS_PER_LETTER = 70;
+const CLEAR_OF_FOOTER = 92;
+
+/** Small news that needs no answer. */
+export function showToast(message: string): void {
+  const visibilityTime = Math.max(SHORTEST_MS, message.length * READING_MS_PER_LETTER);
+
+  Toast.show({ type: 'news', text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const config: ToastConfig = {
+  news: ({ text1, isVisible }) =>
+    isVisible && (
+      <View role="status" style={styles.toast}>
+        <Text variant="medium" color="white">
+          {text1}
+        </Text>
+      </View>
+    ),
+};
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <View style={styles.host}>
+      <Toast
+        config={config}
+        type="news"
+        position="bottom"
+        bottomOffset={bottom + CLEAR_OF_FOOTER}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  toast: {
+    marginHorizontal: spacing.l,
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.m,
+    backgroundColor: colors.text,
+    borderRadius: radii.l,
+    pointerEvents: 'none',
+    ...floatingShadow,
+  },
+});

@@ -1,0 +1,1 @@
+export type CheckinRoutes = Record<never, never>;

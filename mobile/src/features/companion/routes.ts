@@ -1,0 +1,6 @@
+import type { Journey } from '@halto/contract';
+
+export type CompanionRoutes = {
+  /** With no journey, it shows the one under way. */
+  Companion: { journey?: Journey } | undefined;
+};

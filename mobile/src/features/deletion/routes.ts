@@ -1,0 +1,1 @@
+export type DeletionRoutes = { DeleteAccount: undefined; Privacy: undefined };

@@ -1,0 +1,3 @@
+import type { Place } from '@halto/contract';
+
+export type DeparturesRoutes = { Departures: { stop: Place } };

@@ -1,0 +1,5 @@
+import type { Feature } from '../../navigation';
+
+export { FavouritesSection } from './components/FavouritesSection';
+
+export const favouritesFeature: Feature = { screens: {} };

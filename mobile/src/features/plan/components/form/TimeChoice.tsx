@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { ChipGroup } from '../../../../components/ui';
+import { useDevice } from '../../../../device';
+import { now, regionTimeZone, type PlanTime } from '../../../../store';
+
+const OPTIONS = [
+  { value: 'now', label: 'Now' },
+  { value: 'depart', label: 'Depart at' },
+  { value: 'arrive', label: 'Arrive by' },
+] as const;
+
+type TimeMode = (typeof OPTIONS)[number]['value'];
+
+function modeOf(time: PlanTime | null): TimeMode {
+  if (!time) return 'now';
+  return time.arriveBy ? 'arrive' : 'depart';
+}
+
+interface TimeChoiceProps {
+  time: PlanTime | null;
+  onChange: (time: PlanTime | null) => void;
+}
+
+export function TimeChoice({ time, onChange }: TimeChoiceProps): ReactElement {
+  const { DateTimePicker } = useDevice();
+  const [picking, setPicking] = useState<{ from: Date; arriveBy: boolean } | null>(null);
+
+  function choose(mode: TimeMode): void {
+    if (mode === 'now') onChange(null);
+    else setPicking({ from: time ? new Date(time.at) : now(), arriveBy: mode === 'arrive' });
+  }
+
+  return (
+    <>
+      <ChipGroup label="When" options={OPTIONS} value={modeOf(time)} onChange={choose} />
+      {picking && (
+        <DateTimePicker
+          title={picking.arriveBy ? 'Arrive by' : 'Depart at'}
+          value={picking.from}
+          timeZone={regionTimeZone()}
+          onPick={picked => onChange({ at: picked.toISOString(), arriveBy: picking.arriveBy })}
+          onCancel={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Meta, StoryObj } from '@storybook/react-vite';
+import { action } from 'storybook/actions';
+import { loaded, loading, offline } from '../../../../../dev/storybook/remote';
+import { places, stops } from '../../../../../test/fixtures';
+import { PlaceSearchScreenView } from './PlaceSearchScreen.view';
+
+const meta = {
+  title: 'Plan/Place search',
+  component: PlaceSearchScreenView,
+  args: {
+    title: 'To',
+    stopsOnly: false,
+    text: 'univ',
+    searched: 'univ',
+    matches: loaded({ places: [stops.klinik, places.university, places.street, places.library] }),
+    recent: [stops.technologiepark, places.home],
+    onType: action('type'),
+    onChoose: action('choose'),
+    onMyLocation: action('my location'),
+    onClearRecent: action('clear recent'),
+    onBack: action('back'),
+  },
+} satisfies Meta<typeof PlaceSearchScreenView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Matches: Story = {};
+export const Recent: Story = { args: { text: '' } };
+export const FirstUse: Story = { args: { text: '', recent: [] } };
+export const NothingFound: Story = { args: { text: 'qxz', matches: loaded({ places: [] }) } };
+export const Loading: Story = { args: { matches: loading } };
+export const Offline: Story = { args: { matches: offline } };

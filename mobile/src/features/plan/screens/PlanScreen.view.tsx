@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Screen, Text } from '../../../components/ui';
+import { HeroArt } from '../components/form/HeroArt';
+import { styles } from './PlanScreen.styles';
+
+interface PlanScreenViewProps {
+  form: ReactNode;
+  children: ReactNode;
+}
+
+export function PlanScreenView({ form, children }: PlanScreenViewProps): ReactElement {
+  const hero = (
+    <>
+      <View style={styles.hero}>
+        <HeroArt />
+        <View style={styles.greeting}>
+          <Text variant="strong" color="onHero">
+            Halto
+          </Text>
+          <Text variant="display" color="white" role="heading">
+            Where to?
+          </Text>
+        </View>
+      </View>
+      <View style={styles.formCard}>{form}</View>
+    </>
+  );
+
+  return <Screen hero={hero}>{children}</Screen>;
+}

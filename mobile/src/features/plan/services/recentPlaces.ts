@@ -1,0 +1,23 @@
+import type { ListedPlace } from '@halto/contract';
+import { createStoredStore } from '../../../store';
+
+const MOST_RECENT_PLACES = 10;
+
+/** Never leaves the phone. */
+export const useRecentPlaces = createStoredStore<{ places: ListedPlace[] }>({
+  name: 'recentPlaces',
+  version: 1,
+  initial: { places: [] },
+  owner: 'phone',
+});
+
+export function rememberPlace(place: ListedPlace): void {
+  const others = useRecentPlaces.getState().places.filter(({ id }) => id !== place.id);
+  const places = [{ ...place, distanceMetres: null }, ...others].slice(0, MOST_RECENT_PLACES);
+
+  useRecentPlaces.setState({ places });
+}
+
+export function clearRecentPlaces(): void {
+  useRecentPlaces.setState({ places: [] });
+}

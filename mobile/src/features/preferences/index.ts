@@ -1,0 +1,6 @@
+import type { Feature } from '../../navigation';
+import { PreferencesScreen } from './screens/PreferencesScreen';
+
+export const preferencesFeature: Feature = {
+  screens: { Preferences: { component: PreferencesScreen } },
+};

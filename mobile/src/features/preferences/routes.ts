@@ -1,0 +1,1 @@
+export type PreferencesRoutes = { Preferences: undefined };

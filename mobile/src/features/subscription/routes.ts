@@ -1,0 +1,1 @@
+export type SubscriptionRoutes = Record<never, never>;

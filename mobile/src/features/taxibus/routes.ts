@@ -1,0 +1,6 @@
+import type { Journey } from '@halto/contract';
+
+export type TaxibusRoutes = {
+  BookTaxiBus: { journey: Journey; legIndex: number };
+  TaxiBusBookings: undefined;
+};

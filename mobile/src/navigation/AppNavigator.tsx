@@ -1,0 +1,86 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useProfileRecovery } from '../api/useProfileRecovery';
+import { useRegionSync } from '../api/useRegionSync';
+import { CrashBoundary } from '../components/common/CrashBoundary';
+import { colors } from '../theme/tokens';
+import { features, screens } from './features';
+import { navigationRef } from './navigationRef';
+import { TabBar } from './TabBar';
+import { showsTabBar, tabs } from './tabs';
+import type { RouteName, Routes, TabName, TabRoutes } from './types';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+interface ScreenFrameProps {
+  name: RouteName;
+  onBack: (() => void) | undefined;
+  children: ReactNode;
+}
+
+function ScreenFrame({ name, onBack, children }: ScreenFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  // The tab bar already keeps clear of the home bar.
+  const remaining = useMemo(
+    () => (showsTabBar(name) ? { ...insets, bottom: 0 } : insets),
+    [name, insets],
+  );
+
+  return (
+    <SafeAreaInsetsContext value={remaining}>
+      <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
+    </SafeAreaInsetsContext>
+  );
+}
+
+/** Every tab holds every screen, so a flow stays in the tab where the rider began it. */
+function TabStack({ first }: { first: TabName }): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={first}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, navigation, children }) => (
+        <ScreenFrame
+          name={route.name}
+          onBack={route.name === first ? undefined : navigation.goBack}
+        >
+          {children}
+        </ScreenFrame>
+      )}
+    >
+      {[...screens].map(([name, { component }]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function AppNavigator(): ReactElement {
+  useRegionSync();
+  useProfileRecovery();
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={props => <TabBar {...props} />}
+      >
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={`${name}Tab`}>
+            {() => <TabStack first={name} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      {features.map(({ Background }, index) => Background && <Background key={index} />)}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+export { navigationRef, showTab } from './navigationRef';
+export { requestSignIn } from './requestSignIn';
+export type { Feature, ScreenProps } from './types';
+export { useAppNavigation } from './useAppNavigation';

@@ -1,0 +1,18 @@
+export {
+  setPlanPlace,
+  usePlanDraft,
+  type PlanDraft,
+  type PlanField,
+  type PlanTime,
+} from './planDraft';
+export { usePreferences } from './preferences';
+export { now, regionTimeZone, toServerTime, useRegion } from './region';
+export {
+  currentSession,
+  endSession,
+  startSession,
+  updateUser,
+  useAccountOwner,
+  useUser,
+} from './session';
+export { createStoredStore, signOutWarnings } from './storedStore';

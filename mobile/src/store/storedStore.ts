@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface StoredStoreOptions<State> {
+  name: string;
+  /** What was stored under another version is not read. */
+  version: number;
+  initial: State;
+  /** An account's data survives a 401, and goes on sign-out or when another account signs in. */
+  owner: 'phone' | 'account';
+  /** A sentence for the sign-out confirmation, when the rider would lose something of value. */
+  signOutWarning?: (state: State) => string | null;
+}
+
+type StoredStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
+
+interface Registration {
+  owner: 'phone' | 'account';
+  load(): unknown;
+  wipe(): unknown;
+  warning(): string | null;
+}
+
+const registry = new Map<string, Registration>();
+
+/** A zustand store kept on the phone. Await its `setState` to know that a change is on disk. */
+export function createStoredStore<State extends object>(
+  options: StoredStoreOptions<State>,
+): StoredStore<State> {
+  const { name, version, initial, owner, signOutWarning } = options;
+
+  const store = create<State>()(
+    persist(() => initial, {
+      name: `halto.${name}`,
+      version,
+      storage: createJSONStorage(() => AsyncStorage),
+      migrate: () => initial,
+      skipHydration: true,
+    }),
+  );
+
+  registry.set(name, {
+    owner,
+    load: () => store.persist.rehydrate(),
+    wipe: () => store.setState(initial, true),
+    warning: () => signOutWarning?.(store.getState()) ?? null,
+  });
+  return store;
+}
+
+export async function loadStoredStores(): Promise<void> {
+  await Promise.all([...registry.values()].map(store => store.load()));
+}
+
+export async function wipeAccountStores(): Promise<void> {
+  const owned = [...registry.values()].filter(store => store.owner === 'account');
+  await Promise.all(owned.map(store => store.wipe()));
+}
+
+export function signOutWarnings(): string[] {
+  return [...registry.values()].flatMap(store => store.warning() ?? []);
+}

@@ -1,0 +1,23 @@
+/** "120 m", "1.4 km" or "23 km". */
+export function formatDistance(metres: number): string {
+  const rounded = metres < 10 ? Math.round(metres) : Math.round(metres / 10) * 10;
+  if (rounded < 1000) return `${rounded} m`;
+
+  return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))} km`;
+}
+
+const moneyFormats = new Map<string, Intl.NumberFormat>();
+
+/** "€3.40". */
+export function formatMoney(cents: number, currency: string): string {
+  const format =
+    moneyFormats.get(currency) ?? new Intl.NumberFormat('en-GB', { style: 'currency', currency });
+  moneyFormats.set(currency, format);
+
+  return format.format(cents / 100);
+}
+
+/** "1 stop" or "4 stops". */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}

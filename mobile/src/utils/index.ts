@@ -1,0 +1,5 @@
+export * from './amounts';
+export * from './lineColors';
+export * from './places';
+export * from './time';
+export * from './words';

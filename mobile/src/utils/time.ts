@@ -1,0 +1,74 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { millisecondsInDay } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { now, regionTimeZone } from '../store/region';
+
+type Instant = Date | string;
+
+const clockFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** "08:04" on the region's clocks, whatever the phone's zone. */
+export function formatTime(instant: Instant): string {
+  const timeZone = regionTimeZone();
+  // date-fns-tz passes through the phone's zone, and is an hour off in that zone's skipped hour.
+  const format =
+    clockFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  clockFormats.set(timeZone, format);
+
+  return format.format(new Date(instant));
+}
+
+/** Any date-fns pattern, in the region's zone. */
+export function formatInRegion(instant: Instant, pattern: string): string {
+  return formatInTimeZone(new Date(instant), regionTimeZone(), pattern);
+}
+
+/** How many of the region's midnights lie between two instants. */
+export function daysBetween(from: Instant, to: Instant): number {
+  const dayOf = (instant: Instant): number => Date.parse(formatInRegion(instant, 'yyyy-MM-dd'));
+  return (dayOf(to) - dayOf(from)) / millisecondsInDay;
+}
+
+const NEAR_DAYS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "Today", "Tomorrow" or "Tue 5 Jan". */
+export function formatDay(instant: Instant): string {
+  return NEAR_DAYS[daysBetween(now(), instant)] ?? formatInRegion(instant, 'EEE d MMM');
+}
+
+/** "Today 14:00". */
+export function formatDayTime(instant: Instant): string {
+  return `${formatDay(instant)} ${formatTime(instant)}`;
+}
+
+/** "29 min", "1 h 50 min" or "2 days 3 h". */
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const days = hours >= 48 ? Math.floor(hours / 24) : 0;
+  const parts = [
+    [days, 'days'],
+    [hours - days * 24, 'h'],
+    [totalMinutes % 60, 'min'],
+  ] as const;
+
+  const shown = parts.filter(([amount]) => amount > 0).slice(0, 2);
+  return shown.map(part => part.join(' ')).join(' ') || '0 min';
+}
+
+/** "just now" or "3 min ago". */
+export function formatAge(instant: Instant, at: Date): string {
+  const minutes = differenceInMinutes(at, instant);
+  return minutes < 1 ? 'just now' : `${formatDuration(minutes)} ago`;
+}
+
+/** Minutes as a rider counts them on a clock: from 08:00:50 to 08:04:00 is 4. */
+export function minutesUntil(instant: Instant, from: Instant): number {
+  const minuteOf = (time: Instant): number => Math.floor(new Date(time).getTime() / 60_000);
+  return minuteOf(instant) - minuteOf(from);
+}

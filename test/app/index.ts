@@ -1,0 +1,1 @@
+export { renderApp, tap } from './renderApp';

@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { App } from '../../mobile/App';
+import { queryClient } from '../../mobile/src/api/queryClient';
+import type { Device } from '../../mobile/src/device';
+import { navigationRef } from '../../mobile/src/navigation';
+import { startSession } from '../../mobile/src/store';
+import { rider } from '../fixtures';
+import { resetStores } from './resettableZustand';
+import { startApi, type TestApi } from './startApi';
+import { createTestDevice, type PhoneState } from './testDevice';
+
+interface AppOptions {
+  signedIn?: boolean;
+  phone?: Partial<PhoneState>;
+  device?: Partial<Device>;
+  /** Runs before the app starts, to set the stand-in or a store up. */
+  prepare?: (api: TestApi) => unknown;
+}
+
+// A timer that waits to collect a query or a mutation would keep Jest from ending.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+function closeApp() {
+  cleanup();
+  queryClient.clear();
+}
+
+afterEach(closeApp);
+
+function inAct<Args extends unknown[]>(change: (...args: Args) => unknown) {
+  return (...args: Args) => act(async () => void change(...args));
+}
+
+/** Opens the whole app on a test phone, against a new stand-in. */
+export async function renderApp(options: AppOptions = {}) {
+  const api = await startApi();
+  const { device, phone } = createTestDevice(options.phone);
+  Object.assign(device, options.device);
+
+  if (options.signedIn) {
+    const token = (phone.state.token = randomUUID());
+    api.sessions.set(token, { ...rider });
+    await startSession({ token, user: rider });
+  }
+  await options.prepare?.(api);
+
+  async function launch() {
+    render(<App device={device} apiUrl={api.url} />);
+    await screen.findByText('Where to?', { includeHiddenElements: true });
+  }
+  await launch();
+
+  return {
+    api,
+    device,
+    phone: {
+      state: phone.state,
+      setOnline: inAct(phone.setOnline),
+      setPermission: inAct(phone.setPermission),
+      moveTo: inAct(phone.moveTo),
+      bringToFront: inAct(() => [false, true].forEach(inFront => focusManager.setFocused(inFront))),
+    },
+
+    open: inAct((name: any, params?: object) => navigationRef.navigate(name, params)),
+
+    /** A cold start: only what the phone stored is still there. */
+    async restart() {
+      closeApp();
+      const stored = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+      resetStores();
+      await AsyncStorage.setMany(stored as Record<string, string>);
+      await launch();
+    },
+  };
+}
+
+/** Waits for an enabled control with this name, and presses it. */
+export async function tap(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
+}
