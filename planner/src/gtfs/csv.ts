@@ -49,18 +49,20 @@ export class CsvReader {
   /** Returns the lines that have to wait for more text. */
   private readLines(lines: string, atEnd: boolean): string {
     const text = this.unpadQuotes(this.width === 0 ? this.readHeader(lines) : lines);
-    if (text === '') return '';
+    let start = 0;
 
-    const { data: rows, errors } = this.parse(text.slice(0, -1));
-    const oneRowPerLine =
-      !text.includes('"') || (!errors.length && rows.length === countLines(text));
-    if (!oneRowPerLine || rows.length === 0) return this.readLineByLine(text, atEnd);
+    // Row by row, since whole results outlive the young heap and cost three times as much.
+    Papa.parse<string[]>(text, {
+      ...this.dialect(),
+      step: ({ data, errors, meta }, parser) => {
+        const isOneSoundLine = errors.length === 0 && meta.cursor === text.indexOf('\n', start) + 1;
+        if (!isOneSoundLine) return parser.abort();
 
-    for (const cells of rows) this.listener.row(cells, this.line++);
-
-    // papaparse's closures would keep the rows alive until a full collection, which doubles the time.
-    rows.length = 0;
-    return '';
+        start = meta.cursor;
+        this.listener.row(data, this.line++);
+      },
+    });
+    return start < text.length ? this.readLineByLine(text.slice(start), atEnd) : '';
   }
 
   /** Returns the text below the header. */
@@ -126,20 +128,14 @@ export class CsvReader {
   }
 
   private parse(text: string): Papa.ParseResult<string[]> {
-    return Papa.parse<string[]>(text, {
-      delimiter: this.delimiter,
-      newline: '\n',
-      fastMode: false,
-    });
+    return Papa.parse<string[]>(text, this.dialect());
+  }
+
+  private dialect(): Papa.ParseConfig<string[]> {
+    return { delimiter: this.delimiter, newline: '\n', fastMode: false };
   }
 }
 
 function isUnclosed({ errors }: Papa.ParseResult<string[]>): boolean {
   return errors.at(-1)?.code === 'MissingQuotes';
-}
-
-function countLines(text: string): number {
-  let count = 0;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
-  return count;
 }

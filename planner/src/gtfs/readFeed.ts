@@ -12,15 +12,8 @@ import { transferTable } from './transfers';
 import { frequencyTable, routeTable, tripTable } from './trips';
 import { openArchive } from './zip';
 
-/** A feed needs one file of each set. */
-const REQUIRED_FILES = [
-  ['agency.txt'],
-  ['stops.txt'],
-  ['routes.txt'],
-  ['trips.txt'],
-  ['stop_times.txt'],
-  ['calendar.txt', 'calendar_dates.txt'],
-];
+const REQUIRED_FILES = ['agency.txt', 'stops.txt', 'routes.txt', 'trips.txt', 'stop_times.txt'];
+const CALENDAR_FILES = ['calendar.txt', 'calendar_dates.txt'];
 
 /** An empty feed, and the sinks that fill it. Write each file's text to its sink, in this order. */
 export function startFeed(
@@ -28,7 +21,8 @@ export function startFeed(
   has: (file: string) => boolean,
   skip: Skip,
 ): { feed: Feed; sinks: [file: string, sink: TextSink][] } {
-  const missing = REQUIRED_FILES.filter(set => !set.some(has)).map(set => set.join(' or '));
+  const missing = REQUIRED_FILES.filter(file => !has(file));
+  if (!CALENDAR_FILES.some(has)) missing.push(CALENDAR_FILES.join(' or '));
   if (missing.length > 0) throw new RegionFileError(`It has no ${missing.join(', no ')}.`);
 
   const feed: Feed = {
@@ -62,7 +56,7 @@ export function startFeed(
     feed,
     sinks: tables
       .filter(({ file }) => has(file))
-      .map(table => [table.file, openTable(table, skip)]),
+      .map(table => [table.file, openTable(table, skip, !REQUIRED_FILES.includes(table.file))]),
   };
 }
 

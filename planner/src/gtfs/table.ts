@@ -24,7 +24,7 @@ export interface TextSink {
   end(): void;
 }
 
-export function openTable(definition: Table, skip: Skip): TextSink {
+export function openTable(definition: Table, skip: Skip, mayBeEmpty: boolean): TextSink {
   const rows = new RowReader(definition, skip);
   const csv = new CsvReader(definition.file, rows);
 
@@ -32,7 +32,7 @@ export function openTable(definition: Table, skip: Skip): TextSink {
     write: text => csv.write(text),
     end() {
       csv.end();
-      rows.end();
+      rows.end(mayBeEmpty);
     },
   };
 }
@@ -98,8 +98,10 @@ class RowReader implements CsvListener, Cursor {
     this.skip(this.table.file, this.line, reason, value);
   }
 
-  end(): void {
+  end(mayBeEmpty: boolean): void {
     if (this.columns.length > 0) this.checkColumns();
+    else if (!mayBeEmpty) throw new RegionFileError(`${this.table.file} is empty.`);
+
     this.table.finish?.();
   }
 

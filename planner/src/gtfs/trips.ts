@@ -8,7 +8,7 @@ import { table, type Table } from './table';
 const LAST_ROUTE_TYPE = 1799;
 
 /** A few short rows can ask for more runs than any memory holds. */
-const MOST_MILLIONS_OF_REPEATED_CALLS = 50;
+const MOST_MILLIONS_OF_RUNS = 2;
 
 export function routeTable({ routes, agencies }: Feed): Table {
   return table({
@@ -73,7 +73,7 @@ export function tripTable({ trips, routes, services }: Feed): Table {
 }
 
 export function frequencyTable({ trips }: Feed): Table {
-  let repeatedCalls = 0;
+  let runCount = 0;
 
   return table({
     file: 'frequencies.txt',
@@ -90,10 +90,10 @@ export function frequencyTable({ trips }: Feed): Table {
       const headway = row.headway_secs.integer(DAY_SECONDS) || row.headway_secs.refuse('is 0');
       if (end <= start) row.end_time.refuse('is not after start_time');
 
-      repeatedCalls += Math.ceil((end - start) / headway) * Math.max(1, trip.callCount);
-      if (repeatedCalls > MOST_MILLIONS_OF_REPEATED_CALLS * 1e6) {
+      runCount += Math.ceil((end - start) / headway);
+      if (runCount > MOST_MILLIONS_OF_RUNS * 1e6) {
         throw new RegionFileError(
-          `frequencies.txt makes more than the limit of ${MOST_MILLIONS_OF_REPEATED_CALLS} million stop times.`,
+          `frequencies.txt makes more than the limit of ${MOST_MILLIONS_OF_RUNS} million runs.`,
         );
       }
       for (let time = start; time < end; time += headway) trip.starts.push(time);

@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
-import { crc32 } from 'node:zlib';
+import { pipeline } from 'node:stream';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { RegionFileError } from '../errors';
 
 const MOST_UNPACKED_GB = 4;
 const MOST_ENTRIES = 10_000;
+const PIECE_BYTES = 120_000;
+const STORED = 0;
 const END_RECORD = { signature: 'PK\x05\x06', length: 22 };
 
 /** The text files of one feed, by their lower-case names. */
@@ -70,7 +73,6 @@ async function feedEntries(zip: ZipFile): Promise<Map<string, Entry>> {
   const folder = folders.includes('.') ? '.' : (folders[0] ?? all.map(folderOf)[0]);
   const entries = all.filter(entry => folderOf(entry) === folder);
 
-  // yauzl stops an entry that unpacks to more than it declares.
   if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > MOST_UNPACKED_GB * 1e9) {
     throw new RegionFileError(`It unpacks to more than the limit of ${MOST_UNPACKED_GB} GB.`);
   }
@@ -78,17 +80,33 @@ async function feedEntries(zip: ZipFile): Promise<Map<string, Entry>> {
 }
 
 async function* unpack(zip: ZipFile, entry: Entry, file: string): AsyncGenerator<Buffer> {
+  let size = 0;
   let checksum = 0;
+
   try {
-    for await (const bytes of await zip.openReadStreamPromise(entry)) {
+    for await (const bytes of await inflate(zip, entry)) {
+      size += bytes.length;
+      if (size > entry.uncompressedSize) throw new Error('it is larger than it declares');
       checksum = crc32(bytes, checksum);
       yield bytes;
     }
-    // yauzl leaves this check to its callers.
     if (checksum !== entry.crc32) throw new Error('its checksum is wrong');
   } catch (error) {
     throw new RegionFileError(`${file} cannot be unpacked (${causeOf(error)}).`);
   }
+}
+
+/** yauzl's own inflating waits on another thread for every 16 kB, and checks no checksum. */
+async function inflate(zip: ZipFile, entry: Entry): Promise<AsyncIterable<Buffer>> {
+  if (entry.isEncrypted()) throw new Error('it has a password');
+  if (!entry.canDecodeFileData())
+    throw new Error('it is not packed with the usual method, Deflate');
+
+  const packed = await zip.openReadStreamPromise(entry, { decodeFileData: false });
+  if (entry.compressionMethod === STORED) return packed;
+
+  // A failure reaches whoever reads the last stream.
+  return pipeline(packed, createInflateRaw({ chunkSize: PIECE_BYTES }), () => {});
 }
 
 async function* decode(pieces: AsyncIterable<Buffer>, file: string): AsyncGenerator<string> {

@@ -34,9 +34,11 @@ const MAP_CREDIT: Credit = {
   url: 'https://www.openstreetmap.org/copyright',
 };
 
+let fingerprint: string | undefined;
+
 /** Changes whenever `compileRegion` might make something else of the same files. */
 export function compilerVersion(): string {
-  return codeFingerprint(import.meta.url);
+  return (fingerprint ??= codeFingerprint(import.meta.url));
 }
 
 export async function compileRegion(

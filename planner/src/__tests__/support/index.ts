@@ -1,3 +1,4 @@
 export * from './feedText';
+export * from './runText';
 export * from './times';
 export * from './timetables';
