@@ -82,3 +82,9 @@ export function modeAt(timetable: Timetable, run: RunIndex, position: Position):
   const rules = timetable.patterns.rules[patternCall(timetable, run, position)];
   return rules & CallRule.bookToBoard ? 'taxibus' : lineOf(timetable, run).mode;
 }
+
+/** The timetable's platform, if live data moved the call to one of another name. */
+export function formerPlatformAt({ stops }: Timetable, call: Call): string | null {
+  const { platform } = stops[call.plannedStop];
+  return platform === stops[call.stop].platform ? null : platform;
+}

@@ -56,3 +56,12 @@ export function serviceDaysBetween(timetable: Timetable, from: number, until: nu
   }
   return days;
 }
+
+/** A time in epoch seconds, as the API writes it. */
+export function instantOf(time: number): string {
+  return new Date(time * 1000).toISOString();
+}
+
+export function optionalInstantOf(time: number | null): string | null {
+  return time === null ? null : instantOf(time);
+}

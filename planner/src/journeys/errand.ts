@@ -1,0 +1,49 @@
+import { pointId, type RoutingPreferences } from '@halto/contract';
+import type { Tariff } from '../fares';
+import type { LiveSnapshot } from '../live';
+import { resolvePlace, type ResolvedPlace } from '../places/resolvePlace';
+import type { Router } from '../search';
+import type { StreetRouter } from '../streets';
+import type { Timetable } from '../timetable/layout';
+import type { CarStation, DirectRequest } from './direct';
+
+/** What changes from one request to the next. */
+export interface Situation {
+  now: Date;
+  live: LiveSnapshot;
+  carStations: readonly CarStation[];
+}
+
+/** All that one request can draw on. */
+export interface World extends Situation {
+  timetable: Timetable;
+  tariff: Tariff | null;
+  streets: StreetRouter;
+  router: Router;
+}
+
+/** Where a rider wants to go and how, apart from when. */
+export interface Errand<Place = ResolvedPlace> {
+  from: Place;
+  via: Place | null;
+  to: Place;
+  preferences: RoutingPreferences;
+}
+
+export function resolveErrand(timetable: Timetable, ids: Errand<string>): Errand {
+  const from = resolvePlace(timetable, ids.from);
+  const to = resolvePlace(timetable, ids.to);
+  const via = ids.via === null ? null : resolvePlace(timetable, ids.via);
+
+  const isPassedAnyway = via && (isSamePlace(via, from) || isSamePlace(via, to));
+  return { from, via: isPassedAnyway ? null : via, to, preferences: ids.preferences };
+}
+
+export function isSamePlace(a: ResolvedPlace, b: ResolvedPlace): boolean {
+  if (a.group !== null && b.group !== null) return a.group === b.group;
+  return pointId(a.place) === pointId(b.place);
+}
+
+export function directRequestOf({ from, via, to, preferences }: Errand): DirectRequest {
+  return { from: from.place, via: via?.place, to: to.place, preferences };
+}

@@ -1,0 +1,3 @@
+export type { CarStation } from './direct';
+export type { Situation } from './errand';
+export { JourneyPlanner } from './JourneyPlanner';

@@ -1,0 +1,89 @@
+import type { IntermediateStop, Leg } from '@halto/contract';
+import { noticesForRide } from '../../live';
+import { stopPlace } from '../../places/resolvePlace';
+import type { Ride } from '../../search';
+import {
+  Allowance,
+  directionAt,
+  findUpdate,
+  formerPlatformAt,
+  instantOf,
+  lineOf,
+  modeAt,
+  NONE,
+  optionalInstantOf,
+  RunStatus,
+  type Call,
+  type Timetable,
+} from '../../timetable/layout';
+import type { World } from '../errand';
+import { callsOfRide } from '../rideCalls';
+import type { UnnumberedLeg } from './streetLegs';
+
+/** `staysOn` tells that the rider does not get off, since the vehicle goes on as the next ride. */
+export function rideLeg(world: World, ride: Ride, staysOn: boolean): UnnumberedLeg {
+  const { timetable, live } = world;
+  const { stops, runs } = timetable;
+  const calls = callsOfRide(world, ride);
+  const [first, last] = [calls[0], calls[calls.length - 1]];
+  const doorsUsed = [...(ride.seated ? [] : [first]), ...(staysOn ? [] : [last])];
+
+  const line = lineOf(timetable, ride.run);
+  const mode = modeAt(timetable, ride.run, ride.board);
+  const update = findUpdate(live.overlay, ride.run, ride.day);
+  const isRunning = update === NONE || live.overlay.status[update] === RunStatus.running;
+  const formerPlatform = formerPlatformAt(timetable, first);
+  const formerArrivalPlatform = formerPlatformAt(timetable, last);
+
+  return {
+    mode,
+    from: stopPlace(stops[first.stop]),
+    to: stopPlace(stops[last.stop]),
+    ...timesBetween(first, last),
+    line: line.name,
+    direction: directionAt(timetable, ride.run, ride.board),
+    platform: stops[first.stop].platform,
+    arrivalPlatform: stops[last.stop].platform,
+    ...(formerPlatform !== null && { formerPlatform }),
+    ...(formerArrivalPlatform !== null && { formerArrivalPlatform }),
+    stepFree: allOf([
+      isAllowed(runs.stepFree[ride.run]),
+      ...doorsUsed.map(call => stops[call.stop].stepFree),
+    ]),
+    bikeAllowed: isAllowed(runs.bikes[ride.run]),
+    bookingRequired: mode === 'taxibus',
+    tripId: timetable.tripIds[runs.trip[ride.run]],
+    vehicle: mode === 'taxibus' && line.vehicle === 'bus' ? 'taxibus' : line.vehicle,
+    lineColor: line.color,
+    cancelled: !isRunning || doorsUsed.some(call => call.skipped),
+    staySeated: ride.seated,
+    intermediateStops: calls.slice(1, -1).map(call => intermediateStop(timetable, call)),
+    notices: noticesForRide(timetable, live, ride),
+  };
+}
+
+function intermediateStop({ stops }: Timetable, call: Call): IntermediateStop {
+  return { ...stopPlace(stops[call.stop]), ...timesBetween(call, call), skipped: call.skipped };
+}
+
+function timesBetween(
+  from: Call,
+  to: Call,
+): Pick<Leg, 'plannedDep' | 'liveDep' | 'plannedArr' | 'liveArr'> {
+  return {
+    plannedDep: instantOf(from.plannedDeparture),
+    liveDep: optionalInstantOf(from.liveDeparture),
+    plannedArr: instantOf(to.plannedArrival),
+    liveArr: optionalInstantOf(to.liveArrival),
+  };
+}
+
+function isAllowed(allowance: number): boolean | null {
+  return allowance === Allowance.unknown ? null : allowance === Allowance.yes;
+}
+
+/** One no outweighs any unknown, and one unknown any yes. */
+function allOf(answers: readonly (boolean | null)[]): boolean | null {
+  if (answers.includes(false)) return false;
+  return answers.includes(null) ? null : true;
+}

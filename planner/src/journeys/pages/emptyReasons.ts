@@ -1,0 +1,119 @@
+import {
+  DEFAULT_ROUTING_PREFERENCES,
+  MOST_TRANSFERS,
+  type ErrorBody,
+  type RoutingPreferences,
+} from '@halto/contract';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { Sweep, type Direction } from '../../search';
+import {
+  dateOfDay,
+  DAY_SECONDS,
+  serviceDayStart,
+  type Day,
+  type Timetable,
+} from '../../timetable/layout';
+import { findApproaches, type Approaches } from '../approaches';
+import type { Errand, World } from '../errand';
+import { searchRequestFor } from '../searchRequest';
+
+export const SAME_PLACE: ErrorBody = {
+  code: 'same_place',
+  message: 'The start and the destination are the same place.',
+};
+
+export const NO_RIDE_NEEDED: ErrorBody = {
+  code: 'no_ride_needed',
+  message: 'These places are so close that no ride would shorten the way.',
+};
+
+export const NO_MORE_JOURNEYS: ErrorBody = {
+  code: 'no_more_journeys',
+  message: 'There are no more journeys within three days of these.',
+};
+
+const NO_CONNECTION: ErrorBody = {
+  code: 'no_route',
+  message: 'No bus or train links these places within three days of this time.',
+};
+
+export function outsideTimetable({ calendar }: Timetable): ErrorBody {
+  const first = dateInWords(calendar.firstDay);
+  const last = dateInWords(calendar.firstDay + calendar.dayCount - 1);
+  const dates = first === last ? `only ${first}` : `${first} to ${last}`;
+  return {
+    code: 'outside_timetable',
+    message: `This date is outside the timetable, which covers ${dates}.`,
+  };
+}
+
+/** With `overnight`, the hours count in which the last day's runs are still under way. */
+export function isInTimetable(
+  { calendar, timeZone }: Timetable,
+  time: number,
+  { overnight }: { overnight: boolean },
+): boolean {
+  const { firstDay, dayCount, latestTime } = calendar;
+  const extraSeconds = overnight ? Math.max(0, latestTime - DAY_SECONDS) : 0;
+  return (
+    time >= serviceDayStart(timeZone, firstDay) &&
+    time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds
+  );
+}
+
+/** Why a search found nothing, learnt by trying again with no preference in the way. */
+export function whyNoJourney(
+  world: World,
+  errand: Errand,
+  direction: Direction,
+  start: number,
+): ErrorBody {
+  if (!isInTimetable(world.timetable, direction * start, { overnight: false }))
+    return outsideTimetable(world.timetable);
+
+  const easy = { ...errand, preferences: DEFAULT_ROUTING_PREFERENCES };
+  const approaches = findApproaches(world, easy);
+  const remote = remotePlace(approaches);
+  if (remote)
+    return {
+      code: 'outside_region',
+      message: `The ${remote} is outside this region, with no stop within reach.`,
+    };
+
+  const limits = limitsOf(errand.preferences);
+  const sweep = new Sweep(
+    world.router,
+    searchRequestFor(world, easy, approaches, direction),
+    world.live.overlay,
+  );
+  if (limits.length === 0 || !sweep.soonest(start)) return NO_CONNECTION;
+
+  return {
+    code: 'preferences',
+    message: `No journey fits your preferences (${limits.join(', ')}).`,
+  };
+}
+
+function remotePlace({ fromOrigin, toDestination, via }: Approaches): string | null {
+  if (fromOrigin.size === 0) return 'start';
+  if (toDestination.size === 0) return 'destination';
+  return via?.inbound.size === 0 ? 'via point' : null;
+}
+
+function limitsOf({ modes, stepFree, bikeCarriage, maxTransfers }: RoutingPreferences): string[] {
+  const limits: string[] = [];
+  if (!modes.includes('bus')) limits.push('no bus');
+  if (!modes.includes('rail')) limits.push('no rail');
+  if (!modes.includes('taxibus')) limits.push('no taxi-bus');
+  if (stepFree) limits.push('step-free only');
+  if (bikeCarriage) limits.push('bike on board');
+  if (maxTransfers === 0) limits.push('no transfers');
+  else if (maxTransfers < MOST_TRANSFERS)
+    limits.push(`at most ${maxTransfers} ${maxTransfers === 1 ? 'transfer' : 'transfers'}`);
+  return limits;
+}
+
+function dateInWords(day: Day): string {
+  return format(parseISO(dateOfDay(day)), 'd MMMM yyyy');
+}

@@ -1,0 +1,55 @@
+import type { Point, RoutingPreferences } from '@halto/contract';
+import { ceilMinute } from '../search';
+import { cycleSeconds, walkSeconds, type StreetRouter, type Stretch } from '../streets';
+
+export type StreetMode = 'walk' | 'bike';
+
+export interface StreetWay extends Stretch {
+  mode: StreetMode;
+  seconds: number;
+}
+
+/** A bike is with the rider up to the first ride, and after it only if it comes on board. */
+export function streetModes(
+  { modes, bikeCarriage }: RoutingPreferences,
+  when: 'beforeRides' | 'afterRides',
+): StreetMode[] {
+  const hasBike = bikeCarriage || (when === 'beforeRides' && modes.includes('bike'));
+  return hasBike ? ['walk', 'bike'] : ['walk'];
+}
+
+export function profileOf(
+  mode: StreetMode,
+  { stepFree }: RoutingPreferences,
+): 'walk' | 'stepFree' | 'bike' {
+  return mode === 'walk' && stepFree ? 'stepFree' : mode;
+}
+
+export function timedWay(
+  { metres, estimated, stepFree }: Stretch,
+  mode: StreetMode,
+  { walkSpeed }: RoutingPreferences,
+): StreetWay {
+  const seconds = mode === 'bike' ? cycleSeconds(metres) : walkSeconds(metres, walkSpeed);
+  return { metres, estimated, stepFree, mode, seconds };
+}
+
+/** The first way stays unless the second saves a whole minute, so nobody cycles a few steps. */
+export function quickerWay(first: StreetWay | null | undefined, second: StreetWay): StreetWay {
+  return first && ceilMinute(first.seconds) <= ceilMinute(second.seconds) ? first : second;
+}
+
+export function quickestWay(
+  streets: StreetRouter,
+  [from, to]: [Point, Point],
+  modes: readonly StreetMode[],
+  preferences: RoutingPreferences,
+  maxMetres: Record<StreetMode, number>,
+): StreetWay | null {
+  let quickest: StreetWay | null = null;
+  for (const mode of modes) {
+    const stretch = streets.measure(from, to, profileOf(mode, preferences), maxMetres[mode]);
+    if (stretch) quickest = quickerWay(quickest, timedWay(stretch, mode, preferences));
+  }
+  return quickest;
+}

@@ -1,0 +1,149 @@
+import type { WalkSpeed } from '@halto/contract';
+import { walkSeconds } from '../streets';
+import {
+  NO_STEP_FREE_WAY,
+  NONE,
+  type StopIndex,
+  type Timetable,
+  type TransferRule,
+  type TransferSide,
+} from '../timetable/layout';
+import { remembered } from '../timetable/lists';
+import { ceilMinute, FORWARD, NEVER, type Direction } from './clock';
+import { EdgeCollector, type Edges } from './lists';
+import { anyVehicleAt, type RuleBook } from './RuleBook';
+
+/** The way between a place and a stop, in whole minutes. */
+export interface StopLink {
+  stop: StopIndex;
+  seconds: number;
+}
+
+export interface ChangePolicy {
+  walkSpeed: WalkSpeed;
+  stepFree: boolean;
+  /** Where transfers.txt is silent, a change takes the walk plus the buffer, and at least this. */
+  leastSeconds: number;
+  bufferSeconds: number;
+}
+
+/** The changes from each stop, in a search's direction. */
+export interface ChangeTable {
+  /** Between vehicles that no rule names. A change at one stop is an edge to itself. */
+  usual: Edges;
+  /** The quickest that any two vehicles allow. */
+  quickest: Edges;
+  /** 1 for the stops from which a rule names some change. */
+  nearRules: Uint8Array;
+}
+
+/** How long one kind of rider needs from one vehicle to the next. */
+export class ChangeRules {
+  private readonly tables = new Map<Direction, ChangeTable>();
+
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly rules: RuleBook,
+    readonly policy: ChangePolicy,
+  ) {}
+
+  /** NEVER where the change is forbidden or too far. */
+  secondsBetween(from: TransferSide, to: TransferSide): number {
+    return this.secondsUnder(this.rules.find(from, to), from.stop, to.stop);
+  }
+
+  /** Null where there is no footpath, though a rule may still allow the change. */
+  metresBetween(from: StopIndex, to: StopIndex): number | null {
+    if (from === to) return 0;
+    const footpath = this.findFootpath(from, to);
+    return footpath === NONE ? null : this.metresOf(footpath);
+  }
+
+  /** A stop itself, then the stops to which riders change from it, in whole minutes. */
+  linksAround(stop: StopIndex, direction: Direction): StopLink[] {
+    const { first, to, seconds } = this.table(direction).usual;
+    const links = [{ stop, seconds: 0 }];
+
+    for (let edge = first[stop]; edge < first[stop + 1]; edge++) {
+      if (to[edge] !== stop) links.push({ stop: to[edge], seconds: ceilMinute(seconds[edge]) });
+    }
+    return links;
+  }
+
+  table(direction: Direction): ChangeTable {
+    return remembered(this.tables, direction, () => this.buildTable(direction));
+  }
+
+  private buildTable(direction: Direction): ChangeTable {
+    const { stops, footpaths, transferRules } = this.timetable;
+    const edges = new EdgeCollector();
+    const add = (from: StopIndex, to: StopIndex, seconds: number): void => {
+      if (seconds === NEVER) return;
+      if (direction === FORWARD) edges.add(from, to, seconds);
+      else edges.add(to, from, seconds);
+    };
+    const addUsual = (from: StopIndex, to: StopIndex, footpath?: number): void => {
+      const rule = this.rules.find(anyVehicleAt(from), anyVehicleAt(to));
+      add(from, to, this.secondsUnder(rule, from, to, footpath));
+    };
+
+    for (let stop = 0; stop < stops.length; stop++) {
+      addUsual(stop, stop, NONE);
+      for (let path = footpaths.firstOfStop[stop]; path < footpaths.firstOfStop[stop + 1]; path++) {
+        addUsual(stop, footpaths.to[path], path);
+      }
+    }
+    for (const { from, to } of transferRules) addUsual(from.stop, to.stop);
+    const usual = edges.pack(stops.length);
+
+    const { particular } = this.rules;
+    for (const rule of particular) {
+      add(rule.from.stop, rule.to.stop, this.secondsUnder(rule, rule.from.stop, rule.to.stop));
+    }
+    const quickest = particular.length > 0 ? edges.pack(stops.length) : usual;
+    return { usual, quickest, nearRules: stopsNear(particular, quickest) };
+  }
+
+  private secondsUnder(
+    rule: TransferRule | undefined,
+    from: StopIndex,
+    to: StopIndex,
+    footpath = this.findFootpath(from, to),
+  ): number {
+    const { walkSpeed, bufferSeconds, leastSeconds } = this.policy;
+    const metres = footpath === NONE ? 0 : this.metresOf(footpath);
+    if (metres === NO_STEP_FREE_WAY || rule?.kind === 'forbidden') return NEVER;
+    if (rule?.kind === 'timed') return 0;
+
+    const walk = walkSeconds(metres, walkSpeed);
+    if (rule) {
+      // The feed's minimum is for the usual rider on the shortest way. Others need the difference.
+      const usualMetres = footpath === NONE ? 0 : this.timetable.footpaths.metres[footpath];
+      return rule.seconds + Math.max(0, walk - walkSeconds(usualMetres, 'normal'));
+    }
+
+    if (footpath === NONE && from !== to) return NEVER;
+    return Math.max(leastSeconds, walk + bufferSeconds);
+  }
+
+  private metresOf(footpath: number): number {
+    const { metres, stepFreeMetres } = this.timetable.footpaths;
+    return this.policy.stepFree ? stepFreeMetres[footpath] : metres[footpath];
+  }
+
+  private findFootpath(from: StopIndex, to: StopIndex): number {
+    const { firstOfStop, to: ends } = this.timetable.footpaths;
+    for (let path = firstOfStop[from]; path < firstOfStop[from + 1]; path++) {
+      if (ends[path] === to) return path;
+    }
+    return NONE;
+  }
+}
+
+function stopsNear(rules: readonly TransferRule[], { first, to }: Edges): Uint8Array {
+  const ruled = new Set(rules.flatMap(rule => [rule.from.stop, rule.to.stop]));
+
+  return new Uint8Array(first.length - 1).map((_, stop) =>
+    to.subarray(first[stop], first[stop + 1]).some(end => ruled.has(end)) ? 1 : 0,
+  );
+}

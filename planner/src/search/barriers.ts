@@ -1,0 +1,88 @@
+import type { Mode, RoutingPreferences } from '@halto/contract';
+import {
+  Allowance,
+  CallRule,
+  CallState,
+  modeAt,
+  NONE,
+  patternCall,
+  RunStatus,
+  type LiveOverlay,
+  type Position,
+  type RunIndex,
+  type StopIndex,
+  type Timetable,
+  type UpdateIndex,
+} from '../timetable/layout';
+
+/** What may keep a rider from boarding or alighting. One AND applies every preference. */
+export const Barrier = {
+  forbidden: 1,
+  bus: 2,
+  rail: 4,
+  taxibus: 8,
+  steps: 16,
+  noBikes: 32,
+  cancelled: 64,
+  /** A transfer rule names this line or trip, so a change is worked out run by run. */
+  ruled: 128,
+} as const;
+
+const RIDE_MODES = ['bus', 'rail', 'taxibus'] as const;
+
+export interface Gates {
+  stop: StopIndex;
+  boarding: number;
+  alighting: number;
+}
+
+export function barriersFor({ modes, stepFree, bikeCarriage }: RoutingPreferences): number {
+  let barriers: number = Barrier.forbidden | Barrier.cancelled;
+  for (const mode of RIDE_MODES) if (!modes.includes(mode)) barriers |= Barrier[mode];
+  if (stepFree) barriers |= Barrier.steps;
+  if (bikeCarriage) barriers |= Barrier.noBikes;
+  return barriers;
+}
+
+export function modeBarrier(mode: Mode): number {
+  return mode === 'rail' || mode === 'taxibus' ? Barrier[mode] : Barrier.bus;
+}
+
+export function vehicleBarriers(
+  { runs }: Timetable,
+  overlay: LiveOverlay,
+  run: RunIndex,
+  update: UpdateIndex,
+): number {
+  let barriers = 0;
+  if (runs.stepFree[run] === Allowance.no) barriers |= Barrier.steps;
+  if (runs.bikes[run] === Allowance.no) barriers |= Barrier.noBikes;
+  if (update !== NONE && overlay.status[update] !== RunStatus.running)
+    barriers |= Barrier.cancelled;
+  return barriers;
+}
+
+/** Where a run really calls, and the barriers to getting on and off there. */
+export function gatesAt(
+  timetable: Timetable,
+  overlay: LiveOverlay,
+  run: RunIndex,
+  update: UpdateIndex,
+  position: Position,
+): Gates {
+  const call = patternCall(timetable, run, position);
+  const liveCall = update === NONE ? NONE : overlay.firstCall[update] + position;
+  const stop = update === NONE ? timetable.patterns.stop[call] : overlay.stop[liveCall];
+
+  let both = vehicleBarriers(timetable, overlay, run, update);
+  if (timetable.stops[stop].stepFree === false) both |= Barrier.steps;
+  if (update !== NONE && overlay.callState[liveCall] & CallState.skipped) both |= Barrier.cancelled;
+
+  const rules = timetable.patterns.rules[call];
+  const mode = modeBarrier(modeAt(timetable, run, position));
+  return {
+    stop,
+    boarding: both | mode | (rules & CallRule.noBoarding ? Barrier.forbidden : 0),
+    alighting: both | (rules & CallRule.noAlighting ? Barrier.forbidden : 0),
+  };
+}

@@ -1,0 +1,62 @@
+import { firstsOf } from '../timetable/lists';
+
+/** Rows sorted into lists: list i holds `rows[first[i]]` up to `rows[first[i + 1]]`. */
+export interface RowLists {
+  first: Int32Array;
+  rows: Int32Array;
+}
+
+/** Timed links, listed by the stop that they leave. */
+export interface Edges {
+  first: Int32Array;
+  to: Int32Array;
+  seconds: Int32Array;
+}
+
+export function listRows(listOfRow: ArrayLike<number>, listCount: number): RowLists {
+  const lengths = new Int32Array(listCount);
+  for (let row = 0; row < listOfRow.length; row++) lengths[listOfRow[row]]++;
+
+  const first = firstsOf(lengths);
+  const next = first.slice();
+  const rows = new Int32Array(listOfRow.length);
+  for (let row = 0; row < listOfRow.length; row++) rows[next[listOfRow[row]]++] = row;
+  return { first, rows };
+}
+
+export class EdgeCollector {
+  private readonly from: number[] = [];
+  private readonly to: number[] = [];
+  private readonly seconds: number[] = [];
+
+  add(from: number, to: number, seconds: number): void {
+    this.from.push(from);
+    this.to.push(to);
+    this.seconds.push(seconds);
+  }
+
+  /** Of several edges between two stops, the quickest stays. */
+  pack(stopCount: number): Edges {
+    const { first: firstRow, rows } = listRows(this.from, stopCount);
+    const first = new Int32Array(stopCount + 1);
+    const to = new Int32Array(rows.length);
+    const seconds = new Int32Array(rows.length);
+    const lastEdgeTo = new Int32Array(stopCount).fill(-1);
+
+    for (let stop = 0, count = 0; stop < stopCount; first[++stop] = count) {
+      for (let at = firstRow[stop]; at < firstRow[stop + 1]; at++) {
+        const row = rows[at];
+        const known = lastEdgeTo[this.to[row]];
+
+        if (known >= first[stop]) {
+          seconds[known] = Math.min(seconds[known], this.seconds[row]);
+        } else {
+          to[count] = this.to[row];
+          seconds[count] = this.seconds[row];
+          lastEdgeTo[this.to[row]] = count++;
+        }
+      }
+    }
+    return { first, to, seconds };
+  }
+}

@@ -1,0 +1,106 @@
+import type {
+  Column,
+  Day,
+  Index,
+  LineIndex,
+  RunIndex,
+  StopIndex,
+  TransferSide,
+  TripIndex,
+} from '../../timetable/layout';
+import type { Direction } from '../clock';
+import type { Edges, RowLists } from '../lists';
+
+export type LaneIndex = Index<'lane'>;
+/** A stop along a lane. */
+export type CallIndex = Index<'call'>;
+/** A run on one day, at its place in a lane. */
+export type SlotIndex = Index<'slot'>;
+
+/**
+ * Runs that are alike to a rider and never overtake each other form a lane. Its calls are adjacent
+ * and in the order of travel, and so are its slots, in the order of time.
+ *
+ *               call 7   call 8   call 9
+ *   slot 40     08:00    08:04    08:09      arrival = start[slot] + timings[row[slot] + 2 * call]
+ *   slot 41     08:10    08:14    08:19      and the departure follows it
+ */
+export interface Lanes {
+  lanes: {
+    firstCall: Column<CallIndex>;
+    firstSlot: Column<SlotIndex>;
+    line: Column<LineIndex>;
+    /** NONE unless a transfer rule names the trip, which then has lanes of its own. */
+    trip: Column<TripIndex>;
+    vehicleBarriers: Uint8Array;
+  };
+  calls: {
+    stop: Column<StopIndex>;
+    entryBarriers: Uint8Array;
+    exitBarriers: Uint8Array;
+  };
+  slots: {
+    run: Column<RunIndex>;
+    day: Column<Day>;
+    start: Int32Array;
+    row: Int32Array;
+  };
+  timings: Int32Array;
+}
+
+/** Where a rider may stay seated at the end of each slot. */
+export interface Seats {
+  firstOfSlot: Int32Array;
+  slot: Column<SlotIndex>;
+  lane: Column<LaneIndex>;
+  barriers: Uint8Array;
+}
+
+/**
+ * Everything that runs during the journeys that start on one day, in one direction. Calendars,
+ * clock changes and live data are settled here, so that the search meets none of them.
+ */
+export interface Schedule extends Lanes {
+  direction: Direction;
+  /** The day's beginning on the search's clock. The schedule's times count from it. */
+  zero: number;
+  stopCount: number;
+  laneOfCall: Column<LaneIndex>;
+  /** By stop, the calls at which some rider may get on. */
+  entries: RowLists;
+  /** By stop, the quickest ride from each stop before it. */
+  hopsInto: Edges;
+  seats: Seats;
+}
+
+export function arrivalAt({ slots, timings }: Lanes, slot: SlotIndex, call: CallIndex): number {
+  return slots.start[slot] + timings[slots.row[slot] + 2 * call];
+}
+
+export function departureAt({ slots, timings }: Lanes, slot: SlotIndex, call: CallIndex): number {
+  return slots.start[slot] + timings[slots.row[slot] + 2 * call + 1];
+}
+
+/** The first slot to leave a call at or after a time. If none does, the slot after the lane's. */
+export function firstSlotFrom(schedule: Schedule, call: CallIndex, time: number): SlotIndex {
+  const lane = schedule.laneOfCall[call];
+  let low = schedule.lanes.firstSlot[lane];
+  let high = schedule.lanes.firstSlot[lane + 1];
+
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (departureAt(schedule, middle, call) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function vehicleAt({ calls, lanes, laneOfCall }: Schedule, call: CallIndex): TransferSide {
+  const lane = laneOfCall[call];
+  return { stop: calls.stop[call], line: lanes.line[lane], trip: lanes.trip[lane] };
+}
+
+/** The last call of the lane that a call is in. */
+export function lastCallOf({ lanes, laneOfCall }: Schedule, call: CallIndex): CallIndex {
+  return lanes.firstCall[laneOfCall[call] + 1] - 1;
+}

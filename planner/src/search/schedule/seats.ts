@@ -1,0 +1,60 @@
+import { modeAt, type Timetable } from '../../timetable/layout';
+import { modeBarrier } from '../barriers';
+import { FORWARD, type Direction } from '../clock';
+import { listRows } from '../lists';
+import type { Lanes, Seats, SlotIndex } from './schedule';
+
+/** The list of each row, given the `first…` column of a list of lists. */
+export function listOfEachRow(first: Int32Array): Int32Array {
+  const lists = new Int32Array(first[first.length - 1]);
+  for (let list = 0; list < first.length - 1; list++)
+    lists.fill(list, first[list], first[list + 1]);
+  return lists;
+}
+
+/** The timetable's continuations whose two runs are both in the lanes. */
+export function findSeats(
+  timetable: Timetable,
+  { lanes, slots }: Lanes,
+  direction: Direction,
+): Seats {
+  const { continuations, runs } = timetable;
+  const { first, rows: slotsByRun } = listRows(slots.run, runs.start.length);
+  const laneOfSlot = listOfEachRow(lanes.firstSlot);
+  const earlier: SlotIndex[] = [];
+  const later: SlotIndex[] = [];
+  const barriers: number[] = [];
+
+  for (let pair = 0; pair < continuations.from.length; pair++) {
+    const fromRun = continuations.from[pair];
+    const toRun = continuations.to[pair];
+    const mode = modeAt(timetable, toRun, 0);
+    // A run that must be booked is no sure continuation.
+    if (mode === 'taxibus') continue;
+
+    for (let fromRow = first[fromRun]; fromRow < first[fromRun + 1]; fromRow++) {
+      for (let toRow = first[toRun]; toRow < first[toRun + 1]; toRow++) {
+        const from = slotsByRun[fromRow];
+        const to = slotsByRun[toRow];
+        if (slots.day[to] !== slots.day[from] + continuations.daysLater[pair]) continue;
+
+        earlier.push(from);
+        later.push(to);
+        barriers.push(
+          modeBarrier(mode) |
+            lanes.vehicleBarriers[laneOfSlot[from]] |
+            lanes.vehicleBarriers[laneOfSlot[to]],
+        );
+      }
+    }
+  }
+
+  const [sources, targets] = direction === FORWARD ? [earlier, later] : [later, earlier];
+  const { first: firstOfSlot, rows } = listRows(sources, slots.run.length);
+  return {
+    firstOfSlot,
+    slot: rows.map(row => targets[row]),
+    lane: rows.map(row => laneOfSlot[targets[row]]),
+    barriers: new Uint8Array(rows.map(row => barriers[row])),
+  };
+}
