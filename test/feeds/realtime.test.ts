@@ -64,7 +64,10 @@ describe('the Caltrain capture', () => {
 });
 
 test("Brest's 12 notices decode with no timetable", async () => {
-  const { alerts } = decodeLiveMessage(await readFile(dataPath('samples/alerts-brest.pb')));
+  const { entities: decoded } = decodeLiveMessage(
+    await readFile(dataPath('samples/alerts-brest.pb')),
+  );
+  const alerts = [...decoded].flatMap(entity => (entity.kind === 'alert' ? entity.alert : []));
 
   expect(alerts).toHaveLength(12);
   expect(alerts.some(({ notice }) => notice.title.includes('Déviation'))).toBe(true);

@@ -4,6 +4,7 @@ import {
   LiveMessageError,
   type Alert,
   type InformedEntity,
+  type LiveEntity,
   type LiveMessage,
   type Prediction,
   type StopUpdate,
@@ -11,8 +12,11 @@ import {
   type TripUpdate,
 } from './message';
 import { noticeOf } from './noticeText';
+import { splitMessage } from './splitMessage';
 
-const { FeedHeader, FeedMessage } = bindings.transit_realtime;
+const { FeedEntity, FeedHeader } = bindings.transit_realtime;
+
+const LARGEST_ENTITY_BYTES = 1024 * 1024;
 
 // By number, since the bindings are older than DELETED.
 const TRIP_STATUSES: Record<number, TripUpdate['status'] | undefined> = {
@@ -89,42 +93,44 @@ function readInformedEntity(entity: Wire.IEntitySelector): InformedEntity {
   };
 }
 
-function readAlerts({ id, alert }: Wire.IFeedEntity): Alert[] {
+function readAlert({ id, alert }: Wire.IFeedEntity): Alert | null {
   const notice = alert && noticeOf(id, alert);
-  if (!notice) return [];
+  if (!notice) return null;
 
   const periods = (alert.activePeriod ?? []).map(({ start, end }) => ({
     start: sentTime(start) ?? -Infinity,
     end: sentTime(end) ?? Infinity,
   }));
-  return [{ notice, periods, entities: (alert.informedEntity ?? []).map(readInformedEntity) }];
+  return { notice, periods, entities: (alert.informedEntity ?? []).map(readInformedEntity) };
 }
 
-function decodeBytes(bytes: Uint8Array): Wire.FeedMessage {
-  if (bytes.length === 0) throw new LiveMessageError('It sent an empty answer.');
-
+function decodeEntity(bytes: Uint8Array): Wire.FeedEntity | null {
   try {
-    return FeedMessage.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
-  } catch (cause) {
-    throw new LiveMessageError('It sent something other than a GTFS-Realtime message.', { cause });
+    return bytes.length > LARGEST_ENTITY_BYTES ? null : FeedEntity.decode(bytes);
+  } catch {
+    return null;
   }
 }
 
-/** Needs no timetable. Throws `LiveMessageError`. */
+function* readEntities(encoded: Uint8Array[]): Generator<LiveEntity> {
+  for (const bytes of encoded) {
+    const entity = decodeEntity(bytes);
+    if (!entity) yield { kind: 'unreadable' };
+    if (!entity || entity.isDeleted) continue;
+
+    if (entity.tripUpdate) yield { kind: 'tripUpdate', update: readTripUpdate(entity.tripUpdate) };
+    const alert = readAlert(entity);
+    if (alert) yield { kind: 'alert', alert };
+  }
+}
+
+/** Needs no timetable. Throws `LiveMessageError`, but not for the sake of one bad entity. */
 export function decodeLiveMessage(bytes: Uint8Array): LiveMessage {
-  const { header, entity } = decodeBytes(bytes);
+  const { header, entities } = splitMessage(bytes);
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new LiveMessageError(
       'It sends DIFFERENTIAL messages, and only FULL_DATASET can be read.',
     );
   }
-
-  const entities = entity.filter(({ isDeleted }) => !isDeleted);
-  return {
-    timestamp: sentTime(header.timestamp),
-    tripUpdates: entities.flatMap(({ tripUpdate }) =>
-      tripUpdate ? readTripUpdate(tripUpdate) : [],
-    ),
-    alerts: entities.flatMap(readAlerts),
-  };
+  return { timestamp: sentTime(header.timestamp), entities: readEntities(entities) };
 }

@@ -5,11 +5,14 @@ import { expectedCalls } from './expectedCalls';
 import type { FeedIndex } from './FeedIndex';
 import { matchCalls } from './matchCalls';
 import { matchRun } from './matchRun';
-import type { TripUpdate } from './message';
+import { LiveMessageError, type Alert, type TripUpdate } from './message';
 import { packUpdates, type OverlayRows, type RunUpdate } from './overlayRows';
 import { plannedRun } from './plannedRun';
 
 export const SILENT_AFTER_MINUTES = 10;
+
+/** Every ride that is shown is checked against all of them. */
+const MOST_ALERT_PARTS = 100_000;
 
 /** One message, matched to the timetable. It passes between threads without being copied. */
 export interface LiveFeed {
@@ -42,16 +45,37 @@ function matchUpdate(index: FeedIndex, update: TripUpdate, feedTime: number): Ru
 
 /** Throws `LiveMessageError`. */
 export function readLiveFeed(index: FeedIndex, bytes: Uint8Array, receivedAt: Date): LiveFeed {
-  const { timestamp, tripUpdates, alerts } = decodeLiveMessage(bytes);
+  const { timestamp, entities } = decodeLiveMessage(bytes);
   // A timestamp from the future would keep a frozen feed live.
   const time = Math.min(timestamp ?? Infinity, Math.floor(receivedAt.getTime() / 1000));
-  const updates = tripUpdates.flatMap(update => matchUpdate(index, update, time) ?? []);
+
+  const updates: RunUpdate[] = [];
+  const alerts: Alert[] = [];
+  let updateCount = 0;
+  let alertParts = 0;
+
+  for (const entity of entities) {
+    if (entity.kind === 'alert') {
+      alerts.push(entity.alert);
+      alertParts += 1 + entity.alert.periods.length + entity.alert.entities.length;
+    } else {
+      const update = entity.kind === 'tripUpdate' && matchUpdate(index, entity.update, time);
+      if (update) updates.push(update);
+      updateCount++;
+    }
+
+    if (alertParts > MOST_ALERT_PARTS) {
+      throw new LiveMessageError(
+        `It sent more than ${MOST_ALERT_PARTS} alerts, active periods and informed entities.`,
+      );
+    }
+  }
 
   return {
     time,
     rows: packUpdates(updates),
     disruptions: packDisruptions(index, alerts),
-    matchedShare: tripUpdates.length === 0 ? null : updates.length / tripUpdates.length,
+    matchedShare: updateCount === 0 ? null : updates.length / updateCount,
   };
 }
 

@@ -7,9 +7,14 @@ import type { Day } from '../timetable/layout';
  */
 export interface LiveMessage {
   timestamp: number | null;
-  tripUpdates: TripUpdate[];
-  alerts: Alert[];
+  /** Each is decoded when its turn comes. */
+  entities: Iterable<LiveEntity>;
 }
+
+export type LiveEntity =
+  | { kind: 'tripUpdate'; update: TripUpdate }
+  | { kind: 'alert'; alert: Alert }
+  | { kind: 'unreadable' };
 
 export interface TripReference {
   tripId: string | null;

@@ -9,6 +9,8 @@ import {
 import { unpackDisruptions, type Disruption, type Scope } from './disruptions';
 import type { LiveSnapshot } from './snapshot';
 
+const MOST_NOTICES_SHOWN = 20;
+
 interface RideOnRun extends DatedRun {
   board: Position;
   alight: Position;
@@ -28,11 +30,17 @@ function noticesWhere(
   until: number,
   fits: (scope: Scope) => boolean,
 ): Notice[] {
-  // Feeds repeat one notice for each line that it concerns.
-  return unpackDisruptions(live.disruptions)
-    .filter(disruption => isActive(disruption, from, until) && disruption.scopes.some(fits))
-    .map(({ notice }) => notice)
-    .filter((notice, place, all) => all.findIndex(other => saysTheSame(notice, other)) === place);
+  const notices: Notice[] = [];
+
+  for (const disruption of unpackDisruptions(live.disruptions)) {
+    if (!isActive(disruption, from, until) || !disruption.scopes.some(fits)) continue;
+
+    // Feeds repeat one notice for each line that it concerns.
+    const { notice } = disruption;
+    if (!notices.some(other => saysTheSame(notice, other))) notices.push(notice);
+    if (notices.length === MOST_NOTICES_SHOWN) break;
+  }
+  return notices;
 }
 
 /** A notice about a stop concerns those who get on or off there, and not those who ride through. */

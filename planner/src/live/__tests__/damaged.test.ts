@@ -6,7 +6,7 @@ import { timetableOf } from '../../__tests__/support';
 import { departureBoard } from '../../departures';
 import { findUpdate } from '../../timetable/layout';
 import { plannedRun } from '../plannedRun';
-import { messageOf, SENT_AT, words } from './messages';
+import { alert, delayed, messageOf, SENT_AT, update, words } from './messages';
 
 const timetable = timetableOf(
   'bus: A 08:00, B 08:10/08:12, P1 08:20, C 08:30',
@@ -94,6 +94,22 @@ test('a damaged message is refused with a sentence, or is as usable as any other
     }),
     { numRuns: 300 },
   );
+});
+
+test('an entity that is broken or oversized counts as unmatched and spares the others', () => {
+  const withoutId = Buffer.from([0x12, 0x00]);
+  const oversized = update('loop', [{ stopSequence: 1, stopId: 'x'.repeat(2 ** 20) }]);
+  const bytes = Buffer.concat([withoutId, messageOf([oversized, delayed('bus', 60)])]);
+
+  expect(readLiveFeed(index, bytes, now).matchedShare).toBe(1 / 3);
+});
+
+test('a message with absurdly many parts is refused', () => {
+  const manyEntities = Buffer.concat([messageOf([]), Buffer.alloc(2 * 200_001, '1200', 'hex')]);
+  const manyScopes = messageOf([alert('Strike', Array(100_001).fill({ routeType: 3 }))]);
+
+  expect(() => readLiveFeed(index, manyEntities, now)).toThrow('more than 200000 entities');
+  expect(() => readLiveFeed(index, manyScopes, now)).toThrow('more than 100000 alerts');
 });
 
 test('a differential message is refused, since it would be mistaken for the whole', () => {

@@ -81,7 +81,10 @@ describe('a notice', () => {
 });
 
 describe('the words of a notice', () => {
-  const noticeOf = fields => decodeLiveMessage(messageOf([{ alert: fields }])).alerts[0]?.notice;
+  function noticeOf(fields) {
+    const [entity]: Iterable<any> = decodeLiveMessage(messageOf([{ alert: fields }])).entities;
+    return entity?.alert.notice;
+  }
 
   test('are plain text, also when pasted from a web page', () => {
     const descriptionText = words(

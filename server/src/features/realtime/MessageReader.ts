@@ -12,7 +12,6 @@ export interface ReadRequest {
 /** An error loses its class between threads, so a refusal comes back as its sentence. */
 export type ReadAnswer = { feed: LiveFeed } | { refusal: string };
 
-const HEAP_LIMIT_MB = 1024;
 const TIME_LIMIT_MS = 60_000;
 
 /** Reads messages on a thread of its own, so that a huge one holds up no request. */
@@ -31,7 +30,6 @@ export class MessageReader {
       minThreads: 0,
       maxThreads: 1,
       idleTimeout: Infinity,
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
     });
     this.thread.on('error', error => this.report(error));
   }
@@ -42,10 +40,9 @@ export class MessageReader {
       .run(request, { signal: AbortSignal.timeout(TIME_LIMIT_MS) })
       .catch((cause: unknown) => {
         this.report(cause);
-        throw new LiveMessageError(
-          'Its message could not be read within the limits of time and memory.',
-          { cause },
-        );
+        throw new LiveMessageError('Its message could not be read. The log has the cause.', {
+          cause,
+        });
       });
 
     if ('refusal' in answer) throw new LiveMessageError(answer.refusal);
