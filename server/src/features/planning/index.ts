@@ -1,12 +1,46 @@
+import type { Journey, ListedPlace, Point } from '@halto/contract';
+import { PlaceFinder, type Situation } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import type { Realtime } from '../realtime';
 import type { Stations } from '../stations';
+import { startPool } from './pool';
+import { servePlanning } from './routes';
 
-export type Planning = Feature;
+export interface Planning extends Feature {
+  /** Takes a journey's `id` or `ridesId`. Throws an ApiError for a bad or outdated one. */
+  readJourney(id: string): Promise<Journey>;
+  /** Within 1 km, nearest first. */
+  nearbyStops(point: Point): ListedPlace[];
+}
 
-export function createPlanning(
-  parts: Services & { realtime: Realtime; stations: Stations },
-): Planning {
-  void parts;
-  return {};
+interface PlanningParts extends Services {
+  realtime: Realtime;
+  stations: Stations;
+}
+
+export async function createPlanning(parts: PlanningParts): Promise<Planning> {
+  const { region, settings, clock, log, realtime, stations } = parts;
+  const situation = (): Situation => ({
+    now: clock.now(),
+    live: realtime.snapshot(),
+    carStations: stations.carStations(),
+  });
+
+  const pool = startPool({ region, workers: settings.plannerWorkers, situation, log });
+  const prepared = pool.prepare();
+  const places = new PlaceFinder(region.gazetteer, region.timetable, region.streets);
+  await prepared;
+
+  realtime.onChange(() => {
+    pool
+      .prepare()
+      .catch((error: unknown) => log.warn({ err: error }, 'Live times were not prepared'));
+  });
+
+  return {
+    routes: api => servePlanning(api, { region, pool, places, situation }),
+    readJourney: async id => JSON.parse(await pool.run({ kind: 'read', id })) as Journey,
+    nearbyStops: point => places.nearbyStops(point),
+    close: pool.close,
+  };
 }

@@ -1,0 +1,96 @@
+import { departuresApi, journeysApi, placesApi, pointId } from '@halto/contract';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
+import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
+import { createPacker, createUnpacker } from '../parcels';
+import { MOST_WAITING_PER_WORKER } from '../pool';
+
+const query = { from: 'lindach:marktplatz', to: 'lindach:waldheim' };
+const board = { params: { id: query.from }, query: {} };
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+test("plans a page by the server's clock, with fares, and reads a journey again by its id", async () => {
+  const { journeys } = await server.guest.call(journeysApi.plan, {
+    query: { ...query, from: pointId(START_POSITION) },
+  });
+  const [first] = journeys;
+  const detail = await server.guest.call(journeysApi.read, { params: { id: first.id } });
+
+  expect(journeys).toHaveLength(6);
+  expect(new Date(first.departAt).toISOString()).toMatch(/^2027-01-05T07:/);
+  expect(first.fare?.priceCents).toBe(460);
+  expect(detail).toMatchObject({ departAt: first.departAt, arriveAt: first.arriveAt });
+  expect(detail.legs.every(leg => leg.path)).toBe(true);
+});
+
+test('finds places and stops, and shows a board', async () => {
+  const { guest } = server;
+  const { lat, lon } = START_POSITION;
+
+  const typed = await guest.call(placesApi.search, { query: { q: 'marktpl' } });
+  const named = await guest.call(placesApi.reverse, { query: { lat, lon } });
+  const nearby = await guest.call(placesApi.nearbyStops, { query: { lat, lon } });
+  const onMap = await guest.call(placesApi.stopsInBox, {
+    query: { bbox: [lon - 0.01, lat - 0.01, lon + 0.01, lat + 0.01] },
+  });
+  const { departures } = await guest.call(departuresApi.board, {
+    ...board,
+    query: { at: '2027-01-06T12:00:00+01:00' },
+  });
+
+  expect([typed.places[0].id, nearby.stops[0].id]).toEqual([query.from, query.from]);
+  expect(named.places[0].name).toBe('Lindenstraße 14');
+  expect(onMap.stops.map(stop => stop.id)).toContain(query.from);
+  expect(departures).toHaveLength(20);
+  expect(new Date(departures[0].plannedDep).toISOString()).toMatch(/^2027-01-06T11:0/);
+});
+
+test("the planner's refusals reach the rider, from a worker or not", async () => {
+  const refusals = await Promise.all([
+    server.guest.refusal(journeysApi.plan, { query: { ...query, to: 'lindach:atlantis' } }),
+    server.guest.refusal(journeysApi.plan, { query: { ...query, cursor: 'nonsense' } }),
+    server.guest.refusal(journeysApi.read, { params: { id: 'nonsense' } }),
+    server.guest.refusal(departuresApi.board, { ...board, params: { id: 'lindach:a/b c%' } }),
+    server.guest.refusal(departuresApi.board, { ...board, query: { at: '1999-01-01T08:00:00Z' } }),
+  ]);
+
+  expect(refusals.map(({ status, code }) => `${status} ${code}`)).toEqual([
+    '404 unknown_place',
+    '400 bad_cursor',
+    '404 unknown_journey',
+    '404 unknown_place',
+    '400 outside_timetable',
+  ]);
+});
+
+test('past the bounded queue a search is refused before the others are answered, and the queue recovers', async () => {
+  const { journeys } = await server.guest.call(journeysApi.plan, { query });
+  const outcomes: string[] = [];
+
+  // One runs, the most allowed wait, and three are too many.
+  const searches = Array.from({ length: MOST_WAITING_PER_WORKER + 4 }, () =>
+    server.app.features.planning.readJourney(journeys[0].id).then(
+      () => outcomes.push('answered'),
+      error => outcomes.push(`${error.status} ${error.code}`),
+    ),
+  );
+  await Promise.all(searches);
+
+  expect(outcomes.slice(0, 3)).toEqual(Array(3).fill('503 planner_busy'));
+  expect(new Set(outcomes.slice(3))).toEqual(new Set(['answered']));
+  expect((await server.guest.call(journeysApi.plan, { query })).journeys).toHaveLength(6);
+});
+
+test('a parcel is packed and unpacked once for each new value', () => {
+  const [pack, unpack] = [createPacker(), createUnpacker()];
+  const [calm, late] = [{ delays: Int32Array.of(0) }, { delays: Int32Array.of(180) }];
+  const send = (value: object) => unpack(structuredClone(pack(value)));
+
+  expect(send(calm)).toBe(send(calm));
+  expect(send(late)).toEqual(late);
+});

@@ -1,0 +1,74 @@
+import type { Situation } from '@halto/planner';
+import { Piscina } from 'piscina';
+import type { Log } from '../../log';
+import { workerEntry } from '../../workerEntry';
+import { BUSY, type Job, type Outcome, type Task, type WorkerRegion } from './messages';
+import { createPacker } from './parcels';
+import { toApiError } from './refusals';
+
+export const MOST_WAITING_PER_WORKER = 80;
+
+/** The app gives up after 15 s. */
+const LONGEST_WAIT_MS = 12_000;
+
+export interface PlannerPool {
+  /** The answer as JSON. A refusal is thrown as an ApiError. */
+  run(job: Job): Promise<string>;
+  /** Lets idle workers take in today's runs and the live times before a rider has to wait for it. */
+  prepare(): Promise<void>;
+  close(): Promise<void>;
+}
+
+interface PoolParts {
+  region: WorkerRegion;
+  workers: number;
+  situation(): Situation;
+  log: Log;
+}
+
+export function startPool({
+  region: { timetable, streets, tariff },
+  workers,
+  situation,
+  log,
+}: PoolParts): PlannerPool {
+  const threads = new Piscina<Task, Outcome>({
+    ...workerEntry('plannerWorker'),
+    name: 'work',
+    workerData: { timetable, streets, tariff } satisfies WorkerRegion,
+    minThreads: workers,
+    maxThreads: workers,
+    stricterFIFO: true,
+    recordTiming: false,
+  });
+  threads.on('error', (error: unknown) => log.error({ err: error }, 'A planner thread failed'));
+
+  const [packLive, packStations] = [createPacker(), createPacker()];
+  function submit(job: Job, startBy: number): Promise<Outcome> {
+    const { now, live, carStations } = situation();
+    return threads.run({
+      job,
+      now: now.getTime(),
+      startBy,
+      live: packLive(live),
+      carStations: packStations(carStations),
+    });
+  }
+
+  return {
+    async run(job) {
+      if (threads.queueSize >= MOST_WAITING_PER_WORKER * workers) throw toApiError(BUSY);
+
+      const outcome = await submit(job, Date.now() + LONGEST_WAIT_MS);
+      if ('refusal' in outcome) throw toApiError(outcome.refusal);
+      return outcome.json;
+    },
+    async prepare() {
+      if (threads.queueSize > 0) return;
+      await Promise.all(
+        Array.from({ length: workers }, () => submit({ kind: 'prepare' }, Infinity)),
+      );
+    },
+    close: () => threads.close({ force: true }),
+  };
+}

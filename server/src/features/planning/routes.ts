@@ -1,0 +1,40 @@
+import { departuresApi, journeysApi, placesApi } from '@halto/contract';
+import {
+  departureBoard,
+  type LoadedRegion,
+  type PlaceFinder,
+  type Situation,
+} from '@halto/planner';
+import type { Api, HttpContext } from '../../http/api';
+import type { Job } from './messages';
+import type { PlannerPool } from './pool';
+import { withRefusals } from './refusals';
+
+interface RouteParts {
+  region: LoadedRegion;
+  pool: PlannerPool;
+  places: PlaceFinder;
+  situation(): Situation;
+}
+
+export function servePlanning(api: Api, { region, pool, places, situation }: RouteParts): void {
+  async function inWorker(job: Job, context: HttpContext): Promise<Response> {
+    return context.body(await pool.run(job), 200, { 'Content-Type': 'application/json' });
+  }
+
+  api.serve(journeysApi.plan, ({ query }, context) => inWorker({ kind: 'plan', query }, context));
+  api.serve(journeysApi.read, ({ params }, context) =>
+    inWorker({ kind: 'read', id: params.id }, context),
+  );
+
+  // These are quick, and are answered on this thread so that they never queue behind searches.
+  api.serve(placesApi.search, ({ query }) => ({ places: places.search(query) }));
+  api.serve(placesApi.reverse, ({ query }) => ({ places: places.reverse(query) }));
+  api.serve(placesApi.nearbyStops, ({ query }) => ({ stops: places.nearbyStops(query) }));
+  api.serve(placesApi.stopsInBox, ({ query }) => ({ stops: places.stopsInBox(query.bbox) }));
+  api.serve(departuresApi.board, ({ params, query }) => {
+    const present = situation();
+    const at = query.at ? new Date(query.at) : present.now;
+    return withRefusals(() => departureBoard(region.timetable, params.id, at, present));
+  });
+}
