@@ -23,6 +23,67 @@ CREATE TABLE "sign_in_codes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "car_bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"external_id" text NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"choice_hash" text NOT NULL,
+	"reference" text NOT NULL,
+	"leg_id" text NOT NULL,
+	"status" text NOT NULL,
+	"operator" text NOT NULL,
+	"operator_phone" text NOT NULL,
+	"station" jsonb NOT NULL,
+	"car" jsonb NOT NULL,
+	"plate" text,
+	"pick_up_at" timestamp with time zone NOT NULL,
+	"return_at" timestamp with time zone NOT NULL,
+	"distance_km" integer NOT NULL,
+	"price" jsonb NOT NULL,
+	"cancellation" jsonb,
+	"doors" text,
+	"final_cost" jsonb,
+	"failure" text,
+	"refused_at_once" boolean DEFAULT false NOT NULL,
+	"cancel_asked_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone,
+	"checked_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone,
+	"turn_id" uuid,
+	"turn_ends_at" timestamp with time zone,
+	CONSTRAINT "car_bookings_key" UNIQUE("user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "ended_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"provider" text NOT NULL,
+	"sealed_work" text NOT NULL,
+	"ended_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_attempts" (
+	"user_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"state_hash" text NOT NULL,
+	"sealed_checks" text NOT NULL,
+	"used" boolean NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "link_attempts_user_id_provider_pk" PRIMARY KEY("user_id","provider")
+);
+--> statement-breakpoint
+CREATE TABLE "linked_accounts" (
+	"user_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"external_id" text NOT NULL,
+	"sealed_tokens" text,
+	"linked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "linked_accounts_user_id_provider_pk" PRIMARY KEY("user_id","provider"),
+	CONSTRAINT "linked_accounts_external" UNIQUE("provider","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "payment_methods" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -103,6 +164,9 @@ CREATE TABLE "outgoing_mail" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_bookings" ADD CONSTRAINT "car_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "linked_accounts" ADD CONSTRAINT "linked_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_months" ADD CONSTRAINT "subscription_months_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -112,6 +176,7 @@ ALTER TABLE "outgoing_mail" ADD CONSTRAINT "outgoing_mail_about_user_id_users_id
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_client" ON "sign_in_codes" USING btree ("client_hash","created_at");--> statement-breakpoint
+CREATE INDEX "car_bookings_due" ON "car_bookings" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "payments_user" ON "payments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("status","created_at") WHERE status in ('pending', 'refund_due');--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_charged_once" ON "payments" USING btree ("charge_key") WHERE status <> 'refused';--> statement-breakpoint
