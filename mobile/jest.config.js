@@ -8,7 +8,7 @@ const untranspiledLibraries = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },

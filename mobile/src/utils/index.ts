@@ -1,5 +1,6 @@
 export * from './amounts';
 export * from './lineColors';
 export * from './places';
+export * from './streetSteps';
 export * from './time';
 export * from './words';

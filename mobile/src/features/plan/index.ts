@@ -1,10 +1,16 @@
 import type { Feature } from '../../navigation';
+import { JourneyDetailScreen } from './screens/JourneyDetailScreen';
+import { JourneyMapScreen } from './screens/JourneyMapScreen';
 import { PlaceSearchScreen } from './screens/PlaceSearchScreen';
 import { PlanScreen } from './screens/PlanScreen';
+import { ResultsScreen } from './screens/ResultsScreen';
 
 export const planFeature: Feature = {
   screens: {
     Plan: { component: PlanScreen },
     PlaceSearch: { component: PlaceSearchScreen },
+    Results: { component: ResultsScreen, tabBar: true },
+    JourneyDetail: { component: JourneyDetailScreen },
+    JourneyMap: { component: JourneyMapScreen },
   },
 };

@@ -19,4 +19,5 @@ export type PlanRoutes = {
   PlaceSearch: { title: string; stopsOnly?: boolean };
   Results: JourneySearch;
   JourneyDetail: { journey: Journey; places: SearchPlaces };
+  JourneyMap: { journey: Journey };
 };

@@ -1,0 +1,73 @@
+import type { Endpoint, RequestOf, ResponseOf } from '@halto/contract';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useIsOnline } from '../hooks/useConnection';
+import { useIsVisible } from '../hooks/useIsVisible';
+import { useUser } from '../store/session';
+import { createStoredStore } from '../store/storedStore';
+import { ApiError } from './ApiError';
+import { call } from './client';
+import { queryKeyOf } from './queryClient';
+import { recoveryInterval, useRemote, type Remote } from './remote';
+
+interface MirrorOptions<E extends Endpoint> {
+  name: string;
+  version: number;
+  endpoint: E;
+  request: RequestOf<E>;
+  signOutWarning: (answer: ResponseOf<E>) => string | null;
+}
+
+interface Mirror<Answer> {
+  /** For a feature's background: reads at sign-in, and whenever the app or the signal comes back. */
+  useSync: () => void;
+  /** What the phone holds, read again whenever the caller's screen is shown. */
+  useAnswer: () => Remote<Answer>;
+  /** Resolves once the change is on disk. */
+  update: (change: (answer: Answer | null) => Answer) => Promise<void>;
+}
+
+/** A customer's data that stays readable with no network, and after a sign-in has expired. */
+export function createMirror<E extends Endpoint>(options: MirrorOptions<E>): Mirror<ResponseOf<E>> {
+  const { endpoint, request, signOutWarning, ...identity } = options;
+  const useStore = createStoredStore<{ answer: ResponseOf<E> | null }>({
+    ...identity,
+    initial: { answer: null },
+    owner: 'account',
+    signOutWarning: ({ answer }) => (answer ? signOutWarning(answer) : null),
+  });
+
+  async function read(): Promise<true> {
+    const before = useStore.getState();
+    const answer = await call(endpoint, request);
+    // An answer that was overtaken by an update would undo it.
+    if (useStore.getState() !== before) return read();
+
+    await useStore.setState({ answer });
+    return true;
+  }
+
+  const query: UseQueryOptions<true> = {
+    queryKey: queryKeyOf(endpoint, request),
+    queryFn: read,
+    staleTime: 0,
+    refetchInterval: ({ state }) => recoveryInterval(state.error),
+  };
+
+  return {
+    useSync() {
+      useQuery({ ...query, enabled: useUser() !== null, notifyOnChangeProps: [] });
+    },
+
+    useAnswer() {
+      const isVisible = useIsVisible();
+      const remote = useRemote(useQuery({ ...query, enabled: useUser() !== null && isVisible }));
+      const error = useIsOnline() ? remote.error : new ApiError('unreachable');
+
+      return { ...remote, error, data: useStore(state => state.answer) ?? undefined };
+    },
+
+    async update(change) {
+      await useStore.setState(({ answer }) => ({ answer: change(answer) }));
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type { Change } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../../components/ui';
+import { radii, spacing, tones, type Tone } from '../../../../theme/tokens';
+import { spoken } from '../../../../utils';
+import { describeChange, describeFallback, riskOf, type ChangeRisk } from '../../utils/changeWords';
+import { DOTTED, TimelineRow } from './TimelineRow';
+
+const RISK_TONES: Record<ChangeRisk, Tone> = { easy: 'neutral', tight: 'warning', lost: 'danger' };
+
+/** The time to spare at a transfer, and what missing it would cost. */
+export function ChangeRow({ change }: { change: Change }): ReactElement {
+  const { text: color, background } = tones[RISK_TONES[riskOf(change)]];
+  const spare = describeChange(change);
+  const fallback = describeFallback(change);
+
+  return (
+    <TimelineRow track={DOTTED}>
+      <View
+        accessible
+        role="group"
+        aria-label={spoken(spare, fallback)}
+        style={[
+          styles.box,
+          change.walkSeconds > 0 && styles.afterWalk,
+          { backgroundColor: background },
+        ]}
+      >
+        <Text variant="captionStrong" style={{ color }}>
+          {spare}
+        </Text>
+        {fallback ? (
+          <Text variant="caption" style={{ color }}>
+            {fallback}
+          </Text>
+        ) : null}
+      </View>
+    </TimelineRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    gap: 1,
+    marginVertical: spacing.s,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: radii.m,
+  },
+  afterWalk: { marginTop: -spacing.xs },
+});

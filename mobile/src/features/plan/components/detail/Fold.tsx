@@ -1,0 +1,53 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Row, Text, Touchable, type IconSource } from '../../../../components/ui';
+import { sizes } from '../../../../theme/tokens';
+
+interface FoldLabelProps {
+  label: string;
+  icon?: IconSource;
+  /** Left out when there is nothing to unfold. */
+  isOpen?: boolean;
+}
+
+export function FoldLabel({ label, icon, isOpen }: FoldLabelProps): ReactElement {
+  return (
+    <Row gap="xs">
+      {icon && <Icon source={icon} size={sizes.smallIcon} />}
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+      {isOpen !== undefined && (
+        <Icon source={isOpen ? ChevronUp : ChevronDown} size={sizes.smallIcon} />
+      )}
+    </Row>
+  );
+}
+
+interface FoldProps {
+  /** The whole leg in one sentence, for screen readers. */
+  sentence: string;
+  isOpen?: boolean;
+  onToggle: () => void;
+  children: ReactNode;
+}
+
+/** The summary of a leg, which unfolds its stops or steps if it has any. */
+export function Fold({ sentence, isOpen, onToggle, children }: FoldProps): ReactElement {
+  return isOpen === undefined ? (
+    <View accessible role="group" aria-label={sentence} style={styles.fold}>
+      {children}
+    </View>
+  ) : (
+    <Touchable aria-label={sentence} aria-expanded={isOpen} onPress={onToggle} style={styles.fold}>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fold: { minHeight: sizes.touch, justifyContent: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+});

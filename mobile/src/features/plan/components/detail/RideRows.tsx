@@ -1,0 +1,123 @@
+import { isLate, delayMinutes, type IntermediateStop, type Leg } from '@halto/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeTime, LineBadge, Notices } from '../../../../components/common';
+import { Badge, Button, Row, Text } from '../../../../components/ui';
+import { useNow } from '../../../../hooks';
+import { spacing } from '../../../../theme/tokens';
+import {
+  colorOfLine,
+  countOf,
+  formatDelay,
+  formatDuration,
+  formatLine,
+  formatTime,
+  spoken,
+} from '../../../../utils';
+import { canStillBook, type Needs } from '../../utils/flags';
+import { legMinutes } from '../../utils/legWords';
+import { marksOf } from '../../utils/rideMarks';
+import { Fold, FoldLabel } from './Fold';
+import { TimelineRow } from './TimelineRow';
+
+function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }): ReactElement {
+  const { name, skipped, plannedDep: planned, liveDep: live } = stop;
+  const delay = skipped ? null : delayMinutes(planned, live, 'departure');
+  const sentence = spoken(
+    name,
+    skipped ? 'does not stop here' : describeTime({ planned, live, event: 'departure' }),
+  );
+
+  return (
+    <View accessible role="group" aria-label={sentence}>
+      <TimelineRow
+        track={color}
+        marker={{ color, above: color, small: true }}
+        time={
+          <Text color="textSecondary" tabular struck={skipped}>
+            {formatTime(planned)}
+          </Text>
+        }
+      >
+        <Row spread wrap gap="xxs">
+          <Text struck={skipped} style={styles.words}>
+            {name}
+          </Text>
+          {skipped && (
+            <Text variant="captionStrong" color="danger">
+              Does not stop
+            </Text>
+          )}
+          {live && delay ? (
+            <Text variant="captionStrong" tabular color={isLate(delay) ? 'danger' : undefined}>
+              {formatTime(live)}, {formatDelay(delay)}
+            </Text>
+          ) : null}
+        </Row>
+      </TimelineRow>
+    </View>
+  );
+}
+
+interface RideRowsProps {
+  ride: Leg;
+  needs: Needs;
+  /** Left out when the journey cannot be made anyway. */
+  onBook?: (ride: Leg) => void;
+}
+
+export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
+  const now = useNow(60_000);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const { intermediateStops: passed = [], notices = [] } = ride;
+  const isOpen = passed.length > 0 ? isUnfolded : undefined;
+
+  const color = colorOfLine(ride);
+  const { problems, facts } = marksOf(ride, needs, now);
+  const direction = `to ${ride.direction ?? ride.to.name}`;
+  const extent = `${countOf(passed.filter(stop => !stop.skipped).length + 1, 'stop')}, ${formatDuration(legMinutes(ride))}`;
+  const sentence = spoken(
+    ...problems.map(mark => mark.label),
+    `${formatLine(ride)} ${direction}`,
+    extent,
+    ...facts.map(mark => mark.label),
+  );
+
+  return (
+    <>
+      <TimelineRow track={color}>
+        <View style={styles.ride}>
+          <Fold sentence={sentence} isOpen={isOpen} onToggle={() => setIsUnfolded(!isUnfolded)}>
+            <Row>
+              <LineBadge ride={ride} />
+              <Text struck={ride.cancelled} style={styles.words}>
+                {direction}
+              </Text>
+            </Row>
+            <Row wrap gap="xs">
+              {[...problems, ...facts].map(mark => (
+                <Badge key={mark.label} {...mark} />
+              ))}
+            </Row>
+            <FoldLabel label={extent} isOpen={isOpen} />
+          </Fold>
+          <Notices notices={notices} />
+          {onBook && canStillBook(ride, now) && (
+            <Button
+              variant="secondary"
+              compact
+              label="Book taxi-bus"
+              onPress={() => onBook(ride)}
+            />
+          )}
+        </View>
+      </TimelineRow>
+      {isOpen && passed.map((stop, index) => <PassedStop key={index} stop={stop} color={color} />)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ride: { gap: spacing.s, paddingTop: spacing.xs, paddingBottom: spacing.s },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import type { Leg, StreetStep, Turn } from '@halto/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { modeIcon } from '../../../../components/common';
+import { Icon, Row, Text, type IconSource } from '../../../../components/ui';
+import { sizes, spacing } from '../../../../theme/tokens';
+import { describeStep, dotted, formatDistance, spoken } from '../../../../utils';
+import { describeStreetLeg } from '../../utils/legWords';
+import { Fold, FoldLabel } from './Fold';
+import { DOTTED, TimelineRow } from './TimelineRow';
+
+const TURN_ICONS: Record<Turn, IconSource> = {
+  start: ArrowUp,
+  straight: ArrowUp,
+  slight_left: ArrowUpLeft,
+  left: CornerUpLeft,
+  sharp_left: CornerUpLeft,
+  slight_right: ArrowUpRight,
+  right: CornerUpRight,
+  sharp_right: CornerUpRight,
+  u_turn: Undo2,
+};
+
+function StepRow({ step }: { step: StreetStep }): ReactElement {
+  const distance = formatDistance(step.distanceMetres);
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={spoken(describeStep(step), distance)}
+      style={styles.step}
+    >
+      <Icon source={TURN_ICONS[step.turn]} size={sizes.smallIcon} />
+      <Text variant="caption" color="text" style={styles.instruction}>
+        {describeStep(step)}
+      </Text>
+      <Text variant="caption" tabular>
+        {distance}
+      </Text>
+    </Row>
+  );
+}
+
+function describeAccess({ mode, stepFree }: Leg, needsStepFree: boolean): string | null {
+  if (stepFree === false) return 'not step-free';
+  if (!needsStepFree || mode !== 'walk') return null;
+  return stepFree ? 'step-free' : 'may have steps';
+}
+
+export function StreetRows({
+  leg,
+  needsStepFree,
+}: {
+  leg: Leg;
+  needsStepFree: boolean;
+}): ReactElement {
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const { steps = [] } = leg;
+  const isOpen = steps.length > 0 ? isUnfolded : undefined;
+  const summary = dotted(describeStreetLeg(leg), describeAccess(leg, needsStepFree));
+
+  return (
+    <TimelineRow track={DOTTED}>
+      <Fold
+        sentence={spoken(summary, `to ${leg.to.name}`)}
+        isOpen={isOpen}
+        onToggle={() => setIsUnfolded(!isUnfolded)}
+      >
+        <FoldLabel icon={modeIcon(leg)} label={summary} isOpen={isOpen} />
+      </Fold>
+      {isOpen && steps.map((step, index) => <StepRow key={index} step={step} />)}
+    </TimelineRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { paddingBottom: spacing.m },
+  instruction: { flex: 1 },
+});

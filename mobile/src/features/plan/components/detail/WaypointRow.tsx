@@ -1,0 +1,72 @@
+import { isRide, type Place } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeTime, LiveTime, PlatformBadge } from '../../../../components/common';
+import { Row, Text, Touchable } from '../../../../components/ui';
+import { colors } from '../../../../theme/tokens';
+import { colorOfLine, formatPlatform, spoken } from '../../../../utils';
+import type { Waypoint } from '../../utils/timeline';
+import { TimelineRow, type Track } from './TimelineRow';
+
+interface WaypointRowProps {
+  waypoint: Waypoint;
+  above: Track;
+  below: Track;
+  onOpenStop: (stop: Place) => void;
+}
+
+export function WaypointRow({
+  waypoint,
+  above,
+  below,
+  onOpenStop,
+}: WaypointRowProps): ReactElement {
+  const { leg, event, place, planned, live, platform, formerPlatform } = waypoint;
+  const endColor = below === null ? colors.primary : colors.text;
+  const color = isRide(leg) ? colorOfLine(leg) : endColor;
+
+  const sentence = spoken(
+    leg.cancelled && 'Cancelled',
+    `${event === 'departure' ? 'Leave' : 'Reach'} ${place.name} at ${describeTime(waypoint)}`,
+    platform && formatPlatform(platform, formerPlatform),
+  );
+
+  const row = (
+    <TimelineRow
+      track={below}
+      marker={{ color, above }}
+      time={
+        <LiveTime stacked planned={planned} live={live} event={event} cancelled={leg.cancelled} />
+      }
+    >
+      <Row spread wrap gap="xs" style={styles.place}>
+        <Text variant="strong" style={styles.name}>
+          {place.name}
+        </Text>
+        <PlatformBadge platform={platform} former={formerPlatform} />
+      </Row>
+    </TimelineRow>
+  );
+
+  return place.kind === 'stop' ? (
+    <Touchable
+      aria-label={sentence}
+      accessibilityHint="Shows the departures"
+      onPress={() => onOpenStop(place)}
+      style={styles.stop}
+    >
+      {row}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={sentence}>
+      {row}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the rows around it, to be large enough for a thumb without stretching the chain.
+  stop: { zIndex: 1, marginVertical: -7, paddingVertical: 7 },
+  place: { marginVertical: -2 },
+  name: { flexShrink: 1, paddingVertical: 2 },
+});

@@ -1,0 +1,108 @@
+import type { Journey, Leg } from '@halto/contract';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LiveMark, modeIcon } from '../../../../components/common';
+import { Badge, Button, Card, Divider, Row, Text, Touchable } from '../../../../components/ui';
+import { useNow } from '../../../../hooks';
+import { colors, spacing } from '../../../../theme/tokens';
+import { dotted, formatDuration } from '../../../../utils';
+import { canStillBook, flagsOf, type Needs } from '../../utils/flags';
+import {
+  describeCountdown,
+  describeTransfers,
+  formatPrice,
+  formatSpan,
+  NO_TICKET,
+  speakJourney,
+} from '../../utils/journeyWords';
+import { LegBar } from './LegBar';
+
+export interface JourneyCardProps {
+  journey: Journey;
+  needs: Needs;
+  onOpen: (journey: Journey) => void;
+  onBookTaxiBus: (journey: Journey, ride: Leg) => void;
+}
+
+function Summary({ journey, now }: { journey: Journey; now: Date }): ReactElement {
+  const { cancelled, fare } = journey;
+
+  return (
+    <>
+      <Row spread wrap>
+        <Row>
+          <Text variant="title" tabular struck={cancelled}>
+            {formatSpan(journey)}
+          </Text>
+          {journey.liveAt !== null && !cancelled && <LiveMark />}
+        </Row>
+        <Text variant="heading" struck={cancelled}>
+          {formatDuration(journey.durationMin)}
+        </Text>
+      </Row>
+      <LegBar legs={journey.legs} />
+      {!cancelled && (
+        <Row spread wrap gap="xs">
+          <Text variant="caption">
+            {dotted(describeCountdown(journey, now), describeTransfers(journey))}
+          </Text>
+          {fare ? (
+            <Text variant="strong">{formatPrice(fare)}</Text>
+          ) : (
+            <Text variant="caption">{NO_TICKET}</Text>
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
+
+export const JourneyCard = memo(function JourneyCard({
+  journey,
+  needs,
+  onOpen,
+  onBookTaxiBus,
+}: JourneyCardProps): ReactElement {
+  const now = useNow(60_000);
+  const flags = flagsOf(journey, needs, now);
+  const bookable = journey.cancelled ? [] : journey.legs.filter(leg => canStillBook(leg, now));
+
+  return (
+    <Card flush>
+      <Touchable
+        aria-label={speakJourney(journey, flags, now)}
+        onPress={() => onOpen(journey)}
+        style={styles.summary}
+        pressedStyle={styles.pressed}
+      >
+        <Summary journey={journey} now={now} />
+        {flags.length > 0 && (
+          <Row wrap gap="xs">
+            {flags.map(flag => (
+              <Badge key={flag.label} {...flag} />
+            ))}
+          </Row>
+        )}
+      </Touchable>
+
+      {bookable.map(ride => (
+        <View key={ride.index}>
+          <Divider />
+          <Button
+            variant="link"
+            icon={modeIcon(ride)}
+            label={bookable.length > 1 ? `Book taxi-bus ${ride.line}` : 'Book taxi-bus'}
+            onPress={() => onBookTaxiBus(journey, ride)}
+            style={styles.book}
+          />
+        </View>
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.s, paddingHorizontal: spacing.card, paddingVertical: spacing.m },
+  pressed: { backgroundColor: colors.primaryTint },
+  book: { borderRadius: 0 },
+});

@@ -1,0 +1,57 @@
+import { journeysApi, type Leg } from '@halto/contract';
+import { max } from 'date-fns/max';
+import { useMemo, type ReactElement } from 'react';
+import { useApiQuery } from '../../../api';
+import type { ScreenProps } from '../../../navigation';
+import { now, usePreferences, useRegion } from '../../../store';
+import { withChosenNames } from '../../../utils';
+import { LIVE_REFRESH_MS } from '../hooks/useJourneySearch';
+import { carBookingFor } from '../utils/carBooking';
+import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
+
+export function JourneyDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'JourneyDetail'>): ReactElement {
+  const { journey: result, places } = route.params;
+  const isOnSale = useRegion()?.onSale.tickets ?? false;
+  const preferences = usePreferences();
+
+  // The result is shown at once. Paths, steps and fallbacks join it when they arrive.
+  const refreshed = useApiQuery(
+    journeysApi.read,
+    { params: { id: result.id } },
+    { pollMs: LIVE_REFRESH_MS },
+  );
+  const latest = refreshed.data ?? result;
+  const journey = useMemo(
+    () => withChosenNames(latest, [places.from, places.via, places.to]),
+    [latest, places],
+  );
+
+  function bookCar(drive: Leg): void {
+    if (drive.stationId)
+      navigation.navigate('MobilityDetail', carBookingFor(drive, drive.stationId));
+  }
+
+  function findAnotherWay(): void {
+    navigation.popTo('Results', { ...places, at: max([now(), journey.departAt]).toISOString() });
+  }
+
+  return (
+    <JourneyDetailScreenView
+      journey={journey}
+      refreshed={refreshed}
+      needs={preferences}
+      onEnlargeMap={() => navigation.navigate('JourneyMap', { journey })}
+      onOpenStop={stop => navigation.navigate('Departures', { stop })}
+      onBookTaxiBus={ride => navigation.navigate('BookTaxiBus', { journey, legIndex: ride.index })}
+      onBookCar={bookCar}
+      onBuyTicket={isOnSale ? () => navigation.navigate('BuyTicket', { journey }) : undefined}
+      onStartCompanion={() => navigation.navigate('Companion', { journey })}
+      onFindAnotherWay={findAnotherWay}
+      onSaveFavourite={() => navigation.navigate('SaveFavourite', places)}
+      onBack={navigation.goBack}
+    />
+  );
+}

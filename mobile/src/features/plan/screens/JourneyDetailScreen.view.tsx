@@ -1,0 +1,117 @@
+import { changesOf, isRide, type Journey, type Leg, type Place } from '@halto/contract';
+import CarFront from 'lucide-react-native/icons/car-front';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import { Banner, Button, IconButton, Row, Screen } from '../../../components/ui';
+import { dotted, formatDay, formatDuration, formatLine } from '../../../utils';
+import { JourneyMap } from '../components/detail/JourneyMap';
+import { TicketInfo } from '../components/detail/TicketInfo';
+import { Timeline } from '../components/detail/Timeline';
+import { knownSince } from '../utils/age';
+import { riskOf } from '../utils/changeWords';
+import type { Needs } from '../utils/flags';
+import { describeTransfers, formatSpan } from '../utils/journeyWords';
+import { ROOM_FOR_ICONS, styles } from './JourneyDetailScreen.styles';
+
+interface JourneyDetailScreenViewProps {
+  journey: Journey;
+  /** How the last attempt to refresh the journey went. */
+  refreshed: Remote<Journey>;
+  needs: Needs;
+  onEnlargeMap: () => void;
+  onOpenStop: (stop: Place) => void;
+  onBookTaxiBus: (ride: Leg) => void;
+  onBookCar: (drive: Leg) => void;
+  /** Left out where the app sells no tickets. */
+  onBuyTicket?: () => void;
+  onStartCompanion: () => void;
+  onFindAnotherWay: () => void;
+  onSaveFavourite: () => void;
+  onBack: () => void;
+}
+
+/** Why the journey can no longer be made, if so. */
+function breakdownOf({ legs }: Journey): string | null {
+  const cancelled = legs.find(leg => leg.cancelled);
+  if (cancelled) return `${formatLine(cancelled)} is cancelled`;
+
+  const lost = changesOf(legs).find(change => riskOf(change) === 'lost');
+  return lost ? `You would miss ${formatLine(lost.onto)} at ${lost.onto.from.name}` : null;
+}
+
+function driveOf({ legs }: Journey): Leg | undefined {
+  return legs.find(leg => leg.mode === 'carshare');
+}
+
+function Actions(props: JourneyDetailScreenViewProps): ReactElement {
+  const { journey, onBuyTicket, onBookCar } = props;
+  const { width } = useWindowDimensions();
+  if (breakdownOf(journey))
+    return <Button label="Find another way" onPress={props.onFindAnotherWay} />;
+
+  const drive = driveOf(journey);
+  const booking = drive && { label: 'Book vehicle', onPress: () => onBookCar(drive) };
+  const purchase = journey.fare && onBuyTicket && { label: 'Buy ticket', onPress: onBuyTicket };
+  const main = booking ?? purchase;
+
+  return (
+    <Row wrap>
+      <Button
+        label="Start companion"
+        variant={main ? 'secondary' : 'primary'}
+        icon={main && width < ROOM_FOR_ICONS ? undefined : Navigation}
+        onPress={props.onStartCompanion}
+        style={styles.action}
+      />
+      {main && <Button {...main} style={styles.mainAction} />}
+    </Row>
+  );
+}
+
+export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): ReactElement {
+  const { journey, refreshed } = props;
+  const hasRides = journey.legs.some(isRide);
+  const breakdown = breakdownOf(journey);
+  const drive = driveOf(journey);
+
+  return (
+    <Screen
+      title={formatSpan(journey)}
+      subtitle={dotted(
+        formatDay(journey.departAt),
+        formatDuration(journey.durationMin),
+        hasRides && describeTransfers(journey),
+      )}
+      onBack={props.onBack}
+      actions={<IconButton icon={Star} label="Save favourite" onPress={props.onSaveFavourite} />}
+      hero={<JourneyMap legs={journey.legs} onEnlarge={props.onEnlargeMap} />}
+      footer={<Actions {...props} />}
+    >
+      <QueryState
+        query={{ ...refreshed, data: journey }}
+        asOf={knownSince([journey], refreshed.updatedAt)}
+      />
+      {breakdown ? <Banner tone="danger" icon={CircleAlert} title={breakdown} /> : null}
+      {drive && (
+        <Banner
+          tone="car"
+          icon={CarFront}
+          title="The car goes back to its station"
+          message={`Book it for long enough to return it to ${drive.from.name}.`}
+        />
+      )}
+      <Timeline
+        legs={journey.legs}
+        needs={props.needs}
+        onOpenStop={props.onOpenStop}
+        onBookTaxiBus={breakdown ? undefined : props.onBookTaxiBus}
+      />
+      {hasRides && <TicketInfo fare={journey.fare} isOnSale={props.onBuyTicket !== undefined} />}
+    </Screen>
+  );
+}

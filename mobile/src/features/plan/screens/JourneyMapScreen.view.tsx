@@ -1,0 +1,33 @@
+import type { Journey, Point } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { Screen } from '../../../components/ui';
+import { useDevice } from '../../../device';
+import { useJourneyMap } from '../components/detail/JourneyMap';
+import { formatSpan } from '../utils/journeyWords';
+
+interface JourneyMapScreenViewProps {
+  journey: Journey;
+  position: Point | null;
+  onBack: () => void;
+}
+
+export function JourneyMapScreenView({
+  journey,
+  position,
+  onBack,
+}: JourneyMapScreenViewProps): ReactElement {
+  const { Map } = useDevice();
+  const { legs } = journey;
+  const map = useJourneyMap(legs);
+
+  return (
+    <Screen
+      title={`${legs[0].from.name} to ${legs[legs.length - 1].to.name}`}
+      subtitle={formatSpan(journey)}
+      onBack={onBack}
+      scroll={false}
+    >
+      {Map && <Map {...map} position={position} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Journey } from '@halto/contract';
+import { min } from 'date-fns/min';
+
+/** Journeys are as old as the oldest live feed behind them, or else as the answer itself. */
+export function knownSince(journeys: readonly Journey[], answeredAt: Date | null): Date | null {
+  if (journeys.length === 0) return null;
+  return min(journeys.map(journey => journey.liveAt ?? answeredAt ?? journey.fetchedAt));
+}

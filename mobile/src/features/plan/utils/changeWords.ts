@@ -1,0 +1,46 @@
+import {
+  shownTime,
+  spareSeconds,
+  TIGHT_CHANGE_SECONDS,
+  type Change,
+  type Fallback,
+} from '@halto/contract';
+import { formatDuration, formatTime } from '../../../utils';
+
+export type ChangeRisk = 'easy' | 'tight' | 'lost';
+
+export function riskOf(change: Change): ChangeRisk {
+  const spare = spareSeconds(change);
+  if (spare < 0 || change.onto.cancelled) return 'lost';
+  return spare < TIGHT_CHANGE_SECONDS ? 'tight' : 'easy';
+}
+
+/** "1 min to spare after 2 min on foot". */
+export function describeChange(change: Change): string {
+  if (change.onto.cancelled) return 'This connection is cancelled';
+
+  const spareMinutes = Math.floor(spareSeconds(change) / 60);
+  if (spareMinutes < 0) return `You would miss this connection by ${formatDuration(-spareMinutes)}`;
+
+  const spare = spareMinutes === 0 ? 'Under 1 min' : formatDuration(spareMinutes);
+  if (change.walkSeconds === 0) return `${spare} to change, with no walk`;
+  return `${spare} to spare after ${formatDuration(Math.ceil(change.walkSeconds / 60))} on foot`;
+}
+
+function describeWayOn(fallback: Fallback | null): string {
+  if (!fallback) return 'nothing else tonight';
+
+  const arrival = `arrive ${formatTime(shownTime(fallback.arriveAt, 'arrival'))}`;
+  if (fallback.line === null) return `walk the rest, ${arrival}`;
+
+  const line = /^\d/.test(fallback.line) ? `line ${fallback.line}` : fallback.line;
+  return `${line} at ${formatTime(fallback.departAt)}, ${arrival}`;
+}
+
+/** "If you miss it: S 2 at 08:48, arrive 09:03". Null until the server has worked that out. */
+export function describeFallback(change: Change): string | null {
+  const { ifMissed } = change.onto;
+  if (ifMissed === undefined) return null;
+
+  return `${riskOf(change) === 'lost' ? 'Instead' : 'If you miss it'}: ${describeWayOn(ifMissed)}`;
+}

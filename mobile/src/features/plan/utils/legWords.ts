@@ -1,0 +1,58 @@
+import {
+  delayMinutes,
+  expectedArrival,
+  expectedDeparture,
+  isLate,
+  isRide,
+  shownTime,
+  type Leg,
+  type Mode,
+} from '@halto/contract';
+import type { Tone } from '../../../theme/tokens';
+import { formatDelay, formatDistance, formatDuration, minutesUntil } from '../../../utils';
+
+export function legMinutes(leg: Leg): number {
+  if (!isRide(leg) && leg.durationSeconds !== undefined)
+    return Math.max(1, Math.ceil(leg.durationSeconds / 60));
+
+  return Math.max(
+    1,
+    minutesUntil(shownTime(expectedArrival(leg), 'arrival'), expectedDeparture(leg)),
+  );
+}
+
+const STREET_VERBS: Partial<Record<Mode, string>> = { bike: 'Cycle', carshare: 'Drive' };
+
+/** "Walk 2 min, 120 m". */
+export function describeStreetLeg(leg: Leg): string {
+  const effort = `${STREET_VERBS[leg.mode] ?? 'Walk'} ${leg.estimated ? 'about ' : ''}${formatDuration(legMinutes(leg))}`;
+  return leg.distanceMetres ? `${effort}, ${formatDistance(leg.distanceMetres)}` : effort;
+}
+
+interface Punctuality {
+  /** "3 min late". */
+  words: string;
+  /** The ride leaves well enough, and falls behind on the way. */
+  onArrival: boolean;
+  tone: Tone;
+}
+
+function toneOfDelay(minutes: number): Tone {
+  if (minutes === 0) return 'good';
+  if (minutes < 0) return 'warning';
+  return isLate(minutes) ? 'danger' : 'neutral';
+}
+
+/** Null without live data, which is not the same as on time. */
+export function punctualityOf(ride: Leg): Punctuality | null {
+  const leaving = delayMinutes(ride.plannedDep, ride.liveDep, 'departure');
+  const arriving = delayMinutes(ride.plannedArr, ride.liveArr, 'arrival');
+  const onArrival =
+    leaving === null ||
+    (isLate(arriving) && !isLate(leaving)) ||
+    (leaving === 0 && (arriving ?? 0) > 0);
+
+  const minutes = onArrival ? arriving : leaving;
+  if (minutes === null || ride.cancelled) return null;
+  return { words: formatDelay(minutes), onArrival, tone: toneOfDelay(minutes) };
+}

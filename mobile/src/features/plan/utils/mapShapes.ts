@@ -1,0 +1,41 @@
+import { decodePath, isRide, type Leg, type Place, type Point } from '@halto/contract';
+import type { MapLine, MapPin } from '../../../device';
+import { colorOfLine } from '../../../utils';
+
+/** A result comes without paths, so its legs run from stop to stop until they arrive. */
+function pointsOf(leg: Leg): Point[] {
+  return leg.path ? decodePath(leg.path) : [leg.from, ...(leg.intermediateStops ?? []), leg.to];
+}
+
+export function linesOf(legs: readonly Leg[]): MapLine[] {
+  return legs.map(leg => ({
+    id: `leg-${leg.index}`,
+    points: pointsOf(leg),
+    color: colorOfLine(leg),
+    dotted: leg.mode === 'walk',
+  }));
+}
+
+function pinAt(
+  { lat, lon, name }: Place,
+  id: string,
+  look: Pick<MapPin, 'kind' | 'color'>,
+): MapPin {
+  return { id, lat, lon, label: name, ...look };
+}
+
+export function pinsOf(legs: readonly Leg[]): MapPin[] {
+  const rideEnds = legs.filter(isRide).flatMap(ride => {
+    const look = { kind: 'change', color: colorOfLine(ride) } as const;
+    return [
+      pinAt(ride.from, `board-${ride.index}`, look),
+      pinAt(ride.to, `alight-${ride.index}`, look),
+    ];
+  });
+
+  return [
+    ...rideEnds,
+    pinAt(legs[0].from, 'start', { kind: 'start' }),
+    pinAt(legs[legs.length - 1].to, 'destination', { kind: 'destination' }),
+  ];
+}

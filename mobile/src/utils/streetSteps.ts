@@ -1,0 +1,22 @@
+import type { StreetStep, Turn } from '@halto/contract';
+
+const TURNS: Record<Turn, string> = {
+  start: 'Start',
+  straight: 'Continue',
+  slight_left: 'Bear left',
+  left: 'Turn left',
+  sharp_left: 'Turn sharp left',
+  slight_right: 'Bear right',
+  right: 'Turn right',
+  sharp_right: 'Turn sharp right',
+  u_turn: 'Turn round',
+};
+
+/** "Turn left into Marktstraße". */
+export function describeStep({ turn, street, stairs }: StreetStep): string {
+  const goesStraight = turn === 'start' || turn === 'straight';
+  if (stairs) return goesStraight ? 'Take the steps' : `${TURNS[turn]} and take the steps`;
+  if (!street) return turn === 'start' ? 'Set off along the path' : TURNS[turn];
+
+  return `${TURNS[turn]} ${goesStraight ? 'along' : 'into'} ${street}`;
+}
