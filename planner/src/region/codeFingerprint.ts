@@ -7,8 +7,8 @@ import { fileURLToPath } from 'node:url';
 const IMPORTS = /^(?:import|export) (?!type )[^;'"]*from ['"]([^'"]+)['"]/gm;
 
 /**
- * A hash of a module, the modules behind it and the versions of their libraries, as source or as
- * a bundle. It stands in for a format number, which someone would have to remember to raise.
+ * A hash of a module, the modules behind it and the versions of their libraries. It stands in for
+ * a format number, which someone would have to remember to raise.
  */
 export function codeFingerprint(moduleUrl: string): string {
   const hash = createHash('sha256');
@@ -30,8 +30,10 @@ function candidatesFor(specifier: string, importer: string): string[] {
   if (specifier.startsWith('.')) {
     return ['', '.ts', '/index.ts'].map(ending => join(dirname(importer), specifier + ending));
   }
-  const folders = createRequire(importer).resolve.paths(specifier) ?? [];
-  return folders.map(folder => join(folder, specifier, 'package.json'));
+
+  const library = specifier.split('/', specifier.startsWith('@') ? 2 : 1).join('/');
+  const folders = createRequire(importer).resolve.paths(library) ?? [];
+  return folders.map(folder => join(folder, library, 'package.json'));
 }
 
 function isFile(path: string): boolean {

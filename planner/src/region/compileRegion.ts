@@ -34,7 +34,10 @@ const MAP_CREDIT: Credit = {
   url: 'https://www.openstreetmap.org/copyright',
 };
 
-let fingerprint: string | undefined;
+/** The server's build defines this, so that a bundle and its source share one cache. */
+declare const BUILT_COMPILER_VERSION: string | undefined;
+
+let fingerprint = typeof BUILT_COMPILER_VERSION === 'string' ? BUILT_COMPILER_VERSION : null;
 
 /** Changes whenever `compileRegion` might make something else of the same files. */
 export function compilerVersion(): string {
