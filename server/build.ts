@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { compilerVersion } from '@halto/planner';
 import { build } from 'esbuild';
 import contract from '../contract/package.json' with { type: 'json' };
 import planner from '../planner/package.json' with { type: 'json' };
@@ -20,5 +21,7 @@ await build({
   target: 'node20',
   sourcemap: true,
   external: libraries,
+  // Lets the built server use a cache that `npm run region` filled from the source.
+  define: { BUILT_COMPILER_VERSION: JSON.stringify(compilerVersion()) },
   logLevel: 'warning',
 });

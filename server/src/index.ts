@@ -7,4 +7,10 @@ export type * from './features/payments';
 export { listen, type FetchHandler, type Listener } from './http/listen';
 export { runCommand, untilToldToStop } from './lifecycle';
 export { createLog } from './log';
-export { DEFAULT_CACHE_DIR, loadEnvironment, readSettings, type Environment } from './settings';
+export {
+  DEFAULT_CACHE_DIR,
+  DEFAULT_PLANNER_WORKERS,
+  loadEnvironment,
+  readSettings,
+  type Environment,
+} from './settings';

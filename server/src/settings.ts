@@ -11,7 +11,10 @@ export const DEFAULT_CACHE_DIR = '.cache/regions';
 const MOST_DEFAULT_WORKERS = 4;
 
 // One core is left for the thread that answers HTTP.
-const defaultWorkers = Math.min(MOST_DEFAULT_WORKERS, Math.max(1, availableParallelism() - 1));
+export const DEFAULT_PLANNER_WORKERS = Math.min(
+  MOST_DEFAULT_WORKERS,
+  Math.max(1, availableParallelism() - 1),
+);
 
 const SECRET_KEY = 'must be 64 hex digits; `openssl rand -hex 32` makes one';
 const MAIL_FROM = 'must be a sender such as "Halto <halto@example.org>"';
@@ -47,7 +50,7 @@ const coreSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: wholeNumberSetting(0, 65_535).default(4000),
     CACHE_DIR: z.string().default(DEFAULT_CACHE_DIR),
-    PLANNER_WORKERS: wholeNumberSetting(1, 256).default(defaultWorkers),
+    PLANNER_WORKERS: wholeNumberSetting(1, 256).default(DEFAULT_PLANNER_WORKERS),
     RATE_LIMIT_PER_MINUTE: wholeNumberSetting(1, 1e9).default(1200),
     SIGN_IN_CODES_PER_HOUR: wholeNumberSetting(1, 1e9).default(30),
     TRUSTED_PROXIES: listSetting(proxyAddress),
