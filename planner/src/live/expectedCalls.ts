@@ -1,11 +1,13 @@
-import { CallState, type Position } from '../timetable/layout';
-import type { CallUpdate } from './matchCalls';
+import { CallState } from '../timetable/layout';
+import type { CallUpdates } from './matchCalls';
 import type { Prediction } from './message';
 import type { PlannedRun } from './plannedRun';
 
 // Beyond these, a prediction is a fault of the feed, such as a wrong date or milliseconds.
 export const LONGEST_DELAY_SECONDS = 12 * 3600;
 export const MOST_SECONDS_EARLY = 3600;
+
+const LIVE = CallState.liveArrival | CallState.liveDeparture;
 
 /** One run's rows of the overlay. */
 export interface ExpectedCalls {
@@ -48,39 +50,38 @@ function repair(timings: number[], stated: boolean[]): void {
 /** Carries each delay forward to the next prediction, over skipped stops, until NO_DATA. */
 export function expectedCalls(
   planned: PlannedRun,
-  calls: Map<Position, CallUpdate>,
+  calls: CallUpdates,
   runDelay: number | null,
 ): ExpectedCalls {
-  const stop: number[] = [];
-  const callState: number[] = [];
-  const timings: number[] = [];
-  const stated: boolean[] = [];
+  const count = planned.stops.length;
+  const stop = new Array<number>(count);
+  const callState = new Array<number>(count);
+  const timings = new Array<number>(2 * count);
+  const stated = new Array<boolean>(2 * count);
   let delay = ifBelievable(runDelay);
 
-  function addEvent(statedDelay: number | null, liveBit: number): number {
+  function setTime(event: number, statedDelay: number | null): void {
     delay = statedDelay ?? delay;
-    timings.push(planned.timings[timings.length] + (delay ?? 0));
-    stated.push(statedDelay !== null);
-    return delay === null ? 0 : liveBit;
+    timings[event] = planned.timings[event] + (delay ?? 0);
+    stated[event] = statedDelay !== null;
   }
 
-  for (let position = 0; position < planned.stops.length; position++) {
-    const call = calls.get(position);
+  for (let position = 0; position < count; position++) {
+    const call = calls[position];
     const status = call?.update.status;
     const predicted = status === 'calling' ? call?.update : undefined;
-    const arrival = delayOf(predicted?.arrival, planned.start + planned.timings[2 * position]);
-    const departure = delayOf(
-      predicted?.departure,
-      planned.start + planned.timings[2 * position + 1],
-    );
+    const event = 2 * position;
+    const arrival = delayOf(predicted?.arrival, planned.start + planned.timings[event]);
+    const departure = delayOf(predicted?.departure, planned.start + planned.timings[event + 1]);
 
     // With nothing else known, a vehicle that leaves late is taken to arrive late too.
     delay = status === 'noData' ? null : (delay ?? departure);
+    setTime(event, arrival);
+    setTime(event + 1, departure);
 
-    const live =
-      addEvent(arrival, CallState.liveArrival) | addEvent(departure, CallState.liveDeparture);
-    callState.push(status === 'skipped' ? live | CallState.skipped : live);
-    stop.push(call?.stop ?? planned.stops[position]);
+    callState[position] =
+      (delay === null ? 0 : LIVE) | (status === 'skipped' ? CallState.skipped : 0);
+    stop[position] = call?.stop ?? planned.stops[position];
   }
 
   repair(timings, stated);

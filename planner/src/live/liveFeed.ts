@@ -33,14 +33,11 @@ function matchUpdate(index: FeedIndex, update: TripUpdate, feedTime: number): Ru
   const { stops, delay } = update.status === 'running' ? update : { stops: [], delay: null };
   const calls = matchCalls(index, planned, stops);
   // A trip of another timetable can have the same id, but then none of its stops fits.
-  if (stops.length > 0 && calls.size === 0) return null;
+  if (stops.length > 0 && !calls.some(Boolean)) return null;
 
-  return {
-    ...dated,
-    ...expectedCalls(planned, calls, delay),
-    status: RunStatus[update.status],
-    feedTime,
-  };
+  const { run, day } = dated;
+  const { stop, callState, timings } = expectedCalls(planned, calls, delay);
+  return { run, day, status: RunStatus[update.status], feedTime, stop, callState, timings };
 }
 
 /** Throws `LiveMessageError`. */

@@ -3,11 +3,8 @@ import type { FeedIndex } from './FeedIndex';
 import type { StopUpdate } from './message';
 import type { PlannedRun } from './plannedRun';
 
-/** A stop update with the platform that the run really uses. */
-export interface CallUpdate {
-  update: StopUpdate;
-  stop: StopIndex;
-}
+/** By position: a call's update, if it has one, and the platform that the run really uses. */
+export type CallUpdates = ({ update: StopUpdate; stop: StopIndex } | undefined)[];
 
 /** A loop line calls twice at a stop. The update's time tells which call is meant, else its order. */
 function chooseVisit(
@@ -28,15 +25,15 @@ function chooseVisit(
   return choices[0] ?? NONE;
 }
 
-/** Each update at the position of its call. Updates that fit no call are left out. */
+/** Updates that fit no call are left out. */
 export function matchCalls(
   index: FeedIndex,
   planned: PlannedRun,
   updates: StopUpdate[],
-): Map<Position, CallUpdate> {
+): CallUpdates {
   const { stops } = index.timetable;
   const groupAt = (position: Position): number => stops[planned.stops[position]].group;
-  const calls = new Map<Position, CallUpdate>();
+  const calls: CallUpdates = new Array(planned.stops.length);
   let previous: Position = NONE;
 
   function positionOf(update: StopUpdate, stop: StopIndex | undefined): Position {
@@ -57,7 +54,7 @@ export function matchCalls(
     const position = positionOf(update, named.at(0));
     if (position === NONE) continue;
 
-    calls.set(position, { update, stop: named.length === 1 ? named[0] : planned.stops[position] });
+    calls[position] = { update, stop: named.length === 1 ? named[0] : planned.stops[position] };
     previous = position;
   }
   return calls;
