@@ -1,26 +1,24 @@
 import { DEPARTURES_PER_BOARD, type Board, type Departure, type Notice } from '@halto/contract';
 import { PlanningError } from '../errors';
+import { isInTimetable, outsideTimetable } from '../journeys/pages/emptyReasons';
 import type { LiveSnapshot } from '../live';
 import { noticesForRide, noticesForStops, saysTheSame } from '../live/notices';
 import { findGroup, stopPlace } from '../places/resolvePlace';
 import {
   CallState,
-  dateOfDay,
   directionAt,
+  formerPlatformAt,
+  instantOf,
   lineOf,
-  localDay,
   modeAt,
   NONE,
+  optionalInstantOf,
   readCall,
   RunStatus,
   type LiveOverlay,
   type Timetable,
 } from '../timetable/layout';
 import { nextCalls, type UpcomingCall } from './nextCalls';
-
-function instantOf(time: number): string {
-  return new Date(time * 1000).toISOString();
-}
 
 /** A run that skips this stop, or all that follow it, takes no one away from here. */
 function isCancelled(overlay: LiveOverlay, { update, position }: UpcomingCall): boolean {
@@ -44,8 +42,7 @@ function departureOf(
   const { run, day, position } = upcoming;
   const call = readCall(timetable, live.overlay, upcoming, position);
   const line = lineOf(timetable, run);
-  const { platform } = timetable.stops[call.stop];
-  const formerPlatform = timetable.stops[call.plannedStop].platform;
+  const formerPlatform = formerPlatformAt(timetable, call);
   const notices = noticesForRide(timetable, live, { run, day, board: position, alight: position });
 
   return {
@@ -55,24 +52,13 @@ function departureOf(
     vehicle: line.vehicle,
     lineColor: line.color,
     direction: directionAt(timetable, run, position),
-    platform,
-    ...(formerPlatform !== null && formerPlatform !== platform && { formerPlatform }),
+    platform: timetable.stops[call.stop].platform,
+    ...(formerPlatform !== null && { formerPlatform }),
     plannedDep: instantOf(call.plannedDeparture),
-    liveDep: call.liveDeparture === null ? null : instantOf(call.liveDeparture),
+    liveDep: optionalInstantOf(call.liveDeparture),
     cancelled: isCancelled(live.overlay, upcoming),
     notices: notices.filter(notice => !stopNotices.some(other => saysTheSame(notice, other))),
   };
-}
-
-function requireTimetableFor({ calendar, timeZone }: Timetable, time: number): void {
-  const lastDay = calendar.firstDay + calendar.dayCount - 1;
-  const day = localDay(timeZone, time);
-  if (day >= calendar.firstDay && day <= lastDay) return;
-
-  throw new PlanningError(
-    'outside_timetable',
-    `The timetable only covers ${dateOfDay(calendar.firstDay)} to ${dateOfDay(lastDay)}.`,
-  );
 }
 
 /** The next departures from all platforms of the stop that has this id, or whose platform has. */
@@ -94,7 +80,10 @@ export function departureBoard(
   // A bus shown as 08:00 is still on the board while the clock reads 08:00.
   const from = Math.floor(at.getTime() / 60_000) * 60;
   const calls = nextCalls(timetable, live.overlay, group.stops, from, DEPARTURES_PER_BOARD);
-  if (calls.length === 0) requireTimetableFor(timetable, from);
+  if (calls.length === 0 && !isInTimetable(timetable, from, { overnight: true })) {
+    const { code, message } = outsideTimetable(timetable);
+    throw new PlanningError(code, message);
+  }
 
   const notices = noticesForStops(live, group.stops, at.getTime() / 1000);
   const feedTimes = calls.flatMap(({ update }) =>
