@@ -40,8 +40,9 @@ function verify(sales: Sales, receipt: string): Entitlement {
   return paid;
 }
 
-function serveTickets({ on, now }: StandIn, sales: Sales) {
-  const own = (userId: string) => sales.tickets.filter(ticket => ticket.userId === userId);
+function serveTickets({ on, now }: StandIn, sales: Sales): void {
+  const own = (userId: string): Ticket[] =>
+    sales.tickets.filter(ticket => ticket.userId === userId);
 
   on(ticketsApi.offer, () => ticketOffer);
   on(ticketsApi.list, (_, user) => ({ tickets: own(user.id), older: null }));
@@ -74,7 +75,7 @@ function serveTickets({ on, now }: StandIn, sales: Sales) {
 
   on(ticketsApi.redeem, ({ body: { receipt, orderId } }, user) => {
     const { productCode } = verify(sales, receipt);
-    const fits = (order: Ticket) =>
+    const fits = (order: Ticket): boolean =>
       !order.paymentRef && order.productCode === productCode && order.id === (orderId ?? order.id);
     const ticket =
       own(user.id).find(({ paymentRef }) => paymentRef === receipt) ?? own(user.id).find(fits);
@@ -94,8 +95,8 @@ function serveTickets({ on, now }: StandIn, sales: Sales) {
   });
 }
 
-function serveSubscription({ on, now }: StandIn, sales: Sales) {
-  const change = (changes: Partial<Subscription>) =>
+function serveSubscription({ on, now }: StandIn, sales: Sales): void {
+  const change = (changes: Partial<Subscription>): Subscription =>
     (sales.subscription = subscriptionOf({ ...sales.subscription, ...changes }));
 
   on(subscriptionsApi.offer, () => ({
@@ -132,11 +133,12 @@ function serveSubscription({ on, now }: StandIn, sales: Sales) {
   });
 }
 
-function serveMethods({ on }: StandIn, sales: Sales) {
-  const change = (methods: PaymentMethod[]) => ({
+function serveMethods({ on }: StandIn, sales: Sales): void {
+  const change = (methods: PaymentMethod[]): Pick<Sales, 'paymentMethods'> => ({
     paymentMethods: (sales.paymentMethods = methods),
   });
-  const without = (id: string) => sales.paymentMethods.filter(method => method.id !== id);
+  const without = (id: string): PaymentMethod[] =>
+    sales.paymentMethods.filter(method => method.id !== id);
 
   on(paymentsApi.listMethods, () => ({ paymentMethods: sales.paymentMethods }));
   on(paymentsApi.removeMethod, ({ params }) => change(without(params.id)));

@@ -1,3 +1,9 @@
-import type { Journey } from '@halto/contract';
+import type { Journey, Ticket } from '@halto/contract';
 
-export type TicketsRoutes = { Tickets: undefined; BuyTicket: { journey: Journey } };
+export type TicketsTab = 'wallet' | 'checkIn' | 'monthly';
+
+export type TicketsRoutes = {
+  Tickets: { tab?: TicketsTab } | undefined;
+  BuyTicket: { journey: Journey };
+  Ticket: { ticket: Ticket };
+};

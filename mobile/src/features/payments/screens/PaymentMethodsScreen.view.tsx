@@ -1,0 +1,134 @@
+import { methodInUse, type PaymentMethod } from '@halto/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  List,
+  ListRow,
+  Screen,
+  Text,
+} from '../../../components/ui';
+import { colors } from '../../../theme/tokens';
+import { PaymentFailure, SalesUnavailable } from '../components/PaymentNotices';
+import type { PaymentState } from '../hooks/useSale';
+import { styles } from './PaymentMethodsScreen.styles';
+
+interface PaymentMethodsScreenViewProps {
+  isOnSale: boolean;
+  methods: Remote<PaymentMethod[]>;
+  payment: PaymentState;
+  /** A method was chosen, and the server has yet to hear of it. */
+  isWaiting: boolean;
+  onAdd: () => void;
+  onRemove: (method: PaymentMethod) => void;
+  onBack: () => void;
+}
+
+function MethodState({
+  method,
+  isInUse,
+}: {
+  method: PaymentMethod;
+  isInUse: boolean;
+}): ReactElement {
+  if (!method.active)
+    return (
+      <Text variant="caption" color="danger">
+        A charge was refused. Add it again to use it.
+      </Text>
+    );
+  return isInUse ? (
+    <Text variant="captionStrong" color="good">
+      In use
+    </Text>
+  ) : (
+    <Text variant="caption">Spare</Text>
+  );
+}
+
+function MethodList({
+  methods,
+  onRemove,
+}: { methods: PaymentMethod[] } & Pick<PaymentMethodsScreenViewProps, 'onRemove'>): ReactElement {
+  if (methods.length === 0) {
+    return (
+      <EmptyState
+        icon={CreditCard}
+        title="No payment method yet"
+        message="Add one to check in and to renew a monthly ticket. Adding it costs nothing."
+      />
+    );
+  }
+
+  return (
+    <>
+      <List>
+        {methods.map(method => (
+          <ListRow
+            key={method.id}
+            icon={CreditCard}
+            title={method.label}
+            subtitle={<MethodState method={method} isInUse={method === methodInUse(methods)} />}
+            trailing={
+              <IconButton
+                icon={Trash}
+                label={`Remove ${method.label}`}
+                color={colors.textSecondary}
+                onPress={() => onRemove(method)}
+                style={styles.remove}
+              />
+            }
+          />
+        ))}
+      </List>
+      <Text variant="caption" style={styles.note}>
+        Check-in trips and monthly renewals are charged to the method you added last. If that is
+        refused, a spare one takes over.
+      </Text>
+    </>
+  );
+}
+
+export function PaymentMethodsScreenView({
+  isOnSale,
+  methods,
+  payment,
+  isWaiting,
+  onAdd,
+  onRemove,
+  onBack,
+}: PaymentMethodsScreenViewProps): ReactElement {
+  const footer = isOnSale && (
+    <>
+      <PaymentFailure payment={payment} />
+      <Button label="Add a payment method" icon={Plus} busy={payment.pending} onPress={onAdd} />
+    </>
+  );
+
+  return (
+    <Screen title="Payment methods" onBack={onBack} footer={footer}>
+      {isWaiting && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          message="Your new payment method appears as soon as Halto can be reached."
+        />
+      )}
+      {isOnSale || methods.data?.length ? (
+        <QueryState query={methods} asOf={null}>
+          {list => <MethodList methods={list} onRemove={onRemove} />}
+        </QueryState>
+      ) : (
+        <SalesUnavailable />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { formatMonth, type Subscription } from '@halto/contract';
+import { subMinutes } from 'date-fns/subMinutes';
+import type { ReactElement } from 'react';
+import { PassCard } from '../../../components/common/PassCard';
+import { dotted, formatInRegion } from '../../../utils';
+import { periodStatus } from '../../payments';
+import { ticketToShow } from '../utils/standing';
+
+const DAY_PATTERN = 'EEE d MMM';
+
+/** Draws nothing while no month is paid. */
+export function MonthCard({
+  subscription,
+  now,
+}: {
+  subscription: Subscription;
+  now: Date;
+}): ReactElement | null {
+  const ticket = ticketToShow(subscription, now);
+  if (!ticket) return null;
+
+  return (
+    <PassCard
+      title={subscription.productName}
+      subtitle={dotted(formatMonth(ticket.month), '1 passenger')}
+      status={periodStatus(ticket, now)}
+      barcode={ticket.barcode}
+      number={subscription.externalRef}
+      facts={[
+        { label: 'First day', value: formatInRegion(ticket.validFrom, DAY_PATTERN) },
+        { label: 'Last day', value: formatInRegion(subMinutes(ticket.validUntil, 1), DAY_PATTERN) },
+      ]}
+    />
+  );
+}

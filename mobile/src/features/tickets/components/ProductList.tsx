@@ -1,0 +1,59 @@
+import type { TicketOffer, TicketProduct } from '@halto/contract';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { List, ListRow, Text, Touchable } from '../../../components/ui';
+import { colors } from '../../../theme/tokens';
+import { dotted, formatMoney } from '../../../utils';
+import { formatValidity } from '../../../utils/fares';
+import { styles } from '../screens/BuyTicketScreen.styles';
+import { nearestPrice } from '../utils/choice';
+
+interface ProductListProps {
+  offer: TicketOffer;
+  chosen: TicketProduct;
+  passengers: number | undefined;
+  onChoose: (productCode: string) => void;
+}
+
+export function ProductList({
+  offer,
+  chosen,
+  passengers,
+  onChoose,
+}: ProductListProps): ReactElement {
+  return (
+    <List role="radiogroup" aria-label="Ticket">
+      {offer.products.map(product => {
+        const { productCode, productName, validity, groupSize } = product;
+        const isChosen = product === chosen;
+        const price = formatMoney(nearestPrice(product, passengers).priceCents, offer.currency);
+
+        return (
+          <Touchable
+            key={productCode}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChoose(productCode)}
+            style={isChosen && styles.chosenProduct}
+          >
+            <ListRow
+              icon={isChosen ? CircleCheck : Circle}
+              iconColor={isChosen ? colors.primary : colors.outline}
+              title={productName}
+              subtitle={dotted(
+                `Valid ${formatValidity(validity)}`,
+                groupSize !== null && `up to ${groupSize} people`,
+              )}
+              trailing={
+                <Text variant="heading" tabular>
+                  {price}
+                </Text>
+              }
+            />
+          </Touchable>
+        );
+      })}
+    </List>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Ticket } from '@halto/contract';
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge, List, ListRow, Section } from '../../../components/ui';
+import { dotted, formatDay, formatInRegion, formatMoney } from '../../../utils';
+import { ticketStatus } from '../utils/shelves';
+
+interface TicketShelfProps {
+  title: string;
+  tickets: Ticket[];
+  now: Date;
+  /** For a shelf whose title does not tell how each ticket stands. */
+  showsStatus?: boolean;
+  onOpen: (ticket: Ticket) => void;
+}
+
+function dayOf({ validFrom }: Ticket, now: Date): string {
+  const isThisYear = formatInRegion(validFrom, 'yyyy') === formatInRegion(now, 'yyyy');
+  return isThisYear ? formatDay(validFrom) : formatInRegion(validFrom, 'd MMM yyyy');
+}
+
+export function TicketShelf({
+  title,
+  tickets,
+  now,
+  showsStatus,
+  onOpen,
+}: TicketShelfProps): ReactElement | null {
+  if (tickets.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <List>
+        {tickets.map(ticket => (
+          <ListRow
+            key={ticket.id}
+            icon={TicketIcon}
+            title={ticket.productName}
+            subtitle={dotted(dayOf(ticket, now), formatMoney(ticket.priceCents, ticket.currency))}
+            trailing={
+              showsStatus && (
+                <View>
+                  <Badge {...ticketStatus(ticket, now)} />
+                </View>
+              )
+            }
+            onPress={() => onOpen(ticket)}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}

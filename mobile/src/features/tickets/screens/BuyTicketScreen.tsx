@@ -1,0 +1,57 @@
+import { ticketsApi, type TicketOrder } from '@halto/contract';
+import { useEffect, useState, type ReactElement } from 'react';
+import { refresh, useApiQuery } from '../../../api';
+import type { ScreenProps } from '../../../navigation';
+import { useIsOnSale, useSale, useWaitingReceipts } from '../../payments';
+import { orderTicket, payForTicket, useWallet } from '../services/wallet';
+import type { Choice, Wishes } from '../utils/choice';
+import { BuyTicketScreenView } from './BuyTicketScreen.view';
+
+export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>): ReactElement {
+  const { fare, ridesId, cancelled } = route.params.journey;
+  const isOnSale = useIsOnSale('tickets');
+  const request = isOnSale && fare && ridesId ? { query: { ridesId } } : null;
+  const offer = useApiQuery(ticketsApi.offer, request);
+
+  const [wishes, setWishes] = useState<Wishes>({ productCode: fare?.productCode });
+  const [orderId, setOrderId] = useState<string | null>(null);
+  const waiting = useWaitingReceipts('ticket');
+
+  const { payment, pay } = useSale<TicketOrder>(
+    async (billing, order) => {
+      const ticket = await orderTicket(order);
+      setOrderId(ticket.id);
+      return payForTicket(billing, ticket);
+    },
+    () => refresh(ticketsApi.offer),
+  );
+
+  // The ticket may come at once, or from a receipt that gets through after a dead spot.
+  const issued = useWallet().data?.tickets.find(
+    ({ id, status }) => id === orderId && status === 'issued',
+  );
+  useEffect(() => {
+    if (issued) navigation.replace('Ticket', { ticket: issued });
+  }, [issued, navigation]);
+
+  function payFor({ productCode, passengers, start, priceCents }: Choice): void {
+    if (ridesId) pay({ ridesId, productCode, passengers, start, priceCents });
+  }
+
+  const isWaiting = waiting.length > 0 && !payment.pending;
+  const isPaid = isWaiting && waiting.some(receipt => receipt.orderId === orderId);
+  const whyNoOffer = isOnSale ? 'outsideTariff' : 'notOnSale';
+
+  return (
+    <BuyTicketScreenView
+      offer={request ? offer : whyNoOffer}
+      isJourneyCancelled={cancelled}
+      wishes={wishes}
+      payment={payment}
+      isWaiting={isWaiting}
+      onChange={change => setWishes({ ...wishes, ...change })}
+      onPay={isPaid ? undefined : payFor}
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import type { TicketOffer } from '@halto/contract';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import { Banner, Button, EmptyState, List, Screen, Stepper } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { formatMoney } from '../../../utils';
+import { formatZones } from '../../../utils/fares';
+import {
+  PaymentFailure,
+  PaymentWaiting,
+  SalesUnavailable,
+  type PaymentState,
+} from '../../payments';
+import { ProductList } from '../components/ProductList';
+import { EndsEarlyWarning, ValiditySection } from '../components/ValiditySection';
+import { nearestPrice, settleChoice, type Choice, type Wishes } from '../utils/choice';
+
+const TITLE = 'Buy ticket';
+
+interface BuyTicketScreenViewProps {
+  offer: Remote<TicketOffer> | 'notOnSale' | 'outsideTariff';
+  isJourneyCancelled: boolean;
+  wishes: Wishes;
+  payment: PaymentState;
+  /** A ticket is paid, and the server has yet to issue it. */
+  isWaiting: boolean;
+  onChange: (wishes: Wishes) => void;
+  /** Left out once this order is paid. */
+  onPay?: (choice: Choice) => void;
+  onBack: () => void;
+}
+
+function NoOffer({ offer }: Pick<BuyTicketScreenViewProps, 'offer'>): ReactElement {
+  if (offer === 'notOnSale') return <SalesUnavailable />;
+  if (offer !== 'outsideTariff') return <QueryState query={offer} />;
+
+  return (
+    <EmptyState
+      icon={MapPinOff}
+      tone="neutral"
+      title="Ticket not available in app"
+      message="This journey leaves the tariff area. Buy its ticket at the station or from the operator."
+    />
+  );
+}
+
+export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactElement {
+  const { isJourneyCancelled, wishes, payment, isWaiting, onChange, onPay, onBack } = props;
+  const now = useNow();
+
+  const offer = typeof props.offer === 'string' ? undefined : props.offer.data;
+  if (!offer) {
+    return (
+      <Screen title={TITLE} onBack={onBack}>
+        <NoOffer offer={props.offer} />
+      </Screen>
+    );
+  }
+
+  const choice = settleChoice(offer, wishes, now);
+  const footer = (
+    <>
+      {isWaiting && <PaymentWaiting />}
+      <EndsEarlyWarning offer={offer} choice={choice} />
+      <PaymentFailure payment={payment} />
+      <Button
+        label={`Pay ${formatMoney(choice.priceCents, offer.currency)}`}
+        busy={payment.pending}
+        disabled={!onPay}
+        onPress={() => onPay?.(choice)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={TITLE} subtitle={formatZones(offer)} onBack={onBack} footer={footer}>
+      {isJourneyCancelled && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title="This journey is cancelled"
+          message="The ticket holds on any other service in the same zones."
+        />
+      )}
+      <ProductList
+        offer={offer}
+        chosen={choice.product}
+        passengers={wishes.passengers}
+        onChoose={productCode => onChange({ productCode })}
+      />
+      <List>
+        <Stepper
+          icon={Users}
+          title="Passengers"
+          unit="passengers"
+          value={choice.passengers}
+          min={nearestPrice(choice.product).passengers}
+          max={nearestPrice(choice.product, Infinity).passengers}
+          onChange={passengers => onChange({ passengers })}
+        />
+      </List>
+      <ValiditySection choice={choice} onChoose={start => onChange({ start })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { Subscription, Ticket, WalletPage } from '@halto/contract';
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { ErrorBanner, QueryState } from '../../../components/common';
+import { Banner, Button, EmptyState } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { hasBegun, PaymentWaiting, SalesUnavailable, SavedCopyNotice } from '../../payments';
+import { isRunning, MonthCard, ticketToShow } from '../../subscription';
+import { TicketCard } from '../components/TicketCard';
+import { TicketShelf } from '../components/TicketShelf';
+import type { OlderTickets } from '../hooks/useOlderTickets';
+import { sortOntoShelves } from '../utils/shelves';
+
+/** Each barcode takes a moment to draw, so any further tickets are rows that open. */
+const MOST_OPEN_CARDS = 3;
+
+interface WalletPanelViewProps {
+  wallet: Remote<WalletPage>;
+  older: OlderTickets;
+  subscription: Subscription | null;
+  isOnSale: boolean;
+  /** A ticket is paid, and the server has yet to issue it. */
+  isWaiting: boolean;
+  onOpen: (ticket: Ticket) => void;
+  onOpenMonthly: () => void;
+  onPlan: () => void;
+  /** Given while the rider is not signed in. */
+  onSignIn?: () => void;
+}
+
+function NothingValid({ isOnSale, onPlan, onSignIn }: WalletPanelViewProps): ReactElement {
+  if (!isOnSale) return <SalesUnavailable />;
+
+  return onSignIn ? (
+    <EmptyState
+      icon={TicketIcon}
+      title="Your tickets live here"
+      message="Sign in to buy tickets and show them, even with no signal."
+      action={{ label: 'Sign in', onPress: onSignIn }}
+    />
+  ) : (
+    <EmptyState
+      icon={TicketIcon}
+      title="No valid ticket"
+      message="Plan a journey, and buy the ticket that fits it."
+      action={{ label: 'Plan a journey', onPress: onPlan }}
+    />
+  );
+}
+
+export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
+  const { wallet, older, subscription, isWaiting, onOpen, onOpenMonthly, onSignIn } = props;
+  const now = useNow();
+  if (!wallet.data) return onSignIn ? <NothingValid {...props} /> : <QueryState query={wallet} />;
+
+  const tickets = new Map(
+    [...wallet.data.tickets, ...older.tickets].map(ticket => [ticket.id, ticket]),
+  );
+  const { usable, expired, voided } = sortOntoShelves([...tickets.values()], now);
+  const shelf = { now, onOpen };
+
+  const month = subscription && ticketToShow(subscription, now);
+  const monthCard = subscription && <MonthCard subscription={subscription} now={now} />;
+  const isMonthValid = month !== null && hasBegun(month, now);
+  const needsAttention =
+    subscription && isRunning(subscription, now) && (!month || subscription.dueMonth !== null);
+
+  return (
+    <>
+      <SavedCopyNotice error={wallet.error} onSignIn={onSignIn} />
+      {isWaiting && <PaymentWaiting />}
+      {needsAttention && (
+        <Banner
+          tone="warning"
+          message="Your monthly ticket needs attention."
+          action={{ label: 'Details', onPress: onOpenMonthly }}
+        />
+      )}
+
+      {isMonthValid && monthCard}
+      {usable.slice(0, MOST_OPEN_CARDS).map(ticket => (
+        <TicketCard key={ticket.id} ticket={ticket} now={now} />
+      ))}
+      {!isMonthValid && monthCard}
+      {usable.length === 0 && !month && !isWaiting && (
+        <NothingValid {...props} onSignIn={undefined} />
+      )}
+
+      <TicketShelf
+        title="More tickets"
+        tickets={usable.slice(MOST_OPEN_CARDS)}
+        showsStatus
+        {...shelf}
+      />
+      <TicketShelf title="Refunded or failed" tickets={voided} showsStatus {...shelf} />
+      <TicketShelf title="Expired" tickets={expired} {...shelf} />
+      <ErrorBanner error={older.error} />
+      {older.onLoad && (
+        <Button
+          label="Show older tickets"
+          variant="link"
+          busy={older.pending}
+          onPress={older.onLoad}
+        />
+      )}
+    </>
+  );
+}

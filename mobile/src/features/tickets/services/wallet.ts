@@ -1,0 +1,54 @@
+import { ticketsApi, type Ticket, type TicketOrder, type WalletPage } from '@halto/contract';
+import { call } from '../../../api';
+import { createMirror } from '../../../api/mirror';
+import type { Billing } from '../../../device';
+import { now } from '../../../store';
+import { countOf } from '../../../utils';
+import { purchase, type Redeem, type Sale } from '../../payments';
+import { sortOntoShelves } from '../utils/shelves';
+
+function signOutWarning({ tickets }: WalletPage): string | null {
+  const count = sortOntoShelves(tickets, now()).usable.length;
+  if (count === 0) return null;
+
+  return `You have ${countOf(count, 'valid ticket')}, which you cannot show on this phone until you sign in again.`;
+}
+
+const mirror = createMirror({
+  name: 'wallet',
+  version: 1,
+  endpoint: ticketsApi.list,
+  request: { query: {} },
+  signOutWarning,
+});
+
+export const { useSync: useWalletSync, useAnswer: useWallet } = mirror;
+
+async function keep(ticket: Ticket): Promise<Ticket> {
+  await mirror.update(page => ({
+    tickets: [ticket, ...(page?.tickets ?? []).filter(other => other.id !== ticket.id)].sort(
+      (a, b) => Date.parse(b.validUntil) - Date.parse(a.validUntil),
+    ),
+    older: page?.older ?? null,
+  }));
+  return ticket;
+}
+
+export const redeemTicket: Redeem<Ticket> = async body =>
+  keep(await call(ticketsApi.redeem, { body }));
+
+export function orderTicket(order: TicketOrder): Promise<Ticket> {
+  return call(ticketsApi.order, { body: order });
+}
+
+export async function payForTicket(
+  billing: Billing,
+  { id, productCode, passengers }: Ticket,
+): Promise<Sale<Ticket>> {
+  const sale = await purchase(billing, { productCode, passengers, orderId: id }, redeemTicket);
+
+  // If this is lost, the ticket stays pending, which gives no barcode either.
+  if (sale.outcome === 'refused')
+    void Promise.allSettled([call(ticketsApi.reportRefusal, { params: { id } }).then(keep)]);
+  return sale;
+}

@@ -1,0 +1,68 @@
+import {
+  ticketPeriod,
+  validUntil,
+  type TicketOffer,
+  type TicketOrder,
+  type TicketProduct,
+} from '@halto/contract';
+import { regionTimeZone } from '../../../store';
+import { minutesUntil } from '../../../utils';
+
+/** A rider who leaves this soon may well catch an earlier bus, so their ticket starts at once. */
+const LEAVING_SOON_MINUTES = 15;
+
+/** What the rider has picked so far. */
+export type Wishes = Partial<Pick<TicketOrder, 'productCode' | 'passengers' | 'start'>>;
+
+export interface Choice extends Omit<TicketOrder, 'ridesId'> {
+  product: TicketProduct;
+  validFrom: Date;
+  validUntil: Date;
+  hasDeparted: boolean;
+  endsBeforeArrival: boolean;
+}
+
+/** The price for that many passengers, or for the nearest number that the product is sold for. */
+export function nearestPrice(
+  { prices }: TicketProduct,
+  passengers = 1,
+): TicketProduct['prices'][number] {
+  return prices.find(price => price.passengers >= passengers) ?? prices[prices.length - 1];
+}
+
+/** Fills in what the rider has left open. */
+export function settleChoice(offer: TicketOffer, wishes: Wishes, now: Date): Choice {
+  const product =
+    offer.products.find(({ productCode }) => productCode === wishes.productCode) ??
+    offer.products[0];
+  const departure = new Date(offer.departAt);
+  const hasDeparted = departure <= now;
+
+  const start = hasDeparted ? 'now' : (wishes.start ?? usualStart(offer, product, now));
+  const period = ticketPeriod(product.validity, {
+    wantedFrom: start === 'now' ? now : departure,
+    now,
+    timeZone: regionTimeZone(),
+  });
+
+  return {
+    product,
+    productCode: product.productCode,
+    ...nearestPrice(product, wishes.passengers),
+    start,
+    ...period,
+    hasDeparted,
+    endsBeforeArrival: period.validUntil < new Date(offer.arriveAt),
+  };
+}
+
+function usualStart(
+  { departAt, arriveAt }: TicketOffer,
+  { validity }: TicketProduct,
+  now: Date,
+): TicketOrder['start'] {
+  const lastsTheJourney = validUntil(validity, now, regionTimeZone()) >= new Date(arriveAt);
+  return lastsTheJourney && minutesUntil(departAt, now) <= LEAVING_SOON_MINUTES
+    ? 'now'
+    : 'departure';
+}
