@@ -1,11 +1,70 @@
 import type { Feature, Services } from '../../feature';
+import { startPolling, type Polling } from '../../feeds/polling';
+import type { Log } from '../../log';
+import { GbfsFeed, type FeedSource } from './gbfs/GbfsFeed';
+import { listingsOf, type Listing } from './gbfs/listings';
+import { requireListing, serveStations } from './routes';
+import { StationDirectory, type CarStation } from './StationDirectory';
 
-export type Stations = Feature & {
+export type { Slot, StationCar } from './gbfs/cars';
+export type { Listing } from './gbfs/listings';
+
+export interface Stations extends Feature, Pick<StationDirectory, 'near'> {
+  /** Fetches every file now, whatever its ttl. */
   refresh(): Promise<void>;
-  carStations(): { id: string; name: string; lat: number; lon: number }[];
-};
+  /** The open stations that have or may have a car; the very same array until they change. */
+  carStations(): CarStation[];
+  /** Refuses with a 404 if there is none. */
+  listing(id: string): Listing;
+}
 
-export function createStations(parts: Services): Stations {
-  void parts;
-  return { refresh: async () => {}, carStations: () => [] };
+function sourcesOf({ region, settings: { carshare } }: Services): FeedSource[] {
+  return region.config.gbfs.map(feed =>
+    feed.id === carshare?.feed
+      ? { ...feed, bookable: true, availabilityUrl: carshare.availabilityUrl }
+      : { ...feed, bookable: false },
+  );
+}
+
+function follow(feed: GbfsFeed, directory: StationDirectory, log: Log): Polling {
+  let wantsEverything = false;
+
+  const polling = startPolling(async signal => {
+    if (wantsEverything) feed.makeAllDue();
+    wantsEverything = false;
+
+    const before = feed.files;
+    const pause = await feed.poll(signal);
+    if (feed.files !== before)
+      directory.replace(feed.source.id, listingsOf(feed.source, feed.files));
+    return pause;
+  }, log);
+
+  return {
+    stop: polling.stop,
+    refresh() {
+      wantsEverything = true;
+      return polling.refresh();
+    },
+  };
+}
+
+export function createStations(services: Services): Stations {
+  const directory = new StationDirectory();
+  const feeds = sourcesOf(services).map(source => new GbfsFeed(source, services));
+  const pollings = feeds.map(feed => follow(feed, directory, services.log));
+
+  return {
+    carStations: () => directory.carStations,
+    listing: id => requireListing(directory, id),
+    near: (point, isWanted) => directory.near(point, isWanted),
+    routes: api => serveStations(api, directory),
+    feedHealth: () => feeds.map(feed => feed.health()),
+    async refresh() {
+      await Promise.all(pollings.map(polling => polling.refresh()));
+    },
+    async close() {
+      await Promise.all(pollings.map(polling => polling.stop()));
+    },
+  };
 }

@@ -1,0 +1,73 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  metresBetween,
+  MOST_NEARBY_STATIONS,
+  MOST_STATIONS_IN_BOX,
+  type BoundingBox,
+  type MobilityStation,
+  type NearbyStation,
+  type Point,
+} from '@halto/contract';
+import type { Listing } from './gbfs/listings';
+
+export type CarStation = Pick<MobilityStation, 'id' | 'name' | 'lat' | 'lon'>;
+
+type StationFilter = (station: MobilityStation) => boolean;
+
+function nearest(stations: MobilityStation[], point: Point, most: number): NearbyStation[] {
+  const distances = Float64Array.from(stations, station => metresBetween(point, station));
+  // Sorting bare numbers is several times quicker than sorting the stations by them.
+  const furthest = distances.toSorted().at(most - 1) ?? Infinity;
+
+  return stations
+    .filter((_, index) => distances[index] <= furthest)
+    .map(station => ({ ...station, distanceMetres: Math.round(metresBetween(point, station)) }))
+    .sort((one, other) => one.distanceMetres - other.distanceMetres)
+    .slice(0, most);
+}
+
+function mayHaveCar({ kind, freeFloating, open, available }: MobilityStation): boolean {
+  return kind === 'carshare' && !freeFloating && open && available !== 0;
+}
+
+/** The stations of all feeds, as last read. */
+export class StationDirectory {
+  /** The very same array until its content changes. */
+  carStations: CarStation[] = [];
+
+  private readonly feeds = new Map<string, Map<string, Listing>>();
+  private stations: MobilityStation[] = [];
+
+  replace(feedId: string, listings: Map<string, Listing>): void {
+    this.feeds.set(feedId, listings);
+    this.stations = [...this.feeds.values()].flatMap(feed =>
+      Array.from(feed.values(), listing => listing.station),
+    );
+
+    const carStations = this.stations
+      .filter(mayHaveCar)
+      .map(({ id, name, lat, lon }) => ({ id, name, lat, lon }));
+    if (!isDeepStrictEqual(carStations, this.carStations)) this.carStations = carStations;
+  }
+
+  find(id: string): Listing | undefined {
+    const [feedId] = id.split(':', 1);
+    return this.feeds.get(feedId)?.get(id);
+  }
+
+  near(point: Point, isWanted: StationFilter): NearbyStation[] {
+    return nearest(this.stations.filter(isWanted), point, MOST_NEARBY_STATIONS);
+  }
+
+  inBox([west, south, east, north]: BoundingBox, isWanted: StationFilter): MobilityStation[] {
+    const inside = this.stations
+      .filter(({ lat, lon }) => lon >= west && lon <= east && lat >= south && lat <= north)
+      .filter(isWanted);
+    if (inside.length <= MOST_STATIONS_IN_BOX) return inside;
+
+    const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
+    return nearest(inside, centre, MOST_STATIONS_IN_BOX).map(
+      ({ distanceMetres, ...station }) => station,
+    );
+  }
+}

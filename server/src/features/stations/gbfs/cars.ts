@@ -1,0 +1,53 @@
+import type { Car } from '@halto/contract';
+import type { Row } from './files';
+
+/** In milliseconds since the epoch. `until` is Infinity for a slot with no end. */
+export interface Slot {
+  from: number;
+  until: number;
+}
+
+export interface StationCar {
+  car: Car;
+  typeId: string | null;
+  freeSlots: Slot[];
+}
+
+const FUELS = new Map<string | null, Car['fuel']>([
+  ['electric', 'electric'],
+  ['combustion', 'petrol'],
+  ['combustion_diesel', 'diesel'],
+  ['hybrid', 'hybrid'],
+  ['plug_in_hybrid', 'hybrid'],
+  ['hydrogen_fuel_cell', 'hydrogen'],
+]);
+
+const GEARBOXES = ['automatic', 'manual'] as const;
+
+export function modelName(type: Row<'vehicle_types'> | undefined): string | null {
+  return [type?.make, type?.model].filter(Boolean).join(' ') || (type?.name ?? null);
+}
+
+export function toStationCar(
+  vehicle: Row<'vehicle_availability'>,
+  type: Row<'vehicle_types'> | undefined,
+): StationCar {
+  const name = modelName(type) ?? 'Car';
+
+  return {
+    car: {
+      id: vehicle.vehicle_id,
+      name,
+      carClass: type && type.name !== name ? type.name : null,
+      seats: type?.rider_capacity || null,
+      gearbox: GEARBOXES.find(gearbox => type?.vehicle_accessories?.includes(gearbox)) ?? null,
+      fuel: FUELS.get(type?.propulsion_type ?? null) ?? null,
+      rangeKm: type?.max_range_meters ? Math.round(type.max_range_meters / 1000) : null,
+    },
+    typeId: vehicle.vehicle_type_id,
+    freeSlots: vehicle.availabilities.map(({ from, until }) => ({
+      from: from.getTime(),
+      until: until?.getTime() ?? Infinity,
+    })),
+  };
+}
