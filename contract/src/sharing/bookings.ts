@@ -77,7 +77,7 @@ export const carBookingsApi = {
   list: endpoint({
     method: 'get',
     path: '/carshare/bookings',
-    summary: `The customer's ${MOST_LISTED_CAR_BOOKINGS} latest bookings, by pick-up`,
+    summary: `Up to ${MOST_LISTED_CAR_BOOKINGS} bookings: those not ended first, then by latest pick-up`,
     access: 'customer',
     response: z.object({ bookings: z.array(carBookingSchema) }),
   }),

@@ -29,6 +29,7 @@ export const CARSHARE_REFUSALS = {
   fee_changed: 409,
   change_refused: 409,
   action_refused: 409,
+  action_failed: 503,
   outcome_unknown: 503,
 } as const;
 

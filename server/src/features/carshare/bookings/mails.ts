@@ -1,0 +1,61 @@
+import { cancellationCost, carCost, rentalMinutes } from '@halto/contract';
+import { formatInTimeZone } from 'date-fns-tz';
+import type { Mail } from '../../../mail/mailer';
+import type { Context } from '../context';
+import { wordsFor } from '../refusals';
+import type { BookingRow } from '../tables';
+import { timesOf } from './view';
+
+type Letter = Omit<Mail, 'to'>;
+
+function when({ region }: Context, instant: Date): string {
+  return formatInTimeZone(instant, region.timeZone, 'EEE d MMM yyyy, HH:mm');
+}
+
+function costsOf(context: Context, row: BookingRow): string {
+  const { operator, price, distanceKm } = row;
+  const money = (cents: number): string =>
+    (cents / 100).toLocaleString('en-GB', { style: 'currency', currency: price.currency });
+
+  const { totalCents } = carCost(price, { minutes: rentalMinutes(timesOf(row)), km: distanceKm });
+  const estimate = `The estimated price is ${money(totalCents)} for ${distanceKm} km. ${operator} bills the distance you really drive.`;
+
+  const cost = cancellationCost({ ...row, ...timesOf(row) }, context.clock.now());
+  if (!cost) return `${estimate} If you cancel, ${operator}'s terms apply.`;
+  if (cost.feeCents > 0) return `${estimate} Cancelling costs ${money(cost.feeCents)}.`;
+  if (cost.lateFeeCents === 0) return `${estimate} Cancelling is free.`;
+  return `${estimate} Cancelling is free until ${when(context, cost.freeUntil)}.`;
+}
+
+function letter(context: Context, row: BookingRow, subject: string, paragraphs: string[]): Letter {
+  const facts = [
+    `Car: ${[row.car.name, row.plate].filter(Boolean).join(', ')}`,
+    `Station: ${[row.station.name, row.station.address].filter(Boolean).join(', ')}`,
+    `Pick up: ${when(context, row.pickUpAt)}`,
+    `Return: ${when(context, row.returnAt)}`,
+    `Booking number: ${row.reference}`,
+  ];
+  const help = `For help, call ${row.operator} on ${row.operatorPhone}.`;
+
+  return { subject, text: [`${subject}.`, facts.join('\n'), ...paragraphs, help].join('\n\n') };
+}
+
+/** What the rider is mailed when a booking goes from one state to another, if anything. */
+export function letterAbout(context: Context, before: BookingRow, row: BookingRow): Letter | null {
+  if (before.status === row.status || row.refusedAtOnce) return null;
+
+  if (row.failure) {
+    return letter(context, row, 'Your car could not be booked', [
+      wordsFor(row.failure, row.operator),
+    ]);
+  }
+  if (before.status === 'confirming') {
+    const paragraphs = ['Return the car to the same station.', costsOf(context, row)];
+    return letter(context, row, 'Your car is booked', paragraphs);
+  }
+  if (row.status === 'cancelled' && !row.cancelAskedAt) {
+    const advice = 'If you still need a car, you can book another in Halto.';
+    return letter(context, row, `${row.operator} has cancelled your booking`, [advice]);
+  }
+  return null;
+}

@@ -1,0 +1,66 @@
+import { isOpenCarBooking, MOST_LISTED_CAR_BOOKINGS, type CarBooking } from '@halto/contract';
+import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../../db/database';
+import { lockName } from '../../../db/locks';
+import type { Services } from '../../../feature';
+import { refusalSaying } from '../refusals';
+import { carBookings, linkedAccounts, type BookingRow } from '../tables';
+import { timesOf, toBooking } from './view';
+
+export interface BookingId {
+  userId: string;
+  id: string;
+}
+
+export const hasWorkingLink = and(
+  eq(linkedAccounts.userId, carBookings.userId),
+  eq(linkedAccounts.provider, carBookings.provider),
+  eq(linkedAccounts.externalId, carBookings.externalId),
+  isNotNull(linkedAccounts.sealedTokens),
+);
+
+export function bookingWith({ userId, id }: BookingId): SQL | undefined {
+  return and(eq(carBookings.id, id), eq(carBookings.userId, userId));
+}
+
+/** Held while a booking is added or the link changes, so that each sees the other. */
+export function lockBookingsOf(transaction: Queryable, userId: string): Promise<void> {
+  return lockName(transaction, `car bookings ${userId}`);
+}
+
+export async function openBookingRows(
+  db: Queryable,
+  userId: string,
+  now: Date,
+): Promise<BookingRow[]> {
+  const rows = await db
+    .select()
+    .from(carBookings)
+    .where(and(eq(carBookings.userId, userId), isNull(carBookings.endedAt)));
+  return rows.filter(row => isOpenCarBooking({ ...row, ...timesOf(row) }, now));
+}
+
+async function selectBookings(services: Services, where: SQL | undefined): Promise<CarBooking[]> {
+  const rows = await services.db
+    .select({ row: carBookings, link: linkedAccounts.externalId })
+    .from(carBookings)
+    .leftJoin(linkedAccounts, hasWorkingLink)
+    .where(where)
+    .orderBy(desc(isNull(carBookings.endedAt)), desc(carBookings.pickUpAt))
+    .limit(MOST_LISTED_CAR_BOOKINGS);
+  return rows.map(({ row, link }) => toBooking(services, row, link !== null));
+}
+
+export function listBookings(services: Services, userId: string): Promise<CarBooking[]> {
+  return selectBookings(
+    services,
+    and(eq(carBookings.userId, userId), eq(carBookings.refusedAtOnce, false)),
+  );
+}
+
+/** Another customer's booking is refused just like one that does not exist. */
+export async function storedBooking(services: Services, bookingId: BookingId): Promise<CarBooking> {
+  const [booking] = await selectBookings(services, bookingWith(bookingId));
+  if (!booking) throw refusalSaying('booking_not_found', 'This booking was not found.');
+  return booking;
+}

@@ -1,0 +1,82 @@
+import { addDays, addMinutes, subMinutes } from 'date-fns';
+import { eq } from 'drizzle-orm';
+import { users } from '../../../db/tables';
+import { queueMail } from '../../../mail/outbox';
+import type { Context } from '../context';
+import { OperatorFault, type OperatorBooking } from '../operator/CarshareOperator';
+import { carBookings, type BookingRow } from '../tables';
+import { letterAbout } from './mails';
+import { isStillHeld, type Turn } from './turns';
+
+export type Changes = Partial<Omit<BookingRow, 'id' | 'turnId'>>;
+
+const ENDED: BookingRow['status'][] = ['finished', 'cancelled', 'failed'];
+
+const DAYS_FOLLOWED_AFTER_END = 14;
+const DISTANT_CHECK_MINUTES = 30;
+const CANCEL_ARRIVES_WITHIN_MINUTES = 2;
+
+/** Every minute around the rental, less often before it, and ever less often after it. */
+function nextCheckOf({ status, pickUpAt, returnAt, endedAt }: BookingRow, now: Date): Date | null {
+  if (status === 'confirming') return now;
+
+  const end = endedAt ?? addDays(returnAt, 1);
+  if (status === 'failed' || now > addDays(end, DAYS_FOLLOWED_AFTER_END)) return null;
+  if (now >= end) return new Date(2 * now.getTime() - end.getTime());
+
+  return pickUpAt > addDays(now, 1) ? addMinutes(now, DISTANT_CHECK_MINUTES) : now;
+}
+
+/** Saves changes together with the mail that they call for, so that each mail is queued once. */
+export async function record(context: Context, turn: Turn, changes: Changes): Promise<Turn> {
+  const now = context.clock.now();
+  const endedAt = turn.endedAt ?? (ENDED.includes(changes.status ?? turn.status) ? now : null);
+  const after = { ...turn, ...changes, endedAt };
+  const letter = letterAbout(context, turn, after);
+
+  await context.db.transaction(async transaction => {
+    // The customer's row comes first, as it does when an account is deleted: no deadlock.
+    const [customer] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, turn.userId))
+      .for('key share');
+    const { rowCount } = await transaction
+      .update(carBookings)
+      .set({ nextCheckAt: nextCheckOf(after, now), ...changes, endedAt })
+      .where(isStillHeld(turn));
+    if (!rowCount) throw new OperatorFault('unavailable', 'Its answer came too late to be used.');
+
+    if (letter)
+      await queueMail(transaction, { ...letter, to: customer.email, aboutUserId: customer.id });
+  });
+  return after;
+}
+
+function statusChanges({ status }: BookingRow, state: OperatorBooking['state']): Changes {
+  if (ENDED.includes(status) || state === 'held' || state === 'undecided') return {};
+  if (state === 'confirmed' || state === 'started' || state === 'finished')
+    return { status: state };
+
+  if (status === 'confirming') {
+    return { status: 'failed', failure: state === 'lapsed' ? 'hold_expired' : 'booking_rejected' };
+  }
+  return { status: status === 'started' && state === 'lapsed' ? 'finished' : 'cancelled' };
+}
+
+/** What it takes to make our row say what the operator says. */
+export function changesFrom(
+  row: BookingRow,
+  { state, ...details }: OperatorBooking,
+  now: Date,
+): Changes {
+  const given = Object.entries(details).filter(([, value]) => value !== undefined);
+  const changes = { ...Object.fromEntries(given), ...statusChanges(row, state), checkedAt: now };
+
+  // A wish to cancel that never arrived must not pass off a later cancellation as the rider's.
+  const wishLapsed =
+    (changes.status ?? row.status) !== 'cancelled' &&
+    row.cancelAskedAt !== null &&
+    row.cancelAskedAt < subMinutes(now, CANCEL_ARRIVES_WITHIN_MINUTES);
+  return wishLapsed ? { ...changes, cancelAskedAt: null } : changes;
+}

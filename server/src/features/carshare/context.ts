@@ -1,0 +1,13 @@
+import type { CarOperator } from '@halto/contract';
+import type { Services } from '../../feature';
+import type { Stations } from '../stations';
+import type { Renewals } from './link/Renewals';
+import type { CarshareOperator } from './operator/CarshareOperator';
+
+/** What car sharing works with once an operator is connected. */
+export interface Context extends Services {
+  stations: Stations;
+  operator: CarshareOperator;
+  profile: CarOperator;
+  renewals: Renewals;
+}

@@ -1,0 +1,96 @@
+import { subDays } from 'date-fns';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Queryable } from '../../../db/database';
+import { enqueue, handleTask, type TaskHandler } from '../../../jobs/tasks';
+import type { Context } from '../context';
+import { isFault, OperatorFault, type Tokens } from '../operator/CarshareOperator';
+import { endedLinks, linkedAccounts } from '../tables';
+import { createAccess, type Access } from './access';
+import { seal, unseal, type EndedLink } from './sealed';
+
+const windUpTask = { name: 'wind_up_link', payload: z.object({ id: z.uuid() }) };
+
+// No rider waits for this job, and it must outlast any refresh that it starts.
+const JOB_DEADLINE_MS = 60_000;
+// By then the queue has stopped retrying.
+const DAYS_KEPT = 7;
+
+export async function queueEndedLink(
+  { secrets, clock, profile }: Context,
+  transaction: Queryable,
+  link: EndedLink,
+): Promise<void> {
+  const [queued] = await transaction
+    .insert(endedLinks)
+    .values({
+      provider: profile.provider,
+      sealedWork: seal(secrets, 'ended link', link),
+      endedAt: clock.now(),
+    })
+    .returning({ id: endedLinks.id });
+  await enqueue(transaction, windUpTask, queued);
+}
+
+async function cancelIfPossible(
+  { operator, log }: Context,
+  access: Access,
+  reference: string,
+): Promise<void> {
+  try {
+    await access.call(caller => operator.cancel(caller, reference));
+  } catch (error) {
+    // It is cancelled already, or it cannot be: either way, asking again is no use.
+    if (!(error instanceof OperatorFault) || isFault(error, 'unavailable')) throw error;
+    log.info({ err: error }, 'The operator refused to cancel a booking of a deleted account');
+  }
+}
+
+async function isLinkedAgain({ db, profile }: Context, externalId: string): Promise<boolean> {
+  const isWorkingLink = and(
+    eq(linkedAccounts.provider, profile.provider),
+    eq(linkedAccounts.externalId, externalId),
+    isNotNull(linkedAccounts.sealedTokens),
+  );
+  return (await db.$count(linkedAccounts, isWorkingLink)) > 0;
+}
+
+async function windUp(context: Context, id: string, link: EndedLink): Promise<void> {
+  const { db, secrets, operator } = context;
+  let { tokens } = link;
+
+  async function renew(stale: Tokens): Promise<Tokens> {
+    tokens = await operator.refresh(stale.refreshToken);
+    const sealedWork = seal(secrets, 'ended link', { ...link, tokens });
+    await db.update(endedLinks).set({ sealedWork }).where(eq(endedLinks.id, id));
+    return tokens;
+  }
+
+  const access = createAccess(context, {
+    ...link,
+    renew,
+    deadline: AbortSignal.timeout(JOB_DEADLINE_MS),
+  });
+  for (const reference of link.referencesToCancel)
+    await cancelIfPossible(context, access, reference);
+
+  // Where the operator keeps one grant for each customer, revoking would end the new link too.
+  if (!(await isLinkedAgain(context, link.externalId))) await operator.revoke(tokens.refreshToken);
+}
+
+export function windUpEndedLinks(context: Context): TaskHandler {
+  const { db, secrets, profile } = context;
+
+  return handleTask(windUpTask, async ({ id }) => {
+    const [row] = await db.select().from(endedLinks).where(eq(endedLinks.id, id));
+    const link =
+      row?.provider === profile.provider && unseal(secrets, 'ended link', row.sealedWork);
+
+    if (link) await windUp(context, id, link);
+    await db.delete(endedLinks).where(eq(endedLinks.id, id));
+  });
+}
+
+export async function forgetEndedLinks(db: Queryable, now: Date): Promise<void> {
+  await db.delete(endedLinks).where(lt(endedLinks.endedAt, subDays(now, DAYS_KEPT)));
+}

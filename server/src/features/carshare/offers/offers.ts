@@ -1,0 +1,92 @@
+import {
+  rentalMinutes,
+  rentalTimesProblem,
+  timePriceCents,
+  type CarChoice,
+  type CarOffer,
+  type CarOffers,
+  type CarPrice,
+  type CarSearch,
+} from '@halto/contract';
+import type { Slot, StationCar } from '../../stations';
+import type { Context } from '../context';
+import { startDeadline } from '../deadline';
+import { openAccess } from '../link/access';
+import type { CarOption } from '../operator/CarshareOperator';
+import { findAlternatives } from './alternatives';
+import { busySlots, busyTimesAround, nextFreeTimes, toSlot } from './freeTimes';
+import { checkSearch, offerFor, rentalAt } from './rentals';
+
+function freeOffer(
+  { clock }: Context,
+  { car, price }: CarOption,
+  fleet: StationCar[],
+  wanted: Slot,
+): CarOffer {
+  const listed = fleet.find(known => known.car.id === car.id);
+  const busy = listed && busySlots(listed.freeSlots, wanted, true, clock.now());
+
+  return {
+    car: { ...car, rangeKm: car.rangeKm ?? listed?.car.rangeKm ?? null },
+    price,
+    busyTimes: busy ? busyTimesAround(wanted, busy) : null,
+    nextFree: null,
+  };
+}
+
+function busyOffer(
+  { clock, profile: { limits } }: Context,
+  { car, freeSlots }: StationCar,
+  wanted: Slot,
+): CarOffer {
+  const busy = busySlots(freeSlots, wanted, false, clock.now());
+  const next = nextFreeTimes(wanted, busy, limits);
+
+  return {
+    car,
+    price: null,
+    busyTimes: busyTimesAround(wanted, busy),
+    nextFree: next && !rentalTimesProblem(next, limits, clock.now()) ? next : null,
+  };
+}
+
+function isOnOffer({ car, typeId }: StationCar, options: CarOption[]): boolean {
+  return options.some(option =>
+    option.classId ? option.classId === typeId : option.car.id === car.id,
+  );
+}
+
+export async function listOffers(context: Context, search: CarSearch): Promise<CarOffers> {
+  const deadline = startDeadline();
+  const listing = checkSearch(context, search);
+  const options = await context.operator.inquire(rentalAt(listing, search), deadline);
+
+  const wanted = toSlot(search);
+  const centsOf = ({ price }: CarOption): number => timePriceCents(price, rentalMinutes(search));
+  const free = options
+    // Of several options for one car, a booking takes the first.
+    .filter((option, index) => options.findIndex(({ car }) => car.id === option.car.id) === index)
+    .sort((one, other) => centsOf(one) - centsOf(other))
+    .map(option => freeOffer(context, option, listing.cars, wanted));
+  const busy = listing.cars
+    .filter(car => !isOnOffer(car, options))
+    .map(car => busyOffer(context, car, wanted));
+
+  const alternatives =
+    free.length > 0
+      ? null
+      : await findAlternatives(context, { listing, times: search, deadline }, busy);
+  return { cars: [...free, ...busy], alternatives };
+}
+
+export async function quote(
+  context: Context,
+  userId: string,
+  choice: CarChoice,
+): Promise<{ price: CarPrice }> {
+  const listing = checkSearch(context, choice);
+  const access = await openAccess(context, { userId }, startDeadline());
+
+  const { price } = await offerFor(context, access, listing, choice);
+  return { price };
+}

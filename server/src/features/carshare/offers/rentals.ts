@@ -1,0 +1,49 @@
+import {
+  rentalTimesProblem,
+  type CarChoice,
+  type CarSearch,
+  type RentalTimes,
+} from '@halto/contract';
+import type { Listing } from '../../stations';
+import type { Context } from '../context';
+import type { Access } from '../link/access';
+import { isFault, type BookableOption, type Rental } from '../operator/CarshareOperator';
+import { refusal, refusalSaying } from '../refusals';
+
+/** The station of a search, once it is clear that the search could be booked. */
+export function checkSearch(context: Context, search: CarSearch): Listing {
+  const listing = context.stations.listing(search.stationId);
+  if (!listing.station.bookable) throw refusal(context, 'station_not_bookable');
+
+  const problem = rentalTimesProblem(search, context.profile.limits, context.clock.now());
+  if (problem) throw refusalSaying('invalid_times', problem);
+  return listing;
+}
+
+export function rentalAt(
+  { station, operatorId }: Listing,
+  { pickUpAt, returnAt }: RentalTimes,
+): Rental {
+  return { station: { ...station, id: operatorId }, pickUpAt, returnAt };
+}
+
+/** The operator's bookable offer of the chosen car, on the customer's own tariff. */
+export async function offerFor(
+  context: Context,
+  access: Access,
+  listing: Listing,
+  choice: CarChoice,
+): Promise<BookableOption> {
+  const options = await access
+    .call(caller => context.operator.offer(caller, rentalAt(listing, choice)))
+    .catch((error: unknown) => {
+      if (isFault(error, 'customerBlocked')) throw refusal(context, 'customer_blocked');
+      throw isFault(error, 'invalid', 'forbidden')
+        ? refusal(context, 'booking_rejected', error)
+        : error;
+    });
+
+  const option = options.find(({ car }) => car.id === choice.carId);
+  if (!option) throw refusal(context, 'car_taken');
+  return option;
+}

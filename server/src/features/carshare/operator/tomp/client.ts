@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import type { CarshareSettings } from '../../settings';
+import { OperatorFault, type FaultKind } from '../CarshareOperator';
+
+const FAULT_KINDS: Record<number, FaultKind | undefined> = {
+  400: 'invalid',
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'notFound',
+  409: 'conflict',
+  410: 'gone',
+  428: 'customerBlocked',
+};
+
+const errorSchema = z.object({ errorcode: z.int() });
+
+interface TompCall<Answer> {
+  method: 'GET' | 'POST' | 'PUT';
+  path: string;
+  body?: object;
+  answer: z.ZodType<Answer>;
+}
+
+export type TompClient = <Answer>(
+  caller: { accessToken?: string; deadline: AbortSignal },
+  call: TompCall<Answer>,
+) => Promise<Answer>;
+
+export function createTompClient({ url, apiKey, maasId }: CarshareSettings['tomp']): TompClient {
+  return async ({ accessToken, deadline }, { method, path, body, answer }) => {
+    const response = await fetch(url + path, {
+      method,
+      signal: deadline,
+      // A redirect would carry our key to wherever it points.
+      redirect: 'error',
+      headers: {
+        Api: 'TOMP',
+        'Api-Version': '1.6.1',
+        'maas-id': maasId,
+        'X-API-Key': apiKey,
+        Accept: 'application/json',
+        'Accept-Language': 'en',
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    }).catch((cause: unknown) => {
+      throw new OperatorFault('unavailable', 'It gave no answer.', { cause });
+    });
+
+    return readAnswer(response, answer);
+  };
+}
+
+async function readAnswer<Answer>(response: Response, schema: z.ZodType<Answer>): Promise<Answer> {
+  // A 204 and most refusals have no body, and the parser's error would quote a broken one.
+  const body: unknown = await response.json().catch(() => undefined);
+
+  if (!response.ok) {
+    const errorcode = errorSchema.safeParse(body).data?.errorcode ?? 'none';
+    throw new OperatorFault(
+      FAULT_KINDS[response.status] ?? 'unavailable',
+      `It answered with status ${response.status} (error code: ${errorcode}).`,
+    );
+  }
+
+  const parsed = schema.safeParse(body);
+  if (parsed.success) return parsed.data;
+
+  const [{ path, message }] = parsed.error.issues;
+  throw new OperatorFault(
+    'unavailable',
+    `Its answer is not TOMP at "${path.join('.')}": ${message}`,
+  );
+}
