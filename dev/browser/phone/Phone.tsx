@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
 import { App } from '../../../mobile/App';
 import type { Device } from '../../../mobile/src/device';
+import { createLocalBilling } from '../../app/billing';
 import { browserDevice } from '../device';
 import { usePhone } from './store';
 
-const withMap: Device = browserDevice;
+const { billing, PaymentSheet } = createLocalBilling(location.origin);
+
+const withMap: Device = { ...browserDevice, billing };
 const withoutMap: Device = { ...withMap, Map: null };
 
 export function Phone(): ReactElement {
   const hasMapsKey = usePhone(phone => phone.hasMapsKey);
 
-  return <App device={hasMapsKey ? withMap : withoutMap} apiUrl={`${location.origin}/api`} />;
+  return (
+    <>
+      <App device={hasMapsKey ? withMap : withoutMap} apiUrl={`${location.origin}/api`} />
+      <PaymentSheet />
+    </>
+  );
 }

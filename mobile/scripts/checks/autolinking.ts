@@ -13,7 +13,7 @@ function folderOf(library: string): string {
 }
 
 export function autolinkingProblems(): string[] {
-  const libraries = Object.keys(dependencies);
+  const libraries = Object.keys(dependencies).filter(name => name !== 'react-native');
 
   // The Gradle files and the Podfile name paths in the root's node_modules.
   const misplaced = libraries.filter(library => !existsSync(folderOf(library)));

@@ -25,6 +25,8 @@ function createMap(container: HTMLElement, interactive: boolean): Map {
     locale: { 'Map.Title': 'Streets' },
   });
   map.touchZoomRotate.disableRotation();
+  // A missing tile is no fault of the app's: pins and lines go on working.
+  map.on('error', ({ error }) => console.warn(error.message));
   return map;
 }
 
