@@ -6,7 +6,7 @@ import type {
   TrafficState,
   UpcomingRun,
 } from '../../../server/realtime/controlTypes';
-import { control } from '../../control';
+import { control, type DevInfo } from '../../control';
 import { Choice, Section } from '../parts';
 import { useAction, useControl } from '../useControl';
 
@@ -25,7 +25,7 @@ function describe({ plannedDep, line, direction, delayMinutes, cancelled }: Upco
   return `${time}${cancelled ? ' cancelled' : delay} · ${line} to ${direction}`;
 }
 
-export function LiveSection(): ReactElement | null {
+function TrafficControls(): ReactElement | null {
   const [stopId, setStopId] = useState('marktplatz');
   const [tripId, setTripId] = useState('');
   const status = useControl<SimulatorStatus>('/live');
@@ -80,4 +80,9 @@ export function LiveSection(): ReactElement | null {
       )}
     </Section>
   );
+}
+
+/** Only the demo region has simulated live times. */
+export function LiveSection(): ReactElement | null {
+  return useControl<DevInfo>('/info')?.demo ? <TrafficControls /> : null;
 }
