@@ -2,6 +2,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { metresBetween } from '@halto/contract';
+import { JourneyPlanner, loadRegion, NO_LIVE_DATA } from '@halto/planner';
 import { createOSMStream } from 'osm-pbf-parser-node';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { writeDemoRegion } from '..';
@@ -37,4 +38,19 @@ test('every landmark stands at its address on the map', async () => {
       !houses.has(address) || metresBetween(houses.get(address), position) > 10,
   );
   expect(misplaced.map(site => site.address)).toEqual([]);
+});
+
+test('the importer reads it, and a ride to the campus leaves soon at any hour', async () => {
+  const planner = new JourneyPlanner(
+    await loadRegion(join(dir, 'morning'), { cacheDir: join(dir, 'cache') }),
+  );
+
+  for (let hour = 0; hour < 24; hour++) {
+    const now = new Date(Date.UTC(2028, 2, 12, hour));
+    const query = { from: 'lindach:marktplatz', to: 'lindach:campus' };
+    const [first] = planner.plan(query, { now, live: NO_LIVE_DATA, carStations: [] }).journeys;
+
+    expect(Date.parse(first.departAt) - now.getTime()).toBeLessThanOrEqual(30 * 60_000);
+    expect(first.fare).toMatchObject({ tariffZoneFrom: '100', tariffZoneTo: '110' });
+  }
 });
