@@ -1,13 +1,23 @@
-import { accountApi } from '@halto/contract';
-import { useEffect } from 'react';
+import { accountApi, type User } from '@halto/contract';
+import { useQuery } from '@tanstack/react-query';
 import { updateUser, useLacksProfile } from '../store/session';
-import { useApiQuery } from './useApiQuery';
+import { call } from './client';
+import { queryKeyOf } from './queryClient';
+import { recoveryInterval } from './remote';
+
+async function readProfile(): Promise<User> {
+  const user = await call(accountApi.read);
+  updateUser(user);
+  return user;
+}
 
 /** Asks whose token it is, when the keystore holds one and the phone knows no customer. */
 export function useProfileRecovery(): void {
-  const { data: user } = useApiQuery(accountApi.read, useLacksProfile() ? {} : null);
-
-  useEffect(() => {
-    if (user) updateUser(user);
-  }, [user]);
+  useQuery({
+    queryKey: [...queryKeyOf(accountApi.read), 'recovery'],
+    queryFn: readProfile,
+    enabled: useLacksProfile(),
+    refetchInterval: ({ state }) => recoveryInterval(state.error),
+    notifyOnChangeProps: [],
+  });
 }

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+
+/** A store can change its format only with a way to carry the rider's data over. */
+type Versioning<State> =
+  | { version: 1; migrate?: undefined }
+  | { version: number; migrate: (stored: unknown, storedVersion: number) => State };
 
 interface StoredStoreOptions<State> {
   name: string;
-  /** What was stored under another version is not read. */
-  version: number;
   initial: State;
   /** An account's data survives a 401, and goes on sign-out or when another account signs in. */
   owner: 'phone' | 'account';
@@ -26,16 +29,31 @@ const registry = new Map<string, Registration>();
 
 /** A zustand store kept on the phone. Await its `setState` to know that a change is on disk. */
 export function createStoredStore<State extends object>(
-  options: StoredStoreOptions<State>,
+  options: StoredStoreOptions<State> & Versioning<State>,
 ): StoredStore<State> {
   const { name, version, initial, owner, signOutWarning } = options;
+  // After a downgrade, the store lives in memory and leaves the newer app's data as it is.
+  let holdsUnknownFormat = false;
+
+  const storage: StateStorage = {
+    getItem: key => AsyncStorage.getItem(key),
+    setItem: (key, value) => holdsUnknownFormat || AsyncStorage.setItem(key, value),
+    removeItem: key => AsyncStorage.removeItem(key),
+  };
+
+  function migrate(stored: unknown, storedVersion: number): State {
+    if (options.migrate && storedVersion < version) return options.migrate(stored, storedVersion);
+
+    holdsUnknownFormat = true;
+    return initial;
+  }
 
   const store = create<State>()(
     persist(() => initial, {
       name: `halto.${name}`,
       version,
-      storage: createJSONStorage(() => AsyncStorage),
-      migrate: () => initial,
+      storage: createJSONStorage(() => storage),
+      migrate,
       skipHydration: true,
     }),
   );
@@ -43,7 +61,10 @@ export function createStoredStore<State extends object>(
   registry.set(name, {
     owner,
     load: () => store.persist.rehydrate(),
-    wipe: () => store.setState(initial, true),
+    wipe() {
+      holdsUnknownFormat = false;
+      return store.setState(initial, true);
+    },
     warning: () => signOutWarning?.(store.getState()) ?? null,
   });
   return store;

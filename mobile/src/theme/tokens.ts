@@ -69,7 +69,14 @@ function scaled(size: number): number {
   return Math.round(size * Math.min(1, Math.max(SMALLEST_SCALE, widthScale)));
 }
 
-export const fontSizes = { xs: 12, s: 14, m: 16, l: scaled(18), xl: scaled(24) } as const;
+export const fontSizes = {
+  xs: 12,
+  chip: scaled(13),
+  s: 14,
+  m: 16,
+  l: scaled(18),
+  xl: scaled(24),
+} as const;
 
 export const spacing = {
   xxs: 2,

@@ -1,4 +1,5 @@
 export * from './amounts';
+export * from './fares';
 export * from './lineColors';
 export * from './places';
 export * from './streetSteps';

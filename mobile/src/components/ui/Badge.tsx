@@ -8,15 +8,21 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconSource;
+  /** Icon and words alone, for news that needs no attention. */
+  quiet?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, quiet }: BadgeProps): ReactElement {
   const { text, background } = tones[tone];
 
   return (
-    <View style={[styles.badge, { backgroundColor: background }]}>
+    <View style={[styles.badge, !quiet && [styles.filled, { backgroundColor: background }]]}>
       {icon && <Icon source={icon} size={13} color={text} />}
-      <Text variant="captionStrong" numberOfLines={2} style={[styles.label, { color: text }]}>
+      <Text
+        variant={quiet ? 'caption' : 'captionStrong'}
+        numberOfLines={2}
+        style={[styles.label, { color: text }]}
+      >
         {label}
       </Text>
     </View>
@@ -48,10 +54,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 7,
-    paddingVertical: 3,
-    borderRadius: radii.s,
   },
+  filled: { paddingHorizontal: 7, paddingVertical: 3, borderRadius: radii.s },
   label: { flexShrink: 1 },
   count: {
     minWidth: 17,

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { colors, fontSizes, radii, sizes, spacing } from '../../theme/tokens';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './Row';
+import { Summary } from './Summary';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,13 +18,14 @@ interface ChipProps {
   'aria-expanded'?: boolean;
 }
 
-export function Chip({
-  label,
-  icon,
-  selected = false,
-  role = 'button',
-  ...rest
-}: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, icon, selected = false, role = 'button', 'aria-label': sentence, ...rest } = props;
+  const words = (
+    <Text variant="strong" color={selected ? 'primary' : 'text'} style={styles.label}>
+      {label}
+    </Text>
+  );
+
   return (
     <Touchable
       {...rest}
@@ -33,9 +35,7 @@ export function Chip({
       pressedStyle={styles.pressed}
     >
       {icon && <Icon source={icon} size={16} color={selected ? colors.primary : undefined} />}
-      <Text variant="strong" color={selected ? 'primary' : 'text'} style={styles.label}>
-        {label}
-      </Text>
+      {sentence ? <Summary sentence={sentence}>{words}</Summary> : words}
     </Touchable>
   );
 }
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
   pressed: { backgroundColor: colors.muted },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: fontSizes.chip },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Icon, type IconSource } from './Icon';
+import { Summary } from './Summary';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,7 @@ interface ListRowProps {
   /** Shown by default on a row that can be tapped. */
   chevron?: boolean;
   danger?: boolean;
+  /** The whole row in one sentence. */
   'aria-label'?: string;
 }
 
@@ -45,24 +47,19 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
 
-  return onPress ? (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={styles.row}
-      pressedStyle={styles.pressed}
-    >
+  const row = label ? (
+    <Summary sentence={label} standalone={!onPress} style={styles.row}>
       {content}
-    </Touchable>
+    </Summary>
   ) : (
-    <View
-      accessible={label !== undefined}
-      role={label ? 'group' : undefined}
-      aria-label={label}
-      style={styles.row}
-    >
-      {content}
-    </View>
+    <View style={styles.row}>{content}</View>
+  );
+  if (!onPress) return row;
+
+  return (
+    <Touchable onPress={onPress} pressedStyle={styles.pressed}>
+      {row}
+    </Touchable>
   );
 }
 

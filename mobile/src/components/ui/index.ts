@@ -13,6 +13,7 @@ export { Screen } from './Screen';
 export { Section } from './Section';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';
+export { Summary } from './Summary';
 export { Text, type TextVariant } from './Text';
 export { TextField } from './TextField';
 export { showToast } from './toast';

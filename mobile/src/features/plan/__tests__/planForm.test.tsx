@@ -8,8 +8,8 @@ const type = (field, text) => fireEvent.changeText(screen.getByLabelText(field),
 test('lists the stops within 1 km by distance, and follows the rider', async () => {
   const { phone } = await renderApp();
 
-  const rows = await screen.findAllByRole('button', { name: /metres, served by/ });
-  expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+  const rows = await screen.findAllByLabelText(/metres, served by/);
+  expect(rows.map(row => row.props['aria-label'])).toEqual([
     'Marktplatz, 130 metres, served by 4, 12, 21',
     'Theater, 340 metres, served by 12, 33',
     'Rathaus, 450 metres, served by 12',

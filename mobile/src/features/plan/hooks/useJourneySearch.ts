@@ -1,10 +1,4 @@
-import {
-  journeysApi,
-  routingPreferencesSchema,
-  type Journey,
-  type JourneyPage,
-  type JourneyQuery,
-} from '@halto/contract';
+import { journeysApi, type Journey, type JourneyPage, type JourneyQuery } from '@halto/contract';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -62,7 +56,9 @@ function moreAt(
 /** A delay can move a journey from one page to the next between their refreshes. */
 function joined(pages: PageQuery[]): Journey[] {
   const journeys = pages.flatMap(page => page.data?.journeys ?? []);
-  return [...new Map(journeys.map(journey => [journey.id, journey])).values()];
+  const distinct = [...new Map(journeys.map(journey => [journey.id, journey])).values()];
+
+  return distinct.sort((one, other) => Date.parse(one.departAt) - Date.parse(other.departAt));
 }
 
 function useCursors(query: JourneyQuery): [Cursors, (cursors: Cursors) => void] {
@@ -80,7 +76,8 @@ export function useJourneySearch(
   { from, via, to }: SearchPlaces,
   time: PlanTime,
 ): Remote<FoundJourneys> {
-  const preferences = routingPreferencesSchema.parse(usePreferences());
+  const { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers } = usePreferences();
+  const preferences = { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers };
   const query: JourneyQuery = { from: from.id, via: via?.id, to: to.id, ...time, ...preferences };
   const [cursors, setCursors] = useCursors(query);
   const isVisible = useIsVisible();

@@ -6,7 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
-import { Button, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
+import { Button, EmptyState, IconButton, Row, Screen, Text } from '../../../components/ui';
 import type { PlanTime } from '../../../store';
 import { colors } from '../../../theme/tokens';
 import { dotted } from '../../../utils';
@@ -16,7 +16,7 @@ import { JourneyList } from '../components/results/JourneyList';
 import type { FoundJourneys } from '../hooks/useJourneySearch';
 import type { SearchPlaces } from '../routes';
 import { knownSince } from '../utils/age';
-import { changedPreferences, describePlanTime } from '../utils/searchWords';
+import { changedPreferences, describePlanTime, describeRideModes } from '../utils/searchWords';
 import { styles } from './ResultsScreen.styles';
 
 interface ResultsScreenViewProps extends Pick<JourneyCardProps, 'onOpen' | 'onBookTaxiBus'> {
@@ -31,25 +31,34 @@ interface ResultsScreenViewProps extends Pick<JourneyCardProps, 'onOpen' | 'onBo
   onBack: () => void;
 }
 
-function Toolbar({
-  results,
-  preferences,
-  onOpen,
-  onPreferences,
-}: ResultsScreenViewProps): ReactElement {
+function PreferencesShortcut({ preferences, onPreferences }: ResultsScreenViewProps): ReactElement {
   const isNarrowed = changedPreferences(preferences).length > 0;
 
   return (
+    <IconButton
+      outlined
+      icon={SlidersHorizontal}
+      label="Preferences"
+      color={isNarrowed ? colors.primary : colors.textSecondary}
+      style={isNarrowed && styles.narrowed}
+      onPress={onPreferences}
+    />
+  );
+}
+
+function Toolbar(props: ResultsScreenViewProps): ReactElement {
+  const direct = props.results.data?.direct ?? [];
+
+  return (
     <Row style={styles.toolbar}>
-      <DirectChips journeys={results.data?.direct ?? []} onOpen={onOpen} />
-      <IconButton
-        outlined
-        icon={SlidersHorizontal}
-        label="Preferences"
-        color={isNarrowed ? colors.primary : colors.textSecondary}
-        style={isNarrowed && styles.narrowed}
-        onPress={onPreferences}
-      />
+      {direct.length > 0 ? (
+        <DirectChips journeys={direct} onOpen={props.onOpen} />
+      ) : (
+        <Text variant="caption" style={styles.modes}>
+          {describeRideModes(props.preferences)}
+        </Text>
+      )}
+      <PreferencesShortcut {...props} />
     </Row>
   );
 }

@@ -23,7 +23,7 @@ export function describeChange(change: Change): string {
   if (spareMinutes < 0) return `You would miss this connection by ${formatDuration(-spareMinutes)}`;
 
   const spare = spareMinutes === 0 ? 'Under 1 min' : formatDuration(spareMinutes);
-  if (change.walkSeconds === 0) return `${spare} to change, with no walk`;
+  if (change.walkSeconds === 0) return `${spare} to change`;
   return `${spare} to spare after ${formatDuration(Math.ceil(change.walkSeconds / 60))} on foot`;
 }
 

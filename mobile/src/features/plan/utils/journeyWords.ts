@@ -6,6 +6,8 @@ import {
   formatLine,
   formatMoney,
   formatTime,
+  formatValidity,
+  formatZones,
   minutesUntil,
   spoken,
 } from '../../../utils';
@@ -42,11 +44,8 @@ export function formatPrice(fare: Fare): string {
 }
 
 /** "Zone 100 to 110 · valid for 90 min". */
-export function describeFare({ tariffZoneFrom: from, tariffZoneTo: to, validity }: Fare): string {
-  return dotted(
-    from === to ? `Zone ${from}` : `Zone ${from} to ${to}`,
-    'minutes' in validity ? `valid for ${validity.minutes} min` : `valid until ${validity.until}`,
-  );
+export function describeFare(fare: Fare): string {
+  return dotted(formatZones(fare), `valid ${formatValidity(fare.validity)}`);
 }
 
 /** A whole result in one sentence, problems first. */

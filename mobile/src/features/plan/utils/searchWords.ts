@@ -22,3 +22,17 @@ export function changedPreferences(preferences: RoutingPreferences): string[] {
     usual.modes.some(mode => !modes.includes(mode)) && 'some modes off',
   ].filter(words => words !== false);
 }
+
+const RIDE_MODES = [
+  ['bus', 'bus'],
+  ['rail', 'rail'],
+  ['taxibus', 'taxi-bus'],
+] as const;
+
+/** "By bus, rail or taxi-bus". */
+export function describeRideModes({ modes }: RoutingPreferences): string {
+  const names = RIDE_MODES.filter(([mode]) => modes.includes(mode)).map(([, name]) => name);
+  if (names.length === 0) return 'Bus and rail are switched off';
+
+  return `By ${names.join(', ').replace(/, ([^,]+)$/, ' or $1')}`;
+}

@@ -1,7 +1,7 @@
 import type { Change } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Summary, Text } from '../../../../components/ui';
 import { radii, spacing, tones, type Tone } from '../../../../theme/tokens';
 import { spoken } from '../../../../utils';
 import { describeChange, describeFallback, riskOf, type ChangeRisk } from '../../utils/changeWords';
@@ -17,10 +17,9 @@ export function ChangeRow({ change }: { change: Change }): ReactElement {
 
   return (
     <TimelineRow track={DOTTED}>
-      <View
-        accessible
-        role="group"
-        aria-label={spoken(spare, fallback)}
+      <Summary
+        standalone
+        sentence={spoken(spare, fallback)}
         style={[
           styles.box,
           change.walkSeconds > 0 && styles.afterWalk,
@@ -35,7 +34,7 @@ export function ChangeRow({ change }: { change: Change }): ReactElement {
             {fallback}
           </Text>
         ) : null}
-      </View>
+      </Summary>
     </TimelineRow>
   );
 }

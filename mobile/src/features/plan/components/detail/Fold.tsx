@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Text, Touchable, type IconSource } from '../../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Summary, Text, Touchable, type IconSource } from '../../../../components/ui';
 import { sizes } from '../../../../theme/tokens';
 
 interface FoldLabelProps {
@@ -36,13 +36,17 @@ interface FoldProps {
 
 /** The summary of a leg, which unfolds its stops or steps if it has any. */
 export function Fold({ sentence, isOpen, onToggle, children }: FoldProps): ReactElement {
-  return isOpen === undefined ? (
-    <View accessible role="group" aria-label={sentence} style={styles.fold}>
+  const isFixed = isOpen === undefined;
+  const summary = (
+    <Summary sentence={sentence} standalone={isFixed} style={styles.fold}>
       {children}
-    </View>
-  ) : (
-    <Touchable aria-label={sentence} aria-expanded={isOpen} onPress={onToggle} style={styles.fold}>
-      {children}
+    </Summary>
+  );
+  if (isFixed) return summary;
+
+  return (
+    <Touchable aria-expanded={isOpen} onPress={onToggle}>
+      {summary}
     </Touchable>
   );
 }

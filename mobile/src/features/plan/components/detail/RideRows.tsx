@@ -2,7 +2,7 @@ import { isLate, delayMinutes, type IntermediateStop, type Leg } from '@halto/co
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeTime, LineBadge, Notices } from '../../../../components/common';
-import { Badge, Button, Row, Text } from '../../../../components/ui';
+import { Badge, Button, Row, Summary, Text } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { spacing } from '../../../../theme/tokens';
 import {
@@ -29,7 +29,7 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
   );
 
   return (
-    <View accessible role="group" aria-label={sentence}>
+    <Summary standalone sentence={sentence}>
       <TimelineRow
         track={color}
         marker={{ color, above: color, small: true }}
@@ -55,7 +55,7 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
           ) : null}
         </Row>
       </TimelineRow>
-    </View>
+    </Summary>
   );
 }
 
@@ -94,12 +94,21 @@ export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
                 {direction}
               </Text>
             </Row>
-            <Row wrap gap="xs">
-              {[...problems, ...facts].map(mark => (
-                <Badge key={mark.label} {...mark} />
-              ))}
+            {problems.length > 0 && (
+              <Row wrap gap="xs">
+                {problems.map(mark => (
+                  <Badge key={mark.label} {...mark} />
+                ))}
+              </Row>
+            )}
+            <Row wrap spread gap="xs">
+              <FoldLabel label={extent} isOpen={isOpen} />
+              <Row wrap style={styles.words}>
+                {facts.map(mark => (
+                  <Badge key={mark.label} {...mark} quiet />
+                ))}
+              </Row>
             </Row>
-            <FoldLabel label={extent} isOpen={isOpen} />
           </Fold>
           <Notices notices={notices} />
           {onBook && canStillBook(ride, now) && (

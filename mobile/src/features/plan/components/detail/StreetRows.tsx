@@ -8,7 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { modeIcon } from '../../../../components/common';
-import { Icon, Row, Text, type IconSource } from '../../../../components/ui';
+import { Icon, Summary, Text, type IconSource } from '../../../../components/ui';
 import { sizes, spacing } from '../../../../theme/tokens';
 import { describeStep, dotted, formatDistance, spoken } from '../../../../utils';
 import { describeStreetLeg } from '../../utils/legWords';
@@ -31,12 +31,7 @@ function StepRow({ step }: { step: StreetStep }): ReactElement {
   const distance = formatDistance(step.distanceMetres);
 
   return (
-    <Row
-      accessible
-      role="group"
-      aria-label={spoken(describeStep(step), distance)}
-      style={styles.step}
-    >
+    <Summary standalone sentence={spoken(describeStep(step), distance)} style={styles.step}>
       <Icon source={TURN_ICONS[step.turn]} size={sizes.smallIcon} />
       <Text variant="caption" color="text" style={styles.instruction}>
         {describeStep(step)}
@@ -44,7 +39,7 @@ function StepRow({ step }: { step: StreetStep }): ReactElement {
       <Text variant="caption" tabular>
         {distance}
       </Text>
-    </Row>
+    </Summary>
   );
 }
 
@@ -81,6 +76,6 @@ export function StreetRows({
 }
 
 const styles = StyleSheet.create({
-  step: { paddingBottom: spacing.m },
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.s, paddingBottom: spacing.m },
   instruction: { flex: 1 },
 });

@@ -51,7 +51,15 @@ export function TimelineRow({ track, marker, time, children }: TimelineRowProps)
 
   return (
     <View style={styles.row}>
-      <View style={[styles.padded, { width: TIME_WIDTH * fontScale }]}>{time}</View>
+      <View
+        style={[
+          styles.padded,
+          track !== null && styles.overhang,
+          { width: TIME_WIDTH * fontScale },
+        ]}
+      >
+        {time}
+      </View>
       <View style={styles.rail}>
         {marker && <Stretch track={marker.above} height={level} />}
         <Stretch track={track} />
@@ -78,6 +86,8 @@ export function TimelineRow({ track, marker, time, children }: TimelineRowProps)
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row' },
   padded: { paddingVertical: ROW_PADDING },
+  // A live time hangs down beside the next row, and does not push it away.
+  overhang: { marginBottom: -17 },
   rail: { width: 28, alignItems: 'center', marginRight: spacing.xs },
   stretch: { width: TRACK_WIDTH },
   rest: { flex: 1 },

@@ -1,8 +1,8 @@
 import { isRide, type Place } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeTime, LiveTime, PlatformBadge } from '../../../../components/common';
-import { Row, Text, Touchable } from '../../../../components/ui';
+import { Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { colors } from '../../../../theme/tokens';
 import { colorOfLine, formatPlatform, spoken } from '../../../../utils';
 import type { Waypoint } from '../../utils/timeline';
@@ -48,19 +48,21 @@ export function WaypointRow({
     </TimelineRow>
   );
 
-  return place.kind === 'stop' ? (
+  if (place.kind !== 'stop')
+    return (
+      <Summary standalone sentence={sentence}>
+        {row}
+      </Summary>
+    );
+
+  return (
     <Touchable
-      aria-label={sentence}
       accessibilityHint="Shows the departures"
       onPress={() => onOpenStop(place)}
       style={styles.stop}
     >
-      {row}
+      <Summary sentence={sentence}>{row}</Summary>
     </Touchable>
-  ) : (
-    <View accessible role="group" aria-label={sentence}>
-      {row}
-    </View>
   );
 }
 

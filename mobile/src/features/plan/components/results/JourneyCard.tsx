@@ -2,7 +2,16 @@ import type { Journey, Leg } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LiveMark, modeIcon } from '../../../../components/common';
-import { Badge, Button, Card, Divider, Row, Text, Touchable } from '../../../../components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Divider,
+  Row,
+  Summary,
+  Text,
+  Touchable,
+} from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { colors, spacing } from '../../../../theme/tokens';
 import { dotted, formatDuration } from '../../../../utils';
@@ -24,7 +33,7 @@ export interface JourneyCardProps {
   onBookTaxiBus: (journey: Journey, ride: Leg) => void;
 }
 
-function Summary({ journey, now }: { journey: Journey; now: Date }): ReactElement {
+function Overview({ journey, now }: { journey: Journey; now: Date }): ReactElement {
   const { cancelled, fare } = journey;
 
   return (
@@ -69,20 +78,17 @@ export const JourneyCard = memo(function JourneyCard({
 
   return (
     <Card flush>
-      <Touchable
-        aria-label={speakJourney(journey, flags, now)}
-        onPress={() => onOpen(journey)}
-        style={styles.summary}
-        pressedStyle={styles.pressed}
-      >
-        <Summary journey={journey} now={now} />
-        {flags.length > 0 && (
-          <Row wrap gap="xs">
-            {flags.map(flag => (
-              <Badge key={flag.label} {...flag} />
-            ))}
-          </Row>
-        )}
+      <Touchable onPress={() => onOpen(journey)} pressedStyle={styles.pressed}>
+        <Summary sentence={speakJourney(journey, flags, now)} style={styles.summary}>
+          <Overview journey={journey} now={now} />
+          {flags.length > 0 && (
+            <Row wrap gap="xs">
+              {flags.map(flag => (
+                <Badge key={flag.label} {...flag} />
+              ))}
+            </Row>
+          )}
+        </Summary>
       </Touchable>
 
       {bookable.map(ride => (

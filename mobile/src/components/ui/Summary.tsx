@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+interface SummaryProps extends ViewProps {
+  /** It should hold the first visible words, so that voice control can find the row. */
+  sentence: string;
+  /** Set outside a `Touchable`, which would otherwise be what takes the focus. */
+  standalone?: boolean;
+}
+
+/** Badges, figures and short words that a screen reader gets as one sentence. */
+export function Summary({ sentence, standalone, ...rest }: SummaryProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      accessible={standalone}
+      role={standalone ? 'group' : 'img'}
+      aria-label={sentence}
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import { journeysApi } from '@halto/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp, tap } from '../../../../../test/app';
+import { at, here, journeys, places, stops } from '../../../../../test/fixtures';
+import { navigationRef } from '../../../navigation';
+import { usePlanDraft } from '../../../store';
+
+const search = { from: { ...here, name: 'Park gate' }, to: places.university };
+const page = { journeys: [], direct: [], earlier: null, later: null, emptyReason: null };
+
+async function openResults(options = {}) {
+  const app = await renderApp(options);
+  await screen.findByText('Marktplatz');
+  await app.open('Results', search);
+  return app;
+}
+
+const serving = answer => ({
+  prepare: api => api.on(journeysApi.plan, () => ({ ...page, ...answer })),
+});
+const lastSearch = api => api.requests(journeysApi.plan).pop()?.query;
+
+test('reads each result as one sentence, problems first, and loads later ones', async () => {
+  await openResults();
+
+  expect(
+    await screen.findByLabelText(
+      'Bus 12 is 3 minutes late, Tight transfer, Depart 08:04, arrive 08:33, 29 minutes, ' +
+        'Bus 12 then S 2, 1 transfer, €3.40, Leave in 4 minutes',
+    ),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('08:19 – 08:48')).toHaveStyle({ textDecorationLine: 'line-through' });
+  expect(screen.getByText('Roadworks at Rathaus')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText('Live')).toHaveLength(3);
+
+  await tap('Later');
+  expect(await screen.findByText('Ticket not available in app')).toBeOnTheScreen();
+  expect(screen.getByText('08:04 – 08:33')).toBeOnTheScreen();
+});
+
+test('sends the form and every preference, and searches again when one changes', async () => {
+  const { api } = await renderApp();
+  act(() => usePlanDraft.setState({ via: stops.hauptbahnhof, to: stops.campus }));
+  await screen.findByLabelText('From: My location');
+  await tap('Swap start and destination');
+  await tap('Depart now');
+  await tap('Arrive by', 'radio');
+  fireEvent(screen.getByTestId('date-time-picker'), 'pick', new Date(at('09:30')));
+  await tap('Search');
+  await tap('Later');
+
+  await tap('Preferences');
+  for (const name of ['Step-free only', 'Take my bike along', 'Taxi-bus'])
+    await tap(name, 'switch');
+  await tap('Fewer transfers');
+  fireEvent(screen.getAllByLabelText('Walking speed')[0], 'valueChange', 1);
+  await tap('Back');
+
+  await waitFor(() =>
+    expect(lastSearch(api)).toEqual({
+      from: stops.campus.id,
+      via: stops.hauptbahnhof.id,
+      to: here.id,
+      at: new Date(at('09:30')).toISOString(),
+      arriveBy: true,
+      modes: ['walk', 'bike', 'bus', 'rail', 'carshare'],
+      stepFree: true,
+      bikeCarriage: true,
+      walkSpeed: 'slow',
+      maxTransfers: 4,
+    }),
+  );
+});
+
+test('an empty list names its cause', async () => {
+  const emptyReason = { code: 'outside_region', message: 'The start lies outside the region.' };
+  await openResults(serving({ emptyReason }));
+
+  expect(await screen.findByText(emptyReason.message)).toBeOnTheScreen();
+});
+
+test("puts tomorrow's service under a heading, and counts age from the feed's timestamp", async () => {
+  const tomorrow = { ...journeys.outsideTariff, departAt: at('05:01', '2027-01-08') };
+  await openResults(
+    serving({ journeys: [{ ...journeys.oneBus, liveAt: at('07:55:59') }, tomorrow] }),
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+  expect(screen.getByText('Updated 4 min ago')).toBeOnTheScreen();
+});
+
+test('keeps the results offline, and still opens one', async () => {
+  const { phone } = await openResults({ device: { Map: null } });
+  await screen.findByText('08:04 – 08:33');
+
+  await phone.setOnline(false);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  await tap(/Depart 08:04/);
+
+  expect(
+    screen.getByLabelText('Leave Marktplatz at 08:09, 3 minutes late, Platform B'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Enlarge the map')).toBeNull();
+});
+
+test('shows a skipped stop, a changed platform and a notice on their legs', async () => {
+  await openResults();
+  await tap(/Depart 08:34/);
+
+  await tap(/^Not step-free, Bus 12 to Klinikum/);
+  await tap('Roadworks at Rathaus');
+
+  expect(screen.getByText('Rathaus')).toHaveStyle({ textDecorationLine: 'line-through' });
+  expect(screen.getByLabelText('Rathaus, does not stop here')).toBeOnTheScreen();
+  expect(screen.getByText(/^Buses do not call at Rathaus/)).toBeOnTheScreen();
+  expect(screen.getByText('Platform 5 (was 2)')).toBeOnTheScreen();
+});
+
+test("hands a journey on under the rider's own names", async () => {
+  const { api } = await openResults();
+  await tap(/Depart 08:11/);
+  await waitFor(() => expect(api.requests(journeysApi.read)).toHaveLength(1));
+  expect(screen.getByText('Park gate')).toBeOnTheScreen();
+
+  await tap('Enlarge the map');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'JourneyMap' });
+  expect(screen.getByText('Park gate to Universität Nord')).toBeOnTheScreen();
+});

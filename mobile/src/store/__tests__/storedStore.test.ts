@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStoredStore, loadStoredStores } from '../storedStore';
+
+async function loadWallet(text, versioning) {
+  await AsyncStorage.setItem('halto.wallet', text);
+  const store = createStoredStore({
+    name: 'wallet',
+    initial: { tickets: [] },
+    owner: 'account',
+    ...versioning,
+  });
+  await loadStoredStores();
+  return store;
+}
+
+const onDisk = async () => JSON.parse(await AsyncStorage.getItem('halto.wallet'));
+
+test('carries data over from an older version', async () => {
+  const older = JSON.stringify({ version: 1, state: { ticket: 'single' } });
+
+  await loadWallet(older, { version: 2, migrate: stored => ({ tickets: [stored.ticket] }) });
+
+  expect(await onDisk()).toEqual({ version: 2, state: { tickets: ['single'] } });
+});
+
+test('never writes over what a newer app stored', async () => {
+  const newer = { version: 2, state: { passes: ['day'] } };
+  const store = await loadWallet(JSON.stringify(newer), { version: 1 });
+
+  await store.setState({ tickets: ['single'] });
+
+  expect(store.getState()).toEqual({ tickets: ['single'] });
+  expect(await onDisk()).toEqual(newer);
+});
+
+test('starts afresh from a file that was cut short', async () => {
+  const store = await loadWallet('{"version":1,"sta', { version: 1 });
+
+  expect(store.getState()).toEqual({ tickets: [] });
+});
