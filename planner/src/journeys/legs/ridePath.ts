@@ -3,6 +3,7 @@ import type { Ride } from '../../search';
 import {
   between,
   distance,
+  lengthOf,
   planeAround,
   slice,
   toPoint,
@@ -18,6 +19,8 @@ import {
 
 /** A shape that passes this far from a stop of the ride is not the ride's. */
 const MOST_METRES_OFF_SHAPE = 300;
+const FINEST_METRES = 10;
+const MOST_EXTRA_MARKS = 3000;
 
 interface Foot {
   metresAlong: number;
@@ -64,47 +67,47 @@ function pointsOf({ shapes }: Timetable, shape: ShapeIndex): Point[] {
 }
 
 /**
- * Places stops in order along a line, as near to it as they can be in sum. The nearest segment
- * alone would mislead where a line loops or comes back along the same street.
+ * Places stops in order along a line, as near to it as they can be in sum. The nearest spot alone
+ * would mislead where a line loops or comes back along the same street.
  */
 function placeAlong(line: readonly Spot[], stops: readonly Spot[]): Foot[] {
-  const segmentCount = line.length - 1;
-  const metresBefore = [0];
-  for (let at = 0; at < segmentCount; at++)
-    metresBefore.push(metresBefore[at] + distance(line[at], line[at + 1]));
+  const marks = marksAlong(line);
 
-  const footOn = (segment: number, stop: Spot): Foot => {
-    const spot = nearestOnSegment(line[segment], line[segment + 1], stop);
-    return {
-      metresAlong: metresBefore[segment] + distance(line[segment], spot),
-      metresOff: distance(spot, stop),
-    };
-  };
-
-  // By segment: the least sum with the stops so far on or before it, and where the last then is.
-  const leastSums = new Float64Array(segmentCount);
-  const bestSegments = stops.map(stop => {
-    const best = new Int32Array(segmentCount);
-    for (let segment = 0; segment < segmentCount; segment++) {
-      const sum = leastSums[segment] + footOn(segment, stop).metresOff;
-      const isBetter = segment === 0 || sum < leastSums[segment - 1];
-      leastSums[segment] = isBetter ? sum : leastSums[segment - 1];
-      best[segment] = isBetter ? segment : best[segment - 1];
+  // By mark: the least sum with the stops so far at or before it, and where the last then stands.
+  const leastSums = new Float64Array(marks.length);
+  const bestMarks = stops.map(stop => {
+    const best = new Int32Array(marks.length);
+    for (let mark = 0; mark < marks.length; mark++) {
+      const sum = leastSums[mark] + distance(marks[mark].spot, stop);
+      const isBetter = mark === 0 || sum < leastSums[mark - 1];
+      leastSums[mark] = isBetter ? sum : leastSums[mark - 1];
+      best[mark] = isBetter ? mark : best[mark - 1];
     }
     return best;
   });
 
   const feet: Foot[] = [];
-  for (let stop = stops.length - 1, segment = segmentCount - 1; stop >= 0; stop--) {
-    segment = bestSegments[stop][segment];
-    feet.unshift(footOn(segment, stops[stop]));
+  for (let stop = stops.length - 1, mark = marks.length - 1; stop >= 0; stop--) {
+    mark = bestMarks[stop][mark];
+    const { spot, metresAlong } = marks[mark];
+    feet.unshift({ metresAlong, metresOff: distance(spot, stops[stop]) });
   }
   return feet;
 }
 
-function nearestOnSegment(from: Spot, to: Spot, spot: Spot): Spot {
-  const [east, north] = [to.x - from.x, to.y - from.y];
-  const share =
-    ((spot.x - from.x) * east + (spot.y - from.y) * north) / (east * east + north * north || 1);
-  return between(from, to, Math.min(1, Math.max(0, share)));
+/** A line's corners, with more spots between those that lie far apart. */
+function marksAlong(line: readonly Spot[]): { spot: Spot; metresAlong: number }[] {
+  const spacing = Math.max(FINEST_METRES, lengthOf(line) / MOST_EXTRA_MARKS);
+  const marks = [{ spot: line[0], metresAlong: 0 }];
+
+  for (let corner = 1, passed = 0; corner < line.length; corner++) {
+    const length = distance(line[corner - 1], line[corner]);
+    const parts = Math.ceil(length / spacing);
+    for (let part = 1; part <= parts; part++) {
+      const spot = between(line[corner - 1], line[corner], part / parts);
+      marks.push({ spot, metresAlong: passed + (length * part) / parts });
+    }
+    passed += length;
+  }
+  return marks;
 }

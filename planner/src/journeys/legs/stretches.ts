@@ -1,11 +1,7 @@
-import {
-  DEFAULT_ROUTING_PREFERENCES,
-  metresBetween,
-  type Place,
-  type RoutingPreferences,
-} from '@halto/contract';
+import { DEFAULT_ROUTING_PREFERENCES, type Place, type RoutingPreferences } from '@halto/contract';
 import { stopPlace } from '../../places/resolvePlace';
 import type { Rides } from '../../search';
+import { estimateStretch } from '../../streets';
 import type { StopIndex } from '../../timetable/layout';
 import type { Approaches } from '../approaches';
 import type { DirectLeg } from '../direct';
@@ -88,13 +84,5 @@ function measureWalk(
   preferences: RoutingPreferences,
 ): StreetWay {
   const stretch = streets.measure(from, to, profileOf('walk', preferences), LONGEST_STRETCH_METRES);
-  return timedWay(
-    stretch ?? {
-      metres: Math.round(1.3 * metresBetween(from, to)),
-      estimated: true,
-      stepFree: null,
-    },
-    'walk',
-    preferences,
-  );
+  return timedWay(stretch ?? estimateStretch(from, to), 'walk', preferences);
 }

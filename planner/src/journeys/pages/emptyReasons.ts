@@ -4,6 +4,7 @@ import {
   type ErrorBody,
   type RoutingPreferences,
 } from '@halto/contract';
+import { fromZonedTime } from 'date-fns-tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { Sweep, type Direction } from '../../search';
@@ -55,11 +56,9 @@ export function isInTimetable(
   { overnight }: { overnight: boolean },
 ): boolean {
   const { firstDay, dayCount, latestTime } = calendar;
+  const midnight = fromZonedTime(dateOfDay(firstDay), timeZone).getTime() / 1000;
   const extraSeconds = overnight ? Math.max(0, latestTime - DAY_SECONDS) : 0;
-  return (
-    time >= serviceDayStart(timeZone, firstDay) &&
-    time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds
-  );
+  return time >= midnight && time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds;
 }
 
 /** Why a search found nothing, learnt by trying again with no preference in the way. */

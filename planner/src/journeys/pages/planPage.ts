@@ -11,6 +11,7 @@ import { findApproaches } from '../approaches';
 import { findDirectWays } from '../direct';
 import { directRequestOf, isSamePlace, resolveErrand, type Errand, type World } from '../errand';
 import { decodeCursor, encodeCursor, type Cursor } from '../ids/cursors';
+import { timeSchema } from '../ids/tokens';
 import { directJourney, timedJourney } from '../legs/journeys';
 import { shownSeconds } from '../legs/streetLegs';
 import { searchRequestFor } from '../searchRequest';
@@ -53,8 +54,9 @@ export function planPage(world: World, query: JourneyQuery): JourneyPage {
       )
     : emptyPage(outsideTimetable(world.timetable));
 
-  const isInRegion = page.emptyReason?.code !== 'outside_region';
-  return { ...page, direct: isInRegion ? directJourneys(world, errand, direction, start) : [] };
+  const canGoDirect =
+    page.emptyReason?.code !== 'outside_region' && timeSchema.safeParse(direction * start).success;
+  return { ...page, direct: canGoDirect ? directJourneys(world, errand, direction, start) : [] };
 }
 
 function errandOf(query: JourneyQuery): Errand<string> {

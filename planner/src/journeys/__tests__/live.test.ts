@@ -1,0 +1,108 @@
+import { changesOf, spareSeconds } from '@halto/contract';
+import { expect, test } from 'vitest';
+import { instantAt } from '../../__tests__/support';
+import {
+  alert,
+  cancelled,
+  delayed,
+  DELETED,
+  NO_DATA,
+  SKIPPED,
+  update,
+} from '../../live/__tests__/messages';
+import { town } from './support/town';
+
+const planned = town(
+  'stop B x=0 parent_station=S platform_code=2',
+  'stop B5 x=300 parent_station=S platform_code=5',
+  'in: A 08:00, M 08:05, B 08:10',
+  'out: B 08:15, C 08:30',
+  'next: B 08:45, C 09:00',
+);
+const USUAL = 'A 08:00 in B 08:10, B 08:15 out C 08:30';
+
+test('no update is no live data, while an update on time is', () => {
+  const { legs, liveAt } = planned.withLive(delayed('in', 0)).first('A', 'C', '07:55');
+
+  expect(legs.map(leg => leg.liveDep)).toEqual([instantAt('08:00'), null]);
+  expect(liveAt).toBe(instantAt('08:00'));
+  expect(planned.first('A', 'C', '07:55').liveAt).toBeNull();
+});
+
+test('a broken transfer is not offered', () => {
+  expect(planned.withLive(delayed('in', 240)).today('A', 'C', '07:55')).toEqual([
+    'A 08:04 in B 08:14, B 08:45 next C 09:00',
+  ]);
+});
+
+test('a late run can be caught', () => {
+  const { legs, departAt } = planned.withLive(delayed('out', 600)).first('B', 'C', '08:20');
+
+  expect(legs).toMatchObject([{ plannedDep: instantAt('08:15'), liveDep: instantAt('08:25') }]);
+  expect(departAt).toBe(instantAt('08:25'));
+});
+
+test('a journey lost to a cancellation still shows, as one of the six', () => {
+  const journeys = planned.withLive(cancelled('out')).plan('A', 'C', '07:55');
+
+  expect(journeys).toHaveLength(6);
+  expect(journeys.slice(0, 3)).toEqual([
+    `cancelled: ${USUAL}`,
+    'A 08:00 in B 08:10, B 08:45 next C 09:00',
+    USUAL,
+  ]);
+});
+
+test('a deleted run is hidden', () => {
+  const { today } = planned.withLive(update({ tripId: 'out', scheduleRelationship: DELETED }));
+  expect(today('A', 'C', '07:55')).toEqual(['A 08:00 in B 08:10, B 08:45 next C 09:00']);
+});
+
+test('a skipped stop stays in the list, and cancels only the rides that start or end there', () => {
+  const { first } = planned.withLive(
+    update('in', [{ stopId: 'M', scheduleRelationship: SKIPPED }]),
+  );
+
+  expect(first('A', 'B', '07:55')).toMatchObject({
+    cancelled: false,
+    legs: [{ intermediateStops: [{ name: 'M', skipped: true }] }],
+  });
+  expect(first('A', 'M', '07:55').cancelled).toBe(true);
+});
+
+test('a changed platform names the former one, and the walk to it counts', () => {
+  const { first, today } = planned.withLive(
+    update('out', [
+      { stopSequence: 1, departure: { delay: 0 }, stopTimeProperties: { assignedStopId: 'B5' } },
+    ]),
+  );
+
+  expect(first('B', 'C', '08:00').legs).toMatchObject([
+    { from: { id: 'test:B5' }, platform: '5', formerPlatform: '2' },
+  ]);
+  expect(today('A', 'C', '07:55')).toEqual(['A 08:00 in B 08:10, B 08:45 next C 09:00']);
+});
+
+test('a ride does not arrive before it leaves where its live data ends', () => {
+  const { first } = planned.withLive(
+    update('in', [
+      { stopSequence: 1, departure: { delay: 900 } },
+      { stopSequence: 2, scheduleRelationship: NO_DATA },
+    ]),
+  );
+  const { departAt, arriveAt } = first('A', 'B', '07:55');
+
+  expect(departAt).toBe(instantAt('08:15'));
+  expect(arriveAt >= departAt).toBe(true);
+});
+
+test('a journey read again has fresh times and notices, and shows a lost connection', () => {
+  const { id } = planned.first('A', 'C', '07:55');
+  const { legs } = planned
+    .withLive(delayed('in', 420), alert('Roadworks', [{ routeId: 'in' }]))
+    .read(id);
+
+  expect(legs[0]).toMatchObject({ liveArr: instantAt('08:17'), notices: [{ title: 'Roadworks' }] });
+  expect(changesOf(legs).map(spareSeconds)).toEqual([-120]);
+  expect(legs[1].ifMissed).toMatchObject({ line: 'next' });
+});
