@@ -5,7 +5,8 @@ import { collectMap } from './collectMap';
 import { decodePbf, MapFault } from './decodePbf';
 import type { OsmMap } from './osmMap';
 
-const MAX_MAP_MEGABYTES = 200;
+/** An import takes up to 30 times the file's size in memory. */
+const MAX_MAP_MEGABYTES = 100;
 
 export async function readOsm(path: string): Promise<OsmMap> {
   try {

@@ -71,7 +71,7 @@ export class EntryMatcher {
 
   private addName(name: string, entry: Entry, weight: number): void {
     this.names.push({ entry, weight });
-    this.nameIndex.add(name, weight === NAME_WEIGHT.own ? (entry.address ?? '') : '');
+    this.nameIndex.add(name, entry.address ?? '');
   }
 
   private judge(name: number, words: readonly TypedWord[], strayWords: number): Match | null {

@@ -35,6 +35,8 @@ const POINTS = {
   /** Less than nearness adds, or another town's number would beat the street at hand. */
   mappedNumber: 0.22,
   relatedNumber: 0.1,
+  /** Tells Försterstraße 2 from Forster Straße 2, which are otherwise the same words. */
+  streetAsSpelled: 0.25,
 };
 /** At this distance, nearness is worth half its points. */
 const HALF_NEAR_METRES = 3000;
@@ -66,7 +68,7 @@ export class TextSearch {
     }));
     const rows = bestFirst(ranked)
       .slice(0, SHORTLIST)
-      .flatMap(hit => this.rowsOf(hit));
+      .flatMap(hit => this.rowsOf(hit, text));
 
     const distinct = new Map(bestFirst(rows).map(({ item }) => [item.id, item]));
     return [...distinct.values()].slice(0, MAX_RESULTS);
@@ -105,10 +107,15 @@ export class TextSearch {
     );
   }
 
-  private rowsOf({ item: { entry, houseNumber, share }, score }: Ranked<Hit>): Ranked<Listing>[] {
+  private rowsOf(
+    { item: { entry, houseNumber, share }, score }: Ranked<Hit>,
+    text: string,
+  ): Ranked<Listing>[] {
     if (!entry.street || !houseNumber) return [{ item: entry.listing, score }];
 
-    const asAddress = score + share * POINTS.readsAsAddress;
+    const asSpelled = text.toLowerCase().includes(entry.street.name.toLowerCase());
+    const asAddress =
+      score + share * POINTS.readsAsAddress + (asSpelled ? POINTS.streetAsSpelled : 0);
     const { exact, related } = findHouses(this.gazetteer.houses, entry.street, houseNumber);
     const row = (house: number, points: number): Ranked<Listing> => ({
       item: houseListing(this.gazetteer, house),

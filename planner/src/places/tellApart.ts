@@ -12,7 +12,7 @@ export type FindLandmarks = (point: Point, maxMetres: number, count: number) => 
 const NEAR_METRES = 1500;
 const FURTHEST_LANDMARK_METRES = 30_000;
 
-/** Rows that a rider could take for each other each get a landmark of their own. */
+/** Rows that read alike each get a landmark, and so does a street in no town. */
 export function tellApart(rows: readonly Listing[], findLandmarks: FindLandmarks): Listing[] {
   const told: Listing[] = [];
 
@@ -22,8 +22,8 @@ export function tellApart(rows: readonly Listing[], findLandmarks: FindLandmarks
     const alike = rows.filter(
       other => isNamesake(other) && (!row.locality || other.locality === row.locality),
     );
-    const landmarks =
-      alike.length > 1 ? findLandmarks(row, FURTHEST_LANDMARK_METRES, alike.length * 2) : [];
+    const isVague = alike.length > 1 || (row.category === 'Street' && !row.locality);
+    const landmarks = isVague ? findLandmarks(row, FURTHEST_LANDMARK_METRES, alike.length * 2) : [];
 
     const locality = landmarks
       .filter(landmark => row.kind !== 'stop' || landmark.name !== row.name)

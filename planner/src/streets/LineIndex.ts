@@ -18,11 +18,14 @@ export function packLines(lines: readonly (readonly Spot[])[]): Lines {
   const boxes = lines.length > 0 ? new Flatbush(lines.length, 16, Float32Array) : null;
 
   for (const line of lines) {
-    const xs = line.map(spot => spot.x);
-    const ys = line.map(spot => spot.y);
-    boxes?.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
-    x.push(...xs);
-    y.push(...ys);
+    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+    for (const spot of line) {
+      x.push(spot.x);
+      y.push(spot.y);
+      [west, east] = [Math.min(west, spot.x), Math.max(east, spot.x)];
+      [south, north] = [Math.min(south, spot.y), Math.max(north, spot.y)];
+    }
+    boxes?.add(west, south, east, north);
     start.push(x.length);
   }
   boxes?.finish();

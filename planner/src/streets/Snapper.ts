@@ -65,5 +65,7 @@ export class Snapper {
 
 function handicap(flags: number): number {
   if (flags & EdgeFlag.outOfSight) return HANDICAP_METRES.outOfSight;
+  // A platform behind steps is still the one that its stop means.
+  if (flags & EdgeFlag.platform) return 0;
   return flags & EdgeFlag.behindSteps ? HANDICAP_METRES.behindSteps : 0;
 }

@@ -1,7 +1,7 @@
 import { metresBetween, type Point } from '@halto/contract';
 import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH, UNPLEASANT_EFFORT } from './access';
 import { LineIndex } from './LineIndex';
-import { CENTIMETRES_PER_METRE, type Anchor, type StreetNetwork } from './network';
+import { CENTIMETRES_PER_METRE, EdgeFlag, type Anchor, type StreetNetwork } from './network';
 import { toSpot } from './plane';
 import { estimateStretch, type Heading, type StreetProfile, type Stretch } from './travel';
 import { WaySearch, type Way } from './WaySearch';
@@ -81,7 +81,8 @@ export class Surveyor {
     const straight = metresBetween(origin.point, point);
     const estimate = { ...estimateStretch(origin.point, point), way: null };
 
-    if (!origin.anchor || !anchor) return estimate;
+    if (!origin.anchor || !anchor)
+      return this.isShutInBySteps(origin.anchor ?? anchor) ? null : estimate;
     if (estimate.metres > maxMetres) return this.mapped(search, anchor, maxMetres);
 
     // Between neighbours far from any way, going out to the way and back is absurd too.
@@ -102,7 +103,13 @@ export class Surveyor {
 
   private stepsAreInTheWay(target: Anchor): boolean {
     if (this.profile !== 'stepFree') return false;
+    if (this.isShutInBySteps(this.origin.anchor) !== this.isShutInBySteps(target)) return true;
     return this.mapped(this.searchWithSteps, target, Infinity)?.stepFree === false;
+  }
+
+  private isShutInBySteps(anchor: Anchor | null): boolean {
+    if (this.profile !== 'stepFree' || !anchor) return false;
+    return (this.network.edgeFlags[anchor.edge] & EdgeFlag.behindSteps) !== 0;
   }
 
   private mapped(search: WaySearch, target: Anchor, maxMetres: number): Survey | null {

@@ -10,6 +10,9 @@ import type { StreetProfile } from './travel';
 
 type Arcs = Pick<StreetGraph, 'junctionArcs' | 'arcEnd' | 'arcTwin' | 'arcEdge' | 'edgeArc'>;
 
+/** Only a misplaced node makes an edge longer than 200 km, and its cost would overflow. */
+const MAX_EDGE_CENTIMETRES = 200_000 * CENTIMETRES_PER_METRE;
+
 export function buildGraph(scattered: Draft, plane: Plane): StreetGraph {
   const draft = withNeighboursTogether(scattered);
   const arcs = layArcs(draft);
@@ -22,7 +25,9 @@ export function buildGraph(scattered: Draft, plane: Plane): StreetGraph {
       // Of two equally long walks, the step-free one wins.
       const tieBreak = profile === 'walk' && access.stepFree[0] === SHUT ? 1 : 0;
       const cost = (effort: number): number =>
-        effort === SHUT ? CLOSED : Math.ceil(edgeLength[edge] * effort) + tieBreak;
+        effort === SHUT || edgeLength[edge] > MAX_EDGE_CENTIMETRES
+          ? CLOSED
+          : Math.ceil(edgeLength[edge] * effort) + tieBreak;
 
       costs[arcs.edgeArc[edge]] = cost(access[profile][0]);
       costs[arcs.arcTwin[arcs.edgeArc[edge]]] = cost(access[profile][1]);

@@ -16,14 +16,14 @@ export function flagEdges(edges: readonly DraftEdge[], graph: StreetGraph): numb
   return edges.map(({ tags }, edge) => {
     const kind = wayKind(tags);
     const stairs = kind === 'steps' && graph.arcCost.stepFree[graph.edgeArc[edge]] === CLOSED;
-    // A platform behind steps is still the one that its stop means.
-    const behindSteps = leadsOnByFoot(edge) && !leadsOnStepFree(edge) && kind !== 'platform';
+    const behindSteps = leadsOnByFoot(edge) && !leadsOnStepFree(edge);
     const noStopping = /^(motorway|trunk)/.test(kind) || tags.motorroad === 'yes';
 
     return (
       (stairs ? EdgeFlag.stairs : 0) |
       (behindSteps ? EdgeFlag.behindSteps : 0) |
       (isOutOfSight(tags) ? EdgeFlag.outOfSight : 0) |
+      (kind === 'platform' ? EdgeFlag.platform : 0) |
       (leadsOnByFoot(edge) ? EdgeFlag.walkStart : 0) |
       (leadsOnByBike(edge) ? EdgeFlag.bikeStart : 0) |
       (leadsOnByCar(edge) && !noStopping ? EdgeFlag.carStart : 0)

@@ -79,9 +79,10 @@ export const EdgeFlag = {
   behindSteps: 2,
   /** Below the ground or inside a building. */
   outOfSight: 4,
-  walkStart: 8,
-  bikeStart: 16,
-  carStart: 32,
+  platform: 8,
+  walkStart: 16,
+  bikeStart: 32,
+  carStart: 64,
 } as const;
 
 /** A step-free walk starts where any walk does, or it would jump the steps in front of a door. */

@@ -1,6 +1,6 @@
 import type { OsmMap, Tags } from '../../osm';
 import { aliasReader } from './aliases';
-import type { Gazetteer } from './gazetteer';
+import type { Gazetteer, Poi, Street } from './gazetteer';
 import { collectPois } from './pois';
 import { collectStreets } from './streets';
 import { collectTowns, TownLocator } from './towns';
@@ -15,11 +15,18 @@ export function buildGazetteer(map: OsmMap | null): Gazetteer {
   const locator = new TownLocator(towns);
   const aliasesOf = aliasReader(namedWays);
 
-  return {
-    ...towns,
-    ...collectStreets(namedWays, features, locator, aliasesOf),
-    pois: collectPois(features, locator, aliasesOf),
-  };
+  const { streets, houses } = collectStreets(namedWays, features, locator, aliasesOf);
+  const streetNames = new Set(streets.map(fullName));
+  // A square is often mapped both as a place and as a street.
+  const pois = collectPois(features, locator, aliasesOf).filter(
+    poi => poi.category !== 'Square' || !streetNames.has(fullName(poi)),
+  );
+
+  return { ...towns, streets, houses, pois };
+}
+
+function fullName({ name, town }: Street | Poi): string {
+  return `${name}, ${town}`;
 }
 
 function isNamedStreet({ name, highway, public_transport }: Tags): boolean {

@@ -40,8 +40,12 @@ function withoutDoubles(namesakes: Poi[]): Poi[] {
   const kept: Poi[] = [];
   for (const poi of namesakes.sort((a, b) => b.importance - a.importance)) {
     const same = kept.find(other => metresBetween(other, poi) < SAME_PLACE_METRES);
-    if (same) same.address ??= poi.address;
-    else kept.push(poi);
+    if (same) {
+      same.address ??= poi.address;
+      same.aliases = [...new Set([...same.aliases, ...poi.aliases])];
+    } else {
+      kept.push(poi);
+    }
   }
   return kept;
 }

@@ -9,14 +9,21 @@ export interface AddressQuery {
 
 /** Far more than any name and its town have. */
 const MAX_WORDS = 12;
+/** A single letter begins a large part of all names, so it is slow to look up. */
+const MAX_INITIALS = 4;
 const POSTCODE = /\b(\d{5}|\d\d-\d{3})\b/g;
-const HOUSE_NUMBER = /(?<![\d]|\b\p{L})\d{1,4}(?:\s?[a-z]|\s?[-–/]\s?\d{1,4})?(?![\p{L}\d])/giu;
+/** Digits after a single letter belong to a name, such as "B37". */
+const HOUSE_NUMBER =
+  /(?<!\d|(?<!\p{L})\p{L})\d{1,4}(?:\s?[a-z]|\s?[-–/]\s?\d{1,4})?(?![\p{L}\d])/giu;
 const DEGREES = String.raw`([-+]?\d{1,3}[.,]\d+)\s*°?\s*`;
 const COORDINATE = new RegExp(String.raw`^\(?${DEGREES}([ns])?[\s,;]+${DEGREES}([eow])?\)?$`, 'i');
 
 export function queryWords(text: string): string[] {
-  const words = wordsOf(text.replace(POSTCODE, ' '));
-  return (words.length > 0 ? words : wordsOf(text)).map(withoutStop).slice(0, MAX_WORDS);
+  const withoutPostcode = wordsOf(text.replace(POSTCODE, ' '));
+  const words = (withoutPostcode.length > 0 ? withoutPostcode : wordsOf(text)).map(withoutStop);
+
+  const surplus = words.filter(word => word.length === 1).slice(MAX_INITIALS);
+  return words.filter(word => !surplus.includes(word)).slice(0, MAX_WORDS);
 }
 
 /** The text read as an address, with its first or its last number as the house's. */

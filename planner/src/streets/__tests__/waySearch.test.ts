@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { buildStreetNetwork, STREET_PROFILES } from '..';
+import { CLOSED, type StreetGraph } from '../network';
+import { WaySearch } from '../WaySearch';
+import { mapOf } from './tinyMap';
+import { anyMap } from './anyMap';
+
+/** Bellman and Ford's plain method. */
+function cheapestFrom(
+  { arcEnd, arcTwin, junctionX }: StreetGraph,
+  arcCost: Int32Array,
+  origin: number,
+) {
+  const costs = Array.from(junctionX, (_, junction): number =>
+    junction === origin ? 0 : Infinity,
+  );
+  for (let round = 0; round < costs.length; round++) {
+    arcCost.forEach((cost, arc) => {
+      if (cost !== CLOSED)
+        costs[arcEnd[arc]] = Math.min(costs[arcEnd[arc]], costs[arcEnd[arcTwin[arc]]] + cost);
+    });
+  }
+  return costs;
+}
+
+test('on any map, the search finds the cheapest way between junctions of one island', () => {
+  fc.assert(
+    fc.property(anyMap, fc.constantFrom(...STREET_PROFILES), (lines, profile) => {
+      const { graph } = buildStreetNetwork(mapOf('0,0 300,11', ...lines), { lat: [], lon: [] });
+      const [origin, ...targets] = Array.from(graph.edgeArc, (arc, edge) => ({
+        anchor: { edge, along: graph.arcLength[arc], gap: 0 },
+        junction: graph.arcEnd[arc],
+      })).filter(({ anchor }) => anchor.along > 0);
+      const expected = cheapestFrom(graph, graph.arcCost[profile], origin.junction);
+
+      const search = new WaySearch(graph);
+      search.start(origin.anchor, profile, 'leaving', null);
+      for (const { anchor, junction } of targets) {
+        const joined = graph.island[profile][junction] === graph.island[profile][origin.junction];
+        expect(search.wayTo(anchor, Infinity)?.cost).toBe(joined ? expected[junction] : undefined);
+      }
+    }),
+    { seed: 3, numRuns: 150 },
+  );
+});
