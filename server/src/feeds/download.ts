@@ -33,12 +33,19 @@ export async function download(url: string, options: DownloadOptions): Promise<B
   const timeout = AbortSignal.timeout(options.timeoutMs);
   const signal = AbortSignal.any([options.signal, timeout]);
 
+  // A redirect would carry a key in a header on to whichever host it names.
+  const { headers = {} } = options;
+  const redirect = Object.keys(headers).length > 0 ? 'manual' : 'follow';
+
   try {
-    const response = await fetch(url, { headers: options.headers, signal });
+    const response = await fetch(url, { headers, redirect, signal });
     if (response.ok) return await readBody(response, options.maxBytes);
 
     await response.body?.cancel();
-    throw new DownloadError(`It answered with status ${response.status}.`, response.status);
+    const message = response.headers.has('location')
+      ? 'It redirects, and a feed with a key needs its final address.'
+      : `It answered with status ${response.status}.`;
+    throw new DownloadError(message, response.status);
   } catch (error) {
     if (error instanceof DownloadError) throw error;
     const message = timeout.aborted ? 'It did not answer in time.' : 'It cannot be reached.';
