@@ -10,7 +10,7 @@ export interface Position extends Point {
   timestamp: number;
 }
 
-export interface WatchOptions {
+interface WatchOptions {
   /** Keeps positions coming while the phone is locked. Android shows the text while it does. */
   background?: { notice: string };
 }

@@ -23,7 +23,7 @@ export interface Notifications {
   cancel(idPrefix: string): Promise<void>;
 }
 
-export interface PushMessage {
+interface PushMessage {
   title: string;
   body: string;
 }
