@@ -16,3 +16,28 @@ export async function startShop(options: TestServerOptions = {}): Promise<Shop> 
 
   return { ...server, store, pay: payWith(store.sell) };
 }
+
+/** The steps of deleting an account that concern what it bought. */
+export async function forgetCustomer({ db, app }: TestServer, userId: string): Promise<void> {
+  const { tickets, subscriptions, payments } = app.features;
+
+  await db.transaction(async tx => {
+    for (const feature of [tickets, subscriptions, payments]) await feature.forget(tx, userId);
+  });
+}
+
+/** The provider takes the money, and its answer never arrives. */
+export function loseNextChargeAnswer({ store: { provider } }: Shop): void {
+  const { charge } = provider;
+
+  provider.charge = async request => {
+    provider.charge = charge;
+    await charge(request);
+    throw new Error('The connection was lost.');
+  };
+}
+
+export async function refundsDueTo({ app }: TestServer, email: string | null) {
+  const refunds = await app.features.payments.listRefundsDue();
+  return refunds.filter(refund => refund.email === email);
+}
