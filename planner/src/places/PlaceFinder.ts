@@ -23,7 +23,7 @@ import { tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
 import { TextSearch } from './TextSearch';
 
-export interface PlaceQuery extends Partial<Point> {
+interface PlaceQuery extends Partial<Point> {
   q: string;
   kind?: Place['kind'];
 }

@@ -1,7 +1,7 @@
 import type { Houses, Street } from './gazetteer';
 import { plainHouseNumber } from './text/query';
 
-export interface HouseMatches {
+interface HouseMatches {
   /** The very number, else a range such as 81-85 that holds it. */
   exact: number | null;
   /** Others that share its digits, such as 83a for 83. */

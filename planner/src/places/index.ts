@@ -1,3 +1,3 @@
 export { buildGazetteer, type Gazetteer } from './gazetteer';
 export { PlaceFinder } from './PlaceFinder';
-export { findGroup, resolvePlace, stopPlace, type ResolvedPlace } from './resolvePlace';
+export { resolvePlace } from './resolvePlace';

@@ -1,6 +1,6 @@
 import { pointId, pointSchema, type Place, type Point } from '@halto/contract';
 
-export type MapPlaceKind = 'address' | 'poi';
+type MapPlaceKind = 'address' | 'poi';
 
 export const UNNAMED_POINT = 'Point on the map';
 /** OpenStreetMap's own limit. With the position, it fits into a place id. */

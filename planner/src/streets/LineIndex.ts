@@ -4,7 +4,7 @@ import type { Lines } from './network';
 import { bearing, type Spot } from './plane';
 
 /** The place on a line that is closest to a spot. */
-export interface Approach {
+interface Approach {
   metres: number;
   /** From 0 at the line's start to 1 at its end. */
   share: number;

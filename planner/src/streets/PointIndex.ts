@@ -7,7 +7,7 @@ export interface Positions {
   lon: ArrayLike<number>;
 }
 
-export interface Neighbour {
+interface Neighbour {
   index: number;
   metres: number;
 }

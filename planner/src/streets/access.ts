@@ -2,7 +2,7 @@ import type { Tags } from '../osm';
 import type { StreetProfile } from './travel';
 
 /** What a metre costs along a way and against it: 1 at best, `SHUT` where one may not go. */
-export type Effort = readonly [along: number, against: number];
+type Effort = readonly [along: number, against: number];
 export type Access = Record<StreetProfile, Effort>;
 
 export const SHUT = Infinity;

@@ -91,6 +91,13 @@ describe('ranking', () => {
     ]);
   });
 
+  test('a whole word beats half a word', () => {
+    expect(search('burg')).toEqual([
+      'Burg Altstett (Castle, Altstett)',
+      'Burgweg (Street, Altstett)',
+    ]);
+  });
+
   test('a town narrows the search', () => {
     expect(search('Neudorf Rathaus', '0,0')).toEqual(['Rathaus (Stop, Neudorf)']);
   });

@@ -22,6 +22,8 @@ const map = mapOf(
   house('6000,10', '99', 'Neudorf'),
   '600,20 640,20 640,60 600,60 600,20 building=yes amenity=library name=Stadtbücherei name:en="Town Library" addr:street=Hauptstraße addr:housenumber=40',
   '620,30 amenity=library name=Stadtbücherei',
+  '700,700 historic=castle name="Burg Altstett"',
+  '700,600 700,650 name=Burgweg',
   '700,500 amenity=bench name=Stadtblick',
   '-600,600 amenity=place_of_worship name=Münster',
 );

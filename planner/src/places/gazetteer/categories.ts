@@ -36,7 +36,7 @@ const COMMON = words(`
 const MINOR = words(`
   restaurant cafe bar pub biergarten fast_food nightclub pharmacy doctors dentist bank post_office
   kindergarten bakery hairdresser kiosk fuel fitness_centre playground gallery viewpoint monument
-  fire_station guest_house
+  fire_station guest_house public_bath sauna ice_cream
 `);
 const TRIVIAL = words('parking artwork memorial fountain pitch');
 

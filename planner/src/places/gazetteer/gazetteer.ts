@@ -16,7 +16,7 @@ export interface Town extends Point {
 }
 
 /** Columns of the spots whose address names a town. */
-export interface TownMarks {
+interface TownMarks {
   town: Int32Array;
   lat: Float64Array;
   lon: Float64Array;

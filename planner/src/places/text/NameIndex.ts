@@ -17,7 +17,7 @@ interface Posting {
   weight: number;
 }
 
-const WEIGHT = { word: 1, inner: 0.85, context: 0.6 };
+const WEIGHT = { word: 1, fragment: 0.85, context: 0.6 };
 /** "Fr." fits "Friedrich", but also "Friedhof". It takes the rest of the name to confirm it. */
 export const VAGUE_QUALITY = 0.125;
 const QUALITY = { exact: 1, beginning: 0.72, mostOfIt: 0.15, clearStem: 0.9, typo: 0.75 };
@@ -36,7 +36,7 @@ export class NameIndex {
       this.post(term.text, {
         name,
         part: term.part,
-        weight: term.inner ? WEIGHT.inner : WEIGHT.word,
+        weight: term.fragment ? WEIGHT.fragment : WEIGHT.word,
       });
     }
     for (const term of termsOf(context))

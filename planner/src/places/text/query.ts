@@ -1,7 +1,7 @@
 import { pointSchema, type Point } from '@halto/contract';
 import { withoutStop, wordsOf } from './words';
 
-export interface AddressQuery {
+interface AddressQuery {
   /** In lower case and without spaces, as in "83a" or "12-14". */
   houseNumber: string;
   words: string[];

@@ -1,13 +1,13 @@
 import { foldUmlauts, spellOut, withoutStop, wordsOf } from './words';
 
 /** One way to type a part of a name. */
-export interface Term {
+interface Term {
   /** An abbreviation ends in a full stop. */
   text: string;
   /** Which part of the name it stands for: a run of the lowest `NAME_BITS` bits. */
   part: number;
-  /** It starts inside a written word, as "strasse" does in "Hauptstraße". */
-  inner: boolean;
+  /** It is half of a written word, as "haupt" and "strasse" are in "Hauptstraße". */
+  fragment: boolean;
 }
 
 const NAME_BITS = 24;
@@ -20,7 +20,12 @@ const COMPOUND =
 export function termsOf(name: string): Term[] {
   const pieces = wordsOf(name).flatMap(written => {
     const word = foldUmlauts(spellOut(written));
-    return (COMPOUND.exec(word)?.slice(1) ?? [word]).map((text, at) => ({ text, inner: at > 0 }));
+    const halves = COMPOUND.exec(word)?.slice(1);
+    return (halves ?? [word]).map((text, at) => ({
+      text,
+      fragment: Boolean(halves),
+      startsWord: at === 0,
+    }));
   });
 
   const starts = [0];
@@ -28,14 +33,14 @@ export function termsOf(name: string): Term[] {
   const bitsBefore = (piece: number): number =>
     2 ** Math.round((starts[piece] / starts[pieces.length]) * NAME_BITS) - 1;
 
-  return pieces.flatMap(({ text, inner }, first) => {
-    const terms = [{ text, part: bitsBefore(first + 1) - bitsBefore(first), inner }];
+  return pieces.flatMap(({ text, fragment, startsWord }, first) => {
+    const terms = [{ text, part: bitsBefore(first + 1) - bitsBefore(first), fragment }];
     const lastJoined = first === 0 ? pieces.length - 1 : Math.min(first + 1, pieces.length - 1);
 
     let joined = text;
-    for (let last = first + 1; last <= lastJoined && !inner; last++) {
+    for (let last = first + 1; last <= lastJoined && startsWord; last++) {
       joined = foldUmlauts(withoutStop(joined) + withoutStop(pieces[last].text));
-      terms.push({ text: joined, part: bitsBefore(last + 1) - bitsBefore(first), inner });
+      terms.push({ text: joined, part: bitsBefore(last + 1) - bitsBefore(first), fragment: false });
     }
     return terms;
   });
