@@ -48,7 +48,7 @@ export class JourneyPlanner {
 
     for (const direction of [BACKWARD, FORWARD] as const) {
       changeRulesFor(world, DEFAULT_ROUTING_PREFERENCES).table(direction);
-      world.router.prepare(situation.live.overlay, today, direction);
+      world.router.workspaceFor(situation.live.overlay, today, direction);
     }
   }
 }

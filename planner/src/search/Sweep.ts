@@ -1,13 +1,15 @@
 import { DAY_SECONDS, type Day, type LiveOverlay } from '../timetable/layout';
-import { dayAt, dayBegins, HOUR, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
+import { remembered } from '../timetable/lists';
+import { dayAt, dayBegins, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
 import { latestEndBeside } from './dominance';
 import { searchRange, type RangeResult } from './raptor/range';
 import type { Search } from './raptor/search';
 import type { Connection, SearchRequest } from './request';
 import type { Router } from './Router';
 
-const FIRST_RANGE = HOUR;
-const WIDEST_RANGE = 4 * HOUR;
+const RANGE = 30 * MINUTE;
+/** A range with fewer journeys was mostly wasted, and the sweep goes on by leaps instead. */
+const FEWEST_PER_RANGE = 2;
 /** A sweep gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 
@@ -19,6 +21,8 @@ export class Sweep {
   /** Unless it did, the list is the same without the cancelled runs. */
   metCancellation = false;
   private opened: { day: Day; search: Search } | null = null;
+  private reverse: Sweep | null = null;
+  private readonly latestStarts = new Map<string, number>();
   private readonly timeZone: string;
 
   constructor(
@@ -33,16 +37,18 @@ export class Sweep {
   *from(time: number): Generator<Connection> {
     let giveUpAt = time + LONGEST_GAP;
 
-    for (let from = time, width = FIRST_RANGE; from < giveUpAt;) {
+    for (let from = time, isDense = true; from < giveUpAt;) {
       const { ends } = this.dayAround(from);
-      const until = Math.min(from + width, ends);
+      const until = Math.min(from + (isDense ? RANGE : MINUTE), ends);
       const { within, after } = this.range(from, until);
       yield* within;
 
       if (within.length > 0) giveUpAt = until + LONGEST_GAP;
-      if (after.length === 0) from = ends;
-      else from = within.length > 0 ? until : Math.max(until, this.nextStart(after));
-      width = within.length > 0 ? Math.min(2 * width, WIDEST_RANGE) : width;
+      isDense &&= within.length >= FEWEST_PER_RANGE;
+      const starts = after.map(next =>
+        isDense ? next.start : this.latestStart(next.end, next.transfers),
+      );
+      from = after.length > 0 ? Math.max(until, Math.min(...starts)) : ends;
     }
   }
 
@@ -50,14 +56,17 @@ export class Sweep {
   *before(time: number): Generator<Connection> {
     let giveUpAt = time - LONGEST_GAP;
 
-    for (let until = time, width = FIRST_RANGE; until > giveUpAt;) {
-      const from = Math.max(until - width, this.dayAround(until - MINUTE).begins);
+    for (let until = time, isDense = true; until > giveUpAt;) {
+      const { begins } = this.dayAround(until - MINUTE);
+      const from = Math.max(until - (isDense ? RANGE : MINUTE), begins);
       const { within, after } = this.range(from, until);
       yield* within.toReversed();
 
       if (within.length > 0) giveUpAt = from - LONGEST_GAP;
-      until = within.length > 0 ? from : Math.min(from, this.previousStart(after, from) + MINUTE);
-      width = within.length > 0 ? Math.min(2 * width, WIDEST_RANGE) : width;
+      isDense &&= within.length >= FEWEST_PER_RANGE;
+      until = isDense
+        ? from
+        : Math.min(from, this.previousStart([...within, ...after], from) + MINUTE);
     }
   }
 
@@ -67,45 +76,38 @@ export class Sweep {
   }
 
   /** One range, which starts within one day. */
-  range(from: number, until: number): RangeResult {
+  range(from: number, until: number, maxTransfers = this.request.maxTransfers): RangeResult {
     const day = dayAt(this.timeZone, from, this.request.direction);
     if (this.opened?.day !== day) {
-      this.opened = { day, search: this.router.open(this.request, this.overlay, day) };
+      const workspace = this.router.workspaceFor(this.overlay, day, this.request.direction);
+      this.opened = { day, search: workspace.open(this.request) };
     }
 
-    const result = searchRange(this.opened.search, from, until);
+    const result = searchRange(this.opened.search, from, until, maxTransfers + 1);
     this.metCancellation ||= [...result.within, ...result.after].some(found => found.cancelled);
     return result;
   }
 
-  /** Hours without a journey are slow to search, so a search the other way finds their end. */
-  private nextStart(after: readonly Connection[]): number {
-    return Math.min(...after.map(({ end, transfers }) => this.latestStart(end, transfers)));
-  }
-
-  private previousStart(after: readonly Connection[], before: number): number {
+  /** The last start before a time of a journey that none of the later ones beats. */
+  private previousStart(later: readonly Connection[], before: number): number {
     const transfersByEnd = new Map<number, number>();
     for (let transfers = 0; transfers <= this.request.maxTransfers; transfers++) {
-      const ends = after.map(rival => latestEndBeside(rival, transfers));
+      const ends = later.map(rival => latestEndBeside(rival, transfers));
       transfersByEnd.set(Math.min(before + LONGEST_JOURNEY, ...ends), transfers);
     }
-    return Math.max(
-      ...[...transfersByEnd].map(([end, transfers]) => this.latestStart(end, transfers)),
-    );
+    return Math.max(...[...transfersByEnd].map(limits => this.latestStart(...limits)));
   }
 
-  /** No journey that keeps to this end and these transfers starts later. */
+  /** No journey that keeps to this end and these transfers starts later, as a reverse search shows. */
   private latestStart(end: number, maxTransfers: number): number {
-    const direction = opposite(this.request.direction);
-    const reverse = new Sweep(
-      this.router,
-      { ...this.request, direction, maxTransfers },
-      this.overlay,
-    );
-    const found = reverse.soonest(-end);
+    return remembered(this.latestStarts, `${end} ${maxTransfers}`, () => {
+      const request = { ...this.request, direction: opposite(this.request.direction) };
+      const reverse = (this.reverse ??= new Sweep(this.router, request, this.overlay));
+      const found = reverse.range(-end, -end, maxTransfers).after.at(-1);
 
-    this.metCancellation ||= reverse.metCancellation;
-    return -(found?.end ?? reverse.dayAround(-end).ends + LONGEST_JOURNEY);
+      this.metCancellation ||= reverse.metCancellation;
+      return -(found?.end ?? reverse.dayAround(-end).ends + LONGEST_JOURNEY);
+    });
   }
 
   private dayAround(time: number): { begins: number; ends: number } {

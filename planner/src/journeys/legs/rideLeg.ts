@@ -63,7 +63,10 @@ export function rideLeg(world: World, ride: Ride, staysOn: boolean): UnnumberedL
 }
 
 function intermediateStop({ stops }: Timetable, call: Call): IntermediateStop {
-  return { ...stopPlace(stops[call.stop]), ...timesBetween(call, call), skipped: call.skipped };
+  // A page has hundreds of these, and spreading them takes several times as long.
+  return Object.assign(timesBetween(call, call), stopPlace(stops[call.stop]), {
+    skipped: call.skipped,
+  });
 }
 
 function timesBetween(

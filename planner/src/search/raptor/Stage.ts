@@ -39,6 +39,8 @@ export class Stage {
   // What one phase of a round hands to the next, which empties it again.
   readonly waitingStops = new IntList();
   readonly waitingAfter: Column<StepIndex>;
+  /** What leaves a stop from this time on has been ridden before. */
+  readonly formerReadyTimes: Int32Array;
   /** Pairs of the step that got on and the last call to ride to. */
   readonly rides = new IntList();
   readonly reachedStops = new IntList();
@@ -60,6 +62,7 @@ export class Stage {
     this.continuedInRound = new Uint8Array(slots.run.length);
 
     this.waitingAfter = new Int32Array(stopCount).fill(NONE);
+    this.formerReadyTimes = new Int32Array(stopCount);
     this.reachedAfter = new Int32Array(stopCount).fill(NONE);
     this.reachedAtCall = new Int32Array(stopCount);
   }

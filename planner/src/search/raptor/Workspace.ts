@@ -2,7 +2,7 @@ import type { StopLink } from '../ChangeRules';
 import { FORWARD, NEVER, opposite } from '../clock';
 import { orient, type SearchRequest } from '../request';
 import type { Schedule } from '../schedule/schedule';
-import { spreadLowerBounds } from './lowerBounds';
+import { LowerBounds } from './LowerBounds';
 import type { Entrance, Search } from './search';
 import { Stage } from './Stage';
 import { Trail } from './Trail';
@@ -10,11 +10,12 @@ import { Trail } from './Trail';
 /** A schedule with the memory to search it, which one search after another uses. */
 export class Workspace {
   private readonly trail = new Trail();
+  private readonly lowerBounds = new LowerBounds();
   private readonly markedCalls: Int32Array;
   private readonly lastStage: Stage;
   private stageBeforeVia: Stage | null = null;
 
-  constructor(private readonly schedule: Schedule) {
+  constructor(readonly schedule: Schedule) {
     this.markedCalls = new Int32Array(Math.ceil(schedule.calls.stop.length / 32));
     this.lastStage = new Stage(schedule);
   }
@@ -81,7 +82,7 @@ export class Workspace {
 
   private spreadBounds(stage: Stage, { changes, direction }: SearchRequest): void {
     const changesInto = changes.table(opposite(direction)).quickest;
-    spreadLowerBounds(stage.leastSecondsLeft, this.schedule.hopsInto, changesInto);
+    this.lowerBounds.spread(stage.leastSecondsLeft, this.schedule.hopsInto, changesInto);
   }
 }
 

@@ -1,6 +1,12 @@
 import { NONE } from '../../timetable/layout';
 import { Barrier } from '../barriers';
-import { departureAt, firstSlotFrom, type CallIndex, type SlotIndex } from '../schedule/schedule';
+import {
+  departureAt,
+  firstSlotFrom,
+  periodsBetween,
+  type CallIndex,
+  type SlotIndex,
+} from '../schedule/schedule';
 import type { Search } from './search';
 import type { Stage } from './Stage';
 import { StepKind, type StepIndex } from './Trail';
@@ -37,14 +43,18 @@ export function firstCatchable(
   return boardsAgain ? slot + 1 : slot;
 }
 
-function markCalls({ schedule, markedCalls }: Search, { waitingStops }: Stage): void {
-  const { first, rows: calls } = schedule.entries;
+function markCalls({ schedule, markedCalls, latestEnds, round }: Search, stage: Stage): void {
+  const { first, call: calls, periods } = schedule.entries;
+  const { waitingStops, formerReadyTimes, leastSecondsLeft } = stage;
+  const readyRow = stage.stopRow - schedule.stopCount;
 
   for (let at = 0; at < waitingStops.length; at++) {
     const stop = waitingStops.items[at];
+    const lastUseful = Math.min(formerReadyTimes[stop], latestEnds[round] - leastSecondsLeft[stop]);
+    const useful = periodsBetween(stage.readyTimes.values[readyRow + stop], lastUseful);
+
     for (let entry = first[stop], end = first[stop + 1]; entry < end; entry++) {
-      const call = calls[entry];
-      markedCalls[call >> 5] |= 1 << (call & 31);
+      if (periods[entry] & useful) markedCalls[calls[entry] >> 5] |= 1 << (calls[entry] & 31);
     }
   }
 }

@@ -1,6 +1,6 @@
 import { LONGEST_JOURNEY, MINUTE, NEVER } from '../clock';
 import type { Connection } from '../request';
-import { departureAt, firstSlotFrom } from '../schedule/schedule';
+import { departureAt, firstSlotFrom, periodsBetween } from '../schedule/schedule';
 import { runRounds } from './rounds';
 import type { Entrance, Search } from './search';
 
@@ -15,11 +15,17 @@ export interface RangeResult {
  * Range RAPTOR over the whole minutes from `from` up to `until`, on the search's clock. It goes
  * from the last start to the first and keeps its labels, so each start costs only what it improves.
  */
-export function searchRange(search: Search, from: number, until: number): RangeResult {
-  const { schedule, stages, latestEnds, maxRides } = search;
+export function searchRange(
+  search: Search,
+  from: number,
+  until: number,
+  maxRides: number,
+): RangeResult {
+  const { schedule, stages, latestEnds } = search;
   const first = (from - schedule.zero) | 0;
   const end = (until - schedule.zero) | 0;
 
+  search.maxRides = maxRides;
   for (const stage of stages) stage.clearLabels(maxRides);
   latestEnds.fill(NEVER - 1);
   const after = runRounds(search, end, search.entrances);
@@ -50,9 +56,11 @@ function entrancesByMinute(
 
   for (const entrance of entrances) {
     const { stop, seconds } = entrance;
+    const periods = periodsBetween(first + seconds, end + seconds);
+
     for (let entry = entries.first[stop]; entry < entries.first[stop + 1]; entry++) {
-      const call = entries.rows[entry];
-      if (calls.entryBarriers[call] & avoid) continue;
+      const call = entries.call[entry];
+      if (!(entries.periods[entry] & periods) || calls.entryBarriers[call] & avoid) continue;
 
       const endSlot = lanes.firstSlot[laneOfCall[call] + 1];
       for (let slot = firstSlotFrom(schedule, call, first + seconds); slot < endSlot; slot++) {

@@ -38,6 +38,8 @@ function ride(
   const { calls, timings } = schedule;
   const { next, arrivals, riddenSlots, leastSecondsLeft, stopRow, callRow } = stage;
   const latestEnd = search.latestEnds[search.round];
+  if (next !== null && stage.isVia[calls.stop[from]])
+    return ride(search, next, step, from, lastCallOf(schedule, from));
 
   const slot = trail.slot(step);
   const start = schedule.slots.start[slot];

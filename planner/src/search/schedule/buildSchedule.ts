@@ -1,29 +1,38 @@
-import type { Day } from '../../timetable/layout';
+import { serviceDayStart, type Day } from '../../timetable/layout';
 import { Barrier } from '../barriers';
 import { dayBegins, FORWARD, LONGEST_JOURNEY, NEVER, type Direction } from '../clock';
 import { EdgeCollector, listRows, type Edges } from '../lists';
 import { draftLanes, type Sources } from './draftLanes';
 import { mirrorLanes, packLanes } from './packLanes';
-import type { Lanes, Schedule, Seats } from './schedule';
+import { departureAt, periodsBetween, type Lanes, type Schedule, type Seats } from './schedule';
 import { findSeats, listOfEachRow } from './seats';
+
+/** In epoch seconds. */
+export interface Interval {
+  from: number;
+  until: number;
+}
+
+/** The day, and the longest journey after it or, backwards, before it. */
+export function coverageOf(timeZone: string, day: Day, direction: Direction): Interval {
+  const [from, until] = [serviceDayStart(timeZone, day), serviceDayStart(timeZone, day + 1)];
+  return direction === FORWARD
+    ? { from, until: until + LONGEST_JOURNEY }
+    : { from: from - LONGEST_JOURNEY, until };
+}
 
 export function buildSchedule(sources: Sources, day: Day, direction: Direction): Schedule {
   const { timetable } = sources;
   const stopCount = timetable.stops.length;
   const zero = dayBegins(timetable.timeZone, day, direction);
-  const horizon = dayBegins(timetable.timeZone, day + direction, direction) + LONGEST_JOURNEY;
+  const { from, until } = coverageOf(timetable.timeZone, day, direction);
 
-  const packed =
-    direction === FORWARD
-      ? packLanes(sources, draftLanes(sources, zero, horizon), zero)
-      : mirrorLanes(packLanes(sources, draftLanes(sources, -horizon, -zero), -zero));
+  const forwards = packLanes(sources, draftLanes(sources, from, until));
+  const packed = direction === FORWARD ? forwards : mirrorLanes(forwards, until - from);
   const { lanes, calls, slots, timings } = packed;
   const seats = findSeats(timetable, packed, direction);
 
-  // Calls where nobody gets on go into one more list, which is never read.
-  const entryStops = calls.stop.map((stop, call) =>
-    calls.entryBarriers[call] & Barrier.forbidden ? stopCount : stop,
-  );
+  const laneOfCall = listOfEachRow(lanes.firstCall);
 
   return {
     lanes,
@@ -33,11 +42,37 @@ export function buildSchedule(sources: Sources, day: Day, direction: Direction):
     direction,
     zero,
     stopCount,
-    laneOfCall: listOfEachRow(lanes.firstCall),
-    entries: listRows(entryStops, stopCount + 1),
+    laneOfCall,
+    entries: listEntries(packed, laneOfCall, stopCount),
     hopsInto: findHops(packed, seats, stopCount),
     seats,
   };
+}
+
+function listEntries(
+  packed: Lanes,
+  laneOfCall: Int32Array,
+  stopCount: number,
+): Schedule['entries'] {
+  const { lanes, calls } = packed;
+  // Calls where nobody gets on go into one more list, which is never read.
+  const stops = calls.stop.map((stop, call) =>
+    calls.entryBarriers[call] & Barrier.forbidden ? stopCount : stop,
+  );
+  const { first, rows } = listRows(stops, stopCount + 1);
+
+  const periodsOfLane = lanes.line.map((_, lane) => {
+    const [firstCall, lastCall] = [lanes.firstCall[lane], lanes.firstCall[lane + 1] - 1];
+    let periods = 0;
+    for (let slot = lanes.firstSlot[lane]; slot < lanes.firstSlot[lane + 1]; slot++) {
+      periods |= periodsBetween(
+        departureAt(packed, slot, firstCall),
+        departureAt(packed, slot, lastCall - 1),
+      );
+    }
+    return periods;
+  });
+  return { first, call: rows, periods: rows.map(call => periodsOfLane[laneOfCall[call]]) };
 }
 
 function findHops(packed: Lanes, seats: Seats, stopCount: number): Edges {

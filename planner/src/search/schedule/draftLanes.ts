@@ -1,4 +1,5 @@
 import {
+  callCountOf,
   CallState,
   findUpdate,
   NONE,
@@ -7,8 +8,8 @@ import {
   serviceDaysBetween,
   serviceDayStart,
   type DatedRun,
+  type Day,
   type LiveOverlay,
-  type PatternIndex,
   type Timetable,
   type UpdateIndex,
 } from '../../timetable/layout';
@@ -26,7 +27,7 @@ export interface Sources {
   rules: RuleBook;
 }
 
-/** A run with its expected times: `start`, in epoch seconds, plus `timings` from `row` on. */
+/** A run with its expected times: `start`, counted from the lanes' first second, plus `timings` from `row` on. */
 export interface TimedRun extends DatedRun {
   update: UpdateIndex;
   start: number;
@@ -43,47 +44,43 @@ export interface DraftLane {
 export function draftLanes(sources: Sources, from: number, until: number): DraftLane[] {
   const { timetable } = sources;
   const days = serviceDaysBetween(timetable, from - LONGEST_DELAY, until);
-  const lanes: DraftLane[] = [];
+  const runsByPattern = groupBy(
+    days.flatMap(day => runsUnderWay(sources, day, from, until)),
+    ({ run }) => timetable.runs.pattern[run],
+  );
 
-  for (let pattern = 0; pattern < timetable.patterns.line.length; pattern++) {
-    const { firstCall } = timetable.patterns;
-    const callCount = firstCall[pattern + 1] - firstCall[pattern];
-    const runs: TimedRun[] = [];
-    for (const day of days) addRunsOfDay(sources, pattern, day, runs);
-
-    const underWay = runs
-      .filter(run => timeOf(run, 1) <= until && timeOf(run, 2 * callCount - 2) >= from)
-      .sort((a, b) => timeOf(a, 1) - timeOf(b, 1));
-    for (const alike of groupBy(underWay, run => variantOf(sources, run)).values()) {
-      lanes.push(...withoutOvertaking(alike, callCount));
-    }
-  }
-  return lanes;
+  return [...runsByPattern.values()].flatMap(runs => {
+    runs.sort((a, b) => timeOf(a, 1) - timeOf(b, 1));
+    const variants = groupBy(runs, run => variantOf(sources, run));
+    const callCount = callCountOf(timetable, runs[0].run);
+    return [...variants.values()].flatMap(alike => withoutOvertaking(alike, callCount));
+  });
 }
 
-function addRunsOfDay(
+function runsUnderWay(
   { timetable, overlay }: Sources,
-  pattern: PatternIndex,
-  day: number,
-  found: TimedRun[],
-): void {
-  const { patterns, runs, calendar } = timetable;
-  const dayStart = serviceDayStart(timetable.timeZone, day);
+  day: Day,
+  from: number,
+  until: number,
+): TimedRun[] {
+  const { runs, calendar } = timetable;
+  const dayStart = (serviceDayStart(timetable.timeZone, day) - from) | 0;
+  const found: TimedRun[] = [];
 
-  for (let run = patterns.firstRun[pattern]; run < patterns.firstRun[pattern + 1]; run++) {
+  for (let run = 0; run < runs.start.length; run++) {
     if (!runsOnDay(calendar, runs.service[run], day)) continue;
     const update = findUpdate(overlay, run, day);
     if (update !== NONE && overlay.status[update] === RunStatus.deleted) continue;
 
-    found.push({
-      run,
-      day,
-      update,
-      start: dayStart + runs.start[run],
-      timings: update === NONE ? runs.timings : overlay.timings,
-      row: update === NONE ? runs.timingRow[run] : 2 * overlay.firstCall[update],
-    });
+    const start = dayStart + runs.start[run];
+    const timings = update === NONE ? runs.timings : overlay.timings;
+    const row = update === NONE ? runs.timingRow[run] : 2 * overlay.firstCall[update];
+    const lastArrival = start + timings[row + 2 * callCountOf(timetable, run) - 2];
+    if (lastArrival < 0 || start + timings[row + 1] > until - from) continue;
+
+    found.push({ run, day, update, start, timings, row });
   }
+  return found;
 }
 
 /** Equal for the runs of a pattern that differ in nothing but their times. */

@@ -4,8 +4,8 @@ import { Barrier, gatesAt, vehicleBarriers } from '../barriers';
 import type { DraftLane, Sources } from './draftLanes';
 import type { Lanes } from './schedule';
 
-/** Packs lanes into flat arrays, with times counted from `zero` in epoch seconds. */
-export function packLanes(sources: Sources, drafts: readonly DraftLane[], zero: number): Lanes {
+/** Packs lanes into flat arrays. */
+export function packLanes(sources: Sources, drafts: readonly DraftLane[]): Lanes {
   const { timetable, overlay, rules } = sources;
   const { runs, patterns } = timetable;
   const samples = drafts.map(lane => lane.runs[0]);
@@ -21,7 +21,7 @@ export function packLanes(sources: Sources, drafts: readonly DraftLane[], zero: 
       vehicleBarriers(timetable, overlay, run, update),
     ),
   };
-  return { lanes, calls: packCalls(sources, drafts, lanes), ...packSlots(drafts, lanes, zero) };
+  return { lanes, calls: packCalls(sources, drafts, lanes), ...packSlots(drafts, lanes) };
 }
 
 function packCalls(
@@ -57,7 +57,6 @@ function packCalls(
 function packSlots(
   drafts: readonly DraftLane[],
   lanes: Lanes['lanes'],
-  zero: number,
 ): Pick<Lanes, 'slots' | 'timings'> {
   const count = lanes.firstSlot[drafts.length];
   const slots = {
@@ -82,7 +81,7 @@ function packSlots(
 
       slots.run[slot] = run;
       slots.day[slot] = day;
-      slots.start[slot] = start - zero;
+      slots.start[slot] = start;
       slots.row[slot++] = copy.row - 2 * lanes.firstCall[lane];
     }
   }
@@ -92,8 +91,8 @@ function packSlots(
   return { slots, timings };
 }
 
-/** The same runs with time running backwards: every list is reversed, and every time negated. */
-export function mirrorLanes({ lanes, calls, slots, timings }: Lanes): Lanes {
+/** The same runs with time running backwards: every list is reversed, and times count from the end. */
+export function mirrorLanes({ lanes, calls, slots, timings }: Lanes, lastSecond: number): Lanes {
   const callCount = calls.stop.length;
   const slotCount = slots.run.length;
 
@@ -113,7 +112,7 @@ export function mirrorLanes({ lanes, calls, slots, timings }: Lanes): Lanes {
     slots: {
       run: slots.run.toReversed(),
       day: slots.day.toReversed(),
-      start: slots.start.map(start => -start).reverse(),
+      start: slots.start.map(start => lastSecond - start).reverse(),
       row: slots.row.map(row => timings.length - 2 * callCount - row).reverse(),
     },
     timings: timings.map(time => -time).reverse(),

@@ -8,8 +8,8 @@ import type {
   TransferSide,
   TripIndex,
 } from '../../timetable/layout';
-import type { Direction } from '../clock';
-import type { Edges, RowLists } from '../lists';
+import { MINUTE, type Direction } from '../clock';
+import type { Edges } from '../lists';
 
 export type LaneIndex = Index<'lane'>;
 /** A stop along a lane. */
@@ -66,11 +66,20 @@ export interface Schedule extends Lanes {
   zero: number;
   stopCount: number;
   laneOfCall: Column<LaneIndex>;
-  /** By stop, the calls at which some rider may get on. */
-  entries: RowLists;
+  /** By stop, the calls at which some rider may get on, and the periods in which their lane runs. */
+  entries: { first: Int32Array; call: Column<CallIndex>; periods: Int32Array };
   /** By stop, the quickest ride from each stop before it. */
   hopsInto: Edges;
   seats: Seats;
+}
+
+/** A schedule's two days are 32 periods, so that a set of them is the bits of one integer. */
+const PERIOD = 90 * MINUTE;
+
+export function periodsBetween(from: number, until: number): number {
+  const first = Math.min(31, Math.max(0, (from / PERIOD) | 0));
+  const last = Math.min(31, Math.max(0, (until / PERIOD) | 0));
+  return (-1 << first) & (-1 >>> (31 - last));
 }
 
 export function arrivalAt({ slots, timings }: Lanes, slot: SlotIndex, call: CallIndex): number {

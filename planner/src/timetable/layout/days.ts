@@ -5,7 +5,7 @@ import type { Calendar, Timetable } from './timetable';
 export const DAY_SECONDS = 86_400;
 
 const MOST_REMEMBERED_DAYS = 4096;
-const dayStarts = new Map<string, number>();
+const dayStarts = new Map<Day, { timeZone: string; start: number }>();
 
 /** Takes `2027-01-07`. */
 export function dayOfDate(date: string): Day {
@@ -23,15 +23,13 @@ export function localDay(timeZone: string, time: number): Day {
 
 /** In epoch seconds: local noon less 12 h, which is not midnight on the days the clocks change. */
 export function serviceDayStart(timeZone: string, day: Day): number {
-  const key = `${day} ${timeZone}`;
-  let start = dayStarts.get(key);
+  const known = dayStarts.get(day);
+  if (known?.timeZone === timeZone) return known.start;
 
-  if (start === undefined) {
-    if (dayStarts.size >= MOST_REMEMBERED_DAYS) dayStarts.clear();
-    const noon = fromZonedTime(`${dateOfDay(day)}T12:00:00`, timeZone);
-    start = noon.getTime() / 1000 - DAY_SECONDS / 2;
-    dayStarts.set(key, start);
-  }
+  const noon = fromZonedTime(`${dateOfDay(day)}T12:00:00`, timeZone);
+  const start = noon.getTime() / 1000 - DAY_SECONDS / 2;
+  if (dayStarts.size >= MOST_REMEMBERED_DAYS) dayStarts.clear();
+  dayStarts.set(day, { timeZone, start });
   return start;
 }
 

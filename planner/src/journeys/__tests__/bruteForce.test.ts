@@ -1,0 +1,96 @@
+import { isRide, shownTime, type Journey } from '@halto/contract';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { regionOf, timeAt } from '../../__tests__/support';
+import { parsePlaceId } from '../../places/placeIds';
+import { instantOf } from '../../timetable/layout';
+import { everyJourney, journeysToShow } from './support/bruteForce';
+import { feedLinesOf, liveEntitiesOf, randomTown } from './support/randomTown';
+import { spot, townOf } from './support/town';
+
+const TOWNS = Number(process.env.TOWNS ?? 60);
+const MIDNIGHT = timeAt('00:00');
+
+const randomWishes = fc.noBias(
+  fc.record({
+    from: fc.constantFrom('A1', spot(-100)),
+    to: fc.constantFrom('D1', spot(60_500)),
+    via: fc.oneof(
+      fc.constant(undefined),
+      fc.constantFrom('B2', 'C1', spot(300, 100), spot(20_200, 50), spot(60_100, 100)),
+    ),
+    startsAt: fc.nat(),
+    maxTransfers: fc.constantFrom(0, 1, 2, 2, 2, 3, 3),
+    modes: fc.constantFrom(['bus', 'rail', 'taxibus'], ['bus', 'rail', 'taxibus'], ['bus']),
+    stepFree: fc.boolean(),
+    walkSpeed: fc.constantFrom('slow', 'normal', 'fast'),
+  }),
+);
+
+const keyOf = ({ start, end, transfers, cancelled }) =>
+  `${start / 60} to ${end / 60}, ${transfers} transfers${cancelled ? ', cancelled' : ''}`;
+const wayOf = journey => `${keyOf(journey)}: ${journey.rides.join(', ')}`;
+const boardsTwice = ({ rides }) =>
+  new Set(rides.map(ride => ride.split(' ')[0])).size < rides.length;
+
+function outline({ departAt, arriveAt, transfers, cancelled, legs }: Journey) {
+  return {
+    start: shownTime(departAt, 'departure').getTime() / 1000 - MIDNIGHT,
+    end: shownTime(arriveAt, 'arrival').getTime() / 1000 - MIDNIGHT,
+    transfers,
+    cancelled,
+    rides: legs
+      .filter(isRide)
+      .map(leg => `${leg.tripId!.split(':')[1]} ${leg.from.name} ${leg.to.name}`),
+  };
+}
+
+test.each([
+  { arriveBy: false, isLive: false },
+  { arriveBy: true, isLive: false },
+  { arriveBy: false, isLive: true },
+  { arriveBy: true, isLive: true },
+])('all pages, joined, are what brute force finds best: %o', ({ arriveBy, isLive }) => {
+  let journeysCompared = 0;
+
+  const property = fc.property(
+    randomTown,
+    randomWishes,
+    (draft, { from, to, startsAt, ...wishes }) => {
+      // In a village with no service, the planner would look further for a stop.
+      fc.pre(
+        ['A', 'B', 'D'].every(village =>
+          draft.runs.some(run => run.calls.some(call => call.stop[0] === village)),
+        ),
+      );
+
+      const region = regionOf(...feedLinesOf(draft));
+      const points = Object.fromEntries([
+        ...[from, to, wishes.via ?? ''].map(id => [id, parsePlaceId(id)]),
+        ...region.timetable.stops.map(stop => [stop.name, stop]),
+      ]);
+      const possible = everyJourney(draft, points, {
+        ...wishes,
+        from,
+        to,
+        isLive,
+        bookableFrom: 23.5 * 3600,
+      });
+      const best = journeysToShow(possible, arriveBy);
+      fc.pre(!best.some(boardsTwice));
+
+      const town = townOf(region).withLive(...(isLive ? liveEntitiesOf(draft) : []));
+      const { start, end } = best[startsAt % best.length] ?? { start: 0, end: 36 * 3600 };
+      const at = instantOf(MIDNIGHT + (arriveBy ? end : start));
+      const pages = town.allPages(from, to, '00:00', { ...wishes, at, arriveBy, now: '23:00' });
+      const offered = pages.flatMap(page => page.journeys).map(outline);
+
+      expect(offered.map(keyOf).sort()).toEqual([...new Set(best.map(keyOf))].sort());
+      expect(best.map(wayOf)).toEqual(expect.arrayContaining(offered.map(wayOf)));
+      journeysCompared += offered.length;
+    },
+  );
+
+  fc.assert(property, { numRuns: TOWNS });
+  expect(journeysCompared).toBeGreaterThan(TOWNS);
+});
