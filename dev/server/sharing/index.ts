@@ -1,11 +1,26 @@
 import type { Clock } from '@halto/server';
-import { Hono } from 'hono';
+import { startOperator } from '../../../test/operator';
 import type { StandIn } from '../standIn';
+import { startBikeOperator } from './bikes';
+import { operatorControls } from './controls';
+import { TEST_CUSTOMER } from './customer';
+import { DEMO_FLEET } from './fleet';
 
+/** The demo region's two operators: cars that can be booked, and bikes that are only listed. */
 export async function startSharingOperators(parts: {
   clock: Clock;
   publicUrl: string;
 }): Promise<StandIn> {
-  void parts;
-  return { controls: new Hono(), reset() {} };
+  const cars = await startOperator({ ...parts, fleet: DEMO_FLEET, customers: [TEST_CUSTOMER] });
+  const bikes = await startBikeOperator(parts.clock);
+
+  return {
+    controls: operatorControls(cars),
+    settings: cars.settings,
+    feeds: { gbfs: [cars.feed, bikes.feed] },
+    reset: cars.reset,
+    async close() {
+      await Promise.all([cars.close(), bikes.close()]);
+    },
+  };
 }

@@ -1,0 +1,70 @@
+import { HTTPException } from 'hono/http-exception';
+import { HOLD_MS, type LedgerBooking, type Span } from '../Ledger';
+import type { OperatorState } from '../state';
+import { cancellationBill, tripBill } from './tariff';
+
+/** TOMP gives 404, 409 and 410 no body. */
+export function refusal(
+  status: 400 | 401 | 403 | 404 | 409 | 410 | 428 | 503,
+  title?: string,
+): HTTPException {
+  const res = title ? Response.json({ title, status }, { status }) : new Response(null, { status });
+  return new HTTPException(status, { res });
+}
+
+function requireState(booking: LedgerBooking, ...states: LedgerBooking['state'][]): void {
+  if (!states.includes(booking.state)) throw refusal(403, `The booking is ${booking.state}`);
+}
+
+export function hold({ ledger, switches }: OperatorState, offer: LedgerBooking): void {
+  if (switches.blocksCustomer) throw refusal(428, 'The customer is blocked');
+  if (offer.state !== 'NEW') throw refusal(409);
+
+  if (switches.takesCar) ledger.add({ ...offer, customerId: null, state: 'CONFIRMED' });
+  if (!ledger.isFree(offer.car, offer)) throw refusal(409);
+
+  offer.state = switches.confirms === 'atOnce' ? 'CONFIRMED' : 'PENDING';
+  offer.expiresAt = ledger.now() + (switches.expiresHolds ? 0 : HOLD_MS);
+}
+
+export function commit({ switches }: OperatorState, booking: LedgerBooking): void {
+  requireState(booking, 'PENDING');
+  booking.state = switches.confirms === 'later' ? 'CONDITIONAL_CONFIRMED' : 'CONFIRMED';
+}
+
+export function cancel({ ledger }: OperatorState, booking: LedgerBooking): void {
+  requireState(booking, 'PENDING', 'CONDITIONAL_CONFIRMED', 'CONFIRMED');
+
+  if (booking.state === 'CONFIRMED') booking.bill = cancellationBill(booking, ledger.now());
+  booking.state = booking.state === 'PENDING' ? 'RELEASED' : 'CANCELLED';
+}
+
+function move({ ledger }: OperatorState, booking: LedgerBooking, span: Span): void {
+  if (!ledger.isFree(booking.car, span, booking)) throw refusal(400, 'The car is booked then');
+  Object.assign(booking, span);
+}
+
+export function change(state: OperatorState, booking: LedgerBooking, span: Span): void {
+  requireState(booking, 'CONFIRMED');
+  move(state, booking, span);
+}
+
+export function extend(state: OperatorState, booking: LedgerBooking, until: number): void {
+  requireState(booking, 'CONFIRMED', 'STARTED');
+  if (until <= booking.until) throw refusal(400, 'That is no extension');
+  move(state, booking, { from: booking.from, until });
+}
+
+export function workDoors(
+  { ledger, switches }: OperatorState,
+  booking: LedgerBooking,
+  event: 'SET_IN_USE' | 'PAUSE' | 'FINISH',
+): void {
+  const mayStart = event === 'SET_IN_USE' && ledger.now() >= booking.from;
+  requireState(booking, 'STARTED', mayStart ? 'CONFIRMED' : 'STARTED');
+  if (switches.jamsLock) throw refusal(503);
+
+  booking.state = event === 'FINISH' ? 'FINISHED' : 'STARTED';
+  booking.locked = event !== 'SET_IN_USE';
+  if (event === 'FINISH') booking.bill = tripBill(booking);
+}
