@@ -22,7 +22,7 @@ await runCommand(async () => {
     secretOf: name => process.env[name] || 'https://example.org',
     onProgress(step) {
       imported = true;
-      console.error(`${step} …`);
+      console.error(step);
     },
   });
 

@@ -13,7 +13,8 @@ export class Columns<Arrays extends Record<keyof Arrays, Column>> {
   /** Returns the new row's number. Read `arrays` afterwards, since growing replaces them. */
   addRow(): number {
     if (this.length === this.capacity) {
-      this.capacity *= 2;
+      // Long strides leave less garbage, and rows that are never written take no memory.
+      this.capacity *= 4;
       const larger = this.allocate(this.capacity);
       for (const name in larger) larger[name].set(this.arrays[name]);
       this.arrays = larger;

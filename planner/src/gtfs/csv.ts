@@ -74,7 +74,7 @@ export class CsvReader {
       if (line.trim() === '') continue;
 
       this.delimiter = DELIMITERS.find(delimiter => line.includes(delimiter)) ?? ',';
-      const [cells = []] = this.parse(this.unpadQuotes(line)).data;
+      const { cells } = this.parseRow(this.unpadQuotes(line));
       if (this.listener.header(cells)) {
         this.width = cells.length;
         return text.slice(start);
@@ -89,36 +89,32 @@ export class CsvReader {
 
     for (let first = 0; first < lines.length;) {
       const candidates = lines.slice(first, first + MOST_LINES_PER_ROW);
-      const row = this.firstRow(candidates);
-      if (!row && !atEnd && candidates.length < MOST_LINES_PER_ROW)
-        return `${candidates.join('\n')}\n`;
+      if (!atEnd && candidates.length < MOST_LINES_PER_ROW) return `${candidates.join('\n')}\n`;
 
-      if (row) this.listener.row(row.cells, this.line);
+      const cells = this.firstRow(candidates);
+      if (cells) this.listener.row(cells, this.line);
       else this.listener.unclosedQuote(this.line);
 
-      this.line += row?.lineCount ?? 1;
-      first += row?.lineCount ?? 1;
+      const lineCount = cells?.join('').split('\n').length ?? 1;
+      this.line += lineCount;
+      first += lineCount;
     }
     return '';
   }
 
-  /** A quoted value may span lines, if that gives a flawless row. Otherwise its quote is a stray. */
-  private firstRow(lines: string[]): { cells: string[]; lineCount: number } | null {
-    const alone = this.parse(lines[0]);
-    if (!isUnclosed(alone)) return { cells: alone.data[0] ?? [], lineCount: 1 };
+  /** The row that starts on the first line, or null if its quotes make no sense. */
+  private firstRow(lines: string[]): string[] | null {
+    const alone = this.parseRow(lines[0]);
+    if (alone.faults.length === 0) return alone.cells;
 
-    const last = lines.findIndex(
-      (line, index) =>
-        index > 0 &&
-        line.replaceAll('""', '').includes('"') &&
-        !isUnclosed(this.parse(lines.slice(0, index + 1).join('\n'))),
-    );
-    if (last < 0) return null;
-
-    const { data, errors } = this.parse(lines.slice(0, last + 1).join('\n'));
-    return errors.length === 0 && data[0].length === this.width
-      ? { cells: data[0], lineCount: last + 1 }
-      : null;
+    // A value may span lines, or hold quotes that were not doubled, if the row's width bears it out.
+    const joined = this.parseRow(lines.join('\n'));
+    const readings = [
+      joined.faults.length === 0 ? joined.cells : [],
+      alone.faults.includes('MissingQuotes') ? [] : alone.cells,
+      lines[0].split('"').length % 2 === 1 ? lines[0].split(this.delimiter) : [],
+    ];
+    return readings.find(cells => cells.length === this.width) ?? null;
   }
 
   /** To papaparse, a quote after a space is part of the value. */
@@ -127,15 +123,12 @@ export class CsvReader {
     return text.replace(new RegExp(`(^|[${this.delimiter}]) *((?:"[^"\\n]*")+)`, 'gm'), '$1$2');
   }
 
-  private parse(text: string): Papa.ParseResult<string[]> {
-    return Papa.parse<string[]>(text, this.dialect());
+  private parseRow(text: string): { cells: string[]; faults: string[] } {
+    const { data, errors } = Papa.parse<string[]>(`${text}\n`, { ...this.dialect(), preview: 1 });
+    return { cells: data[0] ?? [], faults: errors.map(error => error.code) };
   }
 
   private dialect(): Papa.ParseConfig<string[]> {
     return { delimiter: this.delimiter, newline: '\n', fastMode: false };
   }
-}
-
-function isUnclosed({ errors }: Papa.ParseResult<string[]>): boolean {
-  return errors.at(-1)?.code === 'MissingQuotes';
 }

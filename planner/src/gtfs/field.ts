@@ -7,7 +7,10 @@ export const LAST_SEQUENCE = 2 ** 32 - 1;
 const LATEST_HOUR = 7 * 24;
 const LONGEST_ID = 1000;
 const LONGEST_NAME = 200;
+const MAYBE_THOUSANDS = /^[1-9]\d*[.,]\d{3}$/;
 const ZERO = '0'.charCodeAt(0);
+const SPACE = ' '.charCodeAt(0);
+const NO_BREAK_SPACE = 0xa0;
 const COLON = ':'.charCodeAt(0);
 
 /** The row that a table's reader stands on. */
@@ -29,7 +32,7 @@ export class Field {
 
   text(): string {
     const { cells } = this.cursor;
-    return this.index >= 0 && this.index < cells.length ? cells[this.index].trim() : '';
+    return this.index >= 0 && this.index < cells.length ? trimmed(cells[this.index]) : '';
   }
 
   /** Text for riders, on one line. */
@@ -63,7 +66,8 @@ export class Field {
     const text = this.text();
     if (text === '') return ifEmpty ?? this.refuse('is empty');
 
-    const value = text.length === 1 ? digit(text, 0) : Number(text);
+    const plain = digits(text, 0, text.length);
+    const value = plain >= 0 || MAYBE_THOUSANDS.test(text) ? plain : this.decimal();
     return Number.isInteger(value) && value >= 0 && value <= most
       ? value
       : this.refuse(`is not a whole number from 0 to ${most}`);
@@ -114,31 +118,50 @@ export class Field {
   }
 }
 
-function digit(text: string, at: number): number {
-  const value = text.charCodeAt(at) - ZERO;
-  return value >= 0 && value <= 9 ? value : NaN;
+// What follows reads character codes, since a large feed has tens of millions of values.
+
+export function trimmed(text: string): string {
+  if (text === '') return text;
+  return maybeSpace(text.charCodeAt(0)) || maybeSpace(text.charCodeAt(text.length - 1))
+    ? text.trim()
+    : text;
 }
 
-/** Reads `:MM` or `:SS`. */
+function maybeSpace(code: number): boolean {
+  return code <= SPACE || code >= NO_BREAK_SPACE;
+}
+
+/** The number that a stretch of text spells, or -1 if it holds anything but digits. */
+function digits(text: string, start: number, end: number): number {
+  let value = 0;
+  for (let at = start; at < end; at++) {
+    const digit = text.charCodeAt(at) - ZERO;
+    if (digit < 0 || digit > 9) return -1;
+    value = value * 10 + digit;
+  }
+  return value;
+}
+
+/** Reads `:MM` or `:SS` after at least one character, else gives -1. */
 function sixtieths(text: string, colon: number): number {
-  const value = digit(text, colon + 1) * 10 + digit(text, colon + 2);
-  return text.charCodeAt(colon) === COLON && value < 60 ? value : NaN;
+  if (colon < 1 || text.charCodeAt(colon) !== COLON) return -1;
+  const value = digits(text, colon + 1, colon + 3);
+  return value < 60 ? value : -1;
 }
 
-/** `H:MM:SS` or `H:MM`, else NaN. No regular expression: a large feed has ten million times. */
+/** `H:MM:SS` or `H:MM`, else NaN. */
 export function secondsOf(text: string): number {
-  let hours = digit(text, 0);
-  let at = 1;
-  while (at < text.length && text.charCodeAt(at) !== COLON) hours = hours * 10 + digit(text, at++);
+  const last = sixtieths(text, text.length - 3);
+  const middle = sixtieths(text, text.length - 6);
+  const hours = digits(text, 0, text.length - (middle < 0 ? 3 : 6));
+  if (last < 0 || hours < 0) return NaN;
 
-  const rest = text.length - at;
-  if (rest !== 3 && rest !== 6) return NaN;
-  return hours * 3600 + sixtieths(text, at) * 60 + (rest === 6 ? sixtieths(text, at + 3) : 0);
+  return hours * 3600 + (middle < 0 ? last * 60 : middle * 60 + last);
 }
 
 /** `YYYYMMDD` or `YYYY-MM-DD` as days since 1970, else NaN. */
 export function dayOf(text: string): number {
-  const [, year, month, day] = /^(\d{4})-?(\d\d)-?(\d\d)$/.exec(text) ?? [];
-  const date = new Date(`${year}-${month}-${day}T00:00:00Z`);
-  return date.getUTCDate() === Number(day) ? date.getTime() / 1000 / DAY_SECONDS : NaN;
+  const [, year, month, day] = /^(\d{4})-?(\d\d)-?(\d\d)(?:\.0)?$/.exec(text) ?? [];
+  const date = new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)));
+  return date.getUTCMonth() === Number(month) - 1 ? date.getTime() / 1000 / DAY_SECONDS : NaN;
 }

@@ -1,5 +1,6 @@
 import { metresBetween } from '@halto/contract';
 import { DAY_SECONDS } from '../timetable/layout';
+import { daysOf } from './calendars';
 import type { Columns } from './columns';
 import type { Calls, Feed } from './feed';
 import { NO_TIME } from './field';
@@ -14,13 +15,15 @@ export function settleCalls(feed: Feed, rows: CallRows, skip: Skip): void {
   const starts = rows.sort(owners, calls.sequence, feed.trips.size);
   const skipCall = (call: number, reason: string): void =>
     skip('stop_times.txt', line[call], reason);
+  const idle = new Set([...feed.services.values()].filter(service => daysOf(service).length === 0));
   feed.calls = calls;
 
   for (const trip of feed.trips.values()) {
     const first = starts[trip.index];
     const end = keepSoundCalls(rows, first, starts[trip.index + 1], skipCall);
-    if (end - first < 2) {
-      skip('trips.txt', trip.line, 'the trip has fewer than two usable stop times', trip.id);
+    if (end - first < 2 || idle.has(trip.service)) {
+      const fault = end - first < 2 ? 'has fewer than two usable stop times' : 'runs on no day';
+      skip('trips.txt', trip.line, `the trip ${fault}`, trip.id);
       continue;
     }
 

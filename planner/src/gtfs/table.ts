@@ -1,6 +1,6 @@
 import { RegionFileError } from '../errors';
 import { CsvReader, type CsvListener } from './csv';
-import { Field, type Cursor } from './field';
+import { Field, trimmed, type Cursor } from './field';
 import { BadRow, type Skip } from './skips';
 
 /** How one file of a feed is read. */
@@ -37,7 +37,7 @@ export function openTable(definition: Table, skip: Skip, mayBeEmpty: boolean): T
   };
 }
 
-const isBlank = (cell: string): boolean => cell.trim() === '';
+const isBlank = (cell: string): boolean => trimmed(cell) === '';
 
 class RowReader implements CsvListener, Cursor {
   cells: string[] = [];

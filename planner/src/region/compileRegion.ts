@@ -12,7 +12,7 @@ import type { StopGroup, Timetable } from '../timetable/layout';
 import { codeFingerprint } from './codeFingerprint';
 import type { RegionFolder } from './folder';
 import { readJsonFile } from './jsonFile';
-import { describeSkipped, reportOn, type FeedReport } from './report';
+import { describeSkipped, reportOn, summariseSkipped, type FeedReport } from './report';
 
 /** All that comes from a region's feeds, map and zones. */
 export interface CompiledRegion {
@@ -85,6 +85,7 @@ async function compileFeeds(
     const feed = await readFeed(id, path, skip);
     feeds.push(feed);
     reports.push(reportOn(basename(path), feed, skipped));
+    if (skipped.length > 0) onProgress(summariseSkipped(skipped));
   }
 
   onProgress('Building the timetable');

@@ -34,3 +34,9 @@ export function describeSkipped({ zip, skipped }: FeedReport): string[] {
       : lines;
   });
 }
+
+export function summariseSkipped(skipped: Skipped[]): string {
+  const count = skipped.reduce((sum, kind) => sum + kind.count, 0);
+  const [{ file, reason, examples }] = skipped;
+  return `Faulty rows: ${count}, starting with ${file} line ${examples[0].line}: ${reason}`;
+}

@@ -4,8 +4,10 @@ import {
   runsOnDay,
   type Calendar,
   type Continuations,
+  type Day,
   type GroupIndex,
   type RunIndex,
+  type ServiceIndex,
   type Stop,
 } from './layout';
 import { groupBy } from '../groupBy';
@@ -38,7 +40,7 @@ export function findContinuations(
     start,
     index,
   }));
-  const nextAmong = nextRunFinder(calendar);
+  const linksBetween = createLinker(calendar);
 
   const rowsFrom = groupBy(transfers, transfer => transfer.from.trip);
   const mustAlight = ({ from, to }: Link): boolean =>
@@ -48,47 +50,87 @@ export function findContinuations(
     groupAt(from, from.trip.callCount - 1, stops) === groupAt(to, 0, stops);
 
   const ofBlocks = blocksOf(runs)
-    .flatMap(block => block.flatMap(run => nextAmong(run, block)))
+    .flatMap(block => linksBetween(block, block))
     .filter(link => inOnePlace(link) && !mustAlight(link));
 
   const runsByTrip = groupBy<Run, FeedTrip | null>(runs, run => run.trip);
   const stated = transfers
     .filter(row => row.kind === 'seated')
     .flatMap(({ from, to }) =>
-      (runsByTrip.get(from.trip) ?? []).flatMap(run =>
-        nextAmong(run, runsByTrip.get(to.trip) ?? []),
-      ),
+      linksBetween(runsByTrip.get(from.trip) ?? [], runsByTrip.get(to.trip) ?? []),
     );
 
   return pack([...ofBlocks, ...stated]);
 }
 
-/** The runs of a trip in frequencies.txt are many vehicles, so its block says nothing. */
+/** A block is of use only if it is one vehicle, which a trip of frequencies.txt is not. */
 function blocksOf(runs: Run[]): Run[][] {
   const inBlocks = runs.filter(({ trip }) => trip.blockId !== '' && !trip.starts);
-  return [...groupBy(inBlocks, ({ feed, trip }) => `${feed.id}:${trip.blockId}`).values()];
+  const blocks = groupBy(inBlocks, ({ feed, trip }) => `${feed.id}:${trip.blockId}`);
+  return [...blocks.values()].filter(isOneVehicle);
+}
+
+/** Some feeds give a whole line one block_id, and its runs are under way side by side. */
+function isOneVehicle(block: Run[]): boolean {
+  const sorted = block.toSorted((a, b) => a.service - b.service || a.start - b.start);
+  return sorted
+    .slice(1)
+    .every(
+      (run, before) => run.service !== sorted[before].service || run.start >= endOf(sorted[before]),
+    );
 }
 
 function groupAt({ feed, trip }: Run, position: number, stops: readonly Stop[]): GroupIndex {
   return stops[feed.stopIndexes[feed.calls.stop[trip.firstCall + position]]].group;
 }
 
-/** Finds those candidates that are, on at least one day, the first to leave soon after a run ends. */
-function nextRunFinder(calendar: Calendar): (from: Run, candidates: Run[]) => Link[] {
-  const answers = new Map<string, boolean>();
-  const days = Array.from({ length: calendar.dayCount }, (_, offset) => calendar.firstDay + offset);
-  const holdsOn = ({ from, to, daysLater }: Link, day: number): boolean =>
-    runsOnDay(calendar, from.service, day) && runsOnDay(calendar, to.service, day + daysLater);
+/** Links each arriving run to those that are, on at least one day, the first to leave after it. */
+function createLinker(calendar: Calendar): (arriving: Run[], leaving: Run[]) => Link[] {
+  const firstOnSomeDay = createDayFilter(calendar);
+  const slotOf = (time: number): number =>
+    Math.floor((time % DAY_SECONDS) / LONGEST_SEATED_WAIT_SECONDS);
 
-  return (from, candidates) => {
-    const links = linksInTime(from, candidates);
-    let services = `${from.service}`;
+  return (arriving, leaving) => {
+    const slots = groupBy(leaving, run => slotOf(run.start));
+
+    return arriving.flatMap(from => {
+      const candidates = [0, LONGEST_SEATED_WAIT_SECONDS].flatMap(
+        wait => slots.get(slotOf(endOf(from) + wait)) ?? [],
+      );
+      return firstOnSomeDay(from, linksInTime(from, candidates));
+    });
+  };
+}
+
+/** Each link takes its days from those still open. Runs share services, so answers are kept. */
+function createDayFilter(calendar: Calendar): (from: Run, links: Link[]) => Link[] {
+  const allDays = Array.from(
+    { length: calendar.dayCount },
+    (_, offset) => calendar.firstDay + offset,
+  );
+  const daysByService = new Map<ServiceIndex, Day[]>();
+  const remainders = new Map<Day[], Map<number, Day[]>>();
+
+  function without(open: Day[], { to, daysLater }: Link): Day[] {
+    return remembered(
+      remembered(remainders, open, () => new Map()),
+      2 * to.service + daysLater,
+      () => {
+        const rest = open.filter(day => !runsOnDay(calendar, to.service, day + daysLater));
+        return rest.length < open.length ? rest : open;
+      },
+    );
+  }
+
+  return ({ service }, links) => {
+    let open = remembered(daysByService, service, () =>
+      allDays.filter(day => runsOnDay(calendar, service, day)),
+    );
 
     return links.filter(link => {
-      services += ` ${link.to.service}+${link.daysLater}`;
-      return remembered(answers, services, () =>
-        days.some(day => links.find(other => holdsOn(other, day)) === link),
-      );
+      const before = open;
+      open = without(open, link);
+      return open !== before;
     });
   };
 }

@@ -34,6 +34,7 @@ describe('one bad row is skipped and reported by file and line', () => {
     ['B 09:10/09:05', 'departure_time is before arrival_time'],
     ['B 09:10 stop_sequence=1', 'stop_sequence is used by an earlier row'],
     ['B 09:10 pickup_type=no', 'pickup_type is not a whole number from 0 to 3'],
+    ['B 09:10 stop_sequence=2.000', 'stop_sequence is not a whole number from 0 to 4294967295'],
     ['B 09:10 trip_id=ghost', 'trip_id is not in trips.txt'],
     ['B start_pickup_drop_off_window=09:00:00', 'the row has a time window and no times'],
   ])('the call %s', (call, reason) => {
@@ -89,6 +90,18 @@ describe('one bad row is skipped and reported by file and line', () => {
     expect(outcomeOf({ ...files, [file]: files[file] + row })).toEqual({
       runs: [GOOD],
       reported: [report],
+    });
+  });
+
+  test('a trip that runs on no day', () => {
+    const files = feedFiles(
+      GOOD,
+      't service_id=s: A 09:00, B 09:10',
+      'calendar_dates service_id=s date=20270310 exception_type=2',
+    );
+    expect(outcomeOf(files)).toEqual({
+      runs: [GOOD],
+      reported: ['trips.txt 3: the trip runs on no day'],
     });
   });
 

@@ -53,7 +53,7 @@ test.each<[string, FeedFiles]>([
   ['times as H:MM', eachCell(cell => cell.replace(/^0?(\d+:\d\d):00$/, '$1'))],
   ['times that wrap at midnight', eachCell(cell => cell.replace(/^24:/, '00:'))],
   ['dates with dashes', eachCell(cell => cell.replace(/^(2027)(\d\d)(\d\d)$/, '$1-$2-$3'))],
-  ['whole numbers as decimals', eachCell(cell => cell.replace(/^([123]|300)$/, '$1.0'))],
+  ['whole numbers as decimals', eachCell(cell => cell.replace(/^([123]|300|\d{8})$/, '$1.0'))],
 ])('files with %s give the same timetable as clean ones', (_, files) => {
   const { feed, skipped } = readFiles(files);
 
@@ -97,6 +97,13 @@ test('a quoted value may hold quotes and line ends, and later rows keep their li
 
 test('a stray quote costs its own row alone', () => {
   expect(rowsOf('a,b\n1,"open\n2,b\n3,"c"\n')).toEqual(['2: unclosed', '3: 2|b', '4: 3|c']);
+});
+
+test('quotes that were not doubled stay in their value', () => {
+  expect(rowsOf('a,b\n1,"The "Stag" Inn"\n2,"Stag" Inn\n')).toEqual([
+    '2: 1|The "Stag" Inn',
+    '3: 2|"Stag" Inn',
+  ]);
 });
 
 test('rows do not depend on where the text is cut into pieces', () => {

@@ -134,6 +134,11 @@ describe('staying seated', () => {
     ['within 10 min', ['out block_id=7: B 08:20, C 08:30'], ['in > out']],
     ['not after more', ['out block_id=7: B 08:21, C 08:30'], []],
     ['not in another block', ['out block_id=8: B 08:15, C 08:30'], []],
+    [
+      'not if its block is several vehicles',
+      ['out block_id=7: B 08:15, C 08:30', 'other block_id=7: C 08:05, A 08:25'],
+      [],
+    ],
     ['not from another stop', ['out block_id=7: D 08:15, C 08:30'], []],
     [
       'not past the next run',

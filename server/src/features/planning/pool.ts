@@ -38,6 +38,8 @@ export function startPool({
     workerData: { timetable, streets, tariff } satisfies WorkerRegion,
     minThreads: workers,
     maxThreads: workers,
+    // A search makes little garbage, and with V8's own limits each thread would hoard 40 MB more.
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1000 },
     stricterFIFO: true,
     recordTiming: false,
   });
