@@ -11,7 +11,7 @@ import { recoveryInterval, useRemote, type Remote } from './remote';
 
 interface MirrorOptions<E extends Endpoint> {
   name: string;
-  version: number;
+  version: 1;
   endpoint: E;
   request: RequestOf<E>;
   signOutWarning: (answer: ResponseOf<E>) => string | null;

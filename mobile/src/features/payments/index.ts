@@ -4,7 +4,6 @@ import { PaymentMethodsScreen } from './screens/PaymentMethodsScreen';
 
 export { PaymentMethodRow } from './components/PaymentMethodRow';
 export { PaymentFailure, PaymentWaiting, SalesUnavailable } from './components/PaymentNotices';
-export { SavedCopyNotice } from './components/SavedCopyNotice';
 export { useIsOnSale } from './hooks/useIsOnSale';
 export { useReceiptDelivery } from './hooks/useReceiptDelivery';
 export { useSale, type PaymentState } from './hooks/useSale';

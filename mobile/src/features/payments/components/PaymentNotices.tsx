@@ -40,7 +40,7 @@ export function SalesUnavailable(): ReactElement {
       icon={TicketX}
       tone="neutral"
       title="Sales are not available"
-      message="This cannot be bought in the app. Ask at a ticket office or use a ticket machine."
+      message="Buy your ticket at a ticket office, from a machine or from the driver."
     />
   );
 }

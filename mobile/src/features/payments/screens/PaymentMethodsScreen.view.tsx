@@ -42,7 +42,7 @@ function MethodState({
   if (!method.active)
     return (
       <Text variant="caption" color="danger">
-        A charge was refused. Add it again to use it.
+        Refused. Add it again to use it.
       </Text>
     );
   return isInUse ? (

@@ -31,7 +31,7 @@ export function RenewalNotice({
         tone="warning"
         icon={Clock}
         title="No barcode for this month yet"
-        message="It appears once this phone is online and the renewal is confirmed. Until then you need another ticket."
+        message="It appears once this phone is online and the renewal is confirmed."
       />
     );
   }

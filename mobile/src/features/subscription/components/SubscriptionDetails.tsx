@@ -1,4 +1,4 @@
-import { formatMonth, type Month, type PaymentMethod, type Subscription } from '@halto/contract';
+import { formatMonth, type PaymentMethod, type Subscription } from '@halto/contract';
 import type { ReactElement } from 'react';
 import type { ApiError } from '../../../api';
 import { ErrorBanner } from '../../../components/common';
@@ -14,8 +14,6 @@ export interface SubscriptionControls {
   onCancel: (subscription: Subscription) => void;
 }
 
-const endOf = (month: Month | null): string => (month ? `end of ${formatMonth(month)}` : '');
-
 export function SubscriptionDetails({
   subscription,
   methods,
@@ -25,12 +23,13 @@ export function SubscriptionDetails({
   onCancel,
 }: SubscriptionControls & { subscription: Subscription }): ReactElement {
   const { status, startMonth, lastPaidMonth, priceCents, currency } = subscription;
+  const lastPaid = formatMonth(lastPaidMonth ?? startMonth);
 
   if (status === 'cancelling') {
     return (
       <Banner
-        title="Cancelled"
-        message={`Your ticket is valid until the ${endOf(lastPaidMonth)} and is not renewed.`}
+        title="Renewal cancelled"
+        message={`Your ticket is valid until the end of ${lastPaid}.`}
       />
     );
   }
@@ -40,7 +39,7 @@ export function SubscriptionDetails({
       <List>
         <KeyValueRow label="Price" value={`${formatMoney(priceCents, currency)} a month`} />
         <KeyValueRow label="Start month" value={formatMonth(startMonth)} />
-        <KeyValueRow label="Paid until" value={endOf(lastPaidMonth)} />
+        <KeyValueRow label="Last month paid" value={lastPaid} />
         <PaymentMethodRow
           methods={methods}
           whenNone="None. Add one so that the ticket can renew."

@@ -2,14 +2,10 @@ import { formatMonth, type Subscription, type SubscriptionOffer } from '@halto/c
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
+import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
 import { Banner } from '../../../components/ui';
 import { useNow } from '../../../hooks';
-import {
-  PaymentWaiting,
-  SalesUnavailable,
-  SavedCopyNotice,
-  type PaymentState,
-} from '../../payments';
+import { PaymentWaiting, SalesUnavailable, type PaymentState } from '../../payments';
 import { MonthCard } from '../components/MonthCard';
 import { RenewalNotice } from '../components/RenewalNotice';
 import { SubscribeForm, type SubscribeControls } from '../components/SubscribeForm';
@@ -73,7 +69,11 @@ export function MonthlyPanelView(props: MonthlyPanelViewProps): ReactElement {
 
   return (
     <>
-      <SavedCopyNotice error={current.error} onSignIn={onSignIn} />
+      <SavedCopyNotice
+        message="Your monthly ticket is saved on this phone."
+        error={current.error}
+        onSignIn={onSignIn}
+      />
       {isWaiting ? (
         <PaymentWaiting />
       ) : (

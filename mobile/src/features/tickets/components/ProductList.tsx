@@ -4,8 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { List, ListRow, Text, Touchable } from '../../../components/ui';
 import { colors } from '../../../theme/tokens';
-import { dotted, formatMoney } from '../../../utils';
-import { formatValidity } from '../../../utils/fares';
+import { dotted, formatMoney, formatValidity } from '../../../utils';
 import { styles } from '../screens/BuyTicketScreen.styles';
 import { nearestPrice } from '../utils/choice';
 
@@ -43,7 +42,7 @@ export function ProductList({
               title={productName}
               subtitle={dotted(
                 `Valid ${formatValidity(validity)}`,
-                groupSize !== null && `up to ${groupSize} people`,
+                groupSize !== null && `for up to ${groupSize}`,
               )}
               trailing={
                 <Text variant="heading" tabular>

@@ -1,8 +1,7 @@
 import type { Ticket } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { PassCard } from '../../../components/common/PassCard';
-import { countOf, dotted, formatDayTime } from '../../../utils';
-import { formatZones } from '../../../utils/fares';
+import { countOf, dotted, formatDayTime, formatZones } from '../../../utils';
 import { ticketStatus } from '../utils/shelves';
 
 interface TicketCardProps {

@@ -3,18 +3,23 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { refresh, useApiQuery } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
 import { useIsOnSale, useSale, useWaitingReceipts } from '../../payments';
+import { useSubscription } from '../../subscription';
 import { orderTicket, payForTicket, useWallet } from '../services/wallet';
 import type { Choice, Wishes } from '../utils/choice';
+import { coveringTicket } from '../utils/coverage';
 import { BuyTicketScreenView } from './BuyTicketScreen.view';
 
 export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>): ReactElement {
-  const { fare, ridesId, cancelled } = route.params.journey;
+  const { journey } = route.params;
+  const { fare, ridesId } = journey;
   const isOnSale = useIsOnSale('tickets');
   const request = isOnSale && fare && ridesId ? { query: { ridesId } } : null;
   const offer = useApiQuery(ticketsApi.offer, request);
 
   const [wishes, setWishes] = useState<Wishes>({ productCode: fare?.productCode });
   const [orderId, setOrderId] = useState<string | null>(null);
+  const tickets = useWallet().data?.tickets ?? [];
+  const subscription = useSubscription().data?.subscription ?? null;
   const waiting = useWaitingReceipts('ticket');
 
   const { payment, pay } = useSale<TicketOrder>(
@@ -27,9 +32,7 @@ export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>)
   );
 
   // The ticket may come at once, or from a receipt that gets through after a dead spot.
-  const issued = useWallet().data?.tickets.find(
-    ({ id, status }) => id === orderId && status === 'issued',
-  );
+  const issued = tickets.find(({ id, status }) => id === orderId && status === 'issued');
   useEffect(() => {
     if (issued) navigation.replace('Ticket', { ticket: issued });
   }, [issued, navigation]);
@@ -45,7 +48,8 @@ export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>)
   return (
     <BuyTicketScreenView
       offer={request ? offer : whyNoOffer}
-      isJourneyCancelled={cancelled}
+      journey={journey}
+      coveredBy={offer.data && !issued ? coveringTicket(offer.data, tickets, subscription) : null}
       wishes={wishes}
       payment={payment}
       isWaiting={isWaiting}

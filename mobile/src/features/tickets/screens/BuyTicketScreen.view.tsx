@@ -1,5 +1,6 @@
-import type { TicketOffer } from '@halto/contract';
+import { isRide, type Journey, type TicketOffer } from '@halto/contract';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -7,8 +8,7 @@ import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, List, Screen, Stepper } from '../../../components/ui';
 import { useNow } from '../../../hooks';
-import { formatMoney } from '../../../utils';
-import { formatZones } from '../../../utils/fares';
+import { dotted, formatMoney, formatZones } from '../../../utils';
 import {
   PaymentFailure,
   PaymentWaiting,
@@ -23,7 +23,9 @@ const TITLE = 'Buy ticket';
 
 interface BuyTicketScreenViewProps {
   offer: Remote<TicketOffer> | 'notOnSale' | 'outsideTariff';
-  isJourneyCancelled: boolean;
+  journey: Journey;
+  /** The name of a ticket that the rider already holds for this journey. */
+  coveredBy: string | null;
   wishes: Wishes;
   payment: PaymentState;
   /** A ticket is paid, and the server has yet to issue it. */
@@ -32,6 +34,11 @@ interface BuyTicketScreenViewProps {
   /** Left out once this order is paid. */
   onPay?: (choice: Choice) => void;
   onBack: () => void;
+}
+
+function describeRides({ legs }: Journey): string {
+  const rides = legs.filter(isRide);
+  return `${rides[0].from.name} to ${rides[rides.length - 1].to.name}`;
 }
 
 function NoOffer({ offer }: Pick<BuyTicketScreenViewProps, 'offer'>): ReactElement {
@@ -48,8 +55,31 @@ function NoOffer({ offer }: Pick<BuyTicketScreenViewProps, 'offer'>): ReactEleme
   );
 }
 
+function JourneyNotices({ journey, coveredBy }: BuyTicketScreenViewProps): ReactElement {
+  return (
+    <>
+      {coveredBy ? (
+        <Banner
+          tone="good"
+          icon={TicketCheck}
+          title="You already have a ticket for this journey"
+          message={`${coveredBy}, in your wallet.`}
+        />
+      ) : null}
+      {journey.cancelled && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title="This journey is cancelled"
+          message="The ticket is valid on any other service in the same zones."
+        />
+      )}
+    </>
+  );
+}
+
 export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactElement {
-  const { isJourneyCancelled, wishes, payment, isWaiting, onChange, onPay, onBack } = props;
+  const { journey, wishes, payment, isWaiting, onChange, onPay, onBack } = props;
   const now = useNow();
 
   const offer = typeof props.offer === 'string' ? undefined : props.offer.data;
@@ -77,15 +107,13 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
   );
 
   return (
-    <Screen title={TITLE} subtitle={formatZones(offer)} onBack={onBack} footer={footer}>
-      {isJourneyCancelled && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title="This journey is cancelled"
-          message="The ticket holds on any other service in the same zones."
-        />
-      )}
+    <Screen
+      title={TITLE}
+      subtitle={dotted(describeRides(journey), formatZones(offer))}
+      onBack={onBack}
+      footer={footer}
+    >
+      <JourneyNotices {...props} />
       <ProductList
         offer={offer}
         chosen={choice.product}

@@ -3,9 +3,10 @@ import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { ErrorBanner, QueryState } from '../../../components/common';
+import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
 import { Banner, Button, EmptyState } from '../../../components/ui';
 import { useNow } from '../../../hooks';
-import { hasBegun, PaymentWaiting, SalesUnavailable, SavedCopyNotice } from '../../payments';
+import { hasBegun, PaymentWaiting, SalesUnavailable } from '../../payments';
 import { isRunning, MonthCard, ticketToShow } from '../../subscription';
 import { TicketCard } from '../components/TicketCard';
 import { TicketShelf } from '../components/TicketShelf';
@@ -52,10 +53,11 @@ function NothingValid({ isOnSale, onPlan, onSignIn }: WalletPanelViewProps): Rea
 export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
   const { wallet, older, subscription, isWaiting, onOpen, onOpenMonthly, onSignIn } = props;
   const now = useNow();
-  if (!wallet.data) return onSignIn ? <NothingValid {...props} /> : <QueryState query={wallet} />;
+  if (!wallet.data && !subscription)
+    return onSignIn ? <NothingValid {...props} /> : <QueryState query={wallet} />;
 
   const tickets = new Map(
-    [...wallet.data.tickets, ...older.tickets].map(ticket => [ticket.id, ticket]),
+    [...(wallet.data?.tickets ?? []), ...older.tickets].map(ticket => [ticket.id, ticket]),
   );
   const { usable, expired, voided } = sortOntoShelves([...tickets.values()], now);
   const shelf = { now, onOpen };
@@ -68,12 +70,16 @@ export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
 
   return (
     <>
-      <SavedCopyNotice error={wallet.error} onSignIn={onSignIn} />
+      <SavedCopyNotice
+        message="Your tickets are saved on this phone."
+        error={wallet.error}
+        onSignIn={onSignIn}
+      />
       {isWaiting && <PaymentWaiting />}
       {needsAttention && (
         <Banner
           tone="warning"
-          message="Your monthly ticket needs attention."
+          message="Your monthly ticket is not renewed yet."
           action={{ label: 'Details', onPress: onOpenMonthly }}
         />
       )}

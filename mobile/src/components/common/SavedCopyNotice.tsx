@@ -1,0 +1,30 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import type { ApiError } from '../../api';
+import { Banner } from '../ui';
+
+interface SavedCopyNoticeProps {
+  error: ApiError | null;
+  message: string;
+  /** Given while the rider is not signed in. */
+  onSignIn?: () => void;
+}
+
+/** Says why what is on screen comes from the phone and not from the server. */
+export function SavedCopyNotice({
+  error,
+  message,
+  onSignIn,
+}: SavedCopyNoticeProps): ReactElement | null {
+  if (error?.noConnection) return <Banner icon={WifiOff} title="No connection" message={message} />;
+  if (onSignIn)
+    return (
+      <Banner
+        title="You were signed out"
+        message={message}
+        action={{ label: 'Sign in', onPress: onSignIn }}
+      />
+    );
+
+  return error && <Banner title="Halto is not answering" message={message} />;
+}
