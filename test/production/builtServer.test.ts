@@ -5,11 +5,12 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { accountApi, journeysApi, regionApi } from '@halto/contract';
+import { accountApi, journeysApi, regionApi, ticketsApi } from '@halto/contract';
 import { connectClient } from '@halto/server';
 import { afterAll, beforeAll, describe, expect, inject, test } from 'vitest';
 import { siblingDatabaseUrl } from '../../dev/server/databases';
 import { startInbox, type Inbox } from '../../dev/server/inbox';
+import { writeReceipt } from '../../dev/server/payments/localStore';
 import { createApiClient, newEmail, signInByMail } from '../server/apiClient';
 import { createTestDatabase, type TestDatabase } from '../server/testDatabases';
 import { TEST_START } from '../server/testDay';
@@ -95,6 +96,15 @@ describe('two servers started together on an empty database', () => {
 
     expect(onSale).toEqual({ tickets: false, monthlyTicket: false, checkIn: false });
     expect((await fetch(`${urls[0]}/dev/inbox`)).status).toBe(404);
+  });
+
+  test('refuse a receipt of the development store', async () => {
+    const purchase = { productCode: 'single.2', passengers: 1, amountCents: 340, currency: 'EUR' };
+    const body = { receipt: writeReceipt(purchase, 'approving') };
+
+    expect(await (await signIn()).refusal(ticketsApi.redeem, { body })).toMatchObject({
+      code: 'sales_unavailable',
+    });
   });
 
   test("rebuild each other's journeys", async () => {
