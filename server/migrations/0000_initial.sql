@@ -84,6 +84,12 @@ CREATE TABLE "linked_accounts" (
 	CONSTRAINT "linked_accounts_external" UNIQUE("provider","external_id")
 );
 --> statement-breakpoint
+CREATE TABLE "favourite_lists" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL,
+	"favourites" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payment_methods" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -109,6 +115,18 @@ CREATE TABLE "payments" (
 	"created_at" timestamp with time zone NOT NULL,
 	"refunded_at" timestamp with time zone,
 	CONSTRAINT "payments_receiptDigest_unique" UNIQUE("receipt_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"modes" text[] NOT NULL,
+	"bike_carriage" boolean NOT NULL,
+	"step_free" boolean NOT NULL,
+	"walk_speed" text NOT NULL,
+	"max_transfers" integer NOT NULL,
+	"signal_voice" boolean NOT NULL,
+	"signal_vibrate" boolean NOT NULL,
+	"signal_sound" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "subscription_months" (
@@ -167,8 +185,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "car_bookings" ADD CONSTRAINT "car_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "linked_accounts" ADD CONSTRAINT "linked_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_lists" ADD CONSTRAINT "favourite_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_months" ADD CONSTRAINT "subscription_months_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
