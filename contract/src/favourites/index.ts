@@ -1,1 +1,3 @@
-export {};
+export * from './accountPreferences';
+export * from './favourites';
+export * from './rules';

@@ -1,0 +1,81 @@
+import type { ErrorBody } from '../basics';
+import { metresBetween } from '../geo';
+import type { Place } from '../planning';
+import type { Favourite } from './favourites';
+
+export const MOST_FAVOURITES = 50;
+
+const SAME_SPOT_METRES = 50;
+
+const TOO_MANY: ErrorBody = {
+  code: 'too_many_favourites',
+  message: `You have reached the limit of ${MOST_FAVOURITES} favourites. Delete some to make room.`,
+};
+
+export function favouriteName({ label, to }: Pick<Favourite, 'label' | 'to'>): string {
+  return label || to.name;
+}
+
+/** A new timetable may change a stop's id, name or position, so any two of them decide. */
+function isSamePlace(one: Place | null, other: Place | null): boolean {
+  if (!one || !other) return one === other;
+
+  const hasSameId = one.id === other.id;
+  const hasSameName = one.name === other.name;
+  if (hasSameId === hasSameName) return hasSameId;
+  return metresBetween(one, other) <= SAME_SPOT_METRES;
+}
+
+function findTwin(list: readonly Favourite[], favourite: Favourite): Favourite | undefined {
+  const { id, from, via, to } = favourite;
+
+  return list.find(
+    other =>
+      other.id === id ||
+      (isSamePlace(other.from, from) && isSamePlace(other.via, via) && isSamePlace(other.to, to)),
+  );
+}
+
+/** Why this favourite cannot join the list, or null if it can. */
+export function favouriteRefusal(
+  list: readonly Favourite[],
+  favourite: Favourite,
+): ErrorBody | null {
+  const twin = findTwin(list, favourite);
+  if (twin) {
+    return {
+      code: 'duplicate_favourite',
+      message: `This journey is already a favourite: “${favouriteName(twin)}”.`,
+    };
+  }
+
+  return list.length >= MOST_FAVOURITES ? TOO_MANY : null;
+}
+
+/** Why these favourites cannot be kept together, or null if they can. */
+export function favouriteListRefusal(list: readonly Favourite[]): ErrorBody | null {
+  for (const [index, favourite] of list.entries()) {
+    const refusal = favouriteRefusal(list.slice(0, index), favourite);
+    if (refusal) return refusal;
+  }
+  return null;
+}
+
+/** The list with each of the newcomers that is no duplicate and fits, in their order. */
+export function mergeFavourites(
+  list: readonly Favourite[],
+  newcomers: readonly Favourite[],
+): Favourite[] {
+  const merged = [...list];
+  for (const favourite of newcomers) {
+    if (!favouriteRefusal(merged, favourite)) merged.push(favourite);
+  }
+  return merged;
+}
+
+export function favouritesMissingFrom(
+  list: readonly Favourite[],
+  candidates: readonly Favourite[],
+): Favourite[] {
+  return candidates.filter(favourite => !findTwin(list, favourite));
+}

@@ -1,0 +1,17 @@
+import type { Mode, WalkSpeed } from '@halto/contract';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../../db/tables';
+
+export const preferences = pgTable('preferences', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  modes: text().$type<Mode>().array().notNull(),
+  bikeCarriage: boolean().notNull(),
+  stepFree: boolean().notNull(),
+  walkSpeed: text().$type<WalkSpeed>().notNull(),
+  maxTransfers: integer().notNull(),
+  signalVoice: boolean().notNull(),
+  signalVibrate: boolean().notNull(),
+  signalSound: boolean().notNull(),
+});
