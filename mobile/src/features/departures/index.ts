@@ -1,3 +1,9 @@
 import type { Feature } from '../../navigation';
+import { DeparturesScreen } from './screens/DeparturesScreen';
 
-export const departuresFeature: Feature = { screens: {} };
+export { DepartureBoard } from './components/DepartureBoard';
+export { useBoard } from './hooks/useBoard';
+
+export const departuresFeature: Feature = {
+  screens: { Departures: { component: DeparturesScreen, tabBar: true } },
+};

@@ -1,0 +1,91 @@
+import type { Board, Departure } from '@halto/contract';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { Fragment, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Remote } from '../../../api';
+import { Notices, QueryState } from '../../../components/common';
+import { Banner, EmptyState, List, Text } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { formatDay } from '../../../utils';
+import { boardDays } from '../utils/boardDays';
+import { DepartureRow } from './DepartureRow';
+
+const PREVIEW_ROWS = 3;
+const BADGE_FRAME_WIDTH = 36;
+const BADGE_LETTER_WIDTH = 8;
+
+const NOTHING_LEAVES = {
+  icon: CalendarOff,
+  title: 'No departures',
+  message: 'Nothing is due to leave from this stop. Try one close by.',
+};
+
+/** Room for the longest line name, so that the directions stand in one column. */
+function useLineWidth(departures: readonly Departure[]): number {
+  const letters = Math.max(...departures.map(({ line }) => line.length));
+  return BADGE_FRAME_WIDTH + letters * BADGE_LETTER_WIDTH * useWindowDimensions().fontScale;
+}
+
+function Rows({
+  departures,
+  preview,
+}: {
+  departures: Departure[];
+  preview: boolean;
+}): ReactElement {
+  const now = useNow(60_000);
+  const lineWidth = useLineWidth(departures);
+
+  return (
+    <>
+      {boardDays(departures).map(({ day, rows }, index) => (
+        <Fragment key={index}>
+          {(index > 0 || day !== formatDay(now)) && (
+            <Text variant="section" role="heading">
+              {day}
+            </Text>
+          )}
+          <List>
+            {rows.map(({ key, departure, newNotices }) => (
+              <DepartureRow
+                key={key}
+                departure={departure}
+                now={now}
+                lineWidth={lineWidth}
+                fullNotices={preview ? [] : newNotices}
+              />
+            ))}
+          </List>
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+interface DepartureBoardProps {
+  board: Remote<Board>;
+  /** Only the first few rows, for a part of a screen. */
+  preview?: boolean;
+}
+
+export function DepartureBoard({ board, preview = false }: DepartureBoardProps): ReactElement {
+  const Empty = preview ? Banner : EmptyState;
+
+  return (
+    <QueryState query={board} asOf={board.data?.liveAt ?? board.updatedAt} compact={preview}>
+      {({ departures, notices }) => (
+        <>
+          <Notices notices={notices} />
+          {departures.length === 0 ? (
+            <Empty {...NOTHING_LEAVES} />
+          ) : (
+            <Rows
+              departures={preview ? departures.slice(0, PREVIEW_ROWS) : departures}
+              preview={preview}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,107 @@
+import { delayMinutes, isLate, type Departure, type Notice } from '@halto/contract';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineBadge, LiveTime, Notices } from '../../../components/common';
+import { Badge, Row, Summary, Text } from '../../../components/ui';
+import { spacing } from '../../../theme/tokens';
+import { dotted, formatDelay, formatPlatform } from '../../../utils';
+import { BOOKING_REQUIRED, countdown, describeDeparture } from '../utils/departureWords';
+
+interface StatusProps {
+  departure: Departure;
+  now: Date;
+}
+
+function Status({ departure, now }: StatusProps): ReactElement {
+  if (departure.cancelled) {
+    return (
+      <Text variant="captionStrong" color="danger" style={styles.end}>
+        Cancelled
+      </Text>
+    );
+  }
+
+  const delay = delayMinutes(departure.plannedDep, departure.liveDep, 'departure');
+  return (
+    <Text variant="caption" color={isLate(delay) ? 'danger' : undefined} style={styles.end}>
+      {dotted(delay ? formatDelay(delay) : null, countdown(departure, now))}
+    </Text>
+  );
+}
+
+function Boarding({ platform, formerPlatform, mode }: Departure): ReactElement {
+  const mustBook = mode === 'taxibus';
+  const standsOut = mustBook || formerPlatform !== undefined;
+
+  return (
+    <Text
+      variant={standsOut ? 'captionStrong' : 'caption'}
+      color={standsOut ? 'warning' : undefined}
+    >
+      {dotted(platform && formatPlatform(platform, formerPlatform), mustBook && BOOKING_REQUIRED)}
+    </Text>
+  );
+}
+
+interface DepartureRowProps extends StatusProps {
+  lineWidth: number;
+  /** These can be unfolded. The row's other notices are only named. */
+  fullNotices: Notice[];
+}
+
+export function DepartureRow({
+  departure,
+  now,
+  lineWidth,
+  fullNotices,
+}: DepartureRowProps): ReactElement {
+  const { direction, plannedDep, liveDep, cancelled } = departure;
+  const namedNotices = departure.notices.filter(notice => !fullNotices.includes(notice));
+
+  return (
+    <View style={styles.row}>
+      <Summary standalone sentence={describeDeparture(departure, now)} style={styles.summary}>
+        <View style={[styles.line, { width: lineWidth }]}>
+          <View style={styles.badge}>
+            <LineBadge ride={departure} />
+          </View>
+        </View>
+        <View style={styles.texts}>
+          <Row wrap style={styles.pair}>
+            <Text variant="strong" struck={cancelled} style={styles.direction}>
+              {direction}
+            </Text>
+            <View style={styles.end}>
+              <LiveTime
+                planned={plannedDep}
+                live={liveDep}
+                event="departure"
+                cancelled={cancelled}
+              />
+            </View>
+          </Row>
+          <Row wrap style={styles.pair}>
+            <Boarding {...departure} />
+            <Status departure={departure} now={now} />
+          </Row>
+          {namedNotices.map(({ id, title }) => (
+            <Badge key={id} quiet tone="warning" icon={TriangleAlert} label={title} />
+          ))}
+        </View>
+      </Summary>
+      <Notices notices={fullNotices} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.s, paddingHorizontal: spacing.card, paddingVertical: 10 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  line: { maxWidth: '32%', alignItems: 'flex-start' },
+  badge: { maxWidth: '100%' },
+  texts: { flex: 1, gap: 1 },
+  pair: { alignItems: 'flex-start', rowGap: 1 },
+  direction: { flexGrow: 1, flexBasis: '45%' },
+  end: { marginLeft: 'auto' },
+});

@@ -1,0 +1,38 @@
+import type { Board } from '@halto/contract';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { IconButton, Screen } from '../../../components/ui';
+import { useIsOnline } from '../../../hooks';
+import { dotted } from '../../../utils';
+import { DepartureBoard } from '../components/DepartureBoard';
+
+interface DeparturesScreenViewProps {
+  stopName: string;
+  board: Remote<Board>;
+  onPlanFromHere: () => void;
+  onBack: () => void;
+}
+
+export function DeparturesScreenView({
+  stopName,
+  board,
+  onPlanFromHere,
+  onBack,
+}: DeparturesScreenViewProps): ReactElement {
+  const isCurrent = useIsOnline() && board.data !== undefined && !board.error;
+  const source = board.data?.liveAt ? 'live' : 'timetable';
+
+  return (
+    <Screen
+      title={stopName}
+      subtitle={dotted('Departures', isCurrent && source)}
+      onBack={onBack}
+      actions={
+        <IconButton icon={Route} label="Plan a journey from here" onPress={onPlanFromHere} />
+      }
+    >
+      <DepartureBoard board={board} />
+    </Screen>
+  );
+}
