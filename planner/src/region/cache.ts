@@ -10,14 +10,14 @@ const OWN_FILE = /^[0-9a-f]{32}\.region(\.[0-9a-f-]{36})?$/;
 
 // A file is the SHA-256 of the rest, then the value as V8 serialises it.
 const pathOf = (dir: string, key: string): string => join(dir, `${key.slice(0, 32)}.region`);
-const checksumOf = (bytes: Buffer): Buffer => createHash('sha256').update(bytes).digest();
+const checksumOf = (bytes: Uint8Array): Buffer => createHash('sha256').update(bytes).digest();
 
-export function pack(value: object): Buffer {
+export function pack(value: object): Uint8Array {
   return serialize(value);
 }
 
 /** The packed value, with every typed array on memory that worker threads share. */
-export function unpack(packed: Buffer): unknown {
+export function unpack(packed: Uint8Array): unknown {
   return shareArrays(deserialize(packed));
 }
 
@@ -33,7 +33,7 @@ function shareArrays(value: unknown): unknown {
 }
 
 /** Null if the file is missing, half-written or damaged. */
-export async function readCache(dir: string, key: string): Promise<Buffer | null> {
+export async function readCache(dir: string, key: string): Promise<Uint8Array | null> {
   const bytes = await readFile(pathOf(dir, key)).catch(() => Buffer.alloc(0));
   const packed = bytes.subarray(CHECKSUM_BYTES);
   if (!checksumOf(packed).equals(bytes.subarray(0, CHECKSUM_BYTES))) return null;
@@ -44,7 +44,7 @@ export async function readCache(dir: string, key: string): Promise<Buffer | null
 }
 
 /** Servers that start side by side may all write one key: each renames a whole file into place. */
-export async function writeCache(dir: string, key: string, packed: Buffer): Promise<void> {
+export async function writeCache(dir: string, key: string, packed: Uint8Array): Promise<void> {
   const draft = `${pathOf(dir, key)}.${randomUUID()}`;
   await mkdir(dir, { recursive: true });
 

@@ -1,4 +1,5 @@
 export { compilerVersion } from './compileRegion';
 export type { RegionConfig } from './config';
 export { describeRegion } from './describeRegion';
-export { loadRegion, type LoadedRegion } from './loadRegion';
+export type { RegionFolder } from './folder';
+export { importFolder, loadRegion, type LoadedRegion } from './loadRegion';

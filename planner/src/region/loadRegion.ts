@@ -32,6 +32,8 @@ export interface LoadOptions {
   onProgress?: Progress;
   /** By default, secrets are environment variables. */
   secretOf?: SecretSource;
+  /** Lets `importFolder` run somewhere else than on this thread. */
+  runImport?: typeof importFolder;
 }
 
 /** Throws `RegionFileError` for a file that cannot be used. The folder is only read. */
@@ -56,15 +58,23 @@ export async function loadRegion(dir: string, options: LoadOptions): Promise<Loa
   };
 }
 
+/** The compiled region, as the cache holds it. */
+export async function importFolder(
+  folder: RegionFolder,
+  onProgress: Progress,
+): Promise<Uint8Array> {
+  return pack(await compileRegion(folder, onProgress));
+}
+
 async function compileOnce(
   folder: RegionFolder,
-  { cacheDir, onProgress = () => {} }: LoadOptions,
+  { cacheDir, onProgress = () => {}, runImport = importFolder }: LoadOptions,
 ): Promise<CompiledRegion> {
   const key = await cacheKeyOf(folder);
   let packed = await readCache(cacheDir, key);
 
   if (!packed) {
-    packed = pack(await compileRegion(folder, onProgress));
+    packed = await runImport(folder, onProgress);
     await writeCache(cacheDir, key, packed).catch(({ code }: NodeJS.ErrnoException) => {
       onProgress(`The cache ${cacheDir} cannot be written (${code}), so each start imports again`);
     });
