@@ -4,6 +4,7 @@ import { createApp } from './app';
 import { systemClock } from './clock';
 import { migrateDatabase } from './db/migrate';
 import { listen } from './http/listen';
+import { importInThread } from './importInThread';
 import { runCommand, untilToldToStop } from './lifecycle';
 import { createLog } from './log';
 import { loadEnvironment, readSettings } from './settings';
@@ -16,6 +17,7 @@ await runCommand(async () => {
   const region = await loadRegion(settings.regionDir, {
     cacheDir: settings.cacheDir,
     onProgress: step => log.info(step),
+    runImport: importInThread,
   });
 
   const app = await createApp({ settings, region, log, clock: systemClock, paymentProvider: null });
