@@ -1,6 +1,6 @@
 import type { ErrorBody } from '../basics';
 import { metresBetween } from '../geo';
-import type { Place } from '../planning';
+import { pointId, type Place } from '../planning';
 import type { Favourite } from './favourites';
 
 export const MOST_FAVOURITES = 50;
@@ -14,6 +14,14 @@ const TOO_MANY: ErrorBody = {
 
 export function favouriteName({ label, to }: Pick<Favourite, 'label' | 'to'>): string {
   return label || to.name;
+}
+
+/**
+ * The id to plan with for a saved stop, which the planner finds by name and position. The feed's
+ * own id may be gone in the next timetable, or name another stop.
+ */
+export function savedStopId(stop: Place): string {
+  return `${pointId(stop)};stop;${stop.name}`;
 }
 
 /** A new timetable may change a stop's id, name or position, so any two of them decide. */

@@ -1,4 +1,4 @@
-import { pointId, pointSchema, type Place, type Point } from '@halto/contract';
+import { placeKindSchema, pointId, pointSchema, type Place, type Point } from '@halto/contract';
 
 type MapPlaceKind = 'address' | 'poi';
 
@@ -7,7 +7,7 @@ export const UNNAMED_POINT = 'Point on the map';
 const MAX_NAME_LENGTH = 255;
 
 const NUMBER = String.raw`\s*([-+]?\d+(?:\.\d+)?(?:e-\d+)?)\s*`;
-const PLACE_ID = new RegExp(`^${NUMBER},${NUMBER}(?:;(address|poi);(.+))?$`, 's');
+const PLACE_ID = new RegExp(`^${NUMBER},${NUMBER}(?:;(stop|address|poi);(.+))?$`, 's');
 
 /**
  * An address, street or point of interest has the id `lat,lon;kind;name`. That needs no table to
@@ -18,14 +18,12 @@ export function mapPlace(kind: MapPlaceKind, fullName: string, { lat, lon }: Poi
   return { id: `${pointId({ lat, lon })};${kind};${name}`, kind, name, lat, lon };
 }
 
-/** Reads the id of a map place or a bare `lat,lon`. Null for anything else, such as a stop's. */
+/** Reads an id that starts with a position. Null for any other, such as a feed's id of a stop. */
 export function parsePlaceId(id: string): Place | null {
   const match = PLACE_ID.exec(id);
   if (!match) return null;
 
-  const [, lat, lon, kind, name = UNNAMED_POINT] = match;
+  const [, lat, lon, kind = 'address', name = UNNAMED_POINT] = match;
   const point = pointSchema.safeParse({ lat: Number(lat), lon: Number(lon) });
-  return point.success
-    ? { id, kind: kind === 'poi' ? 'poi' : 'address', name, ...point.data }
-    : null;
+  return point.success ? { id, kind: placeKindSchema.parse(kind), name, ...point.data } : null;
 }

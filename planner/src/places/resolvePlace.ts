@@ -1,4 +1,4 @@
-import type { Place } from '@halto/contract';
+import { metresBetween, type Place } from '@halto/contract';
 import { PlanningError } from '../errors';
 import type { GroupIndex, Stop, StopGroup, Timetable } from '../timetable/layout';
 import { parsePlaceId } from './placeIds';
@@ -10,6 +10,9 @@ export interface ResolvedPlace {
 }
 
 type Stops = Pick<Timetable, 'stops' | 'groups'>;
+
+/** How far a saved stop may have moved if it kept its name, and if it did not. */
+const MOVE_METRES = { sameName: 300, renamed: 50 };
 
 const groupsById = new WeakMap<Stops, Map<string, GroupIndex>>();
 
@@ -30,14 +33,30 @@ export function findGroup(timetable: Stops, id: string): GroupIndex | null {
   return index.get(id) ?? null;
 }
 
-export function resolvePlace(timetable: Stops, id: string): ResolvedPlace {
-  const group = findGroup(timetable, id);
-  const place = group === null ? parsePlaceId(id) : stopPlace(timetable.groups[group]);
+/** The served stop that now stands for a saved one: a namesake close by, else any on the spot. */
+function findGroupAgain({ groups }: Stops, saved: Place): GroupIndex | null {
+  const nearest = (candidates: readonly StopGroup[], maxMetres: number): StopGroup | undefined =>
+    candidates
+      .filter(group => group.callCount > 0 && metresBetween(saved, group) <= maxMetres)
+      .sort((one, other) => metresBetween(saved, one) - metresBetween(saved, other))
+      .at(0);
 
-  if (!place)
+  const namesakes = groups.filter(group => group.name === saved.name);
+  const found = nearest(namesakes, MOVE_METRES.sameName) ?? nearest(groups, MOVE_METRES.renamed);
+  return found ? groups.indexOf(found) : null;
+}
+
+export function resolvePlace(timetable: Stops, id: string): ResolvedPlace {
+  const described = parsePlaceId(id);
+  const isSavedStop = described?.kind === 'stop';
+  const group = isSavedStop ? findGroupAgain(timetable, described) : findGroup(timetable, id);
+  if (group !== null) return { place: stopPlace(timetable.groups[group]), group };
+
+  if (!described)
     throw new PlanningError(
       'unknown_place',
       'We do not know this place, so please search for it again.',
     );
-  return { place, group };
+  // A saved stop that has closed still says where the rider wants to be.
+  return { place: isSavedStop ? { ...described, kind: 'address' } : described, group };
 }

@@ -73,7 +73,7 @@ describe('place ids', () => {
     });
   });
 
-  test.each(['test:nowhere', '91,9', '49,9;stop;Rathaus', '49,', 'constructor'])(
+  test.each(['test:nowhere', '91,9', '49,9;castle;Rathaus', '49,', 'constructor'])(
     '%s is an unknown place',
     id => {
       expect(() => resolvePlace(timetable, id)).toThrow(
