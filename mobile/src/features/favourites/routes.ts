@@ -1,3 +1,7 @@
-import type { Place } from '@halto/contract';
+import type { Favourite, Place } from '@halto/contract';
 
-export type FavouritesRoutes = { SaveFavourite: { from: Place; via?: Place; to: Place } };
+export type FavouritesRoutes = {
+  Favourites: undefined;
+  SaveFavourite: { from: Place; via?: Place; to: Place };
+  EditFavourite: { favourite: Favourite };
+};

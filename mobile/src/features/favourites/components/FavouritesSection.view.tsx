@@ -1,0 +1,46 @@
+import type { Favourite } from '@halto/contract';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { QueryState } from '../../../components/common';
+import { List, ListRow, Section } from '../../../components/ui';
+import type { Favourites } from '../hooks/useFavourites';
+import { NO_FAVOURITES } from '../utils/words';
+import { FavouriteList } from './FavouriteList';
+
+/** More would push the nearby stops out of reach. */
+const MOST_ON_HOME = 5;
+
+interface FavouritesSectionViewProps extends Favourites {
+  onPlan: (favourite: Favourite) => void;
+  onShowAll: () => void;
+}
+
+export function FavouritesSectionView({
+  all,
+  overflow,
+  account,
+  onPlan,
+  onShowAll,
+}: FavouritesSectionViewProps): ReactElement {
+  const isUnread = account !== null && account.data === undefined;
+  const label = all.length > MOST_ON_HOME ? `Show all ${all.length}` : 'Edit';
+  const action = { label, 'aria-label': `${label} favourites`, onPress: onShowAll };
+
+  return (
+    <Section title="Favourites" action={all.length > 0 ? action : undefined}>
+      {isUnread && <QueryState query={account} compact />}
+      {all.length > 0 && (
+        <FavouriteList
+          favourites={all.slice(0, MOST_ON_HOME)}
+          overflow={overflow}
+          onPlan={onPlan}
+        />
+      )}
+      {all.length === 0 && !isUnread && (
+        <List>
+          <ListRow icon={Star} title={NO_FAVOURITES.title} subtitle={NO_FAVOURITES.message} />
+        </List>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Meta, StoryObj } from '@storybook/react-vite';
+import { action } from 'storybook/actions';
+import { loaded, loading, offline, stale } from '../../../../../dev/storybook/remote';
+import { rider } from '../../../../../test/fixtures';
+import { errands, favourites } from '../../../../../test/fixtures/favourites';
+import { FavouritesScreenView } from './FavouritesScreen.view';
+
+const meta = {
+  title: 'Favourites/List',
+  component: FavouritesScreenView,
+  args: {
+    all: Object.values(favourites),
+    overflow: 0,
+    account: null,
+    onPlan: action('plan'),
+    onEdit: action('edit'),
+    onBack: action('back'),
+  },
+} satisfies Meta<typeof FavouritesScreenView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+const fullAccount = errands(50).map(errand => ({ ...errand, userId: rider.id }));
+const leftOver = { ...favourites.lectures, label: 'Thursday evening lectures at Campus Nord' };
+
+export const Saved: Story = {};
+export const FullAccount: Story = {
+  args: { all: [leftOver, ...fullAccount], overflow: 1, account: loaded({}) },
+};
+export const Empty: Story = { args: { all: [] } };
+export const Loading: Story = { args: { all: [], account: loading } };
+export const Offline: Story = { args: { account: stale({}) } };
+export const OfflineAtFirstUse: Story = { args: { all: [], account: offline } };

@@ -1,0 +1,27 @@
+import { favouritesMissingFrom, mergeFavourites } from '@halto/contract';
+import { showToast } from '../../../components/ui';
+import { createStoredStore } from '../../../store';
+import { describeOverflow } from '../utils/words';
+import { editAccountList, editPhoneList } from './edits';
+import { usePhoneFavourites } from './stores';
+
+const useOverflow = createStoredStore({
+  name: 'favouritesOverflow',
+  version: 1,
+  initial: { wasAnnounced: false },
+  owner: 'account',
+});
+
+/** A favourite leaves the phone's own list only once the account is known to have it. */
+export async function moveFavouritesToAccount(): Promise<true> {
+  const inAccount = await editAccountList(list => {
+    const merged = mergeFavourites(list, usePhoneFavourites.getState().favourites);
+    return merged.length > list.length ? merged : list;
+  });
+  await editPhoneList(list => favouritesMissingFrom(inAccount, list));
+
+  const overflow = usePhoneFavourites.getState().favourites.length;
+  if (overflow > 0 && !useOverflow.getState().wasAnnounced) showToast(describeOverflow(overflow));
+  await useOverflow.setState({ wasAnnounced: overflow > 0 });
+  return true;
+}

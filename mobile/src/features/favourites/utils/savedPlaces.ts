@@ -1,0 +1,46 @@
+import { savedStopId, type Favourite, type Place } from '@halto/contract';
+import { isMyLocation, plainPlace } from '../../../utils';
+import type { FavouritesRoutes } from '../routes';
+
+/** Hermes has no `crypto`, and this id need only be unique in one rider's list. */
+function randomUuid(): string {
+  const hexDigit = (): string => Math.floor(Math.random() * 16).toString(16);
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, hexDigit);
+}
+
+/** "My location" means wherever the rider then is, so no position of theirs reaches an account. */
+function toSave(place: Place): Place {
+  return plainPlace(isMyLocation(place) ? { ...place, id: 'my-location', lat: 0, lon: 0 } : place);
+}
+
+export function newFavourite(
+  { from, via, to }: FavouritesRoutes['SaveFavourite'],
+  now: Date,
+): Favourite {
+  return {
+    id: randomUuid(),
+    userId: null,
+    from: toSave(from),
+    via: via ? toSave(via) : null,
+    to: toSave(to),
+    label: '',
+    createdAt: now.toISOString(),
+  };
+}
+
+export function needsPosition({ from, via, to }: Favourite): boolean {
+  return [from, via, to].some(place => place !== null && isMyLocation(place));
+}
+
+/** A favourite's places as a search takes them. `here` stands in for "My location". */
+export function placesToPlan(
+  { from, via, to }: Favourite,
+  here?: Place,
+): FavouritesRoutes['SaveFavourite'] {
+  function toPlan(place: Place): Place {
+    if (here && isMyLocation(place)) return here;
+    return place.kind === 'stop' ? { ...place, id: savedStopId(place) } : place;
+  }
+
+  return { from: toPlan(from), via: via ? toPlan(via) : undefined, to: toPlan(to) };
+}
