@@ -6,7 +6,7 @@ export const preferences = pgTable('preferences', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
-  modes: text().$type<Mode>().array().notNull(),
+  modes: text().array().$type<Mode[]>().notNull(),
   bikeCarriage: boolean().notNull(),
   stepFree: boolean().notNull(),
   walkSpeed: text().$type<WalkSpeed>().notNull(),
