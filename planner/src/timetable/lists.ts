@@ -14,4 +14,3 @@ export function remembered<Key, Value>(
   if (value === undefined) known.set(key, (value = make()));
   return value;
 }
-export { groupBy } from '../groupBy';

@@ -1,4 +1,4 @@
-import type { Journey, ListedPlace, Point } from '@halto/contract';
+import type { Journey, ListedPlace } from '@halto/contract';
 import { PlaceFinder, type Situation } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import type { Realtime } from '../realtime';
@@ -9,8 +9,7 @@ import { servePlanning } from './routes';
 export interface Planning extends Feature {
   /** Takes a journey's `id` or `ridesId`. Throws an ApiError for a bad or outdated one. */
   readJourney(id: string): Promise<Journey>;
-  /** Within 1 km, nearest first. */
-  nearbyStops(point: Point): ListedPlace[];
+  searchStops(typed: string): ListedPlace[];
 }
 
 interface PlanningParts extends Services {
@@ -40,7 +39,7 @@ export async function createPlanning(parts: PlanningParts): Promise<Planning> {
   return {
     routes: api => servePlanning(api, { region, pool, places, situation }),
     readJourney: async id => JSON.parse(await pool.run({ kind: 'read', id })) as Journey,
-    nearbyStops: point => places.nearbyStops(point),
+    searchStops: typed => places.search({ q: typed, kind: 'stop' }),
     close: pool.close,
   };
 }
