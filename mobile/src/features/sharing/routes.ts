@@ -1,4 +1,13 @@
+import type { CarDraft } from './utils/draft';
+
 export type SharingRoutes = {
   Sharing: undefined;
   MobilityDetail: { stationId: string; pickUpAt?: string; returnAt?: string; distanceKm?: number };
+  /** Opened by `useLinkFlow`. With `otherAccount`, a link that works is not the one needed. */
+  LinkAccount: { draft?: CarDraft; otherAccount?: boolean };
+  LinkedAccount: undefined;
+  ReviewCar: { draft: CarDraft };
+  CarBooking: { id: string };
+  ChangeCarTimes: { id: string; action: 'change' | 'extend' };
+  PastCarBookings: undefined;
 };

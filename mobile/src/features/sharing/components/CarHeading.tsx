@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text } from '../../../components/ui';
+import { StationTile } from './StationTile';
+
+interface CarHeadingProps {
+  name: string;
+  details: string[];
+  /** Beside the name. */
+  mark?: ReactNode;
+  /** Beside the last of the details. */
+  note?: string | null;
+}
+
+export function CarHeading({ name, details, mark, note }: CarHeadingProps): ReactElement {
+  return (
+    <Row gap="m">
+      <StationTile kind="carshare" />
+      <View style={styles.texts}>
+        <Row spread wrap style={styles.line}>
+          <Text variant="heading" style={styles.words}>
+            {name}
+          </Text>
+          {mark}
+        </Row>
+        {details.slice(0, -1).map(detail => (
+          <Text key={detail} variant="caption">
+            {detail}
+          </Text>
+        ))}
+        <Row spread wrap style={styles.line}>
+          <Text variant="caption" style={styles.words}>
+            {details.at(-1)}
+          </Text>
+          {note ? <Text variant="caption">{note}</Text> : null}
+        </Row>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  line: { rowGap: 0 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import type { ApiError } from '../../../api';
+import { Banner } from '../../../components/ui';
+import { useOutsideLinks } from '../hooks/useOutsideLinks';
+import type { Hotline } from './CallButton';
+
+interface FailureBannerProps extends Hotline {
+  title: string;
+  error: ApiError;
+}
+
+/** Says what went wrong, and offers the operator's phone, which works where data does not. */
+export function FailureBanner({ title, error, operator, phone }: FailureBannerProps): ReactElement {
+  const { dial } = useOutsideLinks();
+  const message =
+    error.code === 'link_expired' ? `Your link to ${operator} has expired.` : error.message;
+
+  return (
+    <Banner
+      tone="danger"
+      icon={error.noConnection ? WifiOff : CircleAlert}
+      title={title}
+      message={message}
+      action={{ label: 'Call', onPress: () => dial(phone) }}
+    />
+  );
+}

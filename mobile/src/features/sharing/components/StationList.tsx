@@ -1,0 +1,102 @@
+import type { NearbyStation } from '@halto/contract';
+import Bike from 'lucide-react-native/icons/bike';
+import CarFront from 'lucide-react-native/icons/car-front';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { QueryState } from '../../../components/common';
+import { ChipGroup, EmptyState, List, ListRow, Section, Text } from '../../../components/ui';
+import { colors, tones } from '../../../theme/tokens';
+import { dotted, formatDistance, isMyLocation, spoken } from '../../../utils';
+import type { NearbyStations } from '../hooks/useNearbyStations';
+import { describeAvailability } from '../utils/stationWords';
+import { StationTile } from './StationTile';
+
+const KINDS = [
+  { value: undefined, label: 'All' },
+  { value: 'carshare', label: 'Cars', icon: CarFront },
+  { value: 'bike', label: 'Bikes', icon: Bike },
+] as const;
+
+const NOTHING_FOUND = {
+  all: 'No shared cars or bikes',
+  carshare: 'No shared cars',
+  bike: 'No shared bikes',
+};
+
+interface StationListProps extends NearbyStations {
+  onOpen: (station: NearbyStation) => void;
+}
+
+function StationRow(props: { station: NearbyStation; onPress: () => void }): ReactElement {
+  const { name, kind, operator, distanceMetres } = props.station;
+  const { label, tone } = describeAvailability(props.station);
+  const distance = formatDistance(distanceMetres);
+
+  return (
+    <ListRow
+      aria-label={spoken(name, operator, label, distance)}
+      leading={<StationTile kind={kind} />}
+      title={name}
+      subtitle={
+        <>
+          <Text variant="caption">{dotted(operator, distance)}</Text>
+          <Text variant="captionStrong" style={{ color: tones[tone].text }}>
+            {label}
+          </Text>
+        </>
+      }
+      onPress={props.onPress}
+    />
+  );
+}
+
+export function StationList(props: StationListProps): ReactElement {
+  const { near, kind, stations, onKind, onChoosePlace, onLocate, onOpen } = props;
+
+  return (
+    <Section title="Stations">
+      <List>
+        <ListRow
+          icon={MapPin}
+          iconColor={colors.primary}
+          title={near ? `Near ${isMyLocation(near) ? 'my location' : near.name}` : 'Choose a place'}
+          trailing={
+            <Text variant="strong" color="primary">
+              Change
+            </Text>
+          }
+          chevron={false}
+          onPress={onChoosePlace}
+        />
+        {onLocate && (
+          <ListRow
+            icon={LocateFixed}
+            iconColor={colors.primary}
+            title="Show stations near me"
+            onPress={onLocate}
+          />
+        )}
+      </List>
+      <ChipGroup label="Kind of station" options={KINDS} value={kind} onChange={onKind} />
+      <QueryState query={stations} compact>
+        {found =>
+          found.stations.length > 0 ? (
+            <List>
+              {found.stations.map(station => (
+                <StationRow key={station.id} station={station} onPress={() => onOpen(station)} />
+              ))}
+            </List>
+          ) : (
+            <EmptyState
+              icon={MapPinOff}
+              title={NOTHING_FOUND[kind ?? 'all']}
+              message="No operator lists any around here at the moment. Try another place."
+            />
+          )
+        }
+      </QueryState>
+    </Section>
+  );
+}

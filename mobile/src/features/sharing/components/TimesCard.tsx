@@ -1,0 +1,108 @@
+import {
+  allowedPickUps,
+  allowedReturns,
+  fitRentalTimes,
+  type RentalLimits,
+  type RentalTimes,
+} from '@halto/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
+import { useDevice, type DateTimePickerProps } from '../../../device';
+import { useNow } from '../../../hooks';
+import { regionTimeZone } from '../../../store';
+import { colors, sizes, spacing } from '../../../theme/tokens';
+import { formatDayTime } from '../../../utils';
+import { movedTo } from '../utils/draft';
+
+type TimeFieldProps = Omit<DateTimePickerProps, 'timeZone' | 'onCancel'> & { fixed?: boolean };
+
+function TimeField({ fixed, onPick, ...picker }: TimeFieldProps): ReactElement {
+  const { DateTimePicker } = useDevice();
+  const [isPicking, setIsPicking] = useState(false);
+  const shown = formatDayTime(picker.value);
+
+  function pick(time: Date): void {
+    setIsPicking(false);
+    onPick(time);
+  }
+
+  return (
+    <>
+      <Touchable
+        disabled={fixed}
+        onPress={() => setIsPicking(true)}
+        style={styles.field}
+        pressedStyle={styles.pressed}
+      >
+        <Summary sentence={`${picker.title}: ${shown}`}>
+          <Row gap="xxs">
+            <Text variant="captionStrong">{picker.title}</Text>
+            {!fixed && <Icon source={ChevronDown} size={sizes.smallIcon} color={colors.primary} />}
+          </Row>
+          <Text variant="heading" color={fixed ? 'textSecondary' : 'text'}>
+            {shown}
+          </Text>
+        </Summary>
+      </Touchable>
+      {isPicking && (
+        <DateTimePicker
+          {...picker}
+          timeZone={regionTimeZone()}
+          onPick={pick}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface TimesCardProps {
+  times: RentalTimes;
+  limits: RentalLimits;
+  /** For an extension, which leaves the pick-up as it is. */
+  earliestReturn?: Date;
+  onChange: (times: RentalTimes) => void;
+}
+
+export function TimesCard({
+  times,
+  limits,
+  earliestReturn,
+  onChange,
+}: TimesCardProps): ReactElement {
+  const now = useNow();
+  const pickUps = allowedPickUps(limits, now);
+  const returns = allowedReturns(limits, new Date(times.pickUpAt));
+
+  return (
+    <Card flush style={styles.card}>
+      <TimeField
+        title="Pick up"
+        fixed={earliestReturn !== undefined}
+        value={new Date(times.pickUpAt)}
+        minimum={pickUps.earliest}
+        maximum={pickUps.latest}
+        minuteStep={limits.gridMinutes}
+        onPick={pickUp => onChange(fitRentalTimes(movedTo(pickUp, times), limits, now))}
+      />
+      <View style={styles.divider} />
+      <TimeField
+        title="Return"
+        value={new Date(times.returnAt)}
+        minimum={earliestReturn ?? returns.earliest}
+        maximum={returns.latest}
+        minuteStep={limits.gridMinutes}
+        onPick={back => onChange({ pickUpAt: times.pickUpAt, returnAt: back.toISOString() })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  field: { flex: 1, paddingHorizontal: spacing.card, paddingVertical: 10 },
+  pressed: { backgroundColor: colors.muted },
+  divider: { width: 1, marginVertical: 10, backgroundColor: colors.border },
+});

@@ -1,0 +1,132 @@
+import { carActions, isOpenCarBooking, type CarAction, type CarBooking } from '@halto/contract';
+import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Phone from 'lucide-react-native/icons/phone';
+import Route from 'lucide-react-native/icons/route';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Button, List, ListRow } from '../../../../components/ui';
+import { useNow } from '../../../../hooks';
+import { useIsSlow } from '../../../../hooks/useIsSlow';
+import { colors } from '../../../../theme/tokens';
+import { useOutsideLinks } from '../../hooks/useOutsideLinks';
+import { REMINDER_MINUTES } from '../../services/reminders';
+
+const ACTIONS = {
+  unlock: { label: 'Unlock car', icon: LockOpen },
+  lock: { label: 'Lock car', icon: Lock },
+  return: { label: 'Return car', icon: Flag },
+  change: { label: 'Change times', icon: Clock },
+  extend: { label: 'Extend booking', icon: ClockPlus },
+  cancel: { label: 'Cancel booking', icon: X },
+};
+
+export interface BookingActionsProps {
+  booking: CarBooking;
+  running: CarAction | null;
+  findingWay: boolean;
+  onAction: (action: CarAction, booking: CarBooking) => void;
+  onFindWay: (booking: CarBooking) => void;
+  onBookAgain: (booking: CarBooking) => void;
+}
+
+/** What a rider at the car needs is a button. The rest, such as a second try at a door, is a row. */
+function sortActions(booking: CarBooking, now: Date): Record<'buttons' | 'rows', CarAction[]> {
+  const allowed = booking.linked ? carActions(booking, now) : [];
+  const leading: CarAction[] = [booking.doors === 'unlocked' ? 'lock' : 'unlock', 'return'];
+
+  return {
+    buttons: allowed.filter(action => leading.includes(action)),
+    rows: allowed.filter(action => !leading.includes(action)),
+  };
+}
+
+export function BookingButtons(props: BookingActionsProps): ReactElement {
+  const { booking, running, findingWay, onAction, onFindWay, onBookAgain } = props;
+  const now = useNow();
+  const { buttons } = sortActions(booking, now);
+
+  if (!isOpenCarBooking(booking, now)) {
+    const isLost = booking.status === 'failed' || booking.cancelledBy === 'operator';
+    return (
+      <Button
+        label={isLost ? 'Find another car' : 'Book again'}
+        variant={isLost ? 'primary' : 'secondary'}
+        onPress={() => onBookAgain(booking)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {buttons.map((action, index) => (
+        <Button
+          key={action}
+          {...ACTIONS[action]}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          busy={running === action}
+          onPress={() => onAction(action, booking)}
+        />
+      ))}
+      {booking.status === 'confirmed' && (
+        <Button
+          label="Get me to the car"
+          icon={Route}
+          variant={buttons.length === 0 ? 'primary' : 'secondary'}
+          busy={findingWay}
+          onPress={() => onFindWay(booking)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BookingMenu({
+  booking,
+  running,
+  onAction,
+  onAllowReminders,
+}: BookingActionsProps & { onAllowReminders?: () => void }): ReactElement {
+  const { dial } = useOutsideLinks();
+  const { rows } = sortActions(booking, useNow());
+  const isSlow = useIsSlow(running !== null);
+
+  const rowFor = (action: CarAction): ReactElement => (
+    <ListRow
+      key={action}
+      icon={ACTIONS[action].icon}
+      title={ACTIONS[action].label}
+      danger={action === 'cancel'}
+      trailing={
+        isSlow && running === action && <ActivityIndicator aria-hidden color={colors.primary} />
+      }
+      onPress={() => onAction(action, booking)}
+    />
+  );
+
+  return (
+    <List>
+      {onAllowReminders && (
+        <ListRow
+          icon={Bell}
+          title="Turn on reminders"
+          subtitle={`${REMINDER_MINUTES} min before pick-up and return`}
+          onPress={onAllowReminders}
+        />
+      )}
+      {rows.filter(action => action !== 'cancel').map(rowFor)}
+      <ListRow
+        icon={Phone}
+        title={`Call ${booking.operator}`}
+        subtitle={booking.operatorPhone}
+        onPress={() => dial(booking.operatorPhone)}
+      />
+      {rows.includes('cancel') && rowFor('cancel')}
+    </List>
+  );
+}

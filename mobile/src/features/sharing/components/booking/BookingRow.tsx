@@ -1,0 +1,40 @@
+import type { CarBooking } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Summary, Touchable } from '../../../../components/ui';
+import { colors, spacing } from '../../../../theme/tokens';
+import { formatMoney, spoken } from '../../../../utils';
+import { capitalised, describeTimes } from '../../utils/carWords';
+import { standingOf } from '../../utils/standing';
+import { CarHeading } from '../CarHeading';
+
+interface BookingRowProps {
+  booking: CarBooking;
+  now: Date;
+  onOpen: (booking: CarBooking) => void;
+}
+
+export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElement {
+  const { car, station, finalCost } = booking;
+  const { title, tone } = standingOf(booking, now);
+  const details = [capitalised(describeTimes(booking)), station.name];
+  const cost = finalCost && formatMoney(finalCost.cents, finalCost.currency);
+
+  return (
+    <Touchable onPress={() => onOpen(booking)} pressedStyle={styles.pressed}>
+      <Summary sentence={spoken(car.name, title, ...details, cost)} style={styles.row}>
+        <CarHeading
+          name={car.name}
+          details={details}
+          note={cost}
+          mark={<Badge label={title} tone={tone} />}
+        />
+      </Summary>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.card, paddingVertical: spacing.m },
+  pressed: { backgroundColor: colors.muted },
+});

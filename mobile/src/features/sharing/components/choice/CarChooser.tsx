@@ -1,0 +1,105 @@
+import type { CarOffer, CarOffers, NearbyStation, RentalTimes } from '@halto/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryState } from '../../../../components/common';
+import { Banner, List, ListRow, showToast } from '../../../../components/ui';
+import { colors, spacing } from '../../../../theme/tokens';
+import { formatDistance } from '../../../../utils';
+import type { CarChoice } from '../../hooks/useCarChoice';
+import { capitalised, describeTimes } from '../../utils/carWords';
+import { CallButton } from '../CallButton';
+import { TimesCard } from '../TimesCard';
+import { OfferCard } from './OfferCard';
+import { QuickTimes } from './QuickTimes';
+
+interface CarChooserProps {
+  choice: CarChoice;
+  onTimes: (times: RentalTimes) => void;
+  onOpenStation: (station: NearbyStation) => void;
+}
+
+function Alternatives({
+  nextFree,
+  nearestStation,
+  onTimes,
+  onOpenStation,
+}: NonNullable<CarOffers['alternatives']> & CarChooserProps): ReactElement {
+  const hasAny = nextFree !== null || nearestStation !== null;
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon={CalendarX}
+        title="No car is free here for these times"
+        message={hasAny ? null : 'Try a shorter time, another day or another station.'}
+      />
+      {hasAny && (
+        <List>
+          {nextFree && (
+            <ListRow
+              icon={CalendarClock}
+              iconColor={colors.primary}
+              title={capitalised(describeTimes(nextFree))}
+              subtitle="The next free time here"
+              onPress={() => onTimes(nextFree)}
+            />
+          )}
+          {nearestStation && (
+            <ListRow
+              icon={MapPin}
+              iconColor={colors.primary}
+              title={nearestStation.name}
+              subtitle={`Has a car for your times, ${formatDistance(nearestStation.distanceMetres)} from here`}
+              onPress={() => onOpenStation(nearestStation)}
+            />
+          )}
+        </List>
+      )}
+    </>
+  );
+}
+
+export function CarChooser(props: CarChooserProps): ReactElement {
+  const { operator, times, offers, selected, onSelect } = props.choice;
+  const timeChoice = { times, limits: operator.limits, onChange: props.onTimes };
+
+  function choose({ car, price, nextFree }: CarOffer): void {
+    onSelect(car.id);
+    if (price || !nextFree) return;
+
+    props.onTimes(nextFree);
+    showToast(`Moved to ${describeTimes(nextFree)}`);
+  }
+
+  return (
+    <>
+      <TimesCard {...timeChoice} />
+      <QuickTimes {...timeChoice} />
+      <QueryState query={offers} compact>
+        {({ cars, alternatives }) => (
+          <>
+            {alternatives && <Alternatives {...alternatives} {...props} />}
+            <View role="radiogroup" aria-label="Cars" style={styles.cars}>
+              {cars.map(offer => (
+                <OfferCard
+                  key={offer.car.id}
+                  offer={offer}
+                  times={times}
+                  selected={offer === selected}
+                  onPress={() => choose(offer)}
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </QueryState>
+      {offers.error && <CallButton operator={operator.name} phone={operator.phone} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cars: { gap: spacing.m } });

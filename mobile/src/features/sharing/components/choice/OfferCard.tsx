@@ -1,0 +1,76 @@
+import { rentalMinutes, timePriceCents, type CarOffer, type RentalTimes } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
+import { colors, radii, spacing } from '../../../../theme/tokens';
+import { formatMoney, spoken } from '../../../../utils';
+import { describeCar, timeSeenFrom } from '../../utils/carWords';
+import { describeKmRate } from '../../utils/priceWords';
+import { BusyStrip } from '../BusyStrip';
+import { CarHeading } from '../CarHeading';
+
+interface OfferCardProps {
+  offer: CarOffer;
+  times: RentalTimes;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** What the strip shows at a glance. */
+function describeFreeUntil({ busyTimes }: CarOffer, { pickUpAt }: RentalTimes): string | null {
+  const next = busyTimes?.find(({ from }) => Date.parse(from) > Date.parse(pickUpAt));
+  return next ? `free until ${timeSeenFrom(pickUpAt, next.from)}` : null;
+}
+
+export function OfferCard({ offer, times, selected, onPress }: OfferCardProps): ReactElement {
+  const { car, price, busyTimes, nextFree } = offer;
+  const minutes = rentalMinutes(times);
+  const details = describeCar(car);
+
+  const cost = price && formatMoney(timePriceCents(price, minutes), price.currency);
+  const kmRate = price && describeKmRate(price, minutes);
+  const wait = nextFree
+    ? `Free from ${timeSeenFrom(times.pickUpAt, nextFree.pickUpAt)}`
+    : 'Not free';
+  const state = price ? spoken(cost, kmRate, describeFreeUntil(offer, times)) : wait;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      disabled={!price && !nextFree}
+      onPress={onPress}
+      style={[styles.card, selected && styles.selected]}
+    >
+      <Summary sentence={spoken(car.name, ...details, state)} style={styles.content}>
+        <CarHeading
+          name={car.name}
+          details={details}
+          note={kmRate}
+          mark={
+            cost ? <Text variant="heading">{cost}</Text> : <Badge label={wait} tone="warning" />
+          }
+        />
+        {busyTimes && <BusyStrip times={times} busyTimes={busyTimes} />}
+      </Summary>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: spacing.card,
+    paddingVertical: spacing.m,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.l,
+  },
+  selected: {
+    padding: spacing.card - 1,
+    paddingVertical: spacing.m - 1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  },
+  content: { gap: spacing.s },
+});

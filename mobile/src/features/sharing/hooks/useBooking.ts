@@ -1,0 +1,37 @@
+import { carBookingsApi, isOpenCarBooking, type CarBooking } from '@halto/contract';
+import { useQuery } from '@tanstack/react-query';
+import { call, queryKeyOf, recoveryInterval, useRemote, type Remote } from '../../../api';
+import { useIsVisible } from '../../../hooks';
+import { now, useUser } from '../../../store';
+import { keepBooking, useBookings } from '../services/bookings';
+
+const WHILE_CONFIRMING_MS = 3000;
+const WHILE_UNSETTLED_MS = 30_000;
+
+function checkInterval(booking: CarBooking): number | undefined {
+  if (booking.status === 'confirming') return WHILE_CONFIRMING_MS;
+
+  const awaitsCost = booking.status === 'finished' && !booking.finalCost;
+  return awaitsCost || isOpenCarBooking(booking, now()) ? WHILE_UNSETTLED_MS : undefined;
+}
+
+/** The phone's copy of a booking, checked with the operator while its screen is visible. */
+export function useBooking(id: string): Remote<CarBooking> {
+  const bookings = useBookings();
+  const booking = bookings.data?.find(candidate => candidate.id === id);
+  const isSignedIn = useUser() !== null;
+  const request = { params: { id } };
+
+  const check = useRemote(
+    useQuery({
+      queryKey: queryKeyOf(carBookingsApi.read, request),
+      queryFn: ({ signal }) => call(carBookingsApi.read, request, signal).then(keepBooking),
+      enabled: useIsVisible() && isSignedIn && booking !== undefined,
+      staleTime: 0,
+      refetchInterval: ({ state }) =>
+        recoveryInterval(state.error) ?? (booking && checkInterval(booking)),
+    }),
+  );
+
+  return { ...check, data: booking, error: bookings.error ?? check.error };
+}

@@ -1,0 +1,45 @@
+import {
+  carBookingsApi,
+  carOffersApi,
+  linkedAccountsApi,
+  needsLink,
+  regionApi,
+  type CarBooking,
+} from '@halto/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { queryKeyOf, refresh, useAction, type ApiError } from '../../../api';
+import { keepBooking } from '../services/bookings';
+import { useLinkFlow } from './useLinkFlow';
+
+interface BookingAction<Input> {
+  run: (input: Input) => void;
+  pending: boolean;
+  error: ApiError | null;
+  reset: () => void;
+}
+
+/** Asks the operator to do something with a booking. Nothing shows as done until it answers. */
+export function useBookingAction<Input = void>(
+  send: (input: Input) => Promise<CarBooking>,
+): BookingAction<Input> {
+  const queryClient = useQueryClient();
+  const openLinkFlow = useLinkFlow();
+
+  async function keep(booking: CarBooking): Promise<void> {
+    // A check that set off earlier would bring the old state back.
+    await queryClient.cancelQueries({ queryKey: queryKeyOf(carBookingsApi.read) });
+    await keepBooking(booking);
+    void refresh(carOffersApi.list);
+  }
+
+  async function recover({ code }: ApiError): Promise<void> {
+    // The region brings the server's clock, by which fees and allowed actions change.
+    void refresh(carBookingsApi.list, carBookingsApi.read, linkedAccountsApi.list, regionApi.read);
+    if (!code || !needsLink(code)) return;
+
+    if (await openLinkFlow({ otherAccount: code === 'other_account' })) action.reset();
+  }
+
+  const action = useAction(send, { signedIn: true, onSuccess: keep, onError: recover });
+  return action;
+}

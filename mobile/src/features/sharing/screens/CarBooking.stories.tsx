@@ -1,0 +1,66 @@
+import type { CarBooking } from '@halto/contract';
+import type { Meta, StoryObj } from '@storybook/react-vite';
+import { action } from 'storybook/actions';
+import { at } from '../../../../../test/fixtures';
+import { between, carBooking, pastCarBookings } from '../../../../../test/fixtures/sharing';
+import { ApiError } from '../../../api';
+import { CarBookingScreenView } from './CarBookingScreen.view';
+
+const meta = {
+  title: 'Sharing/Booking',
+  component: CarBookingScreenView,
+  args: {
+    booking: carBooking(),
+    checkError: null,
+    running: null,
+    failure: null,
+    findingWay: false,
+    mayRemind: true,
+    onAction: action('action'),
+    onFindWay: action('find way'),
+    onBookAgain: action('book again'),
+    onAllowReminders: action('allow reminders'),
+    onLink: action('link'),
+    onBack: action('back'),
+  },
+} satisfies Meta<typeof CarBookingScreenView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+function bookingWith(details: Partial<CarBooking>, args?: Story['args']): Story {
+  return { args: { booking: carBooking(details), ...args } };
+}
+
+const started = { ...between('07:30', '10:30'), status: 'started' } as const;
+const jammed = new ApiError('refused', {
+  code: 'action_refused',
+  message: 'Lindauto refused this.',
+});
+
+export const Confirmed: Story = {};
+export const RemindersOff = bookingWith({ plate: null }, { mayRemind: false });
+export const Confirming = bookingWith({ status: 'confirming', plate: null });
+export const ReadyToUnlock = bookingWith(between('08:00', '10:00'));
+export const NoRemoteAccess = bookingWith({
+  ...between('08:00', '10:00'),
+  remoteAccess: false,
+  cancellation: null,
+});
+export const Unlocked = bookingWith({ ...started, doors: 'unlocked' });
+export const LockJammed = bookingWith(
+  { ...started, doors: 'locked' },
+  { failure: { command: 'unlock', error: jammed } },
+);
+export const Overdue = bookingWith({ ...started, ...between('05:00', '07:45'), doors: 'locked' });
+export const Returned = bookingWith(pastCarBookings[0]);
+export const AwaitingCost = bookingWith({ ...pastCarBookings[0], finalCost: null });
+export const Cancelled = bookingWith(pastCarBookings[1]);
+export const CancelledByOperator = bookingWith({ status: 'cancelled', cancelledBy: 'operator' });
+export const Failed = bookingWith({ status: 'failed', plate: null });
+export const LinkExpired = bookingWith({ linked: false, checkedAt: at('06:40') });
+export const Offline = bookingWith(
+  { checkedAt: at('07:35') },
+  { checkError: new ApiError('unreachable') },
+);
+export const Forgotten: Story = { args: { booking: undefined } };

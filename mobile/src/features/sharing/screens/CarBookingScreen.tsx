@@ -1,0 +1,59 @@
+import type { CarAction, CarBooking } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { useDevice } from '../../../device';
+import { requestSignIn, type ScreenProps } from '../../../navigation';
+import { now, useUser } from '../../../store';
+import { useBooking } from '../hooks/useBooking';
+import { useCarCommands } from '../hooks/useCarCommands';
+import { useLinkFlow } from '../hooks/useLinkFlow';
+import { useWayToStation } from '../hooks/useWayToStation';
+import { useLink, useOperator } from '../services/links';
+import { askReminderPermission, useMayRemind } from '../services/reminders';
+import { timesOf } from '../utils/draft';
+import { CarBookingScreenView } from './CarBookingScreen.view';
+
+export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'>): ReactElement {
+  const { id } = route.params;
+  const device = useDevice();
+  const booking = useBooking(id);
+  const commands = useCarCommands(booking.data);
+  const way = useWayToStation();
+  const openLinkFlow = useLinkFlow();
+  const link = useLink(useOperator().data).data;
+
+  function act(action: CarAction, current: CarBooking): void {
+    if (commands.running) return;
+
+    if (action === 'change' || action === 'extend')
+      navigation.navigate('ChangeCarTimes', { id, action });
+    else commands.give(action, current);
+  }
+
+  function bookAgain(former: CarBooking): void {
+    const times = now() < new Date(former.pickUpAt) ? timesOf(former) : {};
+    navigation.push('MobilityDetail', { stationId: former.station.id, ...times });
+  }
+
+  async function allowReminders(): Promise<void> {
+    // The system asks only once. After that the switch is in its settings.
+    if (!(await askReminderPermission(device.notifications))) await device.openSettings();
+  }
+
+  return (
+    <CarBookingScreenView
+      booking={booking.data}
+      checkError={booking.error}
+      running={commands.running}
+      failure={commands.failure}
+      findingWay={way.pending}
+      mayRemind={useMayRemind()}
+      onAction={act}
+      onFindWay={way.run}
+      onBookAgain={bookAgain}
+      onAllowReminders={allowReminders}
+      onLink={() => openLinkFlow({ otherAccount: link?.status === 'linked' })}
+      onSignIn={useUser() ? undefined : requestSignIn}
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { isOpenCarBooking, type CarBooking } from '@halto/contract';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ApiError } from '../../../api';
+import { DataAge } from '../../../components/common';
+import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
+import { Banner, Button, Card, EmptyState, Icon, Row, Screen, Text } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { tones } from '../../../theme/tokens';
+import { dotted } from '../../../utils';
+import { BookedCar } from '../components/booking/BookedCar';
+import {
+  BookingButtons,
+  BookingMenu,
+  type BookingActionsProps,
+} from '../components/booking/BookingActions';
+import { BookingCosts } from '../components/booking/BookingCosts';
+import { FailureBanner } from '../components/FailureBanner';
+import type { CarCommands } from '../hooks/useCarCommands';
+import { REMINDER_MINUTES, remindersOf } from '../services/reminders';
+import { dayAndTime } from '../utils/carWords';
+import { failureTitle } from '../utils/failureTitle';
+import { standingOf } from '../utils/standing';
+import { styles } from './CarBookingScreen.styles';
+
+interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'> {
+  /** Undefined once the phone has forgotten the account. */
+  booking: CarBooking | undefined;
+  checkError: ApiError | null;
+  failure: CarCommands['failure'];
+  mayRemind: boolean | null;
+  onAllowReminders: () => void;
+  onLink: () => void;
+  /** Given while the sign-in has expired. */
+  onSignIn?: () => void;
+  onBack: () => void;
+}
+
+type KnownBookingProps = CarBookingScreenViewProps & { booking: CarBooking };
+
+function Standing({ booking, mayRemind }: KnownBookingProps): ReactElement {
+  const now = useNow();
+  const { title, message, tone, icon } = standingOf(booking, now);
+
+  const { start, end } = remindersOf(booking, now);
+  const promise = ` We will remind you ${REMINDER_MINUTES} min before${start ? '' : ' the return'}.`;
+
+  return (
+    <Card tone={tone}>
+      <Row gap="m">
+        <Icon source={icon} size={26} color={tones[tone].text} />
+        <View accessible aria-live="polite" style={styles.standing}>
+          <Text variant="heading" style={{ color: tones[tone].text }}>
+            {title}
+          </Text>
+          <Text variant="caption">{mayRemind && (start || end) ? message + promise : message}</Text>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+function Details(props: KnownBookingProps): ReactElement {
+  const { booking, checkError, mayRemind, onAllowReminders, onLink, onSignIn } = props;
+  const now = useNow();
+  const isOpen = isOpenCarBooking(booking, now);
+  const couldRemind = mayRemind === false && remindersOf(booking, now).end !== null;
+
+  return (
+    <>
+      <SavedCopyNotice
+        error={checkError}
+        onSignIn={onSignIn}
+        message="This booking is saved on this phone."
+      />
+      <Standing {...props} />
+      {isOpen && booking.linked && <DataAge asOf={booking.checkedAt} />}
+      {isOpen && !booking.linked && (
+        <Banner
+          tone="warning"
+          icon={Unlink}
+          title={`Last checked ${dayAndTime(booking.checkedAt)}`}
+          message={`Link your ${booking.operator} account again to follow and manage this booking.`}
+        >
+          <Button label="Link again" variant="secondary" compact onPress={onLink} />
+        </Banner>
+      )}
+      <BookedCar booking={booking} />
+      <BookingCosts booking={booking} />
+      <BookingButtons {...props} />
+      <BookingMenu {...props} onAllowReminders={couldRemind ? onAllowReminders : undefined} />
+    </>
+  );
+}
+
+export function CarBookingScreenView(props: CarBookingScreenViewProps): ReactElement {
+  const { booking, failure, onBack } = props;
+
+  const footer = booking && failure && (
+    <FailureBanner
+      title={failureTitle(failure.command, failure.error)}
+      error={failure.error}
+      operator={booking.operator}
+      phone={booking.operatorPhone}
+    />
+  );
+
+  return (
+    <Screen
+      title="Your booking"
+      subtitle={dotted(booking?.operator, booking?.reference)}
+      onBack={onBack}
+      footer={footer}
+    >
+      {booking ? (
+        <Details {...props} booking={booking} />
+      ) : (
+        <EmptyState
+          icon={CalendarX}
+          title="This booking is not on this phone"
+          message="Sign in with the account that made it, and find it under Sharing."
+        />
+      )}
+    </Screen>
+  );
+}

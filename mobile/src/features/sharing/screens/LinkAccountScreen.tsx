@@ -1,0 +1,40 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { showToast } from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation';
+import { useUser } from '../../../store';
+import { useLinkAttempt } from '../hooks/useLinkAttempt';
+import { endLinkFlow } from '../hooks/useLinkFlow';
+import { useLink, useOperator } from '../services/links';
+import { LinkAccountScreenView } from './LinkAccountScreen.view';
+
+export function LinkAccountScreen({ navigation, route }: ScreenProps<'LinkAccount'>): ReactElement {
+  const { draft, otherAccount = false } = route.params;
+  const operator = useOperator();
+  const hasExpired = useLink(operator.data).data?.status === 'expired';
+  const isLinked = useRef(false);
+
+  const attempt = useLinkAttempt({
+    otherAccount,
+    onLinked(link) {
+      isLinked.current = true;
+      showToast(`Your ${link.operator} account is linked`);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  // The system's back gesture closes the operator's page, not the whole flow.
+  usePreventRemove(attempt.step.name === 'consent', () => attempt.fail('closed'));
+  useEffect(() => () => endLinkFlow(isLinked.current), []);
+
+  return (
+    <LinkAccountScreenView
+      operator={operator}
+      reason={hasExpired ? 'expired' : otherAccount ? 'otherAccount' : 'first'}
+      email={useUser()?.email ?? null}
+      draft={draft}
+      attempt={attempt}
+      onBack={navigation.goBack}
+    />
+  );
+}

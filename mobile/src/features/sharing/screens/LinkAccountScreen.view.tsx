@@ -1,0 +1,138 @@
+import type { CarOperator } from '@halto/contract';
+import CarFront from 'lucide-react-native/icons/car-front';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import { Banner, Button, EmptyState, Screen, Spinner } from '../../../components/ui';
+import { CallButton } from '../components/CallButton';
+import { ConsentPage } from '../components/link/ConsentPage';
+import { LinkTerms } from '../components/link/LinkTerms';
+import type { LinkAttempt } from '../hooks/useLinkAttempt';
+import { useOutsideLinks } from '../hooks/useOutsideLinks';
+import { describeRental } from '../utils/carWords';
+import type { CarDraft } from '../utils/draft';
+import { describeSetback } from '../utils/linkSetbacks';
+import { styles } from './LinkAccountScreen.styles';
+
+const OPENINGS = {
+  first: (operator: string) => ({
+    title: `Link your ${operator} account`,
+    message: 'Link it once, then book and manage cars here.',
+  }),
+  expired: (operator: string) => ({
+    title: `Your ${operator} link has expired`,
+    message: 'Link it again to carry on. Your bookings are not affected.',
+  }),
+  otherAccount: (operator: string) => ({
+    title: `Link your other ${operator} account`,
+    message: 'This booking was made on another account than the one that is linked now.',
+  }),
+};
+
+interface LinkAccountScreenViewProps {
+  operator: Remote<CarOperator | null>;
+  reason: keyof typeof OPENINGS;
+  /** Null for a guest. */
+  email: string | null;
+  draft?: CarDraft;
+  attempt: LinkAttempt;
+  onBack: () => void;
+}
+
+type KnownOperatorProps = Omit<LinkAccountScreenViewProps, 'operator'> & { operator: CarOperator };
+
+function Footer({ operator, email, reason, attempt }: KnownOperatorProps): ReactElement {
+  const { openPage } = useOutsideLinks();
+  const { name, signUpUrl } = operator;
+  const { step } = attempt;
+
+  const wayOn = step.name === 'setback' ? describeSetback(step.setback, name).wayOn : null;
+  const label = email ? (wayOn ?? `Continue to ${name}`) : 'Sign in to Halto first';
+
+  return (
+    <>
+      <Button
+        label={label}
+        busy={attempt.starting}
+        disabled={step.name === 'checking'}
+        onPress={() => attempt.start(operator)}
+      />
+      {signUpUrl && reason === 'first' ? (
+        <Button
+          label="Not a customer yet?"
+          variant="link"
+          onPress={() => openPage(signUpUrl)}
+          style={styles.signUp}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function Body({ operator, reason, draft, attempt: { step } }: KnownOperatorProps): ReactElement {
+  const saved = draft && (
+    <Banner
+      tone="primary"
+      icon={CarFront}
+      title="Your choice is saved"
+      message={describeRental(draft)}
+    />
+  );
+
+  if (step.name === 'setback') {
+    const { icon, title, message } = describeSetback(step.setback, operator.name);
+    return (
+      <>
+        <EmptyState tone="warning" icon={icon} title={title} message={message} />
+        {saved}
+        <CallButton operator={operator.name} phone={operator.phone} />
+      </>
+    );
+  }
+
+  return step.name === 'checking' ? (
+    <EmptyState
+      icon={Link}
+      title="Linking your account"
+      message={`Checking with ${operator.name}.`}
+    >
+      <Spinner />
+    </EmptyState>
+  ) : (
+    <>
+      <EmptyState icon={Link} {...OPENINGS[reason](operator.name)} />
+      {saved}
+      <LinkTerms operator={operator.name} />
+    </>
+  );
+}
+
+export function LinkAccountScreenView(props: LinkAccountScreenViewProps): ReactElement {
+  const { operator, email, attempt, onBack } = props;
+  if (attempt.step.name === 'consent')
+    return <ConsentPage {...attempt} consent={attempt.step.consent} />;
+
+  return (
+    <Screen
+      title="Link account"
+      subtitle={email ? `Signed in as ${email}` : undefined}
+      onBack={onBack}
+      footer={operator.data && <Footer {...props} operator={operator.data} />}
+    >
+      {operator.data ? (
+        <Body {...props} operator={operator.data} />
+      ) : (
+        <QueryState query={operator} asOf={null}>
+          {() => (
+            <EmptyState
+              icon={CarFront}
+              title="Cars can no longer be booked here"
+              message="Use the operator's own app, or call them."
+            />
+          )}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Meta, StoryObj } from '@storybook/react-vite';
+import { action } from 'storybook/actions';
+import { loaded, offline } from '../../../../../dev/storybook/remote';
+import { link } from '../../../../../test/fixtures/sharing';
+import { ApiError } from '../../../api';
+import { LinkedAccountScreenView } from './LinkedAccountScreen.view';
+
+const meta = {
+  title: 'Sharing/Linked account',
+  component: LinkedAccountScreenView,
+  args: {
+    link: loaded(link),
+    unlinking: { pending: false, error: null },
+    onLink: action('link'),
+    onUnlink: action('unlink'),
+    onBack: action('back'),
+  },
+} satisfies Meta<typeof LinkedAccountScreenView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+const error = new ApiError('refused', {
+  code: 'booking_under_way',
+  message: 'You have a Lindauto booking that is under way.',
+});
+
+export const Linked: Story = {};
+export const Expired: Story = { args: { link: loaded({ ...link, status: 'expired' }) } };
+export const UnlinkRefused: Story = { args: { unlinking: { pending: false, error } } };
+export const NotLinked: Story = { args: { link: loaded(null) } };
+export const Offline: Story = { args: { link: offline } };

@@ -1,0 +1,4 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../theme/tokens';
+
+export const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.xxs } });

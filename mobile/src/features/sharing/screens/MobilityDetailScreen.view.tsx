@@ -1,0 +1,129 @@
+import {
+  metresBetween,
+  type MobilityStation,
+  type NearbyStation,
+  type Point,
+  type RentalTimes,
+} from '@halto/contract';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Route from 'lucide-react-native/icons/route';
+import { useMemo, type ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { MapPreview, QueryState } from '../../../components/common';
+import { Button, IconButton, Row, Screen, Text } from '../../../components/ui';
+import { dotted, formatDistance } from '../../../utils';
+import { AvailabilityLine, StationFacts } from '../components/choice/Availability';
+import { CarChooser } from '../components/choice/CarChooser';
+import type { CarChoice } from '../hooks/useCarChoice';
+import { useOutsideLinks } from '../hooks/useOutsideLinks';
+import { describeTimes } from '../utils/carWords';
+import { styles } from './MobilityDetailScreen.styles';
+
+interface MobilityDetailScreenViewProps {
+  station: Remote<MobilityStation>;
+  /** Its state shows at a bookable station for as long as `choice` is null. */
+  operator: Remote<unknown>;
+  choice: CarChoice | null;
+  position: Point | null;
+  offersLink: boolean;
+  booking: boolean;
+  onTimes: (times: RentalTimes) => void;
+  onOpenStation: (station: NearbyStation) => void;
+  onPlanJourney: (station: MobilityStation) => void;
+  onBook: () => void;
+  onLink: () => void;
+  onBack: () => void;
+}
+
+function StationMap(props: { station: MobilityStation; position: Point | null }): ReactElement {
+  const { id, kind, name, lat, lon } = props.station;
+  const camera = useMemo(() => ({ centre: { lat, lon }, spanMetres: 300 }), [lat, lon]);
+
+  return (
+    <MapPreview
+      height={props.station.bookable ? 100 : 220}
+      camera={camera}
+      position={props.position}
+      pins={[{ id, kind, lat, lon, label: name, selected: true }]}
+      accessibilityLabel={`Map around ${name}`}
+    />
+  );
+}
+
+function BookingFooter(props: MobilityDetailScreenViewProps): ReactElement {
+  const { choice, operator, offersLink, booking, onBook, onLink } = props;
+  const isLoading = choice ? choice.offers.fetching : operator.fetching;
+
+  return (
+    <>
+      {choice?.selected && (
+        <Text variant="caption" color="text" centred numberOfLines={2}>
+          {dotted(choice.selected.car.name, describeTimes(choice.times))}
+        </Text>
+      )}
+      <Row wrap>
+        {offersLink && (
+          <Button label="Link account" variant="secondary" onPress={onLink} style={styles.action} />
+        )}
+        <Button
+          label="Book vehicle"
+          busy={booking || isLoading}
+          onPress={onBook}
+          style={styles.action}
+        />
+      </Row>
+    </>
+  );
+}
+
+function Body(props: MobilityDetailScreenViewProps): ReactElement {
+  const { station, operator, choice, onTimes, onOpenStation } = props;
+
+  if (!station.data?.bookable) {
+    return (
+      <QueryState query={station} asOf={null}>
+        {found => <StationFacts station={found} />}
+      </QueryState>
+    );
+  }
+
+  return (
+    <>
+      <AvailabilityLine station={station.data} />
+      {choice ? (
+        <CarChooser choice={choice} onTimes={onTimes} onOpenStation={onOpenStation} />
+      ) : (
+        <QueryState query={operator} asOf={null} />
+      )}
+    </>
+  );
+}
+
+export function MobilityDetailScreenView(props: MobilityDetailScreenViewProps): ReactElement {
+  const { position, onPlanJourney, onBack } = props;
+  const { openPage } = useOutsideLinks();
+  const station = props.station.data;
+  const offerUrl = station?.offerUrl;
+  const distance = station && position && formatDistance(metresBetween(position, station));
+
+  const offerButton = offerUrl ? (
+    <Button label="Open offer" icon={ExternalLink} onPress={() => openPage(offerUrl)} />
+  ) : null;
+
+  return (
+    <Screen
+      title={station?.name ?? 'Station'}
+      subtitle={dotted(station?.operator, station?.address, distance)}
+      onBack={onBack}
+      actions={
+        station && (
+          <IconButton icon={Route} label="Take me there" onPress={() => onPlanJourney(station)} />
+        )
+      }
+      hero={station && <StationMap station={station} position={position} />}
+      footer={station?.bookable ? <BookingFooter {...props} /> : offerButton}
+    >
+      <Body {...props} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { CarBooking } from '@halto/contract';
+import History from 'lucide-react-native/icons/history';
+import { useState, type ReactElement } from 'react';
+import { Button, EmptyState, List, Screen, Section } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { formatInRegion } from '../../../utils';
+import { BookingRow } from '../components/booking/BookingRow';
+import { shelveBookings } from '../utils/standing';
+import { styles } from './PastCarBookingsScreen.styles';
+
+const PAGE_SIZE = 20;
+
+interface PastCarBookingsScreenViewProps {
+  bookings: CarBooking[];
+  onOpen: (booking: CarBooking) => void;
+  onBack: () => void;
+}
+
+function monthOf({ pickUpAt }: CarBooking): string {
+  return formatInRegion(pickUpAt, 'MMMM yyyy');
+}
+
+export function PastCarBookingsScreenView({
+  bookings,
+  onOpen,
+  onBack,
+}: PastCarBookingsScreenViewProps): ReactElement {
+  const now = useNow();
+  const [count, setCount] = useState(PAGE_SIZE);
+  const { past } = shelveBookings(bookings, now);
+  const shown = past.slice(0, count).map(booking => ({ booking, month: monthOf(booking) }));
+  const months = [...new Set(shown.map(({ month }) => month))];
+
+  return (
+    <Screen title="Past bookings" onBack={onBack}>
+      {months.map(title => (
+        <Section key={title} title={title}>
+          <List>
+            {shown
+              .filter(({ month }) => month === title)
+              .map(({ booking }) => (
+                <BookingRow key={booking.id} booking={booking} now={now} onOpen={onOpen} />
+              ))}
+          </List>
+        </Section>
+      ))}
+      {past.length > count && (
+        <Button
+          label="Show older bookings"
+          variant="link"
+          onPress={() => setCount(count + PAGE_SIZE)}
+          style={styles.more}
+        />
+      )}
+      {past.length === 0 && (
+        <EmptyState
+          icon={History}
+          title="No past bookings"
+          message="A booking comes here once the car is back or you have cancelled."
+        />
+      )}
+    </Screen>
+  );
+}

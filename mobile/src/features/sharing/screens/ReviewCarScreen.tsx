@@ -1,0 +1,55 @@
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useDevice } from '../../../device';
+import { useIsVisible } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation';
+import { useReview } from '../hooks/useReview';
+import { abandonDraft } from '../services/drafts';
+import { askReminderPermission } from '../services/reminders';
+import { timesOf } from '../utils/draft';
+import { ReviewCarScreenView } from './ReviewCarScreen.view';
+
+const CHOOSING_SCREENS = ['MobilityDetail', 'ReviewCar'];
+
+export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>): ReactElement {
+  const { draft } = route.params;
+  const { notifications } = useDevice();
+  const isVisible = useIsVisible();
+  const [distanceKm, setDistanceKm] = useState(draft.distanceKm);
+  const { booking, ...review } = useReview({ ...draft, distanceKm });
+  const bookingId = booking?.id;
+
+  // Going back from the booking leads to where the rider set out, not to the car's offer.
+  const showBooking = useEffectEvent((id: string) => {
+    navigation.dispatch(state => {
+      const earlier = state.routes.filter(({ name }) => !CHOOSING_SCREENS.includes(name));
+      const routes = [...earlier, { name: 'CarBooking', params: { id } }];
+      return CommonActions.reset({ ...state, routes, index: earlier.length });
+    });
+    void askReminderPermission(notifications);
+  });
+
+  useEffect(() => {
+    if (bookingId && isVisible) showBooking(bookingId);
+  }, [bookingId, isVisible]);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => abandonDraft(draft)),
+    [navigation, draft],
+  );
+
+  return (
+    <ReviewCarScreenView
+      review={review}
+      onDistance={setDistanceKm}
+      onChooseAgain={() =>
+        navigation.popTo('MobilityDetail', {
+          stationId: draft.station.id,
+          distanceKm,
+          ...timesOf(draft),
+        })
+      }
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  Button,
+  Card,
+  Icon,
+  KeyValueRow,
+  List,
+  Row,
+  Screen,
+  Text,
+} from '../../../components/ui';
+import { dotted, formatDayTime, formatMoney } from '../../../utils';
+import { useNow } from '../../../hooks';
+import { BusyStrip } from '../components/BusyStrip';
+import { CarHeading } from '../components/CarHeading';
+import { DistanceChoice } from '../components/review/DistanceChoice';
+import { ReviewFooter } from '../components/review/ReviewFooter';
+import { useOutsideLinks } from '../hooks/useOutsideLinks';
+import type { Review } from '../hooks/useReview';
+import { describeCar, describeRental } from '../utils/carWords';
+import type { CarDraft } from '../utils/draft';
+import {
+  costOf,
+  describeCancellation,
+  describeCostLine,
+  formatEstimate,
+} from '../utils/priceWords';
+import { styles } from './ReviewCarScreen.styles';
+
+interface ReviewCarScreenViewProps {
+  review: Review;
+  onDistance: (km: number) => void;
+  onChooseAgain: () => void;
+  onBack: () => void;
+}
+
+function Costs({ draft }: { draft: CarDraft }): ReactElement {
+  const { currency } = draft.price;
+
+  return (
+    <List>
+      {costOf(draft).lines.map((line, index) => (
+        <KeyValueRow
+          key={index}
+          label={describeCostLine(line, currency)}
+          value={formatMoney(line.cents, currency)}
+        />
+      ))}
+      <KeyValueRow label="Estimated price" value={formatEstimate(draft)} strong />
+    </List>
+  );
+}
+
+function Terms({ draft }: { draft: CarDraft }): ReactElement {
+  const { openPage } = useOutsideLinks();
+  const { name, cancellation, termsUrl } = draft.operator;
+  const cancelling = describeCancellation({ ...draft, operator: name, cancellation }, useNow());
+
+  const terms = [
+    { icon: CalendarX, text: cancelling },
+    { icon: FileText, text: `${name} bills you, for the distance you really drive.` },
+    { icon: MapPin, text: `Return the car to ${draft.station.name}.` },
+  ];
+
+  return (
+    <View style={styles.terms}>
+      {terms.map(({ icon, text }) => (
+        <Row key={text} style={styles.term}>
+          <Icon source={icon} size={16} />
+          <Text variant="caption" style={styles.termText}>
+            {text}
+          </Text>
+        </Row>
+      ))}
+      {termsUrl ? (
+        <Button
+          label={`${name}'s terms`}
+          variant="link"
+          onPress={() => openPage(termsUrl)}
+          style={styles.termsLink}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactElement {
+  const { review, onDistance, onChooseAgain, onBack } = props;
+  const { draft, overlapping } = review;
+
+  return (
+    <Screen
+      title="Review booking"
+      subtitle={dotted(draft.operator.name, `about ${formatEstimate(draft)}`)}
+      onBack={onBack}
+      footer={<ReviewFooter review={review} onChooseAgain={onChooseAgain} />}
+    >
+      {overlapping && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title="This would be a second car"
+          message={`You have already asked for the ${describeRental(overlapping)}.`}
+        />
+      )}
+      <Card>
+        <CarHeading name={draft.car.name} details={describeCar(draft.car)} />
+        {draft.busyTimes && <BusyStrip times={draft} busyTimes={draft.busyTimes} />}
+      </Card>
+      <List>
+        <KeyValueRow label="Pick up" value={formatDayTime(draft.pickUpAt)} />
+        <KeyValueRow label="Return" value={formatDayTime(draft.returnAt)} />
+        <KeyValueRow label="Station" value={draft.station.name} />
+      </List>
+      <DistanceChoice km={draft.distanceKm} onChange={onDistance} />
+      <Costs draft={draft} />
+      <Terms draft={draft} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { stationsApi, type NearbyStation } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { setAnswer, useAction } from '../../../api';
+import { showToast } from '../../../components/ui';
+import { requestSignIn, type ScreenProps } from '../../../navigation';
+import { useUser } from '../../../store';
+import { useNearbyStations } from '../hooks/useNearbyStations';
+import { useBookings } from '../services/bookings';
+import { discardDraft, useSavedDrafts } from '../services/drafts';
+import { useOperator } from '../services/links';
+import { SharingScreenView } from './SharingScreen.view';
+
+export function SharingScreen({ navigation }: ScreenProps<'Sharing'>): ReactElement {
+  // Read ahead, so that a station asks for its cars the moment it opens.
+  useOperator();
+
+  const discard = useAction(discardDraft, {
+    onSuccess: booking => booking && showToast('This car was booked after all. Open it to cancel.'),
+    onError: error => showToast(error.message),
+  });
+
+  function openStation(station: NearbyStation): void {
+    setAnswer(stationsApi.read, { params: { id: station.id } }, station);
+    navigation.navigate('MobilityDetail', { stationId: station.id });
+  }
+
+  return (
+    <SharingScreenView
+      drafts={useSavedDrafts()}
+      bookings={useBookings()}
+      nearby={useNearbyStations()}
+      onResume={draft => navigation.navigate('ReviewCar', { draft })}
+      onDiscard={discard.run}
+      onOpenBooking={({ id }) => navigation.navigate('CarBooking', { id })}
+      onOpenPast={() => navigation.navigate('PastCarBookings')}
+      onOpenStation={openStation}
+      onSignIn={useUser() ? undefined : requestSignIn}
+    />
+  );
+}

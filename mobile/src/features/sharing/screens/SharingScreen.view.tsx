@@ -1,0 +1,105 @@
+import type { CarBooking, NearbyStation } from '@halto/contract';
+import CarFront from 'lucide-react-native/icons/car-front';
+import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
+import { Banner, Button, List, ListRow, Row, Screen, Section } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { BookingRow } from '../components/booking/BookingRow';
+import { StationList } from '../components/StationList';
+import type { NearbyStations } from '../hooks/useNearbyStations';
+import { isStillAhead, type SavedDraft } from '../services/drafts';
+import { describeRental } from '../utils/carWords';
+import type { CarDraft } from '../utils/draft';
+import { shelveBookings } from '../utils/standing';
+import { styles } from './SharingScreen.styles';
+
+interface SharingScreenViewProps {
+  drafts: SavedDraft[];
+  bookings: Remote<CarBooking[]>;
+  nearby: NearbyStations;
+  onResume: (draft: CarDraft) => void;
+  onDiscard: (draft: CarDraft) => void;
+  onOpenBooking: (booking: CarBooking) => void;
+  onOpenPast: () => void;
+  onOpenStation: (station: NearbyStation) => void;
+  /** Given while the rider is not signed in. */
+  onSignIn?: () => void;
+}
+
+function UnfinishedBooking({
+  saved: { draft, unanswered },
+  onResume,
+  onDiscard,
+}: SharingScreenViewProps & { saved: SavedDraft }): ReactElement {
+  return (
+    <Banner
+      tone={unanswered ? 'warning' : 'primary'}
+      icon={unanswered ? Hourglass : CarFront}
+      title={unanswered ? 'This booking got no answer' : 'Not booked yet'}
+      message={describeRental(draft)}
+    >
+      <Row>
+        <Button
+          label="Finish booking"
+          variant="secondary"
+          compact
+          onPress={() => onResume(draft)}
+          style={styles.resume}
+        />
+        <Button label="Discard" variant="link" onPress={() => onDiscard(draft)} />
+      </Row>
+    </Banner>
+  );
+}
+
+function Bookings(props: SharingScreenViewProps): ReactElement | null {
+  const { bookings, onOpenBooking, onOpenPast, onSignIn } = props;
+  const now = useNow();
+  const drafts = props.drafts.filter(saved => isStillAhead(saved, now));
+  const { current, past } = shelveBookings(bookings.data ?? [], now);
+
+  const hasBookings = current.length + past.length > 0;
+  if (!hasBookings && drafts.length === 0) return null;
+
+  return (
+    <Section title="Your bookings">
+      {current.length > 0 && (
+        <SavedCopyNotice
+          error={bookings.error}
+          onSignIn={onSignIn}
+          message="Your bookings are saved on this phone."
+        />
+      )}
+      {drafts.map(saved => (
+        <UnfinishedBooking key={saved.key} {...props} saved={saved} />
+      ))}
+      {hasBookings && (
+        <List>
+          {current.map(booking => (
+            <BookingRow key={booking.id} booking={booking} now={now} onOpen={onOpenBooking} />
+          ))}
+          {past.length > 0 && (
+            <ListRow
+              icon={History}
+              title="Past bookings"
+              trailing={String(past.length)}
+              onPress={onOpenPast}
+            />
+          )}
+        </List>
+      )}
+    </Section>
+  );
+}
+
+export function SharingScreenView(props: SharingScreenViewProps): ReactElement {
+  return (
+    <Screen title="Sharing">
+      <Bookings {...props} />
+      <StationList {...props.nearby} onOpen={props.onOpenStation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { CarBooking } from '@halto/contract';
+import { subMinutes } from 'date-fns/subMinutes';
+import { create } from 'zustand';
+import type { Notifications } from '../../../device';
+import { now } from '../../../store';
+import { dotted, formatTime } from '../../../utils';
+
+export const REMINDER_MINUTES = 30;
+const ID_PREFIX = 'car-booking:';
+
+interface Reminder {
+  id: string;
+  title: string;
+  body: string;
+  dueAt: Date;
+}
+
+/** Null until the phone has said. */
+const usePermission = create<{ granted: boolean | null }>(() => ({ granted: null }));
+
+export function useMayRemind(): boolean | null {
+  return usePermission(state => state.granted);
+}
+
+export async function checkReminderPermission(notifications: Notifications): Promise<void> {
+  usePermission.setState({ granted: await notifications.hasPermission() });
+}
+
+export async function askReminderPermission(notifications: Notifications): Promise<boolean> {
+  const granted = await notifications.requestPermission();
+  usePermission.setState({ granted });
+  return granted;
+}
+
+/** The reminders of a booking that are still to come. */
+export function remindersOf(
+  booking: CarBooking,
+  at: Date,
+): Record<'start' | 'end', Reminder | null> {
+  const { status, car, plate, station, pickUpAt, returnAt } = booking;
+
+  function before(instant: string, title: string, body: string): Reminder | null {
+    const dueAt = subMinutes(instant, REMINDER_MINUTES);
+    return dueAt > at ? { id: `${ID_PREFIX}${booking.id}:${instant}`, title, body, dueAt } : null;
+  }
+
+  const start = before(
+    pickUpAt,
+    `Your car is ready at ${formatTime(pickUpAt)}`,
+    dotted(car.name, plate, station.name),
+  );
+  const end = before(
+    returnAt,
+    `Return your car by ${formatTime(returnAt)}`,
+    `The ${car.name} goes back to ${station.name}. Running late? Extend the booking.`,
+  );
+
+  return {
+    start: status === 'confirmed' ? start : null,
+    end: status === 'confirmed' || status === 'started' ? end : null,
+  };
+}
+
+/** Replaces all that were scheduled, so no reminder outlives its booking or its times. */
+export async function scheduleReminders(
+  notifications: Notifications,
+  bookings: CarBooking[],
+): Promise<void> {
+  const at = now();
+  const reminders = bookings
+    .flatMap(booking => Object.values(remindersOf(booking, at)))
+    .filter(reminder => reminder !== null);
+
+  await Promise.allSettled([
+    notifications.cancel(ID_PREFIX),
+    ...reminders.map(({ dueAt, ...words }) =>
+      notifications.schedule(
+        { ...words, sound: true, vibrate: true },
+        dueAt.getTime() - at.getTime(),
+      ),
+    ),
+  ]);
+}

@@ -1,0 +1,55 @@
+import {
+  rentalMinutes,
+  type BusyTime,
+  type CarBooking,
+  type CarChoice,
+  type CarOperator,
+  type RentalTimes,
+} from '@halto/contract';
+import { addMinutes } from 'date-fns/addMinutes';
+
+/** What a draft and a booking have in common. */
+export type Rental = Pick<
+  CarBooking,
+  'station' | 'car' | 'pickUpAt' | 'returnAt' | 'price' | 'distanceKm'
+>;
+
+/** A chosen car, with all that its review shows. */
+export interface CarDraft extends Rental {
+  operator: CarOperator;
+  busyTimes: BusyTime[] | null;
+}
+
+export function timesOf({ pickUpAt, returnAt }: RentalTimes): RentalTimes {
+  return { pickUpAt, returnAt };
+}
+
+/** Moves a rental to another pick-up and keeps its length. */
+export function movedTo(pickUp: Date, times: RentalTimes): RentalTimes {
+  const returnAt = addMinutes(pickUp, rentalMinutes(times)).toISOString();
+  return { pickUpAt: pickUp.toISOString(), returnAt };
+}
+
+export function choiceOf(rental: Rental): CarChoice {
+  return { stationId: rental.station.id, carId: rental.car.id, ...timesOf(rental) };
+}
+
+export function isSameTimes(one: RentalTimes, other: RentalTimes): boolean {
+  return (
+    Date.parse(one.pickUpAt) === Date.parse(other.pickUpAt) &&
+    Date.parse(one.returnAt) === Date.parse(other.returnAt)
+  );
+}
+
+export function isSameChoice(one: Rental, other: Rental): boolean {
+  return (
+    one.station.id === other.station.id && one.car.id === other.car.id && isSameTimes(one, other)
+  );
+}
+
+export function overlaps(one: RentalTimes, other: RentalTimes): boolean {
+  return (
+    Date.parse(one.pickUpAt) < Date.parse(other.returnAt) &&
+    Date.parse(other.pickUpAt) < Date.parse(one.returnAt)
+  );
+}
