@@ -1,0 +1,83 @@
+import { accountApi } from '@halto/contract';
+import { useEffect, useState, type ReactElement } from 'react';
+import { call, setAnswer, useAction, useApiQuery } from '../../../api';
+import { confirm, showToast } from '../../../components/ui';
+import { useIsVisible } from '../../../hooks';
+import { requestSignIn, type ScreenProps } from '../../../navigation';
+import {
+  endSession,
+  signOutWarnings,
+  updateUser,
+  useAccountOwner,
+  useRegion,
+  useUser,
+} from '../../../store';
+import { useIsOnSale } from '../../payments';
+import { LinkedAccountsSection } from '../../sharing';
+import { AccountScreenView } from './AccountScreen.view';
+
+const OPEN_TO_GUESTS = ['Preferences', 'Privacy'];
+
+async function confirmAndSignOut(): Promise<void> {
+  const usual = 'Your account stays as it is, and this phone forgets it.';
+  const message = [usual, ...signOutWarnings()].join('\n\n');
+  if (
+    !(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out', destructive: true }))
+  )
+    return;
+
+  // The phone forgets the account whether or not the server can be told.
+  void Promise.allSettled([call(accountApi.signOut)]);
+  await endSession();
+  showToast('You are signed out');
+}
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  const isVisible = useIsVisible();
+  const offered = useRegion()?.offered ?? { chat: true, taxiBusBooking: true };
+  const [editedName, setEditedName] = useState<string | null>(null);
+
+  // The name may have been changed on another phone.
+  const profile = useApiQuery(accountApi.read, {}).data;
+  useEffect(() => profile && updateUser(profile), [profile]);
+
+  const rename = useAction(
+    async (displayName: string) => {
+      setEditedName(displayName);
+      setAnswer(accountApi.read, {}, await call(accountApi.update, { body: { displayName } }));
+      setEditedName(null);
+    },
+    { signedIn: true },
+  );
+
+  function closeNameDialog(): void {
+    rename.reset();
+    setEditedName(null);
+  }
+
+  const owner = useAccountOwner();
+  // A dialog would also cover the sign-in screen that a 401 opens.
+  const isEditing = editedName !== null && isVisible;
+
+  return (
+    <AccountScreenView
+      owner={owner}
+      isSignedIn={useUser() !== null}
+      offered={{ ...offered, payments: useIsOnSale('checkIn', 'monthlyTicket') }}
+      linkedAccounts={<LinkedAccountsSection />}
+      chatBadge={null}
+      nameDialog={
+        isEditing
+          ? { name: editedName, saving: rename, onSave: rename.run, onClose: closeNameDialog }
+          : null
+      }
+      onEditName={() => setEditedName(owner?.displayName ?? '')}
+      onOpen={async destination => {
+        if (OPEN_TO_GUESTS.includes(destination) || (await requestSignIn()))
+          navigation.navigate(destination);
+      }}
+      onSignIn={requestSignIn}
+      onSignOut={confirmAndSignOut}
+    />
+  );
+}
