@@ -2,8 +2,7 @@ import { FUEL_NAMES } from '../fleet';
 import type { LedgerBooking } from '../Ledger';
 import { fareOf } from './tariff';
 
-/** An inquiry's options have no id. */
-type Option = Omit<LedgerBooking, 'id' | 'expiresAt'> & { id?: string };
+type Option = Omit<LedgerBooking, 'expiresAt'>;
 
 const LEG_SUFFIX = '.1';
 
@@ -29,7 +28,7 @@ export function legMessage(option: Option): object {
   const { id, plate, model } = option.car;
 
   return {
-    id: option.id && option.id + LEG_SUFFIX,
+    id: option.id + LEG_SUFFIX,
     ...tripOf(option),
     state: legStateOf(option),
     assetType: {

@@ -76,7 +76,9 @@ function planningRoutes(routes: Routes, state: OperatorState): void {
 
     const options = ledger.fleet.cars
       .filter(car => car.site.id === trip.from.stationId && ledger.isFree(car, span))
-      .map(car => bookingMessage(customerId ? ledger.add({ ...terms, car }) : { ...terms, car }));
+      .map(car =>
+        bookingMessage(customerId ? ledger.add({ ...terms, car }) : { ...terms, car, id: car.id }),
+      );
     return call.json({ validUntil: new Date(ledger.now() + HOLD_MS), options }, 201);
   }
 

@@ -15,7 +15,7 @@ export type CarStation = Pick<MobilityStation, 'id' | 'name' | 'lat' | 'lon'>;
 type StationFilter = (station: MobilityStation) => boolean;
 
 function nearest(stations: MobilityStation[], point: Point, most: number): NearbyStation[] {
-  const distances = Float64Array.from(stations, station => metresBetween(point, station));
+  const distances = new Float64Array(stations.map(station => metresBetween(point, station)));
   // Sorting bare numbers is several times quicker than sorting the stations by them.
   const furthest = distances.toSorted().at(most - 1) ?? Infinity;
 

@@ -14,6 +14,7 @@ import { checkBooking } from './follow';
 import { lockBookingsOf, storedBooking } from './queries';
 import { record } from './record';
 import { endTurn, newTurn, type Turn } from './turns';
+import { toBooking } from './view';
 
 interface Order extends CarOrder {
   userId: string;
@@ -126,29 +127,41 @@ function leaveInDoubt({ log }: Context, row: BookingRow, error: unknown): Bookin
   return row;
 }
 
-function confirmNew(context: Context, access: Access, turn: Turn): Promise<BookingRow> {
-  return confirm(context, access, turn, 'first')
-    .then(changes => record(context, turn, changes))
-    .catch((error: unknown) => leaveInDoubt(context, turn, error))
-    .finally(() => endTurn(context, turn));
+async function confirmNew(context: Context, access: Access, turn: Turn): Promise<BookingRow> {
+  try {
+    const changes = await confirm(context, access, turn, 'first');
+    // Ending the turn in the same write spares the waiting rider a commit.
+    return await record(context, turn, { ...changes, turnEndsAt: null });
+  } catch (error) {
+    await endTurn(context, turn);
+    return leaveInDoubt(context, turn, error);
+  }
+}
+
+function unlessFailed(context: Context, row: BookingRow): BookingRow {
+  if (row.failure) throw refusal(context, row.failure);
+  return row;
 }
 
 async function bookAgain(
   context: Context,
-  row: BookingRow,
+  earlier: BookingRow,
   deadline: AbortSignal,
-): Promise<BookingRow> {
-  if (row.status !== 'confirming') return row;
-  return checkBooking(context, row, deadline).catch((error: unknown) =>
-    leaveInDoubt(context, row, error),
-  );
+): Promise<CarBooking> {
+  const row =
+    earlier.status === 'confirming'
+      ? await checkBooking(context, earlier, deadline).catch((error: unknown) =>
+          leaveInDoubt(context, earlier, error),
+        )
+      : earlier;
+  return storedBooking(context, unlessFailed(context, row));
 }
 
-async function bookOnce(
+export async function book(
   context: Context,
   order: Order,
-  deadline: AbortSignal,
-): Promise<BookingRow> {
+  deadline = startDeadline(),
+): Promise<CarBooking> {
   const earlier = await findEarlier(context, context.db, order);
   if (earlier) return bookAgain(context, earlier, deadline);
 
@@ -160,18 +173,12 @@ async function bookOnce(
     if (await findEarlier(context, context.db, order)) return null;
     throw error;
   });
-
   const draft = offer && {
     ...draftRow(context, order, listing, offer),
     externalId: access.externalId,
   };
   const turn = draft && (await insertOnce(context, order, draft));
-  return turn ? confirmNew(context, access, turn) : bookOnce(context, order, deadline);
-}
+  if (!turn) return book(context, order, deadline);
 
-export async function book(context: Context, order: Order): Promise<CarBooking> {
-  const row = await bookOnce(context, order, startDeadline());
-
-  if (row.failure) throw refusal(context, row.failure);
-  return storedBooking(context, row);
+  return toBooking(context, unlessFailed(context, await confirmNew(context, access, turn)), true);
 }

@@ -67,10 +67,14 @@ function statusChanges({ status }: BookingRow, state: OperatorBooking['state']):
 /** What it takes to make our row say what the operator says. */
 export function changesFrom(
   row: BookingRow,
-  { state, ...details }: OperatorBooking,
+  { state, car, ...details }: OperatorBooking,
   now: Date,
 ): Changes {
-  const given = Object.entries(details).filter(([, value]) => value !== undefined);
+  // Our description of the car is the fuller one, until the operator assigns another.
+  const otherCar = car?.id === row.car.id ? undefined : car;
+  const given = Object.entries({ ...details, car: otherCar }).filter(
+    ([, value]) => value !== undefined,
+  );
   const changes = { ...Object.fromEntries(given), ...statusChanges(row, state), checkedAt: now };
 
   // A wish to cancel that never arrived must not pass off a later cancellation as the rider's.

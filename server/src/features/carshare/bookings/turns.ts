@@ -26,7 +26,7 @@ export function isStillHeld({ id, turnId }: Turn): SQL | undefined {
 }
 
 export async function endTurn({ db }: Context, turn: Turn): Promise<void> {
-  await db.update(carBookings).set({ turnId: null, turnEndsAt: null }).where(isStillHeld(turn));
+  await db.update(carBookings).set({ turnEndsAt: null }).where(isStillHeld(turn));
 }
 
 async function awaitTurn(

@@ -15,20 +15,20 @@ import { openAccess } from '../link/access';
 import type { CarOption } from '../operator/CarshareOperator';
 import { findAlternatives } from './alternatives';
 import { busySlots, busyTimesAround, nextFreeTimes, toSlot } from './freeTimes';
-import { checkSearch, offerFor, rentalAt } from './rentals';
+import { carWithRange, checkSearch, isOptionFor, offerFor, rentalAt } from './rentals';
 
 function freeOffer(
   { clock }: Context,
-  { car, price }: CarOption,
+  option: CarOption,
   fleet: StationCar[],
   wanted: Slot,
 ): CarOffer {
-  const listed = fleet.find(known => known.car.id === car.id);
+  const listed = fleet.find(known => known.car.id === option.car.id);
   const busy = listed && busySlots(listed.freeSlots, wanted, true, clock.now());
 
   return {
-    car: { ...car, rangeKm: car.rangeKm ?? listed?.car.rangeKm ?? null },
-    price,
+    car: carWithRange(option, fleet),
+    price: option.price,
     busyTimes: busy ? busyTimesAround(wanted, busy) : null,
     nextFree: null,
   };
@@ -50,12 +50,6 @@ function busyOffer(
   };
 }
 
-function isOnOffer({ car, typeId }: StationCar, options: CarOption[]): boolean {
-  return options.some(option =>
-    option.classId ? option.classId === typeId : option.car.id === car.id,
-  );
-}
-
 export async function listOffers(context: Context, search: CarSearch): Promise<CarOffers> {
   const deadline = startDeadline();
   const listing = checkSearch(context, search);
@@ -69,7 +63,7 @@ export async function listOffers(context: Context, search: CarSearch): Promise<C
     .sort((one, other) => centsOf(one) - centsOf(other))
     .map(option => freeOffer(context, option, listing.cars, wanted));
   const busy = listing.cars
-    .filter(car => !isOnOffer(car, options))
+    .filter(car => !options.some(option => isOptionFor(car, option)))
     .map(car => busyOffer(context, car, wanted));
 
   const alternatives =

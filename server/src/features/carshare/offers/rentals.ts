@@ -1,13 +1,19 @@
 import {
   rentalTimesProblem,
+  type Car,
   type CarChoice,
   type CarSearch,
   type RentalTimes,
 } from '@halto/contract';
-import type { Listing } from '../../stations';
+import type { Listing, StationCar } from '../../stations';
 import type { Context } from '../context';
 import type { Access } from '../link/access';
-import { isFault, type BookableOption, type Rental } from '../operator/CarshareOperator';
+import {
+  isFault,
+  type BookableOption,
+  type CarOption,
+  type Rental,
+} from '../operator/CarshareOperator';
 import { refusal, refusalSaying } from '../refusals';
 
 /** The station of a search, once it is clear that the search could be booked. */
@@ -25,6 +31,15 @@ export function rentalAt(
   { pickUpAt, returnAt }: RentalTimes,
 ): Rental {
   return { station: { ...station, id: operatorId }, pickUpAt, returnAt };
+}
+
+export function isOptionFor({ car, typeId }: StationCar, option: CarOption): boolean {
+  return option.classId ? option.classId === typeId : option.car.id === car.id;
+}
+
+export function carWithRange(option: CarOption, fleet: StationCar[]): Car {
+  const listed = fleet.find(known => isOptionFor(known, option));
+  return { ...option.car, rangeKm: option.car.rangeKm ?? listed?.car.rangeKm ?? null };
 }
 
 /** The operator's bookable offer of the chosen car, on the customer's own tariff. */
@@ -45,5 +60,5 @@ export async function offerFor(
 
   const option = options.find(({ car }) => car.id === choice.carId);
   if (!option) throw refusal(context, 'car_taken');
-  return option;
+  return { ...option, car: carWithRange(option, listing.cars) };
 }

@@ -36,7 +36,6 @@ export const assetTypeSchema = z.object({
 export const assetSchema = z.object({
   id: idSchema,
   licensePlate: words,
-  maxRange: detail(z.int().positive()),
   overriddenProperties: propertiesSchema,
 });
 
@@ -74,6 +73,7 @@ export function toCar(
     seats: own?.persons ?? shared?.persons ?? null,
     gearbox: GEARBOXES.get(own?.gearbox ?? shared?.gearbox) ?? null,
     fuel: FUELS.get(own?.fuel ?? shared?.fuel) ?? null,
-    rangeKm: asset?.maxRange ? Math.round(asset.maxRange / 1000) : null,
+    // TOMP's schema allows no range above 100 metres, so it is taken from GBFS.
+    rangeKm: null,
   };
 }

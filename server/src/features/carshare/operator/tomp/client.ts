@@ -48,6 +48,10 @@ export function createTompClient({ url, apiKey, maasId }: CarshareSettings['tomp
       throw new OperatorFault('unavailable', 'It gave no answer.', { cause });
     });
 
+    if (response.status === 401 && !accessToken) {
+      await response.body?.cancel();
+      throw new OperatorFault('unavailable', 'It refuses CARSHARE_API_KEY or CARSHARE_MAAS_ID.');
+    }
     return readAnswer(response, answer);
   };
 }

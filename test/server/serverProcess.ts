@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import type { RegionConfig } from '@halto/planner';
+import type { Environment } from '@halto/server';
+import { DEVELOPMENT_SETTINGS } from '../../dev/server/settings';
+
+const MAIN = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
+
+export interface ServerProcess {
+  url: string;
+  /** With no chance to finish what it is doing. */
+  kill(): Promise<void>;
+}
+
+async function copyRegion(regionDir: string, config: Partial<RegionConfig>): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'halto-region-'));
+  await cp(regionDir, folder, { recursive: true });
+
+  const file = join(folder, 'region.json');
+  await writeFile(file, JSON.stringify({ ...JSON.parse(await readFile(file, 'utf8')), ...config }));
+  return folder;
+}
+
+/** The production entry point in a process of its own, with `config` laid over region.json. */
+export async function startServerProcess(
+  regionDir: string,
+  config: Partial<RegionConfig>,
+  settings: Environment,
+): Promise<ServerProcess> {
+  const folder = await copyRegion(regionDir, config);
+  const fixed = {
+    REGION_DIR: folder,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    PLANNER_WORKERS: '1',
+    LOG_LEVEL: 'info',
+  };
+
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, ...DEVELOPMENT_SETTINGS, ...settings, ...fixed },
+  });
+  const ended = once(child, 'exit').then(() => rm(folder, { recursive: true }));
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout)
+      .on('line', line => line.includes('Halto is listening') && resolve(JSON.parse(line).url))
+      .on('close', () => reject(new Error('The server ended before it listened.')));
+  });
+
+  return {
+    url,
+    kill() {
+      child.kill('SIGKILL');
+      return ended;
+    },
+  };
+}
