@@ -66,10 +66,11 @@ function freeCar(sharing: Sharing, choice: CarChoice): Pick<CarBooking, 'car' | 
 function serveStations({ on }: StandIn, sharing: Sharing): void {
   const all = Object.values(stations);
 
-  on(stationsApi.inBox, () => ({ stations: all }));
-  on(stationsApi.nearby, ({ query }) => ({
-    stations: all.filter(({ kind }) => !query.kind || kind === query.kind),
-  }));
+  for (const endpoint of [stationsApi.inBox, stationsApi.nearby]) {
+    on(endpoint, ({ query }) => ({
+      stations: all.filter(({ kind }) => !query.kind || kind === query.kind),
+    }));
+  }
   on(stationsApi.read, ({ params }) => found(all.find(({ id }) => id === params.id)));
 
   on(carOffersApi.operator, () => ({ operator: lindauto }));

@@ -10,6 +10,7 @@ import { ReviewCarScreen } from './screens/ReviewCarScreen';
 import { SharingScreen } from './screens/SharingScreen';
 
 export { LinkedAccountsSection } from './components/link/LinkedAccountsSection';
+export { StationRow } from './components/StationRow';
 export { StationTile } from './components/StationTile';
 export { describeAvailability } from './utils/stationWords';
 

@@ -6,12 +6,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { QueryState } from '../../../components/common';
-import { ChipGroup, EmptyState, List, ListRow, Section, Text } from '../../../components/ui';
-import { colors, tones } from '../../../theme/tokens';
-import { dotted, formatDistance, isMyLocation, spoken } from '../../../utils';
+import { ChipGroup, EmptyState, List, ListRow, Section } from '../../../components/ui';
+import { colors } from '../../../theme/tokens';
+import { isMyLocation } from '../../../utils';
 import type { NearbyStations } from '../hooks/useNearbyStations';
-import { describeAvailability } from '../utils/stationWords';
-import { StationTile } from './StationTile';
+import { StationRow } from './StationRow';
 
 const KINDS = [
   { value: undefined, label: 'All' },
@@ -27,29 +26,6 @@ const NOTHING_FOUND = {
 
 interface StationListProps extends NearbyStations {
   onOpen: (station: NearbyStation) => void;
-}
-
-function StationRow(props: { station: NearbyStation; onPress: () => void }): ReactElement {
-  const { name, kind, operator, distanceMetres } = props.station;
-  const { label, tone } = describeAvailability(props.station);
-  const distance = formatDistance(distanceMetres);
-
-  return (
-    <ListRow
-      aria-label={spoken(name, operator, label, distance)}
-      leading={<StationTile kind={kind} />}
-      title={name}
-      subtitle={
-        <>
-          <Text variant="caption">{dotted(operator, distance)}</Text>
-          <Text variant="captionStrong" style={{ color: tones[tone].text }}>
-            {label}
-          </Text>
-        </>
-      }
-      onPress={props.onPress}
-    />
-  );
 }
 
 export function StationList(props: StationListProps): ReactElement {

@@ -1,0 +1,35 @@
+import type { MobilityStation } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { ListRow, Text } from '../../../components/ui';
+import { tones } from '../../../theme/tokens';
+import { dotted, formatDistance, spoken } from '../../../utils';
+import { describeAvailability } from '../utils/stationWords';
+import { StationTile } from './StationTile';
+
+interface StationRowProps {
+  station: MobilityStation & { distanceMetres?: number | null };
+  onPress: () => void;
+}
+
+export function StationRow({ station, onPress }: StationRowProps): ReactElement {
+  const { name, kind, operator, distanceMetres } = station;
+  const { label, tone } = describeAvailability(station);
+  const distance = distanceMetres != null && formatDistance(distanceMetres);
+
+  return (
+    <ListRow
+      aria-label={spoken(name, operator, label, distance)}
+      leading={<StationTile kind={kind} />}
+      title={name}
+      subtitle={
+        <>
+          <Text variant="caption">{dotted(operator, distance)}</Text>
+          <Text variant="captionStrong" style={{ color: tones[tone].text }}>
+            {label}
+          </Text>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
