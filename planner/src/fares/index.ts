@@ -1,3 +1,4 @@
+export { dayFare, type TripMade } from './dayFare';
 export { fareFor, zonesTouched } from './fare';
 export { priceLevel, productsFor } from './prices';
 export { tariffSchema, type Product, type Tariff } from './tariff';
