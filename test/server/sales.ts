@@ -1,4 +1,5 @@
 import { tariffSchema } from '@halto/planner';
+import type { RefundDue } from '@halto/server';
 import { DEMO_TARIFF } from '../../dev/demo-region/tariff';
 import { createLocalPayments, type LocalPayments } from '../../dev/server/payments';
 import { payWith, type Pay } from './purchases';
@@ -37,7 +38,10 @@ export function loseNextChargeAnswer({ store: { provider } }: Shop): void {
   };
 }
 
-export async function refundsDueTo({ app }: TestServer, email: string | null) {
+export async function refundsDueTo(
+  { app }: TestServer,
+  email: string | null,
+): Promise<RefundDue[]> {
   const refunds = await app.features.payments.listRefundsDue();
   return refunds.filter(refund => refund.email === email);
 }

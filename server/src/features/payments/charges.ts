@@ -1,6 +1,6 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
 import { eachApart } from '../../jobs/eachApart';
-import { lockSales } from './lock';
 import { activeMethod, deactivateMethod } from './methods';
 import { askProvider, type PaymentParts } from './provider';
 import { payments, type PaymentRow } from './tables';
@@ -27,23 +27,14 @@ export async function charge(parts: PaymentParts, debt: Charge): Promise<ChargeR
 }
 
 /** The attempt is on record before the provider hears of it, so a crash cannot charge twice. */
-function openAttempt(
+async function openAttempt(
   { db, clock }: PaymentParts,
   { key, ...debt }: Charge,
-): Promise<PaymentRow | null> {
-  return db.transaction(async tx => {
-    await lockSales(tx, debt.userId);
+): Promise<PaymentRow | undefined> {
+  const method = await activeMethod(db, debt.userId);
 
-    const [earlier] = await tx
-      .select()
-      .from(payments)
-      .where(and(eq(payments.chargeKey, key), ne(payments.status, 'refused')));
-    if (earlier) return earlier;
-
-    const method = await activeMethod(tx, debt.userId);
-    if (!method) return null;
-
-    const [attempt] = await tx
+  if (method) {
+    const [fresh] = await db
       .insert(payments)
       .values({
         ...debt,
@@ -52,13 +43,20 @@ function openAttempt(
         methodReference: method.reference,
         createdAt: clock.now(),
       })
+      .onConflictDoNothing()
       .returning();
-    return attempt;
-  });
+    if (fresh) return fresh;
+  }
+
+  const [earlier] = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.chargeKey, key), ne(payments.status, 'refused')));
+  return earlier;
 }
 
 async function complete(parts: PaymentParts, attempt: PaymentRow): Promise<ChargeResult> {
-  const { id, amountCents, currency, methodReference } = attempt;
+  const { id, userId, amountCents, currency, methodReference } = attempt;
   const paid: ChargeResult = { outcome: 'paid', paymentId: id, amountCents };
   if (methodReference === null) return paid;
 
@@ -66,31 +64,46 @@ async function complete(parts: PaymentParts, attempt: PaymentRow): Promise<Charg
     provider.charge({ key: id, methodReference, amountCents, currency }),
   );
 
-  await parts.db.transaction(async tx => {
-    const [payment] = await tx.select().from(payments).where(eq(payments.id, id)).for('update');
-    if (payment.status !== 'pending') return;
+  if (answer.outcome === 'paid') {
+    await recordPaid(parts.db, attempt, answer.reference);
+    return paid;
+  }
 
-    const result =
-      answer.outcome === 'paid' ? paidEntry(payment, answer.reference) : { status: answer.outcome };
-    await tx
-      .update(payments)
-      .set({ ...result, methodReference: null })
-      .where(eq(payments.id, id));
-    if (answer.outcome === 'refused' && payment.userId)
-      await deactivateMethod(tx, payment.userId, methodReference);
+  await parts.db.transaction(async tx => {
+    const isNews = await settle(tx, eq(payments.id, id), { status: 'refused' });
+    if (isNews && userId) await deactivateMethod(tx, userId, methodReference);
   });
-  return answer.outcome === 'paid' ? paid : { outcome: 'refused' };
+  return { outcome: 'refused' };
 }
 
-/** If the account went meanwhile, its trips were still made, but its month has no holder. */
-function paidEntry(
-  { userId, purpose }: PaymentRow,
+async function recordPaid(
+  db: Queryable,
+  { id, purpose }: PaymentRow,
   reference: string,
-): Pick<PaymentRow, 'status' | 'reference'> {
-  if (userId) return { status: 'paid', reference };
-  return purpose === 'monthly'
-    ? { status: 'refund_due', reference }
-    : { status: 'paid', reference: null };
+): Promise<void> {
+  const isThis = eq(payments.id, id);
+  if (await settle(db, and(isThis, isNotNull(payments.userId)), { status: 'paid', reference }))
+    return;
+
+  // If the account went meanwhile, its trips were still made, but its month has no holder.
+  await settle(
+    db,
+    isThis,
+    purpose === 'monthly' ? { status: 'refund_due', reference } : { status: 'paid' },
+  );
+}
+
+/** False if no such charge is pending, as when another server was first. */
+async function settle(
+  db: Queryable,
+  which: SQL | undefined,
+  result: Partial<PaymentRow>,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(payments)
+    .set({ ...result, methodReference: null })
+    .where(and(which, eq(payments.status, 'pending')));
+  return rowCount === 1;
 }
 
 /** Charges whose result was unknown when their account was deleted: no one else asks again. */

@@ -11,7 +11,7 @@ import {
 } from 'vitest';
 import { writeReceipt } from '../../../../../dev/server/payments/localStore';
 import { createApiClient, type SignedInClient } from '../../../../../test/server/apiClient';
-import { addCard, findRides, orderTicket } from '../../../../../test/server/purchases';
+import { addCard, orderTicket } from '../../../../../test/server/purchases';
 import {
   loseNextChargeAnswer,
   refundsDueTo,
@@ -22,11 +22,9 @@ import { startTestServer } from '../../../../../test/server/testServer';
 
 let shop: Shop;
 let rider: SignedInClient;
-let ridesId: string;
 
 beforeAll(async () => {
   shop = await startShop();
-  ridesId = await findRides(shop.guest);
 });
 beforeEach(async () => {
   await shop.store.reset();
@@ -34,7 +32,7 @@ beforeEach(async () => {
 });
 afterAll(() => shop.close());
 
-const newOrder = async (buyer = rider) => (await orderTicket(buyer, { ridesId })).id;
+const newOrder = async (buyer = rider) => (await orderTicket(buyer)).id;
 const methods = async () => (await rider.call(paymentsApi.listMethods)).paymentMethods;
 const refusalOf = async (receipt: string, orderId?: string, buyer = rider) =>
   (await buyer.refusal(ticketsApi.redeem, { body: { receipt, orderId } })).code;
@@ -85,7 +83,7 @@ describe('a receipt', () => {
     await refusalOf(receipt, await newOrder());
     const [due] = await refundsDueTo(shop, rider.user.email);
 
-    await orderTicket(rider, { ridesId, productCode: 'day.2', priceCents: 820 });
+    await orderTicket(rider, { productCode: 'day.2', priceCents: 820 });
     await rider.call(ticketsApi.redeem, { body: { receipt } });
 
     await expect(shop.app.features.payments.payRefundDue(due.paymentId)).rejects.toThrow(
@@ -152,7 +150,7 @@ describe('a receipt', () => {
     for (const endpoint of [ticketsApi.redeem, subscriptionsApi.redeem, paymentsApi.addMethod]) {
       expect(await there.refusal(endpoint, { body })).toMatchObject({ code: 'sales_unavailable' });
     }
-    await expect(orderTicket(there, { ridesId })).rejects.toThrow('sales_unavailable');
+    await expect(orderTicket(there)).rejects.toThrow('sales_unavailable');
     expect((await there.call(regionApi.read)).onSale).toMatchObject({
       tickets: false,
       monthlyTicket: false,
