@@ -84,6 +84,34 @@ CREATE TABLE "linked_accounts" (
 	CONSTRAINT "linked_accounts_external" UNIQUE("provider","external_id")
 );
 --> statement-breakpoint
+CREATE TABLE "checkin_bills" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"tariff_day" date NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "checkin_trips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"status" text NOT NULL,
+	"dispute_reason" text,
+	"tariff_day" date NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"start_place" jsonb NOT NULL,
+	"last_place" jsonb NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone,
+	"zones" text[] NOT NULL,
+	"exemption" text,
+	"fare_cents" integer,
+	"currency" text NOT NULL,
+	"bill_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "favourite_lists" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" bigint NOT NULL,
@@ -185,6 +213,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "car_bookings" ADD CONSTRAINT "car_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "linked_accounts" ADD CONSTRAINT "linked_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkin_bills" ADD CONSTRAINT "checkin_bills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkin_trips" ADD CONSTRAINT "checkin_trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_lists" ADD CONSTRAINT "favourite_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -197,6 +227,11 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_client" ON "sign_in_codes" USING btree ("client_hash","created_at");--> statement-breakpoint
 CREATE INDEX "car_bookings_due" ON "car_bookings" USING btree ("next_check_at");--> statement-breakpoint
+CREATE INDEX "checkin_bills_user" ON "checkin_bills" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "checkin_bills_unpaid" ON "checkin_bills" USING btree ("user_id") WHERE status <> 'paid';--> statement-breakpoint
+CREATE INDEX "checkin_trips_user" ON "checkin_trips" USING btree ("user_id","tariff_day");--> statement-breakpoint
+CREATE INDEX "checkin_trips_open" ON "checkin_trips" USING btree ("status","start_at") WHERE status <> 'billed';--> statement-breakpoint
+CREATE UNIQUE INDEX "checkin_trips_one_active" ON "checkin_trips" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "payments_user" ON "payments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("status","created_at") WHERE status in ('pending', 'refund_due');--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_charged_once" ON "payments" USING btree ("charge_key") WHERE status <> 'refused';--> statement-breakpoint
