@@ -1,13 +1,55 @@
+import type { Place } from '@halto/contract';
+import type { Queryable } from '../../db/database';
 import type { Feature, Services } from '../../feature';
 import type { Payments } from '../payments';
 import type { Planning } from '../planning';
 import type { Subscriptions } from '../subscriptions';
+import { forgetTraveller, readOpenTrips, settleAccount, type OpenTrips } from './account';
+import { billPastDays } from './billing';
+import type { Outcome } from './collection';
+import { serveCheckIn } from './routes';
+import { findStops, listDisputed, settleTrip, type DisputedTrip } from './staff';
+import { createStopDirectory } from './stops';
+import { endOverdueTrips } from './trips';
 
-export type CheckIn = Feature & { onSale: boolean };
+export type { DisputedTrip } from './staff';
+
+export interface CheckIn extends Feature {
+  onSale: boolean;
+  listDisputed(): Promise<DisputedTrip[]>;
+  /** For staff: stops of the tariff area, by name or id. Exact matches shut out the rest. */
+  findStops(typed: string): Place[];
+  /** For staff: ends a disputed trip at a stop, or with no charge. The next billing run takes it. */
+  settle(tripId: string, endStopId: string | null): Promise<void>;
+  readOpen(userId: string): Promise<OpenTrips>;
+  /** Before deleting an account, outside any transaction: charges all but its disputed trips. */
+  settleAccount(userId: string): Promise<Outcome>;
+  /** For deleting an account. The ledger keeps only the days and the amounts. */
+  forget(tx: Queryable, userId: string): Promise<void>;
+}
 
 export function createCheckIn(
-  parts: Services & { payments: Payments; planning: Planning; subscriptions: Subscriptions },
+  given: Services & { payments: Payments; planning: Planning; subscriptions: Subscriptions },
 ): CheckIn {
-  void parts;
-  return { onSale: false };
+  const { db, region, payments, planning } = given;
+  const hasFares = region.tariff?.products.some(product => product.groupSize === null) ?? false;
+  const onSale = payments.available && hasFares;
+  const stops = createStopDirectory(region);
+  const parts = { ...given, stops, tariff: onSale ? region.tariff : null };
+
+  return {
+    onSale,
+    listDisputed: () => listDisputed(db),
+    findStops: typed => findStops(stops, planning, typed),
+    settle: (tripId, endStopId) => settleTrip(parts, tripId, endStopId),
+    readOpen: userId => readOpenTrips(parts, userId),
+    settleAccount: userId => settleAccount(parts, userId),
+    forget: forgetTraveller,
+    routes: api => serveCheckIn(api, parts),
+    sweeps: [
+      { name: 'end_overdue_trips', cron: '*/5 * * * *', run: now => endOverdueTrips(db, now) },
+      // Hourly, since cron keeps UTC and the tariff day ends by the region's clocks.
+      { name: 'bill_check_ins', cron: '11 * * * *', run: now => billPastDays(parts, now) },
+    ],
+  };
 }

@@ -1,0 +1,73 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { lockSales } from '../payments';
+import { closeDay } from './billing';
+import { collectBills, readBills, totalOf, type Outcome } from './collection';
+import { priceEndedTrips, readDay, totalFare } from './fares';
+import type { CheckInParts } from './parts';
+import { checkInBills as bills, checkInTrips as trips, type TripRow } from './tables';
+import { changeTrip, endOverdueTrips } from './trips';
+
+export interface OpenTrips {
+  isCheckedIn: boolean;
+  disputedTrips: number;
+  unbilledTrips: number;
+  /** What deleting the account would charge now, with what is owed. */
+  dueCents: number;
+  currency: string | null;
+}
+
+async function readUnbilled({ db, clock }: CheckInParts, userId: string): Promise<TripRow[]> {
+  await endOverdueTrips(db, clock.now(), userId);
+  return db
+    .select()
+    .from(trips)
+    .where(and(eq(trips.userId, userId), ne(trips.status, 'billed')));
+}
+
+function daysOf(unbilled: TripRow[]): Set<string> {
+  return new Set(unbilled.map(trip => trip.tariffDay));
+}
+
+function endAtLastStop(trip: TripRow, now: Date): TripRow {
+  return trip.status === 'active' ? { ...trip, status: 'ended', endAt: now } : trip;
+}
+
+export async function readOpenTrips(parts: CheckInParts, userId: string): Promise<OpenTrips> {
+  const { db, clock, region } = parts;
+  const unbilled = await readUnbilled(parts, userId);
+  const countOf = (status: TripRow['status']): number =>
+    unbilled.filter(trip => trip.status === status).length;
+
+  const priced: TripRow[] = [];
+  for (const tariffDay of daysOf(unbilled)) {
+    const day = await readDay(db, { userId, tariffDay });
+    const asIfEnded = day.map(trip => endAtLastStop(trip, clock.now()));
+    priced.push(...(await priceEndedTrips(parts, db, asIfEnded)));
+  }
+
+  return {
+    isCheckedIn: countOf('active') > 0,
+    disputedTrips: countOf('disputed'),
+    unbilledTrips: countOf('ended'),
+    dueCents: totalFare(priced) + totalOf(await readBills(db, userId, ['due', 'refused'])),
+    currency: region.tariff?.currency ?? null,
+  };
+}
+
+export async function settleAccount(parts: CheckInParts, userId: string): Promise<Outcome> {
+  const unbilled = await readUnbilled(parts, userId);
+
+  const active = unbilled.find(trip => trip.status === 'active');
+  if (active) await changeTrip(parts, active, endAtLastStop);
+  for (const tariffDay of daysOf(unbilled)) await closeDay(parts, { userId, tariffDay });
+
+  // With sales switched off nothing can be charged, and that must not hold up a deletion.
+  return parts.tariff ? collectBills(parts, userId, ['due', 'refused']) : 'paid';
+}
+
+export async function forgetTraveller(tx: Queryable, userId: string): Promise<void> {
+  await lockSales(tx, userId);
+  await tx.delete(trips).where(eq(trips.userId, userId));
+  await tx.delete(bills).where(eq(bills.userId, userId));
+}

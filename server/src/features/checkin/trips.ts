@@ -1,0 +1,130 @@
+import { LONGEST_TRIP_HOURS, tariffDayAt } from '@halto/contract';
+import { subHours } from 'date-fns';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { ApiError } from '../../errors';
+import { lockSales, newTicketNumber, salesUnavailable } from '../payments';
+import { collectBills } from './collection';
+import type { CheckInParts } from './parts';
+import { checkInTrips as trips, type TripRow } from './tables';
+
+const MOST_TRIPS_A_DAY = 30;
+
+export function unknownTrip(): ApiError {
+  return new ApiError(404, 'unknown_trip', 'This trip does not exist any more.');
+}
+
+export async function startTrip(
+  parts: CheckInParts,
+  userId: string,
+  { id, stopId }: { id?: string; stopId: string },
+): Promise<TripRow> {
+  const { db, tariff, region, clock, log } = parts;
+  if (!tariff) throw salesUnavailable();
+  const { place, zones } = parts.stops.inArea(stopId);
+
+  // A new method first pays what is owed, and is no longer active if it refuses that too.
+  await collectBills(parts, userId, ['refused']).catch((err: unknown) =>
+    log.warn({ err }, 'What a rider owes was not collected at check-in'),
+  );
+
+  return db.transaction(async tx => {
+    await lockSales(tx, userId);
+    const now = clock.now();
+    const tariffDay = tariffDayAt(now, region.timeZone);
+    await endOverdueTrips(tx, now, userId);
+
+    const repeated = id && (await findTrip(tx, userId, id));
+    if (repeated) return repeated;
+    await checkMayStart(parts, tx, userId, tariffDay);
+
+    const [trip] = await tx
+      .insert(trips)
+      .values({
+        id,
+        userId,
+        tariffDay,
+        number: newTicketNumber(),
+        status: 'active',
+        startAt: now,
+        startPlace: place,
+        lastSeenAt: now,
+        lastPlace: place,
+        zones: zones.slice(0, 1),
+        exemption: 'no_ride',
+        currency: tariff.currency,
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!trip) throw new ApiError(409, 'already_checked_in', 'You are already checked in.');
+    return trip;
+  });
+}
+
+async function checkMayStart(
+  { payments }: CheckInParts,
+  tx: Queryable,
+  userId: string,
+  tariffDay: string,
+): Promise<void> {
+  if (!(await payments.hasActiveMethod(tx, userId))) {
+    const message = 'Add a payment method that can be charged before you check in.';
+    throw new ApiError(409, 'payment_method_required', message);
+  }
+
+  const made = await tx.$count(
+    trips,
+    and(eq(trips.userId, userId), eq(trips.tariffDay, tariffDay)),
+  );
+  if (made >= MOST_TRIPS_A_DAY) {
+    const message = `You can check in ${MOST_TRIPS_A_DAY} times a day. Buy a ticket for this trip.`;
+    throw new ApiError(429, 'too_many_trips', message);
+  }
+}
+
+async function findTrip(tx: Queryable, userId: string, id: string): Promise<TripRow | undefined> {
+  const found = await tx
+    .select()
+    .from(trips)
+    .where(and(eq(trips.id, id), eq(trips.userId, userId)))
+    .for('update');
+  return found.at(0);
+}
+
+/** Holds the rider's sales lock, so that no trip changes while their day is being billed. */
+export function changeTrip(
+  { db, clock }: CheckInParts,
+  { userId, id }: Pick<TripRow, 'userId' | 'id'>,
+  change: (trip: TripRow, now: Date) => TripRow,
+): Promise<TripRow> {
+  return db.transaction(async tx => {
+    await lockSales(tx, userId);
+    const now = clock.now();
+    await endOverdueTrips(tx, now, userId);
+
+    const trip = await findTrip(tx, userId, id);
+    if (!trip) throw unknownTrip();
+
+    const changed = change(trip, now);
+    if (changed !== trip) await tx.update(trips).set(changed).where(eq(trips.id, id));
+    return changed;
+  });
+}
+
+/** One rider's, or everyone's. A rider's calls run it too, so none waits for the sweep. */
+export async function endOverdueTrips(db: Queryable, now: Date, userId?: string): Promise<void> {
+  await db
+    .update(trips)
+    .set({
+      status: 'disputed',
+      disputeReason: 'timed_out',
+      endAt: sql`${trips.startAt} + make_interval(hours => ${LONGEST_TRIP_HOURS})`,
+    })
+    .where(
+      and(
+        eq(trips.status, 'active'),
+        lte(trips.startAt, subHours(now, LONGEST_TRIP_HOURS)),
+        userId ? eq(trips.userId, userId) : undefined,
+      ),
+    );
+}
