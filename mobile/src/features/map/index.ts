@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation';
+import { MapScreen } from './screens/MapScreen';
 
-export const mapFeature: Feature = { screens: {} };
+export const mapFeature: Feature = { screens: { Map: { component: MapScreen } } };

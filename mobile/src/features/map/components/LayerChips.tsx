@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { modeIcon } from '../../../components/common';
+import { Chip, Row } from '../../../components/ui';
+import { styles } from '../screens/MapScreen.styles';
+import { LAYER_NAMES, LAYERS, type Layer } from '../utils/spots';
+
+interface LayerChipsProps {
+  layers: readonly Layer[];
+  onChange: (layers: Layer[]) => void;
+}
+
+export function LayerChips({ layers, onChange }: LayerChipsProps): ReactElement {
+  function toggle(toggled: Layer): void {
+    onChange(LAYERS.filter(layer => layers.includes(layer) !== (layer === toggled)));
+  }
+
+  return (
+    <Row wrap role="group" aria-label="Layers" style={styles.layers}>
+      {LAYERS.map(layer => (
+        <Chip
+          key={layer}
+          role="checkbox"
+          label={LAYER_NAMES[layer]}
+          icon={modeIcon({ mode: layer === 'stop' ? 'bus' : layer })}
+          selected={layers.includes(layer)}
+          onPress={() => toggle(layer)}
+        />
+      ))}
+    </Row>
+  );
+}

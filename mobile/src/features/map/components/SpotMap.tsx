@@ -1,0 +1,98 @@
+import type { BoundingBox, Point } from '@halto/contract';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { ApiError, type Remote } from '../../../api';
+import { ErrorBanner } from '../../../components/common';
+import { IconButton, Row, Text } from '../../../components/ui';
+import type { MapCamera, MapProps } from '../../../device';
+import { useIsOnline } from '../../../hooks';
+import { useIsSlow } from '../../../hooks/useIsSlow';
+import { colors } from '../../../theme/tokens';
+import type { LayerSpots } from '../hooks/useLayers';
+import { styles } from '../screens/MapScreen.styles';
+import { LAYERS, pinOf, type Spot } from '../utils/spots';
+import { thinOut } from '../utils/thinOut';
+import { viewOf } from '../utils/viewport';
+
+export interface SpotMapProps {
+  viewport: BoundingBox | null;
+  position: Point | null;
+  spots: Remote<LayerSpots>;
+  selected: Spot | null;
+  onSelect: (spot: Spot | null) => void;
+  onLongPress: (point: Point) => void;
+  onViewportChange: (box: BoundingBox) => void;
+  onLocate?: () => void;
+}
+
+/** From this far out, a rider is told that pins are left out. */
+const OVERVIEW_METRES = 2500;
+
+function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): ReactElement {
+  const error = useIsOnline() ? spots.error : new ApiError('unreachable');
+  const isSlow = useIsSlow(spots.fetching);
+  if (error) return <ErrorBanner error={error} onRetry={spots.retry} busy={spots.fetching} />;
+
+  return (
+    <Row style={styles.hint}>
+      {isSlow && <ActivityIndicator aria-label="Loading" color={colors.primary} />}
+      <Text variant="caption" color="text" centred style={styles.hintText}>
+        {hint}
+      </Text>
+    </Row>
+  );
+}
+
+export function SpotMap(
+  props: SpotMapProps & { Map: ComponentType<MapProps>; camera: MapCamera },
+): ReactElement {
+  const { Map, camera, viewport, position, spots, selected, onSelect, onLocate } = props;
+  const spanMetres = viewport ? viewOf(viewport).spanMetres : 0;
+
+  const found = useMemo(() => LAYERS.map(layer => spots.data?.[layer] ?? []), [spots.data]);
+  const shown = useMemo(
+    () => found.flatMap(layer => thinOut(layer, spanMetres)),
+    [found, spanMetres],
+  );
+  const hidesMany = spanMetres > OVERVIEW_METRES && shown.length < found.flat().length;
+
+  const pins = useMemo(() => {
+    const chosen = selected && { ...pinOf(selected), selected: true };
+    const others = shown.map(pinOf).filter(pin => pin.id !== chosen?.id);
+    return chosen ? [...others, chosen] : others;
+  }, [shown, selected]);
+
+  return (
+    <View style={styles.fill}>
+      <Map
+        camera={camera}
+        accessibilityLabel="Map of stops, cars and bikes"
+        pins={pins}
+        position={position}
+        onPinPress={pin => onSelect(shown.find(spot => pinOf(spot).id === pin.id) ?? selected)}
+        onPress={() => onSelect(null)}
+        onLongPress={props.onLongPress}
+        onViewportChange={props.onViewportChange}
+      />
+      {!selected && (
+        <View style={styles.status}>
+          <Status
+            spots={spots}
+            hint={hidesMany ? 'Zoom in to see more' : 'Press and hold a point to plan with it'}
+          />
+        </View>
+      )}
+      {onLocate && (
+        <IconButton
+          outlined
+          icon={LocateFixed}
+          label="Show my location"
+          color={colors.primary}
+          onPress={onLocate}
+          style={styles.locate}
+        />
+      )}
+    </View>
+  );
+}

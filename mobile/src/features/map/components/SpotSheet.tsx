@@ -1,0 +1,100 @@
+import { metresBetween, type Board, type Point } from '@halto/contract';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Remote } from '../../../api';
+import { DataAge } from '../../../components/common';
+import { Badge, Button, IconButton, Row, Text } from '../../../components/ui';
+import type { PlanField } from '../../../store';
+import { spacing } from '../../../theme/tokens';
+import { dotted, formatDistance } from '../../../utils';
+import { DepartureBoard } from '../../departures';
+import { describeAvailability, StationTile } from '../../sharing';
+import { isStation, KIND_NAMES, type Spot } from '../utils/spots';
+import { Sheet } from './Sheet';
+
+const PLAN_FIELDS: [PlanField, string][] = [
+  ['from', 'Start'],
+  ['via', 'Via'],
+  ['to', 'Destination'],
+];
+
+interface SpotSheetProps {
+  spot: Spot;
+  position: Point | null;
+  board: Remote<Board>;
+  onOpen: (spot: Spot) => void;
+  onPlan: (field: PlanField, spot: Spot) => void;
+  onClose: () => void;
+}
+
+function describeSpot(spot: Spot, position: Point | null): string {
+  const distance = position && `${formatDistance(metresBetween(position, spot))} from you`;
+
+  if (isStation(spot)) return dotted(spot.operator, spot.address, distance);
+  return dotted(spot.kind === 'stop' && KIND_NAMES.stop, distance);
+}
+
+export function SpotSheet({
+  spot,
+  position,
+  board,
+  onOpen,
+  onPlan,
+  onClose,
+}: SpotSheetProps): ReactElement {
+  const details = describeSpot(spot, position);
+
+  return (
+    <Sheet label={spot.name} onClose={onClose}>
+      <Row gap="m">
+        {isStation(spot) && <StationTile kind={spot.kind} />}
+        <View style={styles.titles}>
+          <Text variant="title" role="heading">
+            {spot.name}
+          </Text>
+          {details !== '' && <Text variant="caption">{details}</Text>}
+        </View>
+        <IconButton icon={X} label="Close" onPress={onClose} style={styles.close} />
+      </Row>
+
+      <Row wrap role="group" aria-label="Plan a journey with this place">
+        {PLAN_FIELDS.map(([field, label]) => (
+          <Button
+            key={field}
+            label={label}
+            variant="secondary"
+            compact
+            onPress={() => onPlan(field, spot)}
+            style={styles.field}
+          />
+        ))}
+      </Row>
+
+      {spot.kind === 'stop' && (
+        <>
+          <DepartureBoard board={board} preview />
+          <Button label="All departures" onPress={() => onOpen(spot)} />
+        </>
+      )}
+      {isStation(spot) && (
+        <>
+          <Row wrap>
+            <Badge {...describeAvailability(spot)} />
+            <DataAge asOf={spot.updatedAt} />
+          </Row>
+          <Button
+            label={spot.bookable ? 'Details and booking' : 'Details'}
+            onPress={() => onOpen(spot)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+  close: { alignSelf: 'flex-start', marginRight: -spacing.s },
+  field: { flexGrow: 1 },
+});

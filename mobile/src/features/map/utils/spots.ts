@@ -1,0 +1,44 @@
+import type { ListedPlace, MobilityKind, MobilityStation, Place } from '@halto/contract';
+import type { MapPin } from '../../../device';
+import { spoken } from '../../../utils';
+import { describeAvailability } from '../../sharing';
+
+export type Layer = 'stop' | MobilityKind;
+
+export const LAYERS: readonly Layer[] = ['stop', 'carshare', 'bike'];
+
+export const LAYER_NAMES: Record<Layer, string> = {
+  stop: 'Stops',
+  carshare: 'Cars',
+  bike: 'Bikes',
+};
+
+export const KIND_NAMES: Record<Layer, string> = {
+  stop: 'Stop',
+  carshare: 'Car sharing',
+  bike: 'Rental bikes',
+};
+
+/** What a layer is made of. */
+export type LayerSpot = ListedPlace | MobilityStation;
+
+/** Anything that the rider can choose on the map. */
+export type Spot = Place | MobilityStation;
+
+export function isStation(spot: Spot): spot is MobilityStation {
+  return 'operator' in spot;
+}
+
+export function pinOf(spot: Spot): MapPin {
+  const { lat, lon, name } = spot;
+  // Timetables and sharing feeds choose their ids apart.
+  const pin = { id: `${spot.kind} ${spot.id}`, lat, lon };
+
+  if (isStation(spot)) {
+    const label = spoken(name, KIND_NAMES[spot.kind], describeAvailability(spot).label);
+    return { ...pin, kind: spot.kind, label };
+  }
+  return spot.kind === 'stop'
+    ? { ...pin, kind: 'stop', label: spoken(name, KIND_NAMES.stop) }
+    : { ...pin, kind: 'destination', label: name };
+}
