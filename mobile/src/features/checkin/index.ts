@@ -1,3 +1,7 @@
 import type { Feature } from '../../navigation';
+import { CheckInBackground } from './components/CheckInBackground';
 
-export const checkinFeature: Feature = { screens: {} };
+export { useActiveTrip } from './hooks/useActiveTrip';
+export { CheckInPanel } from './screens/CheckInPanel';
+
+export const checkinFeature: Feature = { screens: {}, Background: CheckInBackground };

@@ -1,0 +1,60 @@
+import { checkInApi, paymentsApi, type CheckInStop } from '@halto/contract';
+import { ApiError, refresh, useAction } from '../../../api';
+import { confirm } from '../../../components/ui';
+import { useDevice, type LocationService } from '../../../device';
+import { useAppNavigation } from '../../../navigation';
+import { formatDistance } from '../../../utils';
+import { knownStops, updateStops } from '../services/stopList';
+import { currentFix, startTrip } from '../services/trips';
+import { nearestStop, STOP_REACH_METRES } from '../utils/nearestStop';
+import { useAlwaysLocation } from './useAlwaysLocation';
+
+export interface TripAction<Input = void> {
+  run: (input: Input) => void;
+  pending: boolean;
+  error: ApiError | null;
+}
+
+const NO_METHOD = 'payment_method_required';
+
+async function findStartStop(location: LocationService): Promise<CheckInStop> {
+  const [fix] = await Promise.all([currentFix(location), updateStops()]);
+  const stop = fix && nearestStop(knownStops(), fix);
+  if (stop) return stop;
+
+  const message = fix
+    ? `There is no stop within ${formatDistance(STOP_REACH_METRES)}. Check in when you reach yours.`
+    : 'Your phone cannot tell where you are. Switch on precise location, or try again outdoors.';
+  throw new ApiError('refused', { code: 'no_stop', message });
+}
+
+export function useCheckIn(): TripAction {
+  const { location, notifications } = useDevice();
+  const navigation = useAppNavigation();
+  const allowAlways = useAlwaysLocation();
+
+  async function checkIn(): Promise<void> {
+    if (!(await allowAlways())) return;
+    const stop = await findStartStop(location);
+
+    // Either way, the server may have charged what was owed, or know of another phone's trip.
+    await startTrip(stop.id).finally(() => void refresh(checkInApi.list, paymentsApi.listMethods));
+    void notifications.requestPermission();
+  }
+
+  async function offerMethods(): Promise<void> {
+    const adds = await confirm({
+      title: 'Add a payment method',
+      message: 'Your trips are charged after the day is over, so check-in needs one that works.',
+      confirmLabel: 'Add one now',
+      cancelLabel: 'Not now',
+    });
+    if (adds) navigation.navigate('PaymentMethods');
+  }
+
+  const action = useAction(checkIn, {
+    signedIn: true,
+    onError: error => error.code === NO_METHOD && offerMethods(),
+  });
+  return { ...action, error: action.error?.code === NO_METHOD ? null : action.error };
+}

@@ -1,0 +1,51 @@
+import { tripDeadline, type CheckInTrip } from '@halto/contract';
+import { createStoredStore } from '../../../store';
+import { startTrack, type NamedStop, type Track } from '../utils/track';
+
+export interface Ending {
+  stop: NamedStop | null;
+  at: string;
+}
+
+export interface FollowedTrip {
+  id: string;
+  deadline: number;
+  track: Track;
+  /** How many of the track's sightings the server has. */
+  sentCount: number;
+  /** Set from the check-out until the server has heard of it. */
+  ending: Ending | null;
+}
+
+interface Following {
+  /** The id of a check-in that this phone asked for, until the answer is known. */
+  requestedId: string | null;
+  trip: FollowedTrip | null;
+}
+
+export const useFollowing = createStoredStore<Following>({
+  name: 'followedTrip',
+  version: 1,
+  initial: { requestedId: null, trip: null },
+  owner: 'account',
+});
+
+export function toFollow(trip: CheckInTrip): FollowedTrip {
+  const deadline = tripDeadline(trip.startAt).getTime();
+  return { id: trip.id, deadline, track: startTrack(trip), sentCount: 0, ending: null };
+}
+
+/** Only the phone that checked in follows a trip: another on the same account may lie at home. */
+export async function agreeWith(trips: CheckInTrip[]): Promise<void> {
+  const { requestedId, trip: followed } = useFollowing.getState();
+
+  const requested = trips.find(trip => trip.id === requestedId);
+  const isOver = trips.some(trip => trip.id === followed?.id && trip.status !== 'active');
+
+  if (requested) {
+    const trip = requested.status === 'active' ? toFollow(requested) : null;
+    await useFollowing.setState({ requestedId: null, trip });
+  } else if (isOver && !followed?.ending) {
+    await useFollowing.setState({ trip: null });
+  }
+}

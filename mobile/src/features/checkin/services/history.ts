@@ -1,0 +1,24 @@
+import { checkInApi, type CheckInTrip } from '@halto/contract';
+import { createMirror } from '../../../api/mirror';
+import { now } from '../../../store';
+import { activeTrip } from '../utils/tripList';
+
+const mirror = createMirror({
+  name: 'checkIns',
+  version: 1,
+  endpoint: checkInApi.list,
+  request: {},
+  signOutWarning: ({ trips }) =>
+    activeTrip(trips, now()) &&
+    'Your check-in trip is still open. If you sign out, this phone can no longer show or end it.',
+});
+
+export const useHistory = mirror.useAnswer;
+
+export function keepTrip(trip: CheckInTrip): Promise<void> {
+  return mirror.update(history => {
+    const others = history?.trips.filter(({ id }) => id !== trip.id) ?? [];
+    const trips = [trip, ...others].sort((a, b) => Date.parse(b.startAt) - Date.parse(a.startAt));
+    return { owedCents: history?.owedCents ?? 0, trips };
+  });
+}

@@ -1,0 +1,42 @@
+import { checkInApi, type CheckInTrip } from '@halto/contract';
+import { call } from '../../../api';
+import type { LocationService } from '../../../device';
+import { toServerTime } from '../../../store';
+import { randomUuid } from '../../../utils/randomUuid';
+import type { Fix } from '../utils/fixes';
+import { isUsable } from '../utils/track';
+import { agreeWith, toFollow, useFollowing, type Ending, type FollowedTrip } from './followedTrip';
+import { keepTrip } from './history';
+import { sendNews } from './reports';
+
+export async function currentFix(location: LocationService): Promise<Fix | null> {
+  const position = await location.current();
+  if (!position || !isUsable(position)) return null;
+
+  return { ...position, timestamp: toServerTime(position.timestamp).getTime() };
+}
+
+/** The id is on disk first, so a check-in whose answer is lost is still known as this phone's. */
+export async function startTrip(stopId: string): Promise<void> {
+  await sendNews();
+
+  const id = useFollowing.getState().requestedId ?? randomUuid();
+  await useFollowing.setState({ requestedId: id });
+
+  const trip = await call(checkInApi.start, { body: { id, stopId } });
+  await agreeWith([trip]);
+  await keepTrip(trip);
+}
+
+/** A phone that did not check in takes the trip up from its last known stop. */
+export function asFollowed(trip: CheckInTrip): FollowedTrip {
+  const followed = useFollowing.getState().trip;
+  return followed?.id === trip.id ? followed : toFollow(trip);
+}
+
+/** Needs no signal: the check-out is on disk, with its time, before it is sent. */
+export async function endTrip(trip: CheckInTrip, ending: Ending): Promise<void> {
+  const followed = asFollowed(trip);
+  await useFollowing.setState({ trip: { ...followed, ending: followed.ending ?? ending } });
+  await Promise.allSettled([sendNews()]);
+}

@@ -1,0 +1,66 @@
+import type { Device, Position } from '../../../device';
+import { holdSentPositions } from '../../../hooks/useSentPosition';
+import { toServerTime } from '../../../store';
+import { hasLeft } from '../utils/beOut';
+import { advance } from '../utils/track';
+import { describeEnding } from '../utils/tripWords';
+import { useFollowing, type Ending, type FollowedTrip } from './followedTrip';
+import { trySendingNews } from './reports';
+import { knownStops } from './stopList';
+
+const NOTICE = 'You are checked in. Halto notices when you get off.';
+
+function endingOf({ track, deadline }: FollowedTrip, at: Date): Ending | null {
+  const { stop, timestamp } = track.halt;
+  if (hasLeft(track, knownStops())) return { stop, at: new Date(timestamp).toISOString() };
+
+  return at.getTime() > deadline ? { stop: null, at: at.toISOString() } : null;
+}
+
+function onPosition({ notifications }: Device, position: Position): void {
+  const before = useFollowing.getState().trip;
+  if (!before || before.ending) return;
+
+  const at = toServerTime(position.timestamp);
+  const track = advance(before.track, { ...position, timestamp: at.getTime() }, knownStops());
+  const ending = endingOf({ ...before, track }, at);
+  useFollowing.setState({ trip: { ...before, track, ending } });
+
+  if (ending || track.sightings !== before.track.sightings) trySendingNews();
+  if (!ending) return;
+
+  void notifications.show({
+    id: 'checked-out',
+    title: 'You are checked out',
+    body: describeEnding(ending),
+    sound: true,
+    vibrate: true,
+  });
+}
+
+let stopFollowing: (() => void) | undefined;
+
+/** Lives outside React, which Android unmounts when the app is swiped away. */
+export function followTrips(device: Device): void {
+  let stopWatch: (() => void) | undefined;
+
+  function watchIf(isWanted: boolean): void {
+    holdSentPositions(isWanted);
+    if (isWanted) {
+      const options = { background: { notice: NOTICE } };
+      stopWatch ??= device.location.watch(position => onPosition(device, position), options);
+    } else {
+      stopWatch?.();
+      stopWatch = undefined;
+    }
+  }
+  const update = (): void => watchIf(useFollowing.getState().trip?.ending === null);
+
+  stopFollowing?.();
+  const unsubscribe = useFollowing.subscribe(update);
+  stopFollowing = () => {
+    unsubscribe();
+    watchIf(false);
+  };
+  update();
+}
