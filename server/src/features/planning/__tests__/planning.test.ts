@@ -1,5 +1,5 @@
 import { departuresApi, journeysApi, placesApi, pointId } from '@halto/contract';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
 import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
 import { createPacker, createUnpacker } from '../parcels';
@@ -26,6 +26,20 @@ test("plans a page by the server's clock, with fares, and reads a journey again 
   expect(first.fare?.priceCents).toBe(460);
   expect(detail).toMatchObject({ departAt: first.departAt, arriveAt: first.arriveAt });
   expect(detail.legs.every(leg => leg.path)).toBe(true);
+});
+
+test('a change of the car stations reaches the workers', async () => {
+  const carStationIds = async () => {
+    const { direct } = await server.guest.call(journeysApi.plan, { query });
+    return direct.flatMap(journey => journey.legs).flatMap(leg => leg.stationId ?? []);
+  };
+  expect(await carStationIds()).toEqual([]);
+
+  vi.spyOn(server.app.features.stations, 'carStations').mockReturnValueOnce([
+    { id: 'cars:1', name: 'Lindenstraße', ...START_POSITION },
+  ]);
+  expect(await carStationIds()).toEqual(['cars:1']);
+  expect(await carStationIds()).toEqual([]);
 });
 
 test('finds places and stops, and shows a board', async () => {
