@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, notifyManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { App } from '../../mobile/App';
@@ -26,6 +26,9 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// Answers arrive over real HTTP, at moments that no test controls.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 function closeApp() {
   cleanup();

@@ -31,5 +31,5 @@ export function useApiQuery<E extends Endpoint>(
       recoveryInterval(state.error) ?? (typeof pollMs === 'function' ? pollMs(state.data) : pollMs),
   });
 
-  return useRemote(query);
+  return useRemote({ ...query, refetch: () => request && query.refetch() });
 }

@@ -5,8 +5,14 @@ import { call } from './client';
 import { queryKeyOf } from './queryClient';
 import { recoveryInterval } from './remote';
 
+const LONGEST_TRIP_MS = 20_000;
+
 async function readRegion(): Promise<Region> {
+  const askedAt = Date.now();
   const region = await call(regionApi.read);
+  // An answer that waited while the app was suspended would set the clock back.
+  if (Date.now() - askedAt > LONGEST_TRIP_MS) return readRegion();
+
   rememberRegion(region);
   return region;
 }

@@ -1,17 +1,21 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { startTransition, useContext, useEffect, useState } from 'react';
 
 /** False while the caller's screen is covered or on another tab. True outside any screen. */
 export function useIsVisible(): boolean {
   const screen = useContext(NavigationContext);
+  const [isVisible, setIsVisible] = useState(() => screen?.isFocused() ?? true);
 
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [screen?.addListener('focus', onChange), screen?.addListener('blur', onChange)];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [screen],
-  );
+  useEffect(() => {
+    if (!screen) return;
 
-  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
+    // As a transition, so that the next screen is drawn without waiting for this one to render.
+    const update = (): void => startTransition(() => setIsVisible(screen.isFocused()));
+    const stops = [screen.addListener('focus', update), screen.addListener('blur', update)];
+
+    update();
+    return () => stops.forEach(stop => stop());
+  }, [screen]);
+
+  return isVisible;
 }

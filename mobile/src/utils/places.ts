@@ -2,6 +2,8 @@ import { pointId, type Journey, type Place, type Point } from '@halto/contract';
 
 const MY_LOCATION = 'My location';
 
+export const NO_POSITION = 'Your location is not available. Search for a place instead.';
+
 /** A bare coordinate as a place to plan with. */
 export function placeAt({ lat, lon }: Point, name: string): Place {
   return { id: pointId({ lat, lon }), kind: 'address', name, lat, lon };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice, type MapProps } from '../../device';
 import { colors } from '../../theme/tokens';
@@ -9,12 +9,12 @@ export function MapPreview({
   ...map
 }: MapProps & { height?: number }): ReactElement | null {
   const { Map } = useDevice();
+  // A map is slow to start, so the rest of the screen is drawn first.
+  const isDue = useDeferredValue(true, false);
   if (!Map) return null;
 
   return (
-    <View style={[styles.strip, { height }]}>
-      <Map interactive={false} {...map} />
-    </View>
+    <View style={[styles.strip, { height }]}>{isDue && <Map interactive={false} {...map} />}</View>
   );
 }
 

@@ -15,7 +15,7 @@ export function StopRow({
   stop: ListedPlace;
   onPress: () => void;
 }): ReactElement {
-  const shown = stop.lines.slice(0, MOST_BADGES);
+  const shown = stop.lines.length > MOST_BADGES ? stop.lines.slice(0, MOST_BADGES - 1) : stop.lines;
   const moreCount = stop.lines.length - shown.length;
   const distance = stop.distanceMetres === null ? null : formatDistance(stop.distanceMetres);
   const lineNames = shown.length > 0 && `served by ${shown.map(line => line.name).join(', ')}`;

@@ -66,6 +66,8 @@ test("keeps a line's name legible on any colour of a feed", () => {
     '#000000',
     '#000000',
   ]);
+  expect(legibleOn(colorOfLine({ mode: 'rail', lineColor: '#00975F' }))).toBe('#FFFFFF');
+  expect(colorOfLine({ mode: 'rail', lineColor: '#FFD500' })).toBe('#FFD500');
   expect(colorOfLine({ mode: 'bus', lineColor: '#FFFFFF' })).toBe(colorOfLine({ mode: 'bus' }));
 });
 

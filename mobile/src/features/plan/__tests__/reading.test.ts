@@ -11,6 +11,7 @@ import {
   stops,
   walk,
 } from '../../../../../test/fixtures';
+import { describeTime } from '../../../components/common';
 import { rememberRegion } from '../../../store/region';
 import { carBookingFor } from '../utils/carBooking';
 import { describeChange, describeFallback } from '../utils/changeWords';
@@ -76,7 +77,7 @@ test.each([
   [
     '08:20',
     { line: '33' },
-    'You would miss this connection by 2 min',
+    'You would miss it by 2 min',
     'Instead: line 33 at 08:48, arrive 09:03',
   ],
 ])(
@@ -88,6 +89,14 @@ test.each([
     expect([describeChange(change), describeFallback(change)]).toEqual([spare, cost]);
   },
 );
+
+test('a transfer within one minute does not run backwards', () => {
+  const waypoints = timelineOf([bus(), train({ plannedDep: at('08:12:40') })]).filter(
+    entry => entry.place,
+  );
+
+  expect(waypoints.map(describeTime)).toEqual(['08:06', '08:12', '08:12', '08:30']);
+});
 
 test('staying seated passes the stop once, with no transfer', () => {
   expect(chain([bus(), train({ staySeated: true })])).toEqual([

@@ -18,14 +18,11 @@ export const LIVE_REFRESH_MS = 30_000;
 
 export type Direction = 'earlier' | 'later';
 
-/** One end of the list, where more can be loaded. */
-export interface MoreJourneys {
-  loading: boolean;
-  error: ApiError | null;
-  load: () => void;
-}
+/** One end of the list: a way to load more, or why there is no more. */
+export type ListEnd =
+  { loading: boolean; error: ApiError | null; load: () => void } | { reason: string | null };
 
-export interface FoundJourneys extends Record<Direction, MoreJourneys | null> {
+export interface FoundJourneys extends Record<Direction, ListEnd> {
   journeys: Journey[];
   direct: Journey[];
   emptyReason: JourneyPage['emptyReason'];
@@ -36,11 +33,7 @@ type PageQuery = UseQueryResult<JourneyPage>;
 /** In the order of the list. The page that the search began with has no cursor. */
 type Cursors = (string | undefined)[];
 
-function moreAt(
-  edge: PageQuery,
-  direction: Direction,
-  add: (cursor: string) => void,
-): MoreJourneys | null {
+function endAt(edge: PageQuery, direction: Direction, add: (cursor: string) => void): ListEnd {
   if (!edge.data) {
     return {
       loading: edge.isFetching,
@@ -50,7 +43,8 @@ function moreAt(
   }
 
   const cursor = edge.data[direction];
-  return cursor === null ? null : { loading: false, error: null, load: () => add(cursor) };
+  if (cursor === null) return { reason: edge.data.emptyReason?.message ?? null };
+  return { loading: false, error: null, load: () => add(cursor) };
 }
 
 /** A delay can move a journey from one page to the next between their refreshes. */
@@ -100,8 +94,8 @@ export function useJourneySearch(
     data: first.data && {
       ...first.data,
       journeys: joined(pages),
-      earlier: moreAt(pages[0], 'earlier', cursor => setCursors([cursor, ...cursors])),
-      later: moreAt(pages[pages.length - 1], 'later', cursor => setCursors([...cursors, cursor])),
+      earlier: endAt(pages[0], 'earlier', cursor => setCursors([cursor, ...cursors])),
+      later: endAt(pages[pages.length - 1], 'later', cursor => setCursors([...cursors, cursor])),
     },
   };
 }

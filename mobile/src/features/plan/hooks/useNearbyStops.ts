@@ -1,7 +1,7 @@
 import { placesApi, type Place } from '@halto/contract';
 import { useApiQuery } from '../../../api';
 import type { LocationPermission } from '../../../device';
-import { useLocation, usePlacePicker } from '../../../hooks';
+import { useLocation, usePlacePicker, useSentPosition } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { plainPlace } from '../../../utils';
 import type { NearbyStopsProps } from '../components/NearbyStops';
@@ -17,7 +17,8 @@ export function useNearbyStops(): NearbyStopsProps {
   const navigation = useAppNavigation();
   const pickPlace = usePlacePicker();
   const { permission, position, locate } = useLocation();
-  const stops = useApiQuery(placesApi.nearbyStops, position && { query: position }, {
+  const sent = useSentPosition(position);
+  const stops = useApiQuery(placesApi.nearbyStops, sent && { query: sent }, {
     keepPrevious: true,
   });
 

@@ -3,9 +3,9 @@ import { showToast } from '../../../components/ui';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { setPlanPlace, usePlanDraft, usePreferences, type PlanField } from '../../../store';
-import { myLocation } from '../../../utils';
+import { myLocation, NO_POSITION } from '../../../utils';
 import type { PlanFormProps } from '../components/form/PlanForm';
-import { atPosition, NO_POSITION } from '../utils/draft';
+import { atPosition } from '../utils/draft';
 import { changedPreferences } from '../utils/searchWords';
 
 const FIELD_TITLES: Record<PlanField, string> = { from: 'From', via: 'Via', to: 'To' };

@@ -1,9 +1,8 @@
 import { journeysApi, type Leg } from '@halto/contract';
-import { max } from 'date-fns/max';
 import { useMemo, type ReactElement } from 'react';
-import { useApiQuery } from '../../../api';
+import { refresh, useApiQuery } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
-import { now, usePreferences, useRegion } from '../../../store';
+import { usePreferences, useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
 import { LIVE_REFRESH_MS } from '../hooks/useJourneySearch';
 import { carBookingFor } from '../utils/carBooking';
@@ -35,7 +34,8 @@ export function JourneyDetailScreen({
   }
 
   function findAnotherWay(): void {
-    navigation.popTo('Results', { ...places, at: max([now(), journey.departAt]).toISOString() });
+    navigation.goBack();
+    void refresh(journeysApi.plan);
   }
 
   return (

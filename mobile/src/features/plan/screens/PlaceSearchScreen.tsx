@@ -1,13 +1,19 @@
 import { MIN_SEARCH_LENGTH, placesApi, type ListedPlace, type Place } from '@halto/contract';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useApiQuery } from '../../../api';
 import { showToast } from '../../../components/ui';
 import { useDebounced, useLocation } from '../../../hooks';
 import { answerPlacePicker } from '../../../hooks/usePlacePicker';
 import type { ScreenProps } from '../../../navigation';
-import { myLocation, plainPlace } from '../../../utils';
+import { myLocation, NO_POSITION, plainPlace } from '../../../utils';
 import { clearRecentPlaces, rememberPlace, useRecentPlaces } from '../services/recentPlaces';
-import { NO_POSITION } from '../utils/draft';
 import { PlaceSearchScreenView } from './PlaceSearchScreen.view';
 
 const DEBOUNCE_MS = 300;
@@ -26,6 +32,9 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     searched.length >= MIN_SEARCH_LENGTH ? { query } : null,
     { keepPrevious: true },
   );
+
+  // Deferred, so that a keystroke can interrupt the drawing of the rows.
+  const shown = { data: useDeferredValue(matches.data), searched: useDeferredValue(searched) };
 
   const { places } = useRecentPlaces();
   const recent = useMemo(
@@ -67,8 +76,8 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
       title={title}
       stopsOnly={stopsOnly}
       text={text}
-      searched={searched}
-      matches={matches}
+      searched={shown.searched}
+      matches={{ ...matches, data: shown.data }}
       recent={recent}
       onType={setText}
       onChoose={choose}

@@ -59,8 +59,8 @@ export const NoJourneys: Story = {
       journeys: [],
       direct: [journeys.byCar],
       emptyReason: { code: 'preferences', message: 'No journey fits your preferences.' },
-      earlier: null,
-      later: null,
+      earlier: { reason: null },
+      later: { reason: null },
     }),
   },
 };

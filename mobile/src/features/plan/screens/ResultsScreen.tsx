@@ -1,6 +1,6 @@
 import type { Journey, Leg } from '@halto/contract';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useNow } from '../../../hooks';
+import { useIsOnline, useNow } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { now, usePreferences } from '../../../store';
 import { minutesUntil, withChosenNames } from '../../../utils';
@@ -20,6 +20,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
 
   const time = { at: at ?? searchedAt, arriveBy };
   const results = useJourneySearch(route.params, time);
+  const canSearch = useIsOnline() && !results.error?.noConnection;
 
   const open = useCallback(
     (journey: Journey) =>
@@ -44,7 +45,9 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       results={results}
       onOpen={open}
       onBookTaxiBus={bookTaxiBus}
-      onSearchFromNow={isOutdated ? () => setSearchedAt(now().toISOString()) : undefined}
+      onSearchFromNow={
+        isOutdated && canSearch ? () => setSearchedAt(now().toISOString()) : undefined
+      }
       onSaveFavourite={() => navigation.navigate('SaveFavourite', { from, via, to })}
       onPreferences={() => navigation.navigate('Preferences')}
       onBack={navigation.goBack}

@@ -20,7 +20,7 @@ export function describeChange(change: Change): string {
   if (change.onto.cancelled) return 'This connection is cancelled';
 
   const spareMinutes = Math.floor(spareSeconds(change) / 60);
-  if (spareMinutes < 0) return `You would miss this connection by ${formatDuration(-spareMinutes)}`;
+  if (spareMinutes < 0) return `You would miss it by ${formatDuration(-spareMinutes)}`;
 
   const spare = spareMinutes === 0 ? 'Under 1 min' : formatDuration(spareMinutes);
   if (change.walkSeconds === 0) return `${spare} to change`;

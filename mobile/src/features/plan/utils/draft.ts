@@ -2,8 +2,6 @@ import type { Place, Point } from '@halto/contract';
 import type { PlanDraft } from '../../../store';
 import { isMyLocation, myLocation } from '../../../utils';
 
-export const NO_POSITION = 'Your location is not available. Search for a place instead.';
-
 /** "My location" follows the rider, and is the start unless they have chosen otherwise. */
 export function atPosition({ from, via, to, time }: PlanDraft, position: Point | null): PlanDraft {
   const here = position && myLocation(position);

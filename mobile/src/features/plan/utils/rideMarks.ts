@@ -40,9 +40,10 @@ export function marksOf(ride: Leg, needs: Needs, now: Date): { problems: Mark[];
   if (ride.cancelled) return { problems: [{ label: 'Cancelled', tone: 'danger' }], facts: [] };
 
   const marks: Mark[] = [...timingMarks(ride), ...bookingFlags(ride, now), accessMark(ride, needs)];
-  if (ride.staySeated) marks.unshift({ label: 'Stay seated', tone: 'primary', icon: Armchair });
+  if (ride.staySeated)
+    marks.unshift({ label: 'Stay seated: same vehicle', tone: 'primary', icon: Armchair });
   if (needs.bikeCarriage) marks.push(bikeMark(ride));
 
-  const isProblem = ({ tone }: Mark): boolean => tone === 'danger' || tone === 'warning';
+  const isProblem = ({ tone }: Mark): boolean => tone !== 'good' && tone !== 'neutral';
   return { problems: marks.filter(isProblem), facts: marks.filter(mark => !isProblem(mark)) };
 }

@@ -1,6 +1,10 @@
 import {
   changesOf,
+  expectedArrival,
+  expectedDeparture,
   isRide,
+  shownTime,
+  spareSeconds,
   type CallEvent,
   type Change,
   type Leg,
@@ -11,6 +15,8 @@ import {
 export interface Waypoint {
   kind: 'waypoint';
   leg: Leg;
+  isLeft: boolean;
+  /** Decides which way the time is rounded. */
   event: CallEvent;
   place: Place;
   planned: string;
@@ -27,6 +33,7 @@ function departureOf(leg: Leg): Waypoint {
   return {
     kind: 'waypoint',
     leg,
+    isLeft: true,
     event: 'departure',
     place,
     planned,
@@ -36,13 +43,14 @@ function departureOf(leg: Leg): Waypoint {
   };
 }
 
-function arrivalOf(leg: Leg): Waypoint {
+function arrivalOf(leg: Leg, event: CallEvent = 'arrival'): Waypoint {
   const { to: place, plannedArr: planned, liveArr: live } = leg;
   const { arrivalPlatform: platform, formerArrivalPlatform: formerPlatform } = leg;
   return {
     kind: 'waypoint',
     leg,
-    event: 'arrival',
+    isLeft: false,
+    event,
     place,
     planned,
     live,
@@ -51,12 +59,23 @@ function arrivalOf(leg: Leg): Waypoint {
   };
 }
 
-function rideEntries(leg: Leg, next: Leg | undefined, change: Change | undefined): TimelineEntry[] {
+/** Arriving 08:10:20 to leave 08:10:40 works, yet would read 08:11 and then 08:10. */
+function wouldReadBackwards(change: Change): boolean {
+  const arrives = shownTime(expectedArrival(change.off), 'arrival');
+  return (
+    spareSeconds(change) >= 0 && arrives > shownTime(expectedDeparture(change.onto), 'departure')
+  );
+}
+
+function rideEntries(leg: Leg, next: Leg | undefined, changes: Change[]): TimelineEntry[] {
   const entries: TimelineEntry[] = [departureOf(leg), { kind: 'ride', leg }];
 
+  const change = changes.find(({ onto }) => onto === leg);
   if (change) entries.unshift({ kind: 'change', leg, change });
+
+  const roundsDown = changes.some(after => after.off === leg && wouldReadBackwards(after));
   // A rider who stays seated passes the stop once. Two rounded times there could run backwards.
-  if (!next?.staySeated) entries.push(arrivalOf(leg));
+  if (!next?.staySeated) entries.push(arrivalOf(leg, roundsDown ? 'departure' : 'arrival'));
   return entries;
 }
 
@@ -78,11 +97,7 @@ export function timelineOf(legs: readonly Leg[]): TimelineEntry[] {
 
   return legs.flatMap((leg, index) =>
     isRide(leg)
-      ? rideEntries(
-          leg,
-          legs[index + 1],
-          changes.find(change => change.onto === leg),
-        )
+      ? rideEntries(leg, legs[index + 1], changes)
       : streetEntries(leg, legs[index - 1], legs[index + 1]),
   );
 }

@@ -18,7 +18,7 @@ import { canStillBook, type Needs } from '../../utils/flags';
 import { legMinutes } from '../../utils/legWords';
 import { marksOf } from '../../utils/rideMarks';
 import { Fold, FoldLabel } from './Fold';
-import { TimelineRow } from './TimelineRow';
+import { TimelineRow, TimelineStop } from './TimelineRow';
 
 function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }): ReactElement {
   const { name, skipped, plannedDep: planned, liveDep: live } = stop;
@@ -30,9 +30,11 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
 
   return (
     <Summary standalone sentence={sentence}>
-      <TimelineRow
-        track={color}
-        marker={{ color, above: color, small: true }}
+      <TimelineStop
+        small
+        above={color}
+        below={color}
+        color={color}
         time={
           <Text color="textSecondary" tabular struck={skipped}>
             {formatTime(planned)}
@@ -54,7 +56,7 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
             </Text>
           ) : null}
         </Row>
-      </TimelineRow>
+      </TimelineStop>
     </Summary>
   );
 }
@@ -101,7 +103,7 @@ export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
                 ))}
               </Row>
             )}
-            <Row wrap spread gap="xs">
+            <Row wrap spread gap="xxs">
               <FoldLabel label={extent} isOpen={isOpen} />
               <Row wrap style={styles.words}>
                 {facts.map(mark => (

@@ -3,7 +3,6 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { List, ListRow, Text } from '../../../../components/ui';
 import { colors } from '../../../../theme/tokens';
-import { dotted } from '../../../../utils';
 import { describeFare, formatPrice, NO_TICKET } from '../../utils/journeyWords';
 
 export function TicketInfo({
@@ -22,7 +21,9 @@ export function TicketInfo({
           icon={Ticket}
           iconColor={colors.primary}
           title={fare.productName}
-          subtitle={dotted(describeFare(fare), !isOnSale && 'sales are not available in the app')}
+          subtitle={
+            describeFare(fare) + (isOnSale ? '' : '\nTicket sales are not available in the app')
+          }
           trailing={<Text variant="heading">{formatPrice(fare)}</Text>}
         />
       ) : (

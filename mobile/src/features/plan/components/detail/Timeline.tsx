@@ -1,6 +1,6 @@
 import type { Leg, Place } from '@halto/contract';
-import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { colorOfLine } from '../../../../utils';
@@ -9,11 +9,13 @@ import { timelineOf, type TimelineEntry } from '../../utils/timeline';
 import { ChangeRow } from './ChangeRow';
 import { RideRows } from './RideRows';
 import { StreetRows } from './StreetRows';
-import { DOTTED, type Track } from './TimelineRow';
+import { BEYOND, DOTTED, DottedLine, type Track } from './TimelineRow';
 import { WaypointRow } from './WaypointRow';
 
+const FIRST_SCREENFUL = 11;
+
 function trackOf(entry: TimelineEntry | undefined): Track {
-  if (!entry) return null;
+  if (!entry) return BEYOND;
   return entry.kind === 'ride' ? colorOfLine(entry.leg) : DOTTED;
 }
 
@@ -26,6 +28,10 @@ interface TimelineProps {
 
 export function Timeline({ legs, needs, onOpenStop, onBookTaxiBus }: TimelineProps): ReactElement {
   const entries = timelineOf(legs);
+  const drawn = entries.slice(
+    0,
+    useDeferredValue(entries.length, Math.min(entries.length, FIRST_SCREENFUL)),
+  );
 
   function draw(entry: TimelineEntry, index: number): ReactElement {
     switch (entry.kind) {
@@ -49,9 +55,12 @@ export function Timeline({ legs, needs, onOpenStop, onBookTaxiBus }: TimelinePro
 
   return (
     <Card style={styles.card}>
-      {entries.map((entry, index) => (
-        <Fragment key={index}>{draw(entry, index)}</Fragment>
-      ))}
+      <View>
+        <DottedLine />
+        {drawn.map((entry, index) => (
+          <Fragment key={index}>{draw(entry, index)}</Fragment>
+        ))}
+      </View>
     </Card>
   );
 }

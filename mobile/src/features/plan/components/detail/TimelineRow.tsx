@@ -1,97 +1,114 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { colors, radii, spacing } from '../../../../theme/tokens';
+import { colors, radii } from '../../../../theme/tokens';
 
-/** A ride's colour, `DOTTED` for the way between rides, or null beyond the journey's ends. */
+/** A ride's colour, `DOTTED` for the way between rides, or `BEYOND` past the journey's ends. */
 export type Track = string | null;
 
-export const DOTTED = 'dotted';
+// One dotted line runs behind the whole timeline, and the other tracks are painted over it.
+export const DOTTED = null;
+export const BEYOND = colors.surface;
 
-const TIME_WIDTH = 44;
+const TIME_WIDTH = 43;
 const TRACK_WIDTH = 4;
 const ROW_PADDING = 5;
 const TEXT_LINE_HEIGHT = 20;
 
-function Stretch({ track, height }: { track: Track; height?: number }): ReactElement {
-  const extent = height === undefined ? styles.rest : { height };
-  if (track !== DOTTED)
-    return <View style={[styles.stretch, extent, { backgroundColor: track ?? undefined }]} />;
+/** The columns make room for large text. */
+function useColumns(): { time: number; centre: number; content: number; firstLine: number } {
+  const { fontScale } = useWindowDimensions();
+  const time = TIME_WIDTH * fontScale;
+  const firstLine = ROW_PADDING + (TEXT_LINE_HEIGHT * fontScale) / 2;
+
+  return { time, centre: time + 13, content: time + 30, firstLine };
+}
+
+export function DottedLine(): ReactElement {
+  const left = useColumns().centre - TRACK_WIDTH / 2;
 
   return (
-    <View style={[styles.stretch, extent]}>
-      <Svg aria-hidden width={TRACK_WIDTH} height="100%" style={styles.dots}>
+    <View style={[styles.stretch, { left }]}>
+      <Svg aria-hidden width={TRACK_WIDTH} height="100%">
         <Line
-          x1={2}
-          x2={2}
-          y1={3.5}
+          x1="50%"
+          x2="50%"
+          y1={TRACK_WIDTH}
           y2="100%"
           stroke={colors.outline}
           strokeWidth={3}
           strokeLinecap="round"
-          strokeDasharray="0.01 7.32"
+          strokeDasharray="0.01 7"
         />
       </Svg>
     </View>
   );
 }
 
-interface TimelineRowProps {
+/** What happens between two stops. */
+export function TimelineRow({
+  track,
+  children,
+}: {
   track: Track;
-  /** A stop on the track, level with the first line of text. `above` leads up to it. */
-  marker?: { color: string; above: Track; small?: boolean };
-  time?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const { centre, content } = useColumns();
+  const left = centre - TRACK_WIDTH / 2;
+
+  return (
+    <View style={{ paddingLeft: content }}>
+      {track !== DOTTED && <View style={[styles.stretch, { left, backgroundColor: track }]} />}
+      {children}
+    </View>
+  );
+}
+
+interface TimelineStopProps {
+  above: Track;
+  below: Track;
+  color: string;
+  small?: boolean;
+  time: ReactNode;
   children: ReactNode;
 }
 
-export function TimelineRow({ track, marker, time, children }: TimelineRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const level = ROW_PADDING + (TEXT_LINE_HEIGHT * fontScale) / 2;
-  const size = marker?.small ? 10 : 16;
+/** A ring on the track, level with the first line of text. */
+export function TimelineStop({
+  above,
+  below,
+  color,
+  small,
+  time,
+  children,
+}: TimelineStopProps): ReactElement {
+  const columns = useColumns();
+  const { centre, firstLine } = columns;
+  const left = centre - TRACK_WIDTH / 2;
+
+  const size = small ? 10 : 16;
+  const ring = { top: firstLine - size / 2, left: centre - size / 2, width: size, height: size };
 
   return (
-    <View style={styles.row}>
-      <View
-        style={[
-          styles.padded,
-          track !== null && styles.overhang,
-          { width: TIME_WIDTH * fontScale },
-        ]}
-      >
-        {time}
-      </View>
-      <View style={styles.rail}>
-        {marker && <Stretch track={marker.above} height={level} />}
-        <Stretch track={track} />
-        {marker && (
-          <View
-            style={[
-              styles.marker,
-              {
-                top: level - size / 2,
-                width: size,
-                height: size,
-                borderWidth: size / 4.5,
-                borderColor: marker.color,
-              },
-            ]}
-          />
-        )}
-      </View>
-      <View style={[styles.content, marker && styles.padded]}>{children}</View>
+    <View style={[styles.stop, { gap: columns.content - columns.time }]}>
+      <View style={[below !== BEYOND && styles.overhang, { width: columns.time }]}>{time}</View>
+      <View style={styles.content}>{children}</View>
+      {above !== DOTTED && (
+        <View style={[styles.stretch, { left, height: firstLine, backgroundColor: above }]} />
+      )}
+      {below !== DOTTED && (
+        <View style={[styles.stretch, { left, top: firstLine, backgroundColor: below }]} />
+      )}
+      <View style={[styles.ring, ring, { borderWidth: small ? 2 : 3, borderColor: color }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row' },
-  padded: { paddingVertical: ROW_PADDING },
+  stretch: { position: 'absolute', top: 0, bottom: 0, width: TRACK_WIDTH },
+  stop: { flexDirection: 'row', paddingVertical: ROW_PADDING },
   // A live time hangs down beside the next row, and does not push it away.
   overhang: { marginBottom: -17 },
-  rail: { width: 28, alignItems: 'center', marginRight: spacing.xs },
-  stretch: { width: TRACK_WIDTH },
-  rest: { flex: 1 },
-  dots: { position: 'absolute' },
-  marker: { position: 'absolute', backgroundColor: colors.surface, borderRadius: radii.round },
+  ring: { position: 'absolute', backgroundColor: colors.surface, borderRadius: radii.round },
   content: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { colors } from '../../../../theme/tokens';
 import { colorOfLine, formatPlatform, spoken } from '../../../../utils';
 import type { Waypoint } from '../../utils/timeline';
-import { TimelineRow, type Track } from './TimelineRow';
+import { BEYOND, TimelineStop, type Track } from './TimelineRow';
 
 interface WaypointRowProps {
   waypoint: Waypoint;
@@ -21,20 +21,21 @@ export function WaypointRow({
   below,
   onOpenStop,
 }: WaypointRowProps): ReactElement {
-  const { leg, event, place, planned, live, platform, formerPlatform } = waypoint;
-  const endColor = below === null ? colors.primary : colors.text;
+  const { leg, isLeft, event, place, planned, live, platform, formerPlatform } = waypoint;
+  const endColor = below === BEYOND ? colors.primary : colors.text;
   const color = isRide(leg) ? colorOfLine(leg) : endColor;
 
   const sentence = spoken(
     leg.cancelled && 'Cancelled',
-    `${event === 'departure' ? 'Leave' : 'Reach'} ${place.name} at ${describeTime(waypoint)}`,
+    `${isLeft ? 'Leave' : 'Reach'} ${place.name} at ${describeTime(waypoint)}`,
     platform && formatPlatform(platform, formerPlatform),
   );
 
   const row = (
-    <TimelineRow
-      track={below}
-      marker={{ color, above }}
+    <TimelineStop
+      above={above}
+      below={below}
+      color={color}
       time={
         <LiveTime stacked planned={planned} live={live} event={event} cancelled={leg.cancelled} />
       }
@@ -45,7 +46,7 @@ export function WaypointRow({
         </Text>
         <PlatformBadge platform={platform} former={formerPlatform} />
       </Row>
-    </TimelineRow>
+    </TimelineStop>
   );
 
   if (place.kind !== 'stop')

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { modeIcon } from '../../../../components/common';
 import { Chip } from '../../../../components/ui';
+import { spacing } from '../../../../theme/tokens';
 import { formatDuration, spoken } from '../../../../utils';
 
 const NAMES: Partial<Record<Mode, string>> = {
@@ -42,4 +43,4 @@ export function DirectChips({ journeys, onOpen }: DirectChipsProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: 6 } });
+const styles = StyleSheet.create({ chips: { gap: spacing.xs } });

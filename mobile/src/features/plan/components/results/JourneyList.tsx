@@ -1,35 +1,44 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../../../components/common';
 import { Button, Text } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { formatDay } from '../../../../utils';
-import type { Direction, FoundJourneys, MoreJourneys } from '../../hooks/useJourneySearch';
+import type { Direction, FoundJourneys } from '../../hooks/useJourneySearch';
 import { JourneyCard, type JourneyCardProps } from './JourneyCard';
+
+const FIRST_SCREENFUL = 4;
 
 const BUTTONS = {
   earlier: { label: 'Earlier', icon: ChevronUp },
   later: { label: 'Later', icon: ChevronDown },
 };
 
-function MoreButton({
+function More({
   direction,
-  more,
+  found,
 }: {
   direction: Direction;
-  more: MoreJourneys | null;
+  found: FoundJourneys;
 }): ReactElement | null {
-  if (!more) return null;
-  if (more.error) return <ErrorBanner error={more.error} onRetry={more.load} />;
+  const end = found[direction];
+  if ('reason' in end) {
+    return end.reason && found.journeys.length > 0 ? (
+      <Text variant="caption" centred>
+        {end.reason}
+      </Text>
+    ) : null;
+  }
+  if (end.error) return <ErrorBanner error={end.error} onRetry={end.load} />;
 
   return (
     <Button
       {...BUTTONS[direction]}
       variant="link"
-      busy={more.loading}
-      onPress={more.load}
+      busy={end.loading}
+      onPress={end.load}
       style={styles[direction]}
     />
   );
@@ -43,13 +52,15 @@ interface JourneyListProps extends Omit<JourneyCardProps, 'journey'> {
 }
 
 export function JourneyList({ found, at, empty, ...card }: JourneyListProps): ReactElement {
-  const days = [at, ...found.journeys.map(journey => journey.departAt)].map(formatDay);
+  // The cards below the fold follow a moment after those that the rider can see.
+  const drawn = found.journeys.slice(0, useDeferredValue(Infinity, FIRST_SCREENFUL));
+  const days = [at, ...drawn.map(journey => journey.departAt)].map(formatDay);
 
   return (
     <View style={styles.list}>
-      <MoreButton direction="earlier" more={found.earlier} />
+      <More direction="earlier" found={found} />
       {found.journeys.length === 0 && empty}
-      {found.journeys.map((journey, index) => (
+      {drawn.map((journey, index) => (
         <Fragment key={journey.id}>
           {days[index + 1] !== days[index] && (
             <Text variant="section" role="heading" style={styles.day}>
@@ -59,7 +70,7 @@ export function JourneyList({ found, at, empty, ...card }: JourneyListProps): Re
           <JourneyCard journey={journey} {...card} />
         </Fragment>
       ))}
-      <MoreButton direction="later" more={found.later} />
+      {drawn.length === found.journeys.length && <More direction="later" found={found} />}
     </View>
   );
 }
