@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { QueryState } from '../../../components/common';
-import { ChipGroup, EmptyState, List, ListRow, Section } from '../../../components/ui';
+import { ChipGroup, EmptyState, List, ListRow, Section, Text } from '../../../components/ui';
 import { colors } from '../../../theme/tokens';
 import { isMyLocation } from '../../../utils';
 import type { NearbyStations } from '../hooks/useNearbyStations';
@@ -56,7 +56,7 @@ export function StationList(props: StationListProps): ReactElement {
         )}
       </List>
       <ChipGroup label="Kind of station" options={KINDS} value={kind} onChange={onKind} />
-      <QueryState query={stations} compact>
+      <QueryState query={stations} asOf={null} compact>
         {found =>
           found.stations.length > 0 ? (
             <List>
