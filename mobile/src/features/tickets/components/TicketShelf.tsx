@@ -1,6 +1,6 @@
 import type { Ticket } from '@halto/contract';
 import TicketIcon from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, List, ListRow, Section } from '../../../components/ui';
 import { dotted, formatDay, formatInRegion, formatMoney } from '../../../utils';
@@ -27,7 +27,9 @@ export function TicketShelf({
   showsStatus,
   onOpen,
 }: TicketShelfProps): ReactElement | null {
-  if (tickets.length === 0) return null;
+  // The barcodes above are drawn first, however long the shelf.
+  const isDue = useDeferredValue(true, false);
+  if (!isDue || tickets.length === 0) return null;
 
   return (
     <Section title={title}>

@@ -11,12 +11,15 @@ const TABS = [
 
 interface TicketsScreenViewProps {
   tab: TicketsTab;
+  /** A new monthly ticket takes its form's place, and is shown from the top. */
+  hasMonthlyTicket?: boolean;
   onChangeTab: (tab: TicketsTab) => void;
   children: ReactNode;
 }
 
 export function TicketsScreenView({
   tab,
+  hasMonthlyTicket,
   onChangeTab,
   children,
 }: TicketsScreenViewProps): ReactElement {
@@ -24,7 +27,7 @@ export function TicketsScreenView({
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [tab]);
+  }, [tab, hasMonthlyTicket]);
 
   return (
     <Screen
