@@ -179,6 +179,27 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
+CREATE TABLE "taxibus_bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "taxibus_bookings_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 10001 CACHE 1),
+	"journey_id" text NOT NULL,
+	"leg_index" integer NOT NULL,
+	"passengers" integer NOT NULL,
+	"bike" boolean NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"trip_id" text NOT NULL,
+	"line" text NOT NULL,
+	"pickup_stop" text NOT NULL,
+	"pickup_at" timestamp with time zone NOT NULL,
+	"drop_off_stop" text NOT NULL,
+	"drop_off_at" timestamp with time zone NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "taxibus_bookings_number_unique" UNIQUE("number"),
+	CONSTRAINT "taxibus_bookings_reason" CHECK ((reason is not null) = (status = 'rejected'))
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -221,6 +242,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_months" ADD CONSTRAINT "subscription_months_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taxibus_bookings" ADD CONSTRAINT "taxibus_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outgoing_mail" ADD CONSTRAINT "outgoing_mail_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -238,6 +260,9 @@ CREATE UNIQUE INDEX "payments_charged_once" ON "payments" USING btree ("charge_k
 CREATE INDEX "subscription_months_status" ON "subscription_months" USING btree ("status","month");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "subscriptions_one_running" ON "subscriptions" USING btree ("user_id") WHERE last_month is null;--> statement-breakpoint
+CREATE INDEX "taxibus_bookings_user" ON "taxibus_bookings" USING btree ("user_id","pickup_at");--> statement-breakpoint
+CREATE INDEX "taxibus_bookings_pickup" ON "taxibus_bookings" USING btree ("pickup_at");--> statement-breakpoint
+CREATE INDEX "taxibus_bookings_unanswered" ON "taxibus_bookings" USING btree ("pickup_at") WHERE status = 'requested';--> statement-breakpoint
 CREATE INDEX "tickets_wallet" ON "tickets" USING btree ("user_id","valid_until","id");--> statement-breakpoint
 CREATE INDEX "tickets_unpaid" ON "tickets" USING btree ("user_id","ordered_at") WHERE payment_id is null;--> statement-breakpoint
 CREATE INDEX "outgoing_mail_user" ON "outgoing_mail" USING btree ("about_user_id");
