@@ -1,1 +1,2 @@
-export {};
+export * from './bookings';
+export * from './rules';

@@ -1,9 +1,66 @@
+import { taxiBusApi } from '@halto/contract';
+import type { Queryable } from '../../db/database';
 import type { Feature, Services } from '../../feature';
+import type { Api } from '../../http/api';
 import type { Planning } from '../planning';
+import { sendCallOffs } from './mails';
+import { countOpen, findBooking, listBookings, toBooking } from './records';
+import { requestRide } from './requests';
+import { listRequests, type StaffBooking } from './staff';
+import {
+  cancelBooking,
+  confirmRequest,
+  forgetPassenger,
+  rejectRequest,
+  rejectUnanswered,
+} from './status';
 
-export type TaxiBus = Feature;
+export type { StaffBooking } from './staff';
+
+export interface TaxiBus extends Feature {
+  /** For staff: the unanswered requests and then the other coming pickups, soonest first. */
+  listRequests(): Promise<StaffBooking[]>;
+  /** For staff. Safe to repeat. */
+  confirm(bookingId: string): Promise<void>;
+  /** For staff: the rider reads the reason. Safe to repeat. */
+  reject(bookingId: string, reason: string): Promise<void>;
+  countOpen(userId: string): Promise<number>;
+  /** For deleting an account. Staff hear of each pickup that is off, by its number alone. */
+  forget(tx: Queryable, userId: string): Promise<void>;
+}
 
 export function createTaxiBus(parts: Services & { planning: Planning }): TaxiBus {
-  void parts;
-  return {};
+  const { db, clock } = parts;
+
+  function routes(api: Api): void {
+    api.serve(taxiBusApi.book, async ({ customer, body }) =>
+      toBooking(await requestRide(parts, customer.id, body)),
+    );
+    api.serve(taxiBusApi.list, async ({ customer }) => ({
+      bookings: await listBookings(db, customer.id, clock.now()),
+    }));
+    api.serve(taxiBusApi.read, async ({ customer, params }) =>
+      toBooking(await findBooking(db, { id: params.id, userId: customer.id })),
+    );
+    api.serve(taxiBusApi.cancel, async ({ customer, params }) =>
+      toBooking(await cancelBooking(parts, { id: params.id, userId: customer.id })),
+    );
+  }
+
+  return {
+    listRequests: () => listRequests(db, clock.now()),
+    confirm: bookingId => confirmRequest(parts, bookingId),
+    reject: (bookingId, reason) => rejectRequest(parts, bookingId, reason),
+    countOpen: userId => countOpen(db, userId, clock.now()),
+    forget: (tx, userId) => forgetPassenger(parts, tx, userId),
+    routes,
+    tasks: [sendCallOffs(parts)],
+    sweeps: [
+      {
+        name: 'reject_unanswered_taxibuses',
+        cron: '* * * * *',
+        run: now => rejectUnanswered(parts, now),
+      },
+    ],
+  };
 }

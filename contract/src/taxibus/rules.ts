@@ -1,0 +1,19 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import type { TaxiBusBooking } from './bookings';
+
+export const TAXIBUS_ANSWER_MINUTES = 15;
+
+export const OPEN_TAXIBUS_STATUSES: TaxiBusBooking['status'][] = ['requested', 'confirmed'];
+
+/** A request that nobody has answered by then is rejected. */
+export function taxiBusAnswerDue(pickupAt: string | Date): Date {
+  return subMinutes(pickupAt, TAXIBUS_ANSWER_MINUTES);
+}
+
+/** The pickup is still to come, so the booking can be cancelled. */
+export function isOpenTaxiBusBooking(
+  { status, pickupAt }: { status: TaxiBusBooking['status']; pickupAt: string | Date },
+  now: Date,
+): boolean {
+  return OPEN_TAXIBUS_STATUSES.includes(status) && now < new Date(pickupAt);
+}

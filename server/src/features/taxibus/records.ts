@@ -1,0 +1,74 @@
+import { OPEN_TAXIBUS_STATUSES, type TaxiBusBooking } from '@halto/contract';
+import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { lockName } from '../../db/locks';
+import { ApiError } from '../../errors';
+import { taxiBusBookings as bookings, type BookingRow } from './tables';
+
+const MOST_LISTED = 100;
+
+export function bookingNumber(serial: number): string {
+  return `TB-${serial}`;
+}
+
+export function toBooking(row: BookingRow): TaxiBusBooking {
+  return {
+    id: row.id,
+    userId: row.userId,
+    number: bookingNumber(row.number),
+    journeyId: row.journeyId,
+    legIndex: row.legIndex,
+    passengers: row.passengers,
+    bike: row.bike,
+    status: row.status,
+    reason: row.reason,
+    tripId: row.tripId,
+    line: row.line,
+    pickupStop: row.pickupStop,
+    pickupAt: row.pickupAt.toISOString(),
+    dropOffStop: row.dropOffStop,
+    dropOffAt: row.dropOffAt.toISOString(),
+  };
+}
+
+/** Puts whatever changes one customer's bookings in a row, until the transaction ends. */
+export function lockBookings(tx: Queryable, userId: string): Promise<void> {
+  return lockName(tx, `taxi-bus ${userId}`);
+}
+
+function isOpen(now: Date): SQL {
+  return sql`(${inArray(bookings.status, OPEN_TAXIBUS_STATUSES)} and ${gt(bookings.pickupAt, now)})`;
+}
+
+export async function countOpen(db: Queryable, userId: string, now: Date): Promise<number> {
+  return db.$count(bookings, and(eq(bookings.userId, userId), isOpen(now)));
+}
+
+export async function listBookings(
+  db: Queryable,
+  userId: string,
+  now: Date,
+): Promise<TaxiBusBooking[]> {
+  const rows = await db
+    .select()
+    .from(bookings)
+    .where(eq(bookings.userId, userId))
+    .orderBy(desc(isOpen(now)), desc(bookings.pickupAt), desc(bookings.number))
+    .limit(MOST_LISTED);
+  return rows.map(toBooking);
+}
+
+/** Staff name no `userId`. To a customer, another's booking does not exist. */
+export interface BookingKey {
+  id: string;
+  userId?: string;
+}
+
+export async function findBooking(db: Queryable, { id, userId }: BookingKey): Promise<BookingRow> {
+  const [row] = await db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.id, id), userId ? eq(bookings.userId, userId) : undefined));
+  if (!row) throw new ApiError(404, 'unknown_booking', 'This booking does not exist.');
+  return row;
+}

@@ -1,0 +1,137 @@
+import {
+  isRide,
+  OPEN_TAXIBUS_STATUSES,
+  TAXIBUS_NOTICE_MINUTES,
+  taxiBusDeadline,
+  type Journey,
+  type Leg,
+  type TaxiBusRequest,
+} from '@halto/contract';
+import { subHours } from 'date-fns';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { ApiError } from '../../errors';
+import type { Services } from '../../feature';
+import type { Planning } from '../planning';
+import { askStaff, mailRider } from './mails';
+import { countOpen, lockBookings } from './records';
+import { taxiBusBookings as bookings, type BookingRow } from './tables';
+
+const MOST_OPEN_BOOKINGS = 50;
+// Each request sends mail to every member of staff.
+const MOST_REQUESTS_A_DAY = 60;
+
+type Wish = Omit<BookingRow, 'id' | 'userId' | 'number' | 'status' | 'reason' | 'requestedAt'>;
+
+export async function requestRide(
+  parts: Services & { planning: Planning },
+  userId: string,
+  request: TaxiBusRequest,
+): Promise<BookingRow> {
+  const { db, clock, settings, planning } = parts;
+  if (settings.staffEmails.length === 0)
+    throw new ApiError(409, 'not_offered', 'Taxi-bus booking is not offered in this app.');
+
+  const { ride, wish } = readWish(await planning.readJourney(request.ridesId), request);
+
+  return db.transaction(async tx => {
+    await lockBookings(tx, userId);
+
+    // Before the deadline is checked, so that a repeat which arrives after it is not refused.
+    const earlier = await findRepeated(tx, userId, wish);
+    if (earlier) return earlier;
+
+    const requestedAt = clock.now();
+    checkRide(ride, wish, requestedAt);
+    await checkLimits(tx, userId, requestedAt);
+
+    const [row] = await tx
+      .insert(bookings)
+      .values({ ...wish, userId, status: 'requested', requestedAt })
+      .returning();
+    await askStaff(parts, tx, row);
+    await mailRider(parts, tx, row);
+    return row;
+  });
+}
+
+function readWish(
+  { legs, ridesId }: Journey,
+  { rideIndex, passengers, bike }: TaxiBusRequest,
+): { ride: Leg; wish: Wish } {
+  const ride = legs.filter(isRide).at(rideIndex);
+  if (!ridesId || !ride?.bookingRequired || !ride.tripId)
+    throw new ApiError(422, 'not_a_taxibus', 'This part of the journey needs no booking.');
+
+  const wish = {
+    journeyId: ridesId,
+    legIndex: ride.index,
+    passengers,
+    bike,
+    tripId: ride.tripId,
+    line: ride.line ?? '',
+    pickupStop: ride.from.name,
+    pickupAt: new Date(ride.plannedDep),
+    dropOffStop: ride.to.name,
+    dropOffAt: new Date(ride.plannedArr),
+  };
+  return { ride, wish };
+}
+
+async function findRepeated(tx: Queryable, userId: string, wish: Wish): Promise<BookingRow | null> {
+  const [open] = await tx
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.userId, userId),
+        eq(bookings.tripId, wish.tripId),
+        eq(bookings.pickupAt, wish.pickupAt),
+        inArray(bookings.status, OPEN_TAXIBUS_STATUSES),
+      ),
+    );
+  if (!open) return null;
+
+  const { passengers, bike, dropOffStop } = wish;
+  if (open.passengers === passengers && open.bike === bike && open.dropOffStop === dropOffStop)
+    return open;
+
+  throw new ApiError(
+    409,
+    'already_booked',
+    'You have already booked this ride. To change it, cancel that booking first.',
+  );
+}
+
+function checkRide(ride: Leg, { bike, pickupAt }: Wish, now: Date): void {
+  if (ride.cancelled) throw new ApiError(409, 'ride_cancelled', 'This ride is cancelled.');
+
+  if (now > taxiBusDeadline(pickupAt)) {
+    throw new ApiError(
+      422,
+      'too_late',
+      `A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pickup.`,
+    );
+  }
+  if (bike && ride.bikeAllowed === false)
+    throw new ApiError(422, 'no_bikes', 'This taxi-bus does not take bikes.');
+}
+
+async function checkLimits(tx: Queryable, userId: string, now: Date): Promise<void> {
+  if ((await countOpen(tx, userId, now)) >= MOST_OPEN_BOOKINGS) {
+    throw new ApiError(
+      409,
+      'too_many_bookings',
+      `You can have at most ${MOST_OPEN_BOOKINGS} taxi-bus bookings at a time.`,
+    );
+  }
+
+  const isRecent = and(eq(bookings.userId, userId), gt(bookings.requestedAt, subHours(now, 24)));
+  if ((await tx.$count(bookings, isRecent)) >= MOST_REQUESTS_A_DAY) {
+    throw new ApiError(
+      429,
+      'too_many_requests',
+      'You have made too many taxi-bus requests today. Try again tomorrow.',
+    );
+  }
+}

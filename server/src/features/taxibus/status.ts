@@ -1,0 +1,103 @@
+import {
+  isOpenTaxiBusBooking,
+  rejectionReasonSchema,
+  TAXIBUS_ANSWER_MINUTES,
+  taxiBusAnswerDue,
+} from '@halto/contract';
+import { addMinutes } from 'date-fns';
+import { and, eq, lte } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { ApiError } from '../../errors';
+import type { Services } from '../../feature';
+import { eachApart } from '../../jobs/eachApart';
+import { callOffPickup, mailRider } from './mails';
+import { findBooking, lockBookings, type BookingKey } from './records';
+import { taxiBusBookings as bookings, type BookingRow } from './tables';
+
+type Outcome = Pick<BookingRow, 'status' | 'reason'>;
+
+const UNANSWERED: Outcome = {
+  status: 'rejected',
+  reason: 'Nobody was able to confirm this ride in time.',
+};
+
+/** `decide` sees the booking under its lock, and gives null to leave it as it is. */
+function changeStatus(
+  services: Services,
+  key: BookingKey,
+  decide: (row: BookingRow) => Outcome | null,
+): Promise<BookingRow> {
+  return services.db.transaction(async tx => {
+    await lockBookings(tx, key.userId ?? (await findBooking(tx, key)).userId);
+
+    const before = await findBooking(tx, key);
+    const outcome = decide(before);
+    if (!outcome) return before;
+
+    const [row] = await tx.update(bookings).set(outcome).where(eq(bookings.id, key.id)).returning();
+    await mailRider(services, tx, row);
+    if (row.status === 'cancelled') await callOffPickup(services, tx, row);
+    return row;
+  });
+}
+
+export function cancelBooking(services: Services, key: Required<BookingKey>): Promise<BookingRow> {
+  return changeStatus(services, key, row => {
+    if (row.status === 'cancelled' || row.status === 'rejected') return null;
+    if (!isOpenTaxiBusBooking(row, services.clock.now()))
+      throw new ApiError(409, 'pickup_passed', 'The pickup time has passed.');
+
+    return { status: 'cancelled', reason: null };
+  });
+}
+
+async function answer(services: Services, id: string, outcome: Outcome): Promise<void> {
+  await changeStatus(services, { id }, ({ status, pickupAt }) => {
+    if (status === outcome.status) return null;
+    if (status !== 'requested')
+      throw new ApiError(409, 'already_answered', `This booking is already ${status}.`);
+    if (outcome.status === 'confirmed' && services.clock.now() >= taxiBusAnswerDue(pickupAt))
+      throw new ApiError(409, 'answer_too_late', 'It is too late to confirm this request.');
+
+    return outcome;
+  });
+}
+
+export function confirmRequest(services: Services, id: string): Promise<void> {
+  return answer(services, id, { status: 'confirmed', reason: null });
+}
+
+export async function rejectRequest(services: Services, id: string, typed: string): Promise<void> {
+  const reason = rejectionReasonSchema.safeParse(typed);
+  if (!reason.success) throw new ApiError(400, 'bad_reason', reason.error.issues[0].message);
+
+  await answer(services, id, { status: 'rejected', reason: reason.data });
+}
+
+export async function rejectUnanswered(services: Services, now: Date): Promise<void> {
+  const overdue = await services.db
+    .select({ id: bookings.id, userId: bookings.userId })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.status, 'requested'),
+        lte(bookings.pickupAt, addMinutes(now, TAXIBUS_ANSWER_MINUTES)),
+      ),
+    );
+
+  await eachApart(services.log, overdue, key =>
+    changeStatus(services, key, row => (row.status === 'requested' ? UNANSWERED : null)),
+  );
+}
+
+export async function forgetPassenger(
+  services: Services,
+  tx: Queryable,
+  userId: string,
+): Promise<void> {
+  await lockBookings(tx, userId);
+  const removed = await tx.delete(bookings).where(eq(bookings.userId, userId)).returning();
+
+  const open = removed.filter(row => isOpenTaxiBusBooking(row, services.clock.now()));
+  for (const row of open) await callOffPickup(services, tx, row);
+}

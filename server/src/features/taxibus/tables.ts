@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../../db/tables';
+
+/** A booking keeps its own names and times, so it outlasts a change of timetable. */
+export const taxiBusBookings = pgTable(
+  'taxibus_bookings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 10_001 }),
+    journeyId: text().notNull(),
+    legIndex: integer().notNull(),
+    passengers: integer().notNull(),
+    bike: boolean().notNull(),
+    status: text({ enum: ['requested', 'confirmed', 'rejected', 'cancelled'] }).notNull(),
+    reason: text(),
+    tripId: text().notNull(),
+    line: text().notNull(),
+    pickupStop: text().notNull(),
+    pickupAt: timestamp({ withTimezone: true }).notNull(),
+    dropOffStop: text().notNull(),
+    dropOffAt: timestamp({ withTimezone: true }).notNull(),
+    requestedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [
+    index('taxibus_bookings_user').on(table.userId, table.pickupAt),
+    index('taxibus_bookings_pickup').on(table.pickupAt),
+    index('taxibus_bookings_unanswered')
+      .on(table.pickupAt)
+      .where(sql`status = 'requested'`),
+    check('taxibus_bookings_reason', sql`(reason is not null) = (status = 'rejected')`),
+  ],
+);
+
+export type BookingRow = typeof taxiBusBookings.$inferSelect;
