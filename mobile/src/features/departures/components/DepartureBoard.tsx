@@ -10,7 +10,7 @@ import { formatDay } from '../../../utils';
 import { boardDays } from '../utils/boardDays';
 import { DepartureRow } from './DepartureRow';
 
-const PREVIEW_ROWS = 3;
+const SMALL_PHONE = { width: 360, height: 740 };
 const BADGE_FRAME_WIDTH = 36;
 const BADGE_LETTER_WIDTH = 8;
 
@@ -20,10 +20,13 @@ const NOTHING_LEAVES = {
   message: 'Nothing is due to leave from this stop. Try one close by.',
 };
 
-/** Room for the longest line name, so that the directions stand in one column. */
-function useLineWidth(departures: readonly Departure[]): number {
+/** Room for the longest line name, or null where there is too little for a column of them. */
+function useLineWidth(departures: readonly Departure[]): number | null {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale <= SMALL_PHONE.width) return null;
+
   const letters = Math.max(...departures.map(({ line }) => line.length));
-  return BADGE_FRAME_WIDTH + letters * BADGE_LETTER_WIDTH * useWindowDimensions().fontScale;
+  return BADGE_FRAME_WIDTH + letters * BADGE_LETTER_WIDTH * fontScale;
 }
 
 function Rows({
@@ -69,6 +72,7 @@ interface DepartureBoardProps {
 }
 
 export function DepartureBoard({ board, preview = false }: DepartureBoardProps): ReactElement {
+  const previewRows = useWindowDimensions().height <= SMALL_PHONE.height ? 2 : 3;
   const Empty = preview ? Banner : EmptyState;
 
   return (
@@ -80,7 +84,7 @@ export function DepartureBoard({ board, preview = false }: DepartureBoardProps):
             <Empty {...NOTHING_LEAVES} />
           ) : (
             <Rows
-              departures={preview ? departures.slice(0, PREVIEW_ROWS) : departures}
+              departures={preview ? departures.slice(0, previewRows) : departures}
               preview={preview}
             />
           )}

@@ -45,7 +45,8 @@ function Boarding({ platform, formerPlatform, mode }: Departure): ReactElement {
 }
 
 interface DepartureRowProps extends StatusProps {
-  lineWidth: number;
+  /** Null puts a smaller badge before the direction, in place of a column. */
+  lineWidth: number | null;
   /** These can be unfolded. The row's other notices are only named. */
   fullNotices: Notice[];
 }
@@ -62,13 +63,16 @@ export function DepartureRow({
   return (
     <View style={styles.row}>
       <Summary standalone sentence={describeDeparture(departure, now)} style={styles.summary}>
-        <View style={[styles.line, { width: lineWidth }]}>
-          <View style={styles.badge}>
-            <LineBadge ride={departure} />
+        {lineWidth !== null && (
+          <View style={[styles.line, { width: lineWidth }]}>
+            <View style={styles.badge}>
+              <LineBadge ride={departure} />
+            </View>
           </View>
-        </View>
+        )}
         <View style={styles.texts}>
           <Row wrap style={styles.pair}>
+            {lineWidth === null && <LineBadge ride={departure} hideIcon />}
             <Text variant="strong" struck={cancelled} style={styles.direction}>
               {direction}
             </Text>
@@ -100,8 +104,8 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   line: { maxWidth: '32%', alignItems: 'flex-start' },
   badge: { maxWidth: '100%' },
-  texts: { flex: 1, gap: 1 },
-  pair: { alignItems: 'flex-start', rowGap: 1 },
-  direction: { flexGrow: 1, flexBasis: '45%' },
+  texts: { flex: 1, gap: spacing.xxs },
+  pair: { rowGap: 1 },
+  direction: { flexGrow: 1, flexBasis: '40%' },
   end: { marginLeft: 'auto' },
 });

@@ -1,12 +1,7 @@
 import { savedStopId, type Favourite, type Place } from '@halto/contract';
 import { isMyLocation, plainPlace } from '../../../utils';
+import { randomUuid } from '../../../utils/randomUuid';
 import type { FavouritesRoutes } from '../routes';
-
-/** Hermes has no `crypto`, and this id need only be unique in one rider's list. */
-function randomUuid(): string {
-  const hexDigit = (): string => Math.floor(Math.random() * 16).toString(16);
-  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, hexDigit);
-}
 
 /** "My location" means wherever the rider then is, so no position of theirs reaches an account. */
 function toSave(place: Place): Place {

@@ -1,19 +1,14 @@
-import {
-  metresBetween,
-  NEARBY_STOP_METRES,
-  type MobilityStation,
-  type Point,
-} from '@halto/contract';
+import { NEARBY_STOP_METRES } from '@halto/contract';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState, StopRow } from '../../../components/common';
-import { Badge, EmptyState, List, ListRow, Section } from '../../../components/ui';
-import { formatDistance, spoken } from '../../../utils';
-import { describeAvailability, StationTile } from '../../sharing';
+import { EmptyState, List, ListRow, Section } from '../../../components/ui';
+import { formatDistance } from '../../../utils';
+import { StationRow } from '../../sharing';
 import type { LayerSpots } from '../hooks/useLayers';
-import { isStation, LAYER_NAMES, pinOf, type Layer, type Spot } from '../utils/spots';
+import { isStation, LAYER_NAMES, type Layer, type Spot } from '../utils/spots';
 
 /** Shared among the layers that are switched on. */
 const MOST_ROWS = 30;
@@ -24,35 +19,13 @@ const NONE_FOUND: Record<Layer, string> = {
   bike: 'No rental bikes found',
 };
 
-interface StationRowProps {
-  station: MobilityStation;
-  centre: Point;
-  onPress: () => void;
-}
-
-function StationRow({ station, centre, onPress }: StationRowProps): ReactElement {
-  const distance = formatDistance(metresBetween(centre, station));
-
-  return (
-    <ListRow
-      leading={<StationTile kind={station.kind} />}
-      title={station.name}
-      subtitle={<Badge quiet {...describeAvailability(station)} />}
-      trailing={distance}
-      aria-label={spoken(pinOf(station).label, distance)}
-      onPress={onPress}
-    />
-  );
-}
-
 interface SpotListProps {
-  centre: Point;
   layers: readonly Layer[];
   spots: Remote<LayerSpots>;
   onSelect: (spot: Spot) => void;
 }
 
-export function SpotList({ centre, layers, spots, onSelect }: SpotListProps): ReactElement {
+export function SpotList({ layers, spots, onSelect }: SpotListProps): ReactElement {
   if (layers.length === 0) {
     return (
       <EmptyState
@@ -75,7 +48,7 @@ export function SpotList({ centre, layers, spots, onSelect }: SpotListProps): Re
               <StationRow
                 key={spot.id}
                 station={spot}
-                centre={centre}
+
                 onPress={() => onSelect(spot)}
               />
             ) : (

@@ -31,7 +31,7 @@ interface SpotSheetProps {
 function describeSpot(spot: Spot, position: Point | null): string {
   const distance = position && `${formatDistance(metresBetween(position, spot))} from you`;
 
-  if (isStation(spot)) return dotted(spot.operator, spot.address, distance);
+  if (isStation(spot)) return dotted(spot.operator, distance);
   return dotted(spot.kind === 'stop' && KIND_NAMES.stop, distance);
 }
 

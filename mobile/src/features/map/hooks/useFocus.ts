@@ -4,10 +4,12 @@ import { cameraBox } from '../../../device/cameraBox';
 import { useRegion } from '../../../store';
 import { viewAboveSheet, viewOf, withinWorld, type View } from '../utils/viewport';
 
-/** Where the map points, or what the list is centred on. */
-export interface Focus extends View {
+/** What the list is centred on, and how the map shows it. */
+export interface Focus {
+  point: Point;
   /** Finishes "Around …". */
   name: string;
+  camera: View;
 }
 
 interface FocusControls {
@@ -17,17 +19,30 @@ interface FocusControls {
   setViewport: (box: BoundingBox) => void;
   showRider: (position: Point) => void;
   showPlace: (place: Place) => void;
-  liftAboveSheet: (point: Point) => void;
+  liftAboveSheet: (point: Point, sheet: keyof typeof CLEAR_SHARES) => void;
   /** Makes what the map now shows the focus, for when the map gives way to the list. */
   holdViewport: () => void;
 }
 
 const NEIGHBOURHOOD_METRES = 1100;
 const UNMOVED_METRES = 30;
-const WHEREVER_IT_IS = 'the middle of the map';
+/** How much of the map, from its top, stays in sight above each kind of sheet. */
+const CLEAR_SHARES = { tall: 0.25, short: 0.6 };
 
 function around({ lat, lon }: Point, name: string): Focus {
-  return { centre: { lat, lon }, spanMetres: NEIGHBOURHOOD_METRES, name };
+  const point = { lat, lon };
+  return { point, name, camera: { centre: point, spanMetres: NEIGHBOURHOOD_METRES } };
+}
+
+function middleOf(camera: View): Focus {
+  return { point: camera.centre, name: 'the middle of the map', camera };
+}
+
+/** A place that was searched for opens its sheet, so it stands at the top of its neighbourhood. */
+function aboveItsSheet(place: Place): Focus {
+  const focus = around(place, place.name);
+  const box = cameraBox(focus.camera);
+  return { ...focus, camera: (box && viewAboveSheet(box, place, 0)) ?? focus.camera };
 }
 
 /** The rider, or else the region. A list follows the rider, but a map must not slide away. */
@@ -53,28 +68,26 @@ export function useFocus(position: Point | null, showsMap: boolean): FocusContro
 
   const focus = chosen ?? first;
   // Pins load even if a map that cannot reach its tiles never says what it shows.
-  const viewport = useMemo(() => reported ?? (focus && cameraBox(focus)), [reported, focus]);
+  const viewport = useMemo(() => reported ?? (focus && cameraBox(focus.camera)), [reported, focus]);
 
   return {
     focus,
     viewport,
     setViewport: box => setReported(withinWorld(box)),
     showRider: point => setChosen(around(point, 'you')),
-    showPlace: place => setChosen(around(place, place.name)),
+    showPlace: place => setChosen(aboveItsSheet(place)),
 
-    liftAboveSheet(point) {
-      const view = reported && viewAboveSheet(reported, point);
-      if (view) setChosen({ ...view, name: WHEREVER_IT_IS });
+    liftAboveSheet(point, sheet) {
+      const camera = reported && viewAboveSheet(reported, point, CLEAR_SHARES[sheet]);
+      if (camera) setChosen(middleOf(camera));
     },
 
     holdViewport() {
       if (!reported || !focus) return;
 
-      const view = viewOf(reported);
-      const hasMoved = metresBetween(view.centre, focus.centre) > UNMOVED_METRES;
-      setChosen(
-        hasMoved ? { ...view, name: WHEREVER_IT_IS } : { ...focus, spanMetres: view.spanMetres },
-      );
+      const camera = viewOf(reported);
+      const hasMoved = metresBetween(camera.centre, focus.camera.centre) > UNMOVED_METRES;
+      setChosen(hasMoved ? middleOf(camera) : { ...focus, camera });
       setReported(null);
     },
   };

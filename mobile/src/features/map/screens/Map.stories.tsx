@@ -28,7 +28,7 @@ const meta = {
   component: MapScreenView,
   args: {
     showsMap: true,
-    focus: { centre: position, spanMetres: 1100, name: 'you' },
+    focus: { point: position, name: 'you', camera: { centre: position, spanMetres: 1100 } },
     viewport: null,
     position,
     layers: LAYERS,

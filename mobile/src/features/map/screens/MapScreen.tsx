@@ -6,7 +6,7 @@ import { useDevice } from '../../../device';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { showTab, type ScreenProps } from '../../../navigation';
 import { setPlanPlace, type PlanField } from '../../../store';
-import { isMyLocation, placeAt, plainPlace } from '../../../utils';
+import { isMyLocation, NO_POSITION, placeAt, plainPlace } from '../../../utils';
 import { useFocus } from '../hooks/useFocus';
 import { useLayersAround, useLayersInBox } from '../hooks/useLayers';
 import { useSelection } from '../hooks/useSelection';
@@ -37,17 +37,17 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const { focus, viewport, ...camera } = useFocus(position, showsMap);
   const { selected, board, select, selectPoint } = useSelection();
   const onMap = useLayersInBox(showsMap ? viewport : null, layers);
-  const inList = useLayersAround(focus && !showsMap ? focus.centre : null, layers);
+  const inList = useLayersAround(focus && !showsMap ? focus.point : null, layers);
   const spots = showsMap ? onMap : inList;
 
   function choose(spot: Spot | null): void {
     select(spot);
-    if (spot) camera.liftAboveSheet(spot);
+    if (spot) camera.liftAboveSheet(spot, 'tall');
   }
 
   function choosePoint(point: Point): void {
     selectPoint(point);
-    camera.liftAboveSheet(point);
+    camera.liftAboveSheet(point, 'short');
   }
 
   function switchView(): void {
@@ -68,7 +68,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   async function showRider(): Promise<void> {
     const found = position ?? (await locate());
     if (found) camera.showRider(found);
-    else showToast('Your location is not available. Search for a place instead.');
+    else showToast(NO_POSITION);
   }
 
   function open(spot: Spot): void {

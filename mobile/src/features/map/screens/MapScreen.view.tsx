@@ -52,13 +52,13 @@ function Body(props: MapScreenViewProps): ReactElement {
   const { Map } = useDevice();
 
   if (!focus) return <QueryState query={spots} />;
-  if (showsMap && Map) return <SpotMap {...props} Map={Map} camera={focus} />;
+  if (showsMap && Map) return <SpotMap {...props} Map={Map} camera={focus.camera} />;
 
   return (
     <>
       {/* Another place starts at the top of its list. */}
       <ScrollView key={focus.name} tabIndex={0} contentContainerStyle={styles.list}>
-        <SpotList centre={focus.centre} layers={layers} spots={spots} onSelect={onSelect} />
+        <SpotList layers={layers} spots={spots} onSelect={onSelect} />
       </ScrollView>
       {selected && (
         <Pressable

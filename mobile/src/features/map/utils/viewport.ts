@@ -20,16 +20,12 @@ export function withinWorld([west, south, east, north]: BoundingBox): BoundingBo
   return wraps ? [-180, south, 180, north] : [west, south, east, north];
 }
 
-/** The share of the map, from its top, that stays in sight above a sheet. */
-const CLEAR_SHARE = 0.36;
-
-/** The view that lifts a point clear of the sheet, or null if it is clear already. */
-export function viewAboveSheet(box: BoundingBox, point: Point): View | null {
+/** The view that has a point in the top `clearShare` of the map, or null if it is there already. */
+export function viewAboveSheet(box: BoundingBox, point: Point, clearShare: number): View | null {
   const [, south, , north] = box;
-  const clearDegrees = (north - south) * CLEAR_SHARE;
-  if (point.lat >= north - clearDegrees) return null;
+  const lift = north - (north - south) * clearShare - point.lat;
+  if (lift <= 0) return null;
 
   const { centre, spanMetres } = viewOf(box);
-  const lift = north - clearDegrees / 2 - point.lat;
   return { centre: { ...centre, lat: centre.lat - lift }, spanMetres };
 }
