@@ -1,0 +1,12 @@
+import { act } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { startSession } from '../../mobile/src/store';
+import { rider } from '../fixtures';
+import type { TestApi } from './startApi';
+
+/** Signs a running app in, without the screens. */
+export async function signInAsRider(api: TestApi) {
+  const token = randomUUID();
+  api.sessions.set(token, { ...rider });
+  await act(() => startSession({ token, user: rider }));
+}
