@@ -84,6 +84,28 @@ CREATE TABLE "linked_accounts" (
 	CONSTRAINT "linked_accounts_external" UNIQUE("provider","external_id")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_number" integer DEFAULT 0 NOT NULL,
+	"last_sent_at" timestamp with time zone NOT NULL,
+	"read_number" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp with time zone,
+	"typing_until" timestamp with time zone,
+	CONSTRAINT "chat_conversations_user" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"conversation_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"sender" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_messages_conversation_id_number_pk" PRIMARY KEY("conversation_id","number"),
+	CONSTRAINT "chat_messages_once" UNIQUE("conversation_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "checkin_bills" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -110,6 +132,12 @@ CREATE TABLE "checkin_trips" (
 	"fare_cents" integer,
 	"currency" text NOT NULL,
 	"bill_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favourite_lists" (
@@ -234,6 +262,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "car_bookings" ADD CONSTRAINT "car_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "linked_accounts" ADD CONSTRAINT "linked_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_conversations" ADD CONSTRAINT "chat_conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_conversation_id_chat_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."chat_conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkin_bills" ADD CONSTRAINT "checkin_bills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkin_trips" ADD CONSTRAINT "checkin_trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_lists" ADD CONSTRAINT "favourite_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +279,8 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_client" ON "sign_in_codes" USING btree ("client_hash","created_at");--> statement-breakpoint
 CREATE INDEX "car_bookings_due" ON "car_bookings" USING btree ("next_check_at");--> statement-breakpoint
+CREATE INDEX "chat_conversations_queue" ON "chat_conversations" USING btree ("waiting_since","last_sent_at" DESC NULLS FIRST,"id");--> statement-breakpoint
+CREATE INDEX "chat_messages_rate" ON "chat_messages" USING btree ("conversation_id","sent_at") WHERE sender = 'user';--> statement-breakpoint
 CREATE INDEX "checkin_bills_user" ON "checkin_bills" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "checkin_bills_unpaid" ON "checkin_bills" USING btree ("user_id") WHERE status <> 'paid';--> statement-breakpoint
 CREATE INDEX "checkin_trips_user" ON "checkin_trips" USING btree ("user_id","tariff_day");--> statement-breakpoint
