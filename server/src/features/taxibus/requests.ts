@@ -32,7 +32,7 @@ export async function requestRide(
   if (settings.staffEmails.length === 0)
     throw new ApiError(409, 'not_offered', 'Taxi-bus booking is not offered in this app.');
 
-  const { ride, wish } = readWish(await planning.readJourney(request.ridesId), request);
+  const { ride, wish } = readWish(await readRides(planning, request.ridesId), request);
 
   return db.transaction(async tx => {
     await lockBookings(tx, userId);
@@ -55,16 +55,23 @@ export async function requestRide(
   });
 }
 
+/** A client may send a whole journey's id. Its doorstep must not be kept with the booking. */
+async function readRides(planning: Planning, id: string): Promise<Journey> {
+  const journey = await planning.readJourney(id);
+  const { ridesId } = journey;
+  return ridesId && ridesId !== journey.id ? planning.readJourney(ridesId) : journey;
+}
+
 function readWish(
-  { legs, ridesId }: Journey,
+  { id, legs }: Journey,
   { rideIndex, passengers, bike }: TaxiBusRequest,
 ): { ride: Leg; wish: Wish } {
   const ride = legs.filter(isRide).at(rideIndex);
-  if (!ridesId || !ride?.bookingRequired || !ride.tripId)
+  if (!ride?.bookingRequired || !ride.tripId)
     throw new ApiError(422, 'not_a_taxibus', 'This part of the journey needs no booking.');
 
   const wish = {
-    journeyId: ridesId,
+    journeyId: id,
     legIndex: ride.index,
     passengers,
     bike,
