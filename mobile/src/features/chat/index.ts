@@ -1,3 +1,12 @@
 import type { Feature } from '../../navigation';
+import { ChatBackground } from './components/ChatBackground';
+import { UnreadChatBadge } from './components/UnreadChatBadge';
+import { ChatScreen } from './screens/ChatScreen';
 
-export const chatFeature: Feature = { screens: {} };
+export { UnreadChatBadge };
+
+export const chatFeature: Feature = {
+  screens: { Chat: { component: ChatScreen } },
+  Background: ChatBackground,
+  tabBadges: { Account: UnreadChatBadge },
+};

@@ -12,6 +12,7 @@ import {
   useRegion,
   useUser,
 } from '../../../store';
+import { UnreadChatBadge } from '../../chat';
 import { useIsOnSale } from '../../payments';
 import { LinkedAccountsSection } from '../../sharing';
 import { AccountScreenView } from './AccountScreen.view';
@@ -22,7 +23,12 @@ async function confirmAndSignOut(): Promise<void> {
   const usual = 'Your account stays as it is, and this phone forgets it.';
   const message = [usual, ...signOutWarnings()].join('\n\n');
   if (
-    !(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out', destructive: true }))
+    !(await confirm({
+      title: 'Sign out?',
+      message,
+      confirmLabel: 'Yes, sign out',
+      destructive: true,
+    }))
   )
     return;
 
@@ -34,12 +40,15 @@ async function confirmAndSignOut(): Promise<void> {
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const isVisible = useIsVisible();
+  const isSignedIn = useUser() !== null;
   const offered = useRegion()?.offered ?? { chat: true, taxiBusBooking: true };
   const [editedName, setEditedName] = useState<string | null>(null);
 
   // The name may have been changed on another phone.
   const profile = useApiQuery(accountApi.read, {}).data;
-  useEffect(() => profile && updateUser(profile), [profile]);
+  useEffect(() => {
+    if (profile && isSignedIn) updateUser(profile);
+  }, [profile, isSignedIn]);
 
   const rename = useAction(
     async (displayName: string) => {
@@ -62,10 +71,10 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   return (
     <AccountScreenView
       owner={owner}
-      isSignedIn={useUser() !== null}
+      isSignedIn={isSignedIn}
       offered={{ ...offered, payments: useIsOnSale('checkIn', 'monthlyTicket') }}
       linkedAccounts={<LinkedAccountsSection />}
-      chatBadge={null}
+      chatBadge={<UnreadChatBadge />}
       nameDialog={
         isEditing
           ? { name: editedName, saving: rename, onSave: rename.run, onClose: closeNameDialog }

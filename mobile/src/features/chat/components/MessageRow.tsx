@@ -1,0 +1,73 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, Icon, Row, Summary, Text } from '../../../components/ui';
+import { sizes } from '../../../theme/tokens';
+import { daysBetween, dotted, formatDay, formatTime } from '../../../utils';
+import { styles } from '../screens/ChatScreen.styles';
+import type { ThreadItem, Unsent } from '../utils/thread';
+
+export interface UnsentActions {
+  onRetry: () => void;
+  onDiscard: (message: Unsent) => void;
+}
+
+interface MessageRowProps extends UnsentActions {
+  item: ThreadItem;
+  previous: ThreadItem | undefined;
+}
+
+function describeState(item: ThreadItem): string {
+  if ('failure' in item) return item.failure ? `Not sent. ${item.failure}` : 'Sending…';
+  return dotted(formatTime(item.sentAt), item.sender === 'user' && item.delivered && 'Delivered');
+}
+
+function newDay(item: ThreadItem, previous: ThreadItem | undefined): string | null {
+  if (!('sentAt' in item)) return null;
+
+  const isSameDay =
+    previous && 'sentAt' in previous && daysBetween(previous.sentAt, item.sentAt) === 0;
+  return isSameDay ? null : formatDay(item.sentAt);
+}
+
+export function MessageRow({ item, previous, onRetry, onDiscard }: MessageRowProps): ReactElement {
+  const isOwn = item.sender === 'user';
+  const hasFailed = 'failure' in item && item.failure !== null;
+  const state = describeState(item);
+  const day = newDay(item, previous);
+
+  return (
+    <View style={styles.message}>
+      {day && (
+        <Text variant="captionStrong" centred style={styles.day}>
+          {day}
+        </Text>
+      )}
+      <Summary
+        standalone
+        sentence={`${isOwn ? 'You' : 'Service'}: ${item.body} (${state})`}
+        style={[styles.side, isOwn && styles.ownSide]}
+      >
+        <View style={[styles.bubble, isOwn && styles.ownBubble, hasFailed && styles.failedBubble]}>
+          <Text variant="bodyLarge" color={isOwn && !hasFailed ? 'white' : 'text'} selectable>
+            {item.body}
+          </Text>
+        </View>
+        <Row gap="xs">
+          <Text variant="caption" color={hasFailed ? 'danger' : undefined} style={styles.state}>
+            {state}
+          </Text>
+          {isOwn && 'delivered' in item && item.delivered && (
+            <Icon source={Check} size={sizes.smallIcon} />
+          )}
+        </Row>
+      </Summary>
+      {hasFailed && (
+        <Row gap="xxs" style={styles.failedActions}>
+          <Button label="Discard" variant="dangerLink" onPress={() => onDiscard(item)} />
+          <Button label="Send again" variant="link" onPress={onRetry} />
+        </Row>
+      )}
+    </View>
+  );
+}

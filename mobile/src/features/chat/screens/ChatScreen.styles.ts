@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing, tones } from '../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  notices: { gap: spacing.s, paddingHorizontal: spacing.l },
+  noticesShown: { paddingVertical: spacing.m },
+  thread: { paddingHorizontal: spacing.l },
+  message: { paddingVertical: spacing.xs },
+  day: { paddingTop: spacing.s, paddingBottom: spacing.m },
+  side: { maxWidth: '86%', gap: spacing.xxs, alignSelf: 'flex-start', alignItems: 'flex-start' },
+  ownSide: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.m,
+    paddingVertical: spacing.s,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.xl,
+  },
+  ownBubble: { backgroundColor: colors.primary, borderColor: colors.primary },
+  failedBubble: { backgroundColor: tones.danger.background, borderColor: tones.danger.border },
+  state: { flexShrink: 1, textAlign: 'right' },
+  failedActions: { alignSelf: 'flex-end', marginRight: -spacing.m },
+  // Its room is always kept, so the thread does not jump.
+  typing: { minHeight: spacing.xl, paddingHorizontal: spacing.l },
+  composer: { alignItems: 'flex-start' },
+  send: { marginTop: spacing.xxs, backgroundColor: colors.primary },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useAction } from '../../../api';
+import { confirm } from '../../../components/ui';
+import { useDevice } from '../../../device';
+import { requestSignIn, type ScreenProps } from '../../../navigation';
+import { useRegion, useUser } from '../../../store';
+import { useThread } from '../hooks/useThread';
+import { registerOnce } from '../services/announcements';
+import {
+  dropUnsent,
+  sendDraft,
+  sendUnsent,
+  setDraft,
+  useDelivery,
+  useOutbox,
+} from '../services/outbox';
+import { loadEarlier } from '../services/thread';
+import type { Unsent } from '../utils/thread';
+import { ChatScreenView } from './ChatScreen.view';
+
+async function confirmAndDiscard(message: Unsent): Promise<void> {
+  const isSure = await confirm({
+    title: 'Discard this message?',
+    confirmLabel: 'Yes, discard it',
+    cancelLabel: 'Keep it',
+    destructive: true,
+  });
+  if (isSure) dropUnsent([message]);
+}
+
+export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
+  const { push } = useDevice();
+  const isOffered = useRegion()?.offered.chat ?? true;
+  const ridersAccess = useUser() ? 'open' : 'signedOut';
+  const { draft, unsent } = useOutbox();
+  const { failure } = useDelivery();
+
+  const thread = useThread();
+  const earlier = useAction(loadEarlier);
+  const firstNumber = thread.data?.messages[0]?.number ?? 1;
+
+  return (
+    <ChatScreenView
+      access={isOffered ? ridersAccess : 'notOffered'}
+      thread={thread}
+      unsent={unsent}
+      failure={failure}
+      earlierError={earlier.error}
+      draft={draft}
+      onChangeDraft={setDraft}
+      onSend={() => {
+        void sendDraft();
+        void registerOnce(push);
+      }}
+      onRetry={sendUnsent}
+      onDiscard={confirmAndDiscard}
+      onLoadEarlier={() => firstNumber > 1 && earlier.run(firstNumber)}
+      onSignIn={requestSignIn}
+      onBack={navigation.goBack}
+    />
+  );
+}

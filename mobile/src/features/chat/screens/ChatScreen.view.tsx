@@ -1,0 +1,81 @@
+import type { ChatPage } from '@halto/contract';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ApiError, Remote } from '../../../api';
+import { ErrorBanner, QueryState } from '../../../components/common';
+import { Banner, Button, EmptyState, Screen, Text } from '../../../components/ui';
+import { useIsOnline } from '../../../hooks';
+import { Composer, type ComposerProps } from '../components/Composer';
+import type { UnsentActions } from '../components/MessageRow';
+import { Thread } from '../components/Thread';
+import { threadItems, type Failure, type Unsent } from '../utils/thread';
+import { styles } from './ChatScreen.styles';
+
+interface ChatScreenViewProps extends ComposerProps, UnsentActions {
+  access: 'open' | 'notOffered' | 'signedOut';
+  thread: Remote<ChatPage>;
+  unsent: Unsent[];
+  failure: Failure;
+  earlierError: ApiError | null;
+  onLoadEarlier: () => void;
+  onSignIn: () => void;
+  onBack: () => void;
+}
+
+const NOT_OFFERED = {
+  icon: MessageCircleOff,
+  tone: 'neutral',
+  title: 'Chat is not offered',
+  message: 'This region has no service chat. Please contact your transport company directly.',
+} as const;
+
+const INVITATION = {
+  icon: MessageCircle,
+  title: 'How can we help?',
+  message: 'Ask about a journey, a ticket or a booking. Our service team answers here.',
+};
+
+function Footer(props: ChatScreenViewProps): ReactElement {
+  if (props.access === 'notOffered') return <Banner {...NOT_OFFERED} />;
+  if (props.access === 'signedOut')
+    return <Button label="Sign in to write" onPress={props.onSignIn} />;
+  return <Composer {...props} />;
+}
+
+export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
+  const { access, thread, unsent, failure, earlierError, onLoadEarlier, onBack } = props;
+  const messages = thread.data?.messages;
+  const items = useMemo(
+    () => threadItems(messages ?? [], unsent, failure),
+    [messages, unsent, failure],
+  );
+
+  const hasNotice = !useIsOnline() || thread.error !== null || earlierError !== null;
+  const isEmpty = items.length === 0 && (messages !== undefined || access !== 'open');
+  const isClosed = isEmpty && access === 'notOffered';
+
+  return (
+    <Screen
+      title="Service chat"
+      onBack={onBack}
+      scroll={false}
+      footer={!isClosed && <Footer {...props} />}
+    >
+      {access === 'open' && (
+        <View style={[styles.notices, hasNotice && styles.noticesShown]}>
+          <QueryState query={thread} asOf={null} compact={items.length > 0} />
+          {!thread.error && <ErrorBanner error={earlierError} onRetry={onLoadEarlier} />}
+        </View>
+      )}
+      <View style={styles.fill}>
+        {isEmpty && <EmptyState {...(isClosed ? NOT_OFFERED : INVITATION)} />}
+        {items.length > 0 && <Thread {...props} items={items} />}
+      </View>
+      <Text variant="captionStrong" color="primary" aria-live="polite" style={styles.typing}>
+        {thread.data?.agentTyping && !thread.error ? 'Service is typing…' : ''}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { CHAT_PAGE_SIZE, chatApi, type ChatMessage } from '@halto/contract';
+import { randomUUID } from 'node:crypto';
+import { chatMessage } from '../../fixtures/chat';
+import type { StandIn } from '../standIn';
+
+interface ChatControls {
+  messages: ChatMessage[];
+  agentTyping: boolean;
+  add(sender: ChatMessage['sender'], body: string, id?: string): ChatMessage;
+}
+
+export function install({ on, now }: StandIn): ChatControls {
+  const messages: ChatMessage[] = [];
+  const controls = { messages, agentTyping: false, add };
+  let readNumber = 0;
+
+  function add(
+    sender: ChatMessage['sender'],
+    body: string,
+    id: string = randomUUID(),
+  ): ChatMessage {
+    const message = { ...chatMessage(messages.length + 1, sender, body, now().toISOString()), id };
+    messages.push(message);
+    return message;
+  }
+
+  on(chatApi.list, ({ query: { after = 0, before = Infinity } }) => ({
+    messages: messages.slice(after, before - 1).slice(-CHAT_PAGE_SIZE),
+    agentTyping: controls.agentTyping,
+    readNumber,
+  }));
+
+  on(
+    chatApi.send,
+    ({ body: { id, body } }) =>
+      messages.find(message => message.id === id) ?? add('user', body, id),
+  );
+
+  on(chatApi.status, () => {
+    const unread = messages.slice(readNumber).filter(message => message.sender === 'agent');
+    return {
+      unread: unread.length,
+      latestUnread: unread.at(-1) ?? null,
+      awaitingReply: messages.at(-1)?.sender === 'user',
+    };
+  });
+
+  on(chatApi.markRead, ({ body }) => {
+    readNumber = body.number;
+    return {};
+  });
+
+  return controls;
+}
