@@ -2,6 +2,7 @@ import type { MiddlewareHandler } from 'hono';
 import type { Queryable } from '../../db/database';
 import type { Feature, Services } from '../../feature';
 import type { HttpEnvironment } from '../../http/environment';
+import type { Mailer } from '../../mail/mailer';
 import { forgetOldCodes } from './codeLimits';
 import { forgetCodesOf, redeemCode, sendCode, type Visitor } from './codes';
 import { requireCustomer, serveAccount } from './routes';
@@ -9,7 +10,8 @@ import { forgetLapsedSessions } from './sessions';
 
 export interface Auth extends Feature {
   requireCustomer: MiddlewareHandler<HttpEnvironment>;
-  sendCode(visitor: Visitor, client: string): Promise<void>;
+  /** The code works as soon as `mailer` has taken it. */
+  sendCode(visitor: Visitor, client: string, mailer: Mailer): Promise<void>;
   redeemCode(visitor: Visitor, code: string): Promise<void>;
   /** For deleting an account: codes are kept by address, so they do not go with the user's row. */
   forgetCodesOf(transaction: Queryable, email: string): Promise<void>;
@@ -23,7 +25,7 @@ export function createAuth(services: Services): Auth {
 
   return {
     requireCustomer: requireCustomer(services),
-    sendCode: (visitor, client) => sendCode(services, visitor, client),
+    sendCode: (visitor, client, mailer) => sendCode({ ...services, mailer }, visitor, client),
     redeemCode: (visitor, code) => redeemCode(services, visitor, code),
     forgetCodesOf: (transaction, email) => forgetCodesOf(transaction, services.secrets, email),
     routes: api => serveAccount(api, services),

@@ -1,23 +1,19 @@
-import type { Feature, Services } from '../../feature';
-import type { Auth } from '../auth';
-import type { Payments } from '../payments';
-import type { Tickets } from '../tickets';
-import type { Subscriptions } from '../subscriptions';
-import type { CheckIn } from '../checkin';
-import type { TaxiBus } from '../taxibus';
-import type { Chat } from '../chat';
+import type { Feature } from '../../feature';
+import { serveConsole } from './routes';
+import { forgetExpiredSessions } from './sessions';
+import { createSite, type ConsoleParts } from './site';
 
-export function createConsole(
-  parts: Services & {
-    auth: Auth;
-    payments: Payments;
-    tickets: Tickets;
-    subscriptions: Subscriptions;
-    checkIn: CheckIn;
-    taxiBus: TaxiBus;
-    chat: Chat;
-  },
-): Feature {
-  void parts;
-  return {};
+export function createConsole(parts: ConsoleParts): Feature {
+  const site = createSite(parts);
+
+  return {
+    routes: api => serveConsole(api, site),
+    sweeps: [
+      {
+        name: 'forget_staff_sessions',
+        cron: '47 2 * * *',
+        run: now => forgetExpiredSessions(site, now),
+      },
+    ],
+  };
 }

@@ -1,0 +1,76 @@
+import { html } from 'hono/html';
+import type { FoundTicket } from '../../tickets';
+import { idInPath } from '../forms';
+import type { Pages, Site } from '../site';
+import { render } from '../views/layout';
+import {
+  entry,
+  heading,
+  money,
+  orEmpty,
+  refundForm,
+  success,
+  type Html,
+  type Status,
+} from '../views/parts';
+
+const PATH = '/tickets';
+
+const STATUSES: Record<FoundTicket['status'], Status> = {
+  pending: ['Not paid yet', 'warning'],
+  issued: ['Issued', 'good'],
+  refunded: ['Refunded', 'neutral'],
+  failed: ['Payment failed', 'danger'],
+};
+
+function card(site: Site, ticket: FoundTicket, q: string): Html {
+  const price = money(ticket.priceCents, ticket.currency);
+
+  return entry({
+    title: `${ticket.productName} ${ticket.number}`,
+    status: STATUSES[ticket.status],
+    facts: {
+      Rider: ticket.email ?? 'Account deleted',
+      'Valid from': site.time(ticket.validFrom),
+      'Valid until': site.time(ticket.validUntil),
+      Zones: ticket.zones.join(', ') || null,
+      Passengers: ticket.passengers,
+      Price: price,
+    },
+    actions:
+      ticket.status === 'issued' &&
+      refundForm(site.link(`${PATH}/${ticket.id}/refund`, { q }), price),
+  });
+}
+
+export function serveTickets(pages: Pages, site: Site): void {
+  pages.get(PATH, async context => {
+    const q = context.req.query('q')?.trim() ?? '';
+    const found = q ? await site.tickets.find(q) : [];
+    const cards = found.map(ticket => card(site, ticket, q));
+
+    const body = html`
+      ${heading('Tickets', 'Look a ticket up to check or refund it.')}
+      <form class="card" role="search" action="${site.link(PATH)}">
+        <div class="row">
+          <label class="grow">
+            Ticket number or e-mail address
+            <input name="q" type="search" value="${q}" autocomplete="off" required />
+          </label>
+          <button>Look up</button>
+        </div>
+      </form>
+      ${context.req.query('done') && success('The ticket is refunded, and its barcode is removed.')}
+      ${q && orEmpty(cards, 'No ticket found. Check the number, or try the address of the account.')}
+    `;
+    return render(site, context, { title: 'Tickets', section: 'Tickets', body });
+  });
+
+  pages.post(`${PATH}/:id/refund`, async context => {
+    await site.tickets.refund(idInPath(context));
+    return context.redirect(
+      site.link(PATH, { q: context.req.query('q') ?? '', done: 'refund' }),
+      303,
+    );
+  });
+}

@@ -1,0 +1,48 @@
+import type { Context, Hono } from 'hono';
+import type { Services } from '../../feature';
+import type { HttpEnvironment } from '../../http/environment';
+import type { Auth } from '../auth';
+import type { Chat } from '../chat';
+import type { CheckIn } from '../checkin';
+import type { Payments } from '../payments';
+import type { TaxiBus } from '../taxibus';
+import type { Tickets } from '../tickets';
+
+export const CONSOLE_PATH = '/console';
+
+export interface ConsoleParts extends Services {
+  auth: Auth;
+  chat: Chat;
+  checkIn: CheckIn;
+  payments: Payments;
+  taxiBus: TaxiBus;
+  tickets: Tickets;
+}
+
+export interface Site extends ConsoleParts {
+  /** A console page's path as the browser knows it, which starts with the path of PUBLIC_URL. */
+  link(path: string, query?: Record<string, string>): string;
+  /** "5 Jan 2027, 08:04" on the region's clocks. */
+  time(instant: Date | string): string;
+}
+
+type ConsoleEnvironment = HttpEnvironment & { Variables: { staffEmail?: string } };
+
+export type Pages = Hono<ConsoleEnvironment>;
+export type PageContext = Context<ConsoleEnvironment>;
+
+export function createSite(parts: ConsoleParts): Site {
+  const root = new URL(parts.settings.publicUrl + CONSOLE_PATH).pathname;
+  const { timeZone } = parts.region;
+  const times = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
+
+  return {
+    ...parts,
+    link: (path, query) => root + path + (query ? `?${new URLSearchParams(query)}` : ''),
+    time: instant => times.format(new Date(instant)),
+  };
+}
