@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 
 // SQLSTATE classes: connection, sign-in, no such database, resources, not ready, shutdown.
@@ -22,6 +23,16 @@ export function isDatabaseOutage(error: unknown): boolean {
   const { code = '', syscall } = cause as NodeJS.ErrnoException;
   return (
     syscall === 'connect' || OUTAGE_SYSTEM_CODE.test(code) || OUTAGE_MESSAGE.test(cause.message)
+  );
+}
+
+/** What a write gets that passed the guard just before its account was deleted. */
+export function refersToDeletedUser(error: unknown): boolean {
+  const cause = unwrap(error);
+  return (
+    cause instanceof DatabaseError &&
+    cause.code === FOREIGN_KEY_VIOLATION &&
+    Boolean(cause.constraint?.endsWith('_users_id_fk'))
   );
 }
 

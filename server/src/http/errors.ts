@@ -2,7 +2,7 @@ import type { ErrorBody } from '@halto/contract';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { z } from 'zod';
-import { isDatabaseOutage } from '../db/faults';
+import { isDatabaseOutage, refersToDeletedUser } from '../db/faults';
 import { ApiError } from '../errors';
 import type { Log } from '../log';
 
@@ -19,6 +19,8 @@ export function invalidRequest({ issues: [issue] }: z.core.$ZodError): ApiError 
 /** What to tell the caller about anything that was thrown. */
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (refersToDeletedUser(error))
+    return new ApiError(401, 'signed_out', 'This account was deleted.');
 
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(

@@ -1,23 +1,17 @@
-import type { Feature, Services } from '../../feature';
-import type { Auth } from '../auth';
-import type { Payments } from '../payments';
-import type { Tickets } from '../tickets';
-import type { Subscriptions } from '../subscriptions';
-import type { CheckIn } from '../checkin';
-import type { TaxiBus } from '../taxibus';
-import type { Carshare } from '../carshare';
+import { deletionApi } from '@halto/contract';
+import type { Feature } from '../../feature';
+import { deleteAccount } from './deleteAccount';
+import type { DeletionParts } from './parts';
+import { previewDeletion } from './preview';
 
-export function createDeletion(
-  parts: Services & {
-    auth: Auth;
-    payments: Payments;
-    tickets: Tickets;
-    subscriptions: Subscriptions;
-    checkIn: CheckIn;
-    taxiBus: TaxiBus;
-    carshare: Carshare;
-  },
-): Feature {
-  void parts;
-  return {};
+export function createDeletion(parts: DeletionParts): Feature {
+  return {
+    routes(api) {
+      api.serve(deletionApi.preview, ({ customer }) => previewDeletion(parts, customer.id));
+      api.serve(deletionApi.deleteAccount, async ({ customer }) => {
+        await deleteAccount(parts, customer);
+        return {};
+      });
+    },
+  };
 }

@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { kindOfProduct, type ReceiptClaim, type ReceiptRefusal } from '@halto/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { lockName } from '../../db/locks';
+import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
 import { lockSales } from './lock';
 import { storeMethod } from './methods';
@@ -78,7 +79,8 @@ async function enter(
     .insert(payments)
     .values({
       id,
-      userId,
+      // Null if the account went while the receipt was checked. The money is then owed back.
+      userId: sql`${tx.select({ id: users.id }).from(users).where(eq(users.id, userId))}`,
       reference,
       receiptDigest,
       amountCents,

@@ -114,3 +114,8 @@ export function saveRestored(userId: string, entitlements: Entitlement[]): Promi
     return [...paidHere, ...restored];
   });
 }
+
+/** For an account that was deleted, and so never comes back. */
+export function forgetReceiptsOf(userId: string): Promise<void> {
+  return change(receipts => receipts.filter(saved => saved.userId !== userId));
+}

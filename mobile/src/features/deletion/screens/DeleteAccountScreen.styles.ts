@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  introduction: { marginTop: spacing.xs },
+});
