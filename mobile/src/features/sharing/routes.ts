@@ -6,7 +6,7 @@ export type SharingRoutes = {
   /** Opened by `useLinkFlow`. With `otherAccount`, a link that works is not the one needed. */
   LinkAccount: { draft?: CarDraft; otherAccount?: boolean };
   LinkedAccount: undefined;
-  ReviewCar: { draft: CarDraft };
+  ReviewCar: { draft: CarDraft; justLinked?: boolean };
   CarBooking: { id: string };
   ChangeCarTimes: { id: string; action: 'change' | 'extend' };
   PastCarBookings: undefined;

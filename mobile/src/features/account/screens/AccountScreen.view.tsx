@@ -113,14 +113,13 @@ function Help({ offered, chatBadge, onOpen }: AccountScreenViewProps): ReactElem
   return (
     <Section title="Help">
       <List>
-        {offered.chat && (
-          <ListRow
-            icon={MessageCircle}
-            title="Service chat"
-            trailing={chatBadge}
-            onPress={() => onOpen('Chat')}
-          />
-        )}
+        <ListRow
+          icon={MessageCircle}
+          title="Service chat"
+          subtitle={!offered.chat && 'Not offered in this region'}
+          trailing={chatBadge}
+          onPress={() => onOpen('Chat')}
+        />
         <ListRow icon={ShieldCheck} title="Privacy" onPress={() => onOpen('Privacy')} />
       </List>
     </Section>
@@ -144,7 +143,7 @@ export function AccountScreenView(props: AccountScreenViewProps): ReactElement {
         <List style={styles.leaving}>
           <ListRow
             icon={LogOut}
-            title={isSignedIn ? 'Sign out' : 'Sign out for good'}
+            title={isSignedIn ? 'Sign out' : 'Remove account from this phone'}
             chevron={false}
             onPress={onSignOut}
           />

@@ -18,6 +18,7 @@ const meta = {
     onSubmit: action('submit'),
     onSendAgain: action('send again'),
     onChangeAddress: action('change address'),
+    onPrivacy: action('privacy'),
     onBack: action('back'),
   },
 } satisfies Meta<typeof SignInScreenView>;

@@ -3,5 +3,5 @@ import { spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   opening: { gap: spacing.xs, marginTop: spacing.m, marginBottom: spacing.xs },
-  help: { marginHorizontal: -spacing.m, rowGap: 0 },
+  help: { marginHorizontal: -spacing.m },
 });

@@ -63,6 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       onSubmit={() => submit(text)}
       onSendAgain={() => sent && sendCode.run(sent.email)}
       onChangeAddress={changeAddress}
+      onPrivacy={() => navigation.navigate('Privacy')}
       onBack={navigation.goBack}
     />
   );

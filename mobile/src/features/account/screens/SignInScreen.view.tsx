@@ -19,6 +19,7 @@ interface SignInScreenViewProps {
   onSubmit: () => void;
   onSendAgain: () => void;
   onChangeAddress: () => void;
+  onPrivacy: () => void;
   onBack: () => void;
 }
 
@@ -61,6 +62,9 @@ function AddressStep(props: SignInScreenViewProps): ReactElement {
         enterKeyHint="send"
         autoFocus
       />
+      <Row style={styles.help}>
+        <Button label="What we keep about you" variant="link" onPress={props.onPrivacy} />
+      </Row>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { MobilityStation } from '@halto/contract';
 import type { ReactElement } from 'react';
+import { DataAge } from '../../../components/common';
 import { ListRow, Text } from '../../../components/ui';
 import { tones } from '../../../theme/tokens';
 import { dotted, formatDistance, spoken } from '../../../utils';
@@ -27,6 +28,7 @@ export function StationRow({ station, onPress }: StationRowProps): ReactElement 
           <Text variant="captionStrong" style={{ color: tones[tone].text }}>
             {label}
           </Text>
+          <DataAge asOf={station.updatedAt} />
         </>
       }
       onPress={onPress}

@@ -7,11 +7,15 @@ import {
   type CarBooking,
 } from '@halto/contract';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { queryKeyOf, refresh, useAction, type ApiError } from '../../../api';
 import { keepBooking } from '../services/bookings';
+import { requireConnection } from '../services/connection';
 import { useLinkFlow } from './useLinkFlow';
 
 interface BookingAction<Input> {
+  /** What was last asked for. */
+  latest: Input | undefined;
   run: (input: Input) => void;
   pending: boolean;
   error: ApiError | null;
@@ -19,11 +23,12 @@ interface BookingAction<Input> {
 }
 
 /** Asks the operator to do something with a booking. Nothing shows as done until it answers. */
-export function useBookingAction<Input = void>(
+export function useBookingAction<Input>(
   send: (input: Input) => Promise<CarBooking>,
 ): BookingAction<Input> {
   const queryClient = useQueryClient();
   const openLinkFlow = useLinkFlow();
+  const [latest, setLatest] = useState<Input>();
 
   async function keep(booking: CarBooking): Promise<void> {
     // A check that set off earlier would bring the old state back.
@@ -40,6 +45,12 @@ export function useBookingAction<Input = void>(
     if (await openLinkFlow({ otherAccount: code === 'other_account' })) action.reset();
   }
 
-  const action = useAction(send, { signedIn: true, onSuccess: keep, onError: recover });
-  return action;
+  function sendNow(input: Input): Promise<CarBooking> {
+    setLatest(input);
+    requireConnection();
+    return send(input);
+  }
+
+  const action = useAction(sendNow, { signedIn: true, onSuccess: keep, onError: recover });
+  return { ...action, latest };
 }

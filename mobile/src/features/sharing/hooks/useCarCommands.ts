@@ -1,5 +1,4 @@
 import { cancellationCost, carBookingsApi, type CarBooking } from '@halto/contract';
-import { useState } from 'react';
 import { call, type ApiError } from '../../../api';
 import { confirm } from '../../../components/ui';
 import { useDevice } from '../../../device';
@@ -44,10 +43,8 @@ async function agree(command: CarCommand, booking: CarBooking): Promise<Order | 
 
 export function useCarCommands(current: CarBooking | undefined): CarCommands {
   const device = useDevice();
-  const [latest, setLatest] = useState<Order | null>(null);
 
-  const { run, pending, error } = useBookingAction(async (order: Order) => {
-    setLatest(order);
+  const { run, pending, error, latest } = useBookingAction(async (order: Order) => {
     const booking = await send(order);
     // A rider at the car is looking at its doors, not at the phone.
     if (order.command !== 'cancel') device.vibrate();

@@ -2,18 +2,21 @@ import { useAppNavigation } from '../../../navigation';
 import type { SharingRoutes } from '../routes';
 
 // Route params must be plain data, so whoever waits for the link is kept here.
-const waiting: ((isLinked: boolean) => void)[] = [];
+let tellCaller: ((isLinked: boolean) => void) | undefined;
 
 export function endLinkFlow(isLinked: boolean): void {
-  for (const resolve of waiting.splice(0)) resolve(isLinked);
+  tellCaller?.(isLinked);
 }
 
 /** Opens Link account over the caller's screen, and tells whether it closed with a working link. */
 export function useLinkFlow(): (options?: SharingRoutes['LinkAccount']) => Promise<boolean> {
   const navigation = useAppNavigation();
 
-  return (options = {}) => {
+  return async (options = {}) => {
+    // A second tap, or a refusal that arrives after the rider has left.
+    if (!navigation.isFocused()) return false;
+
     navigation.navigate('LinkAccount', options);
-    return new Promise(resolve => waiting.push(resolve));
+    return new Promise(resolve => (tellCaller = resolve));
   };
 }

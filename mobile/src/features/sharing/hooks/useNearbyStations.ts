@@ -2,10 +2,11 @@ import { stationsApi, type MobilityKind, type NearbyStation, type Place } from '
 import { useState } from 'react';
 import { useApiQuery, type Remote } from '../../../api';
 import { useLocation, usePlacePicker } from '../../../hooks';
+import { useSentPosition } from '../../../hooks/useSentPosition';
 import { useRegion } from '../../../store';
 import { isMyLocation, myLocation, placeAt } from '../../../utils';
 
-export const STATION_REFRESH_MS = 60_000;
+export const STATION_REFRESH_MS = 30_000;
 
 export interface NearbyStations {
   near: Place | null;
@@ -21,7 +22,8 @@ export interface NearbyStations {
 export function useNearbyStations(): NearbyStations {
   const region = useRegion();
   const pickPlace = usePlacePicker();
-  const { permission, position, locate } = useLocation();
+  const { permission, locate, ...location } = useLocation();
+  const position = useSentPosition(location.position);
   const [kind, setKind] = useState<MobilityKind>();
   const [chosen, setChosen] = useState<Place | null>(null);
 

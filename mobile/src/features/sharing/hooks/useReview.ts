@@ -9,14 +9,17 @@ import {
   type CarBooking,
   type CarPrice,
 } from '@halto/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { call, queryKeyOf, refresh, toApiError, useAction, type ApiError } from '../../../api';
+import { refresh, useAction, type ApiError } from '../../../api';
+import { showToast } from '../../../components/ui';
+import { navigationRef, useAppNavigation } from '../../../navigation';
 import { now } from '../../../store';
 import { useBookings } from '../services/bookings';
-import { bookDraft, bookingMadeFrom, useSavedDrafts } from '../services/drafts';
-import { choiceOf, isSameChoice, overlaps, type CarDraft, type Rental } from '../utils/draft';
+import { bookDraft, bookingMadeFrom, useSavedDrafts, type SavedDraft } from '../services/drafts';
+import { isSameChoice, overlaps, type CarDraft, type Rental } from '../utils/draft';
+import { standingOf } from '../utils/standing';
 import { useLinkFlow } from './useLinkFlow';
+import { useOwnPrice } from './useOwnPrice';
 
 export interface Review {
   /** With the customer's own price, once the operator has named it. */
@@ -33,42 +36,60 @@ export interface Review {
   confirm: () => void;
 }
 
-/** Asked once and then only on demand, so the price never changes under the rider's thumb. */
-function useOwnPrice(draft: CarDraft, enabled: boolean): UseQueryResult<CarPrice> {
-  const request = { query: choiceOf(draft) };
+/** A price that could not be asked for matters only if it was needed, or the car is gone. */
+function problemOf(orderError: ApiError | null, priceError: ApiError | null): ApiError | null {
+  if (orderError)
+    return orderError.code === 'price_changed' ? (priceError ?? orderError) : orderError;
 
-  return useQuery({
-    queryKey: queryKeyOf(carOffersApi.quote, request),
-    queryFn: async () => (await call(carOffersApi.quote, request)).price,
-    enabled,
-    gcTime: 0,
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
-  });
+  return priceError?.code && endsBookingAttempt(priceError.code) ? priceError : null;
 }
 
-export function useReview(chosen: CarDraft): Review & { booking: CarBooking | undefined } {
+function overlappingRental(
+  draft: CarDraft,
+  bookings: CarBooking[],
+  sent: SavedDraft[],
+): Rental | null {
+  const others = [
+    ...bookings.filter(booking => isOpenCarBooking(booking, now())),
+    ...sent.map(entry => entry.draft).filter(other => !isSameChoice(other, draft)),
+  ];
+  return others.find(other => overlaps(other, draft)) ?? null;
+}
+
+export function useReview(
+  chosen: CarDraft,
+  comesFromLinking: boolean,
+): Review & { booking: CarBooking | undefined } {
+  const navigation = useAppNavigation();
   const openLinkFlow = useLinkFlow();
   const bookings = useBookings().data ?? [];
   const unansweredDrafts = useSavedDrafts().filter(entry => entry.unanswered);
   const sent = unansweredDrafts.find(entry => isSameChoice(entry.draft, chosen));
 
   // The operator would call a car taken that this very draft has booked.
-  const [mayAskPrice] = useState(!sent);
-  const ownPrice = useOwnPrice(chosen, mayAskPrice);
-  const draft = { ...chosen, price: ownPrice.data ?? chosen.price };
+  const ownPrice = useOwnPrice(chosen, !sent);
+  const draft = { ...chosen, price: ownPrice.price };
 
   const [seenPrice, setSeenPrice] = useState(chosen.price);
-  const [justLinked, setJustLinked] = useState(false);
+  const [justLinked, setJustLinked] = useState(comesFromLinking);
   const [booking, setBooking] = useState<CarBooking>();
 
   const foundBooking = sent && bookingMadeFrom(sent, bookings);
   if (foundBooking && !booking) setBooking(foundBooking);
 
+  function announce(made: CarBooking): void {
+    setBooking(made);
+    const hasLeft =
+      !navigation.isFocused() && navigationRef.getCurrentRoute()?.name !== 'CarBooking';
+    if (hasLeft) showToast(`${made.car.name}: ${standingOf(made, now()).title}`);
+  }
+
   async function recover({ code }: ApiError): Promise<void> {
     void refresh(carOffersApi.list, carBookingsApi.list, linkedAccountsApi.list);
 
-    if (code === 'price_changed') await ownPrice.refetch();
+    if (!navigation.isFocused())
+      showToast(`Your booking of the ${draft.car.name} is not confirmed.`);
+    else if (code === 'price_changed') await ownPrice.askAgain();
     else if (code && needsLink(code)) setJustLinked(await openLinkFlow({ draft }));
   }
 
@@ -77,34 +98,21 @@ export function useReview(chosen: CarDraft): Review & { booking: CarBooking | un
     setJustLinked(false);
     return bookDraft(draft, bookings);
   }
-  const order = useAction(book, { signedIn: true, onSuccess: setBooking, onError: recover });
+  const order = useAction(book, { signedIn: true, onSuccess: announce, onError: recover });
 
   const formerPrice = isSameCarPrice(seenPrice, draft.price) ? null : seenPrice;
-  const others = [
-    ...bookings.filter(booking => isOpenCarBooking(booking, now())),
-    ...unansweredDrafts.map(entry => entry.draft),
-  ];
-  const isAnswered = justLinked || (formerPrice !== null && order.error?.code === 'price_changed');
+  const refusal = order.error?.code ?? '';
+  const isAnswered = needsLink(refusal) ? justLinked : refusal === 'price_changed' && formerPrice;
 
   return {
     draft,
     formerPrice,
-    overlapping:
-      others.find(other => overlaps(other, draft) && !isSameChoice(other, draft)) ?? null,
+    overlapping: booking ? null : overlappingRental(draft, bookings, unansweredDrafts),
     unanswered: sent !== undefined && !order.pending,
     justLinked,
     problem: isAnswered || order.pending ? null : problemOf(order.error, ownPrice.error),
-    waiting: order.pending || ownPrice.isFetching,
+    waiting: order.pending || ownPrice.pending,
     confirm: order.run,
     booking,
   };
-}
-
-/** A price that could not be asked for matters only if it was needed, or the car is gone. */
-function problemOf(orderError: ApiError | null, priceFault: Error | null): ApiError | null {
-  const priceError = priceFault && toApiError(priceFault);
-  if (orderError)
-    return orderError.code === 'price_changed' ? (priceError ?? orderError) : orderError;
-
-  return priceError?.code && endsBookingAttempt(priceError.code) ? priceError : null;
 }

@@ -66,6 +66,8 @@ function Details(props: KnownBookingProps): ReactElement {
   const { booking, checkError, mayRemind, onAllowReminders, onLink, onSignIn } = props;
   const now = useNow();
   const isOpen = isOpenCarBooking(booking, now);
+  // From then on, the doors matter more than the price.
+  const hasBegun = isOpen && now >= new Date(booking.pickUpAt);
   const couldRemind = mayRemind === false && remindersOf(booking, now).end !== null;
 
   return (
@@ -88,8 +90,9 @@ function Details(props: KnownBookingProps): ReactElement {
         </Banner>
       )}
       <BookedCar booking={booking} />
-      <BookingCosts booking={booking} />
+      {!hasBegun && <BookingCosts booking={booking} />}
       <BookingButtons {...props} />
+      {hasBegun && <BookingCosts booking={booking} />}
       <BookingMenu {...props} onAllowReminders={couldRemind ? onAllowReminders : undefined} />
     </>
   );

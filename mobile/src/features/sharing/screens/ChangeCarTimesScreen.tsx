@@ -52,7 +52,6 @@ export function ChangeCarTimesScreen({
   const limits = operator.data?.limits;
   const [openedAt] = useState(useNow());
   const [chosen, setChosen] = useState<RentalTimes>();
-  const [sent, setSent] = useState<RentalTimes>();
 
   const wish = booking &&
     limits && {
@@ -68,13 +67,13 @@ export function ChangeCarTimesScreen({
 
   const saving = useBookingAction((times: RentalTimes): Promise<CarBooking> => {
     setChosen(times);
-    setSent(times);
     return action === 'extend'
       ? call(carBookingsApi.extend, { params: { id }, body: { returnAt: times.returnAt } })
       : call(carBookingsApi.change, { params: { id }, body: times });
   });
 
   // The booking tells, so a change whose answer got lost ends here too.
+  const sent = saving.latest;
   const news = booking && sent && isSameTimes(booking, sent) && describeTimes(booking);
   const shouldClose = useIsVisible() && (Boolean(news) || !booking);
 

@@ -73,7 +73,7 @@ function LaterReturn({ booking, limits, times, onTimes }: FormProps): ReactEleme
       <ChipGroup
         label="Extra time"
         options={options}
-        value={times.returnAt}
+        value={new Date(times.returnAt).toISOString()}
         onChange={returnAt => onTimes({ ...times, returnAt })}
       />
     </>

@@ -18,7 +18,8 @@ export function LinkAccountScreen({ navigation, route }: ScreenProps<'LinkAccoun
     otherAccount,
     onLinked(link) {
       isLinked.current = true;
-      showToast(`Your ${link.operator} account is linked`);
+      // The review of a chosen car says it itself.
+      if (!draft) showToast(`Your ${link.operator} account is linked`);
       if (navigation.isFocused()) navigation.goBack();
     },
   });

@@ -10,6 +10,7 @@ const meta = {
   component: LinkedAccountScreenView,
   args: {
     link: loaded(link),
+    isNeeded: false,
     unlinking: { pending: false, error: null },
     onLink: action('link'),
     onUnlink: action('unlink'),
@@ -20,13 +21,11 @@ const meta = {
 export default meta;
 type Story = StoryObj<typeof meta>;
 
-const error = new ApiError('refused', {
-  code: 'booking_under_way',
-  message: 'You have a Lindauto booking that is under way.',
-});
+const error = new ApiError('unreachable');
 
 export const Linked: Story = {};
 export const Expired: Story = { args: { link: loaded({ ...link, status: 'expired' }) } };
-export const UnlinkRefused: Story = { args: { unlinking: { pending: false, error } } };
+export const CarOut: Story = { args: { isNeeded: true } };
+export const UnlinkFailed: Story = { args: { unlinking: { pending: false, error } } };
 export const NotLinked: Story = { args: { link: loaded(null) } };
 export const Offline: Story = { args: { link: offline } };

@@ -1,4 +1,4 @@
-import { isOpenCarBooking } from '@halto/contract';
+import { isCarBookingUnderWay, isOpenCarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -25,6 +25,7 @@ export function LinkedAccountScreen({ navigation }: ScreenProps<'LinkedAccount'>
   return (
     <LinkedAccountScreenView
       link={useLink(operator)}
+      isNeeded={bookings.some(booking => isCarBookingUnderWay(booking, now()))}
       unlinking={unlinking}
       onLink={() => openLinkFlow()}
       onUnlink={confirmAndUnlink}

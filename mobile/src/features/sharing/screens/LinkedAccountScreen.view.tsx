@@ -34,6 +34,8 @@ const STANDINGS = {
 
 interface LinkedAccountScreenViewProps {
   link: Remote<LinkedAccount | null>;
+  /** A car is out, or a booking is still being confirmed. */
+  isNeeded: boolean;
   unlinking: { pending: boolean; error: ApiError | null };
   onLink: () => void;
   onUnlink: () => void;
@@ -57,14 +59,20 @@ function LinkFacts({ link }: { link: LinkedAccount }): ReactElement {
 }
 
 export function LinkedAccountScreenView(props: LinkedAccountScreenViewProps): ReactElement {
-  const { link, unlinking, onLink, onUnlink, onBack } = props;
+  const { link, isNeeded, unlinking, onLink, onUnlink, onBack } = props;
 
   const footer = link.data && (
     <>
       <ErrorBanner error={unlinking.error} />
       {link.data.status === 'expired' && <Button label="Link again" onPress={onLink} />}
+      {isNeeded && (
+        <Text variant="caption" centred>
+          You can unlink once the booking that is under way has ended.
+        </Text>
+      )}
       <Button
         label="Unlink account"
+        disabled={isNeeded}
         variant="dangerLink"
         busy={unlinking.pending}
         onPress={onUnlink}

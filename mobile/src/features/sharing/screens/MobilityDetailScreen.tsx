@@ -54,7 +54,8 @@ export function MobilityDetailScreen({
     if (!draft) return showToast(choice.offers.error?.message ?? 'Choose a time with a free car.');
 
     await saveDraft(draft);
-    if (wasLinked || (await openLinkFlow({ draft }))) navigation.navigate('ReviewCar', { draft });
+    if (wasLinked || (await openLinkFlow({ draft })))
+      navigation.navigate('ReviewCar', { draft, justLinked: !wasLinked });
     else abandonDraft(draft);
   }
   const book = useAction(goToReview, { onError: error => showToast(error.message) });

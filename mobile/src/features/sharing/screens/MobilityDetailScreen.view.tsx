@@ -52,7 +52,8 @@ function StationMap(props: { station: MobilityStation; position: Point | null })
 
 function BookingFooter(props: MobilityDetailScreenViewProps): ReactElement {
   const { choice, operator, offersLink, booking, onBook, onLink } = props;
-  const isLoading = choice ? choice.offers.fetching : operator.fetching;
+  // Cars that are still those of the former times must not be booked.
+  const { fetching, error } = choice?.offers ?? operator;
 
   return (
     <>
@@ -67,7 +68,7 @@ function BookingFooter(props: MobilityDetailScreenViewProps): ReactElement {
         )}
         <Button
           label="Book vehicle"
-          busy={booking || isLoading}
+          busy={booking || (fetching && !error)}
           onPress={onBook}
           style={styles.action}
         />

@@ -54,7 +54,7 @@ export const TermsUnknown = reviewWith({
 });
 export const SecondCar = reviewWith({ overlapping: carBooking({ car: fleet[1].car }) });
 export const PriceChanged = reviewWith({ formerPrice: carPrice(200) });
-export const LinkedAgain = reviewWith({ justLinked: true });
+export const JustLinked = reviewWith({ justLinked: true });
 export const NoAnswer = reviewWith({ unanswered: true, problem: new ApiError('timeout') });
 export const Offline = reviewWith({ problem: new ApiError('unreachable') });
 export const LinkExpired = refusedWith('link_expired', 'link expired');

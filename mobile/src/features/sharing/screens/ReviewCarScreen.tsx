@@ -9,20 +9,20 @@ import { askReminderPermission } from '../services/reminders';
 import { timesOf } from '../utils/draft';
 import { ReviewCarScreenView } from './ReviewCarScreen.view';
 
-const CHOOSING_SCREENS = ['MobilityDetail', 'ReviewCar'];
+const OUTDATED_SCREENS = ['MobilityDetail', 'ReviewCar', 'CarBooking'];
 
 export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>): ReactElement {
-  const { draft } = route.params;
+  const { draft, justLinked = false } = route.params;
   const { notifications } = useDevice();
   const isVisible = useIsVisible();
   const [distanceKm, setDistanceKm] = useState(draft.distanceKm);
-  const { booking, ...review } = useReview({ ...draft, distanceKm });
+  const { booking, ...review } = useReview({ ...draft, distanceKm }, justLinked);
   const bookingId = booking?.id;
 
   // Going back from the booking leads to where the rider set out, not to the car's offer.
   const showBooking = useEffectEvent((id: string) => {
     navigation.dispatch(state => {
-      const earlier = state.routes.filter(({ name }) => !CHOOSING_SCREENS.includes(name));
+      const earlier = state.routes.filter(({ name }) => !OUTDATED_SCREENS.includes(name));
       const routes = [...earlier, { name: 'CarBooking', params: { id } }];
       return CommonActions.reset({ ...state, routes, index: earlier.length });
     });

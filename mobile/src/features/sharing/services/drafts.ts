@@ -1,9 +1,9 @@
 import { carBookingsApi, endsBookingAttempt, needsLink, type CarBooking } from '@halto/contract';
-import { onlineManager } from '@tanstack/react-query';
-import { ApiError, call, toApiError } from '../../../api';
+import { call, toApiError, type ApiError } from '../../../api';
 import { createStoredStore, now } from '../../../store';
 import { choiceOf, isSameChoice, type CarDraft } from '../utils/draft';
 import { keepBooking } from './bookings';
+import { requireConnection } from './connection';
 
 export interface SavedDraft {
   draft: CarDraft;
@@ -92,18 +92,24 @@ export async function discardDraft(draft: CarDraft): Promise<CarBooking | undefi
   return booking;
 }
 
-async function noteFailure(entry: SavedDraft, { code }: ApiError): Promise<void> {
-  if (code === null) return;
+/** `before` is the entry as it stood ahead of the failed try. */
+async function noteFailure(before: SavedDraft, error: ApiError): Promise<void> {
+  const { draft } = before;
+  const code = error.code ?? '';
+  // The account may have been signed out meanwhile.
+  if (!findSaved(draft)) return;
 
-  if (endsBookingAttempt(code)) await dropDraft(entry.draft);
   // The server gives these only for a key that has booked nothing.
-  else if (needsLink(code) || code === 'operator_down')
-    await replaceSaved(entry.draft, { ...entry, unanswered: null });
+  const isSurelyUnbooked = needsLink(code) || code === 'operator_down';
+
+  if (endsBookingAttempt(code)) await dropDraft(draft);
+  else if (isSurelyUnbooked) await replaceSaved(draft, { ...before, unanswered: null });
+  else if (!error.temporary) await replaceSaved(draft, before);
 }
 
 /** The key is on disk before the request leaves, so not even a restart can book twice. */
 export async function bookDraft(draft: CarDraft, bookings: CarBooking[]): Promise<CarBooking> {
-  if (!onlineManager.isOnline()) throw new ApiError('unreachable');
+  requireConnection();
 
   const entry = entryFor(draft);
   const earlierIds = bookings.filter(booking => isSameChoice(booking, draft)).map(({ id }) => id);

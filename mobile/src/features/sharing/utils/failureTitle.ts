@@ -1,19 +1,24 @@
 import type { CarAction } from '@halto/contract';
 import type { ApiError } from '../../../api';
+import { NOT_SENT } from '../services/connection';
 
 const RESULTS: Record<CarAction, [subject: string, result: string]> = {
-  unlock: ['The car', 'unlocked'],
-  lock: ['The car', 'locked'],
-  return: ['The car', 'returned'],
-  cancel: ['The booking', 'cancelled'],
-  change: ['The booking', 'changed'],
-  extend: ['The booking', 'extended'],
+  unlock: ['car', 'unlocked'],
+  lock: ['car', 'locked'],
+  return: ['car', 'returned'],
+  cancel: ['booking', 'cancelled'],
+  change: ['booking', 'changed'],
+  extend: ['booking', 'extended'],
 };
+
+const SURELY_NOT_DONE = [NOT_SENT, 'action_failed', 'operator_down'];
 
 /** Says "was not" only where the server knows that nothing happened. */
 export function failureTitle(action: CarAction, { temporary, code }: ApiError): string {
   const [subject, result] = RESULTS[action];
-  const isCertain = !temporary || code === 'action_failed' || code === 'operator_down';
+  const isCertain = !temporary || SURELY_NOT_DONE.includes(code ?? '');
 
-  return `${subject} ${isCertain ? 'was not' : 'may not be'} ${result}`;
+  return isCertain
+    ? `The ${subject} was not ${result}`
+    : `We cannot tell if the ${subject} was ${result}`;
 }

@@ -31,13 +31,13 @@ export function describeKmRate(price: CarPrice, minutes: number): string | null 
   return line?.kind === 'distance' ? `+ ${formatRate(line.centsPerKm, price.currency)}/km` : null;
 }
 
-/** "3 h at €2.40 an hour" or "25 km at €0.28". */
+/** "3 h at €2.40/h" or "25 km at €0.28/km". */
 export function describeCostLine(line: CarCostLine, currency: string): string {
   switch (line.kind) {
     case 'time':
-      return `${formatDuration(Math.round(line.minutes))} at ${formatRate(line.centsPerHour, currency)} an hour`;
+      return `${formatDuration(Math.round(line.minutes))} at ${formatRate(line.centsPerHour, currency)}/h`;
     case 'distance':
-      return `${Number(line.km.toFixed(1))} km at ${formatRate(line.centsPerKm, currency)}`;
+      return `${Number(line.km.toFixed(1))} km at ${formatRate(line.centsPerKm, currency)}/km`;
     case 'cap':
       return 'Price cap';
     default:

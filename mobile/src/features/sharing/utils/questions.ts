@@ -1,6 +1,6 @@
 import type { CancellationCost, CarBooking } from '@halto/contract';
 import type { confirm } from '../../../components/ui';
-import { countOf, formatMoney } from '../../../utils';
+import { countOf, dotted, formatMoney } from '../../../utils';
 
 type Question = Parameters<typeof confirm>[0];
 
@@ -28,7 +28,7 @@ export function cancelQuestion(
 export function startQuestion({ car, plate }: CarBooking): Question {
   return {
     title: 'Are you at the car?',
-    message: `This opens the doors of the ${car.name}${plate ? `, ${plate},` : ''} and starts your rental.`,
+    message: `${dotted(car.name, plate)}\nThis opens its doors and starts your rental.`,
     confirmLabel: 'Unlock and start',
     cancelLabel: 'Not yet',
   };

@@ -48,7 +48,7 @@ function whileStarted({ doors, returnAt, operator }: CarBooking, now: Date): Sta
   const due = timeSeenFrom(now, returnAt);
 
   if (minutesLeft < 0) {
-    const message = `The car was due back by ${due}. Extend the booking, or call ${operator}.`;
+    const message = `The car ${doors ? `is ${doors}, and ` : ''}was due back by ${due}. Extend the booking, or call ${operator}.`;
     return { title: 'Overdue', message, tone: 'danger', icon: TriangleAlert };
   }
 

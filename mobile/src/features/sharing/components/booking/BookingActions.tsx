@@ -26,6 +26,11 @@ const ACTIONS = {
   cancel: { label: 'Cancel booking', icon: X },
 };
 
+const SECOND_TRIES: Partial<Record<CarAction, string>> = {
+  unlock: 'Still locked? Unlock again',
+  lock: 'Still open? Lock again',
+};
+
 export interface BookingActionsProps {
   booking: CarBooking;
   running: CarAction | null;
@@ -100,7 +105,7 @@ export function BookingMenu({
     <ListRow
       key={action}
       icon={ACTIONS[action].icon}
-      title={ACTIONS[action].label}
+      title={(booking.doors && SECOND_TRIES[action]) ?? ACTIONS[action].label}
       danger={action === 'cancel'}
       trailing={
         isSlow && running === action && <ActivityIndicator aria-hidden color={colors.primary} />

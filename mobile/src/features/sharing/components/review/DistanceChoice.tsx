@@ -1,12 +1,10 @@
 import { rentalKmSchema } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ChipGroup, Section, TextField } from '../../../../components/ui';
 
 const USUAL_KM = [10, 25, 50, 100];
-const OPTIONS = [
-  ...USUAL_KM.map(km => ({ value: km, label: `${km} km` })),
-  { value: null, label: 'Other' },
-];
+const WIDTH_FOR_ALL_CHIPS = 390;
 
 function parseKm(text: string): ReturnType<typeof rentalKmSchema.safeParse> {
   // "1.000" is a thousand to some riders and one to `Number`.
@@ -19,7 +17,10 @@ interface DistanceChoiceProps {
 }
 
 export function DistanceChoice({ km, onChange }: DistanceChoiceProps): ReactElement {
-  const [typed, setTyped] = useState(USUAL_KM.includes(km) ? null : String(km));
+  const isNarrow = useWindowDimensions().width < WIDTH_FOR_ALL_CHIPS;
+  const usual = isNarrow ? USUAL_KM.slice(0, -1) : USUAL_KM;
+  const options = usual.map(value => ({ value, label: `${value} km` }));
+  const [typed, setTyped] = useState(usual.includes(km) ? null : String(km));
 
   function choose(value: number | null): void {
     setTyped(value === null ? (typed ?? '') : null);
@@ -36,7 +37,7 @@ export function DistanceChoice({ km, onChange }: DistanceChoiceProps): ReactElem
     <Section title="How far will you drive?">
       <ChipGroup
         label="Distance"
-        options={OPTIONS}
+        options={[...options, { value: null, label: 'Other' }]}
         value={typed === null ? km : null}
         onChange={choose}
       />

@@ -13,7 +13,7 @@ import { FailureBanner } from '../FailureBanner';
 const TITLES: Partial<Record<string, string>> = {
   car_taken: 'This car is taken',
   hold_expired: 'The car was released',
-  customer_blocked: 'You cannot book at the moment',
+  customer_blocked: 'Account blocked',
   booking_unsettled: 'Another booking is still open',
 };
 
@@ -56,7 +56,12 @@ function News({ review }: { review: Review }): ReactElement | null {
 
   const message = 'Nothing is booked yet. Confirm to finish.';
   return justLinked ? (
-    <Banner tone="good" icon={CircleCheck} title="Linked again" message={message} />
+    <Banner
+      tone="good"
+      icon={CircleCheck}
+      title={`Your ${name} account is linked`}
+      message={message}
+    />
   ) : null;
 }
 

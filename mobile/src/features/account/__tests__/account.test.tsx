@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp, tap } from '../../../../../test/app';
+import { rider } from '../../../../../test/fixtures';
+
+async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function openAccount(signedIn: boolean) {
+  const app = await renderApp({ signedIn });
+  await tap('Account', 'tab');
+  return { ...app, mailedCode: () => app.api.controls.account.mailedCodes.get(rider.email) };
+}
+
+test('a guest mends the address, asks again and pastes the code', async () => {
+  const { api, phone, mailedCode } = await openAccount(false);
+  await tap('Sign in');
+
+  await type('E-mail address', 'rider@example');
+  await tap('Send code');
+  expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+
+  await type('E-mail address', 'ridr@example.org');
+  await tap('Send code');
+  await tap('Change address');
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('ridr@example.org');
+  await type('E-mail address', ' Rider@Example.org ');
+  await tap('Send code');
+
+  await type('Code', '000000');
+  await screen.findByText('This code is wrong or has expired.');
+  await tap('Send a new code');
+  await screen.findByText(/^We sent a new code/);
+  await type('Code', mailedCode().replace(/.../, ' $& '));
+
+  await screen.findByText(rider.displayName);
+  expect(api.sessions.get(phone.state.token)).toEqual(rider);
+});
+
+test('a new name is saved, even if the rider must sign in again on the way', async () => {
+  const { api, mailedCode } = await openAccount(true);
+  await tap(/Edit name/);
+  await type('Name', 'x'.repeat(81));
+  expect(screen.getByText('Use at most 80 characters.')).toBeOnTheScreen();
+  await screen.findByText('Not linked');
+
+  api.sessions.clear();
+  await type('Name', ' New Name ');
+  await tap('Save');
+  await screen.findByText('Welcome back');
+  await tap('Send code');
+  await screen.findByLabelText('Code');
+  await type('Code', mailedCode());
+
+  expect(await screen.findByText('New Name')).toBeOnTheScreen();
+});
+
+test('signing out ends the sign-in at the server too', async () => {
+  const { api, phone } = await openAccount(true);
+
+  await tap('Sign out');
+  await tap('Yes, sign out');
+
+  await screen.findByText('You travel as a guest');
+  expect(phone.state.token).toBeNull();
+  await waitFor(() => expect(api.sessions.size).toBe(0));
+});
+
+test('signing out works with no connection', async () => {
+  const { phone, restart } = await openAccount(true);
+  await phone.setOnline(false);
+
+  await tap('Sign out');
+  await tap('Yes, sign out');
+  await restart();
+  await tap('Account', 'tab');
+
+  expect(screen.getByText('You travel as a guest')).toBeOnTheScreen();
+});

@@ -1,0 +1,143 @@
+import { carBookingsApi, journeysApi, pointId, type CarBooking } from '@halto/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { refusal } from '../../../../../test/api/handlers/sharing';
+import { tap } from '../../../../../test/app';
+import { leaveConsentPage, pickTime, renderSharing } from '../../../../../test/app/renderSharing';
+import { at } from '../../../../../test/fixtures';
+import { between, carBooking, link, stations } from '../../../../../test/fixtures/sharing';
+
+const BOTH_REMINDERS = [
+  [330, 'Your car is ready at 14:00'],
+  [510, 'Return your car by 17:00'],
+];
+
+async function openBooking(details: Partial<CarBooking> = {}, options = {}) {
+  const app = await renderSharing({ has: { bookings: [carBooking(details)] }, ...options });
+  await tap('Sharing', 'tab');
+  await tap(/^Renault Zoe/);
+  return app;
+}
+
+test("reminders follow the operator's late confirmation and its cancellation", async () => {
+  const { sharing, phone, reminders } = await openBooking({ status: 'confirming' });
+  await screen.findByText('Being confirmed');
+  expect(reminders()).toEqual([]);
+
+  sharing.bookings[0].status = 'confirmed';
+  await waitFor(() => expect(reminders()).toEqual(BOTH_REMINDERS));
+
+  Object.assign(sharing.bookings[0], { status: 'cancelled', cancelledBy: 'operator' });
+  await phone.bringToFront();
+  await screen.findByText('Find another car');
+  expect(reminders()).toEqual([]);
+});
+
+test('reminders are promised only with permission, and end at sign-out', async () => {
+  const { device, phone, permission, reminders } = await openBooking(
+    {},
+    { phone: { allowsWhenAsked: false } },
+  );
+  expect(screen.queryByText(/We will remind you/)).toBeNull();
+
+  await tap(/^Turn on reminders/);
+  expect(device.openSettings).toHaveBeenCalled();
+  permission.granted = true;
+  await phone.bringToFront();
+  await screen.findByText(/We will remind you 30 min before/);
+  expect(reminders()).toEqual(BOTH_REMINDERS);
+
+  await tap('Account', 'tab');
+  await tap('Sign out');
+  await screen.findByText(/You keep your 1 car booking, but get no reminders/);
+  await tap('Yes, sign out');
+  await waitFor(() => expect(reminders()).toEqual([]));
+});
+
+test('a booking is readable from a cold start with no signal, and offers the phone', async () => {
+  const { device, phone, restart } = await openBooking(between('08:00', '10:00'));
+  await phone.setOnline(false);
+  await restart();
+
+  await tap('Sharing', 'tab');
+  await tap(/^Renault Zoe/);
+  expect(screen.getByText('LI-LA 214E')).toBeOnTheScreen();
+
+  await tap('Unlock car');
+  await tap('Unlock and start');
+  await screen.findByText('The car was not unlocked');
+  await tap('Call');
+  expect(device.openUrl).toHaveBeenCalledWith('tel:+493023125010');
+});
+
+test('a refused change keeps the old booking', async () => {
+  const { api } = await openBooking();
+  api.on(carBookingsApi.change, () => Promise.reject(refusal('change_refused', 'Not then.')));
+
+  await tap('Change times');
+  await pickTime('Return', '20:00');
+  await screen.findByText('This car is taken today 19:30 – 22:00.');
+  await tap('Confirm new times');
+  await screen.findByText('The booking was not changed');
+
+  await tap('Back');
+  expect(await screen.findByText('Today 17:00')).toBeOnTheScreen();
+});
+
+test('an extension whose answer got lost still shows as done', async () => {
+  const { api, sharing } = await openBooking();
+  api.on(carBookingsApi.extend, ({ body }) => {
+    Object.assign(sharing.bookings[0], body);
+    throw refusal('outcome_unknown', 'Lindauto did not answer.');
+  });
+
+  await tap('Extend booking');
+  await tap('Extend until 17:30');
+
+  await screen.findByText('Your booking');
+  expect(screen.getByText('Today 17:30')).toBeOnTheScreen();
+});
+
+test('cancelling shows its cost first, and goes through the link flow if it must', async () => {
+  const { api, sharing } = await openBooking(between('09:00', '11:00'));
+  await tap('Cancel booking');
+  await tap('Keep booking');
+  await waitFor(() => expect(api.requests(carBookingsApi.read)).not.toEqual([]));
+  expect(api.requests(carBookingsApi.cancel)).toEqual([]);
+
+  await tap('Cancel booking');
+  sharing.link = { ...link, status: 'expired' };
+  await tap('Cancel for €2.40');
+  await tap('Continue to Lindauto');
+  await leaveConsentPage();
+  await tap('Cancel booking');
+  await tap('Cancel for €2.40');
+
+  await screen.findByText('You cancelled this booking.');
+  expect(api.requests(carBookingsApi.cancel).at(-1)?.body).toEqual({ feeCents: 240 });
+});
+
+test('a car is unlocked, locked and returned, and then shows its final cost', async () => {
+  await openBooking(between('08:00', '10:00'));
+
+  await tap('Unlock car');
+  await tap('Unlock and start');
+  await screen.findByText('Car unlocked');
+  await tap('Lock car');
+  await screen.findByText('Car locked');
+  await tap('Return car');
+  await tap('Lock and return');
+  await screen.findByText('Returned');
+
+  await tap('Back');
+  await tap(/^Past bookings/);
+  expect(await screen.findByLabelText(/^Renault Zoe, Returned.*€15\.88/)).toBeOnTheScreen();
+});
+
+test('"Get me to the car" searches for a journey that arrives by the pick-up', async () => {
+  const { api } = await openBooking();
+
+  await tap('Get me to the car');
+
+  const query = { to: pointId(stations.theaterplatz), at: at('14:00'), arriveBy: true };
+  await waitFor(() => expect(api.requests(journeysApi.plan)[0]).toMatchObject({ query }));
+});
