@@ -2,7 +2,7 @@ import type { Place, Point, Region } from '@halto/contract';
 import { START_POSITION } from '../demo-region/landmarks';
 import { control, type DevInfo } from './control';
 
-async function readApi<Answer>(path: string): Promise<Answer> {
+export async function readApi<Answer>(path: string): Promise<Answer> {
   // With no cookies, the call gets through while the phone is offline.
   const response = await fetch(`/api${path}`, { credentials: 'omit' });
   const answer = await response.json();
