@@ -7,9 +7,10 @@ import type { Search } from './raptor/search';
 import type { Connection, SearchRequest } from './request';
 import type { Router } from './Router';
 
+/** Once a range holds no journey, a sweep goes on by leaps from one journey to the next. */
 const RANGE = 30 * MINUTE;
-/** A range with fewer journeys was mostly wasted, and the sweep goes on by leaps instead. */
-const FEWEST_PER_RANGE = 2;
+/** After a leap shorter than this, whole ranges pay again. */
+const SHORT_LEAP = 10 * MINUTE;
 /** A sweep gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 
@@ -44,11 +45,14 @@ export class Sweep {
       yield* within;
 
       if (within.length > 0) giveUpAt = until + LONGEST_GAP;
-      isDense &&= within.length >= FEWEST_PER_RANGE;
-      const starts = after.map(next =>
-        isDense ? next.start : this.latestStart(next.end, next.transfers),
-      );
-      from = after.length > 0 ? Math.max(until, Math.min(...starts)) : ends;
+      if (after.length === 0) {
+        from = ends;
+      } else if (isDense && within.length > 0) {
+        from = until;
+      } else {
+        from = Math.max(until, this.nextStart(after));
+        isDense = from - until < SHORT_LEAP;
+      }
     }
   }
 
@@ -63,10 +67,12 @@ export class Sweep {
       yield* within.toReversed();
 
       if (within.length > 0) giveUpAt = from - LONGEST_GAP;
-      isDense &&= within.length >= FEWEST_PER_RANGE;
-      until = isDense
-        ? from
-        : Math.min(from, this.previousStart([...within, ...after], from) + MINUTE);
+      if (isDense && within.length > 0) {
+        until = from;
+      } else {
+        until = Math.min(from, this.previousStart([...within, ...after], from) + MINUTE);
+        isDense = from - until < SHORT_LEAP;
+      }
     }
   }
 
@@ -86,6 +92,11 @@ export class Sweep {
     const result = searchRange(this.opened.search, from, until, maxTransfers + 1);
     this.metCancellation ||= [...result.within, ...result.after].some(found => found.cancelled);
     return result;
+  }
+
+  /** Whatever starts before these journeys have to is beaten by them. */
+  private nextStart(soonest: readonly Connection[]): number {
+    return Math.min(...soonest.map(({ end, transfers }) => this.latestStart(end, transfers)));
   }
 
   /** The last start before a time of a journey that none of the later ones beats. */

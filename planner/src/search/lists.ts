@@ -1,7 +1,7 @@
 import { firstsOf } from '../timetable/lists';
 
 /** Rows sorted into lists: list i holds `rows[first[i]]` up to `rows[first[i + 1]]`. */
-interface RowLists {
+export interface RowLists {
   first: Int32Array;
   rows: Int32Array;
 }

@@ -42,6 +42,7 @@ export class Workspace {
       changeTable: changes.table(direction),
       stages,
       entrances: entrancesOf(request, stages[0], lastStage),
+      lastStops: [...request.destination, ...lastStopsBeforeVia(request)],
       fromVia: via?.kind === 'point' ? via.outbound : [],
       maxRides,
       avoid: request.avoid,
@@ -72,7 +73,7 @@ export class Workspace {
     } else {
       const onward = via.outbound.map(({ stop, seconds }) => seconds + leastSecondsLeft[stop]);
       setLinks(stage.secondsToVia, via.inbound);
-      setLinks(stage.secondsToDestination, via.inbound, via.secondsToDestination);
+      setLinks(stage.secondsToDestination, lastStopsBeforeVia(request));
       setLinks(stage.leastSecondsLeft, via.inbound, Math.min(via.secondsToDestination, ...onward));
     }
 
@@ -89,6 +90,14 @@ export class Workspace {
 function setLinks(byStop: Int32Array, links: readonly StopLink[], extraSeconds = 0): void {
   for (const { stop, seconds } of links)
     byStop[stop] = Math.min(byStop[stop], seconds + extraSeconds);
+}
+
+function lastStopsBeforeVia({ via }: SearchRequest): StopLink[] {
+  if (via?.kind !== 'point' || via.secondsToDestination === NEVER) return [];
+  return via.inbound.map(({ stop, seconds }) => ({
+    stop,
+    seconds: seconds + via.secondsToDestination,
+  }));
 }
 
 function entrancesOf(

@@ -5,6 +5,7 @@ import type { Connection } from '../request';
 import { arrivalAt } from '../schedule/schedule';
 import { boardVehicles } from './board';
 import { changeVehicles, walkIn } from './change';
+import { tightenEnds } from './latestEnds';
 import { retrace, type Finish } from './retrace';
 import { rideVehicles } from './ride';
 import type { Entrance, Search } from './search';
@@ -74,10 +75,4 @@ function bestFinish({ schedule, stages, trail, round, latestEnds }: Search): Fin
     }
   }
   return best;
-}
-
-function tightenEnds({ latestEnds, maxRides }: Search, finish: Finish): void {
-  for (let rideCount = 1; rideCount <= maxRides; rideCount++) {
-    latestEnds[rideCount] = Math.min(latestEnds[rideCount], latestEndBeside(finish, rideCount - 1));
-  }
 }

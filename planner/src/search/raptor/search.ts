@@ -18,6 +18,8 @@ export interface Search {
   /** One, or two with a via. */
   stages: Stage[];
   entrances: Entrance[];
+  /** The stops where a journey may end, in any stage. */
+  lastStops: readonly StopLink[];
   /** The ways from the via point back to stops. */
   fromVia: readonly StopLink[];
   maxRides: number;

@@ -43,6 +43,7 @@ export function buildSchedule(sources: Sources, day: Day, direction: Direction):
     zero,
     stopCount,
     laneOfCall,
+    callsAtStop: listRows(calls.stop, stopCount),
     entries: listEntries(packed, laneOfCall, stopCount),
     hopsInto: findHops(packed, seats, stopCount),
     seats,

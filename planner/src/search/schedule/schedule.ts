@@ -9,7 +9,7 @@ import type {
   TripIndex,
 } from '../../timetable/layout';
 import { MINUTE, type Direction } from '../clock';
-import type { Edges } from '../lists';
+import type { Edges, RowLists } from '../lists';
 
 export type LaneIndex = Index<'lane'>;
 /** A stop along a lane. */
@@ -66,6 +66,7 @@ export interface Schedule extends Lanes {
   zero: number;
   stopCount: number;
   laneOfCall: Column<LaneIndex>;
+  callsAtStop: RowLists;
   /** By stop, the calls at which some rider may get on, and the periods in which their lane runs. */
   entries: { first: Int32Array; call: Column<CallIndex>; periods: Int32Array };
   /** By stop, the quickest ride from each stop before it. */
@@ -82,6 +83,9 @@ export function periodsBetween(from: number, until: number): number {
   return (-1 << first) & (-1 >>> (31 - last));
 }
 
+export const ARRIVAL = 0;
+const DEPARTURE = 1;
+
 export function arrivalAt({ slots, timings }: Lanes, slot: SlotIndex, call: CallIndex): number {
   return slots.start[slot] + timings[slots.row[slot] + 2 * call];
 }
@@ -90,15 +94,22 @@ export function departureAt({ slots, timings }: Lanes, slot: SlotIndex, call: Ca
   return slots.start[slot] + timings[slots.row[slot] + 2 * call + 1];
 }
 
-/** The first slot to leave a call at or after a time. If none does, the slot after the lane's. */
-export function firstSlotFrom(schedule: Schedule, call: CallIndex, time: number): SlotIndex {
+/** The first slot to leave or reach a call from a time on. If none does, the one after the lane's. */
+export function firstSlotFrom(
+  schedule: Schedule,
+  call: CallIndex,
+  time: number,
+  event = DEPARTURE,
+): SlotIndex {
+  const { slots, timings } = schedule;
+  const offset = 2 * call + event;
   const lane = schedule.laneOfCall[call];
   let low = schedule.lanes.firstSlot[lane];
   let high = schedule.lanes.firstSlot[lane + 1];
 
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (departureAt(schedule, middle, call) < time) low = middle + 1;
+    if (slots.start[middle] + timings[slots.row[middle] + offset] < time) low = middle + 1;
     else high = middle;
   }
   return low;
