@@ -1,6 +1,6 @@
 import type { ResolvedPlace } from '../places/resolvePlace';
 import type { Rides } from '../search';
-import type { Heading } from '../streets';
+import { REACH_METRES, type Heading } from '../streets';
 import type { StopIndex } from '../timetable/layout';
 import type { Errand, World } from './errand';
 import {
@@ -28,7 +28,6 @@ export interface Approaches {
   } | null;
 }
 
-const REACH_METRES = { walk: 1500, bike: 5000 };
 const AT_THE_STOP: StreetWay = {
   metres: 0,
   estimated: false,

@@ -8,6 +8,7 @@ import { Snapper } from './Snapper';
 import { Surveyor, type End, type Survey } from './Surveyor';
 import {
   MAX_TRANSFER_METRES,
+  REACH_METRES,
   type Heading,
   type ReachedStop,
   type StopWalk,
@@ -19,7 +20,6 @@ import {
 type StopProfile = Exclude<StreetProfile, 'car'>;
 type StopFilter = (stop: number) => boolean;
 
-const REACH_METRES: Record<StopProfile, number> = { walk: 1500, stepFree: 1500, bike: 5000 };
 /** A place with no stop within this distance is outside the region. */
 const FURTHEST_REACH_METRES = 10_000;
 /** A remote place gets a choice: every stop up to this much further than its nearest. */

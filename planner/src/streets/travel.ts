@@ -37,6 +37,8 @@ export interface StopWalk extends ReachedStop {
   stepFreeMetres: number | null;
 }
 
+/** How far riders go to or from a stop. */
+export const REACH_METRES = { walk: 1500, stepFree: 1500, bike: 5000 };
 export const MAX_TRANSFER_METRES = 600;
 export const CYCLING_METRES_PER_SECOND = 4.2;
 

@@ -83,6 +83,16 @@ describe('a bike', () => {
     ]);
   });
 
+  test('is not ridden most of the way, past nearer stops, for a short ride', () => {
+    const { today } = town(
+      'stop A x=0',
+      'stop B x=3000',
+      'stop C x=4000',
+      'slow: A 08:00, B 08:25, C 08:27',
+    );
+    expect(today('A', 'C', '07:55', { modes: ['bike', 'bus'] })).toEqual(['A 08:00 slow C 08:27']);
+  });
+
   test('comes on board unless the feed forbids it, and is ridden on', () => {
     expect(today(...errand, { bikeCarriage: true })).toEqual([
       'bike 3900 m, Station 08:25 roomy End 09:00, bike 1300 m',

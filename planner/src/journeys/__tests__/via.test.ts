@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { instantAt } from '../../__tests__/support';
 import { spot, town } from './support/town';
 
 const { today, first, read } = town(
@@ -54,6 +55,21 @@ test('a change is not moved to where it would cut the via out', () => {
     'A 08:00 out V 08:20, walk 130 m, V2 08:30 back B 08:50',
   ]);
   expect(today('A', 'B', '07:55')).toEqual(['A 08:00 out M 08:10, M 08:40 back B 08:50']);
+});
+
+test('the fallback of a change before the via point still leads over it', () => {
+  const { first, read } = town(
+    'stop V x=0',
+    'in: A 08:00, M 08:10',
+    'on: M 08:15, V 08:20',
+    'again: M 08:45, V 08:50',
+    'shortcut: M 08:20, B 08:30',
+    'one: V 08:30, B 08:40',
+    'two: V 09:00, B 09:10',
+  );
+  const { legs } = read(first('A', 'B', '07:55', { via: spot(100) }).id);
+
+  expect(legs[1].ifMissed).toMatchObject({ line: 'again', arriveAt: instantAt('09:10') });
 });
 
 test('a via at the start changes nothing', () => {

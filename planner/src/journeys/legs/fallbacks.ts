@@ -6,11 +6,12 @@ import {
   dayBegins,
   FORWARD,
   HOUR,
+  NEVER,
   Sweep,
   type Rides,
   type SearchRequest,
 } from '../../search';
-import { instantOf, lineOf } from '../../timetable/layout';
+import { instantOf, lineOf, type StopIndex } from '../../timetable/layout';
 import { findApproaches } from '../approaches';
 import type { World } from '../errand';
 import { alightingCall, arrivesAt, boardingCall, callsOfRide, leavesAt } from '../rideCalls';
@@ -73,12 +74,19 @@ function requestFrom(
       ? done.some(ride => callsOfRide(world, ride).some(call => via.stops.includes(call.stop)))
       : (ridesBeforeVia ?? 0) <= index;
 
+  const { stop } = boardingCall(world, rides[index]);
   return {
     ...request,
-    origin: request.changes.linksAround(boardingCall(world, rides[index]).stop, FORWARD),
-    via: isViaPassed ? null : via,
+    origin: request.changes.linksAround(stop, FORWARD),
+    via: isViaPassed ? null : viaSeenFrom(stop, via),
     maxTransfers: Math.max(0, request.maxTransfers - done.filter(ride => !ride.seated).length),
   };
+}
+
+function viaSeenFrom(stop: StopIndex, via: SearchRequest['via']): SearchRequest['via'] {
+  if (via?.kind !== 'point') return via;
+  const secondsFromOrigin = via.inbound.find(link => link.stop === stop)?.seconds ?? NEVER;
+  return { ...via, secondsFromOrigin };
 }
 
 /** A journey named by its rides alone goes from its first stop to its last. */

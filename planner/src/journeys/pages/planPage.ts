@@ -7,6 +7,7 @@ import {
   type JourneyQuery,
 } from '@halto/contract';
 import { BACKWARD, ceilMinute, FORWARD, type Direction } from '../../search';
+import { REACH_METRES } from '../../streets';
 import { findApproaches } from '../approaches';
 import { findDirectWays } from '../direct';
 import { directRequestOf, isSamePlace, resolveErrand, type Errand, type World } from '../errand';
@@ -79,8 +80,7 @@ function timedPage(
   whyEmpty: () => ErrorBody,
 ): TimedPage {
   const isShorter = shorterThanWholeWay(world, errand);
-  const allApproaches = findApproaches(world, errand);
-  const approaches = withoutFarStops(allApproaches, isShorter);
+  const approaches = withoutFarStops(findApproaches(world, errand), isShorter);
   const request = searchRequestFor(world, errand, approaches, direction);
   const collected = collectPage(world, { request, approaches, isShorter, cursor });
 
@@ -90,17 +90,9 @@ function timedPage(
   if (journeys.length > 0)
     return { journeys, ...cursorsAround(collected, cursor, direction), emptyReason: null };
 
-  const areNeighbours = [...allApproaches.fromOrigin.keys()].some(
-    stop =>
-      allApproaches.toDestination.has(stop) &&
-      !(approaches.fromOrigin.has(stop) && approaches.toDestination.has(stop)),
-  );
   const reason = whyEmpty();
-  return emptyPage(
-    reason.code === 'no_route' && (areNeighbours || collected.metPointless)
-      ? NO_RIDE_NEEDED
-      : reason,
-  );
+  const areNeighbours = collected.metPointless || !isShorter(REACH_METRES.walk);
+  return emptyPage(reason.code === 'no_route' && areNeighbours ? NO_RIDE_NEEDED : reason);
 }
 
 function cursorsAround(

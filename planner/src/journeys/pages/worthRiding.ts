@@ -1,5 +1,6 @@
 import { metresBetween, type Place } from '@halto/contract';
 import type { Rides, SearchRequest } from '../../search';
+import { REACH_METRES } from '../../streets';
 import { waysFromLastStop, waysToFirstStop, type Approaches, type WaysByStop } from '../approaches';
 import type { Errand, World } from '../errand';
 import { alightingCall, boardingCall } from '../rideCalls';
@@ -38,10 +39,18 @@ export function shorterThanWholeWay(
   };
 }
 
-/** A stop that is further than the whole way would only hide journeys that make sense. */
+/**
+ * A stop that is further than the whole way would only hide journeys that make sense. So would
+ * cycling most of the way, past nearer stops, to ride for a minute.
+ */
 export function withoutFarStops(approaches: Approaches, isShorter: IsShorter): Approaches {
-  const near = (ways: WaysByStop): WaysByStop =>
-    new Map([...ways].filter(([, way]) => isShorter(way.metres)));
+  const near = (ways: WaysByStop): WaysByStop => {
+    const nearby = Math.min(...Array.from(ways.values(), way => way.metres)) + REACH_METRES.walk;
+    return new Map(
+      [...ways].filter(([, { metres }]) => isShorter(metres > nearby ? 2 * metres : metres)),
+    );
+  };
+
   return {
     ...approaches,
     fromOrigin: near(approaches.fromOrigin),
