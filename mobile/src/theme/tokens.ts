@@ -76,6 +76,7 @@ export const fontSizes = {
   m: 16,
   l: scaled(18),
   xl: scaled(24),
+  countdown: scaled(72),
 } as const;
 
 export const spacing = {

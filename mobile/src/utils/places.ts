@@ -1,4 +1,11 @@
-import { pointId, type Journey, type Place, type Point } from '@halto/contract';
+import {
+  pointId,
+  type Journey,
+  type Line,
+  type ListedPlace,
+  type Place,
+  type Point,
+} from '@halto/contract';
 
 const MY_LOCATION = 'My location';
 
@@ -20,6 +27,11 @@ export function isMyLocation(place: Place): boolean {
 /** Drops what a list added to a place, such as its lines and distance. */
 export function plainPlace({ id, kind, name, lat, lon }: Place): Place {
   return { id, kind, name, lat, lon };
+}
+
+/** A tram and its replacement bus are one line to a rider. */
+export function distinctLines({ lines }: ListedPlace): Line[] {
+  return lines.filter((line, index) => lines.findIndex(({ name }) => name === line.name) === index);
 }
 
 /** The server knows a coordinate only by its id, so this puts the rider's names back. */

@@ -1,7 +1,7 @@
 import type { ListedPlace } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatDistance, spoken } from '../../utils';
+import { distinctLines, formatDistance, spoken } from '../../utils';
 import { ListRow, Row, Text } from '../ui';
 import { LineBadge } from './LineBadge';
 
@@ -15,8 +15,9 @@ export function StopRow({
   stop: ListedPlace;
   onPress: () => void;
 }): ReactElement {
-  const shown = stop.lines.length > MOST_BADGES ? stop.lines.slice(0, MOST_BADGES - 1) : stop.lines;
-  const moreCount = stop.lines.length - shown.length;
+  const lines = distinctLines(stop);
+  const shown = lines.length > MOST_BADGES ? lines.slice(0, MOST_BADGES - 1) : lines;
+  const moreCount = lines.length - shown.length;
   const distance = stop.distanceMetres === null ? null : formatDistance(stop.distanceMetres);
   const lineNames = shown.length > 0 && `served by ${shown.map(line => line.name).join(', ')}`;
 

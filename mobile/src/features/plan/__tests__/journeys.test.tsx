@@ -2,6 +2,7 @@ import { journeysApi } from '@halto/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, here, journeys, places, stops } from '../../../../../test/fixtures';
+import { refresh } from '../../../api';
 import { navigationRef } from '../../../navigation';
 import { screens } from '../../../navigation/features';
 import { usePlanDraft } from '../../../store';
@@ -84,6 +85,23 @@ test('sends the form and every preference, and searches again when one changes',
       maxTransfers: 4,
     }),
   );
+});
+
+test('a refresh that pushes a journey on to the next page leaves no gap', async () => {
+  const timetable = [journeys.oneBus, journeys.disrupted, journeys.taxiBus];
+  const twoAPage = ({ query }) => {
+    const rest = timetable.slice(timetable.findIndex(({ id }) => id === query.cursor) + 1);
+    return { ...page, journeys: rest.slice(0, 2), later: rest[1]?.id ?? null };
+  };
+  await openResults({ prepare: api => api.on(journeysApi.plan, twoAPage) });
+  await tap('Later');
+  await screen.findByLabelText(/Depart 08:40/);
+
+  timetable.unshift(journeys.tightTransfer);
+  await act(() => refresh(journeysApi.plan));
+
+  await screen.findByLabelText(/Depart 08:04/);
+  expect(screen.getAllByLabelText(/Depart 08/)).toHaveLength(4);
 });
 
 test('an empty list names its cause', async () => {

@@ -13,8 +13,8 @@ import {
 } from '../../../../../test/fixtures';
 import { describeTime } from '../../../components/common';
 import { rememberRegion } from '../../../store/region';
+import { describeChange, describeFallback } from '../../../utils';
 import { carBookingFor } from '../utils/carBooking';
-import { describeChange, describeFallback } from '../utils/changeWords';
 import { atPosition } from '../utils/draft';
 import { flagsOf } from '../utils/flags';
 import { formatSpan } from '../utils/journeyWords';

@@ -1,25 +1,30 @@
 import { journeysApi, type Journey, type JourneyPage, type JourneyQuery } from '@halto/contract';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import {
-  call,
   queryKeyOf,
   recoveryInterval,
-  toApiError,
+  useAction,
   useRemote,
   type ApiError,
   type Remote,
 } from '../../../api';
-import { useIsVisible } from '../../../hooks';
+import { useIsVisible, useOnResume } from '../../../hooks';
 import { usePreferences, type PlanTime } from '../../../store';
 import type { SearchPlaces } from '../routes';
+import {
+  journeysOf,
+  outermost,
+  readPages,
+  withNextPage,
+  type Direction,
+  type OpenPages,
+} from '../services/journeyPages';
 
 export const LIVE_REFRESH_MS = 30_000;
 
-export type Direction = 'earlier' | 'later';
-
 /** One end of the list: a way to load more, or why there is no more. */
-export type ListEnd =
+type ListEnd =
   { loading: boolean; error: ApiError | null; load: () => void } | { reason: string | null };
 
 export interface FoundJourneys extends Record<Direction, ListEnd> {
@@ -28,41 +33,35 @@ export interface FoundJourneys extends Record<Direction, ListEnd> {
   emptyReason: JourneyPage['emptyReason'];
 }
 
-type PageQuery = UseQueryResult<JourneyPage>;
+function useListEnd(
+  direction: Direction,
+  query: JourneyQuery,
+  search: UseQueryResult<OpenPages>,
+): ListEnd {
+  const { data: pages, dataUpdatedAt: updatedAt } = search;
+  const queryKey = queryKeyOf(journeysApi.plan, { query });
+  const cache = useQueryClient();
 
-/** In the order of the list. The page that the search began with has no cursor. */
-type Cursors = (string | undefined)[];
+  const { run, pending, error, reset } = useAction(async (shown: OpenPages) => {
+    const grown = await withNextPage(shown, direction, query);
+    // A refresh that began earlier does not know of the new page, and would take it away.
+    await cache.cancelQueries({ queryKey, exact: true });
+    cache.setQueryData<OpenPages>(
+      queryKey,
+      (latest = grown) => ({ ...latest, [direction]: grown[direction] }),
+      { updatedAt },
+    );
+  });
 
-function endAt(edge: PageQuery, direction: Direction, add: (cursor: string) => void): ListEnd {
-  if (!edge.data) {
-    return {
-      loading: edge.isFetching,
-      error: edge.error && toApiError(edge.error),
-      load: () => void edge.refetch(),
-    };
-  }
+  const clearError = useEffectEvent(() => error && reset());
+  useEffect(() => void clearError(), [updatedAt]);
+  useOnResume(() => error && reset());
 
-  const cursor = edge.data[direction];
-  if (cursor === null) return { reason: edge.data.emptyReason?.message ?? null };
-  return { loading: false, error: null, load: () => add(cursor) };
-}
+  if (!pages) return { reason: null };
+  const edge = outermost(pages, direction);
+  if (edge[direction] === null) return { reason: edge.emptyReason?.message ?? null };
 
-/** A delay can move a journey from one page to the next between their refreshes. */
-function joined(pages: PageQuery[]): Journey[] {
-  const journeys = pages.flatMap(page => page.data?.journeys ?? []);
-  const distinct = [...new Map(journeys.map(journey => [journey.id, journey])).values()];
-
-  return distinct.sort((one, other) => Date.parse(one.departAt) - Date.parse(other.departAt));
-}
-
-function useCursors(query: JourneyQuery): [Cursors, (cursors: Cursors) => void] {
-  const search = JSON.stringify(query);
-  const [opened, setOpened] = useState<{ search: string; cursors: Cursors }>();
-
-  return [
-    opened?.search === search ? opened.cursors : [undefined],
-    cursors => setOpened({ search, cursors }),
-  ];
+  return { loading: pending, error, load: () => run(pages) };
 }
 
 /** The pages that the rider has opened, as one list that keeps its live times fresh. */
@@ -73,29 +72,21 @@ export function useJourneySearch(
   const { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers } = usePreferences();
   const preferences = { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers };
   const query: JourneyQuery = { from: from.id, via: via?.id, to: to.id, ...time, ...preferences };
-  const [cursors, setCursors] = useCursors(query);
-  const isVisible = useIsVisible();
 
-  const pages: PageQuery[] = useQueries({
-    queries: cursors.map(cursor => ({
-      queryKey: queryKeyOf(journeysApi.plan, { query: { ...query, cursor } }),
-      queryFn: ({ signal }: { signal: AbortSignal }) =>
-        call(journeysApi.plan, { query: { ...query, cursor } }, signal),
-      enabled: isVisible,
-      refetchInterval: ({ state }: { state: { error: unknown } }) =>
-        recoveryInterval(state.error) ?? LIVE_REFRESH_MS,
-    })),
+  const search = useQuery({
+    queryKey: queryKeyOf(journeysApi.plan, { query }),
+    queryFn: ({ client, queryKey, signal }) =>
+      readPages(query, client.getQueryData(queryKey), signal),
+    enabled: useIsVisible(),
+    refetchInterval: ({ state }) => recoveryInterval(state.error) ?? LIVE_REFRESH_MS,
   });
-  const first = useRemote(pages[cursors.indexOf(undefined)]);
+
+  const earlier = useListEnd('earlier', query, search);
+  const later = useListEnd('later', query, search);
+  const { data: pages, ...remote } = useRemote(search);
 
   return {
-    ...first,
-    retry: () => pages.forEach(page => void page.refetch()),
-    data: first.data && {
-      ...first.data,
-      journeys: joined(pages),
-      earlier: endAt(pages[0], 'earlier', cursor => setCursors([cursor, ...cursors])),
-      later: endAt(pages[pages.length - 1], 'later', cursor => setCursors([...cursors, cursor])),
-    },
+    ...remote,
+    data: pages && { ...pages.first, journeys: journeysOf(pages), earlier, later },
   };
 }

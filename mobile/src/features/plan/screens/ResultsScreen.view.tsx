@@ -9,13 +9,12 @@ import { QueryState } from '../../../components/common';
 import { Button, EmptyState, IconButton, Row, Screen, Text } from '../../../components/ui';
 import type { PlanTime } from '../../../store';
 import { colors } from '../../../theme/tokens';
-import { dotted } from '../../../utils';
+import { dotted, knownSince } from '../../../utils';
 import { DirectChips } from '../components/results/DirectChips';
 import type { JourneyCardProps } from '../components/results/JourneyCard';
 import { JourneyList } from '../components/results/JourneyList';
 import type { FoundJourneys } from '../hooks/useJourneySearch';
 import type { SearchPlaces } from '../routes';
-import { knownSince } from '../utils/age';
 import { changedPreferences, describePlanTime, describeRideModes } from '../utils/searchWords';
 import { styles } from './ResultsScreen.styles';
 

@@ -1,7 +1,7 @@
 import type { Leg } from '@halto/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Routes } from '../../../navigation/types';
-import { legMinutes } from './legWords';
+import { legMinutes } from '../../../utils';
 
 const USUAL_STAY_MINUTES = 60;
 

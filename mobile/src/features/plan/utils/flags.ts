@@ -7,9 +7,14 @@ import {
   type RoutingPreferences,
 } from '@halto/contract';
 import type { Tone } from '../../../theme/tokens';
-import { formatLine, formatPlatform, formatTime } from '../../../utils';
-import { riskOf } from './changeWords';
-import { punctualityOf } from './legWords';
+import {
+  canStillBook,
+  formatLine,
+  formatPlatform,
+  formatTime,
+  punctualityOf,
+  riskOf,
+} from '../../../utils';
 
 /** Something that a rider should know before choosing a journey. */
 export interface Flag {
@@ -23,10 +28,6 @@ const WORST_FIRST: Tone[] = ['danger', 'warning', 'neutral'];
 
 function flag(tone: Tone, label: string | false | null | undefined): Flag[] {
   return label && tone !== 'good' ? [{ label, tone }] : [];
-}
-
-export function canStillBook(ride: Leg, now: Date): boolean {
-  return ride.bookingRequired && !ride.cancelled && now <= taxiBusDeadline(ride.plannedDep);
 }
 
 export function bookingFlags(ride: Leg, now: Date): Flag[] {

@@ -4,8 +4,8 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
 import Rss from 'lucide-react-native/icons/rss';
 import type { IconSource } from '../../../components/ui';
+import { punctualityOf } from '../../../utils';
 import { bookingFlags, type Flag, type Needs } from './flags';
-import { punctualityOf } from './legWords';
 
 interface Mark extends Flag {
   icon?: IconSource;

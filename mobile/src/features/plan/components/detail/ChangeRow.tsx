@@ -3,8 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Summary, Text } from '../../../../components/ui';
 import { radii, spacing, tones, type Tone } from '../../../../theme/tokens';
-import { spoken } from '../../../../utils';
-import { describeChange, describeFallback, riskOf, type ChangeRisk } from '../../utils/changeWords';
+import {
+  describeChange,
+  describeFallback,
+  riskOf,
+  spoken,
+  type ChangeRisk,
+} from '../../../../utils';
 import { DOTTED, TimelineRow } from './TimelineRow';
 
 const RISK_TONES: Record<ChangeRisk, Tone> = { easy: 'neutral', tight: 'warning', lost: 'danger' };

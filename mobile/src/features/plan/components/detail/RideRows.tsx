@@ -6,16 +6,17 @@ import { Badge, Button, Row, Summary, Text } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { spacing } from '../../../../theme/tokens';
 import {
+  canStillBook,
   colorOfLine,
   countOf,
   formatDelay,
   formatDuration,
   formatLine,
   formatTime,
+  legMinutes,
   spoken,
 } from '../../../../utils';
-import { canStillBook, type Needs } from '../../utils/flags';
-import { legMinutes } from '../../utils/legWords';
+import type { Needs } from '../../utils/flags';
 import { marksOf } from '../../utils/rideMarks';
 import { Fold, FoldLabel } from './Fold';
 import { TimelineRow, TimelineStop } from './TimelineRow';

@@ -10,8 +10,7 @@ import { StyleSheet } from 'react-native';
 import { modeIcon } from '../../../../components/common';
 import { Icon, Summary, Text, type IconSource } from '../../../../components/ui';
 import { sizes, spacing } from '../../../../theme/tokens';
-import { describeStep, dotted, formatDistance, spoken } from '../../../../utils';
-import { describeStreetLeg } from '../../utils/legWords';
+import { describeStep, describeStreetLeg, dotted, formatDistance, spoken } from '../../../../utils';
 import { Fold, FoldLabel } from './Fold';
 import { DOTTED, TimelineRow } from './TimelineRow';
 

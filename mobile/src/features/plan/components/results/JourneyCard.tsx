@@ -14,8 +14,8 @@ import {
 } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { colors, spacing } from '../../../../theme/tokens';
-import { dotted, formatDuration } from '../../../../utils';
-import { canStillBook, flagsOf, type Needs } from '../../utils/flags';
+import { canStillBook, dotted, formatDuration } from '../../../../utils';
+import { flagsOf, type Needs } from '../../utils/flags';
 import {
   describeCountdown,
   describeTransfers,

@@ -6,7 +6,8 @@ import { ErrorBanner } from '../../../../components/common';
 import { Button, Text } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { formatDay } from '../../../../utils';
-import type { Direction, FoundJourneys } from '../../hooks/useJourneySearch';
+import type { FoundJourneys } from '../../hooks/useJourneySearch';
+import type { Direction } from '../../services/journeyPages';
 import { JourneyCard, type JourneyCardProps } from './JourneyCard';
 
 const FIRST_SCREENFUL = 4;

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { modeIcon } from '../../../../components/common';
 import { Icon, Text } from '../../../../components/ui';
 import { colors, fonts, radii, sizes, spacing, tones } from '../../../../theme/tokens';
-import { colorOfLine, legibleOn } from '../../../../utils';
-import { legMinutes } from '../../utils/legWords';
+import { colorOfLine, legibleOn, legMinutes } from '../../../../utils';
 
 const NOTABLE_TRANSFER_MINUTES = 5;
 const MOST_SEGMENTS_WITH_ICONS = 4;

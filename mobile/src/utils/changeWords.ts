@@ -5,7 +5,7 @@ import {
   type Change,
   type Fallback,
 } from '@halto/contract';
-import { formatDuration, formatTime } from '../../../utils';
+import { formatDuration, formatTime } from './time';
 
 export type ChangeRisk = 'easy' | 'tight' | 'lost';
 

@@ -5,11 +5,14 @@ import {
   isLate,
   isRide,
   shownTime,
+  taxiBusDeadline,
   type Leg,
   type Mode,
 } from '@halto/contract';
-import type { Tone } from '../../../theme/tokens';
-import { formatDelay, formatDistance, formatDuration, minutesUntil } from '../../../utils';
+import type { Tone } from '../theme/tokens';
+import { formatDistance } from './amounts';
+import { formatDuration, minutesUntil } from './time';
+import { formatDelay } from './words';
 
 export function legMinutes(leg: Leg): number {
   if (!isRide(leg) && leg.durationSeconds !== undefined)
@@ -23,9 +26,13 @@ export function legMinutes(leg: Leg): number {
 
 const STREET_VERBS: Partial<Record<Mode, string>> = { bike: 'Cycle', carshare: 'Drive' };
 
+export function streetVerb(leg: Leg): string {
+  return STREET_VERBS[leg.mode] ?? 'Walk';
+}
+
 /** "Walk 2 min, 120 m". */
 export function describeStreetLeg(leg: Leg): string {
-  const effort = `${STREET_VERBS[leg.mode] ?? 'Walk'} ${leg.estimated ? 'about ' : ''}${formatDuration(legMinutes(leg))}`;
+  const effort = `${streetVerb(leg)} ${leg.estimated ? 'about ' : ''}${formatDuration(legMinutes(leg))}`;
   return leg.distanceMetres ? `${effort}, ${formatDistance(leg.distanceMetres)}` : effort;
 }
 
@@ -37,7 +44,7 @@ interface Punctuality {
   tone: Tone;
 }
 
-function toneOfDelay(minutes: number): Tone {
+export function toneOfDelay(minutes: number): Tone {
   if (minutes === 0) return 'good';
   if (minutes < 0) return 'warning';
   return isLate(minutes) ? 'danger' : 'neutral';
@@ -55,4 +62,8 @@ export function punctualityOf(ride: Leg): Punctuality | null {
   const minutes = onArrival ? arriving : leaving;
   if (minutes === null || ride.cancelled) return null;
   return { words: formatDelay(minutes), onArrival, tone: toneOfDelay(minutes) };
+}
+
+export function canStillBook(ride: Leg, now: Date): boolean {
+  return ride.bookingRequired && !ride.cancelled && now <= taxiBusDeadline(ride.plannedDep);
 }
