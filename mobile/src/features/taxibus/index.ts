@@ -1,3 +1,12 @@
 import type { Feature } from '../../navigation';
+import { BookTaxiBusScreen } from './screens/BookTaxiBusScreen';
+import { TaxiBusBookingScreen } from './screens/TaxiBusBookingScreen';
+import { TaxiBusBookingsScreen } from './screens/TaxiBusBookingsScreen';
 
-export const taxibusFeature: Feature = { screens: {} };
+export const taxibusFeature: Feature = {
+  screens: {
+    BookTaxiBus: { component: BookTaxiBusScreen },
+    TaxiBusBooking: { component: TaxiBusBookingScreen },
+    TaxiBusBookings: { component: TaxiBusBookingsScreen, tabBar: true },
+  },
+};

@@ -1,0 +1,79 @@
+import { taxiBusApi } from '@halto/contract';
+import { screen } from '@testing-library/react-native';
+import { renderApp, tap } from '../../../../../test/app';
+import { signInAsRider } from '../../../../../test/app/signInAsRider';
+import { Refusal } from '../../../../../test/api/standIn';
+import { at, journeys } from '../../../../../test/fixtures';
+import { taxiBusBooking } from '../../../../../test/fixtures/taxiBus';
+
+async function openForm(options = {}) {
+  const app = await renderApp({ signedIn: true, ...options });
+  await screen.findByText('Marktplatz');
+  await app.open('BookTaxiBus', { journey: journeys.taxiBus, legIndex: 2 });
+  return app;
+}
+
+test('a request names the rides alone, and its rejection shows by itself with the reason', async () => {
+  const { api } = await openForm();
+  await tap('More passengers');
+  await tap('Take a bike', 'switch');
+  await tap('Confirm');
+
+  await screen.findByText(/by e-mail by 08:55/);
+  expect(api.requests(taxiBusApi.book)).toMatchObject([
+    { body: { ridesId: 'rides-taxi-bus', rideIndex: 1, passengers: 2, bike: true } },
+  ]);
+
+  Object.assign(api.controls.taxiBus[0], { status: 'rejected', reason: 'The vehicle is full.' });
+  await screen.findByText('The vehicle is full.');
+  expect(screen.getByText('Rejected')).toBeVisible();
+  expect(screen.queryByText('Cancel booking')).toBeNull();
+});
+
+test('a guest signs in on the way and keeps what they chose', async () => {
+  const { api } = await openForm({ signedIn: false });
+  await tap('More passengers');
+  await tap('Confirm');
+  await signInAsRider(api);
+
+  await screen.findByText('Requested');
+  expect(api.controls.taxiBus).toMatchObject([{ passengers: 2 }]);
+});
+
+test("a refusal shows the server's reason", async () => {
+  const { api } = await openForm();
+  api.on(taxiBusApi.book, () => {
+    throw new Refusal(409, 'ride_cancelled', 'This ride is cancelled.');
+  });
+  await tap('Confirm');
+
+  expect(await screen.findByText('This ride is cancelled.')).toBeVisible();
+});
+
+test.each([
+  ['Booking has closed', api => api.setNow(at('08:41'))],
+  [/not offered in this app/, api => (api.controls.region.offered.taxiBusBooking = false)],
+  [/already asked for this ride/, api => api.controls.taxiBus.push(taxiBusBooking())],
+])('there is no form when it says %s', async (words, prepare) => {
+  await openForm({ prepare });
+
+  await screen.findByText(words);
+  expect(screen.queryByText('Confirm')).toBeNull();
+});
+
+test('a booking is found again, and is cancelled only after a question', async () => {
+  const { api, open } = await renderApp({ signedIn: true });
+  api.controls.taxiBus.push(taxiBusBooking({ status: 'confirmed' }));
+  await open('TaxiBusBookings');
+  await tap(/Universitätsklinik to Campus/);
+
+  await tap('Cancel booking');
+  await tap('Keep booking');
+  expect(api.requests(taxiBusApi.cancel)).toEqual([]);
+
+  await tap('Cancel booking');
+  await tap('Yes, cancel it');
+  await screen.findByText('No taxi-bus comes for this booking.');
+  await tap('Back');
+  expect(await screen.findByRole('button', { name: /Cancelled/ })).toBeVisible();
+});

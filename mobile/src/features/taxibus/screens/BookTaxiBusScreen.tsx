@@ -1,0 +1,60 @@
+import { isOpenTaxiBusBooking, isRide, taxiBusApi, type TaxiBusBooking } from '@halto/contract';
+import { isEqual } from 'date-fns/isEqual';
+import { useState, type ReactElement } from 'react';
+import { call, refresh, useAction, useApiQuery } from '../../../api';
+import type { ScreenProps } from '../../../navigation';
+import { now, usePreferences, useRegion } from '../../../store';
+import { rememberBooking, showChangedBooking } from '../services/bookings';
+import { BookTaxiBusScreenView } from './BookTaxiBusScreen.view';
+
+export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBus'>): ReactElement {
+  const { legs, ridesId } = route.params.journey;
+  const ride = legs[route.params.legIndex];
+  const rideIndex = legs.filter(isRide).indexOf(ride);
+
+  const isOffered = useRegion()?.offered.taxiBusBooking ?? true;
+  const { bikeCarriage } = usePreferences();
+  const [party, setParty] = useState({
+    passengers: 1,
+    bike: bikeCarriage && ride.bikeAllowed !== false,
+  });
+
+  const existing = useApiQuery(taxiBusApi.list, {}).data?.bookings.find(
+    booking =>
+      booking.tripId === ride.tripId &&
+      isEqual(booking.pickupAt, ride.plannedDep) &&
+      isOpenTaxiBusBooking(booking, now()),
+  );
+
+  function openBooking(booking: TaxiBusBooking): void {
+    rememberBooking(booking);
+    navigation.replace('TaxiBusBooking', { id: booking.id });
+  }
+
+  const book = useAction(
+    (id: string) => call(taxiBusApi.book, { body: { ridesId: id, rideIndex, ...party } }),
+    {
+      signedIn: true,
+      onSuccess(booking) {
+        showChangedBooking(booking);
+        navigation.replace('TaxiBusBooking', { id: booking.id });
+      },
+      // The request may have arrived although its answer did not.
+      onError: () => refresh(taxiBusApi.list),
+    },
+  );
+
+  return (
+    <BookTaxiBusScreenView
+      ride={ride}
+      isOffered={isOffered}
+      existing={existing}
+      party={party}
+      request={book}
+      onChange={setParty}
+      onConfirm={() => ridesId && book.run(ridesId)}
+      onOpenBooking={openBooking}
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  facts: { marginTop: spacing.xs },
+});

@@ -1,0 +1,86 @@
+import type { TaxiBusBooking } from '@halto/contract';
+import { compareAsc } from 'date-fns/compareAsc';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import {
+  Badge,
+  EmptyState,
+  List,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { dotted, formatDayTime } from '../../../utils';
+import { STATUS_LOOKS } from '../utils/statusWords';
+import { styles } from './TaxiBusBookingsScreen.styles';
+
+interface TaxiBusBookingsScreenViewProps {
+  list: Remote<{ bookings: TaxiBusBooking[] }>;
+  onOpen: (booking: TaxiBusBooking) => void;
+  onPlan: () => void;
+  onBack: () => void;
+}
+
+interface GroupProps extends Pick<TaxiBusBookingsScreenViewProps, 'onOpen'> {
+  title: string;
+  bookings: TaxiBusBooking[];
+}
+
+function Group({ title, bookings, onOpen }: GroupProps): ReactElement | null {
+  if (bookings.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <List>
+        {bookings.map(booking => (
+          <ListRow
+            key={booking.id}
+            title={`${booking.pickupStop} to ${booking.dropOffStop}`}
+            subtitle={
+              <Row wrap style={styles.facts}>
+                <Badge {...STATUS_LOOKS[booking.status]} />
+                <Text variant="caption">
+                  {dotted(formatDayTime(booking.pickupAt), booking.line)}
+                </Text>
+              </Row>
+            }
+            onPress={() => onOpen(booking)}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+export function TaxiBusBookingsScreenView(props: TaxiBusBookingsScreenViewProps): ReactElement {
+  const { list, onOpen, onPlan, onBack } = props;
+  const now = useNow();
+
+  const bookings = list.data?.bookings ?? [];
+  const past = bookings.filter(booking => new Date(booking.pickupAt) <= now);
+  const coming = bookings
+    .filter(booking => !past.includes(booking))
+    .sort((one, other) => compareAsc(one.pickupAt, other.pickupAt));
+  const canAge = bookings.some(booking => booking.status === 'requested');
+
+  return (
+    <Screen title="Taxi-bus bookings" onBack={onBack}>
+      <QueryState query={list} asOf={canAge ? list.updatedAt : null} />
+      <Group title="Coming up" bookings={coming} onOpen={onOpen} />
+      <Group title="Past" bookings={past} onOpen={onOpen} />
+      {list.data?.bookings.length === 0 && (
+        <EmptyState
+          icon={CarTaxiFront}
+          title="No taxi-bus bookings"
+          message="When a journey includes a taxi-bus, you can book it from the results."
+          action={{ label: 'Plan a journey', onPress: onPlan }}
+        />
+      )}
+    </Screen>
+  );
+}
