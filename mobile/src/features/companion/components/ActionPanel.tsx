@@ -1,0 +1,88 @@
+import { isRide, type Leg } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineBadge, modeIcon } from '../../../components/common';
+import { Badge, Icon, Row, Summary, Text } from '../../../components/ui';
+import { colors, fontSizes, radii, spacing } from '../../../theme/tokens';
+import { describeStreetLeg, spoken } from '../../../utils';
+import type { NextAction } from '../utils/nextAction';
+import { describeService } from '../utils/words';
+
+/** "59 min" fits the narrowest phone at full size, and "1 h 50 min" does not. */
+const LONGEST_LARGE_COUNTDOWN = 6;
+
+function LegTitle({ leg }: { leg: Leg }): ReactElement {
+  return (
+    <Row style={styles.shrinking}>
+      {isRide(leg) ? (
+        <LineBadge ride={leg} />
+      ) : (
+        <Icon source={modeIcon(leg)} color={colors.white} />
+      )}
+      <Text variant="heading" color="white" style={styles.shrinking}>
+        {isRide(leg) ? leg.direction && `to ${leg.direction}` : describeStreetLeg(leg)}
+      </Text>
+    </Row>
+  );
+}
+
+function Countdown({ text }: { text: string }): ReactElement {
+  const fontSize = fontSizes.countdown * (text.length > LONGEST_LARGE_COUNTDOWN ? 0.7 : 1);
+
+  return (
+    <Text
+      variant="display"
+      color="white"
+      maxFontSizeMultiplier={1.2}
+      style={{ fontSize, lineHeight: fontSize * 1.15 }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** The current leg, and the countdown to what the rider does next. */
+export function ActionPanel({ action, now }: { action: NextAction; now: number }): ReactElement {
+  const { label, countdown, place, detail, delay } = action;
+  const { leg, from, until } = action.stage;
+
+  const sentence = spoken(
+    countdown ? `${label} ${countdown}` : label,
+    place,
+    detail,
+    countdown && (isRide(leg) ? describeService(leg) : describeStreetLeg(leg)),
+    countdown && delay?.label,
+  );
+
+  return (
+    <Summary standalone sentence={sentence} style={styles.panel}>
+      {countdown ? (
+        <Row wrap style={styles.leg}>
+          <LegTitle leg={leg} />
+          {delay && <Badge {...delay} />}
+        </Row>
+      ) : null}
+      <Text variant="title" color="onHero">
+        {label}
+      </Text>
+      {countdown ? <Countdown text={countdown} /> : null}
+      <Text variant="display" color="white">
+        {place}
+      </Text>
+      {detail ? <Text color="onHero">{detail}</Text> : null}
+      {Number.isFinite(until - from) && (
+        <View style={styles.track}>
+          <View style={[styles.done, { width: `${(100 * (now - from)) / (until - from)}%` }]} />
+        </View>
+      )}
+    </Summary>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.l, paddingTop: spacing.xl, paddingBottom: spacing.xl },
+  leg: { marginBottom: spacing.xl },
+  shrinking: { flexShrink: 1 },
+  track: { marginTop: spacing.xl, borderRadius: radii.round, backgroundColor: colors.heroTrack },
+  done: { height: 6, minWidth: 6, borderRadius: radii.round, backgroundColor: colors.white },
+});

@@ -1,0 +1,78 @@
+import { isRide, type Leg } from '@halto/contract';
+import type { ReactElement } from 'react';
+import { describeTime, LineBadge, LiveTime, modeIcon } from '../../../components/common';
+import { List, ListRow, Section } from '../../../components/ui';
+import {
+  describeStep,
+  dotted,
+  formatDistance,
+  formatDuration,
+  legMinutes,
+  spoken,
+} from '../../../utils';
+import { lostRide, type Stage } from '../utils/stages';
+import { departurePlatform, describeService, describeWay } from '../utils/words';
+
+function noteOn(ride: Leg, isLost: boolean): string {
+  if (isLost) return ride.cancelled ? 'Cancelled' : 'Leaves before you arrive';
+  if (ride.staySeated) return 'Stay seated';
+  return dotted(departurePlatform(ride), ride.bookingRequired && 'Runs only when booked');
+}
+
+function RideRow({ ride, isLost }: { ride: Leg; isLost: boolean }): ReactElement {
+  const time = { planned: ride.plannedDep, live: ride.liveDep, event: 'departure' } as const;
+  const note = noteOn(ride, isLost);
+
+  return (
+    <ListRow
+      aria-label={spoken(describeService(ride), note, describeTime(time))}
+      leading={<LineBadge ride={ride} />}
+      title={`to ${ride.direction ?? ride.to.name}`}
+      subtitle={note}
+      trailing={<LiveTime {...time} cancelled={isLost} />}
+    />
+  );
+}
+
+/** The turns of the current walk, for a rider with no position or no voice, and the legs after it. */
+export function WhatComesNext({ legs, stage }: { legs: Leg[]; stage: Stage }): ReactElement {
+  const steps = stage.kind === 'street' ? (stage.leg.steps ?? []) : [];
+  const lost = lostRide(legs);
+  const later = legs.slice(stage.leg.index + 1, lost && lost.index + 1);
+
+  return (
+    <>
+      {steps.length > 1 && (
+        <Section title="The way">
+          <List>
+            {steps.map((step, index) => (
+              <ListRow
+                key={index}
+                title={describeStep(step)}
+                trailing={formatDistance(step.distanceMetres)}
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+      {later.length > 0 && (
+        <Section title="Next">
+          <List>
+            {later.map(leg =>
+              isRide(leg) ? (
+                <RideRow key={leg.index} ride={leg} isLost={leg === lost} />
+              ) : (
+                <ListRow
+                  key={leg.index}
+                  icon={modeIcon(leg)}
+                  title={describeWay(legs, leg)}
+                  trailing={formatDuration(legMinutes(leg))}
+                />
+              ),
+            )}
+          </List>
+        </Section>
+      )}
+    </>
+  );
+}

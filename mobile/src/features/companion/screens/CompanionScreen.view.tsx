@@ -1,0 +1,123 @@
+import { isRide, type Journey } from '@halto/contract';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Flag from 'lucide-react-native/icons/flag';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import { Banner, Button, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
+import { colors } from '../../../theme/tokens';
+import { knownSince } from '../../../utils';
+import { ActionPanel } from '../components/ActionPanel';
+import { WhatComesNext } from '../components/WhatComesNext';
+import { nextActionOf } from '../utils/nextAction';
+import type { Situation } from '../utils/stages';
+import { troublesOf } from '../utils/trouble';
+import { styles } from './CompanionScreen.styles';
+
+interface CompanionScreenViewProps {
+  /** Null with no journey under way. */
+  situation: Situation | null;
+  /** How the last attempt to refresh the journey went. */
+  refresh: Pick<Remote<Journey>, 'error' | 'fetching' | 'retry'>;
+  isVoiceOn: boolean;
+  areNotificationsOff: boolean;
+  onToggleVoice: () => void;
+  onOpenSettings: () => void;
+  onFindAnotherWay: () => void;
+  onHide: () => void;
+  onEnd: () => void;
+  onDone: () => void;
+}
+
+function Controls({ isVoiceOn, onToggleVoice, onHide }: CompanionScreenViewProps): ReactElement {
+  return (
+    <Row spread style={styles.controls}>
+      <IconButton icon={ChevronDown} label="Hide companion" color={colors.white} onPress={onHide} />
+      <IconButton
+        icon={isVoiceOn ? Volume2 : VolumeX}
+        label={isVoiceOn ? 'Turn voice off' : 'Turn voice on'}
+        color={colors.white}
+        onPress={onToggleVoice}
+      />
+    </Row>
+  );
+}
+
+function NoJourney({ onHide }: CompanionScreenViewProps): ReactElement {
+  return (
+    <Screen title="Companion" onBack={onHide}>
+      <EmptyState
+        icon={Navigation}
+        title="This journey is over"
+        message="To be guided again, open a journey that is still to come and start the companion."
+      />
+    </Screen>
+  );
+}
+
+function Arrived({
+  place,
+  onHide,
+  onDone,
+}: CompanionScreenViewProps & { place: string }): ReactElement {
+  return (
+    <Screen title="Companion" onBack={onHide} footer={<Button label="Done" onPress={onDone} />}>
+      <EmptyState icon={Flag} tone="good" title="You have arrived" message={place} />
+    </Screen>
+  );
+}
+
+export function CompanionScreenView(props: CompanionScreenViewProps): ReactElement {
+  const { situation, refresh, onEnd } = props;
+  if (!situation) return <NoJourney {...props} />;
+
+  const { journey, now } = situation;
+  const action = nextActionOf(situation);
+  if (action.stage.kind === 'arrived') return <Arrived {...props} place={action.place} />;
+
+  const trouble = troublesOf(situation).at(0);
+  const needsLiveTimes = journey.legs.slice(action.stage.leg.index).some(isRide);
+
+  const hero = (
+    <View style={styles.hero}>
+      <Controls {...props} />
+      <ActionPanel action={action} now={now} />
+    </View>
+  );
+
+  return (
+    <Screen hero={hero} footer={<Button label="End companion" variant="link" onPress={onEnd} />}>
+      {trouble && (
+        <Banner
+          tone={trouble.isLost ? 'danger' : 'warning'}
+          title={trouble.title}
+          message={trouble.fallback}
+        >
+          <Button
+            label="Find another way"
+            variant="secondary"
+            compact
+            onPress={props.onFindAnotherWay}
+          />
+        </Banner>
+      )}
+      {needsLiveTimes && (
+        <QueryState query={{ ...refresh, data: journey, updatedAt: knownSince([journey], null) }} />
+      )}
+      <WhatComesNext legs={journey.legs} stage={action.stage} />
+      {props.areNotificationsOff && (
+        <Banner
+          icon={BellOff}
+          title="Notifications are off"
+          message="Halto needs them to play a sound and to reach a locked phone."
+          action={{ label: 'Settings', onPress: props.onOpenSettings }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { focusManager } from '@tanstack/react-query';
+import type { Device, LocalNotification } from '../../../device';
+import { toServerTime, usePreferences } from '../../../store';
+import { spoken } from '../../../utils';
+import { cuesOf, type Cue } from '../utils/cues';
+import type { Situation } from '../utils/stages';
+import { useConditions, useTrip } from './trip';
+
+const ID_PREFIX = 'companion:';
+/** An app that is awake has this long to give a cue itself and withdraw its notification. */
+const HEAD_START_MS = 5000;
+
+function notificationOf({ id, title, body }: Cue): LocalNotification {
+  const { signalSound: sound, signalVibrate: vibrate } = usePreferences.getState();
+  return { id: ID_PREFIX + id, title, body, sound, vibrate };
+}
+
+/** Gets each cue to the rider once: from the app while it runs, and from the system otherwise. */
+export class Announcer {
+  private readonly device: Device;
+  private lastSchedule = '';
+
+  constructor(device: Device) {
+    this.device = device;
+  }
+
+  update(situation: Situation): void {
+    const trip = useTrip.getState();
+    const notified = trip.scheduled.filter(({ dueAt }) => dueAt <= Date.now()).map(({ id }) => id);
+    const { due, coming } = cuesOf(situation, [...trip.given, ...notified]);
+
+    const news = [...notified, ...due.map(cue => cue.id)];
+    if (news.length > 0) useTrip.setState({ given: [...trip.given, ...news] });
+
+    this.schedule(coming);
+    if (due.length > 0) this.signal(due);
+  }
+
+  silence(): void {
+    this.lastSchedule = '';
+    this.device.speech.stop();
+    void this.device.notifications.cancel(ID_PREFIX);
+  }
+
+  private schedule(cues: Cue[]): void {
+    const { notifications } = this.device;
+    const clockOffset = toServerTime(0).getTime();
+    const entries = (useConditions.getState().mayNotify ? cues : []).map(cue => ({
+      id: cue.id,
+      dueAt: cue.from - clockOffset + HEAD_START_MS,
+      notification: notificationOf(cue),
+    }));
+
+    const schedule = JSON.stringify(entries);
+    if (schedule === this.lastSchedule) return;
+    this.lastSchedule = schedule;
+
+    useTrip.setState({ scheduled: entries.map(({ id, dueAt }) => ({ id, dueAt })) });
+    void notifications.cancel(ID_PREFIX);
+    for (const { notification, dueAt } of entries)
+      void notifications.schedule(notification, dueAt - Date.now());
+  }
+
+  /** Cues that fall due together share one vibration and one sound. */
+  private signal(cues: Cue[]): void {
+    const { device } = this;
+    const { signalVoice, signalVibrate, signalSound } = usePreferences.getState();
+    // A locked phone may keep the voice silent, so there the cue is always shown.
+    const isLocked = useConditions.getState().mayNotify === true && !focusManager.isFocused();
+
+    cues.forEach((cue, index) => {
+      if (signalVoice) void device.speech.speak(spoken(`${cue.title}. ${cue.body}`));
+
+      const sound = signalSound && index === 0;
+      const vibrate = signalVibrate && index === 0;
+      if (vibrate && !isLocked) device.vibrate();
+      if (sound || isLocked)
+        void device.notifications.show({
+          ...notificationOf(cue),
+          sound,
+          vibrate: vibrate && isLocked,
+        });
+    });
+  }
+}

@@ -1,0 +1,75 @@
+import { journeysApi, type Journey, type Point } from '@halto/contract';
+import { create } from 'zustand';
+import { call, toApiError, type ApiError } from '../../../api';
+import type { Position } from '../../../device';
+import { createStoredStore, toServerTime } from '../../../store';
+import { refreshedJourney } from '../utils/refreshed';
+
+interface Trip {
+  /** The companion's own copy, so that it needs no signal. */
+  journey: Journey | null;
+  /** The ids of the cues that the rider has had. */
+  given: string[];
+  /** The cues that the system will show, and when by the phone's clock. */
+  scheduled: { id: string; dueAt: number }[];
+}
+
+/** What the phone can do at the moment. None of it is stored. */
+interface Conditions {
+  /** The last good position, timed by the server's clock. */
+  fix: (Point & { at: number }) | null;
+  /** When the server was last asked, by the phone's clock. */
+  askedAt: number;
+  fetching: boolean;
+  error: ApiError | null;
+  /** Null until the system has said. */
+  mayNotify: boolean | null;
+}
+
+const NO_TRIP: Trip = { journey: null, given: [], scheduled: [] };
+const WORST_ACCURACY_METRES = 50;
+const FIX_LASTS_MS = 30_000;
+
+export const useTrip = createStoredStore<Trip>({
+  name: 'companion',
+  version: 1,
+  initial: NO_TRIP,
+  owner: 'phone',
+});
+
+export const useConditions = create<Conditions>(() => ({
+  fix: null,
+  askedAt: 0,
+  fetching: false,
+  error: null,
+  mayNotify: null,
+}));
+
+export function setTrip(journey: Journey | null): void {
+  useConditions.setState({ askedAt: 0, error: null });
+  useTrip.setState({ ...NO_TRIP, journey });
+}
+
+export async function refreshTrip(): Promise<void> {
+  const id = useTrip.getState().journey?.id;
+  if (!id) return;
+
+  useConditions.setState({ askedAt: Date.now(), fetching: true });
+  try {
+    const fresh = await call(journeysApi.read, { params: { id } });
+    const known = useTrip.getState().journey;
+    if (known?.id === id) useTrip.setState({ journey: refreshedJourney(known, fresh) });
+    useConditions.setState({ fetching: false, error: null });
+  } catch (error) {
+    useConditions.setState({ fetching: false, error: toApiError(error) });
+  }
+}
+
+export function noteFix({ lat, lon, accuracyMetres, timestamp }: Position): void {
+  if (accuracyMetres > WORST_ACCURACY_METRES) return;
+  useConditions.setState({ fix: { lat, lon, at: toServerTime(timestamp).getTime() } });
+}
+
+export function positionAt(now: number, fix: Conditions['fix']): Point | null {
+  return fix && Math.abs(now - fix.at) <= FIX_LASTS_MS ? fix : null;
+}

@@ -1,0 +1,114 @@
+import { delayMinutes, expectedDeparture, isRide, shownTime, type Leg } from '@halto/contract';
+import type { Tone } from '../../../theme/tokens';
+import {
+  dotted,
+  formatDayTime,
+  formatDelay,
+  formatLine,
+  formatPlatform,
+  toneOfDelay,
+} from '../../../utils';
+import { alightingTime } from './cues';
+import { continuationOf, currentStage, rideAfter, type Situation, type Stage } from './stages';
+import { strandedAt } from './trouble';
+import { arrivalTime, departurePlatform, departureTime, formatWait } from './words';
+
+interface Action {
+  /** "Get off". */
+  label: string;
+  /** Null when there is nothing to wait for. */
+  at: number | null;
+  place: string;
+  /** "Platform D · 08:15". */
+  detail: string;
+}
+
+export interface NextAction extends Omit<Action, 'at'> {
+  stage: Stage;
+  /** "2 min" or "now". It finishes the label. */
+  countdown: string | null;
+  /** Of the ride that the rider is on or heading for. Null without live data. */
+  delay: { label: string; tone: Tone } | null;
+}
+
+function departing(label: string, leg: Leg): Action {
+  return {
+    label,
+    at: shownTime(expectedDeparture(leg), 'departure').getTime(),
+    place: leg.from.name,
+    detail: dotted(departurePlatform(leg), departureTime(leg)),
+  };
+}
+
+function arriving(label: string, leg: Leg, at: number): Action {
+  const { arrivalPlatform: platform, formerArrivalPlatform: former } = leg;
+
+  return {
+    label,
+    at,
+    place: leg.to.name,
+    detail: dotted(
+      platform && formatPlatform(platform, former),
+      arrivalTime({ ...leg, liveArr: new Date(at).toISOString() }),
+    ),
+  };
+}
+
+function resting(label: string, place: string): Action {
+  return { label, place, at: null, detail: '' };
+}
+
+function actionOf(situation: Situation, stage: Stage): Action {
+  const { legs } = situation.journey;
+  const { kind, leg, until } = stage;
+  const next = legs.at(leg.index + 1);
+
+  switch (kind) {
+    case 'leave':
+      return {
+        ...departing('Leave', leg),
+        place: `for ${leg.to.name}`,
+        detail: formatDayTime(expectedDeparture(leg)),
+      };
+    case 'street':
+      return next && isRide(next)
+        ? departing(`${formatLine(next)} leaves`, next)
+        : arriving('Arrive', leg, until);
+    case 'board':
+      return departing('Board', leg);
+    case 'ride':
+      return arriving(
+        continuationOf(legs, leg) ? 'Stay seated: the line changes' : 'Get off',
+        leg,
+        alightingTime(situation, stage),
+      );
+    case 'stranded':
+      return resting('This journey cannot go on from', strandedAt(legs, leg).name);
+    case 'arrived':
+      return resting('You have arrived', leg.to.name);
+  }
+}
+
+function delayOf(legs: readonly Leg[], { kind, leg }: Stage): NextAction['delay'] {
+  const ride = isRide(leg) ? leg : rideAfter(legs, leg);
+  if (!ride) return null;
+
+  const minutes =
+    kind === 'ride'
+      ? delayMinutes(ride.plannedArr, ride.liveArr, 'arrival')
+      : delayMinutes(ride.plannedDep, ride.liveDep, 'departure');
+  if (minutes === null) return null;
+
+  const subject = ride === leg ? '' : `${formatLine(ride)} is `;
+  return { label: subject + formatDelay(minutes), tone: toneOfDelay(minutes) };
+}
+
+export function nextActionOf(situation: Situation): NextAction {
+  const stage = currentStage(situation);
+  const { at, label, place, detail } = actionOf(situation, stage);
+  const action = { stage, place, detail, delay: delayOf(situation.journey.legs, stage) };
+  if (at === null) return { ...action, label, countdown: null };
+
+  const wait = formatWait(at - situation.now);
+  return { ...action, label: wait ? `${label} in` : label, countdown: wait ?? 'now' };
+}

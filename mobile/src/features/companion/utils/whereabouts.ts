@@ -1,0 +1,84 @@
+import {
+  expectedArrival,
+  metresBetween,
+  type Leg,
+  type Point,
+  type StreetStep,
+} from '@halto/contract';
+
+/** Nearer than this, a phone cannot tell two places apart. */
+const NEAR_METRES = 25;
+const TURN_NOTICE_SECONDS = 10;
+/** How much longer than the straight line the way between two stops may be. */
+const WINDING = 1.5;
+
+function metresPerSecond({ distanceMetres, durationSeconds }: Leg): number {
+  return distanceMetres && durationSeconds ? distanceMetres / durationSeconds : 1;
+}
+
+function metresVia(position: Point, from: Point, to: Point): number {
+  return metresBetween(from, position) + metresBetween(position, to);
+}
+
+/** The first step, from `first` on, whose way can lead through the position. -1 if none can. */
+function stepAt({ steps = [], to }: Leg, position: Point, first = 0): number {
+  return steps.findIndex(
+    (step, index) =>
+      index >= first &&
+      metresVia(position, step, steps.at(index + 1) ?? to) <= step.distanceMetres + 2 * NEAR_METRES,
+  );
+}
+
+export function hasSetOff(leg: Leg, position: Point): boolean {
+  return stepAt(leg, position) >= 0 && metresBetween(leg.from, position) > 2 * NEAR_METRES;
+}
+
+/** How long the rest of a street leg takes. Null at its end, and away from its way. */
+export function streetMsLeft(leg: Leg, position: Point): number | null {
+  const metres = metresBetween(position, leg.to);
+  if (metres <= NEAR_METRES || stepAt(leg, position) < 0) return null;
+
+  return (metres / metresPerSecond(leg)) * 1000;
+}
+
+/** The turn that the rider is about to reach, among the steps after `lastTaken`. */
+export function turnAhead(
+  leg: Leg,
+  position: Point,
+  lastTaken: number,
+): { index: number; step: StreetStep } | null {
+  const index = stepAt(leg, position, lastTaken) + 1;
+  const step = leg.steps?.at(index);
+  const noticeMetres = Math.max(NEAR_METRES, metresPerSecond(leg) * TURN_NOTICE_SECONDS);
+
+  return index > 0 && step && metresBetween(position, step) <= noticeMetres
+    ? { index, step }
+    : null;
+}
+
+/** How long a ride takes from the position to its end, by the timetable. Null away from its line. */
+export function rideMsLeft(ride: Leg, position: Point, now: number): number | null {
+  const { plannedDep, plannedArr, intermediateStops = [] } = ride;
+  const starts = [{ ...ride.from, plannedDep }, ...intermediateStops];
+  const ends = [...intermediateStops, { ...ride.to, plannedArr }];
+
+  const hops = starts.flatMap((start, index) => {
+    const straight = metresBetween(start, ends[index]);
+    const via = metresVia(position, start, ends[index]);
+    if (via > straight * WINDING + 2 * NEAR_METRES) return [];
+
+    const leaves = Date.parse(start.plannedDep);
+    const share = metresBetween(start, position) / Math.max(1, via);
+    const passes = leaves + share * (Date.parse(ends[index].plannedArr) - leaves);
+    return [{ detour: via - straight, msLeft: Date.parse(plannedArr) - passes }];
+  });
+
+  // Where a line passes one spot twice, the clock tells which time this is.
+  const leastDetour = Math.min(...hops.map(hop => hop.detour));
+  const byClock = Date.parse(expectedArrival(ride)) - now;
+  const candidates = hops
+    .filter(hop => hop.detour <= leastDetour + 2 * NEAR_METRES)
+    .map(hop => hop.msLeft)
+    .sort((one, other) => Math.abs(one - byClock) - Math.abs(other - byClock));
+  return candidates.at(0) ?? null;
+}
