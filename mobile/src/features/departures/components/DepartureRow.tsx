@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineBadge, LiveTime, Notices } from '../../../components/common';
 import { Badge, Row, Summary, Text } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
-import { dotted, formatDelay, formatPlatform } from '../../../utils';
+import { dotted, formatDelay, formatLine, formatPlatform } from '../../../utils';
 import { BOOKING_REQUIRED, countdown, describeDeparture } from '../utils/departureWords';
 
 interface StatusProps {
@@ -30,16 +30,20 @@ function Status({ departure, now }: StatusProps): ReactElement {
   );
 }
 
-function Boarding({ platform, formerPlatform, mode }: Departure): ReactElement {
+function Boarding({ platform, formerPlatform, mode, vehicle }: Departure): ReactElement {
   const mustBook = mode === 'taxibus';
   const standsOut = mustBook || formerPlatform !== undefined;
+  const words = dotted(
+    platform && formatPlatform(platform, formerPlatform),
+    mustBook && BOOKING_REQUIRED,
+  );
 
   return (
     <Text
       variant={standsOut ? 'captionStrong' : 'caption'}
       color={standsOut ? 'warning' : undefined}
     >
-      {dotted(platform && formatPlatform(platform, formerPlatform), mustBook && BOOKING_REQUIRED)}
+      {words || formatLine({ line: null, vehicle })}
     </Text>
   );
 }

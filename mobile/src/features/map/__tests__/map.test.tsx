@@ -97,7 +97,7 @@ test('with no maps key, the list opens stations, moves to any place and plans wi
 
   await tap(/^Theaterplatz/);
   await tap('Details and booking');
-  await screen.findByText('Renault Zoe');
+  await screen.findByText('Book vehicle');
   await tap('Back');
 
   await tap('Find a place');
@@ -107,6 +107,22 @@ test('with no maps key, the list opens stations, moves to any place and plans wi
   await tap('Via');
 
   expect(await screen.findByLabelText(/^Via.*: Universität Nord/)).toBeOnTheScreen();
+});
+
+test('the list follows the rider, and offline never shows one place under the name of another', async () => {
+  const { phone, api } = await openMap();
+  await tap('Show as a list');
+  await phone.moveTo(stops.campus);
+  await screen.findByLabelText(/^Campus, 0 metres/);
+
+  await tap('Find a place');
+  fireEvent.changeText(screen.getByLabelText('Place'), 'linden');
+  await screen.findByText('Lindenstraße 14');
+  api.reachable = false;
+  await tap(/^Lindenstraße 14/);
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(screen.queryByText('Campus')).toBeNull();
 });
 
 describe('a crowd of pins', () => {

@@ -29,6 +29,15 @@ export interface SpotMapProps {
 /** From this far out, a rider is told that pins are left out. */
 const OVERVIEW_METRES = 2500;
 
+function hintFor(foundCount: number | undefined, shownCount: number, spanMetres: number): string {
+  if (foundCount === 0) return 'Nothing here. Zoom out or find a place';
+
+  const hidesSome = foundCount !== undefined && shownCount < foundCount;
+  return hidesSome && spanMetres > OVERVIEW_METRES
+    ? 'Zoom in to see more'
+    : 'Press and hold a point to plan with it';
+}
+
 function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): ReactElement {
   const error = useIsOnline() ? spots.error : new ApiError('unreachable');
   const isSlow = useIsSlow(spots.fetching);
@@ -55,7 +64,7 @@ export function SpotMap(
     () => found.flatMap(layer => thinOut(layer, spanMetres)),
     [found, spanMetres],
   );
-  const hidesMany = spanMetres > OVERVIEW_METRES && shown.length < found.flat().length;
+  const hint = hintFor(spots.data && found.flat().length, shown.length, spanMetres);
 
   const pins = useMemo(() => {
     const chosen = selected && { ...pinOf(selected), selected: true };
@@ -77,10 +86,7 @@ export function SpotMap(
       />
       {!selected && (
         <View style={styles.status}>
-          <Status
-            spots={spots}
-            hint={hidesMany ? 'Zoom in to see more' : 'Press and hold a point to plan with it'}
-          />
+          <Status spots={spots} hint={hint} />
         </View>
       )}
       {onLocate && (

@@ -1,6 +1,7 @@
 import { metresBetween, type BoundingBox, type Place, type Point } from '@halto/contract';
 import { useMemo, useState } from 'react';
 import { cameraBox } from '../../../device/cameraBox';
+import { useSentPosition } from '../../../hooks';
 import { useRegion } from '../../../store';
 import { viewAboveSheet, viewOf, withinWorld, type View } from '../utils/viewport';
 
@@ -24,6 +25,7 @@ interface FocusControls {
   holdViewport: () => void;
 }
 
+const RIDER = 'you';
 const NEIGHBOURHOOD_METRES = 1100;
 const UNMOVED_METRES = 30;
 /** How much of the map, from its top, stays in sight above each kind of sheet. */
@@ -56,7 +58,7 @@ function useFirstFocus(position: Point | null, follows: boolean): Focus | null {
   if (latestRegion && !region) setRegion(latestRegion);
 
   return useMemo(
-    () => (rider ? around(rider, 'you') : region && around(region.centre, region.name)),
+    () => (rider ? around(rider, RIDER) : region && around(region.centre, region.name)),
     [rider, region],
   );
 }
@@ -64,9 +66,10 @@ function useFirstFocus(position: Point | null, follows: boolean): Focus | null {
 export function useFocus(position: Point | null, showsMap: boolean): FocusControls {
   const [chosen, setChosen] = useState<Focus | null>(null);
   const [reported, setReported] = useState<BoundingBox | null>(null);
-  const first = useFirstFocus(position, !showsMap);
+  const first = useFirstFocus(useSentPosition(position), !showsMap);
 
-  const focus = chosen ?? first;
+  const followsRider = !showsMap && chosen?.name === RIDER;
+  const focus = chosen && !followsRider ? chosen : first;
   // Pins load even if a map that cannot reach its tiles never says what it shows.
   const viewport = useMemo(() => reported ?? (focus && cameraBox(focus.camera)), [reported, focus]);
 
@@ -74,7 +77,7 @@ export function useFocus(position: Point | null, showsMap: boolean): FocusContro
     focus,
     viewport,
     setViewport: box => setReported(withinWorld(box)),
-    showRider: point => setChosen(around(point, 'you')),
+    showRider: point => setChosen(around(point, RIDER)),
     showPlace: place => setChosen(aboveItsSheet(place)),
 
     liftAboveSheet(point, sheet) {

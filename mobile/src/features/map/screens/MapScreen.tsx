@@ -37,7 +37,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const { focus, viewport, ...camera } = useFocus(position, showsMap);
   const { selected, board, select, selectPoint } = useSelection();
   const onMap = useLayersInBox(showsMap ? viewport : null, layers);
-  const inList = useLayersAround(focus && !showsMap ? focus.point : null, layers);
+  const inList = useLayersAround(showsMap ? null : focus, layers);
   const spots = showsMap ? onMap : inList;
 
   function choose(spot: Spot | null): void {
