@@ -9,9 +9,15 @@ import { rider } from '../../fixtures';
 import { Refusal, type StandIn } from '../standIn';
 
 /** A test reads and writes an account's list as the rider's other phone would. */
-export function install({ on }: StandIn) {
+interface OtherPhone {
+  read(): FavouriteList;
+  write(favourites: Favourite[]): void;
+}
+
+export function install({ on }: StandIn): OtherPhone {
   const lists = new Map<string, FavouriteList>();
-  const read = (userId = rider.id) => lists.get(userId) ?? { favourites: [], revision: 0 };
+  const read = (userId = rider.id): FavouriteList =>
+    lists.get(userId) ?? { favourites: [], revision: 0 };
 
   function write(favourites: Favourite[], userId = rider.id): FavouriteList {
     lists.set(userId, {
