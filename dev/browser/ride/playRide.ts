@@ -23,6 +23,7 @@ export interface RideWish {
 /** Metres a second. */
 const PACE = { walk: 1.4, slowestRide: 8, fastestRide: 45 };
 const DWELL_SECONDS = 25;
+const DWELL_FIXES = 6;
 const WALK_AWAY_DEGREES = 0.013;
 const MS_PER_FIX = 20;
 
@@ -54,7 +55,9 @@ function ride(trace: Trace, leg: Leg, start: Date): void {
     const pace = lengthOf([trace.last, ...path]) / seconds;
 
     trace.follow(path, Math.min(PACE.fastestRide, Math.max(PACE.slowestRide, pace)));
-    trace.wait(Math.max(DWELL_SECONDS, secondsUntil(expectedArrival(call))));
+    // The app needs several fixes to believe in a halt.
+    for (let fix = 0; fix < DWELL_FIXES; fix++) trace.wait(DWELL_SECONDS / DWELL_FIXES);
+    trace.wait(secondsUntil(expectedArrival(call)));
   }
 }
 

@@ -18,16 +18,7 @@ interface ActiveTripProps {
   onAllowAlways: () => void;
 }
 
-function Advice({ isFollowed, hasAlways, onAllowAlways }: ActiveTripProps): ReactElement {
-  if (isFollowed && hasAlways) {
-    return (
-      <Text variant="caption" centred>
-        Stay checked in when you change. Halto checks you out once you walk away. If you go on by
-        car or bike, check out first.
-      </Text>
-    );
-  }
-
+function Unwatched({ isFollowed, onAllowAlways }: ActiveTripProps): ReactElement {
   return (
     <Banner
       tone="warning"
@@ -46,9 +37,11 @@ function Advice({ isFollowed, hasAlways, onAllowAlways }: ActiveTripProps): Reac
 export function ActiveTrip(props: ActiveTripProps): ReactElement {
   const { trip, checkOut } = props;
   const now = useNow(1000);
+  const isWatched = props.isFollowed && props.hasAlways;
 
   return (
     <>
+      {!isWatched && <Unwatched {...props} />}
       <PassCard
         title={`From ${trip.startPlace.name}`}
         subtitle={dotted('Check-in trip', '1 passenger')}
@@ -62,7 +55,12 @@ export function ActiveTrip(props: ActiveTripProps): ReactElement {
       />
       <ErrorBanner error={checkOut.error} />
       <Button label="Check out" busy={checkOut.pending} onPress={() => checkOut.run(trip)} />
-      <Advice {...props} />
+      {isWatched && (
+        <Text variant="caption" centred>
+          Stay checked in when you change. Halto checks you out once you walk away. If you go on by
+          car or bike, check out first.
+        </Text>
+      )}
     </>
   );
 }

@@ -47,7 +47,7 @@ function Day({ tariffDay, trips }: TripDay): ReactElement {
           <KeyValueRow label="The day’s fare" value={formatMoney(total, trips[0].currency)} />
         )}
       </List>
-      {trips.some(trip => trip.status === 'ended') && (
+      {trips.some(trip => trip.status === 'ended' && trip.fareCents) && (
         <Text variant="caption">
           Charged in one payment after the day ends at {TARIFF_DAY_END}.
         </Text>

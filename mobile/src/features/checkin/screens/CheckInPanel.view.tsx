@@ -60,6 +60,7 @@ function Debt({ trips, owedCents }: History): ReactElement | null {
 
 export function CheckInPanelView(props: CheckInPanelViewProps): ReactElement {
   const { history, active, start, location, onSignIn } = props;
+  const trips = history.data?.trips;
   const offer = start ? <StartTrip {...start} {...location} /> : <SalesUnavailable />;
 
   return (
@@ -78,8 +79,8 @@ export function CheckInPanelView(props: CheckInPanelViewProps): ReactElement {
 
       {active ? <ActiveTrip {...active} {...location} /> : offer}
 
-      {history.data && <TripHistory trips={history.data.trips} />}
-      {!history.data && !onSignIn && <QueryState query={history} compact />}
+      {trips && (start || trips.length > 0) && <TripHistory trips={trips} />}
+      {!trips && !onSignIn && <QueryState query={history} compact />}
     </>
   );
 }

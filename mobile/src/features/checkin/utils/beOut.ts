@@ -1,7 +1,7 @@
 import type { CheckInStop } from '@halto/contract';
 import { secondsBetween, sureMetres, type Fix } from './fixes';
 import { nearestStop } from './nearestStop';
-import { advance, land, lastFix, type NamedStop, type Track } from './track';
+import { advanceAtOnce, lastFix, type NamedStop, type Track } from './track';
 
 // A trip ends at the time of getting off, so taking long to be sure costs the rider nothing.
 const LONGEST_WAIT_MINUTES = 65;
@@ -30,12 +30,7 @@ export function stopOfCheckOut(
   { fix, now }: { fix: Fix | null; now: Date },
   stops: readonly CheckInStop[],
 ): NamedStop | null {
-  let track = before;
-  if (fix) {
-    const seen = advance(before, fix, stops);
-    track = seen.leap ? land(seen, fix, stops) : seen;
-  }
-
+  const track = fix ? advanceAtOnce(before, fix, stops) : before;
   const isFresh = now.getTime() - lastFix(track).timestamp <= FRESH_FIX_MS;
   const isSure = track.phase === 'walking' || (track.phase !== 'riding' && isFresh);
   return isSure ? track.halt.stop : null;

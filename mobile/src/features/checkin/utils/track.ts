@@ -1,5 +1,14 @@
 import type { CheckInStop, CheckInTrip, Place, Sighting } from '@halto/contract';
-import { paceBetween, secondsBetween, speedOf, sureMetres, withLatest, type Fix } from './fixes';
+import {
+  paceBetween,
+  secondsBetween,
+  smoothed,
+  SMOOTHING_FIXES,
+  speedOf,
+  sureMetres,
+  withLatest,
+  type Fix,
+} from './fixes';
 import { nearestStop } from './nearestStop';
 
 /** Metres a second. */
@@ -8,6 +17,9 @@ const PACE = { standing: 0.4, walking: 2.5, running: 5, fastestTrain: 70 };
 const METRES = {
   /** A fix that is vaguer than this says nothing. */
   worstAccuracy: 150,
+  /** Any less, and a reading of speed was noise. */
+  spurt: 20,
+  drivingOn: 40,
   /** Longer than a dash for the bus. */
   ride: 200,
   /** Longer than positions wander indoors, where a phone gives no speed. */
@@ -18,8 +30,8 @@ const METRES = {
   leap: 300,
 };
 
-const LEAP_PROOF_SECONDS = 30;
-const LONGEST_TUNNEL_SECONDS = 45 * 60;
+const LEAP_PROOF_MS = 30_000;
+const TUNNEL_SECONDS = { shortest: 30, longest: 45 * 60 };
 
 export type NamedStop = Pick<Place, 'id' | 'name'>;
 
@@ -30,13 +42,15 @@ export interface Track {
   /** Where the rider got off, if they did. The stop is null between stops, and when unknown. */
   halt: { stop: NamedStop | null; timestamp: number };
   sightings: Sighting[];
-  /** Oldest first, and never empty. */
+  /** The latest fixes as they came, and smoothed. Both are oldest first, and never empty. */
+  received: Fix[];
   recent: Fix[];
-  lastSpeed: number;
-  /** A fix far from the one before: the end of a tunnel if later ones bear it out, else noise. */
-  leap: Fix | null;
-  /** Since when the phone has been faster than a walker, no faster, and no faster nor standing. */
+  /** When fixes began to lie far from the last one: a tunnel's end if they stay so, else noise. */
+  leapAt: number | null;
+  /** Since when the phone has been faster than a walker, and than a runner. */
   fastSince: Fix;
+  drivingSince: Fix;
+  /** Since when it has been no faster than a walker, and has not stood still either. */
   slowSince: Fix;
   strollingSince: Fix;
 }
@@ -44,21 +58,23 @@ export interface Track {
 export function startTrack(trip: Pick<CheckInTrip, 'lastPlace' | 'lastSeenAt'>): Track {
   const { id, name, lat, lon } = trip.lastPlace;
   const timestamp = Date.parse(trip.lastSeenAt);
+  const fix = { lat, lon, timestamp, accuracyMetres: 0, metresPerSecond: 0 };
 
   return {
-    ...restingAt({ lat, lon, timestamp, accuracyMetres: 0, metresPerSecond: 0 }),
+    ...restingAt(fix),
+    received: Array.from({ length: SMOOTHING_FIXES }, () => fix),
     phase: 'waiting',
     halt: { stop: { id, name }, timestamp },
     sightings: [],
   };
 }
 
-function restingAt(fix: Fix): Omit<Track, 'phase' | 'halt' | 'sightings'> {
+function restingAt(fix: Fix): Omit<Track, 'phase' | 'halt' | 'sightings' | 'received'> {
   return {
     recent: [fix],
-    lastSpeed: 0,
-    leap: null,
+    leapAt: null,
     fastSince: fix,
+    drivingSince: fix,
     slowSince: fix,
     strollingSince: fix,
   };
@@ -72,19 +88,30 @@ export function isUsable(fix: Fix): boolean {
   return fix.accuracyMetres <= METRES.worstAccuracy;
 }
 
-export function advance(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
-  const { leap } = track;
-  if (!isUsable(fix) || fix.timestamp <= lastFix(track).timestamp) return track;
+export function advance(before: Track, latest: Fix, stops: readonly CheckInStop[]): Track {
+  if (!isUsable(latest) || latest.timestamp < lastFix(before).timestamp) return before;
 
-  if (sureMetres(lastFix(track), fix) <= METRES.leap) return step(track, fix, stops);
-  if (!leap) return { ...track, leap: fix };
+  const track = { ...before, received: [...before.received.slice(1), latest] };
+  const fix = smoothed(track.received);
+  if (!isLeap(track, fix)) return step(track, fix, stops);
 
-  const isProven = secondsBetween(leap, fix) >= LEAP_PROOF_SECONDS;
-  return isProven ? advance(land(track, leap, stops), fix, stops) : track;
+  // A wild fix just before a tunnel must not date its far end.
+  const leapAt = Math.max(track.leapAt ?? fix.timestamp, fix.timestamp - 2 * LEAP_PROOF_MS);
+  const isProven = fix.timestamp - leapAt >= LEAP_PROOF_MS;
+  return isProven ? land(track, { ...fix, timestamp: leapAt }, stops) : { ...track, leapAt };
+}
+
+/** Takes a single fix at its word, for a rider who will be asked if the result is right. */
+export function advanceAtOnce(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
+  return isLeap(track, fix) ? land(track, fix, stops) : step(track, fix, stops);
+}
+
+function isLeap(track: Track, fix: Fix): boolean {
+  return sureMetres(lastFix(track), fix) > METRES.leap;
 }
 
 /** Takes the trip up again at the far end of a stretch without positions. */
-export function land(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
+function land(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
   const landed = { ...track, ...restingAt(fix) };
   if (wasCarried(track, fix)) return step({ ...landed, phase: 'riding' }, fix, stops);
 
@@ -95,46 +122,40 @@ export function land(track: Track, fix: Fix, stops: readonly CheckInStop[]): Tra
 
 function wasCarried(track: Track, fix: Fix): boolean {
   const pace = paceBetween(lastFix(track), fix);
-  const wasInVehicle = track.phase === 'riding' || (fix.metresPerSecond ?? 0) >= PACE.running;
+  const seconds = secondsBetween(lastFix(track), fix);
+  if (pace < PACE.walking || seconds > TUNNEL_SECONDS.longest) return false;
 
-  return (
-    pace >= PACE.walking &&
-    (pace <= PACE.fastestTrain || wasInVehicle) &&
-    secondsBetween(lastFix(track), fix) <= LONGEST_TUNNEL_SECONDS
-  );
+  const wasInVehicle = track.phase === 'riding' || (fix.metresPerSecond ?? 0) >= PACE.running;
+  return wasInVehicle || (seconds >= TUNNEL_SECONDS.shortest && pace <= PACE.fastestTrain);
 }
 
-/** A pace counts once two fixes in a row show it. */
 function step(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
   const speed = speedOf(fix, before.recent);
-  const [least, most] = [Math.min(speed, before.lastSpeed), Math.max(speed, before.lastSpeed)];
-  const isFast = least >= PACE.walking;
+  const isFast = speed >= PACE.walking;
+  const isSpurt = isFast && sureMetres(before.fastSince, fix) >= METRES.spurt;
 
   const track: Track = {
     ...before,
     recent: withLatest(before.recent, fix),
-    lastSpeed: speed,
-    leap: null,
-    fastSince: speed < PACE.walking ? fix : before.fastSince,
-    slowSince: isFast ? fix : before.slowSince,
-    strollingSince: isFast || most < PACE.standing ? fix : before.strollingSince,
+    leapAt: null,
+    fastSince: isFast ? before.fastSince : fix,
+    drivingSince: speed >= PACE.running ? before.drivingSince : fix,
+    slowSince: isSpurt ? fix : before.slowSince,
+    strollingSince: isFast || speed < PACE.standing ? fix : before.strollingSince,
   };
 
-  if (track.phase === 'riding') return most < PACE.walking ? haltAt(track, fix, stops) : track;
-  if (least >= PACE.running && hasSetOff(track, fix)) return { ...track, phase: 'riding' };
-  return hasCovered(track, track.strollingSince, METRES.walk)
+  if (track.phase === 'riding') return isFast ? track : haltAt(track, fix, stops);
+  if (hasSetOff(track, fix)) return { ...track, phase: 'riding' };
+  return sureMetres(track.strollingSince, fix) >= METRES.walk
     ? { ...track, phase: 'walking' }
     : track;
 }
 
-function hasSetOff(track: Track, fix: Fix): boolean {
-  if (fix.metresPerSecond === null)
-    return hasCovered(track, track.fastSince, METRES.rideWithoutSpeed);
-  return track.phase === 'halted' || hasCovered(track, track.fastSince, METRES.ride);
-}
+function hasSetOff({ phase, drivingSince }: Track, fix: Fix): boolean {
+  const metres = sureMetres(drivingSince, fix);
+  if (fix.metresPerSecond === null) return metres >= METRES.rideWithoutSpeed;
 
-function hasCovered({ recent }: Track, since: Fix, metres: number): boolean {
-  return recent.slice(-2).every(fix => sureMetres(since, fix) >= metres);
+  return metres >= (phase === 'halted' ? METRES.drivingOn : METRES.ride);
 }
 
 function haltAt(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {

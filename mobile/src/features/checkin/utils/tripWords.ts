@@ -11,15 +11,15 @@ const DISPUTES: Record<DisputeReason, string> = {
 };
 
 const EXEMPTIONS: Record<NonNullable<CheckInTrip['exemption']>, string> = {
-  no_ride: 'No ride, no charge.',
+  no_ride: 'You did not ride.',
   monthly_ticket: 'Covered by your monthly ticket.',
   waived: 'Customer service waived the fare.',
 };
 
-/** "04:07" or "1:04:07". */
+/** "0:04:07". Without the hour it would read as a time of day. */
 export function formatElapsed(startAt: string, now: Date): string {
   const seconds = Math.max(0, differenceInSeconds(now, startAt));
-  return new Date(seconds * 1000).toISOString().slice(seconds < 3600 ? 14 : 12, 19);
+  return new Date(seconds * 1000).toISOString().slice(12, 19);
 }
 
 export function describeEnding({ stop, at }: Ending): string {
@@ -35,8 +35,12 @@ export function routeOf({ startPlace, lastPlace, exemption }: CheckInTrip): stri
   return `${startPlace.name} to ${lastPlace.name}`;
 }
 
-export function standingOf({ status, owed }: CheckInTrip): { label: string; tone: Tone } {
+export function standingOf({ status, owed, exemption }: CheckInTrip): {
+  label: string;
+  tone: Tone;
+} {
   if (status === 'disputed') return { label: 'Disputed', tone: 'warning' };
+  if (exemption) return { label: 'No charge', tone: 'good' };
   if (status !== 'billed') return { label: 'Provisional', tone: 'neutral' };
 
   return owed ? { label: 'Unpaid', tone: 'danger' } : { label: 'Billed', tone: 'good' };

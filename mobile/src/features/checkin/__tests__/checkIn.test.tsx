@@ -1,0 +1,128 @@
+import { checkInApi, type Point } from '@halto/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Trace } from '../../../../../dev/browser/ride/Trace';
+import { Refusal } from '../../../../../test/api/standIn';
+import { tap } from '../../../../../test/app';
+import { renderShop } from '../../../../../test/app/renderShop';
+import { stops } from '../../../../../test/fixtures';
+import { activeTripOf } from '../../../../../test/fixtures/checkIns';
+import { now, signOutWarnings } from '../../../store';
+
+const BARCODE = 'Barcode: From Marktplatz';
+
+async function openCheckIn(options: Parameters<typeof renderShop>[0] = {}) {
+  const app = await renderShop({ phone: { permission: 'always' }, ...options });
+  await app.open('Tickets', { tab: 'checkIn' });
+
+  const trace = new Trace(stops.marktplatz, () => 15);
+  async function move(to: Point, metresPerSecond: number) {
+    const first = trace.waypoints.length;
+    trace.follow([to], metresPerSecond);
+    trace.wait(60);
+
+    for (const waypoint of trace.waypoints.slice(first))
+      await app.phone.moveTo({ ...waypoint, timestamp: Date.now() + waypoint.second * 1000 });
+  }
+  return { ...app, move };
+}
+
+async function checkedIn() {
+  const app = await openCheckIn();
+  await tap('Check in');
+  await screen.findByLabelText(BARCODE);
+  return app;
+}
+
+test('leads to Settings when "always" is declined, and does not check in', async () => {
+  const { api, device } = await openCheckIn({ phone: { allowsWhenAsked: false } });
+
+  await tap('Check in');
+  await tap('Continue');
+  await tap('Open Settings');
+
+  expect(device.openSettings).toHaveBeenCalled();
+  expect(api.requests(checkInApi.start)).toEqual([]);
+});
+
+test('does not check in far from any stop', async () => {
+  await openCheckIn({ phone: { permission: 'always', position: { lat: 49.5, lon: 10.1 } } });
+
+  await tap('Check in');
+
+  expect(await screen.findByText(/There is no stop within 300 m/)).toBeOnTheScreen();
+});
+
+test('watches on after a restart, and checks out a rider who walks away', async () => {
+  const { api, device, move, restart } = await checkedIn();
+  await move(stops.stadtpark, 10);
+  await waitFor(() => expect(api.requests(checkInApi.report)).toHaveLength(1));
+
+  await restart();
+  expect(signOutWarnings().join()).toContain('check-in trip');
+  await move(stops.hauptbahnhof, 10);
+  await move({ lat: 49.561, lon: 10.188 }, 1.4);
+
+  await waitFor(() =>
+    expect(api.requests(checkInApi.end)).toMatchObject([
+      { body: { stopId: stops.hauptbahnhof.id } },
+    ]),
+  );
+  expect(device.notifications.show).toHaveBeenCalledWith(
+    expect.objectContaining({ body: expect.stringContaining('ended at Hauptbahnhof') }),
+  );
+});
+
+test('keeps the barcode and a check-out with no signal, and sends its true time later', async () => {
+  const { api, phone, move, open, restart } = await checkedIn();
+  await phone.setOnline(false);
+  await move(stops.stadtpark, 10);
+  await restart();
+  await open('Tickets');
+  await screen.findByLabelText(BARCODE);
+
+  await tap('Check out');
+  await tap('Yes, check out');
+  await screen.findByText(/Your trip ended at Stadtpark/);
+  const checkedOutBy = now().getTime();
+  expect(screen.queryByLabelText(BARCODE)).toBeNull();
+
+  api.setNow('2027-01-07T11:00:00+01:00');
+  await restart();
+  await phone.setOnline(true);
+  await open('Tickets');
+  await tap('Check in', 'tab');
+
+  expect(await screen.findByLabelText(/Marktplatz to Stadtpark.*Provisional/)).toBeOnTheScreen();
+  const [{ body }] = api.requests(checkInApi.end);
+  expect(Date.parse(body.at)).toBeLessThanOrEqual(checkedOutBy);
+  expect(body.sightings).toMatchObject([{ stopId: stops.stadtpark.id }]);
+});
+
+test('follows a trip whose check-in was never answered', async () => {
+  const { api } = await openCheckIn();
+  api.on(checkInApi.start, ({ body }) => {
+    api.controls.checkIn.trips = [activeTripOf({ id: body.id })];
+    throw new Refusal(503, 'lost', 'The answer was lost.');
+  });
+
+  await tap('Check in');
+
+  expect(await screen.findByText(/Halto checks you out once you walk away/)).toBeOnTheScreen();
+});
+
+test("does not follow another phone's trip, and asks before ending it at a guess", async () => {
+  const { api, device } = await openCheckIn({
+    phone: { permission: 'always', position: stops.hauptbahnhof },
+    prepare: standIn => (standIn.controls.checkIn.trips = [activeTripOf()]),
+  });
+  await screen.findByText(/This phone is not following the trip/);
+
+  await tap('Check out');
+  await screen.findByText('Does your trip end at Hauptbahnhof?');
+  await tap('No');
+  await tap('Yes, check out');
+
+  expect(await screen.findByLabelText(/Disputed/)).toBeOnTheScreen();
+  expect(api.requests(checkInApi.end)).toMatchObject([{ body: { stopId: null } }]);
+  expect(device.location.watch).not.toHaveBeenCalledWith(expect.anything(), expect.anything());
+});
