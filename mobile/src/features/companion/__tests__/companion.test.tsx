@@ -82,6 +82,7 @@ test('carries on behind other screens and after a restart, with no location and 
   skipTo('08:10');
   await tap(/Get off in 2 minutes, Hauptbahnhof/);
   await waitFor(() => expect(said()).toEqual([RIDE, GET_OFF]));
+  await answered();
   expect(await screen.findByText('Walk to platform 2')).toBeVisible();
 });
 

@@ -147,6 +147,19 @@ describe('with a position', () => {
     expect(hear(hairpin(), '08:07', east(10, 15))).toEqual(['Turn right into North road']);
   });
 
+  test('boarding waits for the last turn of the walk', () => {
+    const [way] = hairpin().legs;
+    const journey = journeyOf('to-bus', [
+      way,
+      ride(lines.bus4, [way.to, '08:10'], [rathaus, '08:20']),
+    ]);
+    const hear = listener();
+    hear(journey, '08:00');
+
+    expect(hear(journey, '08:09', east(180))).toEqual(['Turn left into Crossing']);
+    expect(hear(journey, '08:09:30', east(0, 190))).toEqual(['Take Bus 4 to Rathaus']);
+  });
+
   test('a rider who sets off early is guided at once', () => {
     expect(listener()(hairpin(), '07:55', east(0))).toEqual([]);
     expect(listener()(hairpin(), '07:55', east(180))).toEqual([
@@ -224,7 +237,7 @@ describe('a refresh', () => {
     expect(nextActionOf(during(journey, '08:35'))).toMatchObject({
       label: 'Get off in',
       countdown: '5 min',
-      delay: 10,
+      delay: { label: '10 min late' },
     });
   });
 

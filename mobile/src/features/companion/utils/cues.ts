@@ -84,10 +84,11 @@ function afterAlighting(legs: readonly Leg[], ride: Leg): string {
 }
 
 /** By the live time, or sooner when the position shows that the stop is close. */
-export function alightingTime({ now, position }: Situation, { leg, from }: Stage): number {
-  const msLeft = position && now >= from ? rideMsLeft(leg, position, now) : null;
+export function alightingTime({ now, position }: Situation, ride: Leg): number {
+  const hasLeft = now >= Date.parse(expectedDeparture(ride));
+  const msLeft = position && hasLeft ? rideMsLeft(ride, position, now) : null;
   const byPosition = msLeft !== null && msLeft <= ALIGHT_NOTICE_MS ? now + msLeft : Infinity;
-  return Math.min(Date.parse(expectedArrival(leg)), byPosition);
+  return Math.min(Date.parse(expectedArrival(ride)), byPosition);
 }
 
 function rideCues(situation: Situation, stage: Stage): Cue[] {
@@ -96,7 +97,7 @@ function rideCues(situation: Situation, stage: Stage): Cue[] {
   const start = { id: cueId(legs, leg, 'start'), ...rideWords(legs, leg), from, until };
   if (continuationOf(legs, leg)) return [start];
 
-  const arrives = alightingTime(situation, stage);
+  const arrives = alightingTime(situation, leg);
   const warnsAt = Math.max(from, arrives - ALIGHT_NOTICE_MS);
   const wait = formatWait(arrives - Math.max(situation.now, warnsAt));
 

@@ -80,7 +80,7 @@ function actionOf(situation: Situation, stage: Stage): Action {
       return arriving(
         continuationOf(legs, leg) ? 'Stay seated: the line changes' : 'Get off',
         leg,
-        alightingTime(situation, stage),
+        alightingTime(situation, leg),
       );
     case 'stranded':
       return resting('This journey cannot go on from', strandedAt(legs, leg).name);

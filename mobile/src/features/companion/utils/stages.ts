@@ -61,7 +61,15 @@ export function continuationOf(legs: readonly Leg[], ride: Leg): Leg | undefined
   return next?.staySeated && !next.cancelled ? next : undefined;
 }
 
-function openingsOf(legs: readonly Leg[], leg: Leg): Opening[] {
+/** How long before a ride leaves the rider is told to board, even if the leg before is not over. */
+function boardingNotice(previous: Leg, position: Point | null): number {
+  if (isRide(previous)) return 0;
+
+  const isStillOnTheWay = position !== null && streetMsLeft(previous, position) !== null;
+  return isStillOnTheWay ? SHORTEST_STAGE_MS : BOARDING_MS;
+}
+
+function openingsOf({ journey: { legs }, position }: Situation, leg: Leg): Opening[] {
   const leaves = Date.parse(expectedDeparture(leg));
   const previous = leg.index > 0 ? legs[leg.index - 1] : undefined;
   const reached = previous && Date.parse(expectedArrival(previous));
@@ -69,7 +77,7 @@ function openingsOf(legs: readonly Leg[], leg: Leg): Opening[] {
   if (!isRide(leg)) return [{ kind: 'street', leg, from: reached ?? leaves }];
   if (leg.staySeated) return [{ kind: 'ride', leg, from: reached ?? leaves }];
 
-  const boardsBy = previous && isRide(previous) ? Infinity : leaves - BOARDING_MS;
+  const boardsBy = leaves - (previous ? boardingNotice(previous, position) : 0);
   return [
     { kind: 'board', leg, from: Math.min(reached ?? -Infinity, boardsBy) },
     { kind: 'ride', leg, from: leaves },
@@ -94,13 +102,13 @@ function arrivalOf({ journey: { legs }, now, position }: Situation): Opening {
 function courseOf(situation: Situation): Opening[] {
   const { legs } = situation.journey;
   const lost = lostRide(legs);
-  if (!lost) return [...legs.flatMap(leg => openingsOf(legs, leg)), arrivalOf(situation)];
+  if (!lost) return [...legs.flatMap(leg => openingsOf(situation, leg)), arrivalOf(situation)];
 
   const lastRide = rideBefore(legs, lost);
   if (!lastRide) return [{ kind: 'stranded', leg: lost, from: -Infinity }];
 
   return [
-    ...legs.slice(0, lastRide.index + 1).flatMap(leg => openingsOf(legs, leg)),
+    ...legs.slice(0, lastRide.index + 1).flatMap(leg => openingsOf(situation, leg)),
     { kind: 'stranded', leg: lost, from: Date.parse(expectedArrival(lastRide)) },
   ];
 }
