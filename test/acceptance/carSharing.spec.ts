@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { TEST_CUSTOMER } from '../../dev/server/sharing/customer';
 import { linkAccount } from '../operator/consent';
-import { newEmail } from '../server/apiClient';
+import { newEmail, type SignedInClient } from '../server/apiClient';
 import type { Backstage } from './support/backstage';
 import { expect, expectAccessible, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -10,7 +10,8 @@ import { allowAtOperator, openStation, pickTimes, shown } from './support/sharin
 
 test.beforeEach(({ phone }) => phone.set({ hasMapsKey: false }));
 
-async function reviewTheZoe(page: Page, phone: Phone) {
+async function reviewTheZoe(page: Page, phone: Phone, rider: SignedInClient) {
+  await linkAccount(rider, TEST_CUSTOMER);
   await page.goto('/');
   await openStation(page, 'Theaterplatz');
   await pickTimes(page, phone, '14:00', '17:00');
@@ -89,8 +90,7 @@ test('the link expires at Confirm, and the same booking completes after linking 
   backstage,
   rider,
 }) => {
-  await linkAccount(rider, TEST_CUSTOMER);
-  await reviewTheZoe(page, phone);
+  await reviewTheZoe(page, phone, rider);
   await backstage.control('POST', '/operator/expire-links');
 
   await button(page, 'Confirm booking').click();
@@ -115,8 +115,7 @@ test('a booking is changed, extended and cancelled, and its reminders follow', a
   backstage,
   rider,
 }) => {
-  await linkAccount(rider, TEST_CUSTOMER);
-  await reviewTheZoe(page, phone);
+  await reviewTheZoe(page, phone, rider);
   await button(page, 'Confirm booking').click();
   await expectReminders(phone, 'Your car is ready at 14:00', 'Return your car by 17:00');
 

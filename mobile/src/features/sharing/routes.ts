@@ -3,8 +3,8 @@ import type { CarDraft } from './utils/draft';
 export type SharingRoutes = {
   Sharing: undefined;
   MobilityDetail: { stationId: string; pickUpAt?: string; returnAt?: string; distanceKm?: number };
-  /** Opened by `useLinkFlow`. With `otherAccount`, a link that works is not the one needed. */
-  LinkAccount: { draft?: CarDraft; otherAccount?: boolean };
+  /** Opened by `useLinkFlow`. With `replacesLink`, a link that works is not the one needed. */
+  LinkAccount: { draft?: CarDraft; replacesLink?: boolean };
   LinkedAccount: undefined;
   ReviewCar: { draft: CarDraft; justLinked?: boolean };
   CarBooking: { id: string };

@@ -49,6 +49,8 @@ test('an expired link opens the link flow, and the same order goes on with the s
 
   await tap('Confirm booking');
   await screen.findByText('Your Lindauto link has expired');
+  await tap('Back');
+  await tap('Link account');
   await tap('Continue to Lindauto');
   await leaveConsentPage();
   await tap('Confirm booking');

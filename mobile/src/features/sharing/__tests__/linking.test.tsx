@@ -1,4 +1,4 @@
-import { linkedAccountsApi } from '@halto/contract';
+import { carBookingsApi, linkedAccountsApi } from '@halto/contract';
 import { act, screen } from '@testing-library/react-native';
 import { refusal } from '../../../../../test/api/handlers/sharing';
 import { Refusal } from '../../../../../test/api/standIn';
@@ -99,6 +99,24 @@ test('a choice is still there when the app was closed halfway through linking', 
   await tap('Finish booking');
 
   await expectReviewOfTheCaddy();
+});
+
+test('a booking of another operator account asks for that one, although a link works', async () => {
+  const booking = carBooking({ linked: false });
+  await renderSharing({
+    prepare(api) {
+      api.on(carBookingsApi.list, () => ({ bookings: [booking] }));
+      api.on(carBookingsApi.read, () => booking);
+    },
+  });
+  await tap('Sharing', 'tab');
+  await tap(/^Renault Zoe/);
+
+  await tap('Link again');
+  await screen.findByText('Link your other Lindauto account');
+  await tap('Continue to Lindauto');
+
+  expect(await screen.findByTestId('web-page')).toBeOnTheScreen();
 });
 
 test('unlinking warns of upcoming bookings, which then say when they were last checked', async () => {

@@ -17,7 +17,7 @@ export function CarHeading({ name, details, mark, note }: CarHeadingProps): Reac
     <Row gap="m">
       <StationTile kind="carshare" />
       <View style={styles.texts}>
-        <Row spread wrap gap="xxs">
+        <Row spread wrap gap="xs">
           <Text variant="heading" style={styles.words}>
             {name}
           </Text>
@@ -28,7 +28,7 @@ export function CarHeading({ name, details, mark, note }: CarHeadingProps): Reac
             {detail}
           </Text>
         ))}
-        <Row spread wrap gap="xxs">
+        <Row spread wrap gap="xs">
           <Text variant="caption" style={styles.words}>
             {details.at(-1)}
           </Text>
@@ -41,5 +41,5 @@ export function CarHeading({ name, details, mark, note }: CarHeadingProps): Reac
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
-  words: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

@@ -42,7 +42,7 @@ export function useBookingAction<Input>(
     void refresh(carBookingsApi.list, carBookingsApi.read, linkedAccountsApi.list, regionApi.read);
     if (!code || !needsLink(code)) return;
 
-    if (await openLinkFlow({ otherAccount: code === 'other_account' })) action.reset();
+    if (await openLinkFlow({ replacesLink: code === 'other_account' })) action.reset();
   }
 
   function sendNow(input: Input): Promise<CarBooking> {

@@ -6,7 +6,7 @@ import { now } from '../../../store';
 import { cancelQuestion, returnQuestion, startQuestion } from '../utils/questions';
 import { useBookingAction } from './useBookingAction';
 
-export type CarCommand = 'unlock' | 'lock' | 'return' | 'cancel';
+type CarCommand = 'unlock' | 'lock' | 'return' | 'cancel';
 
 export interface CarCommands {
   give: (command: CarCommand, booking: CarBooking) => void;

@@ -33,11 +33,11 @@ export interface LinkAttempt {
 }
 
 interface LinkAttemptOptions {
-  otherAccount: boolean;
+  replacesLink: boolean;
   onLinked: (link: LinkedAccount) => void;
 }
 
-export function useLinkAttempt({ otherAccount, onLinked }: LinkAttemptOptions): LinkAttempt {
+export function useLinkAttempt({ replacesLink, onLinked }: LinkAttemptOptions): LinkAttempt {
   const [step, setStep] = useState<LinkStep>({ name: 'intro' });
   const fail = (setback: LinkSetback): void => setStep({ name: 'setback', setback });
 
@@ -47,7 +47,7 @@ export function useLinkAttempt({ otherAccount, onLinked }: LinkAttemptOptions): 
 
     // The link may have been made on another phone, or by an attempt whose answer got lost.
     const linkBefore = await readLink(operator);
-    if (linkBefore?.status === 'linked' && !otherAccount) return onLinked(linkBefore);
+    if (linkBefore?.status === 'linked' && !replacesLink) return onLinked(linkBefore);
     // A second sign-in form straight after the first would look like a failure.
     if (wasGuest) return setStep({ name: 'intro' });
 

@@ -5,6 +5,7 @@ import { useLocation, usePlacePicker } from '../../../hooks';
 import { useSentPosition } from '../../../hooks/useSentPosition';
 import { useRegion } from '../../../store';
 import { isMyLocation, myLocation, placeAt } from '../../../utils';
+import { useOperator } from '../services/links';
 
 export const STATION_REFRESH_MS = 30_000;
 
@@ -21,6 +22,8 @@ export interface NearbyStations {
 /** Around the place that the rider chose, or else their position, or else the region's centre. */
 export function useNearbyStations(): NearbyStations {
   const region = useRegion();
+  // Read ahead, so that a station asks for its cars the moment it opens.
+  const operator = useOperator();
   const pickPlace = usePlacePicker();
   const { permission, locate, ...location } = useLocation();
   const position = useSentPosition(location.position);
@@ -43,7 +46,8 @@ export function useNearbyStations(): NearbyStations {
   return {
     near,
     kind,
-    stations,
+    // With no place to ask about, that call tells whether the server can be reached.
+    stations: near ? stations : { ...operator, data: undefined },
     onKind: setKind,
     onChoosePlace: choosePlace,
     onLocate: permission === 'undetermined' && !chosen ? locate : undefined,

@@ -34,6 +34,7 @@ export interface Review {
   problem: ApiError | null;
   waiting: boolean;
   confirm: () => void;
+  link: () => void;
 }
 
 /** A price that could not be asked for matters only if it was needed, or the car is gone. */
@@ -84,13 +85,17 @@ export function useReview(
     if (hasLeft) showToast(`${made.car.name}: ${standingOf(made, now()).title}`);
   }
 
+  async function link(): Promise<void> {
+    setJustLinked(await openLinkFlow({ draft }));
+  }
+
   async function recover({ code }: ApiError): Promise<void> {
     void refresh(carOffersApi.list, carBookingsApi.list, linkedAccountsApi.list);
 
     if (!navigation.isFocused())
       showToast(`Your booking of the ${draft.car.name} is not confirmed.`);
     else if (code === 'price_changed') await ownPrice.askAgain();
-    else if (code && needsLink(code)) setJustLinked(await openLinkFlow({ draft }));
+    else if (code && needsLink(code)) await link();
   }
 
   function book(): Promise<CarBooking> {
@@ -113,6 +118,7 @@ export function useReview(
     problem: isAnswered || order.pending ? null : problemOf(order.error, ownPrice.error),
     waiting: order.pending || ownPrice.pending,
     confirm: order.run,
+    link,
     booking,
   };
 }

@@ -7,7 +7,6 @@ import { useBooking } from '../hooks/useBooking';
 import { useCarCommands } from '../hooks/useCarCommands';
 import { useLinkFlow } from '../hooks/useLinkFlow';
 import { useWayToStation } from '../hooks/useWayToStation';
-import { useLink, useOperator } from '../services/links';
 import { askReminderPermission, useMayRemind } from '../services/reminders';
 import { timesOf } from '../utils/draft';
 import { CarBookingScreenView } from './CarBookingScreen.view';
@@ -19,7 +18,6 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
   const commands = useCarCommands(booking.data);
   const way = useWayToStation();
   const openLinkFlow = useLinkFlow();
-  const link = useLink(useOperator().data).data;
 
   function act(action: CarAction, current: CarBooking): void {
     if (commands.running) return;
@@ -51,7 +49,7 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
       onFindWay={way.run}
       onBookAgain={bookAgain}
       onAllowReminders={allowReminders}
-      onLink={() => openLinkFlow({ otherAccount: link?.status === 'linked' })}
+      onLink={() => openLinkFlow({ replacesLink: true })}
       onSignIn={useUser() ? undefined : requestSignIn}
       onBack={navigation.goBack}
     />

@@ -9,13 +9,14 @@ import { useLink, useOperator } from '../services/links';
 import { LinkAccountScreenView } from './LinkAccountScreen.view';
 
 export function LinkAccountScreen({ navigation, route }: ScreenProps<'LinkAccount'>): ReactElement {
-  const { draft, otherAccount = false } = route.params;
+  const { draft, replacesLink = false } = route.params;
   const operator = useOperator();
-  const hasExpired = useLink(operator.data).data?.status === 'expired';
+  const status = useLink(operator.data).data?.status;
+  const isWrongAccount = replacesLink && status === 'linked';
   const isLinked = useRef(false);
 
   const attempt = useLinkAttempt({
-    otherAccount,
+    replacesLink,
     onLinked(link) {
       isLinked.current = true;
       // The review of a chosen car says it itself.
@@ -31,7 +32,7 @@ export function LinkAccountScreen({ navigation, route }: ScreenProps<'LinkAccoun
   return (
     <LinkAccountScreenView
       operator={operator}
-      reason={hasExpired ? 'expired' : otherAccount ? 'otherAccount' : 'first'}
+      reason={status === 'expired' ? 'expired' : isWrongAccount ? 'otherAccount' : 'first'}
       email={useUser()?.email ?? null}
       draft={draft}
       attempt={attempt}

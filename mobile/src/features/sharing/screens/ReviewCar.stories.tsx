@@ -21,6 +21,7 @@ const review: Review = {
   problem: null,
   waiting: false,
   confirm: action('confirm'),
+  link: action('link'),
 };
 
 const meta = {

@@ -7,13 +7,9 @@ import { useUser } from '../../../store';
 import { useNearbyStations } from '../hooks/useNearbyStations';
 import { useBookings } from '../services/bookings';
 import { discardDraft, useSavedDrafts } from '../services/drafts';
-import { useOperator } from '../services/links';
 import { SharingScreenView } from './SharingScreen.view';
 
 export function SharingScreen({ navigation }: ScreenProps<'Sharing'>): ReactElement {
-  // Read ahead, so that a station asks for its cars the moment it opens.
-  useOperator();
-
   const discard = useAction(discardDraft, {
     onSuccess: booking => booking && showToast('This car was booked after all. Open it to cancel.'),
     onError: error => showToast(error.message),

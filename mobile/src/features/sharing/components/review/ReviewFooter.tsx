@@ -66,7 +66,6 @@ function News({ review }: { review: Review }): ReactElement | null {
 }
 
 function confirmLabel({ unanswered, problem, formerPrice }: Review): string {
-  if (needsLink(problem?.code ?? '')) return 'Link account';
   if (unanswered || problem) return 'Try again';
   return formerPrice ? 'Confirm new price' : 'Confirm booking';
 }
@@ -76,22 +75,24 @@ interface ReviewFooterProps {
   onChooseAgain: () => void;
 }
 
-/** The news stands beside the button, where a small screen cannot scroll it away. */
-export function ReviewFooter({ review, onChooseAgain }: ReviewFooterProps): ReactElement {
+function WayOn({ review, onChooseAgain }: ReviewFooterProps): ReactElement {
   const isSlow = useIsSlow(review.waiting);
+  const refusal = review.problem?.code ?? '';
 
+  if (needsLink(refusal)) return <Button label="Link account" onPress={review.link} />;
+  if (NEEDS_NEW_CHOICE.includes(refusal))
+    return <Button label="Choose another car or time" onPress={onChooseAgain} />;
+
+  const label = isSlow ? `Asking ${review.draft.operator.name}` : confirmLabel(review);
+  return <Button label={label} busy={review.waiting} onPress={review.confirm} />;
+}
+
+/** The news stands beside the button, where a small screen cannot scroll it away. */
+export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   return (
     <>
-      <News review={review} />
-      {NEEDS_NEW_CHOICE.includes(review.problem?.code ?? '') ? (
-        <Button label="Choose another car or time" onPress={onChooseAgain} />
-      ) : (
-        <Button
-          label={isSlow ? `Asking ${review.draft.operator.name}` : confirmLabel(review)}
-          busy={review.waiting}
-          onPress={review.confirm}
-        />
-      )}
+      <News review={props.review} />
+      <WayOn {...props} />
     </>
   );
 }
