@@ -5,8 +5,6 @@ import { placeSchema } from '../planning';
 
 export const MAX_FAVOURITE_LABEL_LENGTH = 40;
 
-export const favouriteLabelSchema = typedText(MAX_FAVOURITE_LABEL_LENGTH);
-
 const favouriteSchema = z.object({
   id: z.uuid(),
   /** Null while it is on a phone alone. The server sets it, whatever it is sent. */
@@ -15,7 +13,7 @@ const favouriteSchema = z.object({
   via: placeSchema.nullable().default(null),
   to: placeSchema,
   /** With an empty label, a favourite goes by the name of its destination. */
-  label: favouriteLabelSchema,
+  label: typedText(MAX_FAVOURITE_LABEL_LENGTH),
   createdAt: instantSchema,
 });
 export type Favourite = z.infer<typeof favouriteSchema>;
