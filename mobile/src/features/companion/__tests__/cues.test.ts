@@ -215,6 +215,7 @@ describe('re-planning', () => {
   });
 
   test.each([
+    [commute(3), '05:00', 'My location', '08:07'],
     [commute(3), '08:00', 'My location', undefined],
     [commute(3), '08:07:30', 'Marktplatz', '08:09'],
     [commute(3), '08:12', 'Stadtpark', '08:13'],

@@ -19,7 +19,7 @@ import { currentStage, lostRide, rideBefore, type Situation } from './stages';
 import { describeLoss } from './words';
 
 /** A reason to look for another way. */
-export interface Trouble {
+interface Trouble {
   /** The ride that is at risk. */
   ride: Leg;
   isLost: boolean;
@@ -29,6 +29,8 @@ export interface Trouble {
 }
 
 const AT_STOP_METRES = 300;
+/** A rider whose journey is further off than this has no wish to leave now. */
+const SOON_MS = 60 * 60_000;
 
 /** A transfer that was this tight in the timetable is one that the rider chose. */
 function isSqueezed(change: Change): boolean {
@@ -93,7 +95,9 @@ function nextChance(situation: Situation): { from: Place; at?: string } {
 }
 
 export function searchOnward(situation: Situation): { from: Place; to: Place; at?: string } {
-  const { legs } = situation.journey;
-  const { from, at } = nextChance(situation);
+  const { legs, departAt } = situation.journey;
+  const isFarOff = Date.parse(departAt) - situation.now > SOON_MS;
+  const { from, at = isFarOff ? departAt : undefined } = nextChance(situation);
+
   return { from: plainPlace(from), to: legs[legs.length - 1].to, at };
 }

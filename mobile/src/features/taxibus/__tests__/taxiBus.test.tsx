@@ -1,5 +1,5 @@
 import { taxiBusApi } from '@halto/contract';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { Refusal } from '../../../../../test/api/standIn';
@@ -48,6 +48,19 @@ test("a refusal shows the server's reason", async () => {
   await tap('Confirm');
 
   expect(await screen.findByText('This ride is cancelled.')).toBeVisible();
+});
+
+test('a rider who leaves before the answer is told, and stays where they went', async () => {
+  const { api } = await openForm();
+  const answers: ((booking: object) => void)[] = [];
+  api.on(taxiBusApi.book, () => new Promise(resolve => answers.push(resolve)));
+  await tap('Confirm');
+  await waitFor(() => expect(answers).toHaveLength(1));
+  await tap('Back');
+  answers[0](taxiBusBooking());
+
+  await screen.findByText('Your taxi-bus is requested');
+  expect(screen.getByText('Where to?')).toBeVisible();
 });
 
 test.each([

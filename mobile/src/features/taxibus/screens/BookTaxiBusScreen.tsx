@@ -2,6 +2,7 @@ import { isOpenTaxiBusBooking, isRide, taxiBusApi, type TaxiBusBooking } from '@
 import { isEqual } from 'date-fns/isEqual';
 import { useState, type ReactElement } from 'react';
 import { call, refresh, useAction, useApiQuery } from '../../../api';
+import { showToast } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation';
 import { now, usePreferences, useRegion } from '../../../store';
 import { rememberBooking, showChangedBooking } from '../services/bookings';
@@ -37,7 +38,8 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
       signedIn: true,
       onSuccess(booking) {
         showChangedBooking(booking);
-        navigation.replace('TaxiBusBooking', { id: booking.id });
+        if (navigation.isFocused()) openBooking(booking);
+        else showToast('Your taxi-bus is requested');
       },
       // The request may have arrived although its answer did not.
       onError: () => refresh(taxiBusApi.list),
