@@ -70,6 +70,18 @@ test('a skipped stop stays in the list, and cancels only the rides that start or
   expect(first('A', 'M', '07:55').cancelled).toBe(true);
 });
 
+test('a change is not moved to a skipped stop for its shorter walk', () => {
+  const { today } = town(
+    'stop B x=0',
+    'stop B2 x=200',
+    'in: A 08:00, B 08:10, M 08:20',
+    'out: B2 08:20, M 08:30, C 08:50',
+  ).withLive(update('out', [{ stopId: 'M', scheduleRelationship: SKIPPED }]));
+  expect(today('A', 'C', '07:55')).toEqual([
+    'A 08:00 in B 08:10, walk 260 m, B2 08:20 out C 08:50',
+  ]);
+});
+
 test('a changed platform names the former one, and the walk to it counts', () => {
   const { first, today } = planned.withLive(
     update('out', [

@@ -35,7 +35,9 @@ export function polish(
   approaches: Approaches,
   connection: Connection,
 ): Connection {
-  const polisher = new Polisher(world, request, connection.rides);
+  const avoid = request.avoid | (connection.cancelled ? 0 : Barrier.cancelled);
+  const polisher = new Polisher(world, { ...request, avoid }, connection.rides);
+
   polisher.moveEnd('board', waysToFirstStop(approaches, connection));
   polisher.moveEnd('alight', waysFromLastStop(approaches, connection));
 
