@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  introduction: { marginTop: spacing.xs },
+  introduction: { marginVertical: spacing.xs },
 });

@@ -17,6 +17,10 @@ function sentences(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
+function unbroken(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 function ofTickets({ validTickets }: DeletionPreview): Consequence | null {
   if (validTickets === 0) return null;
 
@@ -45,7 +49,7 @@ function ofMonthlyTicket({ monthlyTicket }: DeletionPreview): Consequence | null
 function carOutcome(booking: CarBooking, now: Date): string {
   const { operator, operatorPhone, price } = booking;
   if (!booking.linked)
-    return `It stays booked, as Halto is not linked to that ${operator} account. To cancel it, call ${operatorPhone}.`;
+    return `It stays booked, as Halto is not linked to that ${operator} account. To cancel it, call ${unbroken(operatorPhone)}.`;
 
   const cost = cancellationCost(booking, now);
   if (!cost) return `It will be cancelled. ${operator} may charge a fee.`;
