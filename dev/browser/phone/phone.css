@@ -2,3 +2,8 @@
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, Row, Summary, Text } from '../../../components/ui';
 import { sizes } from '../../../theme/tokens';
@@ -30,7 +30,12 @@ function newDay(item: ThreadItem, previous: ThreadItem | undefined): string | nu
   return isSameDay ? null : formatDay(item.sentAt);
 }
 
-export function MessageRow({ item, previous, onRetry, onDiscard }: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  item,
+  previous,
+  onRetry,
+  onDiscard,
+}: MessageRowProps): ReactElement {
   const isOwn = item.sender === 'user';
   const hasFailed = 'failure' in item && item.failure !== null;
   const state = describeState(item);
@@ -70,4 +75,4 @@ export function MessageRow({ item, previous, onRetry, onDiscard }: MessageRowPro
       )}
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { chatApi, type ChatPage } from '@halto/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { call, recoveryInterval, refresh, useAction, useRemote, type Remote } from '../../../api';
+import { useEffect } from 'react';
+import { call, recoveryInterval, refresh, useRemote, type Remote } from '../../../api';
 import { useIsVisible } from '../../../hooks';
 import { useUser } from '../../../store';
 import { noteKnown } from '../services/announcements';
@@ -9,6 +9,17 @@ import { dropUnsent } from '../services/outbox';
 import { fetchNews, THREAD_KEY } from '../services/thread';
 
 const POLL_MS = 2000;
+
+async function reportShown({ messages, readNumber }: ChatPage): Promise<void> {
+  dropUnsent(messages);
+
+  const lastReply = messages.filter(message => message.sender === 'agent').at(-1);
+  if (!lastReply || lastReply.number <= readNumber) return;
+
+  noteKnown(lastReply);
+  await call(chatApi.markRead, { body: { number: lastReply.number } });
+  await refresh(chatApi.status);
+}
 
 /** Follows the conversation while its screen is visible, and reports what was shown as read. */
 export function useThread(): Remote<ChatPage> {
@@ -23,23 +34,10 @@ export function useThread(): Remote<ChatPage> {
     refetchInterval: ({ state }) => recoveryInterval(state.error) ?? POLL_MS,
   });
 
-  const markRead = useAction((number: number) => call(chatApi.markRead, { body: { number } }), {
-    onSuccess: () => refresh(chatApi.status),
-  });
-
-  const onShown = useEffectEvent(({ messages, readNumber }: ChatPage) => {
-    dropUnsent(messages);
-
-    const lastReply = messages.filter(message => message.sender === 'agent').at(-1);
-    if (!lastReply || lastReply.number <= readNumber) return;
-    noteKnown(lastReply);
-    markRead.run(lastReply.number);
-  });
-
   // It runs after every poll, which repeats a report that did not get through.
   const { data, dataUpdatedAt } = query;
   useEffect(() => {
-    if (data && isWatched) onShown(data);
+    if (data && isWatched) void Promise.allSettled([reportShown(data)]);
   }, [data, dataUpdatedAt, isWatched]);
 
   return useRemote(query);

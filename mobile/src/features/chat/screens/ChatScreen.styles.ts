@@ -5,7 +5,8 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   notices: { gap: spacing.s, paddingHorizontal: spacing.l },
   noticesShown: { paddingVertical: spacing.m },
-  thread: { paddingHorizontal: spacing.l },
+  // The typing status always has its room, so the thread does not jump.
+  thread: { paddingHorizontal: spacing.l, paddingBottom: spacing.xxl },
   message: { paddingVertical: spacing.xs },
   day: { paddingTop: spacing.s, paddingBottom: spacing.m },
   side: { maxWidth: '86%', gap: spacing.xxs, alignSelf: 'flex-start', alignItems: 'flex-start' },
@@ -23,8 +24,7 @@ export const styles = StyleSheet.create({
   failedBubble: { backgroundColor: tones.danger.background, borderColor: tones.danger.border },
   state: { flexShrink: 1, textAlign: 'right' },
   failedActions: { alignSelf: 'flex-end', marginRight: -spacing.m },
-  // Its room is always kept, so the thread does not jump.
-  typing: { minHeight: spacing.xl, paddingHorizontal: spacing.l },
+  typing: { position: 'absolute', left: spacing.l, bottom: spacing.s },
   composer: { alignItems: 'flex-start' },
   send: { marginTop: spacing.xxs, backgroundColor: colors.primary },
 });

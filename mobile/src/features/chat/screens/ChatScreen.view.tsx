@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ApiError, Remote } from '../../../api';
 import { ErrorBanner, QueryState } from '../../../components/common';
-import { Banner, Button, EmptyState, Screen, Text } from '../../../components/ui';
+import { Badge, Banner, Button, EmptyState, Screen } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks';
 import { Composer, type ComposerProps } from '../components/Composer';
 import type { UnsentActions } from '../components/MessageRow';
@@ -72,10 +72,12 @@ export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
       <View style={styles.fill}>
         {isEmpty && <EmptyState {...(isClosed ? NOT_OFFERED : INVITATION)} />}
         {items.length > 0 && <Thread {...props} items={items} />}
+        <View aria-live="polite" style={styles.typing}>
+          {thread.data?.agentTyping && !thread.error && (
+            <Badge tone="primary" label="Service is typing…" />
+          )}
+        </View>
       </View>
-      <Text variant="captionStrong" color="primary" aria-live="polite" style={styles.typing}>
-        {thread.data?.agentTyping && !thread.error ? 'Service is typing…' : ''}
-      </Text>
     </Screen>
   );
 }
