@@ -5,6 +5,7 @@ export { connectClient, migrateDatabase } from './db/migrate';
 export { SetupError } from './errors';
 export type * from './features/payments';
 export { listen, type FetchHandler, type Listener } from './http/listen';
+export { startJobs } from './jobs/startJobs';
 export { runCommand, untilToldToStop } from './lifecycle';
 export { createLog } from './log';
 export {

@@ -1,10 +1,10 @@
 import { loadRegion } from '@halto/planner';
-import { run as runJobs } from 'graphile-worker';
 import { createApp } from './app';
 import { systemClock } from './clock';
 import { migrateDatabase } from './db/migrate';
 import { listen } from './http/listen';
 import { importInThread } from './importInThread';
+import { startJobs } from './jobs/startJobs';
 import { runCommand, untilToldToStop } from './lifecycle';
 import { createLog } from './log';
 import { loadEnvironment, readSettings } from './settings';
@@ -21,7 +21,7 @@ await runCommand(async () => {
   });
 
   const app = await createApp({ settings, region, log, clock: systemClock, paymentProvider: null });
-  const jobs = await runJobs(app.jobs);
+  const jobs = startJobs(app.jobs, log);
   const listener = await listen(app.router.fetch, settings);
   const toldToStop = untilToldToStop();
   log.info({ url: listener.url, region: region.name }, 'Halto is listening');

@@ -1,14 +1,16 @@
 import { userInfo } from 'node:os';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Log } from '../log';
+import { isDatabaseOutage } from './faults';
 
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** The database, or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+const NAMING = { casing: 'snake_case' } as const;
 const POOL_SIZE = 24;
 const CONNECT_TIMEOUT_MS = 5000;
 // Ends a query on a connection that died silently, yet outlasts a lock held for an operator's call.
@@ -21,6 +23,29 @@ export function withDefaultUser(databaseUrl: string): string {
     url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
   }
   return url.href;
+}
+
+/**
+ * Left to itself, Drizzle never gives back a connection on which BEGIN failed, so that outages use
+ * up the pool, and it gives back one whose ROLLBACK timed out with the transaction still open.
+ */
+function transactionsOn(pool: Pool): Database['transaction'] {
+  const sessions = new WeakMap<PoolClient, NodePgDatabase>();
+
+  return async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzle({ client, ...NAMING });
+    sessions.set(client, session);
+
+    try {
+      const result = await session.transaction(work, config);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isDatabaseOutage(error));
+      throw error;
+    }
+  };
 }
 
 export function openDatabase(databaseUrl: string, log: Log): Database {
@@ -38,5 +63,5 @@ export function openDatabase(databaseUrl: string, log: Log): Database {
     client.on('error', error => log.debug({ err: error }, 'A database connection was lost'));
   });
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return Object.assign(drizzle({ client: pool, ...NAMING }), { transaction: transactionsOn(pool) });
 }

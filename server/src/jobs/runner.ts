@@ -1,9 +1,11 @@
 import { Logger, parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
+import type { Clock } from '../clock';
 import type { Services } from '../feature';
 import type { Log } from '../log';
 import type { Sweep, TaskHandler } from './tasks';
 
-const CONCURRENT_JOBS = 4;
+// More than the sweeps that can wait on a payment provider or an operator, so that mail still goes.
+const CONCURRENT_JOBS = 6;
 
 function logged({ name, run }: TaskHandler, log: Log): Task {
   return payload =>
@@ -14,6 +16,21 @@ function logged({ name, run }: TaskHandler, log: Log): Task {
     });
 }
 
+/** A slow sweep would otherwise take one more worker at each turn, until it had them all. */
+function skippedWhileRunning(sweep: Sweep, clock: Clock): TaskHandler {
+  let isRunning = false;
+
+  return {
+    name: sweep.name,
+    async run() {
+      if (isRunning) return;
+
+      isRunning = true;
+      await sweep.run(clock.now()).finally(() => (isRunning = false));
+    },
+  };
+}
+
 function queueLogger(log: Log): Logger {
   return new Logger(
     () => (level, message) => (level === 'error' ? log.warn(message) : log.debug(message)),
@@ -21,12 +38,11 @@ function queueLogger(log: Log): Logger {
 }
 
 export function jobRunnerOptions(
-  { db, clock, log }: Services,
+  { db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>,
   sweeps: Sweep[],
   tasks: TaskHandler[],
 ): RunnerOptions {
-  const sweepTasks = sweeps.map(sweep => ({ name: sweep.name, run: () => sweep.run(clock.now()) }));
-  const handlers = [...tasks, ...sweepTasks];
+  const handlers = [...tasks, ...sweeps.map(sweep => skippedWhileRunning(sweep, clock))];
 
   return {
     pgPool: db.$client,
