@@ -4,7 +4,7 @@ import { endpoint } from '../endpoint';
 import { journeyIdSchema } from '../planning';
 
 export const MOST_TAXIBUS_PASSENGERS = 8;
-export const MAX_REJECTION_LENGTH = 300;
+const MAX_REJECTION_LENGTH = 300;
 
 const PASSENGER_RANGE = `A taxi-bus takes 1 to ${MOST_TAXIBUS_PASSENGERS} passengers.`;
 const passengersSchema = z

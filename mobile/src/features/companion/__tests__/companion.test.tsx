@@ -78,12 +78,14 @@ test('carries on behind other screens and after a restart, with no location and 
   const { phone, restart, said } = await startOnTheBus({ phone: { permission: 'denied' } });
   await phone.setOnline(false);
   await restart();
+  await answered();
 
   skipTo('08:10');
   await tap(/Get off in 2 minutes, Hauptbahnhof/);
   await waitFor(() => expect(said()).toEqual([RIDE, GET_OFF]));
   await answered();
   expect(await screen.findByText('Walk to platform 2')).toBeVisible();
+  expect(screen.getByText('No connection')).toBeVisible();
 });
 
 test('a cue that the system showed on a sleeping phone is not given again', async () => {
@@ -126,6 +128,17 @@ test('with notifications refused it says so, and gives a missed cue on waking', 
 
   expect(said()).toEqual([RIDE, GET_OFF]);
   expect(scheduled.size).toBe(0);
+});
+
+test('with exact alarms off it says so, and gives a cue that may not have been shown', async () => {
+  const { phone, said } = await startOnTheBus({ phone: { exactAlarms: false } });
+  await screen.findByText('Cues may come late');
+
+  skipTo('08:10:30');
+  await phone.bringToFront();
+  await answered();
+
+  expect(said()).toEqual([RIDE, GET_OFF]);
 });
 
 test('a sharp position brings the warning forward, and a blurred one does not', async () => {

@@ -8,7 +8,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Remote } from '../../../api';
-import { QueryState } from '../../../components/common';
+import { LateAlertsNotice, QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
 import { colors } from '../../../theme/tokens';
 import { knownSince } from '../../../utils';
@@ -109,6 +109,7 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
       {needsLiveTimes && (
         <QueryState query={{ ...refresh, data: journey, updatedAt: knownSince([journey], null) }} />
       )}
+      {!props.areNotificationsOff && <LateAlertsNotice alerts="Cues" />}
       <WhatComesNext legs={journey.legs} stage={action.stage} />
       {props.areNotificationsOff && (
         <Banner

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import type { Device, LocalNotification } from '../../../device';
+import { useIsPunctual } from '../../../hooks';
 import { toServerTime, usePreferences } from '../../../store';
 import { spoken } from '../../../utils';
 import { cuesOf, type Cue } from '../utils/cues';
@@ -51,11 +52,14 @@ export class Announcer {
       notification: notificationOf(cue),
     }));
 
-    const schedule = JSON.stringify(entries);
+    const isPunctual = useIsPunctual.getState();
+    const schedule = JSON.stringify([isPunctual, entries]);
     if (schedule === this.lastSchedule) return;
     this.lastSchedule = schedule;
 
-    useTrip.setState({ scheduled: entries.map(({ id, dueAt }) => ({ id, dueAt })) });
+    // A notification that may come late cannot count as given when its time has passed.
+    const dependable = isPunctual ? entries : [];
+    useTrip.setState({ scheduled: dependable.map(({ id, dueAt }) => ({ id, dueAt })) });
     void notifications.cancel(ID_PREFIX);
     for (const { notification, dueAt } of entries)
       void notifications.schedule(notification, dueAt - Date.now());
