@@ -5,10 +5,10 @@ import {
   DEFAULT_CACHE_DIR,
   migrateDatabase,
   readSettings,
+  startJobs,
   type App,
   type Environment,
 } from '@halto/server';
-import { run as runJobs } from 'graphile-worker';
 import { createSettableClock } from './clock';
 import { createControls, refreshFeeds } from './controls';
 import { startInbox } from './inbox';
@@ -89,7 +89,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     paymentProvider: payments.provider,
   });
 
-  const jobs = await runJobs(app.jobs);
+  const jobs = startJobs(app.jobs, app.services.log);
   await refreshFeeds(app);
   api.answerWith(app.router.fetch);
   control.answerWith(createControls({ app, clock, inbox, demo, standIns }).fetch);
