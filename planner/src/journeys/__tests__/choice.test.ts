@@ -75,6 +75,19 @@ describe('which journeys are offered', () => {
     expect(today('C', 'D', '07:55')).toHaveLength(1);
   });
 
+  test('beside a short walk, offers only rides that are quicker, unless walking is hard', () => {
+    const { today } = town(
+      'stop A x=0',
+      'stop B x=340',
+      'slow: A 08:00, B 08:06',
+      'quick: A 08:20, B 08:25',
+    );
+
+    expect(today('A', 'B', '07:55')).toEqual(['A 08:20 quick B 08:25']);
+    expect(today('A', 'B', '07:55', { stepFree: true })).toHaveLength(2);
+    expect(today('A', 'B', '07:55', { modes: ['bus'] })).toHaveLength(2);
+  });
+
   test('offers no ride with more walking than walking the whole way', () => {
     const { page } = town('stop A x=0 y=300', 'stop B x=500 y=300', 'bus: A 08:00, B 08:01');
     const { journeys, direct, emptyReason } = page(spot(0), spot(500), '07:45');

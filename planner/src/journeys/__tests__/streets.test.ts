@@ -61,3 +61,12 @@ test('where only stairs lead, there is no step-free change', () => {
     'preferences',
   );
 });
+
+test('a place that only stairs lead out of is inside the region', () => {
+  const { page } = townWith('-300,400 -300,450 highway=steps', '-300,450 -300,2000');
+
+  expect(page(spot(-300, 900), 'B', '07:30').journeys).not.toEqual([]);
+  expect(page(spot(-300, 900), 'B', '07:30', { stepFree: true }).emptyReason?.code).toBe(
+    'preferences',
+  );
+});

@@ -1,32 +1,18 @@
 import { JOURNEYS_PER_PAGE } from '@halto/contract';
-import {
-  Barrier,
-  MINUTE,
-  Sweep,
-  type Connection,
-  type SearchRequest,
-  type Span,
-} from '../../search';
-import type { Approaches } from '../approaches';
+import { Barrier, MINUTE, Sweep, type Connection, type Span } from '../../search';
+import { DAY_SECONDS } from '../../timetable/layout';
 import type { World } from '../errand';
 import type { Cursor } from '../ids/cursors';
+import type { PageSearch } from './pageSearch';
 import { polish } from './polish';
-import { streetMetres, type IsShorter } from './worthRiding';
+import { isWorthRiding } from './worthRiding';
 
-/** Between neighbours every ride may be pointless, and there is no use in trying them all. */
 const MOST_POINTLESS_IN_A_ROW = 40;
-
-export interface PageSearch {
-  request: SearchRequest;
-  approaches: Approaches;
-  isShorter: IsShorter;
-  cursor: Cursor;
-}
 
 export interface Collected {
   /** Nearest to the cursor first. */
   connections: Connection[];
-  /** Some rides were left out because they take more walking than they save. */
+  /** Some rides were left out because walking serves better. */
   metPointless: boolean;
 }
 
@@ -35,15 +21,12 @@ export function bySpan(a: Span, b: Span): number {
 }
 
 /** The best journeys that work, and among them those that would be best but for a cancellation. */
-export function collectPage(world: World, page: PageSearch): Collected {
-  const { request, cursor } = page;
-  const hopeful = collect(world, {
-    ...page,
-    request: { ...request, avoid: request.avoid & ~Barrier.cancelled },
-  });
+export function collectPage(world: World, search: PageSearch, cursor: Cursor): Collected {
+  const request = { ...search.request, avoid: search.request.avoid & ~Barrier.cancelled };
+  const hopeful = collect(world, { ...search, request }, cursor);
   if (!hopeful.metCancellation) return hopeful;
 
-  const working = collect(world, page);
+  const working = collect(world, search, cursor);
   const lost = hopeful.connections.filter(
     connection =>
       connection.cancelled && !working.connections.some(other => bySpan(other, connection) === 0),
@@ -56,33 +39,40 @@ export function collectPage(world: World, page: PageSearch): Collected {
 
 function collect(
   world: World,
-  { request, approaches, isShorter, cursor }: PageSearch,
+  search: PageSearch,
+  cursor: Cursor,
 ): Collected & { metCancellation: boolean } {
-  const sweep = new Sweep(world.router, request, world.live.overlay);
-  const isFrom = cursor.side === 'from';
+  const sweep = new Sweep(world.router, search.request, world.live.overlay);
+  const candidates =
+    cursor.side === 'from' ? sweep.from(cursor.start) : sweep.before(cursor.start + MINUTE);
   const connections: Connection[] = [];
-  let pointlessInARow = 0;
+  let pointless: Connection[] = [];
 
-  for (const found of isFrom ? sweep.from(cursor.start) : sweep.before(cursor.start + MINUTE)) {
-    if (bySpan(found, cursor) >= 0 !== isFrom) continue;
+  for (const candidate of candidates) {
+    const side = bySpan(candidate, cursor) < 0 ? 'before' : 'from';
+    if (side !== cursor.side) continue;
 
-    const connection = polish(world, request, approaches, found);
-    if (
-      isShorter(streetMetres(world, request, approaches, connection)) &&
-      !boardsTwice(connection)
-    ) {
+    const connection = polish(world, search.request, search.approaches, candidate);
+    if (isWorthRiding(world, search, connection)) {
       connections.push(connection);
-      pointlessInARow = 0;
+      pointless = [];
     } else {
-      pointlessInARow++;
+      pointless.push(connection);
     }
-    if (connections.length === JOURNEYS_PER_PAGE || pointlessInARow === MOST_POINTLESS_IN_A_ROW)
-      break;
+    if (connections.length === JOURNEYS_PER_PAGE || isHopeless(pointless)) break;
   }
-  return { connections, metPointless: pointlessInARow > 0, metCancellation: sweep.metCancellation };
+  return {
+    connections,
+    metPointless: pointless.length > 0,
+    metCancellation: sweep.metCancellation,
+  };
 }
 
-/** Only a detour to a via can lead back to a run that was left. */
-function boardsTwice({ rides }: Connection): boolean {
-  return new Set(rides.map(({ run, day }) => `${run} ${day}`)).size < rides.length;
+/** Between neighbours every ride may be pointless, and there is no use in trying them all. */
+function isHopeless(pointless: readonly Connection[]): boolean {
+  const starts = pointless.map(connection => connection.start);
+  return (
+    starts.length >= MOST_POINTLESS_IN_A_ROW ||
+    Math.max(...starts) - Math.min(...starts) >= DAY_SECONDS
+  );
 }

@@ -7,7 +7,7 @@ import {
 import { fromZonedTime } from 'date-fns-tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { Sweep, type Direction } from '../../search';
+import { REACH_METRES } from '../../streets';
 import {
   dateOfDay,
   DAY_SECONDS,
@@ -16,15 +16,17 @@ import {
   type Timetable,
 } from '../../timetable/layout';
 import { findApproaches, type Approaches } from '../approaches';
-import type { Errand, World } from '../errand';
-import { searchRequestFor } from '../searchRequest';
+import type { World } from '../errand';
+import type { Cursor } from '../ids/cursors';
+import { collectPage, type Collected } from './collect';
+import { pageSearchFor, type PageSearch } from './pageSearch';
 
 export const SAME_PLACE: ErrorBody = {
   code: 'same_place',
   message: 'The start and the destination are the same place.',
 };
 
-export const NO_RIDE_NEEDED: ErrorBody = {
+const NO_RIDE_NEEDED: ErrorBody = {
   code: 'no_ride_needed',
   message: 'These places are so close that no ride would shorten the way.',
 };
@@ -61,37 +63,34 @@ export function isInTimetable(
   return time >= midnight && time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds;
 }
 
-/** Why a search found nothing, learnt by trying again with no preference in the way. */
+/** Why a first page is empty. Preferences are blamed only if a search without them finds something. */
 export function whyNoJourney(
   world: World,
-  errand: Errand,
-  direction: Direction,
-  start: number,
+  search: PageSearch,
+  cursor: Cursor,
+  { metPointless }: Collected,
 ): ErrorBody {
-  if (!isInTimetable(world.timetable, direction * start, { overnight: false }))
-    return outsideTimetable(world.timetable);
+  const { timetable } = world;
+  const { direction } = search.request;
+  const isCovered = isInTimetable(timetable, direction * cursor.start, { overnight: false });
+  if (!isCovered) return outsideTimetable(timetable);
 
-  const easy = { ...errand, preferences: DEFAULT_ROUTING_PREFERENCES };
-  const approaches = findApproaches(world, easy);
-  const remote = remotePlace(approaches);
-  if (remote)
-    return {
-      code: 'outside_region',
-      message: `The ${remote} is outside this region, with no stop within reach.`,
-    };
+  const easy = { ...search.errand, preferences: DEFAULT_ROUTING_PREFERENCES };
+  const remote = remotePlace(findApproaches(world, easy));
+  if (remote) {
+    const message = `The ${remote} is outside this region, with no stop within reach.`;
+    return { code: 'outside_region', message };
+  }
 
-  const limits = limitsOf(errand.preferences);
-  const sweep = new Sweep(
-    world.router,
-    searchRequestFor(world, easy, approaches, direction),
-    world.live.overlay,
-  );
-  if (limits.length === 0 || !sweep.soonest(start)) return NO_CONNECTION;
+  const limits = limitsOf(search.errand.preferences).join(', ');
+  const otherwise = limits
+    ? collectPage(world, pageSearchFor(world, easy, direction), cursor)
+    : null;
+  if (otherwise?.connections.length) {
+    return { code: 'preferences', message: `No journey fits your preferences (${limits}).` };
+  }
 
-  return {
-    code: 'preferences',
-    message: `No journey fits your preferences (${limits.join(', ')}).`,
-  };
+  return metPointless || !search.isShorter(REACH_METRES.walk) ? NO_RIDE_NEEDED : NO_CONNECTION;
 }
 
 function remotePlace({ fromOrigin, toDestination, via }: Approaches): string | null {

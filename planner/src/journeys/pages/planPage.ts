@@ -7,57 +7,50 @@ import {
   type JourneyQuery,
 } from '@halto/contract';
 import { BACKWARD, ceilMinute, FORWARD, type Direction } from '../../search';
-import { REACH_METRES } from '../../streets';
-import { findApproaches } from '../approaches';
 import { findDirectWays } from '../direct';
 import { directRequestOf, isSamePlace, resolveErrand, type Errand, type World } from '../errand';
 import { decodeCursor, encodeCursor, type Cursor } from '../ids/cursors';
 import { timeSchema } from '../ids/tokens';
 import { directJourney, timedJourney } from '../legs/journeys';
 import { shownSeconds } from '../legs/streetLegs';
-import { searchRequestFor } from '../searchRequest';
 import { bySpan, collectPage, type Collected } from './collect';
 import {
   isInTimetable,
   NO_MORE_JOURNEYS,
-  NO_RIDE_NEEDED,
   outsideTimetable,
   SAME_PLACE,
   whyNoJourney,
 } from './emptyReasons';
-import { shorterThanWholeWay, withoutFarStops } from './worthRiding';
+import { pageSearchFor, type PageSearch } from './pageSearch';
 
-type TimedPage = Omit<JourneyPage, 'direct'>;
+type WhyEmpty = (search: PageSearch, collected: Collected) => ErrorBody;
 
 export function planPage(world: World, query: JourneyQuery): JourneyPage {
   const errand = resolveErrand(world.timetable, errandOf(query));
-  if (!errand.via && isSamePlace(errand.from, errand.to))
-    return { ...emptyPage(SAME_PLACE), direct: [] };
+  if (!errand.via && isSamePlace(errand.from, errand.to)) return emptyPage(SAME_PLACE);
 
   const direction = query.arriveBy ? BACKWARD : FORWARD;
-  if (query.cursor)
-    return {
-      ...timedPage(
-        world,
-        errand,
-        direction,
-        decodeCursor(query.cursor, direction),
-        () => NO_MORE_JOURNEYS,
-      ),
-      direct: [],
-    };
+  if (query.cursor) {
+    const cursor = decodeCursor(query.cursor, direction);
+    return timedPage(world, errand, direction, cursor, () => NO_MORE_JOURNEYS);
+  }
 
   const time = (query.at ? Date.parse(query.at) : world.now.getTime()) / 1000;
+  return firstPage(world, errand, direction, time);
+}
+
+function firstPage(world: World, errand: Errand, direction: Direction, time: number): JourneyPage {
   const start = ceilMinute(direction * time);
+  const cursor: Cursor = { side: 'from', start, end: start };
+  const whyEmpty: WhyEmpty = (search, collected) => whyNoJourney(world, search, cursor, collected);
+
   const page = isInTimetable(world.timetable, time, { overnight: true })
-    ? timedPage(world, errand, direction, { side: 'from', start, end: start }, () =>
-        whyNoJourney(world, errand, direction, start),
-      )
+    ? timedPage(world, errand, direction, cursor, whyEmpty)
     : emptyPage(outsideTimetable(world.timetable));
 
-  const canGoDirect =
-    page.emptyReason?.code !== 'outside_region' && timeSchema.safeParse(direction * start).success;
-  return { ...page, direct: canGoDirect ? directJourneys(world, errand, direction, start) : [] };
+  const isSaneTime = timeSchema.safeParse(direction * start).success;
+  if (!isSaneTime || page.emptyReason?.code === 'outside_region') return page;
+  return { ...page, direct: directJourneys(world, errand, direction, start) };
 }
 
 function errandOf(query: JourneyQuery): Errand<string> {
@@ -77,22 +70,21 @@ function timedPage(
   errand: Errand,
   direction: Direction,
   cursor: Cursor,
-  whyEmpty: () => ErrorBody,
-): TimedPage {
-  const isShorter = shorterThanWholeWay(world, errand);
-  const approaches = withoutFarStops(findApproaches(world, errand), isShorter);
-  const request = searchRequestFor(world, errand, approaches, direction);
-  const collected = collectPage(world, { request, approaches, isShorter, cursor });
+  whyEmpty: WhyEmpty,
+): JourneyPage {
+  const search = pageSearchFor(world, errand, direction);
+  const collected = collectPage(world, search, cursor);
+  if (collected.connections.length === 0) return emptyPage(whyEmpty(search, collected));
 
   const journeys = collected.connections
-    .map(connection => timedJourney(world, { errand, approaches }, connection, 'summary'))
+    .map(connection => timedJourney(world, search, connection, 'summary'))
     .sort((a, b) => a.departAt.localeCompare(b.departAt) || a.arriveAt.localeCompare(b.arriveAt));
-  if (journeys.length > 0)
-    return { journeys, ...cursorsAround(collected, cursor, direction), emptyReason: null };
-
-  const reason = whyEmpty();
-  const areNeighbours = collected.metPointless || !isShorter(REACH_METRES.walk);
-  return emptyPage(reason.code === 'no_route' && areNeighbours ? NO_RIDE_NEEDED : reason);
+  return {
+    journeys,
+    direct: [],
+    ...cursorsAround(collected, cursor, direction),
+    emptyReason: null,
+  };
 }
 
 function cursorsAround(
@@ -124,16 +116,12 @@ function directJourneys(
   direction: Direction,
   start: number,
 ): Journey[] {
-  return findDirectWays(world.streets, directRequestOf(errand), world.carStations).map(way =>
-    directJourney(
-      world,
-      errand,
-      way,
-      direction === FORWARD ? start : -start - shownSeconds(way.legs),
-    ),
-  );
+  return findDirectWays(world.streets, directRequestOf(errand), world.carStations).map(way => {
+    const leaves = direction === FORWARD ? start : -start - shownSeconds(way.legs);
+    return directJourney(world, errand, way, leaves);
+  });
 }
 
-function emptyPage(emptyReason: ErrorBody): TimedPage {
-  return { journeys: [], earlier: null, later: null, emptyReason };
+function emptyPage(emptyReason: ErrorBody): JourneyPage {
+  return { journeys: [], direct: [], earlier: null, later: null, emptyReason };
 }

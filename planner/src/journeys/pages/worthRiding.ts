@@ -1,65 +1,39 @@
-import { metresBetween, type Place } from '@halto/contract';
-import type { Rides, SearchRequest } from '../../search';
-import { REACH_METRES } from '../../streets';
-import { waysFromLastStop, waysToFirstStop, type Approaches, type WaysByStop } from '../approaches';
-import type { Errand, World } from '../errand';
+import { MINUTE, type Connection, type Rides, type SearchRequest } from '../../search';
+import { walkingMetresPerSecond } from '../../streets';
+import { waysFromLastStop, waysToFirstStop, type Approaches } from '../approaches';
+import type { World } from '../errand';
 import { alightingCall, boardingCall } from '../rideCalls';
-import { quickestWay, streetModes } from '../streetWays';
+import type { PageSearch } from './pageSearch';
 import { changeMetres } from './polish';
 
-/** Tells whether some metres on the street are fewer than those of the whole errand. */
-export type IsShorter = (metres: number) => boolean;
+/** Beside a walk this short, only a ride that saves time is worth showing. */
+const STROLL_SECONDS = 10 * MINUTE;
 
-const FURTHEST_DIRECT = { walk: 12_000, bike: 25_000 };
+export function isWorthRiding(
+  world: World,
+  { errand, approaches, request, isShorter }: PageSearch,
+  connection: Connection,
+): boolean {
+  const { modes, stepFree, walkSpeed } = errand.preferences;
+  const wouldStroll = modes.includes('walk') && !stepFree;
+  const strollSeconds = wouldStroll
+    ? Math.min(STROLL_SECONDS, connection.end - connection.start)
+    : 0;
 
-/** The whole way is measured only once a journey comes near its straight line. */
-export function shorterThanWholeWay(
-  { streets }: World,
-  { from, via, to, preferences }: Errand,
-): IsShorter {
-  const stretches: [Place, Place][] = via
-    ? [
-        [from.place, via.place],
-        [via.place, to.place],
-      ]
-    : [[from.place, to.place]];
-  const modes = streetModes(preferences, 'beforeRides').slice(-1);
-
-  const straightMetres = stretches.reduce((sum, ends) => sum + metresBetween(...ends), 0);
-  let wholeMetres: number | undefined;
-
-  return metres => {
-    if (metres < straightMetres) return true;
-    wholeMetres ??= stretches.reduce(
-      (sum, ends) =>
-        sum + (quickestWay(streets, ends, modes, preferences, FURTHEST_DIRECT)?.metres ?? Infinity),
-      0,
-    );
-    return metres < wholeMetres;
-  };
+  return (
+    isShorter(strollSeconds * walkingMetresPerSecond(walkSpeed)) &&
+    isShorter(streetMetres(world, request, approaches, connection)) &&
+    !boardsTwice(connection)
+  );
 }
 
-/**
- * A stop that is further than the whole way would only hide journeys that make sense. So would
- * cycling most of the way, past nearer stops, to ride for a minute.
- */
-export function withoutFarStops(approaches: Approaches, isShorter: IsShorter): Approaches {
-  const near = (ways: WaysByStop): WaysByStop => {
-    const nearby = Math.min(...Array.from(ways.values(), way => way.metres)) + REACH_METRES.walk;
-    return new Map(
-      [...ways].filter(([, { metres }]) => isShorter(metres > nearby ? 2 * metres : metres)),
-    );
-  };
-
-  return {
-    ...approaches,
-    fromOrigin: near(approaches.fromOrigin),
-    toDestination: near(approaches.toDestination),
-  };
+/** Only a detour to a via can lead back to a run that was left. */
+function boardsTwice({ rides }: Connection): boolean {
+  return new Set(rides.map(({ run, day }) => `${run} ${day}`)).size < rides.length;
 }
 
 /** All that a journey's rider walks and cycles. */
-export function streetMetres(
+function streetMetres(
   world: World,
   request: SearchRequest,
   approaches: Approaches,
