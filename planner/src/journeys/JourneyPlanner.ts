@@ -46,9 +46,8 @@ export class JourneyPlanner {
     const world = { ...this.region, ...situation };
     const today = dayAt(world.timetable.timeZone, situation.now.getTime() / 1000, FORWARD);
 
-    for (const direction of [BACKWARD, FORWARD] as const) {
-      changeRulesFor(world, DEFAULT_ROUTING_PREFERENCES).table(direction);
-      world.router.workspaceFor(situation.live.overlay, today, direction);
-    }
+    // A forward search takes its lower bounds from the backward table.
+    changeRulesFor(world, DEFAULT_ROUTING_PREFERENCES).table(BACKWARD);
+    world.router.workspaceFor(situation.live.overlay, today, FORWARD);
   }
 }

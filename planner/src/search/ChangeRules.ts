@@ -10,7 +10,7 @@ import {
 } from '../timetable/layout';
 import { remembered } from '../timetable/lists';
 import { ceilMinute, FORWARD, NEVER, type Direction } from './clock';
-import { EdgeCollector, type Edges } from './lists';
+import { EdgeCollector, reverseEdges, type Edges } from './lists';
 import { anyVehicleAt, type RuleBook } from './RuleBook';
 
 /** The way between a place and a stop, in whole minutes. */
@@ -71,16 +71,27 @@ export class ChangeRules {
   }
 
   table(direction: Direction): ChangeTable {
-    return remembered(this.tables, direction, () => this.buildTable(direction));
+    return remembered(this.tables, direction, () => {
+      const { usual, quickest } =
+        direction === FORWARD ? this.forwardEdges() : this.backwardEdges();
+      return { usual, quickest, nearRules: stopsNear(this.rules.particular, quickest) };
+    });
   }
 
-  private buildTable(direction: Direction): ChangeTable {
+  private backwardEdges(): Omit<ChangeTable, 'nearRules'> {
+    const forward = this.table(FORWARD);
+    const usual = reverseEdges(forward.usual);
+    return {
+      usual,
+      quickest: forward.quickest === forward.usual ? usual : reverseEdges(forward.quickest),
+    };
+  }
+
+  private forwardEdges(): Omit<ChangeTable, 'nearRules'> {
     const { stops, footpaths, transferRules } = this.timetable;
     const edges = new EdgeCollector();
     const add = (from: StopIndex, to: StopIndex, seconds: number): void => {
-      if (seconds === NEVER) return;
-      if (direction === FORWARD) edges.add(from, to, seconds);
-      else edges.add(to, from, seconds);
+      if (seconds < NEVER) edges.add(from, to, seconds);
     };
     const addUsual = (from: StopIndex, to: StopIndex, footpath?: number): void => {
       const rule = this.rules.find(anyVehicleAt(from), anyVehicleAt(to));
@@ -100,8 +111,7 @@ export class ChangeRules {
     for (const rule of particular) {
       add(rule.from.stop, rule.to.stop, this.secondsUnder(rule, rule.from.stop, rule.to.stop));
     }
-    const quickest = particular.length > 0 ? edges.pack(stops.length) : usual;
-    return { usual, quickest, nearRules: stopsNear(particular, quickest) };
+    return { usual, quickest: particular.length > 0 ? edges.pack(stops.length) : usual };
   }
 
   private secondsUnder(
@@ -141,9 +151,12 @@ export class ChangeRules {
 }
 
 function stopsNear(rules: readonly TransferRule[], { first, to }: Edges): Uint8Array {
-  const ruled = new Set(rules.flatMap(rule => [rule.from.stop, rule.to.stop]));
+  const isRuled = new Uint8Array(first.length - 1);
+  for (const rule of rules) isRuled[rule.from.stop] = isRuled[rule.to.stop] = 1;
 
-  return new Uint8Array(first.length - 1).map((_, stop) =>
-    to.subarray(first[stop], first[stop + 1]).some(end => ruled.has(end)) ? 1 : 0,
-  );
+  const isNear = new Uint8Array(isRuled.length);
+  for (let stop = 0; stop < isNear.length; stop++) {
+    for (let edge = first[stop]; edge < first[stop + 1]; edge++) isNear[stop] |= isRuled[to[edge]];
+  }
+  return isNear;
 }

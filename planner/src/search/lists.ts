@@ -24,6 +24,20 @@ export function listRows(listOfRow: ArrayLike<number>, listCount: number): RowLi
   return { first, rows };
 }
 
+/** The list of each row, given the `first…` column of a list of lists. */
+export function listOfEachRow(first: Int32Array): Int32Array {
+  const lists = new Int32Array(first[first.length - 1]);
+  for (let list = 0; list < first.length - 1; list++)
+    lists.fill(list, first[list], first[list + 1]);
+  return lists;
+}
+
+export function reverseEdges(edges: Edges): Edges {
+  const from = listOfEachRow(edges.first);
+  const { first, rows } = listRows(edges.to, edges.first.length - 1);
+  return { first, to: rows.map(row => from[row]), seconds: rows.map(row => edges.seconds[row]) };
+}
+
 export class EdgeCollector {
   private readonly from: number[] = [];
   private readonly to: number[] = [];
@@ -57,6 +71,10 @@ export class EdgeCollector {
         }
       }
     }
-    return { first, to, seconds };
+    return {
+      first,
+      to: to.slice(0, first[stopCount]),
+      seconds: seconds.slice(0, first[stopCount]),
+    };
   }
 }

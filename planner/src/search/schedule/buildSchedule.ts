@@ -1,11 +1,11 @@
 import { serviceDayStart, type Day } from '../../timetable/layout';
 import { Barrier } from '../barriers';
 import { dayBegins, FORWARD, LONGEST_JOURNEY, NEVER, type Direction } from '../clock';
-import { EdgeCollector, listRows, type Edges } from '../lists';
+import { EdgeCollector, listOfEachRow, listRows, type Edges } from '../lists';
 import { draftLanes, type Sources } from './draftLanes';
 import { mirrorLanes, packLanes } from './packLanes';
 import { departureAt, periodsBetween, type Lanes, type Schedule, type Seats } from './schedule';
-import { findSeats, listOfEachRow } from './seats';
+import { findSeats } from './seats';
 
 /** In epoch seconds. */
 export interface Interval {

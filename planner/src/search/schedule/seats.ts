@@ -1,16 +1,8 @@
 import { modeAt, type Timetable } from '../../timetable/layout';
 import { modeBarrier } from '../barriers';
 import { FORWARD, type Direction } from '../clock';
-import { listRows } from '../lists';
+import { listOfEachRow, listRows } from '../lists';
 import type { Lanes, Seats, SlotIndex } from './schedule';
-
-/** The list of each row, given the `first…` column of a list of lists. */
-export function listOfEachRow(first: Int32Array): Int32Array {
-  const lists = new Int32Array(first[first.length - 1]);
-  for (let list = 0; list < first.length - 1; list++)
-    lists.fill(list, first[list], first[list + 1]);
-  return lists;
-}
 
 /** The timetable's continuations whose two runs are both in the lanes. */
 export function findSeats(
