@@ -13,7 +13,10 @@ export async function renderSharing({
   ...options
 }: AppOptions & { has?: Partial<Sharing> } = {}) {
   const scheduled = new Map<string, LocalNotification & { inMinutes: number }>();
-  const permission = { granted: options.phone?.allowsWhenAsked ?? true };
+  const permission = {
+    granted: options.phone?.allowsWhenAsked ?? true,
+    exactAlarms: options.phone?.exactAlarms ?? true,
+  };
 
   const app = await renderApp({
     signedIn: true,
@@ -22,6 +25,8 @@ export async function renderSharing({
       notifications: {
         hasPermission: async () => permission.granted,
         requestPermission: async () => permission.granted,
+        isPunctual: async () => permission.exactAlarms,
+        openAlarmSettings: async () => void (permission.exactAlarms = true),
         show: async () => {},
         async schedule(notification, delay) {
           scheduled.set(notification.id, {

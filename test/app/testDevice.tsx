@@ -9,6 +9,7 @@ export interface PhoneState {
   permission: LocationPermission;
   /** The rider's answer to the system's prompts. */
   allowsWhenAsked: boolean;
+  exactAlarms: boolean;
   position: Point | null;
   token: string | null;
 }
@@ -39,6 +40,7 @@ export function createTestDevice(preset: Partial<PhoneState> = {}) {
     online: true,
     permission: 'whileUsing',
     allowsWhenAsked: true,
+    exactAlarms: true,
     position,
     token: null,
     ...preset,
@@ -83,6 +85,8 @@ export function createTestDevice(preset: Partial<PhoneState> = {}) {
     notifications: {
       hasPermission: jest.fn(async () => state.allowsWhenAsked),
       requestPermission: jest.fn(async () => state.allowsWhenAsked),
+      isPunctual: async () => state.exactAlarms,
+      openAlarmSettings: jest.fn(async () => {}),
       show: jest.fn(async () => {}),
       schedule: jest.fn(async () => {}),
       cancel: jest.fn(async () => {}),

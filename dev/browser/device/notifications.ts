@@ -36,6 +36,9 @@ export const notifications: Notifications = {
     return isAllowed();
   },
 
+  isPunctual: async () => true,
+  openAlarmSettings: async () => logEvent({ kind: 'opened', text: 'Settings' }),
+
   show: async notification => deliver(notification),
 
   async schedule(notification, inMilliseconds) {

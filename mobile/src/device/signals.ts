@@ -16,6 +16,10 @@ export interface LocalNotification {
 export interface Notifications {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
+  /** False while Android may put scheduled notifications off, as it does by default from 14 on. */
+  isPunctual(): Promise<boolean>;
+  /** Opens the system's switch for that. */
+  openAlarmSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
   /** A delay and no instant, since the phone's clock may differ from the server's. */
   schedule(notification: LocalNotification, inMilliseconds: number): Promise<void>;

@@ -1,8 +1,10 @@
 export { useIsOnline, useOnResume } from './useConnection';
 export { useDebounced } from './useDebounced';
+export { useFontScale } from './useFontScale';
 export { useIsVisible } from './useIsVisible';
 export { useLocation } from './useLocation';
 export { useNow } from './useNow';
 export { usePlacePicker } from './usePlacePicker';
+export { useIsPunctual } from './usePunctuality';
 export { useSentPosition } from './useSentPosition';
 export { useSignedInAction } from './useSignedInAction';

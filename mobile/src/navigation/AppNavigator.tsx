@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useProfileRecovery } from '../api/useProfileRecovery';
 import { useRegionSync } from '../api/useRegionSync';
 import { CrashBoundary } from '../components/common/CrashBoundary';
+import { usePunctualitySync } from '../hooks/usePunctuality';
 import { colors } from '../theme/tokens';
 import { features, screens } from './features';
 import { navigationRef } from './navigationRef';
@@ -47,7 +48,8 @@ function TabStack({ first }: { first: TabName }): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={first}
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 on, a swipe anywhere would go back, also one that moves a map or a slider.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, navigation, children }) => (
         <ScreenFrame
           name={route.name}
@@ -67,6 +69,7 @@ function TabStack({ first }: { first: TabName }): ReactElement {
 export function AppNavigator(): ReactElement {
   useRegionSync();
   useProfileRecovery();
+  usePunctualitySync();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>

@@ -45,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View>
+    <View style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       {features.map(({ Bar }, index) => Bar && <Bar key={index} />)}
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
         {tabs.map((tab, index) => (

@@ -79,6 +79,9 @@ export const fontSizes = {
   countdown: scaled(72),
 } as const;
 
+/** iOS goes beyond 3.5, where a header and a footer would leave no room between them. */
+export const LARGEST_FONT_SCALE = 2;
+
 export const spacing = {
   xxs: 2,
   xs: 4,

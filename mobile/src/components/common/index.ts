@@ -1,4 +1,5 @@
 export { DataAge } from './DataAge';
+export { LateAlertsNotice } from './LateAlertsNotice';
 export { LineBadge } from './LineBadge';
 export { describeTime, LiveMark, LiveTime } from './LiveTime';
 export { MapPreview } from './MapPreview';

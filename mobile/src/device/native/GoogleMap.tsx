@@ -1,6 +1,6 @@
 import type { BoundingBox, Point } from '@halto/contract';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import MapView, {
   Marker,
   Polyline,
@@ -129,10 +129,13 @@ export function GoogleMap(props: MapProps): ReactElement {
     ]);
   }
 
+  // A still map gets no touches, so that a drag scrolls the screen. Its frame takes the tap.
+  const Frame = interactive ? View : Pressable;
+
   return (
-    <View
+    <Frame
       style={StyleSheet.absoluteFill}
-      pointerEvents={interactive ? 'auto' : 'none'}
+      {...(!interactive && { pointerEvents: 'box-only', onPress: () => onPress?.() })}
       accessible={!interactive}
       accessibilityLabel={props.accessibilityLabel}
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHasSize(true)}
@@ -160,6 +163,6 @@ export function GoogleMap(props: MapProps): ReactElement {
       >
         <Overlays {...props} />
       </MapView>
-    </View>
+    </Frame>
   );
 }

@@ -2,7 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import type { Position } from '../location';
 
-const FRESH_FIX_MS = 30_000;
+export const FRESH_FIX_MS = 30_000;
 
 const ignore = (): void => undefined;
 
@@ -10,7 +10,7 @@ const ignore = (): void => undefined;
 export function startGps(onFix: (position: Position) => void, onTrouble: () => void): () => void {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
-    authorizationLevel: 'always',
+    authorizationLevel: 'whenInUse',
     locationProvider: 'playServices',
   });
 
@@ -42,8 +42,8 @@ export function startGps(onFix: (position: Position) => void, onTrouble: () => v
 }
 
 /**
- * On iOS the library allows background updates only inside this call. It never answers when
- * "always" is already granted, and it prompts when not.
+ * On iOS the library allows background updates only inside this call. With either permission
+ * granted it shows no prompt, and never answers.
  */
 export function allowBackgroundFixes(): void {
   Geolocation.requestAuthorization(ignore, ignore);

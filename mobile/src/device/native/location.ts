@@ -9,7 +9,7 @@ export function createLocationService(
   permissions: PermissionService,
   service: ForegroundService,
 ): LocationService {
-  const watch = createSharedWatch(permissions, service);
+  const { watch, recentFix } = createSharedWatch(permissions, service);
 
   // The library's getCurrentPosition would end a running watch on iOS, so this is a watcher too.
   async function current(): Promise<Position | null> {
@@ -22,7 +22,8 @@ export function createLocationService(
         stop();
         resolve(position);
       };
-      const timeout = setTimeout(() => finish(null), FIX_TIMEOUT_MS);
+      // A watch that is already running can stay quiet for longer, on a phone at rest indoors.
+      const timeout = setTimeout(() => finish(recentFix()), FIX_TIMEOUT_MS);
       const stop = watch(finish);
     });
   }

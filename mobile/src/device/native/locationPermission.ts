@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Platform } from 'react-native';
 import { check, PERMISSIONS, request, requestMultiple } from 'react-native-permissions';
+import { createQueue } from '../../utils/queue';
 import type { LocationPermission, LocationService } from '../location';
-import { createQueue } from './queue';
 
 export type PermissionService = Pick<
   LocationService,

@@ -10,8 +10,8 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { colors } from '../../theme/tokens';
+import { createQueue } from '../../utils/queue';
 import type { LocalNotification, Notifications } from '../signals';
-import { createQueue } from './queue';
 
 /** Keeps Android from stopping the app's location updates. */
 export interface ForegroundService {
@@ -63,6 +63,11 @@ function isAllowed({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+async function isPunctual(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 export function createNotifications(): Notifications {
   // A cancel must not overtake the schedule before it, nor remove the one after it.
   const inTurn = createQueue();
@@ -73,6 +78,8 @@ export function createNotifications(): Notifications {
   return {
     hasPermission: async () => isAllowed(await notifee.getNotificationSettings()),
     requestPermission: async () => isAllowed(await notifee.requestPermission()),
+    isPunctual,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
     show: notification =>
       inTurn(async () => {
@@ -97,15 +104,15 @@ export function createNotifications(): Notifications {
 
 async function createTrigger(notification: LocalNotification, dueAt: number): Promise<void> {
   const content = await toNotifee(notification);
-  const { android } = await notifee.getNotificationSettings();
+  // notifee drops an exact alarm that is not allowed, and with no alarm a dozing phone stays silent.
+  const type = (await isPunctual())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 
   await notifee.createTriggerNotification(content, {
     type: TriggerType.TIMESTAMP,
     timestamp: Math.max(dueAt, Date.now() + SHORTEST_DELAY_MS),
-    // An exact alarm needs its own permission. Without it, Android may deliver late.
-    ...(android.alarm === AndroidNotificationSetting.ENABLED && {
-      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-    }),
+    alarmManager: { type },
   });
 }
 

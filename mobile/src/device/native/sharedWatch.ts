@@ -1,25 +1,32 @@
 import { AppState, Platform } from 'react-native';
-import type { LocationPermission, LocationService, Position } from '../location';
-import { allowBackgroundFixes, startGps } from './gps';
+import { createQueue } from '../../utils/queue';
+import type { LocationService, Position } from '../location';
+import { allowBackgroundFixes, FRESH_FIX_MS, startGps } from './gps';
 import type { PermissionService } from './locationPermission';
 import type { ForegroundService } from './notifications';
-import { createQueue } from './queue';
 
 interface Watcher {
   listener: (position: Position) => void;
   notice?: string;
 }
 
+interface SharedWatch {
+  watch: LocationService['watch'];
+  /** The last fix that any watcher had, while it is fresh. */
+  recentFix: () => Position | null;
+}
+
 /** Serves any number of watchers from one GPS watch, which runs only while allowed and wanted. */
 export function createSharedWatch(
   permissions: PermissionService,
   service: ForegroundService,
-): LocationService['watch'] {
+): SharedWatch {
   const watchers = new Set<Watcher>();
   const inTurn = createQueue();
   let stopGps: (() => void) | null = null;
   let hadTrouble = false;
   let shownNotice: string | undefined;
+  let lastFix: Position | null = null;
 
   function runGps(wanted: boolean): void {
     // On Android a watch that began with location switched off never recovers by itself.
@@ -33,12 +40,14 @@ export function createSharedWatch(
 
   function report(position: Position): void {
     hadTrouble = false;
+    lastFix = position;
     watchers.forEach(({ listener }) => listener(position));
   }
 
-  async function runInBackground(permission: LocationPermission, notice?: string): Promise<void> {
+  async function runInBackground(notice?: string): Promise<void> {
     if (Platform.OS === 'ios') {
-      if (notice && permission === 'always') allowBackgroundFixes();
+      // "While using" is enough for a watch that began on screen.
+      if (notice) allowBackgroundFixes();
       return;
     }
 
@@ -55,21 +64,25 @@ export function createSharedWatch(
       const notice = served.find(watcher => watcher.notice)?.notice;
 
       runGps(notice !== undefined || (served.length > 0 && AppState.currentState !== 'background'));
-      await runInBackground(permission, notice);
+      await runInBackground(notice);
     });
   }
 
   permissions.onPermissionChange(update);
   AppState.addEventListener('change', update);
 
-  return (listener, options) => {
-    const watcher = { listener, notice: options?.background?.notice };
-    watchers.add(watcher);
-    update();
-
-    return () => {
-      watchers.delete(watcher);
+  return {
+    watch(listener, options) {
+      const watcher = { listener, notice: options?.background?.notice };
+      watchers.add(watcher);
       update();
-    };
+
+      return () => {
+        watchers.delete(watcher);
+        update();
+      };
+    },
+
+    recentFix: () => (lastFix && Date.now() - lastFix.timestamp <= FRESH_FIX_MS ? lastFix : null),
   };
 }

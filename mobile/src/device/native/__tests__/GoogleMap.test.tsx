@@ -77,3 +77,14 @@ test('draws a pin when it is laid out, and does not track it', () => {
   expect(marker.props.tracksViewChanges).toBe(false);
   expect(native.redraw).toHaveBeenCalledTimes(1);
 });
+
+test('a still map keeps touches from Google, and reports a tap', () => {
+  const { props } = show();
+  screen.rerender(<GoogleMap {...props} interactive={false} />);
+  const frame = screen.getByLabelText('Map');
+
+  frame.props.onClick({ nativeEvent: {} });
+
+  expect(frame.props.pointerEvents).toBe('box-only');
+  expect(props.onPress).toHaveBeenCalledTimes(1);
+});

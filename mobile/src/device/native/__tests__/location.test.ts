@@ -92,6 +92,17 @@ test('asking for the position leaves a running watch alone', async () => {
   expect(gps.getCurrentPosition).not.toHaveBeenCalled();
 });
 
+test('a running watch that has gone quiet gives its last fix, while that is fresh', async () => {
+  await watch();
+  sendFix({ ageMs: 20_000 });
+
+  for (const expected of [expect.objectContaining({ lat: 49.55 }), null]) {
+    const position = location.current();
+    await jest.advanceTimersByTimeAsync(8000);
+    expect(await position).toEqual(expected);
+  }
+});
+
 test('an old fix is no position, and the search gives up', async () => {
   const position = location.current();
   await settle();
@@ -107,15 +118,17 @@ test('a watch waits for the permission and never prompts', async () => {
   await watch('Checked in');
   expect(await location.current()).toBeNull();
   expect(gps.startObserving).not.toHaveBeenCalled();
+  expect(gps.requestAuthorization).not.toHaveBeenCalled();
 
   await setPermission('whileUsing');
   expect(gps.startObserving).toHaveBeenCalled();
-  expect(gps.setConfiguration.mock.calls[0][0].skipPermissionRequests).toBe(true);
-  expect(gps.requestAuthorization).not.toHaveBeenCalled();
+  expect(gps.setConfiguration.mock.calls[0][0]).toMatchObject({
+    skipPermissionRequests: true,
+    authorizationLevel: 'whenInUse',
+  });
 });
 
 test('on iOS a trip switches background updates on, and alone keeps the watch alive there', async () => {
-  await setPermission('always');
   await watch();
   const trip = await watch('Checked in');
   await setAppState('background');

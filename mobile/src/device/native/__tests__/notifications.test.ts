@@ -66,12 +66,13 @@ test('cancels by prefix, in the order of the calls', async () => {
 
 test.each([
   [1, { type: 3 }],
-  [0, undefined],
-])('with the alarm permission at %d, the exact alarm is %j', async (alarm, alarmManager) => {
+  [0, { type: 1 }],
+])('with the alarm permission at %d, the alarm is %j', async (alarm, alarmManager) => {
   settings.android.alarm = alarm;
   const before = Date.now();
   await notifications.schedule(cue, 60_000);
 
+  expect(await notifications.isPunctual()).toBe(alarm === 1);
   expect(triggers.get(cue.id).alarmManager).toEqual(alarmManager);
   expect(triggers.get(cue.id).timestamp).toBeGreaterThanOrEqual(before + 60_000);
 });

@@ -53,6 +53,19 @@ test('reminders are promised only with permission, and end at sign-out', async (
   await waitFor(() => expect(reminders()).toEqual([]));
 });
 
+test('asks for exact alarms where reminders could be late, and then schedules them again', async () => {
+  const { device, phone } = await openBooking({}, { phone: { exactAlarms: false } });
+  await screen.findByText('Reminders may come late');
+  await phone.setOnline(false);
+  const schedule = jest.spyOn(device.notifications, 'schedule');
+
+  await tap('Allow');
+  await phone.bringToFront();
+
+  expect(screen.queryByText('Reminders may come late')).toBeNull();
+  expect(schedule).toHaveBeenCalledTimes(2);
+});
+
 test('a booking is readable from a cold start with no signal, and offers the phone', async () => {
   const { device, phone, restart } = await openBooking(between('08:00', '10:00'));
   await phone.setOnline(false);

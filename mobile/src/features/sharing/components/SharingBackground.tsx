@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refresh } from '../../../api';
 import { useDevice } from '../../../device';
-import { useOnResume } from '../../../hooks';
+import { useIsPunctual, useOnResume } from '../../../hooks';
 import { now, useRegion } from '../../../store';
 import { useBookings } from '../services/bookings';
 import { dropBookedDrafts } from '../services/drafts';
@@ -15,6 +15,7 @@ const WHILE_OPEN_MS = 60_000;
 function useReminders(bookings: CarBooking[] | undefined): void {
   const { notifications } = useDevice();
   const mayRemind = useMayRemind();
+  const isPunctual = useIsPunctual();
   // Each reading of the region may move the clock.
   const region = useRegion();
 
@@ -23,7 +24,7 @@ function useReminders(bookings: CarBooking[] | undefined): void {
 
   useEffect(() => {
     if (mayRemind !== null) void scheduleReminders(notifications, (mayRemind && bookings) || []);
-  }, [notifications, mayRemind, bookings, region]);
+  }, [notifications, mayRemind, isPunctual, bookings, region]);
 }
 
 /** Operators confirm and cancel at any time, whichever screen the rider is on. */

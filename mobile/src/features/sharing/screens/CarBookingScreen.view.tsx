@@ -4,7 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ApiError } from '../../../api';
-import { DataAge } from '../../../components/common';
+import { DataAge, LateAlertsNotice } from '../../../components/common';
 import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
 import { Banner, Button, Card, EmptyState, Icon, Row, Screen, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
@@ -68,7 +68,8 @@ function Details(props: KnownBookingProps): ReactElement {
   const isOpen = isOpenCarBooking(booking, now);
   // From then on, the doors matter more than the price.
   const hasBegun = isOpen && now >= new Date(booking.pickUpAt);
-  const couldRemind = mayRemind === false && remindersOf(booking, now).end !== null;
+  const hasReminders = remindersOf(booking, now).end !== null;
+  const couldRemind = mayRemind === false && hasReminders;
 
   return (
     <>
@@ -93,6 +94,7 @@ function Details(props: KnownBookingProps): ReactElement {
       {!hasBegun && <BookingCosts booking={booking} />}
       <BookingButtons {...props} />
       {hasBegun && <BookingCosts booking={booking} />}
+      {mayRemind && hasReminders && <LateAlertsNotice alerts="Reminders" />}
       <BookingMenu {...props} onAllowReminders={couldRemind ? onAllowReminders : undefined} />
     </>
   );
