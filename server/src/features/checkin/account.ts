@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { lockSales } from '../payments';
-import { closeDay } from './billing';
+import { closeDays } from './billing';
 import { collectBills, readBills, totalOf, type Outcome } from './collection';
 import { priceEndedTrips, readDay, totalFare } from './fares';
 import type { CheckInParts } from './parts';
@@ -60,7 +60,7 @@ export async function settleAccount(parts: CheckInParts, userId: string): Promis
 
   const active = unbilled.find(trip => trip.status === 'active');
   if (active) await changeTrip(parts, active, endAtLastStop);
-  for (const tariffDay of daysOf(unbilled)) await closeDay(parts, { userId, tariffDay });
+  for (const tariffDay of daysOf(unbilled)) await closeDays(parts, [{ userId, tariffDay }]);
 
   // With sales switched off nothing can be charged, and that must not hold up a deletion.
   return parts.tariff ? collectBills(parts, userId, ['due', 'refused']) : 'paid';

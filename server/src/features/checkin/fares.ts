@@ -1,4 +1,5 @@
 import { dayFare, type TripMade } from '@halto/planner';
+import { isLastDayOfMonth, parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { CheckInParts } from './parts';
@@ -22,24 +23,40 @@ function asMade({ startAt, lastSeenAt, zones }: TripRow): TripMade {
   return { start: startAt.getTime(), end: lastSeenAt.getTime(), zones };
 }
 
+/** One answer serves a whole tariff day, unless its small hours belong to the next month. */
+function monthlyCover(
+  { subscriptions }: CheckInParts,
+  db: Queryable,
+): (trip: TripRow) => Promise<boolean> {
+  let answer: Promise<boolean> | undefined;
+
+  return ({ userId, tariffDay, startAt }) => {
+    if (!answer || isLastDayOfMonth(parseISO(tariffDay)))
+      answer = subscriptions.covers(db, userId, startAt);
+    return answer;
+  };
+}
+
 /**
  * The ended trips of one rider's day, each with what it adds to the day's fare. Billed trips count
  * as paid, so a trip that comes late costs only the difference.
  */
 export async function priceEndedTrips(
-  { tariff, subscriptions }: CheckInParts,
+  parts: CheckInParts,
   db: Queryable,
   day: TripRow[],
 ): Promise<TripRow[]> {
+  const { tariff } = parts;
   if (!tariff) return [];
 
+  const hasMonthlyTicket = monthlyCover(parts, db);
   const counted = day.filter(trip => trip.status === 'billed' && !trip.exemption);
   const priced: TripRow[] = [];
 
   for (const trip of day.filter(({ status }) => status === 'ended')) {
     if (trip.exemption) {
       priced.push({ ...trip, fareCents: 0 });
-    } else if (await subscriptions.covers(db, trip.userId, trip.startAt)) {
+    } else if (await hasMonthlyTicket(trip)) {
       priced.push({ ...trip, fareCents: 0, exemption: 'monthly_ticket' });
     } else {
       const rise = dayFare(tariff, [...counted, trip].map(asMade)) - totalFare(counted);

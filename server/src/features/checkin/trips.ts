@@ -91,14 +91,13 @@ async function findTrip(tx: Queryable, userId: string, id: string): Promise<Trip
   return found.at(0);
 }
 
-/** Holds the rider's sales lock, so that no trip changes while their day is being billed. */
+/** Locks the trip's row, as billing does. */
 export function changeTrip(
   { db, clock }: CheckInParts,
   { userId, id }: Pick<TripRow, 'userId' | 'id'>,
   change: (trip: TripRow, now: Date) => TripRow,
 ): Promise<TripRow> {
   return db.transaction(async tx => {
-    await lockSales(tx, userId);
     const now = clock.now();
     await endOverdueTrips(tx, now, userId);
 

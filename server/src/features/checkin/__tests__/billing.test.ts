@@ -1,4 +1,5 @@
 import { checkInApi, paymentsApi } from '@halto/contract';
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import type { SignedInClient } from '../../../../../test/server/apiClient';
 import { checkIn, checkOut, travel } from '../../../../../test/server/checkIns';
@@ -109,6 +110,19 @@ test('charges nothing for no ride, for a disputed trip, or to a monthly ticket',
   ]);
 });
 
+test('a monthly ticket covers the trips of its own month only, within one tariff day', async () => {
+  setClock('01-31T20:00');
+  await subscribe(rider, shop.pay, '2027-02-01');
+  await travelAt('01-31T21:00', '02-01T00:30');
+
+  await runJobsAt('02-01T03:11');
+
+  expect((await history()).trips).toMatchObject([
+    { status: 'billed', fareCents: 0 },
+    { status: 'billed', fareCents: 340 },
+  ]);
+});
+
 test('keeps to the cap for trips that are settled or sent after their day was billed', async () => {
   const forgotten = await checkIn(rider);
   await travelAt('01-05T14:00', '01-05T17:00');
@@ -150,6 +164,21 @@ test("takes a lost answer for no refusal, and it stops no other rider's", async 
   await runJobsAt('01-06T04:11');
   expect(await statuses()).toEqual(['paid', 'paid']);
   expect(paid()).toEqual([340, 340]);
+});
+
+test("a day that cannot be closed stops no other rider's", async () => {
+  await travel(shop, rider, { to: 'lindach:theater' });
+  await travel(shop, await newRider());
+
+  await shop.db.execute(
+    sql`alter table checkin_bills add constraint fault check (amount_cents <> 280)`,
+  );
+  await runJobsAt('01-06T03:11');
+  await shop.db.execute(sql`alter table checkin_bills drop constraint fault`);
+  expect(paid()).toEqual([340]);
+
+  await runJobsAt('01-06T04:11');
+  expect(paid()).toEqual([340, 280]);
 });
 
 describe('a refused charge', () => {
