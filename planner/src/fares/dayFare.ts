@@ -25,18 +25,22 @@ const MOST_PART_COVERS = 128;
 export function dayFare(tariff: Tariff, tripsOfDay: readonly TripMade[]): number {
   const trips = [...tripsOfDay].sort((a, b) => a.start - b.start);
   const products = tariff.products.filter(product => product.groupSize === null);
+  const allTrips = bit(trips.length) - 1n;
 
   // Each round covers one more trip, and keeps the least price of each set of trips so covered.
   let partCovers: Choice[] = [{ cents: 0, covers: 0n }];
-  for (const first of trips.keys()) {
+  let fare = trips.length > 0 ? Infinity : 0;
+
+  for (let first = 0; first < trips.length && partCovers.length > 0; first++) {
     const tickets = products.flatMap(product => ticketsFor(product, trips, first));
-    partCovers = cheapestOfEach(
-      partCovers.flatMap(part =>
-        part.covers & bit(first) ? part : tickets.map(ticket => together(part, ticket)),
-      ),
+    const grown = partCovers.flatMap(part =>
+      part.covers & bit(first) ? part : tickets.map(ticket => together(part, ticket)),
     );
+
+    for (const { cents, covers } of grown) if (covers === allTrips) fare = Math.min(fare, cents);
+    partCovers = cheapestBelow(fare, grown);
   }
-  return partCovers[0].cents;
+  return fare;
 }
 
 function bit(trip: number): TripSet {
@@ -47,16 +51,14 @@ function together(a: Choice, b: Choice): Choice {
   return { cents: a.cents + b.cents, covers: a.covers | b.covers };
 }
 
-/** A cover of every trip sorts first and is always kept, so no day costs more than its day ticket. */
-function cheapestOfEach(choices: Choice[]): Choice[] {
+function cheapestBelow(cents: number, choices: Choice[]): Choice[] {
   const cheapest = new Map<TripSet, Choice>();
   for (const choice of choices) {
-    const known = cheapest.get(choice.covers);
-    if (!known || choice.cents < known.cents) cheapest.set(choice.covers, choice);
+    const toBeat = cheapest.get(choice.covers)?.cents ?? cents;
+    if (choice.cents < toBeat) cheapest.set(choice.covers, choice);
   }
 
-  const [widest, ...others] = [...cheapest.values()].sort((a, b) => (a.covers < b.covers ? 1 : -1));
-  return [widest, ...others.sort((a, b) => a.cents - b.cents).slice(0, MOST_PART_COVERS)];
+  return [...cheapest.values()].sort((a, b) => a.cents - b.cents).slice(0, MOST_PART_COVERS);
 }
 
 /** The ways to buy a product as trip `first` starts. Buying it earlier would only waste its time. */
