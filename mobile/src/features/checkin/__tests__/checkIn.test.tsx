@@ -106,8 +106,13 @@ test('follows a trip whose check-in was never answered', async () => {
   });
 
   await tap('Check in');
+  await screen.findByText(/Halto checks you out once you walk away/);
 
-  expect(await screen.findByText(/Halto checks you out once you walk away/)).toBeOnTheScreen();
+  await tap('Check out');
+  await screen.findByText(/nothing to pay/);
+  await tap('Yes, check out');
+  await screen.findByRole('button', { name: 'Check in' });
+  expect(screen.queryByText('The answer was lost.')).toBeNull();
 });
 
 test("does not follow another phone's trip, and asks before ending it at a guess", async () => {

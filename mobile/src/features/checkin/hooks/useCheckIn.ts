@@ -1,4 +1,5 @@
 import { checkInApi, paymentsApi, type CheckInStop } from '@halto/contract';
+import { useEffect } from 'react';
 import { ApiError, refresh, useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
 import { useDevice, type LocationService } from '../../../device';
@@ -28,7 +29,7 @@ async function findStartStop(location: LocationService): Promise<CheckInStop> {
   throw new ApiError('refused', { code: 'no_stop', message });
 }
 
-export function useCheckIn(): TripAction {
+export function useCheckIn(isCheckedIn: boolean): TripAction {
   const { location, notifications } = useDevice();
   const navigation = useAppNavigation();
   const allowAlways = useAlwaysLocation();
@@ -52,9 +53,15 @@ export function useCheckIn(): TripAction {
     if (adds) navigation.navigate('PaymentMethods');
   }
 
-  const action = useAction(checkIn, {
+  const { error, reset, ...action } = useAction(checkIn, {
     signedIn: true,
-    onError: error => error.code === NO_METHOD && offerMethods(),
+    onError: ({ code }) => code === NO_METHOD && offerMethods(),
   });
-  return { ...action, error: action.error?.code === NO_METHOD ? null : action.error };
+
+  // A check-in can take effect although its answer was lost.
+  useEffect(() => {
+    if (isCheckedIn && error) reset();
+  }, [isCheckedIn, error, reset]);
+
+  return { ...action, error: error?.code === NO_METHOD ? null : error };
 }

@@ -41,7 +41,7 @@ export function CheckInPanel(): ReactElement {
     stop: position && stops.length > 0 ? nearestStop(stops, position) : undefined,
     methods: usePaymentMethods().data ?? (isSignedIn ? undefined : []),
     holdsMonthlyTicket: useHoldsMonthlyTicket(),
-    checkIn: useCheckIn(),
+    checkIn: useCheckIn(trip !== null),
     onOpenMethods: useSignedInAction(() => navigation.navigate('PaymentMethods')),
   };
   useOnResume(() => void refresh(paymentsApi.listMethods));
