@@ -90,4 +90,12 @@ export const subscriptionsApi = {
     params: uuidParamsSchema,
     response: subscriptionSchema,
   }),
+  resume: endpoint({
+    method: 'post',
+    path: '/subscriptions/{id}/resume',
+    summary: 'Take a cancellation back before it takes effect',
+    access: 'customer',
+    params: uuidParamsSchema,
+    response: subscriptionSchema,
+  }),
 };

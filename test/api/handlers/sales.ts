@@ -109,6 +109,7 @@ function serveSubscription({ on, now }: StandIn, sales: Sales): void {
   }));
   on(subscriptionsApi.reportRefusal, () => change({ status: 'payment_failed' }));
   on(subscriptionsApi.cancel, () => change({ status: 'cancelling' }));
+  on(subscriptionsApi.resume, () => change({ status: 'active' }));
 
   on(subscriptionsApi.order, ({ body: { startMonth } }, user) =>
     change(

@@ -5,7 +5,14 @@ import { charge, completeOrphanedCharges, type Charge, type ChargeResult } from 
 import { activeMethod } from './methods';
 import type { PaymentParts } from './provider';
 import { redeem, type Redemption } from './receipts';
-import { forgetPayer, listRefundsDue, markRefundDue, refund, type RefundDue } from './refunds';
+import {
+  forgetPayer,
+  listRefundsDue,
+  markRefundDue,
+  refund,
+  withdrawRefundDue,
+  type RefundDue,
+} from './refunds';
 import { servePayments } from './routes';
 
 export { lockSales } from './lock';
@@ -31,6 +38,8 @@ export interface Payments extends Feature {
   refund(tx: Queryable, paymentId: string): Promise<void>;
   /** Puts a payment on the staff's list. */
   markRefundDue(tx: Queryable, paymentId: string): Promise<void>;
+  /** Takes it off that list. False if staff have paid it back already. */
+  withdrawRefundDue(tx: Queryable, paymentId: string): Promise<boolean>;
   listRefundsDue(): Promise<RefundDue[]>;
   payRefundDue(paymentId: string): Promise<void>;
   /** For deleting an account, after the features that sell have had their turn. */
@@ -48,6 +57,7 @@ export function createPayments(parts: PaymentParts): Payments {
     charge: debt => charge(parts, debt),
     refund: (tx, paymentId) => refund(parts, tx, paymentId, 'paid'),
     markRefundDue,
+    withdrawRefundDue,
     listRefundsDue: () => listRefundsDue(parts.db),
     payRefundDue: paymentId =>
       parts.db.transaction(tx => refund(parts, tx, paymentId, 'refund_due')),

@@ -27,6 +27,20 @@ export async function markRefundDue(tx: Queryable, paymentId: string): Promise<v
     .where(and(eq(payments.id, paymentId), eq(payments.status, 'paid')));
 }
 
+/** False if it was paid back already. Its debt is then open, and can be charged anew. */
+export async function withdrawRefundDue(tx: Queryable, paymentId: string): Promise<boolean> {
+  const isThis = eq(payments.id, paymentId);
+
+  const { rowCount } = await tx
+    .update(payments)
+    .set({ status: 'paid' })
+    .where(and(isThis, eq(payments.status, 'refund_due')));
+  if (rowCount === 1) return true;
+
+  await tx.update(payments).set({ chargeKey: null }).where(isThis);
+  return false;
+}
+
 /** Those that have waited longest. */
 export async function listRefundsDue(db: Queryable): Promise<RefundDue[]> {
   const rows = await db

@@ -21,7 +21,7 @@ import {
   type SubscriptionParts,
   type Terms,
 } from './records';
-import { dueMonth, isPaid, paidMonths, statusOf, type Standing } from './standing';
+import { dueMonth, isAfterEnd, isPaid, paidMonths, statusOf, type Standing } from './standing';
 import { subscriptionMonths, subscriptions } from './tables';
 
 export function readOffer(parts: SubscriptionParts): SubscriptionOffer {
@@ -130,6 +130,29 @@ export async function cancel(
 
   for (const { month, paymentId } of months) {
     if (paymentId && month > lastMonth) await payments.markRefundDue(tx, paymentId);
+  }
+}
+
+/** A month paid ahead holds again, unless it was refunded. Then the job renews it. */
+export async function resume(
+  { payments }: SubscriptionParts,
+  tx: Queryable,
+  standing: Standing,
+): Promise<void> {
+  if (statusOf(standing) === 'ended')
+    throw new ApiError(
+      409,
+      'subscription_ended',
+      'This monthly ticket has ended. Order a new one.',
+    );
+
+  await tx.update(subscriptions).set({ lastMonth: null }).where(eq(subscriptions.id, standing.id));
+
+  for (const { month, paymentId } of standing.months) {
+    if (!paymentId || !isAfterEnd(standing, month)) continue;
+
+    if (!(await payments.withdrawRefundDue(tx, paymentId)))
+      await tx.delete(subscriptionMonths).where(eq(subscriptionMonths.paymentId, paymentId));
   }
 }
 

@@ -2,7 +2,7 @@ import { subscriptionsApi, type Subscription } from '@halto/contract';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import type { Api, Call } from '../../http/api';
-import { cancel, noteRefusal, orderSubscription, readOffer, redeemMonth } from './orders';
+import { cancel, noteRefusal, orderSubscription, readOffer, redeemMonth, resume } from './orders';
 import { lockStanding, readSubscription, type SubscriptionParts } from './records';
 import type { Standing } from './standing';
 
@@ -47,5 +47,8 @@ export function serveSubscriptions(api: Api, parts: SubscriptionParts): void {
   api.serve(subscriptionsApi.reportRefusal, call => change(call, noteRefusal));
   api.serve(subscriptionsApi.cancel, call =>
     change(call, (tx, standing) => cancel(parts, tx, standing)),
+  );
+  api.serve(subscriptionsApi.resume, call =>
+    change(call, (tx, standing) => resume(parts, tx, standing)),
   );
 }

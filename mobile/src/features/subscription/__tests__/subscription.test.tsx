@@ -75,7 +75,7 @@ test.each([
   expect(screen.queryAllByText('Valid')).toHaveLength(paid.length - 1);
 });
 
-test('says what cancelling does, and cancels only once confirmed', async () => {
+test('says what cancelling does, cancels only once confirmed, and can take it back', async () => {
   const { api } = await openMonthly({ subscription: subscriptionOf() });
   await tap('Cancel monthly ticket');
   await screen.findByText('It stays valid until the end of January 2027 and is not renewed.');
@@ -87,6 +87,9 @@ test('says what cancelling does, and cancels only once confirmed', async () => {
   await screen.findByText('Renewal cancelled');
   expect(screen.getByLabelText(BARCODE)).toBeOnTheScreen();
   expect(api.requests(subscriptionsApi.cancel)).toHaveLength(1);
+
+  await tap('Keep it for €63.00 a month');
+  await screen.findByText('Cancel monthly ticket');
 });
 
 test('adds a payment method, and warns before the last one goes', async () => {

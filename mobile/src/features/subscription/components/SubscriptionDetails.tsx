@@ -8,36 +8,49 @@ import { PaymentMethodRow } from '../../payments';
 
 export interface SubscriptionControls {
   methods: PaymentMethod[] | undefined;
-  isCancelling: boolean;
-  cancelError: ApiError | null;
+  /** A cancellation is being sent, or taken back. */
+  isChanging: boolean;
+  changeError: ApiError | null;
   onOpenMethods: () => void;
   onCancel: (subscription: Subscription) => void;
+  onResume: (subscription: Subscription) => void;
 }
 
 export function SubscriptionDetails({
   subscription,
   methods,
-  isCancelling,
-  cancelError,
+  isChanging,
+  changeError,
   onOpenMethods,
   onCancel,
+  onResume,
 }: SubscriptionControls & { subscription: Subscription }): ReactElement {
   const { status, startMonth, lastPaidMonth, priceCents, currency } = subscription;
   const lastPaid = formatMonth(lastPaidMonth ?? startMonth);
+  const price = `${formatMoney(priceCents, currency)} a month`;
 
   if (status === 'cancelling') {
     return (
-      <Banner
-        title="Renewal cancelled"
-        message={`Your ticket is valid until the end of ${lastPaid}.`}
-      />
+      <>
+        <Banner
+          title="Renewal cancelled"
+          message={`Your ticket is valid until the end of ${lastPaid}.`}
+        />
+        <ErrorBanner error={changeError} />
+        <Button
+          label={`Keep it for ${price}`}
+          variant="secondary"
+          busy={isChanging}
+          onPress={() => onResume(subscription)}
+        />
+      </>
     );
   }
 
   return (
     <>
       <List>
-        <KeyValueRow label="Price" value={`${formatMoney(priceCents, currency)} a month`} />
+        <KeyValueRow label="Price" value={price} />
         <KeyValueRow label="Start month" value={formatMonth(startMonth)} />
         <KeyValueRow label="Last month paid" value={lastPaid} />
         <PaymentMethodRow
@@ -46,11 +59,11 @@ export function SubscriptionDetails({
           onPress={onOpenMethods}
         />
       </List>
-      <ErrorBanner error={cancelError} />
+      <ErrorBanner error={changeError} />
       <Button
         label="Cancel monthly ticket"
         variant="dangerLink"
-        busy={isCancelling}
+        busy={isChanging}
         onPress={() => onCancel(subscription)}
       />
     </>

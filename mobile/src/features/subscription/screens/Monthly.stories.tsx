@@ -27,10 +27,11 @@ const meta = {
     isWaiting: false,
     controls: {
       methods: paymentMethods,
-      isCancelling: false,
-      cancelError: null,
+      isChanging: false,
+      changeError: null,
       onOpenMethods: action('methods'),
       onCancel: action('cancel'),
+      onResume: action('resume'),
     },
     form: { chosenMonth: null, onChooseMonth: action('month'), onSubscribe: action('subscribe') },
     onPayDue: action('pay'),

@@ -15,6 +15,7 @@ import { useIsOnSale, usePaymentMethods, useSale, useWaitingReceipts } from '../
 import {
   cancelSubscription,
   payDueMonth,
+  resumeSubscription,
   subscribe,
   useSubscription,
 } from '../services/subscription';
@@ -40,7 +41,7 @@ export function MonthlyPanel(): ReactElement {
   const methods = usePaymentMethods().data;
   const [chosenMonth, setChosenMonth] = useState<Month | null>(null);
 
-  const cancel = useAction(cancelSubscription);
+  const change = useAction((send: () => Promise<void>) => send());
   const { payment, pay } = useSale<Month | null>(
     (billing, startMonth) => (startMonth ? subscribe(billing, startMonth) : payDueMonth(billing)),
     () => refresh(subscriptionsApi.offer, subscriptionsApi.read),
@@ -55,11 +56,14 @@ export function MonthlyPanel(): ReactElement {
       isWaiting={useWaitingReceipts(MONTHLY_PRODUCT).length > 0 && !payment.pending}
       controls={{
         methods,
-        isCancelling: cancel.pending,
-        cancelError: cancel.error,
+        isChanging: change.pending,
+        changeError: change.error,
         onOpenMethods: () => navigation.navigate('PaymentMethods'),
         onCancel: subscription =>
-          void confirmCancelling(subscription).then(isSure => isSure && cancel.run(subscription)),
+          void confirmCancelling(subscription).then(
+            isSure => isSure && change.run(() => cancelSubscription(subscription)),
+          ),
+        onResume: subscription => change.run(() => resumeSubscription(subscription)),
       }}
       form={{ chosenMonth, onChooseMonth: setChosenMonth, onSubscribe: pay }}
       onPayDue={() => pay(null)}

@@ -62,3 +62,7 @@ export async function payDueMonth(billing: Billing): Promise<Sale<Subscription>>
 export async function cancelSubscription({ id }: Subscription): Promise<void> {
   await keep(await call(subscriptionsApi.cancel, { params: { id } }));
 }
+
+export async function resumeSubscription({ id }: Subscription): Promise<void> {
+  await keep(await call(subscriptionsApi.resume, { params: { id } }));
+}

@@ -200,6 +200,9 @@ describe('cancelling', () => {
     expect(await read()).toMatchObject({ status: 'cancelling', barcode });
     await runJobsAt('02-01T00:00');
     expect(await cancel()).toMatchObject({ status: 'ended', barcode: null });
+    await expect(rider.call(subscriptionsApi.resume, { params: await read() })).rejects.toThrow(
+      'subscription_ended',
+    );
 
     expect(charges()).toEqual([]);
     expect(await subscribe(rider, shop.pay, FEBRUARY)).toMatchObject({ status: 'active' });
@@ -225,6 +228,25 @@ describe('cancelling', () => {
 
     await shop.app.features.payments.payRefundDue(due[0].paymentId);
     expect([...shop.store.provider.refunds.values()]).toEqual([6300]);
+    expect(await refundsDueTo(shop, rider.user.email)).toEqual([]);
+  });
+
+  test.each([
+    ['before the renewal', '01-20T08:00', 0],
+    ['with a month paid ahead', '01-28T08:00', 0],
+    ['after that month was refunded', '01-28T08:00', 1],
+  ])('is taken back %s, and February is paid once', async (_, cancelledAt, refunds) => {
+    await subscribe(rider, shop.pay, JANUARY);
+    await runJobsAt(cancelledAt);
+    const params = await cancel();
+    for (const { paymentId } of (await refundsDueTo(shop, rider.user.email)).slice(0, refunds))
+      await shop.app.features.payments.payRefundDue(paymentId);
+
+    await Promise.all([1, 2].map(() => rider.call(subscriptionsApi.resume, { params })));
+    await runJobsAt('01-29T08:00');
+
+    expect(await read()).toMatchObject({ status: 'active', lastPaidMonth: FEBRUARY });
+    expect(charges()).toHaveLength(1 + refunds);
     expect(await refundsDueTo(shop, rider.user.email)).toEqual([]);
   });
 
