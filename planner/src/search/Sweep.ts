@@ -50,7 +50,7 @@ export class Sweep {
       } else if (isDense && within.length > 0) {
         from = until;
       } else {
-        from = Math.max(until, this.nextStart(after));
+        from = Math.max(until, this.nextStart(after, ends));
         isDense = from - until < SHORT_LEAP;
       }
     }
@@ -95,8 +95,11 @@ export class Sweep {
   }
 
   /** Whatever starts before these journeys have to is beaten by them. */
-  private nextStart(soonest: readonly Connection[]): number {
-    return Math.min(...soonest.map(({ end, transfers }) => this.latestStart(end, transfers)));
+  private nextStart(soonest: readonly Connection[], dayEnds: number): number {
+    // A rival that ends beyond the day's schedule would not have been seen.
+    const isSure = soonest.some(found => latestEndBeside(found, 0) < dayEnds + LONGEST_JOURNEY);
+    const starts = soonest.map(({ end, transfers }) => this.latestStart(end, transfers));
+    return Math.min(...starts, isSure ? Infinity : dayEnds);
   }
 
   /** The last start before a time of a journey that none of the later ones beats. */
@@ -117,7 +120,7 @@ export class Sweep {
       const found = reverse.range(-end, -end, maxTransfers).after.at(-1);
 
       this.metCancellation ||= reverse.metCancellation;
-      return -(found?.end ?? reverse.dayAround(-end).ends + LONGEST_JOURNEY);
+      return -Math.min(found?.end ?? Infinity, reverse.dayAround(-end).ends + LONGEST_JOURNEY);
     });
   }
 

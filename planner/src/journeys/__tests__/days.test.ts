@@ -88,3 +88,26 @@ test('changes between feeds that use the same ids', () => {
     'east:t',
   ]);
 });
+
+test('skips no journey in a gap of over a day, whichever way it is paged', () => {
+  const { allPages } = town(
+    'calendar service_id=daily start_date=20270310 end_date=20270310',
+    'calendar service_id=later start_date=20270312 end_date=20270312',
+    'calendar service_id=always',
+    'elsewhere service_id=always: X 08:00, Y 09:00',
+    'long: A 22:00, C 22:30, D 24:30',
+    'in: A 23:00, B 23:10',
+    'night: B 24:05, C 24:20',
+    'one: A 23:20, E 23:25',
+    'two: E 23:30, F 23:35',
+    'three: F 23:40, C 23:50',
+    'last service_id=later: A 00:30, C 01:00',
+  );
+  const lines = (clock: string, date: string) =>
+    allPages('A', 'C', clock, { date }).flatMap(page =>
+      page.journeys.map(({ legs }) => legs[0].line),
+    );
+
+  expect(lines('12:00', '2027-03-09')).toEqual(['long', 'in', 'one', 'last']);
+  expect(lines('00:30', '2027-03-12')).toEqual(['long', 'in', 'one', 'last']);
+});
