@@ -61,6 +61,8 @@ const rideDetails = z.object({
   lineColor: lineColorSchema.nullable(),
   /** The run is cancelled, or it skips the stop where this leg starts or ends. */
   cancelled: z.boolean(),
+  /** Present when the run goes but skips one of the leg's ends. The start wins over the end. */
+  skips: z.enum(['from', 'to']),
   intermediateStops: z.array(intermediateStopSchema),
   arrivalPlatform: z.string().nullable(),
   /** The timetable's platforms, present only when live data changed them. */

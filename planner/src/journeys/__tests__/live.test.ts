@@ -1,11 +1,14 @@
 import { changesOf, spareSeconds } from '@halto/contract';
 import { expect, test } from 'vitest';
-import { instantAt } from '../../__tests__/support';
+import { JourneyPlanner } from '..';
+import { instantAt, regionOf } from '../../__tests__/support';
+import { NO_LIVE_DATA } from '../../live';
 import {
   alert,
   cancelled,
   delayed,
   DELETED,
+  liveOf,
   NO_DATA,
   SKIPPED,
   update,
@@ -53,6 +56,21 @@ test('a journey lost to a cancellation still shows, as one of the six', () => {
   ]);
 });
 
+test('one planner follows each new snapshot, and forgets the one before', () => {
+  const region = regionOf('bus: A 08:00, B 08:10');
+  const planner = new JourneyPlanner(region);
+  const departure = live =>
+    planner.plan(
+      { from: 'test:A', to: 'test:B' },
+      { now: new Date(instantAt('08:05')), live, carStations: [] },
+    ).journeys[0].departAt;
+  const tomorrow = instantAt('08:00', '2027-03-11');
+
+  expect(departure(NO_LIVE_DATA)).toBe(tomorrow);
+  expect(departure(liveOf(region.timetable, delayed('bus', 600)))).toBe(instantAt('08:10'));
+  expect(departure(NO_LIVE_DATA)).toBe(tomorrow);
+});
+
 test('a deleted run is hidden', () => {
   const { today } = planned.withLive(update({ tripId: 'out', scheduleRelationship: DELETED }));
   expect(today('A', 'C', '07:55')).toEqual(['A 08:00 in B 08:10, B 08:45 next C 09:00']);
@@ -67,7 +85,8 @@ test('a skipped stop stays in the list, and cancels only the rides that start or
     cancelled: false,
     legs: [{ intermediateStops: [{ name: 'M', skipped: true }] }],
   });
-  expect(first('A', 'M', '07:55').cancelled).toBe(true);
+  expect(first('A', 'M', '07:55')).toMatchObject({ cancelled: true, legs: [{ skips: 'to' }] });
+  expect(first('M', 'B', '07:55')).toMatchObject({ cancelled: true, legs: [{ skips: 'from' }] });
 });
 
 test('a change is not moved to a skipped stop for its shorter walk', () => {

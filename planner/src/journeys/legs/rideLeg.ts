@@ -32,6 +32,7 @@ export function rideLeg(world: World, ride: Ride, staysOn: boolean): UnnumberedL
   const mode = modeAt(timetable, ride.run, ride.board);
   const update = findUpdate(live.overlay, ride.run, ride.day);
   const isRunning = update === NONE || live.overlay.status[update] === RunStatus.running;
+  const skippedDoor = doorsUsed.find(call => call.skipped);
   const formerPlatform = formerPlatformAt(timetable, first);
   const formerArrivalPlatform = formerPlatformAt(timetable, last);
 
@@ -55,7 +56,8 @@ export function rideLeg(world: World, ride: Ride, staysOn: boolean): UnnumberedL
     tripId: timetable.tripIds[runs.trip[ride.run]],
     vehicle: mode === 'taxibus' && line.vehicle === 'bus' ? 'taxibus' : line.vehicle,
     lineColor: line.color,
-    cancelled: !isRunning || doorsUsed.some(call => call.skipped),
+    cancelled: !isRunning || skippedDoor !== undefined,
+    ...(isRunning && skippedDoor && { skips: skippedDoor === first ? 'from' : 'to' }),
     staySeated: ride.seated,
     intermediateStops: calls.slice(1, -1).map(call => intermediateStop(timetable, call)),
     notices: noticesForRide(timetable, live, ride),
