@@ -1,7 +1,7 @@
 import type { Leg } from './legs';
 
 /** A delay of this many minutes or more is shown in red. */
-export const LATE_FROM_MINUTES = 3;
+const LATE_FROM_MINUTES = 3;
 
 const MINUTE_MS = 60_000;
 

@@ -1,3 +1,2 @@
-export type { CarStation } from './direct';
 export type { Situation } from './errand';
 export { JourneyPlanner } from './JourneyPlanner';

@@ -19,7 +19,7 @@ const LONGEST_GAP = 3 * DAY_SECONDS;
  * ranges are cut changes nothing in the list, so pages join without a repeat or a gap.
  */
 export class Sweep {
-  /** Unless it did, the list is the same without the cancelled runs. */
+  /** While this is false, leaving the cancelled runs out would have changed nothing. */
   metCancellation = false;
   private opened: { day: Day; search: Search } | null = null;
   private reverse: Sweep | null = null;
@@ -94,7 +94,7 @@ export class Sweep {
     return result;
   }
 
-  /** Whatever starts before these journeys have to is beaten by them. */
+  /** The next start worth searching: anything sooner ends no better than these journeys do. */
   private nextStart(soonest: readonly Connection[], dayEnds: number): number {
     // A rival that ends beyond the day's schedule would not have been seen.
     const isSure = soonest.some(found => latestEndBeside(found, 0) < dayEnds + LONGEST_JOURNEY);

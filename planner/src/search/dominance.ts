@@ -1,7 +1,7 @@
 import { MINUTE } from './clock';
 
 /** Nobody spends longer than this to save one transfer. */
-export const MOST_SECONDS_PER_SAVED_TRANSFER = 90 * MINUTE;
+const MOST_SECONDS_PER_SAVED_TRANSFER = 90 * MINUTE;
 
 /** The latest end at which a journey that starts no later is worth showing beside a rival. */
 export function latestEndBeside(

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { cancelled, delayed, SKIPPED, update } from '../../../live/__tests__/messages';
 
 /** Four villages, too far apart to walk. Within one, only some stops are near enough to change. */
-export const STOPS = [
+const STOPS = [
   { id: 'A1', x: 0 },
   { id: 'A2', x: 200 },
   { id: 'B1', x: 20_000 },
