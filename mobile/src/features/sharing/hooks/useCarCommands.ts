@@ -52,8 +52,8 @@ export function useCarCommands(current: CarBooking | undefined): CarCommands {
   });
 
   // A command whose answer got lost may show up as done a moment later.
-  const hasMovedOn =
-    latest?.booking.status !== current?.status || latest?.booking.doors !== current?.doors;
+  const doorsMoved = current?.doors && current.doors !== latest?.booking.doors;
+  const hasMovedOn = latest?.booking.status !== current?.status || doorsMoved;
 
   return {
     give: (command, booking) => void agree(command, booking).then(order => order && run(order)),

@@ -1,5 +1,5 @@
 import { carBookingsApi, linkedAccountsApi } from '@halto/contract';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   at,
   bookedRider,
@@ -100,9 +100,39 @@ describe('cancelling', () => {
       });
     },
   );
+
+  test('is not what an operator does by clearing a booking away after its return time', async () => {
+    const { rider } = await bookedRider();
+    clock.set(at('17:30'));
+    operator.state.ledger.clear();
+
+    await server.runJobs();
+
+    expect(await ourStatuses(rider)).toEqual(['finished']);
+    expect(mailsTo(rider).map(mail => mail.subject)).toEqual(['Your car is booked']);
+  });
 });
 
 describe('driving', () => {
+  test('a jammed lock is no success at an operator that does not report its doors', async () => {
+    const { rider, params } = await bookedRider();
+    clock.set(at('14:00'));
+    const realFetch = fetch;
+    const withoutLegState = vi.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
+      const answer = await realFetch(...request);
+      const body = (await answer.text()).replace(/"(IN_USE|PAUSED)"/, 'null');
+      return new Response(body || null, { status: answer.status, headers: answer.headers });
+    });
+    onTestFinished(() => withoutLegState.mockRestore());
+
+    // The rider then opens the car with its key, of which Halto hears nothing.
+    await rider.call(unlock, { params });
+    await rider.call(lock, { params });
+    operator.state.switches.jamsLock = true;
+
+    expect((await rider.refusal(lock, { params })).code).toBe('action_failed');
+  });
+
   test('unlock, lock, return, and the final cost', async () => {
     const { rider, params } = await bookedRider();
     expect((await rider.refusal(unlock, { params })).code).toBe('action_not_allowed');

@@ -84,7 +84,9 @@ export async function fulfil(
 
     // Noted first, so that the job finds out what happened if this server dies.
     const cancelAskedAt = wish.action === 'cancel' ? now : turn.cancelAskedAt;
-    const noted = await record(context, turn, { nextCheckAt: now, cancelAskedAt });
+    // What we last knew of the doors must not pass for the operator's word that this wish is done.
+    const doors = turn.doors === wish.goal.doors ? null : turn.doors;
+    const noted = await record(context, turn, { nextCheckAt: now, cancelAskedAt, doors });
 
     await addFinalCost(context, access, await ask(context, access, noted, wish));
   });

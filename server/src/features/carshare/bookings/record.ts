@@ -53,7 +53,11 @@ export async function record(context: Context, turn: Turn, changes: Changes): Pr
   return after;
 }
 
-function statusChanges({ status }: BookingRow, state: OperatorBooking['state']): Changes {
+function statusChanges(
+  { status, returnAt }: BookingRow,
+  state: OperatorBooking['state'],
+  now: Date,
+): Changes {
   if (ENDED.includes(status) || state === 'held' || state === 'undecided') return {};
   if (state === 'confirmed' || state === 'started' || state === 'finished')
     return { status: state };
@@ -61,7 +65,10 @@ function statusChanges({ status }: BookingRow, state: OperatorBooking['state']):
   if (status === 'confirming') {
     return { status: 'failed', failure: state === 'lapsed' ? 'hold_expired' : 'booking_rejected' };
   }
-  return { status: status === 'started' && state === 'lapsed' ? 'finished' : 'cancelled' };
+
+  // Not every operator reports the start of a rental.
+  const hasRun = status === 'started' || now >= returnAt;
+  return { status: hasRun && state === 'lapsed' ? 'finished' : 'cancelled' };
 }
 
 /** What it takes to make our row say what the operator says. */
@@ -75,7 +82,11 @@ export function changesFrom(
   const given = Object.entries({ ...details, car: otherCar }).filter(
     ([, value]) => value !== undefined,
   );
-  const changes = { ...Object.fromEntries(given), ...statusChanges(row, state), checkedAt: now };
+  const changes = {
+    ...Object.fromEntries(given),
+    ...statusChanges(row, state, now),
+    checkedAt: now,
+  };
 
   // A wish to cancel that never arrived must not pass off a later cancellation as the rider's.
   const wishLapsed =
