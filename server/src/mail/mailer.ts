@@ -11,20 +11,24 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+// Bad syntax, or no such mailbox. Status 5.7.x is policy, as when the relay does not accept us.
+const BAD_ADDRESS_REPLY = /^(501|55\d)(?![ -]5\.7\.)/;
+
 /** Leaves out the mail server's own words, which often quote the address. */
 export class MailError extends Error {
   /** The server will never take this mail, so trying again is no use. */
   readonly addressRefused: boolean;
 
-  constructor({ code, command, responseCode = 0 }: SmtpFailure) {
+  constructor({ code, command, response = '', responseCode = 0 }: SmtpFailure) {
     super(`The mail was not sent (${code} at ${command}, reply ${responseCode}).`);
-    this.addressRefused = command === 'RCPT TO' && responseCode >= 550;
+    this.addressRefused = command === 'RCPT TO' && BAD_ADDRESS_REPLY.test(response);
   }
 }
 
 interface SmtpFailure {
   code?: string;
   command?: string;
+  response?: string;
   responseCode?: number;
 }
 
