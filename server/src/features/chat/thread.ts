@@ -66,7 +66,9 @@ export async function appendMessage(
     .select()
     .from(messages)
     .where(and(eq(messages.conversationId, conversationId), eq(messages.id, id)));
-  if (earlier?.sender === sender && earlier.body === body) return toMessage(earlier, conversation);
+  // PostgreSQL has stored half an emoji as U+FFFD.
+  if (earlier?.sender === sender && earlier.body === body.toWellFormed())
+    return toMessage(earlier, conversation);
   if (earlier)
     throw new ApiError(
       409,

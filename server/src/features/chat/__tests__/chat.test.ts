@@ -63,7 +63,7 @@ test('a reply is awaited until half an hour after staff answered', async () => {
 
 test('sends side by side are numbered without gaps, and one id makes one message', async () => {
   const rider = await server.signIn();
-  const drafts = ['a', 'b', 'c'].map(draft);
+  const drafts = ['a', 'b', 'half an emoji \ud83c'].map(draft);
 
   await Promise.all(
     [...drafts, ...drafts, ...drafts].map(body => rider.call(chatApi.send, { body })),
