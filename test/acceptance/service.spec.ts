@@ -46,7 +46,9 @@ test('a rider and staff chat, with typing status and an unread badge', async ({
   await expect(page.getByText('We have it.')).toBeVisible();
   await expect(page.getByText('Service is typing…')).toBeHidden();
 
+  await page.bringToFront();
   await button(page, 'Back').click();
+  await staff.bringToFront();
   await staff.getByLabel('Reply').fill('It is at the Hauptbahnhof.');
   await button(staff, 'Send').click();
   await expect(staff.getByRole('log')).toContainText('Hauptbahnhof');
@@ -57,7 +59,8 @@ test('a rider and staff chat, with typing status and an unread badge', async ({
     .poll(() => phone.log('notified'))
     .toEqual(['Halto service: It is at the Hauptbahnhof.']);
 
-  await openFromAccount(page, 'Service chat');
+  await page.bringToFront();
+  await page.getByRole('button', { name: 'Service chat' }).click();
   await expect(page.getByRole('group', { name: /^Service: It is at/ })).toBeVisible();
   await button(page, 'Back').click();
   await expect(badges).toHaveCount(0);
@@ -65,22 +68,25 @@ test('a rider and staff chat, with typing status and an unread badge', async ({
 
 test('staff reject one taxi-bus with a reason, and confirm another', async ({
   page,
-  phone,
   backstage,
   rider,
 }) => {
+  await page.clock.install();
   const staff = await openConsole(page, backstage);
 
+  // Chromium draws a page in the background once a second, which makes each click slow.
   async function request() {
+    await page.bringToFront();
     await page.goto('/');
     await requestTaxiBus(page);
+    await staff.bringToFront();
     await openSection(staff, 'Taxi-bus');
     await expect(staff.getByRole('article').first()).toContainText(rider.user.email);
   }
   async function answer(choice: string, status: string) {
     await button(staff, choice).click();
     await expect(staff.getByText(status, { exact: true })).toBeVisible();
-    await phone.bringToFront();
+    await page.clock.fastForward(5000);
     await expect(page.getByRole('heading', { name: status })).toBeVisible();
   }
 

@@ -15,6 +15,7 @@ export interface UnsentActions {
 interface MessageRowProps extends UnsentActions {
   item: ThreadItem;
   previous: ThreadItem | undefined;
+  isLast: boolean;
 }
 
 function describeState(item: ThreadItem): string {
@@ -33,6 +34,7 @@ function newDay(item: ThreadItem, previous: ThreadItem | undefined): string | nu
 export const MessageRow = memo(function MessageRow({
   item,
   previous,
+  isLast,
   onRetry,
   onDiscard,
 }: MessageRowProps): ReactElement {
@@ -42,7 +44,7 @@ export const MessageRow = memo(function MessageRow({
   const day = newDay(item, previous);
 
   return (
-    <View style={styles.message}>
+    <View style={[styles.message, isLast && styles.lastMessage]}>
       {day && (
         <Text variant="captionStrong" centred style={styles.day}>
           {day}

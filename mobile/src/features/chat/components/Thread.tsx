@@ -33,6 +33,7 @@ export function Thread({ items, onLoadEarlier, onRetry, onDiscard }: ThreadProps
         <MessageRow
           item={item}
           previous={items[index - 1]}
+          isLast={index === items.length - 1}
           onRetry={onRetry}
           onDiscard={onDiscard}
         />

@@ -5,9 +5,10 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   notices: { gap: spacing.s, paddingHorizontal: spacing.l },
   noticesShown: { paddingVertical: spacing.m },
-  // The typing status always has its room, so the thread does not jump.
-  thread: { paddingHorizontal: spacing.l, paddingBottom: spacing.xxl },
+  thread: { paddingHorizontal: spacing.l },
   message: { paddingVertical: spacing.xs },
+  // Room for the typing status. FlashList pushes its own padding out of a short thread's view.
+  lastMessage: { paddingBottom: spacing.xxl + spacing.xs },
   day: { paddingTop: spacing.s, paddingBottom: spacing.m },
   side: { maxWidth: '86%', gap: spacing.xxs, alignSelf: 'flex-start', alignItems: 'flex-start' },
   ownSide: { alignSelf: 'flex-end', alignItems: 'flex-end' },

@@ -60,7 +60,7 @@ test('sign-in answers a stranger exactly like staff, and never waits for the mai
   expect(send.mock.calls.map(([mail]) => mail.to)).toEqual(Array(5).fill(COLLEAGUE));
 });
 
-test('the cookie is secure, and ends with a sign-out, after 12 hours, or with the job', async () => {
+test('the cookie is secure, and ends with a sign-out, after 12 hours, or on leaving the staff', async () => {
   expect(staff.answer.headers.get('set-cookie')).toMatch(
     /Path=\/halto\/console; HttpOnly; Secure; SameSite=Lax$/,
   );

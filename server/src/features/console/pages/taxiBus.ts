@@ -32,7 +32,7 @@ function answerForms(site: Site, id: string, refused?: Refused): Html {
       </form>
       <form class="row grow" method="post" action="${site.link(`${PATH}/${id}/reject`)}">
         <label class="grow">
-          Reason for rejecting, which the rider reads
+          Reason to give the rider
           <input name="reason" value="${refused?.typed}" required />
         </label>
         <button class="secondary">Reject</button>

@@ -49,7 +49,7 @@ main, .card, .stack, label { display: flex; flex-direction: column; gap: 0.75rem
 .grow { flex: 1 1 14rem; align-self: center; }
 .badge { padding: 0.2rem 0.5rem; border-radius: 6px; font-size: 0.75rem; font-weight: 600; }
 .banner { padding: 0.65rem 0.9rem; border: 1px solid #0000001a; border-radius: 12px; }
-dl { display: grid; grid-template-columns: min(8rem, 35%) 1fr; gap: 0.25rem 0.75rem; }
+dl { display: grid; grid-template-columns: clamp(5rem, 22%, 8rem) 1fr; gap: 0.25rem 0.75rem; }
 dl:not(:last-child) { padding-bottom: 0.75rem; border-bottom: 1px solid var(--border); }
 
 label { gap: 0.35rem; font-size: 0.75rem; font-weight: 600; color: var(--secondary); }
