@@ -12,6 +12,6 @@ export function create(initialise?: unknown) {
 }
 
 /** Empties the app's memory, as closing it does. */
-export function resetStores() {
-  for (const store of stores) store.setState(store.getInitialState(), true);
+export async function resetStores() {
+  await Promise.all(stores.map(store => store.setState(store.getInitialState(), true)));
 }

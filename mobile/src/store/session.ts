@@ -51,8 +51,9 @@ export async function startSession({ token, user }: { token: string; user: User 
   const { userId } = currentSession();
   if (userId !== null && userId !== user.id) await endSession();
 
-  await keystore?.write(token);
-  await useOwnerStore.setState({ user });
+  // The code is spent. With a broken keystore or a full disk, the sign-in lasts until the app closes.
+  await Promise.allSettled([keystore?.write(token)]);
+  await Promise.allSettled([useOwnerStore.setState({ user })]);
   useTokenStore.setState({ token });
 }
 
@@ -65,7 +66,7 @@ export async function expireSession(refusedToken: string): Promise<void> {
   if (currentSession().token !== refusedToken) return;
 
   useTokenStore.setState({ token: null });
-  await keystore?.clear();
+  await Promise.allSettled([keystore?.clear()]);
 }
 
 /** Makes the phone forget the account. */

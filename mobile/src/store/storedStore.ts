@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { createQueue } from '../utils/queue';
 
 /** A store can change its format only with a way to carry the rider's data over. */
 type Versioning<State> =
@@ -32,19 +33,25 @@ export function createStoredStore<State extends object>(
   options: StoredStoreOptions<State> & Versioning<State>,
 ): StoredStore<State> {
   const { name, version, initial, owner, signOutWarning } = options;
-  // After a downgrade, the store lives in memory and leaves the newer app's data as it is.
-  let holdsUnknownFormat = false;
+  // After a downgrade or a failed read, the store lives in memory and leaves the disk as it is.
+  let holdsUnreadData = false;
+  // Android runs storage calls on a pool of threads, where an older write could land last.
+  const inTurn = createQueue();
 
   const storage: StateStorage = {
-    getItem: key => AsyncStorage.getItem(key),
-    setItem: (key, value) => holdsUnknownFormat || AsyncStorage.setItem(key, value),
-    removeItem: key => AsyncStorage.removeItem(key),
+    getItem: key =>
+      inTurn(() => AsyncStorage.getItem(key)).catch(() => {
+        holdsUnreadData = true;
+        return null;
+      }),
+    setItem: (key, value) => holdsUnreadData || inTurn(() => AsyncStorage.setItem(key, value)),
+    removeItem: key => inTurn(() => AsyncStorage.removeItem(key)),
   };
 
   function migrate(stored: unknown, storedVersion: number): State {
     if (options.migrate && storedVersion < version) return options.migrate(stored, storedVersion);
 
-    holdsUnknownFormat = true;
+    holdsUnreadData = true;
     return initial;
   }
 
@@ -62,7 +69,7 @@ export function createStoredStore<State extends object>(
     owner,
     load: () => store.persist.rehydrate(),
     wipe() {
-      holdsUnknownFormat = false;
+      holdsUnreadData = false;
       return store.setState(initial, true);
     },
     warning: () => signOutWarning?.(store.getState()) ?? null,

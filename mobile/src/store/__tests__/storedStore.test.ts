@@ -38,3 +38,25 @@ test('starts afresh from a file that was cut short', async () => {
 
   expect(store.getState()).toEqual({ tickets: [] });
 });
+
+test('never writes over what it failed to read', async () => {
+  const stored = { version: 1, state: { tickets: ['day'] } };
+  jest.spyOn(AsyncStorage, 'getItem').mockRejectedValueOnce(new Error('The disk is busy.'));
+  const store = await loadWallet(JSON.stringify(stored), { version: 1 });
+
+  await store.setState({ tickets: ['single'] });
+
+  expect(await onDisk()).toEqual(stored);
+});
+
+test('a slow write does not undo the one after it', async () => {
+  const store = await loadWallet('{"version":1,"state":{}}', { version: 1 });
+  jest.spyOn(AsyncStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+    await new Promise(resolve => setTimeout(resolve));
+    await AsyncStorage.setItem(key, value);
+  });
+
+  await Promise.all([store.setState({ tickets: ['old'] }), store.setState({ tickets: ['new'] })]);
+
+  expect((await onDisk()).state).toEqual({ tickets: ['new'] });
+});
