@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, type Tone } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -17,7 +18,7 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-/** News within a screen. A `danger` banner is read out as soon as it appears. */
+/** News within a screen, read out as soon as it appears. */
 export function Banner({
   tone = 'neutral',
   icon,
@@ -35,7 +36,7 @@ export function Banner({
     >
       <Row gap="m">
         {icon && <Icon source={icon} color={color} />}
-        <View accessible aria-live="polite" style={styles.texts}>
+        <LiveRegion news={[title, message].filter(Boolean).join('. ')} style={styles.texts}>
           {title ? (
             <Text variant="strong" style={{ color }}>
               {title}
@@ -46,7 +47,7 @@ export function Banner({
               {message}
             </Text>
           ) : null}
-        </View>
+        </LiveRegion>
         {action && <Button {...action} variant="link" style={styles.action} />}
       </Row>
       {children}

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
 import { Icon, type IconSource } from './Icon';
@@ -45,7 +51,8 @@ export function Button({
     <Touchable
       {...rest}
       disabled={disabled || busy}
-      aria-busy={busy}
+      // Android would name the button "busy", and keep that name afterwards.
+      aria-busy={busy && Platform.OS !== 'android'}
       pressedStyle={{ backgroundColor: look.pressed }}
       style={[
         styles.button,

@@ -6,7 +6,7 @@ import { Text } from './Text';
 interface DialogProps {
   title: string;
   message?: string;
-  /** Called by Android's back button. The children should offer a way out too. */
+  /** Called by Android's back button and VoiceOver's escape. The children offer a way out too. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -16,7 +16,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={styles.dialog}>
+        <View onAccessibilityEscape={onClose} style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text variant="title" role="heading">
               {title}

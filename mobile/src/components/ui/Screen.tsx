@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { colors, spacing } from '../../theme/tokens';
+import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 
 interface ScreenProps extends HeaderProps {
@@ -12,7 +13,7 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** False gives a bare body that fills the screen, for a map or a list that scrolls itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children?: ReactNode;
 }
 
@@ -32,26 +33,26 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const hasHeader = header.title !== undefined;
-  const clearOfHomeBar = { paddingBottom: footer ? 0 : bottom };
+  // A margin, since a map that fills the body would run on through padding.
+  const clearOfHomeBar = { marginBottom: footer ? 0 : bottom };
+  const roomForHomeBar = footer ? Math.max(0, bottom - spacing.m) : bottom;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar.
+      keyboardVerticalOffset={-roomForHomeBar}
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
       <ScreenStatusBar onDark={!hasHeader} />
       {hasHeader ? <Header {...header} /> : <View style={[styles.heroTop, { height: top }]} />}
 
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={clearOfHomeBar}
-        >
+        <FormScroll scrollRef={scrollRef} style={clearOfHomeBar}>
+          {!hasHeader && <View style={styles.aboveHero} />}
           {hero}
           <View style={styles.body}>{children}</View>
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[styles.fill, clearOfHomeBar]}>
           {hero}
@@ -60,9 +61,7 @@ export function Screen({
       )}
 
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.m) }]}>
-          {footer}
-        </View>
+        <View style={[styles.footer, { paddingBottom: spacing.m + roomForHomeBar }]}>{footer}</View>
       )}
     </KeyboardAvoidingView>
   );
@@ -71,6 +70,14 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   heroTop: { backgroundColor: colors.hero },
+  // Shows while iOS lets the rider pull the screen down past its top.
+  aboveHero: {
+    position: 'absolute',
+    top: -600,
+    height: 600,
+    width: '100%',
+    backgroundColor: colors.hero,
+  },
   fill: { flex: 1 },
   body: {
     gap: spacing.m,

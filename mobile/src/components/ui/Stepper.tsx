@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { colors } from '../../theme/tokens';
 import { IconButton } from './Button';
 import type { IconSource } from './Icon';
@@ -23,6 +23,12 @@ interface StepperProps {
 
 /** A list row that counts up and down. */
 export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProps): ReactElement {
+  function stepTo(next: number): void {
+    onChange(next);
+    // On a phone, text ignores aria-live.
+    AccessibilityInfo.announceForAccessibility(`${row.title}: ${next}`);
+  }
+
   const controls = (
     <Row gap="xs">
       <IconButton
@@ -31,7 +37,7 @@ export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProp
         label={`Fewer ${unit}`}
         color={colors.primary}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => stepTo(value - 1)}
       />
       <Text variant="heading" tabular centred aria-live="polite" style={styles.value}>
         {value}
@@ -42,7 +48,7 @@ export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProp
         label={`More ${unit}`}
         color={colors.primary}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => stepTo(value + 1)}
       />
     </Row>
   );

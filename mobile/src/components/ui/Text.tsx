@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { colors, fonts, fontSizes, type ColorName } from '../../theme/tokens';
+import { colors, fonts, fontSizes, LARGEST_FONT_SCALE, type ColorName } from '../../theme/tokens';
 
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: fontSizes.xl, lineHeight: 32 },
@@ -40,6 +40,7 @@ export function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_FONT_SCALE}
       {...rest}
       style={[
         variants[variant],

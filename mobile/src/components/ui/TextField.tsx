@@ -7,8 +7,17 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { colors, fonts, fontSizes, radii, sizes, spacing } from '../../theme/tokens';
+import {
+  colors,
+  fonts,
+  fontSizes,
+  LARGEST_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme/tokens';
 import { Icon, type IconSource } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -47,6 +56,7 @@ export function TextField({
         <TextInput
           {...input}
           aria-label={label}
+          maxFontSizeMultiplier={LARGEST_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -55,9 +65,11 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
+        <LiveRegion news={error}>
+          <Text variant="caption" color="danger" role="alert">
+            {error}
+          </Text>
+        </LiveRegion>
       ) : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>

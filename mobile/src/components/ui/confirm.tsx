@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -17,14 +18,24 @@ interface OpenQuestion extends Question {
 
 const useQuestion = create<{ open: OpenQuestion | null }>(() => ({ open: null }));
 
+// iOS may refuse to present a dialog while the last one is closing, and is not asked twice.
+const CLOSING_MS = 100;
+let closing: Promise<void> | undefined;
+
 function answer(isConfirmed: boolean): void {
+  if (Platform.OS === 'ios') closing = new Promise(resolve => setTimeout(resolve, CLOSING_MS));
+
   useQuestion.getState().open?.resolve(isConfirmed);
   useQuestion.setState({ open: null });
 }
 
 /** Asks before something that cannot be undone. */
-export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+export async function confirm(question: Question): Promise<boolean> {
+  // A dialog makes room only for a keyboard that opens after it.
+  Keyboard.dismiss();
+  await closing;
+
+  useQuestion.getState().open?.resolve(false);
   return new Promise(resolve => useQuestion.setState({ open: { ...question, resolve } }));
 }
 

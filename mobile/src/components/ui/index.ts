@@ -8,6 +8,7 @@ export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Icon, IconTile, type IconSource } from './Icon';
 export { KeyValueRow, ListRow } from './ListRow';
+export { LiveRegion } from './LiveRegion';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { Section } from './Section';

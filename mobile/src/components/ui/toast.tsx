@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, floatingShadow, radii, spacing } from '../../theme/tokens';
@@ -7,13 +7,16 @@ import { Text } from './Text';
 
 const SHORTEST_MS = 3000;
 const READING_MS_PER_LETTER = 70;
+const CLEAR_OF_HEADER = 72;
 const CLEAR_OF_FOOTER = 92;
 
 /** Small news that needs no answer. */
 export function showToast(message: string): void {
   const visibilityTime = Math.max(SHORTEST_MS, message.length * READING_MS_PER_LETTER);
+  // The library avoids the keyboard on iOS alone.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
 
-  Toast.show({ type: 'news', text1: message, visibilityTime });
+  Toast.show({ type: 'news', text1: message, visibilityTime, position });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -29,7 +32,7 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   return (
     <View style={styles.host}>
@@ -37,6 +40,7 @@ export function ToastHost(): ReactElement {
         config={config}
         type="news"
         position="bottom"
+        topOffset={top + CLEAR_OF_HEADER}
         bottomOffset={bottom + CLEAR_OF_FOOTER}
       />
     </View>

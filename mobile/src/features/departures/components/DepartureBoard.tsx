@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Remote } from '../../../api';
 import { Notices, QueryState } from '../../../components/common';
 import { Banner, EmptyState, List, Text } from '../../../components/ui';
-import { useNow } from '../../../hooks';
+import { useFontScale, useNow } from '../../../hooks';
 import { formatDay } from '../../../utils';
 import { boardDays } from '../utils/boardDays';
 import { DepartureRow } from './DepartureRow';
@@ -22,7 +22,8 @@ const NOTHING_LEAVES = {
 
 /** Room for the longest line name, or null where there is too little for a column of them. */
 function useLineWidth(departures: readonly Departure[]): number | null {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (width / fontScale <= SMALL_PHONE.width) return null;
 
   const letters = Math.max(...departures.map(({ line }) => line.length));

@@ -25,6 +25,9 @@ export function WalkSpeedSlider({ value, onChange }: WalkSpeedSliderProps): Reac
         aria-valuemax={SPEEDS.length}
         aria-valuenow={position}
         aria-valuetext={NAMES[value]}
+        // On a phone, the slider ignores aria props.
+        accessibilityLabel="Walking speed"
+        accessibilityValue={{ text: NAMES[value] }}
         minimumValue={1}
         maximumValue={SPEEDS.length}
         step={1}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { useFontScale } from '../../../../hooks';
 import { colors, radii } from '../../../../theme/tokens';
 
 /** A ride's colour, `DOTTED` for the way between rides, or `BEYOND` past the journey's ends. */
@@ -17,7 +18,7 @@ const TEXT_LINE_HEIGHT = 20;
 
 /** The columns make room for large text. */
 function useColumns(): { time: number; centre: number; content: number; firstLine: number } {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const time = TIME_WIDTH * fontScale;
   const firstLine = ROW_PADDING + (TEXT_LINE_HEIGHT * fontScale) / 2;
 
