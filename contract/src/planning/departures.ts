@@ -20,6 +20,8 @@ export const departureSchema = z.object({
   plannedDep: instantSchema,
   liveDep: instantSchema.nullable(),
   cancelled: z.boolean(),
+  /** Present when it is `cancelled` only because the run passes this stop by. */
+  skipped: z.literal(true).optional(),
   notices: z.array(noticeSchema),
 });
 export type Departure = z.infer<typeof departureSchema>;

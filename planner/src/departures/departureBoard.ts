@@ -3,7 +3,7 @@ import { PlanningError } from '../errors';
 import { isInTimetable, outsideTimetable } from '../journeys/pages/emptyReasons';
 import type { LiveSnapshot } from '../live';
 import { noticesForRide, noticesForStops, saysTheSame } from '../live/notices';
-import { findGroup, stopPlace } from '../places/resolvePlace';
+import { resolveStop, stopPlace } from '../places/resolvePlace';
 import {
   CallState,
   directionAt,
@@ -21,16 +21,21 @@ import {
 import { nextCalls, type UpcomingCall } from './nextCalls';
 
 /** A run that skips this stop, or all that follow it, takes no one away from here. */
-function isCancelled(overlay: LiveOverlay, { update, position }: UpcomingCall): boolean {
-  if (update === NONE) return false;
-  if (overlay.status[update] === RunStatus.cancelled) return true;
+function cancellationOf(
+  overlay: LiveOverlay,
+  { update, position }: UpcomingCall,
+): Pick<Departure, 'cancelled' | 'skipped'> {
+  if (update === NONE) return { cancelled: false };
+  if (overlay.status[update] === RunStatus.cancelled) return { cancelled: true };
 
   const isSkipped = (state: number): boolean => (state & CallState.skipped) !== 0;
   const [here, ...onward] = overlay.callState.subarray(
     overlay.firstCall[update] + position,
     overlay.firstCall[update + 1],
   );
-  return isSkipped(here) || onward.every(isSkipped);
+  return isSkipped(here)
+    ? { cancelled: true, skipped: true }
+    : { cancelled: onward.every(isSkipped) };
 }
 
 function departureOf(
@@ -56,7 +61,7 @@ function departureOf(
     ...(formerPlatform !== null && { formerPlatform }),
     plannedDep: instantOf(call.plannedDeparture),
     liveDep: optionalInstantOf(call.liveDeparture),
-    cancelled: isCancelled(live.overlay, upcoming),
+    ...cancellationOf(live.overlay, upcoming),
     notices: notices.filter(notice => !stopNotices.some(other => saysTheSame(notice, other))),
   };
 }
@@ -68,7 +73,7 @@ export function departureBoard(
   at: Date,
   { now, live }: { now: Date; live: LiveSnapshot },
 ): Board {
-  const groupIndex = findGroup(timetable, stopId);
+  const groupIndex = resolveStop(timetable, stopId);
   if (groupIndex === null) {
     throw new PlanningError(
       'unknown_place',

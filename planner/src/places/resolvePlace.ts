@@ -46,17 +46,27 @@ function findGroupAgain({ groups }: Stops, saved: Place): GroupIndex | null {
   return found ? groups.indexOf(found) : null;
 }
 
-export function resolvePlace(timetable: Stops, id: string): ResolvedPlace {
+/** The stop that a feed's id or a saved stop's id names. */
+export function resolveStop(timetable: Stops, id: string): GroupIndex | null {
   const described = parsePlaceId(id);
-  const isSavedStop = described?.kind === 'stop';
-  const group = isSavedStop ? findGroupAgain(timetable, described) : findGroup(timetable, id);
+  return described?.kind === 'stop'
+    ? findGroupAgain(timetable, described)
+    : findGroup(timetable, id);
+}
+
+export function resolvePlace(timetable: Stops, id: string): ResolvedPlace {
+  const group = resolveStop(timetable, id);
   if (group !== null) return { place: stopPlace(timetable.groups[group]), group };
 
+  const described = parsePlaceId(id);
   if (!described)
     throw new PlanningError(
       'unknown_place',
       'We do not know this place, so please search for it again.',
     );
   // A saved stop that has closed still says where the rider wants to be.
-  return { place: isSavedStop ? { ...described, kind: 'address' } : described, group };
+  return {
+    place: described.kind === 'stop' ? { ...described, kind: 'address' } : described,
+    group,
+  };
 }

@@ -1,3 +1,4 @@
+import { savedStopId } from '@halto/contract';
 import { delayMinutes } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
 import { departureBoard } from '..';
@@ -40,6 +41,7 @@ function rows({ departures }) {
       clockOf(row.plannedDep),
       row.liveDep && clockOf(row.liveDep),
       row.cancelled && 'cancelled',
+      row.skipped && 'here alone',
     ]
       .filter(Boolean)
       .join(' '),
@@ -99,6 +101,15 @@ describe('by the timetable', () => {
     ]);
   });
 
+  test('finds a saved stop by its name and position', () => {
+    const now = new Date(instantAt('09:00'));
+    const board = atStation('09:00');
+
+    expect(
+      departureBoard(station, savedStopId(board.stop), now, { now, live: liveOf(station) }),
+    ).toEqual(board);
+  });
+
   test('names an unknown stop or a date outside the timetable', () => {
     expect(() => boardOf(station, 'nowhere', instantAt('09:00'))).toThrow(
       'We do not know this stop',
@@ -140,7 +151,7 @@ describe('with live data', () => {
         stops.map(stopId => ({ stopId, scheduleRelationship: SKIPPED })),
       );
 
-    expect(rows(atStation('09:00', skipping('P2')))[0]).toBe('bus 09:20 cancelled');
+    expect(rows(atStation('09:00', skipping('P2')))[0]).toBe('bus 09:20 cancelled here alone');
     expect(rows(atStation('09:00', skipping('B', 'C')))[0]).toBe('bus 09:20 cancelled');
     expect(rows(atStation('09:00', skipping('B')))[0]).toBe('bus 09:20');
   });
