@@ -40,7 +40,7 @@ export const stationsApi = {
   inBox: endpoint({
     method: 'get',
     path: '/mobility-stations',
-    summary: `Car and bike stations in a box; past ${MOST_STATIONS_IN_BOX}, those nearest its centre`,
+    summary: `Up to ${MOST_STATIONS_IN_BOX} car and bike stations in a box, the first ones spread all over it`,
     access: 'public',
     query: z.object({ bbox: queryBoundingBox, kind: mobilityKindSchema.optional() }),
     response: z.object({ stations: z.array(mobilityStationSchema) }),

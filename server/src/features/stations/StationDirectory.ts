@@ -9,6 +9,7 @@ import {
   type Point,
 } from '@halto/contract';
 import type { Listing } from './gbfs/listings';
+import { spreadOut } from './spreadOut';
 
 export type CarStation = Pick<MobilityStation, 'id' | 'name' | 'lat' | 'lon'>;
 
@@ -63,11 +64,7 @@ export class StationDirectory {
     const inside = this.stations
       .filter(({ lat, lon }) => lon >= west && lon <= east && lat >= south && lat <= north)
       .filter(isWanted);
-    if (inside.length <= MOST_STATIONS_IN_BOX) return inside;
 
-    const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
-    return nearest(inside, centre, MOST_STATIONS_IN_BOX).map(
-      ({ distanceMetres, ...station }) => station,
-    );
+    return spreadOut(inside).slice(0, MOST_STATIONS_IN_BOX);
   }
 }

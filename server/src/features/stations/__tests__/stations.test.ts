@@ -79,13 +79,16 @@ test('finds stations by distance, by box and by id', async () => {
   expect((await guest.refusal(stationsApi.read, { params: { id: 'cars:9' } })).status).toBe(404);
 });
 
-test('a box with too many gives those nearest its centre', async () => {
+test('a box with too many gives stations from all over it, even among the first few', async () => {
   await publish(Array(701).fill(1));
 
-  const ids = idsOf(
-    await server.guest.call(stationsApi.inBox, { query: { bbox: [10.1, 49.5, 10.3, 50.2] } }),
-  );
-  expect([ids.length, ids[0]]).toEqual([500, 'cars:350']);
+  const { stations } = await server.guest.call(stationsApi.inBox, {
+    query: { bbox: [10.1, 49.5, 10.3, 50.2] },
+  });
+  const tenthsOfDegree = stations.slice(0, 16).map(({ lat }) => Math.floor((lat - HERE.lat) * 10));
+
+  expect(new Set(idsOf({ stations })).size).toBe(500);
+  expect(new Set(tenthsOfDegree)).toEqual(new Set([0, 1, 2, 3, 4, 5, 6]));
 });
 
 test('the planner gets the open stations that may have a car, and a new array only if they change', async () => {
