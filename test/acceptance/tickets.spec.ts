@@ -36,6 +36,9 @@ test('check 6: ticket purchase', async ({ page, rider }) => {
   await expect(tab(page, 'Wallet')).toHaveAttribute('aria-selected', 'true');
   await expect(barcodes(page)).toHaveAccessibleName('Barcode: Single ticket');
   await expectAccessible(page);
+
+  await tab(page, 'Plan').click();
+  await expect(button(page, 'Start companion')).toBeVisible();
 });
 
 test('check 7: refused payment', async ({ page, rider }) => {

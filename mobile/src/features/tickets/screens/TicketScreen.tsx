@@ -15,11 +15,17 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): Reac
     if (!isOwn) navigation.popToTop();
   }, [isOwn, navigation]);
 
+  function openWallet(): void {
+    // Back in this tab, the rider wants their journey.
+    navigation.goBack();
+    showTab('Tickets', { tab: 'wallet' });
+  }
+
   if (!isOwn) return null;
   return (
     <TicketScreenView
       ticket={ticket}
-      onOpenWallet={isFromWallet ? undefined : () => showTab('Tickets', { tab: 'wallet' })}
+      onOpenWallet={isFromWallet ? undefined : openWallet}
       onBack={navigation.goBack}
     />
   );
