@@ -15,9 +15,9 @@ export function Panel(): ReactElement {
     <section className="panel controls" aria-label="Development panel">
       <h1>Development panel</h1>
       <JourneysSection />
+      <InboxSection />
       <PositionSection />
       <PhoneSection />
-      <InboxSection />
       <ClockSection />
       <LogSection />
       <LiveSection />
