@@ -27,7 +27,7 @@ test('check 5: favourite limits', async ({ page, rider }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Lectures');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await button(page, 'Save favourite').click();
+  await button(page, 'Saved as a favourite').click();
   await expect(page.getByRole('alert')).toContainText('already a favourite: “Lectures”');
   expect((await rider.call(favouritesApi.read)).favourites).toHaveLength(50);
 });

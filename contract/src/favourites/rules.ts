@@ -34,14 +34,14 @@ function isSamePlace(one: Place | null, other: Place | null): boolean {
   return metresBetween(one, other) <= SAME_SPOT_METRES;
 }
 
-function findTwin(list: readonly Favourite[], favourite: Favourite): Favourite | undefined {
-  const { id, from, via, to } = favourite;
+export type FavouritePlaces = Pick<Favourite, 'from' | 'via' | 'to'>;
 
-  return list.find(
-    other =>
-      other.id === id ||
-      (isSamePlace(other.from, from) && isSamePlace(other.via, via) && isSamePlace(other.to, to)),
-  );
+export function hasSamePlaces(one: FavouritePlaces, { from, via, to }: FavouritePlaces): boolean {
+  return isSamePlace(one.from, from) && isSamePlace(one.via, via) && isSamePlace(one.to, to);
+}
+
+function findTwin(list: readonly Favourite[], favourite: Favourite): Favourite | undefined {
+  return list.find(other => other.id === favourite.id || hasSamePlaces(other, favourite));
 }
 
 /** Why this favourite cannot join the list, or null if it can. */

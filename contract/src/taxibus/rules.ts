@@ -1,4 +1,6 @@
+import { isEqual } from 'date-fns/isEqual';
 import { subMinutes } from 'date-fns/subMinutes';
+import type { Leg } from '../planning';
 import type { TaxiBusBooking } from './bookings';
 
 export const TAXIBUS_ANSWER_MINUTES = 15;
@@ -16,4 +18,17 @@ export function isOpenTaxiBusBooking(
   now: Date,
 ): boolean {
   return OPEN_TAXIBUS_STATUSES.includes(status) && now < new Date(pickupAt);
+}
+
+/** The booking that is requested or confirmed for this very ride. */
+export function taxiBusBookingFor(
+  ride: Leg,
+  bookings: readonly TaxiBusBooking[] = [],
+): TaxiBusBooking | undefined {
+  return bookings.find(
+    ({ tripId, pickupAt, status }) =>
+      tripId === ride.tripId &&
+      isEqual(pickupAt, ride.plannedDep) &&
+      OPEN_TAXIBUS_STATUSES.includes(status),
+  );
 }

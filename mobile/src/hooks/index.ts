@@ -1,6 +1,7 @@
 export { useIsOnline, useOnResume } from './useConnection';
 export { useDebounced } from './useDebounced';
 export { useFontScale } from './useFontScale';
+export { useIsCurrent } from './useIsCurrent';
 export { useIsVisible } from './useIsVisible';
 export { useLocation } from './useLocation';
 export { useNow } from './useNow';

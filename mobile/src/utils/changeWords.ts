@@ -17,6 +17,7 @@ export function riskOf(change: Change): ChangeRisk {
 
 /** "1 min to spare after 2 min on foot". */
 export function describeChange(change: Change): string {
+  if (change.onto.skips) return 'This connection no longer works';
   if (change.onto.cancelled) return 'This connection is cancelled';
 
   const spareMinutes = Math.floor(spareSeconds(change) / 60);

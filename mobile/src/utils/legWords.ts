@@ -12,7 +12,7 @@ import {
 import type { Tone } from '../theme/tokens';
 import { formatDistance } from './amounts';
 import { formatDuration, minutesUntil } from './time';
-import { formatDelay } from './words';
+import { formatDelay, formatLine } from './words';
 
 export function legMinutes(leg: Leg): number {
   if (!isRide(leg) && leg.durationSeconds !== undefined)
@@ -66,4 +66,14 @@ export function punctualityOf(ride: Leg): Punctuality | null {
 
 export function canStillBook(ride: Leg, now: Date): boolean {
   return ride.bookingRequired && !ride.cancelled && now <= taxiBusDeadline(ride.plannedDep);
+}
+
+/** Why a cancelled ride is of no use: "S 2 is cancelled" or "Bus 21 does not stop at Hauptpost". */
+export function describeCancellation(ride: Leg): string {
+  return `${formatLine(ride)} ${ride.skips ? `does not stop at ${ride[ride.skips].name}` : 'is cancelled'}`;
+}
+
+/** The same, where the ride's line stands beside it. */
+export function cancellationLabel(ride: Leg): string {
+  return ride.skips ? `Does not stop at ${ride[ride.skips].name}` : 'Cancelled';
 }

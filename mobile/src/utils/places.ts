@@ -1,5 +1,6 @@
 import {
   pointId,
+  savedStopId,
   type Journey,
   type Line,
   type ListedPlace,
@@ -27,6 +28,11 @@ export function isMyLocation(place: Place): boolean {
 /** Drops what a list added to a place, such as its lines and distance. */
 export function plainPlace({ id, kind, name, lat, lon }: Place): Place {
   return { id, kind, name, lat, lon };
+}
+
+/** The place under an id that still finds it in the next timetable. */
+export function withLastingId<Kept extends Place>(place: Kept): Kept {
+  return place.kind === 'stop' ? { ...place, id: savedStopId(place) } : place;
 }
 
 /** A tram and its replacement bus are one line to a rider. */

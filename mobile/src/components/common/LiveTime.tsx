@@ -23,6 +23,8 @@ export function LiveMark(): ReactElement {
 
 interface LiveTimeProps extends CallTime {
   cancelled?: boolean;
+  /** Gives a time that live data confirms the live mark. */
+  isCurrent?: boolean;
   /** Puts the live time under the planned one. */
   stacked?: boolean;
 }
@@ -33,13 +35,14 @@ export function LiveTime({
   live,
   event,
   cancelled,
+  isCurrent,
   stacked,
 }: LiveTimeProps): ReactElement {
   const delay = cancelled ? null : delayMinutes(planned, live, event);
 
   return (
     <View style={!stacked && styles.sideBySide}>
-      {delay === 0 && !stacked && <LiveMark />}
+      {delay === 0 && isCurrent && <LiveMark />}
       <Text variant="strong" tabular struck={cancelled}>
         {formatTime(shownTime(planned, event))}
       </Text>

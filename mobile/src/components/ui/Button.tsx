@@ -77,6 +77,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: string;
+  filled?: boolean;
   disabled?: boolean;
   /** A white disc with a border, for use beside chips or over a map. */
   outlined?: boolean;
@@ -87,6 +88,7 @@ export function IconButton({
   icon,
   label,
   color = colors.text,
+  filled,
   outlined,
   style,
   ...rest
@@ -102,7 +104,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon source={icon} size={outlined ? 18 : 22} color={color} />
+      <Icon source={icon} size={outlined ? 18 : 22} color={color} filled={filled} />
     </Touchable>
   );
 }

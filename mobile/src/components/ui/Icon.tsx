@@ -9,6 +9,7 @@ interface IconProps {
   source: IconSource;
   size?: number;
   color?: string;
+  filled?: boolean;
 }
 
 /** Decoration: the control or text beside it carries the meaning. */
@@ -16,8 +17,17 @@ export const Icon = memo(function Icon({
   source: Source,
   size = sizes.icon,
   color = colors.textSecondary,
+  filled,
 }: IconProps): ReactElement {
-  return <Source size={size} color={color} aria-hidden style={styles.icon} />;
+  return (
+    <Source
+      size={size}
+      color={color}
+      fill={filled ? color : 'none'}
+      aria-hidden
+      style={styles.icon}
+    />
+  );
 });
 
 interface IconTileProps {

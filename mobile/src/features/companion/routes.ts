@@ -1,6 +1,6 @@
-import type { Journey } from '@halto/contract';
+import type { Journey, Place } from '@halto/contract';
 
 export type CompanionRoutes = {
   /** With no journey, it shows the one under way. */
-  Companion: { journey?: Journey } | undefined;
+  Companion: { journey?: Journey; via?: Place } | undefined;
 };

@@ -11,6 +11,8 @@ export interface JourneySearch extends SearchPlaces {
   /** Now, if left out. */
   at?: string;
   arriveBy?: boolean;
+  /** The rider is on the way to a shared vehicle, and needs no other to get there. */
+  withoutSharedCar?: boolean;
 }
 
 export type PlanRoutes = {

@@ -3,6 +3,8 @@ import { BookTaxiBusScreen } from './screens/BookTaxiBusScreen';
 import { TaxiBusBookingScreen } from './screens/TaxiBusBookingScreen';
 import { TaxiBusBookingsScreen } from './screens/TaxiBusBookingsScreen';
 
+export { useBookingsOf } from './hooks/useBookingsOf';
+
 export const taxibusFeature: Feature = {
   screens: {
     BookTaxiBus: { component: BookTaxiBusScreen },

@@ -228,6 +228,25 @@ describe('re-planning', () => {
     expect(search).toMatchObject({ from: { name: from }, to: { name: 'Universität Nord' } });
     expect(search.at && Date.parse(search.at)).toBe(when && Date.parse(at(when)));
   });
+
+  test.each([
+    ['08:00', 'Rathaus', rathaus],
+    ['08:12', undefined, rathaus],
+    ['08:12', 'Hauptbahnhof', stops.hauptbahnhof],
+    ['08:14', undefined, stops.hauptbahnhof],
+  ])('keeps a via only while it is ahead (%s: %s)', (time, kept, via) => {
+    expect(searchOnward(during(commute(3), time), via).via?.name).toBe(kept);
+  });
+
+  test.each([
+    ['from', 'S 2 does not stop at Hauptbahnhof'],
+    ['to', 'S 2 does not stop at Campus'],
+    [undefined, 'S 2 is cancelled'],
+  ])('tells a skipped stop from a cancellation (%s)', (skips, title) => {
+    const journey = commute(0, { ...commute().legs[3], cancelled: true, skips });
+
+    expect(troublesOf(during(journey, '08:10'))).toMatchObject([{ title }]);
+  });
 });
 
 describe('a refresh', () => {

@@ -41,9 +41,17 @@ function Countdown({ text }: { text: string }): ReactElement {
   );
 }
 
+interface ActionPanelProps {
+  action: NextAction;
+  now: number;
+  /** A delay stands until there is other news, but only current data can say "on time". */
+  isCurrent: boolean;
+}
+
 /** The current leg, and the countdown to what the rider does next. */
-export function ActionPanel({ action, now }: { action: NextAction; now: number }): ReactElement {
-  const { label, countdown, place, detail, delay } = action;
+export function ActionPanel({ action, now, isCurrent }: ActionPanelProps): ReactElement {
+  const { label, countdown, place, detail } = action;
+  const delay = isCurrent || action.delay?.tone !== 'good' ? action.delay : null;
   const { leg, from, until } = action.stage;
 
   const sentence = spoken(

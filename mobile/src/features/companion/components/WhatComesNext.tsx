@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { describeTime, LineBadge, LiveTime, modeIcon } from '../../../components/common';
 import { List, ListRow, Section } from '../../../components/ui';
 import {
+  cancellationLabel,
   describeStep,
   dotted,
   formatDistance,
@@ -14,12 +15,18 @@ import { lostRide, type Stage } from '../utils/stages';
 import { departurePlatform, describeService, describeWay } from '../utils/words';
 
 function noteOn(ride: Leg, isLost: boolean): string {
-  if (isLost) return ride.cancelled ? 'Cancelled' : 'Leaves before you arrive';
+  if (isLost) return ride.cancelled ? cancellationLabel(ride) : 'Leaves before you arrive';
   if (ride.staySeated) return 'Stay seated';
   return dotted(departurePlatform(ride), ride.bookingRequired && 'Runs only when booked');
 }
 
-function RideRow({ ride, isLost }: { ride: Leg; isLost: boolean }): ReactElement {
+interface RideRowProps {
+  ride: Leg;
+  isLost: boolean;
+  isCurrent: boolean;
+}
+
+function RideRow({ ride, isLost, isCurrent }: RideRowProps): ReactElement {
   const time = { planned: ride.plannedDep, live: ride.liveDep, event: 'departure' } as const;
   const note = noteOn(ride, isLost);
 
@@ -29,13 +36,19 @@ function RideRow({ ride, isLost }: { ride: Leg; isLost: boolean }): ReactElement
       leading={<LineBadge ride={ride} />}
       title={`to ${ride.direction ?? ride.to.name}`}
       subtitle={note}
-      trailing={<LiveTime {...time} cancelled={isLost} />}
+      trailing={<LiveTime {...time} cancelled={isLost} isCurrent={isCurrent} />}
     />
   );
 }
 
+interface WhatComesNextProps {
+  legs: Leg[];
+  stage: Stage;
+  isCurrent: boolean;
+}
+
 /** The turns of the current walk, for a rider with no position or no voice, and the legs after it. */
-export function WhatComesNext({ legs, stage }: { legs: Leg[]; stage: Stage }): ReactElement {
+export function WhatComesNext({ legs, stage, isCurrent }: WhatComesNextProps): ReactElement {
   const steps = stage.kind === 'street' ? (stage.leg.steps ?? []) : [];
   const lost = lostRide(legs);
   const later = legs.slice(stage.leg.index + 1, lost && lost.index + 1);
@@ -60,7 +73,7 @@ export function WhatComesNext({ legs, stage }: { legs: Leg[]; stage: Stage }): R
           <List>
             {later.map(leg =>
               isRide(leg) ? (
-                <RideRow key={leg.index} ride={leg} isLost={leg === lost} />
+                <RideRow key={leg.index} ride={leg} isLost={leg === lost} isCurrent={isCurrent} />
               ) : (
                 <ListRow
                   key={leg.index}

@@ -5,12 +5,12 @@ import type { ScreenProps } from '../../../navigation';
 import { usePreferences } from '../../../store';
 import { useSituation } from '../hooks/useSituation';
 import { startGuiding, stopGuiding } from '../services/guide';
-import { refreshTrip, useConditions } from '../services/trip';
+import { refreshTrip, useConditions, useTrip } from '../services/trip';
 import { searchOnward } from '../utils/trouble';
 import { CompanionScreenView } from './CompanionScreen.view';
 
 export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>): ReactElement {
-  const chosen = route.params?.journey;
+  const { journey: chosen, via } = route.params ?? {};
   const device = useDevice();
   const situation = useSituation();
   const { error, fetching, mayNotify } = useConditions();
@@ -18,12 +18,16 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
 
   // Before the first paint, which would otherwise show no journey or the one before.
   useLayoutEffect(() => {
-    if (chosen) void startGuiding(chosen);
-  }, [chosen]);
+    if (chosen) void startGuiding(chosen, via);
+  }, [chosen, via]);
 
   function toggleVoice(): void {
     if (signalVoice) device.speech.stop();
     usePreferences.setState({ signalVoice: !signalVoice });
+  }
+
+  function findAnotherWay(): void {
+    if (situation) navigation.replace('Results', searchOnward(situation, useTrip.getState().via));
   }
 
   function end(): void {
@@ -49,7 +53,7 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
       areNotificationsOff={mayNotify === false}
       onToggleVoice={toggleVoice}
       onOpenSettings={() => void device.openSettings()}
-      onFindAnotherWay={() => situation && navigation.replace('Results', searchOnward(situation))}
+      onFindAnotherWay={findAnotherWay}
       onHide={navigation.goBack}
       onEnd={() => void askToEnd()}
       onDone={end}

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import type { Remote } from '../../../api';
 import { LateAlertsNotice, QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
+import { useIsCurrent } from '../../../hooks';
 import { colors } from '../../../theme/tokens';
 import { knownSince } from '../../../utils';
 import { ActionPanel } from '../components/ActionPanel';
@@ -74,6 +75,8 @@ function Arrived({
 
 export function CompanionScreenView(props: CompanionScreenViewProps): ReactElement {
   const { situation, refresh, onEnd } = props;
+  const updatedAt = situation && knownSince([situation.journey], null);
+  const isCurrent = useIsCurrent(refresh, updatedAt);
   if (!situation) return <NoJourney {...props} />;
 
   const { journey, now } = situation;
@@ -86,7 +89,7 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
   const hero = (
     <View style={styles.hero}>
       <Controls {...props} />
-      <ActionPanel action={action} now={now} />
+      <ActionPanel action={action} now={now} isCurrent={isCurrent} />
     </View>
   );
 
@@ -106,11 +109,9 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
           />
         </Banner>
       )}
-      {needsLiveTimes && (
-        <QueryState query={{ ...refresh, data: journey, updatedAt: knownSince([journey], null) }} />
-      )}
+      {needsLiveTimes && <QueryState query={{ ...refresh, data: journey, updatedAt }} />}
       {!props.areNotificationsOff && <LateAlertsNotice alerts="Cues" />}
-      <WhatComesNext legs={journey.legs} stage={action.stage} />
+      <WhatComesNext legs={journey.legs} stage={action.stage} isCurrent={isCurrent} />
       {props.areNotificationsOff && (
         <Banner
           icon={BellOff}

@@ -1,4 +1,4 @@
-import { expectedArrival, type Journey } from '@halto/contract';
+import { expectedArrival, type Journey, type Place } from '@halto/contract';
 import type { Device } from '../../../device';
 import { now as serverNow } from '../../../store';
 import { currentStage } from '../utils/stages';
@@ -63,12 +63,12 @@ export function guideOn(device: Device): void {
 }
 
 /** Takes the place of any other journey. The one under way carries on where it is. */
-export async function startGuiding(journey: Journey): Promise<void> {
+export async function startGuiding(journey: Journey, via?: Place): Promise<void> {
   if (!guide || useTrip.getState().journey?.id === journey.id) return;
   const { notifications, location } = guide.device;
 
   guide.announcer.silence();
-  setTrip(journey);
+  setTrip(journey, via);
   advance();
 
   useConditions.setState({ mayNotify: await notifications.requestPermission() });

@@ -1,4 +1,4 @@
-import { journeysApi, type Journey, type Point } from '@halto/contract';
+import { journeysApi, type Journey, type Place, type Point } from '@halto/contract';
 import { create } from 'zustand';
 import { call, toApiError, type ApiError } from '../../../api';
 import type { Position } from '../../../device';
@@ -8,6 +8,8 @@ import { refreshedJourney } from '../utils/refreshed';
 interface Trip {
   /** The companion's own copy, so that it needs no signal. */
   journey: Journey | null;
+  /** The place that the rider asked to pass, for a new search. */
+  via: Place | null;
   /** The ids of the cues that the rider has had. */
   given: string[];
   /** The cues that the system will show, and when by the phone's clock. */
@@ -26,7 +28,7 @@ interface Conditions {
   mayNotify: boolean | null;
 }
 
-const NO_TRIP: Trip = { journey: null, given: [], scheduled: [] };
+const NO_TRIP: Trip = { journey: null, via: null, given: [], scheduled: [] };
 const WORST_ACCURACY_METRES = 50;
 const FIX_LASTS_MS = 30_000;
 
@@ -45,9 +47,9 @@ export const useConditions = create<Conditions>(() => ({
   mayNotify: null,
 }));
 
-export function setTrip(journey: Journey | null): void {
+export function setTrip(journey: Journey | null, via: Place | null = null): void {
   useConditions.setState({ askedAt: 0, error: null });
-  useTrip.setState({ ...NO_TRIP, journey });
+  useTrip.setState({ ...NO_TRIP, journey, via });
 }
 
 export async function refreshTrip(): Promise<void> {

@@ -7,6 +7,7 @@ import {
   type Leg,
   type Place,
 } from '@halto/contract';
+import type { Routes } from '../../../navigation/types';
 import {
   describeFallback,
   formatDuration,
@@ -77,16 +78,10 @@ export function strandedAt(legs: readonly Leg[], lost: Leg): Place {
 
 /** The next place at which the rider can take another way, and when, if not now. */
 function nextChance(situation: Situation): { from: Place; at?: string } {
-  const { journey, now, position } = situation;
+  const { journey, now } = situation;
   const { kind, leg } = currentStage(situation);
   if (kind === 'leave' || kind === 'board') return { from: leg.from };
-
-  if (kind === 'stranded') {
-    // A ride can be called off with the rider on board, or on the way to it.
-    const place = strandedAt(journey.legs, leg);
-    const isElsewhere = position && metresBetween(position, place) > AT_STOP_METRES;
-    return { from: isElsewhere ? myLocation(position) : place };
-  }
+  if (kind === 'stranded') return { from: strandedAt(journey.legs, leg) };
 
   const stop = leg.intermediateStops?.find(
     call => !call.skipped && Date.parse(expectedArrival(call)) > now,
@@ -94,10 +89,33 @@ function nextChance(situation: Situation): { from: Place; at?: string } {
   return { from: stop ?? leg.to, at: expectedArrival(stop ?? leg) };
 }
 
-export function searchOnward(situation: Situation): { from: Place; to: Place; at?: string } {
+/** A ride can be called off with the rider on board, or on the way to it. */
+function startOf(situation: Situation, place: Place): Place {
+  const { position } = situation;
+  const isElsewhere = position && metresBetween(position, place) > AT_STOP_METRES;
+
+  return isElsewhere && currentStage(situation).kind === 'stranded'
+    ? myLocation(position)
+    : plainPlace(place);
+}
+
+/** Whether the journey comes closest to `via` only after `place`, which is one of its own. */
+function isAhead(via: Place, place: Place, legs: readonly Leg[]): boolean {
+  const places = legs.flatMap(leg => [leg.from, ...(leg.intermediateStops ?? []), leg.to]);
+  const metres = places.map(one => metresBetween(one, via));
+
+  return place.name !== via.name && metres.indexOf(Math.min(...metres)) > places.indexOf(place);
+}
+
+export function searchOnward(situation: Situation, via: Place | null = null): Routes['Results'] {
   const { legs, departAt } = situation.journey;
   const isFarOff = Date.parse(departAt) - situation.now > SOON_MS;
   const { from, at = isFarOff ? departAt : undefined } = nextChance(situation);
 
-  return { from: plainPlace(from), to: legs[legs.length - 1].to, at };
+  return {
+    from: startOf(situation, from),
+    via: via && isAhead(via, from, legs) ? via : undefined,
+    to: legs[legs.length - 1].to,
+    at,
+  };
 }

@@ -1,6 +1,13 @@
 import { expectedArrival, expectedDeparture, isRide, shownTime, type Leg } from '@halto/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { formatDuration, formatLine, formatPlatform, formatTime, streetVerb } from '../../../utils';
+import {
+  describeCancellation,
+  formatDuration,
+  formatLine,
+  formatPlatform,
+  formatTime,
+  streetVerb,
+} from '../../../utils';
 
 /** "2 min", or null once the time has come. */
 export function formatWait(milliseconds: number): string | null {
@@ -40,6 +47,6 @@ export function describeWay(legs: readonly Leg[], leg: Leg): string {
 
 export function describeLoss(ride: Leg): string {
   return ride.cancelled
-    ? `${formatLine(ride)} is cancelled`
+    ? describeCancellation(ride)
     : `You will miss ${formatLine(ride)} at ${ride.from.name}`;
 }

@@ -13,7 +13,7 @@ async function openBoard(changes = {}) {
     prepare: api => api.on(departuresApi.board, () => ({ ...board, ...changes })),
   });
   await tap(/^Marktplatz/);
-  await screen.findByText(/^Departures · /);
+  await screen.findAllByLabelText(/ to .*\d\d:\d\d/);
   return app;
 }
 
@@ -27,6 +27,7 @@ test('gives a screen reader one sentence for each departure, problems first', as
     '3 minutes late, Bus 12 to Klinikum, 08:15, in 15 minutes, planned for 08:12, Platform D',
     'Cancelled, S 2 to Waldheim, planned for 08:18',
     'Line 21 is diverted, Bus 21 to Südfriedhof, 08:27, in 27 minutes, Platform C',
+    'Does not stop here, Bus 4 to Technologiepark, planned for 08:30',
     'Taxi-bus T 71 to Oberried Kirche, 09:20, in 1 hour 20 minutes, Booking required',
   ]);
 });
@@ -58,14 +59,22 @@ test('without live data says "timetable", and heads a later day', async () => {
   expect(screen.getByText('Tomorrow')).toBeOnTheScreen();
 });
 
-test("counts its age from the feed's timestamp, and keeps its rows offline", async () => {
-  const { phone } = await openBoard({ liveAt: at('07:55:30') });
+test("counts its age from the feed's timestamp, and calls nothing live that is old", async () => {
+  await openBoard({ liveAt: at('07:55:30') });
+
   expect(screen.getByText('Updated 4 min ago')).toBeOnTheScreen();
+  expect(screen.queryByText(/· live/)).toBeNull();
+  expect(screen.queryByLabelText('Live')).toBeNull();
+});
+
+test('keeps its rows offline, without their live marks', async () => {
+  const { phone } = await openBoard();
 
   await phone.setOnline(false);
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(screen.queryByText(/· live/)).toBeNull();
+  expect(screen.queryByLabelText('Live')).toBeNull();
   expect(rows()).toHaveLength(board.departures.length);
 });
 

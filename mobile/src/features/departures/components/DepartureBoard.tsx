@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Remote } from '../../../api';
 import { Notices, QueryState } from '../../../components/common';
 import { Banner, EmptyState, List, Text } from '../../../components/ui';
-import { useFontScale, useNow } from '../../../hooks';
+import { useFontScale, useIsCurrent, useNow } from '../../../hooks';
 import { formatDay } from '../../../utils';
 import { boardDays } from '../utils/boardDays';
 import { DepartureRow } from './DepartureRow';
@@ -33,9 +33,11 @@ function useLineWidth(departures: readonly Departure[]): number | null {
 function Rows({
   departures,
   preview,
+  isCurrent,
 }: {
   departures: Departure[];
   preview: boolean;
+  isCurrent: boolean;
 }): ReactElement {
   const now = useNow(60_000);
   const lineWidth = useLineWidth(departures);
@@ -56,6 +58,7 @@ function Rows({
                 departure={departure}
                 now={now}
                 lineWidth={lineWidth}
+                isCurrent={isCurrent}
                 fullNotices={preview ? [] : newNotices}
               />
             ))}
@@ -74,10 +77,12 @@ interface DepartureBoardProps {
 
 export function DepartureBoard({ board, preview = false }: DepartureBoardProps): ReactElement {
   const previewRows = useWindowDimensions().height <= SMALL_PHONE.height ? 2 : 3;
+  const asOf = board.data?.liveAt ?? board.updatedAt;
+  const isCurrent = useIsCurrent(board, asOf);
   const Empty = preview ? Banner : EmptyState;
 
   return (
-    <QueryState query={board} asOf={board.data?.liveAt ?? board.updatedAt} compact={preview}>
+    <QueryState query={board} asOf={asOf} compact={preview}>
       {({ departures, notices }) => (
         <>
           <Notices notices={notices} />
@@ -87,6 +92,7 @@ export function DepartureBoard({ board, preview = false }: DepartureBoardProps):
             <Rows
               departures={preview ? departures.slice(0, previewRows) : departures}
               preview={preview}
+              isCurrent={isCurrent}
             />
           )}
         </>

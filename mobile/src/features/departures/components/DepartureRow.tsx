@@ -6,7 +6,12 @@ import { LineBadge, LiveTime, Notices } from '../../../components/common';
 import { Badge, Row, Summary, Text } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
 import { dotted, formatDelay, formatLine, formatPlatform } from '../../../utils';
-import { BOOKING_REQUIRED, countdown, describeDeparture } from '../utils/departureWords';
+import {
+  BOOKING_REQUIRED,
+  countdown,
+  describeAbsence,
+  describeDeparture,
+} from '../utils/departureWords';
 
 interface StatusProps {
   departure: Departure;
@@ -17,7 +22,7 @@ function Status({ departure, now }: StatusProps): ReactElement {
   if (departure.cancelled) {
     return (
       <Text variant="captionStrong" color="danger" style={styles.end}>
-        Cancelled
+        {describeAbsence(departure)}
       </Text>
     );
   }
@@ -53,6 +58,7 @@ interface DepartureRowProps extends StatusProps {
   lineWidth: number | null;
   /** These can be unfolded. The row's other notices are only named. */
   fullNotices: Notice[];
+  isCurrent: boolean;
 }
 
 export function DepartureRow({
@@ -60,6 +66,7 @@ export function DepartureRow({
   now,
   lineWidth,
   fullNotices,
+  isCurrent,
 }: DepartureRowProps): ReactElement {
   const { direction, plannedDep, liveDep, cancelled } = departure;
   const namedNotices = departure.notices.filter(notice => !fullNotices.includes(notice));
@@ -86,6 +93,7 @@ export function DepartureRow({
                 live={liveDep}
                 event="departure"
                 cancelled={cancelled}
+                isCurrent={isCurrent}
               />
             </View>
           </Row>

@@ -3,7 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { IconButton, Screen } from '../../../components/ui';
-import { useIsOnline } from '../../../hooks';
+import { useIsCurrent } from '../../../hooks';
 import { dotted } from '../../../utils';
 import { DepartureBoard } from '../components/DepartureBoard';
 
@@ -20,7 +20,7 @@ export function DeparturesScreenView({
   onPlanFromHere,
   onBack,
 }: DeparturesScreenViewProps): ReactElement {
-  const isCurrent = useIsOnline() && board.data !== undefined && !board.error;
+  const isCurrent = useIsCurrent(board, board.data?.liveAt ?? board.updatedAt);
   const source = board.data?.liveAt ? 'live' : 'timetable';
 
   return (

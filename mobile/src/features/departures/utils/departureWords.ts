@@ -22,13 +22,17 @@ export function countdown(departure: Departure, now: Date): string | null {
   return minutes > 0 ? `in ${formatDuration(minutes)}` : `${formatDuration(-minutes)} ago`;
 }
 
+export function describeAbsence({ skipped }: Departure): string {
+  return skipped ? 'Does not stop here' : 'Cancelled';
+}
+
 /** A row in one sentence, with its problems first. */
 export function describeDeparture(departure: Departure, now: Date): string {
   const { plannedDep, liveDep, platform, formerPlatform } = departure;
   const ride = `${formatLine(departure)} to ${departure.direction}`;
   const notices = departure.notices.map(notice => notice.title);
   const planned = `planned for ${formatTime(plannedDep)}`;
-  if (departure.cancelled) return spoken('Cancelled', ...notices, ride, planned);
+  if (departure.cancelled) return spoken(describeAbsence(departure), ...notices, ride, planned);
 
   const delay = delayMinutes(plannedDep, liveDep, 'departure');
   const isOffPlan = delay !== null && delay !== 0;

@@ -46,6 +46,16 @@ test('a guest saves, renames and deletes with no connection', async () => {
   expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
 });
 
+test('the star of a search shows that it is a favourite, wherever the rider is', async () => {
+  const { open } = await start({});
+  await open('Results', { from: here, to: stops.campus });
+  await tap('Save favourite');
+  await saveAs('Uni');
+  await open('Results', { from: { ...here, id: '49.6,10.3', lat: 49.6 }, to: stops.campus });
+
+  expect(await screen.findByLabelText('Saved as a favourite')).toBeOnTheScreen();
+});
+
 test('a typed name is not dropped without a question', async () => {
   const { open } = await start({});
   await open('SaveFavourite', toCampus);
@@ -94,7 +104,7 @@ test('with location denied, a favourite from "My location" asks where the rider 
   });
 
   await tap(/^Work/);
-  fireEvent.changeText(await screen.findByLabelText('Where you are'), 'linden');
+  fireEvent.changeText(await screen.findByLabelText('I am at'), 'linden');
   await tap(/^Lindenstraße 14/);
 
   await waitFor(() => expect(searched(api)?.from).toBe(places.home.id));

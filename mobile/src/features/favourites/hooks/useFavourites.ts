@@ -1,7 +1,14 @@
-import { favouritesMissingFrom, MOST_FAVOURITES, type Favourite } from '@halto/contract';
+import {
+  favouritesMissingFrom,
+  hasSamePlaces,
+  MOST_FAVOURITES,
+  type Favourite,
+} from '@halto/contract';
 import type { Remote } from '../../../api';
 import { useUser } from '../../../store';
+import type { FavouritesRoutes } from '../routes';
 import { accountFavourites, usePhoneFavourites } from '../services/stores';
+import { placesToSave } from '../utils/savedPlaces';
 
 export interface Favourites {
   /** Those of the account and those of the phone, newest first. */
@@ -24,4 +31,8 @@ export function useFavourites(): Favourites {
     overflow: inAccount.length >= MOST_FAVOURITES ? onPhone.length : 0,
     account: useUser() ? account : null,
   };
+}
+
+export function useIsFavourite(places: FavouritesRoutes['SaveFavourite']): boolean {
+  return useFavourites().all.some(favourite => hasSamePlaces(favourite, placesToSave(places)));
 }

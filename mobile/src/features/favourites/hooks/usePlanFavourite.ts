@@ -18,7 +18,7 @@ export function usePlanFavourite(): (favourite: Favourite) => Promise<void> {
     if (found) return myLocation(found);
 
     showToast('Your location is not available. Search for where you are.');
-    return pickPlace({ title: 'Where you are' });
+    return pickPlace({ title: 'I am at' });
   }
 
   return async favourite => {

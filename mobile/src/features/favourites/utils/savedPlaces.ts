@@ -1,5 +1,5 @@
-import { savedStopId, type Favourite, type Place } from '@halto/contract';
-import { isMyLocation, plainPlace } from '../../../utils';
+import type { Favourite, FavouritePlaces, Place } from '@halto/contract';
+import { isMyLocation, plainPlace, withLastingId } from '../../../utils';
 import { randomUuid } from '../../../utils/randomUuid';
 import type { FavouritesRoutes } from '../routes';
 
@@ -8,16 +8,19 @@ function toSave(place: Place): Place {
   return plainPlace(isMyLocation(place) ? { ...place, id: 'my-location', lat: 0, lon: 0 } : place);
 }
 
-export function newFavourite(
-  { from, via, to }: FavouritesRoutes['SaveFavourite'],
-  now: Date,
-): Favourite {
+export function placesToSave({
+  from,
+  via,
+  to,
+}: FavouritesRoutes['SaveFavourite']): FavouritePlaces {
+  return { from: toSave(from), via: via ? toSave(via) : null, to: toSave(to) };
+}
+
+export function newFavourite(places: FavouritesRoutes['SaveFavourite'], now: Date): Favourite {
   return {
     id: randomUuid(),
     userId: null,
-    from: toSave(from),
-    via: via ? toSave(via) : null,
-    to: toSave(to),
+    ...placesToSave(places),
     label: '',
     createdAt: now.toISOString(),
   };
@@ -33,8 +36,7 @@ export function placesToPlan(
   here?: Place,
 ): FavouritesRoutes['SaveFavourite'] {
   function toPlan(place: Place): Place {
-    if (here && isMyLocation(place)) return here;
-    return place.kind === 'stop' ? { ...place, id: savedStopId(place) } : place;
+    return here && isMyLocation(place) ? here : withLastingId(place);
   }
 
   return { from: toPlan(from), via: via ? toPlan(via) : undefined, to: toPlan(to) };

@@ -101,7 +101,7 @@ test('with no maps key, the list opens stations, moves to any place and plans wi
   await tap('Back');
 
   await tap('Find a place');
-  fireEvent.changeText(screen.getByLabelText('Place'), 'nord');
+  fireEvent.changeText(screen.getByLabelText('Find'), 'nord');
   await tap(/^Universität Nord/);
   await screen.findByLabelText(/^Campus, 200 metres/);
   await tap('Via');
@@ -116,7 +116,7 @@ test('the list follows the rider, and offline never shows one place under the na
   await screen.findByLabelText(/^Campus, 0 metres/);
 
   await tap('Find a place');
-  fireEvent.changeText(screen.getByLabelText('Place'), 'linden');
+  fireEvent.changeText(screen.getByLabelText('Find'), 'linden');
   await screen.findByText('Lindenstraße 14');
   api.reachable = false;
   await tap(/^Lindenstraße 14/);

@@ -8,7 +8,7 @@ import { viewAboveSheet, viewOf, withinWorld, type View } from '../utils/viewpor
 /** What the list is centred on, and how the map shows it. */
 export interface Focus {
   point: Point;
-  /** Finishes "Around …". */
+  /** Finishes "Near …". */
   name: string;
   camera: View;
 }
@@ -25,7 +25,7 @@ interface FocusControls {
   holdViewport: () => void;
 }
 
-const RIDER = 'you';
+const RIDER = 'my location';
 const NEIGHBOURHOOD_METRES = 1100;
 const UNMOVED_METRES = 30;
 /** How much of the map, from its top, stays in sight above each kind of sheet. */
@@ -58,7 +58,10 @@ function useFirstFocus(position: Point | null, follows: boolean): Focus | null {
   if (latestRegion && !region) setRegion(latestRegion);
 
   return useMemo(
-    () => (rider ? around(rider, RIDER) : region && around(region.centre, region.name)),
+    () =>
+      rider
+        ? around(rider, RIDER)
+        : region && around(region.centre, `the centre of ${region.name}`),
     [rider, region],
   );
 }

@@ -57,7 +57,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   }
 
   async function search(): Promise<void> {
-    const place = await pickPlace({ title: 'Place' });
+    const place = await pickPlace({ title: 'Find' });
     if (!place) return;
 
     if (isMyLocation(place)) camera.showRider(place);

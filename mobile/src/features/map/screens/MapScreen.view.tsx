@@ -78,7 +78,7 @@ export function MapScreenView(props: MapScreenViewProps): ReactElement {
   return (
     <Screen
       title="Map"
-      subtitle={focus && !showsMap ? `Around ${focus.name}` : undefined}
+      subtitle={focus && !showsMap ? `Near ${focus.name}` : undefined}
       actions={<Actions {...props} />}
       toolbar={<LayerChips layers={layers} onChange={props.onChangeLayers} />}
       scroll={false}

@@ -1,7 +1,8 @@
-import { journeysApi } from '@halto/contract';
+import { journeysApi, savedStopId } from '@halto/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, here, journeys, places, stops } from '../../../../../test/fixtures';
+import { taxiBusBooking } from '../../../../../test/fixtures/taxiBus';
 import { refresh } from '../../../api';
 import { navigationRef } from '../../../navigation';
 import { screens } from '../../../navigation/features';
@@ -17,6 +18,7 @@ for (const name of [
   'SaveFavourite',
   'BuyTicket',
   'BookTaxiBus',
+  'TaxiBusBooking',
   'Companion',
   'MobilityDetail',
 ]) {
@@ -111,6 +113,16 @@ test('an empty list names its cause', async () => {
   expect(await screen.findByText(emptyReason.message)).toBeOnTheScreen();
 });
 
+test('places too close for a ride lead to the walk', async () => {
+  const emptyReason = { code: 'no_ride_needed', message: 'No ride would shorten the way.' };
+  await openResults(serving({ emptyReason, direct: [journeys.byCar, journeys.onFoot] }));
+  await tap('Show the way');
+
+  expect(navigationRef.getCurrentRoute()?.params).toMatchObject({
+    journey: { id: journeys.onFoot.id },
+  });
+});
+
 test("puts tomorrow's service under a heading, and counts age from the feed's timestamp", async () => {
   const tomorrow = { ...journeys.outsideTariff, departAt: at('05:01', '2027-01-08') };
   await openResults(
@@ -119,6 +131,7 @@ test("puts tomorrow's service under a heading, and counts age from the feed's ti
 
   expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
   expect(screen.getByText('Updated 4 min ago')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Live')).toBeNull();
 });
 
 test('keeps the results offline, and still opens one', async () => {
@@ -127,6 +140,7 @@ test('keeps the results offline, and still opens one', async () => {
 
   await phone.setOnline(false);
   expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Live')).toBeNull();
   await tap(/Depart 08:04/);
 
   expect(
@@ -146,6 +160,52 @@ test('shows a skipped stop, a changed platform and a notice on their legs', asyn
   expect(screen.getByLabelText('Rathaus, does not stop here')).toBeOnTheScreen();
   expect(screen.getByText(/^Buses do not call at Rathaus/)).toBeOnTheScreen();
   expect(screen.getByText('Platform 5 (was 2)')).toBeOnTheScreen();
+});
+
+test('a journey says "On time" only while it is being refreshed', async () => {
+  const { phone } = await openResults();
+  await tap(/Depart 08:11/);
+  await screen.findByText('On time');
+
+  await phone.setOnline(false);
+
+  expect(screen.queryByText('On time')).toBeNull();
+});
+
+test("a ride that skips the rider's stop says so, and its journey has no price", async () => {
+  await openResults(serving({ journeys: [journeys.stopSkipped] }));
+  await tap(/^Bus 12 does not stop at Rathaus, Depart 08:34[^€]*$/);
+
+  expect(screen.getByText('Does not stop at Rathaus')).toBeOnTheScreen();
+  expect(screen.queryByText(/cancelled|€/i)).toBeNull();
+});
+
+test.each([
+  ['requested', '08:00', []],
+  ['confirmed', '08:45', [/Depart 08:40/]],
+])('a taxi-bus that is %s leads to its booking at %s', async (status, time, taps) => {
+  const booking = taxiBusBooking({ status });
+  await openResults({
+    signedIn: true,
+    prepare(api) {
+      api.setNow(at(time));
+      api.controls.taxiBus.push(booking);
+    },
+  });
+  for (const control of taps) await tap(control);
+
+  await screen.findByText(`Your taxi-bus is ${status}`);
+  expect(screen.queryByText(/^Book (the )?taxi-bus|has closed/)).toBeNull();
+  await tap('Show booking');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { id: booking.id } });
+});
+
+test('with no staff, a taxi-bus promises no booking', async () => {
+  await openResults({ prepare: api => (api.controls.region.offered.taxiBusBooking = false) });
+
+  expect(await screen.findByText('How to book')).toBeOnTheScreen();
+  expect(screen.queryByText('Book taxi-bus')).toBeNull();
 });
 
 const fromParkGate = {
@@ -173,7 +233,7 @@ test.each([
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
 });
 
-test("finds a stop's departures by name with location denied", async () => {
+test("finds a stop's departures by name with location denied, and again from the recent searches", async () => {
   await renderApp({ phone: { permission: 'denied' } });
 
   await tap(/^Find a stop/);
@@ -185,5 +245,13 @@ test("finds a stop's departures by name with location denied", async () => {
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Departures',
     params: { stop: { id: stops.klinik.id } },
+  });
+
+  // The next timetable may give the feed's id to another stop.
+  act(() => navigationRef.goBack());
+  await tap(/^Find a stop/);
+  await tap(/^Universitätsklinik/);
+  expect(navigationRef.getCurrentRoute()?.params).toMatchObject({
+    stop: { id: savedStopId(stops.klinik) },
   });
 });

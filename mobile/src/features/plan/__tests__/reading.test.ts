@@ -26,7 +26,11 @@ const bus = details =>
 const train = details => ride(lines.s2, [hauptbahnhof, '08:18'], [campus, '08:30'], details);
 
 function flags(journey, { time = '08:00', ...needs } = {}) {
-  const found = flagsOf(journey, { ...DEFAULT_PREFERENCES, ...needs }, new Date(at(time)));
+  const found = flagsOf(
+    journey,
+    { needs: { ...DEFAULT_PREFERENCES, ...needs }, isCurrent: true },
+    new Date(at(time)),
+  );
   return found.map(({ tone, label }) => `${tone}: ${label}`);
 }
 

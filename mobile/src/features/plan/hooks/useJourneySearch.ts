@@ -11,7 +11,7 @@ import {
 } from '../../../api';
 import { useIsVisible, useOnResume } from '../../../hooks';
 import { usePreferences, type PlanTime } from '../../../store';
-import type { SearchPlaces } from '../routes';
+import type { JourneySearch } from '../routes';
 import {
   journeysOf,
   outermost,
@@ -66,10 +66,11 @@ function useListEnd(
 
 /** The pages that the rider has opened, as one list that keeps its live times fresh. */
 export function useJourneySearch(
-  { from, via, to }: SearchPlaces,
+  { from, via, to, withoutSharedCar }: JourneySearch,
   time: PlanTime,
 ): Remote<FoundJourneys> {
-  const { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers } = usePreferences();
+  const { modes: chosen, stepFree, bikeCarriage, walkSpeed, maxTransfers } = usePreferences();
+  const modes = withoutSharedCar ? chosen.filter(mode => mode !== 'carshare') : chosen;
   const preferences = { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers };
   const query: JourneyQuery = { from: from.id, via: via?.id, to: to.id, ...time, ...preferences };
 

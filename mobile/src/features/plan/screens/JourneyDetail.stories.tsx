@@ -3,6 +3,7 @@ import type { Meta, StoryObj } from '@storybook/react-vite';
 import { action } from 'storybook/actions';
 import { loaded, refused, stale } from '../../../../../dev/storybook/remote';
 import { at, journeyOf, journeys, lines, ride, stops } from '../../../../../test/fixtures';
+import { taxiBusBooking } from '../../../../../test/fixtures/taxiBus';
 import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
 
 const meta = {
@@ -33,6 +34,10 @@ export const TightTransfer: Story = {};
 export const Disrupted: Story = { args: { journey: journeys.disrupted } };
 export const Cancelled: Story = { args: { journey: journeys.cancelled } };
 export const TaxiBus: Story = { args: { journey: journeys.taxiBus } };
+export const TaxiBusBooked: Story = {
+  args: { journey: journeys.taxiBus, bookings: [taxiBusBooking({ status: 'confirmed' })] },
+};
+export const StopSkipped: Story = { args: { journey: journeys.stopSkipped } };
 export const OutsideTheTariff: Story = { args: { journey: journeys.outsideTariff } };
 export const SharedCar: Story = { args: { journey: journeys.byCar } };
 

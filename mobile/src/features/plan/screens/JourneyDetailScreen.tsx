@@ -4,7 +4,9 @@ import { refresh, useApiQuery } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences, useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
+import { useIsFavourite } from '../../favourites';
 import { LIVE_REFRESH_MS } from '../hooks/useJourneySearch';
+import { useTaxiBus } from '../hooks/useTaxiBus';
 import { carBookingFor } from '../utils/carBooking';
 import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
 
@@ -15,6 +17,7 @@ export function JourneyDetailScreen({
   const { journey: result, places } = route.params;
   const isOnSale = useRegion()?.onSale.tickets ?? false;
   const preferences = usePreferences();
+  const isFavourite = useIsFavourite(places);
 
   // The result is shown at once. Paths, steps and fallbacks join it when they arrive.
   const refreshed = useApiQuery(
@@ -27,6 +30,7 @@ export function JourneyDetailScreen({
     () => withChosenNames(latest, [places.from, places.via, places.to]),
     [latest, places],
   );
+  const { onBookTaxiBus, ...taxiBus } = useTaxiBus([journey], places);
 
   function bookCar(drive: Leg): void {
     if (drive.stationId)
@@ -40,15 +44,17 @@ export function JourneyDetailScreen({
 
   return (
     <JourneyDetailScreenView
+      {...taxiBus}
       journey={journey}
       refreshed={refreshed}
       needs={preferences}
+      isFavourite={isFavourite}
       onEnlargeMap={() => navigation.navigate('JourneyMap', { journey })}
       onOpenStop={stop => navigation.navigate('Departures', { stop })}
-      onBookTaxiBus={ride => navigation.navigate('BookTaxiBus', { journey, legIndex: ride.index })}
+      onBookTaxiBus={ride => onBookTaxiBus(journey, ride)}
       onBookCar={bookCar}
       onBuyTicket={isOnSale ? () => navigation.navigate('BuyTicket', { journey }) : undefined}
-      onStartCompanion={() => navigation.navigate('Companion', { journey })}
+      onStartCompanion={() => navigation.navigate('Companion', { journey, via: places.via })}
       onFindAnotherWay={findAnotherWay}
       onSaveFavourite={() => navigation.navigate('SaveFavourite', places)}
       onBack={navigation.goBack}

@@ -2,25 +2,33 @@ import { changesOf, isRide, type Journey, type Leg, type Place } from '@halto/co
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
-import { Banner, Button, IconButton, Row, Screen } from '../../../components/ui';
-import { dotted, formatDay, formatDuration, formatLine, knownSince, riskOf } from '../../../utils';
+import { Banner, Button, Row, Screen } from '../../../components/ui';
+import { useIsCurrent } from '../../../hooks';
+import {
+  describeCancellation,
+  dotted,
+  formatDay,
+  formatDuration,
+  formatLine,
+  knownSince,
+  riskOf,
+} from '../../../utils';
 import { JourneyMap } from '../components/detail/JourneyMap';
 import { TicketInfo } from '../components/detail/TicketInfo';
 import { Timeline } from '../components/detail/Timeline';
-import type { Needs } from '../utils/flags';
+import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
+import type { Reading } from '../utils/flags';
 import { describeTransfers, formatSpan } from '../utils/journeyWords';
 import { ROOM_FOR_ICONS, styles } from './JourneyDetailScreen.styles';
 
-interface JourneyDetailScreenViewProps {
+interface JourneyDetailScreenViewProps extends Omit<Reading, 'isCurrent'>, FavouriteStarProps {
   journey: Journey;
   /** How the last attempt to refresh the journey went. */
   refreshed: Remote<Journey>;
-  needs: Needs;
   onEnlargeMap: () => void;
   onOpenStop: (stop: Place) => void;
   onBookTaxiBus: (ride: Leg) => void;
@@ -29,14 +37,13 @@ interface JourneyDetailScreenViewProps {
   onBuyTicket?: () => void;
   onStartCompanion: () => void;
   onFindAnotherWay: () => void;
-  onSaveFavourite: () => void;
   onBack: () => void;
 }
 
 /** Why the journey can no longer be made, if so. */
 function breakdownOf({ legs }: Journey): string | null {
   const cancelled = legs.find(leg => leg.cancelled);
-  if (cancelled) return `${formatLine(cancelled)} is cancelled`;
+  if (cancelled) return describeCancellation(cancelled);
 
   const lost = changesOf(legs).find(change => riskOf(change) === 'lost');
   return lost ? `You would miss ${formatLine(lost.onto)} at ${lost.onto.from.name}` : null;
@@ -72,7 +79,9 @@ function Actions(props: JourneyDetailScreenViewProps): ReactElement {
 }
 
 export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): ReactElement {
-  const { journey, refreshed } = props;
+  const { journey, refreshed, needs, bookings } = props;
+  const asOf = knownSince([journey], refreshed.updatedAt);
+  const isCurrent = useIsCurrent(refreshed, asOf);
   const hasRides = journey.legs.some(isRide);
   const breakdown = breakdownOf(journey);
   const drive = driveOf(journey);
@@ -86,14 +95,11 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
         hasRides && describeTransfers(journey),
       )}
       onBack={props.onBack}
-      actions={<IconButton icon={Star} label="Save favourite" onPress={props.onSaveFavourite} />}
+      actions={<FavouriteStar {...props} />}
       hero={<JourneyMap legs={journey.legs} onEnlarge={props.onEnlargeMap} />}
       footer={<Actions {...props} />}
     >
-      <QueryState
-        query={{ ...refreshed, data: journey }}
-        asOf={knownSince([journey], refreshed.updatedAt)}
-      />
+      <QueryState query={{ ...refreshed, data: journey }} asOf={asOf} />
       {breakdown ? <Banner tone="danger" icon={CircleAlert} title={breakdown} /> : null}
       {drive && (
         <Banner
@@ -105,11 +111,13 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
       )}
       <Timeline
         legs={journey.legs}
-        needs={props.needs}
+        reading={{ needs, isCurrent, bookings }}
         onOpenStop={props.onOpenStop}
         onBookTaxiBus={breakdown ? undefined : props.onBookTaxiBus}
       />
-      {hasRides && <TicketInfo fare={journey.fare} isOnSale={props.onBuyTicket !== undefined} />}
+      {hasRides && !journey.cancelled && (
+        <TicketInfo fare={journey.fare} isOnSale={props.onBuyTicket !== undefined} />
+      )}
     </Screen>
   );
 }

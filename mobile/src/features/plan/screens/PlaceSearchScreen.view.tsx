@@ -52,7 +52,7 @@ function SearchField({
       label={title}
       hideLabel
       icon={Search}
-      placeholder={stopsOnly ? 'Name of a stop' : 'Stop, address or place'}
+      placeholder={stopsOnly ? 'Name of a stop' : `${title}: stop, address or place`}
       value={text}
       onChangeText={onType}
       maxLength={MAX_SEARCH_LENGTH}
@@ -92,7 +92,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
               <EmptyState
                 icon={SearchX}
                 title="Nothing found"
-                message="Check the spelling, or try a stop or street close by."
+                message="Check the spelling, or try a place close by."
               />
             )
           }

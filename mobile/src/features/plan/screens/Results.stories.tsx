@@ -3,6 +3,7 @@ import type { Meta, StoryObj } from '@storybook/react-vite';
 import { action } from 'storybook/actions';
 import { loaded, loading, offline, refused, stale } from '../../../../../dev/storybook/remote';
 import { at, here, journeys, places, stops } from '../../../../../test/fixtures';
+import { taxiBusBooking } from '../../../../../test/fixtures/taxiBus';
 import type { FoundJourneys } from '../hooks/useJourneySearch';
 import { ResultsScreenView } from './ResultsScreen.view';
 
@@ -52,6 +53,13 @@ export const DisruptedAndTomorrow: Story = {
   },
 };
 
+export const StopSkippedAndTaxiBusRequested: Story = {
+  args: {
+    results: loaded({ ...found, journeys: [journeys.stopSkipped, journeys.taxiBus] }),
+    bookings: [taxiBusBooking()],
+  },
+};
+
 export const NoJourneys: Story = {
   args: {
     preferences: stepFree,
@@ -59,6 +67,22 @@ export const NoJourneys: Story = {
       journeys: [],
       direct: [journeys.byCar],
       emptyReason: { code: 'preferences', message: 'No journey fits your preferences.' },
+      earlier: { reason: null },
+      later: { reason: null },
+    }),
+  },
+};
+
+export const FavouriteWithinAWalk: Story = {
+  args: {
+    isFavourite: true,
+    results: loaded({
+      journeys: [],
+      direct: [{ ...journeys.onFoot, durationMin: 6 }],
+      emptyReason: {
+        code: 'no_ride_needed',
+        message: 'These places are so close that no ride would shorten the way.',
+      },
       earlier: { reason: null },
       later: { reason: null },
     }),

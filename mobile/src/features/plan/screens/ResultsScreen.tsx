@@ -1,10 +1,12 @@
-import type { Journey, Leg } from '@halto/contract';
+import type { Journey } from '@halto/contract';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useIsOnline, useNow } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { now, usePreferences } from '../../../store';
-import { minutesUntil, withChosenNames } from '../../../utils';
+import { minutesUntil } from '../../../utils';
+import { useIsFavourite } from '../../favourites';
 import { useJourneySearch } from '../hooks/useJourneySearch';
+import { useTaxiBus } from '../hooks/useTaxiBus';
 import { ResultsScreenView } from './ResultsScreen.view';
 
 const NOW_LASTS_MINUTES = 5;
@@ -12,6 +14,7 @@ const NOW_LASTS_MINUTES = 5;
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactElement {
   const { from, via, to, at, arriveBy = false } = route.params;
   const preferences = usePreferences();
+  const isFavourite = useIsFavourite(route.params);
 
   // "Now" stands still once searched, so that a refresh keeps every row where it is.
   const [searchedAt, setSearchedAt] = useState(() => now().toISOString());
@@ -20,6 +23,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
 
   const time = { at: at ?? searchedAt, arriveBy };
   const results = useJourneySearch(route.params, time);
+  const taxiBus = useTaxiBus(results.data?.journeys ?? [], route.params);
   const canSearch = useIsOnline() && !results.error?.noConnection;
 
   const open = useCallback(
@@ -28,23 +32,15 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     [navigation, from, via, to],
   );
 
-  const bookTaxiBus = useCallback(
-    (journey: Journey, ride: Leg) =>
-      navigation.navigate('BookTaxiBus', {
-        journey: withChosenNames(journey, [from, via, to]),
-        legIndex: ride.index,
-      }),
-    [navigation, from, via, to],
-  );
-
   return (
     <ResultsScreenView
+      {...taxiBus}
       places={route.params}
       time={time}
       preferences={preferences}
       results={results}
+      isFavourite={isFavourite}
       onOpen={open}
-      onBookTaxiBus={bookTaxiBus}
       onSearchFromNow={
         isOutdated && canSearch ? () => setSearchedAt(now().toISOString()) : undefined
       }

@@ -1,31 +1,32 @@
 import type { RoutingPreferences } from '@halto/contract';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
-import { Button, EmptyState, IconButton, Row, Screen, Text } from '../../../components/ui';
+import { Button, IconButton, Row, Screen, Text } from '../../../components/ui';
+import { useIsCurrent } from '../../../hooks';
 import type { PlanTime } from '../../../store';
 import { colors } from '../../../theme/tokens';
 import { dotted, knownSince } from '../../../utils';
+import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
 import { DirectChips } from '../components/results/DirectChips';
 import type { JourneyCardProps } from '../components/results/JourneyCard';
 import { JourneyList } from '../components/results/JourneyList';
+import { NoJourneys } from '../components/results/NoJourneys';
 import type { FoundJourneys } from '../hooks/useJourneySearch';
 import type { SearchPlaces } from '../routes';
 import { changedPreferences, describePlanTime, describeRideModes } from '../utils/searchWords';
 import { styles } from './ResultsScreen.styles';
 
-interface ResultsScreenViewProps extends Pick<JourneyCardProps, 'onOpen' | 'onBookTaxiBus'> {
+interface ResultsScreenViewProps
+  extends Omit<JourneyCardProps, 'journey' | 'needs' | 'isCurrent'>, FavouriteStarProps {
   places: SearchPlaces;
   time: PlanTime;
   preferences: RoutingPreferences;
   results: Remote<FoundJourneys>;
   /** Offered once a search for "now" has grown old. */
   onSearchFromNow?: () => void;
-  onSaveFavourite: () => void;
   onPreferences: () => void;
   onBack: () => void;
 }
@@ -62,29 +63,11 @@ function Toolbar(props: ResultsScreenViewProps): ReactElement {
   );
 }
 
-function NoJourneys({
-  results,
-  preferences,
-  onPreferences,
-  onBack,
-}: ResultsScreenViewProps): ReactElement {
-  return (
-    <EmptyState
-      icon={RouteOff}
-      title="No journey by bus or rail"
-      message={results.data?.emptyReason?.message}
-      action={{ label: 'Change search', onPress: onBack }}
-    >
-      {changedPreferences(preferences).length > 0 && (
-        <Button variant="link" label="Change preferences" onPress={onPreferences} />
-      )}
-    </EmptyState>
-  );
-}
-
 export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
   const { places, time, preferences, results, onOpen, onBookTaxiBus, onSearchFromNow } = props;
   const { from, via, to } = places;
+  const asOf = knownSince(results.data?.journeys ?? [], results.updatedAt);
+  const isCurrent = useIsCurrent(results, asOf);
 
   return (
     <Screen
@@ -95,7 +78,7 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
         ...changedPreferences(preferences),
       )}
       onBack={props.onBack}
-      actions={<IconButton icon={Star} label="Save favourite" onPress={props.onSaveFavourite} />}
+      actions={<FavouriteStar {...props} />}
       toolbar={<Toolbar {...props} />}
     >
       {onSearchFromNow && (
@@ -107,16 +90,16 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
           onPress={onSearchFromNow}
         />
       )}
-      <QueryState
-        query={results}
-        asOf={knownSince(results.data?.journeys ?? [], results.updatedAt)}
-      >
+      <QueryState query={results} asOf={asOf}>
         {found => (
           <JourneyList
             found={found}
             at={time.at}
-            empty={<NoJourneys {...props} />}
+            empty={<NoJourneys {...props} found={found} />}
             needs={preferences}
+            isCurrent={isCurrent}
+            bookings={props.bookings}
+            booksElsewhere={props.booksElsewhere}
             onOpen={onOpen}
             onBookTaxiBus={onBookTaxiBus}
           />

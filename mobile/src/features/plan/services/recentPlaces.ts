@@ -1,5 +1,6 @@
 import type { ListedPlace } from '@halto/contract';
 import { createStoredStore } from '../../../store';
+import { withLastingId } from '../../../utils';
 
 const MOST_RECENT_PLACES = 10;
 
@@ -11,7 +12,8 @@ export const useRecentPlaces = createStoredStore<{ places: ListedPlace[] }>({
   owner: 'phone',
 });
 
-export function rememberPlace(place: ListedPlace): void {
+export function rememberPlace(chosen: ListedPlace): void {
+  const place = withLastingId(chosen);
   const others = useRecentPlaces.getState().places.filter(({ id }) => id !== place.id);
   const places = [{ ...place, distanceMetres: null }, ...others].slice(0, MOST_RECENT_PLACES);
 

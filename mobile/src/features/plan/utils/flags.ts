@@ -1,14 +1,17 @@
 import {
   changesOf,
   isRide,
+  taxiBusBookingFor,
   taxiBusDeadline,
   type Journey,
   type Leg,
   type RoutingPreferences,
+  type TaxiBusBooking,
 } from '@halto/contract';
 import type { Tone } from '../../../theme/tokens';
 import {
   canStillBook,
+  describeCancellation,
   formatLine,
   formatPlatform,
   formatTime,
@@ -24,47 +27,62 @@ export interface Flag {
 
 export type Needs = Pick<RoutingPreferences, 'stepFree' | 'bikeCarriage'>;
 
-const WORST_FIRST: Tone[] = ['danger', 'warning', 'neutral'];
-
-function flag(tone: Tone, label: string | false | null | undefined): Flag[] {
-  return label && tone !== 'good' ? [{ label, tone }] : [];
+/** What a journey is read against. */
+export interface Reading {
+  needs: Needs;
+  /** The live times are young, and are being refreshed. */
+  isCurrent: boolean;
+  bookings?: TaxiBusBooking[];
+  /** With no staff to answer, a taxi-bus is booked with its operator. */
+  booksElsewhere?: boolean;
 }
 
-export function bookingFlags(ride: Leg, now: Date): Flag[] {
+const WORST_FIRST: Tone[] = ['danger', 'warning', 'neutral', 'good'];
+
+function flag(tone: Tone, label: string | false | null | undefined): Flag[] {
+  return label ? [{ label, tone }] : [];
+}
+
+export function bookingFlags(ride: Leg, { bookings }: Reading, now: Date): Flag[] {
   if (!ride.bookingRequired || ride.cancelled) return [];
+
+  const status = taxiBusBookingFor(ride, bookings)?.status;
+  if (status === 'confirmed') return flag('good', 'Your taxi-bus is confirmed');
+  if (status === 'requested') return flag('warning', 'Your taxi-bus is requested');
   if (!canStillBook(ride, now)) return flag('warning', 'Taxi-bus booking has closed');
 
   return flag('warning', `Book the taxi-bus by ${formatTime(taxiBusDeadline(ride.plannedDep))}`);
 }
 
-function rideFlags(ride: Leg, now: Date): Flag[] {
+function rideFlags(ride: Leg, reading: Reading, now: Date): Flag[] {
   const name = formatLine(ride);
   const timing = punctualityOf(ride);
   const { platform, formerPlatform, notices = [] } = ride;
 
   return [
-    ...flag('danger', ride.cancelled && `${name} is cancelled`),
-    ...(timing
+    ...flag('danger', ride.cancelled && describeCancellation(ride)),
+    ...(timing && timing.tone !== 'good'
       ? flag(timing.tone, `${name} ${timing.onArrival ? 'arrives' : 'is'} ${timing.words}`)
       : []),
     ...flag(
       'warning',
       platform && formerPlatform && `${name}: ${formatPlatform(platform, formerPlatform)}`,
     ),
-    ...bookingFlags(ride, now),
+    ...bookingFlags(ride, reading, now),
     ...notices.flatMap(notice => flag('warning', notice.title)),
   ];
 }
 
 /** Each once, the worst first. */
-export function flagsOf({ legs, cancelled }: Journey, needs: Needs, now: Date): Flag[] {
+export function flagsOf({ legs, cancelled }: Journey, reading: Reading, now: Date): Flag[] {
+  const { needs } = reading;
   const rides = legs.filter(isRide);
   const risks = cancelled ? [] : changesOf(legs).map(riskOf);
 
   const flags = [
     ...flag('danger', risks.includes('lost') && 'A connection will be missed'),
     ...flag('warning', risks.includes('tight') && 'Tight transfer'),
-    ...rides.flatMap(ride => rideFlags(ride, now)),
+    ...rides.flatMap(ride => rideFlags(ride, reading, now)),
     ...flag(
       'neutral',
       needs.stepFree && legs.some(leg => leg.stepFree === null) && 'Step-free access not confirmed',
@@ -75,6 +93,6 @@ export function flagsOf({ legs, cancelled }: Journey, needs: Needs, now: Date): 
     ),
   ];
 
-  const distinct = [...new Map(flags.map(one => [one.label, one])).values()];
-  return WORST_FIRST.flatMap(tone => distinct.filter(one => one.tone === tone));
+  const sorted = WORST_FIRST.flatMap(tone => flags.filter(one => one.tone === tone));
+  return sorted.filter(one => one === sorted.find(({ label }) => label === one.label));
 }

@@ -57,7 +57,7 @@ export function speakJourney(journey: Journey, flags: Flag[], now: Date): string
     formatDuration(journey.durationMin),
     journey.legs.filter(isRide).map(formatLine).join(' then '),
     describeTransfers(journey),
-    journey.fare ? formatPrice(journey.fare) : NO_TICKET,
+    !journey.cancelled && (journey.fare ? formatPrice(journey.fare) : NO_TICKET),
     describeCountdown(journey, now),
   );
 }

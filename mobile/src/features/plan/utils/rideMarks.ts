@@ -4,19 +4,21 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
 import Rss from 'lucide-react-native/icons/rss';
 import type { IconSource } from '../../../components/ui';
-import { punctualityOf } from '../../../utils';
-import { bookingFlags, type Flag, type Needs } from './flags';
+import { cancellationLabel, punctualityOf } from '../../../utils';
+import { bookingFlags, type Flag, type Needs, type Reading } from './flags';
 
 interface Mark extends Flag {
   icon?: IconSource;
 }
 
-function timingMarks(ride: Leg): Mark[] {
+/** A delay stands until there is other news, but only current data can say "On time". */
+function timingMarks(ride: Leg, isCurrent: boolean): Mark[] {
   const timing = punctualityOf(ride);
-  if (!timing) return [];
+  if (!timing || (timing.tone === 'good' && !isCurrent)) return [];
 
   const words = timing.onArrival ? `arrives ${timing.words}` : timing.words;
-  return [{ label: words[0].toUpperCase() + words.slice(1), tone: timing.tone, icon: Rss }];
+  const label = words[0].toUpperCase() + words.slice(1);
+  return [{ label, tone: timing.tone, icon: isCurrent ? Rss : undefined }];
 }
 
 function accessMark({ stepFree }: Leg, needs: Needs): Mark {
@@ -36,10 +38,20 @@ function bikeMark({ bikeAllowed }: Leg): Mark {
 }
 
 /** The badges of a ride, with those that a screen reader should hear first set apart. */
-export function marksOf(ride: Leg, needs: Needs, now: Date): { problems: Mark[]; facts: Mark[] } {
-  if (ride.cancelled) return { problems: [{ label: 'Cancelled', tone: 'danger' }], facts: [] };
+export function marksOf(
+  ride: Leg,
+  reading: Reading,
+  now: Date,
+): { problems: Mark[]; facts: Mark[] } {
+  if (ride.cancelled)
+    return { problems: [{ label: cancellationLabel(ride), tone: 'danger' }], facts: [] };
 
-  const marks: Mark[] = [...timingMarks(ride), ...bookingFlags(ride, now), accessMark(ride, needs)];
+  const { needs, isCurrent } = reading;
+  const marks: Mark[] = [
+    ...timingMarks(ride, isCurrent),
+    ...bookingFlags(ride, reading, now),
+    accessMark(ride, needs),
+  ];
   if (ride.staySeated)
     marks.unshift({ label: 'Stay seated: same vehicle', tone: 'primary', icon: Armchair });
   if (needs.bikeCarriage) marks.push(bikeMark(ride));

@@ -16,7 +16,7 @@ test('lists stations by kind, around the centre or a chosen place when location 
 
   await tap('Cars', 'radio');
   await tap(/^Near the centre of Lindach/);
-  fireEvent.changeText(screen.getByLabelText('Look near'), 'Campus');
+  fireEvent.changeText(screen.getByLabelText('Near'), 'Campus');
   await tap(/^Campus,/);
 
   await screen.findByText('Near Campus');

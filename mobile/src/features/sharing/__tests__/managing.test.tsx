@@ -1,7 +1,7 @@
 import { carBookingsApi, journeysApi, pointId, type CarBooking } from '@halto/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { refusal } from '../../../../../test/api/handlers/sharing';
-import { tap } from '../../../../../test/app';
+import { poll, tap } from '../../../../../test/app';
 import { leaveConsentPage, pickTime, renderSharing } from '../../../../../test/app/renderSharing';
 import { at } from '../../../../../test/fixtures';
 import { between, carBooking, link, stations } from '../../../../../test/fixtures/sharing';
@@ -24,6 +24,7 @@ test("reminders follow the operator's late confirmation and its cancellation", a
   expect(reminders()).toEqual([]);
 
   sharing.bookings[0].status = 'confirmed';
+  await poll();
   await waitFor(() => expect(reminders()).toEqual(BOTH_REMINDERS));
 
   Object.assign(sharing.bookings[0], { status: 'cancelled', cancelledBy: 'operator' });
@@ -146,11 +147,12 @@ test('a car is unlocked, locked and returned, and then shows its final cost', as
   expect(await screen.findByLabelText(/^Renault Zoe, Returned.*€15\.88/)).toBeOnTheScreen();
 });
 
-test('"Get me to the car" searches for a journey that arrives by the pick-up', async () => {
+test('"Get me to the car" searches for a journey that arrives by the pick-up, in no other car', async () => {
   const { api } = await openBooking();
 
   await tap('Get me to the car');
 
   const query = { to: pointId(stations.theaterplatz), at: at('14:00'), arriveBy: true };
   await waitFor(() => expect(api.requests(journeysApi.plan)[0]).toMatchObject({ query }));
+  expect(api.requests(journeysApi.plan)[0].query.modes).toEqual(['walk', 'bus', 'rail', 'taxibus']);
 });

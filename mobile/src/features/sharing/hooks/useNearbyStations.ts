@@ -39,7 +39,7 @@ export function useNearbyStations(): NearbyStations {
   );
 
   async function choosePlace(): Promise<void> {
-    const place = await pickPlace({ title: 'Look near' });
+    const place = await pickPlace({ title: 'Near' });
     if (place) setChosen(isMyLocation(place) ? null : place);
   }
 

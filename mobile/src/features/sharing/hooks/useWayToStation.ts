@@ -29,6 +29,7 @@ export function useWayToStation(): { run: (goal: Goal) => void; pending: boolean
 
     const hasTime = pickUpAt && minutesUntil(pickUpAt, now()) >= LEAST_MINUTES_TO_ARRIVE;
     const when = hasTime ? { at: pickUpAt, arriveBy: true } : {};
-    navigation.navigate('Results', { from, to: placeAt(station, station.name), ...when });
+    const to = placeAt(station, station.name);
+    navigation.navigate('Results', { from, to, ...when, withoutSharedCar: true });
   });
 }

@@ -1,6 +1,6 @@
 import { taxiBusApi } from '@halto/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp, tap } from '../../../../../test/app';
+import { poll, renderApp, tap } from '../../../../../test/app';
 import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { Refusal } from '../../../../../test/api/standIn';
 import { at, journeys } from '../../../../../test/fixtures';
@@ -25,6 +25,7 @@ test('a request names the rides alone, and its rejection shows by itself with th
   ]);
 
   Object.assign(api.controls.taxiBus[0], { status: 'rejected', reason: 'The vehicle is full.' });
+  await poll();
   await screen.findByText('The vehicle is full.');
   expect(screen.getByText('Rejected')).toBeVisible();
   expect(screen.queryByText('Cancel booking')).toBeNull();

@@ -1,10 +1,10 @@
-import { isOpenTaxiBusBooking, isRide, taxiBusApi, type TaxiBusBooking } from '@halto/contract';
-import { isEqual } from 'date-fns/isEqual';
+import { isRide, taxiBusApi, taxiBusBookingFor, type TaxiBusBooking } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
-import { call, refresh, useAction, useApiQuery } from '../../../api';
+import { call, refresh, useAction } from '../../../api';
 import { showToast } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation';
-import { now, usePreferences, useRegion } from '../../../store';
+import { usePreferences, useRegion } from '../../../store';
+import { useBookingsOf } from '../hooks/useBookingsOf';
 import { rememberBooking, showChangedBooking } from '../services/bookings';
 import { BookTaxiBusScreenView } from './BookTaxiBusScreen.view';
 
@@ -20,12 +20,7 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
     bike: bikeCarriage && ride.bikeAllowed !== false,
   });
 
-  const existing = useApiQuery(taxiBusApi.list, {}).data?.bookings.find(
-    booking =>
-      booking.tripId === ride.tripId &&
-      isEqual(booking.pickupAt, ride.plannedDep) &&
-      isOpenTaxiBusBooking(booking, now()),
-  );
+  const existing = taxiBusBookingFor(ride, useBookingsOf([route.params.journey]));
 
   function openBooking(booking: TaxiBusBooking): void {
     rememberBooking(booking);

@@ -6,7 +6,6 @@ import { Badge, Button, Row, Summary, Text } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { spacing } from '../../../../theme/tokens';
 import {
-  canStillBook,
   colorOfLine,
   countOf,
   formatDelay,
@@ -16,8 +15,9 @@ import {
   legMinutes,
   spoken,
 } from '../../../../utils';
-import type { Needs } from '../../utils/flags';
+import type { Reading } from '../../utils/flags';
 import { marksOf } from '../../utils/rideMarks';
+import { taxiBusAction } from '../../utils/taxiBusAction';
 import { Fold, FoldLabel } from './Fold';
 import { TimelineRow, TimelineStop } from './TimelineRow';
 
@@ -64,19 +64,20 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
 
 interface RideRowsProps {
   ride: Leg;
-  needs: Needs;
+  reading: Reading;
   /** Left out when the journey cannot be made anyway. */
   onBook?: (ride: Leg) => void;
 }
 
-export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
+export function RideRows({ ride, reading, onBook }: RideRowsProps): ReactElement {
   const now = useNow(60_000);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const { intermediateStops: passed = [], notices = [] } = ride;
   const isOpen = passed.length > 0 ? isUnfolded : undefined;
 
   const color = colorOfLine(ride);
-  const { problems, facts } = marksOf(ride, needs, now);
+  const { problems, facts } = marksOf(ride, reading, now);
+  const action = taxiBusAction(ride, reading, now);
   const direction = `to ${ride.direction ?? ride.to.name}`;
   const extent = `${countOf(passed.filter(stop => !stop.skipped).length + 1, 'stop')}, ${formatDuration(legMinutes(ride))}`;
   const sentence = spoken(
@@ -104,7 +105,7 @@ export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
                 ))}
               </Row>
             )}
-            <Row wrap spread gap="xxs">
+            <Row wrap spread style={styles.facts}>
               <FoldLabel label={extent} isOpen={isOpen} />
               <Row wrap style={styles.words}>
                 {facts.map(mark => (
@@ -114,13 +115,8 @@ export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
             </Row>
           </Fold>
           <Notices notices={notices} />
-          {onBook && canStillBook(ride, now) && (
-            <Button
-              variant="secondary"
-              compact
-              label="Book taxi-bus"
-              onPress={() => onBook(ride)}
-            />
+          {onBook && action !== null && (
+            <Button variant="secondary" compact label={action} onPress={() => onBook(ride)} />
           )}
         </View>
       </TimelineRow>
@@ -131,5 +127,6 @@ export function RideRows({ ride, needs, onBook }: RideRowsProps): ReactElement {
 
 const styles = StyleSheet.create({
   ride: { gap: spacing.s, paddingTop: spacing.xs, paddingBottom: spacing.s },
+  facts: { rowGap: spacing.xxs },
   words: { flexShrink: 1 },
 });

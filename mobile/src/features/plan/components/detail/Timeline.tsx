@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { colorOfLine } from '../../../../utils';
-import type { Needs } from '../../utils/flags';
+import type { Reading } from '../../utils/flags';
 import { timelineOf, type TimelineEntry } from '../../utils/timeline';
 import { ChangeRow } from './ChangeRow';
 import { RideRows } from './RideRows';
@@ -21,12 +21,17 @@ function trackOf(entry: TimelineEntry | undefined): Track {
 
 interface TimelineProps {
   legs: Leg[];
-  needs: Needs;
+  reading: Reading;
   onOpenStop: (stop: Place) => void;
   onBookTaxiBus?: (ride: Leg) => void;
 }
 
-export function Timeline({ legs, needs, onOpenStop, onBookTaxiBus }: TimelineProps): ReactElement {
+export function Timeline({
+  legs,
+  reading,
+  onOpenStop,
+  onBookTaxiBus,
+}: TimelineProps): ReactElement {
   const entries = timelineOf(legs);
   const drawn = entries.slice(
     0,
@@ -45,9 +50,9 @@ export function Timeline({ legs, needs, onOpenStop, onBookTaxiBus }: TimelinePro
           />
         );
       case 'street':
-        return <StreetRows leg={entry.leg} needsStepFree={needs.stepFree} />;
+        return <StreetRows leg={entry.leg} needsStepFree={reading.needs.stepFree} />;
       case 'ride':
-        return <RideRows ride={entry.leg} needs={needs} onBook={onBookTaxiBus} />;
+        return <RideRows ride={entry.leg} reading={reading} onBook={onBookTaxiBus} />;
       case 'change':
         return <ChangeRow change={entry.change} />;
     }

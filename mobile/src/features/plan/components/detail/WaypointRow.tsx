@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { describeTime, LiveTime, PlatformBadge } from '../../../../components/common';
 import { Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { colors } from '../../../../theme/tokens';
-import { colorOfLine, formatPlatform, spoken } from '../../../../utils';
+import { cancellationLabel, colorOfLine, formatPlatform, spoken } from '../../../../utils';
 import type { Waypoint } from '../../utils/timeline';
 import { BEYOND, TimelineStop, type Track } from './TimelineRow';
 
@@ -26,7 +26,7 @@ export function WaypointRow({
   const color = isRide(leg) ? colorOfLine(leg) : endColor;
 
   const sentence = spoken(
-    leg.cancelled && 'Cancelled',
+    leg.cancelled && cancellationLabel(leg),
     `${isLeft ? 'Leave' : 'Reach'} ${place.name} at ${describeTime(waypoint)}`,
     platform && formatPlatform(platform, formerPlatform),
   );

@@ -14,8 +14,8 @@ import {
 } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { colors, spacing } from '../../../../theme/tokens';
-import { canStillBook, dotted, formatDuration } from '../../../../utils';
-import { flagsOf, type Needs } from '../../utils/flags';
+import { dotted, formatDuration } from '../../../../utils';
+import { flagsOf, type Reading } from '../../utils/flags';
 import {
   describeCountdown,
   describeTransfers,
@@ -24,16 +24,22 @@ import {
   NO_TICKET,
   speakJourney,
 } from '../../utils/journeyWords';
+import { taxiBusAction } from '../../utils/taxiBusAction';
 import { LegBar } from './LegBar';
 
-export interface JourneyCardProps {
+export interface JourneyCardProps extends Reading {
   journey: Journey;
-  needs: Needs;
   onOpen: (journey: Journey) => void;
   onBookTaxiBus: (journey: Journey, ride: Leg) => void;
 }
 
-function Overview({ journey, now }: { journey: Journey; now: Date }): ReactElement {
+interface OverviewProps {
+  journey: Journey;
+  isCurrent: boolean;
+  now: Date;
+}
+
+function Overview({ journey, isCurrent, now }: OverviewProps): ReactElement {
   const { cancelled, fare } = journey;
 
   return (
@@ -43,7 +49,7 @@ function Overview({ journey, now }: { journey: Journey; now: Date }): ReactEleme
           <Text variant="title" tabular struck={cancelled}>
             {formatSpan(journey)}
           </Text>
-          {journey.liveAt !== null && !cancelled && <LiveMark />}
+          {isCurrent && journey.liveAt !== null && !cancelled && <LiveMark />}
         </Row>
         <Text variant="heading" struck={cancelled}>
           {formatDuration(journey.durationMin)}
@@ -68,19 +74,21 @@ function Overview({ journey, now }: { journey: Journey; now: Date }): ReactEleme
 
 export const JourneyCard = memo(function JourneyCard({
   journey,
-  needs,
   onOpen,
   onBookTaxiBus,
+  ...reading
 }: JourneyCardProps): ReactElement {
   const now = useNow(60_000);
-  const flags = flagsOf(journey, needs, now);
-  const bookable = journey.cancelled ? [] : journey.legs.filter(leg => canStillBook(leg, now));
+  const flags = flagsOf(journey, reading, now);
+  const bookable = journey.cancelled
+    ? []
+    : journey.legs.filter(leg => taxiBusAction(leg, reading, now));
 
   return (
     <Card flush>
       <Touchable onPress={() => onOpen(journey)} pressedStyle={styles.pressed}>
         <Summary sentence={speakJourney(journey, flags, now)} style={styles.summary}>
-          <Overview journey={journey} now={now} />
+          <Overview journey={journey} isCurrent={reading.isCurrent} now={now} />
           {flags.length > 0 && (
             <Row wrap gap="xs">
               {flags.map(flag => (
@@ -97,7 +105,7 @@ export const JourneyCard = memo(function JourneyCard({
           <Button
             variant="link"
             icon={modeIcon(ride)}
-            label={bookable.length > 1 ? `Book taxi-bus ${ride.line}` : 'Book taxi-bus'}
+            label={dotted(taxiBusAction(ride, reading, now), bookable.length > 1 && ride.line)}
             onPress={() => onBookTaxiBus(journey, ride)}
             style={styles.book}
           />

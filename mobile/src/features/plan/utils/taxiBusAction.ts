@@ -1,0 +1,15 @@
+import { taxiBusBookingFor, type Leg } from '@halto/contract';
+import { canStillBook } from '../../../utils';
+import type { Reading } from './flags';
+
+/** The label of a ride's booking button, or null if it has none. */
+export function taxiBusAction(
+  ride: Leg,
+  { bookings, booksElsewhere }: Reading,
+  now: Date,
+): string | null {
+  if (taxiBusBookingFor(ride, bookings)) return 'Show booking';
+  if (!canStillBook(ride, now)) return null;
+
+  return booksElsewhere ? 'How to book' : 'Book taxi-bus';
+}
