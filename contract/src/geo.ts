@@ -10,6 +10,13 @@ export type Point = z.infer<typeof pointSchema>;
 const EARTH_RADIUS_METRES = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** Rounded down, so that a distance worked out from it is never too long. */
+export const METRES_PER_DEGREE_NORTH = Math.floor(EARTH_RADIUS_METRES * RADIANS_PER_DEGREE);
+
+export function metresPerDegreeEast(lat: number): number {
+  return METRES_PER_DEGREE_NORTH * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** The straight line between two points, along the globe. */
 export function metresBetween(from: Point, to: Point): number {
   const north = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

@@ -1,12 +1,11 @@
-import type { Point } from '@halto/contract';
+import { METRES_PER_DEGREE_NORTH, metresPerDegreeEast, type Point } from '@halto/contract';
 
 /** A place on the town plan, in blocks east and north of the Marktplatz. */
 export type Spot = readonly [east: number, north: number];
 
 const MARKTPLATZ: Point = { lat: 49.55, lon: 10.2 };
 const BLOCK_METRES = 140;
-const METRES_PER_DEGREE_NORTH = 111_195;
-const METRES_PER_DEGREE_EAST = METRES_PER_DEGREE_NORTH * Math.cos((MARKTPLATZ.lat * Math.PI) / 180);
+const METRES_PER_DEGREE_EAST = metresPerDegreeEast(MARKTPLATZ.lat);
 
 /** The plan is drawn on squared paper. Long and short waves bend it into a grown town. */
 export function pointAt([east, north]: Spot): Point {

@@ -1,6 +1,11 @@
-import { metresBetween, type BoundingBox, type Point } from '@halto/contract';
+import {
+  METRES_PER_DEGREE_NORTH,
+  metresBetween,
+  metresPerDegreeEast,
+  type BoundingBox,
+  type Point,
+} from '@halto/contract';
 import KDBush from 'kdbush';
-import { METRES_PER_DEGREE_NORTH, metresPerDegreeEast } from './plane';
 
 export interface Positions {
   lat: ArrayLike<number>;

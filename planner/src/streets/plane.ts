@@ -1,15 +1,9 @@
-import type { Point } from '@halto/contract';
+import { METRES_PER_DEGREE_NORTH, metresPerDegreeEast, type Point } from '@halto/contract';
 import type { Plane } from './network';
 
 export interface Spot {
   x: number;
   y: number;
-}
-
-export const METRES_PER_DEGREE_NORTH = 111_194;
-
-export function metresPerDegreeEast(lat: number): number {
-  return METRES_PER_DEGREE_NORTH * Math.cos((lat * Math.PI) / 180);
 }
 
 /** The scale is that of the point nearest a pole, so the plane never overstates a distance. */

@@ -1,9 +1,12 @@
-import { metresBetween, type CheckInStop, type Point } from '@halto/contract';
+import {
+  METRES_PER_DEGREE_NORTH,
+  metresBetween,
+  type CheckInStop,
+  type Point,
+} from '@halto/contract';
 
 /** From the middle of a station to the end of a long train, or to its furthest exit. */
 export const STOP_REACH_METRES = 300;
-
-const METRES_PER_DEGREE_NORTH = 111_000;
 
 /** A stop of the tariff area wins over a nearer one outside it, such as a coach bay next door. */
 export function nearestStop(
