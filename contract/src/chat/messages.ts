@@ -3,7 +3,7 @@ import { doneSchema, instantSchema, typedText } from '../basics';
 import { endpoint } from '../endpoint';
 import { queryNumber } from '../query';
 
-export const MAX_CHAT_MESSAGE_LENGTH = 2000;
+const MAX_CHAT_MESSAGE_LENGTH = 2000;
 export const CHAT_PAGE_SIZE = 50;
 
 export const chatBodySchema = typedText(MAX_CHAT_MESSAGE_LENGTH).min(1, 'Write a message first.');
