@@ -17,7 +17,11 @@ export interface ServerProcess {
   kill(): Promise<void>;
 }
 
-async function copyRegion(regionDir: string, config: Partial<RegionConfig>): Promise<string> {
+/** A temporary copy, with `config` laid over region.json. */
+export async function copyRegion(
+  regionDir: string,
+  config: Partial<RegionConfig>,
+): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), 'halto-region-'));
   await cp(regionDir, folder, { recursive: true });
 

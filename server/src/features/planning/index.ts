@@ -18,14 +18,14 @@ interface PlanningParts extends Services {
 }
 
 export async function createPlanning(parts: PlanningParts): Promise<Planning> {
-  const { region, settings, clock, log, realtime, stations } = parts;
+  const { region, settings, clock, log, workersDir, realtime, stations } = parts;
   const situation = (): Situation => ({
     now: clock.now(),
     live: realtime.snapshot(),
     carStations: stations.carStations(),
   });
 
-  const pool = startPool({ region, workers: settings.plannerWorkers, situation, log });
+  const pool = startPool({ region, workers: settings.plannerWorkers, workersDir, situation, log });
   const prepared = pool.prepare();
   const places = new PlaceFinder(region.gazetteer, region.timetable, region.streets);
   await prepared;

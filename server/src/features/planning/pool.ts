@@ -22,6 +22,7 @@ export interface PlannerPool {
 interface PoolParts {
   region: WorkerRegion;
   workers: number;
+  workersDir?: string;
   situation(): Situation;
   log: Log;
 }
@@ -29,11 +30,12 @@ interface PoolParts {
 export function startPool({
   region: { timetable, streets, tariff },
   workers,
+  workersDir,
   situation,
   log,
 }: PoolParts): PlannerPool {
   const threads = new Piscina<Task, Outcome>({
-    ...workerEntry('plannerWorker'),
+    ...workerEntry('plannerWorker', workersDir),
     name: 'work',
     workerData: { timetable, streets, tariff } satisfies WorkerRegion,
     minThreads: workers,
