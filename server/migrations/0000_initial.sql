@@ -201,6 +201,7 @@ CREATE TABLE "subscriptions" (
 	"product_name" text NOT NULL,
 	"price_cents" integer NOT NULL,
 	"currency" text NOT NULL,
+	"known_cents" integer,
 	"start_month" date NOT NULL,
 	"last_month" date,
 	"ordered_at" timestamp with time zone NOT NULL,
@@ -287,7 +288,7 @@ CREATE INDEX "checkin_trips_user" ON "checkin_trips" USING btree ("user_id","tar
 CREATE INDEX "checkin_trips_open" ON "checkin_trips" USING btree ("status","start_at") WHERE status <> 'billed';--> statement-breakpoint
 CREATE UNIQUE INDEX "checkin_trips_one_active" ON "checkin_trips" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "payments_user" ON "payments" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "payments_open" ON "payments" USING btree ("status","created_at") WHERE status in ('pending', 'refund_due');--> statement-breakpoint
+CREATE INDEX "payments_open" ON "payments" USING btree ("status","created_at") WHERE status in ('pending', 'refund_due', 'refunding');--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_charged_once" ON "payments" USING btree ("charge_key") WHERE status <> 'refused';--> statement-breakpoint
 CREATE INDEX "subscription_months_status" ON "subscription_months" USING btree ("status","month");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
