@@ -1,12 +1,4 @@
-import {
-  pointId,
-  savedStopId,
-  type Journey,
-  type Line,
-  type ListedPlace,
-  type Place,
-  type Point,
-} from '@halto/contract';
+import { pointId, savedStopId, type Journey, type Place, type Point } from '@halto/contract';
 
 const MY_LOCATION = 'My location';
 
@@ -33,11 +25,6 @@ export function plainPlace({ id, kind, name, lat, lon }: Place): Place {
 /** The place under an id that still finds it in the next timetable. */
 export function withLastingId<Kept extends Place>(place: Kept): Kept {
   return place.kind === 'stop' ? { ...place, id: savedStopId(place) } : place;
-}
-
-/** A tram and its replacement bus are one line to a rider. */
-export function distinctLines({ lines }: ListedPlace): Line[] {
-  return lines.filter((line, index) => lines.findIndex(({ name }) => name === line.name) === index);
 }
 
 /** The server knows a coordinate only by its id, so this puts the rider's names back. */

@@ -19,7 +19,7 @@ import {
 } from './catalogue';
 import { TownLocator, type Gazetteer } from './gazetteer';
 import { mapPlace, UNNAMED_POINT } from './placeIds';
-import { tellApart, type FindLandmarks } from './tellApart';
+import { placeByStation, tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
 import { TextSearch } from './TextSearch';
 
@@ -40,6 +40,8 @@ export class PlaceFinder {
   private readonly stops: Entry[];
   private readonly pois: Entry[];
   private readonly near: Record<'stops' | 'pois' | 'houses', PointIndex>;
+  private readonly landmarksNear: FindLandmarks;
+  private readonly stationsNear: FindLandmarks;
   private readonly text: TextSearch;
 
   constructor(
@@ -57,6 +59,10 @@ export class PlaceFinder {
       houses: new PointIndex(gazetteer.houses),
     };
 
+    const stations = this.stops.filter(isRailwayStation);
+    this.landmarksNear = landmarksAmong(this.stops, this.near.stops);
+    this.stationsNear = landmarksAmong(stations, PointIndex.of(stations));
+
     const entries = [...this.stops, ...gazetteer.streets.map(streetEntry), ...this.pois];
     this.text = new TextSearch(entries, gazetteer, this.stops.at(0));
   }
@@ -68,7 +74,8 @@ export class PlaceFinder {
       ? [this.nameOf(point)].filter(row => !kind || row.kind === kind)
       : this.text.find(q, position, kind);
 
-    return tellApart(rows, this.landmarksNear).map(row => seenFrom(position, row));
+    const placed = rows.map(row => placeByStation(row, this.stationsNear));
+    return tellApart(placed, this.landmarksNear).map(row => seenFrom(position, row));
   }
 
   /** First the very point under the best name for it, then the stop there, if there is one. */
@@ -93,11 +100,6 @@ export class PlaceFinder {
       .map(index => seenFrom(null, this.stops[index].listing));
   }
 
-  private readonly landmarksNear: FindLandmarks = (point, maxMetres, count) =>
-    this.near.stops
-      .nearest(point, maxMetres, count)
-      .map(({ index, metres }) => ({ name: this.stops[index].listing.name, metres }));
-
   private nameOf(point: Point): Listing {
     const [house] = this.near.houses.nearest(point, NAMING_METRES.house, 1);
     if (house) {
@@ -120,6 +122,17 @@ export class PlaceFinder {
       this.towns.townAt(point),
     );
   }
+}
+
+function isRailwayStation(stop: Entry): boolean {
+  return stop.listing.lines.some(line => line.vehicle === 'train');
+}
+
+function landmarksAmong(stops: readonly Entry[], positions: PointIndex): FindLandmarks {
+  return (point, maxMetres, count) =>
+    positions
+      .nearest(point, maxMetres, count)
+      .map(({ index, metres }) => ({ name: stops[index].listing.name, metres }));
 }
 
 function seenFrom(position: Point | null, row: Listing): ListedPlace {

@@ -72,15 +72,13 @@ export function listing(place: Place, category: string, locality: string | null)
   return { ...place, category, locality, lines: [] };
 }
 
-/** Feeds split one line into several routes, which riders see as one. */
+/** To riders, routes of one name are one line, even a tram and the bus that replaces it. */
 function linesAt(group: StopGroup, lines: Timetable['lines']): Line[] {
-  const distinct = new Map<string, Line>();
-  for (const { name, mode, vehicle, color } of group.lines.map(line => lines[line])) {
-    distinct.set(`${vehicle} ${name}`, { name, mode, vehicle, color });
-  }
-
   const railFirst = (line: Line): number => (line.mode === 'rail' ? 0 : 1);
-  return [...distinct.values()].sort(
-    (a, b) => railFirst(a) - railFirst(b) || naturalOrder(a.name, b.name),
-  );
+
+  return group.lines
+    .map(line => lines[line])
+    .sort((a, b) => railFirst(a) - railFirst(b) || naturalOrder(a.name, b.name))
+    .filter((line, at, sorted) => sorted.findIndex(({ name }) => name === line.name) === at)
+    .map(({ name, mode, vehicle, color }) => ({ name, mode, vehicle, color }));
 }

@@ -1,3 +1,3 @@
-export { buildGazetteer, type Gazetteer } from './gazetteer';
+export { buildGazetteer } from './gazetteer';
 export { PlaceFinder } from './PlaceFinder';
 export { resolvePlace } from './resolvePlace';

@@ -1,7 +1,7 @@
 import type { ListedPlace } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { distinctLines, formatDistance, spoken } from '../../utils';
+import { formatDistance, spoken } from '../../utils';
 import { ListRow, Row, Text } from '../ui';
 import { LineBadge } from './LineBadge';
 
@@ -15,7 +15,7 @@ export function StopRow({
   stop: ListedPlace;
   onPress: () => void;
 }): ReactElement {
-  const lines = distinctLines(stop);
+  const { lines } = stop;
   const shown = lines.length > MOST_BADGES ? lines.slice(0, MOST_BADGES - 1) : lines;
   const moreCount = lines.length - shown.length;
   const distance = stop.distanceMetres === null ? null : formatDistance(stop.distanceMetres);

@@ -45,5 +45,7 @@ const { feed } = readFiles(
   ),
 );
 
-export const { timetable, streets } = regionOfFeeds([feed], map);
-export const finder = new PlaceFinder(buildGazetteer(map), timetable, streets);
+const region = regionOfFeeds([feed], map);
+
+export const { timetable } = region;
+export const finder = new PlaceFinder(buildGazetteer(map), timetable, region.streets);

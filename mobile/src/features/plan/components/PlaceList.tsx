@@ -1,18 +1,17 @@
 import type { ListedPlace } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
 import { IconTile, List, ListRow, Text } from '../../../components/ui';
-import { distinctLines, dotted, formatDistance, spoken } from '../../../utils';
+import { dotted, formatDistance, spoken } from '../../../utils';
 import { highlight } from '../utils/highlight';
 import { placeIcon } from '../utils/placeIcon';
 
 const MOST_LINES = 6;
 
-function describePlace(place: ListedPlace): string {
-  const lines = distinctLines(place);
+function describePlace({ category, locality, lines }: ListedPlace): string {
   const names = lines.slice(0, MOST_LINES).map(line => line.name);
   const more = lines.length > MOST_LINES ? ` and ${lines.length - MOST_LINES} more` : '';
 
-  return dotted(place.category, place.locality, names.join(', ') + more);
+  return dotted(category, locality, names.join(', ') + more);
 }
 
 interface PlaceListProps {
