@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import {
   runsOfTrip,
   type LineIndex,
@@ -16,14 +17,14 @@ export class FeedIndex {
     readonly timetable: Timetable,
     readonly feed: string,
   ) {
-    const { groups, lines, patterns, runs, stops } = timetable;
+    const { lines, patterns, runs, stops } = timetable;
     const prefix = `${feed}:`;
     const file = <Value>(index: Map<string, Value>, id: string, value: Value): void => {
       if (id.startsWith(prefix)) index.set(id.slice(prefix.length), value);
     };
 
-    // A group with no parent station has the id of a member, and there the member is meant.
-    groups.forEach(group => file(this.stops, group.id, group.stops));
+    for (const [stationId, platforms] of groupBy(stops.keys(), stop => stops[stop].stationId))
+      if (stationId !== null) file(this.stops, stationId, platforms);
     stops.forEach(({ id }, stop) => file(this.stops, id, [stop]));
 
     const runsOfLine = lines.map((): RunIndex[] => []);

@@ -20,14 +20,16 @@ export function stopPlace({ id, name, lat, lon }: Stop | StopGroup): Place {
   return { id, kind: 'stop', name, lat, lon };
 }
 
-/** The group that has this id, or whose member has. */
-export function findGroup(timetable: Stops, id: string): GroupIndex | null {
+/** The group of the stop or station that has this id. */
+function findGroup(timetable: Stops, id: string): GroupIndex | null {
   let index = groupsById.get(timetable);
   if (!index) {
-    index = new Map([
-      ...timetable.stops.map(stop => [stop.id, stop.group] as const),
-      ...timetable.groups.map((group, at) => [group.id, at] as const),
-    ]);
+    index = new Map(
+      timetable.stops.flatMap(({ id, stationId, group }) => [
+        [id, group],
+        [stationId ?? id, group],
+      ]),
+    );
     groupsById.set(timetable, index);
   }
   return index.get(id) ?? null;

@@ -1,11 +1,10 @@
-import { metresBetween } from '@halto/contract';
+import { METRES_PER_DEGREE_NORTH, metresBetween, pointId } from '@halto/contract';
 import type { Feed, FeedStop } from '../gtfs';
 import { NONE, type Stop, type StopGroup, type StopIndex } from './layout';
 import { groupBy } from '../groupBy';
 import { remembered } from './lists';
 
 const NAMESAKE_METRES = 300;
-const METRES_PER_DEGREE_NORTH = 111_000;
 
 export interface GroupedStops {
   stops: Stop[];
@@ -33,7 +32,10 @@ export function groupStops(feeds: readonly Feed[]): GroupedStops {
 
   const namesakes = [...groupBy(loose, stop => stops[stop].name.toLowerCase()).values()];
   const clusters = namesakes.flatMap(members => clustersOf(members, stops));
-  const groups = [...stations.values(), ...clusters.map(members => groupAround(members, stops))];
+  const groups = [
+    ...joinLevels(stations.values()),
+    ...clusters.map(members => groupAround(members, stops)),
+  ];
 
   for (const [index, group] of groups.entries()) {
     for (const stop of group.stops) stops[stop].group = index;
@@ -50,13 +52,16 @@ function platformsOf({ stops, trips, calls }: Feed): FeedStop[] {
   return stops.filter(stop => !stop.isStation || called[stop.index]);
 }
 
-function toStop(feed: Feed, { id, name, lat, lon, platform, zone, stepFree }: FeedStop): Stop {
+function toStop(feed: Feed, stop: FeedStop): Stop {
+  const { id, name, lat, lon, station, platform, zone, stepFree } = stop;
+
   return {
     id: `${feed.id}:${id}`,
     name,
     lat,
     lon,
     group: NONE,
+    stationId: station && `${feed.id}:${station.id}`,
     platform: platform || null,
     zone: zone || null,
     stepFree,
@@ -67,9 +72,23 @@ function toGroup({ id, name, lat, lon }: Stop, stops: StopIndex[]): StopGroup {
   return { id, name, lat, lon, stops, lines: [], callCount: 0 };
 }
 
-/** The lowest id names the group, so that it does not change with the order of a file's rows. */
+/** The lowest id names a group, so that it does not change with the order of a file's rows. */
+function byId(one: { id: string }, other: { id: string }): number {
+  return one.id < other.id ? -1 : 1;
+}
+
+/** Some feeds make each level of a station a station of its own, with the same name and position. */
+function joinLevels(stations: Iterable<StopGroup>): StopGroup[] {
+  const twins = groupBy(stations, station => `${pointId(station)} ${station.name}`);
+
+  return Array.from(twins.values(), levels => ({
+    ...levels.toSorted(byId)[0],
+    stops: levels.flatMap(level => level.stops),
+  }));
+}
+
 function groupAround(members: StopIndex[], stops: readonly Stop[]): StopGroup {
-  const places = members.map(stop => stops[stop]).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const places = members.map(stop => stops[stop]).sort(byId);
   const middle = (axis: 'lat' | 'lon'): number =>
     Number((places.reduce((sum, place) => sum + place[axis], 0) / places.length).toFixed(6));
 

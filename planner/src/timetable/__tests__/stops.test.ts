@@ -1,5 +1,8 @@
+import { savedStopId } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
-import { bareId, feedFiles, readFiles, timetableOf } from '../../__tests__/support';
+import { bareId, feedFiles, readFiles, stopIndexOf, timetableOf } from '../../__tests__/support';
+import { FeedIndex } from '../../live';
+import { resolvePlace } from '../../places';
 import { buildTimetable } from '../buildTimetable';
 import { NONE, type Timetable, type TransferSide } from '../layout';
 
@@ -19,6 +22,28 @@ describe('stop groups', () => {
       'stop door x=9 parent_station=S location_type=2',
     );
     expect(groupsOf(timetable)).toEqual(['S: A B', 'Z: Z']);
+  });
+
+  test('stations of one name on one spot are one group, found by either id and when saved', () => {
+    const timetable = timetableOf(
+      TRIP,
+      'deep: B 08:00, Z 08:10',
+      'stop upper x=0 location_type=1 stop_name=Cross',
+      'stop lower x=0 location_type=1 stop_name=Cross',
+      'stop east x=200 location_type=1 stop_name=Cross',
+      'stop A x=0 parent_station=upper',
+      'stop B x=0 parent_station=lower',
+      'stop C x=200 parent_station=east',
+    );
+    const { place } = resolvePlace(timetable, 'test:upper');
+
+    expect(groupsOf(timetable)).toEqual(['lower: A B', 'east: C', 'Z: Z']);
+    expect(place.id).toBe('test:lower');
+    expect(resolvePlace(timetable, savedStopId(place)).place).toEqual(place);
+    // A notice for one level is none for the other.
+    expect(new FeedIndex(timetable, 'test').stopsOf('upper')).toEqual([
+      stopIndexOf(timetable, 'A'),
+    ]);
   });
 
   test('other stops are grouped by name within 300 m, and never in a chain', () => {

@@ -46,6 +46,8 @@ export interface Stop extends Point {
   id: string;
   name: string;
   group: GroupIndex;
+  /** `feed:parent_station` */
+  stationId: string | null;
   platform: string | null;
   /** The feed's `zone_id`. Like `stepFree`, it falls back on the parent station's. */
   zone: string | null;
@@ -54,7 +56,7 @@ export interface Stop extends Point {
 
 /** What riders call a stop: a station with its platforms, or nearby stops of one name. */
 export interface StopGroup extends Point {
-  /** The parent station's id, else that of a member. */
+  /** A parent station's id, else that of a member. */
   id: string;
   name: string;
   stops: StopIndex[];
