@@ -20,6 +20,12 @@ export interface TypedWord {
   inTowns: WordMatches;
 }
 
+interface EntryName {
+  text: string;
+  entry: Entry;
+  weight: number;
+}
+
 const NAME_WEIGHT = { own: 1, alias: 0.9, category: 0.75 };
 const LEAST_QUALITY = 0.45;
 const CONFIRMED_GUESS_QUALITY = 0.8;
@@ -27,22 +33,19 @@ const TOWN_REACH_METRES = 12_000;
 
 /** Finds the entries that all typed words fit, each word by the entry's name or by its town. */
 export class EntryMatcher {
-  private readonly nameIndex = new NameIndex();
-  private readonly townIndex = new NameIndex();
-  private readonly names: { entry: Entry; weight: number }[] = [];
+  private readonly names: EntryName[];
+  private readonly nameIndex: NameIndex;
+  private readonly townIndex: NameIndex;
 
   constructor(
     entries: readonly Entry[],
     private readonly towns: readonly Town[],
   ) {
-    for (const town of towns) this.townIndex.add(town.name);
-
-    for (const entry of entries) {
-      const { name, kind, category } = entry.listing;
-      this.addName(name, entry, NAME_WEIGHT.own);
-      for (const alias of entry.aliases) this.addName(alias, entry, NAME_WEIGHT.alias);
-      if (kind === 'poi') this.addName(category, entry, NAME_WEIGHT.category);
-    }
+    this.names = entries.flatMap(namesOf);
+    this.nameIndex = new NameIndex(
+      this.names.map(({ text, entry }) => ({ text, context: entry.address })),
+    );
+    this.townIndex = new NameIndex(towns.map(town => ({ text: town.name })));
   }
 
   lookUp(word: string, forgiveTypo: boolean): TypedWord {
@@ -67,11 +70,6 @@ export class EntryMatcher {
       if (match) matches.push(match);
     }
     return matches;
-  }
-
-  private addName(name: string, entry: Entry, weight: number): void {
-    this.names.push({ entry, weight });
-    this.nameIndex.add(name, entry.address ?? '');
   }
 
   private judge(name: number, words: readonly TypedWord[], strayWords: number): Match | null {
@@ -117,6 +115,16 @@ export class EntryMatcher {
     const inOtherTown = entry.town !== null;
     return best > 0 ? { quality: inOtherTown ? best / 2 : best, inOtherTown } : null;
   }
+}
+
+function namesOf(entry: Entry): EntryName[] {
+  const { name, kind, category } = entry.listing;
+
+  return [
+    { text: name, entry, weight: NAME_WEIGHT.own },
+    ...entry.aliases.map(text => ({ text, entry, weight: NAME_WEIGHT.alias })),
+    ...(kind === 'poi' ? [{ text: category, entry, weight: NAME_WEIGHT.category }] : []),
+  ];
 }
 
 /** A word that is no town must be in the name, so the rarest of them narrows the search. */

@@ -1,5 +1,5 @@
-import SearchableMap from 'minisearch/SearchableMap';
 import { beginningOf, termsOf } from './terms';
+import { TermTable, type Posting } from './TermTable';
 import { foldUmlauts, readingsOf } from './words';
 
 /** How one typed word fits each name, by the name's number. */
@@ -11,10 +11,10 @@ export interface WordMatches {
   part: Int32Array;
 }
 
-interface Posting {
-  name: number;
-  part: number;
-  weight: number;
+interface Name {
+  text: string;
+  /** Words that may be typed too, but are no part of the name. */
+  context?: string | null;
 }
 
 const WEIGHT = { word: 1, fragment: 0.85, context: 0.6 };
@@ -25,22 +25,12 @@ const TYPOS_FROM_LENGTH = 4;
 
 /** Finds the names that a word fits: whole, as a beginning, abbreviated or with one typo. */
 export class NameIndex {
-  private readonly postings = new SearchableMap<Posting[]>();
-  private readonly letters = new Set<string>();
-  private size = 0;
+  private readonly table: TermTable;
+  private readonly size: number;
 
-  /** Names are numbered from 0. Words of the context may be typed too, but are no part of the name. */
-  add(text: string, context = ''): void {
-    const name = this.size++;
-    for (const term of termsOf(text)) {
-      this.post(term.text, {
-        name,
-        part: term.part,
-        weight: term.fragment ? WEIGHT.fragment : WEIGHT.word,
-      });
-    }
-    for (const term of termsOf(context))
-      this.post(term.text, { name, part: 0, weight: WEIGHT.context });
+  constructor(names: readonly Name[]) {
+    this.table = new TermTable(names.flatMap(postingsOf));
+    this.size = names.length;
   }
 
   match(word: string, forgiveTypo: boolean): WordMatches {
@@ -52,7 +42,7 @@ export class NameIndex {
     const isNumber = /^\d/.test(word);
 
     for (const reading of readingsOf(word).map(foldUmlauts)) {
-      note(matches, this.postings.get(reading), QUALITY.exact);
+      this.note(matches, this.table.find(reading), QUALITY.exact);
       this.noteAbbreviations(matches, reading);
     }
     if (isNumber) return matches;
@@ -64,28 +54,35 @@ export class NameIndex {
     return matches;
   }
 
-  private post(term: string, posting: Posting): void {
-    const postings = this.postings.fetch(term, () => []);
-    if (postings.length === 0)
-      for (const letter of term.match(/\p{L}/gu) ?? []) this.letters.add(letter);
-    postings.push(posting);
-  }
-
   private noteAbbreviations(matches: WordMatches, word: string): void {
     for (let length = 1; length <= word.length; length++) {
       const clear = length === word.length || (length > 5 && length >= word.length / 2);
-      note(
-        matches,
-        this.postings.get(`${word.slice(0, length)}.`),
-        clear ? QUALITY.clearStem : VAGUE_QUALITY,
-      );
+      const abbreviation = this.table.find(`${word.slice(0, length)}.`);
+      this.note(matches, abbreviation, clear ? QUALITY.clearStem : VAGUE_QUALITY);
     }
   }
 
   private noteBeginnings(matches: WordMatches, beginning: string, factor: number): void {
-    for (const [term, postings] of this.postings.atPrefix(beginning)) {
-      const typed = beginning.length / term.length;
-      note(matches, postings, factor * (QUALITY.beginning + QUALITY.mostOfIt * typed), typed);
+    const { first, end } = this.table.beginningWith(beginning);
+
+    for (let term = first; term < end; term++) {
+      const typed = beginning.length / this.table.terms[term].length;
+      this.note(matches, term, factor * (QUALITY.beginning + QUALITY.mostOfIt * typed), typed);
+    }
+  }
+
+  private note(matches: WordMatches, term: number | null, quality: number, typed = 1): void {
+    if (term === null) return;
+    const { firstPosting, postings } = this.table;
+
+    for (let at = firstPosting[term]; at < firstPosting[term + 1]; at++) {
+      const name = postings.name[at];
+      const fit = quality * postings.weight[at];
+      if (fit <= matches.quality[name]) continue;
+
+      if (matches.quality[name] === 0) matches.names.push(name);
+      matches.quality[name] = fit;
+      matches.part[name] = beginningOf(postings.part[at], typed);
     }
   }
 
@@ -98,7 +95,7 @@ export class NameIndex {
       if (!this.beginsATerm(head)) break;
 
       corrections.push(head + tail, head + tail.slice(0, 1) + word[at] + tail.slice(1));
-      for (const letter of this.letters) {
+      for (const letter of this.table.letters) {
         if (this.beginsATerm(head + letter))
           corrections.push(head + letter + tail, head + letter + word[at] + tail);
       }
@@ -107,15 +104,19 @@ export class NameIndex {
   }
 
   private beginsATerm(text: string): boolean {
-    return !this.postings.atPrefix(foldUmlauts(text)).values().next().done;
+    return this.table.hasBeginning(foldUmlauts(text));
   }
 }
 
-function note(matches: WordMatches, postings: Posting[] = [], quality: number, typed = 1): void {
-  for (const { name, part, weight } of postings) {
-    if (quality * weight <= matches.quality[name]) continue;
-    if (matches.quality[name] === 0) matches.names.push(name);
-    matches.quality[name] = quality * weight;
-    matches.part[name] = beginningOf(part, typed);
-  }
+function postingsOf({ text, context }: Name, name: number): Posting[] {
+  const postings = termsOf(text).map(({ text: term, part, fragment }) => ({
+    term,
+    name,
+    part,
+    weight: fragment ? WEIGHT.fragment : WEIGHT.word,
+  }));
+
+  for (const { text: term } of context ? termsOf(context) : [])
+    postings.push({ term, name, part: 0, weight: WEIGHT.context });
+  return postings;
 }
