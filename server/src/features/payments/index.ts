@@ -6,10 +6,14 @@ import { activeMethod } from './methods';
 import type { PaymentParts } from './provider';
 import { redeem, type Redemption } from './receipts';
 import {
+  beginRefund,
+  completeRefund,
+  completeRefundsDue,
   forgetPayer,
   listRefundsDue,
   markRefundDue,
-  refund,
+  payRefundDue,
+  unansweredTicketRefunds,
   withdrawRefundDue,
   type RefundDue,
 } from './refunds';
@@ -34,11 +38,15 @@ export interface Payments extends Feature {
   redeem(redemption: Redemption): Promise<string>;
   /** Opens transactions of its own, so call it outside of any. */
   charge(debt: Charge): Promise<ChargeResult>;
-  /** Pays back a payment whose purchase `tx` withdraws. */
-  refund(tx: Queryable, paymentId: string): Promise<void>;
+  /** Commits by itself, so call it outside of any transaction. */
+  beginRefund(paymentId: string): Promise<void>;
+  /** Pays back a payment whose refund has begun, and whose purchase `tx` withdraws. */
+  completeRefund(tx: Queryable, paymentId: string): Promise<void>;
+  /** The ids of tickets' payments whose refund was begun and not completed. */
+  unansweredTicketRefunds(): Promise<string[]>;
   /** Puts a payment on the staff's list. */
   markRefundDue(tx: Queryable, paymentId: string): Promise<void>;
-  /** Takes it off that list. False if staff have paid it back already. */
+  /** Takes it off that list. False once staff have begun to pay it back. */
   withdrawRefundDue(tx: Queryable, paymentId: string): Promise<boolean>;
   listRefundsDue(): Promise<RefundDue[]>;
   payRefundDue(paymentId: string): Promise<void>;
@@ -55,16 +63,18 @@ export function createPayments(parts: PaymentParts): Payments {
     signBarcode: barcodes.sign,
     redeem: redemption => redeem(parts, redemption),
     charge: debt => charge(parts, debt),
-    refund: (tx, paymentId) => refund(parts, tx, paymentId, 'paid'),
+    beginRefund: paymentId => beginRefund(parts, paymentId, 'paid'),
+    completeRefund: (tx, paymentId) => completeRefund(parts, tx, paymentId),
+    unansweredTicketRefunds: () => unansweredTicketRefunds(parts.db),
     markRefundDue,
     withdrawRefundDue,
     listRefundsDue: () => listRefundsDue(parts.db),
-    payRefundDue: paymentId =>
-      parts.db.transaction(tx => refund(parts, tx, paymentId, 'refund_due')),
+    payRefundDue: paymentId => payRefundDue(parts, paymentId),
     forget: forgetPayer,
     routes: api => servePayments(api, parts, barcodes),
     sweeps: [
       { name: 'complete_charges', cron: '41 * * * *', run: () => completeOrphanedCharges(parts) },
+      { name: 'complete_refunds_due', cron: '*/5 * * * *', run: () => completeRefundsDue(parts) },
     ],
   };
 }

@@ -63,7 +63,8 @@ async function enter(
     .from(payments)
     .where(eq(payments.receiptDigest, receiptDigest))
     .for('update');
-  if (known && (known.userId !== userId || known.status === 'refunded')) throw receiptUsed();
+  const isPaidBack = known?.status === 'refunding' || known?.status === 'refunded';
+  if (known && (known.userId !== userId || isPaidBack)) throw receiptUsed();
   if (known && known.purpose !== 'unmatched') return known;
 
   const id = known?.id ?? randomUUID();

@@ -1,12 +1,17 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
+import { eachApart } from '../../jobs/eachApart';
 import { lockSales } from './lock';
 import { askProvider, type PaymentParts } from './provider';
 import { payments } from './tables';
 
 const MOST_LISTED = 200;
+
+const isOwedBack = inArray(payments.status, ['refund_due', 'refunding']);
+// A ticket's refund must withdraw the ticket too, so the tickets feature sees it through.
+const isForTicket = eq(payments.purpose, 'ticket');
 
 export interface RefundDue {
   paymentId: string;
@@ -27,7 +32,7 @@ export async function markRefundDue(tx: Queryable, paymentId: string): Promise<v
     .where(and(eq(payments.id, paymentId), eq(payments.status, 'paid')));
 }
 
-/** False if it was paid back already. Its debt is then open, and can be charged anew. */
+/** False once its refund has begun. Its debt is then open, and can be charged anew. */
 export async function withdrawRefundDue(tx: Queryable, paymentId: string): Promise<boolean> {
   const isThis = eq(payments.id, paymentId);
 
@@ -47,7 +52,7 @@ export async function listRefundsDue(db: Queryable): Promise<RefundDue[]> {
     .select({ payment: payments, email: users.email })
     .from(payments)
     .leftJoin(users, eq(users.id, payments.userId))
-    .where(eq(payments.status, 'refund_due'))
+    .where(and(isOwedBack, not(isForTicket)))
     .orderBy(payments.createdAt)
     .limit(MOST_LISTED);
 
@@ -62,12 +67,28 @@ export async function listRefundsDue(db: Queryable): Promise<RefundDue[]> {
   }));
 }
 
-/** The row stays locked while the provider is asked, so its receipt buys nothing meanwhile. */
-export async function refund(
+/**
+ * A refund is on record before the provider hears of it. If the answer is lost, the payment then
+ * buys nothing more, and a sweep asks again.
+ */
+export async function beginRefund(
+  { db }: PaymentParts,
+  paymentId: string,
+  from: 'paid' | 'refund_due',
+): Promise<void> {
+  await db
+    .update(payments)
+    .set({ status: 'refunding' })
+    .where(
+      and(eq(payments.id, paymentId), eq(payments.status, from), isNotNull(payments.reference)),
+    );
+}
+
+/** The row stays locked while the provider is asked, so a double click asks once. */
+export async function completeRefund(
   parts: PaymentParts,
   tx: Queryable,
   paymentId: string,
-  from: 'paid' | 'refund_due',
 ): Promise<void> {
   const [payment] = await tx
     .select()
@@ -75,7 +96,7 @@ export async function refund(
     .where(eq(payments.id, paymentId))
     .for('update');
   if (payment?.status === 'refunded') return;
-  if (payment?.status !== from || payment.reference === null) {
+  if (payment?.status !== 'refunding' || payment.reference === null) {
     throw new ApiError(409, 'not_refundable', 'This payment cannot be refunded.');
   }
 
@@ -91,6 +112,28 @@ export async function refund(
     .where(eq(payments.id, paymentId));
 }
 
+export async function payRefundDue(parts: PaymentParts, paymentId: string): Promise<void> {
+  await beginRefund(parts, paymentId, 'refund_due');
+  await parts.db.transaction(tx => completeRefund(parts, tx, paymentId));
+}
+
+async function unansweredRefunds(db: Queryable, which: SQL): Promise<string[]> {
+  const rows = await db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(and(eq(payments.status, 'refunding'), which));
+  return rows.map(({ id }) => id);
+}
+
+export function unansweredTicketRefunds(db: Queryable): Promise<string[]> {
+  return unansweredRefunds(db, isForTicket);
+}
+
+export async function completeRefundsDue(parts: PaymentParts): Promise<void> {
+  const unanswered = await unansweredRefunds(parts.db, not(isForTicket));
+  await eachApart(parts.log, unanswered, paymentId => payRefundDue(parts, paymentId));
+}
+
 /** Money that is owed back keeps the provider's reference until it is refunded. */
 export async function forgetPayer(tx: Queryable, userId: string): Promise<void> {
   await lockSales(tx, userId);
@@ -99,7 +142,7 @@ export async function forgetPayer(tx: Queryable, userId: string): Promise<void> 
     .set({
       userId: null,
       chargeKey: null,
-      reference: sql`case when ${payments.status} = 'refund_due' then ${payments.reference} end`,
+      reference: sql`case when ${isOwedBack} then ${payments.reference} end`,
     })
     .where(eq(payments.userId, userId));
 }

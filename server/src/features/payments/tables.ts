@@ -37,7 +37,10 @@ export const payments = pgTable(
     description: text().notNull(),
     amountCents: integer().notNull(),
     currency: text().notNull(),
-    status: text({ enum: ['pending', 'paid', 'refused', 'refund_due', 'refunded'] }).notNull(),
+    /** While it is `pending` or `refunding`, the money may or may not have moved. */
+    status: text({
+      enum: ['pending', 'paid', 'refused', 'refund_due', 'refunding', 'refunded'],
+    }).notNull(),
     /** The provider's. It leads to the payer, so it goes when their account does. */
     reference: text(),
     /** A digest of a receipt's reference, which stays, so that the receipt stays used. */
@@ -52,7 +55,7 @@ export const payments = pgTable(
     index('payments_user').on(table.userId),
     index('payments_open')
       .on(table.status, table.createdAt)
-      .where(sql`status in ('pending', 'refund_due')`),
+      .where(sql`status in ('pending', 'refund_due', 'refunding')`),
     uniqueIndex('payments_charged_once')
       .on(table.chargeKey)
       .where(sql`status <> 'refused'`),

@@ -8,7 +8,7 @@ import { forgetHolder } from './forget';
 import { redeemTicket, type TicketParts } from './issue';
 import { createOfferMaker } from './offers';
 import { dropUnpaidOrders, failTicket, orderTicket } from './orders';
-import { findTickets, refundTicket, type FoundTicket } from './staff';
+import { completeTicketRefunds, findTickets, refundTicket, type FoundTicket } from './staff';
 import { countUsable, readWallet } from './wallet';
 
 export type { FoundTicket } from './staff';
@@ -57,6 +57,11 @@ export function createTickets(parts: TicketParts & { planning: Planning }): Tick
     routes,
     sweeps: [
       { name: 'drop_unpaid_orders', cron: '23 2 * * *', run: now => dropUnpaidOrders(db, now) },
+      {
+        name: 'complete_ticket_refunds',
+        cron: '*/5 * * * *',
+        run: () => completeTicketRefunds(parts),
+      },
     ],
   };
 }

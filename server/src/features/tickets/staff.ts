@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
+import { eachApart } from '../../jobs/eachApart';
 import { readTicketNumber } from '../payments';
 import type { TicketParts } from './issue';
 import { tickets } from './tables';
@@ -33,13 +34,27 @@ export async function findTickets(db: Queryable, search: string): Promise<FoundT
   return rows.map(({ ticket, email }) => ({ ...describeTicket(ticket), email }));
 }
 
-export function refundTicket({ db, payments }: TicketParts, id: string): Promise<void> {
+/** The barcode goes only when the money has. */
+function completeRefund({ db, payments }: TicketParts, paymentId: string): Promise<void> {
   return db.transaction(async tx => {
-    const [ticket] = await tx.select().from(tickets).where(eq(tickets.id, id)).for('update');
-    if (!ticket?.paymentId)
-      throw new ApiError(409, 'not_refundable', 'Only a ticket that was paid for can be refunded.');
-
-    await payments.refund(tx, ticket.paymentId);
-    await tx.update(tickets).set({ status: 'refunded', barcode: null }).where(eq(tickets.id, id));
+    await tx
+      .update(tickets)
+      .set({ status: 'refunded', barcode: null })
+      .where(eq(tickets.paymentId, paymentId));
+    await payments.completeRefund(tx, paymentId);
   });
+}
+
+export async function refundTicket(parts: TicketParts, id: string): Promise<void> {
+  const [ticket] = await parts.db.select().from(tickets).where(eq(tickets.id, id));
+  if (!ticket?.paymentId)
+    throw new ApiError(409, 'not_refundable', 'Only a ticket that was paid for can be refunded.');
+
+  await parts.payments.beginRefund(ticket.paymentId);
+  await completeRefund(parts, ticket.paymentId);
+}
+
+export async function completeTicketRefunds(parts: TicketParts): Promise<void> {
+  const unanswered = await parts.payments.unansweredTicketRefunds();
+  await eachApart(parts.log, unanswered, paymentId => completeRefund(parts, paymentId));
 }

@@ -91,6 +91,21 @@ describe('a receipt', () => {
     );
   });
 
+  test('buys nothing once its refund may have gone through', async () => {
+    const receipt = await shop.pay('day.2');
+    await refusalOf(receipt, await newOrder());
+    const [due] = await refundsDueTo(shop, rider.user.email);
+    vi.spyOn(shop.store.provider, 'refund').mockRejectedValueOnce(new Error('timed out'));
+    await expect(shop.app.features.payments.payRefundDue(due.paymentId)).rejects.toThrow(
+      'not answering',
+    );
+
+    await orderTicket(rider, { productCode: 'day.2', priceCents: 820 });
+
+    expect(await refusalOf(receipt)).toBe('receipt_used');
+    expect(await refundsDueTo(shop, rider.user.email)).toEqual([due]);
+  });
+
   test('gives its owner the same ticket again, and nothing else to anyone', async () => {
     const body = { receipt: await shop.pay('single.2'), orderId: await newOrder() };
     const ticket = await rider.call(ticketsApi.redeem, { body });

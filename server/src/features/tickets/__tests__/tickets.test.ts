@@ -178,6 +178,24 @@ describe('staff', () => {
     expect([...shop.store.provider.refunds.values()]).toEqual([340]);
     expect(asked).toHaveBeenCalledTimes(2);
   });
+
+  test.each([false, true])(
+    'leave a refund that got no answer to the job (account deleted: %s)',
+    async isDeleted => {
+      shop.store.provider.refunds.clear();
+      const { id, number } = await buyTicket(rider, shop.pay, { ridesId });
+      vi.spyOn(shop.store.provider, 'refund').mockRejectedValueOnce(new Error('timed out'));
+      await expect(shop.app.features.tickets.refund(id)).rejects.toThrow('not answering');
+
+      if (isDeleted) await forgetCustomer(shop, rider.user.id);
+      await shop.runJobs();
+
+      expect(await shop.app.features.tickets.find(number)).toMatchObject([
+        { status: 'refunded', barcode: null },
+      ]);
+      expect([...shop.store.provider.refunds.values()]).toEqual([340]);
+    },
+  );
 });
 
 test('a deleted account leaves the sale, with no holder or zones, and its receipt stays used', async () => {
