@@ -84,6 +84,10 @@ export async function redeemMonth(
         return null;
 
       await writeMonth(tx, standing.id, month, { status: 'paid', paymentId: newPaymentId });
+      await tx
+        .update(subscriptions)
+        .set({ knownCents: purchase.amountCents })
+        .where(eq(subscriptions.id, standing.id));
       return describeMonth(standing, month);
     },
   });

@@ -1,34 +1,15 @@
 import { formatMonth, monthAt, RENEWAL_DAYS_AHEAD, shiftMonth, type Month } from '@halto/contract';
 import { addHours } from 'date-fns';
-import { and, eq, exists, isNull, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { users } from '../../db/tables';
 import { eachApart } from '../../jobs/eachApart';
 import { queueMail } from '../../mail/outbox';
-import { lockSales } from '../payments';
+import { announceNewPrice } from './newPrice';
 import { describeMonth } from './orders';
-import {
-  currentTerms,
-  withMonths,
-  writeMonth,
-  type SubscriptionParts,
-  type Terms,
-} from './records';
+import { currentTerms, writeMonth, type SubscriptionParts } from './records';
 import { chargingMonth, isAfterEnd, isPaid, monthOf, type Standing } from './standing';
+import { findSubscribers, hasMonth, whileLocked, type Run, type Subscriber } from './subscribers';
 import { subscriptionMonths as months, subscriptions } from './tables';
-
-interface Subscriber {
-  id: string;
-  userId: string;
-  email: string;
-}
-
-interface Run extends SubscriptionParts {
-  terms: Terms;
-  current: Month;
-  /** The month that should be paid by now: the next one in the last days of the current one. */
-  target: Month;
-}
 
 export async function renewSubscriptions(parts: SubscriptionParts, now: Date): Promise<void> {
   const terms = currentTerms(parts);
@@ -38,30 +19,21 @@ export async function renewSubscriptions(parts: SubscriptionParts, now: Date): P
   const target = monthAt(addHours(now, RENEWAL_DAYS_AHEAD * 24), timeZone);
   const run = { ...parts, terms, target, current: monthAt(now, timeZone) };
 
-  await eachApart(parts.log, await findSubscribers(run), subscriber => renew(run, subscriber));
+  const due = await findDue(run);
+  await announceNewPrice(run);
+  await eachApart(parts.log, due, subscriber => renew(run, subscriber));
 }
 
-function findSubscribers({ db, target }: Run): Promise<Subscriber[]> {
-  const hasMonth = (...conditions: SQL[]): SQL =>
-    exists(
-      db
-        .select()
-        .from(months)
-        .where(and(eq(months.subscriptionId, subscriptions.id), ...conditions)),
-    );
+function findDue(run: Run): Promise<Subscriber[]> {
   const hasPaid = (month: Month): SQL =>
-    hasMonth(eq(months.status, 'paid'), eq(months.month, month));
+    hasMonth(run, eq(months.status, 'paid'), eq(months.month, month));
   const isDue = and(
     isNull(subscriptions.lastMonth),
-    hasPaid(shiftMonth(target, -1)),
-    not(hasPaid(target)),
+    hasPaid(shiftMonth(run.target, -1)),
+    not(hasPaid(run.target)),
   );
 
-  return db
-    .select({ id: subscriptions.id, userId: users.id, email: users.email })
-    .from(subscriptions)
-    .innerJoin(users, eq(users.id, subscriptions.userId))
-    .where(or(isDue, hasMonth(eq(months.status, 'charging'))));
+  return findSubscribers(run, or(isDue, hasMonth(run, eq(months.status, 'charging'))));
 }
 
 async function renew(run: Run, subscriber: Subscriber): Promise<void> {
@@ -87,18 +59,6 @@ async function renew(run: Run, subscriber: Subscriber): Promise<void> {
       ? recordPayment(run, tx, standing, { month, paymentId: result.paymentId })
       : recordRefusal(tx, standing, month, subscriber.email),
   );
-}
-
-function whileLocked<Result>(
-  { db, current }: Run,
-  { id, userId }: Subscriber,
-  work: (tx: Queryable, standing: Standing) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction(async tx => {
-    await lockSales(tx, userId);
-    const [row] = await tx.select().from(subscriptions).where(eq(subscriptions.id, id));
-    return work(tx, await withMonths(tx, { ...row, userId, current }));
-  });
 }
 
 /** A refused month is tried on another method only until it begins. Then the rider decides. */

@@ -23,6 +23,8 @@ export const subscriptions = pgTable(
     productName: text().notNull(),
     priceCents: integer().notNull(),
     currency: text().notNull(),
+    /** The price that the rider last paid in the app or was mailed. Null until they have paid. */
+    knownCents: integer(),
     startMonth: date().notNull(),
     /** Set by cancelling. */
     lastMonth: date(),

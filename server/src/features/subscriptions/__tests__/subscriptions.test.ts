@@ -1,6 +1,15 @@
 import { paymentsApi, subscriptionsApi } from '@halto/contract';
 import { decodeJwt } from 'jose';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import type { SignedInClient } from '../../../../../test/server/apiClient';
 import { addCard, subscribe } from '../../../../../test/server/purchases';
 import {
@@ -145,6 +154,50 @@ describe('renewing', () => {
   });
 });
 
+describe('a new price', () => {
+  const priceMails = () =>
+    shop.inbox.messages.filter(mail => mail.to === rider.user.email && /price/.test(mail.subject));
+
+  function raisePrice() {
+    const monthly = shop.app.services.region.tariff!.monthly!;
+    monthly.cents += 700;
+    onTestFinished(() => void (monthly.cents -= 700));
+  }
+
+  test.each([
+    ['before the renewal', '01-15T08:00', '01-15T09:00', 'February', [7000, 7000]],
+    ['just as it is due', '01-26T23:00', '01-27T00:00', 'February', [7000, 7000]],
+    ['with a month paid ahead', '01-28T08:00', '01-28T09:00', 'March', [6300, 7000]],
+  ])('%s is mailed at once, and once', async (_, before, after, month, amounts) => {
+    await subscribe(rider, shop.pay, JANUARY);
+    await runJobsAt(before);
+    raisePrice();
+
+    await runJobsAt(after);
+    expect(priceMails()).toMatchObject([
+      { text: expect.stringMatching(`From ${month} 2027.*€70.00.*€63.00[^]*cancel`) },
+    ]);
+
+    for (const time of ['01-29T08:00', '02-26T08:00']) await runJobsAt(time);
+    expect(priceMails()).toHaveLength(1);
+    expect([...shop.store.provider.charges.values()].map(paid => paid.amountCents)).toEqual(
+      amounts,
+    );
+  });
+
+  test('is mailed to a rider who has cancelled only if they take that back', async () => {
+    await subscribe(rider, shop.pay, JANUARY);
+    const params = await cancel();
+    raisePrice();
+    await shop.runJobs();
+    expect(priceMails()).toEqual([]);
+
+    await rider.call(subscriptionsApi.resume, { params });
+    await shop.runJobs();
+    expect(priceMails()).toHaveLength(1);
+  });
+});
+
 describe('a refused renewal', () => {
   beforeEach(async () => {
     await subscribe(rider, shop.pay, JANUARY);
@@ -249,6 +302,34 @@ describe('cancelling', () => {
     expect(charges()).toHaveLength(1 + refunds);
     expect(await refundsDueTo(shop, rider.user.email)).toEqual([]);
   });
+
+  test.each([true, false])(
+    'is taken back after a refund got no answer (it arrived: %s), and February is paid once',
+    async hasArrived => {
+      await subscribe(rider, shop.pay, JANUARY);
+      await runJobsAt('01-28T08:00');
+      const params = await cancel();
+      const [{ paymentId }] = await refundsDueTo(shop, rider.user.email);
+      const { refund } = shop.store.provider;
+      vi.spyOn(shop.store.provider, 'refund').mockImplementationOnce(async payment => {
+        if (hasArrived) await refund(payment);
+        throw new Error('The connection was lost.');
+      });
+      await expect(shop.app.features.payments.payRefundDue(paymentId)).rejects.toThrow(
+        'not answering',
+      );
+
+      await rider.call(subscriptionsApi.resume, { params });
+      await runJobsAt('01-29T08:00');
+
+      expect(await read()).toMatchObject({ status: 'active', lastPaidMonth: FEBRUARY });
+      expect([charges(), [...shop.store.provider.refunds.values()]]).toEqual([
+        ['paid', 'paid'],
+        [6300],
+      ]);
+      expect(await refundsDueTo(shop, rider.user.email)).toEqual([]);
+    },
+  );
 
   test.each([false, true])(
     'by deleting the account owes back a month ahead (answer lost: %s)',
