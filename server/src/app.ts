@@ -9,14 +9,18 @@ import { createApi } from './http/api';
 import type { HttpEnvironment } from './http/environment';
 import { createRouter } from './http/router';
 import { clearFailedJobs } from './jobs/clearFailedJobs';
+import { freeCutOffJobs } from './jobs/freeCutOffJobs';
 import { jobRunnerOptions } from './jobs/runner';
 import type { Sweep } from './jobs/tasks';
 import { createMailer } from './mail/mailer';
-import { sendQueuedMail } from './mail/outbox';
+import { dropFailedMail, sendQueuedMail } from './mail/outbox';
 import { createSecrets } from './secrets';
 
 /** Everything that differs between production, development and tests. */
-export interface AppParts extends Pick<Services, 'settings' | 'region' | 'clock' | 'log'> {
+export interface AppParts extends Pick<
+  Services,
+  'settings' | 'region' | 'clock' | 'log' | 'workersDir'
+> {
   /** With none, nothing is on sale. */
   paymentProvider: PaymentProvider | null;
 }
@@ -57,8 +61,13 @@ export async function createApp({ paymentProvider, ...parts }: AppParts): Promis
     },
   });
 
-  const sweeps = [...all.flatMap(feature => feature.sweeps ?? []), clearFailedJobs(services.db)];
   const tasks = [...all.flatMap(feature => feature.tasks ?? []), sendQueuedMail(services)];
+  const sweeps = [
+    ...all.flatMap(feature => feature.sweeps ?? []),
+    dropFailedMail(services),
+    clearFailedJobs(services.db),
+    freeCutOffJobs(services.db, tasks),
+  ];
 
   return {
     services,

@@ -111,6 +111,38 @@ test('queued mail outlasts a mail server that is down, and goes once', async () 
   expect(await server.db.$count(outgoingMail)).toBe(0);
 });
 
+test('mail that the queue has given up on is deleted', async () => {
+  const { user } = await server.signIn();
+  await queueMail(server.db, { aboutUserId: user.id, to: user.email, subject: 'Lost', text: '' });
+  await server.db.execute(
+    sql`select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs))`,
+  );
+
+  await server.runJobs();
+
+  expect(await server.db.$count(outgoingMail)).toBe(0);
+});
+
+test('mail that a dead server was sending goes after 5 minutes, and no sooner', async () => {
+  const { user } = await server.signIn();
+  await queueMail(server.db, {
+    aboutUserId: user.id,
+    to: user.email,
+    subject: 'Cut off',
+    text: '',
+  });
+
+  async function sentWhenLockedFor(time: string) {
+    await server.db.execute(sql`
+      update graphile_worker._private_jobs
+      set locked_by = 'dead server', locked_at = now() - ${time}::interval`);
+    await server.runJobs();
+    return server.inbox.messages.filter(({ subject }) => subject === 'Cut off').length;
+  }
+
+  expect([await sentWhenLockedFor('4 min'), await sentWhenLockedFor('6 min')]).toEqual([0, 1]);
+});
+
 test('/openapi.json describes the calls and says which need a token', async () => {
   const { paths } = (await (await fetch(`${server.url}/openapi.json`)).json()) as any;
 

@@ -11,7 +11,10 @@ export interface Sweep {
   run(now: Date): Promise<void>;
 }
 
-/** One piece of work that is retried, with growing pauses, for about four days. */
+/**
+ * One piece of work that is retried, with growing pauses, for about four days. Each try must end
+ * within 5 minutes: after that it counts as cut off, and is started again.
+ */
 export interface Task<Payload> {
   name: string;
   /** Ids only: a payload outlives the deletion of an account. */
@@ -30,13 +33,14 @@ export function handleTask<Payload>(
   return { name: task.name, run: payload => run(task.payload.parse(payload)) };
 }
 
-/** In a transaction, the task is queued only if that commits. */
+/** In a transaction, the task is queued only if that commits. `key` finds it in the queue. */
 export async function enqueue<Payload>(
   db: Queryable,
   task: Task<Payload>,
   payload: Payload,
+  key: string | null = null,
 ): Promise<void> {
   await db.execute(
-    sql`select graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json)`,
+    sql`select graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json, job_key => ${key})`,
   );
 }

@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../db/database';
 import type { Services } from '../feature';
-import { enqueue, handleTask, type TaskHandler } from '../jobs/tasks';
+import { enqueue, handleTask, type Sweep, type TaskHandler } from '../jobs/tasks';
 import { MailError, type Mail } from './mailer';
 import { outgoingMail } from './tables';
 
@@ -17,7 +17,7 @@ export async function queueMail(
     .insert(outgoingMail)
     .values(mail)
     .returning({ id: outgoingMail.id });
-  await enqueue(transaction, sendMailTask, queued);
+  await enqueue(transaction, sendMailTask, queued, queued.id);
 }
 
 export function sendQueuedMail({ db, mailer, log }: Services): TaskHandler {
@@ -33,4 +33,22 @@ export function sendQueuedMail({ db, mailer, log }: Services): TaskHandler {
     }
     await db.delete(outgoingMail).where(eq(outgoingMail.id, id));
   });
+}
+
+/** A mail that will never be sent still holds an address and a rider's affairs. */
+export function dropFailedMail({ db, log }: Services): Sweep {
+  const keysStillTried = sql`
+    select key from graphile_worker.jobs
+    where key is not null and (attempts < max_attempts or locked_at is not null)`;
+
+  return {
+    name: 'drop_failed_mail',
+    cron: '20 2 * * *',
+    async run() {
+      const { rowCount } = await db
+        .delete(outgoingMail)
+        .where(sql`${outgoingMail.id}::text not in (${keysStillTried})`);
+      if (rowCount) log.warn({ count: rowCount }, 'Mail that could not be sent was deleted');
+    },
+  };
 }
