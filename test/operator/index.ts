@@ -57,6 +57,8 @@ function settingsFor(url: string, partner: Partner): Environment {
     CARSHARE_API_KEY: partner.apiKey,
     CARSHARE_MAAS_ID: partner.id,
     CARSHARE_AVAILABILITY_URL: `${url}/gbfs/vehicle_availability.json`,
+    // Everything comes from one address here.
+    CARSHARE_INQUIRIES_PER_MINUTE: '1000000',
   };
 }
 

@@ -2,6 +2,7 @@ import type { CarOperator } from '@halto/contract';
 import type { Services } from '../../feature';
 import type { Stations } from '../stations';
 import type { Renewals } from './link/Renewals';
+import type { InquiryBudget } from './offers/InquiryBudget';
 import type { CarshareOperator } from './operator/CarshareOperator';
 
 /** What car sharing works with once an operator is connected. */
@@ -10,4 +11,5 @@ export interface Context extends Services {
   operator: CarshareOperator;
   profile: CarOperator;
   renewals: Renewals;
+  inquiries: InquiryBudget;
 }

@@ -11,6 +11,7 @@ import { endLink } from './link/accounts';
 import { redirectUriOf } from './link/callbackPage';
 import { forgetEndedLinks, windUpEndedLinks } from './link/endedLinks';
 import { Renewals } from './link/Renewals';
+import { InquiryBudget } from './offers/InquiryBudget';
 import { oidcAccounts } from './operator/oidc';
 import { tompBookings } from './operator/tomp';
 import { serveCarshare } from './routes';
@@ -30,7 +31,10 @@ export interface Carshare extends Feature {
   closeAccount(transaction: Queryable, userId: string): Promise<void>;
 }
 
-function connect(parts: Parts, { feed, profile, oidc, tomp }: CarshareSettings): Context {
+function connect(
+  parts: Parts,
+  { feed, profile, oidc, tomp, inquiriesPerMinute }: CarshareSettings,
+): Context {
   if (!parts.region.config.gbfs.some(({ id, kind }) => id === feed && kind === 'carshare')) {
     throw new SetupError(
       `CARSHARE_FEED is "${feed}", but region.json has no gbfs entry of kind carshare with that id.`,
@@ -43,6 +47,7 @@ function connect(parts: Parts, { feed, profile, oidc, tomp }: CarshareSettings):
     profile,
     operator: { ...accounts, ...tompBookings(tomp) },
     renewals: new Renewals(),
+    inquiries: new InquiryBudget(inquiriesPerMinute),
   };
 }
 

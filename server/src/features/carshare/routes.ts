@@ -30,8 +30,8 @@ async function using<Answer>(
 function serveOffers(api: Api, connected: Context | null): void {
   api.serve(carOffersApi.operator, () => ({ operator: connected?.profile ?? null }));
 
-  api.serve(carOffersApi.list, ({ query }) =>
-    using(connected, context => listOffers(context, query)),
+  api.serve(carOffersApi.list, ({ query }, http) =>
+    using(connected, context => listOffers(context, query, http.var.client)),
   );
 
   api.serve(carOffersApi.quote, ({ customer, query }) =>

@@ -6,6 +6,7 @@ export interface CarshareSettings {
   /** The GBFS feed whose stations can be booked. */
   feed: string;
   availabilityUrl?: string;
+  inquiriesPerMinute: number;
   /** What riders are told. */
   profile: CarOperator;
   oidc: { issuer: string; clientId: string; clientSecret: string; extraScopes: string[] };
@@ -30,6 +31,7 @@ const variablesSchema = z.object({
   CARSHARE_API_KEY: headerSetting('must be the partner key from the operator'),
   CARSHARE_MAAS_ID: headerSetting('must be the partner id from the operator'),
   CARSHARE_AVAILABILITY_URL: secureUrlSetting.optional(),
+  CARSHARE_INQUIRIES_PER_MINUTE: wholeNumberSetting(10, 1_000_000).default(600),
   CARSHARE_SIGN_UP_URL: secureUrlSetting.optional(),
   CARSHARE_TERMS_URL: secureUrlSetting.optional(),
   CARSHARE_REMOTE_ACCESS: z.stringbool('must be true or false').default(false),
@@ -80,6 +82,7 @@ function toSettings(env: Variables): CarshareSettings {
   return {
     feed: env.CARSHARE_FEED,
     availabilityUrl: env.CARSHARE_AVAILABILITY_URL,
+    inquiriesPerMinute: env.CARSHARE_INQUIRIES_PER_MINUTE,
     profile: toProfile(env),
     oidc: {
       issuer: env.CARSHARE_ISSUER,

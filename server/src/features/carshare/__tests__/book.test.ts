@@ -1,5 +1,6 @@
 import { carBookingsApi, carCost, carOffersApi, timePriceCents } from '@halto/contract';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { createApiClient } from '../../../../../test/server/apiClient';
 import {
   AFTERNOON,
   at,
@@ -13,6 +14,7 @@ import {
   ourStatuses,
   server,
   setUpScene,
+  skipMinutes,
   startServer,
 } from './scene';
 
@@ -60,6 +62,30 @@ describe('choosing, as a guest', () => {
       nextFree: during('16:15', '19:15'),
       nearestStation: { name: 'Hauptbahnhof' },
     });
+    expect(callsTo('inquiry')).toBe(3);
+  });
+
+  test('inquiries are limited for each client and in all, and booking goes on', async () => {
+    const [rider, order] = [await linkedRider(), await newOrder()];
+    const limited = await startServer({
+      database: server.database,
+      settings: { CARSHARE_INQUIRIES_PER_MINUTE: '20', TRUSTED_PROXIES: '127.0.0.1' },
+    });
+    onTestFinished(limited.close);
+    operator.state.exchanges = [];
+    // Its one car is out, so each search looks for alternatives too.
+    const query = { ...AFTERNOON, stationId: 'lindauto:suedstadt' };
+    const searchAs = async client => {
+      const guest = createApiClient(limited.url, { 'x-forwarded-for': `192.0.2.${client}` });
+      return (await guest.send(carOffersApi.list, { query })).status;
+    };
+
+    expect([await searchAs(1), await searchAs(1), await searchAs(2)]).toEqual([200, 429, 200]);
+    await Promise.all(Array.from({ length: 20 }, (_, client) => searchAs(10 + client)));
+    expect([await searchAs(3), callsTo('inquiry')]).toEqual([429, 20]);
+
+    const sameRider = createApiClient(limited.url, { authorization: `Bearer ${rider.token}` });
+    expect((await sameRider.call(carBookingsApi.book, order)).status).toBe('confirmed');
   });
 
   test('with no vehicle_availability there are no strips, and alternatives come from inquiries', async () => {
@@ -209,15 +235,19 @@ describe('booking', () => {
     expect(timePriceCents(booking.price, 180)).toBe(900);
   });
 
-  test('a hold that comes back dearer than its offer is released', async () => {
+  test.each([
+    ['dearer', { raisedPrice: true }, 'price_changed'],
+    ['with a later pick-up', { from: Date.parse(at('14:30')) }, 'booking_rejected'],
+    ['with an earlier return', { until: Date.parse(at('16:30')) }, 'booking_rejected'],
+  ])('a hold that comes back %s is released', async (_, difference, code) => {
     const [rider, order] = [await linkedRider(), await newOrder()];
-    const raisePrice = () => {
+    const alterOffer = () => {
       const { id } = operator.state.exchanges.at(-1)!.body as any;
-      operator.state.ledger.find(id)!.raisedPrice = true;
+      Object.assign(operator.state.ledger.find(id)!, difference);
     };
-    operator.state.faults.push({ step: 'hold', when: 'before', effect: raisePrice });
+    operator.state.faults.push({ step: 'hold', when: 'before', effect: alterOffer });
 
-    expect((await rider.refusal(carBookingsApi.book, order)).code).toBe('price_changed');
+    expect((await rider.refusal(carBookingsApi.book, order)).code).toBe(code);
     expect(operatorStates(rider)).toEqual(['RELEASED']);
   });
 
@@ -253,5 +283,24 @@ describe('booking', () => {
 
     expect(await ourStatuses(rider)).toEqual([status]);
     expect(mailsTo(rider)).toMatchObject([{ subject }]);
+  });
+
+  test.each([
+    ['at its pick-up', during('14:00', '17:00'), 6 * 60],
+    ['after a day', during('14:00', '17:00', '09'), 24 * 60],
+    ['after 15 minutes if it is for now', during('08:00', '09:00'), 15],
+  ])('a booking that the operator never decides is called off %s', async (_, times, minutes) => {
+    const rider = await linkedRider();
+    operator.state.switches.confirms = 'later';
+    await rider.call(carBookingsApi.book, await newOrder(times));
+
+    skipMinutes(minutes - 1);
+    await server.runJobs();
+    expect(await ourStatuses(rider)).toEqual(['confirming']);
+
+    skipMinutes(1);
+    await server.runJobs();
+    expect([await ourStatuses(rider), operatorStates(rider)]).toEqual([['failed'], ['CANCELLED']]);
+    expect(mailsTo(rider)).toMatchObject([{ subject: 'Your car could not be booked' }]);
   });
 });

@@ -1,9 +1,9 @@
 import { carBookingsApi, linkedAccountsApi } from '@halto/contract';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { linkAccount } from '../../../../../test/operator/consent';
 import { users } from '../../../db/tables';
-import { endedLinks } from '../tables';
+import { endedLinks, linkedAccounts } from '../tables';
 import {
   bookedRider,
   callsTo,
@@ -102,6 +102,39 @@ test('a rider whom the operator has shut out is not held for ever by a booking w
   await server.runJobs();
   await unlink(rider);
 
+  expect(await linkStatus(rider)).toBe('none');
+});
+
+test('a booking that the operator neither decides nor cancels holds the rider until its end', async () => {
+  operator.state.switches.confirms = 'later';
+  operator.state.faults.push({ step: 'cancel', when: 'before', effect: 403, times: Infinity });
+  const { rider } = await bookedRider(during('08:00', '09:00'));
+
+  skipMinutes(30);
+  await server.runJobs();
+  await expect(unlink(rider)).rejects.toThrow('booking_under_way');
+
+  skipMinutes(30);
+  await server.runJobs();
+  await unlink(rider);
+  expect(await linkStatus(rider)).toBe('none');
+});
+
+test('whatever ends a link waits for a hanging refresh only until the deadline', async () => {
+  const rider = await linkedRider();
+  const deadlines = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+  onTestFinished(() => deadlines.mockRestore());
+
+  await server.db.transaction(async refresh => {
+    await refresh.select().from(linkedAccounts).for('update');
+
+    const refused = vi.fn();
+    for (const end of [unlink, unlink, deleteAccount]) end(rider).catch(refused);
+    await vi.waitFor(() => expect(refused).toHaveBeenCalledTimes(3), { timeout: 5000 });
+    for (const [error] of refused.mock.calls) expect(error.message).toContain('cannot be reached');
+  });
+
+  await unlink(rider);
   expect(await linkStatus(rider)).toBe('none');
 });
 

@@ -1,5 +1,5 @@
 import { isSameCarPrice } from '@halto/contract';
-import { differenceInMinutes } from 'date-fns';
+import { addHours, addMinutes, clamp, differenceInMinutes, isEqual } from 'date-fns';
 import type { Context } from '../context';
 import type { Access } from '../link/access';
 import {
@@ -18,6 +18,10 @@ import { changesFrom, type Changes } from './record';
 // as not made only once the last one has had ample time.
 const RESEND_HOLD_MINUTES = 2;
 const GIVE_UP_MINUTES = 4;
+
+// An operator has until the pick-up to decide on a booking, within these bounds.
+const LEAST_MINUTES_TO_DECIDE = 15;
+const MOST_HOURS_TO_DECIDE = 24;
 
 const FAILURES: Partial<Record<FaultKind, BookingFailure>> = {
   conflict: 'car_taken',
@@ -77,6 +81,41 @@ async function resume(steps: Steps, minutesOld: number): Promise<Outcome> {
   return minutesOld < GIVE_UP_MINUTES ? { state: 'undecided' } : 'hold_expired';
 }
 
+/** Why a hold is not what the rider agreed to, if it is not. */
+function objectionTo(held: OperatorBooking, row: BookingRow): BookingFailure | null {
+  const { pickUpAt = row.pickUpAt, returnAt = row.returnAt, price = row.price } = held;
+
+  if (!isEqual(pickUpAt, row.pickUpAt) || !isEqual(returnAt, row.returnAt))
+    return 'booking_rejected';
+  return isSameCarPrice(price, row.price) ? null : 'price_changed';
+}
+
+function decisionDueAt({ pickUpAt, createdAt }: BookingRow): Date {
+  return clamp(pickUpAt, {
+    start: addMinutes(createdAt, LEAST_MINUTES_TO_DECIDE),
+    end: addHours(createdAt, MOST_HOURS_TO_DECIDE),
+  });
+}
+
+async function conclude(
+  steps: Steps,
+  booking: OperatorBooking,
+  row: BookingRow,
+  now: Date,
+): Promise<Outcome> {
+  if (booking.state === 'held') {
+    const objection = objectionTo(booking, row);
+    return objection ? release(steps, objection) : commit(steps);
+  }
+  if (booking.state !== 'undecided' || now < decisionDueAt(row)) return booking;
+
+  return release(steps, 'hold_expired').catch((error: unknown): BookingFailure => {
+    // Once its time is over it can give the rider no car, even if the operator will not cancel it.
+    if (error instanceof OperatorFault && now >= row.returnAt) return 'hold_expired';
+    throw error;
+  });
+}
+
 /** Takes a `confirming` booking as far as the operator lets it. Throws if the outcome stays unknown. */
 export async function confirm(
   context: Context,
@@ -92,15 +131,12 @@ export async function confirm(
     read: () => access.call(caller => operator.read(caller, row.reference)),
   };
 
-  let outcome =
+  const found =
     attempt === 'first'
       ? await hold(steps)
       : await resume(steps, differenceInMinutes(clock.now(), row.createdAt));
-
-  if (typeof outcome !== 'string' && outcome.state === 'held') {
-    const isAgreedPrice = isSameCarPrice(outcome.price ?? row.price, row.price);
-    outcome = isAgreedPrice ? await commit(steps) : await release(steps, 'price_changed');
-  }
+  const outcome =
+    typeof found === 'string' ? found : await conclude(steps, found, row, clock.now());
 
   const changes: Changes =
     typeof outcome === 'string'

@@ -1,6 +1,6 @@
-import { cancellationCost, carCost, rentalMinutes } from '@halto/contract';
-import { formatInTimeZone } from 'date-fns-tz';
+import { cancellationCost, carCost, formatMoney, rentalMinutes } from '@halto/contract';
 import type { Mail } from '../../../mail/mailer';
+import { mailTime } from '../../../mail/mailTime';
 import type { Context } from '../context';
 import { wordsFor } from '../refusals';
 import type { BookingRow } from '../tables';
@@ -8,14 +8,9 @@ import { timesOf } from './view';
 
 type Letter = Omit<Mail, 'to'>;
 
-function when({ region }: Context, instant: Date): string {
-  return formatInTimeZone(instant, region.timeZone, 'EEE d MMM yyyy, HH:mm');
-}
-
 function costsOf(context: Context, row: BookingRow): string {
   const { operator, price, distanceKm } = row;
-  const money = (cents: number): string =>
-    (cents / 100).toLocaleString('en-GB', { style: 'currency', currency: price.currency });
+  const money = (cents: number): string => formatMoney(cents, price.currency);
 
   const { totalCents } = carCost(price, { minutes: rentalMinutes(timesOf(row)), km: distanceKm });
   const estimate = `The estimated price is ${money(totalCents)} for ${distanceKm} km. ${operator} bills the distance you really drive.`;
@@ -24,15 +19,15 @@ function costsOf(context: Context, row: BookingRow): string {
   if (!cost) return `${estimate} If you cancel, ${operator}'s terms apply.`;
   if (cost.feeCents > 0) return `${estimate} Cancelling costs ${money(cost.feeCents)}.`;
   if (cost.lateFeeCents === 0) return `${estimate} Cancelling is free.`;
-  return `${estimate} Cancelling is free until ${when(context, cost.freeUntil)}.`;
+  return `${estimate} Cancelling is free until ${mailTime(context, cost.freeUntil)}.`;
 }
 
 function letter(context: Context, row: BookingRow, subject: string, paragraphs: string[]): Letter {
   const facts = [
     `Car: ${[row.car.name, row.plate].filter(Boolean).join(', ')}`,
     `Station: ${[row.station.name, row.station.address].filter(Boolean).join(', ')}`,
-    `Pick up: ${when(context, row.pickUpAt)}`,
-    `Return: ${when(context, row.returnAt)}`,
+    `Pick up: ${mailTime(context, row.pickUpAt)}`,
+    `Return: ${mailTime(context, row.returnAt)}`,
     `Booking number: ${row.reference}`,
   ];
   const help = `For help, call ${row.operator} on ${row.operatorPhone}.`;

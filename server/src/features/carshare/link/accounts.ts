@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isCarBookingUnderWay, type LinkedAccount } from '@halto/contract';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
@@ -5,7 +6,7 @@ import { violatesUnique } from '../../../db/faults';
 import { lockBookingsOf, openBookingRows } from '../bookings/queries';
 import { timesOf } from '../bookings/view';
 import type { Context } from '../context';
-import { startShortDeadline } from '../deadline';
+import { startDeadline, startShortDeadline } from '../deadline';
 import type { Grant } from '../operator/CarshareOperator';
 import { refusal, shrugOff } from '../refusals';
 import {
@@ -18,10 +19,34 @@ import { linkOf, openAccess } from './access';
 import { queueEndedLink } from './endedLinks';
 import { seal, unseal } from './sealed';
 
+const PAUSE_MS = 100;
+
 function refuseIfUnderWay(context: Context, bookings: BookingRow[]): void {
   const now = context.clock.now();
   if (bookings.some(row => isCarBookingUnderWay({ ...row, ...timesOf(row) }, now))) {
     throw refusal(context, 'booking_under_way');
+  }
+}
+
+/** A token refresh holds the link's row, and may hang for longer than a rider waits. */
+async function lockLink(
+  context: Context,
+  transaction: Queryable,
+  userId: string,
+  deadline: AbortSignal,
+): Promise<void> {
+  const isOwn = linkOf(context, userId);
+
+  while ((await transaction.$count(linkedAccounts, isOwn)) > 0) {
+    const [locked] = await transaction
+      .select()
+      .from(linkedAccounts)
+      .where(isOwn)
+      .for('update', { skipLocked: true });
+    if (locked) return;
+
+    if (deadline.aborted) throw refusal(context, 'operator_down');
+    await sleep(PAUSE_MS);
   }
 }
 
@@ -54,6 +79,7 @@ export async function saveLink(
   context: Context,
   userId: string,
   { externalId, tokens }: Grant,
+  deadline: AbortSignal,
 ): Promise<void> {
   const { db, clock, secrets, profile } = context;
 
@@ -66,6 +92,7 @@ export async function saveLink(
         open.filter(row => row.externalId !== externalId),
       );
 
+      await lockLink(context, transaction, userId, deadline);
       await removeLink(context, transaction, userId, []);
       await transaction.insert(linkedAccounts).values({
         userId,
@@ -88,10 +115,12 @@ export async function endLink(
   userId: string,
   upcomingBookings: 'keep' | 'cancel',
 ): Promise<void> {
+  const deadline = startDeadline();
   await lockBookingsOf(transaction, userId);
   const open = await openBookingRows(transaction, userId, context.clock.now());
   refuseIfUnderWay(context, open);
 
+  await lockLink(context, transaction, userId, deadline);
   await transaction.delete(linkAttempts).where(eq(linkAttempts.userId, userId));
   await removeLink(context, transaction, userId, upcomingBookings === 'cancel' ? open : []);
 }

@@ -83,7 +83,8 @@ export async function completeLink(
   }
 
   const checks = await consumeAttempt(context, userId, state);
-  const grant = await waitUntil(startDeadline(), context.operator.redeem(url, checks)).catch(
+  const deadline = startDeadline();
+  const grant = await waitUntil(deadline, context.operator.redeem(url, checks)).catch(
     (error: unknown) => {
       if (isFault(error, 'consentDeclined')) throw refusal(context, 'link_declined');
       throw isFault(error, 'grantEnded', 'invalid')
@@ -92,5 +93,5 @@ export async function completeLink(
     },
   );
 
-  await saveLink(context, userId, grant);
+  await saveLink(context, userId, grant, deadline);
 }

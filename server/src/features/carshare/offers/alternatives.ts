@@ -19,26 +19,26 @@ const HOURS_TO_TRY = [1, 2, 4, 8, 24];
 interface Search {
   listing: Listing;
   times: RentalTimes;
+  client: string;
   deadline: AbortSignal;
 }
 
 /** The feed only suggests: an alternative is offered once the operator has a car for it. */
 async function firstWithCar<Candidate>(
   context: Context,
-  deadline: AbortSignal,
+  { client, deadline }: Search,
   candidates: Candidate[],
   toRental: (candidate: Candidate) => Rental,
 ): Promise<Candidate | null> {
-  const answers = await Promise.all(
-    candidates
-      .slice(0, MOST_INQUIRIES)
-      .map(candidate =>
-        context.operator
-          .inquire(toRental(candidate), deadline)
-          .catch((error: unknown) => shrugOff(context, error)),
-      ),
-  );
-  return candidates.find((_, index) => answers[index]?.length) ?? null;
+  for (const candidate of candidates.slice(0, MOST_INQUIRIES)) {
+    if (deadline.aborted || !(await context.inquiries.take(client))) break;
+
+    const options = await context.operator
+      .inquire(toRental(candidate), deadline)
+      .catch((error: unknown) => shrugOff(context, error));
+    if (options?.length) return candidate;
+  }
+  return null;
 }
 
 function laterTimes(
@@ -74,13 +74,13 @@ export async function findAlternatives(
   search: Search,
   cars: CarOffer[],
 ): Promise<CarOffers['alternatives']> {
-  const { listing, times, deadline } = search;
+  const { listing, times } = search;
 
   const [nextFree, nearestStation] = await Promise.all([
-    firstWithCar(context, deadline, laterTimes(context, times, cars), later =>
+    firstWithCar(context, search, laterTimes(context, times, cars), later =>
       rentalAt(listing, later),
     ),
-    firstWithCar(context, deadline, otherStations(context, search), ({ id }) =>
+    firstWithCar(context, search, otherStations(context, search), ({ id }) =>
       rentalAt(context.stations.listing(id), times),
     ),
   ]);

@@ -8,6 +8,7 @@ import {
   type CarPrice,
   type CarSearch,
 } from '@halto/contract';
+import { ApiError } from '../../../errors';
 import type { Slot, StationCar } from '../../stations';
 import type { Context } from '../context';
 import { startDeadline } from '../deadline';
@@ -50,11 +51,19 @@ function busyOffer(
   };
 }
 
-export async function listOffers(context: Context, search: CarSearch): Promise<CarOffers> {
+export async function listOffers(
+  context: Context,
+  search: CarSearch,
+  client: string,
+): Promise<CarOffers> {
   const deadline = startDeadline();
   const listing = checkSearch(context, search);
-  const options = await context.operator.inquire(rentalAt(listing, search), deadline);
+  if (!(await context.inquiries.take(client))) {
+    const message = 'There are too many searches for cars right now. Try again in a minute.';
+    throw new ApiError(429, 'too_many_requests', message);
+  }
 
+  const options = await context.operator.inquire(rentalAt(listing, search), deadline);
   const wanted = toSlot(search);
   const centsOf = ({ price }: CarOption): number => timePriceCents(price, rentalMinutes(search));
   const free = options
@@ -69,7 +78,7 @@ export async function listOffers(context: Context, search: CarSearch): Promise<C
   const alternatives =
     free.length > 0
       ? null
-      : await findAlternatives(context, { listing, times: search, deadline }, busy);
+      : await findAlternatives(context, { listing, times: search, client, deadline }, busy);
   return { cars: [...free, ...busy], alternatives };
 }
 
