@@ -18,6 +18,8 @@ const MOST_ALERT_PARTS = 100_000;
 export interface LiveFeed {
   /** The feed's own timestamp, in epoch seconds. */
   time: number;
+  /** When its address last answered with it. */
+  servedAt: Date;
   rows: OverlayRows;
   disruptions: PackedDisruptions;
   /** The share of its trip updates that matched a run. Null if it has none. */
@@ -70,12 +72,19 @@ export function readLiveFeed(index: FeedIndex, bytes: Uint8Array, receivedAt: Da
 
   return {
     time,
+    servedAt: receivedAt,
     rows: packUpdates(updates),
     disruptions: packDisruptions(index, alerts),
     matchedShare: updateCount === 0 ? null : updates.length / updateCount,
   };
 }
 
+/** Predictions age from when they were made. */
 export function isSilent(feed: LiveFeed, now: Date): boolean {
   return now.getTime() / 1000 - feed.time >= SILENT_AFTER_MINUTES * 60;
+}
+
+/** Notices hold while they are served: a header's timestamp says only when they were written. */
+export function isStillServed(feed: LiveFeed, now: Date): boolean {
+  return now.getTime() - feed.servedAt.getTime() < SILENT_AFTER_MINUTES * 60_000;
 }

@@ -1,6 +1,6 @@
 import { EMPTY_OVERLAY, type LiveOverlay } from '../timetable/layout';
 import type { PackedDisruptions } from './disruptions';
-import { isSilent, type LiveFeed } from './liveFeed';
+import { isSilent, isStillServed, type LiveFeed } from './liveFeed';
 import { mergeRows, type OverlayRows } from './overlayRows';
 
 /** All live data at one moment. A request sees one snapshot from start to end. */
@@ -27,19 +27,19 @@ function overlayOf(rows: OverlayRows[]): LiveOverlay {
 
 /** Joins the latest message of each feed. What did not change stays the same object. */
 export class SnapshotBuilder {
-  private feeds: LiveFeed[] = [];
+  private rows: OverlayRows[] = [];
   private snapshot = NO_LIVE_DATA;
 
   build(latest: LiveFeed[], now: Date): LiveSnapshot {
-    const feeds = latest.filter(feed => !isSilent(feed, now));
-    if (areSame(feeds, this.feeds)) return this.snapshot;
+    const rows = rowsOf(latest.filter(feed => !isSilent(feed, now)));
+    const disruptions = latest
+      .filter(feed => isStillServed(feed, now))
+      .map(feed => feed.disruptions);
 
-    const rows = rowsOf(feeds);
-    this.snapshot = {
-      overlay: areSame(rows, rowsOf(this.feeds)) ? this.snapshot.overlay : overlayOf(rows),
-      disruptions: feeds.map(feed => feed.disruptions),
-    };
-    this.feeds = feeds;
+    if (!areSame(rows, this.rows)) this.snapshot = { ...this.snapshot, overlay: overlayOf(rows) };
+    if (!areSame(disruptions, this.snapshot.disruptions))
+      this.snapshot = { ...this.snapshot, disruptions };
+    this.rows = rows;
     return this.snapshot;
   }
 }

@@ -3,7 +3,8 @@ import { FeedIndex, readLiveFeed, SnapshotBuilder } from '..';
 import { TEST_FEED, timeAt } from '../../__tests__/support';
 
 export const [SKIPPED, NO_DATA] = [1, 2];
-export const [ADDED, CANCELED, DUPLICATED, DELETED] = [1, 3, 6, 7];
+export const [ADDED, DUPLICATED, DELETED] = [1, 6, 7];
+const CANCELED = 3;
 
 export const SENT_AT = timeAt('08:00');
 

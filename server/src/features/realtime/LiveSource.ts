@@ -17,9 +17,11 @@ const SILENCE = `Its last message is more than ${SILENT_AFTER_MINUTES} minutes o
 
 /** One address that serves GTFS-Realtime. */
 export class LiveSource {
-  /** A failed poll leaves it in place, and it expires by its own timestamp. */
+  /** A failed poll leaves it in place until it is too old. */
   latest: LiveFeed | null = null;
   private latestDigest = '';
+  /** Alerts alone may rightly stay the same for weeks. */
+  private hasSentTripUpdates = false;
   private problem: string | null = 'It has not answered yet.';
 
   constructor(
@@ -46,8 +48,8 @@ export class LiveSource {
 
   health(): FeedHealth {
     const { latest } = this;
-    const problem =
-      this.problem ?? (latest && isSilent(latest, this.parts.clock.now()) ? SILENCE : null);
+    const isFrozen = this.hasSentTripUpdates && latest && isSilent(latest, this.parts.clock.now());
+    const problem = this.problem ?? (isFrozen ? SILENCE : null);
 
     return {
       id: this.id,
@@ -62,12 +64,17 @@ export class LiveSource {
   private async fetchMessage(signal: AbortSignal): Promise<void> {
     const { feed, url, headers } = this.config;
     const bytes = await download(url, { ...LIMITS, headers, signal });
+    const receivedAt = this.parts.clock.now();
 
     // The same message again is no news, so a frozen feed falls silent even without a timestamp.
     const digest = createHash('sha256').update(bytes).digest('hex');
-    if (digest === this.latestDigest) return;
+    if (this.latest && digest === this.latestDigest) {
+      this.latest = { ...this.latest, servedAt: receivedAt };
+      return;
+    }
 
-    this.latest = await this.parts.reader.read({ feed, bytes, receivedAt: this.parts.clock.now() });
+    this.latest = await this.parts.reader.read({ feed, bytes, receivedAt });
     this.latestDigest = digest;
+    this.hasSentTripUpdates ||= this.latest.matchedShare !== null;
   }
 }

@@ -1,5 +1,6 @@
 import { LiveMessageError, type LiveFeed, type LoadedRegion } from '@halto/planner';
 import { Piscina } from 'piscina';
+import type { Services } from '../../feature';
 import type { Log } from '../../log';
 import { workerEntry } from '../../workerEntry';
 
@@ -22,9 +23,10 @@ export class MessageReader {
   constructor(
     timetable: LoadedRegion['timetable'],
     private readonly log: Log,
+    workersDir: Services['workersDir'],
   ) {
     this.thread = new Piscina({
-      ...workerEntry('liveWorker'),
+      ...workerEntry('liveWorker', workersDir),
       name: 'read',
       workerData: timetable,
       minThreads: 0,

@@ -17,8 +17,8 @@ export interface Realtime extends Feature {
   refresh(): Promise<void>;
 }
 
-export function createRealtime({ region, clock, log }: Services): Realtime {
-  const reader = new MessageReader(region.timetable, log);
+export function createRealtime({ region, clock, log, workersDir }: Services): Realtime {
+  const reader = new MessageReader(region.timetable, log, workersDir);
   const snapshots = new SnapshotBuilder();
   const listeners: (() => void)[] = [];
 

@@ -169,3 +169,22 @@ test.each([
     expect((await busOnBoard()).liveDep).toBe('2027-01-05T07:14:00.000Z');
   },
 );
+
+test('a notice stays while it is served, however old its message, and 10 minutes more', async () => {
+  const unchanged = send([delayed(BUS, 300), alert('Strike', [{ routeId: '12' }])]);
+  const down = response => response.writeHead(503).end();
+
+  async function noticesAfter(minutes, answer) {
+    server.clock.set(new Date(START + minutes * 60_000));
+    await poll(answer);
+    return (await busOnBoard()).notices.map(notice => notice.title);
+  }
+
+  await poll(unchanged);
+  expect(await noticesAfter(11, unchanged)).toEqual(['Strike', 'Diversion']);
+  expect(await busInJourney()).toMatchObject({ liveDep: null, notices: { length: 2 } });
+  expect((await health()).feeds).toMatchObject([{ up: false }, { up: true }]);
+
+  expect(await noticesAfter(20, down)).toEqual(['Strike', 'Diversion']);
+  expect(await noticesAfter(22, down)).toEqual(['Diversion']);
+});
