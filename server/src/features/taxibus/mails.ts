@@ -1,11 +1,11 @@
 import { taxiBusAnswerDue } from '@halto/contract';
-import { formatInTimeZone } from 'date-fns-tz';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import type { Services } from '../../feature';
 import { enqueue, handleTask, type TaskHandler } from '../../jobs/tasks';
+import { mailTime } from '../../mail/mailTime';
 import { queueMail } from '../../mail/outbox';
 import { bookingNumber } from './records';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
@@ -17,15 +17,11 @@ const SUBJECTS: Record<BookingRow['status'], string> = {
   cancelled: 'Your taxi-bus is cancelled',
 };
 
-function when({ region }: Services, instant: Date): string {
-  return formatInTimeZone(instant, region.timeZone, 'EEE d MMM yyyy, HH:mm');
-}
-
 function factsOf(services: Services, row: BookingRow): string {
   return [
     `Line: ${row.line}`,
-    `Pickup: ${row.pickupStop}, ${when(services, row.pickupAt)}`,
-    `Drop-off: ${row.dropOffStop}, ${when(services, row.dropOffAt)}`,
+    `Pickup: ${row.pickupStop}, ${mailTime(services, row.pickupAt)}`,
+    `Drop-off: ${row.dropOffStop}, ${mailTime(services, row.dropOffAt)}`,
     `Passengers: ${row.passengers}${row.bike ? ', with a bike' : ''}`,
     `Booking number: ${bookingNumber(row.number)}`,
   ].join('\n');
@@ -34,7 +30,7 @@ function factsOf(services: Services, row: BookingRow): string {
 function adviceFor(services: Services, row: BookingRow): string {
   switch (row.status) {
     case 'requested':
-      return `It is not confirmed yet. You will have an answer by ${when(services, taxiBusAnswerDue(row.pickupAt))}.`;
+      return `It is not confirmed yet. You will have an answer by ${mailTime(services, taxiBusAnswerDue(row.pickupAt))}.`;
     case 'confirmed':
       return 'Be at the stop in good time. If your plans change, please cancel in Halto.';
     case 'rejected':
@@ -55,7 +51,7 @@ export async function mailRider(services: Services, tx: Queryable, row: BookingR
 export async function askStaff(services: Services, tx: Queryable, row: BookingRow): Promise<void> {
   const { staffEmails, publicUrl } = services.settings;
   const subject = `Taxi-bus request ${bookingNumber(row.number)}`;
-  const due = when(services, taxiBusAnswerDue(row.pickupAt));
+  const due = mailTime(services, taxiBusAnswerDue(row.pickupAt));
   const text = `${factsOf(services, row)}\n\nConfirm or reject it by ${due}:\n${publicUrl}/console`;
 
   for (const to of staffEmails) await queueMail(tx, { aboutUserId: row.userId, to, subject, text });

@@ -1,9 +1,10 @@
+import { formatMoney } from '@halto/contract';
 import { html } from 'hono/html';
 import type { RefundDue } from '../../payments';
 import { idInPath } from '../forms';
 import type { Pages, Site } from '../site';
 import { render } from '../views/layout';
-import { entry, heading, money, orEmpty, refundForm, success, type Html } from '../views/parts';
+import { entry, heading, orEmpty, refundForm, success, type Html } from '../views/parts';
 
 const PATH = '/refunds';
 
@@ -13,7 +14,7 @@ const REASONS: Record<RefundDue['reason'], string> = {
 };
 
 function card(site: Site, refund: RefundDue): Html {
-  const amount = money(refund.amountCents, refund.currency);
+  const amount = formatMoney(refund.amountCents, refund.currency);
 
   return entry({
     title: `${amount} · ${refund.description}`,

@@ -1,3 +1,4 @@
+import { formatMoney } from '@halto/contract';
 import { html } from 'hono/html';
 import type { FoundTicket } from '../../tickets';
 import { idInPath } from '../forms';
@@ -6,7 +7,6 @@ import { render } from '../views/layout';
 import {
   entry,
   heading,
-  money,
   orEmpty,
   refundForm,
   success,
@@ -24,7 +24,7 @@ const STATUSES: Record<FoundTicket['status'], Status> = {
 };
 
 function card(site: Site, ticket: FoundTicket, q: string): Html {
-  const price = money(ticket.priceCents, ticket.currency);
+  const price = formatMoney(ticket.priceCents, ticket.currency);
 
   return entry({
     title: `${ticket.productName} ${ticket.number}`,

@@ -5,10 +5,6 @@ export type Html = ReturnType<typeof html>;
 
 export type Status = [label: string, tone: 'neutral' | 'good' | 'warning' | 'danger'];
 
-export function money(cents: number, currency: string): string {
-  return (cents / 100).toLocaleString('en-GB', { style: 'currency', currency });
-}
-
 export function badge([label, tone]: Status): Html {
   return html`<span class="badge ${tone}">${label}</span>`;
 }
