@@ -5,10 +5,22 @@ import contract from '../contract/package.json' with { type: 'json' };
 import planner from '../planner/package.json' with { type: 'json' };
 import server from './package.json' with { type: 'json' };
 
-// The workspaces are TypeScript and go into the bundle. Libraries load from node_modules.
+// These come as hundreds of small files, which would take a second to load at every start.
+const BUNDLED_LIBRARIES = [
+  '@hono/zod-openapi',
+  'date-fns',
+  'date-fns-tz',
+  'drizzle-orm',
+  'hono',
+  'jose',
+  'openid-client',
+  'zod',
+];
+
+// The workspaces are TypeScript and go into the bundle too. The rest load from node_modules.
 const libraries = [contract, planner, server]
   .flatMap(workspace => Object.keys(workspace.dependencies))
-  .filter(name => !name.startsWith('@halto/'));
+  .filter(name => !name.startsWith('@halto/') && !BUNDLED_LIBRARIES.includes(name));
 
 await rm('dist', { recursive: true, force: true });
 await build({

@@ -13,12 +13,14 @@ await runCommand(async () => {
   const settings = readSettings(loadEnvironment());
   const log = createLog(settings.logLevel);
 
-  await migrateDatabase(settings.databaseUrl);
-  const region = await loadRegion(settings.regionDir, {
-    cacheDir: settings.cacheDir,
-    onProgress: step => log.info(step),
-    runImport: importInThread,
-  });
+  const [region] = await Promise.all([
+    loadRegion(settings.regionDir, {
+      cacheDir: settings.cacheDir,
+      onProgress: step => log.info(step),
+      runImport: importInThread,
+    }),
+    migrateDatabase(settings.databaseUrl),
+  ]);
 
   const app = await createApp({ settings, region, log, clock: systemClock, paymentProvider: null });
   const jobs = startJobs(app.jobs, log);

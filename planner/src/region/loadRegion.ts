@@ -17,6 +17,8 @@ import { readConfig, type RegionConfig, type SecretSource } from './config';
 import { listFolder, type RegionFolder } from './folder';
 import { refuseUnreadable } from './jsonFile';
 
+const HASHED_BYTES_AT_ONCE = 1 << 20;
+
 export interface LoadedRegion extends CompiledRegion {
   timeZone: string;
   /** The first and last service day, as `2027-01-07`. */
@@ -88,7 +90,8 @@ async function cacheKeyOf({ feeds, map, zones }: RegionFolder): Promise<string> 
 
   for (const path of [...feeds.map(feed => feed.path), map, zones].filter(path => path !== null)) {
     const content = createHash('sha256');
-    await pipeline(createReadStream(path), content).catch(refuseUnreadable(path));
+    const bytes = createReadStream(path, { highWaterMark: HASHED_BYTES_AT_ONCE });
+    await pipeline(bytes, content).catch(refuseUnreadable(path));
     key.update(basename(path)).update(content.digest());
   }
   return key.digest('hex');
