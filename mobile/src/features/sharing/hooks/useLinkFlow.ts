@@ -1,11 +1,12 @@
-import { useAppNavigation } from '../../../navigation';
+import { navigationRef, useAppNavigation } from '../../../navigation';
 import type { SharingRoutes } from '../routes';
 
 // Route params must be plain data, so whoever waits for the link is kept here.
 let tellCaller: ((isLinked: boolean) => void) | undefined;
 
 export function endLinkFlow(isLinked: boolean): void {
-  tellCaller?.(isLinked);
+  // Android unmounts every screen when it closes the app, which is not the rider turning back.
+  if (navigationRef.isReady()) tellCaller?.(isLinked);
 }
 
 /** Opens Link account over the caller's screen, and tells whether it closed with a working link. */
