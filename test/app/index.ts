@@ -1,1 +1,2 @@
+export { poll } from './poll';
 export { renderApp, tap } from './renderApp';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { App } from '../../mobile/App';
 import { queryClient } from '../../mobile/src/api/queryClient';
@@ -11,6 +11,28 @@ import { rider } from '../fixtures';
 import { resetStores } from './resettableZustand';
 import { startApi, type TestApi } from './startApi';
 import { createTestDevice, type PhoneState } from './testDevice';
+
+// Drawings are a large part of each screen's cost. The stories render them for real.
+jest.mock('react-native-svg', () => {
+  const shapes = [
+    'Circle',
+    'Defs',
+    'G',
+    'Line',
+    'LinearGradient',
+    'Path',
+    'Pattern',
+    'Rect',
+    'Stop',
+  ];
+  return {
+    __esModule: true,
+    default: 'Svg',
+    ...Object.fromEntries(shapes.map(name => [name, name])),
+  };
+});
+jest.mock('react-native-svg/css', () => ({}));
+jest.mock('../../mobile/src/components/ui/Icon', () => ({ Icon: 'Icon', IconTile: 'IconTile' }));
 
 interface AppOptions {
   signedIn?: boolean;
@@ -27,11 +49,8 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-// Answers arrive over real HTTP, at moments that no test controls.
-notifyManager.setNotifyFunction(notify => act(notify));
-
-function closeApp() {
-  cleanup();
+async function closeApp() {
+  await cleanupAsync();
   queryClient.clear();
 }
 
@@ -75,9 +94,9 @@ export async function renderApp(options: AppOptions = {}) {
 
     /** A cold start: only what the phone stored is still there. */
     async restart() {
-      closeApp();
+      await closeApp();
       const stored = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
-      resetStores();
+      await resetStores();
       await AsyncStorage.setMany(stored as Record<string, string>);
       await launch();
     },
