@@ -1,7 +1,6 @@
-import type { BoundingBox } from '@halto/contract';
+import { METRES_PER_DEGREE_NORTH, metresPerDegreeEast, type BoundingBox } from '@halto/contract';
 import type { MapCamera } from './map';
 
-const METRES_PER_DEGREE = 111_195;
 const SMALLEST_SPAN_METRES = 200;
 
 /** Room in points round what a camera fits, so that a pin at the edge shows whole. */
@@ -14,14 +13,14 @@ export function cameraBox(camera: MapCamera): BoundingBox | null {
   const points = 'fit' in camera ? camera.fit : [camera.centre];
   if (points.length === 0) return null;
 
-  const degrees = ('fit' in camera ? SMALLEST_SPAN_METRES : camera.spanMetres) / METRES_PER_DEGREE;
+  const metres = 'fit' in camera ? SMALLEST_SPAN_METRES : camera.spanMetres;
   const [south, north] = range(
     points.map(point => point.lat),
-    degrees,
+    metres / METRES_PER_DEGREE_NORTH,
   );
   const [west, east] = range(
     points.map(point => point.lon),
-    degrees / Math.cos((points[0].lat * Math.PI) / 180),
+    metres / metresPerDegreeEast(points[0].lat),
   );
 
   return [west, south, east, north];

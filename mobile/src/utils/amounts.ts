@@ -6,17 +6,6 @@ export function formatDistance(metres: number): string {
   return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))} km`;
 }
 
-const moneyFormats = new Map<string, Intl.NumberFormat>();
-
-/** "€3.40". */
-export function formatMoney(cents: number, currency: string): string {
-  const format =
-    moneyFormats.get(currency) ?? new Intl.NumberFormat('en-GB', { style: 'currency', currency });
-  moneyFormats.set(currency, format);
-
-  return format.format(cents / 100);
-}
-
 /** "1 stop" or "4 stops". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;

@@ -1,3 +1,4 @@
+export { formatMoney } from '@halto/contract';
 export * from './age';
 export * from './amounts';
 export * from './changeWords';

@@ -10,7 +10,7 @@ import { createForegroundService, createNotifications } from './notifications';
 import { createSpeech } from './speech';
 import { WebPage } from './WebPage';
 
-/** The build settings that MainActivity.kt and AppDelegate.swift pass to the root component. */
+/** The build settings that MainActivity.kt and SceneDelegate.swift pass to the root component. */
 export interface LaunchProps {
   apiUrl: string;
   hasMapsKey: boolean;
