@@ -1,5 +1,5 @@
 import { connectClient, loadEnvironment, SetupError } from '@halto/server';
-import { DatabaseError, escapeIdentifier } from 'pg';
+import { DatabaseError, escapeIdentifier, type QueryResultRow } from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432/halto_dev';
 const NO_SUCH_DATABASE = '3D000';
@@ -21,8 +21,8 @@ export function siblingDatabaseUrl(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-export function quotedDatabaseName(databaseUrl: string): string {
-  return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+export function databaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
 const ADVICE = [
@@ -36,10 +36,13 @@ function withAdvice(error: unknown): SetupError {
 }
 
 /** Runs one statement about a database, from the server's maintenance database. */
-export async function administer(databaseUrl: string, statement: string): Promise<void> {
+export async function administer(
+  databaseUrl: string,
+  statement: string,
+): Promise<QueryResultRow[]> {
   try {
     const client = await connectClient(siblingDatabaseUrl(databaseUrl, 'postgres'));
-    await client.query(statement).finally(() => client.end());
+    return (await client.query(statement).finally(() => client.end())).rows;
   } catch (error) {
     throw withAdvice(error);
   }
@@ -55,7 +58,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 
     await administer(
       databaseUrl,
-      `create database ${quotedDatabaseName(databaseUrl)} ${UTF8_DATABASE}`,
+      `create database ${escapeIdentifier(databaseName(databaseUrl))} ${UTF8_DATABASE}`,
     );
   }
 }

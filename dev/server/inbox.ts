@@ -37,6 +37,7 @@ export async function startInbox(clock: Clock): Promise<Inbox> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done): void {
       keep(stream, envelope.rcptTo.map(({ address }) => address).join(', ')).then(

@@ -29,6 +29,7 @@ export interface StackOptions {
   controlPort: number;
   /** These win over the development defaults. */
   settings: Environment;
+  workersDir?: string;
   serveApp(behind: {
     apiUrl: string;
     controlUrl: string;
@@ -87,6 +88,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     region: { ...region, config },
     log: createLog(settings.logLevel),
     paymentProvider: payments.provider,
+    workersDir: options.workersDir,
   });
 
   const jobs = startJobs(app.jobs, app.services.log);

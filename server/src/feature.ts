@@ -18,6 +18,8 @@ export interface Services {
   log: Log;
   mailer: Mailer;
   secrets: Secrets;
+  /** Threads that were built beforehand, for a server that runs from the source. */
+  workersDir?: string;
 }
 
 /** What a feature adds to the server. */

@@ -1,11 +1,11 @@
+import { workerData } from 'node:worker_threads';
 import { FeedIndex, LiveMessageError, readLiveFeed } from '@halto/planner';
-import { Piscina } from 'piscina';
 import type { ReadAnswer, ReadRequest } from './features/realtime';
 
 const indexes = new Map<string, FeedIndex>();
 
 export function read({ feed, bytes, receivedAt }: ReadRequest): ReadAnswer {
-  const index = indexes.get(feed) ?? new FeedIndex(Piscina.workerData, feed);
+  const index = indexes.get(feed) ?? new FeedIndex(workerData, feed);
   indexes.set(feed, index);
 
   try {

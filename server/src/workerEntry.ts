@@ -1,14 +1,15 @@
-import { extname } from 'node:path';
+import { extname, join } from 'node:path';
 
 interface WorkerEntry {
   filename: string;
   execArgv: string[];
 }
 
-/** Where a thread's code lies: beside this file, as TypeScript in the source and built in `dist`. */
-export function workerEntry(name: string): WorkerEntry {
-  const extension = extname(import.meta.url);
+/** Where a thread's code lies: in `builtDir`, or else beside this file, in the source or in `dist`. */
+export function workerEntry(name: string, builtDir?: string): WorkerEntry {
+  if (builtDir) return { filename: join(builtDir, `${name}.mjs`), execArgv: [] };
 
+  const extension = extname(import.meta.url);
   return {
     filename: new URL(`./${name}${extension}`, import.meta.url).href,
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],

@@ -12,9 +12,9 @@ import { siblingDatabaseUrl } from '../../dev/server/databases';
 import { startInbox, type Inbox } from '../../dev/server/inbox';
 import { writeReceipt } from '../../dev/server/payments/localStore';
 import { createApiClient, newEmail, signInByMail } from '../server/apiClient';
+import { spawnServer, type SpawnedServer } from '../server/spawnServer';
 import { createTestDatabase, type TestDatabase } from '../server/testDatabases';
 import { TEST_START } from '../server/testDay';
-import { spawnBuiltServer, type BuiltServer } from './builtServer';
 
 const PATIENCE = { timeout: 40_000, interval: 100 };
 
@@ -43,7 +43,7 @@ function start(changes = {}) {
     PORT: '0',
     PLANNER_WORKERS: '1',
   };
-  return spawnBuiltServer({ ...settings, ...changes }, folder);
+  return spawnServer('built', { ...settings, ...changes }, folder);
 }
 
 async function query(text: string, values: unknown[] = []) {
@@ -52,17 +52,14 @@ async function query(text: string, values: unknown[] = []) {
 }
 
 describe('two servers started together on an empty database', () => {
-  let servers: BuiltServer[];
+  let servers: SpawnedServer[];
   let urls: string[];
 
   beforeAll(async () => {
     servers = [start(), start()];
     urls = await Promise.all(servers.map(server => server.url()));
   });
-  afterAll(async () => {
-    for (const server of servers) server.terminate();
-    await Promise.all(servers.map(server => server.exitCode));
-  });
+  afterAll(() => Promise.all(servers.map(server => server.stop())));
 
   const signIn = () => signInByMail(urls[0], newEmail(), () => inbox.messages);
   const plan = (url: string) =>
@@ -165,12 +162,12 @@ describe('two servers started together on an empty database', () => {
     });
     await once(underWay, 'continue');
 
-    servers[0].terminate();
+    const stopped = servers[0].stop();
     await expect.poll(servers[0].output, PATIENCE).toContain('Halto is stopping');
     const [response] = await once(underWay.end(JSON.stringify({ email: newEmail() })), 'response');
 
     expect(response.statusCode).toBe(200);
-    expect(await servers[0].exitCode).toBe(0);
+    expect(await stopped).toBe(0);
   });
 });
 

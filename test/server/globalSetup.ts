@@ -1,26 +1,36 @@
 import { rm } from 'node:fs/promises';
-import type { TestProject } from 'vitest/node';
 import { migrateDatabase } from '@halto/server';
-import { createTestDatabase } from './testDatabases';
+import type { TestProject } from 'vitest/node';
+import { buildWorkers } from './buildWorkers';
+import { createTestDatabase, dropCopiesOf } from './testDatabases';
 import { writeTestRegion } from './testDay';
 
 declare module 'vitest' {
   interface ProvidedContext {
     templateDatabaseUrl: string;
     demoRegionDir: string;
+    workersDir: string;
   }
 }
 
-/** Migrates once and writes the demo region once; every test server starts from these. */
+/** Does once what every test server would otherwise do for itself. */
 export default async function globalSetup(project: TestProject): Promise<() => Promise<void>> {
-  const regionDir = await writeTestRegion();
   const template = await createTestDatabase();
-  await migrateDatabase(template.url);
+  const [regionDir, workersDir] = await Promise.all([
+    writeTestRegion(),
+    buildWorkers(),
+    migrateDatabase(template.url),
+  ]);
 
   project.provide('templateDatabaseUrl', template.url);
   project.provide('demoRegionDir', regionDir);
+  project.provide('workersDir', workersDir);
 
   return async () => {
-    await Promise.all([template.drop(), rm(regionDir, { recursive: true })]);
+    await Promise.all([
+      dropCopiesOf(template.url),
+      template.drop(),
+      ...[regionDir, workersDir].map(dir => rm(dir, { recursive: true })),
+    ]);
   };
 }

@@ -1,15 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import type { RegionConfig } from '@halto/planner';
 import type { Environment } from '@halto/server';
 import { DEVELOPMENT_SETTINGS } from '../../dev/server/settings';
-
-const MAIN = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
+import { spawnServer } from './spawnServer';
 
 export interface ServerProcess {
   url: string;
@@ -45,23 +40,13 @@ export async function startServerProcess(
     LOG_LEVEL: 'info',
   };
 
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: { ...process.env, ...DEVELOPMENT_SETTINGS, ...settings, ...fixed },
+  const server = spawnServer('source', {
+    ...process.env,
+    ...DEVELOPMENT_SETTINGS,
+    ...settings,
+    ...fixed,
   });
-  const ended = once(child, 'exit').then(() => rm(folder, { recursive: true }));
+  const cleanedUp = server.exitCode.then(() => rm(folder, { recursive: true }));
 
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout)
-      .on('line', line => line.includes('Halto is listening') && resolve(JSON.parse(line).url))
-      .on('close', () => reject(new Error('The server ended before it listened.')));
-  });
-
-  return {
-    url,
-    kill() {
-      child.kill('SIGKILL');
-      return ended;
-    },
-  };
+  return { url: await server.url(), kill: () => server.stop('SIGKILL').then(() => cleanedUp) };
 }

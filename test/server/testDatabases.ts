@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import {
   administer,
+  databaseName,
   developmentDatabaseUrl,
-  quotedDatabaseName,
   siblingDatabaseUrl,
   UTF8_DATABASE,
 } from '../../dev/server/databases';
@@ -16,10 +16,11 @@ export interface TestDatabase {
 
 /** A database of its own beside the development one: empty, or a copy of `templateUrl`. */
 export async function createTestDatabase(templateUrl?: string): Promise<TestDatabase> {
-  const name = `halto_test_${randomBytes(6).toString('hex')}`;
+  const prefix = templateUrl ? databaseName(templateUrl) : 'halto_test';
+  const name = `${prefix}_${randomBytes(6).toString('hex')}`;
   const url = siblingDatabaseUrl(developmentDatabaseUrl(), name);
 
-  const origin = templateUrl ? `template ${quotedDatabaseName(templateUrl)}` : UTF8_DATABASE;
+  const origin = templateUrl ? `template ${prefix}` : UTF8_DATABASE;
   await administer(url, `create database ${name} ${origin}`);
 
   return {
@@ -32,6 +33,19 @@ export async function createTestDatabase(templateUrl?: string): Promise<TestData
         `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
       );
     },
-    drop: () => administer(url, `drop database ${name} with (force)`),
+    drop: () => dropDatabase(url, name),
   };
+}
+
+/** A test that fails while it starts or stops its server leaves its copy behind. */
+export async function dropCopiesOf(templateUrl: string): Promise<void> {
+  const copies = await administer(
+    templateUrl,
+    `select datname from pg_database where starts_with(datname, '${databaseName(templateUrl)}_')`,
+  );
+  await Promise.all(copies.map(({ datname }) => dropDatabase(templateUrl, datname)));
+}
+
+async function dropDatabase(serverUrl: string, name: string): Promise<void> {
+  await administer(serverUrl, `drop database ${name} with (force)`);
 }

@@ -75,6 +75,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     region: { ...region, config: { ...region.config, ...options.config } },
     log: createLog('debug', { write: line => logLines.push(line) }),
     paymentProvider: options.paymentProvider ?? null,
+    workersDir: inject('workersDir'),
   });
   const listener = await listen(app.router.fetch, { host: '127.0.0.1', port: 0 });
 
