@@ -30,6 +30,12 @@ export function metresBetween(from: Point, to: Point): number {
   );
 }
 
+export function metresAlong(path: readonly Point[]): number {
+  let metres = 0;
+  for (let at = 1; at < path.length; at++) metres += metresBetween(path[at - 1], path[at]);
+  return metres;
+}
+
 /** Paths travel as encoded polylines of precision 5, about a metre. */
 export function encodePath(points: readonly Point[]): string {
   return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));

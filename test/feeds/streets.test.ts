@@ -1,4 +1,4 @@
-import { metresBetween, type Point } from '@halto/contract';
+import { metresAlong, metresBetween, type Point } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
 import { StreetRouter } from '../../planner/src/streets';
 import { loadRealRegion } from './realData';
@@ -6,10 +6,6 @@ import { loadRealRegion } from './realData';
 async function streetsOf(region: string) {
   const { timetable, streets } = await loadRealRegion(`regions/${region}`);
   return { stops: timetable.stops, streets: new StreetRouter(streets) };
-}
-
-function lengthOf(path: Point[]) {
-  return path.slice(1).reduce((metres, point, at) => metres + metresBetween(path[at], point), 0);
 }
 
 describe.each(['rhein-neckar', 'helsinki'])('%s', async region => {
@@ -32,7 +28,7 @@ describe.each(['rhein-neckar', 'helsinki'])('%s', async region => {
           if (route.estimated) continue;
 
           mapped++;
-          expect(Math.abs(lengthOf(route.path) - route.metres)).toBeLessThan(3);
+          expect(Math.abs(metresAlong(route.path) - route.metres)).toBeLessThan(3);
           expect(route.steps.reduce((metres, step) => metres + step.distanceMetres, 0)).toBe(
             route.metres,
           );

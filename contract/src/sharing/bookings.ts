@@ -6,7 +6,7 @@ import { cancellationTermsSchema, carChoiceSchema, carSchema } from './offers';
 import { rentalTimesSchema } from './rentalTimes';
 import { mobilityStationSchema } from './stations';
 
-export const MOST_RENTAL_KM = 10_000;
+const MOST_RENTAL_KM = 10_000;
 export const MOST_LISTED_CAR_BOOKINGS = 200;
 
 const DISTANCE = `Enter whole kilometres, up to ${MOST_RENTAL_KM}.`;

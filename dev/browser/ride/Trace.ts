@@ -1,13 +1,9 @@
-import { metresBetween, type Point } from '@halto/contract';
+import { metresAlong, metresBetween, type Point } from '@halto/contract';
 
 export interface Waypoint extends Point {
   /** Since the trace began. */
   second: number;
   metresPerSecond: number;
-}
-
-export function lengthOf(path: Point[]): number {
-  return path.slice(1).reduce((sum, point, before) => sum + metresBetween(path[before], point), 0);
 }
 
 function pointAlong(path: Point[], metres: number): Point {
@@ -41,7 +37,7 @@ export class Trace {
 
   follow(onward: Point[], metresPerSecond: number): void {
     const path = [this.last, ...onward];
-    this.add(path, metresPerSecond, lengthOf(path) / metresPerSecond);
+    this.add(path, metresPerSecond, metresAlong(path) / metresPerSecond);
   }
 
   wait(seconds: number): void {

@@ -3,6 +3,7 @@ import {
   expectedArrival,
   expectedDeparture,
   isRide,
+  metresAlong,
   metresBetween,
   pointId,
   type Journey,
@@ -13,7 +14,7 @@ import { addSeconds, differenceInSeconds } from 'date-fns';
 import { control } from '../control';
 import { movePhone, readPhone, skipTime } from '../phone/store';
 import { findPlace, readApi, readRegion, readStartPoint } from '../region';
-import { lengthOf, Trace } from './Trace';
+import { Trace } from './Trace';
 
 export interface RideWish {
   to: string;
@@ -52,7 +53,7 @@ function ride(trace: Trace, leg: Leg, start: Date): void {
     const gaps = ahead.map(point => metresBetween(point, call));
     const path = [...ahead.splice(0, gaps.indexOf(Math.min(...gaps))), call];
     const seconds = Math.max(1, secondsUntil(expectedArrival(call)) - DWELL_SECONDS);
-    const pace = lengthOf([trace.last, ...path]) / seconds;
+    const pace = metresAlong([trace.last, ...path]) / seconds;
 
     trace.follow(path, Math.min(PACE.fastestRide, Math.max(PACE.slowestRide, pace)));
     // The app needs several fixes to believe in a halt.

@@ -7,7 +7,7 @@ export interface Way {
   tags: Tags;
 }
 
-export function way(highway: string, name: string, line: string, tags: Tags = {}): Way {
+function way(highway: string, name: string, line: string, tags: Tags = {}): Way {
   return { spots: trace(corners(line)), tags: { highway, name, ...tags } };
 }
 

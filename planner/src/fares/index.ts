@@ -1,5 +1,5 @@
 export { dayFare, type TripMade } from './dayFare';
 export { fareFor, zonesTouched } from './fare';
-export { priceLevel, productsFor } from './prices';
+export { productsFor } from './prices';
 export { tariffSchema, type Product, type Tariff } from './tariff';
-export { zoneAt, zonesSchema, type Zones } from './zones';
+export { zoneAt, zonesSchema } from './zones';

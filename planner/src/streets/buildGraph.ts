@@ -1,4 +1,4 @@
-import { metresBetween, type Point } from '@halto/contract';
+import { metresAlong, type Point } from '@halto/contract';
 import KDBush from 'kdbush';
 import { sharedArray, sharedCopy } from '../sharedArrays';
 import { SHUT } from './access';
@@ -114,7 +114,5 @@ function onwardArcs({ junctionArcs, arcEnd, arcTwin }: Arcs, cost: Int32Array): 
 }
 
 function centimetresAlong(points: readonly Point[]): number {
-  let metres = 0;
-  for (let at = 1; at < points.length; at++) metres += metresBetween(points[at - 1], points[at]);
-  return Math.ceil(metres * CENTIMETRES_PER_METRE);
+  return Math.ceil(metresAlong(points) * CENTIMETRES_PER_METRE);
 }
