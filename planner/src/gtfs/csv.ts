@@ -31,8 +31,9 @@ export class CsvReader {
   ) {}
 
   write(piece: string): void {
+    const raw = this.unread + piece;
     // A CR at the very end may be the first half of a CRLF.
-    const text = (this.unread + piece).replace(/\r\n|\r(?!$)/g, '\n');
+    const text = raw.includes('\r') ? raw.replace(/\r\n|\r(?!$)/g, '\n') : raw;
     const cut = text.lastIndexOf('\n') + 1;
 
     this.unread = this.readLines(text.slice(0, cut), false) + text.slice(cut);

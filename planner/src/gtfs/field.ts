@@ -58,6 +58,12 @@ export class Field {
     return known.get(this.id()) ?? this.refuse(`is not in ${file}`);
   }
 
+  /** Whether this value is that row's id. V8's `===` is slow on slices of a longer text. */
+  names({ id }: { id: string }): boolean {
+    const text = this.text();
+    return text.length === id.length && text.includes(id);
+  }
+
   optionalLookUp<Row>(known: ReadonlyMap<string, Row>, file: string): Row | null {
     return this.text() === '' ? null : this.lookUp(known, file);
   }

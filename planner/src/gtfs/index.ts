@@ -3,4 +3,3 @@ export * from './feed';
 export { readFeed, startFeed } from './readFeed';
 export { createSkipLog, type Skipped } from './skips';
 export { notUtf8 } from './zip';
-export { dayOf, secondsOf } from './field';

@@ -31,6 +31,7 @@ export function stopTimeTable(
     line: new Int32Array(count),
   }));
   const headsignOf = headsignIndexer(feed.headsigns);
+  const stopOf = stopFinder(stopsById);
   let trip: FeedTrip | undefined;
 
   return table({
@@ -61,8 +62,8 @@ export function stopTimeTable(
       }
 
       // A trip's rows mostly follow one another, and comparing an id is cheaper than hashing it.
-      if (trip?.id !== row.trip_id.text()) trip = row.trip_id.lookUp(feed.trips, 'trips.txt');
-      const stop = row.stop_id.lookUp(stopsById, 'stops.txt');
+      if (!trip || !row.trip_id.names(trip)) trip = row.trip_id.lookUp(feed.trips, 'trips.txt');
+      const stop = stopOf(row.stop_id);
       const sequence = row.stop_sequence.integer(LAST_SEQUENCE);
       const pickup = row.pickup_type.integer(ASK_THE_DRIVER, 0);
       const dropOff = row.drop_off_type.integer(ASK_THE_DRIVER, 0);
@@ -82,6 +83,20 @@ export function stopTimeTable(
     },
     finish: () => settleCalls(feed, rows, skip),
   });
+}
+
+/** Trips repeat each other's stops, so the one that followed last time is tried first. */
+function stopFinder(stopsById: ReadonlyMap<string, FeedStop>): (field: Field) => FeedStop {
+  const followers: (FeedStop | undefined)[] = [];
+  let previous = 0;
+
+  return field => {
+    const guess = followers[previous];
+    const stop = guess && field.names(guess) ? guess : field.lookUp(stopsById, 'stops.txt');
+    followers[previous] = stop;
+    previous = stop.index;
+    return stop;
+  };
 }
 
 function headsignIndexer(headsigns: string[]): (field: Field) => number {

@@ -7,6 +7,9 @@ import { RegionFileError } from '../errors';
 
 const MOST_UNPACKED_GB = 4;
 const MOST_ENTRIES = 10_000;
+/** Each inflated chunk means a wait for another thread. */
+const INFLATED_BYTES = 1 << 20;
+/** A text of this size is still cheap for V8 to make and to collect. */
 const PIECE_BYTES = 120_000;
 const STORED = 0;
 const END_RECORD = { signature: 'PK\x05\x06', length: 22 };
@@ -105,14 +108,18 @@ async function inflate(zip: ZipFile, entry: Entry): Promise<AsyncIterable<Buffer
   const packed = await zip.openReadStreamPromise(entry, { decodeFileData: false });
   if (entry.compressionMethod === STORED) return packed;
 
+  const sizes = { chunkSize: INFLATED_BYTES, readableHighWaterMark: 2 * INFLATED_BYTES };
   // A failure reaches whoever reads the last stream.
-  return pipeline(packed, createInflateRaw({ chunkSize: PIECE_BYTES }), () => {});
+  return pipeline(packed, createInflateRaw(sizes), () => {});
 }
 
-async function* decode(pieces: AsyncIterable<Buffer>, file: string): AsyncGenerator<string> {
+async function* decode(chunks: AsyncIterable<Buffer>, file: string): AsyncGenerator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
-    for await (const bytes of pieces) yield decoder.decode(bytes, { stream: true });
+    for await (const bytes of chunks) {
+      for (let start = 0; start < bytes.length; start += PIECE_BYTES)
+        yield decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: true });
+    }
     yield decoder.decode();
   } catch (error) {
     throw error instanceof RegionFileError ? error : notUtf8(file);

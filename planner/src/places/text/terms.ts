@@ -55,5 +55,6 @@ export function shareOfName(parts: number): number {
 
 /** The first bits of a part, for a term of which only a share was typed. */
 export function beginningOf(part: number, share: number): number {
+  if (share === 1) return part;
   return part & (part >> Math.floor(shareOfName(part) * NAME_BITS * (1 - share)));
 }
