@@ -18,5 +18,8 @@ export async function runDueJobs({ sweeps, jobs, services }: App): Promise<void>
       { runAt: new Date(0) },
     )
     .finally(queue.release);
-  await runOnce({ ...jobs });
+
+  // Unless outcomes are batched, the queue returns before it has stored them.
+  const worker = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
+  await runOnce({ ...jobs, preset: { worker } });
 }
