@@ -67,7 +67,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const payments = createLocalPayments({ tariff: region.tariff });
   const standIns: Record<string, StandIn> = { payments };
   if (demo) {
-    standIns.live = await startLiveSimulator({ region, clock });
+    standIns.live = await startLiveSimulator({ clock });
     standIns.operator = await startSharingOperators({ clock, publicUrl });
   }
   const everyStandIn = Object.values(standIns);

@@ -22,6 +22,7 @@ export async function createTestDatabase(templateUrl?: string): Promise<TestData
 
   const origin = templateUrl ? `template ${prefix}` : UTF8_DATABASE;
   await administer(url, `create database ${name} ${origin}`);
+  await administer(url, `alter database ${name} set synchronous_commit = off`);
 
   return {
     url,

@@ -156,9 +156,8 @@ test('a server that is killed at any moment leaves exactly one booking', async (
   onTestFinished(kill);
 
   const cases = await stageEveryMoment(moment => [{ ...moment, effect: 'hang' }]);
-  const patiently = { timeout: 30_000 };
   await expect
-    .poll(async () => (await fetch(`${url}/mobility-stations/lindauto:hauptbahnhof`)).ok, patiently)
+    .poll(async () => (await fetch(`${url}/mobility-stations/lindauto:hauptbahnhof`)).ok)
     .toBe(true);
 
   const requests = Promise.allSettled(
@@ -169,9 +168,7 @@ test('a server that is killed at any moment leaves exactly one booking', async (
       ),
     ),
   );
-  await expect
-    .poll(() => operator.state.faults.every(fault => fault.times === 0), patiently)
-    .toBe(true);
+  await expect.poll(() => operator.state.faults.every(fault => fault.times === 0)).toBe(true);
   await kill();
   expect((await requests).map(request => request.status)).toEqual(cases.map(() => 'rejected'));
 

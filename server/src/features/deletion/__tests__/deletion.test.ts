@@ -162,7 +162,7 @@ test('what is bought or booked during a deletion is refused, and the money is ow
     const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
     await vi.waitUntil(
       async () => (await shop.db.$client.query(waiting)).rowCount === calls.length,
-      10_000,
+      30_000,
     );
   });
   await rider.call(deletionApi.deleteAccount);

@@ -1,63 +1,29 @@
-import { paymentsApi, subscriptionsApi } from '@halto/contract';
-import { decodeJwt } from 'jose';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from 'vitest';
-import type { SignedInClient } from '../../../../../test/server/apiClient';
+import { subscriptionsApi } from '@halto/contract';
+import { describe, expect, test, vi } from 'vitest';
 import { addCard, subscribe } from '../../../../../test/server/purchases';
 import {
   forgetCustomer,
   loseNextChargeAnswer,
   refundsDueTo,
-  startShop,
-  type Shop,
 } from '../../../../../test/server/sales';
-import { TEST_START } from '../../../../../test/server/testDay';
-import { startTestServer } from '../../../../../test/server/testServer';
-import { subscriptions } from '../tables';
+import {
+  cancel,
+  charges,
+  covers,
+  FEBRUARY,
+  JANUARY,
+  MARCH,
+  order,
+  payDue,
+  read,
+  rider,
+  runJobsAt,
+  setClock,
+  setUpScene,
+  shop,
+} from './scene';
 
-const [JANUARY, FEBRUARY, MARCH] = ['2027-01-01', '2027-02-01', '2027-03-01'];
-
-let shop: Shop;
-let rider: SignedInClient;
-
-beforeAll(async () => {
-  shop = await startShop();
-});
-beforeEach(async () => {
-  shop.clock.set(TEST_START);
-  await Promise.all([shop.store.reset(), shop.db.delete(subscriptions)]);
-  rider = await shop.signIn();
-});
-afterAll(() => shop.close());
-
-const setClock = (time: string) => shop.clock.set(`2027-${time}+01:00`);
-const read = async (owner = rider) => (await owner.call(subscriptionsApi.read)).subscription!;
-const cancel = async () => rider.call(subscriptionsApi.cancel, { params: await read() });
-const order = (startMonth: string) => rider.call(subscriptionsApi.order, { body: { startMonth } });
-const payDue = async () =>
-  rider.call(subscriptionsApi.redeem, {
-    body: { receipt: await shop.pay('monthly'), orderId: (await read()).id },
-  });
-const charges = () => [...shop.store.provider.charges.values()].map(charge => charge.outcome);
-const warnings = () =>
-  shop.inbox.messages.filter(
-    mail => mail.to === rider.user.email && mail.subject.includes('not paid'),
-  );
-const covers = (day: string) =>
-  shop.app.features.subscriptions.covers(shop.db, rider.user.id, new Date(day));
-
-async function runJobsAt(time: string) {
-  setClock(time);
-  await shop.runJobs();
-}
+setUpScene();
 
 describe('ordering', () => {
   test("offers the current month through the 9th on the region's clocks", async () => {
@@ -96,151 +62,6 @@ describe('ordering', () => {
     await runJobsAt('01-28T08:00');
     await runJobsAt('02-01T08:00');
     expect(charges()).toEqual([]);
-  });
-});
-
-describe('renewing', () => {
-  beforeEach(() => subscribe(rider, shop.pay, JANUARY).then(() => {}));
-
-  test('gives the next barcode five days ahead, which takes over at midnight', async () => {
-    await runJobsAt('01-26T23:59');
-    expect(charges()).toEqual([]);
-
-    await runJobsAt('01-27T00:00');
-    const [january, february] = (await read()).tickets;
-    expect(decodeJwt(february.barcode).nbf).toBe(decodeJwt(january.barcode).exp);
-
-    setClock('01-31T23:59');
-    expect((await read()).barcode).toBe(january.barcode);
-    setClock('02-01T00:00');
-    expect(await read()).toMatchObject({
-      status: 'active',
-      barcode: february.barcode,
-      tickets: [february],
-    });
-  });
-
-  test('charges once when the job runs twice on each of two servers', async () => {
-    const { database, clock, store } = shop;
-    const second = await startTestServer({ database, clock, paymentProvider: store.provider });
-    onTestFinished(second.close);
-
-    await Promise.all([runJobsAt('01-28T08:00'), second.runJobs()]);
-    await Promise.all([shop.runJobs(), second.runJobs()]);
-
-    expect(charges()).toEqual(['paid']);
-    expect(await refundsDueTo(shop, rider.user.email)).toEqual([]);
-  });
-
-  test('catches up when no job ran before the month began', async () => {
-    await runJobsAt('02-02T08:00');
-
-    expect(await read()).toMatchObject({ status: 'active', lastPaidMonth: FEBRUARY });
-  });
-
-  test("takes a lost answer for no refusal, and it stops no other rider's", async () => {
-    const other = await shop.signIn();
-    await subscribe(other, shop.pay, JANUARY);
-    const paidUpTo = async () =>
-      [await read(), await read(other)].map(own => own.lastPaidMonth).sort();
-
-    loseNextChargeAnswer(shop);
-    await runJobsAt('01-28T08:00');
-    expect(await paidUpTo()).toEqual([JANUARY, FEBRUARY]);
-
-    await shop.runJobs();
-    expect(await paidUpTo()).toEqual([FEBRUARY, FEBRUARY]);
-    expect([charges(), warnings()]).toEqual([['paid', 'paid'], []]);
-  });
-});
-
-describe('a new price', () => {
-  const priceMails = () =>
-    shop.inbox.messages.filter(mail => mail.to === rider.user.email && /price/.test(mail.subject));
-
-  function raisePrice() {
-    const monthly = shop.app.services.region.tariff!.monthly!;
-    monthly.cents += 700;
-    onTestFinished(() => void (monthly.cents -= 700));
-  }
-
-  test.each([
-    ['before the renewal', '01-15T08:00', '01-15T09:00', 'February', [7000, 7000]],
-    ['just as it is due', '01-26T23:00', '01-27T00:00', 'February', [7000, 7000]],
-    ['with a month paid ahead', '01-28T08:00', '01-28T09:00', 'March', [6300, 7000]],
-  ])('%s is mailed at once, and once', async (_, before, after, month, amounts) => {
-    await subscribe(rider, shop.pay, JANUARY);
-    await runJobsAt(before);
-    raisePrice();
-
-    await runJobsAt(after);
-    expect(priceMails()).toMatchObject([
-      { text: expect.stringMatching(`From ${month} 2027.*€70.00.*€63.00[^]*cancel`) },
-    ]);
-
-    for (const time of ['01-29T08:00', '02-26T08:00']) await runJobsAt(time);
-    expect(priceMails()).toHaveLength(1);
-    expect([...shop.store.provider.charges.values()].map(paid => paid.amountCents)).toEqual(
-      amounts,
-    );
-  });
-
-  test('is mailed to a rider who has cancelled only if they take that back', async () => {
-    await subscribe(rider, shop.pay, JANUARY);
-    const params = await cancel();
-    raisePrice();
-    await shop.runJobs();
-    expect(priceMails()).toEqual([]);
-
-    await rider.call(subscriptionsApi.resume, { params });
-    await shop.runJobs();
-    expect(priceMails()).toHaveLength(1);
-  });
-});
-
-describe('a refused renewal', () => {
-  beforeEach(async () => {
-    await subscribe(rider, shop.pay, JANUARY);
-    const { paymentMethods } = await rider.call(paymentsApi.listMethods);
-    await rider.call(paymentsApi.removeMethod, { params: paymentMethods[0] });
-    await addCard(rider, shop.pay, 'refusing');
-    await runJobsAt('01-28T08:00');
-  });
-
-  test('is mailed once, and hides the barcode only when the unpaid month begins', async () => {
-    expect(warnings()).toMatchObject([
-      { text: expect.stringContaining('January 2027 stays valid') },
-    ]);
-    expect(await read()).toMatchObject({
-      status: 'active',
-      barcode: expect.any(String),
-      dueMonth: FEBRUARY,
-    });
-
-    await runJobsAt('01-29T08:00');
-    await runJobsAt('02-01T00:00');
-    expect(await read()).toMatchObject({ status: 'payment_failed', barcode: null, tickets: [] });
-    expect([await covers('2027-01-20'), await covers('2027-02-02')]).toEqual([true, false]);
-    expect([charges(), warnings().length]).toEqual([['refused'], 1]);
-
-    expect(await payDue()).toMatchObject({ status: 'active', barcode: expect.any(String) });
-    await runJobsAt('02-25T08:00');
-    expect((await read()).lastPaidMonth).toBe(MARCH);
-  });
-
-  test('is tried on a card that is added before the month begins', async () => {
-    await addCard(rider, shop.pay);
-    await shop.runJobs();
-
-    expect(await read()).toMatchObject({ lastPaidMonth: FEBRUARY, dueMonth: null });
-  });
-
-  test('is never charged unasked once the month has begun', async () => {
-    setClock('02-15T08:00');
-    await addCard(rider, shop.pay);
-
-    for (const time of ['02-15T09:00', '02-26T08:00', '03-01T08:00']) await runJobsAt(time);
-    expect(charges()).toEqual(['refused']);
   });
 });
 
