@@ -24,9 +24,15 @@ const moveToLocalhost: Connect.NextHandleFunction = (request, response, next) =>
   } else next();
 };
 
+// On loopback, compressing the built app takes longer than sending it as it is.
+const skipCompression: Connect.NextHandleFunction = (request, _response, next) => {
+  delete request.headers['accept-encoding'];
+  next();
+};
+
 export function phoneNetwork(): Plugin {
   const install = ({ middlewares }: { middlewares: Connect.Server }): void => {
-    middlewares.use(moveToLocalhost).use(dropCallsWhileOffline);
+    middlewares.use(moveToLocalhost).use(dropCallsWhileOffline).use('/assets', skipCompression);
   };
 
   return { name: 'halto:phone-network', configureServer: install, configurePreviewServer: install };

@@ -4,9 +4,10 @@ import { linkAccount } from '../operator/consent';
 import { newEmail, type SignedInClient } from '../server/apiClient';
 import type { Backstage } from './support/backstage';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 import type { Phone } from './support/phone';
-import { button, searchJourneys } from './support/planning';
-import { allowAtOperator, openStation, pickTimes, shown } from './support/sharing';
+import { searchJourneys } from './support/planning';
+import { allowAtOperator, openStation, pickTimes } from './support/sharing';
 
 test.beforeEach(({ phone }) => phone.set({ hasMapsKey: false }));
 

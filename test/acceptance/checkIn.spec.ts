@@ -1,7 +1,7 @@
 import { checkInApi } from '@halto/contract';
 import { addCard, payAt } from '../server/purchases';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/planning';
+import { button } from './support/locators';
 
 const BARCODE = { name: 'Barcode: From Marktplatz' };
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, resultCards, searchJourneys } from './support/planning';
+import { button } from './support/locators';
+import { resultCards, searchJourneys } from './support/planning';
 
 const at = (time: string) => `2027-01-05T${time}+01:00`;
 

@@ -1,7 +1,8 @@
 import { favouritesApi, preferencesApi } from '@halto/contract';
 import { errands, favourites } from '../fixtures/favourites';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, resultCards, searchJourneys } from './support/planning';
+import { button } from './support/locators';
+import { resultCards, searchJourneys } from './support/planning';
 
 test.beforeEach(({ phone }) => phone.set({ hasMapsKey: false }));
 

@@ -1,15 +1,14 @@
 import { regionApi } from '@halto/contract';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, resultCards, searchJourneys } from './support/planning';
+import { button, shown } from './support/locators';
+import { resultCards, searchJourneys } from './support/planning';
 
 const RED = 'rgb(200, 30, 30)';
 /** It leaves Marktplatz at 08:09, on time unless a test says otherwise. */
 const BUS_12 = '/live/runs/lindach:12-0-0758';
 
 const boardRows = (page: Page, name = / to .*\d\d:\d\d/) => page.getByRole('group', { name });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 test.beforeEach(async ({ page, phone }) => {
   await phone.set({ hasMapsKey: false });

@@ -1,6 +1,7 @@
 import { journeyPageSchema, metresBetween } from '@halto/contract';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, resultCards, searchJourneys } from './support/planning';
+import { button, shown } from './support/locators';
+import { resultCards, searchJourneys } from './support/planning';
 
 test('check 2: map selection', async ({ page }) => {
   await page.goto('/');
@@ -23,7 +24,7 @@ test('check 2: map selection', async ({ page }) => {
   expect(passes).toEqual(Array(6).fill(true));
 
   await resultCards(page).first().click();
-  await expect(page.getByText(via.name, { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(shown(page, via.name)).toBeVisible();
 });
 
 test('with no tiles and no location, pins, layers and the list still work', async ({

@@ -1,7 +1,8 @@
 import { metresBetween, placesApi } from '@halto/contract';
 import { START_POSITION } from '../../dev/demo-region/landmarks';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, choosePlace, resultCards, searchJourneys } from './support/planning';
+import { button } from './support/locators';
+import { choosePlace, resultCards, searchJourneys } from './support/planning';
 
 test('check 1: nearby stops', async ({ page, backstage }) => {
   const { lat, lon } = START_POSITION;

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium';
+import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium';
 
 export default defineConfig({
   testDir: '.',
@@ -18,8 +18,9 @@ export default defineConfig({
     locale: 'en-GB',
     // Far from the region, so that any time shown by the phone's zone fails a test.
     timezoneId: 'America/Los_Angeles',
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
 });

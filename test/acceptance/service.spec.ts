@@ -5,7 +5,7 @@ import { addCard, buyTicket, payAt, subscribe } from '../server/purchases';
 import { bookTaxiBus } from '../server/taxiBus';
 import { openConsole, openSection } from './support/console';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/planning';
+import { button } from './support/locators';
 import { requestTaxiBus } from './support/taxiBus';
 
 async function openFromAccount(page: Page, row: string) {

@@ -1,6 +1,6 @@
 import { STAFF_EMAIL } from '../../dev/server/settings';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/planning';
+import { button } from './support/locators';
 import { openTaxiBusForm } from './support/taxiBus';
 
 test('a taxi-bus is booked once, found again and cancelled', async ({ page, backstage, rider }) => {
@@ -24,8 +24,9 @@ test('a taxi-bus is booked once, found again and cancelled', async ({ page, back
   await button(page, 'Yes, cancel it').click();
   await expect(page.getByRole('heading', { name: 'Cancelled' })).toBeVisible();
 
-  await backstage.runJobs();
-  const mails = (await backstage.inbox()).map(({ to, subject }) => `${to}: ${subject}`);
-  expect(mails).toContain(`${rider.user.email}: Your taxi-bus is cancelled`);
-  expect(mails).toContainEqual(expect.stringMatching(`${STAFF_EMAIL}: Taxi-bus .* is cancelled`));
+  const mails = async () => (await backstage.inbox()).map(({ to, subject }) => `${to}: ${subject}`);
+  await expect.poll(mails).toContain(`${rider.user.email}: Your taxi-bus is cancelled`);
+  await expect
+    .poll(mails)
+    .toContainEqual(expect.stringMatching(`${STAFF_EMAIL}: Taxi-bus .* is cancelled`));
 });

@@ -2,12 +2,11 @@ import { subscriptionsApi, ticketsApi } from '@halto/contract';
 import type { Page } from '@playwright/test';
 import { buyTicket, payAt, subscribe } from '../server/purchases';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, resultCards, searchJourneys } from './support/planning';
+import { button, shown } from './support/locators';
+import { resultCards, searchJourneys } from './support/planning';
 
 const barcodes = (page: Page) => page.getByRole('img', { name: /^Barcode/ });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const shown = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function openPaymentSheet(page: Page) {
   await page.goto('/');

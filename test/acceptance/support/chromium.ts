@@ -3,6 +3,33 @@ import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const UNWANTED_FEATURES = [
+  // For each new window these start renderers that no test uses, at a second of CPU a test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, so it repeats what keeps Chromium offline and predictable.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-quic',
+  // With no graphics card, drawing pages through an emulated one is slow. WebGL still works.
+  '--disable-gpu-rasterization',
+  '--disable-gpu-compositing',
+  `--disable-features=${UNWANTED_FEATURES.join()}`,
+];
+
 export function findChromium(): string {
   if (existsSync('.env')) process.loadEnvFile('.env');
 

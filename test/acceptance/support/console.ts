@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { STAFF_EMAIL } from '../../../dev/server/settings';
 import type { Backstage } from './backstage';
-import { button } from './planning';
+import { button } from './locators';
 
 /** Signs staff in, in a page beside the rider's. `onStep` sees each sign-in page. */
 export async function openConsole(

@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './locators';
 
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+export { button };
 
 export function resultCards(page: Page) {
   return button(page, /Depart \d\d:\d\d, arrive/);

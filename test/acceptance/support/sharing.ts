@@ -1,12 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_CUSTOMER } from '../../../dev/server/sharing/customer';
+import { button, shown } from './locators';
 import type { Phone } from './phone';
-import { button } from './planning';
-
-/** Screens under the open one stay in the page, hidden. */
-export function shown(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 export async function openStation(page: Page, name: string) {
   await page.getByRole('tab', { name: 'Sharing' }).click();

@@ -11,6 +11,7 @@ try {
   const stack = await startStack({
     databaseUrl: database.url,
     regionDir: process.env.ACCEPTANCE_REGION_DIR!,
+    workersDir: process.env.ACCEPTANCE_WORKERS_DIR,
     demo: true,
     now: new Date(TEST_START),
     apiPort: 0,

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { button, searchJourneys } from './planning';
+import { button } from './locators';
+import { searchJourneys } from './planning';
 
 /** From the Plan screen to the booking form of the first taxi-bus to Oberried Kirche. */
 export async function openTaxiBusForm(page: Page) {
