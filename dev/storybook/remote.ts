@@ -18,8 +18,8 @@ export const offline: Remote<never> = {
   error: new ApiError('unreachable'),
 };
 
-export function refused(message: string): Remote<never> {
-  return { ...offline, error: new ApiError('refused', { code: 'refused', message }) };
+export function refused(message: string, code = 'refused'): Remote<never> {
+  return { ...offline, error: new ApiError('refused', { code, message }) };
 }
 
 export function loaded<Data>(data: Data): Remote<Data> {

@@ -1,5 +1,6 @@
 import { journeysApi, savedStopId } from '@halto/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '../../../../../test/api/standIn';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, here, journeys, places, stops } from '../../../../../test/fixtures';
 import { taxiBusBooking } from '../../../../../test/fixtures/taxiBus';
@@ -199,6 +200,19 @@ test.each([
   await tap('Show booking');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { id: booking.id } });
+});
+
+test('a journey from an older timetable offers nothing but a new search', async () => {
+  const { api } = await openResults();
+  api.on(journeysApi.read, () => {
+    throw new Refusal(404, 'journey_outdated', 'This journey is from an older timetable.');
+  });
+  await tap(/Depart 08:11/);
+
+  await screen.findByText('This journey is from an older timetable.');
+  expect(screen.queryByText(/^(Retry|Buy ticket|Start companion)$/)).toBeNull();
+  await tap('Find another way');
+  await waitFor(() => expect(api.requests(journeysApi.plan).length).toBeGreaterThan(1));
 });
 
 test('with no staff, a taxi-bus promises no booking', async () => {

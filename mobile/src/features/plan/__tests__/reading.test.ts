@@ -102,6 +102,13 @@ test('a transfer within one minute does not run backwards', () => {
   expect(waypoints.map(describeTime)).toEqual(['08:06', '08:12', '08:12', '08:30']);
 });
 
+test('nor do its planned times, when the second ride is late', () => {
+  const late = train({ plannedDep: at('08:12:40'), liveDep: at('08:16') });
+  const [, arrival] = timelineOf([bus(), late]).filter(entry => entry.place);
+
+  expect(describeTime(arrival)).toBe('08:12');
+});
+
 test('staying seated passes the stop once, with no transfer', () => {
   expect(chain([bus(), train({ staySeated: true })])).toEqual([
     'Marktplatz',
@@ -124,11 +131,26 @@ test('a via point between two walks stands in the chain', () => {
 });
 
 test("a car is booked for the way there, an hour's stay and the way back", () => {
-  expect(carBookingFor(journeys.byCar.legs[1], 'station')).toEqual({
+  expect(carBookingFor(journeys.byCar.legs, 'station')).toEqual({
     stationId: 'station',
     pickUpAt: at('08:05'),
     returnAt: new Date(at('09:37')).toISOString(),
     distanceKm: 15,
+  });
+});
+
+test('a drive with a via is booked whole', () => {
+  const drives = [
+    walk([marktplatz, '08:05'], [hauptbahnhof, '08:10'], {
+      mode: 'carshare',
+      distanceMetres: 2000,
+    }),
+    walk([hauptbahnhof, '08:10'], [campus, '08:20'], { mode: 'carshare', distanceMetres: 6000 }),
+  ];
+
+  expect(carBookingFor(drives, 'station')).toMatchObject({
+    returnAt: new Date(at('09:35')).toISOString(),
+    distanceKm: 16,
   });
 });
 

@@ -68,6 +68,9 @@ export const OfflineAndNoSales: Story = {
 export const OlderTimetable: Story = {
   args: {
     journey: journeys.oneBus,
-    refreshed: refused('This journey is from an older timetable. Please search again.'),
+    refreshed: refused(
+      'This journey is from an older timetable. Please search again.',
+      'journey_outdated',
+    ),
   },
 };

@@ -34,7 +34,7 @@ export function JourneyDetailScreen({
 
   function bookCar(drive: Leg): void {
     if (drive.stationId)
-      navigation.navigate('MobilityDetail', carBookingFor(drive, drive.stationId));
+      navigation.navigate('MobilityDetail', carBookingFor(journey.legs, drive.stationId));
   }
 
   function findAnotherWay(): void {

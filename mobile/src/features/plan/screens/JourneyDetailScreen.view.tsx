@@ -40,8 +40,15 @@ interface JourneyDetailScreenViewProps extends Omit<Reading, 'isCurrent'>, Favou
   onBack: () => void;
 }
 
+const OUTDATED = 'journey_outdated';
+
 /** Why the journey can no longer be made, if so. */
-function breakdownOf({ legs }: Journey): string | null {
+function breakdownOf({
+  journey: { legs },
+  refreshed,
+}: JourneyDetailScreenViewProps): string | null {
+  if (refreshed.error?.code === OUTDATED) return refreshed.error.message;
+
   const cancelled = legs.find(leg => leg.cancelled);
   if (cancelled) return describeCancellation(cancelled);
 
@@ -56,7 +63,7 @@ function driveOf({ legs }: Journey): Leg | undefined {
 function Actions(props: JourneyDetailScreenViewProps): ReactElement {
   const { journey, onBuyTicket, onBookCar } = props;
   const { width } = useWindowDimensions();
-  if (breakdownOf(journey))
+  if (breakdownOf(props))
     return <Button label="Find another way" onPress={props.onFindAnotherWay} />;
 
   const drive = driveOf(journey);
@@ -83,7 +90,7 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
   const asOf = knownSince([journey], refreshed.updatedAt);
   const isCurrent = useIsCurrent(refreshed, asOf);
   const hasRides = journey.legs.some(isRide);
-  const breakdown = breakdownOf(journey);
+  const breakdown = breakdownOf(props);
   const drive = driveOf(journey);
 
   return (
@@ -99,7 +106,9 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
       hero={<JourneyMap legs={journey.legs} onEnlarge={props.onEnlargeMap} />}
       footer={<Actions {...props} />}
     >
-      <QueryState query={{ ...refreshed, data: journey }} asOf={asOf} />
+      {refreshed.error?.code !== OUTDATED && (
+        <QueryState query={{ ...refreshed, data: journey }} asOf={asOf} />
+      )}
       {breakdown ? <Banner tone="danger" icon={CircleAlert} title={breakdown} /> : null}
       {drive && (
         <Banner

@@ -52,7 +52,7 @@ function SearchField({
       label={title}
       hideLabel
       icon={Search}
-      placeholder={stopsOnly ? 'Name of a stop' : `${title}: stop, address or place`}
+      placeholder={stopsOnly ? 'Name of a stop' : `${title}: place or address`}
       value={text}
       onChangeText={onType}
       maxLength={MAX_SEARCH_LENGTH}
@@ -92,7 +92,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
               <EmptyState
                 icon={SearchX}
                 title="Nothing found"
-                message="Check the spelling, or try a place close by."
+                message="Check the spelling, or try another name."
               />
             )
           }
@@ -121,7 +121,8 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
 
       {!isSearching && recent.length === 0 && (
         <Text color="textSecondary" centred style={styles.hint}>
-          Type two letters or more. The places you choose are remembered on this phone only.
+          Type two letters or more of a stop, an address or a place. What you choose is remembered
+          on this phone only.
         </Text>
       )}
     </Screen>

@@ -4,7 +4,6 @@ import {
   expectedDeparture,
   isRide,
   shownTime,
-  spareSeconds,
   type CallEvent,
   type Change,
   type Leg,
@@ -60,10 +59,16 @@ function arrivalOf(leg: Leg, event: CallEvent = 'arrival'): Waypoint {
 }
 
 /** Arriving 08:10:20 to leave 08:10:40 works, yet would read 08:11 and then 08:10. */
-function wouldReadBackwards(change: Change): boolean {
-  const arrives = shownTime(expectedArrival(change.off), 'arrival');
-  return (
-    spareSeconds(change) >= 0 && arrives > shownTime(expectedDeparture(change.onto), 'departure')
+function wouldReadBackwards({ off, onto }: Change): boolean {
+  const pairs = [
+    [off.plannedArr, onto.plannedDep],
+    [expectedArrival(off), expectedDeparture(onto)],
+  ];
+
+  return pairs.some(
+    ([arrives, leaves]) =>
+      Date.parse(arrives) <= Date.parse(leaves) &&
+      shownTime(arrives, 'arrival') > shownTime(leaves, 'departure'),
   );
 }
 
