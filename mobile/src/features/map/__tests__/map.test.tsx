@@ -131,19 +131,21 @@ describe('a crowd of pins', () => {
     lon: 10 + Math.floor(index / 20) / 2000,
   }));
 
-  test('is thinned until none overlap, in favour of the first', () => {
-    const kept = thinOut(crowd, 3300);
+  test('is thinned until none of any layer overlap, with room for each layer', () => {
+    const other = crowd.map(pin => ({ ...pin })).reverse();
+    const kept = thinOut([crowd, other], 3300);
     const gaps = kept.flatMap((pin, index) =>
       kept.slice(0, index).map(other => metresBetween(pin, other)),
     );
 
     expect(kept[0]).toBe(crowd[0]);
+    expect(kept[1]).toBe(other[0]);
     expect(kept.length).toBeGreaterThan(5);
     expect(Math.min(...gaps)).toBeGreaterThanOrEqual(300);
   });
 
   test('may overlap from close up, within the limit', () => {
-    expect(thinOut([crowd[0], crowd[0]], 200)).toHaveLength(2);
-    expect(thinOut(crowd, 200)).toHaveLength(MOST_PINS_PER_LAYER);
+    expect(thinOut([[crowd[0], crowd[0]]], 200)).toHaveLength(2);
+    expect(thinOut([crowd], 200)).toHaveLength(MOST_PINS_PER_LAYER);
   });
 });

@@ -12,7 +12,7 @@ import { colors } from '../../../theme/tokens';
 import type { LayerSpots } from '../hooks/useLayers';
 import { styles } from '../screens/MapScreen.styles';
 import { LAYERS, pinOf, type Spot } from '../utils/spots';
-import { thinOut } from '../utils/thinOut';
+import { OVERVIEW_METRES, thinOut } from '../utils/thinOut';
 import { viewOf } from '../utils/viewport';
 
 export interface SpotMapProps {
@@ -25,9 +25,6 @@ export interface SpotMapProps {
   onViewportChange: (box: BoundingBox) => void;
   onLocate?: () => void;
 }
-
-/** From this far out, a rider is told that pins are left out. */
-const OVERVIEW_METRES = 2500;
 
 function hintFor(foundCount: number | undefined, shownCount: number, spanMetres: number): string {
   if (foundCount === 0) return 'Nothing here. Zoom out or find a place';
@@ -60,10 +57,7 @@ export function SpotMap(
   const spanMetres = viewport ? viewOf(viewport).spanMetres : 0;
 
   const found = useMemo(() => LAYERS.map(layer => spots.data?.[layer] ?? []), [spots.data]);
-  const shown = useMemo(
-    () => found.flatMap(layer => thinOut(layer, spanMetres)),
-    [found, spanMetres],
-  );
+  const shown = useMemo(() => thinOut(found, spanMetres), [found, spanMetres]);
   const hint = hintFor(spots.data && found.flat().length, shown.length, spanMetres);
 
   const pins = useMemo(() => {

@@ -28,7 +28,7 @@ const meta = {
   component: MapScreenView,
   args: {
     showsMap: true,
-    focus: { point: position, name: 'you', camera: { centre: position, spanMetres: 1100 } },
+    focus: { point: position, name: 'my location', camera: { centre: position, spanMetres: 1100 } },
     viewport: null,
     position,
     layers: LAYERS,
