@@ -238,6 +238,10 @@ describe('re-planning', () => {
     expect(searchOnward(during(commute(3), time), via).via?.name).toBe(kept);
   });
 
+  test('with its first ride gone, names the destination and not "My location"', () => {
+    expect(nextActionOf(during(journeys.stopSkipped, '08:30')).place).toBe('to Rathaus');
+  });
+
   test.each([
     ['from', 'S 2 does not stop at Hauptbahnhof'],
     ['to', 'S 2 does not stop at Campus'],

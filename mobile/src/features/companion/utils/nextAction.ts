@@ -9,7 +9,14 @@ import {
   toneOfDelay,
 } from '../../../utils';
 import { alightingTime } from './cues';
-import { continuationOf, currentStage, rideAfter, type Situation, type Stage } from './stages';
+import {
+  continuationOf,
+  currentStage,
+  rideAfter,
+  rideBefore,
+  type Situation,
+  type Stage,
+} from './stages';
 import { strandedAt } from './trouble';
 import { arrivalTime, departurePlatform, departureTime, formatWait } from './words';
 
@@ -83,7 +90,9 @@ function actionOf(situation: Situation, stage: Stage): Action {
         alightingTime(situation, leg),
       );
     case 'stranded':
-      return resting('This journey cannot go on from', strandedAt(legs, leg).name);
+      return rideBefore(legs, leg)
+        ? resting('You need another way', `from ${strandedAt(legs, leg).name}`)
+        : resting('You need another way', `to ${legs[legs.length - 1].to.name}`);
     case 'arrived':
       return resting('You have arrived', leg.to.name);
   }
