@@ -7,4 +7,5 @@ export { modeIcon } from './modeIcons';
 export { Notices } from './Notices';
 export { PlatformBadge } from './PlatformBadge';
 export { ErrorBanner, QueryState } from './QueryState';
+export { StatusCard } from './StatusCard';
 export { StopRow } from './StopRow';

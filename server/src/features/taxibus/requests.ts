@@ -117,7 +117,7 @@ function checkRide(ride: Leg, { bike, pickupAt }: Wish, now: Date): void {
     throw new ApiError(
       422,
       'too_late',
-      `A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pickup.`,
+      `A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pick-up.`,
     );
   }
   if (bike && ride.bikeAllowed === false)

@@ -45,7 +45,7 @@ export function cancelBooking(services: Services, key: Required<BookingKey>): Pr
   return changeStatus(services, key, row => {
     if (row.status === 'cancelled' || row.status === 'rejected') return null;
     if (!isOpenTaxiBusBooking(row, services.clock.now()))
-      throw new ApiError(409, 'pickup_passed', 'The pickup time has passed.');
+      throw new ApiError(409, 'pickup_passed', 'The pick-up time has passed.');
 
     return { status: 'cancelled', reason: null };
   });

@@ -3,6 +3,7 @@ import { colors, radii, spacing, tones } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
+  empty: { paddingHorizontal: spacing.l, paddingTop: spacing.m },
   notices: { gap: spacing.s, paddingHorizontal: spacing.l },
   noticesShown: { paddingVertical: spacing.m },
   thread: { paddingHorizontal: spacing.l },

@@ -69,7 +69,7 @@ export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
           {!thread.error && <ErrorBanner error={earlierError} onRetry={onLoadEarlier} />}
         </View>
       )}
-      <View style={styles.fill}>
+      <View style={[styles.fill, isEmpty && styles.empty]}>
         {isEmpty && <EmptyState {...(isClosed ? NOT_OFFERED : INVITATION)} />}
         {items.length > 0 && <Thread {...props} items={items} />}
         <View aria-live="polite" style={styles.typing}>

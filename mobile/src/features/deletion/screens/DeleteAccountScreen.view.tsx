@@ -1,7 +1,7 @@
 import { isCarBookingUnderWay, type CarBooking, type DeletionPreview } from '@halto/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Car from 'lucide-react-native/icons/car';
+import CarFront from 'lucide-react-native/icons/car-front';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -29,7 +29,7 @@ interface DeleteAccountScreenViewProps {
 const ICONS = {
   ticket: Ticket,
   monthly: CalendarDays,
-  car: Car,
+  car: CarFront,
   taxiBus: CarTaxiFront,
   checkIn: Timer,
 };
@@ -75,7 +75,7 @@ function CarInTheWay({
   return (
     <Banner
       tone="warning"
-      icon={Car}
+      icon={CarFront}
       title="You cannot delete your account yet"
       message={message}
     />

@@ -1,4 +1,4 @@
-import Car from 'lucide-react-native/icons/car';
+import CarFront from 'lucide-react-native/icons/car-front';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -30,7 +30,7 @@ export const LINKED: Fact[] = [
     text: 'Including the places in your favourites.',
   },
   {
-    icon: Car,
+    icon: CarFront,
     title: 'Bookings',
     text: 'Your taxi-bus and car bookings with their stops and stations, and your linked car-sharing account.',
   },

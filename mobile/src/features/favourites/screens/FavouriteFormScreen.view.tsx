@@ -62,10 +62,12 @@ export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): Re
       title={title}
       onBack={onBack}
       footer={
-        <Button label="Save" busy={save.pending} disabled={remove?.pending} onPress={save.run} />
+        <>
+          <ErrorBanner error={error} />
+          <Button label="Save" busy={save.pending} disabled={remove?.pending} onPress={save.run} />
+        </>
       }
     >
-      <ErrorBanner error={error} />
       <TextField
         label="Name"
         hint={`Such as Work or Home, in up to ${MAX_FAVOURITE_LABEL_LENGTH} characters`}

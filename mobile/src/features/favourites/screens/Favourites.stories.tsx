@@ -3,6 +3,8 @@ import { action } from 'storybook/actions';
 import { loaded, loading, offline, stale } from '../../../../../dev/storybook/remote';
 import { rider } from '../../../../../test/fixtures';
 import { errands, favourites } from '../../../../../test/fixtures/favourites';
+import { Screen } from '../../../components/ui';
+import { FavouritesSectionView } from '../components/FavouritesSection.view';
 import { FavouritesScreenView } from './FavouritesScreen.view';
 
 const meta = {
@@ -32,3 +34,13 @@ export const Empty: Story = { args: { all: [] } };
 export const Loading: Story = { args: { all: [], account: loading } };
 export const Offline: Story = { args: { account: stale({}) } };
 export const OfflineAtFirstUse: Story = { args: { all: [], account: offline } };
+
+export const OnThePlanScreen: Story = {
+  args: { all: errands(7) },
+  render: args => (
+    <Screen title="Plan">
+      <FavouritesSectionView {...args} onShowAll={action('show all')} />
+    </Screen>
+  ),
+};
+export const NoneOnThePlanScreen: Story = { ...OnThePlanScreen, args: { all: [] } };

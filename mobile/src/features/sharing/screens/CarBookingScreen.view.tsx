@@ -2,13 +2,11 @@ import { isOpenCarBooking, type CarBooking } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ApiError } from '../../../api';
-import { DataAge, LateAlertsNotice } from '../../../components/common';
+import { DataAge, LateAlertsNotice, StatusCard } from '../../../components/common';
 import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
-import { Banner, Button, Card, EmptyState, Icon, Row, Screen, Text } from '../../../components/ui';
+import { Banner, Button, EmptyState, Screen } from '../../../components/ui';
 import { useNow } from '../../../hooks';
-import { tones } from '../../../theme/tokens';
 import { dotted } from '../../../utils';
 import { BookedCar } from '../components/booking/BookedCar';
 import {
@@ -23,7 +21,6 @@ import { REMINDER_MINUTES, remindersOf } from '../services/reminders';
 import { dayAndTime } from '../utils/carWords';
 import { failureTitle } from '../utils/failureTitle';
 import { standingOf } from '../utils/standing';
-import { styles } from './CarBookingScreen.styles';
 
 interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'> {
   /** Undefined once the phone has forgotten the account. */
@@ -42,23 +39,13 @@ type KnownBookingProps = CarBookingScreenViewProps & { booking: CarBooking };
 
 function Standing({ booking, mayRemind }: KnownBookingProps): ReactElement {
   const now = useNow();
-  const { title, message, tone, icon } = standingOf(booking, now);
+  const { message, ...look } = standingOf(booking, now);
 
   const { start, end } = remindersOf(booking, now);
   const promise = ` We will remind you ${REMINDER_MINUTES} min before${start ? '' : ' the return'}.`;
 
   return (
-    <Card tone={tone}>
-      <Row gap="m">
-        <Icon source={icon} size={26} color={tones[tone].text} />
-        <View accessible aria-live="polite" style={styles.standing}>
-          <Text variant="heading" style={{ color: tones[tone].text }}>
-            {title}
-          </Text>
-          <Text variant="caption">{mayRemind && (start || end) ? message + promise : message}</Text>
-        </View>
-      </Row>
-    </Card>
+    <StatusCard {...look} message={mayRemind && (start || end) ? message + promise : message} />
   );
 }
 

@@ -1,6 +1,7 @@
 import { carBookingsApi, endsBookingAttempt, needsLink, type CarBooking } from '@halto/contract';
 import { call, toApiError, type ApiError } from '../../../api';
 import { createStoredStore, now } from '../../../store';
+import { randomUuid } from '../../../utils/randomUuid';
 import { choiceOf, isSameChoice, type CarDraft } from '../utils/draft';
 import { keepBooking } from './bookings';
 import { requireConnection } from './connection';
@@ -43,13 +44,8 @@ async function replaceSaved(draft: CarDraft, ...entries: SavedDraft[]): Promise<
   await useDraftStore.setState(({ saved }) => ({ saved: [...saved.filter(stays), ...entries] }));
 }
 
-/** Hermes has no `crypto`, and a key need only differ from this customer's others. */
-function newKey(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
-
 function entryFor(draft: CarDraft): SavedDraft {
-  return { key: newKey(), unanswered: null, ...findSaved(draft), draft };
+  return { key: randomUuid(), unanswered: null, ...findSaved(draft), draft };
 }
 
 export function saveDraft(draft: CarDraft): Promise<void> {

@@ -29,7 +29,7 @@ export function RideCard(ride: RideCardProps): ReactElement {
       <ListRow
         icon={CircleDot}
         title={ride.pickupStop}
-        subtitle="Pickup"
+        subtitle="Pick-up"
         trailing={<Time at={ride.pickupAt} />}
       />
       <ListRow

@@ -72,7 +72,7 @@ function obstacleOf(props: BookTaxiBusScreenViewProps, now: Date): ReactElement 
       icon={Clock}
       tone="warning"
       title="Booking has closed"
-      message={`A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pickup.`}
+      message={`A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pick-up.`}
       action={{ label: 'Choose a later journey', onPress: onBack }}
     />
   );

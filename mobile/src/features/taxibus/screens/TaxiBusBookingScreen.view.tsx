@@ -1,8 +1,8 @@
 import { isOpenTaxiBusBooking, type TaxiBusBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import type { ApiError, Remote } from '../../../api';
-import { ErrorBanner, QueryState } from '../../../components/common';
-import { Banner, Button, EmptyState, KeyValueRow, List, Screen } from '../../../components/ui';
+import { ErrorBanner, QueryState, StatusCard } from '../../../components/common';
+import { Button, KeyValueRow, List, Screen } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { RideCard } from '../components/RideCard';
 import { explainStatus, STATUS_LOOKS } from '../utils/statusWords';
@@ -19,8 +19,12 @@ function Details({ booking, now }: { booking: TaxiBusBooking; now: Date }): Reac
 
   return (
     <>
-      <EmptyState {...look} title={label} message={explainStatus(booking, now)} />
-      {booking.reason ? <Banner tone="danger" message={booking.reason} /> : null}
+      <StatusCard
+        {...look}
+        title={label}
+        reason={booking.reason}
+        message={explainStatus(booking, now)}
+      />
       <RideCard {...booking} />
       <List>
         <KeyValueRow label="Passengers" value={String(booking.passengers)} />

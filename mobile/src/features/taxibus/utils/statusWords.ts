@@ -1,7 +1,7 @@
 import { isOpenTaxiBusBooking, taxiBusAnswerDue, type TaxiBusBooking } from '@halto/contract';
-import Ban from 'lucide-react-native/icons/ban';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { IconSource } from '../../../components/ui';
 import type { Tone } from '../../../theme/tokens';
@@ -12,9 +12,9 @@ export const STATUS_LOOKS: Record<
   { label: string; tone: Tone; icon: IconSource }
 > = {
   requested: { label: 'Requested', tone: 'warning', icon: Hourglass },
-  confirmed: { label: 'Confirmed', tone: 'good', icon: Check },
-  rejected: { label: 'Rejected', tone: 'danger', icon: CircleAlert },
-  cancelled: { label: 'Cancelled', tone: 'neutral', icon: Ban },
+  confirmed: { label: 'Confirmed', tone: 'good', icon: CircleCheck },
+  rejected: { label: 'Rejected', tone: 'danger', icon: CircleX },
+  cancelled: { label: 'Cancelled', tone: 'neutral', icon: CalendarX },
 };
 
 /** "08:40", or "08:40 on Fri 8 Jan". */
@@ -32,7 +32,7 @@ export function explainStatus(booking: TaxiBusBooking, now: Date): string {
     case 'confirmed':
       return isOpenTaxiBusBooking(booking, now)
         ? `Be at ${booking.pickupStop} by ${formatDeadline(new Date(booking.pickupAt), now)}.`
-        : 'The pickup time has passed.';
+        : 'The pick-up time has passed.';
     case 'rejected':
     case 'cancelled':
       return 'No taxi-bus comes for this booking.';
