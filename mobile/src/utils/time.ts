@@ -5,34 +5,40 @@ import { now, regionTimeZone } from '../store/region';
 
 type Instant = Date | string;
 
-const clockFormats = new Map<string, Intl.DateTimeFormat>();
+/** Making a format takes far longer than using it, so each zone's is kept. */
+function regionFormat(options: Intl.DateTimeFormatOptions): (instant: Instant) => string {
+  const formats = new Map<string, Intl.DateTimeFormat>();
 
-/** "08:04" on the region's clocks, whatever the phone's zone. */
-export function formatTime(instant: Instant): string {
-  const timeZone = regionTimeZone();
-  // date-fns-tz passes through the phone's zone, and is an hour off in that zone's skipped hour.
-  const format =
-    clockFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-  clockFormats.set(timeZone, format);
+  return instant => {
+    const timeZone = regionTimeZone();
+    const format =
+      formats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
+    formats.set(timeZone, format);
 
-  return format.format(new Date(instant));
+    return format.format(new Date(instant));
+  };
 }
+
+// date-fns-tz passes through the phone's zone, and is an hour off in that zone's skipped hour.
+/** "08:04" on the region's clocks, whatever the phone's zone. */
+export const formatTime = regionFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+
+/** "07/01/2027". */
+const formatDate = regionFormat({ day: '2-digit', month: '2-digit', year: 'numeric' });
 
 /** Any date-fns pattern, in the region's zone. */
 export function formatInRegion(instant: Instant, pattern: string): string {
   return formatInTimeZone(new Date(instant), regionTimeZone(), pattern);
 }
 
+function dayNumber(instant: Instant): number {
+  const [day, month, year] = formatDate(instant).split(/\D+/).map(Number);
+  return Date.UTC(year, month - 1, day) / millisecondsInDay;
+}
+
 /** How many of the region's midnights lie between two instants. */
 export function daysBetween(from: Instant, to: Instant): number {
-  const dayOf = (instant: Instant): number => Date.parse(formatInRegion(instant, 'yyyy-MM-dd'));
-  return (dayOf(to) - dayOf(from)) / millisecondsInDay;
+  return dayNumber(to) - dayNumber(from);
 }
 
 const NEAR_DAYS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { stylesByToken } from '../../theme/stylesByToken';
 import { spacing } from '../../theme/tokens';
 
 interface RowProps extends ViewProps {
@@ -14,16 +15,12 @@ export function Row({ gap = 's', wrap, spread, style, ...rest }: RowProps): Reac
   return (
     <View
       {...rest}
-      style={[
-        styles.row,
-        { gap: spacing[gap] },
-        wrap && styles.wrap,
-        spread && styles.spread,
-        style,
-      ]}
+      style={[styles.row, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }
+
+const gaps = stylesByToken(spacing, gap => ({ gap }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

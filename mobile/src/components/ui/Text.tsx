@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { stylesByToken } from '../../theme/stylesByToken';
 import { colors, fonts, fontSizes, LARGEST_FONT_SCALE, type ColorName } from '../../theme/tokens';
 
 const variants = StyleSheet.create({
@@ -14,6 +15,8 @@ const variants = StyleSheet.create({
   captionStrong: { fontFamily: fonts.semibold, fontSize: fontSizes.xs, lineHeight: 17 },
   caption: { fontFamily: fonts.regular, fontSize: fontSizes.xs, lineHeight: 17 },
 });
+
+const inks = stylesByToken(colors, color => ({ color }));
 
 export type TextVariant = keyof typeof variants;
 
@@ -44,7 +47,7 @@ export function Text({
       {...rest}
       style={[
         variants[variant],
-        { color: colors[color ?? (isQuiet ? 'textSecondary' : 'text')] },
+        inks[color ?? (isQuiet ? 'textSecondary' : 'text')],
         tabular && styles.tabular,
         struck && styles.struck,
         centred && styles.centred,
