@@ -1,8 +1,8 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 const root = import.meta.dirname;
-const workspaces = ['contract', 'planner', 'server', 'mobile', 'dev', 'test'];
+const workspaces = ['contract', 'planner', 'server', 'mobile', 'dev', 'test', 'bench'];
 
 const mayImport = {
   contract: [],
@@ -28,22 +28,37 @@ const workspaceZones = Object.entries(mayImport).map(([name, allowed]) => ({
   message: `${name} may import ${allowed.join(' and ') || 'no other workspace'}.`,
 }));
 
-function featureZones(folder) {
-  const features = existsSync(join(root, folder)) ? readdirSync(join(root, folder)) : [];
-  return features.map(feature => ({
-    target: `${folder}/!(${feature})/**`,
-    from: `${folder}/${feature}`,
-    except: ['./index.ts'],
-    message: 'A feature reaches another only through its index.ts.',
-  }));
+/** `entries` are the files of a feature that the code around the features may import too. */
+function featureZones(source, entries) {
+  const folder = `${source}/features`;
+  return readdirSync(join(root, folder)).flatMap(feature => [
+    {
+      target: `${folder}/!(${feature})/**`,
+      from: `${folder}/${feature}`,
+      except: ['./index.ts'],
+      message: 'A feature reaches another only through its index.ts.',
+    },
+    {
+      target: [`${source}/*`, `${source}/!(features)/**`],
+      from: `${folder}/${feature}`,
+      except: ['./index.ts', ...entries],
+      message: 'A feature is reached through its index.ts.',
+    },
+  ]);
 }
 
 /** The import rules of docs/architecture.md, for all product code but `ignores`. */
 export function borders(ignores) {
   const zones = [
     ...workspaceZones,
-    ...featureZones('server/src/features'),
-    ...featureZones('mobile/src/features'),
+    ...featureZones('server/src', ['./worker.ts']),
+    ...featureZones('mobile/src', ['./routes.ts']),
+    { target: workspaces, from: '**/__tests__/**', message: 'Product code uses no test code.' },
+    {
+      target: ['mobile/App.tsx', 'mobile/src/!(device)/**', 'mobile/src/device/*'],
+      from: 'mobile/src/device/native',
+      message: 'The entry point hands the device in.',
+    },
   ];
 
   return [
@@ -52,13 +67,14 @@ export function borders(ignores) {
       ignores,
       rules: {
         'import-x/no-restricted-paths': ['error', { basePath: root, zones }],
+        'import-x/no-relative-packages': 'error',
         'import-x/no-cycle': ['error', { ignoreExternal: true }],
       },
     },
     {
       files: ['mobile/src/**/*.{ts,tsx}', 'mobile/App.tsx'],
       ignores: [...ignores, 'mobile/src/device/native/**'],
-      rules: { 'no-restricted-imports': ['error', ...phoneOnlyLibraries] },
+      rules: { 'no-restricted-imports': ['error', { patterns: phoneOnlyLibraries }] },
     },
   ];
 }
