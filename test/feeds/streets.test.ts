@@ -1,4 +1,4 @@
-import { metresAlong, metresBetween, type Point } from '@halto/contract';
+import { metresAlong, metresBetween } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
 import { StreetRouter } from '../../planner/src/streets';
 import { loadRealRegion } from './realData';

@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { button } from './locators';
 
-export { button };
-
 export function resultCards(page: Page) {
   return button(page, /Depart \d\d:\d\d, arrive/);
 }

@@ -1,5 +1,5 @@
 import { subscriptionsApi } from '@halto/contract';
-import { afterAll, beforeAll, beforeEach, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
 import type { SignedInClient } from '../../../../../test/server/apiClient';
 import { startShop, type Shop } from '../../../../../test/server/sales';
 import { TEST_START } from '../../../../../test/server/testDay';
