@@ -1,5 +1,6 @@
 import { expect, test } from '../acceptance/support/fixtures';
-import { button, choosePlace, resultCards } from '../acceptance/support/planning';
+import { button } from '../acceptance/support/locators';
+import { choosePlace, resultCards } from '../acceptance/support/planning';
 import { openStation, pickTimes } from '../acceptance/support/sharing';
 
 // Long enough for a map to draw its tiles and for a toast to go.
