@@ -61,7 +61,7 @@ export const taxiBusApi = {
   list: endpoint({
     method: 'get',
     path: '/taxibus-bookings',
-    summary: 'Up to 100 bookings: the open ones and then the rest, latest pickup first',
+    summary: 'Up to 100 bookings: the open ones and then the rest, latest pick-up first',
     access: 'customer',
     response: z.object({ bookings: z.array(taxiBusBookingSchema) }),
   }),
@@ -76,7 +76,7 @@ export const taxiBusApi = {
   cancel: endpoint({
     method: 'post',
     path: '/taxibus-bookings/{id}/cancel',
-    summary: 'Cancel a booking before its pickup. Safe to repeat',
+    summary: 'Cancel a booking before its pick-up. Safe to repeat',
     access: 'customer',
     params: uuidParamsSchema,
     response: taxiBusBookingSchema,

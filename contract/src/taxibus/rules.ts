@@ -12,7 +12,7 @@ export function taxiBusAnswerDue(pickupAt: string | Date): Date {
   return subMinutes(pickupAt, TAXIBUS_ANSWER_MINUTES);
 }
 
-/** The pickup is still to come, so the booking can be cancelled. */
+/** The pick-up is still to come, so the booking can be cancelled. */
 export function isOpenTaxiBusBooking(
   { status, pickupAt }: { status: TaxiBusBooking['status']; pickupAt: string | Date },
   now: Date,

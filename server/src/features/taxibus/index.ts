@@ -18,14 +18,14 @@ import {
 export type { StaffBooking } from './staff';
 
 export interface TaxiBus extends Feature {
-  /** For staff: the unanswered requests and then the other coming pickups, soonest first. */
+  /** For staff: the unanswered requests and then the other coming pick-ups, soonest first. */
   listRequests(): Promise<StaffBooking[]>;
   /** For staff. Safe to repeat. */
   confirm(bookingId: string): Promise<void>;
   /** For staff: the rider reads the reason. Safe to repeat. */
   reject(bookingId: string, reason: string): Promise<void>;
   countOpen(userId: string): Promise<number>;
-  /** For deleting an account. Staff hear of each pickup that is off, by its number alone. */
+  /** For deleting an account. Staff hear of each pick-up that is off, by its number alone. */
   forget(tx: Queryable, userId: string): Promise<void>;
 }
 

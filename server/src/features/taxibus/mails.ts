@@ -20,7 +20,7 @@ const SUBJECTS: Record<BookingRow['status'], string> = {
 function factsOf(services: Services, row: BookingRow): string {
   return [
     `Line: ${row.line}`,
-    `Pickup: ${row.pickupStop}, ${mailTime(services, row.pickupAt)}`,
+    `Pick-up: ${row.pickupStop}, ${mailTime(services, row.pickupAt)}`,
     `Drop-off: ${row.dropOffStop}, ${mailTime(services, row.dropOffAt)}`,
     `Passengers: ${row.passengers}${row.bike ? ', with a bike' : ''}`,
     `Booking number: ${bookingNumber(row.number)}`,
@@ -87,7 +87,7 @@ export function sendCallOffs(services: Services): TaskHandler {
     await mailer.send({
       to,
       subject: `Taxi-bus ${bookingNumber(number)} is cancelled`,
-      text: `This pickup is off.\n\n${details}`,
+      text: `This pick-up is off.\n\n${details}`,
     });
   });
 }

@@ -10,7 +10,7 @@ const MOST_LISTED = 500;
 
 export type StaffBooking = TaxiBusBooking & { email: string; displayName: string };
 
-/** A pickup stays for an hour, since a rider who is still waiting may ask about it. */
+/** A pick-up stays for an hour, since a rider who is still waiting may ask about it. */
 export async function listRequests(db: Queryable, now: Date): Promise<StaffBooking[]> {
   const rows = await db
     .select({ booking: bookings, email: users.email, displayName: users.displayName })

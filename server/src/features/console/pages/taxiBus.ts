@@ -50,7 +50,7 @@ function card(site: Site, booking: StaffBooking, refused?: Refused): Html {
     title: `${booking.number} · ${booking.line}`,
     status: STATUSES[status],
     facts: {
-      Pickup: `${site.time(pickupAt)} · ${booking.pickupStop}`,
+      'Pick-up': `${site.time(pickupAt)} · ${booking.pickupStop}`,
       'Drop-off': `${site.time(booking.dropOffAt)} · ${booking.dropOffStop}`,
       Passengers: booking.bike ? `${passengers}, with a bike` : passengers,
       Name: booking.displayName || null,
@@ -72,10 +72,10 @@ async function showRequests(
   const cards = bookings.map(booking => card(site, booking, refused));
 
   const body = html`
-    ${heading('Taxi-bus', 'Requests that need an answer, then the other coming pickups.')}
+    ${heading('Taxi-bus', 'Requests that need an answer, then the other coming pick-ups.')}
     ${context.req.query('done') && success('Your answer is saved. The rider gets it by e-mail.')}
     ${strayProblem(refused, open)}
-    ${orEmpty(cards, 'No coming pickups. You get an e-mail for each new request.')}
+    ${orEmpty(cards, 'No coming pick-ups. You get an e-mail for each new request.')}
   `;
   return render(site, context, {
     title: 'Taxi-bus',

@@ -93,7 +93,7 @@ describe('a request', () => {
     expect(await refusal({ passengers: 2 })).toMatchObject({ code: 'already_booked' });
   });
 
-  test('is taken 30 minutes before pickup, and not a moment later', async () => {
+  test('is taken 30 minutes before pick-up, and not a moment later', async () => {
     setBeforePickup(30, 1);
     expect(await refusal()).toMatchObject({ status: 422, code: 'too_late' });
 
@@ -165,7 +165,7 @@ describe('an answer', () => {
     expect(await mailsAbout(number, rider.user.email)).toEqual(containing('The vehicle is full.'));
   });
 
-  test('is given by the job 15 minutes before pickup, to unanswered requests alone', async () => {
+  test('is given by the job 15 minutes before pick-up, to unanswered requests alone', async () => {
     const { id, number } = await book();
     await desk().confirm((await book({}, await server.signIn())).id);
     const statuses = async () => (await desk().listRequests()).map(({ status }) => status);
@@ -187,7 +187,7 @@ describe('cancelling', () => {
     await Promise.all([cancel(id), cancel(id)]);
 
     const mails = await mailsAbout(`${number} is cancelled`, STAFF[1]);
-    expect(mails).toEqual([expect.stringContaining(`Pickup: ${ride.from.name}`)]);
+    expect(mails).toEqual([expect.stringContaining(`Pick-up: ${ride.from.name}`)]);
     await expect(desk().confirm(id)).rejects.toThrow('This booking is already cancelled.');
 
     const again = await book({ passengers: 2 });
@@ -195,7 +195,7 @@ describe('cancelling', () => {
     expect(bookings).toMatchObject([again, { id, status: 'cancelled' }]);
   });
 
-  test('works until pickup', async () => {
+  test('works until pick-up', async () => {
     const { id } = await book();
     await desk().confirm(id);
 
@@ -215,7 +215,7 @@ test("another customer's booking can be neither seen nor cancelled", async () =>
   expect(await desk().listRequests()).toMatchObject([{ status: 'requested' }]);
 });
 
-test('deleting an account calls its pickup off by the booking number alone', async () => {
+test('deleting an account calls its pick-up off by the booking number alone', async () => {
   const { id, number } = await book();
   await desk().confirm(id);
   await server.runJobs();
