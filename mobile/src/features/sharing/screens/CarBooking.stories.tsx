@@ -1,9 +1,11 @@
 import type { CarBooking } from '@halto/contract';
 import type { Meta, StoryObj } from '@storybook/react-vite';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { action } from 'storybook/actions';
 import { at } from '../../../../../test/fixtures';
 import { between, carBooking, pastCarBookings } from '../../../../../test/fixtures/sharing';
 import { ApiError } from '../../../api';
+import { useIsPunctual } from '../../../hooks';
 import { CarBookingScreenView } from './CarBookingScreen.view';
 
 const meta = {
@@ -32,6 +34,15 @@ function bookingWith(details: Partial<CarBooking>, args?: Story['args']): Story 
   return { args: { booking: carBooking(details), ...args } };
 }
 
+function WithoutExactAlarms(props: ComponentProps<typeof CarBookingScreenView>): ReactElement {
+  useEffect(() => {
+    useIsPunctual.setState(false, true);
+    return () => useIsPunctual.setState(true, true);
+  }, []);
+
+  return <CarBookingScreenView {...props} />;
+}
+
 const started = { ...between('07:30', '10:30'), status: 'started' } as const;
 const jammed = new ApiError('refused', {
   code: 'action_refused',
@@ -40,6 +51,7 @@ const jammed = new ApiError('refused', {
 
 export const Confirmed: Story = {};
 export const RemindersOff = bookingWith({ plate: null }, { mayRemind: false });
+export const RemindersMayBeLate: Story = { render: args => <WithoutExactAlarms {...args} /> };
 export const Confirming = bookingWith({ status: 'confirming', plate: null });
 export const ReadyToUnlock = bookingWith(between('08:00', '10:00'));
 export const NoRemoteAccess = bookingWith({
