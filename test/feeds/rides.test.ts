@@ -83,13 +83,11 @@ describe.each(Object.entries(REGION_MORNINGS))('journeys in %s', (name, morning)
     const rides = pages
       .flatMap(page => page.journeys)
       .flatMap(({ legs }) =>
-        legs
-          .filter(isRide)
-          .map(leg => ({
-            leg,
-            staysOn: legs[leg.index + 1]?.staySeated ?? false,
-            ...split(leg.tripId!),
-          })),
+        legs.filter(isRide).map(leg => ({
+          leg,
+          staysOn: legs[leg.index + 1]?.staySeated ?? false,
+          ...split(leg.tripId!),
+        })),
       );
     expect(rides.length).toBeGreaterThan(5 * QUERIES);
 
