@@ -49,6 +49,10 @@ test('a delay that threatens the transfer leads to another way', async ({
   await backstage.setClock(at('08:12:10'));
   await backstage.control('PUT', '/live/runs/lindach:12-0-0758', { delayMinutes: 3 });
   await page.reload();
+  // The voice follows the screen by up to a second.
+  const warnings = async () =>
+    (await phone.log('spoke')).filter(words => words.includes('to spare'));
+  await expect.poll(warnings).toHaveLength(1);
   await button(page, /to spare for your transfer, open companion/).click();
   await expect(page.getByText('3 min late', { exact: true })).toBeVisible();
   await expectAccessible(page);
@@ -57,7 +61,7 @@ test('a delay that threatens the transfer leads to another way', async ({
   await expect(resultCards(page).first()).toBeVisible();
   await expect(page.getByRole('heading', { name: /Spitalgasse.*Universität Nord/ })).toBeVisible();
 
-  expect((await phone.log('spoke')).filter(words => words.includes('to spare'))).toHaveLength(1);
+  expect(await warnings()).toHaveLength(1);
   expect((await phone.read()).token).toBe(rider.token);
   expect(new Set(tokens)).toEqual(new Set([undefined]));
 });
