@@ -12,6 +12,8 @@ type AnyHandler = (request: unknown, user: User | null) => unknown;
 export interface StandInServer extends StandIn {
   url: string;
   setNow(instant: string): void;
+  /** Answers an endpoint with this refusal, until the returned function is called. */
+  refuse(endpoint: Endpoint, refusal: Refusal): () => void;
   /** What the app has sent to an endpoint, oldest first. */
   requests<E extends Endpoint>(endpoint: E): RequestOf<E>[];
   /** Requests and answers that broke the contract. */
@@ -44,6 +46,7 @@ function callerOf(endpoint: Endpoint, { req }: Context, sessions: Map<string, Us
 /** An in-memory API on loopback, which holds every request and answer to the contract. */
 export async function startStandIn(): Promise<StandInServer> {
   const handlers = new Map<Endpoint, AnyHandler>();
+  const refusals = new Map<Endpoint, Refusal>();
   const received: { endpoint: Endpoint; request: unknown }[] = [];
   let clockOffsetMs = Date.parse(region.now) - Date.now();
 
@@ -56,6 +59,9 @@ export async function startStandIn(): Promise<StandInServer> {
       const user = callerOf(endpoint, context, standIn.sessions);
       const request = await readRequest(endpoint, context);
       received.push({ endpoint, request });
+
+      const refusal = refusals.get(endpoint);
+      if (refusal) throw refusal;
 
       const response = endpoint.response.parse(await handle(request, user));
       return context.json(response, endpoint.status ?? 200);
@@ -90,6 +96,10 @@ export async function startStandIn(): Promise<StandInServer> {
     faults: [],
     reachable: true,
     on: (endpoint, handler) => void handlers.set(endpoint, handler as AnyHandler),
+    refuse(endpoint, refusal) {
+      refusals.set(endpoint, refusal);
+      return () => void refusals.delete(endpoint);
+    },
     now: () => new Date(Date.now() + clockOffsetMs),
     setNow(instant) {
       clockOffsetMs = Date.parse(instant) - Date.now();

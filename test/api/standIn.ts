@@ -26,6 +26,3 @@ export interface StandIn {
   /** The signed-in customers, by token. */
   sessions: Map<string, User>;
 }
-
-/** Each file in handlers/ exports one as `install`, and may return switches for tests. */
-export type Install = (standIn: StandIn) => unknown;

@@ -7,9 +7,10 @@ import { queryClient } from '../../mobile/src/api/queryClient';
 import type { Device } from '../../mobile/src/device';
 import { navigationRef } from '../../mobile/src/navigation';
 import { startSession } from '../../mobile/src/store';
+import type { TestApi } from '../api';
 import { rider } from '../fixtures';
 import { resetStores } from './resettableZustand';
-import { startApi, type TestApi } from './startApi';
+import { startApi } from './startApi';
 import { createTestDevice, type PhoneState } from './testDevice';
 
 // Drawings are a large part of each screen's cost. The stories render them for real.

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { startSession } from '../../mobile/src/store';
+import type { TestApi } from '../api';
 import { rider } from '../fixtures';
-import type { TestApi } from './startApi';
 
 /** Signs a running app in, without the screens. */
 export async function signInAsRider(api: TestApi) {

@@ -1,10 +1,6 @@
-import { readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
-import { startStandIn, type StandInServer } from '../api/server';
-import type { Install } from '../api/standIn';
+import { startTestApi, type TestApi } from '../api';
 
-const handlersFolder = join(__dirname, '../api/handlers');
-const running: StandInServer[] = [];
+const running: TestApi[] = [];
 
 afterEach(async () => {
   const servers = running.splice(0);
@@ -14,17 +10,9 @@ afterEach(async () => {
   expect(faults).toEqual([]);
 });
 
-/** The stand-in with every file of handlers. `controls.account` is what account.ts returned. */
+/** An API that lasts for one test, and fails it if anything broke the contract. */
 export async function startApi() {
-  const server = await startStandIn();
-  running.push(server);
-
-  const controls: Record<string, any> = {};
-  for (const file of readdirSync(handlersFolder)) {
-    const { install } = jest.requireActual<{ install: Install }>(join(handlersFolder, file));
-    controls[basename(file, '.ts')] = install(server);
-  }
-  return Object.assign(server, { controls });
+  const api = await startTestApi();
+  running.push(api);
+  return api;
 }
-
-export type TestApi = Awaited<ReturnType<typeof startApi>>;
