@@ -68,7 +68,7 @@ export function borders(ignores) {
       rules: {
         'import-x/no-restricted-paths': ['error', { basePath: root, zones }],
         'import-x/no-relative-packages': 'error',
-        'import-x/no-cycle': ['error', { ignoreExternal: true }],
+        'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }],
       },
     },
     {

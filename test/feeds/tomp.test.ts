@@ -11,7 +11,7 @@ import {
   bookingSchema,
   toOperatorBooking,
 } from '../../server/src/features/carshare/operator/tomp/messages';
-import { carshareSettingsSchema } from '../../server/src/features/carshare/settings';
+import { carshareSettingsSchema } from '../../server/src/settings/carshare';
 import { startOperator, type StandInOperator } from '../operator';
 import { answerConsent } from '../operator/consent';
 import { TEST_START } from '../server/testDay';

@@ -3,6 +3,7 @@ import type { Queryable } from '../../db/database';
 import { SetupError } from '../../errors';
 import type { Feature, Services } from '../../feature';
 import type { Sweep } from '../../jobs/tasks';
+import type { CarshareSettings } from '../../settings/carshare';
 import type { Stations } from '../stations';
 import { checkDueBookings } from './bookings/follow';
 import { listBookings } from './bookings/queries';
@@ -15,9 +16,6 @@ import { InquiryBudget } from './offers/InquiryBudget';
 import { oidcAccounts } from './operator/oidc';
 import { tompBookings } from './operator/tomp';
 import { serveCarshare } from './routes';
-import type { CarshareSettings } from './settings';
-
-export { carshareSettingsSchema } from './settings';
 
 type Parts = Services & { stations: Stations };
 

@@ -1,7 +1,7 @@
 import * as oidc from 'openid-client';
 import type { Log } from '../../../log';
-import { isLoopback, secureUrlSetting } from '../../../settingTypes';
-import type { CarshareSettings } from '../settings';
+import type { CarshareSettings } from '../../../settings/carshare';
+import { isLoopback, secureUrlSetting } from '../../../settings/fields';
 import {
   OperatorFault,
   type Grant,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CarshareSettings } from '../../settings';
+import type { CarshareSettings } from '../../../../settings/carshare';
 import { OperatorFault, type FaultKind } from '../CarshareOperator';
 
 const FAULT_KINDS: Record<number, FaultKind | undefined> = {

@@ -1,6 +1,6 @@
 import type { RentalTimes } from '@halto/contract';
 import { z } from 'zod';
-import type { CarshareSettings } from '../../settings';
+import type { CarshareSettings } from '../../../../settings/carshare';
 import {
   isFault,
   type BookableOption,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSettings } from '../settings';
+import { readSettings } from '..';
 
 const complete = {
   DATABASE_URL: 'postgres://localhost/halto',

@@ -1,6 +1,6 @@
 import type { CarOperator } from '@halto/contract';
 import { z } from 'zod';
-import { listSetting, secureUrlSetting, wholeNumberSetting } from '../../settingTypes';
+import { listSetting, secureUrlSetting, wholeNumberSetting } from './fields';
 
 export interface CarshareSettings {
   /** The GBFS feed whose stations can be booked. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { carshareSettingsSchema } from '../settings';
+import { carshareSettingsSchema } from '../carshare';
 
 const NEEDED = {
   CARSHARE_FEED: 'cars',

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { emailSchema } from '@halto/contract';
 import { z } from 'zod';
-import { SetupError } from './errors';
-import { carshareSettingsSchema } from './features/carshare';
-import { listSetting, secureUrlSetting, wholeNumberSetting } from './settingTypes';
+import { SetupError } from '../errors';
+import { carshareSettingsSchema } from './carshare';
+import { listSetting, secureUrlSetting, wholeNumberSetting } from './fields';
 
 export const DEFAULT_CACHE_DIR = '.cache/regions';
 
