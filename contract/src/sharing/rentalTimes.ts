@@ -27,6 +27,14 @@ export function rentalMinutes({ pickUpAt, returnAt }: RentalTimes): number {
   return (Date.parse(returnAt) - Date.parse(pickUpAt)) / millisecondsInMinute;
 }
 
+/** A rental may start at the very moment that another ends. */
+export function rentalsOverlap(one: RentalTimes, other: RentalTimes): boolean {
+  return (
+    Date.parse(one.pickUpAt) < Date.parse(other.returnAt) &&
+    Date.parse(other.pickUpAt) < Date.parse(one.returnAt)
+  );
+}
+
 export interface AllowedTimes {
   earliest: Date;
   latest: Date;

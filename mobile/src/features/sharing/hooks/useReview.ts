@@ -6,6 +6,7 @@ import {
   isSameCarPrice,
   linkedAccountsApi,
   needsLink,
+  rentalsOverlap,
   type CarBooking,
   type CarPrice,
 } from '@halto/contract';
@@ -16,7 +17,7 @@ import { navigationRef, useAppNavigation } from '../../../navigation';
 import { now } from '../../../store';
 import { useBookings } from '../services/bookings';
 import { bookDraft, bookingMadeFrom, useSavedDrafts, type SavedDraft } from '../services/drafts';
-import { isSameChoice, overlaps, type CarDraft, type Rental } from '../utils/draft';
+import { isSameChoice, type CarDraft, type Rental } from '../utils/draft';
 import { standingOf } from '../utils/standing';
 import { useLinkFlow } from './useLinkFlow';
 import { useOwnPrice } from './useOwnPrice';
@@ -54,7 +55,7 @@ function overlappingRental(
     ...bookings.filter(booking => isOpenCarBooking(booking, now())),
     ...sent.map(entry => entry.draft).filter(other => !isSameChoice(other, draft)),
   ];
-  return others.find(other => overlaps(other, draft)) ?? null;
+  return others.find(other => rentalsOverlap(other, draft)) ?? null;
 }
 
 export function useReview(

@@ -3,6 +3,7 @@ import {
   carBookingsApi,
   carOffersApi,
   fitRentalTimes,
+  rentalsOverlap,
   type CarBooking,
   type RentalTimes,
 } from '@halto/contract';
@@ -16,7 +17,7 @@ import { useBooking } from '../hooks/useBooking';
 import { useBookingAction } from '../hooks/useBookingAction';
 import { useOperator } from '../services/links';
 import { describeTimes } from '../utils/carWords';
-import { isSameTimes, overlaps, timesOf } from '../utils/draft';
+import { isSameTimes, timesOf } from '../utils/draft';
 import { extendedBy } from '../utils/extension';
 import { withoutOwnTimes } from '../utils/strip';
 import { ChangeCarTimesScreenView, type TimesChange } from './ChangeCarTimesScreen.view';
@@ -27,7 +28,7 @@ type Wish = Omit<TimesChange, 'others'>;
 
 /** A search that is refused for the rider's own booking marks all its hours busy. */
 function timesToAsk({ booking, limits, times }: Wish, now: Date): RentalTimes {
-  const { pickUpAt, returnAt } = overlaps(times, booking) ? booking : times;
+  const { pickUpAt, returnAt } = rentalsOverlap(times, booking) ? booking : times;
   const pickUp = max([pickUpAt, allowedPickUps(limits, now).earliest]);
   return fitRentalTimes({ pickUpAt: pickUp.toISOString(), returnAt }, limits, now);
 }

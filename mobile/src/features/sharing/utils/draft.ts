@@ -46,10 +46,3 @@ export function isSameChoice(one: Rental, other: Rental): boolean {
     one.station.id === other.station.id && one.car.id === other.car.id && isSameTimes(one, other)
   );
 }
-
-export function overlaps(one: RentalTimes, other: RentalTimes): boolean {
-  return (
-    Date.parse(one.pickUpAt) < Date.parse(other.returnAt) &&
-    Date.parse(other.pickUpAt) < Date.parse(one.returnAt)
-  );
-}

@@ -1,4 +1,4 @@
-import { isOpenCarBooking, type CarBooking } from '@halto/contract';
+import { isOpenCarBooking, rentalsOverlap, type CarBooking } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -12,7 +12,6 @@ import type { IconSource } from '../../../components/ui';
 import type { Tone } from '../../../theme/tokens';
 import { formatDuration, minutesUntil } from '../../../utils';
 import { timeSeenFrom } from './carWords';
-import { overlaps } from './draft';
 
 /** Where a booking stands, in a word and in a sentence. */
 interface Standing {
@@ -88,7 +87,9 @@ export function standingOf(booking: CarBooking, now: Date): Standing {
 function isBadNews(booking: CarBooking, open: CarBooking[], now: Date): boolean {
   const isLost = booking.status === 'failed' || booking.cancelledBy === 'operator';
   return (
-    isLost && now < new Date(booking.returnAt) && !open.some(other => overlaps(other, booking))
+    isLost &&
+    now < new Date(booking.returnAt) &&
+    !open.some(other => rentalsOverlap(other, booking))
   );
 }
 

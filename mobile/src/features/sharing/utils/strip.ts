@@ -1,7 +1,6 @@
-import type { BusyTime, RentalTimes } from '@halto/contract';
+import { rentalsOverlap, type BusyTime, type RentalTimes } from '@halto/contract';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { formatInRegion, formatTime } from '../../../utils';
-import { overlaps } from './draft';
 
 /** A part of the strip, in shares of its width. */
 export interface Stretch {
@@ -78,7 +77,9 @@ export function layOutStrip(
 }
 
 export function firstClash(busyTimes: BusyTime[], times: RentalTimes): BusyTime | undefined {
-  return busyTimes.find(({ from, until }) => overlaps(times, { pickUpAt: from, returnAt: until }));
+  return busyTimes.find(({ from, until }) =>
+    rentalsOverlap(times, { pickUpAt: from, returnAt: until }),
+  );
 }
 
 /** The operator lists a rider's own booking as busy, like anyone else's. */

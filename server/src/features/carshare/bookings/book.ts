@@ -1,4 +1,4 @@
-import { isSameCarPrice, type CarBooking, type CarOrder } from '@halto/contract';
+import { isSameCarPrice, rentalsOverlap, type CarBooking, type CarOrder } from '@halto/contract';
 import { and, eq, or } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import type { Listing } from '../../stations';
@@ -14,7 +14,7 @@ import { checkBooking } from './follow';
 import { lockBookingsOf, storedBooking } from './queries';
 import { record } from './record';
 import { endTurn, newTurn, type Turn } from './turns';
-import { toBooking } from './view';
+import { timesOf, toBooking } from './view';
 
 interface Order extends CarOrder {
   userId: string;
@@ -46,9 +46,8 @@ async function findEarlier(
   if (earlier && earlier.choiceHash !== choiceHashOf(context, order))
     throw refusal(context, 'key_reused');
 
-  const isInTheWay = (row: BookingRow): boolean =>
-    row.pickUpAt < new Date(order.returnAt) && row.returnAt > new Date(order.pickUpAt);
-  if (!earlier && rows.some(isInTheWay)) throw refusal(context, 'booking_unsettled');
+  if (!earlier && rows.some(row => rentalsOverlap(timesOf(row), order)))
+    throw refusal(context, 'booking_unsettled');
   return earlier;
 }
 
