@@ -16,10 +16,22 @@ const commaSeparated = z.string().transform(text =>
     .filter(item => item !== ''),
 );
 
-export function queryList<Item extends string>(
-  item: z.ZodType<Item, string>,
-): z.ZodType<Item[], string> {
-  return commaSeparated.pipe(z.array(item));
+function fromText(field: z.core.$ZodType): z.core.$ZodType {
+  if (field instanceof z.ZodBoolean) return queryBoolean;
+  if (field instanceof z.ZodNumber) return queryNumber(field);
+  if (field instanceof z.ZodArray)
+    return commaSeparated.pipe(z.array(fromText(field.element) as z.ZodType<unknown, string>));
+  return field;
+}
+
+type QueryFields<Shape> = {
+  [Name in keyof Shape]: z.ZodOptional<z.ZodType<z.output<Shape[Name]>, string>>;
+};
+
+/** Each field of an object, as a query parameter that may be left out. */
+export function queryFields<Shape extends z.ZodRawShape>(shape: Shape): QueryFields<Shape> {
+  const fields = Object.entries(shape).map(([name, field]) => [name, z.optional(fromText(field))]);
+  return Object.fromEntries(fields) as QueryFields<Shape>;
 }
 
 export const queryLatitude = queryNumber(latitudeSchema);

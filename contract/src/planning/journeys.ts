@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { errorBodySchema, instantSchema } from '../basics';
 import { endpoint } from '../endpoint';
-import { queryBoolean, queryList, queryNumber } from '../query';
+import { queryBoolean, queryFields } from '../query';
 import { fareSchema } from './fares';
 import { legSchema } from './legs';
 import { placeIdSchema } from './places';
-import { maxTransfersSchema, modeSchema, walkSpeedSchema } from './preferences';
+import { routingPreferencesSchema } from './preferences';
 
 export const journeyIdSchema = z.string().min(1).max(6000);
 
@@ -36,11 +36,7 @@ export const journeyQuerySchema = z.object({
   via: placeIdSchema.optional(),
   at: instantSchema.optional(),
   arriveBy: queryBoolean.optional(),
-  modes: queryList(modeSchema).optional(),
-  stepFree: queryBoolean.optional(),
-  bikeCarriage: queryBoolean.optional(),
-  walkSpeed: walkSpeedSchema.optional(),
-  maxTransfers: queryNumber(maxTransfersSchema).optional(),
+  ...queryFields(routingPreferencesSchema.shape),
   cursor: z.string().max(500).optional(),
 });
 export type JourneyQuery = z.infer<typeof journeyQuerySchema>;

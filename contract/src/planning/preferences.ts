@@ -9,15 +9,14 @@ export type WalkSpeed = z.infer<typeof walkSpeedSchema>;
 export const WALK_SPEED_FACTORS: Record<WalkSpeed, number> = { slow: 0.75, normal: 1, fast: 1.25 };
 
 export const MOST_TRANSFERS = 5;
-export const maxTransfersSchema = z.int().min(0).max(MOST_TRANSFERS);
 
-/** The preferences that change which journeys are found. */
+/** The preferences that change which journeys are found. Each is a parameter of the search. */
 export const routingPreferencesSchema = z.object({
   modes: z.array(modeSchema).max(modeSchema.options.length),
   bikeCarriage: z.boolean(),
   stepFree: z.boolean(),
   walkSpeed: walkSpeedSchema,
-  maxTransfers: maxTransfersSchema,
+  maxTransfers: z.int().min(0).max(MOST_TRANSFERS),
 });
 export type RoutingPreferences = z.infer<typeof routingPreferencesSchema>;
 
@@ -36,6 +35,13 @@ export const DEFAULT_ROUTING_PREFERENCES: RoutingPreferences = {
   walkSpeed: 'normal',
   maxTransfers: MOST_TRANSFERS,
 };
+
+/** The routing preferences alone, with the default for each that is not given. */
+export function routingPreferencesOf(given: Partial<RoutingPreferences>): RoutingPreferences {
+  const names = Object.keys(routingPreferencesSchema.shape) as (keyof RoutingPreferences)[];
+  const entries = names.map(name => [name, given[name] ?? DEFAULT_ROUTING_PREFERENCES[name]]);
+  return Object.fromEntries(entries) as RoutingPreferences;
+}
 
 export const DEFAULT_PREFERENCES: Preferences = {
   ...DEFAULT_ROUTING_PREFERENCES,

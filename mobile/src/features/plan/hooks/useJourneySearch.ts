@@ -1,4 +1,10 @@
-import { journeysApi, type Journey, type JourneyPage, type JourneyQuery } from '@halto/contract';
+import {
+  journeysApi,
+  routingPreferencesOf,
+  type Journey,
+  type JourneyPage,
+  type JourneyQuery,
+} from '@halto/contract';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import {
@@ -69,9 +75,8 @@ export function useJourneySearch(
   { from, via, to, withoutSharedCar }: JourneySearch,
   time: PlanTime,
 ): Remote<FoundJourneys> {
-  const { modes: chosen, stepFree, bikeCarriage, walkSpeed, maxTransfers } = usePreferences();
-  const modes = withoutSharedCar ? chosen.filter(mode => mode !== 'carshare') : chosen;
-  const preferences = { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers };
+  const preferences = routingPreferencesOf(usePreferences());
+  if (withoutSharedCar) preferences.modes = preferences.modes.filter(mode => mode !== 'carshare');
   const query: JourneyQuery = { from: from.id, via: via?.id, to: to.id, ...time, ...preferences };
 
   const search = useQuery({
