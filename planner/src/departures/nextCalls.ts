@@ -1,8 +1,9 @@
-import { LONGEST_DELAY_SECONDS, MOST_SECONDS_EARLY } from '../live/expectedCalls';
 import {
   CallRule,
   DAY_SECONDS,
   findUpdate,
+  LONGEST_DELAY_SECONDS,
+  MOST_SECONDS_EARLY,
   NONE,
   runsOnDay,
   RunStatus,

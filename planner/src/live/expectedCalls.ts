@@ -1,11 +1,7 @@
-import { CallState } from '../timetable/layout';
+import { CallState, LONGEST_DELAY_SECONDS, MOST_SECONDS_EARLY } from '../timetable/layout';
 import type { CallUpdates } from './matchCalls';
 import type { Prediction } from './message';
 import type { PlannedRun } from './plannedRun';
-
-// Beyond these, a prediction is a fault of the feed, such as a wrong date or milliseconds.
-export const LONGEST_DELAY_SECONDS = 12 * 3600;
-export const MOST_SECONDS_EARLY = 3600;
 
 const LIVE = CallState.liveArrival | CallState.liveDeparture;
 

@@ -2,6 +2,7 @@ import { changesOf, spareSeconds } from '@halto/contract';
 import { expect, test } from 'vitest';
 import { JourneyPlanner } from '..';
 import { instantAt, regionOf } from '../../__tests__/support';
+import { departureBoard } from '../../departures';
 import { NO_LIVE_DATA } from '../../live';
 import {
   alert,
@@ -13,7 +14,8 @@ import {
   SKIPPED,
   update,
 } from '../../live/__tests__/messages';
-import { town } from './support/town';
+import { LONGEST_DELAY_SECONDS } from '../../timetable/layout';
+import { town, townOf } from './support/town';
 
 const planned = town(
   'stop B x=0 parent_station=S platform_code=2',
@@ -43,6 +45,23 @@ test('a late run can be caught', () => {
 
   expect(legs).toMatchObject([{ plannedDep: instantAt('08:15'), liveDep: instantAt('08:25') }]);
   expect(departAt).toBe(instantAt('08:25'));
+});
+
+test.each([
+  ['of 9 h', 9 * 3600, '01:00'],
+  ['that is the longest believed', LONGEST_DELAY_SECONDS, '04:00'],
+  ['too long to believe', LONGEST_DELAY_SECONDS + 60, '16:00'],
+])('board and search agree on the night after a delay %s', (_, seconds, leaves) => {
+  const region = regionOf('bus: A 16:00, B 16:10');
+  const live = liveOf(region.timetable, delayed('bus', seconds));
+  const date = '2027-03-11';
+  const now = new Date(instantAt('00:30', date));
+
+  const [onBoard] = departureBoard(region.timetable, 'test:A', now, { now, live }).departures;
+  const found = townOf(region, live).first('A', 'B', '00:30', { date });
+
+  expect(onBoard.liveDep ?? onBoard.plannedDep).toBe(instantAt(leaves, date));
+  expect(found.departAt).toBe(instantAt(leaves, date));
 });
 
 test('a journey lost to a cancellation still shows, as one of the six', () => {

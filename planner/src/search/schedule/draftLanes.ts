@@ -2,6 +2,7 @@ import {
   callCountOf,
   CallState,
   findUpdate,
+  LONGEST_DELAY_SECONDS,
   NONE,
   runsOnDay,
   RunStatus,
@@ -15,11 +16,7 @@ import {
 } from '../../timetable/layout';
 import { groupBy } from '../../groupBy';
 import { vehicleBarriers } from '../barriers';
-import { HOUR } from '../clock';
 import type { RuleBook } from '../RuleBook';
-
-/** A run this late may still be under way after its service day's last planned arrival. */
-const LONGEST_DELAY = 6 * HOUR;
 
 export interface Sources {
   timetable: Timetable;
@@ -43,7 +40,7 @@ export interface DraftLane {
 /** Sorts the runs that are under way between two times in epoch seconds into lanes. */
 export function draftLanes(sources: Sources, from: number, until: number): DraftLane[] {
   const { timetable } = sources;
-  const days = serviceDaysBetween(timetable, from - LONGEST_DELAY, until);
+  const days = serviceDaysBetween(timetable, from - LONGEST_DELAY_SECONDS, until);
   const runsByPattern = groupBy(
     days.flatMap(day => runsUnderWay(sources, day, from, until)),
     ({ run }) => timetable.runs.pattern[run],

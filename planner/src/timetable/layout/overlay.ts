@@ -7,6 +7,11 @@ import {
   type UpdateIndex,
 } from './indexes';
 
+// A prediction beyond these is a fault of the feed, such as a wrong date or milliseconds. No overlay
+// holds one, so boards and searches look this far for runs that are out of their time.
+export const LONGEST_DELAY_SECONDS = 12 * 3600;
+export const MOST_SECONDS_EARLY = 3600;
+
 /** A cancelled run is shown struck through, a deleted one not at all. */
 export const RunStatus = { running: 0, cancelled: 1, deleted: 2 } as const;
 
