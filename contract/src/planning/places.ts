@@ -54,6 +54,9 @@ export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 200;
 export const NEARBY_STOP_METRES = 1000;
 
+/** The name of a coordinate for which no better one is known. */
+export const UNNAMED_POINT = 'Point on the map';
+
 /** The id of a bare coordinate, which `from`, `via` and `to` take like any place id. */
 export function pointId({ lat, lon }: Point): string {
   return `${lat.toFixed(5)},${lon.toFixed(5)}`;

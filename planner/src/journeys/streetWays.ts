@@ -9,6 +9,8 @@ export interface StreetWay extends Stretch {
   seconds: number;
 }
 
+const PROFILES = { walk: 'walk', bike: 'bike', carshare: 'car' } as const;
+
 /** A bike is with the rider up to the first ride, and after it only if it comes on board. */
 export function streetModes(
   { modes, bikeCarriage }: RoutingPreferences,
@@ -18,20 +20,28 @@ export function streetModes(
   return hasBike ? ['walk', 'bike'] : ['walk'];
 }
 
-export function profileOf(
-  mode: StreetMode,
+export function profileOf<Mode extends keyof typeof PROFILES>(
+  mode: Mode,
   { stepFree }: RoutingPreferences,
-): 'walk' | 'stepFree' | 'bike' {
-  return mode === 'walk' && stepFree ? 'stepFree' : mode;
+): (typeof PROFILES)[Mode] | 'stepFree' {
+  return mode === 'walk' && stepFree ? 'stepFree' : PROFILES[mode];
+}
+
+export function secondsFor(
+  { metres, driveSeconds }: Stretch,
+  mode: keyof typeof PROFILES,
+  { walkSpeed }: RoutingPreferences,
+): number {
+  return driveSeconds ?? (mode === 'bike' ? cycleSeconds(metres) : walkSeconds(metres, walkSpeed));
 }
 
 export function timedWay(
-  { metres, estimated, stepFree }: Stretch,
+  stretch: Stretch,
   mode: StreetMode,
-  { walkSpeed }: RoutingPreferences,
+  preferences: RoutingPreferences,
 ): StreetWay {
-  const seconds = mode === 'bike' ? cycleSeconds(metres) : walkSeconds(metres, walkSpeed);
-  return { metres, estimated, stepFree, mode, seconds };
+  const { metres, estimated, stepFree } = stretch;
+  return { metres, estimated, stepFree, mode, seconds: secondsFor(stretch, mode, preferences) };
 }
 
 /** The first way stays unless the second saves a whole minute, so nobody cycles a few steps. */

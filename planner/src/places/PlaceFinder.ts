@@ -1,6 +1,7 @@
 import {
   metresBetween,
   NEARBY_STOP_METRES,
+  UNNAMED_POINT,
   type BoundingBox,
   type ListedPlace,
   type Place,
@@ -18,7 +19,7 @@ import {
   type Listing,
 } from './catalogue';
 import { TownLocator, type Gazetteer } from './gazetteer';
-import { mapPlace, UNNAMED_POINT } from './placeIds';
+import { mapPlace } from './placeIds';
 import { placeByStation, tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
 import { TextSearch } from './TextSearch';

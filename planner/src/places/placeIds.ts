@@ -1,8 +1,14 @@
-import { placeKindSchema, pointId, pointSchema, type Place, type Point } from '@halto/contract';
+import {
+  placeKindSchema,
+  pointId,
+  pointSchema,
+  UNNAMED_POINT,
+  type Place,
+  type Point,
+} from '@halto/contract';
 
 type MapPlaceKind = 'address' | 'poi';
 
-export const UNNAMED_POINT = 'Point on the map';
 /** OpenStreetMap's own limit. With the position, it fits into a place id. */
 const MAX_NAME_LENGTH = 255;
 

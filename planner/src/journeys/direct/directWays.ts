@@ -2,14 +2,12 @@ import { metresBetween, placeSchema, type Place, type RoutingPreferences } from 
 import { z } from 'zod';
 import {
   CYCLING_METRES_PER_SECOND,
-  cycleSeconds,
   walkingMetresPerSecond,
-  walkSeconds,
-  type StreetProfile,
   type StreetRoute,
   type StreetRouter,
   type Stretch,
 } from '../../streets';
+import { profileOf, secondsFor } from '../streetWays';
 
 const carStationSchema = placeSchema.omit({ kind: true });
 /** A station that has a car. */
@@ -134,20 +132,7 @@ function buildWay(
   return usesItsMode && secondsLeft >= 0 ? { choice, legs } : null;
 }
 
-function profileOf(mode: DirectLeg['mode'], { stepFree }: RoutingPreferences): StreetProfile {
-  if (mode === 'walk') return stepFree ? 'stepFree' : 'walk';
-  return mode === 'bike' ? 'bike' : 'car';
-}
-
 function bestSpeed(mode: DirectLeg['mode'], { walkSpeed }: RoutingPreferences): number {
   if (mode === 'walk') return walkingMetresPerSecond(walkSpeed);
   return mode === 'bike' ? CYCLING_METRES_PER_SECOND : CAR_METRES_PER_SECOND_AT_BEST;
-}
-
-function secondsFor(
-  { metres, driveSeconds }: Stretch,
-  mode: DirectLeg['mode'],
-  { walkSpeed }: RoutingPreferences,
-): number {
-  return driveSeconds ?? (mode === 'bike' ? cycleSeconds(metres) : walkSeconds(metres, walkSpeed));
 }

@@ -72,8 +72,7 @@ export function traceStretch(
   preferences: RoutingPreferences,
 ): DirectLeg {
   const { from, to, mode } = stretch;
-  const profile = profileOf(mode === 'bike' ? 'bike' : 'walk', preferences);
-  const route = streets.route(from, to, profile, LONGEST_STRETCH_METRES);
+  const route = streets.route(from, to, profileOf(mode, preferences), LONGEST_STRETCH_METRES);
   return { ...stretch, path: route?.path ?? [from, to], steps: route?.steps ?? [] };
 }
 

@@ -1,11 +1,9 @@
-import { placesApi, stationsApi, type Board, type Point } from '@halto/contract';
+import { placesApi, stationsApi, UNNAMED_POINT, type Board, type Point } from '@halto/contract';
 import { useState } from 'react';
 import { setAnswer, useApiQuery, type Remote } from '../../../api';
 import { placeAt } from '../../../utils';
 import { useBoard } from '../../departures';
 import { isStation, type Spot } from '../utils/spots';
-
-const UNNAMED_POINT = 'Point on the map';
 
 interface Selection {
   selected: Spot | null;
