@@ -81,5 +81,5 @@ function intervalTouched({ runs, timeZone }: Timetable, overlay: LiveOverlay): I
 
 /** With the labels of a search on it. */
 function roughBytesOf({ timings, slots, calls, stopCount }: Schedule): number {
-  return timings.byteLength + 24 * slots.run.length + 56 * calls.stop.length + 100 * stopCount;
+  return timings.byteLength + 24 * slots.run.length + 58 * calls.stop.length + 100 * stopCount;
 }

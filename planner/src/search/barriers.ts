@@ -17,16 +17,20 @@ import {
 
 /** What may keep a rider from boarding or alighting. One AND applies every preference. */
 export const Barrier = {
-  forbidden: 1,
-  bus: 2,
-  rail: 4,
-  taxibus: 8,
-  steps: 16,
-  noBikes: 32,
-  cancelled: 64,
+  forbidden: 1 << 0,
+  bus: 1 << 1,
+  rail: 1 << 2,
+  taxibus: 1 << 3,
+  steps: 1 << 4,
+  noBikes: 1 << 5,
+  cancelled: 1 << 6,
   /** A transfer rule names this line or trip, so a change is worked out run by run. */
-  ruled: 128,
+  ruled: 1 << 7,
 } as const;
+
+/** Holds one set of Barrier bits in each row. Its width is the limit on how many there can be. */
+export const BarrierArray = Uint16Array;
+export type BarrierArray = InstanceType<typeof BarrierArray>;
 
 const RIDE_MODES = ['bus', 'rail', 'taxibus'] as const;
 

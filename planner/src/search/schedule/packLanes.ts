@@ -1,6 +1,6 @@
 import { NONE } from '../../timetable/layout';
 import { firstsOf } from '../../timetable/lists';
-import { Barrier, gatesAt, vehicleBarriers } from '../barriers';
+import { Barrier, BarrierArray, gatesAt, vehicleBarriers } from '../barriers';
 import type { DraftLane, Sources } from './draftLanes';
 import type { Lanes } from './schedule';
 
@@ -17,7 +17,7 @@ export function packLanes(sources: Sources, drafts: readonly DraftLane[]): Lanes
     trip: Int32Array.from(samples, ({ run }) =>
       rules.namesTrip(runs.trip[run]) ? runs.trip[run] : NONE,
     ),
-    vehicleBarriers: Uint8Array.from(samples, ({ run, update }) =>
+    vehicleBarriers: BarrierArray.from(samples, ({ run, update }) =>
       vehicleBarriers(timetable, overlay, run, update),
     ),
   };
@@ -32,8 +32,8 @@ function packCalls(
   const count = lanes.firstCall[drafts.length];
   const calls = {
     stop: new Int32Array(count),
-    entryBarriers: new Uint8Array(count),
-    exitBarriers: new Uint8Array(count),
+    entryBarriers: new BarrierArray(count),
+    exitBarriers: new BarrierArray(count),
   };
 
   for (const [lane, { callCount, runs }] of drafts.entries()) {

@@ -8,6 +8,7 @@ import type {
   TransferSide,
   TripIndex,
 } from '../../timetable/layout';
+import type { BarrierArray } from '../barriers';
 import { MINUTE, type Direction } from '../clock';
 import type { Edges, RowLists } from '../lists';
 
@@ -32,12 +33,12 @@ export interface Lanes {
     line: Column<LineIndex>;
     /** NONE unless a transfer rule names the trip, which then has lanes of its own. */
     trip: Column<TripIndex>;
-    vehicleBarriers: Uint8Array;
+    vehicleBarriers: BarrierArray;
   };
   calls: {
     stop: Column<StopIndex>;
-    entryBarriers: Uint8Array;
-    exitBarriers: Uint8Array;
+    entryBarriers: BarrierArray;
+    exitBarriers: BarrierArray;
   };
   slots: {
     run: Column<RunIndex>;
@@ -53,7 +54,7 @@ export interface Seats {
   firstOfSlot: Int32Array;
   slot: Column<SlotIndex>;
   lane: Column<LaneIndex>;
-  barriers: Uint8Array;
+  barriers: BarrierArray;
 }
 
 /**

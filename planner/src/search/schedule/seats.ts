@@ -1,5 +1,5 @@
 import { modeAt, type Timetable } from '../../timetable/layout';
-import { modeBarrier } from '../barriers';
+import { BarrierArray, modeBarrier } from '../barriers';
 import { FORWARD, type Direction } from '../clock';
 import { listOfEachRow, listRows } from '../lists';
 import type { Lanes, Seats, SlotIndex } from './schedule';
@@ -47,6 +47,6 @@ export function findSeats(
     firstOfSlot,
     slot: rows.map(row => targets[row]),
     lane: rows.map(row => laneOfSlot[targets[row]]),
-    barriers: new Uint8Array(rows.map(row => barriers[row])),
+    barriers: new BarrierArray(rows.map(row => barriers[row])),
   };
 }
