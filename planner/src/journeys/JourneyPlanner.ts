@@ -8,9 +8,12 @@ import type { Tariff } from '../fares';
 import { BACKWARD, dayAt, FORWARD, Router } from '../search';
 import { StreetRouter, type StreetNetwork } from '../streets';
 import type { Timetable } from '../timetable/layout';
-import type { Situation, World } from './errand';
+import { findApproaches } from './approaches';
+import { traceDirectWay } from './direct';
+import { directRequestOf, type Situation, type World } from './errand';
+import { decodeJourneyId, outdatedJourney } from './ids/journeyIds';
+import { directJourney, timedJourney } from './legs/journeys';
 import { planPage } from './pages/planPage';
-import { readJourney } from './readJourney';
 import { changeRulesFor } from './searchRequest';
 
 interface PlanningData {
@@ -36,9 +39,25 @@ export class JourneyPlanner {
     return planPage({ ...this.region, ...situation }, query);
   }
 
-  /** Rebuilds a journey from its `id` or `ridesId`, with paths, steps and fallbacks. */
+  /**
+   * Rebuilds a journey from its `id` or `ridesId`, with paths, steps and fallbacks. An `id` comes
+   * back as it was given, even in an older form, since phones know a journey by it.
+   */
   read(id: string, situation: Situation): Journey {
-    return readJourney({ ...this.region, ...situation }, id);
+    const world = { ...this.region, ...situation };
+    const recipe = decodeJourneyId(world.timetable, id);
+    if (recipe.kind === 'rides')
+      return timedJourney(world, null, { ...recipe, ridesBeforeVia: null }, 'full');
+
+    const { errand } = recipe;
+    if (recipe.kind === 'timed') {
+      const doorsteps = { errand, approaches: findApproaches(world, errand) };
+      return { ...timedJourney(world, doorsteps, recipe, 'full'), id };
+    }
+
+    const way = traceDirectWay(world.streets, directRequestOf(errand), recipe.choice);
+    if (!way) throw outdatedJourney();
+    return { ...directJourney(world, errand, way, recipe.start), id };
   }
 
   /** Does ahead of time what the first search of a day, or on new live data, would wait for. */

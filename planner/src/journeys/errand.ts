@@ -1,4 +1,9 @@
-import { pointId, type RoutingPreferences } from '@halto/contract';
+import {
+  DEFAULT_ROUTING_PREFERENCES,
+  pointId,
+  routingPreferencesSchema,
+  type RoutingPreferences,
+} from '@halto/contract';
 import type { Tariff } from '../fares';
 import type { LiveSnapshot } from '../live';
 import { resolvePlace, type ResolvedPlace } from '../places/resolvePlace';
@@ -23,20 +28,29 @@ export interface World extends Situation {
 }
 
 /** Where a rider wants to go and how, apart from when. */
-export interface Errand<Place = ResolvedPlace> {
-  from: Place;
-  via: Place | null;
-  to: Place;
+export interface Errand {
+  from: ResolvedPlace;
+  via: ResolvedPlace | null;
+  to: ResolvedPlace;
   preferences: RoutingPreferences;
 }
 
-export function resolveErrand(timetable: Timetable, ids: Errand<string>): Errand {
-  const from = resolvePlace(timetable, ids.from);
-  const to = resolvePlace(timetable, ids.to);
-  const via = ids.via === null ? null : resolvePlace(timetable, ids.via);
+/** Takes place ids. A preference that is not given has its default. */
+export function resolveErrand(
+  timetable: Timetable,
+  given: { from: string; via?: string | null; to: string } & Partial<RoutingPreferences>,
+): Errand {
+  const from = resolvePlace(timetable, given.from);
+  const to = resolvePlace(timetable, given.to);
+  const via = given.via == null ? null : resolvePlace(timetable, given.via);
+  const preferences = routingPreferencesSchema.parse({
+    ...DEFAULT_ROUTING_PREFERENCES,
+    ...Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined)),
+    ...(given.modes && { modes: [...new Set(given.modes)] }),
+  });
 
   const isPassedAnyway = via && (isSamePlace(via, from) || isSamePlace(via, to));
-  return { from, via: isPassedAnyway ? null : via, to, preferences: ids.preferences };
+  return { from, via: isPassedAnyway ? null : via, to, preferences };
 }
 
 export function isSamePlace(a: ResolvedPlace, b: ResolvedPlace): boolean {

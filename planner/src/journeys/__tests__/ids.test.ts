@@ -1,15 +1,19 @@
+import { DEFAULT_ROUTING_PREFERENCES } from '@halto/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { timetableOf } from '../../__tests__/support';
 import { PlanningError } from '../../errors';
+import { decodeJourneyId } from '../ids/journeyIds';
 import { encodeToken } from '../ids/tokens';
-import { inWords, spot, town } from './support/town';
+import { inWords, spot, town, type Wishes } from './support/town';
 
 const STOPS = ['stop A x=0', 'stop B x=10000', 'stop B2 x=10100', 'stop C x=20000'];
 const RUNS = ['in: A 08:00, B 08:10', 'ö/u?t: B2 08:15, C 08:30'];
 const ERRAND = [spot(-300), spot(20_300), '07:30'] as const;
+const PREFERENCES: Wishes = { walkSpeed: 'slow', modes: ['bus', 'bike'] };
 
 const { page, read } = town(...STOPS, ...RUNS);
-const firstPage = page(...ERRAND, { walkSpeed: 'slow', modes: ['bus', 'bike'] });
+const firstPage = page(...ERRAND, PREFERENCES);
 const [journey] = firstPage.journeys;
 
 const contentOf = (token: string) => JSON.parse(Buffer.from(token, 'base64url').toString());
@@ -40,6 +44,65 @@ describe('a journey id', () => {
     );
     expect(page('A', 'C', '07:30').journeys[0].ridesId).toBe(journey.ridesId);
   });
+
+  test('names its preferences, and one that it lacks has the default', () => {
+    const [kind, [from, via, to, preferences], ...rest] = contentOf(journey.id);
+    const walkOf = named =>
+      read(encodeToken([kind, [from, via, to, named], ...rest])).legs[0].durationSeconds;
+
+    expect(preferences).toEqual({ ...DEFAULT_ROUTING_PREFERENCES, ...PREFERENCES });
+    expect(walkOf({ walkSpeed: 'slow', fromANewerServer: true })).toBe(416);
+    expect(walkOf({})).toBe(312);
+  });
+});
+
+describe('an id of release 1.0', () => {
+  const request = [
+    '49.00000,8.99589',
+    null,
+    '49.00000,9.27827',
+    ['bus', 'bike'],
+    false,
+    false,
+    'slow',
+    5,
+  ];
+  const rides = [
+    ['test:in', 20887, ['test:A', 28800], ['test:B', 29400], false],
+    ['test:ö/u?t', 20887, ['test:B2', 29700], ['test:C', 30600], false],
+  ];
+
+  test.each([
+    ['with rides', ['timed', request, rides, null], journey],
+    ['with no ride', ['direct', request, { mode: 'bike' }, 1804660200], firstPage.direct[0]],
+  ])('opens the same journey %s, under the same id', (_, content, same) => {
+    const id = encodeToken(content);
+    expect(read(id)).toEqual({ ...read(same.id), id });
+  });
+
+  test('keeps each preference', () => {
+    const id = encodeToken([
+      'timed',
+      request.toSpliced(3, 5, ['rail'], false, true, 'fast', 2),
+      rides,
+      null,
+    ]);
+    const preferences = {
+      modes: ['rail'],
+      bikeCarriage: false,
+      stepFree: true,
+      walkSpeed: 'fast',
+      maxTransfers: 2,
+    };
+
+    expect(decodeJourneyId(timetableOf(...STOPS, ...RUNS), id)).toMatchObject({
+      errand: { preferences },
+    });
+  });
+
+  test('is still what the rides alone are called', () => {
+    expect(journey.ridesId).toBe(encodeToken(['rides', rides]));
+  });
 });
 
 describe('damaged input gives an answer or a PlanningError', () => {
@@ -51,11 +114,11 @@ describe('damaged input gives an answer or a PlanningError', () => {
   );
 
   function withValueAt(content, [place, ...deeper]: number[], value) {
-    if (!Array.isArray(content) || content.length === 0 || place === undefined) return value;
-    return content.with(
-      place % content.length,
-      withValueAt(content[place % content.length], deeper, value),
-    );
+    const keys = typeof content === 'object' ? Object.keys(content ?? {}) : [];
+    if (keys.length === 0 || place === undefined) return value;
+
+    const key = keys[place % keys.length];
+    return Object.assign(content, { [key]: withValueAt(content[key], deeper, value) });
   }
 
   const damaged = (...tokens: string[]) =>

@@ -16,17 +16,22 @@ export type Recipe =
 
 const MOST_RIDES = 40;
 
+const places = [placeIdSchema, placeIdSchema.nullable(), placeIdSchema] as const;
 const { modes, bikeCarriage, stepFree, walkSpeed, maxTransfers } = routingPreferencesSchema.shape;
-const errandSchema = z.tuple([
-  placeIdSchema,
-  placeIdSchema.nullable(),
-  placeIdSchema,
-  modes,
-  bikeCarriage,
-  stepFree,
-  walkSpeed,
-  maxTransfers,
-]);
+
+/** From, via, to and the preferences by name. An id lacks those that are newer than it is. */
+const namedSchema = z.tuple([...places, routingPreferencesSchema.partial()]);
+type RequestKey = z.infer<typeof namedSchema>;
+
+/** The form that release 1.0 issued, which phones still hold. It takes no further preference. */
+const positionalSchema = z
+  .tuple([...places, modes, bikeCarriage, stepFree, walkSpeed, maxTransfers])
+  .transform(([from, via, to, modes, bikeCarriage, stepFree, walkSpeed, maxTransfers]) => {
+    const preferences = { modes, bikeCarriage, stepFree, walkSpeed, maxTransfers };
+    return [from, via, to, preferences] satisfies RequestKey;
+  });
+
+const errandSchema = namedSchema.or(positionalSchema);
 const ridesSchema = z.array(rideNameSchema).min(1).max(MOST_RIDES);
 
 const idSchema = z.union([
@@ -73,26 +78,13 @@ function contentOf(timetable: Timetable, recipe: Recipe): z.infer<typeof idSchem
     : ['timed', nameErrand(recipe.errand), rides, recipe.ridesBeforeVia];
 }
 
-function nameErrand({ from, via, to, preferences }: Errand): z.infer<typeof errandSchema> {
-  const { modes, bikeCarriage, stepFree, walkSpeed, maxTransfers } = preferences;
-  return [
-    from.place.id,
-    via?.place.id ?? null,
-    to.place.id,
-    modes,
-    bikeCarriage,
-    stepFree,
-    walkSpeed,
-    maxTransfers,
-  ];
+function nameErrand({ from, via, to, preferences }: Errand): RequestKey {
+  return [from.place.id, via?.place.id ?? null, to.place.id, preferences];
 }
 
-function findErrand(timetable: Timetable, name: z.infer<typeof errandSchema>): Errand {
-  const [from, via, to, modes, bikeCarriage, stepFree, walkSpeed, maxTransfers] = name;
-  const preferences = { modes, bikeCarriage, stepFree, walkSpeed, maxTransfers };
-
+function findErrand(timetable: Timetable, [from, via, to, preferences]: RequestKey): Errand {
   try {
-    return resolveErrand(timetable, { from, via, to, preferences });
+    return resolveErrand(timetable, { from, via, to, ...preferences });
   } catch (error) {
     throw error instanceof PlanningError ? outdatedJourney() : error;
   }

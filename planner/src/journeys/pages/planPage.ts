@@ -1,5 +1,4 @@
 import {
-  DEFAULT_ROUTING_PREFERENCES,
   JOURNEYS_PER_PAGE,
   type ErrorBody,
   type Journey,
@@ -26,7 +25,7 @@ import { pageSearchFor, type PageSearch } from './pageSearch';
 type WhyEmpty = (search: PageSearch, collected: Collected) => ErrorBody;
 
 export function planPage(world: World, query: JourneyQuery): JourneyPage {
-  const errand = resolveErrand(world.timetable, errandOf(query));
+  const errand = resolveErrand(world.timetable, query);
   if (!errand.via && isSamePlace(errand.from, errand.to)) return emptyPage(SAME_PLACE);
 
   const direction = query.arriveBy ? BACKWARD : FORWARD;
@@ -51,18 +50,6 @@ function firstPage(world: World, errand: Errand, direction: Direction, time: num
   const isSaneTime = timeSchema.safeParse(direction * start).success;
   if (!isSaneTime || page.emptyReason?.code === 'outside_region') return page;
   return { ...page, direct: directJourneys(world, errand, direction, start) };
-}
-
-function errandOf(query: JourneyQuery): Errand<string> {
-  const usual = DEFAULT_ROUTING_PREFERENCES;
-  const preferences = {
-    modes: [...new Set(query.modes ?? usual.modes)],
-    bikeCarriage: query.bikeCarriage ?? usual.bikeCarriage,
-    stepFree: query.stepFree ?? usual.stepFree,
-    walkSpeed: query.walkSpeed ?? usual.walkSpeed,
-    maxTransfers: query.maxTransfers ?? usual.maxTransfers,
-  };
-  return { from: query.from, via: query.via ?? null, to: query.to, preferences };
 }
 
 function timedPage(
