@@ -4,14 +4,14 @@ import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/r
 import { randomUUID } from 'node:crypto';
 import { App } from '../../mobile/App';
 import { queryClient } from '../../mobile/src/api/queryClient';
-import type { Device } from '../../mobile/src/device';
+import type { Device, LocationPermission } from '../../mobile/src/device';
 import { navigationRef } from '../../mobile/src/navigation';
 import { startSession } from '../../mobile/src/store';
 import type { TestApi } from '../api';
 import { rider } from '../fixtures';
 import { resetStores } from './resettableZustand';
 import { startApi } from './startApi';
-import { createTestDevice, type PhoneState } from './testDevice';
+import { createTestDevice, type PhonePreset } from './testDevice';
 
 // Drawings are a large part of each screen's cost. The stories render them for real.
 jest.mock('react-native-svg', () => {
@@ -37,7 +37,7 @@ jest.mock('../../mobile/src/components/ui/Icon', () => ({ Icon: 'Icon', IconTile
 
 interface AppOptions {
   signedIn?: boolean;
-  phone?: Partial<PhoneState>;
+  phone?: PhonePreset;
   device?: Partial<Device>;
   /** Runs before the app starts, to set the stand-in or a store up. */
   prepare?: (api: TestApi) => unknown;
@@ -65,10 +65,12 @@ function inAct<Args extends unknown[]>(change: (...args: Args) => unknown) {
 export async function renderApp(options: AppOptions = {}) {
   const api = await startApi();
   const { device, phone } = createTestDevice(options.phone);
+  device.watchConnection(online => (api.reachable = online));
   Object.assign(device, options.device);
 
   if (options.signedIn) {
-    const token = (phone.state.token = randomUUID());
+    const token = randomUUID();
+    phone.update({ token });
     api.sessions.set(token, { ...rider });
     await startSession({ token, user: rider });
   }
@@ -84,9 +86,14 @@ export async function renderApp(options: AppOptions = {}) {
     api,
     device,
     phone: {
-      state: phone.state,
-      setOnline: inAct(phone.setOnline),
-      setPermission: inAct(phone.setPermission),
+      get state() {
+        return phone.read();
+      },
+      set: inAct(phone.update),
+      setOnline: inAct((online: boolean) => phone.update({ online })),
+      setPermission: inAct((level: LocationPermission) =>
+        phone.update({ locationPermission: level }),
+      ),
       moveTo: inAct(phone.moveTo),
       bringToFront: inAct(() => [false, true].forEach(inFront => focusManager.setFocused(inFront))),
     },

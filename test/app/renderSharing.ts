@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { LocalNotification } from '../../mobile/src/device';
+import { toServerTime } from '../../mobile/src/store';
 import { REDIRECT_URI, type Sharing } from '../api/handlers/sharing';
-import { at } from '../fixtures';
+import { at, region } from '../fixtures';
 import { between, link, stations } from '../fixtures/sharing';
 import { renderApp, tap } from './renderApp';
 
@@ -12,33 +12,9 @@ export async function renderSharing({
   has,
   ...options
 }: AppOptions & { has?: Partial<Sharing> } = {}) {
-  const scheduled = new Map<string, LocalNotification & { inMinutes: number }>();
-  const permission = {
-    granted: options.phone?.allowsWhenAsked ?? true,
-    exactAlarms: options.phone?.exactAlarms ?? true,
-  };
-
   const app = await renderApp({
     signedIn: true,
     ...options,
-    device: {
-      notifications: {
-        hasPermission: async () => permission.granted,
-        requestPermission: async () => permission.granted,
-        isPunctual: async () => permission.exactAlarms,
-        openAlarmSettings: async () => void (permission.exactAlarms = true),
-        show: async () => {},
-        async schedule(notification, delay) {
-          scheduled.set(notification.id, {
-            ...notification,
-            inMinutes: Math.round(delay / 60_000),
-          });
-        },
-        async cancel(prefix) {
-          for (const id of scheduled.keys()) if (id.startsWith(prefix)) scheduled.delete(id);
-        },
-      },
-    },
     prepare(api) {
       Object.assign(api.controls.sharing, structuredClone({ link, ...has }));
       return options.prepare?.(api);
@@ -47,9 +23,13 @@ export async function renderSharing({
 
   return {
     ...app,
-    permission,
     sharing: app.api.controls.sharing as Sharing,
-    reminders: () => [...scheduled.values()].map(({ inMinutes, title }) => [inMinutes, title]),
+    /** Each with its minutes from the start of the test. */
+    reminders: () =>
+      app.phone.state.scheduled.map(({ dueAt, notification }) => [
+        Math.round((toServerTime(dueAt).getTime() - Date.parse(region.now)) / 60_000),
+        notification.title,
+      ]),
     openStation: (times = between('14:00', '17:00')) =>
       app.open('MobilityDetail', { stationId: stations.theaterplatz.id, ...times }),
   };

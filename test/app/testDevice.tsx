@@ -1,17 +1,14 @@
-import type { Point } from '@halto/contract';
-import { EventEmitter } from 'node:events';
 import { Pressable, View } from 'react-native';
-import type { Device, LocationPermission, MapProps, Position } from '../../mobile/src/device';
-import { position } from '../fixtures';
+import { createStore } from 'zustand';
+import { controlsOf } from '../../dev/app/simulatedPhone/controls';
+import { simulateDevice } from '../../dev/app/simulatedPhone/device';
+import { newPhone, type Move, type PhoneState } from '../../dev/app/simulatedPhone/state';
+import type { Device, LocationPermission, MapProps } from '../../mobile/src/device';
+import { position as usualPosition } from '../fixtures';
 
-export interface PhoneState {
-  online: boolean;
-  permission: LocationPermission;
-  /** The rider's answer to the system's prompts. */
-  allowsWhenAsked: boolean;
-  exactAlarms: boolean;
-  position: Point | null;
-  token: string | null;
+export interface PhonePreset extends Partial<Omit<PhoneState, 'position' | 'locationPermission'>> {
+  position?: Move | null;
+  permission?: LocationPermission;
 }
 
 // The native views keep their props, so a test can call them with `fireEvent(view, 'longPress', …)`.
@@ -30,77 +27,29 @@ function TestMap({ pins = [], ...props }: MapProps) {
   );
 }
 
-function fixAt(point: Point & Partial<Position>): Position {
-  return { accuracyMetres: 10, metresPerSecond: null, timestamp: Date.now(), ...point };
-}
+/** The simulated phone of `npm run dev`, with Jest spying on what the app asks of it. */
+export function createTestDevice({
+  position = usualPosition,
+  permission: locationPermission = 'whileUsing',
+  ...preset
+}: PhonePreset = {}) {
+  const notificationPermission = preset.allowsWhenAsked === false ? 'denied' : 'granted';
+  const controls = controlsOf(createStore(() => newPhone));
+  controls.update({ locationPermission, notificationPermission, ...preset });
 
-/** A device whose outputs are Jest mocks, and the switches of the phone that it stands for. */
-export function createTestDevice(preset: Partial<PhoneState> = {}) {
-  const state: PhoneState = {
-    online: true,
-    permission: 'whileUsing',
-    allowsWhenAsked: true,
-    exactAlarms: true,
-    position,
-    token: null,
-    ...preset,
-  };
-  const events = new EventEmitter().setMaxListeners(0);
-
-  function listen(event: string, listener: (value: any) => void) {
-    events.on(event, listener);
-    return () => void events.off(event, listener);
-  }
-
-  const phone = {
-    state,
-    setOnline: (online: boolean) => events.emit('online', (state.online = online)),
-    setPermission: (level: LocationPermission) =>
-      events.emit('permission', (state.permission = level)),
-    moveTo: (point: Point & Partial<Position>) =>
-      events.emit('position', fixAt((state.position = point))),
-  };
+  // With no speed in the fixes, the app has to work it out.
+  const moveTo = (move: Move) => controls.moveTo({ metresPerSecond: null, ...move });
+  if (position) moveTo(position);
 
   const device: Device = {
+    ...simulateDevice(controls),
     Map: TestMap,
     WebPage: props => <View testID="web-page" {...props} />,
     DateTimePicker: props => <View testID="date-time-picker" {...props} />,
-    location: {
-      permission: async () => state.permission,
-      requestPermission: jest.fn(async level => {
-        if (state.allowsWhenAsked && state.permission !== 'denied') phone.setPermission(level);
-        else if (state.permission === 'undetermined') phone.setPermission('denied');
-        return state.permission;
-      }),
-      onPermissionChange: listener => listen('permission', listener),
-      current: async () => state.position && fixAt(state.position),
-      watch: jest.fn(listener => listen('position', listener)),
-    },
-    keystore: {
-      read: async () => state.token,
-      write: async token => void (state.token = token),
-      clear: async () => void (state.token = null),
-    },
-    speech: { speak: jest.fn(async () => {}), stop: jest.fn() },
-    notifications: {
-      hasPermission: jest.fn(async () => state.allowsWhenAsked),
-      requestPermission: jest.fn(async () => state.allowsWhenAsked),
-      isPunctual: async () => state.exactAlarms,
-      openAlarmSettings: jest.fn(async () => {}),
-      show: jest.fn(async () => {}),
-      schedule: jest.fn(async () => {}),
-      cancel: jest.fn(async () => {}),
-    },
-    vibrate: jest.fn(),
-    watchConnection(listener) {
-      listener(state.online);
-      return listen('online', listener);
-    },
-    openUrl: jest.fn(async () => {}),
-    openSettings: jest.fn(async () => {}),
-    billing: null,
-    push: null,
   };
+  for (const name of ['vibrate', 'openUrl', 'openSettings']) device[name] = jest.fn(device[name]);
+  for (const part of [device.location, device.speech, device.notifications])
+    for (const name of Object.keys(part)) part[name] = jest.fn(part[name]);
 
-  return { device, phone };
+  return { device, phone: { ...controls, moveTo } };
 }

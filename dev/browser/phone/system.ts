@@ -1,9 +1,9 @@
 import type { Point } from '@halto/contract';
 import { shallow } from 'zustand/shallow';
+import { deliverDueNotifications } from '../../app/simulatedPhone/notifications';
 import { offlineCookie } from '../../vite/offlineCookie';
-import { deliverDueNotifications } from '../device/notifications';
 import { readStartPoint } from '../region';
-import { movePhone, readPhone, updatePhone, watchPhone } from './store';
+import { browserPhone, movePhone, readPhone, updatePhone, watchPhone } from './store';
 
 function connect(online: boolean): void {
   document.cookie = `${offlineCookie(Number(location.port))}; path=/${online ? '; max-age=0' : ''}`;
@@ -30,7 +30,7 @@ export async function startSystem(): Promise<void> {
   connect(readPhone().online);
   watchPhone(phone => phone.online, connect);
   watchPhone(phone => phone.returnsToFront, leaveAndReturn);
-  setInterval(deliverDueNotifications, 1000);
+  setInterval(() => deliverDueNotifications(browserPhone), 1000);
 
   // With the server away, the app starts all the same and says so itself.
   await readStartPoint().then(enterRegion, () => undefined);

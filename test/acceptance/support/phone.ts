@@ -7,7 +7,7 @@ import {
   type Move,
   type PhoneEvent,
   type PhoneState,
-} from '../../../dev/browser/phone/state';
+} from '../../../dev/app/simulatedPhone/state';
 
 /** Runs in the page. A preset runs again at each load, and its id keeps it from applying twice. */
 function applyOnce({ key, id, change }: { key: string; id: string; change: Partial<PhoneState> }) {

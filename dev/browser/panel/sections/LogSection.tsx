@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { PhoneEvent } from '../../phone/state';
+import type { PhoneEvent } from '../../../app/simulatedPhone/state';
 import { updatePhone, usePhone } from '../../phone/store';
 import { Section } from '../parts';
 

@@ -30,6 +30,11 @@ export function PhoneSection(): ReactElement {
         value={!phone.allowsWhenAsked}
         onChange={on => updatePhone({ allowsWhenAsked: !on })}
       />
+      <Toggle
+        label="No exact alarms"
+        value={!phone.exactAlarms}
+        onChange={on => updatePhone({ exactAlarms: !on })}
+      />
       <Choice
         label="Notifications"
         value={phone.notificationPermission}

@@ -34,15 +34,12 @@ test("reminders follow the operator's late confirmation and its cancellation", a
 });
 
 test('reminders are promised only with permission, and end at sign-out', async () => {
-  const { device, phone, permission, reminders } = await openBooking(
-    {},
-    { phone: { allowsWhenAsked: false } },
-  );
+  const { device, phone, reminders } = await openBooking({}, { phone: { allowsWhenAsked: false } });
   expect(screen.queryByText(/We will remind you/)).toBeNull();
 
   await tap(/^Turn on reminders/);
   expect(device.openSettings).toHaveBeenCalled();
-  permission.granted = true;
+  await phone.set({ notificationPermission: 'granted' });
   await phone.bringToFront();
   await screen.findByText(/We will remind you 30 min before/);
   expect(reminders()).toEqual(BOTH_REMINDERS);
@@ -58,7 +55,7 @@ test('asks for exact alarms where reminders could be late, and then schedules th
   const { device, phone } = await openBooking({}, { phone: { exactAlarms: false } });
   await screen.findByText('Reminders may come late');
   await phone.setOnline(false);
-  const schedule = jest.spyOn(device.notifications, 'schedule');
+  const schedule = jest.mocked(device.notifications.schedule).mockClear();
 
   await tap('Allow');
   await phone.bringToFront();

@@ -18,6 +18,8 @@ export interface PhoneState {
   hasFix: boolean;
   locationPermission: LocationPermission;
   notificationPermission: 'undetermined' | 'denied' | 'granted';
+  /** Android's permission to show a scheduled notification on the minute. */
+  exactAlarms: boolean;
   /** How the rider answers the system's permission prompts. */
   allowsWhenAsked: boolean;
   online: boolean;
@@ -39,6 +41,7 @@ export const newPhone: PhoneState = {
   hasFix: true,
   locationPermission: 'whileUsing',
   notificationPermission: 'undetermined',
+  exactAlarms: true,
   allowsWhenAsked: true,
   online: true,
   hasMapsKey: true,
