@@ -13,6 +13,11 @@ export class Refusal extends Error {
   }
 }
 
+export function found<Item>(item: Item | undefined): Item {
+  if (!item) throw new Refusal(404, 'not_found', 'This was not found.');
+  return item;
+}
+
 export type Handler<E extends Endpoint> = (
   request: RequestOf<E>,
   user: E['access'] extends 'customer' ? User : null,

@@ -1,17 +1,14 @@
 import {
-  monthAt,
   paymentsApi,
-  startMonthsAt,
   subscriptionsApi,
-  ticketPeriod,
   ticketsApi,
   type PaymentMethod,
   type Subscription,
   type Ticket,
 } from '@halto/contract';
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { Billing, Entitlement } from '../../../mobile/src/device/billing';
-import { region } from '../../fixtures';
 import {
   monthTicket,
   paymentMethods,
@@ -20,7 +17,7 @@ import {
   ticketOf,
   ticketOffer,
 } from '../../fixtures/ticketing';
-import { Refusal, type StandIn } from '../standIn';
+import { found, type StandIn } from '../standIn';
 
 export interface Sales {
   /** Makes the store refuse each payment. */
@@ -33,11 +30,12 @@ export interface Sales {
   paymentMethods: PaymentMethod[];
 }
 
-function verify(sales: Sales, receipt: string): Entitlement {
-  const paid = sales.entitlements.find(entitlement => entitlement.receipt === receipt);
-  if (!paid)
-    throw new Refusal(422, 'receipt_invalid', 'The payment service does not know this payment.');
-  return paid;
+/** Any other receipt is a fault of the app, and fails the test. */
+function assertFromStore({ entitlements }: Sales, receipt: string): void {
+  assert(
+    entitlements.some(paid => paid.receipt === receipt),
+    'The store gave no such receipt.',
+  );
 }
 
 function serveTickets({ on, now }: StandIn, sales: Sales): void {
@@ -51,20 +49,11 @@ function serveTickets({ on, now }: StandIn, sales: Sales): void {
     const product = ticketOffer.products.find(
       ({ productCode }) => productCode === body.productCode,
     );
-    if (!product) throw new Refusal(422, 'product_unfit', 'This ticket does not fit the journey.');
-
-    const wantedFrom = body.start === 'now' ? now() : new Date(ticketOffer.departAt);
-    const period = ticketPeriod(product.validity, {
-      wantedFrom,
-      now: now(),
-      timeZone: region.timeZone,
-    });
     const ticket = ticketOf(100 + sales.tickets.length, {
       ...body,
       userId: user.id,
-      productName: product.productName,
-      validFrom: period.validFrom.toISOString(),
-      validUntil: period.validUntil.toISOString(),
+      productName: found(product).productName,
+      validFrom: body.start === 'now' ? now().toISOString() : ticketOffer.departAt,
       status: 'pending',
       barcode: null,
       paymentRef: null,
@@ -74,13 +63,8 @@ function serveTickets({ on, now }: StandIn, sales: Sales): void {
   });
 
   on(ticketsApi.redeem, ({ body: { receipt, orderId } }, user) => {
-    const { productCode } = verify(sales, receipt);
-    const fits = (order: Ticket): boolean =>
-      !order.paymentRef && order.productCode === productCode && order.id === (orderId ?? order.id);
-    const ticket =
-      own(user.id).find(({ paymentRef }) => paymentRef === receipt) ?? own(user.id).find(fits);
-
-    if (!ticket) throw new Refusal(409, 'receipt_mismatch', 'This payment was for something else.');
+    assertFromStore(sales, receipt);
+    const ticket = found(own(user.id).find(({ id }) => !orderId || id === orderId));
     return Object.assign(ticket, {
       status: 'issued',
       barcode: `barcode-${ticket.id}`,
@@ -88,22 +72,16 @@ function serveTickets({ on, now }: StandIn, sales: Sales): void {
     });
   });
 
-  on(ticketsApi.reportRefusal, ({ params }, user) => {
-    const ticket = own(user.id).find(({ id }) => id === params.id);
-    if (!ticket) throw new Refusal(404, 'unknown_ticket', 'This ticket does not exist.');
-    return Object.assign(ticket, { status: 'failed' });
-  });
+  on(ticketsApi.reportRefusal, ({ params }, user) =>
+    Object.assign(found(own(user.id).find(({ id }) => id === params.id)), { status: 'failed' }),
+  );
 }
 
-function serveSubscription({ on, now }: StandIn, sales: Sales): void {
+function serveSubscription({ on }: StandIn, sales: Sales): void {
   const change = (changes: Partial<Subscription>): Subscription =>
     (sales.subscription = subscriptionOf({ ...sales.subscription, ...changes }));
 
-  on(subscriptionsApi.offer, () => ({
-    ...subscriptionOffer,
-    currentMonth: monthAt(now(), region.timeZone),
-    startMonths: startMonthsAt(now(), region.timeZone),
-  }));
+  on(subscriptionsApi.offer, () => subscriptionOffer);
   on(subscriptionsApi.read, (_, user) => ({
     subscription: sales.subscription?.userId === user.id ? sales.subscription : null,
   }));
@@ -124,7 +102,7 @@ function serveSubscription({ on, now }: StandIn, sales: Sales): void {
   );
 
   on(subscriptionsApi.redeem, ({ body }) => {
-    verify(sales, body.receipt);
+    assertFromStore(sales, body.receipt);
     const month = sales.subscription?.dueMonth;
     return change(
       month
@@ -144,7 +122,7 @@ function serveMethods({ on }: StandIn, sales: Sales): void {
   on(paymentsApi.listMethods, () => ({ paymentMethods: sales.paymentMethods }));
   on(paymentsApi.removeMethod, ({ params }) => change(without(params.id)));
   on(paymentsApi.addMethod, ({ body }) => {
-    verify(sales, body.receipt);
+    assertFromStore(sales, body.receipt);
     return change([paymentMethods[0], ...without(paymentMethods[0].id)]);
   });
 }

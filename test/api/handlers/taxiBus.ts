@@ -1,16 +1,11 @@
 import { taxiBusApi, type TaxiBusBooking } from '@halto/contract';
 import { taxiBusBooking } from '../../fixtures/taxiBus';
-import { Refusal, type StandIn } from '../standIn';
+import { found, type StandIn } from '../standIn';
 
 /** Returns its bookings, for a test to answer as staff would. */
 export function install({ on }: StandIn): TaxiBusBooking[] {
   const bookings: TaxiBusBooking[] = [];
-
-  function find(id: string): TaxiBusBooking {
-    const booking = bookings.find(candidate => candidate.id === id);
-    if (!booking) throw new Refusal(404, 'unknown_booking', 'This booking does not exist.');
-    return booking;
-  }
+  const find = (id: string): TaxiBusBooking => found(bookings.find(booking => booking.id === id));
 
   on(taxiBusApi.book, ({ body: { passengers, bike } }) => {
     bookings.unshift(taxiBusBooking({ passengers, bike }, bookings.length + 1));

@@ -59,7 +59,7 @@ test("the server's refusals of a link are told apart", async () => {
     ['link_taken', 'Already linked elsewhere', 'Link another account'],
     ['operator_down', 'Lindauto is not answering', 'Try again'],
   ] as const) {
-    api.on(linkedAccountsApi.complete, () => Promise.reject(refusal(code, 'Refused.')));
+    api.refuse(linkedAccountsApi.complete, refusal(code, 'Refused.'));
     await leaveConsentPage();
     expect(await screen.findByText(title)).toBeOnTheScreen();
     await tap(wayOn);

@@ -82,7 +82,7 @@ test('a booking is readable from a cold start with no signal, and offers the pho
 
 test('a refused change keeps the old booking', async () => {
   const { api } = await openBooking();
-  api.on(carBookingsApi.change, () => Promise.reject(refusal('change_refused', 'Not then.')));
+  api.refuse(carBookingsApi.change, refusal('change_refused', 'Not then.'));
 
   await tap('Change times');
   await pickTime('Return', '20:00');
@@ -117,8 +117,10 @@ test('cancelling shows its cost first, and goes through the link flow if it must
 
   await tap('Cancel booking');
   sharing.link = { ...link, status: 'expired' };
+  const relent = api.refuse(carBookingsApi.cancel, refusal('link_expired', 'link expired'));
   await tap('Cancel for €2.40');
   await tap('Continue to Lindauto');
+  relent();
   await leaveConsentPage();
   await tap('Cancel booking');
   await tap('Cancel for €2.40');
