@@ -66,7 +66,7 @@ function split(prefixedId: string) {
 }
 
 describe.each(Object.entries(REGION_MORNINGS))('journeys in %s', (name, morning) => {
-  const situation = { now: new Date(morning), live: NO_LIVE_DATA, carStations: [] };
+  const conditions = { now: new Date(morning), live: NO_LIVE_DATA, carStations: [] };
   let planner: JourneyPlanner;
   let pages: { query: ReturnType<typeof randomQueries>[number]; journeys: Journey[] }[];
 
@@ -75,7 +75,7 @@ describe.each(Object.entries(REGION_MORNINGS))('journeys in %s', (name, morning)
     planner = new JourneyPlanner(region);
     pages = randomQueries(region, morning).map(query => ({
       query,
-      ...planner.plan(query, situation),
+      ...planner.plan(query, conditions),
     }));
   });
 
@@ -133,7 +133,7 @@ describe.each(Object.entries(REGION_MORNINGS))('journeys in %s', (name, morning)
   test('the first of each page is rebuilt from its id, with paths', () => {
     for (const journey of pages.flatMap(page => page.journeys.slice(0, 1))) {
       const legs = journey.legs.map(leg => ({ ...leg, path: expect.any(String) }));
-      expect(planner.read(journey.id, situation)).toMatchObject({ ...journey, legs });
+      expect(planner.read(journey.id, conditions)).toMatchObject({ ...journey, legs });
     }
   });
 });

@@ -20,11 +20,11 @@ describe.each(['rhein-neckar', 'helsinki'])('%s', async region => {
       let mapped = 0;
 
       for (const door of doors) {
-        for (const { stop, ...stretch } of streets
+        for (const { stop, ...summary } of streets
           .reachStops(door, profile, 'arriving')
           .filter((_, at) => at % 10 === 0)) {
           const route = streets.route(stops[stop], door, profile)!;
-          expect(route).toMatchObject(stretch);
+          expect(route).toMatchObject(summary);
           if (route.estimated) continue;
 
           mapped++;

@@ -1,6 +1,6 @@
 import { DEPARTURES_PER_BOARD, type Board, type Departure, type Notice } from '@halto/contract';
 import { PlanningError } from '../errors';
-import { isInTimetable, outsideTimetable } from '../journeys/pages/emptyReasons';
+import { isInTimetable, outsideTimetable } from '../journeys/emptyReasons';
 import type { LiveSnapshot } from '../live';
 import { noticesForRide, noticesForStops, saysTheSame } from '../live/notices';
 import { resolveStop, stopPlace } from '../places/resolvePlace';

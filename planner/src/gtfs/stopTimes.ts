@@ -1,7 +1,7 @@
+import { cleanCalls, type CallRows } from './cleanCalls';
 import { Columns } from './columns';
 import type { Calls, Feed, FeedStop, FeedTrip } from './feed';
 import { LAST_SEQUENCE, NO_TIME, type Field } from './field';
-import { settleCalls, type CallRows } from './settleCalls';
 import { BadRow, type Skip } from './skips';
 import { table, type Table } from './table';
 
@@ -81,7 +81,7 @@ export function stopTimeTable(
       calls.headsign[call] = headsignOf(row.stop_headsign);
       calls.distance[call] = row.shape_dist_traveled.decimal();
     },
-    finish: () => settleCalls(feed, rows, skip),
+    finish: () => cleanCalls(feed, rows, skip),
   });
 }
 

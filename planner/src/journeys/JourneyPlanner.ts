@@ -8,13 +8,13 @@ import type { Tariff } from '../fares';
 import { BACKWARD, dayAt, FORWARD, Router } from '../search';
 import { StreetRouter, type StreetNetwork } from '../streets';
 import type { Timetable } from '../timetable/layout';
-import { findApproaches } from './approaches';
-import { traceDirectWay } from './direct';
-import { directRequestOf, type Situation, type World } from './errand';
+import { findAccessEgress } from './accessEgress';
+import { traceDirectWay } from './directWays';
 import { decodeJourneyId, outdatedJourney } from './ids/journeyIds';
-import { directJourney, timedJourney } from './legs/journeys';
-import { planPage } from './pages/planPage';
-import { changeRulesFor } from './searchRequest';
+import { directJourney, transitJourney } from './legs/journeys';
+import { planPage } from './planPage';
+import { transferTimesFor } from './raptorRequest';
+import type { Conditions, PlanningContext } from './request';
 
 interface PlanningData {
   timetable: Timetable;
@@ -24,7 +24,7 @@ interface PlanningData {
 
 /** Plans on one region. It holds the memory that searches work in, so each thread has its own. */
 export class JourneyPlanner {
-  private readonly region: Omit<World, keyof Situation>;
+  private readonly region: Omit<PlanningContext, keyof Conditions>;
 
   constructor({ timetable, streets, tariff }: PlanningData) {
     this.region = {
@@ -35,38 +35,38 @@ export class JourneyPlanner {
     };
   }
 
-  plan(query: JourneyQuery, situation: Situation): JourneyPage {
-    return planPage({ ...this.region, ...situation }, query);
+  plan(query: JourneyQuery, conditions: Conditions): JourneyPage {
+    return planPage({ ...this.region, ...conditions }, query);
   }
 
   /**
    * Rebuilds a journey from its `id` or `ridesId`, with paths, steps and fallbacks. An `id` comes
    * back as it was given, even in an older form, since phones know a journey by it.
    */
-  read(id: string, situation: Situation): Journey {
-    const world = { ...this.region, ...situation };
-    const recipe = decodeJourneyId(world.timetable, id);
-    if (recipe.kind === 'rides')
-      return timedJourney(world, null, { ...recipe, ridesBeforeVia: null }, 'full');
+  read(id: string, conditions: Conditions): Journey {
+    const context = { ...this.region, ...conditions };
+    const key = decodeJourneyId(context.timetable, id);
+    if (key.kind === 'rides')
+      return transitJourney(context, null, { ...key, ridesBeforeVia: null }, 'full');
 
-    const { errand } = recipe;
-    if (recipe.kind === 'timed') {
-      const doorsteps = { errand, approaches: findApproaches(world, errand) };
-      return { ...timedJourney(world, doorsteps, recipe, 'full'), id };
+    const { request } = key;
+    if (key.kind === 'timed') {
+      const ends = { request, accessEgress: findAccessEgress(context, request) };
+      return { ...transitJourney(context, ends, key, 'full'), id };
     }
 
-    const way = traceDirectWay(world.streets, directRequestOf(errand), recipe.choice);
+    const way = traceDirectWay(context.streets, request, key.choice);
     if (!way) throw outdatedJourney();
-    return { ...directJourney(world, errand, way, recipe.start), id };
+    return { ...directJourney(context, request, way, key.start), id };
   }
 
   /** Does ahead of time what the first search of a day, or on new live data, would wait for. */
-  prepare(situation: Situation): void {
-    const world = { ...this.region, ...situation };
-    const today = dayAt(world.timetable.timeZone, situation.now.getTime() / 1000, FORWARD);
+  prepare(conditions: Conditions): void {
+    const context = { ...this.region, ...conditions };
+    const today = dayAt(context.timetable.timeZone, conditions.now.getTime() / 1000, FORWARD);
 
     // A forward search takes its lower bounds from the backward table.
-    changeRulesFor(world, DEFAULT_ROUTING_PREFERENCES).table(BACKWARD);
-    world.router.workspaceFor(situation.live.overlay, today, FORWARD);
+    transferTimesFor(context, DEFAULT_ROUTING_PREFERENCES).table(BACKWARD);
+    context.router.memoryFor(conditions.live.overlay, today, FORWARD);
   }
 }

@@ -1,2 +1,2 @@
-export type { Situation } from './errand';
+export type { Conditions } from './request';
 export { JourneyPlanner } from './JourneyPlanner';

@@ -8,14 +8,14 @@ import {
   type StopIndex,
   type TransferSide,
 } from '../timetable/layout';
-import type { World } from './errand';
+import type { PlanningContext } from './request';
 
 /**
  * A call with the times that the search used. Where live data is silent but the planned time cannot
  * hold beside its live neighbours, the repaired time stands in, so a timeline never runs backwards.
  */
 export function callAt(
-  { timetable, live: { overlay } }: World,
+  { timetable, live: { overlay } }: PlanningContext,
   ride: Ride,
   position: Position,
 ): Call {
@@ -34,19 +34,19 @@ export function callAt(
   return call;
 }
 
-export function boardingCall(world: World, ride: Ride): Call {
-  return callAt(world, ride, ride.board);
+export function boardingCall(context: PlanningContext, ride: Ride): Call {
+  return callAt(context, ride, ride.board);
 }
 
-export function alightingCall(world: World, ride: Ride): Call {
-  return callAt(world, ride, ride.alight);
+export function alightingCall(context: PlanningContext, ride: Ride): Call {
+  return callAt(context, ride, ride.alight);
 }
 
 /** From boarding to alighting. */
-export function callsOfRide(world: World, ride: Ride): Call[] {
+export function callsOfRide(context: PlanningContext, ride: Ride): Call[] {
   const calls: Call[] = [];
   for (let position = ride.board; position <= ride.alight; position++) {
-    calls.push(callAt(world, ride, position));
+    calls.push(callAt(context, ride, position));
   }
   return calls;
 }
@@ -59,7 +59,11 @@ export function arrivesAt(call: Call): number {
   return call.liveArrival ?? call.plannedArrival;
 }
 
-export function vehicleOf({ timetable }: World, { run }: Ride, stop: StopIndex): TransferSide {
+export function vehicleOf(
+  { timetable }: PlanningContext,
+  { run }: Ride,
+  stop: StopIndex,
+): TransferSide {
   const { patterns, runs } = timetable;
   return { stop, line: patterns.line[runs.pattern[run]], trip: runs.trip[run] };
 }

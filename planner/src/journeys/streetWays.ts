@@ -1,10 +1,10 @@
 import type { Point, RoutingPreferences } from '@halto/contract';
 import { ceilMinute } from '../search';
-import { cycleSeconds, walkSeconds, type StreetRouter, type Stretch } from '../streets';
+import { cycleSeconds, walkSeconds, type RouteSummary, type StreetRouter } from '../streets';
 
 export type StreetMode = 'walk' | 'bike';
 
-export interface StreetWay extends Stretch {
+export interface StreetWay extends RouteSummary {
   mode: StreetMode;
   seconds: number;
 }
@@ -28,7 +28,7 @@ export function profileOf<Mode extends keyof typeof PROFILES>(
 }
 
 export function secondsFor(
-  { metres, driveSeconds }: Stretch,
+  { metres, driveSeconds }: RouteSummary,
   mode: keyof typeof PROFILES,
   { walkSpeed }: RoutingPreferences,
 ): number {
@@ -36,12 +36,12 @@ export function secondsFor(
 }
 
 export function timedWay(
-  stretch: Stretch,
+  summary: RouteSummary,
   mode: StreetMode,
   preferences: RoutingPreferences,
 ): StreetWay {
-  const { metres, estimated, stepFree } = stretch;
-  return { metres, estimated, stepFree, mode, seconds: secondsFor(stretch, mode, preferences) };
+  const { metres, estimated, stepFree } = summary;
+  return { metres, estimated, stepFree, mode, seconds: secondsFor(summary, mode, preferences) };
 }
 
 /** The first way stays unless the second saves a whole minute, so nobody cycles a few steps. */
@@ -58,8 +58,8 @@ export function quickestWay(
 ): StreetWay | null {
   let quickest: StreetWay | null = null;
   for (const mode of modes) {
-    const stretch = streets.measure(from, to, profileOf(mode, preferences), maxMetres[mode]);
-    if (stretch) quickest = quickerWay(quickest, timedWay(stretch, mode, preferences));
+    const summary = streets.measure(from, to, profileOf(mode, preferences), maxMetres[mode]);
+    if (summary) quickest = quickerWay(quickest, timedWay(summary, mode, preferences));
   }
   return quickest;
 }

@@ -1,5 +1,5 @@
 import { metresBetween, type Place, type Point } from '@halto/contract';
-import { remembered } from '../timetable/lists';
+import { getOrCompute } from '../timetable/lists';
 import { houseListing, type Entry, type Listing } from './catalogue';
 import { EntryMatcher, type Match, type TypedWord } from './EntryMatcher';
 import type { Gazetteer } from './gazetteer';
@@ -76,7 +76,7 @@ export class TextSearch {
 
   private wordReader({ forgiveTypo }: { forgiveTypo: boolean }): WordReader {
     const known = new Map<string, TypedWord>();
-    return word => remembered(known, word, () => this.matcher.lookUp(word, forgiveTypo));
+    return word => getOrCompute(known, word, () => this.matcher.lookUp(word, forgiveTypo));
   }
 
   private hits(text: string, read: WordReader, strayWords: number, kind?: Place['kind']): Hit[] {

@@ -1,11 +1,11 @@
 import { serviceDayStart, type Day, type LiveOverlay, type Timetable } from '../timetable/layout';
-import { remembered } from '../timetable/lists';
-import { ChangeRules, type ChangePolicy } from './ChangeRules';
+import { getOrCompute } from '../timetable/lists';
 import type { Direction } from './clock';
-import { Workspace } from './raptor/Workspace';
-import { RuleBook } from './RuleBook';
+import { SearchMemory } from './raptor/SearchMemory';
 import { buildSchedule, coverageOf, type Interval } from './schedule/buildSchedule';
 import type { Schedule } from './schedule/schedule';
+import { TransferRuleIndex } from './TransferRuleIndex';
+import { TransferTimes, type TransferPolicy } from './TransferTimes';
 
 /** Enough for weeks of a usual region, and for a few days of the largest. */
 const KEPT_BYTES = 64 * 1024 * 1024;
@@ -14,41 +14,41 @@ const FEWEST_KEPT = 4;
 
 /** Searches one timetable. It keeps what it derives, so a thread makes one and holds on to it. */
 export class Router {
-  private readonly rules: RuleBook;
-  private readonly changeRules = new Map<string, ChangeRules>();
+  private readonly rules: TransferRuleIndex;
+  private readonly transferTimes = new Map<string, TransferTimes>();
   /** The one used last comes first. */
-  private kept: { day: Day; direction: Direction; workspace: Workspace }[] = [];
+  private kept: { day: Day; direction: Direction; memory: SearchMemory }[] = [];
   private live = { version: 0, from: Infinity, until: -Infinity };
 
   constructor(readonly timetable: Timetable) {
-    this.rules = new RuleBook(timetable);
+    this.rules = new TransferRuleIndex(timetable);
   }
 
-  changesFor(policy: ChangePolicy): ChangeRules {
-    return remembered(
-      this.changeRules,
+  transferTimesFor(policy: TransferPolicy): TransferTimes {
+    return getOrCompute(
+      this.transferTimes,
       JSON.stringify(policy),
-      () => new ChangeRules(this.timetable, this.rules, policy),
+      () => new TransferTimes(this.timetable, this.rules, policy),
     );
   }
 
   /** For the journeys that start on a day. */
-  workspaceFor(overlay: LiveOverlay, day: Day, direction: Direction): Workspace {
+  memoryFor(overlay: LiveOverlay, day: Day, direction: Direction): SearchMemory {
     const { timetable, rules } = this;
     if (overlay.version !== this.live.version) this.swapOverlay(overlay);
 
     const wanted = this.kept.find(entry => entry.day === day && entry.direction === direction) ?? {
       day,
       direction,
-      workspace: new Workspace(buildSchedule({ timetable, overlay, rules }, day, direction)),
+      memory: new SearchMemory(buildSchedule({ timetable, overlay, rules }, day, direction)),
     };
 
     let bytes = 0;
     this.kept = [wanted, ...this.kept.filter(entry => entry !== wanted)].filter((entry, rank) => {
-      bytes += roughBytesOf(entry.workspace.schedule);
+      bytes += roughBytesOf(entry.memory.schedule);
       return rank < (bytes <= KEPT_BYTES ? MOST_KEPT : FEWEST_KEPT);
     });
-    return wanted.workspace;
+    return wanted.memory;
   }
 
   /** Days that neither the old overlay nor the new one touches stay as they are. */

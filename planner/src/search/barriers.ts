@@ -24,8 +24,8 @@ export const Barrier = {
   steps: 1 << 4,
   noBikes: 1 << 5,
   cancelled: 1 << 6,
-  /** A transfer rule names this line or trip, so a change is worked out run by run. */
-  ruled: 1 << 7,
+  /** A rule names this line or trip, so its transfers are worked out run by run. */
+  constrained: 1 << 7,
 } as const;
 
 /** Holds one set of Barrier bits in each row. Its width is the limit on how many there can be. */
@@ -34,7 +34,7 @@ export type BarrierArray = InstanceType<typeof BarrierArray>;
 
 const RIDE_MODES = ['bus', 'rail', 'taxibus'] as const;
 
-export interface Gates {
+export interface CallBarriers {
   stop: StopIndex;
   boarding: number;
   alighting: number;
@@ -67,13 +67,13 @@ export function vehicleBarriers(
 }
 
 /** Where a run really calls, and the barriers to getting on and off there. */
-export function gatesAt(
+export function barriersAt(
   timetable: Timetable,
   overlay: LiveOverlay,
   run: RunIndex,
   update: UpdateIndex,
   position: Position,
-): Gates {
+): CallBarriers {
   const call = patternCall(timetable, run, position);
   const liveCall = update === NONE ? NONE : overlay.firstCall[update] + position;
   const stop = update === NONE ? timetable.patterns.stop[call] : overlay.stop[liveCall];

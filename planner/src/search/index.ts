@@ -1,6 +1,6 @@
-export { Barrier, barriersFor, gatesAt } from './barriers';
-export type { ChangeRules, StopLink } from './ChangeRules';
+export { Barrier, barriersAt, barriersFor } from './barriers';
 export * from './clock';
+export { RangeSearch } from './RangeSearch';
 export type * from './request';
 export { Router } from './Router';
-export { Sweep } from './Sweep';
+export type { StopLink, TransferTimes } from './TransferTimes';

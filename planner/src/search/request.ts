@@ -1,6 +1,6 @@
 import type { DatedRun, Position, StopIndex } from '../timetable/layout';
-import type { ChangeRules, StopLink } from './ChangeRules';
 import type { Direction } from './clock';
+import type { StopLink, TransferTimes } from './TransferTimes';
 
 /** Riding through any of the stops counts, and so does boarding or alighting there. */
 interface ViaStops {
@@ -17,17 +17,17 @@ export interface ViaPoint {
   secondsToDestination: number;
 }
 
-export interface SearchRequest {
+export interface RaptorRequest {
   direction: Direction;
-  origin: readonly StopLink[];
-  destination: readonly StopLink[];
+  access: readonly StopLink[];
+  egress: readonly StopLink[];
   via: ViaStops | ViaPoint | null;
   maxTransfers: number;
   /** The Barrier bits that stop this rider. */
   avoid: number;
   /** The earliest pickup, in epoch seconds, for which a taxi-bus can still be booked. */
   bookableFrom: number;
-  changes: ChangeRules;
+  transferTimes: TransferTimes;
 }
 
 export interface Ride extends DatedRun {
@@ -49,20 +49,21 @@ export interface Span {
   end: number;
 }
 
-export interface Connection extends Rides, Span {
+/** A journey as the search finds it: runs and times, and no legs yet. */
+export interface RaptorPath extends Rides, Span {
   transfers: number;
   cancelled: boolean;
 }
 
 /** The request as the search sees it: backwards, it starts at the rider's destination. */
-export function orient(request: SearchRequest): SearchRequest {
-  const { direction, origin, destination, via } = request;
+export function orient(request: RaptorRequest): RaptorRequest {
+  const { direction, access, egress, via } = request;
   if (direction > 0) return request;
 
   return {
     ...request,
-    origin: destination,
-    destination: origin,
+    access: egress,
+    egress: access,
     via:
       via?.kind === 'point'
         ? {

@@ -4,7 +4,7 @@ import type { Lines } from './network';
 import { bearing, type Spot } from './plane';
 
 /** The place on a line that is closest to a spot. */
-interface Approach {
+interface Projection {
   metres: number;
   /** From 0 at the line's start to 1 at its end. */
   share: number;
@@ -59,7 +59,7 @@ export class LineIndex {
     return this.boxes?.search(x - metres, y - metres, x + metres, y + metres) ?? [];
   }
 
-  approach(line: number, spot: Spot): Approach {
+  project(line: number, spot: Spot): Projection {
     const { start, x, y } = this.lines;
     let passed = 0;
     let closestSquared = Infinity;

@@ -48,7 +48,7 @@ export class Snapper {
     for (const edge of this.edges.around(spot, withinMetres)) {
       if (!(edgeFlags[edge] & startFlag)) continue;
 
-      const { metres, share } = this.edges.approach(edge, spot);
+      const { metres, share } = this.edges.project(edge, spot);
       const rating = metres + handicap(edgeFlags[edge]);
       if (rating >= bestRating) continue;
 

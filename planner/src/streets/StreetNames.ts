@@ -19,7 +19,7 @@ export class StreetNames {
       .around(spot, maxMetres)
       .map(edge => ({
         name: names[edgeName[edge]],
-        metres: this.edges.approach(edge, spot).metres,
+        metres: this.edges.project(edge, spot).metres,
       }))
       .filter(({ name, metres }) => name !== '' && metres <= maxMetres)
       .sort((a, b) => a.metres - b.metres);

@@ -3,18 +3,18 @@ import { LOWEST_KMH, TOP_KMH } from './access';
 import { describeWay } from './describeWay';
 import { LineIndex } from './LineIndex';
 import { CENTIMETRES_PER_METRE, NONE, type StreetNetwork } from './network';
+import { OneToManySearch, type End, type MeasuredRoute } from './OneToManySearch';
 import { PointIndex } from './PointIndex';
 import { Snapper } from './Snapper';
-import { Surveyor, type End, type Survey } from './Surveyor';
 import {
   MAX_TRANSFER_METRES,
   REACH_METRES,
   type Heading,
   type ReachedStop,
+  type RouteSummary,
   type StopWalk,
   type StreetProfile,
   type StreetRoute,
-  type Stretch,
 } from './travel';
 
 type StopProfile = Exclude<StreetProfile, 'car'>;
@@ -28,13 +28,13 @@ const UNMAPPED_ROAD_KMH = 40;
 
 /** Routes on one region's streets. It holds the search state, so a thread makes one and keeps it. */
 export class StreetRouter {
-  private readonly surveyor: Surveyor;
+  private readonly search: OneToManySearch;
   private readonly snapper: Snapper;
   private readonly edges: LineIndex;
   private readonly stops: PointIndex;
 
   constructor(private readonly network: StreetNetwork) {
-    this.surveyor = new Surveyor(network);
+    this.search = new OneToManySearch(network);
     this.snapper = new Snapper(network);
     this.edges = new LineIndex(network.edges);
     this.stops = new PointIndex(network.stops);
@@ -47,8 +47,8 @@ export class StreetRouter {
     heading: Heading,
     isServed: StopFilter = () => true,
   ): ReachedStop[] {
-    this.surveyor.start(this.endAt(point, profile), profile, heading);
-    const near = this.surveyStops(point, profile, REACH_METRES[profile], isServed);
+    this.search.start(this.endAt(point, profile), profile, heading);
+    const near = this.measureStops(point, profile, REACH_METRES[profile], isServed);
     if (near.length > 0) return near;
 
     let nearestMetres = FURTHEST_REACH_METRES;
@@ -56,62 +56,72 @@ export class StreetRouter {
       if (metres > nearestMetres) break;
       if (!isServed(stop)) continue;
       nearestMetres =
-        this.surveyor.measure(this.stopEnd(stop, profile), nearestMetres)?.metres ?? nearestMetres;
+        this.search.measure(this.stopEnd(stop, profile), nearestMetres)?.metres ?? nearestMetres;
     }
 
     const maxMetres = Math.min(nearestMetres + REMOTE_CHOICE_METRES, FURTHEST_REACH_METRES);
-    return this.surveyStops(point, profile, maxMetres, isServed);
+    return this.measureStops(point, profile, maxMetres, isServed);
   }
 
   /** The walks from a stop to every other that is near enough for a transfer. */
   walksFromStop(from: number): StopWalk[] {
     const origin = this.stopEnd(from, 'walk');
-    this.surveyor.start(origin, 'walk', 'leaving');
-    const walks = this.surveyStops(
+    this.search.start(origin, 'walk', 'leaving');
+    const walks = this.measureStops(
       origin.point,
       'walk',
       MAX_TRANSFER_METRES,
       stop => stop !== from,
     );
 
-    this.surveyor.start(origin, 'stepFree', 'leaving');
+    this.search.start(origin, 'stepFree', 'leaving');
     return walks.map(walk => {
       const level = walk.stepFree
         ? walk
-        : this.surveyor.measure(this.stopEnd(walk.stop, 'stepFree'), MAX_TRANSFER_METRES);
+        : this.search.measure(this.stopEnd(walk.stop, 'stepFree'), MAX_TRANSFER_METRES);
       return { ...walk, stepFreeMetres: level?.metres ?? null };
     });
   }
 
   /** Null when steps or water leave no way, or none of at most `maxMetres`. */
-  measure(from: Point, to: Point, profile: StreetProfile, maxMetres = Infinity): Stretch | null {
-    const survey = this.survey(from, to, profile, maxMetres);
-    return survey && stretchOf(survey, profile);
+  measure(
+    from: Point,
+    to: Point,
+    profile: StreetProfile,
+    maxMetres = Infinity,
+  ): RouteSummary | null {
+    const measured = this.measured(from, to, profile, maxMetres);
+    return measured && summaryOf(measured, profile);
   }
 
   /** What `measure` finds, with its path and steps. */
   route(from: Point, to: Point, profile: StreetProfile, maxMetres = Infinity): StreetRoute | null {
-    const survey = this.survey(from, to, profile, maxMetres);
-    if (!survey) return null;
+    const measured = this.measured(from, to, profile, maxMetres);
+    if (!measured) return null;
 
     const ends: [Point, Point] = [
       { lat: from.lat, lon: from.lon },
       { lat: to.lat, lon: to.lon },
     ];
-    const way = survey.way && { ...survey.way, arcs: this.surveyor.arcsOf(survey.way) };
+    const way = measured.way && { ...measured.way, arcs: this.search.arcsOf(measured.way) };
     const course = way
       ? describeWay(this.network, this.edges, way, ends)
       : { path: ends, steps: [] };
-    return { ...stretchOf(survey, profile), ...course };
+    return { ...summaryOf(measured, profile), ...course };
   }
 
-  private survey(from: Point, to: Point, profile: StreetProfile, maxMetres: number): Survey | null {
+  private measured(
+    from: Point,
+    to: Point,
+    profile: StreetProfile,
+    maxMetres: number,
+  ): MeasuredRoute | null {
     const target = this.endAt(to, profile);
-    this.surveyor.start(this.endAt(from, profile), profile, 'leaving', target);
-    return this.surveyor.measure(target, maxMetres);
+    this.search.start(this.endAt(from, profile), profile, 'leaving', target);
+    return this.search.measure(target, maxMetres);
   }
 
-  private surveyStops(
+  private measureStops(
     centre: Point,
     profile: StopProfile,
     maxMetres: number,
@@ -119,13 +129,13 @@ export class StreetRouter {
   ): ReachedStop[] {
     const reached: ReachedStop[] = [];
     for (const { index: stop } of this.stops.within(centre, maxMetres)) {
-      const survey = wanted(stop) && this.surveyor.measure(this.stopEnd(stop, profile), maxMetres);
-      if (survey)
+      const measured = wanted(stop) && this.search.measure(this.stopEnd(stop, profile), maxMetres);
+      if (measured)
         reached.push({
           stop,
-          metres: survey.metres,
-          estimated: survey.estimated,
-          stepFree: survey.stepFree,
+          metres: measured.metres,
+          estimated: measured.estimated,
+          stepFree: measured.stepFree,
         });
     }
     return reached;
@@ -143,13 +153,13 @@ export class StreetRouter {
   }
 }
 
-function stretchOf({ way, ...stretch }: Survey, profile: StreetProfile): Stretch {
-  if (profile !== 'car') return stretch;
-  if (!way) return { ...stretch, driveSeconds: secondsAt(UNMAPPED_ROAD_KMH, stretch.metres) };
+function summaryOf({ way, ...summary }: MeasuredRoute, profile: StreetProfile): RouteSummary {
+  if (profile !== 'car') return summary;
+  if (!way) return { ...summary, driveSeconds: secondsAt(UNMAPPED_ROAD_KMH, summary.metres) };
 
   const onRoads = secondsAt(TOP_KMH, way.cost / CENTIMETRES_PER_METRE);
   const offRoads = secondsAt(LOWEST_KMH, (way.origin.gap + way.target.gap) / CENTIMETRES_PER_METRE);
-  return { ...stretch, driveSeconds: onRoads + offRoads };
+  return { ...summary, driveSeconds: onRoads + offRoads };
 }
 
 function secondsAt(kmh: number, metres: number): number {

@@ -29,17 +29,17 @@ function finishingOrder({ junctionArcs, arcEnd }: Arcs, arcCost: Int32Array): nu
   const finished: number[] = [];
 
   for (let root = 0; root < seen.length; root++) {
-    const trail = seen[root] ? [] : [root];
-    while (trail.length > 0) {
-      const junction = trail[trail.length - 1];
+    const stack = seen[root] ? [] : [root];
+    while (stack.length > 0) {
+      const junction = stack[stack.length - 1];
       const arc = nextArc[junction]++;
       seen[junction] = 1;
 
       if (arc === junctionArcs[junction + 1]) {
         finished.push(junction);
-        trail.pop();
+        stack.pop();
       } else if (arcCost[arc] !== CLOSED && !seen[arcEnd[arc]]) {
-        trail.push(arcEnd[arc]);
+        stack.push(arcEnd[arc]);
       }
     }
   }

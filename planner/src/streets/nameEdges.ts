@@ -16,11 +16,11 @@ export function nameEdges(edges: readonly DraftEdge[], lines: LineIndex): string
   function streetBeside(edge: number): string {
     const spots = lines.spots(edge);
     const middle = spotAlong(spots, lengthOf(spots) / 2);
-    const course = lines.approach(edge, middle).bearing;
+    const course = lines.project(edge, middle).bearing;
 
     let nearest = { name: '', metres: PAVEMENT_METRES };
     for (const street of lines.around(middle, PAVEMENT_METRES).filter(near => isStreet[near])) {
-      const { metres, bearing } = lines.approach(street, middle);
+      const { metres, bearing } = lines.project(street, middle);
       const angle = Math.abs(turnAngle(course, bearing));
       const parallel = Math.min(angle, 180 - angle) <= PARALLEL_DEGREES;
       if (parallel && metres < nearest.metres) nearest = { name: names[street], metres };

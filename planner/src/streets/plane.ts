@@ -1,6 +1,7 @@
 import { METRES_PER_DEGREE_NORTH, metresPerDegreeEast, type Point } from '@halto/contract';
 import type { Plane } from './network';
 
+/** A point on the plane, in metres. */
 export interface Spot {
   x: number;
   y: number;

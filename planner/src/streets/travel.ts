@@ -13,7 +13,7 @@ export type StreetProfile = (typeof STREET_PROFILES)[number];
 export type Heading = 'leaving' | 'arriving';
 
 /** What a journey needs to know of a way before anyone looks at its map. */
-export interface Stretch {
+export interface RouteSummary {
   metres: number;
   /** The map has no way here, so `metres` comes from the straight line. */
   estimated: boolean;
@@ -23,12 +23,12 @@ export interface Stretch {
   driveSeconds?: number;
 }
 
-export interface StreetRoute extends Stretch {
+export interface StreetRoute extends RouteSummary {
   path: Point[];
   steps: StreetStep[];
 }
 
-export interface ReachedStop extends Stretch {
+export interface ReachedStop extends RouteSummary {
   stop: number;
 }
 
@@ -46,7 +46,7 @@ const WALKING_METRES_PER_SECOND = 1.25;
 const ESTIMATE_FACTOR = 1.3;
 
 /** Stands in for a way that the map lacks. */
-export function estimateStretch(from: Point, to: Point): Stretch {
+export function estimateRoute(from: Point, to: Point): RouteSummary {
   return {
     metres: Math.round(metresBetween(from, to) * ESTIMATE_FACTOR),
     estimated: true,

@@ -1,8 +1,8 @@
 import { RegionFileError } from '../errors';
+import { groupBy } from '../groupBy';
 import { daysOf, type FeedService } from '../gtfs';
 import { serviceDayStart, type Calendar, type Day, type ServiceIndex } from './layout';
-import { groupBy } from '../groupBy';
-import { remembered } from './lists';
+import { getOrCompute } from './lists';
 
 const MOST_BITS = 2 ** 31;
 
@@ -23,10 +23,10 @@ export class CalendarBuilder {
 
   /** One service, unless the feed's clocks change on other days than the region's. */
   servicesOfRun(service: FeedService, feedZone: string, start: number): ShiftedService[] {
-    const shifted = remembered(this.onOwnDay, service, () => this.add(service, feedZone, 0));
+    const shifted = getOrCompute(this.onOwnDay, service, () => this.add(service, feedZone, 0));
     if (shifted.every(({ shift }) => start + shift >= 0)) return shifted;
 
-    return remembered(this.onDayBefore, service, () => this.add(service, feedZone, 1));
+    return getOrCompute(this.onDayBefore, service, () => this.add(service, feedZone, 1));
   }
 
   build(latestTime: number): Calendar {

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { FeedTransfer, FeedTrip } from '../gtfs';
 import {
   DAY_SECONDS,
@@ -10,8 +11,7 @@ import {
   type ServiceIndex,
   type Stop,
 } from './layout';
-import { groupBy } from '../groupBy';
-import { remembered } from './lists';
+import { getOrCompute } from './lists';
 import type { DraftRun } from './patterns';
 import { endOf } from './runs';
 
@@ -112,8 +112,8 @@ function createDayFilter(calendar: Calendar): (from: Run, links: Link[]) => Link
   const remainders = new Map<Day[], Map<number, Day[]>>();
 
   function without(open: Day[], { to, daysLater }: Link): Day[] {
-    return remembered(
-      remembered(remainders, open, () => new Map()),
+    return getOrCompute(
+      getOrCompute(remainders, open, () => new Map()),
       2 * to.service + daysLater,
       () => {
         const rest = open.filter(day => !runsOnDay(calendar, to.service, day + daysLater));
@@ -123,7 +123,7 @@ function createDayFilter(calendar: Calendar): (from: Run, links: Link[]) => Link
   }
 
   return ({ service }, links) => {
-    let open = remembered(daysByService, service, () =>
+    let open = getOrCompute(daysByService, service, () =>
       allDays.filter(day => runsOnDay(calendar, service, day)),
     );
 

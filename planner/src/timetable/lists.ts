@@ -5,7 +5,7 @@ export function firstsOf(lengths: ArrayLike<number>): Int32Array {
   return firsts;
 }
 
-export function remembered<Key, Value>(
+export function getOrCompute<Key, Value>(
   known: Map<Key, Value>,
   key: Key,
   make: () => NoInfer<Value>,

@@ -8,7 +8,7 @@ import {
   type TimetableLine,
   type TripIndex,
 } from './layout';
-import { remembered } from './lists';
+import { getOrCompute } from './lists';
 
 /** A feed, with the indexes that its rows have in the region's timetable. */
 export interface NumberedFeed extends Feed {
@@ -40,7 +40,7 @@ export function numberFeeds(
   const tripIds: string[] = [];
   const headsigns = new Map<string, number>();
   const addHeadsign = (headsign: string): void => {
-    if (headsign !== '') remembered(headsigns, headsign, () => headsigns.size);
+    if (headsign !== '') getOrCompute(headsigns, headsign, () => headsigns.size);
   };
 
   const numbered = feeds.map((feed): NumberedFeed => {

@@ -1,7 +1,7 @@
 import { MUST_PHONE, NOT_SERVED, type FeedTrip } from '../gtfs';
 import type { CalendarBuilder } from './calendar';
 import { CallRule, type Patterns, type ServiceIndex, type Visits } from './layout';
-import { firstsOf, remembered } from './lists';
+import { firstsOf, getOrCompute } from './lists';
 import type { NumberedFeed } from './numbering';
 import { RowPool } from './rowPool';
 
@@ -33,7 +33,7 @@ export function draftPatterns(
         keys.push(headsign);
       });
 
-      const pattern = remembered(patterns, keys.endRow(), () => []);
+      const pattern = getOrCompute(patterns, keys.endRow(), () => []);
       for (const run of runs) pattern.push(run);
     }
   }

@@ -1,4 +1,4 @@
-import { remembered } from './lists';
+import { getOrCompute } from './lists';
 
 /** Rows of integers laid end to end, with each distinct row stored once. */
 export class RowPool {
@@ -21,7 +21,7 @@ export class RowPool {
   /** Ends the row of the values pushed so far, and returns where it or its equal starts. */
   endRow(): number {
     const row = { start: this.rowStart, length: this.end - this.rowStart };
-    const candidates = remembered(this.rowsByHash, this.hash, () => []);
+    const candidates = getOrCompute(this.rowsByHash, this.hash, () => []);
     const equal = candidates.find(
       ({ start, length }) => length === row.length && this.repeats(start),
     );

@@ -1,6 +1,6 @@
 import type { FeedShape } from '../gtfs';
 import { Allowance, NONE, SHAPE_UNITS_PER_DEGREE, type Runs, type Shapes } from './layout';
-import { firstsOf, remembered } from './lists';
+import { firstsOf, getOrCompute } from './lists';
 import type { DraftRun } from './patterns';
 import { RowPool } from './rowPool';
 
@@ -12,7 +12,7 @@ export function packRuns(patterns: readonly DraftRun[][]): { runs: Runs; shapes:
 
   const shapeOf = ({ feed, trip }: DraftRun): number => {
     const shape = feed.shapes.get(trip.shapeId);
-    return shape && shape.lat.length > 1 ? remembered(shapes, shape, () => shapes.size) : NONE;
+    return shape && shape.lat.length > 1 ? getOrCompute(shapes, shape, () => shapes.size) : NONE;
   };
 
   const runs: Runs = {

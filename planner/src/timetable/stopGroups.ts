@@ -1,8 +1,8 @@
 import { METRES_PER_DEGREE_NORTH, metresBetween, pointId } from '@halto/contract';
+import { groupBy } from '../groupBy';
 import type { Feed, FeedStop } from '../gtfs';
 import { NONE, type Stop, type StopGroup, type StopIndex } from './layout';
-import { groupBy } from '../groupBy';
-import { remembered } from './lists';
+import { getOrCompute } from './lists';
 
 const NAMESAKE_METRES = 300;
 
@@ -25,7 +25,7 @@ export function groupStops(feeds: readonly Feed[]): GroupedStops {
 
       const station = stop.isStation ? stop : stop.station;
       if (station)
-        remembered(stations, station, () => toGroup(toStop(feed, station), [])).stops.push(index);
+        getOrCompute(stations, station, () => toGroup(toStop(feed, station), [])).stops.push(index);
       else loose.push(index);
     }
   }

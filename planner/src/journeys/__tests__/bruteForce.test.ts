@@ -11,7 +11,7 @@ import { spot, townOf } from './support/town';
 const TOWNS = Number(process.env.TOWNS ?? 60);
 const MIDNIGHT = timeAt('00:00');
 
-const randomWishes = fc.noBias(
+const randomOptions = fc.noBias(
   fc.record({
     from: fc.constantFrom('A1', spot(-100)),
     to: fc.constantFrom('D1', spot(60_500)),
@@ -55,8 +55,8 @@ test.each([
 
   const property = fc.property(
     randomTown,
-    randomWishes,
-    (draft, { from, to, startsAt, ...wishes }) => {
+    randomOptions,
+    (draft, { from, to, startsAt, ...options }) => {
       // In a village with no service, the planner would look further for a stop.
       fc.pre(
         ['A', 'B', 'D'].every(village =>
@@ -66,11 +66,11 @@ test.each([
 
       const region = regionOf(...feedLinesOf(draft));
       const points = Object.fromEntries([
-        ...[from, to, wishes.via ?? ''].map(id => [id, parsePlaceId(id)]),
+        ...[from, to, options.via ?? ''].map(id => [id, parsePlaceId(id)]),
         ...region.timetable.stops.map(stop => [stop.name, stop]),
       ]);
       const possible = everyJourney(draft, points, {
-        ...wishes,
+        ...options,
         from,
         to,
         isLive,
@@ -82,7 +82,7 @@ test.each([
       const town = townOf(region).withLive(...(isLive ? liveEntitiesOf(draft) : []));
       const { start, end } = best[startsAt % best.length] ?? { start: 0, end: 36 * 3600 };
       const at = instantOf(MIDNIGHT + (arriveBy ? end : start));
-      const pages = town.allPages(from, to, '00:00', { ...wishes, at, arriveBy, now: '23:00' });
+      const pages = town.allPages(from, to, '00:00', { ...options, at, arriveBy, now: '23:00' });
       const offered = pages.flatMap(page => page.journeys).map(outline);
 
       expect(offered.map(keyOf).sort()).toEqual([...new Set(best.map(keyOf))].sort());

@@ -3,13 +3,13 @@ import { describe, expect, test } from 'vitest';
 import { town } from './support/town';
 
 /** The first run caught at a stop that has one every minute, after arriving at B at 08:10. */
-function caught(stop: string, lines: string[], wishes = {}) {
+function caught(stop: string, lines: string[], options = {}) {
   const onward = Array.from(
     { length: 20 },
     (_, minute) => `t${minute} route_id=out: ${stop} 08:${10 + minute}, C 09:${10 + minute}`,
   );
   const { first } = town('stop B x=0', 'in: A 08:00, B 08:10', ...onward, ...lines);
-  return first('A', 'C', '07:55', wishes)?.legs.at(-1)!.tripId;
+  return first('A', 'C', '07:55', options)?.legs.at(-1)!.tripId;
 }
 
 describe('the time to change', () => {

@@ -5,15 +5,15 @@ import { timetableOf } from '../../__tests__/support';
 import { PlanningError } from '../../errors';
 import { decodeJourneyId } from '../ids/journeyIds';
 import { encodeToken } from '../ids/tokens';
-import { inWords, spot, town, type Wishes } from './support/town';
+import { inWords, spot, town, type QueryOptions } from './support/town';
 
 const STOPS = ['stop A x=0', 'stop B x=10000', 'stop B2 x=10100', 'stop C x=20000'];
 const RUNS = ['in: A 08:00, B 08:10', 'ö/u?t: B2 08:15, C 08:30'];
-const ERRAND = [spot(-300), spot(20_300), '07:30'] as const;
-const PREFERENCES: Wishes = { walkSpeed: 'slow', modes: ['bus', 'bike'] };
+const QUERY = [spot(-300), spot(20_300), '07:30'] as const;
+const PREFERENCES: QueryOptions = { walkSpeed: 'slow', modes: ['bus', 'bike'] };
 
 const { page, read } = town(...STOPS, ...RUNS);
-const firstPage = page(...ERRAND, PREFERENCES);
+const firstPage = page(...QUERY, PREFERENCES);
 const [journey] = firstPage.journeys;
 
 const contentOf = (token: string) => JSON.parse(Buffer.from(token, 'base64url').toString());
@@ -96,7 +96,7 @@ describe('an id of release 1.0', () => {
     };
 
     expect(decodeJourneyId(timetableOf(...STOPS, ...RUNS), id)).toMatchObject({
-      errand: { preferences },
+      request: { preferences },
     });
   });
 
@@ -154,13 +154,13 @@ describe('damaged input gives an answer or a PlanningError', () => {
   });
 
   test('in a cursor', () => {
-    expect(() => page(...ERRAND, { cursor: firstPage.later!, arriveBy: true })).toThrow(
+    expect(() => page(...QUERY, { cursor: firstPage.later!, arriveBy: true })).toThrow(
       expect.objectContaining({ code: 'bad_cursor' }),
     );
     fc.assert(
       fc.property(
         damaged(firstPage.earlier!, firstPage.later!),
-        survives(cursor => page(...ERRAND, { cursor })),
+        survives(cursor => page(...QUERY, { cursor })),
       ),
       { numRuns: 300 },
     );

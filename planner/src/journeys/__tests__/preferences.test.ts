@@ -71,14 +71,14 @@ describe('a bike', () => {
     'roomy: Station 08:25, End 09:00',
     'far bikes_allowed=1: Beyond 08:40, End 08:45',
   );
-  const errand = [spot(0), spot(31_000), '07:30'] as const;
+  const query = [spot(0), spot(31_000), '07:30'] as const;
 
   test('is not assumed', () => {
-    expect(today(...errand)).toEqual(['walk 130 m, Corner 08:00 bus End 09:30, walk 1300 m']);
+    expect(today(...query)).toEqual(['walk 130 m, Corner 08:00 bus End 09:30, walk 1300 m']);
   });
 
   test('goes up to 5 km to the station and stays there', () => {
-    expect(today(...errand, { modes: ['bike', 'bus'] })).toEqual([
+    expect(today(...query, { modes: ['bike', 'bus'] })).toEqual([
       'bike 3900 m, Station 08:30 full End 08:50, walk 1300 m',
     ]);
   });
@@ -94,10 +94,10 @@ describe('a bike', () => {
   });
 
   test('comes on board unless the feed forbids it, and is ridden on', () => {
-    expect(today(...errand, { bikeCarriage: true })).toEqual([
+    expect(today(...query, { bikeCarriage: true })).toEqual([
       'bike 3900 m, Station 08:25 roomy End 09:00, bike 1300 m',
     ]);
-    expect(first(...errand, { bikeCarriage: true }).legs[1].bikeAllowed).toBeNull();
+    expect(first(...query, { bikeCarriage: true }).legs[1].bikeAllowed).toBeNull();
   });
 });
 

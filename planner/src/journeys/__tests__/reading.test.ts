@@ -19,9 +19,9 @@ const CHANGE = [
   'out: B2 08:15, C 08:30',
 ];
 
-function detailOf(lines: string[], wishes = {}) {
+function detailOf(lines: string[], options = {}) {
   const { first, read } = town(...lines);
-  return read(first('A', 'C', '07:55', wishes).id);
+  return read(first('A', 'C', '07:55', options).id);
 }
 
 test('a ride names its line, direction, platforms and the stops between', () => {

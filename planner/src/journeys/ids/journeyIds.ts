@@ -3,16 +3,16 @@ import { z } from 'zod';
 import { PlanningError } from '../../errors';
 import type { Rides } from '../../search';
 import type { Timetable } from '../../timetable/layout';
-import { directChoiceSchema, type DirectChoice } from '../direct';
-import { resolveErrand, type Errand } from '../errand';
-import { findRide, nameRide, rideNameSchema } from './rideNames';
+import { directChoiceSchema, type DirectChoice } from '../directWays';
+import { resolveRequest, type JourneyRequest } from '../request';
+import { findRide, rideKeyOf, rideKeySchema } from './rideKeys';
 import { decodeToken, encodeToken, timeSchema } from './tokens';
 
 /** All that a journey id says. */
-export type Recipe =
-  | ({ kind: 'timed'; errand: Errand } & Rides)
+export type JourneyKey =
+  | ({ kind: 'timed'; request: JourneyRequest } & Rides)
   | ({ kind: 'rides' } & Pick<Rides, 'rides'>)
-  | { kind: 'direct'; errand: Errand; choice: DirectChoice; start: number };
+  | { kind: 'direct'; request: JourneyRequest; choice: DirectChoice; start: number };
 
 const MOST_RIDES = 40;
 
@@ -31,22 +31,22 @@ const positionalSchema = z
     return [from, via, to, preferences] satisfies RequestKey;
   });
 
-const errandSchema = namedSchema.or(positionalSchema);
-const ridesSchema = z.array(rideNameSchema).min(1).max(MOST_RIDES);
+const requestKeySchema = namedSchema.or(positionalSchema);
+const ridesSchema = z.array(rideKeySchema).min(1).max(MOST_RIDES);
 
 const idSchema = z.union([
   z
-    .tuple([z.literal('timed'), errandSchema, ridesSchema, z.int().min(0).nullable()])
+    .tuple([z.literal('timed'), requestKeySchema, ridesSchema, z.int().min(0).nullable()])
     .refine(([, , rides, ridesBeforeVia]) => (ridesBeforeVia ?? 0) <= rides.length),
   z.tuple([z.literal('rides'), ridesSchema]),
-  z.tuple([z.literal('direct'), errandSchema, directChoiceSchema, timeSchema]),
+  z.tuple([z.literal('direct'), requestKeySchema, directChoiceSchema, timeSchema]),
 ]);
 
-export function encodeJourneyId(timetable: Timetable, recipe: Recipe): string {
-  return encodeToken(contentOf(timetable, recipe));
+export function encodeJourneyId(timetable: Timetable, key: JourneyKey): string {
+  return encodeToken(contentOf(timetable, key));
 }
 
-export function decodeJourneyId(timetable: Timetable, id: string): Recipe {
+export function decodeJourneyId(timetable: Timetable, id: string): JourneyKey {
   const content = decodeToken(idSchema, id);
   if (!content) {
     throw new PlanningError(
@@ -57,34 +57,36 @@ export function decodeJourneyId(timetable: Timetable, id: string): Recipe {
 
   if (content[0] === 'rides') return { kind: 'rides', rides: findRides(timetable, content[1]) };
 
-  const errand = findErrand(timetable, content[1]);
+  const request = findRequest(timetable, content[1]);
   return content[0] === 'direct'
-    ? { kind: 'direct', errand, choice: content[2], start: content[3] }
+    ? { kind: 'direct', request, choice: content[2], start: content[3] }
     : {
         kind: 'timed',
-        errand,
+        request,
         rides: findRides(timetable, content[2]),
         ridesBeforeVia: content[3],
       };
 }
 
-function contentOf(timetable: Timetable, recipe: Recipe): z.infer<typeof idSchema> {
-  if (recipe.kind === 'direct')
-    return ['direct', nameErrand(recipe.errand), recipe.choice, recipe.start];
+function contentOf(timetable: Timetable, key: JourneyKey): z.infer<typeof idSchema> {
+  if (key.kind === 'direct') return ['direct', requestKeyOf(key.request), key.choice, key.start];
 
-  const rides = recipe.rides.map(ride => nameRide(timetable, ride));
-  return recipe.kind === 'rides'
+  const rides = key.rides.map(ride => rideKeyOf(timetable, ride));
+  return key.kind === 'rides'
     ? ['rides', rides]
-    : ['timed', nameErrand(recipe.errand), rides, recipe.ridesBeforeVia];
+    : ['timed', requestKeyOf(key.request), rides, key.ridesBeforeVia];
 }
 
-function nameErrand({ from, via, to, preferences }: Errand): RequestKey {
+function requestKeyOf({ from, via, to, preferences }: JourneyRequest): RequestKey {
   return [from.place.id, via?.place.id ?? null, to.place.id, preferences];
 }
 
-function findErrand(timetable: Timetable, [from, via, to, preferences]: RequestKey): Errand {
+function findRequest(
+  timetable: Timetable,
+  [from, via, to, preferences]: RequestKey,
+): JourneyRequest {
   try {
-    return resolveErrand(timetable, { from, via, to, ...preferences });
+    return resolveRequest(timetable, { from, via, to, ...preferences });
   } catch (error) {
     throw error instanceof PlanningError ? outdatedJourney() : error;
   }

@@ -1,5 +1,5 @@
 import { DEFAULT_ROUTING_PREFERENCES, type Fallback } from '@halto/contract';
-import { resolvePlace } from '../../places/resolvePlace';
+import { resolvePlace, type ResolvedPlace } from '../../places/resolvePlace';
 import {
   ceilMinute,
   dayAt,
@@ -7,16 +7,16 @@ import {
   FORWARD,
   HOUR,
   NEVER,
-  Sweep,
+  RangeSearch,
+  type RaptorRequest,
   type Rides,
-  type SearchRequest,
 } from '../../search';
-import { instantOf, lineOf, type StopIndex } from '../../timetable/layout';
-import { findApproaches } from '../approaches';
-import type { World } from '../errand';
+import { instantOf, lineOf, type Call, type StopIndex } from '../../timetable/layout';
+import { findAccessEgress } from '../accessEgress';
+import { raptorRequestFor } from '../raptorRequest';
+import type { PlanningContext } from '../request';
 import { alightingCall, arrivesAt, boardingCall, callsOfRide, leavesAt } from '../rideCalls';
-import { searchRequestFor } from '../searchRequest';
-import type { Doorsteps } from './stretches';
+import type { JourneyEnds } from './streetLegs';
 
 /** "Tonight" lasts until this time of the morning. */
 const NIGHT_ENDS = 4 * HOUR;
@@ -25,85 +25,94 @@ const BEARABLE_LOSS = 2 * HOUR;
 
 /** The quickest way on for a rider who reaches the stop of a ride just after it has left. */
 export function fallbackFor(
-  world: World,
-  doorsteps: Doorsteps | null,
+  context: PlanningContext,
+  ends: JourneyEnds | null,
   journey: Rides,
   index: number,
   walkSeconds: number,
 ): Fallback | null {
   const { rides } = journey;
-  const missed = boardingCall(world, rides[index]);
-  const reached = arrivesAt(alightingCall(world, rides[index - 1])) + walkSeconds;
+  const missed = boardingCall(context, rides[index]);
+  const reached = arrivesAt(alightingCall(context, rides[index - 1])) + walkSeconds;
   const stranded = Math.max(leavesAt(missed) + 1, reached);
 
-  const request = requestFrom(world, doorsteps ?? stopsAsDoorsteps(world, journey), journey, index);
-  const next = new Sweep(world.router, request, world.live.overlay).soonest(stranded);
+  const raptorRequest = raptorRequestFrom(
+    context,
+    ends ?? stopsAsEnds(context, journey),
+    journey,
+    index,
+  );
+  const next = new RangeSearch(context.router, raptorRequest, context.live.overlay).earliestArrival(
+    stranded,
+  );
 
-  const rest = request.via
+  const rest = raptorRequest.via
     ? undefined
-    : request.destination.find(link => link.stop === missed.stop);
+    : raptorRequest.egress.find(link => link.stop === missed.stop);
   const onFoot = rest ? ceilMinute(stranded) + rest.seconds : Infinity;
   if (rest && onFoot <= (next?.end ?? Infinity)) {
     return { line: null, departAt: instantOf(ceilMinute(stranded)), arriveAt: instantOf(onFoot) };
   }
 
-  const usualEnd = arrivesAt(alightingCall(world, rides[rides.length - 1]));
-  if (!next || next.end > Math.max(endOfNight(world, stranded), usualEnd + BEARABLE_LOSS))
+  const usualEnd = arrivesAt(alightingCall(context, rides[rides.length - 1]));
+  if (!next || next.end > Math.max(endOfNight(context, stranded), usualEnd + BEARABLE_LOSS))
     return null;
 
   const [ride] = next.rides;
   return {
-    line: lineOf(world.timetable, ride.run).name,
-    departAt: instantOf(leavesAt(boardingCall(world, ride))),
+    line: lineOf(context.timetable, ride.run).name,
+    departAt: instantOf(leavesAt(boardingCall(context, ride))),
     arriveAt: instantOf(next.end),
   };
 }
 
-function requestFrom(
-  world: World,
-  { errand, approaches }: Doorsteps,
+function raptorRequestFrom(
+  context: PlanningContext,
+  { request, accessEgress }: JourneyEnds,
   { rides, ridesBeforeVia }: Rides,
   index: number,
-): SearchRequest {
-  const request = searchRequestFor(world, errand, approaches, FORWARD);
-  const { via } = request;
+): RaptorRequest {
+  const raptorRequest = raptorRequestFor(context, request, accessEgress, FORWARD);
+  const { via } = raptorRequest;
   const done = rides.slice(0, index);
 
   const isViaPassed =
     via?.kind === 'stops'
-      ? done.some(ride => callsOfRide(world, ride).some(call => via.stops.includes(call.stop)))
+      ? done.some(ride => callsOfRide(context, ride).some(call => via.stops.includes(call.stop)))
       : (ridesBeforeVia ?? 0) <= index;
 
-  const { stop } = boardingCall(world, rides[index]);
+  const { stop } = boardingCall(context, rides[index]);
   return {
-    ...request,
-    origin: request.changes.linksAround(stop, FORWARD),
+    ...raptorRequest,
+    access: raptorRequest.transferTimes.linksAround(stop, FORWARD),
     via: isViaPassed ? null : viaSeenFrom(stop, via),
-    maxTransfers: Math.max(0, request.maxTransfers - done.filter(ride => !ride.seated).length),
+    maxTransfers: Math.max(
+      0,
+      raptorRequest.maxTransfers - done.filter(ride => !ride.seated).length,
+    ),
   };
 }
 
-function viaSeenFrom(stop: StopIndex, via: SearchRequest['via']): SearchRequest['via'] {
+function viaSeenFrom(stop: StopIndex, via: RaptorRequest['via']): RaptorRequest['via'] {
   if (via?.kind !== 'point') return via;
   const secondsFromOrigin = via.inbound.find(link => link.stop === stop)?.seconds ?? NEVER;
   return { ...via, secondsFromOrigin };
 }
 
 /** A journey named by its rides alone goes from its first stop to its last. */
-function stopsAsDoorsteps(world: World, { rides }: Rides): Doorsteps {
-  const { timetable } = world;
-  const errand = {
-    from: resolvePlace(timetable, timetable.stops[boardingCall(world, rides[0]).stop].id),
+function stopsAsEnds(context: PlanningContext, { rides }: Rides): JourneyEnds {
+  const { timetable } = context;
+  const placeAt = ({ stop }: Call): ResolvedPlace =>
+    resolvePlace(timetable, timetable.stops[stop].id);
+  const request = {
+    from: placeAt(boardingCall(context, rides[0])),
     via: null,
-    to: resolvePlace(
-      timetable,
-      timetable.stops[alightingCall(world, rides[rides.length - 1]).stop].id,
-    ),
+    to: placeAt(alightingCall(context, rides[rides.length - 1])),
     preferences: DEFAULT_ROUTING_PREFERENCES,
   };
-  return { errand, approaches: findApproaches(world, errand) };
+  return { request, accessEgress: findAccessEgress(context, request) };
 }
 
-function endOfNight({ timetable: { timeZone } }: World, time: number): number {
+function endOfNight({ timetable: { timeZone } }: PlanningContext, time: number): number {
   return dayBegins(timeZone, dayAt(timeZone, time - NIGHT_ENDS, FORWARD) + 1, FORWARD) + NIGHT_ENDS;
 }

@@ -3,52 +3,46 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { fareFor } from '../../fares';
 import type { Ride, Rides } from '../../search';
 import { findUpdate, instantOf, NONE } from '../../timetable/layout';
-import type { DirectWay } from '../direct';
-import type { Errand, World } from '../errand';
+import type { DirectWay } from '../directWays';
 import { encodeJourneyId } from '../ids/journeyIds';
+import type { JourneyRequest, PlanningContext } from '../request';
 import { callsOfRide } from '../rideCalls';
-import { streetLegs, type UnnumberedLeg } from './streetLegs';
-import type { Doorsteps } from './stretches';
-import { timedLegs, type Detail } from './timedLegs';
+import { scheduleLegs, type JourneyEnds, type UnnumberedLeg } from './streetLegs';
+import { transitLegs, type Detail } from './transitLegs';
 
-export function timedJourney(
-  world: World,
-  doorsteps: Doorsteps | null,
+export function transitJourney(
+  context: PlanningContext,
+  ends: JourneyEnds | null,
   journey: Rides,
   detail: Detail,
 ): Journey {
-  const { timetable, tariff } = world;
+  const { timetable, tariff } = context;
   const { rides, ridesBeforeVia } = journey;
   const ridesId = encodeJourneyId(timetable, { kind: 'rides', rides });
-  const stopsRidden = rides.map(ride => callsOfRide(world, ride).map(call => call.plannedStop));
+  const stopsRidden = rides.map(ride => callsOfRide(context, ride).map(call => call.plannedStop));
 
   return {
-    id: doorsteps
-      ? encodeJourneyId(timetable, {
-          kind: 'timed',
-          errand: doorsteps.errand,
-          rides,
-          ridesBeforeVia,
-        })
+    id: ends
+      ? encodeJourneyId(timetable, { kind: 'timed', request: ends.request, rides, ridesBeforeVia })
       : ridesId,
     ridesId,
-    ...sumUp(world, timedLegs(world, doorsteps, journey, detail)),
+    ...sumUp(context, transitLegs(context, ends, journey, detail)),
     transfers: rides.filter(ride => !ride.seated).length - 1,
     fare: fareFor(tariff, timetable, stopsRidden),
-    liveAt: oldestFeedTime(world, rides),
+    liveAt: oldestFeedTime(context, rides),
   };
 }
 
 export function directJourney(
-  world: World,
-  errand: Errand,
+  context: PlanningContext,
+  request: JourneyRequest,
   { choice, legs }: DirectWay,
   start: number,
 ): Journey {
   return {
-    id: encodeJourneyId(world.timetable, { kind: 'direct', errand, choice, start }),
+    id: encodeJourneyId(context.timetable, { kind: 'direct', request, choice, start }),
     ridesId: null,
-    ...sumUp(world, streetLegs(legs, { planned: start, live: null })),
+    ...sumUp(context, scheduleLegs(legs, { planned: start, live: null })),
     transfers: 0,
     fare: null,
     liveAt: null,
@@ -56,7 +50,7 @@ export function directJourney(
 }
 
 function sumUp(
-  { now }: World,
+  { now }: PlanningContext,
   legs: readonly UnnumberedLeg[],
 ): Pick<Journey, 'departAt' | 'arriveAt' | 'durationMin' | 'legs' | 'cancelled' | 'fetchedAt'> {
   const departAt = expectedDeparture(legs[0]);
@@ -75,7 +69,10 @@ function sumUp(
   };
 }
 
-function oldestFeedTime({ live: { overlay } }: World, rides: readonly Ride[]): string | null {
+function oldestFeedTime(
+  { live: { overlay } }: PlanningContext,
+  rides: readonly Ride[],
+): string | null {
   const updates = rides
     .map(({ run, day }) => findUpdate(overlay, run, day))
     .filter(update => update !== NONE);

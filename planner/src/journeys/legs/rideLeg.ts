@@ -16,23 +16,23 @@ import {
   type Call,
   type Timetable,
 } from '../../timetable/layout';
-import type { World } from '../errand';
+import type { PlanningContext } from '../request';
 import { callsOfRide } from '../rideCalls';
 import type { UnnumberedLeg } from './streetLegs';
 
 /** `staysOn` tells that the rider does not get off, since the vehicle goes on as the next ride. */
-export function rideLeg(world: World, ride: Ride, staysOn: boolean): UnnumberedLeg {
-  const { timetable, live } = world;
+export function rideLeg(context: PlanningContext, ride: Ride, staysOn: boolean): UnnumberedLeg {
+  const { timetable, live } = context;
   const { stops, runs } = timetable;
-  const calls = callsOfRide(world, ride);
+  const calls = callsOfRide(context, ride);
   const [first, last] = [calls[0], calls[calls.length - 1]];
-  const doorsUsed = [...(ride.seated ? [] : [first]), ...(staysOn ? [] : [last])];
+  const callsUsed = [...(ride.seated ? [] : [first]), ...(staysOn ? [] : [last])];
 
   const line = lineOf(timetable, ride.run);
   const mode = modeAt(timetable, ride.run, ride.board);
   const update = findUpdate(live.overlay, ride.run, ride.day);
   const isRunning = update === NONE || live.overlay.status[update] === RunStatus.running;
-  const skippedDoor = doorsUsed.find(call => call.skipped);
+  const skippedCall = callsUsed.find(call => call.skipped);
   const formerPlatform = formerPlatformAt(timetable, first);
   const formerArrivalPlatform = formerPlatformAt(timetable, last);
 
@@ -49,15 +49,15 @@ export function rideLeg(world: World, ride: Ride, staysOn: boolean): UnnumberedL
     ...(formerArrivalPlatform !== null && { formerArrivalPlatform }),
     stepFree: allOf([
       isAllowed(runs.stepFree[ride.run]),
-      ...doorsUsed.map(call => stops[call.stop].stepFree),
+      ...callsUsed.map(call => stops[call.stop].stepFree),
     ]),
     bikeAllowed: isAllowed(runs.bikes[ride.run]),
     bookingRequired: mode === 'taxibus',
     tripId: timetable.tripIds[runs.trip[ride.run]],
     vehicle: mode === 'taxibus' && line.vehicle === 'bus' ? 'taxibus' : line.vehicle,
     lineColor: line.color,
-    cancelled: !isRunning || skippedDoor !== undefined,
-    ...(isRunning && skippedDoor && { skips: skippedDoor === first ? 'from' : 'to' }),
+    cancelled: !isRunning || skippedCall !== undefined,
+    ...(isRunning && skippedCall && { skips: skippedCall === first ? 'from' : 'to' }),
     staySeated: ride.seated,
     intermediateStops: calls.slice(1, -1).map(call => intermediateStop(timetable, call)),
     notices: noticesForRide(timetable, live, ride),

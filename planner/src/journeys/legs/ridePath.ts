@@ -20,9 +20,9 @@ import {
 /** A shape that passes this far from a stop of the ride is not the ride's. */
 const MOST_METRES_OFF_SHAPE = 300;
 const FINEST_METRES = 10;
-const MOST_EXTRA_MARKS = 3000;
+const MOST_EXTRA_SAMPLES = 3000;
 
-interface Foot {
+interface Projection {
   metresAlong: number;
   metresOff: number;
 }
@@ -43,14 +43,18 @@ export function ridePath(timetable: Timetable, { run, board, alight }: Ride): Po
 
   const plane = planeAround([shape]);
   const line = shape.map(point => toSpot(plane, point));
-  const feet = placeAlong(
+  const projections = projectInOrder(
     line,
     stops.map(stop => toSpot(plane, stop)),
   );
-  if (feet.slice(board, alight + 1).some(foot => foot.metresOff > MOST_METRES_OFF_SHAPE))
+  if (
+    projections
+      .slice(board, alight + 1)
+      .some(projection => projection.metresOff > MOST_METRES_OFF_SHAPE)
+  )
     return straight;
 
-  return slice(line, feet[board].metresAlong, feet[alight].metresAlong).map(spot =>
+  return slice(line, projections[board].metresAlong, projections[alight].metresAlong).map(spot =>
     toPoint(plane, spot),
   );
 }
@@ -70,44 +74,44 @@ function pointsOf({ shapes }: Timetable, shape: ShapeIndex): Point[] {
  * Places stops in order along a line, as near to it as they can be in sum. The nearest spot alone
  * would mislead where a line loops or comes back along the same street.
  */
-function placeAlong(line: readonly Spot[], stops: readonly Spot[]): Foot[] {
-  const marks = marksAlong(line);
+function projectInOrder(line: readonly Spot[], stops: readonly Spot[]): Projection[] {
+  const samples = samplesAlong(line);
 
   // By mark: the least sum with the stops so far at or before it, and where the last then stands.
-  const leastSums = new Float64Array(marks.length);
-  const bestMarks = stops.map(stop => {
-    const best = new Int32Array(marks.length);
-    for (let mark = 0; mark < marks.length; mark++) {
-      const sum = leastSums[mark] + distance(marks[mark].spot, stop);
-      const isBetter = mark === 0 || sum < leastSums[mark - 1];
-      leastSums[mark] = isBetter ? sum : leastSums[mark - 1];
-      best[mark] = isBetter ? mark : best[mark - 1];
+  const leastSums = new Float64Array(samples.length);
+  const bestSamples = stops.map(stop => {
+    const best = new Int32Array(samples.length);
+    for (let sample = 0; sample < samples.length; sample++) {
+      const sum = leastSums[sample] + distance(samples[sample].spot, stop);
+      const isBetter = sample === 0 || sum < leastSums[sample - 1];
+      leastSums[sample] = isBetter ? sum : leastSums[sample - 1];
+      best[sample] = isBetter ? sample : best[sample - 1];
     }
     return best;
   });
 
-  const feet: Foot[] = [];
-  for (let stop = stops.length - 1, mark = marks.length - 1; stop >= 0; stop--) {
-    mark = bestMarks[stop][mark];
-    const { spot, metresAlong } = marks[mark];
-    feet.unshift({ metresAlong, metresOff: distance(spot, stops[stop]) });
+  const projections: Projection[] = [];
+  for (let stop = stops.length - 1, sample = samples.length - 1; stop >= 0; stop--) {
+    sample = bestSamples[stop][sample];
+    const { spot, metresAlong } = samples[sample];
+    projections.unshift({ metresAlong, metresOff: distance(spot, stops[stop]) });
   }
-  return feet;
+  return projections;
 }
 
 /** A line's corners, with more spots between those that lie far apart. */
-function marksAlong(line: readonly Spot[]): { spot: Spot; metresAlong: number }[] {
-  const spacing = Math.max(FINEST_METRES, lengthOf(line) / MOST_EXTRA_MARKS);
-  const marks = [{ spot: line[0], metresAlong: 0 }];
+function samplesAlong(line: readonly Spot[]): { spot: Spot; metresAlong: number }[] {
+  const spacing = Math.max(FINEST_METRES, lengthOf(line) / MOST_EXTRA_SAMPLES);
+  const samples = [{ spot: line[0], metresAlong: 0 }];
 
   for (let corner = 1, passed = 0; corner < line.length; corner++) {
     const length = distance(line[corner - 1], line[corner]);
     const parts = Math.ceil(length / spacing);
     for (let part = 1; part <= parts; part++) {
       const spot = between(line[corner - 1], line[corner], part / parts);
-      marks.push({ spot, metresAlong: passed + (length * part) / parts });
+      samples.push({ spot, metresAlong: passed + (length * part) / parts });
     }
     passed += length;
   }
-  return marks;
+  return samples;
 }

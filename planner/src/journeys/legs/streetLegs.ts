@@ -1,39 +1,126 @@
-import { encodePath, type Leg } from '@halto/contract';
-import { ceilMinute } from '../../search';
-import { instantOf, optionalInstantOf } from '../../timetable/layout';
-import type { DirectLeg } from '../direct';
+import {
+  DEFAULT_ROUTING_PREFERENCES,
+  encodePath,
+  type Leg,
+  type Place,
+  type RoutingPreferences,
+} from '@halto/contract';
+import { stopPlace } from '../../places/resolvePlace';
+import { ceilMinute, type Rides } from '../../search';
+import { estimateRoute } from '../../streets';
+import { instantOf, optionalInstantOf, type StopIndex } from '../../timetable/layout';
+import type { AccessEgress } from '../accessEgress';
+import type { StreetLeg } from '../directWays';
+import type { JourneyRequest, PlanningContext } from '../request';
+import { alightingCall, boardingCall } from '../rideCalls';
+import { profileOf, timedWay, type StreetWay } from '../streetWays';
+
+/** The places of a journey and the ways to them. A journey named by its rides alone has none. */
+export interface JourneyEnds {
+  request: JourneyRequest;
+  accessEgress: AccessEgress;
+}
+
+const LONGEST_LEG_METRES = 12_000;
+
+export function preferencesOf(ends: JourneyEnds | null): RoutingPreferences {
+  return ends?.request.preferences ?? DEFAULT_ROUTING_PREFERENCES;
+}
+
+/** What is walked or cycled before a ride. The index past the last ride gives the way to the end. */
+export function streetLegsBefore(
+  context: PlanningContext,
+  ends: JourneyEnds | null,
+  { rides, ridesBeforeVia }: Rides,
+  index: number,
+): StreetLeg[] {
+  if (rides.at(index)?.seated) return [];
+
+  const off = index > 0 ? alightingCall(context, rides[index - 1]).stop : null;
+  const onto = index < rides.length ? boardingCall(context, rides[index]).stop : null;
+  const placeOf = (stop: StopIndex): Place => stopPlace(context.timetable.stops[stop]);
+  const leg = (from: Place, to: Place, known?: StreetWay | null): StreetLeg => ({
+    ...(known ?? measureWalk(context, from, to, preferencesOf(ends))),
+    from,
+    to,
+  });
+
+  const viaWays = index === ridesBeforeVia ? ends?.accessEgress.via : null;
+  if (viaWays && ends?.request.via) {
+    const { from, via, to } = ends.request;
+    return [
+      off === null
+        ? leg(from.place, via.place, viaWays.fromOrigin)
+        : leg(placeOf(off), via.place, viaWays.inbound.get(off)),
+      onto === null
+        ? leg(via.place, to.place, viaWays.toDestination)
+        : leg(via.place, placeOf(onto), viaWays.outbound.get(onto)),
+    ];
+  }
+
+  if (off !== null && onto !== null) return off === onto ? [] : [leg(placeOf(off), placeOf(onto))];
+  if (!ends) return [];
+
+  const { from, to } = ends.request;
+  const { access, egress } = ends.accessEgress;
+  const legs: StreetLeg[] = [];
+  if (onto !== null) legs.push(leg(from.place, placeOf(onto), access.get(onto)));
+  if (off !== null) legs.push(leg(placeOf(off), to.place, egress.get(off)));
+  return legs.filter(end => end.metres > 0);
+}
+
+/** Adds the path and the steps. */
+export function traceLeg(
+  { streets }: PlanningContext,
+  leg: StreetLeg,
+  preferences: RoutingPreferences,
+): StreetLeg {
+  const { from, to, mode } = leg;
+  const route = streets.route(from, to, profileOf(mode, preferences), LONGEST_LEG_METRES);
+  return { ...leg, path: route?.path ?? [from, to], steps: route?.steps ?? [] };
+}
+
+function measureWalk(
+  { streets }: PlanningContext,
+  from: Place,
+  to: Place,
+  preferences: RoutingPreferences,
+): StreetWay {
+  const route = streets.measure(from, to, profileOf('walk', preferences), LONGEST_LEG_METRES);
+  return timedWay(route ?? estimateRoute(from, to), 'walk', preferences);
+}
 
 export type UnnumberedLeg = Omit<Leg, 'index'>;
 
 /** In epoch seconds. A street leg is live when the ride that it hangs on is. */
-export interface Moment {
+export interface LegTime {
   planned: number;
   live: number | null;
 }
 
-/** Each stretch is given whole minutes, so that the times shown add up. */
-export function shownSeconds(stretches: readonly DirectLeg[]): number {
-  return stretches.reduce((sum, stretch) => sum + ceilMinute(stretch.seconds), 0);
+/** Each leg is given whole minutes, so that the times shown add up. */
+export function shownSeconds(legs: readonly StreetLeg[]): number {
+  return legs.reduce((sum, leg) => sum + ceilMinute(leg.seconds), 0);
 }
 
-export function moved({ planned, live }: Moment, move: (time: number) => number): Moment {
+export function moved({ planned, live }: LegTime, move: (time: number) => number): LegTime {
   return { planned: move(planned), live: live === null ? null : move(live) };
 }
 
-/** Lays stretches end to end, within `mostSeconds` of their start. */
-export function streetLegs(
-  stretches: readonly DirectLeg[],
-  start: Moment,
+/** Lays legs end to end, within `mostSeconds` of their start. */
+export function scheduleLegs(
+  legs: readonly StreetLeg[],
+  start: LegTime,
   mostSeconds = Infinity,
 ): UnnumberedLeg[] {
-  const after = (count: number): Moment =>
-    moved(start, time => time + Math.min(mostSeconds, shownSeconds(stretches.slice(0, count))));
+  const after = (count: number): LegTime =>
+    moved(start, time => time + Math.min(mostSeconds, shownSeconds(legs.slice(0, count))));
 
-  return stretches.map((stretch, index) => streetLeg(stretch, after(index), after(index + 1)));
+  return legs.map((leg, index) => withTimes(leg, after(index), after(index + 1)));
 }
 
-function streetLeg(stretch: DirectLeg, start: Moment, end: Moment): UnnumberedLeg {
-  const { mode, from, to, stepFree, estimated, stationId, path, steps } = stretch;
+function withTimes(leg: StreetLeg, start: LegTime, end: LegTime): UnnumberedLeg {
+  const { mode, from, to, stepFree, estimated, stationId, path, steps } = leg;
   return {
     mode,
     from,
@@ -47,8 +134,8 @@ function streetLeg(stretch: DirectLeg, start: Moment, end: Moment): UnnumberedLe
     platform: null,
     stepFree,
     bookingRequired: false,
-    distanceMetres: stretch.metres,
-    durationSeconds: stretch.seconds,
+    distanceMetres: leg.metres,
+    durationSeconds: leg.seconds,
     estimated,
     ...(stationId !== undefined && { stationId }),
     ...(path && { path: encodePath(path), steps }),

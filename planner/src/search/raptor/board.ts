@@ -7,20 +7,20 @@ import {
   type CallIndex,
   type SlotIndex,
 } from '../schedule/schedule';
+import { StepKind, type StepIndex } from './PathTree';
+import type { RaptorState } from './RaptorState';
 import type { Search } from './search';
-import type { Stage } from './Stage';
-import { StepKind, type StepIndex } from './Trail';
 
 /** Puts everyone who waits on the first run of each lane that nobody has ridden from there yet. */
-export function boardVehicles(search: Search, stage: Stage): void {
-  const { waitingStops, waitingAfter } = stage;
-  if (waitingStops.length === 0) return;
+export function boardVehicles(search: Search, state: RaptorState): void {
+  const { markedStops, markedAfter } = state;
+  if (markedStops.length === 0) return;
 
-  markCalls(search, stage);
-  boardMarkedCalls(search, stage);
+  markCalls(search, state);
+  boardMarkedCalls(search, state);
 
-  for (let at = 0; at < waitingStops.length; at++) waitingAfter[waitingStops.items[at]] = NONE;
-  waitingStops.length = 0;
+  for (let at = 0; at < markedStops.length; at++) markedAfter[markedStops.items[at]] = NONE;
+  markedStops.length = 0;
 }
 
 /** The first slot at a call for a rider who is ready at some time. */
@@ -30,8 +30,8 @@ export function firstCatchable(
   call: CallIndex,
   ready: number,
 ): SlotIndex {
-  const { schedule, trail } = search;
-  const mustBook = schedule.calls.entryBarriers[call] & Barrier.taxibus;
+  const { schedule, tree } = search;
+  const mustBook = schedule.calls.boardBarriers[call] & Barrier.taxibus;
   const slot = firstSlotFrom(
     schedule,
     call,
@@ -39,35 +39,36 @@ export function firstCatchable(
   );
 
   // A vehicle may still stand there when a rider is back from the via point.
-  const boardsAgain = slot === trail.slot(after) && trail.kind(after) === StepKind.passedVia;
+  const boardsAgain = slot === tree.slot(after) && tree.kind(after) === StepKind.passedVia;
   return boardsAgain ? slot + 1 : slot;
 }
 
-function markCalls({ schedule, markedCalls, latestEnds, round }: Search, stage: Stage): void {
-  const { first, call: calls, periods } = schedule.entries;
-  const { waitingStops, formerReadyTimes, leastSecondsLeft } = stage;
-  const readyRow = stage.stopRow - schedule.stopCount;
+function markCalls({ schedule, markedCalls, latestEnds, round }: Search, state: RaptorState): void {
+  const { first, call: calls, periods } = schedule.boardings;
+  const { markedStops, formerReadyTimes, lowerBounds } = state;
+  const readyRow = state.stopRow - schedule.stopCount;
 
-  for (let at = 0; at < waitingStops.length; at++) {
-    const stop = waitingStops.items[at];
-    const lastUseful = Math.min(formerReadyTimes[stop], latestEnds[round] - leastSecondsLeft[stop]);
-    const useful = periodsBetween(stage.readyTimes.values[readyRow + stop], lastUseful);
+  for (let at = 0; at < markedStops.length; at++) {
+    const stop = markedStops.items[at];
+    const lastUseful = Math.min(formerReadyTimes[stop], latestEnds[round] - lowerBounds[stop]);
+    const useful = periodsBetween(state.readyTimes.values[readyRow + stop], lastUseful);
 
-    for (let entry = first[stop], end = first[stop + 1]; entry < end; entry++) {
-      if (periods[entry] & useful) markedCalls[calls[entry] >> 5] |= 1 << (calls[entry] & 31);
+    for (let boarding = first[stop], end = first[stop + 1]; boarding < end; boarding++) {
+      if (periods[boarding] & useful)
+        markedCalls[calls[boarding] >> 5] |= 1 << (calls[boarding] & 31);
     }
   }
 }
 
 /** The bits come in the order of travel, so a ride lasts until an earlier run can be caught. */
-function boardMarkedCalls(search: Search, stage: Stage): void {
-  const { schedule, markedCalls, trail } = search;
+function boardMarkedCalls(search: Search, state: RaptorState): void {
+  const { schedule, markedCalls, tree } = search;
   const { lanes, calls, laneOfCall } = schedule;
-  const { rides, callRow } = stage;
-  const readyTimes = stage.readyTimes.values;
-  const readyRow = stage.stopRow - schedule.stopCount;
-  const riddenSlots = stage.riddenSlots.values;
-  const avoid = search.avoid | Barrier.ruled;
+  const { rides, callRow } = state;
+  const readyTimes = state.readyTimes.values;
+  const readyRow = state.stopRow - schedule.stopCount;
+  const riddenSlots = state.riddenSlots.values;
+  const avoid = search.avoid | Barrier.constrained;
 
   let lastCall = NONE;
   let firstSlot = 0;
@@ -77,7 +78,7 @@ function boardMarkedCalls(search: Search, stage: Stage): void {
   for (let word = 0; word < markedCalls.length; word++) {
     for (let bits = markedCalls[word]; bits !== 0; bits ^= bits & -bits) {
       const call = 32 * word + 31 - Math.clz32(bits & -bits);
-      if (calls.entryBarriers[call] & avoid) continue;
+      if (calls.boardBarriers[call] & avoid) continue;
 
       if (call > lastCall) {
         const lane = laneOfCall[call];
@@ -92,11 +93,11 @@ function boardMarkedCalls(search: Search, stage: Stage): void {
       bestSlot = Math.min(bestSlot, riddenSlots[callRow + call]);
       if (bestSlot === firstSlot || departureAt(schedule, bestSlot - 1, call) < ready) continue;
 
-      const slot = firstCatchable(search, stage.waitingAfter[stop], call, ready);
+      const slot = firstCatchable(search, state.markedAfter[stop], call, ready);
       if (slot >= bestSlot) continue;
 
       if (isRiding) rides.items[rides.length - 1] = call;
-      rides.push(trail.add(StepKind.entered, stage.waitingAfter[stop], slot, call));
+      rides.push(tree.add(StepKind.boarded, state.markedAfter[stop], slot, call));
       rides.push(lastCall);
       bestSlot = slot;
       isRiding = true;

@@ -1,27 +1,26 @@
 import { NONE } from '../../timetable/layout';
 import { Barrier } from '../barriers';
-import { lastCallOf, type CallIndex } from '../schedule/schedule';
+import { arrivalAt, departureAt, lastCallOf, type CallIndex } from '../schedule/schedule';
+import { StepKind, type StepIndex } from './PathTree';
+import type { RaptorState } from './RaptorState';
 import type { Search } from './search';
-import type { Stage } from './Stage';
-import { staySeated } from './staySeated';
-import { StepKind, type StepIndex } from './Trail';
 
 /** Rides every vehicle that was boarded, and lists the steps off them that beat all before. */
-export function rideVehicles(search: Search, stage: Stage): void {
-  const { trail } = search;
-  const { rides, reachedStops, reachedAfter, reachedAtCall } = stage;
+export function rideVehicles(search: Search, state: RaptorState): void {
+  const { tree } = search;
+  const { rides, reachedStops, reachedAfter, reachedAtCall } = state;
 
   // Staying seated adds rides while this runs.
   for (let at = 0; at < rides.length; at += 2) {
     const step = rides.items[at];
-    ride(search, stage, step, trail.call(step), rides.items[at + 1]);
+    ride(search, state, step, tree.call(step), rides.items[at + 1]);
   }
   rides.length = 0;
 
   for (let at = 0; at < reachedStops.length; at++) {
     const stop = reachedStops.items[at];
     const step = reachedAfter[stop];
-    stage.exits.push(trail.add(StepKind.left, step, trail.slot(step), reachedAtCall[stop]));
+    state.alightings.push(tree.add(StepKind.alighted, step, tree.slot(step), reachedAtCall[stop]));
     reachedAfter[stop] = NONE;
   }
   reachedStops.length = 0;
@@ -29,23 +28,23 @@ export function rideVehicles(search: Search, stage: Stage): void {
 
 function ride(
   search: Search,
-  stage: Stage,
+  state: RaptorState,
   step: StepIndex,
   from: CallIndex,
   until: CallIndex,
 ): void {
-  const { schedule, trail, avoid } = search;
+  const { schedule, tree, avoid } = search;
   const { calls, timings } = schedule;
-  const { next, arrivals, riddenSlots, leastSecondsLeft, stopRow, callRow } = stage;
+  const { next, arrivals, riddenSlots, lowerBounds, stopRow, callRow } = state;
   const latestEnd = search.latestEnds[search.round];
-  if (next !== null && stage.isVia[calls.stop[from]])
+  if (next !== null && state.isVia[calls.stop[from]])
     return ride(search, next, step, from, lastCallOf(schedule, from));
 
-  const slot = trail.slot(step);
+  const slot = tree.slot(step);
   const start = schedule.slots.start[slot];
   const row = schedule.slots.row[slot];
   // Only a rider who waited at a stop could have taken the lane's later runs as well.
-  const waited = trail.kind(step) === StepKind.entered;
+  const waited = tree.kind(step) === StepKind.boarded;
 
   for (let call = from + 1; call <= until; call++) {
     if (riddenSlots.values[callRow + call - 1] <= slot) return;
@@ -53,22 +52,82 @@ function ride(
 
     const stop = calls.stop[call];
     const time = start + timings[row + 2 * call];
-    if (time + leastSecondsLeft[stop] > latestEnd) return;
-    if (next !== null && stage.isVia[stop])
+    if (time + lowerBounds[stop] > latestEnd) return;
+    if (next !== null && state.isVia[stop])
       return ride(search, next, step, call - 1, lastCallOf(schedule, call));
 
-    const barriers = calls.exitBarriers[call];
+    const barriers = calls.alightBarriers[call];
     if (barriers & avoid || (barriers & Barrier.taxibus && time > search.lastPickup)) continue;
 
-    if (barriers & Barrier.ruled) {
-      stage.exits.push(trail.add(StepKind.left, step, slot, call));
+    if (barriers & Barrier.constrained) {
+      state.alightings.push(tree.add(StepKind.alighted, step, slot, call));
     } else if (time < arrivals.values[stopRow + stop]) {
       arrivals.lower(stopRow + stop, time);
-      if (stage.reachedAfter[stop] === NONE) stage.reachedStops.push(stop);
-      stage.reachedAfter[stop] = step;
-      stage.reachedAtCall[stop] = call;
+      if (state.reachedAfter[stop] === NONE) state.reachedStops.push(stop);
+      state.reachedAfter[stop] = step;
+      state.reachedAtCall[stop] = call;
     }
   }
 
-  if (until === lastCallOf(schedule, from)) staySeated(search, stage, step);
+  if (until === lastCallOf(schedule, from)) staySeated(search, state, step);
+}
+
+/** Carries a rider at the end of a lane on into the runs that its vehicles continue as. */
+function staySeated(search: Search, state: RaptorState, step: StepIndex): void {
+  const { schedule, tree } = search;
+  if (tree.kind(step) === StepKind.stayedSeated) return followVehicle(search, state, step);
+
+  const { firstOfSlot } = schedule.inSeat;
+  const call = tree.call(step);
+  const endTransfer = firstOfSlot[schedule.lanes.firstSlot[schedule.laneOfCall[call] + 1]];
+
+  // A later run is worth waiting for if it goes on to where the first does not.
+  for (let slot = tree.slot(step); firstOfSlot[slot] < endTransfer; slot++) {
+    if (endsTooLate(search, state, slot, lastCallOf(schedule, call))) return;
+    if (firstOfSlot[slot] === firstOfSlot[slot + 1]) continue;
+    if (state.continuedInRound[slot] <= search.round) continue;
+
+    followVehicle(search, state, tree.add(StepKind.boarded, tree.parent(step), slot, call));
+  }
+}
+
+function followVehicle(search: Search, state: RaptorState, step: StepIndex): void {
+  const { schedule, tree, round } = search;
+  const { inSeat, lanes } = schedule;
+  const from = tree.slot(step);
+  const lastCall = lastCallOf(schedule, tree.call(step));
+
+  if (state.continuedInRound[from] <= round || endsTooLate(search, state, from, lastCall)) return;
+  state.continuedInRound[from] = round;
+
+  for (
+    let transfer = inSeat.firstOfSlot[from];
+    transfer < inSeat.firstOfSlot[from + 1];
+    transfer++
+  ) {
+    const slot = inSeat.slot[transfer];
+    const lane = inSeat.lane[transfer];
+    const firstCall = lanes.firstCall[lane];
+    if (inSeat.barriers[transfer] & search.avoid) continue;
+    // Live data may delay one run and say nothing of the next.
+    if (departureAt(schedule, slot, firstCall) < arrivalAt(schedule, from, lastCall)) continue;
+
+    // A run behind one already ridden reaches no stop sooner, but may continue differently.
+    const isBehind = state.next === null && state.seatedSlots.values[state.laneRow + lane] <= slot;
+    state.seatedSlots.lower(state.laneRow + lane, slot);
+
+    const seated = tree.add(StepKind.stayedSeated, step, slot, firstCall);
+    if (isBehind) {
+      followVehicle(search, state, seated);
+    } else {
+      state.rides.push(seated);
+      state.rides.push(lastCallOf(schedule, firstCall));
+    }
+  }
+}
+
+function endsTooLate(search: Search, state: RaptorState, slot: number, lastCall: number): boolean {
+  const { schedule, latestEnds, round } = search;
+  const secondsLeft = state.lowerBounds[schedule.calls.stop[lastCall]];
+  return arrivalAt(schedule, slot, lastCall) + secondsLeft > latestEnds[round];
 }

@@ -1,78 +1,114 @@
 import { NONE } from '../../timetable/layout';
 import { ceilMinute, NEVER } from '../clock';
 import { latestEndBeside } from '../dominance';
-import type { Connection } from '../request';
-import { arrivalAt } from '../schedule/schedule';
+import type { RaptorPath } from '../request';
+import { ARRIVAL, arrivalAt, firstSlotFrom } from '../schedule/schedule';
 import { boardVehicles } from './board';
-import { changeVehicles, walkIn } from './change';
-import { tightenEnds } from './latestEnds';
-import { retrace, type Finish } from './retrace';
+import { extractPath, type DestinationArrival } from './extractPath';
+import { ORIGIN, StepKind } from './PathTree';
 import { rideVehicles } from './ride';
-import type { Entrance, Search } from './search';
-import { ORIGIN, StepKind } from './Trail';
+import type { Access, Search } from './search';
+import { enterFromStreet, relaxTransfers } from './transfer';
 
 /** RAPTOR from one start time: each round takes one more ride. Returns what beats later starts. */
 export function runRounds(
   search: Search,
   start: number,
-  entrances: readonly Entrance[],
-): Connection[] {
-  const { stages, trail } = search;
-  let finishes: Finish[] = [];
+  accesses: readonly Access[],
+): RaptorPath[] {
+  const { states, tree } = search;
+  let arrivals: DestinationArrival[] = [];
 
-  trail.reset();
+  tree.reset();
   openRound(search, 0);
-  const overVia = trail.add(StepKind.passedVia, ORIGIN, NONE, NONE);
-  for (const { stage, stop, seconds, passesVia } of entrances) {
-    walkIn(search, stage, passesVia ? overVia : ORIGIN, stop, start + seconds);
+  const overVia = tree.add(StepKind.passedVia, ORIGIN, NONE, NONE);
+  for (const { state, stop, seconds, passesVia } of accesses) {
+    enterFromStreet(search, state, passesVia ? overVia : ORIGIN, stop, start + seconds);
   }
 
-  while (stages.some(stage => stage.hasRiders())) {
+  while (states.some(state => state.hasRiders())) {
     openRound(search, search.round + 1);
-    for (const stage of stages) boardVehicles(search, stage);
-    for (const stage of stages) rideVehicles(search, stage);
+    for (const state of states) boardVehicles(search, state);
+    for (const state of states) rideVehicles(search, state);
 
-    const finish = bestFinish(search);
-    if (finish) {
-      tightenEnds(search, finish);
-      finishes = [
-        ...finishes.filter(other => other.end <= latestEndBeside(finish, other.transfers)),
-        finish,
+    const arrival = bestArrival(search);
+    if (arrival) {
+      tightenEnds(search, arrival);
+      arrivals = [
+        ...arrivals.filter(other => other.end <= latestEndBeside(arrival, other.transfers)),
+        arrival,
       ];
     }
 
-    for (const stage of stages) {
-      if (search.round < search.maxRides) changeVehicles(search, stage);
-      stage.exits.length = 0;
+    for (const state of states) {
+      if (search.round < search.maxRides) relaxTransfers(search, state);
+      state.alightings.length = 0;
     }
   }
-  return finishes.map(finish => retrace(search, finish));
+  return arrivals.map(arrival => extractPath(search, arrival));
 }
 
 function openRound(search: Search, round: number): void {
   search.round = round;
-  for (const stage of search.stages) stage.openRound(round);
+  for (const state of search.states) state.openRound(round);
 }
 
 /** The round's earliest end, if that is worth showing. Of equal ones, the least walk wins. */
-function bestFinish({ schedule, stages, trail, round, latestEnds }: Search): Finish | null {
-  let best: Finish | null = null;
+function bestArrival({
+  schedule,
+  states,
+  tree,
+  round,
+  latestEnds,
+}: Search): DestinationArrival | null {
+  let best: DestinationArrival | null = null;
   let bestEnd = latestEnds[round];
   let bestWalk = NEVER;
 
-  for (const stage of stages) {
-    const { exits, secondsToDestination } = stage;
-    for (let at = 0; at < exits.length; at++) {
-      const step = exits.items[at];
-      const walk = secondsToDestination[schedule.calls.stop[trail.call(step)]];
+  for (const state of states) {
+    const { alightings, egressSeconds } = state;
+    for (let at = 0; at < alightings.length; at++) {
+      const step = alightings.items[at];
+      const walk = egressSeconds[schedule.calls.stop[tree.call(step)]];
       if (walk === NEVER) continue;
 
-      const end = ceilMinute(arrivalAt(schedule, trail.slot(step), trail.call(step))) + walk;
+      const end = ceilMinute(arrivalAt(schedule, tree.slot(step), tree.call(step))) + walk;
       if (end > bestEnd || (end === bestEnd && walk >= bestWalk)) continue;
-      best = { stage, step, transfers: round - 1, end };
+      best = { state, step, transfers: round - 1, end };
       bestEnd = end;
       bestWalk = walk;
     }
   }
   return best;
+}
+
+/** Target pruning: after an arrival, only what beats it is still worth looking for. */
+function tightenEnds(search: Search, arrival: DestinationArrival): void {
+  const { latestEnds, maxRides } = search;
+  const beforeArrival = lastPossibleEnd(search, latestEndBeside(arrival, arrival.transfers));
+
+  for (let transfers = 0; transfers < maxRides; transfers++) {
+    const end = transfers < arrival.transfers ? latestEndBeside(arrival, transfers) : beforeArrival;
+    latestEnds[transfers + 1] = Math.min(latestEnds[transfers + 1], end);
+  }
+}
+
+/** A journey ends only when a vehicle has come: with an hourly bus, a better one is an hour better. */
+function lastPossibleEnd({ schedule, egresses, avoid }: Search, limit: number): number {
+  const { callsAtStop, calls, lanes, laneOfCall } = schedule;
+  let last = -NEVER;
+
+  for (const { stop, seconds } of egresses) {
+    for (let row = callsAtStop.first[stop]; row < callsAtStop.first[stop + 1]; row++) {
+      const call = callsAtStop.rows[row];
+      if (calls.alightBarriers[call] & avoid) continue;
+
+      const slot = firstSlotFrom(schedule, call, limit - seconds + 1, ARRIVAL) - 1;
+      if (slot < lanes.firstSlot[laneOfCall[call]]) continue;
+
+      last = Math.max(last, ceilMinute(arrivalAt(schedule, slot, call)) + seconds);
+      if (last === limit) return limit;
+    }
+  }
+  return last;
 }

@@ -1,11 +1,11 @@
-import type { ChangeRules, ChangeTable, StopLink } from '../ChangeRules';
 import type { Schedule } from '../schedule/schedule';
-import type { Stage } from './Stage';
-import type { Trail } from './Trail';
+import type { StopLink, TransferTable, TransferTimes } from '../TransferTimes';
+import type { PathTree } from './PathTree';
+import type { RaptorState } from './RaptorState';
 
 /** A stop where a journey may begin. */
-export interface Entrance extends StopLink {
-  stage: Stage;
+export interface Access extends StopLink {
+  state: RaptorState;
   /** The way to the stop leads over the via point. */
   passesVia: boolean;
 }
@@ -13,13 +13,13 @@ export interface Entrance extends StopLink {
 /** One request on one schedule. Its times count from the schedule's zero. */
 export interface Search {
   schedule: Schedule;
-  changes: ChangeRules;
-  changeTable: ChangeTable;
+  transferTimes: TransferTimes;
+  transferTable: TransferTable;
   /** One, or two with a via. */
-  stages: Stage[];
-  entrances: Entrance[];
-  /** The stops where a journey may end, in any stage. */
-  lastStops: readonly StopLink[];
+  states: RaptorState[];
+  accesses: Access[];
+  /** The stops where a journey may end, before the via or past it. */
+  egresses: readonly StopLink[];
   /** The ways from the via point back to stops. */
   fromVia: readonly StopLink[];
   maxRides: number;
@@ -28,7 +28,7 @@ export interface Search {
   firstPickup: number;
   lastPickup: number;
 
-  trail: Trail;
+  tree: PathTree;
   /** One bit for each call at which someone waits. */
   markedCalls: Int32Array;
   /** How many rides the riders have taken, counting the one that they are on. */

@@ -2,10 +2,16 @@ import { serviceDayStart, type Day } from '../../timetable/layout';
 import { Barrier } from '../barriers';
 import { dayBegins, FORWARD, LONGEST_JOURNEY, NEVER, type Direction } from '../clock';
 import { EdgeCollector, listOfEachRow, listRows, type Edges } from '../lists';
-import { draftLanes, type Sources } from './draftLanes';
+import { draftLanes, type ScheduleInput } from './draftLanes';
+import { findInSeatTransfers } from './inSeatTransfers';
 import { mirrorLanes, packLanes } from './packLanes';
-import { departureAt, periodsBetween, type Lanes, type Schedule, type Seats } from './schedule';
-import { findSeats } from './seats';
+import {
+  departureAt,
+  periodsBetween,
+  type InSeatTransfers,
+  type Lanes,
+  type Schedule,
+} from './schedule';
 
 /** In epoch seconds. */
 export interface Interval {
@@ -21,16 +27,16 @@ export function coverageOf(timeZone: string, day: Day, direction: Direction): In
     : { from: from - LONGEST_JOURNEY, until };
 }
 
-export function buildSchedule(sources: Sources, day: Day, direction: Direction): Schedule {
-  const { timetable } = sources;
+export function buildSchedule(input: ScheduleInput, day: Day, direction: Direction): Schedule {
+  const { timetable } = input;
   const stopCount = timetable.stops.length;
   const zero = dayBegins(timetable.timeZone, day, direction);
   const { from, until } = coverageOf(timetable.timeZone, day, direction);
 
-  const forwards = packLanes(sources, draftLanes(sources, from, until));
+  const forwards = packLanes(input, draftLanes(input, from, until));
   const packed = direction === FORWARD ? forwards : mirrorLanes(forwards, until - from);
   const { lanes, calls, slots, timings } = packed;
-  const seats = findSeats(timetable, packed, direction);
+  const inSeat = findInSeatTransfers(timetable, packed, direction);
 
   const laneOfCall = listOfEachRow(lanes.firstCall);
 
@@ -44,21 +50,21 @@ export function buildSchedule(sources: Sources, day: Day, direction: Direction):
     stopCount,
     laneOfCall,
     callsAtStop: listRows(calls.stop, stopCount),
-    entries: listEntries(packed, laneOfCall, stopCount),
-    hopsInto: findHops(packed, seats, stopCount),
-    seats,
+    boardings: listBoardings(packed, laneOfCall, stopCount),
+    hopsInto: findHops(packed, inSeat, stopCount),
+    inSeat,
   };
 }
 
-function listEntries(
+function listBoardings(
   packed: Lanes,
   laneOfCall: Int32Array,
   stopCount: number,
-): Schedule['entries'] {
+): Schedule['boardings'] {
   const { lanes, calls } = packed;
   // Calls where nobody gets on go into one more list, which is never read.
   const stops = calls.stop.map((stop, call) =>
-    calls.entryBarriers[call] & Barrier.forbidden ? stopCount : stop,
+    calls.boardBarriers[call] & Barrier.forbidden ? stopCount : stop,
   );
   const { first, rows } = listRows(stops, stopCount + 1);
 
@@ -76,7 +82,7 @@ function listEntries(
   return { first, call: rows, periods: rows.map(call => periodsOfLane[laneOfCall[call]]) };
 }
 
-function findHops(packed: Lanes, seats: Seats, stopCount: number): Edges {
+function findHops(packed: Lanes, inSeat: InSeatTransfers, stopCount: number): Edges {
   const { lanes, calls } = packed;
   const quickest = quickestHops(packed);
   const hops = new EdgeCollector();
@@ -87,9 +93,13 @@ function findHops(packed: Lanes, seats: Seats, stopCount: number): Edges {
       hops.add(calls.stop[call], calls.stop[call - 1], quickest[call]);
     }
 
-    const endSeat = seats.firstOfSlot[lanes.firstSlot[lane + 1]];
-    for (let seat = seats.firstOfSlot[lanes.firstSlot[lane]]; seat < endSeat; seat++) {
-      hops.add(calls.stop[lanes.firstCall[seats.lane[seat]]], calls.stop[lastCall], 0);
+    const endTransfer = inSeat.firstOfSlot[lanes.firstSlot[lane + 1]];
+    for (
+      let transfer = inSeat.firstOfSlot[lanes.firstSlot[lane]];
+      transfer < endTransfer;
+      transfer++
+    ) {
+      hops.add(calls.stop[lanes.firstCall[inSeat.lane[transfer]]], calls.stop[lastCall], 0);
     }
   }
   return hops.pack(stopCount);

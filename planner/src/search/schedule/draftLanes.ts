@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import {
   callCountOf,
   CallState,
@@ -14,14 +15,13 @@ import {
   type Timetable,
   type UpdateIndex,
 } from '../../timetable/layout';
-import { groupBy } from '../../groupBy';
 import { vehicleBarriers } from '../barriers';
-import type { RuleBook } from '../RuleBook';
+import type { TransferRuleIndex } from '../TransferRuleIndex';
 
-export interface Sources {
+export interface ScheduleInput {
   timetable: Timetable;
   overlay: LiveOverlay;
-  rules: RuleBook;
+  rules: TransferRuleIndex;
 }
 
 /** A run with its expected times: `start`, counted from the lanes' first second, plus `timings` from `row` on. */
@@ -38,24 +38,24 @@ export interface DraftLane {
 }
 
 /** Sorts the runs that are under way between two times in epoch seconds into lanes. */
-export function draftLanes(sources: Sources, from: number, until: number): DraftLane[] {
-  const { timetable } = sources;
+export function draftLanes(input: ScheduleInput, from: number, until: number): DraftLane[] {
+  const { timetable } = input;
   const days = serviceDaysBetween(timetable, from - LONGEST_DELAY_SECONDS, until);
   const runsByPattern = groupBy(
-    days.flatMap(day => runsUnderWay(sources, day, from, until)),
+    days.flatMap(day => runsUnderWay(input, day, from, until)),
     ({ run }) => timetable.runs.pattern[run],
   );
 
   return [...runsByPattern.values()].flatMap(runs => {
     runs.sort((a, b) => timeOf(a, 1) - timeOf(b, 1));
-    const variants = groupBy(runs, run => variantOf(sources, run));
+    const variants = groupBy(runs, run => variantOf(input, run));
     const callCount = callCountOf(timetable, runs[0].run);
     return [...variants.values()].flatMap(alike => withoutOvertaking(alike, callCount));
   });
 }
 
 function runsUnderWay(
-  { timetable, overlay }: Sources,
+  { timetable, overlay }: ScheduleInput,
   day: Day,
   from: number,
   until: number,
@@ -81,10 +81,13 @@ function runsUnderWay(
 }
 
 /** Equal for the runs of a pattern that differ in nothing but their times. */
-function variantOf({ timetable, overlay, rules }: Sources, { run, update }: TimedRun): string {
+function variantOf(
+  { timetable, overlay, rules }: ScheduleInput,
+  { run, update }: TimedRun,
+): string {
   const { patterns, runs } = timetable;
   let variant = `${vehicleBarriers(timetable, overlay, run, update)}`;
-  if (rules.namesTrip(runs.trip[run])) variant += ` trip ${runs.trip[run]}`;
+  if (rules.constrainsTrip(runs.trip[run])) variant += ` trip ${runs.trip[run]}`;
   if (update === NONE) return variant;
 
   let call = patterns.firstCall[runs.pattern[run]];

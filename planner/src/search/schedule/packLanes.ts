@@ -1,12 +1,12 @@
 import { NONE } from '../../timetable/layout';
 import { firstsOf } from '../../timetable/lists';
-import { Barrier, BarrierArray, gatesAt, vehicleBarriers } from '../barriers';
-import type { DraftLane, Sources } from './draftLanes';
+import { Barrier, BarrierArray, barriersAt, vehicleBarriers } from '../barriers';
+import type { DraftLane, ScheduleInput } from './draftLanes';
 import type { Lanes } from './schedule';
 
 /** Packs lanes into flat arrays. */
-export function packLanes(sources: Sources, drafts: readonly DraftLane[]): Lanes {
-  const { timetable, overlay, rules } = sources;
+export function packLanes(input: ScheduleInput, drafts: readonly DraftLane[]): Lanes {
+  const { timetable, overlay, rules } = input;
   const { runs, patterns } = timetable;
   const samples = drafts.map(lane => lane.runs[0]);
 
@@ -15,41 +15,43 @@ export function packLanes(sources: Sources, drafts: readonly DraftLane[]): Lanes
     firstSlot: firstsOf(drafts.map(lane => lane.runs.length)),
     line: Int32Array.from(samples, ({ run }) => patterns.line[runs.pattern[run]]),
     trip: Int32Array.from(samples, ({ run }) =>
-      rules.namesTrip(runs.trip[run]) ? runs.trip[run] : NONE,
+      rules.constrainsTrip(runs.trip[run]) ? runs.trip[run] : NONE,
     ),
     vehicleBarriers: BarrierArray.from(samples, ({ run, update }) =>
       vehicleBarriers(timetable, overlay, run, update),
     ),
   };
-  return { lanes, calls: packCalls(sources, drafts, lanes), ...packSlots(drafts, lanes) };
+  return { lanes, calls: packCalls(input, drafts, lanes), ...packSlots(drafts, lanes) };
 }
 
 function packCalls(
-  { timetable, overlay, rules }: Sources,
+  { timetable, overlay, rules }: ScheduleInput,
   drafts: readonly DraftLane[],
   lanes: Lanes['lanes'],
 ): Lanes['calls'] {
   const count = lanes.firstCall[drafts.length];
   const calls = {
     stop: new Int32Array(count),
-    entryBarriers: new BarrierArray(count),
-    exitBarriers: new BarrierArray(count),
+    boardBarriers: new BarrierArray(count),
+    alightBarriers: new BarrierArray(count),
   };
 
   for (const [lane, { callCount, runs }] of drafts.entries()) {
     const [{ run, update }] = runs;
     for (let position = 0; position < callCount; position++) {
-      const { stop, boarding, alighting } = gatesAt(timetable, overlay, run, update, position);
+      const { stop, boarding, alighting } = barriersAt(timetable, overlay, run, update, position);
       const vehicle = { stop, line: lanes.line[lane], trip: lanes.trip[lane] };
       const call = lanes.firstCall[lane] + position;
 
       calls.stop[call] = stop;
-      calls.entryBarriers[call] = boarding | (rules.names('to', vehicle) ? Barrier.ruled : 0);
-      calls.exitBarriers[call] = alighting | (rules.names('from', vehicle) ? Barrier.ruled : 0);
+      calls.boardBarriers[call] =
+        boarding | (rules.constrains('to', vehicle) ? Barrier.constrained : 0);
+      calls.alightBarriers[call] =
+        alighting | (rules.constrains('from', vehicle) ? Barrier.constrained : 0);
     }
 
-    calls.exitBarriers[lanes.firstCall[lane]] |= Barrier.forbidden;
-    calls.entryBarriers[lanes.firstCall[lane + 1] - 1] |= Barrier.forbidden;
+    calls.alightBarriers[lanes.firstCall[lane]] |= Barrier.forbidden;
+    calls.boardBarriers[lanes.firstCall[lane + 1] - 1] |= Barrier.forbidden;
   }
   return calls;
 }
@@ -106,8 +108,8 @@ export function mirrorLanes({ lanes, calls, slots, timings }: Lanes, lastSecond:
     },
     calls: {
       stop: calls.stop.toReversed(),
-      entryBarriers: calls.exitBarriers.toReversed(),
-      exitBarriers: calls.entryBarriers.toReversed(),
+      boardBarriers: calls.alightBarriers.toReversed(),
+      alightBarriers: calls.boardBarriers.toReversed(),
     },
     slots: {
       run: slots.run.toReversed(),

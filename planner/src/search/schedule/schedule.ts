@@ -19,8 +19,8 @@ export type CallIndex = Index<'call'>;
 export type SlotIndex = Index<'slot'>;
 
 /**
- * Runs that are alike to a rider and never overtake each other form a lane. Its calls are adjacent
- * and in the order of travel, and so are its slots, in the order of time.
+ * Runs that are alike to a rider and never overtake each other form a lane, which is RAPTOR's
+ * "route". Its calls are adjacent and in the order of travel, and so are its slots, in that of time.
  *
  *               call 7   call 8   call 9
  *   slot 40     08:00    08:04    08:09      arrival = start[slot] + timings[row[slot] + 2 * call]
@@ -37,8 +37,8 @@ export interface Lanes {
   };
   calls: {
     stop: Column<StopIndex>;
-    entryBarriers: BarrierArray;
-    exitBarriers: BarrierArray;
+    boardBarriers: BarrierArray;
+    alightBarriers: BarrierArray;
   };
   slots: {
     run: Column<RunIndex>;
@@ -50,7 +50,7 @@ export interface Lanes {
 }
 
 /** Where a rider may stay seated at the end of each slot. */
-export interface Seats {
+export interface InSeatTransfers {
   firstOfSlot: Int32Array;
   slot: Column<SlotIndex>;
   lane: Column<LaneIndex>;
@@ -69,10 +69,10 @@ export interface Schedule extends Lanes {
   laneOfCall: Column<LaneIndex>;
   callsAtStop: RowLists;
   /** By stop, the calls at which some rider may get on, and the periods in which their lane runs. */
-  entries: { first: Int32Array; call: Column<CallIndex>; periods: Int32Array };
+  boardings: { first: Int32Array; call: Column<CallIndex>; periods: Int32Array };
   /** By stop, the quickest ride from each stop before it. */
   hopsInto: Edges;
-  seats: Seats;
+  inSeat: InSeatTransfers;
 }
 
 /** A schedule's two days are 32 periods, so that a set of them is the bits of one integer. */

@@ -83,12 +83,12 @@ test('on any map, a route is as long as the reach search said, and so are its st
 
       for (const profile of ['walk', 'stepFree', 'bike'] as const) {
         for (const heading of ['leaving', 'arriving'] as const) {
-          for (const { stop, ...stretch } of streets.reachStops(at(door), profile, heading)) {
+          for (const { stop, ...summary } of streets.reachStops(at(door), profile, heading)) {
             const [from, to] = heading === 'leaving' ? [door, stops[stop]] : [stops[stop], door];
             const route = streets.route(at(from), at(to), profile)!;
             const stepped = route.steps.reduce((sum, step) => sum + step.distanceMetres, 0);
 
-            expect(route).toMatchObject(stretch);
+            expect(route).toMatchObject(summary);
             expect(stepped).toBe(route.estimated ? 0 : route.metres);
             expect(profile === 'stepFree' && route.stepFree === false).toBe(false);
           }

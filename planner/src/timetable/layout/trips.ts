@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import type { RunIndex } from './indexes';
 import type { Timetable } from './timetable';
 
@@ -8,12 +9,8 @@ export function runsOfTrip(timetable: Timetable, tripId: string): readonly RunIn
   let index = runsByTripId.get(timetable);
 
   if (!index) {
-    index = new Map();
-    for (const [run, trip] of timetable.runs.trip.entries()) {
-      const runs = index.get(timetable.tripIds[trip]);
-      if (runs) runs.push(run);
-      else index.set(timetable.tripIds[trip], [run]);
-    }
+    const { runs, tripIds } = timetable;
+    index = groupBy(runs.trip.keys(), run => tripIds[runs.trip[run]]);
     runsByTripId.set(timetable, index);
   }
   return index.get(tripId) ?? [];

@@ -7,16 +7,16 @@ const ceilMinute = (time: number) => 60 * Math.ceil(time / 60);
  * Every way to get from one place to another in a random town, found by trying them all. `points`
  * has the position of each stop and place by its id.
  */
-export function everyJourney({ runs, rules }, points, wishes) {
-  const { from, to, via, maxTransfers, modes, stepFree, walkSpeed, isLive, bookableFrom } = wishes;
+export function everyJourney({ runs, rules }, points, options) {
+  const { from, to, via, maxTransfers, modes, stepFree, walkSpeed, isLive, bookableFrom } = options;
   const isViaPoint = via?.includes(',');
   const journeys = [];
 
   const metres = (a, b) => Math.round(1.3 * metresBetween(points[a], points[b]));
   const walk = (a, b, speed = walkSpeed) =>
     Math.ceil(metres(a, b) / (1.25 * WALK_SPEED_FACTORS[speed]));
-  const approach = (a, b) => (metres(a, b) <= 1500 ? ceilMinute(walk(a, b)) : Infinity);
-  const overVia = (a, b) => (isViaPoint ? approach(a, via) + approach(via, b) : Infinity);
+  const streetSeconds = (a, b) => (metres(a, b) <= 1500 ? ceilMinute(walk(a, b)) : Infinity);
+  const overVia = (a, b) => (isViaPoint ? streetSeconds(a, via) + streetSeconds(via, b) : Infinity);
   const late = run => (isLive && !run.isCancelled ? run.delay : 0);
   const isLost = (run, position) => isLive && (run.isCancelled || run.skips === position);
   const modeAt = (run, { book, noBoarding }) =>
@@ -78,7 +78,7 @@ export function everyJourney({ runs, rules }, points, wishes) {
   }
 
   function alight(run, stop, time, past) {
-    const end = ceilMinute(time) + (past.passed ? approach(stop, to) : overVia(stop, to));
+    const end = ceilMinute(time) + (past.passed ? streetSeconds(stop, to) : overVia(stop, to));
     if (end < Infinity) journeys.push({ ...past, end });
     if (past.transfers === maxTransfers) return;
 
@@ -94,7 +94,7 @@ export function everyJourney({ runs, rules }, points, wishes) {
 
   for (const first of boardings) {
     const ways = [
-      [approach(from, first.call.stop), !via],
+      [streetSeconds(from, first.call.stop), !via],
       [overVia(from, first.call.stop), true],
     ];
     for (const [seconds, passed] of ways) {

@@ -8,12 +8,12 @@ import {
   type Journey,
   type JourneyQuery,
 } from '@halto/contract';
-import { JourneyPlanner } from '../..';
 import { clockOf, instantAt, pointAt, regionOf, TEST_FEED } from '../../../__tests__/support';
 import { NO_LIVE_DATA } from '../../../live';
 import { liveOf } from '../../../live/__tests__/messages';
+import { JourneyPlanner } from '../..';
 
-export type Wishes = Partial<JourneyQuery> & { date?: string; now?: string };
+export type QueryOptions = Partial<JourneyQuery> & { date?: string; now?: string };
 
 /** The id of the map point `x` metres east and `y` metres north of the town's middle. */
 export function spot(x: number, y = 0) {
@@ -27,35 +27,35 @@ export function town(...lines: string[]) {
 
 export function townOf(region, live = NO_LIVE_DATA) {
   const planner = new JourneyPlanner(region);
-  const situation = (now = '00:00') => ({ now: new Date(instantAt(now)), live, carStations: [] });
+  const conditions = (now = '00:00') => ({ now: new Date(instantAt(now)), live, carStations: [] });
   const idOf = (place: string) => (/[,:]/.test(place) ? place : `${TEST_FEED}:${place}`);
 
   function page(
     from: string,
     to: string,
     clock: string,
-    { date, now, via, ...wishes }: Wishes = {},
+    { date, now, via, ...options }: QueryOptions = {},
   ) {
     const query = {
       from: idOf(from),
       to: idOf(to),
       via: via && idOf(via),
       at: instantAt(clock, date),
-      ...wishes,
+      ...options,
     };
-    return journeyPageSchema.parse(planner.plan(query, situation(now)));
+    return journeyPageSchema.parse(planner.plan(query, conditions(now)));
   }
 
   /** The first page with all its earlier and later ones. */
-  function allPages(from: string, to: string, clock: string, wishes: Wishes = {}) {
-    const first = page(from, to, clock, wishes);
+  function allPages(from: string, to: string, clock: string, options: QueryOptions = {}) {
+    const first = page(from, to, clock, options);
     const pages = [first];
 
     for (let cursor = first.earlier; cursor; cursor = pages[0].earlier) {
-      pages.unshift(page(from, to, clock, { ...wishes, cursor }));
+      pages.unshift(page(from, to, clock, { ...options, cursor }));
     }
     for (let cursor = first.later; cursor; cursor = pages.at(-1)!.later) {
-      pages.push(page(from, to, clock, { ...wishes, cursor }));
+      pages.push(page(from, to, clock, { ...options, cursor }));
     }
     return pages;
   }
@@ -74,7 +74,7 @@ export function townOf(region, live = NO_LIVE_DATA) {
         .map(inWords);
     },
     first: (...query: Parameters<typeof page>) => page(...query).journeys[0],
-    read: (id: string) => journeySchema.parse(planner.read(id, situation())),
+    read: (id: string) => journeySchema.parse(planner.read(id, conditions())),
     withLive: (...entities) => townOf(region, liveOf(region.timetable, ...entities)),
   };
 }

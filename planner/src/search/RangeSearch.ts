@@ -1,46 +1,46 @@
 import { DAY_SECONDS, type Day, type LiveOverlay } from '../timetable/layout';
-import { remembered } from '../timetable/lists';
+import { getOrCompute } from '../timetable/lists';
 import { dayAt, dayBegins, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
 import { latestEndBeside } from './dominance';
-import { searchRange, type RangeResult } from './raptor/range';
+import { rangeRaptor, type RangeResult } from './raptor/rangeRaptor';
 import type { Search } from './raptor/search';
-import type { Connection, SearchRequest } from './request';
+import type { RaptorPath, RaptorRequest } from './request';
 import type { Router } from './Router';
 
-/** Once a range holds no journey, a sweep goes on by leaps from one journey to the next. */
-const RANGE = 30 * MINUTE;
-/** After a leap shorter than this, whole ranges pay again. */
-const SHORT_LEAP = 10 * MINUTE;
-/** A sweep gives up after this long without a journey. It bridges a weekend. */
+/** Once a window holds no journey, the search skips from one journey to the next. */
+const SEARCH_WINDOW = 30 * MINUTE;
+/** After a skip shorter than this, whole windows pay again. */
+const SHORT_SKIP = 10 * MINUTE;
+/** The search gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 
 /**
- * Walks along the one endless list of a request's best journeys, a range at a time. Where the
- * ranges are cut changes nothing in the list, so pages join without a repeat or a gap.
+ * Goes through the endless list of a request's Pareto-optimal paths, a window at a time. Where the
+ * windows are cut changes nothing in the list, so pages join without a repeat or a gap.
  */
-export class Sweep {
+export class RangeSearch {
   /** While this is false, leaving the cancelled runs out would have changed nothing. */
   metCancellation = false;
   private opened: { day: Day; search: Search } | null = null;
-  private reverse: Sweep | null = null;
+  private reverse: RangeSearch | null = null;
   private readonly latestStarts = new Map<string, number>();
   private readonly timeZone: string;
 
   constructor(
     private readonly router: Router,
-    private readonly request: SearchRequest,
+    private readonly request: RaptorRequest,
     private readonly overlay: LiveOverlay,
   ) {
     this.timeZone = router.timetable.timeZone;
   }
 
   /** The journeys that start at or after a time, first to last. */
-  *from(time: number): Generator<Connection> {
+  *from(time: number): Generator<RaptorPath> {
     let giveUpAt = time + LONGEST_GAP;
 
     for (let from = time, isDense = true; from < giveUpAt;) {
       const { ends } = this.dayAround(from);
-      const until = Math.min(from + (isDense ? RANGE : MINUTE), ends);
+      const until = Math.min(from + (isDense ? SEARCH_WINDOW : MINUTE), ends);
       const { within, after } = this.range(from, until);
       yield* within;
 
@@ -51,18 +51,18 @@ export class Sweep {
         from = until;
       } else {
         from = Math.max(until, this.nextStart(after, ends));
-        isDense = from - until < SHORT_LEAP;
+        isDense = from - until < SHORT_SKIP;
       }
     }
   }
 
   /** The journeys that start before a time, last to first. */
-  *before(time: number): Generator<Connection> {
+  *before(time: number): Generator<RaptorPath> {
     let giveUpAt = time - LONGEST_GAP;
 
     for (let until = time, isDense = true; until > giveUpAt;) {
       const { begins } = this.dayAround(until - MINUTE);
-      const from = Math.max(until - (isDense ? RANGE : MINUTE), begins);
+      const from = Math.max(until - (isDense ? SEARCH_WINDOW : MINUTE), begins);
       const { within, after } = this.range(from, until);
       yield* within.toReversed();
 
@@ -71,13 +71,13 @@ export class Sweep {
         until = from;
       } else {
         until = Math.min(from, this.previousStart([...within, ...after], from) + MINUTE);
-        isDense = from - until < SHORT_LEAP;
+        isDense = from - until < SHORT_SKIP;
       }
     }
   }
 
   /** The journey that ends first for a rider who is ready at a time. */
-  soonest(time: number): Connection | undefined {
+  earliestArrival(time: number): RaptorPath | undefined {
     return this.range(time, time).after.at(-1);
   }
 
@@ -85,25 +85,25 @@ export class Sweep {
   range(from: number, until: number, maxTransfers = this.request.maxTransfers): RangeResult {
     const day = dayAt(this.timeZone, from, this.request.direction);
     if (this.opened?.day !== day) {
-      const workspace = this.router.workspaceFor(this.overlay, day, this.request.direction);
-      this.opened = { day, search: workspace.open(this.request) };
+      const memory = this.router.memoryFor(this.overlay, day, this.request.direction);
+      this.opened = { day, search: memory.open(this.request) };
     }
 
-    const result = searchRange(this.opened.search, from, until, maxTransfers + 1);
+    const result = rangeRaptor(this.opened.search, from, until, maxTransfers + 1);
     this.metCancellation ||= [...result.within, ...result.after].some(found => found.cancelled);
     return result;
   }
 
   /** The next start worth searching: anything sooner ends no better than these journeys do. */
-  private nextStart(soonest: readonly Connection[], dayEnds: number): number {
+  private nextStart(earliest: readonly RaptorPath[], dayEnds: number): number {
     // A rival that ends beyond the day's schedule would not have been seen.
-    const isSure = soonest.some(found => latestEndBeside(found, 0) < dayEnds + LONGEST_JOURNEY);
-    const starts = soonest.map(({ end, transfers }) => this.latestStart(end, transfers));
+    const isSure = earliest.some(found => latestEndBeside(found, 0) < dayEnds + LONGEST_JOURNEY);
+    const starts = earliest.map(({ end, transfers }) => this.latestStart(end, transfers));
     return Math.min(...starts, isSure ? Infinity : dayEnds);
   }
 
   /** The last start before a time of a journey that none of the later ones beats. */
-  private previousStart(later: readonly Connection[], before: number): number {
+  private previousStart(later: readonly RaptorPath[], before: number): number {
     const transfersByEnd = new Map<number, number>();
     for (let transfers = 0; transfers <= this.request.maxTransfers; transfers++) {
       const ends = later.map(rival => latestEndBeside(rival, transfers));
@@ -114,9 +114,9 @@ export class Sweep {
 
   /** No journey that keeps to this end and these transfers starts later, as a reverse search shows. */
   private latestStart(end: number, maxTransfers: number): number {
-    return remembered(this.latestStarts, `${end} ${maxTransfers}`, () => {
+    return getOrCompute(this.latestStarts, `${end} ${maxTransfers}`, () => {
       const request = { ...this.request, direction: opposite(this.request.direction) };
-      const reverse = (this.reverse ??= new Sweep(this.router, request, this.overlay));
+      const reverse = (this.reverse ??= new RangeSearch(this.router, request, this.overlay));
       const found = reverse.range(-end, -end, maxTransfers).after.at(-1);
 
       this.metCancellation ||= reverse.metCancellation;

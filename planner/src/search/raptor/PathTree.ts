@@ -4,29 +4,35 @@ import { IntList } from './IntList';
 
 export type StepIndex = Index<'step'>;
 
-export const StepKind = { origin: 0, entered: 1, stayedSeated: 2, left: 3, passedVia: 4 } as const;
+export const StepKind = {
+  access: 0,
+  boarded: 1,
+  stayedSeated: 2,
+  alighted: 3,
+  passedVia: 4,
+} as const;
 
-/** Every trail begins with this step. */
+/** The root, with which every path begins. */
 export const ORIGIN: StepIndex = 0;
 
 /**
- * What riders did on their way, each step pointing at the one before it.
+ * The parent pointers of a search: what riders did, each step pointing at the one before it.
  *
  *   [kind previous slot call | kind previous slot call | …]
  */
-export class Trail {
+export class PathTree {
   private readonly fields = new IntList();
 
   reset(): void {
     this.fields.length = 0;
-    this.add(StepKind.origin, NONE, NONE, NONE);
+    this.add(StepKind.access, NONE, NONE, NONE);
   }
 
-  add(kind: number, previous: StepIndex, slot: SlotIndex, call: CallIndex): StepIndex {
+  add(kind: number, parent: StepIndex, slot: SlotIndex, call: CallIndex): StepIndex {
     const step = this.fields.extend(4);
     const { items } = this.fields;
     items[step] = kind;
-    items[step + 1] = previous;
+    items[step + 1] = parent;
     items[step + 2] = slot;
     items[step + 3] = call;
     return step;
@@ -36,7 +42,7 @@ export class Trail {
     return this.fields.items[step];
   }
 
-  previous(step: StepIndex): StepIndex {
+  parent(step: StepIndex): StepIndex {
     return this.fields.items[step + 1];
   }
 

@@ -4,47 +4,51 @@ import {
   ceilMinute,
   MINUTE,
   NEVER,
-  type ChangeRules,
   type Direction,
-  type SearchRequest,
+  type RaptorRequest,
   type StopLink,
+  type TransferTimes,
 } from '../search';
-import type { Approaches, WaysByStop } from './approaches';
-import type { Errand, World } from './errand';
+import type { AccessEgress, WaysByStop } from './accessEgress';
+import type { JourneyRequest, PlanningContext } from './request';
 import type { StreetWay } from './streetWays';
 
-export function changeRulesFor(
-  { router }: World,
+export function transferTimesFor(
+  { router }: PlanningContext,
   { walkSpeed, stepFree }: RoutingPreferences,
-): ChangeRules {
-  return router.changesFor({
+): TransferTimes {
+  return router.transferTimesFor({
     walkSpeed,
     stepFree,
-    leastSeconds: 2 * MINUTE,
-    bufferSeconds: MINUTE,
+    minSeconds: 2 * MINUTE,
+    slackSeconds: MINUTE,
   });
 }
 
-export function searchRequestFor(
-  world: World,
-  errand: Errand,
-  approaches: Approaches,
+export function raptorRequestFor(
+  context: PlanningContext,
+  request: JourneyRequest,
+  accessEgress: AccessEgress,
   direction: Direction,
-): SearchRequest {
-  const { preferences } = errand;
+): RaptorRequest {
+  const { preferences } = request;
   return {
     direction,
-    origin: linksOf(approaches.fromOrigin),
-    destination: linksOf(approaches.toDestination),
-    via: viaOf(world, errand, approaches),
+    access: linksOf(accessEgress.access),
+    egress: linksOf(accessEgress.egress),
+    via: viaOf(context, request, accessEgress),
     maxTransfers: preferences.maxTransfers,
     avoid: barriersFor(preferences),
-    bookableFrom: Math.ceil(world.now.getTime() / 1000) + TAXIBUS_NOTICE_MINUTES * MINUTE,
-    changes: changeRulesFor(world, preferences),
+    bookableFrom: Math.ceil(context.now.getTime() / 1000) + TAXIBUS_NOTICE_MINUTES * MINUTE,
+    transferTimes: transferTimesFor(context, preferences),
   };
 }
 
-function viaOf({ timetable }: World, errand: Errand, { via }: Approaches): SearchRequest['via'] {
+function viaOf(
+  { timetable }: PlanningContext,
+  request: JourneyRequest,
+  { via }: AccessEgress,
+): RaptorRequest['via'] {
   if (via) {
     return {
       kind: 'point',
@@ -55,7 +59,7 @@ function viaOf({ timetable }: World, errand: Errand, { via }: Approaches): Searc
     };
   }
 
-  const group = errand.via?.group ?? null;
+  const group = request.via?.group ?? null;
   return group === null ? null : { kind: 'stops', stops: timetable.groups[group].stops };
 }
 

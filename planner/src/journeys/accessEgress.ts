@@ -2,7 +2,7 @@ import type { ResolvedPlace } from '../places/resolvePlace';
 import type { Rides } from '../search';
 import { REACH_METRES, type Heading } from '../streets';
 import type { StopIndex } from '../timetable/layout';
-import type { Errand, World } from './errand';
+import type { JourneyRequest, PlanningContext } from './request';
 import {
   profileOf,
   quickerWay,
@@ -15,10 +15,10 @@ import {
 
 export type WaysByStop = Map<StopIndex, StreetWay>;
 
-/** The street ways between an errand's places and the stops around them. */
-export interface Approaches {
-  fromOrigin: WaysByStop;
-  toDestination: WaysByStop;
+/** The street ways between a request's places and the stops around them. */
+export interface AccessEgress {
+  access: WaysByStop;
+  egress: WaysByStop;
   /** Null unless the via is a place that is passed on the street. */
   via: {
     inbound: WaysByStop;
@@ -36,23 +36,23 @@ const AT_THE_STOP: StreetWay = {
   seconds: 0,
 };
 
-export function findApproaches(world: World, errand: Errand): Approaches {
-  const { from, via, to, preferences } = errand;
+export function findAccessEgress(context: PlanningContext, request: JourneyRequest): AccessEgress {
+  const { from, via, to, preferences } = request;
   const before = streetModes(preferences, 'beforeRides');
   const after = streetModes(preferences, 'afterRides');
 
   const around = (place: ResolvedPlace, heading: Heading, modes: StreetMode[]): WaysByStop =>
-    waysAround(world, errand, place, heading, modes);
+    waysAround(context, request, place, heading, modes);
   const between = (
     start: ResolvedPlace,
     end: ResolvedPlace,
     modes: StreetMode[],
   ): StreetWay | null =>
-    quickestWay(world.streets, [start.place, end.place], modes, preferences, REACH_METRES);
+    quickestWay(context.streets, [start.place, end.place], modes, preferences, REACH_METRES);
 
   return {
-    fromOrigin: around(from, 'leaving', before),
-    toDestination: around(to, 'arriving', after),
+    access: around(from, 'leaving', before),
+    egress: around(to, 'arriving', after),
     via:
       via?.group === null
         ? {
@@ -65,24 +65,20 @@ export function findApproaches(world: World, errand: Errand): Approaches {
   };
 }
 
-/** The ways to a journey's first stop. They start at the via point if that comes first. */
-export function waysToFirstStop(
-  { fromOrigin, via }: Approaches,
-  { ridesBeforeVia }: Rides,
-): WaysByStop {
-  return via && ridesBeforeVia === 0 ? via.outbound : fromOrigin;
-}
-
-export function waysFromLastStop(
-  { toDestination, via }: Approaches,
+/** They start or end at the via point if that comes before or after all the rides. */
+export function waysAtEnds(
+  { access, egress, via }: AccessEgress,
   { rides, ridesBeforeVia }: Rides,
-): WaysByStop {
-  return via && ridesBeforeVia === rides.length ? via.inbound : toDestination;
+): { toFirstStop: WaysByStop; fromLastStop: WaysByStop } {
+  return {
+    toFirstStop: via && ridesBeforeVia === 0 ? via.outbound : access,
+    fromLastStop: via && ridesBeforeVia === rides.length ? via.inbound : egress,
+  };
 }
 
 function waysAround(
-  { streets, timetable }: World,
-  { preferences }: Errand,
+  { streets, timetable }: PlanningContext,
+  { preferences }: JourneyRequest,
   { place, group }: ResolvedPlace,
   heading: Heading,
   modes: readonly StreetMode[],
@@ -92,16 +88,10 @@ function waysAround(
   const ways: WaysByStop = new Map();
 
   for (const mode of modes) {
-    for (const reached of streets.reachStops(
-      place,
-      profileOf(mode, preferences),
-      heading,
-      isServed,
-    )) {
-      ways.set(
-        reached.stop,
-        quickerWay(ways.get(reached.stop), timedWay(reached, mode, preferences)),
-      );
+    const profile = profileOf(mode, preferences);
+    for (const reached of streets.reachStops(place, profile, heading, isServed)) {
+      const way = timedWay(reached, mode, preferences);
+      ways.set(reached.stop, quickerWay(ways.get(reached.stop), way));
     }
   }
   if (group !== null) for (const stop of timetable.groups[group].stops) ways.set(stop, AT_THE_STOP);

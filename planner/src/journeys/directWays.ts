@@ -3,15 +3,12 @@ import { z } from 'zod';
 import {
   CYCLING_METRES_PER_SECOND,
   walkingMetresPerSecond,
+  type RouteSummary,
   type StreetRoute,
   type StreetRouter,
-  type Stretch,
-} from '../../streets';
-import { profileOf, secondsFor } from '../streetWays';
-
-const carStationSchema = placeSchema.omit({ kind: true });
-/** A station that has a car. */
-export type CarStation = z.infer<typeof carStationSchema>;
+} from '../streets';
+import { carStationSchema, type CarStation, type JourneyRequest } from './request';
+import { profileOf, secondsFor } from './streetWays';
 
 /** With the request, this is all that it takes to find a direct way again. */
 export const directChoiceSchema = z.union([
@@ -20,14 +17,8 @@ export const directChoiceSchema = z.union([
 ]);
 export type DirectChoice = z.infer<typeof directChoiceSchema>;
 
-export interface DirectRequest {
-  from: Place;
-  via?: Place;
-  to: Place;
-  preferences: RoutingPreferences;
-}
-
-export interface DirectLeg extends Stretch, Partial<Pick<StreetRoute, 'path' | 'steps'>> {
+/** A walk, or a way by bike or car, that has a length but no time of day yet. */
+export interface StreetLeg extends RouteSummary, Partial<Pick<StreetRoute, 'path' | 'steps'>> {
   mode: DirectChoice['mode'];
   from: Place;
   to: Place;
@@ -38,10 +29,10 @@ export interface DirectLeg extends Stretch, Partial<Pick<StreetRoute, 'path' | '
 /** A journey with no timetable in it. Its legs follow each other without a wait. */
 export interface DirectWay {
   choice: DirectChoice;
-  legs: DirectLeg[];
+  legs: StreetLeg[];
 }
 
-type FindStretch = StreetRouter['measure'];
+type FindRoute = StreetRouter['measure'];
 
 const MAX_DIRECT_SECONDS = 2 * 60 * 60;
 const MAX_STATION_WALK_METRES = 1500;
@@ -52,11 +43,11 @@ const CAR_METRES_PER_SECOND_AT_BEST = 35;
 /** Walking, cycling and a shared car all the way, as far as the preferences allow each. */
 export function findDirectWays(
   streets: StreetRouter,
-  request: DirectRequest,
+  request: JourneyRequest,
   carStations: readonly CarStation[],
 ): DirectWay[] {
   const { modes, bikeCarriage } = request.preferences;
-  const measure: FindStretch = streets.measure.bind(streets);
+  const measure: FindRoute = streets.measure.bind(streets);
 
   const choices: DirectChoice[] = [];
   if (modes.includes('walk')) choices.push({ mode: 'walk' });
@@ -71,18 +62,18 @@ export function findDirectWays(
 /** One of the ways that `findDirectWays` gave, now with paths and steps. */
 export function traceDirectWay(
   streets: StreetRouter,
-  request: DirectRequest,
+  request: JourneyRequest,
   choice: DirectChoice,
 ): DirectWay | null {
   return buildWay(streets.route.bind(streets), request, choice);
 }
 
 function nearestStation(
-  measure: FindStretch,
-  request: DirectRequest,
+  measure: FindRoute,
+  request: JourneyRequest,
   stations: readonly CarStation[],
 ): CarStation | null {
-  const { from, via = from, to, preferences } = request;
+  const [from, via = from, to] = [request.from.place, request.via?.place, request.to.place];
   const nearest = stations
     .map(station => ({ station, metres: metresBetween(from, station) }))
     .sort((a, b) => a.metres - b.metres)
@@ -95,7 +86,7 @@ function nearestStation(
   );
   let best: CarStation | null = null;
   for (const { station } of nearest) {
-    const walk = measure(from, station, profileOf('walk', preferences), maxMetres);
+    const walk = measure(from, station, profileOf('walk', request.preferences), maxMetres);
     if (!walk) continue;
     best = { id: station.id, name: station.name, lat: station.lat, lon: station.lon };
     maxMetres = walk.metres - 1;
@@ -104,27 +95,27 @@ function nearestStation(
 }
 
 function buildWay(
-  find: FindStretch,
-  request: DirectRequest,
+  find: FindRoute,
+  request: JourneyRequest,
   choice: DirectChoice,
 ): DirectWay | null {
   const { from, via, to, preferences } = request;
   const station: Place | null =
     choice.mode === 'carshare' ? { ...choice.station, kind: 'poi' } : null;
-  const places = [from, station, via, to].filter(place => place != null);
+  const places = [from.place, station, via?.place, to.place].filter(place => place != null);
 
-  const legs: DirectLeg[] = [];
+  const legs: StreetLeg[] = [];
   let secondsLeft = MAX_DIRECT_SECONDS;
   for (let at = 1; at < places.length; at++) {
     const mode = places[at] === station ? 'walk' : choice.mode;
     const maxMetres = secondsLeft * bestSpeed(mode, preferences);
-    const stretch = find(places[at - 1], places[at], profileOf(mode, preferences), maxMetres);
-    if (!stretch) return null;
-    if (stretch.metres === 0) continue;
+    const summary = find(places[at - 1], places[at], profileOf(mode, preferences), maxMetres);
+    if (!summary) return null;
+    if (summary.metres === 0) continue;
 
-    const seconds = secondsFor(stretch, mode, preferences);
+    const seconds = secondsFor(summary, mode, preferences);
     const stationId = mode === 'carshare' ? station?.id : undefined;
-    legs.push({ ...stretch, mode, from: places[at - 1], to: places[at], seconds, stationId });
+    legs.push({ ...summary, mode, from: places[at - 1], to: places[at], seconds, stationId });
     secondsLeft -= seconds;
   }
 
@@ -132,7 +123,7 @@ function buildWay(
   return usesItsMode && secondsLeft >= 0 ? { choice, legs } : null;
 }
 
-function bestSpeed(mode: DirectLeg['mode'], { walkSpeed }: RoutingPreferences): number {
+function bestSpeed(mode: StreetLeg['mode'], { walkSpeed }: RoutingPreferences): number {
   if (mode === 'walk') return walkingMetresPerSecond(walkSpeed);
   return mode === 'bike' ? CYCLING_METRES_PER_SECOND : CAR_METRES_PER_SECOND_AT_BEST;
 }

@@ -10,7 +10,7 @@ import type { Skip } from './skips';
 export type CallRows = Columns<Calls & { trip: Int32Array; line: Int32Array }>;
 
 /** Puts each trip's calls in order, drops those that contradict the rest and fills in blank times. */
-export function settleCalls(feed: Feed, rows: CallRows, skip: Skip): void {
+export function cleanCalls(feed: Feed, rows: CallRows, skip: Skip): void {
   const { trip: owners, line, ...calls } = rows.arrays;
   const starts = rows.sort(owners, calls.sequence, feed.trips.size);
   const skipCall = (call: number, reason: string): void =>

@@ -8,10 +8,10 @@ import {
   type TransferRule,
   type TransferSide,
 } from '../timetable/layout';
-import { remembered } from '../timetable/lists';
+import { getOrCompute } from '../timetable/lists';
 import { ceilMinute, FORWARD, NEVER, type Direction } from './clock';
 import { EdgeCollector, reverseEdges, type Edges } from './lists';
-import { anyVehicleAt, type RuleBook } from './RuleBook';
+import { anyVehicleAt, type TransferRuleIndex } from './TransferRuleIndex';
 
 /** The way between a place and a stop, in whole minutes. */
 export interface StopLink {
@@ -19,47 +19,47 @@ export interface StopLink {
   seconds: number;
 }
 
-export interface ChangePolicy {
+export interface TransferPolicy {
   walkSpeed: WalkSpeed;
   stepFree: boolean;
-  /** Where transfers.txt is silent, a change takes the walk plus the buffer, and at least this. */
-  leastSeconds: number;
-  bufferSeconds: number;
+  /** Where transfers.txt is silent, a transfer takes the walk plus the slack, and at least this. */
+  minSeconds: number;
+  slackSeconds: number;
 }
 
-/** The changes from each stop, in a search's direction. */
-export interface ChangeTable {
-  /** Between vehicles that no rule names. A change at one stop is an edge to itself. */
+/** The transfers from each stop, in a search's direction. */
+export interface TransferTable {
+  /** Between vehicles that no rule names. A transfer at one stop is an edge to itself. */
   usual: Edges;
   /** The quickest that any two vehicles allow. */
   quickest: Edges;
-  /** 1 for the stops from which a rule names some change. */
-  nearRules: Uint8Array;
+  /** 1 for the stops from which a constrained transfer may start. */
+  nearConstraints: Uint8Array;
 }
 
 /** How long one kind of rider needs from one vehicle to the next. */
-export class ChangeRules {
-  private readonly tables = new Map<Direction, ChangeTable>();
+export class TransferTimes {
+  private readonly tables = new Map<Direction, TransferTable>();
 
   constructor(
     private readonly timetable: Timetable,
-    private readonly rules: RuleBook,
-    readonly policy: ChangePolicy,
+    private readonly rules: TransferRuleIndex,
+    readonly policy: TransferPolicy,
   ) {}
 
-  /** NEVER where the change is forbidden or too far. */
+  /** NEVER where the transfer is forbidden or too far. */
   secondsBetween(from: TransferSide, to: TransferSide): number {
     return this.secondsUnder(this.rules.find(from, to), from.stop, to.stop);
   }
 
-  /** Null where there is no footpath, though a rule may still allow the change. */
+  /** Null where there is no footpath, though a rule may still allow the transfer. */
   metresBetween(from: StopIndex, to: StopIndex): number | null {
     if (from === to) return 0;
     const footpath = this.findFootpath(from, to);
     return footpath === NONE ? null : this.metresOf(footpath);
   }
 
-  /** A stop itself, then the stops to which riders change from it, in whole minutes. */
+  /** A stop itself, then the stops to which riders transfer from it, in whole minutes. */
   linksAround(stop: StopIndex, direction: Direction): StopLink[] {
     const { first, to, seconds } = this.table(direction).usual;
     const links = [{ stop, seconds: 0 }];
@@ -70,15 +70,15 @@ export class ChangeRules {
     return links;
   }
 
-  table(direction: Direction): ChangeTable {
-    return remembered(this.tables, direction, () => {
+  table(direction: Direction): TransferTable {
+    return getOrCompute(this.tables, direction, () => {
       const { usual, quickest } =
         direction === FORWARD ? this.forwardEdges() : this.backwardEdges();
-      return { usual, quickest, nearRules: stopsNear(this.rules.particular, quickest) };
+      return { usual, quickest, nearConstraints: stopsNear(this.rules.constrained, quickest) };
     });
   }
 
-  private backwardEdges(): Omit<ChangeTable, 'nearRules'> {
+  private backwardEdges(): Omit<TransferTable, 'nearConstraints'> {
     const forward = this.table(FORWARD);
     const usual = reverseEdges(forward.usual);
     return {
@@ -87,7 +87,7 @@ export class ChangeRules {
     };
   }
 
-  private forwardEdges(): Omit<ChangeTable, 'nearRules'> {
+  private forwardEdges(): Omit<TransferTable, 'nearConstraints'> {
     const { stops, footpaths, transferRules } = this.timetable;
     const edges = new EdgeCollector();
     const add = (from: StopIndex, to: StopIndex, seconds: number): void => {
@@ -107,11 +107,11 @@ export class ChangeRules {
     for (const { from, to } of transferRules) addUsual(from.stop, to.stop);
     const usual = edges.pack(stops.length);
 
-    const { particular } = this.rules;
-    for (const rule of particular) {
+    const { constrained } = this.rules;
+    for (const rule of constrained) {
       add(rule.from.stop, rule.to.stop, this.secondsUnder(rule, rule.from.stop, rule.to.stop));
     }
-    return { usual, quickest: particular.length > 0 ? edges.pack(stops.length) : usual };
+    return { usual, quickest: constrained.length > 0 ? edges.pack(stops.length) : usual };
   }
 
   private secondsUnder(
@@ -120,7 +120,7 @@ export class ChangeRules {
     to: StopIndex,
     footpath = this.findFootpath(from, to),
   ): number {
-    const { walkSpeed, bufferSeconds, leastSeconds } = this.policy;
+    const { walkSpeed, slackSeconds, minSeconds } = this.policy;
     const metres = footpath === NONE ? 0 : this.metresOf(footpath);
     if (metres === NO_STEP_FREE_WAY || rule?.kind === 'forbidden') return NEVER;
     if (rule?.kind === 'timed') return 0;
@@ -133,7 +133,7 @@ export class ChangeRules {
     }
 
     if (footpath === NONE && from !== to) return NEVER;
-    return Math.max(leastSeconds, walk + bufferSeconds);
+    return Math.max(minSeconds, walk + slackSeconds);
   }
 
   private metresOf(footpath: number): number {
@@ -151,12 +151,13 @@ export class ChangeRules {
 }
 
 function stopsNear(rules: readonly TransferRule[], { first, to }: Edges): Uint8Array {
-  const isRuled = new Uint8Array(first.length - 1);
-  for (const rule of rules) isRuled[rule.from.stop] = isRuled[rule.to.stop] = 1;
+  const isConstrained = new Uint8Array(first.length - 1);
+  for (const rule of rules) isConstrained[rule.from.stop] = isConstrained[rule.to.stop] = 1;
 
-  const isNear = new Uint8Array(isRuled.length);
+  const isNear = new Uint8Array(isConstrained.length);
   for (let stop = 0; stop < isNear.length; stop++) {
-    for (let edge = first[stop]; edge < first[stop + 1]; edge++) isNear[stop] |= isRuled[to[edge]];
+    for (let edge = first[stop]; edge < first[stop + 1]; edge++)
+      isNear[stop] |= isConstrained[to[edge]];
   }
   return isNear;
 }

@@ -1,37 +1,40 @@
 import { LONGEST_JOURNEY, MINUTE, NEVER } from '../clock';
-import type { Connection } from '../request';
+import type { RaptorPath } from '../request';
 import { departureAt, firstSlotFrom, periodsBetween } from '../schedule/schedule';
 import { runRounds } from './rounds';
-import type { Entrance, Search } from './search';
+import type { Access, Search } from './search';
 
 export interface RangeResult {
   /** The journeys that start in the range and that no other beats, not even a later one. */
-  within: Connection[];
+  within: RaptorPath[];
   /** The earliest ends, by number of transfers, for a rider who is ready as the range ends. */
-  after: Connection[];
+  after: RaptorPath[];
 }
 
 /**
  * Range RAPTOR over the whole minutes from `from` up to `until`, on the search's clock. It goes
  * from the last start to the first and keeps its labels, so each start costs only what it improves.
+ *
+ * See rRAPTOR in Delling, Pajor and Werneck, "Round-Based Public Transit Routing" (2012).
+ * docs/planning.md relates our terms to the paper's.
  */
-export function searchRange(
+export function rangeRaptor(
   search: Search,
   from: number,
   until: number,
   maxRides: number,
 ): RangeResult {
-  const { schedule, stages, latestEnds } = search;
+  const { schedule, states, latestEnds } = search;
   const first = (from - schedule.zero) | 0;
   const end = (until - schedule.zero) | 0;
 
   search.maxRides = maxRides;
-  for (const stage of stages) stage.clearLabels(maxRides);
+  for (const state of states) state.clearLabels(maxRides);
   latestEnds.fill(NEVER - 1);
-  const after = runRounds(search, end, search.entrances);
+  const after = runRounds(search, end, search.accesses);
 
-  const within: Connection[] = [];
-  const minutes = entrancesByMinute(search, first, end);
+  const within: RaptorPath[] = [];
+  const minutes = accessesByMinute(search, first, end);
   for (let minute = minutes.length - 1; minute >= 0; minute--) {
     if (minutes[minute].length === 0) continue;
 
@@ -44,23 +47,23 @@ export function searchRange(
   return { within: within.reverse(), after };
 }
 
-/** For each minute, the entrances at which a rider who starts then just catches something. */
-function entrancesByMinute(
-  { schedule, entrances, avoid }: Search,
+/** For each minute, the access stops at which a rider who starts then just catches something. */
+function accessesByMinute(
+  { schedule, accesses, avoid }: Search,
   first: number,
   end: number,
-): Entrance[][] {
-  const { entries, calls, lanes, laneOfCall } = schedule;
-  const minutes: Entrance[][] = [];
+): Access[][] {
+  const { boardings, calls, lanes, laneOfCall } = schedule;
+  const minutes: Access[][] = [];
   for (let start = first; start < end; start += MINUTE) minutes.push([]);
 
-  for (const entrance of entrances) {
-    const { stop, seconds } = entrance;
+  for (const access of accesses) {
+    const { stop, seconds } = access;
     const periods = periodsBetween(first + seconds, end + seconds);
 
-    for (let entry = entries.first[stop]; entry < entries.first[stop + 1]; entry++) {
-      const call = entries.call[entry];
-      if (!(entries.periods[entry] & periods) || calls.entryBarriers[call] & avoid) continue;
+    for (let boarding = boardings.first[stop]; boarding < boardings.first[stop + 1]; boarding++) {
+      const call = boardings.call[boarding];
+      if (!(boardings.periods[boarding] & periods) || calls.boardBarriers[call] & avoid) continue;
 
       const endSlot = lanes.firstSlot[laneOfCall[call] + 1];
       for (let slot = firstSlotFrom(schedule, call, first + seconds); slot < endSlot; slot++) {
@@ -68,7 +71,7 @@ function entrancesByMinute(
         if (start >= end) break;
 
         const sameMinute = minutes[Math.floor((start - first) / MINUTE)];
-        if (sameMinute.at(-1) !== entrance) sameMinute.push(entrance);
+        if (sameMinute.at(-1) !== access) sameMinute.push(access);
       }
     }
   }

@@ -3,7 +3,7 @@ import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH, UNPLEASANT_EFFORT } from './access
 import { LineIndex } from './LineIndex';
 import { CENTIMETRES_PER_METRE, EdgeFlag, type Anchor, type StreetNetwork } from './network';
 import { toSpot } from './plane';
-import { estimateStretch, type Heading, type StreetProfile, type Stretch } from './travel';
+import { estimateRoute, type Heading, type RouteSummary, type StreetProfile } from './travel';
 import { WaySearch, type Way } from './WaySearch';
 
 export interface End {
@@ -12,7 +12,7 @@ export interface End {
   anchor: Anchor | null;
 }
 
-export interface Survey extends Stretch {
+export interface MeasuredRoute extends RouteSummary {
   /** Null for an estimate. */
   way: Way | null;
 }
@@ -39,9 +39,9 @@ const WORST_COST: Record<StreetProfile, { factor: number; extraMetres: number }>
  * Measures from one origin to any number of targets, and decides for each whether the map's way
  * stands or an estimate does. Every question about streets comes through here, so answers agree.
  */
-export class Surveyor {
+export class OneToManySearch {
   private readonly search: WaySearch;
-  /** In a step-free survey, finds the way that steps would open. */
+  /** For a step-free rider, finds the way that steps would open. */
   private readonly searchWithSteps: WaySearch;
   private readonly waters: LineIndex;
 
@@ -66,9 +66,9 @@ export class Surveyor {
   }
 
   /** Null when there is no way of at most `maxMetres`. */
-  measure(target: End, maxMetres: number): Survey | null {
-    const survey = this.choose(target, maxMetres);
-    return survey && survey.metres <= maxMetres ? survey : null;
+  measure(target: End, maxMetres: number): MeasuredRoute | null {
+    const measured = this.choose(target, maxMetres);
+    return measured && measured.metres <= maxMetres ? measured : null;
   }
 
   /** Of a way measured since the last `start`. */
@@ -76,10 +76,10 @@ export class Surveyor {
     return this.search.arcsOf(way);
   }
 
-  private choose({ point, anchor }: End, maxMetres: number): Survey | null {
+  private choose({ point, anchor }: End, maxMetres: number): MeasuredRoute | null {
     const { origin, profile, search } = this;
     const straight = metresBetween(origin.point, point);
-    const estimate = { ...estimateStretch(origin.point, point), way: null };
+    const estimate = { ...estimateRoute(origin.point, point), way: null };
 
     if (!origin.anchor || !anchor)
       return this.isShutInBySteps(origin.anchor ?? anchor) ? null : estimate;
@@ -112,7 +112,7 @@ export class Surveyor {
     return (this.network.edgeFlags[anchor.edge] & EdgeFlag.behindSteps) !== 0;
   }
 
-  private mapped(search: WaySearch, target: Anchor, maxMetres: number): Survey | null {
+  private mapped(search: WaySearch, target: Anchor, maxMetres: number): MeasuredRoute | null {
     const { factor, extraMetres } = WORST_COST[this.profile];
     const way = search.wayTo(target, (maxMetres * factor + extraMetres) * CENTIMETRES_PER_METRE);
     if (!way) return null;

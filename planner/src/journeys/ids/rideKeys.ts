@@ -11,42 +11,42 @@ import {
   type Timetable,
 } from '../../timetable/layout';
 
-const callNameSchema = z.tuple([z.string(), z.int()]);
-type CallName = z.infer<typeof callNameSchema>;
+const callKeySchema = z.tuple([z.string(), z.int()]);
+type CallKey = z.infer<typeof callKeySchema>;
 
 /**
  * Trip, service day, then stop and planned time at either end, then whether the rider stayed
  * seated. It holds no index, so it outlives any new timetable in which the ride is the same.
  */
-export const rideNameSchema = z.tuple([
+export const rideKeySchema = z.tuple([
   z.string(),
   z.int(),
-  callNameSchema,
-  callNameSchema,
+  callKeySchema,
+  callKeySchema,
   z.boolean(),
 ]);
-type RideName = z.infer<typeof rideNameSchema>;
+type RideKey = z.infer<typeof rideKeySchema>;
 
 const ARRIVAL = 0;
 const DEPARTURE = 1;
 
-export function nameRide(
+export function rideKeyOf(
   timetable: Timetable,
   { run, day, board, alight, seated }: Ride,
-): RideName {
+): RideKey {
   const tripId = timetable.tripIds[timetable.runs.trip[run]];
   return [
     tripId,
     day,
-    nameCall(timetable, run, board, DEPARTURE),
-    nameCall(timetable, run, alight, ARRIVAL),
+    callKeyOf(timetable, run, board, DEPARTURE),
+    callKeyOf(timetable, run, alight, ARRIVAL),
     seated,
   ];
 }
 
 export function findRide(
   timetable: Timetable,
-  [tripId, day, from, to, seated]: RideName,
+  [tripId, day, from, to, seated]: RideKey,
 ): Ride | null {
   for (const run of runsOfTrip(timetable, tripId)) {
     if (!runsOnDay(timetable.calendar, timetable.runs.service[run], day)) continue;
@@ -58,12 +58,12 @@ export function findRide(
   return null;
 }
 
-function nameCall(
+function callKeyOf(
   timetable: Timetable,
   run: RunIndex,
   position: Position,
   event: number,
-): CallName {
+): CallKey {
   const { stops, patterns, runs } = timetable;
   const stop = stops[patterns.stop[patternCall(timetable, run, position)]];
   return [stop.id, runs.start[run] + runs.timings[runs.timingRow[run] + 2 * position + event]];
@@ -72,12 +72,12 @@ function nameCall(
 function findCall(
   timetable: Timetable,
   run: RunIndex,
-  wanted: CallName,
+  wanted: CallKey,
   event: number,
   from: Position,
 ): Position {
   for (let position = from; position < callCountOf(timetable, run); position++) {
-    const [stopId, time] = nameCall(timetable, run, position, event);
+    const [stopId, time] = callKeyOf(timetable, run, position, event);
     if (stopId === wanted[0] && time === wanted[1]) return position;
   }
   return NONE;

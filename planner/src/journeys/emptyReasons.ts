@@ -7,19 +7,17 @@ import {
 import { fromZonedTime } from 'date-fns-tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { REACH_METRES } from '../../streets';
+import { REACH_METRES } from '../streets';
 import {
   dateOfDay,
   DAY_SECONDS,
   serviceDayStart,
   type Day,
   type Timetable,
-} from '../../timetable/layout';
-import { findApproaches, type Approaches } from '../approaches';
-import type { World } from '../errand';
-import type { Cursor } from '../ids/cursors';
-import { collectPage, type Collected } from './collect';
-import { pageSearchFor, type PageSearch } from './pageSearch';
+} from '../timetable/layout';
+import { findAccessEgress, type AccessEgress } from './accessEgress';
+import { JourneyChooser, type Chosen } from './choice';
+import type { Cursor } from './ids/cursors';
 
 export const SAME_PLACE: ErrorBody = {
   code: 'same_place',
@@ -36,7 +34,7 @@ export const NO_MORE_JOURNEYS: ErrorBody = {
   message: 'There are no more journeys within three days of these.',
 };
 
-const NO_CONNECTION: ErrorBody = {
+const NO_ROUTE: ErrorBody = {
   code: 'no_route',
   message: 'No bus or train links these places within three days of this time.',
 };
@@ -64,38 +62,30 @@ export function isInTimetable(
 }
 
 /** Why a first page is empty. Preferences are blamed only if a search without them finds something. */
-export function whyNoJourney(
-  world: World,
-  search: PageSearch,
-  cursor: Cursor,
-  { metPointless }: Collected,
-): ErrorBody {
-  const { timetable } = world;
-  const { direction } = search.request;
+export function whyNoJourney(chooser: JourneyChooser, cursor: Cursor, chosen: Chosen): ErrorBody {
+  const { context, request, direction } = chooser;
+  const { timetable } = context;
   const isCovered = isInTimetable(timetable, direction * cursor.start, { overnight: false });
   if (!isCovered) return outsideTimetable(timetable);
 
-  const easy = { ...search.errand, preferences: DEFAULT_ROUTING_PREFERENCES };
-  const remote = remotePlace(findApproaches(world, easy));
+  const easy = { ...request, preferences: DEFAULT_ROUTING_PREFERENCES };
+  const remote = remotePlace(findAccessEgress(context, easy));
   if (remote) {
     const message = `The ${remote} is outside this region, with no stop within reach.`;
     return { code: 'outside_region', message };
   }
 
-  const limits = limitsOf(search.errand.preferences).join(', ');
-  const otherwise = limits
-    ? collectPage(world, pageSearchFor(world, easy, direction), cursor)
-    : null;
-  if (otherwise?.connections.length) {
+  const limits = limitsOf(request.preferences).join(', ');
+  if (limits && new JourneyChooser(context, easy, direction).choose(cursor).paths.length > 0) {
     return { code: 'preferences', message: `No journey fits your preferences (${limits}).` };
   }
 
-  return metPointless || !search.isShorter(REACH_METRES.walk) ? NO_RIDE_NEEDED : NO_CONNECTION;
+  return chosen.metPointless || !chooser.isShorter(REACH_METRES.walk) ? NO_RIDE_NEEDED : NO_ROUTE;
 }
 
-function remotePlace({ fromOrigin, toDestination, via }: Approaches): string | null {
-  if (fromOrigin.size === 0) return 'start';
-  if (toDestination.size === 0) return 'destination';
+function remotePlace({ access, egress, via }: AccessEgress): string | null {
+  if (access.size === 0) return 'start';
+  if (egress.size === 0) return 'destination';
   return via?.inbound.size === 0 ? 'via point' : null;
 }
 

@@ -2,27 +2,27 @@ import { NONE, type Column } from '../../timetable/layout';
 import { NEVER } from '../clock';
 import type { CallIndex, Schedule } from '../schedule/schedule';
 import { IntList } from './IntList';
+import type { StepIndex } from './PathTree';
 import { RoundLabels } from './RoundLabels';
-import type { StepIndex } from './Trail';
 
 const NO_ROUND = 0xff;
 
-/** A search's state. With a via there are two: for riders before it, and for riders past it. */
-export class Stage {
-  /** Where riders go on once they pass the via. Null in the last stage. */
-  next: Stage | null = null;
+/** A search's labels. With a via there are two: for riders before it, and for riders past it. */
+export class RaptorState {
+  /** Where riders go on once they pass the via. Null in the final state. */
+  next: RaptorState | null = null;
 
   // By stop, and fixed during a search.
   readonly isVia: Uint8Array;
   readonly secondsToVia: Int32Array;
-  readonly secondsToDestination: Int32Array;
+  readonly egressSeconds: Int32Array;
   /** No journey from the stop to the destination takes less time. */
-  readonly leastSecondsLeft: Int32Array;
+  readonly lowerBounds: Int32Array;
 
   // These outlast one start of a range: what a later start reached, an earlier one need not.
   /** By stop, arrivals by vehicle. Riders may walk on from these, unlike from `readyTimes`. */
   readonly arrivals: RoundLabels;
-  /** By stop, when a rider can get on, with any change done. */
+  /** By stop, when a rider can get on, with any transfer done. */
   readonly readyTimes: RoundLabels;
   /** By call, the first slot on which a rider has left it. */
   readonly riddenSlots: RoundLabels;
@@ -37,8 +37,8 @@ export class Stage {
   laneRow = 0;
 
   // What one phase of a round hands to the next, which empties it again.
-  readonly waitingStops = new IntList();
-  readonly waitingAfter: Column<StepIndex>;
+  readonly markedStops = new IntList();
+  readonly markedAfter: Column<StepIndex>;
   /** What leaves a stop from this time on has been ridden before. */
   readonly formerReadyTimes: Int32Array;
   /** Pairs of the step that got on and the last call to ride to. */
@@ -47,13 +47,13 @@ export class Stage {
   readonly reachedAfter: Column<StepIndex>;
   readonly reachedAtCall: Column<CallIndex>;
   /** Steps off a vehicle. */
-  readonly exits = new IntList();
+  readonly alightings = new IntList();
 
   constructor({ stopCount, lanes, calls, slots }: Schedule) {
     this.isVia = new Uint8Array(stopCount);
     this.secondsToVia = new Int32Array(stopCount);
-    this.secondsToDestination = new Int32Array(stopCount);
-    this.leastSecondsLeft = new Int32Array(stopCount);
+    this.egressSeconds = new Int32Array(stopCount);
+    this.lowerBounds = new Int32Array(stopCount);
 
     this.arrivals = new RoundLabels(stopCount);
     this.readyTimes = new RoundLabels(stopCount);
@@ -61,7 +61,7 @@ export class Stage {
     this.seatedSlots = new RoundLabels(lanes.line.length);
     this.continuedInRound = new Uint8Array(slots.run.length);
 
-    this.waitingAfter = new Int32Array(stopCount).fill(NONE);
+    this.markedAfter = new Int32Array(stopCount).fill(NONE);
     this.formerReadyTimes = new Int32Array(stopCount);
     this.reachedAfter = new Int32Array(stopCount).fill(NONE);
     this.reachedAtCall = new Int32Array(stopCount);
@@ -70,7 +70,7 @@ export class Stage {
   clearPlaces(): void {
     this.isVia.fill(0);
     this.secondsToVia.fill(NEVER);
-    this.secondsToDestination.fill(NEVER);
+    this.egressSeconds.fill(NEVER);
   }
 
   clearLabels(lastRound: number): void {
@@ -89,6 +89,6 @@ export class Stage {
   }
 
   hasRiders(): boolean {
-    return this.waitingStops.length > 0 || this.rides.length > 0;
+    return this.markedStops.length > 0 || this.rides.length > 0;
   }
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import {
   NONE,
   type StopIndex,
@@ -6,7 +7,6 @@ import {
   type TransferSide,
   type TripIndex,
 } from '../timetable/layout';
-import { groupBy } from '../groupBy';
 
 /** Stands for any vehicle at a stop that no rule names. */
 export function anyVehicleAt(stop: StopIndex): TransferSide {
@@ -14,9 +14,9 @@ export function anyVehicleAt(stop: StopIndex): TransferSide {
 }
 
 /** Finds the rows of transfers.txt that apply. */
-export class RuleBook {
+export class TransferRuleIndex {
   /** The rules that name a line or a trip. */
-  readonly particular: readonly TransferRule[];
+  readonly constrained: readonly TransferRule[];
   private readonly stopCount: number;
   private readonly byStopsAndTrip = new Map<number, Map<TripIndex, TransferRule[]>>();
   private readonly namedSides: Record<'from' | 'to', Map<StopIndex, TransferSide[]>>;
@@ -24,12 +24,12 @@ export class RuleBook {
 
   constructor({ stops, transferRules }: Timetable) {
     this.stopCount = stops.length;
-    this.particular = transferRules.filter(rule => precisionOf(rule) > 0);
-    this.namedTrips = new Set(this.particular.flatMap(({ from, to }) => [from.trip, to.trip]));
+    this.constrained = transferRules.filter(rule => precisionOf(rule) > 0);
+    this.namedTrips = new Set(this.constrained.flatMap(({ from, to }) => [from.trip, to.trip]));
 
     const named = (end: 'from' | 'to'): Map<StopIndex, TransferSide[]> =>
       groupBy(
-        this.particular.map(rule => rule[end]).filter(side => weightOf(side) > 0),
+        this.constrained.map(rule => rule[end]).filter(side => weightOf(side) > 0),
         side => side.stop,
       );
     this.namedSides = { from: named('from'), to: named('to') };
@@ -43,7 +43,7 @@ export class RuleBook {
     }
   }
 
-  /** The most precise rule for a change between two vehicles. */
+  /** The most precise rule for a transfer between two vehicles. */
   find(from: TransferSide, to: TransferSide): TransferRule | undefined {
     const byTrip = this.byStopsAndTrip.get(this.pairOf(from, to));
     if (!byTrip) return undefined;
@@ -54,12 +54,12 @@ export class RuleBook {
     return precisionOf(ofTrip) >= precisionOf(ofAnyTrip) ? ofTrip : ofAnyTrip;
   }
 
-  /** Whether a rule singles out changes from or to this vehicle at its stop. */
-  names(end: 'from' | 'to', vehicle: TransferSide): boolean {
+  /** Whether a rule singles out transfers from or to this vehicle at its stop. */
+  constrains(end: 'from' | 'to', vehicle: TransferSide): boolean {
     return this.namedSides[end].get(vehicle.stop)?.some(side => matches(side, vehicle)) ?? false;
   }
 
-  namesTrip(trip: TripIndex): boolean {
+  constrainsTrip(trip: TripIndex): boolean {
     return this.namedTrips.has(trip);
   }
 

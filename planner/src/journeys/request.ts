@@ -1,26 +1,30 @@
 import {
-  DEFAULT_ROUTING_PREFERENCES,
+  placeSchema,
   pointId,
-  routingPreferencesSchema,
+  routingPreferencesOf,
   type RoutingPreferences,
 } from '@halto/contract';
+import type { z } from 'zod';
 import type { Tariff } from '../fares';
 import type { LiveSnapshot } from '../live';
 import { resolvePlace, type ResolvedPlace } from '../places/resolvePlace';
 import type { Router } from '../search';
 import type { StreetRouter } from '../streets';
 import type { Timetable } from '../timetable/layout';
-import type { CarStation, DirectRequest } from './direct';
+
+export const carStationSchema = placeSchema.omit({ kind: true });
+/** A station that has a car. */
+export type CarStation = z.infer<typeof carStationSchema>;
 
 /** What changes from one request to the next. */
-export interface Situation {
+export interface Conditions {
   now: Date;
   live: LiveSnapshot;
   carStations: readonly CarStation[];
 }
 
 /** All that one request can draw on. */
-export interface World extends Situation {
+export interface PlanningContext extends Conditions {
   timetable: Timetable;
   tariff: Tariff | null;
   streets: StreetRouter;
@@ -28,7 +32,7 @@ export interface World extends Situation {
 }
 
 /** Where a rider wants to go and how, apart from when. */
-export interface Errand {
+export interface JourneyRequest {
   from: ResolvedPlace;
   via: ResolvedPlace | null;
   to: ResolvedPlace;
@@ -36,18 +40,15 @@ export interface Errand {
 }
 
 /** Takes place ids. A preference that is not given has its default. */
-export function resolveErrand(
+export function resolveRequest(
   timetable: Timetable,
   given: { from: string; via?: string | null; to: string } & Partial<RoutingPreferences>,
-): Errand {
+): JourneyRequest {
   const from = resolvePlace(timetable, given.from);
   const to = resolvePlace(timetable, given.to);
   const via = given.via == null ? null : resolvePlace(timetable, given.via);
-  const preferences = routingPreferencesSchema.parse({
-    ...DEFAULT_ROUTING_PREFERENCES,
-    ...Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined)),
-    ...(given.modes && { modes: [...new Set(given.modes)] }),
-  });
+  const preferences = routingPreferencesOf(given);
+  preferences.modes = [...new Set(preferences.modes)];
 
   const isPassedAnyway = via && (isSamePlace(via, from) || isSamePlace(via, to));
   return { from, via: isPassedAnyway ? null : via, to, preferences };
@@ -56,8 +57,4 @@ export function resolveErrand(
 export function isSamePlace(a: ResolvedPlace, b: ResolvedPlace): boolean {
   if (a.group !== null && b.group !== null) return a.group === b.group;
   return pointId(a.place) === pointId(b.place);
-}
-
-export function directRequestOf({ from, via, to, preferences }: Errand): DirectRequest {
-  return { from: from.place, via: via?.place, to: to.place, preferences };
 }

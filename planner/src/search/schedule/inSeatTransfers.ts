@@ -2,14 +2,14 @@ import { modeAt, type Timetable } from '../../timetable/layout';
 import { BarrierArray, modeBarrier } from '../barriers';
 import { FORWARD, type Direction } from '../clock';
 import { listOfEachRow, listRows } from '../lists';
-import type { Lanes, Seats, SlotIndex } from './schedule';
+import type { InSeatTransfers, Lanes, SlotIndex } from './schedule';
 
 /** The timetable's continuations whose two runs are both in the lanes. */
-export function findSeats(
+export function findInSeatTransfers(
   timetable: Timetable,
   { lanes, slots }: Lanes,
   direction: Direction,
-): Seats {
+): InSeatTransfers {
   const { continuations, runs } = timetable;
   const { first, rows: slotsByRun } = listRows(slots.run, runs.start.length);
   const laneOfSlot = listOfEachRow(lanes.firstSlot);

@@ -10,13 +10,13 @@ const BUCKET_COUNT = 1024;
  * Spreads times to the destination from the stops that have one to all others, as if no rider ever
  * waited. It is Dijkstra's search with a bucket per minute, which is quicker than a heap.
  */
-export class LowerBounds {
+export class LowerBoundSearch {
   private readonly firstOfBucket = new Int32Array(BUCKET_COUNT).fill(NONE);
   /** Linked lists of [stop, its seconds when it was queued, the next in its bucket]. */
   private readonly queued = new IntList();
 
   /** Edges are listed by the stop that they lead to. */
-  spread(seconds: Int32Array, hops: Edges, changes: Edges): void {
+  spread(seconds: Int32Array, hops: Edges, transferTimes: Edges): void {
     const { firstOfBucket, queued } = this;
     queued.length = 0;
     for (let stop = 0; stop < seconds.length; stop++) {
@@ -30,7 +30,7 @@ export class LowerBounds {
         if (queued.items[at + 1] !== seconds[stop]) continue;
 
         this.relax(seconds, hops, stop);
-        this.relax(seconds, changes, stop);
+        this.relax(seconds, transferTimes, stop);
       }
     }
   }

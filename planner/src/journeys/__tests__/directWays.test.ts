@@ -1,7 +1,7 @@
-import { DEFAULT_ROUTING_PREFERENCES, type Place, type RoutingPreferences } from '@halto/contract';
+import { DEFAULT_ROUTING_PREFERENCES, type RoutingPreferences } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
-import { directChoiceSchema, findDirectWays, traceDirectWay } from '..';
-import { at, streetsOf } from '../../../streets/__tests__/tinyMap';
+import { at, streetsOf } from '../../streets/__tests__/tinyMap';
+import { directChoiceSchema, findDirectWays, traceDirectWay } from '../directWays';
 
 const streets = streetsOf([
   '-3000,0 0,0 500,0 50000,0',
@@ -9,18 +9,16 @@ const streets = streetsOf([
   '500,100 500,2000',
 ]);
 
-const place = (position: string): Place => ({
-  id: position,
-  kind: 'address',
-  name: position,
-  ...at(position),
+const place = (position: string) => ({
+  place: { id: position, kind: 'address' as const, name: position, ...at(position) },
+  group: null,
 });
 const station = (position: string) => ({ id: `cars:${position}`, name: position, ...at(position) });
 
 function request(to: string, preferences: Partial<RoutingPreferences>, via?: string) {
   return {
     from: place('0,0'),
-    via: via ? place(via) : undefined,
+    via: via ? place(via) : null,
     to: place(to),
     preferences: { ...DEFAULT_ROUTING_PREFERENCES, ...preferences },
   };

@@ -1,0 +1,162 @@
+import { metresBetween } from '@halto/contract';
+import { groupBy } from '../groupBy';
+import {
+  Barrier,
+  barriersAt,
+  ceilMinute,
+  floorMinute,
+  FORWARD,
+  type RaptorPath,
+  type RaptorRequest,
+  type Ride,
+} from '../search';
+import { callCountOf, findUpdate, type Position, type StopIndex } from '../timetable/layout';
+import { waysAtEnds, type AccessEgress, type WaysByStop } from './accessEgress';
+import type { PlanningContext } from './request';
+import { arrivesAt, callAt, callsOfRide, leavesAt, vehicleOf } from './rideCalls';
+
+/** A place along a run where this rider may get on, or off. */
+interface UsableCall {
+  position: Position;
+  stop: StopIndex;
+  time: number;
+}
+
+interface Candidate {
+  rides: Ride[];
+  metres: number;
+  spareSeconds: number;
+}
+
+/** Keeps a journey's runs and times, and moves its ends and transfers to where the walk is least. */
+export function optimisePath(
+  context: PlanningContext,
+  request: RaptorRequest,
+  accessEgress: AccessEgress,
+  path: RaptorPath,
+): RaptorPath {
+  const avoid = request.avoid | (path.cancelled ? 0 : Barrier.cancelled);
+  const optimiser = new PathOptimiser(context, { ...request, avoid }, path.rides);
+  const { toFirstStop, fromLastStop } = waysAtEnds(accessEgress, path);
+
+  optimiser.moveEnd('board', toFirstStop);
+  optimiser.moveEnd('alight', fromLastStop);
+
+  for (const [index, ride] of path.rides.entries()) {
+    if (index > 0 && !ride.seated && index !== path.ridesBeforeVia) optimiser.moveTransfer(index);
+  }
+  return { ...path, rides: optimiser.rides };
+}
+
+/** As walked, or by the straight line where only a transfer rule joins two stops. */
+export function transferMetres(
+  { timetable }: PlanningContext,
+  { transferTimes }: RaptorRequest,
+  from: StopIndex,
+  to: StopIndex,
+): number {
+  return (
+    transferTimes.metresBetween(from, to) ??
+    metresBetween(timetable.stops[from], timetable.stops[to])
+  );
+}
+
+class PathOptimiser {
+  constructor(
+    private readonly context: PlanningContext,
+    private readonly request: RaptorRequest,
+    public rides: Ride[],
+  ) {}
+
+  moveEnd(end: 'board' | 'alight', ways: WaysByStop): void {
+    const index = end === 'board' ? 0 : this.rides.length - 1;
+    const ride = this.rides[index];
+
+    const options = this.usableCalls(ride, end).flatMap(({ position, stop, time }) => {
+      const way = ways.get(stop);
+      if (!way) return [];
+      const cost =
+        ceilMinute(way.seconds) + (end === 'board' ? -floorMinute(time) : ceilMinute(time));
+      return { position, cost, metres: way.metres };
+    });
+    const present = options.find(option => option.position === ride[end]);
+
+    this.takeBest(
+      options
+        .filter(option => option.cost === present?.cost)
+        .map(({ position, metres }) => ({
+          rides: this.rides.with(index, { ...ride, [end]: position }),
+          metres,
+          spareSeconds: 0,
+        })),
+    );
+  }
+
+  moveTransfer(index: number): void {
+    const { context, request } = this;
+    const { first, to } = request.transferTimes.table(FORWARD).quickest;
+    const [off, onto] = this.rides.slice(index - 1);
+    const boardings = groupBy(this.usableCalls(onto, 'board'), call => call.stop);
+    const candidates: Candidate[] = [];
+
+    for (const alighting of this.usableCalls(off, 'alight')) {
+      for (let edge = first[alighting.stop]; edge < first[alighting.stop + 1]; edge++) {
+        for (const boarding of boardings.get(to[edge]) ?? []) {
+          const needed = request.transferTimes.secondsBetween(
+            vehicleOf(context, off, alighting.stop),
+            vehicleOf(context, onto, boarding.stop),
+          );
+          const spareSeconds = boarding.time - alighting.time - needed;
+          if (spareSeconds < 0) continue;
+
+          const rides = this.rides.toSpliced(
+            index - 1,
+            2,
+            { ...off, alight: alighting.position },
+            { ...onto, board: boarding.position },
+          );
+          const metres = transferMetres(context, request, alighting.stop, boarding.stop);
+          candidates.push({ rides, metres, spareSeconds });
+        }
+      }
+    }
+    this.takeBest(candidates);
+  }
+
+  private takeBest(candidates: Candidate[]): void {
+    candidates.sort((a, b) => a.metres - b.metres || b.spareSeconds - a.spareSeconds);
+    this.rides = candidates.find(candidate => this.keepsVia(candidate.rides))?.rides ?? this.rides;
+  }
+
+  private keepsVia(rides: readonly Ride[]): boolean {
+    const { via } = this.request;
+    if (via?.kind !== 'stops') return true;
+    return rides.some(ride =>
+      callsOfRide(this.context, ride).some(call => via.stops.includes(call.stop)),
+    );
+  }
+
+  private usableCalls(ride: Ride, end: 'board' | 'alight'): UsableCall[] {
+    const { timetable, live } = this.context;
+    const { avoid, bookableFrom } = this.request;
+    const update = findUpdate(live.overlay, ride.run, ride.day);
+    const [from, until] =
+      end === 'board' ? [0, ride.alight] : [ride.board + 1, callCountOf(timetable, ride.run)];
+    // A shorter walk is no reason to make a rider book.
+    const isBooked =
+      barriersAt(timetable, live.overlay, ride.run, update, ride.board).boarding & Barrier.taxibus;
+    const usable: UsableCall[] = [];
+
+    for (let position = from; position < until; position++) {
+      const atCall = barriersAt(timetable, live.overlay, ride.run, update, position);
+      const call = callAt(this.context, ride, position);
+      const barriers = end === 'board' ? atCall.boarding : atCall.alighting;
+      const time = end === 'board' ? leavesAt(call) : arrivesAt(call);
+
+      if (barriers & avoid) continue;
+      if (barriers & Barrier.taxibus && (!isBooked || time < bookableFrom)) continue;
+      usable.push({ position, stop: call.stop, time });
+    }
+    return usable;
+  }
+}
