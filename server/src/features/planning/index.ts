@@ -1,5 +1,5 @@
 import type { Journey, ListedPlace } from '@halto/contract';
-import { PlaceFinder, type Situation } from '@halto/planner';
+import { PlaceFinder, type Conditions } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import type { Realtime } from '../realtime';
 import type { Stations } from '../stations';
@@ -19,13 +19,13 @@ interface PlanningParts extends Services {
 
 export async function createPlanning(parts: PlanningParts): Promise<Planning> {
   const { region, settings, clock, log, workersDir, realtime, stations } = parts;
-  const situation = (): Situation => ({
+  const conditions = (): Conditions => ({
     now: clock.now(),
     live: realtime.snapshot(),
     carStations: stations.carStations(),
   });
 
-  const pool = startPool({ region, workers: settings.plannerWorkers, workersDir, situation, log });
+  const pool = startPool({ region, workers: settings.plannerWorkers, workersDir, conditions, log });
   const prepared = pool.prepare();
   const places = new PlaceFinder(region.gazetteer, region.timetable, region.streets);
   await prepared;
@@ -37,7 +37,7 @@ export async function createPlanning(parts: PlanningParts): Promise<Planning> {
   });
 
   return {
-    routes: api => servePlanning(api, { region, pool, places, situation }),
+    routes: api => servePlanning(api, { region, pool, places, conditions }),
     readJourney: async id => JSON.parse(await pool.run({ kind: 'read', id })) as Journey,
     searchStops: typed => places.search({ q: typed, kind: 'stop' }),
     close: pool.close,

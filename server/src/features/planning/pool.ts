@@ -1,4 +1,4 @@
-import type { Situation } from '@halto/planner';
+import type { Conditions } from '@halto/planner';
 import { Piscina } from 'piscina';
 import type { Log } from '../../log';
 import { workerEntry } from '../../workerEntry';
@@ -23,7 +23,7 @@ interface PoolParts {
   region: WorkerRegion;
   workers: number;
   workersDir?: string;
-  situation(): Situation;
+  conditions(): Conditions;
   log: Log;
 }
 
@@ -31,7 +31,7 @@ export function startPool({
   region: { timetable, streets, tariff },
   workers,
   workersDir,
-  situation,
+  conditions,
   log,
 }: PoolParts): PlannerPool {
   const threads = new Piscina<Task, Outcome>({
@@ -49,7 +49,7 @@ export function startPool({
 
   const [packLive, packStations] = [createPacker(), createPacker()];
   function submit(job: Job, startBy: number): Promise<Outcome> {
-    const { now, live, carStations } = situation();
+    const { now, live, carStations } = conditions();
     return threads.run({
       job,
       now: now.getTime(),

@@ -3,7 +3,7 @@ import {
   departureBoard,
   type LoadedRegion,
   type PlaceFinder,
-  type Situation,
+  type Conditions,
 } from '@halto/planner';
 import type { Api, HttpContext } from '../../http/api';
 import type { Job } from './messages';
@@ -14,10 +14,10 @@ interface RouteParts {
   region: LoadedRegion;
   pool: PlannerPool;
   places: PlaceFinder;
-  situation(): Situation;
+  conditions(): Conditions;
 }
 
-export function servePlanning(api: Api, { region, pool, places, situation }: RouteParts): void {
+export function servePlanning(api: Api, { region, pool, places, conditions }: RouteParts): void {
   async function inWorker(job: Job, context: HttpContext): Promise<Response> {
     return context.body(await pool.run(job), 200, { 'Content-Type': 'application/json' });
   }
@@ -33,7 +33,7 @@ export function servePlanning(api: Api, { region, pool, places, situation }: Rou
   api.serve(placesApi.nearbyStops, ({ query }) => ({ stops: places.nearbyStops(query) }));
   api.serve(placesApi.stopsInBox, ({ query }) => ({ stops: places.stopsInBox(query.bbox) }));
   api.serve(departuresApi.board, ({ params, query }) => {
-    const present = situation();
+    const present = conditions();
     const at = query.at ? new Date(query.at) : present.now;
     return withRefusals(() => departureBoard(region.timetable, params.id, at, present));
   });
