@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { instantSchema } from '@halto/contract';
-import { loadEnvironment, runCommand, SetupError, untilToldToStop } from '@halto/server';
+import { loadEnvironment, runCommand, SetupError, waitForStopSignal } from '@halto/server';
 import { z } from 'zod';
 import { writeDemoRegion } from './demo-region';
 import { createDatabaseIfMissing, developmentDatabaseUrl } from './server/databases';
@@ -60,7 +60,7 @@ await runCommand(async () => {
     `Halto is serving ${stack.app.services.region.name}.\n  App  ${stack.appUrl}\n  API  ${stack.apiUrl}`,
   );
 
-  await untilToldToStop();
+  await waitForStopSignal();
   await stack.close();
   if (demo) await rm(regionDir, { recursive: true });
 });

@@ -8,7 +8,7 @@ import { mapRoutes } from './map';
 import { runDueJobs } from './runDueJobs';
 import type { StandIn } from './standIn';
 
-interface ControlParts {
+interface ControlDeps {
   app: App;
   clock: SettableClock;
   inbox: Inbox;
@@ -24,7 +24,7 @@ export async function refreshFeeds({ features }: App): Promise<void> {
 }
 
 /** What the dev panel and the acceptance tests steer. It listens apart from the API. */
-export function createControls({ app, clock, inbox, demo, standIns }: ControlParts): Hono {
+export function createControls({ app, clock, inbox, demo, standIns }: ControlDeps): Hono {
   const { publicUrl, regionDir, staffEmails } = app.services.settings;
   const controls = new Hono().basePath('/dev');
 

@@ -1,9 +1,9 @@
 import type { App } from '@halto/server';
 import { makeWorkerUtils, runOnce } from 'graphile-worker';
 
-/** Runs every sweep at the app's clock, then every queued task, without waiting for their turn. */
-export async function runDueJobs({ sweeps, jobs, services }: App): Promise<void> {
-  for (const sweep of sweeps) await sweep.run(services.clock.now());
+/** Runs every cron job at the app's clock, then every queued task, whenever they are scheduled. */
+export async function runDueJobs({ cronJobs, jobs, services }: App): Promise<void> {
+  for (const cronJob of cronJobs) await cronJob.run(services.clock.now());
 
   const { rows } = await services.db.$client.query<{ id: string }>(
     'select id from graphile_worker.jobs',
@@ -19,7 +19,6 @@ export async function runDueJobs({ sweeps, jobs, services }: App): Promise<void>
     )
     .finally(queue.release);
 
-  // Unless outcomes are batched, the queue returns before it has stored them.
-  const worker = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
-  await runOnce({ ...jobs, preset: { worker } });
+  // The options batch outcomes, or the queue would return before it has stored them.
+  await runOnce({ ...jobs });
 }

@@ -8,16 +8,15 @@ import { serveRegion } from './features/region';
 import { createApi } from './http/api';
 import type { HttpEnvironment } from './http/environment';
 import { createRouter } from './http/router';
-import { clearFailedJobs } from './jobs/clearFailedJobs';
-import { freeCutOffJobs } from './jobs/freeCutOffJobs';
+import { clearFailedJobs, unlockStalledJobs } from './jobs/maintenance';
 import { jobRunnerOptions } from './jobs/runner';
-import type { Sweep } from './jobs/tasks';
+import type { CronJob } from './jobs/tasks';
 import { createMailer } from './mail/mailer';
 import { dropFailedMail, sendQueuedMail } from './mail/outbox';
 import { createSecrets } from './secrets';
 
 /** Everything that differs between production, development and tests. */
-export interface AppParts extends Pick<
+export interface AppDeps extends Pick<
   Services,
   'settings' | 'region' | 'clock' | 'log' | 'workersDir'
 > {
@@ -29,17 +28,17 @@ export interface App {
   services: Services;
   features: Features;
   router: OpenAPIHono<HttpEnvironment>;
-  sweeps: Sweep[];
-  /** For graphile-worker: the sweeps on their schedules, and the queued tasks. */
+  cronJobs: CronJob[];
+  /** For graphile-worker: the cron jobs on their schedules, and the queued tasks. */
   jobs: RunnerOptions;
   close(): Promise<void>;
 }
 
 /** The database must be migrated already. */
-export async function createApp({ paymentProvider, ...parts }: AppParts): Promise<App> {
-  const { settings, log } = parts;
+export async function createApp({ paymentProvider, ...deps }: AppDeps): Promise<App> {
+  const { settings, log } = deps;
   const services: Services = {
-    ...parts,
+    ...deps,
     db: openDatabase(settings.databaseUrl, log),
     mailer: createMailer(settings.smtpUrl, settings.mailFrom),
     secrets: createSecrets(settings.secretKey),
@@ -62,19 +61,19 @@ export async function createApp({ paymentProvider, ...parts }: AppParts): Promis
   });
 
   const tasks = [...all.flatMap(feature => feature.tasks ?? []), sendQueuedMail(services)];
-  const sweeps = [
-    ...all.flatMap(feature => feature.sweeps ?? []),
+  const cronJobs = [
+    ...all.flatMap(feature => feature.cronJobs ?? []),
     dropFailedMail(services),
     clearFailedJobs(services.db),
-    freeCutOffJobs(services.db, tasks),
+    unlockStalledJobs(services.db, tasks),
   ];
 
   return {
     services,
     features,
     router,
-    sweeps,
-    jobs: jobRunnerOptions(services, sweeps, tasks),
+    cronJobs,
+    jobs: jobRunnerOptions(services, cronJobs, tasks),
     async close() {
       await Promise.all(all.map(feature => feature.close?.()));
       await services.db.$client.end();

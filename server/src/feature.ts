@@ -3,7 +3,7 @@ import type { LoadedRegion } from '@halto/planner';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { Api } from './http/api';
-import type { Sweep, TaskHandler } from './jobs/tasks';
+import type { CronJob, TaskHandler } from './jobs/tasks';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
 import type { Secrets } from './secrets';
@@ -25,7 +25,7 @@ export interface Services {
 /** What a feature adds to the server. */
 export interface Feature {
   routes?(api: Api): void;
-  sweeps?: Sweep[];
+  cronJobs?: CronJob[];
   tasks?: TaskHandler[];
   /** The state of the feeds that it polls, for /health. */
   feedHealth?(): FeedHealth[];

@@ -1,12 +1,12 @@
-// What another entry point needs to run the server with parts of its own.
+// What another entry point needs to run the server with dependencies of its own.
 export { createApp, type App } from './app';
 export type { Clock } from './clock';
 export { connectClient, migrateDatabase } from './db/migrate';
 export { SetupError } from './errors';
 export type * from './features/payments';
 export { listen, type FetchHandler, type Listener } from './http/listen';
-export { startJobs } from './jobs/startJobs';
-export { runCommand, untilToldToStop } from './lifecycle';
+export { startJobs } from './jobs/runner';
+export { runCommand, waitForStopSignal } from './lifecycle';
 export { createLog } from './log';
 export {
   DEFAULT_CACHE_DIR,

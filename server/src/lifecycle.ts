@@ -13,7 +13,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
 }
 
 /** The listeners stay, since npm passes on a signal that the terminal has sent already. */
-export function untilToldToStop(): Promise<void> {
+export function waitForStopSignal(): Promise<void> {
   return new Promise(resolve => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
   });

@@ -4,8 +4,8 @@ import { systemClock } from './clock';
 import { migrateDatabase } from './db/migrate';
 import { listen } from './http/listen';
 import { importInThread } from './importInThread';
-import { startJobs } from './jobs/startJobs';
-import { runCommand, untilToldToStop } from './lifecycle';
+import { startJobs } from './jobs/runner';
+import { runCommand, waitForStopSignal } from './lifecycle';
 import { createLog } from './log';
 import { loadEnvironment, readSettings } from './settings';
 
@@ -25,7 +25,7 @@ await runCommand(async () => {
   const app = await createApp({ settings, region, log, clock: systemClock, paymentProvider: null });
   const jobs = startJobs(app.jobs, log);
   const listener = await listen(app.router.fetch, settings);
-  const toldToStop = untilToldToStop();
+  const toldToStop = waitForStopSignal();
   log.info({ url: listener.url, region: region.name }, 'Halto is listening');
 
   await toldToStop;

@@ -66,13 +66,13 @@ export class Ledger {
   }
 
   find(id: string): LedgerBooking | undefined {
-    this.letTimePass();
+    this.expireHolds();
     return this.bookings.get(id);
   }
 
   /** Every booking that was ever held, oldest first. */
   all(): LedgerBooking[] {
-    this.letTimePass();
+    this.expireHolds();
     return [...this.bookings.values()].filter(booking => booking.state !== 'NEW');
   }
 
@@ -115,7 +115,7 @@ export class Ledger {
     return [...booked, ...regular.flat()];
   }
 
-  private letTimePass(): void {
+  private expireHolds(): void {
     const now = this.now();
 
     for (const booking of this.bookings.values()) {

@@ -62,7 +62,7 @@ function settingsFor(url: string, partner: Partner): Environment {
   };
 }
 
-function untroubled(): Pick<
+function initialState(): Pick<
   OperatorState,
   'switches' | 'faults' | 'exchanges' | 'accessTokenSeconds'
 > {
@@ -94,7 +94,7 @@ function controlsOf(
       }
     },
     reset() {
-      Object.assign(state, untroubled());
+      Object.assign(state, initialState());
       ledger.clear();
       tokens.revoke();
     },
@@ -120,7 +120,7 @@ export async function startOperator({
     redirectUri: `${publicUrl}/linked-accounts/callback`,
   };
   const state: OperatorState = {
-    ...untroubled(),
+    ...initialState(),
     ledger: new Ledger(fleet, clock),
     partner,
     customers,

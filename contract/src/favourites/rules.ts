@@ -40,7 +40,7 @@ export function hasSamePlaces(one: FavouritePlaces, { from, via, to }: Favourite
   return isSamePlace(one.from, from) && isSamePlace(one.via, via) && isSamePlace(one.to, to);
 }
 
-function findTwin(list: readonly Favourite[], favourite: Favourite): Favourite | undefined {
+function findDuplicate(list: readonly Favourite[], favourite: Favourite): Favourite | undefined {
   return list.find(other => other.id === favourite.id || hasSamePlaces(other, favourite));
 }
 
@@ -49,11 +49,11 @@ export function favouriteRefusal(
   list: readonly Favourite[],
   favourite: Favourite,
 ): ErrorBody | null {
-  const twin = findTwin(list, favourite);
-  if (twin) {
+  const duplicate = findDuplicate(list, favourite);
+  if (duplicate) {
     return {
       code: 'duplicate_favourite',
-      message: `This journey is already a favourite: “${favouriteName(twin)}”.`,
+      message: `This journey is already a favourite: “${favouriteName(duplicate)}”.`,
     };
   }
 
@@ -85,5 +85,5 @@ export function favouritesMissingFrom(
   list: readonly Favourite[],
   candidates: readonly Favourite[],
 ): Favourite[] {
-  return candidates.filter(favourite => !findTwin(list, favourite));
+  return candidates.filter(favourite => !findDuplicate(list, favourite));
 }

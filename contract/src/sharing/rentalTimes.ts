@@ -58,19 +58,19 @@ export function allowedReturns(limits: RentalLimits, pickUp: Date): AllowedTimes
 
 const USUAL_RENTAL_MS = 120 * millisecondsInMinute;
 
-/** The bookable times nearest to a wish. A pick-up that has to move takes the return with it. */
+/** The bookable times nearest to those wanted. A pick-up that moves takes the return with it. */
 export function fitRentalTimes(
-  wish: Partial<RentalTimes>,
+  wanted: Partial<RentalTimes>,
   limits: RentalLimits,
   now: Date,
 ): RentalTimes {
   const fit = (time: number, { earliest, latest }: AllowedTimes): Date =>
     onGrid(Math.min(Math.max(time, earliest.getTime()), latest.getTime()), limits, Math.ceil);
 
-  const wishedPickUp = wish.pickUpAt ? Date.parse(wish.pickUpAt) : now.getTime();
-  const length = wish.returnAt ? Date.parse(wish.returnAt) - wishedPickUp : USUAL_RENTAL_MS;
+  const wantedPickUp = wanted.pickUpAt ? Date.parse(wanted.pickUpAt) : now.getTime();
+  const length = wanted.returnAt ? Date.parse(wanted.returnAt) - wantedPickUp : USUAL_RENTAL_MS;
 
-  const pickUp = fit(wishedPickUp, allowedPickUps(limits, now));
+  const pickUp = fit(wantedPickUp, allowedPickUps(limits, now));
   const back = fit(pickUp.getTime() + length, allowedReturns(limits, pickUp));
   return { pickUpAt: pickUp.toISOString(), returnAt: back.toISOString() };
 }

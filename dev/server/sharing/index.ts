@@ -7,12 +7,12 @@ import { TEST_CUSTOMER } from './customer';
 import { DEMO_FLEET } from './fleet';
 
 /** The demo region's two operators: cars that can be booked, and bikes that are only listed. */
-export async function startSharingOperators(parts: {
+export async function startSharingOperators(deps: {
   clock: Clock;
   publicUrl: string;
 }): Promise<StandIn> {
-  const cars = await startOperator({ ...parts, fleet: DEMO_FLEET, customers: [TEST_CUSTOMER] });
-  const bikes = await startBikeOperator(parts.clock);
+  const cars = await startOperator({ ...deps, fleet: DEMO_FLEET, customers: [TEST_CUSTOMER] });
+  const bikes = await startBikeOperator(deps.clock);
 
   return {
     controls: operatorControls(cars),

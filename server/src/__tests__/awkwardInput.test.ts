@@ -150,5 +150,5 @@ test('no call answers well-formed but awkward values with a fault, nor does a jo
 
   expect(calls.length).toBeGreaterThan(50);
   expect(faults).toEqual([]);
-  expect(shop.logLines.filter(line => /"level":50|sweep failed/.test(line))).toEqual([]);
+  expect(shop.logLines.filter(line => /"level":50|cron job failed/.test(line))).toEqual([]);
 });

@@ -4,9 +4,8 @@ import { z } from 'zod';
 import { createTestDatabase, type TestDatabase } from '../../../test/server/testDatabases';
 import { systemClock } from '../clock';
 import { openDatabase, type Database } from '../db/database';
-import { jobRunnerOptions } from '../jobs/runner';
-import { startJobs } from '../jobs/startJobs';
-import { enqueue, type Sweep, type TaskHandler } from '../jobs/tasks';
+import { jobRunnerOptions, startJobs } from '../jobs/runner';
+import { enqueue, type CronJob, type TaskHandler } from '../jobs/tasks';
 import { createLog } from '../log';
 
 const log = createLog('silent');
@@ -26,8 +25,8 @@ afterAll(async () => {
 
 const queue = (name: string) => enqueue(db, { name, payload: z.object({}) }, {});
 
-function runJobs(sweeps: Sweep[], tasks: TaskHandler[]) {
-  const options = jobRunnerOptions({ db, log, clock: systemClock }, sweeps, tasks);
+function runJobs(cronJobs: CronJob[], tasks: TaskHandler[]) {
+  const options = jobRunnerOptions({ db, log, clock: systemClock }, cronJobs, tasks);
   onTestFinished(startJobs(options, log).stop);
 }
 
@@ -60,14 +59,14 @@ test('jobs go on after the database went away in the middle of one', async () =>
   await vi.waitFor(() => expect(later).toHaveBeenCalled(), patiently);
 });
 
-test('a sweep that outlasts its turns runs once, and holds up no other job', async () => {
+test('a cron job that outlasts its interval runs once, and holds up no other job', async () => {
   let finish = () => {};
   const endless = new Promise<void>(resolve => (finish = resolve));
   const [slow, quick] = [vi.fn(() => endless), vi.fn(async () => {})];
   runJobs([{ name: 'slow', cron: '0 0 1 1 *', run: slow }], [{ name: 'quick', run: quick }]);
   onTestFinished(finish);
 
-  for (let turn = 0; turn < 12; turn++) await queue('slow');
+  for (let tick = 0; tick < 12; tick++) await queue('slow');
   await queue('quick');
 
   await vi.waitFor(() => expect(quick).toHaveBeenCalled(), patiently);

@@ -1,11 +1,14 @@
-import { Logger, parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Clock } from '../clock';
 import type { Services } from '../feature';
 import type { Log } from '../log';
-import type { Sweep, TaskHandler } from './tasks';
+import type { CronJob, TaskHandler } from './tasks';
 
-// More than the sweeps that can wait on a payment provider or an operator, so that mail still goes.
+// More than the cron jobs that can wait on a provider or an operator, so that mail still goes.
 const CONCURRENT_JOBS = 6;
+const RESTART_PAUSE_MS = 1000;
 
 function logged({ name, run }: TaskHandler, log: Log): Task {
   return payload =>
@@ -16,17 +19,17 @@ function logged({ name, run }: TaskHandler, log: Log): Task {
     });
 }
 
-/** A slow sweep would otherwise take one more worker at each turn, until it had them all. */
-function skippedWhileRunning(sweep: Sweep, clock: Clock): TaskHandler {
+/** A slow cron job would otherwise take one more worker at each tick, until it had them all. */
+function skippedWhileRunning(cronJob: CronJob, clock: Clock): TaskHandler {
   let isRunning = false;
 
   return {
-    name: sweep.name,
+    name: cronJob.name,
     async run() {
       if (isRunning) return;
 
       isRunning = true;
-      await sweep.run(clock.now()).finally(() => (isRunning = false));
+      await cronJob.run(clock.now()).finally(() => (isRunning = false));
     },
   };
 }
@@ -39,20 +42,58 @@ function queueLogger(log: Log): Logger {
 
 export function jobRunnerOptions(
   { db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>,
-  sweeps: Sweep[],
+  cronJobs: CronJob[],
   tasks: TaskHandler[],
 ): RunnerOptions {
-  const handlers = [...tasks, ...sweeps.map(sweep => skippedWhileRunning(sweep, clock))];
+  const handlers = [...tasks, ...cronJobs.map(cronJob => skippedWhileRunning(cronJob, clock))];
 
   return {
     pgPool: db.$client,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
     logger: queueLogger(log),
+    // When the end of a job cannot be saved, graphile-worker by default leaves a rejection
+    // unhandled, which ends the process. With these delays set, it stops its runner instead.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(handlers.map(handler => [handler.name, logged(handler, log)])),
-    // A failed sweep is not retried: the next one does its work.
+    // A failed cron job is not retried: the next one does its work.
     parsedCronItems: parseCronItems(
-      sweeps.map(({ name, cron }) => ({ task: name, match: cron, options: { maxAttempts: 1 } })),
+      cronJobs.map(({ name, cron }) => ({ task: name, match: cron, options: { maxAttempts: 1 } })),
     ),
+  };
+}
+
+export interface RunningJobs {
+  /** Resolves when the jobs under way are done. */
+  stop(): Promise<void>;
+}
+
+/** Runs jobs until it is stopped, with a new runner whenever a database outage has ended one. */
+export function startJobs(options: RunnerOptions, log: Log): RunningJobs {
+  const stopper = new AbortController();
+  const { signal } = stopper;
+  const stopped = once(signal, 'abort').then(() => true);
+
+  async function runUntilEnded(): Promise<void> {
+    // A copy, since the queue keeps state for each options object.
+    const runner = await run({ ...options });
+
+    if (await Promise.race([runner.promise, stopped])) await runner.stop();
+  }
+
+  async function runUntilStopped(): Promise<void> {
+    while (!signal.aborted) {
+      await runUntilEnded().catch((err: unknown) => log.warn({ err }, 'Jobs cannot run'));
+      await sleep(RESTART_PAUSE_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const loop = runUntilStopped();
+
+  return {
+    stop() {
+      stopper.abort();
+      return loop;
+    },
   };
 }

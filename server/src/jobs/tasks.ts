@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
+import pMap from 'p-map';
 import type { z } from 'zod';
 import type { Queryable } from '../db/database';
+import type { Log } from '../log';
 
 /** Does whatever is due at `now`. It must be safe to run twice, and on two servers at once. */
-export interface Sweep {
+export interface CronJob {
   /** Letters, digits and underscores. */
   name: string;
   /** In UTC. */
@@ -13,7 +15,7 @@ export interface Sweep {
 
 /**
  * One piece of work that is retried, with growing pauses, for about four days. Each try must end
- * within 5 minutes: after that it counts as cut off, and is started again.
+ * within 5 minutes: after that it counts as stalled, and is started again.
  */
 export interface Task<Payload> {
   name: string;
@@ -43,4 +45,17 @@ export async function enqueue<Payload>(
   await db.execute(
     sql`select graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json, job_key => ${key})`,
   );
+}
+
+// A third of the database pool, so that riders' calls are still served.
+const AT_ONCE = 8;
+
+/** Works through a cron job's items. One that fails stops no other, and waits for the next run. */
+export async function forEachSettled<Item>(
+  log: Log,
+  items: Item[],
+  work: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  const logFailure = (err: unknown): void => log.warn({ err }, 'An item of a cron job failed');
+  await pMap(items, item => work(item).catch(logFailure), { concurrency: AT_ONCE });
 }

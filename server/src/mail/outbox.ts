@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../db/database';
 import type { Services } from '../feature';
-import { enqueue, handleTask, type Sweep, type TaskHandler } from '../jobs/tasks';
+import { enqueue, handleTask, type CronJob, type TaskHandler } from '../jobs/tasks';
 import { MailError, type Mail } from './mailer';
 import { outgoingMail } from './tables';
 
@@ -36,7 +36,7 @@ export function sendQueuedMail({ db, mailer, log }: Services): TaskHandler {
 }
 
 /** A mail that will never be sent still holds an address and a rider's affairs. */
-export function dropFailedMail({ db, log }: Services): Sweep {
+export function dropFailedMail({ db, log }: Services): CronJob {
   const keysStillTried = sql`
     select key from graphile_worker.jobs
     where key is not null and (attempts < max_attempts or locked_at is not null)`;

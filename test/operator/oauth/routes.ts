@@ -2,8 +2,8 @@ import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Hono, type Context, type Handler } from 'hono';
 import type Provider from 'oidc-provider';
 import type { InteractionResults } from 'oidc-provider';
+import { injectFaults } from '../faults';
 import type { OperatorEnvironment, OperatorState } from '../state';
-import { troubled } from '../trouble';
 import { consentPage, errorPage, signInPage } from './pages';
 
 const DECLINED = { error: 'access_denied' };
@@ -58,8 +58,8 @@ export function oauthRoutes(provider: Provider, state: OperatorState): Hono<Oper
   };
 
   return new Hono<OperatorEnvironment>()
-    .post('/token', troubled(state, 'token'), handOver)
-    .post('/token/revocation', troubled(state, 'revoke'), handOver)
-    .on('GET', ['/.well-known/*', '/auth/*', '/jwks'], troubled(state, 'signIn'), handOver)
+    .post('/token', injectFaults(state, 'token'), handOver)
+    .post('/token/revocation', injectFaults(state, 'revoke'), handOver)
+    .on('GET', ['/.well-known/*', '/auth/*', '/jwks'], injectFaults(state, 'signIn'), handOver)
     .route('/interaction', interactionRoutes(provider, state));
 }

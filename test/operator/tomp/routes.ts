@@ -2,11 +2,11 @@ import { instantSchema } from '@halto/contract';
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import type Provider from 'oidc-provider';
 import { z } from 'zod';
+import { injectFaults } from '../faults';
 import { HOLD_MS, type LedgerBooking } from '../Ledger';
 import type { OperatorEnvironment, OperatorState } from '../state';
-import { troubled } from '../trouble';
 import { bookingIdOf, bookingMessage, journalMessage, legMessage } from './messages';
-import { cancel, change, commit, extend, hold, refusal, workDoors } from './rules';
+import { cancel, change, commit, extend, hold, operateDoors, refusal } from './rules';
 
 type Routes = Hono<OperatorEnvironment>;
 type Call = Context<OperatorEnvironment>;
@@ -82,12 +82,14 @@ function planningRoutes(routes: Routes, state: OperatorState): void {
     return call.json({ validUntil: new Date(ledger.now() + HOLD_MS), options }, 201);
   }
 
-  routes.post('/planning/inquiries', troubled(state, 'inquiry'), call => plan(call, null));
-  routes.post('/planning/offers', troubled(state, 'offers'), call => plan(call, customerOf(call)));
+  routes.post('/planning/inquiries', injectFaults(state, 'inquiry'), call => plan(call, null));
+  routes.post('/planning/offers', injectFaults(state, 'offers'), call =>
+    plan(call, customerOf(call)),
+  );
 }
 
 function bookingRoutes(routes: Routes, state: OperatorState): void {
-  routes.post('/bookings', troubled(state, 'hold'), async call => {
+  routes.post('/bookings', injectFaults(state, 'hold'), async call => {
     const { id, customer } = await bodyOf(call, holdSchema);
     if (customer.id !== customerOf(call)) throw refusal(403, "That is not the token's customer");
 
@@ -100,7 +102,7 @@ function bookingRoutes(routes: Routes, state: OperatorState): void {
     });
   });
 
-  routes.post('/bookings/:id/events', troubled(state, 'commit'), async call => {
+  routes.post('/bookings/:id/events', injectFaults(state, 'commit'), async call => {
     const { operation } = await bodyOf(call, operationSchema);
     const booking = ownBooking(state, call, call.req.param('id'));
 
@@ -108,11 +110,11 @@ function bookingRoutes(routes: Routes, state: OperatorState): void {
     return call.json(bookingMessage(booking));
   });
 
-  routes.get('/bookings/:id', troubled(state, 'read'), call =>
+  routes.get('/bookings/:id', injectFaults(state, 'read'), call =>
     call.json(bookingMessage(ownBooking(state, call, call.req.param('id')))),
   );
 
-  routes.put('/bookings/:id', troubled(state, 'change'), async call => {
+  routes.put('/bookings/:id', injectFaults(state, 'change'), async call => {
     const trip = await bodyOf(call, tripSchema);
     const booking = ownBooking(state, call, call.req.param('id'));
 
@@ -122,20 +124,20 @@ function bookingRoutes(routes: Routes, state: OperatorState): void {
 }
 
 function legRoutes(routes: Routes, state: OperatorState): void {
-  routes.post('/legs/:id/events', troubled(state, 'legEvent'), async call => {
+  routes.post('/legs/:id/events', injectFaults(state, 'legEvent'), async call => {
     const { event, time: until } = await bodyOf(call, legEventSchema);
     const booking = ownBooking(state, call, bookingIdOf(call.req.param('id')));
 
     // TOMP allows either answer, so each is given somewhere.
     if (event !== 'TIME_EXTEND') {
-      workDoors(state, booking, event);
+      operateDoors(state, booking, event);
       return call.body(null, 204);
     }
     extend(state, booking, until);
     return call.json(legMessage(booking));
   });
 
-  routes.get('/payment/journal-entry', troubled(state, 'journal'), call => {
+  routes.get('/payment/journal-entry', injectFaults(state, 'journal'), call => {
     const booking = state.ledger.find(bookingIdOf(call.req.query('id') ?? ''));
     return call.json(booking?.customerId === customerOf(call) ? journalMessage(booking) : []);
   });

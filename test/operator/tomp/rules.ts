@@ -55,7 +55,7 @@ export function extend(state: OperatorState, booking: LedgerBooking, until: numb
   move(state, booking, { from: booking.from, until });
 }
 
-export function workDoors(
+export function operateDoors(
   { ledger, switches }: OperatorState,
   booking: LedgerBooking,
   event: 'SET_IN_USE' | 'PAUSE' | 'FINISH',

@@ -28,7 +28,7 @@ describe('rental times', () => {
     expect(rentalTimesProblem(span(from, to), limits, at('08:07'))).toBe(problem);
   });
 
-  test('with no wish, two hours from the next step', () => {
+  test('with no times given, two hours from the next step', () => {
     expect(fitRentalTimes({}, limits, at('08:07'))).toEqual(span(at('08:15'), at('10:15')));
   });
 
@@ -37,7 +37,7 @@ describe('rental times', () => {
     expect(fitted).toEqual(span(at('08:00'), at('11:00')));
   });
 
-  test('any wish is fitted to bookable times, which then stay as they are', () => {
+  test('any times are fitted to bookable ones, which then stay as they are', () => {
     const instant = fc.date({ min: at('00:00'), max: at('00:00', '12-31'), noInvalidDate: true });
     const anyLimits = fc.record({
       gridMinutes: fc.constantFrom(1, 5, 15, 30, 60),

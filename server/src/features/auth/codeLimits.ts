@@ -1,25 +1,25 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { lockName } from '../../db/locks';
+import { advisoryLock } from '../../db/locks';
 import { ApiError } from '../../errors';
 import { signInCodes } from './tables';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-type Asking = Pick<typeof signInCodes.$inferSelect, 'emailHash' | 'clientHash' | 'createdAt'>;
+type CodeRequest = Pick<typeof signInCodes.$inferSelect, 'emailHash' | 'clientHash' | 'createdAt'>;
 
 export function lockAddress(transaction: Queryable, emailHash: string): Promise<void> {
-  return lockName(transaction, `sign-in address ${emailHash}`);
+  return advisoryLock(transaction, `sign-in address ${emailHash}`);
 }
 
 /** Holds locks until the transaction ends, so that requests side by side cannot all pass. */
 export async function enforceCodeLimits(
   transaction: Queryable,
-  { emailHash, clientHash, createdAt }: Asking,
+  { emailHash, clientHash, createdAt }: CodeRequest,
   perClientAndHour: number,
 ): Promise<void> {
-  await lockName(transaction, `sign-in client ${clientHash}`);
+  await advisoryLock(transaction, `sign-in client ${clientHash}`);
   await lockAddress(transaction, emailHash);
 
   const sameAddress = eq(signInCodes.emailHash, emailHash);

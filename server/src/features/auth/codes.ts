@@ -12,10 +12,10 @@ import { signInCodes } from './tables';
 
 const MOST_TRIES = 5;
 
-/** A code opens only the door that it was asked for at. */
-export interface Visitor {
+/** A code signs in only where it was asked for. */
+export interface CodeRecipient {
   email: string;
-  door: 'app' | 'console';
+  audience: 'app' | 'console';
 }
 
 const hashEmail = (secrets: Secrets, email: string): string =>
@@ -24,16 +24,16 @@ const hashEmail = (secrets: Secrets, email: string): string =>
 const hashCode = (secrets: Secrets, email: string, code: string): string =>
   secrets.hash('sign-in code', `${email} ${code}`);
 
-function usableCodeOf(secrets: Secrets, { email, door }: Visitor): SQL | undefined {
+function usableCodeOf(secrets: Secrets, { email, audience }: CodeRecipient): SQL | undefined {
   return and(
     eq(signInCodes.emailHash, hashEmail(secrets, email)),
-    eq(signInCodes.door, door),
+    eq(signInCodes.audience, audience),
     eq(signInCodes.usable, true),
   );
 }
 
-function codeMail({ email, door }: Visitor, code: string): Mail {
-  const product = door === 'app' ? 'Halto' : 'Halto service console';
+function codeMail({ email, audience }: CodeRecipient, code: string): Mail {
+  const product = audience === 'app' ? 'Halto' : 'Halto service console';
 
   return {
     to: email,
@@ -65,15 +65,15 @@ function notMailed(cause: unknown): ApiError {
 /** Mails a new code, which replaces any earlier one. It never looks at who has an account. */
 export async function sendCode(
   { db, clock, mailer, secrets, settings }: Services,
-  visitor: Visitor,
+  recipient: CodeRecipient,
   client: string,
 ): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
   const row = {
-    door: visitor.door,
-    emailHash: hashEmail(secrets, visitor.email),
+    audience: recipient.audience,
+    emailHash: hashEmail(secrets, recipient.email),
     clientHash: secrets.hash('sign-in client', client),
-    codeHash: hashCode(secrets, visitor.email, code),
+    codeHash: hashCode(secrets, recipient.email, code),
     createdAt: clock.now(),
   };
 
@@ -83,7 +83,7 @@ export async function sendCode(
   });
 
   try {
-    await mailer.send(codeMail(visitor, code));
+    await mailer.send(codeMail(recipient, code));
   } catch (error) {
     const refusal = notMailed(error);
     // An outage on our side must not use up the rider's limit.
@@ -97,7 +97,7 @@ export async function sendCode(
     await transaction
       .update(signInCodes)
       .set({ usable: false })
-      .where(usableCodeOf(secrets, visitor));
+      .where(usableCodeOf(secrets, recipient));
     await transaction.update(signInCodes).set({ usable: true }).where(eq(signInCodes.id, id));
   });
 }
@@ -105,11 +105,11 @@ export async function sendCode(
 /** Resolves if the code is right, and spends it. */
 export async function redeemCode(
   { db, clock, secrets }: Services,
-  visitor: Visitor,
+  recipient: CodeRecipient,
   code: string,
 ): Promise<void> {
   const alive = and(
-    usableCodeOf(secrets, visitor),
+    usableCodeOf(secrets, recipient),
     lt(signInCodes.tries, MOST_TRIES),
     gt(signInCodes.createdAt, subMinutes(clock.now(), SIGN_IN_CODE_MINUTES)),
   );
@@ -119,7 +119,7 @@ export async function redeemCode(
     .update(signInCodes)
     .set({
       tries: sql`${signInCodes.tries} + 1`,
-      usable: ne(signInCodes.codeHash, hashCode(secrets, visitor.email, code)),
+      usable: ne(signInCodes.codeHash, hashCode(secrets, recipient.email, code)),
     })
     .where(alive)
     .returning({ usable: signInCodes.usable, tries: signInCodes.tries });

@@ -5,7 +5,7 @@ import type { Services } from '../../feature';
 import { redeemCode } from './codes';
 import { openSession } from './sessions';
 
-export function profileOf({ id, email, displayName, createdAt }: Customer): User {
+export function toUser({ id, email, displayName, createdAt }: Customer): User {
   return {
     id,
     email,
@@ -20,7 +20,7 @@ export async function signIn(
   email: string,
   code: string,
 ): Promise<{ token: string; user: User }> {
-  await redeemCode(services, { email, door: 'app' }, code);
+  await redeemCode(services, { email, audience: 'app' }, code);
 
   // The update changes nothing. It makes the statement return a row that is there already.
   const [customer] = await services.db
@@ -29,7 +29,7 @@ export async function signIn(
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning();
 
-  return { token: await openSession(services, customer.id), user: profileOf(customer) };
+  return { token: await openSession(services, customer.id), user: toUser(customer) };
 }
 
 export async function rename(
@@ -38,5 +38,5 @@ export async function rename(
   displayName: string,
 ): Promise<User> {
   await db.update(users).set({ displayName }).where(eq(users.id, customer.id));
-  return profileOf({ ...customer, displayName });
+  return toUser({ ...customer, displayName });
 }

@@ -4,15 +4,15 @@ import type { Feature, Services } from '../../feature';
 import type { HttpEnvironment } from '../../http/environment';
 import type { Mailer } from '../../mail/mailer';
 import { forgetOldCodes } from './codeLimits';
-import { forgetCodesOf, redeemCode, sendCode, type Visitor } from './codes';
+import { forgetCodesOf, redeemCode, sendCode, type CodeRecipient } from './codes';
 import { requireCustomer, serveAccount } from './routes';
 import { forgetLapsedSessions } from './sessions';
 
 export interface Auth extends Feature {
   requireCustomer: MiddlewareHandler<HttpEnvironment>;
   /** The code works as soon as `mailer` has taken it. */
-  sendCode(visitor: Visitor, client: string, mailer: Mailer): Promise<void>;
-  redeemCode(visitor: Visitor, code: string): Promise<void>;
+  sendCode(recipient: CodeRecipient, client: string, mailer: Mailer): Promise<void>;
+  redeemCode(recipient: CodeRecipient, code: string): Promise<void>;
   /** For deleting an account: codes are kept by address, so they do not go with the user's row. */
   forgetCodesOf(transaction: Queryable, email: string): Promise<void>;
 }
@@ -25,10 +25,10 @@ export function createAuth(services: Services): Auth {
 
   return {
     requireCustomer: requireCustomer(services),
-    sendCode: (visitor, client, mailer) => sendCode({ ...services, mailer }, visitor, client),
-    redeemCode: (visitor, code) => redeemCode(services, visitor, code),
+    sendCode: (recipient, client, mailer) => sendCode({ ...services, mailer }, recipient, client),
+    redeemCode: (recipient, code) => redeemCode(services, recipient, code),
     forgetCodesOf: (transaction, email) => forgetCodesOf(transaction, services.secrets, email),
     routes: api => serveAccount(api, services),
-    sweeps: [{ name: 'forget_sign_ins', cron: '17 * * * *', run: forgetSignIns }],
+    cronJobs: [{ name: 'forget_sign_ins', cron: '17 * * * *', run: forgetSignIns }],
   };
 }

@@ -5,7 +5,7 @@ import type { Services } from '../../feature';
 import type { Api, HttpContext } from '../../http/api';
 import type { HttpEnvironment } from '../../http/environment';
 import { sendCode } from './codes';
-import { profileOf, rename, signIn } from './customers';
+import { rename, signIn, toUser } from './customers';
 import { closeSession, resumeSession } from './sessions';
 
 function bearerToken(context: HttpContext): string {
@@ -28,7 +28,7 @@ export function requireCustomer(services: Services): MiddlewareHandler<HttpEnvir
 
 export function serveAccount(api: Api, services: Services): void {
   api.serve(accountApi.requestCode, async ({ body }, context) => {
-    await sendCode(services, { email: body.email, door: 'app' }, context.var.client);
+    await sendCode(services, { email: body.email, audience: 'app' }, context.var.client);
     return {};
   });
 
@@ -39,7 +39,7 @@ export function serveAccount(api: Api, services: Services): void {
     return {};
   });
 
-  api.serve(accountApi.read, ({ customer }) => profileOf(customer));
+  api.serve(accountApi.read, ({ customer }) => toUser(customer));
   api.serve(accountApi.update, ({ customer, body }) =>
     rename(services, customer, body.displayName),
   );

@@ -8,7 +8,7 @@ export const signInCodes = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     emailHash: text().notNull(),
     clientHash: text().notNull(),
-    door: text({ enum: ['app', 'console'] }).notNull(),
+    audience: text('door', { enum: ['app', 'console'] }).notNull(),
     codeHash: text().notNull(),
     tries: integer().notNull().default(0),
     usable: boolean().notNull().default(false),

@@ -1,7 +1,7 @@
 import type { CarOperator } from '@halto/contract';
 import type { Services } from '../../feature';
 import type { Stations } from '../stations';
-import type { Renewals } from './link/Renewals';
+import type { TokenRefreshes } from './link/TokenRefreshes';
 import type { InquiryBudget } from './offers/InquiryBudget';
 import type { CarshareOperator } from './operator/CarshareOperator';
 
@@ -10,6 +10,6 @@ export interface Context extends Services {
   stations: Stations;
   operator: CarshareOperator;
   profile: CarOperator;
-  renewals: Renewals;
+  refreshes: TokenRefreshes;
   inquiries: InquiryBudget;
 }

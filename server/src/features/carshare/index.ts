@@ -2,22 +2,22 @@ import { isOpenCarBooking, type CarBooking } from '@halto/contract';
 import type { Queryable } from '../../db/database';
 import { SetupError } from '../../errors';
 import type { Feature, Services } from '../../feature';
-import type { Sweep } from '../../jobs/tasks';
+import type { CronJob } from '../../jobs/tasks';
 import type { CarshareSettings } from '../../settings/carshare';
 import type { Stations } from '../stations';
-import { checkDueBookings } from './bookings/follow';
 import { listBookings } from './bookings/queries';
+import { reconcileDueBookings } from './bookings/reconcile';
 import type { Context } from './context';
 import { endLink } from './link/accounts';
 import { redirectUriOf } from './link/callbackPage';
-import { forgetEndedLinks, windUpEndedLinks } from './link/endedLinks';
-import { Renewals } from './link/Renewals';
+import { cleanUpEndedLinks, forgetEndedLinks } from './link/endedLinks';
+import { TokenRefreshes } from './link/TokenRefreshes';
 import { InquiryBudget } from './offers/InquiryBudget';
 import { oidcAccounts } from './operator/oidc';
 import { tompBookings } from './operator/tomp';
 import { serveCarshare } from './routes';
 
-type Parts = Services & { stations: Stations };
+type CarshareDeps = Services & { stations: Stations };
 
 export interface Carshare extends Feature {
   /** The bookings that are upcoming or under way. */
@@ -30,46 +30,46 @@ export interface Carshare extends Feature {
 }
 
 function connect(
-  parts: Parts,
+  deps: CarshareDeps,
   { feed, profile, oidc, tomp, inquiriesPerMinute }: CarshareSettings,
 ): Context {
-  if (!parts.region.config.gbfs.some(({ id, kind }) => id === feed && kind === 'carshare')) {
+  if (!deps.region.config.gbfs.some(({ id, kind }) => id === feed && kind === 'carshare')) {
     throw new SetupError(
       `CARSHARE_FEED is "${feed}", but region.json has no gbfs entry of kind carshare with that id.`,
     );
   }
 
-  const accounts = oidcAccounts(oidc, redirectUriOf(parts.settings.publicUrl), parts.log);
+  const accounts = oidcAccounts(oidc, redirectUriOf(deps.settings.publicUrl), deps.log);
   return {
-    ...parts,
+    ...deps,
     profile,
     operator: { ...accounts, ...tompBookings(tomp) },
-    renewals: new Renewals(),
+    refreshes: new TokenRefreshes(),
     inquiries: new InquiryBudget(inquiriesPerMinute),
   };
 }
 
-export function createCarshare(parts: Parts): Carshare {
-  const { db, clock, settings } = parts;
-  const context = settings.carshare && connect(parts, settings.carshare);
+export function createCarshare(deps: CarshareDeps): Carshare {
+  const { db, clock, settings } = deps;
+  const context = settings.carshare && connect(deps, settings.carshare);
 
-  const sweeps: Sweep[] = [
+  const cronJobs: CronJob[] = [
     { name: 'forget_ended_links', cron: '40 2 * * *', run: now => forgetEndedLinks(db, now) },
   ];
   if (context) {
-    sweeps.push({
+    cronJobs.push({
       name: 'check_car_bookings',
       cron: '* * * * *',
-      run: now => checkDueBookings(context, now),
+      run: now => reconcileDueBookings(context, now),
     });
   }
 
   return {
-    routes: api => serveCarshare(api, parts, context),
-    sweeps,
-    tasks: context ? [windUpEndedLinks(context)] : [],
+    routes: api => serveCarshare(api, deps, context),
+    cronJobs,
+    tasks: context ? [cleanUpEndedLinks(context)] : [],
     async openBookingsOf(userId) {
-      const bookings = await listBookings(parts, userId);
+      const bookings = await listBookings(deps, userId);
       return bookings.filter(booking => isOpenCarBooking(booking, clock.now()));
     },
     async closeAccount(transaction, userId) {

@@ -8,7 +8,7 @@ import { ApiError } from '../../errors';
 import type { Context } from './context';
 import { OperatorFault } from './operator/CarshareOperator';
 
-const WORDS = {
+const MESSAGES = {
   station_not_bookable: 'Cars at this station cannot be booked in the app.',
   operator_down: '{operator} cannot be reached right now. Try again in a moment.',
 
@@ -41,22 +41,24 @@ const WORDS = {
     '{operator} did not answer, so this may or may not have worked. Check the booking in a moment.',
 } satisfies Partial<Record<CarshareRefusal, string>>;
 
-export type WordedRefusal = keyof typeof WORDS;
+export type RefusalCode = keyof typeof MESSAGES;
 
-export function wordsFor(code: WordedRefusal, operator: string): string {
-  return WORDS[code].split('{operator}').join(operator);
+export function refusalMessage(code: RefusalCode, operator: string): string {
+  return MESSAGES[code].split('{operator}').join(operator);
 }
 
-export function refusalSaying(code: CarshareRefusal, message: string, cause?: unknown): ApiError {
+export function customRefusal(code: CarshareRefusal, message: string, cause?: unknown): ApiError {
   return new ApiError(CARSHARE_REFUSALS[code], code, message, { cause });
 }
 
-export function refusal({ profile }: Context, code: WordedRefusal, cause?: unknown): ApiError {
-  return refusalSaying(code, wordsFor(code, profile.name), cause);
+export function refusal({ profile }: Context, code: RefusalCode, cause?: unknown): ApiError {
+  return customRefusal(code, refusalMessage(code, profile.name), cause);
 }
 
-/** For work that may be left undone: passes over trouble with the operator or the link. */
-export function shrugOff({ log }: Context, error: unknown): undefined {
-  if (error instanceof OperatorFault) log.warn({ err: error }, 'A call to the operator failed');
-  else if (!(error instanceof ApiError && needsLink(error.code))) throw error;
+/** A `catch` handler for work that may be left undone. It lets a missing link pass too. */
+export function ignoreOperatorFaults({ log }: Context): (error: unknown) => undefined {
+  return error => {
+    if (error instanceof OperatorFault) log.warn({ err: error }, 'A call to the operator failed');
+    else if (!(error instanceof ApiError && needsLink(error.code))) throw error;
+  };
 }

@@ -3,24 +3,30 @@ import type { Customer } from '../../db/tables';
 import type { Services } from '../../feature';
 import type { Api } from '../../http/api';
 import { book } from './bookings/book';
-import { readBooking } from './bookings/follow';
-import { fulfil } from './bookings/manage';
+import {
+  cancelCommand,
+  changeCommand,
+  doorCommand,
+  executeCommand,
+  extendCommand,
+  type BookingCommand,
+} from './bookings/commands';
 import { listBookings, storedBooking } from './bookings/queries';
-import { toCancel, toChange, toExtend, toWorkDoors, type Wish } from './bookings/wishes';
+import { readBooking } from './bookings/reconcile';
 import type { Context } from './context';
 import { endLink, listLinks } from './link/accounts';
 import { completeLink, startLink } from './link/attempts';
 import { serveCallbackPage } from './link/callbackPage';
 import { listOffers, quote } from './offers/offers';
 import { OperatorFault } from './operator/CarshareOperator';
-import { refusal, refusalSaying } from './refusals';
+import { customRefusal, refusal } from './refusals';
 
 /** Runs what needs the operator. A fault of the operator's that nothing dealt with is a 503. */
-async function using<Answer>(
+async function withOperator<Answer>(
   connected: Context | null,
   work: (context: Context) => Promise<Answer>,
 ): Promise<Answer> {
-  if (!connected) throw refusalSaying('carshare_off', 'Cars cannot be booked in the app here.');
+  if (!connected) throw customRefusal('carshare_off', 'Cars cannot be booked in the app here.');
 
   return work(connected).catch((error: unknown) => {
     throw error instanceof OperatorFault ? refusal(connected, 'operator_down', error) : error;
@@ -31,11 +37,11 @@ function serveOffers(api: Api, connected: Context | null): void {
   api.serve(carOffersApi.operator, () => ({ operator: connected?.profile ?? null }));
 
   api.serve(carOffersApi.list, ({ query }, http) =>
-    using(connected, context => listOffers(context, query, http.var.client)),
+    withOperator(connected, context => listOffers(context, query, http.var.client)),
   );
 
   api.serve(carOffersApi.quote, ({ customer, query }) =>
-    using(connected, context => quote(context, customer.id, query)),
+    withOperator(connected, context => quote(context, customer.id, query)),
   );
 }
 
@@ -46,11 +52,11 @@ function serveLinks(api: Api, connected: Context | null): void {
     connected?.profile.provider === provider ? connected : null;
 
   api.serve(linkedAccountsApi.start, ({ customer, body }) =>
-    using(connectedTo(body.provider), context => startLink(context, customer.id)),
+    withOperator(connectedTo(body.provider), context => startLink(context, customer.id)),
   );
 
   api.serve(linkedAccountsApi.complete, async ({ customer, body }) => {
-    await using(connected, context => completeLink(context, customer.id, body.callbackUrl));
+    await withOperator(connected, context => completeLink(context, customer.id, body.callbackUrl));
     return {};
   });
 
@@ -59,7 +65,7 @@ function serveLinks(api: Api, connected: Context | null): void {
   }));
 
   api.serve(linkedAccountsApi.unlink, async ({ customer, params }) => {
-    await using(connectedTo(params.provider), context =>
+    await withOperator(connectedTo(params.provider), context =>
       context.db.transaction(transaction => endLink(context, transaction, customer.id, 'keep')),
     );
     return {};
@@ -69,7 +75,7 @@ function serveLinks(api: Api, connected: Context | null): void {
 function serveBookings(api: Api, services: Services, connected: Context | null): void {
   api.serve(carBookingsApi.book, ({ customer, headers, body }) => {
     const order = { ...body, userId: customer.id, idempotencyKey: headers['idempotency-key'] };
-    return using(connected, context => book(context, order));
+    return withOperator(connected, context => book(context, order));
   });
 
   api.serve(carBookingsApi.list, async ({ customer }) => ({
@@ -82,25 +88,25 @@ function serveBookings(api: Api, services: Services, connected: Context | null):
   });
 }
 
-function serveWishes(api: Api, connected: Context | null): void {
-  const grant = (
+function serveCommands(api: Api, connected: Context | null): void {
+  const run = (
     { customer, params }: { customer: Customer; params: { id: string } },
-    wishIn: (context: Context) => Wish,
+    makeCommand: (context: Context) => BookingCommand,
   ): Promise<CarBooking> =>
-    using(connected, context =>
-      fulfil(context, { userId: customer.id, id: params.id }, wishIn(context)),
+    withOperator(connected, context =>
+      executeCommand(context, { userId: customer.id, id: params.id }, makeCommand(context)),
     );
 
-  api.serve(carBookingsApi.change, call => grant(call, context => toChange(context, call.body)));
+  api.serve(carBookingsApi.change, call => run(call, context => changeCommand(context, call.body)));
   api.serve(carBookingsApi.extend, call =>
-    grant(call, context => toExtend(context, call.body.returnAt)),
+    run(call, context => extendCommand(context, call.body.returnAt)),
   );
   api.serve(carBookingsApi.cancel, call =>
-    grant(call, context => toCancel(context, call.body.feeCents)),
+    run(call, context => cancelCommand(context, call.body.feeCents)),
   );
 
   for (const action of ['unlock', 'lock', 'return'] as const) {
-    api.serve(carBookingsApi[action], call => grant(call, context => toWorkDoors(context, action)));
+    api.serve(carBookingsApi[action], call => run(call, context => doorCommand(context, action)));
   }
 }
 
@@ -109,5 +115,5 @@ export function serveCarshare(api: Api, services: Services, connected: Context |
   serveOffers(api, connected);
   serveLinks(api, connected);
   serveBookings(api, services, connected);
-  serveWishes(api, connected);
+  serveCommands(api, connected);
 }

@@ -99,9 +99,9 @@ export const carBookings = pgTable(
     endedAt: timestamp({ withTimezone: true }),
     checkedAt: timestamp({ withTimezone: true }).notNull(),
     nextCheckAt: timestamp({ withTimezone: true }),
-    /** Who may talk to the operator about it; see bookings/turns.ts. */
-    turnId: uuid(),
-    turnEndsAt: timestamp({ withTimezone: true }),
+    /** Who may talk to the operator about it; see bookings/lease.ts. */
+    leaseId: uuid('turn_id'),
+    leaseEndsAt: timestamp('turn_ends_at', { withTimezone: true }),
   },
   table => [
     unique('car_bookings_key').on(table.userId, table.idempotencyKey),

@@ -12,16 +12,16 @@ const PAGE_SIZE = 50;
 const EXCERPT_LENGTH = 200;
 const TYPING_SECONDS = 6;
 
-interface Heading {
+interface ConversationSummary {
   id: string;
   email: string;
   displayName: string;
   waitingSince: Date | null;
 }
 
-export type Conversation = Heading & { messages: ChatMessage[] };
+export type Conversation = ConversationSummary & { messages: ChatMessage[] };
 
-export type ListedConversation = Heading & {
+export type ListedConversation = ConversationSummary & {
   lastSentAt: Date;
   lastSender: ChatMessage['sender'];
   excerpt: string;

@@ -78,14 +78,14 @@ export async function appendMessage(
   if (sender === 'user') await enforceRiderLimits(tx, conversationId, sentAt);
 
   const row = { ...message, conversationId, number: lastNumber + 1 };
-  const turn =
+  const waiting =
     sender === 'user'
       ? { waitingSince: waitingSince ?? sentAt }
       : { waitingSince: null, typingUntil: null };
   await tx.insert(messages).values(row);
   await tx
     .update(conversations)
-    .set({ ...turn, lastNumber: row.number, lastSentAt: sentAt })
+    .set({ ...waiting, lastNumber: row.number, lastSentAt: sentAt })
     .where(eq(conversations.id, conversationId));
   return toMessage(row, conversation);
 }

@@ -2,9 +2,9 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { lockSales } from '../payments';
 import { closeDays } from './billing';
-import { collectBills, readBills, totalOf, type Outcome } from './collection';
+import { collectBills, readBills, totalOf, type PaymentOutcome } from './collection';
+import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readDay, totalFare } from './fares';
-import type { CheckInParts } from './parts';
 import { checkInBills as bills, checkInTrips as trips, type TripRow } from './tables';
 import { changeTrip, endOverdueTrips } from './trips';
 
@@ -17,7 +17,7 @@ export interface OpenTrips {
   currency: string | null;
 }
 
-async function readUnbilled({ db, clock }: CheckInParts, userId: string): Promise<TripRow[]> {
+async function readUnbilled({ db, clock }: CheckInDeps, userId: string): Promise<TripRow[]> {
   await endOverdueTrips(db, clock.now(), userId);
   return db
     .select()
@@ -33,9 +33,9 @@ function endAtLastStop(trip: TripRow, now: Date): TripRow {
   return trip.status === 'active' ? { ...trip, status: 'ended', endAt: now } : trip;
 }
 
-export async function readOpenTrips(parts: CheckInParts, userId: string): Promise<OpenTrips> {
-  const { db, clock, region } = parts;
-  const unbilled = await readUnbilled(parts, userId);
+export async function readOpenTrips(deps: CheckInDeps, userId: string): Promise<OpenTrips> {
+  const { db, clock, region } = deps;
+  const unbilled = await readUnbilled(deps, userId);
   const countOf = (status: TripRow['status']): number =>
     unbilled.filter(trip => trip.status === status).length;
 
@@ -43,7 +43,7 @@ export async function readOpenTrips(parts: CheckInParts, userId: string): Promis
   for (const tariffDay of daysOf(unbilled)) {
     const day = await readDay(db, { userId, tariffDay });
     const asIfEnded = day.map(trip => endAtLastStop(trip, clock.now()));
-    priced.push(...(await priceEndedTrips(parts, db, asIfEnded)));
+    priced.push(...(await priceEndedTrips(deps, db, asIfEnded)));
   }
 
   return {
@@ -55,18 +55,18 @@ export async function readOpenTrips(parts: CheckInParts, userId: string): Promis
   };
 }
 
-export async function settleAccount(parts: CheckInParts, userId: string): Promise<Outcome> {
-  const unbilled = await readUnbilled(parts, userId);
+export async function settleAccount(deps: CheckInDeps, userId: string): Promise<PaymentOutcome> {
+  const unbilled = await readUnbilled(deps, userId);
 
   const active = unbilled.find(trip => trip.status === 'active');
-  if (active) await changeTrip(parts, active, endAtLastStop);
-  for (const tariffDay of daysOf(unbilled)) await closeDays(parts, [{ userId, tariffDay }]);
+  if (active) await changeTrip(deps, active, endAtLastStop);
+  for (const tariffDay of daysOf(unbilled)) await closeDays(deps, [{ userId, tariffDay }]);
 
   // With sales switched off nothing can be charged, and that must not hold up a deletion.
-  return parts.tariff ? collectBills(parts, userId, ['due', 'refused']) : 'paid';
+  return deps.tariff ? collectBills(deps, userId, ['due', 'refused']) : 'paid';
 }
 
-export async function forgetTraveller(tx: Queryable, userId: string): Promise<void> {
+export async function deleteTrips(tx: Queryable, userId: string): Promise<void> {
   await lockSales(tx, userId);
   await tx.delete(trips).where(eq(trips.userId, userId));
   await tx.delete(bills).where(eq(bills.userId, userId));

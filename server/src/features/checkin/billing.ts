@@ -2,19 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { tariffDayAt } from '@halto/contract';
 import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { eachApart } from '../../jobs/eachApart';
+import { forEachSettled } from '../../jobs/tasks';
 import { collect } from './collection';
+import type { CheckInDeps } from './deps';
 import { priceEndedTrips, totalFare, type RidersDay } from './fares';
-import type { CheckInParts } from './parts';
 import { checkInBills as bills, checkInTrips as trips, type BillRow, type TripRow } from './tables';
 
 /** The job's time goes into round trips, so many days share a transaction. */
 const DAYS_AT_ONCE = 50;
 
 /** Closes each tariff day that is over, then charges whatever is unpaid. */
-export async function billPastDays(parts: CheckInParts, now: Date): Promise<void> {
-  const { db, log, region } = parts;
-  if (!parts.tariff) return;
+export async function billPastDays(deps: CheckInDeps, now: Date): Promise<void> {
+  const { db, log, region } = deps;
+  if (!deps.tariff) return;
 
   const days = await db
     .selectDistinct({ userId: trips.userId, tariffDay: trips.tariffDay })
@@ -23,17 +23,17 @@ export async function billPastDays(parts: CheckInParts, now: Date): Promise<void
 
   const batches: RidersDay[][] = [];
   while (days.length > 0) batches.push(days.splice(-DAYS_AT_ONCE));
-  await eachApart(log, batches, batch =>
-    closeDays(parts, batch).catch(() => eachApart(log, batch, day => closeDays(parts, [day]))),
+  await forEachSettled(log, batches, batch =>
+    closeDays(deps, batch).catch(() => forEachSettled(log, batch, day => closeDays(deps, [day]))),
   );
 
   const unpaid = await db.select().from(bills).where(ne(bills.status, 'paid'));
-  await eachApart(log, unpaid, bill => collect(parts, bill));
+  await forEachSettled(log, unpaid, bill => collect(deps, bill));
 }
 
 /** Fixes the fares of each day's ended trips in one bill. A trip still under way is waited for. */
-export function closeDays(parts: CheckInParts, days: RidersDay[]): Promise<void> {
-  return parts.db.transaction(async tx => {
+export function closeDays(deps: CheckInDeps, days: RidersDay[]): Promise<void> {
+  return deps.db.transaction(async tx => {
     const locked = await lockTrips(tx, days);
     const opened: BillRow[] = [];
     const billed: TripRow[] = [];
@@ -42,7 +42,7 @@ export function closeDays(parts: CheckInParts, days: RidersDay[]): Promise<void>
       const day = locked.filter(trip => trip.userId === userId && trip.tariffDay === tariffDay);
       if (day.some(trip => trip.status === 'active')) continue;
 
-      const priced = await priceEndedTrips(parts, tx, day);
+      const priced = await priceEndedTrips(deps, tx, day);
       const amountCents = totalFare(priced);
       const id = amountCents > 0 ? randomUUID() : null;
 

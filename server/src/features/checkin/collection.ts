@@ -3,10 +3,10 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { queueMail } from '../../mail/outbox';
-import type { CheckInParts } from './parts';
+import type { CheckInDeps } from './deps';
 import { checkInBills as bills, type BillRow } from './tables';
 
-export type Outcome = 'paid' | 'refused';
+export type PaymentOutcome = 'paid' | 'refused';
 
 export function readBills(
   db: Queryable,
@@ -29,7 +29,10 @@ function dayOf({ tariffDay }: BillRow): string {
 }
 
 /** Throws while the result is unknown, which leaves the bill for the next run. */
-export async function collect({ db, payments }: CheckInParts, bill: BillRow): Promise<Outcome> {
+export async function collect(
+  { db, payments }: CheckInDeps,
+  bill: BillRow,
+): Promise<PaymentOutcome> {
   const { id, userId, amountCents, currency } = bill;
   const { outcome } = await payments.charge({
     userId,
@@ -46,13 +49,13 @@ export async function collect({ db, payments }: CheckInParts, bill: BillRow): Pr
 }
 
 export async function collectBills(
-  parts: CheckInParts,
+  deps: CheckInDeps,
   userId: string,
   statuses: BillRow['status'][],
-): Promise<Outcome> {
-  const outcomes: Outcome[] = [];
-  for (const bill of await readBills(parts.db, userId, statuses)) {
-    outcomes.push(await collect(parts, bill));
+): Promise<PaymentOutcome> {
+  const outcomes: PaymentOutcome[] = [];
+  for (const bill of await readBills(deps.db, userId, statuses)) {
+    outcomes.push(await collect(deps, bill));
   }
   return outcomes.includes('refused') ? 'refused' : 'paid';
 }

@@ -2,7 +2,7 @@ import { dayFare, type TripMade } from '@halto/planner';
 import { isLastDayOfMonth, parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import type { CheckInParts } from './parts';
+import type { CheckInDeps } from './deps';
 import { checkInTrips as trips, type TripRow } from './tables';
 
 export type RidersDay = Pick<TripRow, 'userId' | 'tariffDay'>;
@@ -25,7 +25,7 @@ function asMade({ startAt, lastSeenAt, zones }: TripRow): TripMade {
 
 /** One answer serves a whole tariff day, unless its small hours belong to the next month. */
 function monthlyCover(
-  { subscriptions }: CheckInParts,
+  { subscriptions }: CheckInDeps,
   db: Queryable,
 ): (trip: TripRow) => Promise<boolean> {
   let answer: Promise<boolean> | undefined;
@@ -42,14 +42,14 @@ function monthlyCover(
  * as paid, so a trip that comes late costs only the difference.
  */
 export async function priceEndedTrips(
-  parts: CheckInParts,
+  deps: CheckInDeps,
   db: Queryable,
   day: TripRow[],
 ): Promise<TripRow[]> {
-  const { tariff } = parts;
+  const { tariff } = deps;
   if (!tariff) return [];
 
-  const hasMonthlyTicket = monthlyCover(parts, db);
+  const hasMonthlyTicket = monthlyCover(deps, db);
   const counted = day.filter(trip => trip.status === 'billed' && !trip.exemption);
   const priced: TripRow[] = [];
 

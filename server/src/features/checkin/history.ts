@@ -1,15 +1,15 @@
 import { tripDeadline, type CheckInTrip, type TripHistory } from '@halto/contract';
 import { desc, eq } from 'drizzle-orm';
 import { readBills, totalOf } from './collection';
+import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readDay } from './fares';
-import type { CheckInParts } from './parts';
 import { checkInTrips as trips, type BillRow, type TripRow } from './tables';
 import { endOverdueTrips } from './trips';
 
 const MOST_LISTED = 100;
 
-export async function readHistory(parts: CheckInParts, userId: string): Promise<TripHistory> {
-  const { db, clock } = parts;
+export async function readHistory(deps: CheckInDeps, userId: string): Promise<TripHistory> {
+  const { db, clock } = deps;
   await endOverdueTrips(db, clock.now(), userId);
 
   const rows = await db
@@ -21,32 +21,32 @@ export async function readHistory(parts: CheckInParts, userId: string): Promise<
 
   // Half a day would not add up to what was charged for it.
   const wholeDays = rows.filter(row => row.tariffDay !== rows.at(MOST_LISTED)?.tariffDay);
-  return present(parts, userId, wholeDays);
+  return present(deps, userId, wholeDays);
 }
 
-export async function presentTrip(parts: CheckInParts, row: TripRow): Promise<CheckInTrip> {
-  return (await present(parts, row.userId, [row])).trips[0];
+export async function presentTrip(deps: CheckInDeps, row: TripRow): Promise<CheckInTrip> {
+  return (await present(deps, row.userId, [row])).trips[0];
 }
 
-async function present(parts: CheckInParts, userId: string, rows: TripRow[]): Promise<TripHistory> {
-  const refused = await readBills(parts.db, userId, ['refused']);
+async function present(deps: CheckInDeps, userId: string, rows: TripRow[]): Promise<TripHistory> {
+  const refused = await readBills(deps.db, userId, ['refused']);
   const openDays = new Set(rows.filter(row => row.status === 'ended').map(row => row.tariffDay));
 
   const provisional = new Map<string, TripRow>();
   for (const tariffDay of openDays) {
-    const day = await readDay(parts.db, { userId, tariffDay });
-    for (const trip of await priceEndedTrips(parts, parts.db, day)) provisional.set(trip.id, trip);
+    const day = await readDay(deps.db, { userId, tariffDay });
+    for (const trip of await priceEndedTrips(deps, deps.db, day)) provisional.set(trip.id, trip);
   }
 
   return {
     trips: await Promise.all(
-      rows.map(row => toTrip(parts, provisional.get(row.id) ?? row, refused)),
+      rows.map(row => toTrip(deps, provisional.get(row.id) ?? row, refused)),
     ),
     owedCents: totalOf(refused),
   };
 }
 
-async function toTrip(parts: CheckInParts, row: TripRow, refused: BillRow[]): Promise<CheckInTrip> {
+async function toTrip(deps: CheckInDeps, row: TripRow, refused: BillRow[]): Promise<CheckInTrip> {
   const isPriced = row.fareCents !== null;
 
   return {
@@ -62,7 +62,7 @@ async function toTrip(parts: CheckInParts, row: TripRow, refused: BillRow[]): Pr
     lastSeenAt: row.lastSeenAt.toISOString(),
     endAt: row.endAt?.toISOString() ?? null,
     endPlace: row.endAt && row.lastPlace,
-    barcode: row.status === 'active' ? await signBarcode(parts, row) : null,
+    barcode: row.status === 'active' ? await signBarcode(deps, row) : null,
     fareCents: row.fareCents,
     currency: row.currency,
     exemption: isPriced ? row.exemption : null,
@@ -70,7 +70,7 @@ async function toTrip(parts: CheckInParts, row: TripRow, refused: BillRow[]): Pr
   };
 }
 
-function signBarcode({ payments }: CheckInParts, { number, startAt }: TripRow): Promise<string> {
+function signBarcode({ payments }: CheckInDeps, { number, startAt }: TripRow): Promise<string> {
   return payments.signBarcode({
     number,
     productCode: 'checkin',

@@ -4,9 +4,9 @@ import type { Feature, Services } from '../../feature';
 import type { Payments } from '../payments';
 import type { Planning } from '../planning';
 import type { Subscriptions } from '../subscriptions';
-import { forgetTraveller, readOpenTrips, settleAccount, type OpenTrips } from './account';
+import { deleteTrips, readOpenTrips, settleAccount, type OpenTrips } from './account';
 import { billPastDays } from './billing';
-import type { Outcome } from './collection';
+import type { PaymentOutcome } from './collection';
 import { serveCheckIn } from './routes';
 import { findStops, listDisputed, settleTrip, type DisputedTrip } from './staff';
 import { createStopDirectory } from './stops';
@@ -23,7 +23,7 @@ export interface CheckIn extends Feature {
   settle(tripId: string, endStopId: string | null): Promise<void>;
   readOpen(userId: string): Promise<OpenTrips>;
   /** Before deleting an account, outside any transaction: charges all but its disputed trips. */
-  settleAccount(userId: string): Promise<Outcome>;
+  settleAccount(userId: string): Promise<PaymentOutcome>;
   /** For deleting an account. The ledger keeps only the days and the amounts. */
   forget(tx: Queryable, userId: string): Promise<void>;
 }
@@ -35,21 +35,21 @@ export function createCheckIn(
   const hasFares = region.tariff?.products.some(product => product.groupSize === null) ?? false;
   const onSale = payments.available && hasFares;
   const stops = createStopDirectory(region);
-  const parts = { ...given, stops, tariff: onSale ? region.tariff : null };
+  const deps = { ...given, stops, tariff: onSale ? region.tariff : null };
 
   return {
     onSale,
     listDisputed: () => listDisputed(db),
     findStops: typed => findStops(stops, planning, typed),
-    settle: (tripId, endStopId) => settleTrip(parts, tripId, endStopId),
-    readOpen: userId => readOpenTrips(parts, userId),
-    settleAccount: userId => settleAccount(parts, userId),
-    forget: forgetTraveller,
-    routes: api => serveCheckIn(api, parts),
-    sweeps: [
+    settle: (tripId, endStopId) => settleTrip(deps, tripId, endStopId),
+    readOpen: userId => readOpenTrips(deps, userId),
+    settleAccount: userId => settleAccount(deps, userId),
+    forget: deleteTrips,
+    routes: api => serveCheckIn(api, deps),
+    cronJobs: [
       { name: 'end_overdue_trips', cron: '*/5 * * * *', run: now => endOverdueTrips(db, now) },
       // Hourly, since cron keeps UTC and the tariff day ends by the region's clocks.
-      { name: 'bill_check_ins', cron: '11 * * * *', run: now => billPastDays(parts, now) },
+      { name: 'bill_check_ins', cron: '11 * * * *', run: now => billPastDays(deps, now) },
     ],
   };
 }

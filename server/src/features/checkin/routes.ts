@@ -1,33 +1,33 @@
 import { checkInApi } from '@halto/contract';
 import type { Api } from '../../http/api';
-import { afterCheckOut, afterSightings } from './course';
+import type { CheckInDeps } from './deps';
 import { presentTrip, readHistory } from './history';
-import type { CheckInParts } from './parts';
+import { afterCheckOut, afterSightings } from './transitions';
 import { changeTrip, startTrip } from './trips';
 
-export function serveCheckIn(api: Api, parts: CheckInParts): void {
-  const { stops } = parts;
+export function serveCheckIn(api: Api, deps: CheckInDeps): void {
+  const { stops } = deps;
 
   api.serve(checkInApi.stops, ({ query }) =>
     query.knownVersion === stops.list.version ? { ...stops.list, stops: null } : stops.list,
   );
-  api.serve(checkInApi.list, ({ customer }) => readHistory(parts, customer.id));
+  api.serve(checkInApi.list, ({ customer }) => readHistory(deps, customer.id));
 
   api.serve(checkInApi.start, async ({ customer, body }) =>
-    presentTrip(parts, await startTrip(parts, customer.id, body)),
+    presentTrip(deps, await startTrip(deps, customer.id, body)),
   );
 
   api.serve(checkInApi.report, async ({ customer, params, body }) => {
-    const trip = await changeTrip(parts, { ...params, userId: customer.id }, (before, now) =>
+    const trip = await changeTrip(deps, { ...params, userId: customer.id }, (before, now) =>
       afterSightings(before, body.sightings, { stops, now }),
     );
-    return presentTrip(parts, trip);
+    return presentTrip(deps, trip);
   });
 
   api.serve(checkInApi.end, async ({ customer, params, body }) => {
-    const trip = await changeTrip(parts, { ...params, userId: customer.id }, (before, now) =>
+    const trip = await changeTrip(deps, { ...params, userId: customer.id }, (before, now) =>
       afterCheckOut(before, body, { stops, now }),
     );
-    return presentTrip(parts, trip);
+    return presentTrip(deps, trip);
   });
 }

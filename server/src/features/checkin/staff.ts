@@ -4,10 +4,10 @@ import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
 import type { Planning } from '../planning';
-import { afterSettling } from './course';
-import type { CheckInParts } from './parts';
+import type { CheckInDeps } from './deps';
 import type { StopDirectory } from './stops';
 import { checkInTrips as trips, type TripRow } from './tables';
+import { afterSettling } from './transitions';
 import { changeTrip, unknownTrip } from './trips';
 
 const MOST_LISTED = 200;
@@ -47,15 +47,15 @@ export function findStops(stops: StopDirectory, planning: Planning, typed: strin
 }
 
 export async function settleTrip(
-  parts: CheckInParts,
+  deps: CheckInDeps,
   id: string,
   endStopId: string | null,
 ): Promise<void> {
-  const stop = endStopId === null ? null : parts.stops.inArea(endStopId);
-  const [found] = await parts.db.select().from(trips).where(eq(trips.id, id));
+  const stop = endStopId === null ? null : deps.stops.inArea(endStopId);
+  const [found] = await deps.db.select().from(trips).where(eq(trips.id, id));
   if (!found) throw unknownTrip();
 
-  await changeTrip(parts, found, trip => {
+  await changeTrip(deps, found, trip => {
     if (trip.status === 'disputed') return afterSettling(trip, stop);
     throw new ApiError(409, 'not_disputed', 'This trip is no longer disputed.');
   });

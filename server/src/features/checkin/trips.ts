@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { lockSales, newTicketNumber, salesUnavailable } from '../payments';
 import { collectBills } from './collection';
-import type { CheckInParts } from './parts';
+import type { CheckInDeps } from './deps';
 import { checkInTrips as trips, type TripRow } from './tables';
 
 const MOST_TRIPS_A_DAY = 30;
@@ -15,16 +15,16 @@ export function unknownTrip(): ApiError {
 }
 
 export async function startTrip(
-  parts: CheckInParts,
+  deps: CheckInDeps,
   userId: string,
   { id, stopId }: { id?: string; stopId: string },
 ): Promise<TripRow> {
-  const { db, tariff, region, clock, log } = parts;
+  const { db, tariff, region, clock, log } = deps;
   if (!tariff) throw salesUnavailable();
-  const { place, zones } = parts.stops.inArea(stopId);
+  const { place, zones } = deps.stops.inArea(stopId);
 
   // A new method first pays what is owed, and is no longer active if it refuses that too.
-  await collectBills(parts, userId, ['refused']).catch((err: unknown) =>
+  await collectBills(deps, userId, ['refused']).catch((err: unknown) =>
     log.warn({ err }, 'What a rider owes was not collected at check-in'),
   );
 
@@ -36,7 +36,7 @@ export async function startTrip(
 
     const repeated = id && (await findTrip(tx, userId, id));
     if (repeated) return repeated;
-    await checkMayStart(parts, tx, userId, tariffDay);
+    await checkMayStart(deps, tx, userId, tariffDay);
 
     const [trip] = await tx
       .insert(trips)
@@ -62,7 +62,7 @@ export async function startTrip(
 }
 
 async function checkMayStart(
-  { payments }: CheckInParts,
+  { payments }: CheckInDeps,
   tx: Queryable,
   userId: string,
   tariffDay: string,
@@ -93,7 +93,7 @@ async function findTrip(tx: Queryable, userId: string, id: string): Promise<Trip
 
 /** Locks the trip's row, as billing does. */
 export function changeTrip(
-  { db, clock }: CheckInParts,
+  { db, clock }: CheckInDeps,
   { userId, id }: Pick<TripRow, 'userId' | 'id'>,
   change: (trip: TripRow, now: Date) => TripRow,
 ): Promise<TripRow> {
@@ -110,7 +110,7 @@ export function changeTrip(
   });
 }
 
-/** One rider's, or everyone's. A rider's calls run it too, so none waits for the sweep. */
+/** One rider's, or everyone's. A rider's calls run it too, so none waits for the cron job. */
 export async function endOverdueTrips(db: Queryable, now: Date, userId?: string): Promise<void> {
   await db
     .update(trips)

@@ -3,7 +3,7 @@ import { ApiError } from '../../errors';
 import type { PageContext } from './site';
 
 /** A form that was refused, to be shown again with the reason and what was typed. */
-export interface Refused {
+export interface RefusedForm {
   /** The row that the form belongs to. */
   id: string;
   typed: string;
@@ -16,21 +16,21 @@ export async function formField(context: PageContext, name: string): Promise<str
   return (fields.get(name) ?? '').replaceAll('\r\n', '\n');
 }
 
-export function checked<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (!result.success) throw new ApiError(400, 'invalid_request', result.error.issues[0].message);
   return result.data;
 }
 
 /** For what a link or a hidden field carries, where a fault is no typing error. */
-export function linked<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+export function parseParam<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (!result.success) throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   return result.data;
 }
 
 export function idInPath(context: PageContext): string {
-  return linked(z.uuid(), context.req.param('id'));
+  return parseParam(z.uuid(), context.req.param('id'));
 }
 
 /** Null if the action went through. */

@@ -1,14 +1,14 @@
 import type { Feature } from '../../feature';
 import { serveConsole } from './routes';
 import { forgetExpiredSessions } from './sessions';
-import { createSite, type ConsoleParts } from './site';
+import { createSite, type ConsoleDeps } from './site';
 
-export function createConsole(parts: ConsoleParts): Feature {
-  const site = createSite(parts);
+export function createConsole(deps: ConsoleDeps): Feature {
+  const site = createSite(deps);
 
   return {
     routes: api => serveConsole(api, site),
-    sweeps: [
+    cronJobs: [
       {
         name: 'forget_staff_sessions',
         cron: '47 2 * * *',

@@ -10,7 +10,7 @@ import type { Tickets } from '../tickets';
 
 export const CONSOLE_PATH = '/console';
 
-export interface ConsoleParts extends Services {
+export interface ConsoleDeps extends Services {
   auth: Auth;
   chat: Chat;
   checkIn: CheckIn;
@@ -19,7 +19,7 @@ export interface ConsoleParts extends Services {
   tickets: Tickets;
 }
 
-export interface Site extends ConsoleParts {
+export interface Site extends ConsoleDeps {
   /** A console page's path as the browser knows it, which starts with the path of PUBLIC_URL. */
   link(path: string, query?: Record<string, string>): string;
   /** "5 Jan 2027, 08:04" on the region's clocks. */
@@ -31,9 +31,9 @@ type ConsoleEnvironment = HttpEnvironment & { Variables: { staffEmail?: string }
 export type Pages = Hono<ConsoleEnvironment>;
 export type PageContext = Context<ConsoleEnvironment>;
 
-export function createSite(parts: ConsoleParts): Site {
-  const root = new URL(parts.settings.publicUrl + CONSOLE_PATH).pathname;
-  const { timeZone } = parts.region;
+export function createSite(deps: ConsoleDeps): Site {
+  const root = new URL(deps.settings.publicUrl + CONSOLE_PATH).pathname;
+  const { timeZone } = deps.region;
   const times = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     dateStyle: 'medium',
@@ -41,7 +41,7 @@ export function createSite(parts: ConsoleParts): Site {
   });
 
   return {
-    ...parts,
+    ...deps,
     link: (path, query) => root + path + (query ? `?${new URLSearchParams(query)}` : ''),
     time: instant => times.format(new Date(instant)),
   };

@@ -1,6 +1,54 @@
-import { favouritesApi } from '@halto/contract';
+import {
+  favouriteListRefusal,
+  FAVOURITES_CHANGED,
+  favouritesApi,
+  type FavouriteList,
+} from '@halto/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { ApiError } from '../../errors';
 import type { Feature, Services } from '../../feature';
-import { readList, replaceList } from './lists';
+import { favouriteLists } from './tables';
+
+export async function readList(db: Queryable, userId: string): Promise<FavouriteList> {
+  const { favourites, revision } = favouriteLists;
+  const rows = await db
+    .select({ favourites, revision })
+    .from(favouriteLists)
+    .where(eq(favouriteLists.userId, userId));
+
+  return rows.at(0) ?? { favourites: [], revision: 0 };
+}
+
+export async function replaceList(
+  db: Queryable,
+  userId: string,
+  { favourites, revision }: FavouriteList,
+): Promise<FavouriteList> {
+  const refusal = favouriteListRefusal(favourites);
+  if (refusal) throw new ApiError(422, refusal.code, refusal.message);
+
+  const list = {
+    favourites: favourites.map(favourite => ({ ...favourite, userId })),
+    revision: revision + 1,
+  };
+  const isUnchanged = and(eq(favouriteLists.userId, userId), eq(favouriteLists.revision, revision));
+  const { rowCount } = await (revision === 0
+    ? db
+        .insert(favouriteLists)
+        .values({ userId, ...list })
+        .onConflictDoNothing()
+    : db.update(favouriteLists).set(list).where(isUnchanged));
+
+  if (rowCount === 0) {
+    throw new ApiError(
+      409,
+      FAVOURITES_CHANGED,
+      'Your favourites were just changed on another phone. Please try again.',
+    );
+  }
+  return list;
+}
 
 export function createFavourites({ db }: Services): Feature {
   return {

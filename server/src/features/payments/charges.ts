@@ -1,8 +1,8 @@
 import { and, eq, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { eachApart } from '../../jobs/eachApart';
+import { forEachSettled } from '../../jobs/tasks';
 import { activeMethod, deactivateMethod } from './methods';
-import { askProvider, type PaymentParts } from './provider';
+import { askProvider, type PaymentDeps } from './provider';
 import { payments, type PaymentRow } from './tables';
 
 export interface Charge {
@@ -21,14 +21,14 @@ export type ChargeResult =
   { outcome: 'paid'; paymentId: string; amountCents: number } | { outcome: 'refused' };
 
 /** Throws while the result is unknown. A refused key can be charged again, to another method. */
-export async function charge(parts: PaymentParts, debt: Charge): Promise<ChargeResult> {
-  const attempt = await openAttempt(parts, debt);
-  return attempt ? complete(parts, attempt) : { outcome: 'refused' };
+export async function charge(deps: PaymentDeps, debt: Charge): Promise<ChargeResult> {
+  const attempt = await openAttempt(deps, debt);
+  return attempt ? complete(deps, attempt) : { outcome: 'refused' };
 }
 
 /** The attempt is on record before the provider hears of it, so a crash cannot charge twice. */
 async function openAttempt(
-  { db, clock }: PaymentParts,
+  { db, clock }: PaymentDeps,
   { key, ...debt }: Charge,
 ): Promise<PaymentRow | undefined> {
   const method = await activeMethod(db, debt.userId);
@@ -55,21 +55,21 @@ async function openAttempt(
   return earlier;
 }
 
-async function complete(parts: PaymentParts, attempt: PaymentRow): Promise<ChargeResult> {
+async function complete(deps: PaymentDeps, attempt: PaymentRow): Promise<ChargeResult> {
   const { id, userId, amountCents, currency, methodReference } = attempt;
   const paid: ChargeResult = { outcome: 'paid', paymentId: id, amountCents };
   if (methodReference === null) return paid;
 
-  const answer = await askProvider(parts, provider =>
+  const answer = await askProvider(deps, provider =>
     provider.charge({ key: id, methodReference, amountCents, currency }),
   );
 
   if (answer.outcome === 'paid') {
-    await recordPaid(parts.db, attempt, answer.reference);
+    await recordPaid(deps.db, attempt, answer.reference);
     return paid;
   }
 
-  await parts.db.transaction(async tx => {
+  await deps.db.transaction(async tx => {
     const isNews = await settle(tx, eq(payments.id, id), { status: 'refused' });
     if (isNews && userId) await deactivateMethod(tx, userId, methodReference);
   });
@@ -107,10 +107,10 @@ async function settle(
 }
 
 /** Charges whose result was unknown when their account was deleted: no one else asks again. */
-export async function completeOrphanedCharges(parts: PaymentParts): Promise<void> {
-  const orphans = await parts.db
+export async function completeOrphanedCharges(deps: PaymentDeps): Promise<void> {
+  const orphans = await deps.db
     .select()
     .from(payments)
     .where(and(eq(payments.status, 'pending'), isNull(payments.userId)));
-  await eachApart(parts.log, orphans, attempt => complete(parts, attempt));
+  await forEachSettled(deps.log, orphans, attempt => complete(deps, attempt));
 }

@@ -3,13 +3,13 @@ import type { Feature } from '../../feature';
 import { createBarcodes, type BarcodeContent } from './barcodes';
 import { charge, completeOrphanedCharges, type Charge, type ChargeResult } from './charges';
 import { activeMethod } from './methods';
-import type { PaymentParts } from './provider';
+import type { PaymentDeps } from './provider';
 import { redeem, type Redemption } from './receipts';
 import {
+  anonymisePayments,
   beginRefund,
   completeRefund,
   completeRefundsDue,
-  forgetPayer,
   listRefundsDue,
   markRefundDue,
   payRefundDue,
@@ -54,27 +54,27 @@ export interface Payments extends Feature {
   forget(tx: Queryable, userId: string): Promise<void>;
 }
 
-export function createPayments(parts: PaymentParts): Payments {
-  const barcodes = createBarcodes(parts.secrets);
+export function createPayments(deps: PaymentDeps): Payments {
+  const barcodes = createBarcodes(deps.secrets);
 
   return {
-    available: parts.provider !== null,
+    available: deps.provider !== null,
     hasActiveMethod: async (db, userId) => (await activeMethod(db, userId)) !== null,
     signBarcode: barcodes.sign,
-    redeem: redemption => redeem(parts, redemption),
-    charge: debt => charge(parts, debt),
-    beginRefund: paymentId => beginRefund(parts, paymentId, 'paid'),
-    completeRefund: (tx, paymentId) => completeRefund(parts, tx, paymentId),
-    unansweredTicketRefunds: () => unansweredTicketRefunds(parts.db),
+    redeem: redemption => redeem(deps, redemption),
+    charge: debt => charge(deps, debt),
+    beginRefund: paymentId => beginRefund(deps, paymentId, 'paid'),
+    completeRefund: (tx, paymentId) => completeRefund(deps, tx, paymentId),
+    unansweredTicketRefunds: () => unansweredTicketRefunds(deps.db),
     markRefundDue,
     withdrawRefundDue,
-    listRefundsDue: () => listRefundsDue(parts.db),
-    payRefundDue: paymentId => payRefundDue(parts, paymentId),
-    forget: forgetPayer,
-    routes: api => servePayments(api, parts, barcodes),
-    sweeps: [
-      { name: 'complete_charges', cron: '41 * * * *', run: () => completeOrphanedCharges(parts) },
-      { name: 'complete_refunds_due', cron: '*/5 * * * *', run: () => completeRefundsDue(parts) },
+    listRefundsDue: () => listRefundsDue(deps.db),
+    payRefundDue: paymentId => payRefundDue(deps, paymentId),
+    forget: anonymisePayments,
+    routes: api => servePayments(api, deps, barcodes),
+    cronJobs: [
+      { name: 'complete_charges', cron: '41 * * * *', run: () => completeOrphanedCharges(deps) },
+      { name: 'complete_refunds_due', cron: '*/5 * * * *', run: () => completeRefundsDue(deps) },
     ],
   };
 }

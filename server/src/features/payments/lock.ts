@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/database';
-import { lockName } from '../../db/locks';
+import { advisoryLock } from '../../db/locks';
 
 /** Puts whatever changes one customer's orders in a row, until the transaction ends. */
 export function lockSales(tx: Queryable, userId: string): Promise<void> {
-  return lockName(tx, `sales ${userId}`);
+  return advisoryLock(tx, `sales ${userId}`);
 }

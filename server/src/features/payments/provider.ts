@@ -35,7 +35,7 @@ export interface PaymentProvider {
   refund(payment: Amount & { reference: string }): Promise<void>;
 }
 
-export type PaymentParts = Services & { provider: PaymentProvider | null };
+export type PaymentDeps = Services & { provider: PaymentProvider | null };
 
 // Under the app's 15 s, so that the rider hears from us and not from their own time-out.
 const PROVIDER_TIMEOUT_MS = 10_000;
@@ -45,7 +45,7 @@ export function salesUnavailable(): ApiError {
 }
 
 export async function askProvider<Answer>(
-  { provider }: PaymentParts,
+  { provider }: PaymentDeps,
   ask: (provider: PaymentProvider) => Promise<Answer>,
 ): Promise<Answer> {
   if (!provider) throw salesUnavailable();

@@ -2,12 +2,12 @@ import { createHash, randomUUID } from 'node:crypto';
 import { kindOfProduct, type ReceiptClaim, type ReceiptRefusal } from '@halto/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { lockName } from '../../db/locks';
+import { advisoryLock } from '../../db/locks';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
 import { lockSales } from './lock';
 import { storeMethod } from './methods';
-import { askProvider, type PaymentParts, type Purchase } from './provider';
+import { askProvider, type PaymentDeps, type Purchase } from './provider';
 import { payments, type PaymentRow } from './tables';
 
 export interface Redemption extends ReceiptClaim {
@@ -28,13 +28,13 @@ export function receiptUsed(): ApiError {
 }
 
 /** Gives the payment's id, also when its owner sends the receipt again. */
-export async function redeem(parts: PaymentParts, redemption: Redemption): Promise<string> {
-  const purchase = await askProvider(parts, provider => provider.verify(redemption.receipt));
+export async function redeem(deps: PaymentDeps, redemption: Redemption): Promise<string> {
+  const purchase = await askProvider(deps, provider => provider.verify(redemption.receipt));
   if (!purchase)
     throw refusal('receipt_invalid', 'The payment service does not know this payment.');
 
-  const payment = await parts.db.transaction(tx =>
-    enter(tx, redemption, purchase, parts.clock.now()),
+  const payment = await deps.db.transaction(tx =>
+    recordReceipt(tx, redemption, purchase, deps.clock.now()),
   );
   if (!payment) throw refusal('receipt_mismatch', 'This payment was for something else.');
   if (payment.purpose === 'unmatched') {
@@ -46,7 +46,7 @@ export async function redeem(parts: PaymentParts, redemption: Redemption): Promi
   return payment.id;
 }
 
-async function enter(
+async function recordReceipt(
   tx: Queryable,
   redemption: Redemption,
   purchase: Purchase,
@@ -56,7 +56,7 @@ async function enter(
   const { reference, amountCents, currency, method } = purchase;
   const receiptDigest = createHash('sha256').update(reference).digest('base64url');
   await lockSales(tx, userId);
-  await lockName(tx, `receipt ${receiptDigest}`);
+  await advisoryLock(tx, `receipt ${receiptDigest}`);
 
   const [known] = await tx
     .select()

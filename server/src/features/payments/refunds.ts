@@ -2,9 +2,9 @@ import { and, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
-import { eachApart } from '../../jobs/eachApart';
+import { forEachSettled } from '../../jobs/tasks';
 import { lockSales } from './lock';
-import { askProvider, type PaymentParts } from './provider';
+import { askProvider, type PaymentDeps } from './provider';
 import { payments } from './tables';
 
 const MOST_LISTED = 200;
@@ -69,10 +69,10 @@ export async function listRefundsDue(db: Queryable): Promise<RefundDue[]> {
 
 /**
  * A refund is on record before the provider hears of it. If the answer is lost, the payment then
- * buys nothing more, and a sweep asks again.
+ * buys nothing more, and a cron job asks again.
  */
 export async function beginRefund(
-  { db }: PaymentParts,
+  { db }: PaymentDeps,
   paymentId: string,
   from: 'paid' | 'refund_due',
 ): Promise<void> {
@@ -86,7 +86,7 @@ export async function beginRefund(
 
 /** The row stays locked while the provider is asked, so a double click asks once. */
 export async function completeRefund(
-  parts: PaymentParts,
+  deps: PaymentDeps,
   tx: Queryable,
   paymentId: string,
 ): Promise<void> {
@@ -101,20 +101,20 @@ export async function completeRefund(
   }
 
   const { reference, amountCents, currency, userId } = payment;
-  await askProvider(parts, provider => provider.refund({ reference, amountCents, currency }));
+  await askProvider(deps, provider => provider.refund({ reference, amountCents, currency }));
   await tx
     .update(payments)
     .set({
       status: 'refunded',
-      refundedAt: parts.clock.now(),
+      refundedAt: deps.clock.now(),
       reference: userId ? reference : null,
     })
     .where(eq(payments.id, paymentId));
 }
 
-export async function payRefundDue(parts: PaymentParts, paymentId: string): Promise<void> {
-  await beginRefund(parts, paymentId, 'refund_due');
-  await parts.db.transaction(tx => completeRefund(parts, tx, paymentId));
+export async function payRefundDue(deps: PaymentDeps, paymentId: string): Promise<void> {
+  await beginRefund(deps, paymentId, 'refund_due');
+  await deps.db.transaction(tx => completeRefund(deps, tx, paymentId));
 }
 
 async function unansweredRefunds(db: Queryable, which: SQL): Promise<string[]> {
@@ -129,13 +129,13 @@ export function unansweredTicketRefunds(db: Queryable): Promise<string[]> {
   return unansweredRefunds(db, isForTicket);
 }
 
-export async function completeRefundsDue(parts: PaymentParts): Promise<void> {
-  const unanswered = await unansweredRefunds(parts.db, not(isForTicket));
-  await eachApart(parts.log, unanswered, paymentId => payRefundDue(parts, paymentId));
+export async function completeRefundsDue(deps: PaymentDeps): Promise<void> {
+  const unanswered = await unansweredRefunds(deps.db, not(isForTicket));
+  await forEachSettled(deps.log, unanswered, paymentId => payRefundDue(deps, paymentId));
 }
 
 /** Money that is owed back keeps the provider's reference until it is refunded. */
-export async function forgetPayer(tx: Queryable, userId: string): Promise<void> {
+export async function anonymisePayments(tx: Queryable, userId: string): Promise<void> {
   await lockSales(tx, userId);
   await tx
     .update(payments)

@@ -2,27 +2,27 @@ import { ENROLMENT_PRODUCT, paymentsApi, type PaymentMethod } from '@halto/contr
 import type { Api } from '../../http/api';
 import type { Barcodes } from './barcodes';
 import { listMethods, removeMethod } from './methods';
-import type { PaymentParts } from './provider';
+import type { PaymentDeps } from './provider';
 import { redeem, type Redemption } from './receipts';
 
 const acceptEnrolment: Redemption['fulfil'] = (_, { productCode }) =>
   Promise.resolve(productCode === ENROLMENT_PRODUCT ? 'Payment method added' : null);
 
-export function servePayments(api: Api, parts: PaymentParts, barcodes: Barcodes): void {
+export function servePayments(api: Api, deps: PaymentDeps, barcodes: Barcodes): void {
   async function methodList(userId: string): Promise<{ paymentMethods: PaymentMethod[] }> {
-    return { paymentMethods: await listMethods(parts.db, userId) };
+    return { paymentMethods: await listMethods(deps.db, userId) };
   }
 
   api.serve(paymentsApi.barcodeKeys, () => barcodes.publicKeys);
   api.serve(paymentsApi.listMethods, ({ customer }) => methodList(customer.id));
 
   api.serve(paymentsApi.addMethod, async ({ customer, body }) => {
-    await redeem(parts, { ...body, userId: customer.id, fulfil: acceptEnrolment });
+    await redeem(deps, { ...body, userId: customer.id, fulfil: acceptEnrolment });
     return methodList(customer.id);
   });
 
   api.serve(paymentsApi.removeMethod, async ({ customer, params }) => {
-    await removeMethod(parts.db, customer.id, params.id);
+    await removeMethod(deps.db, customer.id, params.id);
     return methodList(customer.id);
   });
 }

@@ -2,6 +2,7 @@ import type { Mode, WalkSpeed } from '@halto/contract';
 import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../db/tables';
 
+/** Give a new column `.notNull().default(DEFAULT_PREFERENCES.name)`, for the rows that exist. */
 export const preferences = pgTable('preferences', {
   userId: uuid()
     .primaryKey()

@@ -27,7 +27,7 @@ export class LiveSource {
   constructor(
     private readonly id: string,
     private readonly config: RegionConfig['realtime'][number],
-    private readonly parts: Pick<Services, 'clock' | 'log'> & { reader: MessageReader },
+    private readonly deps: Pick<Services, 'clock' | 'log'> & { reader: MessageReader },
   ) {}
 
   async poll(signal: AbortSignal): Promise<void> {
@@ -41,14 +41,14 @@ export class LiveSource {
       // The error's cause stays out of the log, since it can quote an address with a key in it.
       const problem = error.message;
       if (problem !== this.problem)
-        this.parts.log.warn({ feed: this.id, problem }, 'A live feed failed');
+        this.deps.log.warn({ feed: this.id, problem }, 'A live feed failed');
       this.problem = problem;
     }
   }
 
   health(): FeedHealth {
     const { latest } = this;
-    const isFrozen = this.hasSentTripUpdates && latest && isSilent(latest, this.parts.clock.now());
+    const isFrozen = this.hasSentTripUpdates && latest && isSilent(latest, this.deps.clock.now());
     const problem = this.problem ?? (isFrozen ? SILENCE : null);
 
     return {
@@ -64,7 +64,7 @@ export class LiveSource {
   private async fetchMessage(signal: AbortSignal): Promise<void> {
     const { feed, url, headers } = this.config;
     const bytes = await download(url, { ...LIMITS, headers, signal });
-    const receivedAt = this.parts.clock.now();
+    const receivedAt = this.deps.clock.now();
 
     // The same message again is no news, so a frozen feed falls silent even without a timestamp.
     const digest = createHash('sha256').update(bytes).digest('hex');
@@ -73,7 +73,7 @@ export class LiveSource {
       return;
     }
 
-    this.latest = await this.parts.reader.read({ feed, bytes, receivedAt });
+    this.latest = await this.deps.reader.read({ feed, bytes, receivedAt });
     this.latestDigest = digest;
     this.hasSentTripUpdates ||= this.latest.matchedShare !== null;
   }

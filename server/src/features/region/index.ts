@@ -3,12 +3,12 @@ import type { Services } from '../../feature';
 import type { Api } from '../../http/api';
 import { checkHealth } from './health';
 
-interface RegionParts extends Services {
+interface RegionDeps extends Services {
   onSale: Region['onSale'];
   feedHealth(): FeedHealth[];
 }
 
-function describeRegion({ region, clock, settings, onSale }: RegionParts): Region {
+function describeRegion({ region, clock, settings, onSale }: RegionDeps): Region {
   const hasStaff = settings.staffEmails.length > 0;
 
   return {
@@ -23,7 +23,7 @@ function describeRegion({ region, clock, settings, onSale }: RegionParts): Regio
   };
 }
 
-export function serveRegion(api: Api, parts: RegionParts): void {
-  api.serve(regionApi.read, () => describeRegion(parts));
-  api.serve(regionApi.health, () => checkHealth(parts, parts.feedHealth()));
+export function serveRegion(api: Api, deps: RegionDeps): void {
+  api.serve(regionApi.read, () => describeRegion(deps));
+  api.serve(regionApi.health, () => checkHealth(deps, deps.feedHealth()));
 }

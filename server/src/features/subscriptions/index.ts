@@ -1,8 +1,8 @@
 import { monthAt, type Subscription } from '@halto/contract';
 import type { Queryable } from '../../db/database';
 import type { Feature } from '../../feature';
-import { forgetSubscriber } from './orders';
-import { currentTerms, holdsMonth, readSubscription, type SubscriptionParts } from './records';
+import { cancelAndAnonymise } from './orders';
+import { currentTerms, holdsMonth, readSubscription, type SubscriptionDeps } from './records';
 import { renewSubscriptions } from './renewals';
 import { serveSubscriptions } from './routes';
 
@@ -15,19 +15,18 @@ export interface Subscriptions extends Feature {
   forget(tx: Queryable, userId: string): Promise<void>;
 }
 
-export function createSubscriptions(parts: SubscriptionParts): Subscriptions {
+export function createSubscriptions(deps: SubscriptionDeps): Subscriptions {
   return {
-    onSale: currentTerms(parts) !== null,
-    read: userId => readSubscription(parts, userId),
-    covers: (db, userId, instant) =>
-      holdsMonth(db, userId, monthAt(instant, parts.region.timeZone)),
-    forget: (tx, userId) => forgetSubscriber(parts, tx, userId),
-    routes: api => serveSubscriptions(api, parts),
-    sweeps: [
+    onSale: currentTerms(deps) !== null,
+    read: userId => readSubscription(deps, userId),
+    covers: (db, userId, instant) => holdsMonth(db, userId, monthAt(instant, deps.region.timeZone)),
+    forget: (tx, userId) => cancelAndAnonymise(deps, tx, userId),
+    routes: api => serveSubscriptions(api, deps),
+    cronJobs: [
       {
         name: 'renew_subscriptions',
         cron: '7 * * * *',
-        run: now => renewSubscriptions(parts, now),
+        run: now => renewSubscriptions(deps, now),
       },
     ],
   };

@@ -1,8 +1,8 @@
 import {
   formatMonth,
   LAST_DAY_TO_START_THIS_MONTH,
-  MONTHLY_PRODUCT,
   monthAt,
+  MONTHLY_PRODUCT,
   shiftMonth,
   startMonthsAt,
   type Month,
@@ -15,21 +15,28 @@ import { ApiError } from '../../errors';
 import { newTicketNumber, receiptUsed, salesUnavailable, type Purchase } from '../payments';
 import {
   currentTerms,
-  lockStanding,
-  readStanding,
+  lockState,
+  readState,
   writeMonth,
-  type SubscriptionParts,
+  type SubscriptionDeps,
   type Terms,
 } from './records';
-import { dueMonth, isAfterEnd, isPaid, paidMonths, statusOf, type Standing } from './standing';
+import {
+  dueMonth,
+  isAfterEnd,
+  isPaid,
+  paidMonths,
+  statusOf,
+  type SubscriptionState,
+} from './state';
 import { subscriptionMonths, subscriptions } from './tables';
 
-export function readOffer(parts: SubscriptionParts): SubscriptionOffer {
-  const terms = currentTerms(parts);
+export function readOffer(deps: SubscriptionDeps): SubscriptionOffer {
+  const terms = currentTerms(deps);
   if (!terms) throw salesUnavailable();
 
-  const now = parts.clock.now();
-  const { timeZone } = parts.region;
+  const now = deps.clock.now();
+  const { timeZone } = deps.region;
   return {
     ...terms,
     currentMonth: monthAt(now, timeZone),
@@ -39,11 +46,11 @@ export function readOffer(parts: SubscriptionParts): SubscriptionOffer {
 
 /** An order that was never paid is replaced, but keeps its id for a receipt that comes late. */
 export async function orderSubscription(
-  parts: SubscriptionParts,
+  deps: SubscriptionDeps,
   userId: string,
   startMonth: Month,
 ): Promise<void> {
-  const { productName, priceCents, currency, startMonths } = readOffer(parts);
+  const { productName, priceCents, currency, startMonths } = readOffer(deps);
   if (!startMonths.includes(startMonth)) {
     const choices = startMonths.map(formatMonth).join(' or ');
     const rule = `The current month can be chosen until the ${LAST_DAY_TO_START_THIS_MONTH}th.`;
@@ -53,16 +60,16 @@ export async function orderSubscription(
       `The ticket can start in ${choices}. ${rule}`,
     );
   }
-  const order = { productName, priceCents, currency, startMonth, orderedAt: parts.clock.now() };
+  const order = { productName, priceCents, currency, startMonth, orderedAt: deps.clock.now() };
 
-  await parts.db.transaction(async tx => {
-    const standing = await lockStanding(parts, tx, userId);
+  await deps.db.transaction(async tx => {
+    const state = await lockState(deps, tx, userId);
 
-    if (!standing || statusOf(standing) === 'ended') {
+    if (!state || statusOf(state) === 'ended') {
       await tx.insert(subscriptions).values({ ...order, userId, number: newTicketNumber() });
-    } else if (paidMonths(standing).length === 0) {
-      await tx.update(subscriptions).set(order).where(eq(subscriptions.id, standing.id));
-      await tx.delete(subscriptionMonths).where(eq(subscriptionMonths.subscriptionId, standing.id));
+    } else if (paidMonths(state).length === 0) {
+      await tx.update(subscriptions).set(order).where(eq(subscriptions.id, state.id));
+      await tx.delete(subscriptionMonths).where(eq(subscriptionMonths.subscriptionId, state.id));
     } else {
       throw new ApiError(409, 'already_subscribed', 'You already have a monthly ticket.');
     }
@@ -70,29 +77,29 @@ export async function orderSubscription(
 }
 
 export async function redeemMonth(
-  parts: SubscriptionParts,
+  deps: SubscriptionDeps,
   userId: string,
   claim: ReceiptClaim,
 ): Promise<void> {
-  const paymentId = await parts.payments.redeem({
+  const paymentId = await deps.payments.redeem({
     ...claim,
     userId,
     async fulfil(tx, purchase, newPaymentId) {
-      const standing = await readStanding(parts, tx, userId);
-      const month = standing && dueMonth(standing);
-      if (!month || ![standing, currentTerms(parts)].some(terms => paysFor(purchase, terms)))
+      const state = await readState(deps, tx, userId);
+      const month = state && dueMonth(state);
+      if (!month || ![state, currentTerms(deps)].some(terms => paysFor(purchase, terms)))
         return null;
 
-      await writeMonth(tx, standing.id, month, { status: 'paid', paymentId: newPaymentId });
+      await writeMonth(tx, state.id, month, { status: 'paid', paymentId: newPaymentId });
       await tx
         .update(subscriptions)
         .set({ knownCents: purchase.amountCents })
-        .where(eq(subscriptions.id, standing.id));
-      return describeMonth(standing, month);
+        .where(eq(subscriptions.id, state.id));
+      return describeMonth(state, month);
     },
   });
 
-  const paidFor = await parts.db.$count(
+  const paidFor = await deps.db.$count(
     subscriptionMonths,
     eq(subscriptionMonths.paymentId, paymentId),
   );
@@ -115,21 +122,21 @@ export function describeMonth({ productName }: Terms, month: Month): string {
   return `${productName}, ${formatMonth(month)}`;
 }
 
-export async function noteRefusal(tx: Queryable, standing: Standing): Promise<void> {
-  const month = dueMonth(standing);
-  if (month) await writeMonth(tx, standing.id, month, { status: 'refused' });
+export async function noteRefusal(tx: Queryable, state: SubscriptionState): Promise<void> {
+  const month = dueMonth(state);
+  if (month) await writeMonth(tx, state.id, month, { status: 'refused' });
 }
 
 /** It runs to the end of the current month if that is paid, and otherwise ends at once. */
 export async function cancel(
-  { payments }: SubscriptionParts,
+  { payments }: SubscriptionDeps,
   tx: Queryable,
-  standing: Standing,
+  state: SubscriptionState,
 ): Promise<void> {
-  const { id, current, months } = standing;
-  if (standing.lastMonth !== null) return;
+  const { id, current, months } = state;
+  if (state.lastMonth !== null) return;
 
-  const lastMonth = isPaid(standing, current) ? current : shiftMonth(current, -1);
+  const lastMonth = isPaid(state, current) ? current : shiftMonth(current, -1);
   await tx.update(subscriptions).set({ lastMonth }).where(eq(subscriptions.id, id));
 
   for (const { month, paymentId } of months) {
@@ -139,34 +146,34 @@ export async function cancel(
 
 /** A month paid ahead holds again, unless it was refunded. Then the job renews it. */
 export async function resume(
-  { payments }: SubscriptionParts,
+  { payments }: SubscriptionDeps,
   tx: Queryable,
-  standing: Standing,
+  state: SubscriptionState,
 ): Promise<void> {
-  if (statusOf(standing) === 'ended')
+  if (statusOf(state) === 'ended')
     throw new ApiError(
       409,
       'subscription_ended',
       'This monthly ticket has ended. Order a new one.',
     );
 
-  await tx.update(subscriptions).set({ lastMonth: null }).where(eq(subscriptions.id, standing.id));
+  await tx.update(subscriptions).set({ lastMonth: null }).where(eq(subscriptions.id, state.id));
 
-  for (const { month, paymentId } of standing.months) {
-    if (!paymentId || !isAfterEnd(standing, month)) continue;
+  for (const { month, paymentId } of state.months) {
+    if (!paymentId || !isAfterEnd(state, month)) continue;
 
     if (!(await payments.withdrawRefundDue(tx, paymentId)))
       await tx.delete(subscriptionMonths).where(eq(subscriptionMonths.paymentId, paymentId));
   }
 }
 
-export async function forgetSubscriber(
-  parts: SubscriptionParts,
+export async function cancelAndAnonymise(
+  deps: SubscriptionDeps,
   tx: Queryable,
   userId: string,
 ): Promise<void> {
-  const standing = await lockStanding(parts, tx, userId);
-  if (standing) await cancel(parts, tx, standing);
+  const state = await lockState(deps, tx, userId);
+  if (state) await cancel(deps, tx, state);
 
   await tx.update(subscriptions).set({ userId: null }).where(eq(subscriptions.userId, userId));
 }

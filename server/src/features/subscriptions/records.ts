@@ -1,6 +1,6 @@
 import {
-  MONTHLY_PRODUCT,
   monthAt,
+  MONTHLY_PRODUCT,
   monthPeriod,
   type Month,
   type MonthTicket,
@@ -10,14 +10,14 @@ import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
 import { lockSales, type Payments } from '../payments';
-import { dueMonth, isAfterEnd, paidMonths, statusOf, type Standing } from './standing';
+import { dueMonth, isAfterEnd, paidMonths, statusOf, type SubscriptionState } from './state';
 import { subscriptionMonths, subscriptions, type MonthRow } from './tables';
 
-export type SubscriptionParts = Services & { payments: Payments };
+export type SubscriptionDeps = Services & { payments: Payments };
 export type Terms = Pick<Subscription, 'productName' | 'priceCents' | 'currency'>;
 
 /** Null when the monthly ticket is not on sale. */
-export function currentTerms({ region: { tariff }, payments }: SubscriptionParts): Terms | null {
+export function currentTerms({ region: { tariff }, payments }: SubscriptionDeps): Terms | null {
   if (!payments.available || !tariff?.monthly) return null;
   return {
     productName: tariff.monthly.name,
@@ -27,11 +27,11 @@ export function currentTerms({ region: { tariff }, payments }: SubscriptionParts
 }
 
 /** The customer's running subscription, or else the one that ends last. */
-export async function readStanding(
+export async function readState(
   { clock, region }: Services,
   db: Queryable,
   userId: string,
-): Promise<Standing | null> {
+): Promise<SubscriptionState | null> {
   const [row] = await db
     .select()
     .from(subscriptions)
@@ -43,7 +43,10 @@ export async function readStanding(
     : null;
 }
 
-export async function withMonths(db: Queryable, row: Omit<Standing, 'months'>): Promise<Standing> {
+export async function withMonths(
+  db: Queryable,
+  row: Omit<SubscriptionState, 'months'>,
+): Promise<SubscriptionState> {
   const months = await db
     .select()
     .from(subscriptionMonths)
@@ -52,13 +55,13 @@ export async function withMonths(db: Queryable, row: Omit<Standing, 'months'>): 
   return { ...row, months };
 }
 
-export async function lockStanding(
+export async function lockState(
   services: Services,
   tx: Queryable,
   userId: string,
-): Promise<Standing | null> {
+): Promise<SubscriptionState | null> {
   await lockSales(tx, userId);
-  return readStanding(services, tx, userId);
+  return readState(services, tx, userId);
 }
 
 export async function writeMonth(
@@ -93,19 +96,19 @@ export async function holdsMonth(db: Queryable, userId: string, month: Month): P
 }
 
 export async function readSubscription(
-  parts: SubscriptionParts,
+  deps: SubscriptionDeps,
   userId: string,
 ): Promise<Subscription | null> {
-  const standing = await readStanding(parts, parts.db, userId);
-  if (!standing) return null;
+  const state = await readState(deps, deps.db, userId);
+  if (!state) return null;
 
-  const { id, number, startMonth, current } = standing;
-  const { productName, priceCents, currency } = currentTerms(parts) ?? standing;
+  const { id, number, startMonth, current } = state;
+  const { productName, priceCents, currency } = currentTerms(deps) ?? state;
 
-  const paid = paidMonths(standing);
-  const held = paid.filter(month => !isAfterEnd(standing, month));
+  const paid = paidMonths(state);
+  const held = paid.filter(month => !isAfterEnd(state, month));
   const tickets = await Promise.all(
-    held.filter(month => month >= current).map(month => monthTicket(parts, number, month)),
+    held.filter(month => month >= current).map(month => monthTicket(deps, number, month)),
   );
 
   return {
@@ -115,11 +118,11 @@ export async function readSubscription(
     productName,
     priceCents,
     currency,
-    status: statusOf(standing),
+    status: statusOf(state),
     startMonth,
     lastPaidMonth: held.at(-1) ?? null,
-    dueMonth: dueMonth(standing),
-    refundMonth: paid.find(month => month >= current && isAfterEnd(standing, month)) ?? null,
+    dueMonth: dueMonth(state),
+    refundMonth: paid.find(month => month >= current && isAfterEnd(state, month)) ?? null,
     barcode: tickets.find(ticket => ticket.month === current)?.barcode ?? null,
     tickets,
   };
@@ -127,7 +130,7 @@ export async function readSubscription(
 
 /** Ed25519 has no randomness, so a month's barcode is the same each time that it is signed. */
 async function monthTicket(
-  { payments, region }: SubscriptionParts,
+  { payments, region }: SubscriptionDeps,
   number: string,
   month: Month,
 ): Promise<MonthTicket> {

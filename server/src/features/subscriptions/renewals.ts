@@ -1,30 +1,80 @@
-import { formatMonth, monthAt, RENEWAL_DAYS_AHEAD, shiftMonth, type Month } from '@halto/contract';
+import {
+  formatMoney,
+  formatMonth,
+  monthAt,
+  RENEWAL_DAYS_AHEAD,
+  shiftMonth,
+  type Month,
+} from '@halto/contract';
 import { addHours } from 'date-fns';
-import { and, eq, isNull, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gte, isNull, ne, not, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { eachApart } from '../../jobs/eachApart';
+import { users } from '../../db/tables';
+import { forEachSettled } from '../../jobs/tasks';
 import { queueMail } from '../../mail/outbox';
-import { announceNewPrice } from './newPrice';
+import { lockSales } from '../payments';
 import { describeMonth } from './orders';
-import { currentTerms, writeMonth, type SubscriptionParts } from './records';
-import { chargingMonth, isAfterEnd, isPaid, monthOf, type Standing } from './standing';
-import { findSubscribers, hasMonth, whileLocked, type Run, type Subscriber } from './subscribers';
+import { currentTerms, withMonths, writeMonth, type SubscriptionDeps, type Terms } from './records';
+import { chargingMonth, isAfterEnd, isPaid, monthOf, type SubscriptionState } from './state';
 import { subscriptionMonths as months, subscriptions } from './tables';
 
-export async function renewSubscriptions(parts: SubscriptionParts, now: Date): Promise<void> {
-  const terms = currentTerms(parts);
+export interface Subscriber {
+  id: string;
+  userId: string;
+  email: string;
+}
+
+/** One run of the hourly job. */
+export interface RenewalRun extends SubscriptionDeps {
+  terms: Terms;
+  current: Month;
+  /** The month that should be paid by now: the next one in the last days of the current one. */
+  target: Month;
+}
+
+export function hasMonth({ db }: RenewalRun, ...conditions: SQL[]): SQL {
+  return exists(
+    db
+      .select()
+      .from(months)
+      .where(and(eq(months.subscriptionId, subscriptions.id), ...conditions)),
+  );
+}
+
+export function findSubscribers({ db }: RenewalRun, which: SQL | undefined): Promise<Subscriber[]> {
+  return db
+    .select({ id: subscriptions.id, userId: users.id, email: users.email })
+    .from(subscriptions)
+    .innerJoin(users, eq(users.id, subscriptions.userId))
+    .where(which);
+}
+
+export function whileLocked<Result>(
+  { db, current }: RenewalRun,
+  { id, userId }: Subscriber,
+  work: (tx: Queryable, state: SubscriptionState) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async tx => {
+    await lockSales(tx, userId);
+    const [row] = await tx.select().from(subscriptions).where(eq(subscriptions.id, id));
+    return work(tx, await withMonths(tx, { ...row, userId, current }));
+  });
+}
+
+export async function renewSubscriptions(deps: SubscriptionDeps, now: Date): Promise<void> {
+  const terms = currentTerms(deps);
   if (!terms) return;
 
-  const { timeZone } = parts.region;
+  const { timeZone } = deps.region;
   const target = monthAt(addHours(now, RENEWAL_DAYS_AHEAD * 24), timeZone);
-  const run = { ...parts, terms, target, current: monthAt(now, timeZone) };
+  const run = { ...deps, terms, target, current: monthAt(now, timeZone) };
 
   const due = await findDue(run);
   await announceNewPrice(run);
-  await eachApart(parts.log, due, subscriber => renew(run, subscriber));
+  await forEachSettled(deps.log, due, subscriber => renew(run, subscriber));
 }
 
-function findDue(run: Run): Promise<Subscriber[]> {
+function findDue(run: RenewalRun): Promise<Subscriber[]> {
   const hasPaid = (month: Month): SQL =>
     hasMonth(run, eq(months.status, 'paid'), eq(months.month, month));
   const isDue = and(
@@ -36,13 +86,11 @@ function findDue(run: Run): Promise<Subscriber[]> {
   return findSubscribers(run, or(isDue, hasMonth(run, eq(months.status, 'charging'))));
 }
 
-async function renew(run: Run, subscriber: Subscriber): Promise<void> {
+async function renew(run: RenewalRun, subscriber: Subscriber): Promise<void> {
   const { payments, terms } = run;
   const { id, userId } = subscriber;
 
-  const month = await whileLocked(run, subscriber, (tx, standing) =>
-    beginCharge(run, tx, standing),
-  );
+  const month = await whileLocked(run, subscriber, (tx, state) => beginCharge(run, tx, state));
   if (!month) return;
 
   const result = await payments.charge({
@@ -54,65 +102,111 @@ async function renew(run: Run, subscriber: Subscriber): Promise<void> {
     currency: terms.currency,
   });
 
-  await whileLocked(run, subscriber, (tx, standing) =>
+  await whileLocked(run, subscriber, (tx, state) =>
     result.outcome === 'paid'
-      ? recordPayment(run, tx, standing, { month, paymentId: result.paymentId })
-      : recordRefusal(tx, standing, month, subscriber.email),
+      ? recordPayment(run, tx, state, { month, paymentId: result.paymentId })
+      : recordRefusal(tx, state, month, subscriber.email),
   );
 }
 
 /** A refused month is tried on another method only until it begins. Then the rider decides. */
 async function beginCharge(
-  { payments, target, current }: Run,
+  { payments, target, current }: RenewalRun,
   tx: Queryable,
-  standing: Standing,
+  state: SubscriptionState,
 ): Promise<Month | null> {
-  const unfinished = chargingMonth(standing);
+  const unfinished = chargingMonth(state);
   if (unfinished) return unfinished;
-  if (standing.lastMonth !== null || isPaid(standing, target)) return null;
+  if (state.lastMonth !== null || isPaid(state, target)) return null;
 
-  const wasRefused = monthOf(standing, target)?.status === 'refused';
-  if (wasRefused && (target === current || !(await payments.hasActiveMethod(tx, standing.userId))))
+  const wasRefused = monthOf(state, target)?.status === 'refused';
+  if (wasRefused && (target === current || !(await payments.hasActiveMethod(tx, state.userId))))
     return null;
 
-  await writeMonth(tx, standing.id, target, { status: 'charging' });
+  await writeMonth(tx, state.id, target, { status: 'charging' });
   return target;
 }
 
 /** The rider may have cancelled, or paid for themselves, while the provider was being asked. */
 async function recordPayment(
-  { payments }: Run,
+  { payments }: RenewalRun,
   tx: Queryable,
-  standing: Standing,
+  state: SubscriptionState,
   { month, paymentId }: { month: Month; paymentId: string },
 ): Promise<void> {
-  const paidBy = monthOf(standing, month)?.paymentId ?? paymentId;
-  await writeMonth(tx, standing.id, month, { status: 'paid', paymentId: paidBy });
+  const paidBy = monthOf(state, month)?.paymentId ?? paymentId;
+  await writeMonth(tx, state.id, month, { status: 'paid', paymentId: paidBy });
 
-  if (paidBy !== paymentId || isAfterEnd(standing, month))
-    await payments.markRefundDue(tx, paymentId);
+  if (paidBy !== paymentId || isAfterEnd(state, month)) await payments.markRefundDue(tx, paymentId);
 }
 
 async function recordRefusal(
   tx: Queryable,
-  standing: Standing,
+  state: SubscriptionState,
   month: Month,
   email: string,
 ): Promise<void> {
-  if (chargingMonth(standing) !== month) return;
+  if (chargingMonth(state) !== month) return;
 
-  await writeMonth(tx, standing.id, month, { status: 'refused' });
-  if (standing.lastMonth !== null) return;
+  await writeMonth(tx, state.id, month, { status: 'refused' });
+  if (state.lastMonth !== null) return;
 
   const paragraphs = [
     `We could not take the payment for your monthly ticket for ${formatMonth(month)}.`,
-    month > standing.current && `Your ticket for ${formatMonth(standing.current)} stays valid.`,
+    month > state.current && `Your ticket for ${formatMonth(state.current)} stays valid.`,
     'To get the new barcode, open Halto, go to Tickets, then Monthly ticket, and pay there.',
   ];
   await queueMail(tx, {
-    aboutUserId: standing.userId,
+    aboutUserId: state.userId,
     to: email,
     subject: `Your monthly ticket for ${formatMonth(month)} is not paid`,
     text: paragraphs.filter(Boolean).join('\n\n'),
+  });
+}
+
+/** Mails everyone whose next renewal would cost something other than the price that they know. */
+export async function announceNewPrice(run: RenewalRun): Promise<void> {
+  const unaware = await findSubscribers(
+    run,
+    and(
+      isNull(subscriptions.lastMonth),
+      ne(subscriptions.knownCents, run.terms.priceCents),
+      hasMonth(run, eq(months.status, 'paid'), gte(months.month, shiftMonth(run.target, -1))),
+    ),
+  );
+
+  await forEachSettled(run.log, unaware, subscriber =>
+    whileLocked(run, subscriber, (tx, state) => announce(run, tx, state, subscriber.email)),
+  );
+}
+
+async function announce(
+  { terms }: RenewalRun,
+  tx: Queryable,
+  state: SubscriptionState,
+  email: string,
+): Promise<void> {
+  const { id, userId, knownCents } = state;
+  const lastCharged = state.months.findLast(({ status }) => status !== 'refused');
+  // Another server may have been first.
+  if (!lastCharged || knownCents === null || knownCents === terms.priceCents) return;
+
+  const from = formatMonth(shiftMonth(lastCharged.month, 1));
+  const money = (cents: number): string => formatMoney(cents, terms.currency);
+  const paragraphs = [
+    `From ${from}, your ${terms.productName} costs ${money(terms.priceCents)} a month instead of ${money(knownCents)}.`,
+    `Each month is charged up to ${RENEWAL_DAYS_AHEAD} days ahead. If you cancel before a month begins, you pay nothing for it or get your money back.`,
+    'To cancel, open Halto and go to Tickets, then Monthly ticket.',
+  ];
+
+  await tx
+    .update(subscriptions)
+    .set({ knownCents: terms.priceCents })
+    .where(eq(subscriptions.id, id));
+  await queueMail(tx, {
+    aboutUserId: userId,
+    to: email,
+    subject: `Your monthly ticket has a new price from ${from}`,
+    text: paragraphs.join('\n\n'),
   });
 }

@@ -3,52 +3,48 @@ import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import type { Api, Call } from '../../http/api';
 import { cancel, noteRefusal, orderSubscription, readOffer, redeemMonth, resume } from './orders';
-import { lockStanding, readSubscription, type SubscriptionParts } from './records';
-import type { Standing } from './standing';
+import { lockState, readSubscription, type SubscriptionDeps } from './records';
+import type { SubscriptionState } from './state';
 
 function unknownSubscription(): ApiError {
   return new ApiError(404, 'unknown_subscription', 'This monthly ticket does not exist any more.');
 }
 
-export function serveSubscriptions(api: Api, parts: SubscriptionParts): void {
+export function serveSubscriptions(api: Api, deps: SubscriptionDeps): void {
   async function answer(userId: string): Promise<Subscription> {
-    const subscription = await readSubscription(parts, userId);
+    const subscription = await readSubscription(deps, userId);
     if (!subscription) throw unknownSubscription();
     return subscription;
   }
 
   async function change(
     { customer, params }: Call<typeof subscriptionsApi.cancel>,
-    work: (tx: Queryable, standing: Standing) => Promise<void>,
+    work: (tx: Queryable, state: SubscriptionState) => Promise<void>,
   ): Promise<Subscription> {
-    await parts.db.transaction(async tx => {
-      const standing = await lockStanding(parts, tx, customer.id);
-      if (standing?.id !== params.id) throw unknownSubscription();
-      await work(tx, standing);
+    await deps.db.transaction(async tx => {
+      const state = await lockState(deps, tx, customer.id);
+      if (state?.id !== params.id) throw unknownSubscription();
+      await work(tx, state);
     });
     return answer(customer.id);
   }
 
-  api.serve(subscriptionsApi.offer, () => readOffer(parts));
+  api.serve(subscriptionsApi.offer, () => readOffer(deps));
   api.serve(subscriptionsApi.read, async ({ customer }) => ({
-    subscription: await readSubscription(parts, customer.id),
+    subscription: await readSubscription(deps, customer.id),
   }));
 
   api.serve(subscriptionsApi.order, async ({ customer, body }) => {
-    await orderSubscription(parts, customer.id, body.startMonth);
+    await orderSubscription(deps, customer.id, body.startMonth);
     return answer(customer.id);
   });
 
   api.serve(subscriptionsApi.redeem, async ({ customer, body }) => {
-    await redeemMonth(parts, customer.id, body);
+    await redeemMonth(deps, customer.id, body);
     return answer(customer.id);
   });
 
   api.serve(subscriptionsApi.reportRefusal, call => change(call, noteRefusal));
-  api.serve(subscriptionsApi.cancel, call =>
-    change(call, (tx, standing) => cancel(parts, tx, standing)),
-  );
-  api.serve(subscriptionsApi.resume, call =>
-    change(call, (tx, standing) => resume(parts, tx, standing)),
-  );
+  api.serve(subscriptionsApi.cancel, call => change(call, (tx, state) => cancel(deps, tx, state)));
+  api.serve(subscriptionsApi.resume, call => change(call, (tx, state) => resume(deps, tx, state)));
 }

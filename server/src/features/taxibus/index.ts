@@ -10,7 +10,7 @@ import { listRequests, type StaffBooking } from './staff';
 import {
   cancelBooking,
   confirmRequest,
-  forgetPassenger,
+  deleteBookings,
   rejectRequest,
   rejectUnanswered,
 } from './status';
@@ -29,12 +29,12 @@ export interface TaxiBus extends Feature {
   forget(tx: Queryable, userId: string): Promise<void>;
 }
 
-export function createTaxiBus(parts: Services & { planning: Planning }): TaxiBus {
-  const { db, clock } = parts;
+export function createTaxiBus(deps: Services & { planning: Planning }): TaxiBus {
+  const { db, clock } = deps;
 
   function routes(api: Api): void {
     api.serve(taxiBusApi.book, async ({ customer, body }) =>
-      toBooking(await requestRide(parts, customer.id, body)),
+      toBooking(await requestRide(deps, customer.id, body)),
     );
     api.serve(taxiBusApi.list, async ({ customer }) => ({
       bookings: await listBookings(db, customer.id, clock.now()),
@@ -43,23 +43,23 @@ export function createTaxiBus(parts: Services & { planning: Planning }): TaxiBus
       toBooking(await findBooking(db, { id: params.id, userId: customer.id })),
     );
     api.serve(taxiBusApi.cancel, async ({ customer, params }) =>
-      toBooking(await cancelBooking(parts, { id: params.id, userId: customer.id })),
+      toBooking(await cancelBooking(deps, { id: params.id, userId: customer.id })),
     );
   }
 
   return {
     listRequests: () => listRequests(db, clock.now()),
-    confirm: bookingId => confirmRequest(parts, bookingId),
-    reject: (bookingId, reason) => rejectRequest(parts, bookingId, reason),
+    confirm: bookingId => confirmRequest(deps, bookingId),
+    reject: (bookingId, reason) => rejectRequest(deps, bookingId, reason),
     countOpen: userId => countOpen(db, userId, clock.now()),
-    forget: (tx, userId) => forgetPassenger(parts, tx, userId),
+    forget: (tx, userId) => deleteBookings(deps, tx, userId),
     routes,
-    tasks: [sendCallOffs(parts)],
-    sweeps: [
+    tasks: [sendCallOffs(deps)],
+    cronJobs: [
       {
         name: 'reject_unanswered_taxibuses',
         cron: '* * * * *',
-        run: now => rejectUnanswered(parts, now),
+        run: now => rejectUnanswered(deps, now),
       },
     ],
   };

@@ -1,7 +1,7 @@
 import { OPEN_TAXIBUS_STATUSES, type TaxiBusBooking } from '@halto/contract';
 import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { lockName } from '../../db/locks';
+import { advisoryLock } from '../../db/locks';
 import { ApiError } from '../../errors';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
@@ -33,7 +33,7 @@ export function toBooking(row: BookingRow): TaxiBusBooking {
 
 /** Puts whatever changes one customer's bookings in a row, until the transaction ends. */
 export function lockBookings(tx: Queryable, userId: string): Promise<void> {
-  return lockName(tx, `taxi-bus ${userId}`);
+  return advisoryLock(tx, `taxi-bus ${userId}`);
 }
 
 function isOpen(now: Date): SQL {

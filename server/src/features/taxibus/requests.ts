@@ -21,36 +21,39 @@ const MOST_OPEN_BOOKINGS = 50;
 // Each request sends mail to every member of staff.
 const MOST_REQUESTS_A_DAY = 60;
 
-type Wish = Omit<BookingRow, 'id' | 'userId' | 'number' | 'status' | 'reason' | 'requestedAt'>;
+type RideDetails = Omit<
+  BookingRow,
+  'id' | 'userId' | 'number' | 'status' | 'reason' | 'requestedAt'
+>;
 
 export async function requestRide(
-  parts: Services & { planning: Planning },
+  deps: Services & { planning: Planning },
   userId: string,
   request: TaxiBusRequest,
 ): Promise<BookingRow> {
-  const { db, clock, settings, planning } = parts;
+  const { db, clock, settings, planning } = deps;
   if (settings.staffEmails.length === 0)
     throw new ApiError(409, 'not_offered', 'Taxi-bus booking is not offered in this app.');
 
-  const { ride, wish } = readWish(await readRides(planning, request.ridesId), request);
+  const { ride, details } = readDetails(await readRides(planning, request.ridesId), request);
 
   return db.transaction(async tx => {
     await lockBookings(tx, userId);
 
     // Before the deadline is checked, so that a repeat which arrives after it is not refused.
-    const earlier = await findRepeated(tx, userId, wish);
+    const earlier = await findRepeated(tx, userId, details);
     if (earlier) return earlier;
 
     const requestedAt = clock.now();
-    checkRide(ride, wish, requestedAt);
+    checkRide(ride, details, requestedAt);
     await checkLimits(tx, userId, requestedAt);
 
     const [row] = await tx
       .insert(bookings)
-      .values({ ...wish, userId, status: 'requested', requestedAt })
+      .values({ ...details, userId, status: 'requested', requestedAt })
       .returning();
-    await askStaff(parts, tx, row);
-    await mailRider(parts, tx, row);
+    await askStaff(deps, tx, row);
+    await mailRider(deps, tx, row);
     return row;
   });
 }
@@ -62,15 +65,15 @@ async function readRides(planning: Planning, id: string): Promise<Journey> {
   return ridesId && ridesId !== journey.id ? planning.readJourney(ridesId) : journey;
 }
 
-function readWish(
+function readDetails(
   { id, legs }: Journey,
   { rideIndex, passengers, bike }: TaxiBusRequest,
-): { ride: Leg; wish: Wish } {
+): { ride: Leg; details: RideDetails } {
   const ride = legs.filter(isRide).at(rideIndex);
   if (!ride?.bookingRequired || !ride.tripId)
     throw new ApiError(422, 'not_a_taxibus', 'This part of the journey needs no booking.');
 
-  const wish = {
+  const details = {
     journeyId: id,
     legIndex: ride.index,
     passengers,
@@ -82,24 +85,28 @@ function readWish(
     dropOffStop: ride.to.name,
     dropOffAt: new Date(ride.plannedArr),
   };
-  return { ride, wish };
+  return { ride, details };
 }
 
-async function findRepeated(tx: Queryable, userId: string, wish: Wish): Promise<BookingRow | null> {
+async function findRepeated(
+  tx: Queryable,
+  userId: string,
+  details: RideDetails,
+): Promise<BookingRow | null> {
   const [open] = await tx
     .select()
     .from(bookings)
     .where(
       and(
         eq(bookings.userId, userId),
-        eq(bookings.tripId, wish.tripId),
-        eq(bookings.pickupAt, wish.pickupAt),
+        eq(bookings.tripId, details.tripId),
+        eq(bookings.pickupAt, details.pickupAt),
         inArray(bookings.status, OPEN_TAXIBUS_STATUSES),
       ),
     );
   if (!open) return null;
 
-  const { passengers, bike, dropOffStop } = wish;
+  const { passengers, bike, dropOffStop } = details;
   if (open.passengers === passengers && open.bike === bike && open.dropOffStop === dropOffStop)
     return open;
 
@@ -110,7 +117,7 @@ async function findRepeated(tx: Queryable, userId: string, wish: Wish): Promise<
   );
 }
 
-function checkRide(ride: Leg, { bike, pickupAt }: Wish, now: Date): void {
+function checkRide(ride: Leg, { bike, pickupAt }: RideDetails, now: Date): void {
   if (ride.cancelled) throw new ApiError(409, 'ride_cancelled', 'This ride is cancelled.');
 
   if (now > taxiBusDeadline(pickupAt)) {

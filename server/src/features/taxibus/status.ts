@@ -9,14 +9,14 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import type { Services } from '../../feature';
-import { eachApart } from '../../jobs/eachApart';
+import { forEachSettled } from '../../jobs/tasks';
 import { callOffPickup, mailRider } from './mails';
 import { findBooking, lockBookings, type BookingKey } from './records';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
-type Outcome = Pick<BookingRow, 'status' | 'reason'>;
+type StatusChange = Pick<BookingRow, 'status' | 'reason'>;
 
-const UNANSWERED: Outcome = {
+const UNANSWERED: StatusChange = {
   status: 'rejected',
   reason: 'Nobody was able to confirm this ride in time.',
 };
@@ -25,16 +25,16 @@ const UNANSWERED: Outcome = {
 function changeStatus(
   services: Services,
   key: BookingKey,
-  decide: (row: BookingRow) => Outcome | null,
+  decide: (row: BookingRow) => StatusChange | null,
 ): Promise<BookingRow> {
   return services.db.transaction(async tx => {
     await lockBookings(tx, key.userId ?? (await findBooking(tx, key)).userId);
 
     const before = await findBooking(tx, key);
-    const outcome = decide(before);
-    if (!outcome) return before;
+    const change = decide(before);
+    if (!change) return before;
 
-    const [row] = await tx.update(bookings).set(outcome).where(eq(bookings.id, key.id)).returning();
+    const [row] = await tx.update(bookings).set(change).where(eq(bookings.id, key.id)).returning();
     await mailRider(services, tx, row);
     if (row.status === 'cancelled') await callOffPickup(services, tx, row);
     return row;
@@ -51,15 +51,15 @@ export function cancelBooking(services: Services, key: Required<BookingKey>): Pr
   });
 }
 
-async function answer(services: Services, id: string, outcome: Outcome): Promise<void> {
+async function answer(services: Services, id: string, change: StatusChange): Promise<void> {
   await changeStatus(services, { id }, ({ status, pickupAt }) => {
-    if (status === outcome.status) return null;
+    if (status === change.status) return null;
     if (status !== 'requested')
       throw new ApiError(409, 'already_answered', `This booking is already ${status}.`);
-    if (outcome.status === 'confirmed' && services.clock.now() >= taxiBusAnswerDue(pickupAt))
+    if (change.status === 'confirmed' && services.clock.now() >= taxiBusAnswerDue(pickupAt))
       throw new ApiError(409, 'answer_too_late', 'It is too late to confirm this request.');
 
-    return outcome;
+    return change;
   });
 }
 
@@ -85,12 +85,12 @@ export async function rejectUnanswered(services: Services, now: Date): Promise<v
       ),
     );
 
-  await eachApart(services.log, overdue, key =>
+  await forEachSettled(services.log, overdue, key =>
     changeStatus(services, key, row => (row.status === 'requested' ? UNANSWERED : null)),
   );
 }
 
-export async function forgetPassenger(
+export async function deleteBookings(
   services: Services,
   tx: Queryable,
   userId: string,

@@ -4,10 +4,9 @@ import type { Feature } from '../../feature';
 import type { Api } from '../../http/api';
 import { salesUnavailable } from '../payments';
 import type { Planning } from '../planning';
-import { forgetHolder } from './forget';
-import { redeemTicket, type TicketParts } from './issue';
+import { redeemTicket, type TicketDeps } from './issue';
 import { createOfferMaker } from './offers';
-import { dropUnpaidOrders, failTicket, orderTicket } from './orders';
+import { anonymiseTickets, dropUnpaidOrders, failTicket, orderTicket } from './orders';
 import { completeTicketRefunds, findTickets, refundTicket, type FoundTicket } from './staff';
 import { countUsable, readWallet } from './wallet';
 
@@ -24,8 +23,8 @@ export interface Tickets extends Feature {
   forget(tx: Queryable, userId: string): Promise<void>;
 }
 
-export function createTickets(parts: TicketParts & { planning: Planning }): Tickets {
-  const { db, clock, region, payments, planning } = parts;
+export function createTickets(deps: TicketDeps & { planning: Planning }): Tickets {
+  const { db, clock, region, payments, planning } = deps;
   const onSale = payments.available && Boolean(region.tariff?.products.length);
   const makeOffer = createOfferMaker(region);
 
@@ -37,30 +36,30 @@ export function createTickets(parts: TicketParts & { planning: Planning }): Tick
   function routes(api: Api): void {
     api.serve(ticketsApi.offer, ({ query }) => offerFor(query.ridesId));
     api.serve(ticketsApi.order, async ({ customer, body }) =>
-      orderTicket(parts, customer.id, await offerFor(body.ridesId), body),
+      orderTicket(deps, customer.id, await offerFor(body.ridesId), body),
     );
-    api.serve(ticketsApi.redeem, ({ customer, body }) => redeemTicket(parts, customer.id, body));
+    api.serve(ticketsApi.redeem, ({ customer, body }) => redeemTicket(deps, customer.id, body));
     api.serve(ticketsApi.reportRefusal, ({ customer, params }) =>
-      failTicket(parts, customer.id, params.id),
+      failTicket(deps, customer.id, params.id),
     );
     api.serve(ticketsApi.list, ({ customer, query }) =>
-      readWallet(parts, customer.id, query.cursor),
+      readWallet(deps, customer.id, query.cursor),
     );
   }
 
   return {
     onSale,
     find: search => findTickets(db, search),
-    refund: ticketId => refundTicket(parts, ticketId),
+    refund: ticketId => refundTicket(deps, ticketId),
     countUsable: userId => countUsable(db, userId, clock.now()),
-    forget: forgetHolder,
+    forget: anonymiseTickets,
     routes,
-    sweeps: [
+    cronJobs: [
       { name: 'drop_unpaid_orders', cron: '23 2 * * *', run: now => dropUnpaidOrders(db, now) },
       {
         name: 'complete_ticket_refunds',
         cron: '*/5 * * * *',
-        run: () => completeTicketRefunds(parts),
+        run: () => completeTicketRefunds(deps),
       },
     ],
   };

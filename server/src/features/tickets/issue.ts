@@ -6,26 +6,26 @@ import { receiptUsed, type Payments, type Purchase } from '../payments';
 import { tickets, type TicketRow } from './tables';
 import { toTicket } from './wallet';
 
-export type TicketParts = Services & { payments: Payments };
+export type TicketDeps = Services & { payments: Payments };
 
 export async function redeemTicket(
-  parts: TicketParts,
+  deps: TicketDeps,
   userId: string,
   claim: ReceiptClaim,
 ): Promise<Ticket> {
-  const paymentId = await parts.payments.redeem({
+  const paymentId = await deps.payments.redeem({
     ...claim,
     userId,
     async fulfil(tx, purchase, newPaymentId) {
       const order = await findOrder(tx, userId, purchase, claim.orderId);
       if (!order) return null;
 
-      await issue(parts, tx, order, newPaymentId);
+      await issue(deps, tx, order, newPaymentId);
       return order.productName;
     },
   });
 
-  const [row] = await parts.db.select().from(tickets).where(eq(tickets.paymentId, paymentId));
+  const [row] = await deps.db.select().from(tickets).where(eq(tickets.paymentId, paymentId));
   if (!row || (claim.orderId && claim.orderId !== row.id)) throw receiptUsed();
   return toTicket(row, userId);
 }
@@ -58,7 +58,7 @@ async function findOrder(
 }
 
 async function issue(
-  { payments, clock, region }: TicketParts,
+  { payments, clock, region }: TicketDeps,
   tx: Queryable,
   order: TicketRow,
   paymentId: string,

@@ -5,6 +5,7 @@ import {
   type TicketOffer,
   type TicketOrder,
   type TicketProduct,
+  type ZoneSpan,
 } from '@halto/contract';
 import { subDays, subHours } from 'date-fns';
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
@@ -113,4 +114,15 @@ export async function dropUnpaidOrders(db: Queryable, now: Date): Promise<void> 
   await db
     .delete(tickets)
     .where(and(isNull(tickets.paymentId), lt(tickets.orderedAt, subDays(now, UNPAID_ORDER_DAYS))));
+}
+
+const NO_ZONES: ZoneSpan = { tariffZoneFrom: '', tariffZoneTo: '', zones: [] };
+
+/** Keeps what was sold, but not to whom or for where. The barcode goes as it names the zones. */
+export async function anonymiseTickets(tx: Queryable, userId: string): Promise<void> {
+  const isOwn = eq(tickets.userId, userId);
+
+  await lockSales(tx, userId);
+  await tx.delete(tickets).where(and(isOwn, isNull(tickets.paymentId)));
+  await tx.update(tickets).set({ userId: null, span: NO_ZONES, barcode: null }).where(isOwn);
 }

@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
-import { eachApart } from '../../jobs/eachApart';
+import { forEachSettled } from '../../jobs/tasks';
 import { readTicketNumber } from '../payments';
-import type { TicketParts } from './issue';
+import type { TicketDeps } from './issue';
 import { tickets } from './tables';
 import { describeTicket, LATEST_END_FIRST } from './wallet';
 
@@ -35,7 +35,7 @@ export async function findTickets(db: Queryable, search: string): Promise<FoundT
 }
 
 /** The barcode goes only when the money has. */
-function completeRefund({ db, payments }: TicketParts, paymentId: string): Promise<void> {
+function completeRefund({ db, payments }: TicketDeps, paymentId: string): Promise<void> {
   return db.transaction(async tx => {
     await tx
       .update(tickets)
@@ -45,16 +45,16 @@ function completeRefund({ db, payments }: TicketParts, paymentId: string): Promi
   });
 }
 
-export async function refundTicket(parts: TicketParts, id: string): Promise<void> {
-  const [ticket] = await parts.db.select().from(tickets).where(eq(tickets.id, id));
+export async function refundTicket(deps: TicketDeps, id: string): Promise<void> {
+  const [ticket] = await deps.db.select().from(tickets).where(eq(tickets.id, id));
   if (!ticket?.paymentId)
     throw new ApiError(409, 'not_refundable', 'Only a ticket that was paid for can be refunded.');
 
-  await parts.payments.beginRefund(ticket.paymentId);
-  await completeRefund(parts, ticket.paymentId);
+  await deps.payments.beginRefund(ticket.paymentId);
+  await completeRefund(deps, ticket.paymentId);
 }
 
-export async function completeTicketRefunds(parts: TicketParts): Promise<void> {
-  const unanswered = await parts.payments.unansweredTicketRefunds();
-  await eachApart(parts.log, unanswered, paymentId => completeRefund(parts, paymentId));
+export async function completeTicketRefunds(deps: TicketDeps): Promise<void> {
+  const unanswered = await deps.payments.unansweredTicketRefunds();
+  await forEachSettled(deps.log, unanswered, paymentId => completeRefund(deps, paymentId));
 }

@@ -51,13 +51,13 @@ describe('a code', () => {
     expect((await tryCode(email, code)).status).toBe(status);
   });
 
-  test('opens neither another address nor the other door', async () => {
+  test('works neither for another address nor for the other audience', async () => {
     const [email, other] = [newEmail(), newEmail()];
     const code = await askForCode(email);
 
     expect((await tryCode(other, code)).status).toBe(400);
     await expect(
-      server.app.features.auth.redeemCode({ email, door: 'console' }, code),
+      server.app.features.auth.redeemCode({ email, audience: 'console' }, code),
     ).rejects.toThrow('no longer works');
   });
 

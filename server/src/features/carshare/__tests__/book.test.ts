@@ -67,6 +67,19 @@ describe('booking', () => {
     expect([callsTo('hold'), callsTo('commit'), mailsTo(rider).length]).toEqual([1, 1, 1]);
   });
 
+  test('a request whose car went to its own repeat is given that booking', async () => {
+    const [rider, order] = [await linkedRider(), await newOrder()];
+    operator.state.switches.service = 'slow';
+    const first = rider.call(carBookingsApi.book, order);
+    await expect.poll(() => callsTo('offers')).toBe(1);
+    operator.state.switches.service = 'up';
+
+    const repeat = await rider.call(carBookingsApi.book, order);
+
+    expect(await first).toMatchObject({ id: repeat.id, status: 'confirmed' });
+    expect(operatorStates(rider)).toEqual(['CONFIRMED']);
+  });
+
   test('a key belongs to one choice of one customer', async () => {
     const [rider, other, order] = [await linkedRider(), await linkedRider(), await newOrder()];
     const sameKey = { ...(await newOrder({ carId: 'caddy-310' })), headers: order.headers };

@@ -17,8 +17,8 @@ import {
 setUpScene();
 
 describe('choosing, as a guest', () => {
-  const offers = (wish = {}) =>
-    server.guest.call(carOffersApi.list, { query: { ...AFTERNOON, ...wish } });
+  const offers = (overrides = {}) =>
+    server.guest.call(carOffersApi.list, { query: { ...AFTERNOON, ...overrides } });
 
   test('shows free cars with prices, and a busy one with when it is free', async () => {
     const {
@@ -111,9 +111,9 @@ describe('choosing, as a guest', () => {
     [during('06:00', '17:00'), 422, 'invalid_times'],
     [{ stationId: 'lindauto:nowhere' }, 404, 'station_not_found'],
     [{ pickUpAt: 'tomorrow' }, 400, 'invalid_request'],
-  ])('refuses %o without asking the operator', async (wish, status, code) => {
+  ])('refuses %o without asking the operator', async (overrides, status, code) => {
     expect(
-      await server.guest.refusal(carOffersApi.list, { query: { ...AFTERNOON, ...wish } }),
+      await server.guest.refusal(carOffersApi.list, { query: { ...AFTERNOON, ...overrides } }),
     ).toMatchObject({ status, code });
     expect(callsTo('inquiry')).toBe(0);
   });

@@ -111,8 +111,8 @@ export function skipMinutes(minutes) {
 }
 
 /** A request to book at the price that a guest is shown now. */
-export async function newOrder({ carId = 'zoe-214', ...wish } = {}) {
-  const query = { ...AFTERNOON, ...wish };
+export async function newOrder({ carId = 'zoe-214', ...overrides } = {}) {
+  const query = { ...AFTERNOON, ...overrides };
   const { cars } = await server.guest.call(carOffersApi.list, { query });
   const { price } = cars.find(({ car }) => car.id === carId)!;
 
@@ -122,9 +122,9 @@ export async function newOrder({ carId = 'zoe-214', ...wish } = {}) {
   };
 }
 
-export async function bookedRider(wish = {}) {
+export async function bookedRider(overrides = {}) {
   const rider = await linkedRider();
-  const booking = await rider.call(carBookingsApi.book, await newOrder(wish));
+  const booking = await rider.call(carBookingsApi.book, await newOrder(overrides));
   return { rider, booking, params: { id: booking.id } };
 }
 

@@ -9,12 +9,11 @@ import { checkSearch, offerFor } from '../offers/rentals';
 import { OperatorFault, type BookableOption } from '../operator/CarshareOperator';
 import { refusal } from '../refusals';
 import { carBookings, linkedAccounts, type BookingRow } from '../tables';
+import { saveChanges } from './changes';
 import { confirm } from './confirm';
-import { checkBooking } from './follow';
-import { lockBookingsOf, storedBooking } from './queries';
-import { record } from './record';
-import { endTurn, newTurn, type Turn } from './turns';
-import { timesOf, toBooking } from './view';
+import { newLease, releaseLease, type Lease } from './lease';
+import { lockBookingsOf, storedBooking, timesOf, toBooking } from './queries';
+import { reconcileBooking } from './reconcile';
 
 interface Order extends CarOrder {
   userId: string;
@@ -22,6 +21,7 @@ interface Order extends CarOrder {
 }
 
 type NewRow = typeof carBookings.$inferInsert;
+type Insertion = { lease: Lease } | { earlier: BookingRow };
 
 function choiceHashOf({ secrets }: Context, order: Order): string {
   const choice = [order.stationId, order.carId, new Date(order.pickUpAt), new Date(order.returnAt)];
@@ -51,23 +51,13 @@ async function findEarlier(
   return earlier;
 }
 
-async function agreedOffer(
-  context: Context,
-  access: Access,
-  listing: Listing,
-  order: Order,
-): Promise<BookableOption> {
-  const offer = await offerFor(context, access, listing, order);
-  if (!isSameCarPrice(offer.price, order.price)) throw refusal(context, 'price_changed');
-  return offer;
-}
-
 function draftRow(
   context: Context,
   order: Order,
+  { externalId }: Access,
   { station }: Listing,
   offer: BookableOption,
-): Omit<NewRow, 'externalId'> {
+): NewRow {
   const { profile, clock } = context;
   const { id, name, address, lat, lon } = station;
   const now = clock.now();
@@ -75,6 +65,7 @@ function draftRow(
   return {
     userId: order.userId,
     provider: profile.provider,
+    externalId,
     idempotencyKey: order.idempotencyKey,
     choiceHash: choiceHashOf(context, order),
     reference: offer.reference,
@@ -96,11 +87,12 @@ function draftRow(
   };
 }
 
-/** Gives null if a request with the same key got there first. */
-function insertOnce(context: Context, order: Order, draft: NewRow): Promise<Turn | null> {
+/** Stores the booking under a lease, unless a request with the same key got there first. */
+function insertOnce(context: Context, order: Order, draft: NewRow): Promise<Insertion> {
   return context.db.transaction(async transaction => {
     await lockBookingsOf(transaction, order.userId);
-    if (await findEarlier(context, transaction, order)) return null;
+    const earlier = await findEarlier(context, transaction, order);
+    if (earlier) return { earlier };
 
     // The link may have gone while the operator made its offer.
     const [link] = await transaction
@@ -109,12 +101,12 @@ function insertOnce(context: Context, order: Order, draft: NewRow): Promise<Turn
       .where(linkOf(context, order.userId));
     grantOf(context, link, draft.externalId);
 
-    const turn = newTurn(context.clock.now());
+    const claim = newLease(context.clock.now());
     const [row] = await transaction
       .insert(carBookings)
-      .values({ ...draft, ...turn })
+      .values({ ...draft, ...claim })
       .returning();
-    return { ...row, ...turn };
+    return { lease: { ...row, ...claim } };
   });
 }
 
@@ -126,14 +118,14 @@ function leaveInDoubt({ log }: Context, row: BookingRow, error: unknown): Bookin
   return row;
 }
 
-async function confirmNew(context: Context, access: Access, turn: Turn): Promise<BookingRow> {
+async function confirmNew(context: Context, access: Access, lease: Lease): Promise<BookingRow> {
   try {
-    const changes = await confirm(context, access, turn, 'first');
-    // Ending the turn in the same write spares the waiting rider a commit.
-    return await record(context, turn, { ...changes, turnEndsAt: null });
+    const changes = await confirm(context, access, lease, 'first');
+    // Releasing the lease in the same write spares the waiting rider a commit.
+    return await saveChanges(context, lease, { ...changes, leaseEndsAt: null });
   } catch (error) {
-    await endTurn(context, turn);
-    return leaveInDoubt(context, turn, error);
+    await releaseLease(context, lease);
+    return leaveInDoubt(context, lease, error);
   }
 }
 
@@ -142,42 +134,43 @@ function unlessFailed(context: Context, row: BookingRow): BookingRow {
   return row;
 }
 
-async function bookAgain(
+async function answerRepeat(
   context: Context,
   earlier: BookingRow,
   deadline: AbortSignal,
 ): Promise<CarBooking> {
   const row =
     earlier.status === 'confirming'
-      ? await checkBooking(context, earlier, deadline).catch((error: unknown) =>
+      ? await reconcileBooking(context, earlier, deadline).catch((error: unknown) =>
           leaveInDoubt(context, earlier, error),
         )
       : earlier;
   return storedBooking(context, unlessFailed(context, row));
 }
 
-export async function book(
-  context: Context,
-  order: Order,
-  deadline = startDeadline(),
-): Promise<CarBooking> {
+/** A request with the same key may overtake this one at any step. Both then give its booking. */
+export async function book(context: Context, order: Order): Promise<CarBooking> {
+  const deadline = startDeadline();
   const earlier = await findEarlier(context, context.db, order);
-  if (earlier) return bookAgain(context, earlier, deadline);
+  if (earlier) return answerRepeat(context, earlier, deadline);
 
   const listing = checkSearch(context, order);
   const access = await openAccess(context, order, deadline);
 
-  const offer = await agreedOffer(context, access, listing, order).catch(async (error: unknown) => {
+  let offer: BookableOption;
+  try {
+    offer = await offerFor(context, access, listing, order);
+    if (!isSameCarPrice(offer.price, order.price)) throw refusal(context, 'price_changed');
+  } catch (error) {
     // Whoever took the car may be a request with this very key.
-    if (await findEarlier(context, context.db, order)) return null;
+    const madeMeanwhile = await findEarlier(context, context.db, order);
+    if (madeMeanwhile) return answerRepeat(context, madeMeanwhile, deadline);
     throw error;
-  });
-  const draft = offer && {
-    ...draftRow(context, order, listing, offer),
-    externalId: access.externalId,
-  };
-  const turn = draft && (await insertOnce(context, order, draft));
-  if (!turn) return book(context, order, deadline);
+  }
 
-  return toBooking(context, unlessFailed(context, await confirmNew(context, access, turn)), true);
+  const stored = await insertOnce(context, order, draftRow(context, order, access, listing, offer));
+  if ('earlier' in stored) return answerRepeat(context, stored.earlier, deadline);
+
+  const row = await confirmNew(context, access, stored.lease);
+  return toBooking(context, unlessFailed(context, row), true);
 }

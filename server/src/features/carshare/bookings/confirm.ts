@@ -9,7 +9,7 @@ import {
   type OperatorBooking,
 } from '../operator/CarshareOperator';
 import type { BookingFailure, BookingRow } from '../tables';
-import { changesFrom, type Changes } from './record';
+import { changesFrom, type Changes } from './changes';
 
 // TOMP has no idempotency key, but the offer's id is stored before anything is held. So after
 // any doubtful answer the booking is read, and the operator's state decides.

@@ -2,11 +2,11 @@ import { cancellationCost, carCost, formatMoney, rentalMinutes } from '@halto/co
 import type { Mail } from '../../../mail/mailer';
 import { mailTime } from '../../../mail/mailTime';
 import type { Context } from '../context';
-import { wordsFor } from '../refusals';
+import { refusalMessage } from '../refusals';
 import type { BookingRow } from '../tables';
-import { timesOf } from './view';
+import { timesOf } from './queries';
 
-type Letter = Omit<Mail, 'to'>;
+type BookingMail = Omit<Mail, 'to'>;
 
 function costsOf(context: Context, row: BookingRow): string {
   const { operator, price, distanceKm } = row;
@@ -22,7 +22,12 @@ function costsOf(context: Context, row: BookingRow): string {
   return `${estimate} Cancelling is free until ${mailTime(context, cost.freeUntil)}.`;
 }
 
-function letter(context: Context, row: BookingRow, subject: string, paragraphs: string[]): Letter {
+function compose(
+  context: Context,
+  row: BookingRow,
+  subject: string,
+  paragraphs: string[],
+): BookingMail {
   const facts = [
     `Car: ${[row.car.name, row.plate].filter(Boolean).join(', ')}`,
     `Station: ${[row.station.name, row.station.address].filter(Boolean).join(', ')}`,
@@ -36,21 +41,25 @@ function letter(context: Context, row: BookingRow, subject: string, paragraphs: 
 }
 
 /** What the rider is mailed when a booking goes from one state to another, if anything. */
-export function letterAbout(context: Context, before: BookingRow, row: BookingRow): Letter | null {
+export function mailAbout(
+  context: Context,
+  before: BookingRow,
+  row: BookingRow,
+): BookingMail | null {
   if (before.status === row.status || row.refusedAtOnce) return null;
 
   if (row.failure) {
-    return letter(context, row, 'Your car could not be booked', [
-      wordsFor(row.failure, row.operator),
+    return compose(context, row, 'Your car could not be booked', [
+      refusalMessage(row.failure, row.operator),
     ]);
   }
   if (before.status === 'confirming') {
     const paragraphs = ['Return the car to the same station.', costsOf(context, row)];
-    return letter(context, row, 'Your car is booked', paragraphs);
+    return compose(context, row, 'Your car is booked', paragraphs);
   }
   if (row.status === 'cancelled' && !row.cancelAskedAt) {
     const advice = 'If you still need a car, you can book another in Halto.';
-    return letter(context, row, `${row.operator} has cancelled your booking`, [advice]);
+    return compose(context, row, `${row.operator} has cancelled your booking`, [advice]);
   }
   return null;
 }

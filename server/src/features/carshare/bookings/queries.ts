@@ -1,11 +1,48 @@
 import { isOpenCarBooking, MOST_LISTED_CAR_BOOKINGS, type CarBooking } from '@halto/contract';
 import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
-import { lockName } from '../../../db/locks';
+import { advisoryLock } from '../../../db/locks';
 import type { Services } from '../../../feature';
-import { refusalSaying } from '../refusals';
+import { customRefusal, refusalMessage } from '../refusals';
 import { carBookings, linkedAccounts, type BookingRow } from '../tables';
-import { timesOf, toBooking } from './view';
+
+export function timesOf(row: BookingRow): Pick<CarBooking, 'pickUpAt' | 'returnAt' | 'checkedAt'> {
+  return {
+    pickUpAt: row.pickUpAt.toISOString(),
+    returnAt: row.returnAt.toISOString(),
+    checkedAt: row.checkedAt.toISOString(),
+  };
+}
+
+export function toBooking({ settings }: Services, row: BookingRow, hasLink: boolean): CarBooking {
+  // A booking outlives the connection to its operator.
+  const profile = settings.carshare?.feed === row.provider ? settings.carshare.profile : null;
+  const canceller = row.cancelAskedAt ? 'rider' : 'operator';
+
+  return {
+    ...timesOf(row),
+    id: row.id,
+    status: row.status,
+    reference: row.reference,
+    operator: row.operator,
+    operatorPhone: profile?.phone ?? row.operatorPhone,
+    station: row.station,
+    car: row.car,
+    plate: row.plate,
+    price: row.price,
+    distanceKm: row.distanceKm,
+    cancellation: row.cancellation,
+    remoteAccess: profile?.remoteAccess ?? false,
+    doors: row.status === 'started' ? row.doors : null,
+    cancelledBy: row.status === 'cancelled' ? canceller : null,
+    failure: row.failure && {
+      code: row.failure,
+      message: refusalMessage(row.failure, row.operator),
+    },
+    finalCost: row.finalCost,
+    linked: hasLink && profile !== null,
+  };
+}
 
 export interface BookingId {
   userId: string;
@@ -25,7 +62,7 @@ export function bookingWith({ userId, id }: BookingId): SQL | undefined {
 
 /** Held while a booking is added or the link changes, so that each sees the other. */
 export function lockBookingsOf(transaction: Queryable, userId: string): Promise<void> {
-  return lockName(transaction, `car bookings ${userId}`);
+  return advisoryLock(transaction, `car bookings ${userId}`);
 }
 
 export async function openBookingRows(
@@ -61,6 +98,6 @@ export function listBookings(services: Services, userId: string): Promise<CarBoo
 /** Another customer's booking is refused just like one that does not exist. */
 export async function storedBooking(services: Services, bookingId: BookingId): Promise<CarBooking> {
   const [booking] = await selectBookings(services, bookingWith(bookingId));
-  if (!booking) throw refusalSaying('booking_not_found', 'This booking was not found.');
+  if (!booking) throw customRefusal('booking_not_found', 'This booking was not found.');
   return booking;
 }

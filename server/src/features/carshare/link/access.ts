@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { waitUntil } from '../deadline';
+import { withDeadline } from '../deadline';
 import {
   isFault,
   OperatorFault,
@@ -12,7 +12,7 @@ import { refusal } from '../refusals';
 import { linkedAccounts, type LinkRow } from '../tables';
 import { seal, unseal } from './sealed';
 
-const RENEW_BEFORE_EXPIRY_MS = 30_000;
+const REFRESH_BEFORE_EXPIRY_MS = 30_000;
 
 /** Calls to the operator in one customer's name, all under one deadline. */
 export interface Access {
@@ -20,20 +20,20 @@ export interface Access {
   call<Answer>(send: (caller: Caller) => Promise<Answer>): Promise<Answer>;
 }
 
-interface AccessParts extends Grant {
+interface AccessOptions extends Grant {
   deadline: AbortSignal;
-  renew(stale: Tokens): Promise<Tokens>;
+  refresh(stale: Tokens): Promise<Tokens>;
 }
 
 export function createAccess(
   { log }: Context,
-  { externalId, tokens, deadline, renew }: AccessParts,
+  { externalId, tokens, deadline, refresh }: AccessOptions,
 ): Access {
   let current = tokens;
-  let isStale = (tokens.expiresAt ?? Infinity) < Date.now() + RENEW_BEFORE_EXPIRY_MS;
+  let isStale = (tokens.expiresAt ?? Infinity) < Date.now() + REFRESH_BEFORE_EXPIRY_MS;
 
   const attempt: Access['call'] = async send => {
-    if (isStale) current = await waitUntil(deadline, renew(current));
+    if (isStale) current = await withDeadline(deadline, refresh(current));
     isStale = false;
     return send({ externalId, accessToken: current.accessToken, deadline });
   };
@@ -74,10 +74,10 @@ export function grantOf(context: Context, link: LinkRow | undefined, externalId?
 }
 
 /** A refresh token that is used twice kills the link, so all servers take turns on its row. */
-async function renewLink(context: Context, userId: string, stale: Grant): Promise<Tokens> {
+async function refreshLink(context: Context, userId: string, stale: Grant): Promise<Tokens> {
   const { db, operator, secrets } = context;
 
-  const renewed = await db.transaction(async transaction => {
+  const refreshed = await db.transaction(async transaction => {
     const [link] = await transaction
       .select()
       .from(linkedAccounts)
@@ -97,8 +97,8 @@ async function renewLink(context: Context, userId: string, stale: Grant): Promis
     return tokens;
   });
 
-  if (!renewed) throw refusal(context, 'link_expired');
-  return renewed;
+  if (!refreshed) throw refusal(context, 'link_expired');
+  return refreshed;
 }
 
 /** Never use the access inside a transaction: a refresh must commit by itself. */
@@ -113,7 +113,7 @@ export async function openAccess(
   return createAccess(context, {
     ...grant,
     deadline,
-    renew: tokens =>
-      context.renewals.share(tokens, () => renewLink(context, userId, { ...grant, tokens })),
+    refresh: tokens =>
+      context.refreshes.share(tokens, () => refreshLink(context, userId, { ...grant, tokens })),
   });
 }

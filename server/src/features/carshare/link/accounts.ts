@@ -3,12 +3,11 @@ import { isCarBookingUnderWay, type LinkedAccount } from '@halto/contract';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { violatesUnique } from '../../../db/faults';
-import { lockBookingsOf, openBookingRows } from '../bookings/queries';
-import { timesOf } from '../bookings/view';
+import { lockBookingsOf, openBookingRows, timesOf } from '../bookings/queries';
 import type { Context } from '../context';
 import { startDeadline, startShortDeadline } from '../deadline';
 import type { Grant } from '../operator/CarshareOperator';
-import { refusal, shrugOff } from '../refusals';
+import { ignoreOperatorFaults, refusal } from '../refusals';
 import {
   linkAttempts,
   linkedAccounts,
@@ -55,7 +54,7 @@ async function removeLink(
   context: Context,
   transaction: Queryable,
   userId: string,
-  toCancel: BookingRow[],
+  cancelCommand: BookingRow[],
 ): Promise<void> {
   const [link] = await transaction
     .delete(linkedAccounts)
@@ -65,7 +64,7 @@ async function removeLink(
   if (!tokens) return;
 
   const { externalId } = link;
-  const referencesToCancel = toCancel
+  const referencesToCancel = cancelCommand
     .filter(row => row.externalId === externalId)
     .map(row => row.reference);
   await queueEndedLink(context, transaction, { externalId, tokens, referencesToCancel });
@@ -129,7 +128,7 @@ export async function listLinks(context: Context, userId: string): Promise<Linke
   // Refreshing a stale token is the only way to learn that the operator has ended the link.
   await openAccess(context, { userId }, startShortDeadline())
     .then(access => access.call(async () => undefined))
-    .catch((error: unknown) => shrugOff(context, error));
+    .catch(ignoreOperatorFaults(context));
 
   const links = await context.db.select().from(linkedAccounts).where(linkOf(context, userId));
   return links.map(({ sealedTokens, linkedAt, ...link }) => ({

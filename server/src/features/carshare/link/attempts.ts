@@ -3,7 +3,7 @@ import { LINK_ATTEMPT_MINUTES, type linkedAccountsApi, type ResponseOf } from '@
 import { addMinutes } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
-import { startDeadline, waitUntil } from '../deadline';
+import { startDeadline, withDeadline } from '../deadline';
 import { isFault, type LinkChecks } from '../operator/CarshareOperator';
 import { refusal } from '../refusals';
 import { linkAttempts } from '../tables';
@@ -11,7 +11,7 @@ import { saveLink } from './accounts';
 import { redirectUriOf } from './callbackPage';
 import { seal, unseal } from './sealed';
 
-function unguessable(): string {
+function randomToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
@@ -24,10 +24,10 @@ export async function startLink(
   userId: string,
 ): Promise<ResponseOf<typeof linkedAccountsApi.start>> {
   const { db, clock, secrets, operator, profile, settings } = context;
-  const state = unguessable();
-  const checks = { nonce: unguessable(), codeVerifier: unguessable() };
+  const state = randomToken();
+  const checks = { nonce: randomToken(), codeVerifier: randomToken() };
 
-  const authorizationUrl = await waitUntil(
+  const authorizationUrl = await withDeadline(
     startDeadline(),
     operator.authorizationUrl({ state, ...checks }),
   );
@@ -84,7 +84,7 @@ export async function completeLink(
 
   const checks = await consumeAttempt(context, userId, state);
   const deadline = startDeadline();
-  const grant = await waitUntil(deadline, context.operator.redeem(url, checks)).catch(
+  const grant = await withDeadline(deadline, context.operator.redeem(url, checks)).catch(
     (error: unknown) => {
       if (isFault(error, 'consentDeclined')) throw refusal(context, 'link_declined');
       throw isFault(error, 'grantEnded', 'invalid')

@@ -9,7 +9,7 @@ import { endedLinks, linkedAccounts } from '../tables';
 import { createAccess, type Access } from './access';
 import { seal, unseal, type EndedLink } from './sealed';
 
-const windUpTask = { name: 'wind_up_link', payload: z.object({ id: z.uuid() }) };
+const cleanUpTask = { name: 'wind_up_link', payload: z.object({ id: z.uuid() }) };
 
 // No rider waits for this job, and it must outlast any refresh that it starts.
 const JOB_DEADLINE_MS = 60_000;
@@ -29,7 +29,7 @@ export async function queueEndedLink(
       endedAt: clock.now(),
     })
     .returning({ id: endedLinks.id });
-  await enqueue(transaction, windUpTask, queued);
+  await enqueue(transaction, cleanUpTask, queued);
 }
 
 async function cancelIfPossible(
@@ -55,11 +55,11 @@ async function isLinkedAgain({ db, profile }: Context, externalId: string): Prom
   return (await db.$count(linkedAccounts, isWorkingLink)) > 0;
 }
 
-async function windUp(context: Context, id: string, link: EndedLink): Promise<void> {
+async function cleanUp(context: Context, id: string, link: EndedLink): Promise<void> {
   const { db, secrets, operator } = context;
   let { tokens } = link;
 
-  async function renew(stale: Tokens): Promise<Tokens> {
+  async function refresh(stale: Tokens): Promise<Tokens> {
     tokens = await operator.refresh(stale.refreshToken);
     const sealedWork = seal(secrets, 'ended link', { ...link, tokens });
     await db.update(endedLinks).set({ sealedWork }).where(eq(endedLinks.id, id));
@@ -68,7 +68,7 @@ async function windUp(context: Context, id: string, link: EndedLink): Promise<vo
 
   const access = createAccess(context, {
     ...link,
-    renew,
+    refresh,
     deadline: AbortSignal.timeout(JOB_DEADLINE_MS),
   });
   for (const reference of link.referencesToCancel)
@@ -78,15 +78,15 @@ async function windUp(context: Context, id: string, link: EndedLink): Promise<vo
   if (!(await isLinkedAgain(context, link.externalId))) await operator.revoke(tokens.refreshToken);
 }
 
-export function windUpEndedLinks(context: Context): TaskHandler {
+export function cleanUpEndedLinks(context: Context): TaskHandler {
   const { db, secrets, profile } = context;
 
-  return handleTask(windUpTask, async ({ id }) => {
+  return handleTask(cleanUpTask, async ({ id }) => {
     const [row] = await db.select().from(endedLinks).where(eq(endedLinks.id, id));
     const link =
       row?.provider === profile.provider && unseal(secrets, 'ended link', row.sealedWork);
 
-    if (link) await windUp(context, id, link);
+    if (link) await cleanUp(context, id, link);
     await db.delete(endedLinks).where(eq(endedLinks.id, id));
   });
 }

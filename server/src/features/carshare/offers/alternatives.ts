@@ -9,7 +9,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { Listing } from '../../stations';
 import type { Context } from '../context';
 import type { Rental } from '../operator/CarshareOperator';
-import { shrugOff } from '../refusals';
+import { ignoreOperatorFaults } from '../refusals';
 import { isFree, startingAt, toSlot } from './freeTimes';
 import { rentalAt } from './rentals';
 
@@ -35,7 +35,7 @@ async function firstWithCar<Candidate>(
 
     const options = await context.operator
       .inquire(toRental(candidate), deadline)
-      .catch((error: unknown) => shrugOff(context, error));
+      .catch(ignoreOperatorFaults(context));
     if (options?.length) return candidate;
   }
   return null;

@@ -14,7 +14,7 @@ import {
   type CarOption,
   type Rental,
 } from '../operator/CarshareOperator';
-import { refusal, refusalSaying } from '../refusals';
+import { customRefusal, refusal } from '../refusals';
 
 /** The station of a search, once it is clear that the search could be booked. */
 export function checkSearch(context: Context, search: CarSearch): Listing {
@@ -22,7 +22,7 @@ export function checkSearch(context: Context, search: CarSearch): Listing {
   if (!listing.station.bookable) throw refusal(context, 'station_not_bookable');
 
   const problem = rentalTimesProblem(search, context.profile.limits, context.clock.now());
-  if (problem) throw refusalSaying('invalid_times', problem);
+  if (problem) throw customRefusal('invalid_times', problem);
   return listing;
 }
 

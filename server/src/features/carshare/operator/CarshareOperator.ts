@@ -97,7 +97,7 @@ export interface OperatorAccounts {
   revoke(refreshToken: string): Promise<void>;
 }
 
-export type CarCommand = 'extend' | 'unlock' | 'lock' | 'return';
+export type LegCommand = 'extend' | 'unlock' | 'lock' | 'return';
 
 export interface OperatorBookings {
   inquire(rental: Rental, deadline: AbortSignal): Promise<CarOption[]>;
@@ -109,7 +109,7 @@ export interface OperatorBookings {
   read(caller: Caller, reference: string): Promise<OperatorBooking | null>;
   change(caller: Caller, reference: string, times: RentalTimes): Promise<OperatorBooking>;
   /** `time` is the new end for `extend`, and otherwise the present. */
-  command(caller: Caller, legId: string, command: CarCommand, time: Date): Promise<void>;
+  command(caller: Caller, legId: string, command: LegCommand, time: Date): Promise<void>;
   finalCost(caller: Caller, legId: string): Promise<CarBooking['finalCost']>;
 }
 

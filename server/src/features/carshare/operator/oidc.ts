@@ -100,7 +100,7 @@ export function oidcAccounts(
 ): OperatorAccounts {
   let known: oidc.Configuration | undefined;
 
-  async function ask<Answer>(
+  async function sendCommand<Answer>(
     call: (configuration: oidc.Configuration) => Promise<Answer>,
     { discoverAgain = false } = {},
   ): Promise<Answer> {
@@ -126,14 +126,16 @@ export function oidcAccounts(
       };
 
       // Discovering again shows that the operator is up before a rider is sent there.
-      return ask(async server => oidc.buildAuthorizationUrl(server, parameters).href, {
+      return sendCommand(async server => oidc.buildAuthorizationUrl(server, parameters).href, {
         discoverAgain: true,
       });
     },
-    redeem: (callbackUrl, checks) => ask(server => redeem(server, callbackUrl, checks)),
+    redeem: (callbackUrl, checks) => sendCommand(server => redeem(server, callbackUrl, checks)),
     refresh: token =>
-      ask(async server => toTokens(await oidc.refreshTokenGrant(server, token), token)),
+      sendCommand(async server => toTokens(await oidc.refreshTokenGrant(server, token), token)),
     revoke: token =>
-      ask(server => oidc.tokenRevocation(server, token, { token_type_hint: 'refresh_token' })),
+      sendCommand(server =>
+        oidc.tokenRevocation(server, token, { token_type_hint: 'refresh_token' }),
+      ),
   };
 }

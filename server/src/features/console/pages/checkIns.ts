@@ -2,7 +2,7 @@ import type { Place } from '@halto/contract';
 import { html } from 'hono/html';
 import { ApiError } from '../../../errors';
 import type { DisputedTrip } from '../../checkin';
-import { formField, idInPath, refusalOf, type Refused } from '../forms';
+import { formField, idInPath, refusalOf, type RefusedForm } from '../forms';
 import type { PageContext, Pages, Site } from '../site';
 import { render } from '../views/layout';
 import { entry, heading, orEmpty, problem, strayProblem, success, type Html } from '../views/parts';
@@ -16,7 +16,7 @@ const REASONS: Record<DisputedTrip['reason'], string> = {
 };
 
 /** A stop that only resembles what was typed is never charged for without a second look. */
-function stopMeant(site: Site, typed: string): Place {
+function resolveStop(site: Site, typed: string): Place {
   const stops = site.checkIn.findStops(typed);
   if (stops.length === 0)
     throw new ApiError(400, 'unknown_stop', 'No stop of the tariff area has this name.');
@@ -26,7 +26,7 @@ function stopMeant(site: Site, typed: string): Place {
   throw new ApiError(400, 'unclear_stop', 'Choose the stop that you mean, then settle again.');
 }
 
-function stopField(site: Site, trip: DisputedTrip, refused?: Refused): Html {
+function stopField(site: Site, trip: DisputedTrip, refused?: RefusedForm): Html {
   const candidates = refused ? site.checkIn.findStops(refused.typed) : [];
   if (candidates.length === 0)
     return html`<input name="stop" value="${refused?.typed ?? trip.lastPlace.name}" required />`;
@@ -40,7 +40,7 @@ function stopField(site: Site, trip: DisputedTrip, refused?: Refused): Html {
   </select>`;
 }
 
-function settleForm(site: Site, trip: DisputedTrip, refused?: Refused): Html {
+function settleForm(site: Site, trip: DisputedTrip, refused?: RefusedForm): Html {
   const waiveLink = site.link(`${PATH}/${trip.id}/waive`);
 
   return html`
@@ -53,7 +53,7 @@ function settleForm(site: Site, trip: DisputedTrip, refused?: Refused): Html {
   `;
 }
 
-function card(site: Site, trip: DisputedTrip, refused?: Refused): Html {
+function card(site: Site, trip: DisputedTrip, refused?: RefusedForm): Html {
   return entry({
     title: `Trip ${trip.number}`,
     status: ['Disputed', 'warning'],
@@ -70,7 +70,7 @@ function card(site: Site, trip: DisputedTrip, refused?: Refused): Html {
 async function showDisputes(
   site: Site,
   context: PageContext,
-  refused?: Refused,
+  refused?: RefusedForm,
 ): Promise<Response> {
   const trips = await site.checkIn.listDisputed();
   const cards = trips.map(trip => card(site, trip, refused));
@@ -102,6 +102,8 @@ export function serveCheckIns(pages: Pages, site: Site): void {
   }
 
   pages.get(PATH, context => showDisputes(site, context));
-  pages.post(`${PATH}/:id/settle`, context => settle(context, typed => stopMeant(site, typed).id));
+  pages.post(`${PATH}/:id/settle`, context =>
+    settle(context, typed => resolveStop(site, typed).id),
+  );
   pages.post(`${PATH}/:id/waive`, context => settle(context, () => null));
 }

@@ -2,7 +2,7 @@ import { queryNumber } from '@halto/contract';
 import { html } from 'hono/html';
 import { z } from 'zod';
 import type { ListedConversation } from '../../chat';
-import { linked } from '../forms';
+import { parseParam } from '../forms';
 import type { Pages, Site } from '../site';
 import { render } from '../views/layout';
 import { badge, heading, orEmpty, type Html } from '../views/parts';
@@ -37,7 +37,7 @@ export function serveConversations(pages: Pages, site: Site): void {
   const linkTo = (page: number): string => site.link('', { page: String(page) });
 
   pages.get('/', async context => {
-    const page = linked(pageSchema, context.req.query('page'));
+    const page = parseParam(pageSchema, context.req.query('page'));
     const { conversations, waiting, hasMore } = await site.chat.listConversations(page);
 
     const rows = conversations.map(conversation => row(site, conversation));

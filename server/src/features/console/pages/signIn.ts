@@ -2,7 +2,7 @@ import { emailSchema, SIGN_IN_CODE_MINUTES, signInCodeSchema } from '@halto/cont
 import { html } from 'hono/html';
 import type { ApiError } from '../../../errors';
 import type { Mail } from '../../../mail/mailer';
-import { checked, formField, refusalOf } from '../forms';
+import { formField, parseInput, refusalOf } from '../forms';
 import { openSession } from '../sessions';
 import type { PageContext, Pages, Site } from '../site';
 import { render } from '../views/layout';
@@ -42,7 +42,7 @@ function codeForm(site: Site, email: string, error: ApiError | null): Html {
  */
 async function sendCodeIfStaff(site: Site, email: string, client: string): Promise<void> {
   const held: Mail[] = [];
-  await site.auth.sendCode({ email, door: 'console' }, client, {
+  await site.auth.sendCode({ email, audience: 'console' }, client, {
     send: async mail => void held.push(mail),
   });
 
@@ -65,17 +65,17 @@ export function serveSignIn(pages: Pages, site: Site): void {
   pages.post('/sign-in/code', async context => {
     const typed = await formField(context, 'email');
     const error = await refusalOf(() =>
-      sendCodeIfStaff(site, checked(emailSchema, typed), context.var.client),
+      sendCodeIfStaff(site, parseInput(emailSchema, typed), context.var.client),
     );
     return show(context, (error ? addressForm : codeForm)(site, typed, error), error);
   });
 
   pages.post('/sign-in', async context => {
-    const email = checked(emailSchema, await formField(context, 'email'));
+    const email = parseInput(emailSchema, await formField(context, 'email'));
     const code = await formField(context, 'code');
 
     const error = await refusalOf(() =>
-      site.auth.redeemCode({ email, door: 'console' }, checked(signInCodeSchema, code)),
+      site.auth.redeemCode({ email, audience: 'console' }, parseInput(signInCodeSchema, code)),
     );
     if (error) return show(context, codeForm(site, email, error), error);
 

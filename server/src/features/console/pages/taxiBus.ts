@@ -1,7 +1,7 @@
 import { taxiBusAnswerDue } from '@halto/contract';
 import { html } from 'hono/html';
 import type { StaffBooking } from '../../taxibus';
-import { formField, idInPath, refusalOf, type Refused } from '../forms';
+import { formField, idInPath, refusalOf, type RefusedForm } from '../forms';
 import type { PageContext, Pages, Site } from '../site';
 import { render } from '../views/layout';
 import {
@@ -24,7 +24,7 @@ const STATUSES: Record<StaffBooking['status'], Status> = {
   cancelled: ['Cancelled', 'neutral'],
 };
 
-function answerForms(site: Site, id: string, refused?: Refused): Html {
+function answerForms(site: Site, id: string, refused?: RefusedForm): Html {
   return html`
     <div class="row">
       <form method="post" action="${site.link(`${PATH}/${id}/confirm`)}">
@@ -42,7 +42,7 @@ function answerForms(site: Site, id: string, refused?: Refused): Html {
   `;
 }
 
-function card(site: Site, booking: StaffBooking, refused?: Refused): Html {
+function card(site: Site, booking: StaffBooking, refused?: RefusedForm): Html {
   const { id, status, pickupAt, passengers } = booking;
   const isOpen = status === 'requested';
 
@@ -65,7 +65,7 @@ function card(site: Site, booking: StaffBooking, refused?: Refused): Html {
 async function showRequests(
   site: Site,
   context: PageContext,
-  refused?: Refused,
+  refused?: RefusedForm,
 ): Promise<Response> {
   const bookings = await site.taxiBus.listRequests();
   const open = bookings.filter(booking => booking.status === 'requested');

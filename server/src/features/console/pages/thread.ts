@@ -9,7 +9,7 @@ import {
 import { html } from 'hono/html';
 import { z } from 'zod';
 import type { Conversation } from '../../chat';
-import { checked, formField, idInPath, linked, refusalOf, type Refused } from '../forms';
+import { formField, idInPath, parseInput, parseParam, refusalOf, type RefusedForm } from '../forms';
 import type { PageContext, Pages, Site } from '../site';
 import { render } from '../views/layout';
 import { heading, problem, type Html } from '../views/parts';
@@ -31,7 +31,7 @@ function bubble(site: Site, { sender, body, sentAt, delivered }: ChatMessage): H
 }
 
 /** Ends the thread. When messages come, it is replaced by them and by the next one of its kind. */
-function watcher(site: Site, { id, messages, waitingSince }: Conversation): Html {
+function poller(site: Site, { id, messages, waitingSince }: Conversation): Html {
   const after = String(messages.at(-1)?.number);
   const doneForm = html`<form method="post" action="${linkTo(site, id, '/done')}">
     <button class="secondary" name="seen" value="${after}">No reply needed</button>
@@ -46,7 +46,7 @@ function watcher(site: Site, { id, messages, waitingSince }: Conversation): Html
   </div>`;
 }
 
-function replyForm(site: Site, id: string, refused?: Refused): Html {
+function replyForm(site: Site, id: string, refused?: RefusedForm): Html {
   return html`<form class="stack" method="post" action="${linkTo(site, id)}">
     <input type="hidden" name="id" value="${randomUUID()}" />
     ${problem(refused?.error.message)}
@@ -65,8 +65,12 @@ function replyForm(site: Site, id: string, refused?: Refused): Html {
   </form>`;
 }
 
-async function showThread(site: Site, context: PageContext, refused?: Refused): Promise<Response> {
-  const { before } = linked(chatRangeSchema, context.req.query());
+async function showThread(
+  site: Site,
+  context: PageContext,
+  refused?: RefusedForm,
+): Promise<Response> {
+  const { before } = parseParam(chatRangeSchema, context.req.query());
   const conversation = await site.chat.readConversation(idInPath(context), { before });
   const { id, displayName, email, messages } = conversation;
 
@@ -80,7 +84,7 @@ async function showThread(site: Site, context: PageContext, refused?: Refused): 
       <div id="messages" class="stack">
         ${first > 1 && html`<a class="button" href="${earlier}" hx-get="${earlier}" hx-select="#messages > *" hx-swap="outerHTML">Earlier messages</a>`}
         ${messages.map(message => bubble(site, message))}
-        ${before === undefined && watcher(site, conversation)}
+        ${before === undefined && poller(site, conversation)}
       </div>
     </section>
     ${replyForm(site, id, refused)}
@@ -99,23 +103,23 @@ export function serveThread(pages: Pages, site: Site): void {
   pages.get(PATH, context => showThread(site, context));
 
   pages.get(`${PATH}/news`, async context => {
-    const { after = 0 } = linked(chatRangeSchema, context.req.query());
+    const { after = 0 } = parseParam(chatRangeSchema, context.req.query());
     const nextPage = { after, before: after + CHAT_PAGE_SIZE + 1 };
     const news = await site.chat.readConversation(idInPath(context), nextPage);
     if (news.messages.length === 0) return context.body(null, 204);
 
     return context.html(
-      html`${news.messages.map(message => bubble(site, message))} ${watcher(site, news)}`,
+      html`${news.messages.map(message => bubble(site, message))} ${poller(site, news)}`,
     );
   });
 
   pages.post(PATH, async context => {
     const id = idInPath(context);
-    const messageId = linked(z.uuid(), await formField(context, 'id'));
+    const messageId = parseParam(z.uuid(), await formField(context, 'id'));
     const typed = await formField(context, 'body');
 
     const error = await refusalOf(() =>
-      site.chat.reply(id, { id: messageId, body: checked(chatBodySchema, typed) }),
+      site.chat.reply(id, { id: messageId, body: parseInput(chatBodySchema, typed) }),
     );
     return error
       ? showThread(site, context, { id, typed, error })
@@ -129,7 +133,7 @@ export function serveThread(pages: Pages, site: Site): void {
 
   pages.post(`${PATH}/done`, async context => {
     const id = idInPath(context);
-    const seen = linked(queryNumber(z.int32()), await formField(context, 'seen'));
+    const seen = parseParam(queryNumber(z.int32()), await formField(context, 'seen'));
 
     const error = await refusalOf(() => site.chat.markDone(id, seen));
     return error

@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import type { Refused } from '../forms';
+import type { RefusedForm } from '../forms';
 
 export type Html = ReturnType<typeof html>;
 
@@ -19,7 +19,7 @@ export function success(message: string): Html {
 
 /** A refusal is shown beside its form, or here if a colleague has dealt with that row meanwhile. */
 export function strayProblem(
-  refused: Refused | undefined,
+  refused: RefusedForm | undefined,
   rowsWithForm: { id: string }[],
 ): Html | null {
   return rowsWithForm.some(row => row.id === refused?.id) ? null : problem(refused?.error.message);

@@ -1,9 +1,4 @@
-import {
-  DEFAULT_PREFERENCES,
-  favouritesApi,
-  preferencesApi,
-  type Favourite,
-} from '@halto/contract';
+import { favouritesApi, type Favourite } from '@halto/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { errands, favourites } from '../../../../../test/fixtures/favourites';
 import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
@@ -66,29 +61,5 @@ describe('favourites', () => {
     await rider.call(favouritesApi.replace, list(0, { ...work, ...odd }));
 
     expect((await rider.call(favouritesApi.read)).favourites).toMatchObject([odd]);
-  });
-});
-
-describe('preferences', () => {
-  test('changes from two phones at once are both kept, for their owner alone', async () => {
-    const [rider, other] = [await server.signIn(), await server.signIn()];
-
-    await Promise.all([
-      rider.call(preferencesApi.change, { body: { stepFree: true } }),
-      rider.call(preferencesApi.change, { body: { modes: [], maxTransfers: 0 } }),
-      rider.call(preferencesApi.change, { body: {} }),
-    ]);
-
-    expect(await rider.call(preferencesApi.read)).toEqual({
-      preferences: { ...DEFAULT_PREFERENCES, stepFree: true, modes: [], maxTransfers: 0 },
-    });
-    expect(await other.call(preferencesApi.read)).toEqual({ preferences: null });
-  });
-
-  test('a value out of range is refused', async () => {
-    const rider = await server.signIn();
-    const refusal = await rider.refusal(preferencesApi.change, { body: { maxTransfers: 6 } });
-
-    expect(refusal.status).toBe(400);
   });
 });

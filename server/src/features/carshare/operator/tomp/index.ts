@@ -5,8 +5,8 @@ import {
   isFault,
   type BookableOption,
   type Caller,
-  type CarCommand,
   type CarOption,
+  type LegCommand,
   type OperatorBooking,
   type OperatorBookings,
   type Rental,
@@ -21,7 +21,7 @@ import {
   toOperatorBooking,
 } from './messages';
 
-const LEG_EVENTS: Record<CarCommand, string> = {
+const LEG_EVENTS: Record<LegCommand, string> = {
   extend: 'TIME_EXTEND',
   unlock: 'SET_IN_USE',
   lock: 'PAUSE',

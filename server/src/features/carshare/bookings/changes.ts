@@ -5,10 +5,10 @@ import { queueMail } from '../../../mail/outbox';
 import type { Context } from '../context';
 import { OperatorFault, type OperatorBooking } from '../operator/CarshareOperator';
 import { carBookings, type BookingRow } from '../tables';
-import { letterAbout } from './mails';
-import { isStillHeld, type Turn } from './turns';
+import { holdsLease, type Lease } from './lease';
+import { mailAbout } from './mails';
 
-export type Changes = Partial<Omit<BookingRow, 'id' | 'turnId'>>;
+export type Changes = Partial<Omit<BookingRow, 'id' | 'leaseId'>>;
 
 const ENDED: BookingRow['status'][] = ['finished', 'cancelled', 'failed'];
 
@@ -28,27 +28,31 @@ function nextCheckOf({ status, pickUpAt, returnAt, endedAt }: BookingRow, now: D
 }
 
 /** Saves changes together with the mail that they call for, so that each mail is queued once. */
-export async function record(context: Context, turn: Turn, changes: Changes): Promise<Turn> {
+export async function saveChanges(
+  context: Context,
+  lease: Lease,
+  changes: Changes,
+): Promise<Lease> {
   const now = context.clock.now();
-  const endedAt = turn.endedAt ?? (ENDED.includes(changes.status ?? turn.status) ? now : null);
-  const after = { ...turn, ...changes, endedAt };
-  const letter = letterAbout(context, turn, after);
+  const endedAt = lease.endedAt ?? (ENDED.includes(changes.status ?? lease.status) ? now : null);
+  const after = { ...lease, ...changes, endedAt };
+  const mail = mailAbout(context, lease, after);
 
   await context.db.transaction(async transaction => {
     // The customer's row comes first, as it does when an account is deleted: no deadlock.
     const [customer] = await transaction
       .select()
       .from(users)
-      .where(eq(users.id, turn.userId))
+      .where(eq(users.id, lease.userId))
       .for('key share');
     const { rowCount } = await transaction
       .update(carBookings)
       .set({ nextCheckAt: nextCheckOf(after, now), ...changes, endedAt })
-      .where(isStillHeld(turn));
+      .where(holdsLease(lease));
     if (!rowCount) throw new OperatorFault('unavailable', 'Its answer came too late to be used.');
 
-    if (letter)
-      await queueMail(transaction, { ...letter, to: customer.email, aboutUserId: customer.id });
+    if (mail)
+      await queueMail(transaction, { ...mail, to: customer.email, aboutUserId: customer.id });
   });
   return after;
 }
@@ -88,10 +92,10 @@ export function changesFrom(
     checkedAt: now,
   };
 
-  // A wish to cancel that never arrived must not pass off a later cancellation as the rider's.
-  const wishLapsed =
+  // A request to cancel that never arrived must not pass off a later cancellation as the rider's.
+  const cancelWasLost =
     (changes.status ?? row.status) !== 'cancelled' &&
     row.cancelAskedAt !== null &&
     row.cancelAskedAt < subMinutes(now, CANCEL_ARRIVES_WITHIN_MINUTES);
-  return wishLapsed ? { ...changes, cancelAskedAt: null } : changes;
+  return cancelWasLost ? { ...changes, cancelAskedAt: null } : changes;
 }

@@ -4,7 +4,7 @@ import type { Payments } from '../payments';
 import type { Subscriptions } from '../subscriptions';
 import type { StopDirectory } from './stops';
 
-export interface CheckInParts extends Services {
+export interface CheckInDeps extends Services {
   payments: Payments;
   subscriptions: Subscriptions;
   stops: StopDirectory;

@@ -6,13 +6,13 @@ import type { TripRow } from './tables';
 /** The app follows the server's clock, so its times are never further out than this. */
 const CLOCK_SLACK_MINUTES = 5;
 
-interface Setting {
+interface TripContext {
   stops: StopDirectory;
   now: Date;
 }
 
 /** Null for a time that cannot be true. */
-function believe(claimed: string, { startAt }: TripRow, now: Date): Date | null {
+function plausibleTime(claimed: string, { startAt }: TripRow, now: Date): Date | null {
   const isPossible = isWithinInterval(claimed, {
     start: addMinutes(startAt, -CLOCK_SLACK_MINUTES),
     end: addMinutes(now, CLOCK_SLACK_MINUTES),
@@ -47,29 +47,33 @@ function awaitsPhone({ status, disputeReason }: TripRow): boolean {
 }
 
 /** Leaves out what was heard before, cannot be true, or came after the trip's deadline. */
-export function afterSightings(trip: TripRow, sightings: Sighting[], setting: Setting): TripRow {
+export function afterSightings(
+  trip: TripRow,
+  sightings: Sighting[],
+  context: TripContext,
+): TripRow {
   if (!awaitsPhone(trip)) return trip;
 
   return sightings.reduce((soFar, sighting) => {
-    const stop = setting.stops.find(sighting.stopId);
-    const at = believe(sighting.at, trip, setting.now);
+    const stop = context.stops.find(sighting.stopId);
+    const at = plausibleTime(sighting.at, trip, context.now);
     const isNews = stop && at && at >= soFar.lastSeenAt && at <= tripDeadline(trip.startAt);
     return isNews ? reach(soFar, stop, at) : soFar;
   }, trip);
 }
 
 /** Whatever is in doubt goes to staff, and is never guessed at the rider's cost. */
-export function afterCheckOut(before: TripRow, checkOut: CheckOut, setting: Setting): TripRow {
+export function afterCheckOut(before: TripRow, checkOut: CheckOut, context: TripContext): TripRow {
   if (!awaitsPhone(before)) return before;
 
-  const trip = afterSightings(before, checkOut.sightings ?? [], setting);
-  const believed = believe(checkOut.at, trip, setting.now);
-  const at = max([believed ?? setting.now, trip.lastSeenAt]);
+  const trip = afterSightings(before, checkOut.sightings ?? [], context);
+  const plausible = plausibleTime(checkOut.at, trip, context.now);
+  const at = max([plausible ?? context.now, trip.lastSeenAt]);
   const deadline = tripDeadline(trip.startAt);
   if (at > deadline) return dispute(trip, 'timed_out', deadline);
 
-  const stop = checkOut.stopId === null ? null : setting.stops.find(checkOut.stopId);
-  if (!stop || !believed) return dispute(trip, 'end_unknown', at);
+  const stop = checkOut.stopId === null ? null : context.stops.find(checkOut.stopId);
+  if (!stop || !plausible) return dispute(trip, 'end_unknown', at);
 
   const arrived = reach(trip, stop, at);
   return stop.zones.length > 0 ? end(arrived, at) : dispute(arrived, 'outside_area', at);

@@ -38,7 +38,7 @@ function takeEffect(
   return fault.effect;
 }
 
-async function strike(
+async function applyEffect(
   context: OperatorContext,
   effect: Fault['effect'] | null,
 ): Promise<Response | null> {
@@ -54,7 +54,7 @@ async function strike(
   return RESPONSE_ALREADY_SENT;
 }
 
-async function noteCall(
+async function recordCall(
   state: OperatorState,
   context: OperatorContext,
   routeStep: Step,
@@ -78,12 +78,15 @@ async function noteCall(
 }
 
 /** Notes each call, and makes it go wrong as the switches and the planned faults say. */
-export function troubled(state: OperatorState, step: Step): MiddlewareHandler<OperatorEnvironment> {
+export function injectFaults(
+  state: OperatorState,
+  step: Step,
+): MiddlewareHandler<OperatorEnvironment> {
   return async (context, next) => {
-    const call = await noteCall(state, context, step);
+    const call = await recordCall(state, context, step);
     if (state.switches.service === 'slow') await sleep(SLOW_MS);
 
-    const early = await strike(context, takeEffect(state, call, 'before'));
+    const early = await applyEffect(context, takeEffect(state, call, 'before'));
     if (early) return early;
 
     const started = performance.now();
@@ -98,7 +101,7 @@ export function troubled(state: OperatorState, step: Step): MiddlewareHandler<Op
       .json()
       .catch(() => undefined);
 
-    const late = await strike(context, takeEffect(state, call, 'after'));
+    const late = await applyEffect(context, takeEffect(state, call, 'after'));
     if (late) context.res = late;
   };
 }

@@ -7,47 +7,47 @@ import { OperatorFault } from '../operator/CarshareOperator';
 import { carBookings, type BookingRow } from '../tables';
 import { bookingWith, storedBooking, type BookingId } from './queries';
 
-// One request or job at a time, on any server, talks to the operator about a booking. Its turn is
+// One request or job at a time, on any server, talks to the operator about a booking. Its lease is
 // written on the row, so it holds no connection meanwhile, and runs out if its server dies.
 
-const TURN_MS = DEADLINE_MS + 5000;
+const LEASE_MS = DEADLINE_MS + 5000;
 const FIRST_PAUSE_MS = 20;
 const LONGEST_PAUSE_MS = 250;
 
-/** A booking's row, in the hands of whoever's turn it is. */
-export type Turn = BookingRow & { turnId: string };
+/** A booking's row, as the holder of its lease has it. */
+export type Lease = BookingRow & { leaseId: string };
 
-export function newTurn(now: Date): { turnId: string; turnEndsAt: Date } {
-  return { turnId: crypto.randomUUID(), turnEndsAt: addMilliseconds(now, TURN_MS) };
+export function newLease(now: Date): { leaseId: string; leaseEndsAt: Date } {
+  return { leaseId: crypto.randomUUID(), leaseEndsAt: addMilliseconds(now, LEASE_MS) };
 }
 
-export function isStillHeld({ id, turnId }: Turn): SQL | undefined {
-  return and(eq(carBookings.id, id), eq(carBookings.turnId, turnId));
+export function holdsLease({ id, leaseId }: Lease): SQL | undefined {
+  return and(eq(carBookings.id, id), eq(carBookings.leaseId, leaseId));
 }
 
-export async function endTurn({ db }: Context, turn: Turn): Promise<void> {
-  await db.update(carBookings).set({ turnEndsAt: null }).where(isStillHeld(turn));
+export async function releaseLease({ db }: Context, lease: Lease): Promise<void> {
+  await db.update(carBookings).set({ leaseEndsAt: null }).where(holdsLease(lease));
 }
 
-async function awaitTurn(
+async function acquireLease(
   context: Context,
   bookingId: BookingId,
   deadline: AbortSignal,
-): Promise<Turn> {
+): Promise<Lease> {
   for (let pause = FIRST_PAUSE_MS; !deadline.aborted; pause *= 2) {
     const now = context.clock.now();
-    const turn = newTurn(now);
+    const claim = newLease(now);
     const [row] = await context.db
       .update(carBookings)
-      .set(turn)
+      .set(claim)
       .where(
         and(
           bookingWith(bookingId),
-          or(isNull(carBookings.turnEndsAt), lte(carBookings.turnEndsAt, now)),
+          or(isNull(carBookings.leaseEndsAt), lte(carBookings.leaseEndsAt, now)),
         ),
       )
       .returning();
-    if (row) return { ...row, ...turn };
+    if (row) return { ...row, ...claim };
 
     // Refuses if there is no such booking to wait for.
     await storedBooking(context, bookingId);
@@ -56,12 +56,12 @@ async function awaitTurn(
   throw new OperatorFault('unavailable', 'An earlier call about the booking is still under way.');
 }
 
-export async function withTurn<Result>(
+export async function withLease<Result>(
   context: Context,
   bookingId: BookingId,
   deadline: AbortSignal,
-  work: (turn: Turn) => Promise<Result>,
+  work: (lease: Lease) => Promise<Result>,
 ): Promise<Result> {
-  const turn = await awaitTurn(context, bookingId, deadline);
-  return work(turn).finally(() => endTurn(context, turn));
+  const lease = await acquireLease(context, bookingId, deadline);
+  return work(lease).finally(() => releaseLease(context, lease));
 }
