@@ -91,3 +91,26 @@ test('plans from door to door and reads the legs', async ({ page, phone, backsta
   await expect(resultCards(page).first()).toBeVisible();
   await expect(chosen).toHaveCount(0);
 });
+
+test('a refresh keeps the opened pages, and the place in them', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await searchJourneys(page, { from: 'Marktplatz', to: 'Campus' });
+  await button(page, 'Later').click();
+  await button(page, 'Earlier').click();
+  await expect(resultCards(page)).toHaveCount(18);
+
+  const card = await resultCards(page).nth(14).elementHandle();
+  await card!.scrollIntoViewIfNeeded();
+  const place = await card!.boundingBox();
+  let answers = 0;
+  page.on('requestfinished', request => (answers += Number(request.url().includes('/journeys?'))));
+
+  await page.clock.fastForward(30_000);
+
+  // Two pages in each direction.
+  await expect.poll(() => answers).toBeGreaterThanOrEqual(4);
+  await page.clock.runFor(1000);
+  await expect(resultCards(page)).toHaveCount(18);
+  expect(await card!.boundingBox()).toEqual(place);
+});

@@ -107,6 +107,52 @@ test('a refresh that pushes a journey on to the next page leaves no gap', async 
   expect(screen.getAllByLabelText(/Depart 08/)).toHaveLength(4);
 });
 
+test('a refresh keeps every row and the direct ways after "Earlier" has run out', async () => {
+  const emptyReason = { code: 'no_more_journeys', message: 'There are no more journeys.' };
+  const pages = {
+    first: { journeys: [journeys.oneBus], direct: [journeys.byCar], earlier: 'up', later: 'down' },
+    up: { journeys: [journeys.tightTransfer], earlier: 'top' },
+    top: { emptyReason },
+    down: { journeys: [journeys.disrupted] },
+  };
+  await openResults({
+    prepare: api =>
+      api.on(journeysApi.plan, ({ query }) => ({ ...page, ...pages[query.cursor ?? 'first'] })),
+  });
+  await tap('Later');
+  await tap('Earlier');
+  await screen.findByLabelText(/Depart 08:04/);
+  await tap('Earlier');
+  await screen.findByText(emptyReason.message);
+
+  pages.down.journeys.push(journeys.taxiBus);
+  await act(() => refresh(journeysApi.plan));
+
+  await screen.findByLabelText(/Depart 08:40/);
+  expect(screen.getAllByLabelText(/Depart 08/)).toHaveLength(4);
+  expect(screen.getByLabelText(/shared car/)).toBeOnTheScreen();
+});
+
+test.each(['Earlier', 'Later'])('a failed "%s" says so once, and keeps the rows', async more => {
+  const { api } = await openResults(
+    serving({ journeys: [journeys.oneBus], earlier: 'up', later: 'down' }),
+  );
+  await screen.findByLabelText(/Depart 08:11/);
+  const relent = api.refuse(journeysApi.plan, new Refusal(400, 'bad_cursor', 'Not that page.'));
+
+  await tap(more);
+  await waitFor(() => expect(screen.queryByText(more)).toBeNull());
+  await screen.findByText('Not that page.');
+
+  relent();
+  api.on(journeysApi.plan, () => ({ ...page, journeys: [journeys.taxiBus] }));
+  await tap('Retry');
+
+  await screen.findByLabelText(/Depart 08:40/);
+  expect(screen.getByLabelText(/Depart 08:11/)).toBeOnTheScreen();
+  expect(screen.queryByText('Not that page.')).toBeNull();
+});
+
 test('an empty list names its cause', async () => {
   const emptyReason = { code: 'outside_region', message: 'The start lies outside the region.' };
   await openResults(serving({ emptyReason }));

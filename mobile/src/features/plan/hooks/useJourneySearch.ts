@@ -5,33 +5,11 @@ import {
   type JourneyPage,
   type JourneyQuery,
 } from '@halto/contract';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import {
-  queryKeyOf,
-  recoveryInterval,
-  useAction,
-  useRemote,
-  type ApiError,
-  type Remote,
-} from '../../../api';
-import { useIsVisible, useOnResume } from '../../../hooks';
+import { compareAsc } from 'date-fns/compareAsc';
+import { useRemote, type Remote } from '../../../api';
 import { usePreferences, type PlanTime } from '../../../store';
 import type { JourneySearch } from '../routes';
-import {
-  journeysOf,
-  outermost,
-  readPages,
-  withNextPage,
-  type Direction,
-  type OpenPages,
-} from '../services/journeyPages';
-
-export const LIVE_REFRESH_MS = 30_000;
-
-/** One end of the list: a way to load more, or why there is no more. */
-type ListEnd =
-  { loading: boolean; error: ApiError | null; load: () => void } | { reason: string | null };
+import { useJourneyPages, type Direction, type ListEnd, type Page } from './useJourneyPages';
 
 export interface FoundJourneys extends Record<Direction, ListEnd> {
   journeys: Journey[];
@@ -39,35 +17,16 @@ export interface FoundJourneys extends Record<Direction, ListEnd> {
   emptyReason: JourneyPage['emptyReason'];
 }
 
-function useListEnd(
-  direction: Direction,
-  query: JourneyQuery,
-  search: UseQueryResult<OpenPages>,
-): ListEnd {
-  const { data: pages, dataUpdatedAt: updatedAt } = search;
-  const queryKey = queryKeyOf(journeysApi.plan, { query });
-  const cache = useQueryClient();
+/** Each journey once, as last heard of, in order of departure. */
+function journeysOf(pages: Page[]): Journey[] {
+  const heard = [...pages]
+    .sort((a, b) => a.receivedAt - b.receivedAt)
+    .flatMap(page => page.journeys);
+  const distinct = [...new Map(heard.map(journey => [journey.id, journey])).values()];
 
-  const { run, pending, error, reset } = useAction(async (shown: OpenPages) => {
-    const grown = await withNextPage(shown, direction, query);
-    // A refresh that began earlier does not know of the new page, and would take it away.
-    await cache.cancelQueries({ queryKey, exact: true });
-    cache.setQueryData<OpenPages>(
-      queryKey,
-      (latest = grown) => ({ ...latest, [direction]: grown[direction] }),
-      { updatedAt },
-    );
-  });
-
-  const clearError = useEffectEvent(() => error && reset());
-  useEffect(() => void clearError(), [updatedAt]);
-  useOnResume(() => error && reset());
-
-  if (!pages) return { reason: null };
-  const edge = outermost(pages, direction);
-  if (edge[direction] === null) return { reason: edge.emptyReason?.message ?? null };
-
-  return { loading: pending, error, load: () => run(pages) };
+  return distinct.sort(
+    (a, b) => compareAsc(a.departAt, b.departAt) || compareAsc(a.arriveAt, b.arriveAt),
+  );
 }
 
 /** The pages that the rider has opened, as one list that keeps its live times fresh. */
@@ -79,20 +38,22 @@ export function useJourneySearch(
   if (withoutSharedCar) preferences.modes = preferences.modes.filter(mode => mode !== 'carshare');
   const query: JourneyQuery = { from: from.id, via: via?.id, to: to.id, ...time, ...preferences };
 
-  const search = useQuery({
-    queryKey: queryKeyOf(journeysApi.plan, { query }),
-    queryFn: ({ client, queryKey, signal }) =>
-      readPages(query, client.getQueryData(queryKey), signal),
-    enabled: useIsVisible(),
-    refetchInterval: ({ state }) => recoveryInterval(state.error) ?? LIVE_REFRESH_MS,
+  const later = useJourneyPages('later', query);
+  const first = later.pages.at(0);
+  const earlier = useJourneyPages('earlier', query, first);
+  const pages = [...earlier.pages, ...later.pages];
+
+  return useRemote({
+    ...later.result,
+    data: first && {
+      ...first,
+      journeys: journeysOf(pages),
+      earlier: earlier.end,
+      later: later.end,
+    },
+    dataUpdatedAt: first ? Math.min(...pages.map(page => page.receivedAt)) : 0,
+    error: later.refreshError ?? earlier.refreshError,
+    refetch: () =>
+      Promise.all([later.result.refetch(), earlier.result.data && earlier.result.refetch()]),
   });
-
-  const earlier = useListEnd('earlier', query, search);
-  const later = useListEnd('later', query, search);
-  const { data: pages, ...remote } = useRemote(search);
-
-  return {
-    ...remote,
-    data: pages && { ...pages.first, journeys: journeysOf(pages), earlier, later },
-  };
 }

@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../../navigation';
 import { usePreferences, useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
 import { useIsFavourite } from '../../favourites';
-import { LIVE_REFRESH_MS } from '../hooks/useJourneySearch';
+import { LIVE_REFRESH_MS } from '../hooks/useJourneyPages';
 import { useTaxiBus } from '../hooks/useTaxiBus';
 import { carBookingFor } from '../utils/carBooking';
 import { JourneyDetailScreenView } from './JourneyDetailScreen.view';

@@ -1,6 +1,8 @@
 import { ticketsApi, type Ticket } from '@halto/contract';
-import { useState } from 'react';
-import { call, useAction, type ApiError } from '../../../api';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { call, queryKeyOf, toApiError, type ApiError } from '../../../api';
+import { useSignedInAction } from '../../../hooks';
 
 export interface OlderTickets {
   tickets: Ticket[];
@@ -12,17 +14,28 @@ export interface OlderTickets {
 
 /** The pages after the wallet's first, which the phone does not keep. */
 export function useOlderTickets(firstCursor: string | null): OlderTickets {
-  const fresh = { firstCursor, cursor: firstCursor, tickets: [] as Ticket[] };
-  const [loaded, setLoaded] = useState(fresh);
-  const { cursor, tickets } = loaded.firstCursor === firstCursor ? loaded : fresh;
-
-  const { run, pending, error } = useAction(
-    async (from: string) => {
-      const page = await call(ticketsApi.list, { query: { cursor: from } });
-      setLoaded({ firstCursor, cursor: page.older, tickets: [...tickets, ...page.tickets] });
+  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery(
+    {
+      queryKey: [...queryKeyOf(ticketsApi.list), 'older'],
+      queryFn: ({ pageParam, signal }) =>
+        call(ticketsApi.list, { query: { cursor: pageParam ?? firstCursor ?? undefined } }, signal),
+      initialPageParam: null as string | null,
+      getNextPageParam: page => page.older,
+      enabled: ({ state }) => firstCursor !== null && state.data !== undefined,
     },
-    { signedIn: true },
   );
 
-  return { tickets, pending, error, onLoad: cursor === null ? undefined : () => run(cursor) };
+  // A ticket that runs out pushes another off the wallet's first page, and on to these.
+  const catchUp = useEffectEvent(() => data && firstCursor && refetch());
+  useEffect(() => void catchUp(), [firstCursor]);
+
+  const hasMore = data ? hasNextPage : firstCursor !== null;
+  const load = useSignedInAction(() => fetchNextPage());
+
+  return {
+    tickets: data?.pages.flatMap(page => page.tickets) ?? [],
+    pending: isFetchingNextPage,
+    error: error && toApiError(error),
+    onLoad: hasMore ? load : undefined,
+  };
 }

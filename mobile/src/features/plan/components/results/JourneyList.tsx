@@ -6,8 +6,8 @@ import { ErrorBanner } from '../../../../components/common';
 import { Button, Text } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { formatDay } from '../../../../utils';
+import type { Direction } from '../../hooks/useJourneyPages';
 import type { FoundJourneys } from '../../hooks/useJourneySearch';
-import type { Direction } from '../../services/journeyPages';
 import { JourneyCard, type JourneyCardProps } from './JourneyCard';
 
 const FIRST_SCREENFUL = 4;
@@ -32,7 +32,7 @@ function More({
       </Text>
     ) : null;
   }
-  if (end.error) return <ErrorBanner error={end.error} onRetry={end.load} />;
+  if (end.error && !end.loading) return <ErrorBanner error={end.error} onRetry={end.load} />;
 
   return (
     <Button
