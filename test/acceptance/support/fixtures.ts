@@ -1,7 +1,8 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { test as base, expect } from '@playwright/test';
-import type { SignedInClient } from '../../server/apiClient';
+import { released } from '../../released';
+import { createApiClient, type ApiClient, type SignedInClient } from '../../server/apiClient';
 import { backstageOf, type Backstage } from './backstage';
 import { phoneOf, type Phone } from './phone';
 
@@ -26,6 +27,8 @@ interface Fixtures {
   backstage: Backstage;
   /** Asking for this starts the app signed in, as a new customer. */
   rider: SignedInClient;
+  /** Asking for this starts server and app on what release 67346ed stored for a customer. */
+  upgradedRider: ApiClient;
   browserErrors: string[];
 }
 
@@ -57,6 +60,21 @@ export const test = base.extend<Fixtures, { stack: { child: ChildProcess; appUrl
     const rider = await backstage.signIn();
     await phone.set({ token: rider.token });
     await provide(rider);
+  },
+
+  async upgradedRider({ stack, backstage, page, phone }, provide) {
+    await backstage.setClock(released.now);
+    stack.child.send('upgrade');
+    await nextMessage(stack.child);
+
+    await phone.set({ token: released.token });
+    await page.addInitScript(stores => {
+      if (location.protocol !== 'http:' || localStorage.getItem('halto.region')) return;
+      for (const [key, value] of stores) localStorage.setItem(key, JSON.stringify(value));
+    }, Object.entries(released.phone));
+    await provide(
+      createApiClient(`${stack.appUrl}/api`, { authorization: `Bearer ${released.token}` }),
+    );
   },
 
   browserErrors: [

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { startStack } from '../../../dev/server/stack';
 import { previewApp } from '../../../dev/vite';
+import { upgradeFromRelease } from '../../released/database';
 import { createTestDatabase } from '../../server/testDatabases';
 import { TEST_START } from '../../server/testDay';
 
@@ -20,7 +21,7 @@ try {
     serveApp: behind => previewApp({ ...behind, outDir: process.env.ACCEPTANCE_APP_DIR!, port: 0 }),
   });
 
-  process.on('message', async () => {
+  async function reset() {
     const pool = stack.app.services.db.$client;
     const { rows } = await pool.query(
       "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
@@ -29,7 +30,11 @@ try {
     // A call left over from the last test can deadlock with the first try.
     await emptyTables().catch(emptyTables);
     await stack.reset();
-    process.send!('reset');
+  }
+
+  process.on('message', async (command: 'reset' | 'upgrade') => {
+    await (command === 'reset' ? reset() : upgradeFromRelease(database.url));
+    process.send!(command);
   });
 
   process.send!(stack.appUrl);
