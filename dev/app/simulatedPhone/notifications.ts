@@ -36,7 +36,7 @@ export function simulateNotifications(phone: PhoneControls): Notifications {
       return isAllowed(phone);
     },
 
-    isPunctual: async () => phone.read().exactAlarms,
+    canScheduleExactAlarms: async () => phone.read().exactAlarms,
 
     async openAlarmSettings() {
       phone.log({ kind: 'opened', text: 'Settings' });

@@ -17,7 +17,7 @@ export interface Notifications {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** False while Android may put scheduled notifications off, as it does by default from 14 on. */
-  isPunctual(): Promise<boolean>;
+  canScheduleExactAlarms(): Promise<boolean>;
   /** Opens the system's switch for that. */
   openAlarmSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;

@@ -63,7 +63,7 @@ function isAllowed({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-async function isPunctual(): Promise<boolean> {
+async function canScheduleExactAlarms(): Promise<boolean> {
   const { android } = await notifee.getNotificationSettings();
   return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
@@ -78,7 +78,7 @@ export function createNotifications(): Notifications {
   return {
     hasPermission: async () => isAllowed(await notifee.getNotificationSettings()),
     requestPermission: async () => isAllowed(await notifee.requestPermission()),
-    isPunctual,
+    canScheduleExactAlarms,
     openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
     show: notification =>
@@ -105,7 +105,7 @@ export function createNotifications(): Notifications {
 async function createTrigger(notification: LocalNotification, dueAt: number): Promise<void> {
   const content = await toNotifee(notification);
   // notifee drops an exact alarm that is not allowed, and with no alarm a dozing phone stays silent.
-  const type = (await isPunctual())
+  const type = (await canScheduleExactAlarms())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 

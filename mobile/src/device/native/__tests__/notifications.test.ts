@@ -72,7 +72,7 @@ test.each([
   const before = Date.now();
   await notifications.schedule(cue, 60_000);
 
-  expect(await notifications.isPunctual()).toBe(alarm === 1);
+  expect(await notifications.canScheduleExactAlarms()).toBe(alarm === 1);
   expect(triggers.get(cue.id).alarmManager).toEqual(alarmManager);
   expect(triggers.get(cue.id).timestamp).toBeGreaterThanOrEqual(before + 60_000);
 });

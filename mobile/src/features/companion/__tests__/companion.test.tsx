@@ -6,7 +6,7 @@ import { at, journeys, stops } from '../../../../../test/fixtures';
 import { commute } from '../../../../../test/fixtures/guidedJourneys';
 import { queryClient } from '../../../api/queryClient';
 import { now, usePreferences } from '../../../store';
-import { useConditions } from '../services/trip';
+import { useGuideStatus } from '../services/trip';
 
 const RIDE = 'Ride Bus 12 for 3 stops. You reach Hauptbahnhof at 08:12.';
 const GET_OFF = 'Get off at Hauptbahnhof in 2 minutes. Change to S 2, at 08:18 from Platform 2.';
@@ -30,7 +30,7 @@ function skipTo(time: string) {
 
 function answered() {
   return waitFor(() =>
-    expect(useConditions.getState().fetching || queryClient.isFetching()).toBeFalsy(),
+    expect(useGuideStatus.getState().fetching || queryClient.isFetching()).toBeFalsy(),
   );
 }
 

@@ -16,7 +16,7 @@ import { rememberRegion } from '../../../store/region';
 import { cuesOf } from '../utils/cues';
 import { nextActionOf } from '../utils/nextAction';
 import { refreshedJourney } from '../utils/refreshed';
-import { searchOnward, troublesOf } from '../utils/trouble';
+import { searchOnward, disruptionsOf } from '../utils/disruptions';
 
 const { marktplatz, rathaus, stadtpark } = stops;
 
@@ -179,7 +179,7 @@ describe('with a position', () => {
 
 describe('re-planning', () => {
   const titles = (journey: Journey, time = '08:00') =>
-    troublesOf(during(journey, time)).map(trouble => trouble.title);
+    disruptionsOf(during(journey, time)).map(disruption => disruption.title);
 
   test.each([
     [2, []],
@@ -249,7 +249,7 @@ describe('re-planning', () => {
   ])('tells a skipped stop from a cancellation (%s)', (skips, title) => {
     const journey = commute(0, { ...commute().legs[3], cancelled: true, skips });
 
-    expect(troublesOf(during(journey, '08:10'))).toMatchObject([{ title }]);
+    expect(disruptionsOf(during(journey, '08:10'))).toMatchObject([{ title }]);
   });
 });
 
@@ -274,7 +274,7 @@ describe('a refresh', () => {
     }));
     const journey = refreshedJourney(known, { ...known, legs });
 
-    expect(troublesOf(during(journey, '08:21'))).toEqual([]);
+    expect(disruptionsOf(during(journey, '08:21'))).toEqual([]);
     expect(journey.legs[4].to.name).toBe('Universität Nord');
   });
 });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useDevice } from '../../../device';
 import { useOnResume } from '../../../hooks';
-import { advance, guideOn, resumeGuiding } from '../services/guide';
+import { advance, setUpGuide, resumeGuiding } from '../services/guide';
 import { useTrip } from '../services/trip';
 
 const TICK_MS = 1000;
@@ -10,7 +10,7 @@ export function CompanionBackground(): null {
   const device = useDevice();
   const isUnderWay = useTrip(trip => trip.journey !== null);
 
-  useEffect(() => guideOn(device), [device]);
+  useEffect(() => setUpGuide(device), [device]);
   useOnResume(() => void resumeGuiding());
 
   useEffect(() => {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { navigationRef } from '../../../navigation';
-import { useSituation } from '../hooks/useSituation';
+import { useJourneyProgress } from '../hooks/useJourneyProgress';
 import { CompanionBarView } from './CompanionBar.view';
 
 export function CompanionBar(): ReactElement | null {
-  const situation = useSituation();
-  if (!situation) return null;
+  const progress = useJourneyProgress();
+  if (!progress) return null;
 
   return (
-    <CompanionBarView situation={situation} onOpen={() => navigationRef.navigate('Companion')} />
+    <CompanionBarView progress={progress} onOpen={() => navigationRef.navigate('Companion')} />
   );
 }

@@ -7,26 +7,26 @@ import { Icon, Summary, Text, Touchable } from '../../../components/ui';
 import { colors, heroLineColors, spacing } from '../../../theme/tokens';
 import { spoken } from '../../../utils';
 import { nextActionOf } from '../utils/nextAction';
-import type { Situation } from '../utils/stages';
-import { troublesOf } from '../utils/trouble';
+import type { JourneyProgress } from '../utils/stages';
+import { disruptionsOf } from '../utils/disruptions';
 
 interface CompanionBarViewProps {
-  situation: Situation;
+  progress: JourneyProgress;
   onOpen: () => void;
 }
 
-export function CompanionBarView({ situation, onOpen }: CompanionBarViewProps): ReactElement {
-  const { label, countdown, place } = nextActionOf(situation);
-  const trouble = troublesOf(situation).at(0);
+export function CompanionBarView({ progress, onOpen }: CompanionBarViewProps): ReactElement {
+  const { label, countdown, place } = nextActionOf(progress);
+  const disruption = disruptionsOf(progress).at(0);
   const headline = countdown ? `${label} ${countdown}` : label;
-  const note = trouble && countdown ? trouble.title : place;
+  const note = disruption && countdown ? disruption.title : place;
 
   return (
     <Touchable onPress={onOpen} style={styles.bar}>
       <Summary sentence={spoken(headline, note, 'open companion')} style={styles.row}>
         <Icon
-          source={trouble ? TriangleAlert : Navigation}
-          color={trouble ? heroLineColors.amber : colors.white}
+          source={disruption ? TriangleAlert : Navigation}
+          color={disruption ? heroLineColors.amber : colors.white}
         />
         <View style={styles.texts}>
           <Text variant="strong" color="white" numberOfLines={1}>

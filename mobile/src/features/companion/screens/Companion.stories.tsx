@@ -5,10 +5,10 @@ import { loaded, offline } from '../../../../../dev/storybook/remote';
 import { at, journeys } from '../../../../../test/fixtures';
 import { commute, staySeated } from '../../../../../test/fixtures/guidedJourneys';
 import { CompanionBarView } from '../components/CompanionBar.view';
-import type { Situation } from '../utils/stages';
+import type { JourneyProgress } from '../utils/stages';
 import { CompanionScreenView } from './CompanionScreen.view';
 
-function during(journey: Journey, time: string, heardAt = '08:00'): Situation {
+function during(journey: Journey, time: string, heardAt = '08:00'): JourneyProgress {
   const heard = { fetchedAt: at(heardAt), liveAt: journey.liveAt && at(heardAt) };
   return { journey: { ...journey, ...heard }, now: Date.parse(at(time)), position: null };
 }
@@ -17,7 +17,7 @@ const meta = {
   title: 'Companion/Companion',
   component: CompanionScreenView,
   args: {
-    situation: during(commute(3), '08:13'),
+    progress: during(commute(3), '08:13'),
     refresh: loaded(null),
     isVoiceOn: true,
     areNotificationsOff: false,
@@ -34,18 +34,18 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const TightTransfer: Story = {};
-export const BeforeLeaving: Story = { args: { situation: during(commute(), '06:14') } };
-export const Walking: Story = { args: { situation: during(commute(), '08:04:20') } };
-export const Boarding: Story = { args: { situation: during(journeys.disrupted, '08:44') } };
-export const StayingSeated: Story = { args: { situation: during(staySeated, '08:03') } };
-export const MissedConnection: Story = { args: { situation: during(commute(9), '08:16') } };
-export const Stranded: Story = { args: { situation: during(journeys.cancelled, '08:28') } };
-export const Arrived: Story = { args: { situation: during(commute(), '08:34') } };
-export const Over: Story = { args: { situation: null } };
+export const BeforeLeaving: Story = { args: { progress: during(commute(), '06:14') } };
+export const Walking: Story = { args: { progress: during(commute(), '08:04:20') } };
+export const Boarding: Story = { args: { progress: during(journeys.disrupted, '08:44') } };
+export const StayingSeated: Story = { args: { progress: during(staySeated, '08:03') } };
+export const MissedConnection: Story = { args: { progress: during(commute(9), '08:16') } };
+export const Stranded: Story = { args: { progress: during(journeys.cancelled, '08:28') } };
+export const Arrived: Story = { args: { progress: during(commute(), '08:34') } };
+export const Over: Story = { args: { progress: null } };
 
 export const OfflineAndSilent: Story = {
   args: {
-    situation: during(commute(), '08:24', '07:55'),
+    progress: during(commute(), '08:24', '07:55'),
     refresh: offline,
     isVoiceOn: false,
     areNotificationsOff: true,
@@ -53,7 +53,5 @@ export const OfflineAndSilent: Story = {
 };
 
 export const BarAboveTheTabs: Story = {
-  render: () => (
-    <CompanionBarView situation={during(commute(3), '08:13')} onOpen={action('open')} />
-  ),
+  render: () => <CompanionBarView progress={during(commute(3), '08:13')} onOpen={action('open')} />,
 };

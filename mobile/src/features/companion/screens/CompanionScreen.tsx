@@ -3,17 +3,17 @@ import { confirm } from '../../../components/ui';
 import { useDevice } from '../../../device';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences } from '../../../store';
-import { useSituation } from '../hooks/useSituation';
+import { useJourneyProgress } from '../hooks/useJourneyProgress';
 import { startGuiding, stopGuiding } from '../services/guide';
-import { refreshTrip, useConditions, useTrip } from '../services/trip';
-import { searchOnward } from '../utils/trouble';
+import { refreshTrip, useGuideStatus, useTrip } from '../services/trip';
+import { searchOnward } from '../utils/disruptions';
 import { CompanionScreenView } from './CompanionScreen.view';
 
 export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>): ReactElement {
   const { journey: chosen, via } = route.params ?? {};
   const device = useDevice();
-  const situation = useSituation();
-  const { error, fetching, mayNotify } = useConditions();
+  const progress = useJourneyProgress();
+  const { error, fetching, mayNotify } = useGuideStatus();
   const { signalVoice } = usePreferences();
 
   // Before the first paint, which would otherwise show no journey or the one before.
@@ -27,7 +27,7 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
   }
 
   function findAnotherWay(): void {
-    if (situation) navigation.replace('Results', searchOnward(situation, useTrip.getState().via));
+    if (progress) navigation.replace('Results', searchOnward(progress, useTrip.getState().via));
   }
 
   function end(): void {
@@ -47,7 +47,7 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
 
   return (
     <CompanionScreenView
-      situation={situation}
+      progress={progress}
       refresh={{ error, fetching, retry: () => void refreshTrip() }}
       isVoiceOn={signalVoice}
       areNotificationsOff={mayNotify === false}

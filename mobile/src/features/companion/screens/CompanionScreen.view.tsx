@@ -16,13 +16,13 @@ import { knownSince } from '../../../utils';
 import { ActionPanel } from '../components/ActionPanel';
 import { WhatComesNext } from '../components/WhatComesNext';
 import { nextActionOf } from '../utils/nextAction';
-import type { Situation } from '../utils/stages';
-import { troublesOf } from '../utils/trouble';
+import type { JourneyProgress } from '../utils/stages';
+import { disruptionsOf } from '../utils/disruptions';
 import { styles } from './CompanionScreen.styles';
 
 interface CompanionScreenViewProps {
   /** Null with no journey under way. */
-  situation: Situation | null;
+  progress: JourneyProgress | null;
   /** How the last attempt to refresh the journey went. */
   refresh: Pick<Remote<Journey>, 'error' | 'fetching' | 'retry'>;
   isVoiceOn: boolean;
@@ -74,16 +74,16 @@ function Arrived({
 }
 
 export function CompanionScreenView(props: CompanionScreenViewProps): ReactElement {
-  const { situation, refresh, onEnd } = props;
-  const updatedAt = situation && knownSince([situation.journey], null);
+  const { progress, refresh, onEnd } = props;
+  const updatedAt = progress && knownSince([progress.journey], null);
   const isCurrent = useIsCurrent(refresh, updatedAt);
-  if (!situation) return <NoJourney {...props} />;
+  if (!progress) return <NoJourney {...props} />;
 
-  const { journey, now } = situation;
-  const action = nextActionOf(situation);
+  const { journey, now } = progress;
+  const action = nextActionOf(progress);
   if (action.stage.kind === 'arrived') return <Arrived {...props} place={action.place} />;
 
-  const trouble = troublesOf(situation).at(0);
+  const disruption = disruptionsOf(progress).at(0);
   const needsLiveTimes = journey.legs.slice(action.stage.leg.index).some(isRide);
 
   const hero = (
@@ -95,11 +95,11 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
 
   return (
     <Screen hero={hero} footer={<Button label="End companion" variant="link" onPress={onEnd} />}>
-      {trouble && (
+      {disruption && (
         <Banner
-          tone={trouble.isLost ? 'danger' : 'warning'}
-          title={trouble.title}
-          message={trouble.fallback}
+          tone={disruption.isLost ? 'danger' : 'warning'}
+          title={disruption.title}
+          message={disruption.fallback}
         >
           <Button
             label="Find another way"

@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import type { Device, LocalNotification } from '../../../device';
-import { useIsPunctual } from '../../../hooks';
+import { useCanScheduleExactAlarms } from '../../../hooks';
 import { toServerTime, usePreferences } from '../../../store';
 import { spoken } from '../../../utils';
 import { cuesOf, type Cue } from '../utils/cues';
-import type { Situation } from '../utils/stages';
-import { useConditions, useTrip } from './trip';
+import type { JourneyProgress } from '../utils/stages';
+import { useGuideStatus, useTrip } from './trip';
 
 const ID_PREFIX = 'companion:';
 /** An app that is awake has this long to give a cue itself and withdraw its notification. */
@@ -25,10 +25,10 @@ export class Announcer {
     this.device = device;
   }
 
-  update(situation: Situation): void {
+  update(progress: JourneyProgress): void {
     const trip = useTrip.getState();
     const notified = trip.scheduled.filter(({ dueAt }) => dueAt <= Date.now()).map(({ id }) => id);
-    const { due, coming } = cuesOf(situation, [...trip.given, ...notified]);
+    const { due, coming } = cuesOf(progress, [...trip.given, ...notified]);
 
     const news = [...notified, ...due.map(cue => cue.id)];
     if (news.length > 0) useTrip.setState({ given: [...trip.given, ...news] });
@@ -46,19 +46,19 @@ export class Announcer {
   private schedule(cues: Cue[]): void {
     const { notifications } = this.device;
     const clockOffset = toServerTime(0).getTime();
-    const entries = (useConditions.getState().mayNotify ? cues : []).map(cue => ({
+    const entries = (useGuideStatus.getState().mayNotify ? cues : []).map(cue => ({
       id: cue.id,
       dueAt: cue.from - clockOffset + HEAD_START_MS,
       notification: notificationOf(cue),
     }));
 
-    const isPunctual = useIsPunctual.getState();
-    const schedule = JSON.stringify([isPunctual, entries]);
+    const canScheduleExactAlarms = useCanScheduleExactAlarms.getState();
+    const schedule = JSON.stringify([canScheduleExactAlarms, entries]);
     if (schedule === this.lastSchedule) return;
     this.lastSchedule = schedule;
 
     // A notification that may come late cannot count as given when its time has passed.
-    const dependable = isPunctual ? entries : [];
+    const dependable = canScheduleExactAlarms ? entries : [];
     useTrip.setState({ scheduled: dependable.map(({ id, dueAt }) => ({ id, dueAt })) });
     void notifications.cancel(ID_PREFIX);
     for (const { notification, dueAt } of entries)
@@ -70,7 +70,7 @@ export class Announcer {
     const { device } = this;
     const { signalVoice, signalVibrate, signalSound } = usePreferences.getState();
     // A locked phone may keep the voice silent, so there the cue is always shown.
-    const isLocked = useConditions.getState().mayNotify === true && !focusManager.isFocused();
+    const isLocked = useGuideStatus.getState().mayNotify === true && !focusManager.isFocused();
 
     cues.forEach((cue, index) => {
       if (signalVoice) void device.speech.speak(spoken(`${cue.title}. ${cue.body}`));

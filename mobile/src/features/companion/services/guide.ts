@@ -3,7 +3,7 @@ import type { Device } from '../../../device';
 import { now as serverNow } from '../../../store';
 import { currentStage } from '../utils/stages';
 import { Announcer } from './Announcer';
-import { noteFix, positionAt, refreshTrip, setTrip, useConditions, useTrip } from './trip';
+import { noteFix, positionAt, refreshTrip, setTrip, useGuideStatus, useTrip } from './trip';
 
 const REFRESH_MS = 30_000;
 // A locked phone cannot start a watch, and one that ran all night would drain it.
@@ -38,12 +38,12 @@ export function advance(): void {
   const arrives = Math.max(...journey.legs.map(leg => Date.parse(expectedArrival(leg))));
   if (now > arrives + ENDS_AFTER_ARRIVAL_MS) return stopGuiding();
 
-  const { fix, askedAt } = useConditions.getState();
-  const situation = { journey, now, position: positionAt(now, fix) };
-  guide?.announcer.update(situation);
+  const { fix, askedAt } = useGuideStatus.getState();
+  const progress = { journey, now, position: positionAt(now, fix) };
+  guide?.announcer.update(progress);
 
   const isSoon = now >= Date.parse(journey.departAt) - WATCHES_AHEAD_MS;
-  watchIf(isSoon && currentStage(situation).kind !== 'arrived');
+  watchIf(isSoon && currentStage(progress).kind !== 'arrived');
   if (Math.abs(Date.now() - askedAt) >= REFRESH_MS) void refreshTrip();
 }
 
@@ -52,11 +52,11 @@ export async function resumeGuiding(): Promise<void> {
   if (!guide || !useTrip.getState().journey) return;
 
   void refreshTrip();
-  useConditions.setState({ mayNotify: await guide.device.notifications.hasPermission() });
+  useGuideStatus.setState({ mayNotify: await guide.device.notifications.hasPermission() });
   advance();
 }
 
-export function guideOn(device: Device): void {
+export function setUpGuide(device: Device): void {
   watchIf(false);
   guide = { device, announcer: new Announcer(device) };
   void resumeGuiding();
@@ -71,7 +71,7 @@ export async function startGuiding(journey: Journey, via?: Place): Promise<void>
   setTrip(journey, via);
   advance();
 
-  useConditions.setState({ mayNotify: await notifications.requestPermission() });
+  useGuideStatus.setState({ mayNotify: await notifications.requestPermission() });
   advance();
   if ((await location.permission()) === 'undetermined')
     await location.requestPermission('whileUsing');

@@ -17,7 +17,7 @@ interface Trip {
 }
 
 /** What the phone can do at the moment. None of it is stored. */
-interface Conditions {
+interface GuideStatus {
   /** The last good position, timed by the server's clock. */
   fix: (Point & { at: number }) | null;
   /** When the server was last asked, by the phone's clock. */
@@ -39,7 +39,7 @@ export const useTrip = createStoredStore<Trip>({
   owner: 'phone',
 });
 
-export const useConditions = create<Conditions>(() => ({
+export const useGuideStatus = create<GuideStatus>(() => ({
   fix: null,
   askedAt: 0,
   fetching: false,
@@ -48,7 +48,7 @@ export const useConditions = create<Conditions>(() => ({
 }));
 
 export function setTrip(journey: Journey | null, via: Place | null = null): void {
-  useConditions.setState({ askedAt: 0, error: null });
+  useGuideStatus.setState({ askedAt: 0, error: null });
   useTrip.setState({ ...NO_TRIP, journey, via });
 }
 
@@ -56,22 +56,22 @@ export async function refreshTrip(): Promise<void> {
   const id = useTrip.getState().journey?.id;
   if (!id) return;
 
-  useConditions.setState({ askedAt: Date.now(), fetching: true });
+  useGuideStatus.setState({ askedAt: Date.now(), fetching: true });
   try {
     const fresh = await call(journeysApi.read, { params: { id } });
     const known = useTrip.getState().journey;
     if (known?.id === id) useTrip.setState({ journey: refreshedJourney(known, fresh) });
-    useConditions.setState({ fetching: false, error: null });
+    useGuideStatus.setState({ fetching: false, error: null });
   } catch (error) {
-    useConditions.setState({ fetching: false, error: toApiError(error) });
+    useGuideStatus.setState({ fetching: false, error: toApiError(error) });
   }
 }
 
 export function noteFix({ lat, lon, accuracyMetres, timestamp }: Position): void {
   if (accuracyMetres > WORST_ACCURACY_METRES) return;
-  useConditions.setState({ fix: { lat, lon, at: toServerTime(timestamp).getTime() } });
+  useGuideStatus.setState({ fix: { lat, lon, at: toServerTime(timestamp).getTime() } });
 }
 
-export function positionAt(now: number, fix: Conditions['fix']): Point | null {
+export function positionAt(now: number, fix: GuideStatus['fix']): Point | null {
   return fix && Math.abs(now - fix.at) <= FIX_LASTS_MS ? fix : null;
 }

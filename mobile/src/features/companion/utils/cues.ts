@@ -14,11 +14,11 @@ import {
   lostRide,
   rideAfter,
   stagesOf,
-  type Situation,
+  type JourneyProgress,
   type Stage,
 } from './stages';
-import { troublesOf } from './trouble';
-import { rideMsLeft, turnAhead } from './whereabouts';
+import { disruptionsOf } from './disruptions';
+import { rideMsLeft, turnAhead } from './legProgress';
 import {
   arrivalTime,
   departureTime,
@@ -84,22 +84,22 @@ function afterAlighting(legs: readonly Leg[], ride: Leg): string {
 }
 
 /** By the live time, or sooner when the position shows that the stop is close. */
-export function alightingTime({ now, position }: Situation, ride: Leg): number {
+export function alightingTime({ now, position }: JourneyProgress, ride: Leg): number {
   const hasLeft = now >= Date.parse(expectedDeparture(ride));
   const msLeft = position && hasLeft ? rideMsLeft(ride, position, now) : null;
   const byPosition = msLeft !== null && msLeft <= ALIGHT_NOTICE_MS ? now + msLeft : Infinity;
   return Math.min(Date.parse(expectedArrival(ride)), byPosition);
 }
 
-function rideCues(situation: Situation, stage: Stage): Cue[] {
-  const { legs } = situation.journey;
+function rideCues(progress: JourneyProgress, stage: Stage): Cue[] {
+  const { legs } = progress.journey;
   const { leg, from, until } = stage;
   const start = { id: cueId(legs, leg, 'start'), ...rideWords(legs, leg), from, until };
   if (continuationOf(legs, leg)) return [start];
 
-  const arrives = alightingTime(situation, leg);
+  const arrives = alightingTime(progress, leg);
   const warnsAt = Math.max(from, arrives - ALIGHT_NOTICE_MS);
-  const wait = formatWait(arrives - Math.max(situation.now, warnsAt));
+  const wait = formatWait(arrives - Math.max(progress.now, warnsAt));
 
   return [
     // The warning replaces the start, but never the word to stay seated while the doors are open.
@@ -114,9 +114,13 @@ function rideCues(situation: Situation, stage: Stage): Cue[] {
   ];
 }
 
-function turnCues(situation: Situation, { leg, from }: Stage, given: readonly string[]): Cue[] {
-  const { now, position } = situation;
-  const { legs } = situation.journey;
+function turnCues(
+  progress: JourneyProgress,
+  { leg, from }: Stage,
+  given: readonly string[],
+): Cue[] {
+  const { now, position } = progress;
+  const { legs } = progress.journey;
   if (!position || now < from) return [];
 
   const ids = (leg.steps ?? []).map((_, index) => cueId(legs, leg, `turn-${index}`));
@@ -130,14 +134,14 @@ function turnCues(situation: Situation, { leg, from }: Stage, given: readonly st
   return [{ id: ids[turn.index], title: describeStep(turn.step), body, from: now, until }];
 }
 
-function stageCues(situation: Situation, stage: Stage, given: readonly string[]): Cue[] {
-  const { legs } = situation.journey;
+function stageCues(progress: JourneyProgress, stage: Stage, given: readonly string[]): Cue[] {
+  const { legs } = progress.journey;
   const { kind, leg, from, until } = stage;
   const timing = { id: cueId(legs, leg, kind), from, until };
 
   switch (kind) {
     case 'street':
-      return [{ ...timing, ...streetWords(legs, leg) }, ...turnCues(situation, stage, given)];
+      return [{ ...timing, ...streetWords(legs, leg) }, ...turnCues(progress, stage, given)];
     case 'board':
       return [
         {
@@ -148,7 +152,7 @@ function stageCues(situation: Situation, stage: Stage, given: readonly string[])
         },
       ];
     case 'ride':
-      return rideCues(situation, stage);
+      return rideCues(progress, stage);
     case 'arrived':
       return [{ ...timing, title: 'You have arrived', body: `${leg.to.name}.` }];
     case 'leave':
@@ -157,25 +161,25 @@ function stageCues(situation: Situation, stage: Stage, given: readonly string[])
   }
 }
 
-function replanningCues(situation: Situation): Cue[] {
-  return troublesOf(situation).map(({ ride, title }) => ({
-    id: cueId(situation.journey.legs, ride, 'replan'),
+function replanningCues(progress: JourneyProgress): Cue[] {
+  return disruptionsOf(progress).map(({ ride, title }) => ({
+    id: cueId(progress.journey.legs, ride, 'replan'),
     title,
     body: 'Halto can find you another way.',
-    from: situation.now,
+    from: progress.now,
     until: Infinity,
   }));
 }
 
 /** What to tell the rider now and later, in order. `given` holds the ids of what they were told. */
 export function cuesOf(
-  situation: Situation,
+  progress: JourneyProgress,
   given: readonly string[],
 ): { due: Cue[]; coming: Cue[] } {
-  const { now } = situation;
-  const cues = stagesOf(situation)
-    .flatMap(stage => stageCues(situation, stage, given))
-    .concat(replanningCues(situation))
+  const { now } = progress;
+  const cues = stagesOf(progress)
+    .flatMap(stage => stageCues(progress, stage, given))
+    .concat(replanningCues(progress))
     .filter(cue => !given.includes(cue.id) && Math.max(now, cue.from) < cue.until);
 
   return { due: cues.filter(cue => cue.from <= now), coming: cues.filter(cue => cue.from > now) };

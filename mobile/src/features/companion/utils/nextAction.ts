@@ -14,10 +14,10 @@ import {
   currentStage,
   rideAfter,
   rideBefore,
-  type Situation,
+  type JourneyProgress,
   type Stage,
 } from './stages';
-import { strandedAt } from './trouble';
+import { strandedAt } from './disruptions';
 import { arrivalTime, departurePlatform, departureTime, formatWait } from './words';
 
 interface Action {
@@ -65,8 +65,8 @@ function resting(label: string, place: string): Action {
   return { label, place, at: null, detail: '' };
 }
 
-function actionOf(situation: Situation, stage: Stage): Action {
-  const { legs } = situation.journey;
+function actionOf(progress: JourneyProgress, stage: Stage): Action {
+  const { legs } = progress.journey;
   const { kind, leg, until } = stage;
   const next = legs.at(leg.index + 1);
 
@@ -87,7 +87,7 @@ function actionOf(situation: Situation, stage: Stage): Action {
       return arriving(
         continuationOf(legs, leg) ? 'Stay seated: the line changes' : 'Get off',
         leg,
-        alightingTime(situation, leg),
+        alightingTime(progress, leg),
       );
     case 'stranded':
       return rideBefore(legs, leg)
@@ -112,12 +112,12 @@ function delayOf(legs: readonly Leg[], { kind, leg }: Stage): NextAction['delay'
   return { label: subject + formatDelay(minutes), tone: toneOfDelay(minutes) };
 }
 
-export function nextActionOf(situation: Situation): NextAction {
-  const stage = currentStage(situation);
-  const { at, label, place, detail } = actionOf(situation, stage);
-  const action = { stage, place, detail, delay: delayOf(situation.journey.legs, stage) };
+export function nextActionOf(progress: JourneyProgress): NextAction {
+  const stage = currentStage(progress);
+  const { at, label, place, detail } = actionOf(progress, stage);
+  const action = { stage, place, detail, delay: delayOf(progress.journey.legs, stage) };
   if (at === null) return { ...action, label, countdown: null };
 
-  const wait = formatWait(at - situation.now);
+  const wait = formatWait(at - progress.now);
   return { ...action, label: wait ? `${label} in` : label, countdown: wait ?? 'now' };
 }

@@ -9,10 +9,10 @@ import {
   type Point,
 } from '@halto/contract';
 import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
-import { hasSetOff, streetMsLeft } from './whereabouts';
+import { hasSetOff, streetMsLeft } from './legProgress';
 
 /** All that the companion goes by. Times are milliseconds on the server's clock. */
-export interface Situation {
+export interface JourneyProgress {
   journey: Journey;
   now: number;
   position: Point | null;
@@ -33,7 +33,7 @@ export interface Stage {
   until: number;
 }
 
-type Opening = Omit<Stage, 'until'>;
+type StageStart = Omit<Stage, 'until'>;
 
 // Timetables in whole minutes have rides that take no time, and those need their cues too.
 const SHORTEST_STAGE_MS = 10_000;
@@ -69,7 +69,10 @@ function boardingNotice(previous: Leg, position: Point | null): number {
   return isStillOnTheWay ? SHORTEST_STAGE_MS : BOARDING_MS;
 }
 
-function openingsOf({ journey: { legs }, position }: Situation, leg: Leg): Opening[] {
+function stageStartsOfLeg(
+  { journey: { legs }, position }: JourneyProgress,
+  leg: Leg,
+): StageStart[] {
   const leaves = Date.parse(expectedDeparture(leg));
   const previous = leg.index > 0 ? legs[leg.index - 1] : undefined;
   const reached = previous && Date.parse(expectedArrival(previous));
@@ -84,7 +87,7 @@ function openingsOf({ journey: { legs }, position }: Situation, leg: Leg): Openi
   ];
 }
 
-function arrivalOf({ journey: { legs }, now, position }: Situation): Opening {
+function arrivalOf({ journey: { legs }, now, position }: JourneyProgress): StageStart {
   const leg = legs[legs.length - 1];
   const byClock = Date.parse(expectedArrival(leg));
   const msLeft = position && !isRide(leg) ? streetMsLeft(leg, position) : null;
@@ -99,21 +102,24 @@ function arrivalOf({ journey: { legs }, now, position }: Situation): Opening {
   };
 }
 
-function courseOf(situation: Situation): Opening[] {
-  const { legs } = situation.journey;
+function stageStartsOf(progress: JourneyProgress): StageStart[] {
+  const { legs } = progress.journey;
   const lost = lostRide(legs);
-  if (!lost) return [...legs.flatMap(leg => openingsOf(situation, leg)), arrivalOf(situation)];
+  if (!lost) return [...legs.flatMap(leg => stageStartsOfLeg(progress, leg)), arrivalOf(progress)];
 
   const lastRide = rideBefore(legs, lost);
   if (!lastRide) return [{ kind: 'stranded', leg: lost, from: -Infinity }];
 
   return [
-    ...legs.slice(0, lastRide.index + 1).flatMap(leg => openingsOf(situation, leg)),
+    ...legs.slice(0, lastRide.index + 1).flatMap(leg => stageStartsOfLeg(progress, leg)),
     { kind: 'stranded', leg: lost, from: Date.parse(expectedArrival(lastRide)) },
   ];
 }
 
-function withWait([first, ...rest]: Opening[], { now, position }: Situation): Opening[] {
+function withWait(
+  [first, ...rest]: StageStart[],
+  { now, position }: JourneyProgress,
+): StageStart[] {
   if (first.kind !== 'street') return [first, ...rest];
 
   const isEarly = now < first.from && now >= first.from - LEEWAY_MS;
@@ -121,18 +127,18 @@ function withWait([first, ...rest]: Opening[], { now, position }: Situation): Op
   return [{ kind: 'leave', leg: first.leg, from: -Infinity }, { ...first, from }, ...rest];
 }
 
-export function stagesOf(situation: Situation): Stage[] {
+export function stagesOf(progress: JourneyProgress): Stage[] {
   const stages: Stage[] = [];
 
-  for (const opening of withWait(courseOf(situation), situation)) {
+  for (const start of withWait(stageStartsOf(progress), progress)) {
     const previous = stages.at(-1);
-    const from = Math.max(opening.from, (previous?.from ?? -Infinity) + SHORTEST_STAGE_MS);
+    const from = Math.max(start.from, (previous?.from ?? -Infinity) + SHORTEST_STAGE_MS);
     if (previous) previous.until = from;
-    stages.push({ ...opening, from, until: Infinity });
+    stages.push({ ...start, from, until: Infinity });
   }
   return stages;
 }
 
-export function currentStage(situation: Situation): Stage {
-  return stagesOf(situation).filter(stage => situation.now < stage.until)[0];
+export function currentStage(progress: JourneyProgress): Stage {
+  return stagesOf(progress).filter(stage => progress.now < stage.until)[0];
 }

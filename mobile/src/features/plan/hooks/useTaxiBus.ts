@@ -5,9 +5,9 @@ import { useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
 import { useBookingsOf } from '../../taxibus';
 import type { SearchPlaces } from '../routes';
-import type { Reading } from '../utils/flags';
+import type { FlagContext } from '../utils/flags';
 
-interface TaxiBus extends Pick<Reading, 'bookings' | 'booksElsewhere'> {
+interface TaxiBus extends Pick<FlagContext, 'bookings' | 'booksElsewhere'> {
   /** Opens the ride's booking if there is one, or else the form. */
   onBookTaxiBus: (journey: Journey, ride: Leg) => void;
 }

@@ -21,11 +21,11 @@ import { JourneyMap } from '../components/detail/JourneyMap';
 import { TicketInfo } from '../components/detail/TicketInfo';
 import { Timeline } from '../components/detail/Timeline';
 import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
-import type { Reading } from '../utils/flags';
+import type { FlagContext } from '../utils/flags';
 import { describeTransfers, formatSpan } from '../utils/journeyWords';
 import { ROOM_FOR_ICONS, styles } from './JourneyDetailScreen.styles';
 
-interface JourneyDetailScreenViewProps extends Omit<Reading, 'isCurrent'>, FavouriteStarProps {
+interface JourneyDetailScreenViewProps extends Omit<FlagContext, 'isCurrent'>, FavouriteStarProps {
   journey: Journey;
   /** How the last attempt to refresh the journey went. */
   refreshed: Remote<Journey>;
@@ -120,7 +120,7 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
       )}
       <Timeline
         legs={journey.legs}
-        reading={{ needs, isCurrent, bookings }}
+        context={{ needs, isCurrent, bookings }}
         onOpenStop={props.onOpenStop}
         onBookTaxiBus={breakdown ? undefined : props.onBookTaxiBus}
       />

@@ -28,7 +28,7 @@ export interface Flag {
 export type Needs = Pick<RoutingPreferences, 'stepFree' | 'bikeCarriage'>;
 
 /** What a journey is read against. */
-export interface Reading {
+export interface FlagContext {
   needs: Needs;
   /** The live times are young, and are being refreshed. */
   isCurrent: boolean;
@@ -43,7 +43,7 @@ function flag(tone: Tone, label: string | false | null | undefined): Flag[] {
   return label ? [{ label, tone }] : [];
 }
 
-export function bookingFlags(ride: Leg, { bookings }: Reading, now: Date): Flag[] {
+export function bookingFlags(ride: Leg, { bookings }: FlagContext, now: Date): Flag[] {
   if (!ride.bookingRequired || ride.cancelled) return [];
 
   const status = taxiBusBookingFor(ride, bookings)?.status;
@@ -54,7 +54,7 @@ export function bookingFlags(ride: Leg, { bookings }: Reading, now: Date): Flag[
   return flag('warning', `Book the taxi-bus by ${formatTime(taxiBusDeadline(ride.plannedDep))}`);
 }
 
-function rideFlags(ride: Leg, reading: Reading, now: Date): Flag[] {
+function rideFlags(ride: Leg, context: FlagContext, now: Date): Flag[] {
   const name = formatLine(ride);
   const timing = punctualityOf(ride);
   const { platform, formerPlatform, notices = [] } = ride;
@@ -68,21 +68,21 @@ function rideFlags(ride: Leg, reading: Reading, now: Date): Flag[] {
       'warning',
       platform && formerPlatform && `${name}: ${formatPlatform(platform, formerPlatform)}`,
     ),
-    ...bookingFlags(ride, reading, now),
+    ...bookingFlags(ride, context, now),
     ...notices.flatMap(notice => flag('warning', notice.title)),
   ];
 }
 
 /** Each once, the worst first. */
-export function flagsOf({ legs, cancelled }: Journey, reading: Reading, now: Date): Flag[] {
-  const { needs } = reading;
+export function flagsOf({ legs, cancelled }: Journey, context: FlagContext, now: Date): Flag[] {
+  const { needs } = context;
   const rides = legs.filter(isRide);
   const risks = cancelled ? [] : changesOf(legs).map(riskOf);
 
   const flags = [
     ...flag('danger', risks.includes('lost') && 'A connection will be missed'),
     ...flag('warning', risks.includes('tight') && 'Tight transfer'),
-    ...rides.flatMap(ride => rideFlags(ride, reading, now)),
+    ...rides.flatMap(ride => rideFlags(ride, context, now)),
     ...flag(
       'neutral',
       needs.stepFree && legs.some(leg => leg.stepFree === null) && 'Step-free access not confirmed',

@@ -5,7 +5,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import Rss from 'lucide-react-native/icons/rss';
 import type { IconSource } from '../../../components/ui';
 import { cancellationLabel, punctualityOf } from '../../../utils';
-import { bookingFlags, type Flag, type Needs, type Reading } from './flags';
+import { bookingFlags, type Flag, type Needs, type FlagContext } from './flags';
 
 interface Mark extends Flag {
   icon?: IconSource;
@@ -40,16 +40,16 @@ function bikeMark({ bikeAllowed }: Leg): Mark {
 /** The badges of a ride, with those that a screen reader should hear first set apart. */
 export function marksOf(
   ride: Leg,
-  reading: Reading,
+  context: FlagContext,
   now: Date,
 ): { problems: Mark[]; facts: Mark[] } {
   if (ride.cancelled)
     return { problems: [{ label: cancellationLabel(ride), tone: 'danger' }], facts: [] };
 
-  const { needs, isCurrent } = reading;
+  const { needs, isCurrent } = context;
   const marks: Mark[] = [
     ...timingMarks(ride, isCurrent),
-    ...bookingFlags(ride, reading, now),
+    ...bookingFlags(ride, context, now),
     accessMark(ride, needs),
   ];
   if (ride.staySeated)

@@ -1,11 +1,11 @@
 import { taxiBusBookingFor, type Leg } from '@halto/contract';
 import { canStillBook } from '../../../utils';
-import type { Reading } from './flags';
+import type { FlagContext } from './flags';
 
 /** The label of a ride's booking button, or null if it has none. */
 export function taxiBusAction(
   ride: Leg,
-  { bookings, booksElsewhere }: Reading,
+  { bookings, booksElsewhere }: FlagContext,
   now: Date,
 ): string | null {
   if (taxiBusBookingFor(ride, bookings)) return 'Show booking';

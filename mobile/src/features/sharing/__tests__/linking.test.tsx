@@ -54,7 +54,7 @@ test("the server's refusals of a link are told apart", async () => {
   const { api } = await chooseTheCaddy();
   await tap('Continue to Lindauto');
 
-  for (const [code, title, wayOn] of [
+  for (const [code, title, buttonLabel] of [
     ['link_timed_out', 'That took too long', 'Start again'],
     ['link_taken', 'Already linked elsewhere', 'Link another account'],
     ['operator_down', 'Lindauto is not answering', 'Try again'],
@@ -62,7 +62,7 @@ test("the server's refusals of a link are told apart", async () => {
     api.refuse(linkedAccountsApi.complete, refusal(code, 'Refused.'));
     await leaveConsentPage();
     expect(await screen.findByText(title)).toBeOnTheScreen();
-    await tap(wayOn);
+    await tap(buttonLabel);
   }
 });
 

@@ -2,7 +2,7 @@ import { at, region } from '../../../../../test/fixtures';
 import { between, busy, carBooking, lindauto } from '../../../../../test/fixtures/sharing';
 import { rememberRegion } from '../../../store/region';
 import { extendedBy } from '../utils/extension';
-import { shelveBookings } from '../utils/standing';
+import { groupBookings } from '../utils/bookingStatus';
 import { layOutStrip, withoutOwnTimes } from '../utils/strip';
 
 const now = new Date(region.now);
@@ -74,6 +74,6 @@ test("an operator's cancellation stays in sight until the rider has another car"
   const given = carBooking({ status: 'cancelled', cancelledBy: 'rider' }, 2);
   const replacement = carBooking({}, 3);
 
-  expect(shelveBookings([lost, given], now)).toEqual({ current: [lost], past: [given] });
-  expect(shelveBookings([lost, replacement], now).current).toEqual([replacement]);
+  expect(groupBookings([lost, given], now)).toEqual({ current: [lost], past: [given] });
+  expect(groupBookings([lost, replacement], now).current).toEqual([replacement]);
 });

@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refresh } from '../../../api';
 import { useDevice } from '../../../device';
-import { useIsPunctual, useOnResume } from '../../../hooks';
+import { useCanScheduleExactAlarms, useOnResume } from '../../../hooks';
 import { now, useRegion } from '../../../store';
 import { useBookings } from '../services/bookings';
 import { dropBookedDrafts } from '../services/drafts';
@@ -15,7 +15,7 @@ const WHILE_OPEN_MS = 60_000;
 function useReminders(bookings: CarBooking[] | undefined): void {
   const { notifications } = useDevice();
   const mayRemind = useMayRemind();
-  const isPunctual = useIsPunctual();
+  const canScheduleExactAlarms = useCanScheduleExactAlarms();
   // Each reading of the region may move the clock.
   const region = useRegion();
 
@@ -24,7 +24,7 @@ function useReminders(bookings: CarBooking[] | undefined): void {
 
   useEffect(() => {
     if (mayRemind !== null) void scheduleReminders(notifications, (mayRemind && bookings) || []);
-  }, [notifications, mayRemind, isPunctual, bookings, region]);
+  }, [notifications, mayRemind, canScheduleExactAlarms, bookings, region]);
 }
 
 /** Operators confirm and cancel at any time, whichever screen the rider is on. */

@@ -10,7 +10,7 @@ import { call, useAction } from '../../../api';
 import { requestSignIn } from '../../../navigation';
 import { currentSession } from '../../../store';
 import { completeLink, readLink } from '../services/links';
-import type { LinkSetback } from '../utils/linkSetbacks';
+import type { LinkFailure } from '../utils/linkFailures';
 
 export interface Consent {
   operator: CarOperator;
@@ -22,14 +22,14 @@ export interface Consent {
 export type LinkStep =
   | { name: 'intro' | 'checking' }
   | { name: 'consent'; consent: Consent }
-  | { name: 'setback'; setback: LinkSetback };
+  | { name: 'failure'; failure: LinkFailure };
 
 export interface LinkAttempt {
   step: LinkStep;
   starting: boolean;
   start: (operator: CarOperator) => void;
   complete: (consent: Consent, callbackUrl: string) => void;
-  fail: (setback: LinkSetback) => void;
+  fail: (failure: LinkFailure) => void;
 }
 
 interface LinkAttemptOptions {
@@ -39,7 +39,7 @@ interface LinkAttemptOptions {
 
 export function useLinkAttempt({ replacesLink, onLinked }: LinkAttemptOptions): LinkAttempt {
   const [step, setStep] = useState<LinkStep>({ name: 'intro' });
-  const fail = (setback: LinkSetback): void => setStep({ name: 'setback', setback });
+  const fail = (failure: LinkFailure): void => setStep({ name: 'failure', failure });
 
   async function openConsent(operator: CarOperator): Promise<void> {
     const wasGuest = currentSession().token === null;
@@ -69,7 +69,7 @@ export function useLinkAttempt({ replacesLink, onLinked }: LinkAttemptOptions): 
   useEffect(() => {
     if (step.name !== 'consent') return;
 
-    const timeOut = (): void => setStep({ name: 'setback', setback: 'link_timed_out' });
+    const timeOut = (): void => setStep({ name: 'failure', failure: 'link_timed_out' });
     const timer = setTimeout(timeOut, LINK_ATTEMPT_MINUTES * millisecondsInMinute);
     return () => clearTimeout(timer);
   }, [step]);

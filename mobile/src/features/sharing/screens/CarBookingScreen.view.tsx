@@ -20,7 +20,7 @@ import type { CarCommands } from '../hooks/useCarCommands';
 import { REMINDER_MINUTES, remindersOf } from '../services/reminders';
 import { dayAndTime } from '../utils/carWords';
 import { failureTitle } from '../utils/failureTitle';
-import { standingOf } from '../utils/standing';
+import { describeBookingStatus } from '../utils/bookingStatus';
 
 interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'> {
   /** Undefined once the phone has forgotten the account. */
@@ -37,9 +37,9 @@ interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'>
 
 type KnownBookingProps = CarBookingScreenViewProps & { booking: CarBooking };
 
-function Standing({ booking, mayRemind }: KnownBookingProps): ReactElement {
+function BookingStatus({ booking, mayRemind }: KnownBookingProps): ReactElement {
   const now = useNow();
-  const { message, ...look } = standingOf(booking, now);
+  const { message, ...look } = describeBookingStatus(booking, now);
 
   const { start, end } = remindersOf(booking, now);
   const promise = ` We will remind you ${REMINDER_MINUTES} min before${start ? '' : ' the return'}.`;
@@ -65,7 +65,7 @@ function Details(props: KnownBookingProps): ReactElement {
         onSignIn={onSignIn}
         message="This booking is saved on this phone."
       />
-      <Standing {...props} />
+      <BookingStatus {...props} />
       {isOpen && booking.linked && <DataAge asOf={booking.checkedAt} />}
       {isOpen && !booking.linked && (
         <Banner

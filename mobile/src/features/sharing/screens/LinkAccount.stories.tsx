@@ -5,7 +5,7 @@ import { rider } from '../../../../../test/fixtures';
 import { carDraft, lindauto } from '../../../../../test/fixtures/sharing';
 import { ApiError } from '../../../api';
 import type { LinkAttempt, LinkStep } from '../hooks/useLinkAttempt';
-import type { LinkSetback } from '../utils/linkSetbacks';
+import type { LinkFailure } from '../utils/linkFailures';
 import { LinkAccountScreenView } from './LinkAccountScreen.view';
 
 function attemptAt(step: LinkStep): LinkAttempt {
@@ -34,8 +34,8 @@ const meta = {
 export default meta;
 type Story = StoryObj<typeof meta>;
 
-function after(setback: LinkSetback): Story {
-  return { args: { attempt: attemptAt({ name: 'setback', setback }) } };
+function after(failure: LinkFailure): Story {
+  return { args: { attempt: attemptAt({ name: 'failure', failure }) } };
 }
 
 function refusedWith(code: string, message: string): Story {

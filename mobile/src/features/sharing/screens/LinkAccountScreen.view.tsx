@@ -12,7 +12,7 @@ import type { LinkAttempt } from '../hooks/useLinkAttempt';
 import { useOutsideLinks } from '../hooks/useOutsideLinks';
 import { describeRental } from '../utils/carWords';
 import type { CarDraft } from '../utils/draft';
-import { describeSetback } from '../utils/linkSetbacks';
+import { describeLinkFailure } from '../utils/linkFailures';
 import { styles } from './LinkAccountScreen.styles';
 
 const OPENINGS = {
@@ -47,8 +47,9 @@ function Footer({ operator, email, reason, attempt }: KnownOperatorProps): React
   const { name, signUpUrl } = operator;
   const { step } = attempt;
 
-  const wayOn = step.name === 'setback' ? describeSetback(step.setback, name).wayOn : null;
-  const label = email ? (wayOn ?? `Continue to ${name}`) : 'Sign in to Halto first';
+  const buttonLabel =
+    step.name === 'failure' ? describeLinkFailure(step.failure, name).buttonLabel : null;
+  const label = email ? (buttonLabel ?? `Continue to ${name}`) : 'Sign in to Halto first';
 
   return (
     <>
@@ -80,8 +81,8 @@ function Body({ operator, reason, draft, attempt: { step } }: KnownOperatorProps
     />
   );
 
-  if (step.name === 'setback') {
-    const { icon, title, message } = describeSetback(step.setback, operator.name);
+  if (step.name === 'failure') {
+    const { icon, title, message } = describeLinkFailure(step.failure, operator.name);
     return (
       <>
         <EmptyState tone="warning" icon={icon} title={title} message={message} />

@@ -17,7 +17,7 @@ import {
 import { formatInRegion } from '../../../utils';
 import { styles } from './LinkedAccountScreen.styles';
 
-const STANDINGS = {
+const STATUS_BANNERS = {
   linked: {
     tone: 'good',
     icon: CircleCheck,
@@ -45,7 +45,7 @@ interface LinkedAccountScreenViewProps {
 function LinkFacts({ link }: { link: LinkedAccount }): ReactElement {
   return (
     <>
-      <Banner {...STANDINGS[link.status]} />
+      <Banner {...STATUS_BANNERS[link.status]} />
       <List>
         <KeyValueRow label="Customer number" value={link.externalId} />
         <KeyValueRow label="Linked on" value={formatInRegion(link.linkedAt, 'd MMM yyyy')} />

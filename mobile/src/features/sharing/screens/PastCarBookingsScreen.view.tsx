@@ -5,7 +5,7 @@ import { Button, EmptyState, List, Screen, Section } from '../../../components/u
 import { useNow } from '../../../hooks';
 import { formatInRegion } from '../../../utils';
 import { BookingRow } from '../components/booking/BookingRow';
-import { shelveBookings } from '../utils/standing';
+import { groupBookings } from '../utils/bookingStatus';
 import { styles } from './PastCarBookingsScreen.styles';
 
 const PAGE_SIZE = 20;
@@ -27,7 +27,7 @@ export function PastCarBookingsScreenView({
 }: PastCarBookingsScreenViewProps): ReactElement {
   const now = useNow();
   const [count, setCount] = useState(PAGE_SIZE);
-  const { past } = shelveBookings(bookings, now);
+  const { past } = groupBookings(bookings, now);
   const shown = past.slice(0, count).map(booking => ({ booking, month: monthOf(booking) }));
   const months = [...new Set(shown.map(({ month }) => month))];
 

@@ -13,7 +13,7 @@ import type { NearbyStations } from '../hooks/useNearbyStations';
 import { isStillAhead, type SavedDraft } from '../services/drafts';
 import { describeRental } from '../utils/carWords';
 import type { CarDraft } from '../utils/draft';
-import { shelveBookings } from '../utils/standing';
+import { groupBookings } from '../utils/bookingStatus';
 import { styles } from './SharingScreen.styles';
 
 interface SharingScreenViewProps {
@@ -59,7 +59,7 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
   const { bookings, onOpenBooking, onOpenPast, onSignIn } = props;
   const now = useNow();
   const drafts = props.drafts.filter(saved => isStillAhead(saved, now));
-  const { current, past } = shelveBookings(bookings.data ?? [], now);
+  const { current, past } = groupBookings(bookings.data ?? [], now);
 
   const hasBookings = current.length + past.length > 0;
   if (!hasBookings && drafts.length === 0) return null;

@@ -10,8 +10,8 @@ export function extendedBy(
   limits: RentalLimits,
   now: Date,
 ): RentalTimes {
-  const wished = nextOnGrid(addMinutes(max([returnAt, now]), minutes), limits);
+  const requested = nextOnGrid(addMinutes(max([returnAt, now]), minutes), limits);
   const { latest } = allowedReturns(limits, new Date(pickUpAt));
 
-  return { pickUpAt, returnAt: min([wished, latest]).toISOString() };
+  return { pickUpAt, returnAt: min([requested, latest]).toISOString() };
 }

@@ -2,7 +2,7 @@ import type { Ticket } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { PassCard } from '../../../components/common/PassCard';
 import { countOf, dotted, formatDayTime, formatZones } from '../../../utils';
-import { ticketStatus } from '../utils/shelves';
+import { ticketStatus } from '../utils/ticketStatus';
 
 interface TicketCardProps {
   ticket: Ticket;

@@ -13,7 +13,7 @@ const meta = {
     offer: loaded(ticketOffer),
     journey: journeys.tightTransfer,
     coveredBy: null,
-    wishes: {},
+    picked: {},
     payment: payments.idle,
     isWaiting: false,
     onChange: action('change'),
@@ -27,12 +27,12 @@ type Story = StoryObj<typeof meta>;
 
 export const Single: Story = {};
 export const Group: Story = {
-  args: { wishes: { productCode: 'group.2', passengers: 4, start: 'departure' } },
+  args: { picked: { productCode: 'group.2', passengers: 4, start: 'departure' } },
 };
 export const EndsBeforeArrival: Story = {
   args: {
     offer: loaded({ ...ticketOffer, departAt: at('09:20'), arriveAt: at('09:44') }),
-    wishes: { start: 'now' },
+    picked: { start: 'now' },
   },
 };
 export const JourneyCancelled: Story = { args: { journey: journeys.cancelled } };

@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../../navigation';
 import { useIsOnSale, useSale, useWaitingReceipts } from '../../payments';
 import { useSubscription } from '../../subscription';
 import { orderTicket, payForTicket, useWallet } from '../services/wallet';
-import type { Choice, Wishes } from '../utils/choice';
+import type { Choice, PartialChoice } from '../utils/choice';
 import { coveringTicket } from '../utils/coverage';
 import { BuyTicketScreenView } from './BuyTicketScreen.view';
 
@@ -16,7 +16,7 @@ export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>)
   const request = isOnSale && fare && ridesId ? { query: { ridesId } } : null;
   const offer = useApiQuery(ticketsApi.offer, request);
 
-  const [wishes, setWishes] = useState<Wishes>({ productCode: fare?.productCode });
+  const [picked, setPicked] = useState<PartialChoice>({ productCode: fare?.productCode });
   const [orderId, setOrderId] = useState<string | null>(null);
   const tickets = useWallet().data?.tickets ?? [];
   const subscription = useSubscription().data?.subscription ?? null;
@@ -50,10 +50,10 @@ export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>)
       offer={request ? offer : whyNoOffer}
       journey={journey}
       coveredBy={offer.data && !issued ? coveringTicket(offer.data, tickets, subscription) : null}
-      wishes={wishes}
+      picked={picked}
       payment={payment}
       isWaiting={isWaiting}
-      onChange={change => setWishes({ ...wishes, ...change })}
+      onChange={change => setPicked({ ...picked, ...change })}
       onPay={isPaid ? undefined : payFor}
       onBack={navigation.goBack}
     />

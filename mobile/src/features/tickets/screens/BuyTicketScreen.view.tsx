@@ -17,7 +17,7 @@ import {
 } from '../../payments';
 import { ProductList } from '../components/ProductList';
 import { EndsEarlyWarning, ValiditySection } from '../components/ValiditySection';
-import { nearestPrice, settleChoice, type Choice, type Wishes } from '../utils/choice';
+import { nearestPrice, completeChoice, type Choice, type PartialChoice } from '../utils/choice';
 
 const TITLE = 'Buy ticket';
 
@@ -26,11 +26,11 @@ interface BuyTicketScreenViewProps {
   journey: Journey;
   /** The name of a ticket that the rider already holds for this journey. */
   coveredBy: string | null;
-  wishes: Wishes;
+  picked: PartialChoice;
   payment: PaymentState;
   /** A ticket is paid, and the server has yet to issue it. */
   isWaiting: boolean;
-  onChange: (wishes: Wishes) => void;
+  onChange: (picked: PartialChoice) => void;
   /** Left out once this order is paid. */
   onPay?: (choice: Choice) => void;
   onBack: () => void;
@@ -79,7 +79,7 @@ function JourneyNotices({ journey, coveredBy }: BuyTicketScreenViewProps): React
 }
 
 export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactElement {
-  const { journey, wishes, payment, isWaiting, onChange, onPay, onBack } = props;
+  const { journey, picked, payment, isWaiting, onChange, onPay, onBack } = props;
   const now = useNow();
 
   const offer = typeof props.offer === 'string' ? undefined : props.offer.data;
@@ -91,7 +91,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
     );
   }
 
-  const choice = settleChoice(offer, wishes, now);
+  const choice = completeChoice(offer, picked, now);
   const footer = (
     <>
       {isWaiting && <PaymentWaiting />}
@@ -117,7 +117,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
       <ProductList
         offer={offer}
         chosen={choice.product}
-        passengers={wishes.passengers}
+        passengers={picked.passengers}
         onChoose={productCode => onChange({ productCode })}
       />
       <List>

@@ -9,9 +9,9 @@ import { useNow } from '../../../hooks';
 import { hasBegun, PaymentWaiting, SalesUnavailable } from '../../payments';
 import { isRunning, MonthCard, ticketToShow } from '../../subscription';
 import { TicketCard } from '../components/TicketCard';
-import { TicketShelf } from '../components/TicketShelf';
+import { TicketGroup } from '../components/TicketGroup';
 import type { OlderTickets } from '../hooks/useOlderTickets';
-import { sortOntoShelves } from '../utils/shelves';
+import { groupTickets } from '../utils/ticketStatus';
 
 /** Each barcode takes a moment to draw, so any further tickets are rows that open. */
 const MOST_OPEN_CARDS = 3;
@@ -59,8 +59,8 @@ export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
   const tickets = new Map(
     [...(wallet.data?.tickets ?? []), ...older.tickets].map(ticket => [ticket.id, ticket]),
   );
-  const { usable, expired, voided } = sortOntoShelves([...tickets.values()], now);
-  const shelf = { now, onOpen };
+  const { usable, expired, voided } = groupTickets([...tickets.values()], now);
+  const groupProps = { now, onOpen };
 
   const month = subscription && ticketToShow(subscription, now);
   const monthCard = subscription && <MonthCard subscription={subscription} now={now} />;
@@ -93,14 +93,14 @@ export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
         <NothingValid {...props} onSignIn={undefined} />
       )}
 
-      <TicketShelf
+      <TicketGroup
         title="More tickets"
         tickets={usable.slice(MOST_OPEN_CARDS)}
         showsStatus
-        {...shelf}
+        {...groupProps}
       />
-      <TicketShelf title="Refunded or failed" tickets={voided} showsStatus {...shelf} />
-      <TicketShelf title="Expired" tickets={expired} {...shelf} />
+      <TicketGroup title="Refunded or failed" tickets={voided} showsStatus {...groupProps} />
+      <TicketGroup title="Expired" tickets={expired} {...groupProps} />
       <ErrorBanner error={older.error} />
       {older.onLoad && (
         <Button

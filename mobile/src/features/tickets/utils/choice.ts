@@ -12,7 +12,7 @@ import { minutesUntil } from '../../../utils';
 const LEAVING_SOON_MINUTES = 15;
 
 /** What the rider has picked so far. */
-export type Wishes = Partial<Pick<TicketOrder, 'productCode' | 'passengers' | 'start'>>;
+export type PartialChoice = Partial<Pick<TicketOrder, 'productCode' | 'passengers' | 'start'>>;
 
 export interface Choice extends Omit<TicketOrder, 'ridesId'> {
   product: TicketProduct;
@@ -31,14 +31,14 @@ export function nearestPrice(
 }
 
 /** Fills in what the rider has left open. */
-export function settleChoice(offer: TicketOffer, wishes: Wishes, now: Date): Choice {
+export function completeChoice(offer: TicketOffer, picked: PartialChoice, now: Date): Choice {
   const product =
-    offer.products.find(({ productCode }) => productCode === wishes.productCode) ??
+    offer.products.find(({ productCode }) => productCode === picked.productCode) ??
     offer.products[0];
   const departure = new Date(offer.departAt);
   const hasDeparted = departure <= now;
 
-  const start = hasDeparted ? 'now' : (wishes.start ?? usualStart(offer, product, now));
+  const start = hasDeparted ? 'now' : (picked.start ?? usualStart(offer, product, now));
   const period = ticketPeriod(product.validity, {
     wantedFrom: start === 'now' ? now : departure,
     now,
@@ -48,7 +48,7 @@ export function settleChoice(offer: TicketOffer, wishes: Wishes, now: Date): Cho
   return {
     product,
     productCode: product.productCode,
-    ...nearestPrice(product, wishes.passengers),
+    ...nearestPrice(product, picked.passengers),
     start,
     ...period,
     hasDeparted,

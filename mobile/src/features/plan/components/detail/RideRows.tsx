@@ -15,7 +15,7 @@ import {
   legMinutes,
   spoken,
 } from '../../../../utils';
-import type { Reading } from '../../utils/flags';
+import type { FlagContext } from '../../utils/flags';
 import { marksOf } from '../../utils/rideMarks';
 import { taxiBusAction } from '../../utils/taxiBusAction';
 import { Fold, FoldLabel } from './Fold';
@@ -64,20 +64,20 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
 
 interface RideRowsProps {
   ride: Leg;
-  reading: Reading;
+  context: FlagContext;
   /** Left out when the journey cannot be made anyway. */
   onBook?: (ride: Leg) => void;
 }
 
-export function RideRows({ ride, reading, onBook }: RideRowsProps): ReactElement {
+export function RideRows({ ride, context, onBook }: RideRowsProps): ReactElement {
   const now = useNow(60_000);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const { intermediateStops: passed = [], notices = [] } = ride;
   const isOpen = passed.length > 0 ? isUnfolded : undefined;
 
   const color = colorOfLine(ride);
-  const { problems, facts } = marksOf(ride, reading, now);
-  const action = taxiBusAction(ride, reading, now);
+  const { problems, facts } = marksOf(ride, context, now);
+  const action = taxiBusAction(ride, context, now);
   const direction = `to ${ride.direction ?? ride.to.name}`;
   const extent = `${countOf(passed.filter(stop => !stop.skipped).length + 1, 'stop')}, ${formatDuration(legMinutes(ride))}`;
   const sentence = spoken(

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { colorOfLine } from '../../../../utils';
-import type { Reading } from '../../utils/flags';
+import type { FlagContext } from '../../utils/flags';
 import { timelineOf, type TimelineEntry } from '../../utils/timeline';
 import { ChangeRow } from './ChangeRow';
 import { RideRows } from './RideRows';
@@ -21,14 +21,14 @@ function trackOf(entry: TimelineEntry | undefined): Track {
 
 interface TimelineProps {
   legs: Leg[];
-  reading: Reading;
+  context: FlagContext;
   onOpenStop: (stop: Place) => void;
   onBookTaxiBus?: (ride: Leg) => void;
 }
 
 export function Timeline({
   legs,
-  reading,
+  context,
   onOpenStop,
   onBookTaxiBus,
 }: TimelineProps): ReactElement {
@@ -50,9 +50,9 @@ export function Timeline({
           />
         );
       case 'street':
-        return <StreetRows leg={entry.leg} needsStepFree={reading.needs.stepFree} />;
+        return <StreetRows leg={entry.leg} needsStepFree={context.needs.stepFree} />;
       case 'ride':
-        return <RideRows ride={entry.leg} reading={reading} onBook={onBookTaxiBus} />;
+        return <RideRows ride={entry.leg} context={context} onBook={onBookTaxiBus} />;
       case 'change':
         return <ChangeRow change={entry.change} />;
     }

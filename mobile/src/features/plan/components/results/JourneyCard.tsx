@@ -15,7 +15,7 @@ import {
 import { useNow } from '../../../../hooks';
 import { colors, spacing } from '../../../../theme/tokens';
 import { dotted, formatDuration } from '../../../../utils';
-import { flagsOf, type Reading } from '../../utils/flags';
+import { flagsOf, type FlagContext } from '../../utils/flags';
 import {
   describeCountdown,
   describeTransfers,
@@ -27,7 +27,7 @@ import {
 import { taxiBusAction } from '../../utils/taxiBusAction';
 import { LegBar } from './LegBar';
 
-export interface JourneyCardProps extends Reading {
+export interface JourneyCardProps extends FlagContext {
   journey: Journey;
   onOpen: (journey: Journey) => void;
   onBookTaxiBus: (journey: Journey, ride: Leg) => void;
@@ -76,19 +76,19 @@ export const JourneyCard = memo(function JourneyCard({
   journey,
   onOpen,
   onBookTaxiBus,
-  ...reading
+  ...context
 }: JourneyCardProps): ReactElement {
   const now = useNow(60_000);
-  const flags = flagsOf(journey, reading, now);
+  const flags = flagsOf(journey, context, now);
   const bookable = journey.cancelled
     ? []
-    : journey.legs.filter(leg => taxiBusAction(leg, reading, now));
+    : journey.legs.filter(leg => taxiBusAction(leg, context, now));
 
   return (
     <Card flush>
       <Touchable onPress={() => onOpen(journey)} pressedStyle={styles.pressed}>
         <Summary sentence={speakJourney(journey, flags, now)} style={styles.summary}>
-          <Overview journey={journey} isCurrent={reading.isCurrent} now={now} />
+          <Overview journey={journey} isCurrent={context.isCurrent} now={now} />
           {flags.length > 0 && (
             <Row wrap gap="xs">
               {flags.map(flag => (
@@ -105,7 +105,7 @@ export const JourneyCard = memo(function JourneyCard({
           <Button
             variant="link"
             icon={modeIcon(ride)}
-            label={dotted(taxiBusAction(ride, reading, now), bookable.length > 1 && ride.line)}
+            label={dotted(taxiBusAction(ride, context, now), bookable.length > 1 && ride.line)}
             onPress={() => onBookTaxiBus(journey, ride)}
             style={styles.book}
           />

@@ -5,7 +5,7 @@ import { Badge, Summary, Touchable } from '../../../../components/ui';
 import { colors, spacing } from '../../../../theme/tokens';
 import { formatMoney, spoken } from '../../../../utils';
 import { capitalised, describeTimes } from '../../utils/carWords';
-import { standingOf } from '../../utils/standing';
+import { describeBookingStatus } from '../../utils/bookingStatus';
 import { CarHeading } from '../CarHeading';
 
 interface BookingRowProps {
@@ -16,7 +16,7 @@ interface BookingRowProps {
 
 export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElement {
   const { car, station, finalCost } = booking;
-  const { title, tone } = standingOf(booking, now);
+  const { title, tone } = describeBookingStatus(booking, now);
   const details = [capitalised(describeTimes(booking)), station.name];
   const cost = finalCost && formatMoney(finalCost.cents, finalCost.currency);
 

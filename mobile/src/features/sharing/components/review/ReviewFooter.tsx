@@ -75,7 +75,7 @@ interface ReviewFooterProps {
   onChooseAgain: () => void;
 }
 
-function WayOn({ review, onChooseAgain }: ReviewFooterProps): ReactElement {
+function MainButton({ review, onChooseAgain }: ReviewFooterProps): ReactElement {
   const isSlow = useIsSlow(review.waiting);
   const refusal = review.problem?.code ?? '';
 
@@ -92,7 +92,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   return (
     <>
       <News review={props.review} />
-      <WayOn {...props} />
+      <MainButton {...props} />
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { useNow } from '../../../hooks';
-import { positionAt, useConditions, useTrip } from '../services/trip';
-import type { Situation } from '../utils/stages';
+import { positionAt, useGuideStatus, useTrip } from '../services/trip';
+import type { JourneyProgress } from '../utils/stages';
 
 const STEP_MS = 5000;
 
 /** Null with no journey under way. */
-export function useSituation(): Situation | null {
+export function useJourneyProgress(): JourneyProgress | null {
   // The whole trip, so that the screen moves on at the moment of each cue.
   const { journey } = useTrip();
-  const fix = useConditions(conditions => conditions.fix);
+  const fix = useGuideStatus(status => status.fix);
   const now = useNow(STEP_MS).getTime();
 
   return journey && { journey, now, position: positionAt(now, fix) };

@@ -2,7 +2,7 @@ import type { Ticket } from '@halto/contract';
 import type { Tone } from '../../../theme/tokens';
 import { hasBegun, hasExpired, periodStatus } from '../../payments';
 
-interface Shelves {
+interface TicketGroups {
   /** Those valid now, then those to come, soonest first. */
   usable: Ticket[];
   expired: Ticket[];
@@ -10,7 +10,7 @@ interface Shelves {
   voided: Ticket[];
 }
 
-export function sortOntoShelves(tickets: Ticket[], now: Date): Shelves {
+export function groupTickets(tickets: Ticket[], now: Date): TicketGroups {
   const issued = tickets.filter(ticket => ticket.status === 'issued');
   const usable = issued
     .filter(ticket => !hasExpired(ticket, now))

@@ -11,42 +11,42 @@ import type { ApiError } from '../../../api';
 import type { IconSource } from '../../../components/ui';
 
 /** Why an attempt ended with no working link. */
-export type LinkSetback = 'closed' | 'page_failed' | 'link_timed_out' | 'link_expired' | ApiError;
+export type LinkFailure = 'closed' | 'page_failed' | 'link_timed_out' | 'link_expired' | ApiError;
 
-interface SetbackWords {
+interface FailureWords {
   icon: IconSource;
   title: string;
   message: string;
   /** The label of the button that starts a new attempt. */
-  wayOn: string;
+  buttonLabel: string;
 }
 
-type Wording = (operator: string) => Partial<SetbackWords>;
+type Wording = (operator: string) => Partial<FailureWords>;
 
 const WORDINGS: Partial<Record<string, Wording>> = {
   closed: operator => ({
     icon: Unlink,
     title: 'Not linked yet',
     message: `You closed ${operator}'s page before the link was made. Nothing was shared.`,
-    wayOn: `Back to ${operator}`,
+    buttonLabel: `Back to ${operator}`,
   }),
   page_failed: operator => ({
     icon: WifiOff,
     title: `${operator}'s page did not load`,
     message: 'Check your signal and load it again. Nothing was shared.',
-    wayOn: 'Load it again',
+    buttonLabel: 'Load it again',
   }),
   link_timed_out: operator => ({
     icon: TimerOff,
     title: 'That took too long',
     message: `For your safety, ${operator}'s page works for ${LINK_ATTEMPT_MINUTES} minutes only.`,
-    wayOn: 'Start again',
+    buttonLabel: 'Start again',
   }),
   link_expired: operator => ({
     icon: Unlink,
     title: 'The new link has already expired',
     message: `${operator} ended it straight away. If that happens again, ask them about your account.`,
-    wayOn: 'Link again',
+    buttonLabel: 'Link again',
   }),
   link_declined: operator => ({
     icon: Hand,
@@ -56,21 +56,21 @@ const WORDINGS: Partial<Record<string, Wording>> = {
   link_taken: () => ({
     icon: UsersRound,
     title: 'Already linked elsewhere',
-    wayOn: 'Link another account',
+    buttonLabel: 'Link another account',
   }),
-  link_invalid: () => ({ title: 'This attempt has ended', wayOn: 'Start again' }),
+  link_invalid: () => ({ title: 'This attempt has ended', buttonLabel: 'Start again' }),
   booking_under_way: () => ({ icon: CarFront, title: 'A booking is under way' }),
   operator_down: operator => ({ icon: CloudOff, title: `${operator} is not answering` }),
 };
 
-export function describeSetback(setback: LinkSetback, operator: string): SetbackWords {
-  const usual = { icon: CircleAlert, title: 'The link was not made', wayOn: 'Try again' };
-  if (typeof setback === 'string')
-    return { ...usual, message: '', ...WORDINGS[setback]?.(operator) };
+export function describeLinkFailure(failure: LinkFailure, operator: string): FailureWords {
+  const usual = { icon: CircleAlert, title: 'The link was not made', buttonLabel: 'Try again' };
+  if (typeof failure === 'string')
+    return { ...usual, message: '', ...WORDINGS[failure]?.(operator) };
 
-  if (setback.noConnection) {
+  if (failure.noConnection) {
     const message = 'Check your signal and try again.';
     return { ...usual, icon: WifiOff, title: 'No connection', message };
   }
-  return { ...usual, message: setback.message, ...WORDINGS[setback.code ?? '']?.(operator) };
+  return { ...usual, message: failure.message, ...WORDINGS[failure.code ?? '']?.(operator) };
 }

@@ -4,13 +4,13 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, List, ListRow, Section } from '../../../components/ui';
 import { dotted, formatDay, formatInRegion, formatMoney } from '../../../utils';
-import { ticketStatus } from '../utils/shelves';
+import { ticketStatus } from '../utils/ticketStatus';
 
-interface TicketShelfProps {
+interface TicketGroupProps {
   title: string;
   tickets: Ticket[];
   now: Date;
-  /** For a shelf whose title does not tell how each ticket stands. */
+  /** For a group whose title does not tell how each ticket stands. */
   showsStatus?: boolean;
   onOpen: (ticket: Ticket) => void;
 }
@@ -20,14 +20,14 @@ function dayOf({ validFrom }: Ticket, now: Date): string {
   return isThisYear ? formatDay(validFrom) : formatInRegion(validFrom, 'd MMM yyyy');
 }
 
-export function TicketShelf({
+export function TicketGroup({
   title,
   tickets,
   now,
   showsStatus,
   onOpen,
-}: TicketShelfProps): ReactElement | null {
-  // The barcodes above are drawn first, however long the shelf.
+}: TicketGroupProps): ReactElement | null {
+  // The barcodes above are drawn first, however long the group.
   const isDue = useDeferredValue(true, false);
   if (!isDue || tickets.length === 0) return null;
 

@@ -4,14 +4,14 @@ import { useDevice, type Notifications } from '../device';
 import { useOnResume } from './useConnection';
 
 /** Whether scheduled notifications come on time. When it changes, they must be scheduled again. */
-export const useIsPunctual = create<boolean>(() => true);
+export const useCanScheduleExactAlarms = create<boolean>(() => true);
 
 async function check(notifications: Notifications): Promise<void> {
-  useIsPunctual.setState(await notifications.isPunctual(), true);
+  useCanScheduleExactAlarms.setState(await notifications.canScheduleExactAlarms(), true);
 }
 
 /** Asks the phone at the start, and whenever the rider may be back from its settings. */
-export function usePunctualitySync(): void {
+export function useExactAlarmsSync(): void {
   const { notifications } = useDevice();
 
   useEffect(() => void check(notifications), [notifications]);

@@ -16,11 +16,11 @@ import {
   plainPlace,
   riskOf,
 } from '../../../utils';
-import { currentStage, lostRide, rideBefore, type Situation } from './stages';
+import { currentStage, lostRide, rideBefore, type JourneyProgress } from './stages';
 import { describeLoss } from './words';
 
 /** A reason to look for another way. */
-interface Trouble {
+interface Disruption {
   /** The ride that is at risk. */
   ride: Leg;
   isLost: boolean;
@@ -34,13 +34,13 @@ const AT_STOP_METRES = 300;
 const SOON_MS = 60 * 60_000;
 
 /** A transfer that was this tight in the timetable is one that the rider chose. */
-function isSqueezed(change: Change): boolean {
+function hasBecomeTight(change: Change): boolean {
   const { off, onto } = change;
   const planned = { ...change, off: { ...off, liveArr: null }, onto: { ...onto, liveDep: null } };
   return riskOf(change) !== 'easy' && spareSeconds(change) < spareSeconds(planned);
 }
 
-function describeSqueeze(change: Change): string {
+function describeTightChange(change: Change): string {
   const minutes = Math.floor(spareSeconds(change) / 60);
   if (minutes < 0) return `You may miss ${formatLine(change.onto)} at ${change.onto.from.name}`;
 
@@ -48,13 +48,13 @@ function describeSqueeze(change: Change): string {
 }
 
 /** What threatens the rides ahead, a lost ride first. */
-export function troublesOf(situation: Situation): Trouble[] {
-  const { legs } = situation.journey;
-  const { kind, leg } = currentStage(situation);
+export function disruptionsOf(progress: JourneyProgress): Disruption[] {
+  const { legs } = progress.journey;
+  const { kind, leg } = currentStage(progress);
   const changes = changesOf(legs);
   const lost = lostRide(legs);
 
-  function troubleWith(ride: Leg, title: string): Trouble {
+  function disruptionOf(ride: Leg, title: string): Disruption {
     const change = changes.find(({ onto }) => onto === ride);
     return {
       ride,
@@ -65,10 +65,10 @@ export function troublesOf(situation: Situation): Trouble[] {
   }
 
   const ahead = legs.slice(kind === 'board' ? leg.index : leg.index + 1, lost?.index);
-  const squeezes = changes
-    .filter(change => ahead.includes(change.onto) && isSqueezed(change))
-    .map(change => troubleWith(change.onto, describeSqueeze(change)));
-  return lost ? [troubleWith(lost, describeLoss(lost)), ...squeezes] : squeezes;
+  const tightChanges = changes
+    .filter(change => ahead.includes(change.onto) && hasBecomeTight(change))
+    .map(change => disruptionOf(change.onto, describeTightChange(change)));
+  return lost ? [disruptionOf(lost, describeLoss(lost)), ...tightChanges] : tightChanges;
 }
 
 /** Where a lost ride leaves the rider. */
@@ -77,9 +77,9 @@ export function strandedAt(legs: readonly Leg[], lost: Leg): Place {
 }
 
 /** The next place at which the rider can take another way, and when, if not now. */
-function nextChance(situation: Situation): { from: Place; at?: string } {
-  const { journey, now } = situation;
-  const { kind, leg } = currentStage(situation);
+function nextReplanPoint(progress: JourneyProgress): { from: Place; at?: string } {
+  const { journey, now } = progress;
+  const { kind, leg } = currentStage(progress);
   if (kind === 'leave' || kind === 'board') return { from: leg.from };
   if (kind === 'stranded') return { from: strandedAt(journey.legs, leg) };
 
@@ -90,11 +90,11 @@ function nextChance(situation: Situation): { from: Place; at?: string } {
 }
 
 /** A ride can be called off with the rider on board, or on the way to it. */
-function startOf(situation: Situation, place: Place): Place {
-  const { position } = situation;
+function startOf(progress: JourneyProgress, place: Place): Place {
+  const { position } = progress;
   const isElsewhere = position && metresBetween(position, place) > AT_STOP_METRES;
 
-  return isElsewhere && currentStage(situation).kind === 'stranded'
+  return isElsewhere && currentStage(progress).kind === 'stranded'
     ? myLocation(position)
     : plainPlace(place);
 }
@@ -107,13 +107,16 @@ function isAhead(via: Place, place: Place, legs: readonly Leg[]): boolean {
   return place.name !== via.name && metres.indexOf(Math.min(...metres)) > places.indexOf(place);
 }
 
-export function searchOnward(situation: Situation, via: Place | null = null): Routes['Results'] {
-  const { legs, departAt } = situation.journey;
-  const isFarOff = Date.parse(departAt) - situation.now > SOON_MS;
-  const { from, at = isFarOff ? departAt : undefined } = nextChance(situation);
+export function searchOnward(
+  progress: JourneyProgress,
+  via: Place | null = null,
+): Routes['Results'] {
+  const { legs, departAt } = progress.journey;
+  const isFarOff = Date.parse(departAt) - progress.now > SOON_MS;
+  const { from, at = isFarOff ? departAt : undefined } = nextReplanPoint(progress);
 
   return {
-    from: startOf(situation, from),
+    from: startOf(progress, from),
     via: via && isAhead(via, from, legs) ? via : undefined,
     to: legs[legs.length - 1].to,
     at,
