@@ -7,6 +7,6 @@ export { useIsVisible } from './useIsVisible';
 export { useLocation } from './useLocation';
 export { useNow } from './useNow';
 export { usePlacePicker } from './usePlacePicker';
-export { useIsPunctual } from './usePunctuality';
+export { useCanScheduleExactAlarms } from './useExactAlarms';
 export { useSentPosition } from './useSentPosition';
 export { useSignedInAction } from './useSignedInAction';

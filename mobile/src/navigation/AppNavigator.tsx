@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useProfileRecovery } from '../api/useProfileRecovery';
 import { useRegionSync } from '../api/useRegionSync';
 import { CrashBoundary } from '../components/common/CrashBoundary';
-import { usePunctualitySync } from '../hooks/usePunctuality';
+import { useExactAlarmsSync } from '../hooks/useExactAlarms';
 import { colors } from '../theme/tokens';
 import { features, screens } from './features';
 import { navigationRef } from './navigationRef';
@@ -69,7 +69,7 @@ function TabStack({ first }: { first: TabName }): ReactElement {
 export function AppNavigator(): ReactElement {
   useRegionSync();
   useProfileRecovery();
-  usePunctualitySync();
+  useExactAlarmsSync();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>

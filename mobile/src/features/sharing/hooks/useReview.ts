@@ -18,7 +18,7 @@ import { now } from '../../../store';
 import { useBookings } from '../services/bookings';
 import { bookDraft, bookingMadeFrom, useSavedDrafts, type SavedDraft } from '../services/drafts';
 import { isSameChoice, type CarDraft, type Rental } from '../utils/draft';
-import { standingOf } from '../utils/standing';
+import { describeBookingStatus } from '../utils/bookingStatus';
 import { useLinkFlow } from './useLinkFlow';
 import { useOwnPrice } from './useOwnPrice';
 
@@ -83,7 +83,7 @@ export function useReview(
     setBooking(made);
     const hasLeft =
       !navigation.isFocused() && navigationRef.getCurrentRoute()?.name !== 'CarBooking';
-    if (hasLeft) showToast(`${made.car.name}: ${standingOf(made, now()).title}`);
+    if (hasLeft) showToast(`${made.car.name}: ${describeBookingStatus(made, now()).title}`);
   }
 
   async function link(): Promise<void> {

@@ -24,23 +24,26 @@ import { ChangeCarTimesScreenView, type TimesChange } from './ChangeCarTimesScre
 
 const USUAL_EXTENSION_MINUTES = 30;
 
-type Wish = Omit<TimesChange, 'others'>;
+type RequestedChange = Omit<TimesChange, 'others'>;
 
 /** A search that is refused for the rider's own booking marks all its hours busy. */
-function timesToAsk({ booking, limits, times }: Wish, now: Date): RentalTimes {
+function timesToAsk({ booking, limits, times }: RequestedChange, now: Date): RentalTimes {
   const { pickUpAt, returnAt } = rentalsOverlap(times, booking) ? booking : times;
   const pickUp = max([pickUpAt, allowedPickUps(limits, now).earliest]);
   return fitRentalTimes({ pickUpAt: pickUp.toISOString(), returnAt }, limits, now);
 }
 
-function useOtherBookings(wish: Wish | undefined): TimesChange['others'] {
+function useOtherBookings(requested: RequestedChange | undefined): TimesChange['others'] {
   const now = useNow();
-  const query = wish && { stationId: wish.booking.station.id, ...timesToAsk(wish, now) };
+  const query = requested && {
+    stationId: requested.booking.station.id,
+    ...timesToAsk(requested, now),
+  };
   const offers = useApiQuery(carOffersApi.list, query ? { query } : null, { keepPrevious: true });
 
-  const busy = offers.data?.cars.find(({ car }) => car.id === wish?.booking.car.id)?.busyTimes;
-  if (!wish || !query || !busy) return null;
-  return { asked: query, busyTimes: withoutOwnTimes(busy, wish.booking) };
+  const busy = offers.data?.cars.find(({ car }) => car.id === requested?.booking.car.id)?.busyTimes;
+  if (!requested || !query || !busy) return null;
+  return { asked: query, busyTimes: withoutOwnTimes(busy, requested.booking) };
 }
 
 export function ChangeCarTimesScreen({
@@ -54,7 +57,7 @@ export function ChangeCarTimesScreen({
   const [openedAt] = useState(useNow());
   const [chosen, setChosen] = useState<RentalTimes>();
 
-  const wish = booking &&
+  const requested = booking &&
     limits && {
       booking,
       limits,
@@ -64,7 +67,7 @@ export function ChangeCarTimesScreen({
           ? extendedBy(USUAL_EXTENSION_MINUTES, booking, limits, openedAt)
           : timesOf(booking)),
     };
-  const others = useOtherBookings(wish);
+  const others = useOtherBookings(requested);
 
   const saving = useBookingAction((times: RentalTimes): Promise<CarBooking> => {
     setChosen(times);
@@ -93,7 +96,7 @@ export function ChangeCarTimesScreen({
   return (
     <ChangeCarTimesScreenView
       action={action}
-      change={{ ...operator, data: wish && { ...wish, others } }}
+      change={{ ...operator, data: requested && { ...requested, others } }}
       saving={saving}
       onTimes={choose}
       onSave={saving.run}

@@ -5,10 +5,10 @@ import type { Billing } from '../../../device';
 import { now } from '../../../store';
 import { countOf } from '../../../utils';
 import { purchase, type Redeem, type Sale } from '../../payments';
-import { sortOntoShelves } from '../utils/shelves';
+import { groupTickets } from '../utils/ticketStatus';
 
 function signOutWarning({ tickets }: WalletPage): string | null {
-  const count = sortOntoShelves(tickets, now()).usable.length;
+  const count = groupTickets(tickets, now()).usable.length;
   if (count === 0) return null;
 
   return `You have ${countOf(count, 'valid ticket')}, which you cannot show on this phone until you sign in again.`;
