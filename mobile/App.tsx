@@ -2,13 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { setApiUrl } from './src/api/client';
-import { driveQueriesBy, queryClient } from './src/api/queryClient';
+import { connectApi } from './src/api/client';
+import { driveQueriesBy, forgetCustomerAnswers, queryClient } from './src/api/queryClient';
 import { ConfirmHost } from './src/components/ui/confirm';
 import { ToastHost } from './src/components/ui/toast';
 import { DeviceContext, type Device } from './src/device';
 import { followLocationPermission } from './src/hooks/useLocation';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { requestSignIn } from './src/navigation/requestSignIn';
 import { restoreSession } from './src/store/session';
 import { loadStoredStores } from './src/store/storedStore';
 
@@ -19,12 +20,12 @@ interface AppProps {
 
 /** Reads the phone alone, so the app opens as quickly with no network as with one. */
 async function prepare({ device, apiUrl }: AppProps): Promise<void> {
-  setApiUrl(apiUrl);
+  connectApi({ url: apiUrl, onUnauthorized: requestSignIn });
   driveQueriesBy(device);
 
   await loadStoredStores();
   await Promise.allSettled([
-    restoreSession(device.keystore),
+    restoreSession(device.keystore, forgetCustomerAnswers),
     followLocationPermission(device.location),
   ]);
 }

@@ -15,16 +15,21 @@ const OWN_MESSAGES: Record<ApiErrorKind, string> = {
   signedOut: 'Sign in to continue.',
 };
 
+const GATEWAY_STATUSES = [502, 503, 504];
+
 /** What every failed call throws. Its message is fit to show a rider. */
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;
   /** The server's code for the refusal, if it gave one. */
   readonly code: string | null;
+  /** Halto itself has refused, and would refuse again. */
+  readonly final: boolean;
 
-  constructor(kind: ApiErrorKind, reason?: { code: string; message: string }) {
+  constructor(kind: ApiErrorKind, reason?: { code: string; message: string }, status?: number) {
     super(reason?.message ?? OWN_MESSAGES[kind]);
     this.kind = kind;
     this.code = reason?.code ?? null;
+    this.final = kind === 'refused' && reason !== undefined && status !== 429;
   }
 
   get noConnection(): boolean {
@@ -48,5 +53,9 @@ export function toApiError(error: unknown): ApiError {
 
   const { status, data } = error.response;
   if (status === 401) return new ApiError('signedOut');
-  return new ApiError(status < 500 ? 'refused' : 'failed', errorBodySchema.safeParse(data).data);
+
+  // Halto's own failures give a reason. Without one, a proxy says that it cannot reach Halto.
+  const reason = errorBodySchema.safeParse(data).data;
+  if (!reason && GATEWAY_STATUSES.includes(status)) return new ApiError('unreachable');
+  return new ApiError(status < 500 ? 'refused' : 'failed', reason, status);
 }

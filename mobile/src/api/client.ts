@@ -1,7 +1,12 @@
-import { toHttpRequest, type Endpoint, type RequestOf, type ResponseOf } from '@halto/contract';
+import {
+  toHttpRequest,
+  type Endpoint,
+  type HttpRequest,
+  type RequestOf,
+  type ResponseOf,
+} from '@halto/contract';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
-import { requestSignIn } from '../navigation/requestSignIn';
 import { currentSession, expireSession } from '../store/session';
 import { ApiError, toApiError } from './ApiError';
 
@@ -9,18 +14,30 @@ const TIMEOUT_MS = 15_000;
 
 const http = axios.create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
 
-export function setApiUrl(url: string): void {
-  http.defaults.baseURL = url;
+interface ApiOptions {
+  url: string;
+  /** Takes the rider through sign-in, and tells whether they signed in. */
+  onUnauthorized: () => Promise<boolean>;
 }
 
-async function send<E extends Endpoint>(
-  endpoint: E,
-  request: RequestOf<E> | undefined,
-  { token, signal }: { token?: string; signal?: AbortSignal },
-): Promise<ResponseOf<E>> {
-  if (!onlineManager.isOnline()) throw new ApiError('unreachable');
+let onUnauthorized: ApiOptions['onUnauthorized'] | undefined;
 
-  const { method, url, headers, body } = toHttpRequest(endpoint, request);
+export function connectApi(options: ApiOptions): void {
+  http.defaults.baseURL = options.url;
+  onUnauthorized = options.onUnauthorized;
+}
+
+export async function ensureSignedIn(): Promise<boolean> {
+  return (await onUnauthorized?.()) ?? false;
+}
+
+/** Tries whatever the phone says of its connection: iOS misses changes in the background. */
+export async function send<Answer>(
+  { method, url, headers, body }: HttpRequest,
+  token: string | null,
+  signal?: AbortSignal,
+): Promise<Answer> {
+  const seemedOffline = !onlineManager.isOnline();
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
 
   const { data } = await http
@@ -35,7 +52,9 @@ async function send<E extends Endpoint>(
 
   // The sign-in page of a public Wi-Fi answers any request with HTML.
   if (typeof data !== 'object' || data === null) throw new ApiError('unreachable');
-  return data as ResponseOf<E>;
+
+  if (seemedOffline) onlineManager.setOnline(true);
+  return data as Answer;
 }
 
 /**
@@ -47,14 +66,15 @@ export async function call<E extends Endpoint>(
   request?: RequestOf<E>,
   signal?: AbortSignal,
 ): Promise<ResponseOf<E>> {
-  if (endpoint.access === 'public') return send(endpoint, request, { signal });
+  const httpRequest = toHttpRequest(endpoint, request);
+  if (endpoint.access === 'public') return send(httpRequest, null, signal);
 
   const { token, userId } = currentSession();
   if (!token) throw new ApiError('signedOut');
   const isSameCustomer = (): boolean => currentSession().userId === userId;
 
   try {
-    const response = await send(endpoint, request, { token, signal });
+    const response = await send<ResponseOf<E>>(httpRequest, token, signal);
     // An answer that outlived its account must not land in the next one's stores.
     if (isSameCustomer()) return response;
   } catch (error) {
@@ -62,7 +82,7 @@ export async function call<E extends Endpoint>(
 
     await expireSession(token);
     const wasSignedIn = userId !== null && isSameCustomer();
-    const isBack = wasSignedIn && (await requestSignIn()) && isSameCustomer();
+    const isBack = wasSignedIn && (await ensureSignedIn()) && isSameCustomer();
     if (isBack) return call(endpoint, request, signal);
   }
   throw new ApiError('signedOut');

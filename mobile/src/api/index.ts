@@ -1,6 +1,8 @@
 export { ApiError, toApiError } from './ApiError';
 export { call } from './client';
+export { forgetCallsOf, queueCall } from './outbox';
 export { queryKeyOf, refresh, setAnswer } from './queryClient';
-export { recoveryInterval, useRemote, type Remote } from './remote';
+export { useRemote, type Remote } from './remote';
+export { createSender } from './sender';
 export { useAction } from './useAction';
 export { useApiQuery } from './useApiQuery';

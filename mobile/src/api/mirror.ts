@@ -3,15 +3,14 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsOnline } from '../hooks/useConnection';
 import { useIsVisible } from '../hooks/useIsVisible';
 import { useUser } from '../store/session';
-import { createStoredStore } from '../store/storedStore';
+import { createStoredStore, type AccountStoreName, type Versioning } from '../store/storedStore';
 import { ApiError } from './ApiError';
 import { call } from './client';
 import { queryKeyOf } from './queryClient';
-import { recoveryInterval, useRemote, type Remote } from './remote';
+import { useRemote, type Remote } from './remote';
 
 interface MirrorOptions<E extends Endpoint> {
-  name: string;
-  version: 1;
+  name: AccountStoreName;
   endpoint: E;
   request: RequestOf<E>;
   signOutWarning: (answer: ResponseOf<E>) => string | null;
@@ -26,11 +25,21 @@ interface Mirror<Answer> {
   update: (change: (answer: Answer | null) => Answer) => Promise<void>;
 }
 
-/** A customer's data that stays readable with no network, and after a sign-in has expired. */
-export function createMirror<E extends Endpoint>(options: MirrorOptions<E>): Mirror<ResponseOf<E>> {
-  const { endpoint, request, signOutWarning, ...identity } = options;
+/**
+ * A customer's data that stays readable with no network, and after a sign-in has expired.
+ * A stored answer is never held to today's schema, so a new field costs no ticket: `migrate` adds it.
+ */
+export function createMirror<E extends Endpoint>(
+  options: MirrorOptions<E> & Versioning<ResponseOf<E>>,
+): Mirror<ResponseOf<E>> {
+  const { name, version, migrate, endpoint, request, signOutWarning } = options;
   const useStore = createStoredStore<{ answer: ResponseOf<E> | null }>({
-    ...identity,
+    name,
+    version,
+    migrate(stored, storedVersion) {
+      const { answer } = stored as { answer: unknown };
+      return { answer: answer && migrate ? migrate(answer, storedVersion) : null };
+    },
     initial: { answer: null },
     owner: 'account',
     signOutWarning: ({ answer }) => (answer ? signOutWarning(answer) : null),
@@ -50,7 +59,6 @@ export function createMirror<E extends Endpoint>(options: MirrorOptions<E>): Mir
     queryKey: queryKeyOf(endpoint, request),
     queryFn: read,
     staleTime: 0,
-    refetchInterval: ({ state }) => recoveryInterval(state.error),
   };
 
   return {

@@ -1,10 +1,37 @@
 import type { Endpoint, RequestOf, ResponseOf } from '@halto/contract';
-import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Device } from '../device';
+import { toApiError } from './ApiError';
 
-// With `always`, a call made offline fails at once and says so. Nothing waits in a queue.
+const RETRY_MS = 5000;
+
+/**
+ * A server that comes back gives no sign of it, so every failed read asks again while it is shown.
+ * The `retry` option would hide the failure meanwhile, and keep whoever awaits the read waiting.
+ */
+const queryCache = new QueryCache({
+  onError(error, query) {
+    if (!toApiError(error).temporary || query.meta?.onDemand) return;
+    const { errorUpdateCount } = query.state;
+
+    setTimeout(() => {
+      const isUnchanged = query.state.error && query.state.errorUpdateCount === errorUpdateCount;
+      if (isUnchanged && query.isActive() && focusManager.isFocused())
+        void Promise.allSettled([query.fetch()]);
+    }, RETRY_MS);
+  },
+});
+
+// With `always`, a call made offline is tried, fails and says so. Nothing is paused.
 export const queryClient = new QueryClient({
+  queryCache,
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, staleTime: 10_000 },
     mutations: { networkMode: 'always' },
@@ -39,6 +66,18 @@ export function setAnswer<E extends Endpoint>(
   answer: ResponseOf<E>,
 ): void {
   queryClient.setQueryData<unknown>(queryKeyOf(endpoint, request), answer);
+}
+
+/** Starts automatic retries afresh, since `refetch` would only wait for one that hangs. */
+export function restartRetries(): void {
+  for (const query of queryCache.findAll({ type: 'active', fetchStatus: 'fetching' })) {
+    if (query.state.errorUpdatedAt > query.state.dataUpdatedAt)
+      void Promise.allSettled([query.cancel({ silent: true }), query.fetch()]);
+  }
+}
+
+export function refreshCustomerAnswers(): void {
+  void queryClient.invalidateQueries({ queryKey: ['customer'] });
 }
 
 export function forgetCustomerAnswers(): void {

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toServerTime } from '../store/region';
 import { toApiError, type ApiError } from './ApiError';
+import { restartRetries } from './queryClient';
 
 /** Server data as a view needs it. After a failed refresh, `data` and `error` are both set. */
 export interface Remote<Data> {
@@ -11,13 +12,8 @@ export interface Remote<Data> {
   /** When `data` arrived, by the server's clock. */
   updatedAt: Date | null;
   retry: () => void;
-}
-
-const RECOVERY_MS = 5000;
-
-/** A server that comes back gives no sign of it, so a failed query keeps asking. */
-export function recoveryInterval(error: unknown): number | undefined {
-  return error && toApiError(error).temporary ? RECOVERY_MS : undefined;
+  /** A retry that the rider asked for is under way. An automatic one does not count. */
+  retrying?: boolean;
 }
 
 type QueryFacts<Data> = Pick<
@@ -31,14 +27,22 @@ export function useRemote<Data>(query: QueryFacts<Data>): Remote<Data> {
   if (query.error && query.error !== lastError) setLastError(query.error);
 
   const isRecovering =
-    query.dataUpdatedAt === 0 && query.errorUpdateCount > 0 && recoveryInterval(lastError);
+    query.dataUpdatedAt === 0 && query.errorUpdateCount > 0 && toApiError(lastError).temporary;
   const error = query.error ?? (isRecovering ? lastError : null);
+
+  const [retrying, setRetrying] = useState(false);
+  function retry(): void {
+    setRetrying(true);
+    if (isRecovering) restartRetries();
+    void Promise.allSettled([query.refetch()]).then(() => setRetrying(false));
+  }
 
   return {
     data: query.data,
     error: error && toApiError(error),
     fetching: query.isFetching,
     updatedAt: query.dataUpdatedAt ? toServerTime(query.dataUpdatedAt) : null,
-    retry: () => void query.refetch(),
+    retry,
+    retrying,
   };
 }

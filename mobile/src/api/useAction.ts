@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { requestSignIn } from '../navigation/requestSignIn';
 import { toApiError, type ApiError } from './ApiError';
+import { ensureSignedIn } from './client';
 
 interface ActionOptions<Input, Result> {
   /** Takes a guest through sign-in first. */
@@ -36,7 +36,7 @@ export function useAction<Result, Input = void>(
     if (isRunning.current) return;
     isRunning.current = true;
 
-    const mayRun = !signedIn || (await requestSignIn());
+    const mayRun = !signedIn || (await ensureSignedIn());
     if (mayRun) await Promise.allSettled([mutation.mutateAsync(input)]);
     isRunning.current = false;
   }

@@ -4,7 +4,7 @@ import { useIsVisible } from '../hooks/useIsVisible';
 import { useUser } from '../store/session';
 import { call } from './client';
 import { queryKeyOf } from './queryClient';
-import { recoveryInterval, useRemote, type Remote } from './remote';
+import { useRemote, type Remote } from './remote';
 
 interface ApiQueryOptions<Data> {
   /** Reads again this often, while the screen is visible and the app is in front. */
@@ -27,8 +27,7 @@ export function useApiQuery<E extends Endpoint>(
     queryFn: ({ signal }) => call(endpoint, request ?? undefined, signal),
     enabled: request !== null && isAllowed && isVisible,
     placeholderData: keepPrevious && request && isAllowed ? keepPreviousData : undefined,
-    refetchInterval: ({ state }) =>
-      recoveryInterval(state.error) ?? (typeof pollMs === 'function' ? pollMs(state.data) : pollMs),
+    refetchInterval: ({ state }) => (typeof pollMs === 'function' ? pollMs(state.data) : pollMs),
   });
 
   return useRemote({ ...query, refetch: () => request && query.refetch() });

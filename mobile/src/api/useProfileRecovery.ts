@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { updateUser, useLacksProfile } from '../store/session';
 import { call } from './client';
 import { queryKeyOf } from './queryClient';
-import { recoveryInterval } from './remote';
 
 async function readProfile(): Promise<User> {
   const user = await call(accountApi.read);
@@ -17,7 +16,6 @@ export function useProfileRecovery(): void {
     queryKey: [...queryKeyOf(accountApi.read), 'recovery'],
     queryFn: readProfile,
     enabled: useLacksProfile(),
-    refetchInterval: ({ state }) => recoveryInterval(state.error),
     notifyOnChangeProps: [],
   });
 }

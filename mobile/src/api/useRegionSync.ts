@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { rememberRegion } from '../store/region';
 import { call } from './client';
 import { queryKeyOf } from './queryClient';
-import { recoveryInterval } from './remote';
 
 const LONGEST_TRIP_MS = 20_000;
 
@@ -23,7 +22,6 @@ export function useRegionSync(): void {
     queryKey: queryKeyOf(regionApi.read),
     queryFn: readRegion,
     staleTime: 0,
-    refetchInterval: ({ state }) => recoveryInterval(state.error),
     notifyOnChangeProps: [],
   });
 }

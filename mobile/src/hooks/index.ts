@@ -1,6 +1,5 @@
 export { useIsOnline, useOnResume } from './useConnection';
 export { useDebounced } from './useDebounced';
-export { useDelivery } from './useDelivery';
 export { useFontScale } from './useFontScale';
 export { useIsCurrent } from './useIsCurrent';
 export { useIsVisible } from './useIsVisible';

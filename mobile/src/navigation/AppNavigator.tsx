@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOutbox } from '../api/outbox';
 import { useProfileRecovery } from '../api/useProfileRecovery';
 import { useRegionSync } from '../api/useRegionSync';
 import { CrashBoundary } from '../components/common/CrashBoundary';
@@ -69,6 +70,7 @@ function TabStack({ first }: { first: TabName }): ReactElement {
 export function AppNavigator(): ReactElement {
   useRegionSync();
   useProfileRecovery();
+  useOutbox();
   useExactAlarmsSync();
 
   return (

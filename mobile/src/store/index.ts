@@ -10,6 +10,7 @@ export { now, regionTimeZone, toServerTime, useRegion } from './region';
 export {
   currentSession,
   endSession,
+  signOut,
   startSession,
   updateUser,
   useAccountOwner,

@@ -1,7 +1,7 @@
 import type { User } from '@halto/contract';
 import { create } from 'zustand';
-import { forgetCustomerAnswers } from '../api/queryClient';
 import type { Keystore } from '../device';
+import { createQueue } from '../utils/queue';
 import { createStoredStore, wipeAccountStores } from './storedStore';
 
 const useOwnerStore = createStoredStore<{ user: User | null }>({
@@ -11,13 +11,35 @@ const useOwnerStore = createStoredStore<{ user: User | null }>({
   owner: 'account',
 });
 
-const useTokenStore = create<{ token: string | null }>(() => ({ token: null }));
+interface Tokens {
+  token: string | null;
+  /** Sign-ins that have ended on the phone, and that the server has yet to end. */
+  toRevoke: { userId: string; token: string }[];
+}
+
+export const useTokens = create<Tokens>(() => ({ token: null, toRevoke: [] }));
 
 let keystore: Keystore | undefined;
+let onSessionEnd: (() => void) | undefined;
+const inTurn = createQueue();
+
+/**
+ * The keystore's one entry has the token in its first line, and a line for each to revoke.
+ * With a broken keystore they last until the app closes.
+ */
+async function saveTokens(change: Partial<Tokens>): Promise<void> {
+  useTokens.setState(change);
+  const { token, toRevoke } = useTokens.getState();
+  const entry = [token, ...toRevoke.map(ended => `${ended.userId} ${ended.token}`)].join('\n');
+
+  const clear = async (): Promise<void> => keystore?.clear();
+  const write = async (): Promise<void> => keystore?.write(entry).catch(clear);
+  await Promise.allSettled([inTurn(entry ? write : clear)]);
+}
 
 /** The signed-in customer. */
 export function useUser(): User | null {
-  const hasToken = useTokenStore(state => state.token !== null);
+  const hasToken = useTokens(state => state.token !== null);
   const owner = useAccountOwner();
   return hasToken ? owner : null;
 }
@@ -29,49 +51,73 @@ export function useAccountOwner(): User | null {
 
 /** iOS keeps the keychain when an app is removed, so a new install can find a token alone. */
 export function useLacksProfile(): boolean {
-  const hasToken = useTokenStore(state => state.token !== null);
+  const hasToken = useTokens(state => state.token !== null);
   return useAccountOwner() === null && hasToken;
 }
 
 export function currentSession(): { token: string | null; userId: string | null } {
   const userId = useOwnerStore.getState().user?.id ?? null;
-  return { token: useTokenStore.getState().token, userId };
+  return { token: useTokens.getState().token, userId };
+}
+
+/** A token that speaks for this account, be it signed in or waiting to be revoked. */
+export function tokenOf(userId: string): string | null {
+  const sessions = [currentSession(), ...useTokens.getState().toRevoke];
+  return sessions.find(session => session.userId === userId && session.token)?.token ?? null;
 }
 
 export function onSignIn(listener: () => void): () => void {
-  return useTokenStore.subscribe(({ token }) => token !== null && listener());
+  return useTokens.subscribe(({ token }) => token !== null && listener());
 }
 
-export async function restoreSession(phoneKeystore: Keystore): Promise<void> {
+export async function restoreSession(phoneKeystore: Keystore, onEnd?: () => void): Promise<void> {
   keystore = phoneKeystore;
-  useTokenStore.setState({ token: await keystore.read().catch(() => null) });
+  onSessionEnd = onEnd;
+
+  const entry = await inTurn(() => phoneKeystore.read()).catch(() => null);
+  const [current, ...ended] = (entry ?? '').split('\n');
+  const toRevoke = ended.map(line => line.split(' ')).map(([userId, token]) => ({ userId, token }));
+  useTokens.setState({ token: current || null, toRevoke });
 }
 
 export async function startSession({ token, user }: { token: string; user: User }): Promise<void> {
   const { userId } = currentSession();
-  if (userId !== null && userId !== user.id) await endSession();
+  if (userId !== null && userId !== user.id) await signOut();
 
-  // The code is spent. With a broken keystore or a full disk, the sign-in lasts until the app closes.
-  await Promise.allSettled([keystore?.write(token)]);
+  // The code is spent, so a full disk must not undo the sign-in.
   await Promise.allSettled([useOwnerStore.setState({ user })]);
-  useTokenStore.setState({ token });
+  await saveTokens({ token });
 }
 
 export function updateUser(user: User): void {
   useOwnerStore.setState({ user });
 }
 
-/** Drops a token that the server refused, and keeps the account's data. */
-export async function expireSession(refusedToken: string): Promise<void> {
-  if (currentSession().token !== refusedToken) return;
-
-  useTokenStore.setState({ token: null });
-  await Promise.allSettled([keystore?.clear()]);
+/** Drops a token that the server no longer takes, and keeps the account's data. */
+export function expireSession(deadToken: string): Promise<void> {
+  const { token, toRevoke } = useTokens.getState();
+  return saveTokens({
+    token: token === deadToken ? null : token,
+    toRevoke: toRevoke.filter(ended => ended.token !== deadToken),
+  });
 }
 
-/** Makes the phone forget the account. */
-export async function endSession(): Promise<void> {
-  useTokenStore.setState({ token: null });
-  await Promise.allSettled([wipeAccountStores(), keystore?.clear()]);
-  forgetCustomerAnswers();
+async function forgetAccount(ended: Tokens['toRevoke']): Promise<void> {
+  // The wipe starts first: it queues the account's last calls, which the revocation must wait for.
+  await Promise.all([
+    wipeAccountStores(),
+    saveTokens({ token: null, toRevoke: [...useTokens.getState().toRevoke, ...ended] }),
+  ]);
+  onSessionEnd?.();
+}
+
+/** Makes the phone forget an account whose sign-in the server has ended. */
+export function endSession(): Promise<void> {
+  return forgetAccount([]);
+}
+
+/** Makes the phone forget the account at once, and leaves its token to the outbox to revoke. */
+export function signOut(): Promise<void> {
+  const { token, userId } = currentSession();
+  return forgetAccount(token && userId ? [{ userId, token }] : []);
 }

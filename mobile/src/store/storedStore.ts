@@ -3,18 +3,37 @@ import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand'
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createQueue } from '../utils/queue';
 
+/** Listed here, because a sign-out must also wipe those whose modules have not been loaded. */
+const ACCOUNT_STORES = [
+  'account',
+  'accountFavourites',
+  'carBookings',
+  'carDrafts',
+  'chatAnnouncements',
+  'chatOutbox',
+  'checkIns',
+  'deletionInDoubt',
+  'favouritesOverflow',
+  'followedTrip',
+  'subscription',
+  'wallet',
+] as const;
+export type AccountStoreName = (typeof ACCOUNT_STORES)[number];
+
+/** An account's data survives a 401, and goes on sign-out or when another account signs in. */
+type Identity = { owner: 'phone'; name: string } | { owner: 'account'; name: AccountStoreName };
+
 /** A store can change its format only with a way to carry the rider's data over. */
-type Versioning<State> =
+export type Versioning<State> =
   | { version: 1; migrate?: undefined }
   | { version: number; migrate: (stored: unknown, storedVersion: number) => State };
 
 interface StoredStoreOptions<State> {
-  name: string;
   initial: State;
-  /** An account's data survives a 401, and goes on sign-out or when another account signs in. */
-  owner: 'phone' | 'account';
   /** A sentence for the sign-out confirmation, when the rider would lose something of value. */
   signOutWarning?: (state: State) => string | null;
+  /** The last chance to queue what the server must still hear from this account. */
+  beforeWipe?: (state: State) => unknown;
 }
 
 type StoredStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
@@ -22,42 +41,56 @@ type StoredStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persi
 interface Registration {
   owner: 'phone' | 'account';
   load(): unknown;
+  beforeWipe(): unknown;
   wipe(): unknown;
   warning(): string | null;
 }
 
 const registry = new Map<string, Registration>();
+/** What the disk held at the start for stores that did not exist yet, by key. */
+const readAhead = new Map<string, string | null>();
 
-/** A zustand store kept on the phone. Await its `setState` to know that a change is on disk. */
+const keyOf = (name: string): string => `halto.${name}`;
+
+/**
+ * A zustand store kept on the phone. It loads itself, and holds changes back until it has.
+ * Await its `setState` to know that a change is on disk.
+ */
 export function createStoredStore<State extends object>(
-  options: StoredStoreOptions<State> & Versioning<State>,
+  options: StoredStoreOptions<State> & Identity & Versioning<State>,
 ): StoredStore<State> {
-  const { name, version, initial, owner, signOutWarning } = options;
-  // After a downgrade or a failed read, the store lives in memory and leaves the disk as it is.
+  const { name, version, initial, owner, signOutWarning, beforeWipe } = options;
+  // After a downgrade, or a failed read or migration, the store leaves the disk as it is.
   let holdsUnreadData = false;
   // Android runs storage calls on a pool of threads, where an older write could land last.
   const inTurn = createQueue();
 
   const storage: StateStorage = {
-    getItem: key =>
-      inTurn(() => AsyncStorage.getItem(key)).catch(() => {
+    getItem(key) {
+      const known = readAhead.get(key);
+      if (readAhead.delete(key)) return known ?? null;
+
+      return inTurn(() => AsyncStorage.getItem(key)).catch(() => {
         holdsUnreadData = true;
         return null;
-      }),
+      });
+    },
     setItem: (key, value) => holdsUnreadData || inTurn(() => AsyncStorage.setItem(key, value)),
     removeItem: key => inTurn(() => AsyncStorage.removeItem(key)),
   };
 
   function migrate(stored: unknown, storedVersion: number): State {
-    if (options.migrate && storedVersion < version) return options.migrate(stored, storedVersion);
-
     holdsUnreadData = true;
-    return initial;
+    if (!options.migrate || storedVersion > version) return initial;
+
+    const migrated = options.migrate(stored, storedVersion);
+    holdsUnreadData = false;
+    return migrated;
   }
 
   const store = create<State>()(
     persist(() => initial, {
-      name: `halto.${name}`,
+      name: keyOf(name),
       version,
       storage: createJSONStorage(() => storage),
       migrate,
@@ -65,9 +98,26 @@ export function createStoredStore<State extends object>(
     }),
   );
 
-  registry.set(name, {
+  let loading: Promise<unknown> | null = null;
+
+  function load(): Promise<unknown> | null {
+    if (loading) return loading;
+
+    const loaded = Promise.resolve(store.persist.rehydrate());
+    if (!store.persist.hasHydrated()) loading = loaded;
+    void loaded.then(() => (loading = null));
+    return loading;
+  }
+
+  const write = store.setState as (...change: unknown[]) => unknown;
+  store.setState = (...change: unknown[]) =>
+    loading ? loading.then(() => write(...change)) : write(...change);
+
+  void load();
+  registry.set(keyOf(name), {
     owner,
-    load: () => store.persist.rehydrate(),
+    load,
+    beforeWipe: () => beforeWipe?.(store.getState()),
     wipe() {
       holdsUnreadData = false;
       return store.setState(initial, true);
@@ -77,13 +127,30 @@ export function createStoredStore<State extends object>(
   return store;
 }
 
+/** Reads ahead for stores that are imported later, so that they never show their initial state. */
 export async function loadStoredStores(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys().catch(() => []);
+  const unclaimed = keys.filter(key => key.startsWith(keyOf('')) && !registry.has(key));
+
+  await Promise.allSettled(
+    unclaimed.map(async key => {
+      const text = await AsyncStorage.getItem(key);
+      if (!registry.has(key)) readAhead.set(key, text);
+    }),
+  );
   await Promise.all([...registry.values()].map(store => store.load()));
 }
 
 export async function wipeAccountStores(): Promise<void> {
   const owned = [...registry.values()].filter(store => store.owner === 'account');
-  await Promise.all(owned.map(store => store.wipe()));
+  const unclaimed = ACCOUNT_STORES.map(keyOf).filter(key => !registry.has(key));
+  for (const key of unclaimed) readAhead.set(key, null);
+
+  await Promise.allSettled([
+    ...owned.map(store => store.beforeWipe()),
+    ...owned.map(store => store.wipe()),
+    AsyncStorage.removeMany(unclaimed),
+  ]);
 }
 
 export function signOutWarnings(): string[] {

@@ -64,7 +64,7 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>): ReactElement {
   const isOnline = useIsOnline();
   const error = isOnline ? query.error : new ApiError('unreachable');
-  const failure = { error, onRetry: query.retry, busy: query.fetching };
+  const failure = { error, onRetry: query.retry, busy: query.retrying };
 
   if (query.data === undefined) {
     if (!error) return <Spinner />;

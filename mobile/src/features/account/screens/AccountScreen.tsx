@@ -5,7 +5,7 @@ import { confirm, showToast } from '../../../components/ui';
 import { useIsVisible } from '../../../hooks';
 import { requestSignIn, type ScreenProps } from '../../../navigation';
 import {
-  endSession,
+  signOut,
   signOutWarnings,
   updateUser,
   useAccountOwner,
@@ -32,9 +32,7 @@ async function confirmAndSignOut(): Promise<void> {
   )
     return;
 
-  // The phone forgets the account whether or not the server can be told.
-  void Promise.allSettled([call(accountApi.signOut)]);
-  await endSession();
+  await signOut();
   showToast('You are signed out');
 }
 

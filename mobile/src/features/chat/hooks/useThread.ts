@@ -1,12 +1,12 @@
 import { chatApi, type ChatPage } from '@halto/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call, recoveryInterval, refresh, useRemote, type Remote } from '../../../api';
+import { call, refresh, useRemote, type Remote } from '../../../api';
 import { useIsVisible } from '../../../hooks';
 import { useUser } from '../../../store';
 import { noteKnown } from '../services/announcements';
-import { dropUnsent } from '../services/outbox';
-import { fetchNews, THREAD_KEY } from '../services/thread';
+import { dropUnsent } from '../services/unsent';
+import { fetchNewMessages, THREAD_KEY } from '../services/thread';
 
 const POLL_MS = 2000;
 
@@ -28,10 +28,10 @@ export function useThread(): Remote<ChatPage> {
 
   const query = useQuery({
     queryKey: THREAD_KEY,
-    queryFn: ({ signal }) => fetchNews(signal),
+    queryFn: ({ signal }) => fetchNewMessages(signal),
     enabled: isWatched,
     staleTime: 0,
-    refetchInterval: ({ state }) => recoveryInterval(state.error) ?? POLL_MS,
+    refetchInterval: POLL_MS,
   });
 
   // It runs after every poll, which repeats a report that did not get through.

@@ -6,15 +6,8 @@ import { requestSignIn, type ScreenProps } from '../../../navigation';
 import { useRegion, useUser } from '../../../store';
 import { useThread } from '../hooks/useThread';
 import { registerOnce } from '../services/announcements';
-import {
-  dropUnsent,
-  sendDraft,
-  sendUnsent,
-  setDraft,
-  useDelivery,
-  useOutbox,
-} from '../services/outbox';
 import { loadEarlier } from '../services/thread';
+import { chatSender, dropUnsent, sendDraft, setDraft, useUnsent } from '../services/unsent';
 import type { Unsent } from '../utils/thread';
 import { ChatScreenView } from './ChatScreen.view';
 
@@ -32,8 +25,8 @@ export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
   const { push } = useDevice();
   const isOffered = useRegion()?.offered.chat ?? true;
   const ridersAccess = useUser() ? 'open' : 'signedOut';
-  const { draft, unsent } = useOutbox();
-  const { failure } = useDelivery();
+  const { draft, unsent } = useUnsent();
+  const failure = chatSender.useFailure();
 
   const thread = useThread();
   const earlier = useAction(loadEarlier);
@@ -44,7 +37,7 @@ export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
       access={isOffered ? ridersAccess : 'notOffered'}
       thread={thread}
       unsent={unsent}
-      failure={failure}
+      failure={failure && (failure.noConnection ? 'No connection.' : failure.message)}
       earlierError={earlier.error}
       draft={draft}
       onChangeDraft={setDraft}
@@ -52,7 +45,7 @@ export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
         void sendDraft();
         void registerOnce(push);
       }}
-      onRetry={sendUnsent}
+      onRetry={chatSender.sendNow}
       onDiscard={confirmAndDiscard}
       onLoadEarlier={() => firstNumber > 1 && earlier.run(firstNumber)}
       onSignIn={requestSignIn}

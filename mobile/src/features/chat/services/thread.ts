@@ -17,7 +17,7 @@ function addToThread(messages: ChatMessage[]): void {
   );
 }
 
-export async function fetchNews(signal: AbortSignal): Promise<ChatPage> {
+export async function fetchNewMessages(signal: AbortSignal): Promise<ChatPage> {
   const after = knownMessages().at(-1)?.number;
   const page = await call(chatApi.list, { query: { after } }, signal);
   return { ...page, messages: joinMessages(knownMessages(), page.messages) };

@@ -1,4 +1,5 @@
-import { tripDeadline, type CheckInTrip } from '@halto/contract';
+import { checkInApi, tripDeadline, type CheckInTrip, type RequestOf } from '@halto/contract';
+import { queueCall } from '../../../api';
 import { createStoredStore } from '../../../store';
 import { startTrack, type NamedStop, type Track } from '../utils/track';
 
@@ -28,7 +29,17 @@ export const useFollowing = createStoredStore<Following>({
   version: 1,
   initial: { requestedId: null, trip: null },
   owner: 'account',
+  beforeWipe: ({ trip }) =>
+    trip?.ending && queueCall(checkInApi.end, checkOutRequest(trip, trip.ending)),
 });
+
+export function checkOutRequest(
+  { id, track, sentCount }: FollowedTrip,
+  { stop, at }: Ending,
+): RequestOf<typeof checkInApi.end> {
+  const sightings = track.sightings.slice(sentCount);
+  return { params: { id }, body: { stopId: stop?.id ?? null, at, sightings } };
+}
 
 export function toFollow(trip: CheckInTrip): FollowedTrip {
   const deadline = tripDeadline(trip.startAt).getTime();
@@ -36,7 +47,7 @@ export function toFollow(trip: CheckInTrip): FollowedTrip {
 }
 
 /** Only the phone that checked in follows a trip: another on the same account may lie at home. */
-export async function agreeWith(trips: CheckInTrip[]): Promise<void> {
+export async function reconcileFollowedTrip(trips: CheckInTrip[]): Promise<void> {
   const { requestedId, trip: followed } = useFollowing.getState();
 
   const requested = trips.find(trip => trip.id === requestedId);

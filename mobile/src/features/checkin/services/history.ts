@@ -2,6 +2,7 @@ import { checkInApi, type CheckInTrip } from '@halto/contract';
 import { createMirror } from '../../../api/mirror';
 import { now } from '../../../store';
 import { activeTrip } from '../utils/tripList';
+import { useFollowing } from './followedTrip';
 
 const mirror = createMirror({
   name: 'checkIns',
@@ -9,8 +10,9 @@ const mirror = createMirror({
   endpoint: checkInApi.list,
   request: {},
   signOutWarning: ({ trips }) =>
-    activeTrip(trips, now()) &&
-    'Your check-in trip is still open. If you sign out, this phone can no longer show or end it.',
+    activeTrip(trips, now()) && !useFollowing.getState().trip?.ending
+      ? 'Your check-in trip is still open. If you sign out, this phone can no longer show or end it.'
+      : null,
 });
 
 export const useHistory = mirror.useAnswer;

@@ -5,9 +5,15 @@ import { toServerTime } from '../../../store';
 import { randomUuid } from '../../../utils/randomUuid';
 import type { Fix } from '../utils/fixes';
 import { isUsable } from '../utils/track';
-import { agreeWith, toFollow, useFollowing, type Ending, type FollowedTrip } from './followedTrip';
+import {
+  reconcileFollowedTrip,
+  toFollow,
+  useFollowing,
+  type Ending,
+  type FollowedTrip,
+} from './followedTrip';
 import { keepTrip } from './history';
-import { sendNews } from './reports';
+import { tripSender } from './reports';
 
 export async function currentFix(location: LocationService): Promise<Fix | null> {
   const position = await location.current();
@@ -18,13 +24,14 @@ export async function currentFix(location: LocationService): Promise<Fix | null>
 
 /** The id is on disk first, so a check-in whose answer is lost is still known as this phone's. */
 export async function startTrip(stopId: string): Promise<void> {
-  await sendNews();
+  const failure = await tripSender.sendNow();
+  if (failure) throw failure;
 
   const id = useFollowing.getState().requestedId ?? randomUuid();
   await useFollowing.setState({ requestedId: id });
 
   const trip = await call(checkInApi.start, { body: { id, stopId } });
-  await agreeWith([trip]);
+  await reconcileFollowedTrip([trip]);
   await keepTrip(trip);
 }
 
@@ -38,5 +45,5 @@ export function asFollowed(trip: CheckInTrip): FollowedTrip {
 export async function endTrip(trip: CheckInTrip, ending: Ending): Promise<void> {
   const followed = asFollowed(trip);
   await useFollowing.setState({ trip: { ...followed, ending: followed.ending ?? ending } });
-  await Promise.allSettled([sendNews()]);
+  await tripSender.sendNow();
 }

@@ -5,7 +5,7 @@ import { hasLeft } from '../utils/beOut';
 import { advance } from '../utils/track';
 import { describeEnding } from '../utils/tripWords';
 import { useFollowing, type Ending, type FollowedTrip } from './followedTrip';
-import { trySendingNews } from './reports';
+import { tripSender } from './reports';
 import { knownStops } from './stopList';
 
 const NOTICE = 'You are checked in. Halto notices when you get off.';
@@ -26,7 +26,7 @@ function onPosition({ notifications }: Device, position: Position): void {
   const ending = endingOf({ ...before, track }, at);
   useFollowing.setState({ trip: { ...before, track, ending } });
 
-  if (ending || track.sightings !== before.track.sightings) trySendingNews();
+  if (ending || track.sightings !== before.track.sightings) void tripSender.sendNow();
   if (!ending) return;
 
   void notifications.show({

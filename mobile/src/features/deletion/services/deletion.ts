@@ -1,16 +1,16 @@
 import { deletionApi } from '@halto/contract';
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { call, refresh, toApiError } from '../../../api';
+import { call, forgetCallsOf, refresh, toApiError } from '../../../api';
 import { showToast } from '../../../components/ui';
 import { showTab } from '../../../navigation';
 import { createStoredStore, currentSession, endSession, now } from '../../../store';
 import { forgetReceiptsOf } from '../../payments';
 
 // Well within the time that a sign-in lasts unused, so only a deletion can have ended it.
-const DOUBT_DAYS = 30;
+const UNANSWERED_DAYS = 30;
 
 /** When a deletion was asked for and no answer came. */
-const useDoubt = createStoredStore<{ askedAt: string | null }>({
+const useUnansweredDeletion = createStoredStore<{ askedAt: string | null }>({
   name: 'deletionInDoubt',
   version: 1,
   initial: { askedAt: null },
@@ -18,14 +18,15 @@ const useDoubt = createStoredStore<{ askedAt: string | null }>({
 });
 
 export function useMayBeDeleted(): boolean {
-  const { askedAt } = useDoubt();
-  return askedAt !== null && differenceInDays(now(), askedAt) < DOUBT_DAYS;
+  const { askedAt } = useUnansweredDeletion();
+  return askedAt !== null && differenceInDays(now(), askedAt) < UNANSWERED_DAYS;
 }
 
 /** Reminders and the watch of a trip follow the account's stores, so they end with them. */
 export async function forgetDeletedAccount(): Promise<void> {
   const { userId } = currentSession();
-  await Promise.all([endSession(), userId && forgetReceiptsOf(userId)]);
+  await endSession();
+  if (userId) await Promise.all([forgetReceiptsOf(userId), forgetCallsOf(userId)]);
 
   showTab('Account');
   showToast('Your account is deleted');
@@ -35,7 +36,8 @@ export async function deleteAccount(): Promise<void> {
   try {
     await call(deletionApi.deleteAccount);
   } catch (error) {
-    if (toApiError(error).temporary) await useDoubt.setState({ askedAt: now().toISOString() });
+    if (toApiError(error).temporary)
+      await useUnansweredDeletion.setState({ askedAt: now().toISOString() });
     void refresh(deletionApi.preview);
     throw error;
   }

@@ -1,4 +1,5 @@
 import { favouritesMissingFrom, mergeFavourites } from '@halto/contract';
+import { createSender } from '../../../api';
 import { showToast } from '../../../components/ui';
 import { createStoredStore } from '../../../store';
 import { describeOverflow } from '../utils/words';
@@ -13,7 +14,9 @@ const useOverflow = createStoredStore({
 });
 
 /** A favourite leaves the phone's own list only once the account is known to have it. */
-export async function moveFavouritesToAccount(): Promise<true> {
+export const favouritesSender = createSender(async () => {
+  if (usePhoneFavourites.getState().favourites.length === 0) return;
+
   const inAccount = await editAccountList(list => {
     const merged = mergeFavourites(list, usePhoneFavourites.getState().favourites);
     return merged.length > list.length ? merged : list;
@@ -23,5 +26,4 @@ export async function moveFavouritesToAccount(): Promise<true> {
   const overflow = usePhoneFavourites.getState().favourites.length;
   if (overflow > 0 && !useOverflow.getState().wasAnnounced) showToast(describeOverflow(overflow));
   await useOverflow.setState({ wasAnnounced: overflow > 0 });
-  return true;
-}
+});

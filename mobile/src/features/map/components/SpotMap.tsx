@@ -38,7 +38,7 @@ function hintFor(foundCount: number | undefined, shownCount: number, spanMetres:
 function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): ReactElement {
   const error = useIsOnline() ? spots.error : new ApiError('unreachable');
   const isSlow = useIsSlow(spots.fetching);
-  if (error) return <ErrorBanner error={error} onRetry={spots.retry} busy={spots.fetching} />;
+  if (error) return <ErrorBanner error={error} onRetry={spots.retry} busy={spots.retrying} />;
 
   return (
     <Row style={styles.hint}>

@@ -42,6 +42,7 @@ function useJoined(
     data: (stop ?? carshare ?? bike) && spots,
     error: active.find(query => query.error)?.error ?? null,
     fetching: active.some(query => query.fetching),
+    retrying: active.some(query => query.retrying),
     // Stops do not age, and each station tells its own age.
     updatedAt: null,
     retry: () => active.forEach(query => query.retry()),

@@ -1,6 +1,6 @@
 import { carBookingsApi, isOpenCarBooking, type CarBooking } from '@halto/contract';
 import { useQuery } from '@tanstack/react-query';
-import { call, queryKeyOf, recoveryInterval, useRemote, type Remote } from '../../../api';
+import { call, queryKeyOf, useRemote, type Remote } from '../../../api';
 import { useIsVisible } from '../../../hooks';
 import { now, useUser } from '../../../store';
 import { keepBooking, useBookings } from '../services/bookings';
@@ -28,8 +28,7 @@ export function useBooking(id: string): Remote<CarBooking> {
       queryFn: ({ signal }) => call(carBookingsApi.read, request, signal).then(keepBooking),
       enabled: useIsVisible() && isSignedIn && booking !== undefined,
       staleTime: 0,
-      refetchInterval: ({ state }) =>
-        recoveryInterval(state.error) ?? (booking && checkInterval(booking)),
+      refetchInterval: () => booking && checkInterval(booking),
     }),
   );
 

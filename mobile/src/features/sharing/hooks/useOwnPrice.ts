@@ -26,6 +26,7 @@ export function useOwnPrice(draft: CarDraft, asksAtOnce: boolean): OwnPrice {
     queryFn: () => call(carOffersApi.quote, request),
     enabled,
     gcTime: 0,
+    meta: { onDemand: true },
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
   });

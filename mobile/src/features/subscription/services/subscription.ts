@@ -5,7 +5,7 @@ import {
   type Month,
   type Subscription,
 } from '@halto/contract';
-import { call, refresh } from '../../../api';
+import { call, queueCall, refresh } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import type { Billing } from '../../../device';
 import { now } from '../../../store';
@@ -41,9 +41,8 @@ async function pay(billing: Billing, { id }: Subscription): Promise<Sale<Subscri
   const order = { productCode: MONTHLY_PRODUCT, passengers: 1, orderId: id };
   const sale = await purchase(billing, order, redeemMonth);
 
-  if (sale.outcome === 'refused') {
-    await Promise.allSettled([call(subscriptionsApi.reportRefusal, { params: { id } }).then(keep)]);
-  }
+  if (sale.outcome === 'refused')
+    await queueCall(subscriptionsApi.reportRefusal, { params: { id } });
   return sale;
 }
 

@@ -1,5 +1,5 @@
 import { ticketsApi, type Ticket, type TicketOrder, type WalletPage } from '@halto/contract';
-import { call } from '../../../api';
+import { call, queueCall } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import type { Billing } from '../../../device';
 import { now } from '../../../store';
@@ -47,8 +47,6 @@ export async function payForTicket(
 ): Promise<Sale<Ticket>> {
   const sale = await purchase(billing, { productCode, passengers, orderId: id }, redeemTicket);
 
-  // If this is lost, the ticket stays pending, which gives no barcode either.
-  if (sale.outcome === 'refused')
-    void Promise.allSettled([call(ticketsApi.reportRefusal, { params: { id } }).then(keep)]);
+  if (sale.outcome === 'refused') await queueCall(ticketsApi.reportRefusal, { params: { id } });
   return sale;
 }
