@@ -1,17 +1,15 @@
-import { CHAT_PAGE_SIZE, chatApi, type ChatMessage } from '@halto/contract';
+import { chatApi, type ChatMessage } from '@halto/contract';
 import { randomUUID } from 'node:crypto';
 import { chatMessage } from '../../fixtures/chat';
 import type { StandIn } from '../standIn';
 
 interface ChatControls {
   messages: ChatMessage[];
-  agentTyping: boolean;
   add(sender: ChatMessage['sender'], body: string, id?: string): ChatMessage;
 }
 
 export function install({ on, now }: StandIn): ChatControls {
   const messages: ChatMessage[] = [];
-  const controls = { messages, agentTyping: false, add };
   let readNumber = 0;
 
   function add(
@@ -24,17 +22,8 @@ export function install({ on, now }: StandIn): ChatControls {
     return message;
   }
 
-  on(chatApi.list, ({ query: { after = 0, before = Infinity } }) => ({
-    messages: messages.slice(after, before - 1).slice(-CHAT_PAGE_SIZE),
-    agentTyping: controls.agentTyping,
-    readNumber,
-  }));
-
-  on(
-    chatApi.send,
-    ({ body: { id, body } }) =>
-      messages.find(message => message.id === id) ?? add('user', body, id),
-  );
+  on(chatApi.list, () => ({ messages, agentTyping: false, readNumber }));
+  on(chatApi.send, ({ body: { id, body } }) => add('user', body, id));
 
   on(chatApi.status, () => {
     const unread = messages.slice(readNumber).filter(message => message.sender === 'agent');
@@ -50,5 +39,5 @@ export function install({ on, now }: StandIn): ChatControls {
     return {};
   });
 
-  return controls;
+  return { messages, add };
 }

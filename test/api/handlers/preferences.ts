@@ -1,25 +1,20 @@
 import { DEFAULT_PREFERENCES, preferencesApi, type Preferences } from '@halto/contract';
-import { rider } from '../../fixtures';
 import type { StandIn } from '../standIn';
 
 /** A test reads and changes an account's preferences as the rider's other phone would. */
 interface OtherPhone {
   read(): Preferences | null;
-  change(changes: Partial<Preferences>): void;
+  change(changes: Partial<Preferences>): Preferences;
 }
 
 export function install({ on }: StandIn): OtherPhone {
-  const accounts = new Map<string, Preferences>();
-  const read = (userId = rider.id): Preferences | null => accounts.get(userId) ?? null;
+  let preferences: Preferences | null = null;
+  const read = (): Preferences | null => preferences;
+  const change = (changes: Partial<Preferences>): Preferences =>
+    (preferences = { ...DEFAULT_PREFERENCES, ...preferences, ...changes });
 
-  function change(changes: Partial<Preferences>, userId = rider.id): Preferences {
-    const changed = { ...DEFAULT_PREFERENCES, ...read(userId), ...changes };
-    accounts.set(userId, changed);
-    return changed;
-  }
-
-  on(preferencesApi.read, (_, user) => ({ preferences: read(user.id) }));
-  on(preferencesApi.change, ({ body }, user) => ({ preferences: change(body, user.id) }));
+  on(preferencesApi.read, () => ({ preferences }));
+  on(preferencesApi.change, ({ body }) => ({ preferences: change(body) }));
 
   return { read, change };
 }

@@ -1,5 +1,7 @@
-import { accountApi, placesApi, regionApi } from '@halto/contract';
+import { accountApi, placesApi, regionApi, ticketsApi } from '@halto/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { Refusal } from '../../../../test/api/standIn';
 import { renderApp, tap } from '../../../../test/app';
 import { at, rider } from '../../../../test/fixtures';
@@ -14,7 +16,8 @@ import {
   startSession,
 } from '../../store';
 import { formatDayTime, formatInRegion } from '../../utils';
-import { call, useAction } from '..';
+import { call, toApiError, useAction } from '..';
+import { createMirror } from '../mirror';
 
 const otherRider = { ...rider, id: '5b0c3f0e-6f0b-4c55-9d53-0d1f6c1a7e02' };
 
@@ -212,4 +215,55 @@ test('a call that hangs spins after 1 s, gives up at 15 s and recovers by itself
 
   answer({ stops: [] });
   expect(await screen.findByText('No stop within 1 km')).toBeOnTheScreen();
+});
+
+test('calls go through while the phone wrongly says that it is offline', async () => {
+  await renderApp({ phone: { online: false }, prepare: api => (api.reachable = true) });
+
+  await screen.findByText('Marktplatz');
+  expect(screen.queryByText('No connection')).toBeNull();
+});
+
+test('Retry can be tapped while an automatic retry hangs, and asks afresh', async () => {
+  const { api } = await renderApp({ prepare: api => (api.reachable = false) });
+  await screen.findByText('No connection');
+  api.on(placesApi.nearbyStops, () => new Promise(() => {}));
+  api.reachable = true;
+  await waitFor(() => expect(api.requests(placesApi.nearbyStops)).toHaveLength(1));
+
+  api.on(placesApi.nearbyStops, () => ({ stops: [] }));
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  await tap('Retry');
+
+  expect(await screen.findByText('No stop within 1 km')).toBeOnTheScreen();
+});
+
+test.each([
+  [502, '<h1>Bad Gateway</h1>', /^No connection/],
+  [504, '', /^No connection/],
+  [502, { code: 'operator_down', message: 'Lindauto does not answer.' }, /^Lindauto/],
+])('a %i with the body %j reads %s', (status, data, message) => {
+  const error = new AxiosError('', '', undefined, undefined, { status, data });
+
+  expect(toApiError(error).message).toMatch(message);
+});
+
+test('a mirror carries its tickets over to a version with a new field', async () => {
+  const state = { answer: { tickets: [{ id: 'day' }], older: null } };
+  await AsyncStorage.setItem('halto.passes', JSON.stringify({ version: 1, state }));
+
+  const mirror = createMirror({
+    name: 'passes',
+    version: 2,
+    migrate: old => ({ ...old, tickets: old.tickets.map(ticket => ({ bikes: 0, ...ticket })) }),
+    endpoint: ticketsApi.list,
+    request: { query: {} },
+    signOutWarning: () => null,
+  });
+  await mirror.update(answer => answer);
+
+  expect(JSON.parse(await AsyncStorage.getItem('halto.passes'))).toEqual({
+    version: 2,
+    state: { answer: { tickets: [{ id: 'day', bikes: 0 }], older: null } },
+  });
 });

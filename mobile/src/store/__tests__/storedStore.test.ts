@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStoredStore, loadStoredStores } from '../storedStore';
+import { createStoredStore, loadStoredStores, wipeAccountStores } from '../storedStore';
 
 async function loadWallet(text, versioning) {
   await AsyncStorage.setItem('halto.wallet', text);
@@ -59,4 +59,46 @@ test('a slow write does not undo the one after it', async () => {
   await Promise.all([store.setState({ tickets: ['old'] }), store.setState({ tickets: ['new'] })]);
 
   expect((await onDisk()).state).toEqual({ tickets: ['new'] });
+});
+
+const saveDayTicket = name =>
+  AsyncStorage.setItem(`halto.${name}`, '{"version":1,"state":{"tickets":["day"]}}');
+const createLate = (name, owner = 'phone') =>
+  createStoredStore({ name, version: 1, initial: { tickets: [] }, owner });
+
+test('loads itself, and makes a change only once it has', async () => {
+  await saveDayTicket('wallet');
+
+  await createLate('wallet').setState(({ tickets }) => ({ tickets: [...tickets, 'single'] }));
+
+  expect((await onDisk()).state).toEqual({ tickets: ['day', 'single'] });
+});
+
+test('one that is imported after the start has its data at once', async () => {
+  await saveDayTicket('late');
+  await loadStoredStores();
+
+  expect(createLate('late').getState()).toEqual({ tickets: ['day'] });
+});
+
+test("a sign-out wipes an account's store that has not been imported", async () => {
+  await saveDayTicket('carDrafts');
+  await loadStoredStores();
+
+  await wipeAccountStores();
+
+  expect(await AsyncStorage.getItem('halto.carDrafts')).toBeNull();
+  expect(createLate('carDrafts', 'account').getState()).toEqual({ tickets: [] });
+});
+
+test('never writes over what it failed to migrate', async () => {
+  const older = { version: 1, state: { ticket: 'day' } };
+  const store = await loadWallet(JSON.stringify(older), {
+    version: 2,
+    migrate: stored => stored.no.such,
+  });
+
+  await store.setState({ tickets: [] });
+
+  expect(await onDisk()).toEqual(older);
 });

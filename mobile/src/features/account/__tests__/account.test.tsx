@@ -1,5 +1,9 @@
+import { accountApi } from '@halto/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '../../../../../test/api/standIn';
 import { renderApp, tap } from '../../../../../test/app';
+import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { rider } from '../../../../../test/fixtures';
 
 async function type(label: string, text: string) {
@@ -27,13 +31,22 @@ test('a guest mends the address, asks again and pastes the code', async () => {
   await type('E-mail address', ' Rider@Example.org ');
   await tap('Send code');
 
+  const relent = api.refuse(
+    accountApi.signIn,
+    new Refusal(400, 'wrong_code', 'This code is wrong or has expired.'),
+  );
   await type('Code', '000000');
   await screen.findByText('This code is wrong or has expired.');
+  relent();
   await tap('Send a new code');
   await screen.findByText(/^We sent a new code/);
   await type('Code', mailedCode().replace(/.../, ' $& '));
 
   await screen.findByText(rider.displayName);
+  expect(api.requests(accountApi.signIn).at(-1).body).toEqual({
+    email: rider.email,
+    code: mailedCode(),
+  });
   expect(api.sessions.get(phone.state.token)).toEqual(rider);
 });
 
@@ -62,12 +75,13 @@ test('signing out ends the sign-in at the server too', async () => {
   await tap('Yes, sign out');
 
   await screen.findByText('You travel as a guest');
-  expect(phone.state.token).toBeNull();
-  await waitFor(() => expect(api.sessions.size).toBe(0));
+  await waitFor(() => expect(phone.state.token).toBeNull());
+  expect(api.sessions.size).toBe(0);
 });
 
-test('signing out works with no connection', async () => {
-  const { phone, restart } = await openAccount(true);
+test('signing out with no connection revokes that token, and no other, later', async () => {
+  const { api, phone, restart } = await openAccount(true);
+  const { token } = phone.state;
   await phone.setOnline(false);
 
   await tap('Sign out');
@@ -76,4 +90,11 @@ test('signing out works with no connection', async () => {
   await tap('Account', 'tab');
 
   expect(screen.getByText('You travel as a guest')).toBeOnTheScreen();
+  const stored = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain(token);
+
+  await signInAsRider(api);
+  await phone.setOnline(true);
+  await waitFor(() => expect([...api.sessions.keys()]).toEqual([phone.state.token]));
+  expect(phone.state.token).not.toBe(token);
 });

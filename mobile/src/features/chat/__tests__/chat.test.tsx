@@ -58,6 +58,18 @@ test('a draft and unsent messages outlast a restart, and go in order once online
   expect(received()).toEqual(['First', 'Second']);
 });
 
+test('a message that fails in a short outage goes by itself', async () => {
+  const { api, received } = await openChat();
+  api.reachable = false;
+  await write('Hello');
+  await screen.findByText('Not sent. No connection.');
+
+  api.reachable = true;
+
+  await delivered('Hello');
+  expect(received()).toEqual(['Hello']);
+});
+
 test('a refused message shows why, is sent again with its id, and can be discarded', async () => {
   const { api } = await openChat();
   api.on(chatApi.send, () => {

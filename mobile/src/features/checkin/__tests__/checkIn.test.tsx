@@ -1,12 +1,13 @@
 import { checkInApi, type Point } from '@halto/contract';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Trace } from '../../../../../dev/browser/ride/Trace';
 import { Refusal } from '../../../../../test/api/standIn';
 import { tap } from '../../../../../test/app';
 import { renderShop } from '../../../../../test/app/renderShop';
-import { stops } from '../../../../../test/fixtures';
-import { activeTripOf } from '../../../../../test/fixtures/checkIns';
-import { now, signOutWarnings } from '../../../store';
+import { signInAsRider } from '../../../../../test/app/signInAsRider';
+import { rider, stops } from '../../../../../test/fixtures';
+import { activeTripOf, tripOf } from '../../../../../test/fixtures/checkIns';
+import { now, signOut, signOutWarnings, startSession } from '../../../store';
 
 const BARCODE = 'Barcode: From Marktplatz';
 
@@ -98,6 +99,45 @@ test('keeps the barcode and a check-out with no signal, and sends its true time 
   expect(body.sightings).toMatchObject([{ stopId: stops.stadtpark.id }]);
 });
 
+async function checkedOutOffline() {
+  const app = await checkedIn();
+  await app.phone.setOnline(false);
+  await app.move(stops.stadtpark, 10);
+  await tap('Check out');
+  await tap('Yes, check out');
+  await screen.findByText('You are checked out');
+  return app;
+}
+
+const AT_STADTPARK = [{ body: { stopId: stops.stadtpark.id } }];
+
+test('a saved check-out outlasts a sign-out, and goes before the token is revoked', async () => {
+  const { api, phone, restart } = await checkedOutOffline();
+  expect(signOutWarnings()).toEqual([]);
+
+  await act(signOut);
+  await restart();
+  await phone.setOnline(true);
+
+  await waitFor(() => expect(api.sessions.size).toBe(0));
+  expect(api.requests(checkInApi.end)).toMatchObject(AT_STADTPARK);
+});
+
+test("a check-out whose sign-in has expired never goes with another account's token", async () => {
+  const { api, phone } = await checkedOutOffline();
+  const other = { ...rider, id: '5b0c3f0e-6f0b-4c55-9d53-0d1f6c1a7e02' };
+  api.sessions.clear();
+  api.sessions.set('other', other);
+
+  await act(() => startSession({ token: 'other', user: other }));
+  await phone.setOnline(true);
+  await waitFor(() => expect(phone.state.token).toBe('other'));
+  expect(api.requests(checkInApi.end)).toEqual([]);
+
+  await signInAsRider(api);
+  await waitFor(() => expect(api.requests(checkInApi.end)).toMatchObject(AT_STADTPARK));
+});
+
 test('follows a trip whose check-in was never answered', async () => {
   const { api } = await openCheckIn();
   api.on(checkInApi.start, ({ body }) => {
@@ -121,6 +161,7 @@ test("does not follow another phone's trip, and asks before ending it at a guess
     prepare: standIn => (standIn.controls.checkIn.trips = [activeTripOf()]),
   });
   await screen.findByText(/This phone is not following the trip/);
+  api.on(checkInApi.end, () => tripOf(0, { status: 'disputed', disputeReason: 'end_unknown' }));
 
   await tap('Check out');
   await screen.findByText('Does your trip end at Hauptbahnhof?');

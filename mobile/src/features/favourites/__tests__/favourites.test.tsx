@@ -1,4 +1,10 @@
-import { favouritesApi, journeysApi, pointId, savedStopId } from '@halto/contract';
+import {
+  FAVOURITES_CHANGED,
+  favouritesApi,
+  journeysApi,
+  pointId,
+  savedStopId,
+} from '@halto/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../../test/api/standIn';
 import { renderApp, tap } from '../../../../../test/app';
@@ -130,18 +136,19 @@ test('signing in merges, skips duplicates, and keeps what does not fit until the
 
 test('a save that another phone overtakes keeps both favourites', async () => {
   const { api, open } = await start({ signedIn: true });
-  const { read, write } = api.controls.favourites;
-  const overtaken = read();
-  write([work]);
-  api.on(favouritesApi.read, () =>
-    api.requests(favouritesApi.replace).length ? read() : overtaken,
-  );
+  const { write } = api.controls.favourites;
+  api.on(favouritesApi.replace, ({ body }) => {
+    if (api.requests(favouritesApi.replace).length > 1) return write(body.favourites);
+
+    write([work]);
+    throw new Refusal(409, FAVOURITES_CHANGED, 'Your favourites have changed.');
+  });
 
   await open('SaveFavourite', toCampus);
   await saveAs('Uni');
 
   await screen.findByText('Marktplatz to Campus');
-  expect(api.requests(favouritesApi.replace)).toHaveLength(2);
+  expect(api.requests(favouritesApi.replace).map(({ body }) => body.revision)).toEqual([1, 2]);
   expect(labelsInAccount(api)).toEqual(['Work', 'Uni']);
 });
 

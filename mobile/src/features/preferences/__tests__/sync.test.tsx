@@ -1,4 +1,5 @@
 import { DEFAULT_PREFERENCES, preferencesApi } from '@halto/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../../test/api/standIn';
 import { renderApp } from '../../../../../test/app';
@@ -75,4 +76,20 @@ test('what a phone kept from before a sign-out does not overwrite newer choices'
   await signInAsRider(api);
 
   await expectEverywhere(api, { walkSpeed: 'slow' });
+});
+
+test.each([
+  ["is new, and takes the account's value", 2, true],
+  ['was left unanswered by version 1, and is sent', 1, false],
+])('a preference that was never agreed %s', async (_, version, stepFree) => {
+  const state = { agreed: { ...DEFAULT_PREFERENCES, stepFree: undefined } };
+  const { api } = await renderApp({
+    signedIn: true,
+    async prepare({ controls }) {
+      controls.preferences.change({ stepFree: true });
+      await AsyncStorage.setItem('halto.agreedPreferences', JSON.stringify({ version, state }));
+    },
+  });
+
+  await expectEverywhere(api, { stepFree });
 });

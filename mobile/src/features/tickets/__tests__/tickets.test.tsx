@@ -109,6 +109,22 @@ describe('buying', () => {
     await screen.findByLabelText(BARCODE);
     expect(sales.tickets.map(ticket => ticket.status)).toEqual(['issued', 'failed']);
   });
+
+  test('reports a refusal once Halto can be reached, also after a restart', async () => {
+    const { api, sales, restart } = await startBuying({ owns: { refusePayment: true } });
+    const { purchase } = sales.billing;
+    sales.billing.purchase = (...item) => {
+      api.reachable = false;
+      return purchase(...item);
+    };
+    await tap('Pay €3.40');
+    await screen.findByText('Payment failed');
+
+    await restart();
+    api.reachable = true;
+
+    await waitFor(() => expect(sales.tickets).toMatchObject([{ status: 'failed' }]));
+  });
 });
 
 describe('a receipt', () => {
