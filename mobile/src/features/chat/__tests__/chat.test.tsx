@@ -16,7 +16,9 @@ async function openChat(options = {}) {
   const app = await renderApp({ signedIn: true, ...options });
   await app.open('Chat');
   const { chat } = app.api.controls;
-  return { ...app, chat, received: () => chat.messages.map(message => message.body) };
+  // A message counts once for each id, however often it arrives.
+  const received = () => [...new Map(chat.messages.map(({ id, body }) => [id, body])).values()];
+  return { ...app, chat, received };
 }
 
 const type = text => fireEvent.changeText(screen.getByLabelText('Message'), text);

@@ -45,9 +45,9 @@ export function useBookingAction<Input>(
     if (await openLinkFlow({ replacesLink: code === 'other_account' })) action.reset();
   }
 
-  function sendNow(input: Input): Promise<CarBooking> {
+  async function sendNow(input: Input): Promise<CarBooking> {
     setLatest(input);
-    requireConnection();
+    await requireConnection();
     return send(input);
   }
 

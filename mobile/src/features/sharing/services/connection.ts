@@ -1,10 +1,13 @@
+import { regionApi } from '@halto/contract';
 import { onlineManager } from '@tanstack/react-query';
-import { ApiError } from '../../../api';
+import { ApiError, call } from '../../../api';
 
 export const NOT_SENT = 'not_sent';
 
 /** Tells a request that never left the phone from one that may have reached the operator. */
-export function requireConnection(): void {
+export async function requireConnection(): Promise<void> {
+  // The phone may be wrong about being offline, and any answer puts it right.
+  if (!onlineManager.isOnline()) await Promise.allSettled([call(regionApi.read)]);
   if (onlineManager.isOnline()) return;
 
   const message = 'No connection. Find a spot with signal and try again.';

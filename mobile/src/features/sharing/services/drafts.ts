@@ -105,7 +105,7 @@ async function noteFailure(before: SavedDraft, error: ApiError): Promise<void> {
 
 /** The key is on disk before the request leaves, so not even a restart can book twice. */
 export async function bookDraft(draft: CarDraft, bookings: CarBooking[]): Promise<CarBooking> {
-  requireConnection();
+  await requireConnection();
 
   const entry = entryFor(draft);
   const earlierIds = bookings.filter(booking => isSameChoice(booking, draft)).map(({ id }) => id);
