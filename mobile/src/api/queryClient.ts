@@ -16,16 +16,17 @@ const RETRY_MS = 5000;
  * A server that comes back gives no sign of it, so every failed read asks again while it is shown.
  * The `retry` option would hide the failure meanwhile, and keep whoever awaits the read waiting.
  */
-const queryCache = new QueryCache({
+const queryCache: QueryCache = new QueryCache({
   onError(error, query) {
-    if (!toApiError(error).temporary || query.meta?.onDemand) return;
-    const { errorUpdateCount } = query.state;
+    if (!toApiError(error).temporary || !query.isActive() || query.meta?.onDemand) return;
 
-    setTimeout(() => {
-      const isUnchanged = query.state.error && query.state.errorUpdateCount === errorUpdateCount;
-      if (isUnchanged && query.isActive() && focusManager.isFocused())
-        void Promise.allSettled([query.fetch()]);
-    }, RETRY_MS);
+    const retry = (): unknown => focusManager.isFocused() && Promise.allSettled([query.fetch()]);
+    const timer = setTimeout(retry, RETRY_MS);
+    const unsubscribe = queryCache.subscribe(() => {
+      if (query.isActive() && query.state.fetchStatus === 'idle') return;
+      clearTimeout(timer);
+      unsubscribe();
+    });
   },
 });
 
