@@ -1,4 +1,4 @@
-import { metresBetween, placeSchema, type Place, type RoutingPreferences } from '@halto/contract';
+import { metresBetween, type Place, type RoutingPreferences } from '@halto/contract';
 import { z } from 'zod';
 import {
   CYCLING_METRES_PER_SECOND,

@@ -56,7 +56,7 @@ describe('a journey id', () => {
   });
 });
 
-describe('an id of release 1.0', () => {
+describe('an id of release 1.0.0', () => {
   const request = [
     '49.00000,8.99589',
     null,

@@ -23,7 +23,7 @@ const { modes, bikeCarriage, stepFree, walkSpeed, maxTransfers } = routingPrefer
 const namedSchema = z.tuple([...places, routingPreferencesSchema.partial()]);
 type RequestKey = z.infer<typeof namedSchema>;
 
-/** The form that release 1.0 issued, which phones still hold. It takes no further preference. */
+/** The form that release 1.0.0 issued, which phones still hold. It takes no further preference. */
 const positionalSchema = z
   .tuple([...places, modes, bikeCarriage, stepFree, walkSpeed, maxTransfers])
   .transform(([from, via, to, modes, bikeCarriage, stepFree, walkSpeed, maxTransfers]) => {

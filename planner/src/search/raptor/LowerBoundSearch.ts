@@ -16,7 +16,7 @@ export class LowerBoundSearch {
   private readonly queued = new IntList();
 
   /** Edges are listed by the stop that they lead to. */
-  spread(seconds: Int32Array, hops: Edges, transferTimes: Edges): void {
+  spread(seconds: Int32Array, hops: Edges, transfers: Edges): void {
     const { firstOfBucket, queued } = this;
     queued.length = 0;
     for (let stop = 0; stop < seconds.length; stop++) {
@@ -30,7 +30,7 @@ export class LowerBoundSearch {
         if (queued.items[at + 1] !== seconds[stop]) continue;
 
         this.relax(seconds, hops, stop);
-        this.relax(seconds, transferTimes, stop);
+        this.relax(seconds, transfers, stop);
       }
     }
   }
