@@ -6,6 +6,7 @@ import {
   fitRentalTimes,
   isCarBookingUnderWay,
   isOpenCarBooking,
+  rentalsOverlap,
   rentalTimesProblem,
 } from '..';
 
@@ -26,6 +27,16 @@ describe('rental times', () => {
     [at('10:00', '08-01'), at('12:00', '08-01'), 'Cars can be booked up to 180 days ahead.'],
   ])('at 08:07, %s to %s: %s', (from, to, problem) => {
     expect(rentalTimesProblem(span(from, to), limits, at('08:07'))).toBe(problem);
+  });
+
+  test.each([
+    ['11:45', '13:00', true],
+    ['10:30', '11:00', true],
+    ['12:00', '13:00', false],
+  ])('10:00 to 12:00 and %s to %s overlap: %s', (from, to, overlap) => {
+    const [one, other] = [span(at('10:00'), at('12:00')), span(at(from), at(to))];
+
+    expect([rentalsOverlap(one, other), rentalsOverlap(other, one)]).toEqual([overlap, overlap]);
   });
 
   test('with no times given, two hours from the next step', () => {

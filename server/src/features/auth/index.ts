@@ -3,8 +3,7 @@ import type { Queryable } from '../../db/database';
 import type { Feature, Services } from '../../feature';
 import type { HttpEnvironment } from '../../http/environment';
 import type { Mailer } from '../../mail/mailer';
-import { forgetOldCodes } from './codeLimits';
-import { forgetCodesOf, redeemCode, sendCode, type CodeRecipient } from './codes';
+import { forgetCodesOf, forgetOldCodes, redeemCode, sendCode, type CodeRecipient } from './codes';
 import { requireCustomer, serveAccount } from './routes';
 import { forgetLapsedSessions } from './sessions';
 

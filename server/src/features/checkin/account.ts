@@ -1,8 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { lockSales } from '../payments';
-import { closeDays } from './billing';
-import { collectBills, readBills, totalOf, type PaymentOutcome } from './collection';
+import { closeDays, collectBills, readBills, totalOf, type PaymentOutcome } from './billing';
 import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readDay, totalFare } from './fares';
 import { checkInBills as bills, checkInTrips as trips, type TripRow } from './tables';

@@ -1,6 +1,6 @@
 import { tripDeadline, type CheckInTrip, type TripHistory } from '@halto/contract';
 import { desc, eq } from 'drizzle-orm';
-import { readBills, totalOf } from './collection';
+import { readBills, totalOf } from './billing';
 import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readDay } from './fares';
 import { checkInTrips as trips, type BillRow, type TripRow } from './tables';

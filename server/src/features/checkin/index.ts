@@ -5,8 +5,7 @@ import type { Payments } from '../payments';
 import type { Planning } from '../planning';
 import type { Subscriptions } from '../subscriptions';
 import { deleteTrips, readOpenTrips, settleAccount, type OpenTrips } from './account';
-import { billPastDays } from './billing';
-import type { PaymentOutcome } from './collection';
+import { billPastDays, type PaymentOutcome } from './billing';
 import { serveCheckIn } from './routes';
 import { findStops, listDisputed, settleTrip, type DisputedTrip } from './staff';
 import { createStopDirectory } from './stops';
@@ -29,13 +28,13 @@ export interface CheckIn extends Feature {
 }
 
 export function createCheckIn(
-  given: Services & { payments: Payments; planning: Planning; subscriptions: Subscriptions },
+  services: Services & { payments: Payments; planning: Planning; subscriptions: Subscriptions },
 ): CheckIn {
-  const { db, region, payments, planning } = given;
+  const { db, region, payments, planning } = services;
   const hasFares = region.tariff?.products.some(product => product.groupSize === null) ?? false;
   const onSale = payments.available && hasFares;
   const stops = createStopDirectory(region);
-  const deps = { ...given, stops, tariff: onSale ? region.tariff : null };
+  const deps = { ...services, stops, tariff: onSale ? region.tariff : null };
 
   return {
     onSale,

@@ -4,7 +4,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { lockSales, newTicketNumber, salesUnavailable } from '../payments';
-import { collectBills } from './collection';
+import { collectBills } from './billing';
 import type { CheckInDeps } from './deps';
 import { checkInTrips as trips, type TripRow } from './tables';
 

@@ -19,7 +19,7 @@ import type { Subscriptions } from '../subscriptions';
 import type { TaxiBus } from '../taxibus';
 import type { Tickets } from '../tickets';
 
-export interface DeletionDeps extends Services {
+interface DeletionDeps extends Services {
   auth: Auth;
   carshare: Carshare;
   checkIn: CheckIn;
@@ -45,10 +45,7 @@ function monthsAtStake(
   };
 }
 
-export async function previewDeletion(
-  deps: DeletionDeps,
-  userId: string,
-): Promise<DeletionPreview> {
+async function previewDeletion(deps: DeletionDeps, userId: string): Promise<DeletionPreview> {
   const [validTickets, subscription, carBookings, taxiBusBookings, checkIn] = await Promise.all([
     deps.tickets.countUsable(userId),
     deps.subscriptions.read(userId),
@@ -102,7 +99,7 @@ async function forgetCustomer(
 }
 
 /** Settling is safe to repeat and the rest is one transaction, so a failure leaves a whole account. */
-export async function deleteAccount(deps: DeletionDeps, customer: Customer): Promise<void> {
+async function deleteAccount(deps: DeletionDeps, customer: Customer): Promise<void> {
   // The transaction would refuse too, but only after trips were ended and charged.
   await refuseWhileCarIsOut(deps, customer.id);
 

@@ -10,7 +10,7 @@ import { ApiError } from '../../errors';
 import type { Feature, Services } from '../../feature';
 import { favouriteLists } from './tables';
 
-export async function readList(db: Queryable, userId: string): Promise<FavouriteList> {
+async function readList(db: Queryable, userId: string): Promise<FavouriteList> {
   const { favourites, revision } = favouriteLists;
   const rows = await db
     .select({ favourites, revision })
@@ -20,7 +20,7 @@ export async function readList(db: Queryable, userId: string): Promise<Favourite
   return rows.at(0) ?? { favourites: [], revision: 0 };
 }
 
-export async function replaceList(
+async function replaceList(
   db: Queryable,
   userId: string,
   { favourites, revision }: FavouriteList,

@@ -12,13 +12,13 @@ export interface Planning extends Feature {
   searchStops(typed: string): ListedPlace[];
 }
 
-interface PlanningParts extends Services {
+interface PlanningDeps extends Services {
   realtime: Realtime;
   stations: Stations;
 }
 
-export async function createPlanning(parts: PlanningParts): Promise<Planning> {
-  const { region, settings, clock, log, workersDir, realtime, stations } = parts;
+export async function createPlanning(deps: PlanningDeps): Promise<Planning> {
+  const { region, settings, clock, log, workersDir, realtime, stations } = deps;
   const conditions = (): Conditions => ({
     now: clock.now(),
     live: realtime.snapshot(),

@@ -1,26 +1,58 @@
+import { deserialize, serialize } from 'node:v8';
 import type { ErrorBody, JourneyQuery } from '@halto/contract';
 import type { LoadedRegion } from '@halto/planner';
-import type { Parcel } from './parcels';
 
 export type WorkerRegion = Pick<LoadedRegion, 'timetable' | 'streets' | 'tariff'>;
 
-export type Job =
+export type PlannerCall =
   { kind: 'plan'; query: JourneyQuery } | { kind: 'read'; id: string } | { kind: 'prepare' };
 
 export interface Task {
-  job: Job;
+  call: PlannerCall;
   /** By the server's clock, in epoch milliseconds. */
   now: number;
   /** By the real clock: after it, nobody is waiting for the answer. */
   startBy: number;
-  live: Parcel;
-  carStations: Parcel;
+  live: SharedValue;
+  carStations: SharedValue;
 }
 
 /** The worker writes the JSON, since a string crosses threads faster than a tree of objects. */
-export type Outcome = { json: string } | { refusal: ErrorBody };
+export type TaskResult = { json: string } | { refusal: ErrorBody };
 
 export const BUSY: ErrorBody = {
   code: 'planner_busy',
   message: 'Many people are planning journeys right now. Try again in a moment.',
 };
+
+/** A value on shared memory, so that every task can carry it along for nothing. */
+export interface SharedValue {
+  version: number;
+  bytes: SharedArrayBuffer;
+}
+
+/** Serializes a value again only when it is another one than last time. */
+export function createSharedWriter(): (value: object) => SharedValue {
+  let last: { value: object; shared: SharedValue } | undefined;
+
+  return value => {
+    if (last?.value !== value) {
+      const serialized = serialize(value);
+      const bytes = new SharedArrayBuffer(serialized.length);
+      serialized.copy(new Uint8Array(bytes));
+      last = { value, shared: { version: (last?.shared.version ?? 0) + 1, bytes } };
+    }
+    return last.shared;
+  };
+}
+
+/** Deserializes each version from one writer once. */
+export function createSharedReader<Value>(): (shared: SharedValue) => Value {
+  let last: { version: number; value: Value } | undefined;
+
+  return ({ version, bytes }) => {
+    if (last?.version !== version)
+      last = { version, value: deserialize(Buffer.from(bytes)) as Value };
+    return last.value;
+  };
+}

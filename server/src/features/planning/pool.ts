@@ -2,8 +2,14 @@ import type { Conditions } from '@halto/planner';
 import { Piscina } from 'piscina';
 import type { Log } from '../../log';
 import { workerEntry } from '../../workerEntry';
-import { BUSY, type Job, type Outcome, type Task, type WorkerRegion } from './messages';
-import { createPacker } from './parcels';
+import {
+  BUSY,
+  createSharedWriter,
+  type PlannerCall,
+  type Task,
+  type TaskResult,
+  type WorkerRegion,
+} from './messages';
 import { toApiError } from './refusals';
 
 export const MOST_WAITING_PER_WORKER = 80;
@@ -13,13 +19,13 @@ const LONGEST_WAIT_MS = 12_000;
 
 export interface PlannerPool {
   /** The answer as JSON. A refusal is thrown as an ApiError. */
-  run(job: Job): Promise<string>;
+  run(call: PlannerCall): Promise<string>;
   /** Lets idle workers take in today's runs and the live times before a rider has to wait for it. */
   prepare(): Promise<void>;
   close(): Promise<void>;
 }
 
-interface PoolParts {
+interface PoolOptions {
   region: WorkerRegion;
   workers: number;
   workersDir?: string;
@@ -33,8 +39,8 @@ export function startPool({
   workersDir,
   conditions,
   log,
-}: PoolParts): PlannerPool {
-  const threads = new Piscina<Task, Outcome>({
+}: PoolOptions): PlannerPool {
+  const threads = new Piscina<Task, TaskResult>({
     ...workerEntry('plannerWorker', workersDir),
     name: 'work',
     workerData: { timetable, streets, tariff } satisfies WorkerRegion,
@@ -47,25 +53,25 @@ export function startPool({
   });
   threads.on('error', (error: unknown) => log.error({ err: error }, 'A planner thread failed'));
 
-  const [packLive, packStations] = [createPacker(), createPacker()];
-  function submit(job: Job, startBy: number): Promise<Outcome> {
+  const [shareLive, shareStations] = [createSharedWriter(), createSharedWriter()];
+  function submit(call: PlannerCall, startBy: number): Promise<TaskResult> {
     const { now, live, carStations } = conditions();
     return threads.run({
-      job,
+      call,
       now: now.getTime(),
       startBy,
-      live: packLive(live),
-      carStations: packStations(carStations),
+      live: shareLive(live),
+      carStations: shareStations(carStations),
     });
   }
 
   return {
-    async run(job) {
+    async run(call) {
       if (threads.queueSize >= MOST_WAITING_PER_WORKER * workers) throw toApiError(BUSY);
 
-      const outcome = await submit(job, Date.now() + LONGEST_WAIT_MS);
-      if ('refusal' in outcome) throw toApiError(outcome.refusal);
-      return outcome.json;
+      const result = await submit(call, Date.now() + LONGEST_WAIT_MS);
+      if ('refusal' in result) throw toApiError(result.refusal);
+      return result.json;
     },
     async prepare() {
       if (threads.queueSize > 0) return;

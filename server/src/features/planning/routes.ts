@@ -6,20 +6,20 @@ import {
   type Conditions,
 } from '@halto/planner';
 import type { Api, HttpContext } from '../../http/api';
-import type { Job } from './messages';
+import type { PlannerCall } from './messages';
 import type { PlannerPool } from './pool';
 import { withRefusals } from './refusals';
 
-interface RouteParts {
+interface RouteDeps {
   region: LoadedRegion;
   pool: PlannerPool;
   places: PlaceFinder;
   conditions(): Conditions;
 }
 
-export function servePlanning(api: Api, { region, pool, places, conditions }: RouteParts): void {
-  async function inWorker(job: Job, context: HttpContext): Promise<Response> {
-    return context.body(await pool.run(job), 200, { 'Content-Type': 'application/json' });
+export function servePlanning(api: Api, { region, pool, places, conditions }: RouteDeps): void {
+  async function inWorker(call: PlannerCall, context: HttpContext): Promise<Response> {
+    return context.body(await pool.run(call), 200, { 'Content-Type': 'application/json' });
   }
 
   api.serve(journeysApi.plan, ({ query }, context) => inWorker({ kind: 'plan', query }, context));

@@ -1,31 +1,37 @@
 import { workerData } from 'node:worker_threads';
 import { JourneyPlanner, PlanningError, type Conditions } from '@halto/planner';
-import { BUSY, type Job, type Outcome, type Task, type WorkerRegion } from './messages';
-import { createUnpacker } from './parcels';
+import {
+  BUSY,
+  createSharedReader,
+  type PlannerCall,
+  type Task,
+  type TaskResult,
+  type WorkerRegion,
+} from './messages';
 
 const planner = new JourneyPlanner(workerData as WorkerRegion);
-const unpackLive = createUnpacker<Conditions['live']>();
-const unpackStations = createUnpacker<Conditions['carStations']>();
+const readLive = createSharedReader<Conditions['live']>();
+const readStations = createSharedReader<Conditions['carStations']>();
 
-export function work({ job, now, startBy, live, carStations }: Task): Outcome {
+export function work({ call, now, startBy, live, carStations }: Task): TaskResult {
   if (Date.now() > startBy) return { refusal: BUSY };
   const conditions = {
     now: new Date(now),
-    live: unpackLive(live),
-    carStations: unpackStations(carStations),
+    live: readLive(live),
+    carStations: readStations(carStations),
   };
 
   try {
-    return { json: JSON.stringify(answer(job, conditions)) };
+    return { json: JSON.stringify(answer(call, conditions)) };
   } catch (error) {
     if (!(error instanceof PlanningError)) throw error;
     return { refusal: { code: error.code, message: error.message } };
   }
 }
 
-function answer(job: Job, conditions: Conditions): object {
-  if (job.kind === 'plan') return planner.plan(job.query, conditions);
-  if (job.kind === 'read') return planner.read(job.id, conditions);
+function answer(call: PlannerCall, conditions: Conditions): object {
+  if (call.kind === 'plan') return planner.plan(call.query, conditions);
+  if (call.kind === 'read') return planner.read(call.id, conditions);
 
   planner.prepare(conditions);
   return {};

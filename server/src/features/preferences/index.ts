@@ -6,13 +6,13 @@ import { preferences } from './tables';
 
 const { userId: owner, ...choices } = getTableColumns(preferences);
 
-export async function readPreferences(db: Queryable, userId: string): Promise<Preferences | null> {
+async function readPreferences(db: Queryable, userId: string): Promise<Preferences | null> {
   const rows = await db.select(choices).from(preferences).where(eq(owner, userId));
   return rows.at(0) ?? null;
 }
 
 /** Writes only what changed, so that two phones keep each other's choices. */
-export async function changePreferences(
+async function changePreferences(
   db: Queryable,
   userId: string,
   changes: Partial<Preferences>,

@@ -6,7 +6,7 @@ import { listingsOf, type Listing } from './gbfs/listings';
 import { requireListing, serveStations } from './routes';
 import { StationDirectory, type CarStation } from './StationDirectory';
 
-export type { Slot, StationCar } from './gbfs/cars';
+export type { TimeSlot, StationCar } from './gbfs/cars';
 export type { Listing } from './gbfs/listings';
 
 export interface Stations extends Feature, Pick<StationDirectory, 'near'> {
@@ -26,7 +26,7 @@ function sourcesOf({ region, settings: { carshare } }: Services): FeedSource[] {
   );
 }
 
-function follow(feed: GbfsFeed, directory: StationDirectory, log: Log): Polling {
+function pollFeed(feed: GbfsFeed, directory: StationDirectory, log: Log): Polling {
   let wantsEverything = false;
 
   const polling = startPolling(async signal => {
@@ -52,7 +52,7 @@ function follow(feed: GbfsFeed, directory: StationDirectory, log: Log): Polling 
 export function createStations(services: Services): Stations {
   const directory = new StationDirectory();
   const feeds = sourcesOf(services).map(source => new GbfsFeed(source, services));
-  const pollings = feeds.map(feed => follow(feed, directory, services.log));
+  const pollings = feeds.map(feed => pollFeed(feed, directory, services.log));
 
   return {
     carStations: () => directory.carStations,

@@ -18,21 +18,21 @@ import { currentTerms, withMonths, writeMonth, type SubscriptionDeps, type Terms
 import { chargingMonth, isAfterEnd, isPaid, monthOf, type SubscriptionState } from './state';
 import { subscriptionMonths as months, subscriptions } from './tables';
 
-export interface Subscriber {
+interface Subscriber {
   id: string;
   userId: string;
   email: string;
 }
 
 /** One run of the hourly job. */
-export interface RenewalRun extends SubscriptionDeps {
+interface RenewalRun extends SubscriptionDeps {
   terms: Terms;
   current: Month;
   /** The month that should be paid by now: the next one in the last days of the current one. */
   target: Month;
 }
 
-export function hasMonth({ db }: RenewalRun, ...conditions: SQL[]): SQL {
+function hasMonth({ db }: RenewalRun, ...conditions: SQL[]): SQL {
   return exists(
     db
       .select()
@@ -41,7 +41,7 @@ export function hasMonth({ db }: RenewalRun, ...conditions: SQL[]): SQL {
   );
 }
 
-export function findSubscribers({ db }: RenewalRun, which: SQL | undefined): Promise<Subscriber[]> {
+function findSubscribers({ db }: RenewalRun, which: SQL | undefined): Promise<Subscriber[]> {
   return db
     .select({ id: subscriptions.id, userId: users.id, email: users.email })
     .from(subscriptions)
@@ -49,7 +49,7 @@ export function findSubscribers({ db }: RenewalRun, which: SQL | undefined): Pro
     .where(which);
 }
 
-export function whileLocked<Result>(
+function whileLocked<Result>(
   { db, current }: RenewalRun,
   { id, userId }: Subscriber,
   work: (tx: Queryable, state: SubscriptionState) => Promise<Result>,
@@ -165,7 +165,7 @@ async function recordRefusal(
 }
 
 /** Mails everyone whose next renewal would cost something other than the price that they know. */
-export async function announceNewPrice(run: RenewalRun): Promise<void> {
+async function announceNewPrice(run: RenewalRun): Promise<void> {
   const unaware = await findSubscribers(
     run,
     and(

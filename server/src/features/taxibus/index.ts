@@ -4,9 +4,15 @@ import type { Feature, Services } from '../../feature';
 import type { Api } from '../../http/api';
 import type { Planning } from '../planning';
 import { sendCallOffs } from './mails';
-import { countOpen, findBooking, listBookings, toBooking } from './records';
+import {
+  countOpen,
+  findBooking,
+  listBookings,
+  listRequests,
+  toBooking,
+  type StaffBooking,
+} from './records';
 import { requestRide } from './requests';
-import { listRequests, type StaffBooking } from './staff';
 import {
   cancelBooking,
   confirmRequest,
@@ -15,7 +21,7 @@ import {
   rejectUnanswered,
 } from './status';
 
-export type { StaffBooking } from './staff';
+export type { StaffBooking } from './records';
 
 export interface TaxiBus extends Feature {
   /** For staff: the unanswered requests and then the other coming pick-ups, soonest first. */

@@ -1,11 +1,14 @@
 import { OPEN_TAXIBUS_STATUSES, type TaxiBusBooking } from '@halto/contract';
+import { subHours } from 'date-fns';
 import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { advisoryLock } from '../../db/locks';
+import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
 const MOST_LISTED = 100;
+const MOST_LISTED_FOR_STAFF = 500;
 
 export function bookingNumber(serial: number): string {
   return `TB-${serial}`;
@@ -71,4 +74,18 @@ export async function findBooking(db: Queryable, { id, userId }: BookingKey): Pr
     .where(and(eq(bookings.id, id), userId ? eq(bookings.userId, userId) : undefined));
   if (!row) throw new ApiError(404, 'unknown_booking', 'This booking does not exist.');
   return row;
+}
+
+export type StaffBooking = TaxiBusBooking & { email: string; displayName: string };
+
+/** A pick-up stays for an hour, since a rider who is still waiting may ask about it. */
+export async function listRequests(db: Queryable, now: Date): Promise<StaffBooking[]> {
+  const rows = await db
+    .select({ booking: bookings, email: users.email, displayName: users.displayName })
+    .from(bookings)
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .where(gt(bookings.pickupAt, subHours(now, 1)))
+    .orderBy(desc(eq(bookings.status, 'requested')), bookings.pickupAt, bookings.number)
+    .limit(MOST_LISTED_FOR_STAFF);
+  return rows.map(({ booking, ...rider }) => ({ ...toBooking(booking), ...rider }));
 }

@@ -1,12 +1,12 @@
 import { nextOnGrid, type BusyTime, type RentalLimits, type RentalTimes } from '@halto/contract';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Slot } from '../../stations';
+import type { TimeSlot } from '../../stations';
 
-export function toSlot({ pickUpAt, returnAt }: RentalTimes): Slot {
+export function toSlot({ pickUpAt, returnAt }: RentalTimes): TimeSlot {
   return { from: Date.parse(pickUpAt), until: Date.parse(returnAt) };
 }
 
-export function startingAt(time: number, wanted: Slot): RentalTimes {
+export function startingAt(time: number, wanted: TimeSlot): RentalTimes {
   return {
     pickUpAt: new Date(time).toISOString(),
     returnAt: new Date(time + wanted.until - wanted.from).toISOString(),
@@ -14,8 +14,8 @@ export function startingAt(time: number, wanted: Slot): RentalTimes {
 }
 
 /** The parts of `whole` that none of the slots covers. They may touch, overlap and be in any order. */
-function gapsIn(whole: Slot, slots: Slot[]): Slot[] {
-  const gaps: Slot[] = [];
+function gapsIn(whole: TimeSlot, slots: TimeSlot[]): TimeSlot[] {
+  const gaps: TimeSlot[] = [];
   let from = whole.from;
 
   for (const slot of slots.toSorted((one, other) => one.from - other.from)) {
@@ -27,7 +27,7 @@ function gapsIn(whole: Slot, slots: Slot[]): Slot[] {
 }
 
 /** A feed says nothing of the past, so only the rest of a step that has begun counts. */
-export function isFree(free: Slot[], wanted: Slot, now: Date): boolean {
+export function isFree(free: TimeSlot[], wanted: TimeSlot, now: Date): boolean {
   return gapsIn({ ...wanted, from: Math.max(wanted.from, now.getTime()) }, free).length === 0;
 }
 
@@ -35,7 +35,12 @@ export function isFree(free: Slot[], wanted: Slot, now: Date): boolean {
  * When a car is busy from now on. The feed lags behind the operator's own answer, so for the
  * wanted time that answer wins.
  */
-export function busySlots(free: Slot[], wanted: Slot, isOffered: boolean, now: Date): Slot[] {
+export function busySlots(
+  free: TimeSlot[],
+  wanted: TimeSlot,
+  isOffered: boolean,
+  now: Date,
+): TimeSlot[] {
   const future = { from: now.getTime(), until: Infinity };
   if (isOffered) return gapsIn(future, [...free, wanted]);
 
@@ -46,7 +51,7 @@ export function busySlots(free: Slot[], wanted: Slot, isOffered: boolean, now: D
   return gapsIn(future, stillFree);
 }
 
-export function busyTimesAround(wanted: Slot, busy: Slot[]): BusyTime[] {
+export function busyTimesAround(wanted: TimeSlot, busy: TimeSlot[]): BusyTime[] {
   return busy.flatMap(slot => {
     const from = new Date(Math.max(slot.from, wanted.from - millisecondsInDay));
     const until = new Date(Math.min(slot.until, wanted.until + millisecondsInDay));
@@ -56,8 +61,8 @@ export function busyTimesAround(wanted: Slot, busy: Slot[]): BusyTime[] {
 
 /** The first time on the grid, from the wanted one on, at which as long a rental fits. */
 export function nextFreeTimes(
-  wanted: Slot,
-  busy: Slot[],
+  wanted: TimeSlot,
+  busy: TimeSlot[],
   limits: RentalLimits,
 ): RentalTimes | null {
   for (const gap of gapsIn({ from: wanted.from, until: Infinity }, busy)) {

@@ -9,7 +9,7 @@ import {
   type CarSearch,
 } from '@halto/contract';
 import { ApiError } from '../../../errors';
-import type { Slot, StationCar } from '../../stations';
+import type { TimeSlot, StationCar } from '../../stations';
 import type { Context } from '../context';
 import { startDeadline } from '../deadline';
 import { openAccess } from '../link/access';
@@ -22,7 +22,7 @@ function freeOffer(
   { clock }: Context,
   option: CarOption,
   fleet: StationCar[],
-  wanted: Slot,
+  wanted: TimeSlot,
 ): CarOffer {
   const listed = fleet.find(known => known.car.id === option.car.id);
   const busy = listed && busySlots(listed.freeSlots, wanted, true, clock.now());
@@ -38,7 +38,7 @@ function freeOffer(
 function busyOffer(
   { clock, profile: { limits } }: Context,
   { car, freeSlots }: StationCar,
-  wanted: Slot,
+  wanted: TimeSlot,
 ): CarOffer {
   const busy = busySlots(freeSlots, wanted, false, clock.now());
   const next = nextFreeTimes(wanted, busy, limits);

@@ -2,7 +2,7 @@ import { departuresApi, journeysApi, placesApi, pointId } from '@halto/contract'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
 import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
-import { createPacker, createUnpacker } from '../parcels';
+import { createSharedReader, createSharedWriter } from '../messages';
 import { MOST_WAITING_PER_WORKER } from '../pool';
 
 const query = { from: 'lindach:marktplatz', to: 'lindach:waldheim' };
@@ -100,10 +100,10 @@ test('past the bounded queue a search is refused before the others are answered,
   expect((await server.guest.call(journeysApi.plan, { query })).journeys).toHaveLength(6);
 });
 
-test('a parcel is packed and unpacked once for each new value', () => {
-  const [pack, unpack] = [createPacker(), createUnpacker()];
+test('a shared value is written and read once for each version', () => {
+  const [write, read] = [createSharedWriter(), createSharedReader()];
   const [calm, late] = [{ delays: Int32Array.of(0) }, { delays: Int32Array.of(180) }];
-  const send = (value: object) => unpack(structuredClone(pack(value)));
+  const send = (value: object) => read(structuredClone(write(value)));
 
   expect(send(calm)).toBe(send(calm));
   expect(send(late)).toEqual(late);

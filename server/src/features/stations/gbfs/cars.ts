@@ -2,7 +2,7 @@ import type { Car } from '@halto/contract';
 import type { Row } from './files';
 
 /** In milliseconds since the epoch. `until` is Infinity for a slot with no end. */
-export interface Slot {
+export interface TimeSlot {
   from: number;
   until: number;
 }
@@ -10,7 +10,7 @@ export interface Slot {
 export interface StationCar {
   car: Car;
   typeId: string | null;
-  freeSlots: Slot[];
+  freeSlots: TimeSlot[];
 }
 
 const FUELS = new Map<string | null, Car['fuel']>([
