@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../db/database';
+import { users } from '../db/tables';
 import type { Services } from '../feature';
 import { enqueue, handleTask, type CronJob, type TaskHandler } from '../jobs/tasks';
 import { MailError, type Mail } from './mailer';
@@ -8,14 +9,18 @@ import { outgoingMail } from './tables';
 
 const sendMailTask = { name: 'send_mail', payload: z.object({ id: z.uuid() }) };
 
-/** Sends the mail once the transaction commits, and keeps trying while the mail server is down. */
+/**
+ * Sends the mail once the transaction commits, and keeps trying while the mail server is down.
+ * Without `to`, it goes to the customer whom it is about.
+ */
 export async function queueMail(
   transaction: Queryable,
-  mail: Mail & { aboutUserId: string },
+  mail: Omit<Mail, 'to'> & { aboutUserId: string; to?: string },
 ): Promise<void> {
+  const ownAddress = sql`(select email from ${users} where id = ${mail.aboutUserId})`;
   const [queued] = await transaction
     .insert(outgoingMail)
-    .values(mail)
+    .values({ to: ownAddress, ...mail })
     .returning({ id: outgoingMail.id });
   await enqueue(transaction, sendMailTask, queued, queued.id);
 }

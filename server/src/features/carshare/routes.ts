@@ -91,22 +91,18 @@ function serveBookings(api: Api, services: Services, connected: Context | null):
 function serveCommands(api: Api, connected: Context | null): void {
   const run = (
     { customer, params }: { customer: Customer; params: { id: string } },
-    makeCommand: (context: Context) => BookingCommand,
+    command: BookingCommand,
   ): Promise<CarBooking> =>
     withOperator(connected, context =>
-      executeCommand(context, { userId: customer.id, id: params.id }, makeCommand(context)),
+      executeCommand(context, { userId: customer.id, id: params.id }, command),
     );
 
-  api.serve(carBookingsApi.change, call => run(call, context => changeCommand(context, call.body)));
-  api.serve(carBookingsApi.extend, call =>
-    run(call, context => extendCommand(context, call.body.returnAt)),
-  );
-  api.serve(carBookingsApi.cancel, call =>
-    run(call, context => cancelCommand(context, call.body.feeCents)),
-  );
+  api.serve(carBookingsApi.change, call => run(call, changeCommand(call.body)));
+  api.serve(carBookingsApi.extend, call => run(call, extendCommand(call.body.returnAt)));
+  api.serve(carBookingsApi.cancel, call => run(call, cancelCommand(call.body.feeCents)));
 
   for (const action of ['unlock', 'lock', 'return'] as const) {
-    api.serve(carBookingsApi[action], call => run(call, context => doorCommand(context, action)));
+    api.serve(carBookingsApi[action], call => run(call, doorCommand(action)));
   }
 }
 

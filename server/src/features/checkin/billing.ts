@@ -3,7 +3,6 @@ import { tariffDayAt } from '@halto/contract';
 import { format, parseISO } from 'date-fns';
 import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { users } from '../../db/tables';
 import { forEachSettled } from '../../jobs/tasks';
 import { queueMail } from '../../mail/outbox';
 import type { CheckInDeps } from './deps';
@@ -145,17 +144,14 @@ export async function collectBills(
 
 /** The rider hears of it once, and before they next stand at a stop. */
 async function recordRefusal(tx: Queryable, bill: BillRow): Promise<void> {
-  const [rider] = await tx
+  const { rowCount } = await tx
     .update(bills)
     .set({ status: 'refused' })
-    .from(users)
-    .where(and(eq(bills.id, bill.id), eq(bills.status, 'due'), eq(users.id, bills.userId)))
-    .returning({ email: users.email });
-  if (!rider) return;
+    .where(and(eq(bills.id, bill.id), eq(bills.status, 'due')));
+  if (!rowCount) return;
 
   await queueMail(tx, {
     aboutUserId: bill.userId,
-    to: rider.email,
     subject: `Your trips of ${dayOf(bill)} are not paid`,
     text: [
       `We could not take the payment for your check-in trips of ${dayOf(bill)}.`,

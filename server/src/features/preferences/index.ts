@@ -1,40 +1,27 @@
-import { DEFAULT_PREFERENCES, preferencesApi, type Preferences } from '@halto/contract';
+import { DEFAULT_PREFERENCES, preferencesApi } from '@halto/contract';
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
 import type { Feature, Services } from '../../feature';
 import { preferences } from './tables';
 
 const { userId: owner, ...choices } = getTableColumns(preferences);
 
-async function readPreferences(db: Queryable, userId: string): Promise<Preferences | null> {
-  const rows = await db.select(choices).from(preferences).where(eq(owner, userId));
-  return rows.at(0) ?? null;
-}
-
-/** Writes only what changed, so that two phones keep each other's choices. */
-async function changePreferences(
-  db: Queryable,
-  userId: string,
-  changes: Partial<Preferences>,
-): Promise<Preferences> {
-  const [changed] = await db
-    .insert(preferences)
-    .values({ ...DEFAULT_PREFERENCES, ...changes, userId })
-    .onConflictDoUpdate({ target: owner, set: { ...changes, userId } })
-    .returning(choices);
-
-  return changed;
-}
-
 export function createPreferences({ db }: Services): Feature {
   return {
     routes(api) {
-      api.serve(preferencesApi.read, async ({ customer }) => ({
-        preferences: await readPreferences(db, customer.id),
-      }));
-      api.serve(preferencesApi.change, async ({ customer, body }) => ({
-        preferences: await changePreferences(db, customer.id, body),
-      }));
+      api.serve(preferencesApi.read, async ({ customer }) => {
+        const rows = await db.select(choices).from(preferences).where(eq(owner, customer.id));
+        return { preferences: rows.at(0) ?? null };
+      });
+
+      // Writing only what was sent keeps another phone's choices, and those an older app lacks.
+      api.serve(preferencesApi.change, async ({ customer: { id: userId }, body }) => {
+        const [changed] = await db
+          .insert(preferences)
+          .values({ ...DEFAULT_PREFERENCES, ...body, userId })
+          .onConflictDoUpdate({ target: owner, set: { ...body, userId } })
+          .returning(choices);
+        return { preferences: changed };
+      });
     },
   };
 }

@@ -21,7 +21,6 @@ import { subscriptionMonths as months, subscriptions } from './tables';
 interface Subscriber {
   id: string;
   userId: string;
-  email: string;
 }
 
 /** One run of the hourly job. */
@@ -43,7 +42,7 @@ function hasMonth({ db }: RenewalRun, ...conditions: SQL[]): SQL {
 
 function findSubscribers({ db }: RenewalRun, which: SQL | undefined): Promise<Subscriber[]> {
   return db
-    .select({ id: subscriptions.id, userId: users.id, email: users.email })
+    .select({ id: subscriptions.id, userId: users.id })
     .from(subscriptions)
     .innerJoin(users, eq(users.id, subscriptions.userId))
     .where(which);
@@ -105,7 +104,7 @@ async function renew(run: RenewalRun, subscriber: Subscriber): Promise<void> {
   await whileLocked(run, subscriber, (tx, state) =>
     result.outcome === 'paid'
       ? recordPayment(run, tx, state, { month, paymentId: result.paymentId })
-      : recordRefusal(tx, state, month, subscriber.email),
+      : recordRefusal(tx, state, month),
   );
 }
 
@@ -140,12 +139,7 @@ async function recordPayment(
   if (paidBy !== paymentId || isAfterEnd(state, month)) await payments.markRefundDue(tx, paymentId);
 }
 
-async function recordRefusal(
-  tx: Queryable,
-  state: SubscriptionState,
-  month: Month,
-  email: string,
-): Promise<void> {
+async function recordRefusal(tx: Queryable, state: SubscriptionState, month: Month): Promise<void> {
   if (chargingMonth(state) !== month) return;
 
   await writeMonth(tx, state.id, month, { status: 'refused' });
@@ -158,7 +152,6 @@ async function recordRefusal(
   ];
   await queueMail(tx, {
     aboutUserId: state.userId,
-    to: email,
     subject: `Your monthly ticket for ${formatMonth(month)} is not paid`,
     text: paragraphs.filter(Boolean).join('\n\n'),
   });
@@ -176,7 +169,7 @@ async function announceNewPrice(run: RenewalRun): Promise<void> {
   );
 
   await forEachSettled(run.log, unaware, subscriber =>
-    whileLocked(run, subscriber, (tx, state) => announce(run, tx, state, subscriber.email)),
+    whileLocked(run, subscriber, (tx, state) => announce(run, tx, state)),
   );
 }
 
@@ -184,7 +177,6 @@ async function announce(
   { terms }: RenewalRun,
   tx: Queryable,
   state: SubscriptionState,
-  email: string,
 ): Promise<void> {
   const { id, userId, knownCents } = state;
   const lastCharged = state.months.findLast(({ status }) => status !== 'refused');
@@ -205,7 +197,6 @@ async function announce(
     .where(eq(subscriptions.id, id));
   await queueMail(tx, {
     aboutUserId: userId,
-    to: email,
     subject: `Your monthly ticket has a new price from ${from}`,
     text: paragraphs.join('\n\n'),
   });

@@ -2,7 +2,6 @@ import { taxiBusAnswerDue } from '@halto/contract';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../db/database';
-import { users } from '../../db/tables';
 import type { Services } from '../../feature';
 import { enqueue, handleTask, type TaskHandler } from '../../jobs/tasks';
 import { mailTime } from '../../mail/mailTime';
@@ -41,11 +40,10 @@ function adviceFor(services: Services, row: BookingRow): string {
 }
 
 export async function mailRider(services: Services, tx: Queryable, row: BookingRow): Promise<void> {
-  const [rider] = await tx.select().from(users).where(eq(users.id, row.userId));
   const subject = SUBJECTS[row.status];
   const text = [`${subject}.`, adviceFor(services, row), factsOf(services, row)].join('\n\n');
 
-  await queueMail(tx, { aboutUserId: row.userId, to: rider.email, subject, text });
+  await queueMail(tx, { aboutUserId: row.userId, subject, text });
 }
 
 export async function askStaff(services: Services, tx: Queryable, row: BookingRow): Promise<void> {

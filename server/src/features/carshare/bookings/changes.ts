@@ -40,19 +40,14 @@ export async function saveChanges(
 
   await context.db.transaction(async transaction => {
     // The customer's row comes first, as it does when an account is deleted: no deadlock.
-    const [customer] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, lease.userId))
-      .for('key share');
+    await transaction.select().from(users).where(eq(users.id, lease.userId)).for('key share');
     const { rowCount } = await transaction
       .update(carBookings)
       .set({ nextCheckAt: nextCheckOf(after, now), ...changes, endedAt })
       .where(holdsLease(lease));
     if (!rowCount) throw new OperatorFault('unavailable', 'Its answer came too late to be used.');
 
-    if (mail)
-      await queueMail(transaction, { ...mail, to: customer.email, aboutUserId: customer.id });
+    if (mail) await queueMail(transaction, { ...mail, aboutUserId: lease.userId });
   });
   return after;
 }

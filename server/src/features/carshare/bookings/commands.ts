@@ -27,19 +27,16 @@ export interface BookingCommand {
   goal: Changes;
   whenRefused: RefusalCode;
   /** Refuses before the operator is asked. */
-  check?(row: BookingRow): void;
+  check?(context: Context, row: BookingRow): void;
   /** Gives the booking where the operator's answer holds it. */
-  send(caller: Caller, row: BookingRow): Promise<OperatorBooking | null>;
+  send(context: Context, caller: Caller, row: BookingRow): Promise<OperatorBooking | null>;
 }
 
 function refuseTimes(problem: string | null): void {
   if (problem) throw customRefusal('invalid_times', problem);
 }
 
-export function changeCommand(
-  { operator, profile, clock }: Context,
-  times: RentalTimes,
-): BookingCommand {
+export function changeCommand(times: RentalTimes): BookingCommand {
   return {
     action: 'change',
     goal: {
@@ -48,39 +45,38 @@ export function changeCommand(
       returnAt: new Date(times.returnAt),
     },
     whenRefused: 'change_refused',
-    check: () => refuseTimes(rentalTimesProblem(times, profile.limits, clock.now())),
-    send: (caller, row) => operator.change(caller, row.reference, times),
+    check: ({ profile, clock }) =>
+      refuseTimes(rentalTimesProblem(times, profile.limits, clock.now())),
+    send: ({ operator }, caller, row) => operator.change(caller, row.reference, times),
   };
 }
 
-export function extendCommand(
-  { operator, profile, clock }: Context,
-  returnAt: string,
-): BookingCommand {
+export function extendCommand(returnAt: string): BookingCommand {
   const end = new Date(returnAt);
 
   return {
     action: 'extend',
     goal: { returnAt: end, endedAt: null },
     whenRefused: 'change_refused',
-    check(row) {
+    check({ profile, clock }, row) {
       if (end <= max([row.returnAt, clock.now()])) refuseTimes('Choose a later return time.');
       refuseTimes(returnTimeProblem({ ...timesOf(row), returnAt }, profile.limits));
     },
-    send: (caller, row) => operator.command(caller, row.legId, 'extend', end).then(() => null),
+    send: ({ operator }, caller, row) =>
+      operator.command(caller, row.legId, 'extend', end).then(() => null),
   };
 }
 
-export function cancelCommand(context: Context, acceptedFeeCents: number | null): BookingCommand {
+export function cancelCommand(acceptedFeeCents: number | null): BookingCommand {
   return {
     action: 'cancel',
     goal: { status: 'cancelled' },
     whenRefused: 'action_refused',
-    check(row) {
+    check(context, row) {
       const cost = cancellationCost({ ...row, ...timesOf(row) }, context.clock.now());
       if (cost && cost.feeCents > (acceptedFeeCents ?? 0)) throw refusal(context, 'fee_changed');
     },
-    send: (caller, row) => context.operator.cancel(caller, row.reference),
+    send: ({ operator }, caller, row) => operator.cancel(caller, row.reference),
   };
 }
 
@@ -90,15 +86,12 @@ const DOOR_GOALS = {
   return: { status: 'finished' },
 } as const;
 
-export function doorCommand(
-  { operator, clock }: Context,
-  action: keyof typeof DOOR_GOALS,
-): BookingCommand {
+export function doorCommand(action: keyof typeof DOOR_GOALS): BookingCommand {
   return {
     action,
     goal: DOOR_GOALS[action],
     whenRefused: 'action_refused',
-    send: (caller, row) =>
+    send: ({ operator, clock }, caller, row) =>
       operator.command(caller, row.legId, action, clock.now()).then(() => null),
   };
 }
@@ -137,7 +130,7 @@ async function sendCommand(
   command: BookingCommand,
 ): Promise<Lease> {
   const answer = await access
-    .call(caller => command.send(caller, lease))
+    .call(caller => command.send(context, caller, lease))
     .catch((error: unknown) => {
       if (error instanceof OperatorFault) return error;
       throw error;
@@ -172,7 +165,7 @@ export async function executeCommand(
     if (!booking.linked || !carActions(booking, now).includes(command.action)) {
       throw refusal(context, 'action_not_allowed');
     }
-    command.check?.(lease);
+    command.check?.(context, lease);
     const access = await openAccess(context, lease, deadline);
 
     // Noted first, so that the job finds out what happened if this server dies.
