@@ -59,6 +59,16 @@ export function borders(ignores) {
       from: 'mobile/src/device/native',
       message: 'The entry point hands the device in.',
     },
+    {
+      target: 'mobile/src/store',
+      from: ['mobile/src/api', 'mobile/src/navigation'],
+      message: 'api and navigation build on store.',
+    },
+    {
+      target: 'mobile/src/api',
+      from: 'mobile/src/navigation',
+      message: 'navigation builds on api.',
+    },
   ];
 
   return [

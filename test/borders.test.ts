@@ -3,15 +3,26 @@ import { expect, test } from 'vitest';
 
 const eslint = new ESLint();
 
+async function brokenRules(filePath: string, source: string): Promise<(string | null)[]> {
+  const [{ messages }] = await eslint.lintText(source, { filePath });
+  return messages.map(({ ruleId }) => ruleId);
+}
+
 // feature.ts imports the settings, and takes only a type from them.
 test.each([
   "import type { Services } from '../feature';\nexport type Settings = Services;",
   "export type { Services } from '../feature';",
   "export { createCarshare } from '../features/carshare';",
 ])('lint sees the cycle when the settings hold %j', async source => {
-  const [{ messages }] = await eslint.lintText(source, {
-    filePath: 'server/src/settings/index.ts',
-  });
+  expect(await brokenRules('server/src/settings/index.ts', source)).toEqual(['import-x/no-cycle']);
+});
 
-  expect(messages.map(({ ruleId }) => ruleId)).toEqual(['import-x/no-cycle']);
+test.each([
+  ['store', 'api'],
+  ['store', 'navigation'],
+  ['api', 'navigation'],
+])("the app's %s may not import its %s", async (lower, upper) => {
+  expect(await brokenRules(`mobile/src/${lower}/new.ts`, `import '../${upper}';`)).toEqual([
+    'import-x/no-restricted-paths',
+  ]);
 });
