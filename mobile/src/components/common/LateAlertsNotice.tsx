@@ -1,13 +1,13 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../device';
-import { useCanScheduleExactAlarms } from '../../hooks/useExactAlarms';
+import { useNotificationAccess } from '../../hooks/useNotificationAccess';
 import { Banner } from '../ui';
 
 /** Asks for Android's exact alarms, or draws nothing. `alerts` names what would be late. */
 export function LateAlertsNotice({ alerts }: { alerts: string }): ReactElement | null {
   const { notifications } = useDevice();
-  if (useCanScheduleExactAlarms()) return null;
+  if (useNotificationAccess().exactAlarms) return null;
 
   return (
     <Banner

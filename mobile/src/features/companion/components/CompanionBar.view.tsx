@@ -7,11 +7,11 @@ import { Icon, Summary, Text, Touchable } from '../../../components/ui';
 import { colors, heroLineColors, spacing } from '../../../theme/tokens';
 import { spoken } from '../../../utils';
 import { nextActionOf } from '../utils/nextAction';
-import type { JourneyProgress } from '../utils/stages';
+import type { Progress } from '../utils/stages';
 import { disruptionsOf } from '../utils/disruptions';
 
 interface CompanionBarViewProps {
-  progress: JourneyProgress;
+  progress: Progress;
   onOpen: () => void;
 }
 

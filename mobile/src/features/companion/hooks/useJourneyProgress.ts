@@ -1,11 +1,11 @@
 import { useNow } from '../../../hooks';
 import { positionAt, useGuideStatus, useTrip } from '../services/trip';
-import type { JourneyProgress } from '../utils/stages';
+import type { Progress } from '../utils/stages';
 
 const STEP_MS = 5000;
 
 /** Null with no journey under way. */
-export function useJourneyProgress(): JourneyProgress | null {
+export function useJourneyProgress(): Progress | null {
   // The whole trip, so that the screen moves on at the moment of each cue.
   const { journey } = useTrip();
   const fix = useGuideStatus(status => status.fix);

@@ -5,10 +5,10 @@ import { loaded, offline } from '../../../../../dev/storybook/remote';
 import { at, journeys } from '../../../../../test/fixtures';
 import { commute, staySeated } from '../../../../../test/fixtures/guidedJourneys';
 import { CompanionBarView } from '../components/CompanionBar.view';
-import type { JourneyProgress } from '../utils/stages';
+import type { Progress } from '../utils/stages';
 import { CompanionScreenView } from './CompanionScreen.view';
 
-function during(journey: Journey, time: string, heardAt = '08:00'): JourneyProgress {
+function during(journey: Journey, time: string, heardAt = '08:00'): Progress {
   const heard = { fetchedAt: at(heardAt), liveAt: journey.liveAt && at(heardAt) };
   return { journey: { ...journey, ...heard }, now: Date.parse(at(time)), position: null };
 }

@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { confirm } from '../../../components/ui';
 import { useDevice } from '../../../device';
+import { useNotificationAccess } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences } from '../../../store';
 import { useJourneyProgress } from '../hooks/useJourneyProgress';
@@ -13,7 +14,8 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
   const { journey: chosen, via } = route.params ?? {};
   const device = useDevice();
   const progress = useJourneyProgress();
-  const { error, fetching, mayNotify } = useGuideStatus();
+  const { error, fetching } = useGuideStatus();
+  const { mayNotify } = useNotificationAccess();
   const { signalVoice } = usePreferences();
 
   // Before the first paint, which would otherwise show no journey or the one before.

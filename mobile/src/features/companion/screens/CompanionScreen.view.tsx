@@ -16,13 +16,13 @@ import { knownSince } from '../../../utils';
 import { ActionPanel } from '../components/ActionPanel';
 import { WhatComesNext } from '../components/WhatComesNext';
 import { nextActionOf } from '../utils/nextAction';
-import type { JourneyProgress } from '../utils/stages';
+import type { Progress } from '../utils/stages';
 import { disruptionsOf } from '../utils/disruptions';
 import { styles } from './CompanionScreen.styles';
 
 interface CompanionScreenViewProps {
   /** Null with no journey under way. */
-  progress: JourneyProgress | null;
+  progress: Progress | null;
   /** How the last attempt to refresh the journey went. */
   refresh: Pick<Remote<Journey>, 'error' | 'fetching' | 'retry'>;
   isVoiceOn: boolean;

@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import type { Device, LocalNotification } from '../../../device';
-import { useCanScheduleExactAlarms } from '../../../hooks';
+import { useNotificationAccess } from '../../../hooks';
 import { toServerTime, usePreferences } from '../../../store';
 import { spoken } from '../../../utils';
 import { cuesOf, type Cue } from '../utils/cues';
-import type { JourneyProgress } from '../utils/stages';
-import { useGuideStatus, useTrip } from './trip';
+import type { Progress } from '../utils/stages';
+import { useTrip } from './trip';
 
 const ID_PREFIX = 'companion:';
 /** An app that is awake has this long to give a cue itself and withdraw its notification. */
@@ -25,7 +25,7 @@ export class Announcer {
     this.device = device;
   }
 
-  update(progress: JourneyProgress): void {
+  update(progress: Progress): void {
     const trip = useTrip.getState();
     const notified = trip.scheduled.filter(({ dueAt }) => dueAt <= Date.now()).map(({ id }) => id);
     const { due, coming } = cuesOf(progress, [...trip.given, ...notified]);
@@ -46,19 +46,19 @@ export class Announcer {
   private schedule(cues: Cue[]): void {
     const { notifications } = this.device;
     const clockOffset = toServerTime(0).getTime();
-    const entries = (useGuideStatus.getState().mayNotify ? cues : []).map(cue => ({
+    const { mayNotify, exactAlarms } = useNotificationAccess.getState();
+    const entries = (mayNotify ? cues : []).map(cue => ({
       id: cue.id,
       dueAt: cue.from - clockOffset + HEAD_START_MS,
       notification: notificationOf(cue),
     }));
 
-    const canScheduleExactAlarms = useCanScheduleExactAlarms.getState();
-    const schedule = JSON.stringify([canScheduleExactAlarms, entries]);
+    const schedule = JSON.stringify([exactAlarms, entries]);
     if (schedule === this.lastSchedule) return;
     this.lastSchedule = schedule;
 
     // A notification that may come late cannot count as given when its time has passed.
-    const dependable = canScheduleExactAlarms ? entries : [];
+    const dependable = exactAlarms ? entries : [];
     useTrip.setState({ scheduled: dependable.map(({ id, dueAt }) => ({ id, dueAt })) });
     void notifications.cancel(ID_PREFIX);
     for (const { notification, dueAt } of entries)
@@ -70,7 +70,7 @@ export class Announcer {
     const { device } = this;
     const { signalVoice, signalVibrate, signalSound } = usePreferences.getState();
     // A locked phone may keep the voice silent, so there the cue is always shown.
-    const isLocked = useGuideStatus.getState().mayNotify === true && !focusManager.isFocused();
+    const isLocked = !!useNotificationAccess.getState().mayNotify && !focusManager.isFocused();
 
     cues.forEach((cue, index) => {
       if (signalVoice) void device.speech.speak(spoken(`${cue.title}. ${cue.body}`));

@@ -1,5 +1,6 @@
 import { expectedArrival, type Journey, type Place } from '@halto/contract';
 import type { Device } from '../../../device';
+import { askToNotify, checkNotificationAccess } from '../../../hooks/useNotificationAccess';
 import { now as serverNow } from '../../../store';
 import { currentStage } from '../utils/stages';
 import { Announcer } from './Announcer';
@@ -52,7 +53,7 @@ export async function resumeGuiding(): Promise<void> {
   if (!guide || !useTrip.getState().journey) return;
 
   void refreshTrip();
-  useGuideStatus.setState({ mayNotify: await guide.device.notifications.hasPermission() });
+  await checkNotificationAccess(guide.device.notifications);
   advance();
 }
 
@@ -71,7 +72,7 @@ export async function startGuiding(journey: Journey, via?: Place): Promise<void>
   setTrip(journey, via);
   advance();
 
-  useGuideStatus.setState({ mayNotify: await notifications.requestPermission() });
+  await askToNotify(notifications);
   advance();
   if ((await location.permission()) === 'undetermined')
     await location.requestPermission('whileUsing');

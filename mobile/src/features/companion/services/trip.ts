@@ -16,7 +16,7 @@ interface Trip {
   scheduled: { id: string; dueAt: number }[];
 }
 
-/** What the phone can do at the moment. None of it is stored. */
+/** How the position and the refreshes stand. None of it is stored. */
 interface GuideStatus {
   /** The last good position, timed by the server's clock. */
   fix: (Point & { at: number }) | null;
@@ -24,8 +24,6 @@ interface GuideStatus {
   askedAt: number;
   fetching: boolean;
   error: ApiError | null;
-  /** Null until the system has said. */
-  mayNotify: boolean | null;
 }
 
 const NO_TRIP: Trip = { journey: null, via: null, given: [], scheduled: [] };
@@ -44,7 +42,6 @@ export const useGuideStatus = create<GuideStatus>(() => ({
   askedAt: 0,
   fetching: false,
   error: null,
-  mayNotify: null,
 }));
 
 export function setTrip(journey: Journey | null, via: Place | null = null): void {

@@ -9,14 +9,7 @@ import {
   legMinutes,
 } from '../../../utils';
 import { legKey } from './legKeys';
-import {
-  continuationOf,
-  lostRide,
-  rideAfter,
-  stagesOf,
-  type JourneyProgress,
-  type Stage,
-} from './stages';
+import { continuationOf, lostRide, rideAfter, stagesOf, type Progress, type Stage } from './stages';
 import { disruptionsOf } from './disruptions';
 import { rideMsLeft, turnAhead } from './legProgress';
 import {
@@ -84,14 +77,14 @@ function afterAlighting(legs: readonly Leg[], ride: Leg): string {
 }
 
 /** By the live time, or sooner when the position shows that the stop is close. */
-export function alightingTime({ now, position }: JourneyProgress, ride: Leg): number {
+export function alightingTime({ now, position }: Progress, ride: Leg): number {
   const hasLeft = now >= Date.parse(expectedDeparture(ride));
   const msLeft = position && hasLeft ? rideMsLeft(ride, position, now) : null;
   const byPosition = msLeft !== null && msLeft <= ALIGHT_NOTICE_MS ? now + msLeft : Infinity;
   return Math.min(Date.parse(expectedArrival(ride)), byPosition);
 }
 
-function rideCues(progress: JourneyProgress, stage: Stage): Cue[] {
+function rideCues(progress: Progress, stage: Stage): Cue[] {
   const { legs } = progress.journey;
   const { leg, from, until } = stage;
   const start = { id: cueId(legs, leg, 'start'), ...rideWords(legs, leg), from, until };
@@ -114,11 +107,7 @@ function rideCues(progress: JourneyProgress, stage: Stage): Cue[] {
   ];
 }
 
-function turnCues(
-  progress: JourneyProgress,
-  { leg, from }: Stage,
-  given: readonly string[],
-): Cue[] {
+function turnCues(progress: Progress, { leg, from }: Stage, given: readonly string[]): Cue[] {
   const { now, position } = progress;
   const { legs } = progress.journey;
   if (!position || now < from) return [];
@@ -134,7 +123,7 @@ function turnCues(
   return [{ id: ids[turn.index], title: describeStep(turn.step), body, from: now, until }];
 }
 
-function stageCues(progress: JourneyProgress, stage: Stage, given: readonly string[]): Cue[] {
+function stageCues(progress: Progress, stage: Stage, given: readonly string[]): Cue[] {
   const { legs } = progress.journey;
   const { kind, leg, from, until } = stage;
   const timing = { id: cueId(legs, leg, kind), from, until };
@@ -161,7 +150,7 @@ function stageCues(progress: JourneyProgress, stage: Stage, given: readonly stri
   }
 }
 
-function replanningCues(progress: JourneyProgress): Cue[] {
+function replanningCues(progress: Progress): Cue[] {
   return disruptionsOf(progress).map(({ ride, title }) => ({
     id: cueId(progress.journey.legs, ride, 'replan'),
     title,
@@ -173,7 +162,7 @@ function replanningCues(progress: JourneyProgress): Cue[] {
 
 /** What to tell the rider now and later, in order. `given` holds the ids of what they were told. */
 export function cuesOf(
-  progress: JourneyProgress,
+  progress: Progress,
   given: readonly string[],
 ): { due: Cue[]; coming: Cue[] } {
   const { now } = progress;

@@ -16,7 +16,7 @@ import {
   plainPlace,
   riskOf,
 } from '../../../utils';
-import { currentStage, lostRide, rideBefore, type JourneyProgress } from './stages';
+import { currentStage, lostRide, rideBefore, type Progress } from './stages';
 import { describeLoss } from './words';
 
 /** A reason to look for another way. */
@@ -48,7 +48,7 @@ function describeTightChange(change: Change): string {
 }
 
 /** What threatens the rides ahead, a lost ride first. */
-export function disruptionsOf(progress: JourneyProgress): Disruption[] {
+export function disruptionsOf(progress: Progress): Disruption[] {
   const { legs } = progress.journey;
   const { kind, leg } = currentStage(progress);
   const changes = changesOf(legs);
@@ -77,7 +77,7 @@ export function strandedAt(legs: readonly Leg[], lost: Leg): Place {
 }
 
 /** The next place at which the rider can take another way, and when, if not now. */
-function nextReplanPoint(progress: JourneyProgress): { from: Place; at?: string } {
+function nextReplanPoint(progress: Progress): { from: Place; at?: string } {
   const { journey, now } = progress;
   const { kind, leg } = currentStage(progress);
   if (kind === 'leave' || kind === 'board') return { from: leg.from };
@@ -90,7 +90,7 @@ function nextReplanPoint(progress: JourneyProgress): { from: Place; at?: string 
 }
 
 /** A ride can be called off with the rider on board, or on the way to it. */
-function startOf(progress: JourneyProgress, place: Place): Place {
+function startOf(progress: Progress, place: Place): Place {
   const { position } = progress;
   const isElsewhere = position && metresBetween(position, place) > AT_STOP_METRES;
 
@@ -107,10 +107,7 @@ function isAhead(via: Place, place: Place, legs: readonly Leg[]): boolean {
   return place.name !== via.name && metres.indexOf(Math.min(...metres)) > places.indexOf(place);
 }
 
-export function searchOnward(
-  progress: JourneyProgress,
-  via: Place | null = null,
-): Routes['Results'] {
+export function searchOnward(progress: Progress, via: Place | null = null): Routes['Results'] {
   const { legs, departAt } = progress.journey;
   const isFarOff = Date.parse(departAt) - progress.now > SOON_MS;
   const { from, at = isFarOff ? departAt : undefined } = nextReplanPoint(progress);

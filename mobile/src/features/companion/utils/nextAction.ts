@@ -14,7 +14,7 @@ import {
   currentStage,
   rideAfter,
   rideBefore,
-  type JourneyProgress,
+  type Progress,
   type Stage,
 } from './stages';
 import { strandedAt } from './disruptions';
@@ -65,7 +65,7 @@ function resting(label: string, place: string): Action {
   return { label, place, at: null, detail: '' };
 }
 
-function actionOf(progress: JourneyProgress, stage: Stage): Action {
+function actionOf(progress: Progress, stage: Stage): Action {
   const { legs } = progress.journey;
   const { kind, leg, until } = stage;
   const next = legs.at(leg.index + 1);
@@ -112,7 +112,7 @@ function delayOf(legs: readonly Leg[], { kind, leg }: Stage): NextAction['delay'
   return { label: subject + formatDelay(minutes), tone: toneOfDelay(minutes) };
 }
 
-export function nextActionOf(progress: JourneyProgress): NextAction {
+export function nextActionOf(progress: Progress): NextAction {
   const stage = currentStage(progress);
   const { at, label, place, detail } = actionOf(progress, stage);
   const action = { stage, place, detail, delay: delayOf(progress.journey.legs, stage) };

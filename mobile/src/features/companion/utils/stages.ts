@@ -12,7 +12,7 @@ import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { hasSetOff, streetMsLeft } from './legProgress';
 
 /** All that the companion goes by. Times are milliseconds on the server's clock. */
-export interface JourneyProgress {
+export interface Progress {
   journey: Journey;
   now: number;
   position: Point | null;
@@ -69,10 +69,7 @@ function boardingNotice(previous: Leg, position: Point | null): number {
   return isStillOnTheWay ? SHORTEST_STAGE_MS : BOARDING_MS;
 }
 
-function stageStartsOfLeg(
-  { journey: { legs }, position }: JourneyProgress,
-  leg: Leg,
-): StageStart[] {
+function stageStartsOfLeg({ journey: { legs }, position }: Progress, leg: Leg): StageStart[] {
   const leaves = Date.parse(expectedDeparture(leg));
   const previous = leg.index > 0 ? legs[leg.index - 1] : undefined;
   const reached = previous && Date.parse(expectedArrival(previous));
@@ -87,7 +84,7 @@ function stageStartsOfLeg(
   ];
 }
 
-function arrivalOf({ journey: { legs }, now, position }: JourneyProgress): StageStart {
+function arrivalOf({ journey: { legs }, now, position }: Progress): StageStart {
   const leg = legs[legs.length - 1];
   const byClock = Date.parse(expectedArrival(leg));
   const msLeft = position && !isRide(leg) ? streetMsLeft(leg, position) : null;
@@ -102,7 +99,7 @@ function arrivalOf({ journey: { legs }, now, position }: JourneyProgress): Stage
   };
 }
 
-function stageStartsOf(progress: JourneyProgress): StageStart[] {
+function stageStartsOf(progress: Progress): StageStart[] {
   const { legs } = progress.journey;
   const lost = lostRide(legs);
   if (!lost) return [...legs.flatMap(leg => stageStartsOfLeg(progress, leg)), arrivalOf(progress)];
@@ -116,10 +113,7 @@ function stageStartsOf(progress: JourneyProgress): StageStart[] {
   ];
 }
 
-function withWait(
-  [first, ...rest]: StageStart[],
-  { now, position }: JourneyProgress,
-): StageStart[] {
+function withWait([first, ...rest]: StageStart[], { now, position }: Progress): StageStart[] {
   if (first.kind !== 'street') return [first, ...rest];
 
   const isEarly = now < first.from && now >= first.from - LEEWAY_MS;
@@ -127,7 +121,7 @@ function withWait(
   return [{ kind: 'leave', leg: first.leg, from: -Infinity }, { ...first, from }, ...rest];
 }
 
-export function stagesOf(progress: JourneyProgress): Stage[] {
+export function stagesOf(progress: Progress): Stage[] {
   const stages: Stage[] = [];
 
   for (const start of withWait(stageStartsOf(progress), progress)) {
@@ -139,6 +133,6 @@ export function stagesOf(progress: JourneyProgress): Stage[] {
   return stages;
 }
 
-export function currentStage(progress: JourneyProgress): Stage {
+export function currentStage(progress: Progress): Stage {
   return stagesOf(progress).filter(stage => progress.now < stage.until)[0];
 }

@@ -1,10 +1,4 @@
-import {
-  journeysApi,
-  routingPreferencesOf,
-  type Journey,
-  type JourneyPage,
-  type JourneyQuery,
-} from '@halto/contract';
+import { routingPreferencesOf, type Journey, type JourneyQuery } from '@halto/contract';
 import { compareAsc } from 'date-fns/compareAsc';
 import { useRemote, type Remote } from '../../../api';
 import { usePreferences, type PlanTime } from '../../../store';
@@ -14,7 +8,7 @@ import { useJourneyPages, type Direction, type ListEnd, type Page } from './useJ
 export interface FoundJourneys extends Record<Direction, ListEnd> {
   journeys: Journey[];
   direct: Journey[];
-  emptyReason: JourneyPage['emptyReason'];
+  emptyReason: Page['emptyReason'];
 }
 
 /** Each journey once, as last heard of, in order of departure. */
@@ -42,15 +36,11 @@ export function useJourneySearch(
   const first = later.pages.at(0);
   const earlier = useJourneyPages('earlier', query, first);
   const pages = [...earlier.pages, ...later.pages];
+  const ends = { earlier: earlier.end, later: later.end };
 
   return useRemote({
     ...later.result,
-    data: first && {
-      ...first,
-      journeys: journeysOf(pages),
-      earlier: earlier.end,
-      later: later.end,
-    },
+    data: first && { ...first, ...ends, journeys: journeysOf(pages) },
     dataUpdatedAt: first ? Math.min(...pages.map(page => page.receivedAt)) : 0,
     error: later.refreshError ?? earlier.refreshError,
     refetch: () =>

@@ -3,28 +3,24 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refresh } from '../../../api';
 import { useDevice } from '../../../device';
-import { useCanScheduleExactAlarms, useOnResume } from '../../../hooks';
+import { useNotificationAccess } from '../../../hooks';
 import { now, useRegion } from '../../../store';
 import { useBookings } from '../services/bookings';
 import { dropBookedDrafts } from '../services/drafts';
-import { checkReminderPermission, scheduleReminders, useMayRemind } from '../services/reminders';
+import { scheduleReminders } from '../services/reminders';
 
 const WHILE_CONFIRMING_MS = 20_000;
 const WHILE_OPEN_MS = 60_000;
 
 function useReminders(bookings: CarBooking[] | undefined): void {
   const { notifications } = useDevice();
-  const mayRemind = useMayRemind();
-  const canScheduleExactAlarms = useCanScheduleExactAlarms();
+  const { mayNotify, exactAlarms } = useNotificationAccess();
   // Each reading of the region may move the clock.
   const region = useRegion();
 
-  useEffect(() => void checkReminderPermission(notifications), [notifications]);
-  useOnResume(() => void checkReminderPermission(notifications));
-
   useEffect(() => {
-    if (mayRemind !== null) void scheduleReminders(notifications, (mayRemind && bookings) || []);
-  }, [notifications, mayRemind, canScheduleExactAlarms, bookings, region]);
+    if (mayNotify !== null) void scheduleReminders(notifications, (mayNotify && bookings) || []);
+  }, [notifications, mayNotify, exactAlarms, bookings, region]);
 }
 
 /** Operators confirm and cancel at any time, whichever screen the rider is on. */

@@ -5,7 +5,7 @@ import { action } from 'storybook/actions';
 import { at } from '../../../../../test/fixtures';
 import { between, carBooking, pastCarBookings } from '../../../../../test/fixtures/sharing';
 import { ApiError } from '../../../api';
-import { useCanScheduleExactAlarms } from '../../../hooks';
+import { useNotificationAccess } from '../../../hooks';
 import { CarBookingScreenView } from './CarBookingScreen.view';
 
 const meta = {
@@ -36,8 +36,8 @@ function bookingWith(details: Partial<CarBooking>, args?: Story['args']): Story 
 
 function WithoutExactAlarms(props: ComponentProps<typeof CarBookingScreenView>): ReactElement {
   useEffect(() => {
-    useCanScheduleExactAlarms.setState(false, true);
-    return () => useCanScheduleExactAlarms.setState(true, true);
+    useNotificationAccess.setState({ exactAlarms: false });
+    return () => useNotificationAccess.setState({ exactAlarms: true });
   }, []);
 
   return <CarBookingScreenView {...props} />;

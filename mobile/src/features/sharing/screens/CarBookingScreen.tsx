@@ -1,13 +1,13 @@
 import type { CarAction, CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../../device';
+import { askToNotify, useNotificationAccess } from '../../../hooks';
 import { requestSignIn, type ScreenProps } from '../../../navigation';
 import { now, useUser } from '../../../store';
 import { useBooking } from '../hooks/useBooking';
 import { useCarCommands } from '../hooks/useCarCommands';
 import { useLinkFlow } from '../hooks/useLinkFlow';
 import { useWayToStation } from '../hooks/useWayToStation';
-import { askReminderPermission, useMayRemind } from '../services/reminders';
 import { timesOf } from '../utils/draft';
 import { CarBookingScreenView } from './CarBookingScreen.view';
 
@@ -34,7 +34,7 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
 
   async function allowReminders(): Promise<void> {
     // The system asks only once. After that the switch is in its settings.
-    if (!(await askReminderPermission(device.notifications))) await device.openSettings();
+    if (!(await askToNotify(device.notifications))) await device.openSettings();
   }
 
   return (
@@ -44,7 +44,7 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
       running={commands.running}
       failure={commands.failure}
       findingWay={way.pending}
-      mayRemind={useMayRemind()}
+      mayRemind={useNotificationAccess().mayNotify}
       onAction={act}
       onFindWay={way.run}
       onBookAgain={bookAgain}

@@ -1,11 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useDevice } from '../../../device';
+import { askToNotify } from '../../../hooks';
 import { useIsVisible } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { useReview } from '../hooks/useReview';
 import { abandonDraft } from '../services/drafts';
-import { askReminderPermission } from '../services/reminders';
 import { timesOf } from '../utils/draft';
 import { ReviewCarScreenView } from './ReviewCarScreen.view';
 
@@ -26,7 +26,7 @@ export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>)
       const routes = [...earlier, { name: 'CarBooking', params: { id } }];
       return CommonActions.reset({ ...state, routes, index: earlier.length });
     });
-    void askReminderPermission(notifications);
+    void askToNotify(notifications);
   });
 
   useEffect(() => {

@@ -1,6 +1,5 @@
 import type { CarBooking } from '@halto/contract';
 import { subMinutes } from 'date-fns/subMinutes';
-import { create } from 'zustand';
 import type { Notifications } from '../../../device';
 import { now } from '../../../store';
 import { dotted, formatTime } from '../../../utils';
@@ -13,23 +12,6 @@ interface Reminder {
   title: string;
   body: string;
   dueAt: Date;
-}
-
-/** Null until the phone has said. */
-const usePermission = create<{ granted: boolean | null }>(() => ({ granted: null }));
-
-export function useMayRemind(): boolean | null {
-  return usePermission(state => state.granted);
-}
-
-export async function checkReminderPermission(notifications: Notifications): Promise<void> {
-  usePermission.setState({ granted: await notifications.hasPermission() });
-}
-
-export async function askReminderPermission(notifications: Notifications): Promise<boolean> {
-  const granted = await notifications.requestPermission();
-  usePermission.setState({ granted });
-  return granted;
 }
 
 /** The reminders of a booking that are still to come. */
