@@ -6,6 +6,6 @@ export { useIsVisible } from './useIsVisible';
 export { useLocation } from './useLocation';
 export { useNow } from './useNow';
 export { usePlacePicker } from './usePlacePicker';
-export { useCanScheduleExactAlarms } from './useExactAlarms';
+export { askToNotify, useNotificationAccess } from './useNotificationAccess';
 export { useSentPosition } from './useSentPosition';
 export { useSignedInAction } from './useSignedInAction';

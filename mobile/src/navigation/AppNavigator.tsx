@@ -7,7 +7,7 @@ import { useOutbox } from '../api/outbox';
 import { useProfileRecovery } from '../api/useProfileRecovery';
 import { useRegionSync } from '../api/useRegionSync';
 import { CrashBoundary } from '../components/common/CrashBoundary';
-import { useExactAlarmsSync } from '../hooks/useExactAlarms';
+import { useNotificationAccessSync } from '../hooks/useNotificationAccess';
 import { colors } from '../theme/tokens';
 import { features, screens } from './features';
 import { navigationRef } from './navigationRef';
@@ -71,7 +71,7 @@ export function AppNavigator(): ReactElement {
   useRegionSync();
   useProfileRecovery();
   useOutbox();
-  useExactAlarmsSync();
+  useNotificationAccessSync();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
