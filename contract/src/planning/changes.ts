@@ -11,6 +11,8 @@ export interface Change {
 
 /** With less than this to spare, a transfer is tight. */
 export const TIGHT_CHANGE_SECONDS = 120;
+/** With more than this to spare, a transfer is a long wait. */
+export const LONG_WAIT_SECONDS = 20 * 60;
 
 export function changesOf(legs: readonly Leg[]): Change[] {
   const changes: Change[] = [];

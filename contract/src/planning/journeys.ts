@@ -19,9 +19,11 @@ export const journeySchema = z.object({
   durationMin: z.int(),
   transfers: z.int(),
   legs: z.array(legSchema),
-  /** Null with no tariff, with no ride, or when a ride leaves the tariff area. */
+  /** Null with no tariff, with no ride, or when a ride is long-distance or leaves the tariff area. */
   fare: fareSchema.nullable(),
   cancelled: z.boolean(),
+  /** Present in a page, on the last journey to leave before the night's gap in service. */
+  lastTonight: z.boolean().optional(),
   fetchedAt: instantSchema,
   /** The timestamp of the oldest live feed that the journey draws on. */
   liveAt: instantSchema.nullable(),
@@ -36,6 +38,10 @@ export const journeyQuerySchema = z.object({
   via: placeIdSchema.optional(),
   at: instantSchema.optional(),
   arriveBy: queryBoolean.optional(),
+  /** The page that ends with the last journey of the night after `at`. It overrides `arriveBy`. */
+  lastTonight: queryBoolean.optional(),
+  /** Every journey that is best by the clock, however much effort it takes. */
+  all: queryBoolean.optional(),
   ...queryFields(routingPreferencesSchema.shape),
   cursor: z.string().max(500).optional(),
 });
@@ -45,10 +51,14 @@ export const journeyPageSchema = z.object({
   journeys: z.array(journeySchema),
   /** Walking, cycling and a shared car all the way. On the first page only. */
   direct: z.array(journeySchema),
+  /** Present when the walk in `direct` beats every journey. It then counts as one of the six. */
+  walkFirst: z.boolean().optional(),
   earlier: z.string().nullable(),
   later: z.string().nullable(),
   /** Why `journeys` is empty, when it is. */
   emptyReason: errorBodySchema.nullable(),
+  /** With the reason `too_late`: what arrives first for a rider who sets off now. It may be a walk. */
+  soonest: journeySchema.optional(),
 });
 export type JourneyPage = z.infer<typeof journeyPageSchema>;
 

@@ -42,7 +42,12 @@ const callTimes = {
   liveArr: instantSchema.nullable(),
 };
 
-export const intermediateStopSchema = placeSchema.extend({ ...callTimes, skipped: z.boolean() });
+export const intermediateStopSchema = placeSchema.extend({
+  ...callTimes,
+  skipped: z.boolean(),
+  /** Present on the search's via, where the rider only passes through it. */
+  via: z.boolean().optional(),
+});
 export type IntermediateStop = z.infer<typeof intermediateStopSchema>;
 
 /** The next way on for a rider who misses a connection. */
@@ -69,6 +74,8 @@ const rideDetails = z.object({
   formerPlatform: z.string(),
   formerArrivalPlatform: z.string(),
   bikeAllowed: z.boolean().nullable(),
+  /** Present on a long-distance train or coach, where no regional ticket is valid. */
+  longDistance: z.boolean(),
   /** The vehicle of the leg before goes on as this run. */
   staySeated: z.boolean(),
   notices: z.array(noticeSchema),

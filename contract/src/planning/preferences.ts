@@ -17,6 +17,8 @@ export const routingPreferencesSchema = z.object({
   stepFree: z.boolean(),
   walkSpeed: walkSpeedSchema,
   maxTransfers: z.int().min(0).max(MOST_TRANSFERS),
+  /** Long-distance trains and coaches, which the regional tariff does not cover. */
+  longDistance: z.boolean(),
 });
 export type RoutingPreferences = z.infer<typeof routingPreferencesSchema>;
 
@@ -34,6 +36,7 @@ export const DEFAULT_ROUTING_PREFERENCES: RoutingPreferences = {
   stepFree: false,
   walkSpeed: 'normal',
   maxTransfers: MOST_TRANSFERS,
+  longDistance: true,
 };
 
 /** The routing preferences alone, with the default for each that is not given. */

@@ -1,4 +1,4 @@
-import type { Mode, WalkSpeed } from '@halto/contract';
+import { DEFAULT_PREFERENCES, type Mode, type WalkSpeed } from '@halto/contract';
 import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../db/tables';
 
@@ -12,6 +12,7 @@ export const preferences = pgTable('preferences', {
   stepFree: boolean().notNull(),
   walkSpeed: text().$type<WalkSpeed>().notNull(),
   maxTransfers: integer().notNull(),
+  longDistance: boolean().notNull().default(DEFAULT_PREFERENCES.longDistance),
   signalVoice: boolean().notNull(),
   signalVibrate: boolean().notNull(),
   signalSound: boolean().notNull(),
