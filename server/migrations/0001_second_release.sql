@@ -1,0 +1,1 @@
+ALTER TABLE "preferences" ADD COLUMN "long_distance" boolean DEFAULT true NOT NULL;
