@@ -6,4 +6,6 @@ export * from './legs';
 export * from './liveRules';
 export * from './places';
 export * from './preferences';
+export * from './runs';
 export * from './taxiBusDeadline';
+export * from './underWay';
