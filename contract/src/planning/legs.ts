@@ -54,14 +54,19 @@ export type IntermediateStop = z.infer<typeof intermediateStopSchema>;
 export const fallbackSchema = z.object({
   /** Null when walking the rest is the best way on. */
   line: z.string().nullable(),
+  vehicle: vehicleSchema.optional(),
   departAt: instantSchema,
   /** At the journey's destination. */
   arriveAt: instantSchema,
+  /** The journey that goes this way. One that an older app has stored lacks it. */
+  journeyId: z.string().optional(),
 });
 export type Fallback = z.infer<typeof fallbackSchema>;
 
 const rideDetails = z.object({
   tripId: z.string(),
+  /** For GET /runs/{id}. */
+  runId: z.string(),
   vehicle: vehicleSchema,
   lineColor: lineColorSchema.nullable(),
   /** The run is cancelled, or it skips the stop where this leg starts or ends. */
@@ -79,7 +84,7 @@ const rideDetails = z.object({
   /** The vehicle of the leg before goes on as this run. */
   staySeated: z.boolean(),
   notices: z.array(noticeSchema),
-  /** On a ride that follows a transfer, from GET /journeys/{id}. Null: nothing else runs tonight. */
+  /** On each ride that is boarded, from GET /journeys/{id}. Null: nothing else runs tonight. */
   ifMissed: fallbackSchema.nullable(),
 });
 
