@@ -67,11 +67,16 @@ export const test = base.extend<Fixtures, { stack: { child: ChildProcess; appUrl
     stack.child.send('upgrade');
     await nextMessage(stack.child);
 
+    // The stored offset to the server's clock counts from the real time of the capture.
+    const stored = structuredClone(released.phone);
+    const clockOffsetMs = Date.parse(released.now) - Date.now();
+    Object.assign(stored['halto.region'].state, { clockOffsetMs });
+
     await phone.set({ token: released.token });
     await page.addInitScript(stores => {
       if (location.protocol !== 'http:' || localStorage.getItem('halto.region')) return;
       for (const [key, value] of stores) localStorage.setItem(key, JSON.stringify(value));
-    }, Object.entries(released.phone));
+    }, Object.entries(stored));
     await provide(
       createApiClient(`${stack.appUrl}/api`, { authorization: `Bearer ${released.token}` }),
     );
