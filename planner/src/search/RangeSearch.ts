@@ -2,9 +2,9 @@ import { DAY_SECONDS, type Day, type LiveOverlay } from '../timetable/layout';
 import { getOrCompute } from '../timetable/lists';
 import { dayAt, dayBegins, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
 import { latestEndBeside } from './dominance';
-import { rangeRaptor, type RangeResult } from './raptor/rangeRaptor';
+import { rangeRaptor, raptorAboard, type RangeResult } from './raptor/rangeRaptor';
 import type { Search } from './raptor/search';
-import type { RaptorPath, RaptorRequest } from './request';
+import type { Aboard, RaptorPath, RaptorRequest } from './request';
 import type { Router } from './Router';
 
 /** Once a window holds no journey, the search skips from one journey to the next. */
@@ -81,17 +81,25 @@ export class RangeSearch {
     return this.range(time, time).after.at(-1);
   }
 
+  /** The earliest ends, by number of transfers, for a rider on a vehicle. Each begins with its run. */
+  aboard(aboard: Aboard, maxTransfers = this.request.maxTransfers): RaptorPath[] {
+    return raptorAboard(this.searchAt(aboard.now - aboard.lateSeconds), aboard, maxTransfers + 1);
+  }
+
   /** One range, which starts within one day. */
   range(from: number, until: number, maxTransfers = this.request.maxTransfers): RangeResult {
-    const day = dayAt(this.timeZone, from, this.request.direction);
+    const result = rangeRaptor(this.searchAt(from), from, until, maxTransfers + 1);
+    this.metCancellation ||= [...result.within, ...result.after].some(found => found.cancelled);
+    return result;
+  }
+
+  private searchAt(time: number): Search {
+    const day = dayAt(this.timeZone, time, this.request.direction);
     if (this.opened?.day !== day) {
       const memory = this.router.memoryFor(this.overlay, day, this.request.direction);
       this.opened = { day, search: memory.open(this.request) };
     }
-
-    const result = rangeRaptor(this.opened.search, from, until, maxTransfers + 1);
-    this.metCancellation ||= [...result.within, ...result.after].some(found => found.cancelled);
-    return result;
+    return this.opened.search;
   }
 
   /** The next start worth searching: anything sooner ends no better than these journeys do. */

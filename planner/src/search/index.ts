@@ -1,5 +1,6 @@
 export { Barrier, barriersAt, barriersFor } from './barriers';
 export * from './clock';
+export { directRides, type DirectRide } from './directRides';
 export { RangeSearch } from './RangeSearch';
 export type * from './request';
 export { Router } from './Router';

@@ -28,6 +28,8 @@ export interface RaptorRequest {
   /** The earliest pickup, in epoch seconds, for which a taxi-bus can still be booked. */
   bookableFrom: number;
   transferTimes: TransferTimes;
+  /** Asked before each round. Once it says yes, the search ends with a PlanningError. */
+  shouldStop?: () => boolean;
 }
 
 export interface Ride extends DatedRun {
@@ -35,6 +37,17 @@ export interface Ride extends DatedRun {
   alight: Position;
   /** The vehicle of the ride before goes on as this run. */
   seated: boolean;
+}
+
+/** A rider on a vehicle, from which a forward search can start. */
+export interface Aboard extends DatedRun {
+  board: Position;
+  /** Null for any stop still ahead, also on the runs that the vehicle goes on as. */
+  alight: Position | null;
+  /** In epoch seconds. Nobody gets off sooner. */
+  now: number;
+  /** How far the vehicle is behind the times that the search knows. */
+  lateSeconds: number;
 }
 
 export interface Rides {

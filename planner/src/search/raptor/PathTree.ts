@@ -18,7 +18,7 @@ export const ORIGIN: StepIndex = 0;
 /**
  * The parent pointers of a search: what riders did, each step pointing at the one before it.
  *
- *   [kind previous slot call | kind previous slot call | …]
+ *   [kind parent slot call time | kind parent slot call time | …]
  */
 export class PathTree {
   private readonly fields = new IntList();
@@ -28,13 +28,14 @@ export class PathTree {
     this.add(StepKind.access, NONE, NONE, NONE);
   }
 
-  add(kind: number, parent: StepIndex, slot: SlotIndex, call: CallIndex): StepIndex {
-    const step = this.fields.extend(4);
+  add(kind: number, parent: StepIndex, slot: SlotIndex, call: CallIndex, time = 0): StepIndex {
+    const step = this.fields.extend(5);
     const { items } = this.fields;
     items[step] = kind;
     items[step + 1] = parent;
     items[step + 2] = slot;
     items[step + 3] = call;
+    items[step + 4] = time;
     return step;
   }
 
@@ -52,5 +53,10 @@ export class PathTree {
 
   call(step: StepIndex): CallIndex {
     return this.fields.items[step + 3];
+  }
+
+  /** When the rider got off, for a step that does. */
+  time(step: StepIndex): number {
+    return this.fields.items[step + 4];
   }
 }

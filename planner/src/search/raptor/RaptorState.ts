@@ -89,6 +89,6 @@ export class RaptorState {
   }
 
   hasRiders(): boolean {
-    return this.markedStops.length > 0 || this.rides.length > 0;
+    return this.markedStops.length > 0 || this.rides.length > 0 || this.alightings.length > 0;
   }
 }

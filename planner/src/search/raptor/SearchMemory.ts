@@ -48,6 +48,7 @@ export class SearchMemory {
       avoid: request.avoid,
       firstPickup: direction === FORWARD ? pickup : -NEVER,
       lastPickup: direction === FORWARD ? NEVER : pickup,
+      shouldStop: request.shouldStop,
       tree: this.tree,
       markedCalls: this.markedCalls,
       round: 0,

@@ -1,7 +1,7 @@
 import { LONGEST_JOURNEY, MINUTE, NEVER } from '../clock';
-import type { RaptorPath } from '../request';
+import type { Aboard, RaptorPath } from '../request';
 import { departureAt, firstSlotFrom, periodsBetween } from '../schedule/schedule';
-import { runRounds } from './rounds';
+import { searchFromStops, searchFromVehicle } from './rounds';
 import type { Access, Search } from './search';
 
 export interface RangeResult {
@@ -24,14 +24,12 @@ export function rangeRaptor(
   until: number,
   maxRides: number,
 ): RangeResult {
-  const { schedule, states, latestEnds } = search;
+  const { schedule, latestEnds } = search;
   const first = (from - schedule.zero) | 0;
   const end = (until - schedule.zero) | 0;
 
-  search.maxRides = maxRides;
-  for (const state of states) state.clearLabels(maxRides);
-  latestEnds.fill(NEVER - 1);
-  const after = runRounds(search, end, search.accesses);
+  clear(search, maxRides);
+  const after = searchFromStops(search, end, search.accesses);
 
   const within: RaptorPath[] = [];
   const minutes = accessesByMinute(search, first, end);
@@ -42,9 +40,21 @@ export function rangeRaptor(
     for (let rideCount = 1; rideCount <= maxRides; rideCount++) {
       latestEnds[rideCount] = Math.min(latestEnds[rideCount], start + LONGEST_JOURNEY);
     }
-    within.push(...runRounds(search, start, minutes[minute]));
+    within.push(...searchFromStops(search, start, minutes[minute]));
   }
   return { within: within.reverse(), after };
+}
+
+/** The earliest ends, by number of transfers, for a rider who is on a vehicle. */
+export function raptorAboard(search: Search, aboard: Aboard, maxRides: number): RaptorPath[] {
+  clear(search, maxRides);
+  return searchFromVehicle(search, aboard);
+}
+
+function clear(search: Search, maxRides: number): void {
+  search.maxRides = maxRides;
+  for (const state of search.states) state.clearLabels(maxRides);
+  search.latestEnds.fill(NEVER - 1);
 }
 
 /** For each minute, the access stops at which a rider who starts then just catches something. */

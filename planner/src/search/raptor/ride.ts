@@ -1,6 +1,12 @@
 import { NONE } from '../../timetable/layout';
 import { Barrier } from '../barriers';
-import { arrivalAt, departureAt, lastCallOf, type CallIndex } from '../schedule/schedule';
+import {
+  arrivalAt,
+  departureAt,
+  lastCallOf,
+  type CallIndex,
+  type SlotIndex,
+} from '../schedule/schedule';
 import { StepKind, type StepIndex } from './PathTree';
 import type { RaptorState } from './RaptorState';
 import type { Search } from './search';
@@ -20,7 +26,10 @@ export function rideVehicles(search: Search, state: RaptorState): void {
   for (let at = 0; at < reachedStops.length; at++) {
     const stop = reachedStops.items[at];
     const step = reachedAfter[stop];
-    state.alightings.push(tree.add(StepKind.alighted, step, tree.slot(step), reachedAtCall[stop]));
+    const time = state.arrivals.values[state.stopRow + stop];
+    state.alightings.push(
+      tree.add(StepKind.alighted, step, tree.slot(step), reachedAtCall[stop], time),
+    );
     reachedAfter[stop] = NONE;
   }
   reachedStops.length = 0;
@@ -60,7 +69,7 @@ function ride(
     if (barriers & avoid || (barriers & Barrier.taxibus && time > search.lastPickup)) continue;
 
     if (barriers & Barrier.constrained) {
-      state.alightings.push(tree.add(StepKind.alighted, step, slot, call));
+      state.alightings.push(tree.add(StepKind.alighted, step, slot, call, time));
     } else if (time < arrivals.values[stopRow + stop]) {
       arrivals.lower(stopRow + stop, time);
       if (state.reachedAfter[stop] === NONE) state.reachedStops.push(stop);
@@ -108,9 +117,7 @@ function followVehicle(search: Search, state: RaptorState, step: StepIndex): voi
     const slot = inSeat.slot[transfer];
     const lane = inSeat.lane[transfer];
     const firstCall = lanes.firstCall[lane];
-    if (inSeat.barriers[transfer] & search.avoid) continue;
-    // Live data may delay one run and say nothing of the next.
-    if (departureAt(schedule, slot, firstCall) < arrivalAt(schedule, from, lastCall)) continue;
+    if (!canStaySeated(search, from, lastCall, transfer)) continue;
 
     // A run behind one already ridden reaches no stop sooner, but may continue differently.
     const isBehind = state.next === null && state.seatedSlots.values[state.laneRow + lane] <= slot;
@@ -124,6 +131,23 @@ function followVehicle(search: Search, state: RaptorState, step: StepIndex): voi
       state.rides.push(lastCallOf(schedule, firstCall));
     }
   }
+}
+
+export function canStaySeated(
+  { schedule, avoid }: Search,
+  slot: SlotIndex,
+  lastCall: CallIndex,
+  transfer: number,
+): boolean {
+  const { inSeat, lanes } = schedule;
+  const goesOnAt = departureAt(
+    schedule,
+    inSeat.slot[transfer],
+    lanes.firstCall[inSeat.lane[transfer]],
+  );
+
+  // Live data may delay one run and say nothing of the next.
+  return !(inSeat.barriers[transfer] & avoid) && goesOnAt >= arrivalAt(schedule, slot, lastCall);
 }
 
 function endsTooLate(search: Search, state: RaptorState, slot: number, lastCall: number): boolean {

@@ -1,8 +1,10 @@
+import { PlanningError } from '../../errors';
 import { NONE } from '../../timetable/layout';
-import { ceilMinute, NEVER } from '../clock';
+import { ceilMinute, floorMinute, NEVER } from '../clock';
 import { latestEndBeside } from '../dominance';
-import type { RaptorPath } from '../request';
+import type { Aboard, RaptorPath } from '../request';
 import { ARRIVAL, arrivalAt, firstSlotFrom } from '../schedule/schedule';
+import { rideAboard } from './aboard';
 import { boardVehicles } from './board';
 import { extractPath, type DestinationArrival } from './extractPath';
 import { ORIGIN, StepKind } from './PathTree';
@@ -10,23 +12,39 @@ import { rideVehicles } from './ride';
 import type { Access, Search } from './search';
 import { enterFromStreet, relaxTransfers } from './transfer';
 
-/** RAPTOR from one start time: each round takes one more ride. Returns what beats later starts. */
-export function runRounds(
+/** RAPTOR from one start time. Returns what beats later starts. */
+export function searchFromStops(
   search: Search,
   start: number,
   accesses: readonly Access[],
 ): RaptorPath[] {
-  const { states, tree } = search;
-  let arrivals: DestinationArrival[] = [];
-
-  tree.reset();
+  search.tree.reset();
   openRound(search, 0);
-  const overVia = tree.add(StepKind.passedVia, ORIGIN, NONE, NONE);
+
+  const overVia = search.tree.add(StepKind.passedVia, ORIGIN, NONE, NONE);
   for (const { state, stop, seconds, passesVia } of accesses) {
     enterFromStreet(search, state, passesVia ? overVia : ORIGIN, stop, start + seconds);
   }
+  return runRounds(search);
+}
+
+export function searchFromVehicle(search: Search, aboard: Aboard): RaptorPath[] {
+  search.tree.reset();
+  openRound(search, 0);
+
+  rideAboard(search, aboard);
+  return runRounds(search).map(path => ({ ...path, start: floorMinute(aboard.now) }));
+}
+
+/** Each round takes one more ride. */
+function runRounds(search: Search): RaptorPath[] {
+  const { states } = search;
+  let arrivals: DestinationArrival[] = [];
 
   while (states.some(state => state.hasRiders())) {
+    if (search.shouldStop?.())
+      throw new PlanningError('search_stopped', 'This search took too long, so please try again.');
+
     openRound(search, search.round + 1);
     for (const state of states) boardVehicles(search, state);
     for (const state of states) rideVehicles(search, state);
@@ -72,7 +90,7 @@ function bestArrival({
       const walk = egressSeconds[schedule.calls.stop[tree.call(step)]];
       if (walk === NEVER) continue;
 
-      const end = ceilMinute(arrivalAt(schedule, tree.slot(step), tree.call(step))) + walk;
+      const end = ceilMinute(tree.time(step)) + walk;
       if (end > bestEnd || (end === bestEnd && walk >= bestWalk)) continue;
       best = { state, step, transfers: round - 1, end };
       bestEnd = end;

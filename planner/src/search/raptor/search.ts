@@ -27,6 +27,7 @@ export interface Search {
   /** Taxi-bus pickups lie between these. Only one of the two binds, by the direction. */
   firstPickup: number;
   lastPickup: number;
+  shouldStop: (() => boolean) | undefined;
 
   tree: PathTree;
   /** One bit for each call at which someone waits. */

@@ -2,7 +2,6 @@ import { NONE, type StopIndex, type TransferSide } from '../../timetable/layout'
 import { Barrier } from '../barriers';
 import { FORWARD, NEVER } from '../clock';
 import {
-  arrivalAt,
   departureAt,
   firstSlotFrom,
   lastCallOf,
@@ -29,7 +28,7 @@ export function relaxTransfers(search: Search, state: RaptorState): void {
     const step = alightings.items[at];
     const call = tree.call(step);
     const stop = schedule.calls.stop[call];
-    const time = arrivalAt(schedule, tree.slot(step), call);
+    const time = tree.time(step);
     if (time + lowerBounds[stop] > latestEnd) continue;
 
     const isConstrained = (schedule.calls.alightBarriers[call] & Barrier.constrained) !== 0;
@@ -69,9 +68,7 @@ function passViaPoint(
 
   for (let at = 0; at < alightings.length; at++) {
     const alighting = alightings.items[at];
-    const call = tree.call(alighting);
-    const time =
-      arrivalAt(schedule, tree.slot(alighting), call) + secondsToVia[schedule.calls.stop[call]];
+    const time = tree.time(alighting) + secondsToVia[schedule.calls.stop[tree.call(alighting)]];
     if (time >= firstTime) continue;
     first = alighting;
     firstTime = time;
