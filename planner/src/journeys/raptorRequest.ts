@@ -41,6 +41,7 @@ export function raptorRequestFor(
     avoid: barriersFor(preferences),
     bookableFrom: Math.ceil(context.now.getTime() / 1000) + TAXIBUS_NOTICE_MINUTES * MINUTE,
     transferTimes: transferTimesFor(context, preferences),
+    shouldStop: context.shouldStop,
   };
 }
 

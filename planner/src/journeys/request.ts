@@ -21,6 +21,8 @@ export interface Conditions {
   now: Date;
   live: LiveSnapshot;
   carStations: readonly CarStation[];
+  /** Asked often during a search. Once it says yes, the call ends as `search_stopped`. */
+  shouldStop?: () => boolean;
 }
 
 /** All that one request can draw on. */
