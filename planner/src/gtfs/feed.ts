@@ -36,6 +36,7 @@ export interface FeedStop {
   lon: number;
   isStation: boolean;
   station: FeedStop | null;
+  code: string;
   platform: string;
   zone: string;
   stepFree: boolean | null;

@@ -16,6 +16,7 @@ export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Sk
     file: FILE,
     required: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'],
     optional: [
+      'stop_code',
       'location_type',
       'parent_station',
       'platform_code',
@@ -36,6 +37,7 @@ export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Sk
         lon: row.stop_lon.degrees(180),
         isStation: type === STATION,
         station: null,
+        code: row.stop_code.name(),
         platform: row.platform_code.name(),
         zone: row.zone_id.name(),
         stepFree: row.wheelchair_boarding.yesNo(),
@@ -64,6 +66,7 @@ export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Sk
 function inherit(platform: FeedStop, station: FeedStop): void {
   platform.station = station;
   platform.name ||= station.name;
+  platform.code ||= station.code;
   platform.zone ||= station.zone;
   platform.stepFree ??= station.stepFree;
 }

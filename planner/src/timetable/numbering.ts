@@ -66,9 +66,12 @@ export function numberFeeds(
 }
 
 function toLine(feed: Feed, route: FeedRoute): TimetableLine {
+  const agency = feed.agencies.find(({ id }) => id === route.agencyId) ?? feed.agencies[0];
+
   return {
     id: `${feed.id}:${route.id}`,
     feed: feed.id,
+    operator: agency.name,
     agencyId: route.agencyId,
     routeType: route.type,
     name: route.shortName || route.longName || route.id,

@@ -53,7 +53,7 @@ function platformsOf({ stops, trips, calls }: Feed): FeedStop[] {
 }
 
 function toStop(feed: Feed, stop: FeedStop): Stop {
-  const { id, name, lat, lon, station, platform, zone, stepFree } = stop;
+  const { id, name, lat, lon, station, code, platform, zone, stepFree } = stop;
 
   return {
     id: `${feed.id}:${id}`,
@@ -62,6 +62,7 @@ function toStop(feed: Feed, stop: FeedStop): Stop {
     lon,
     group: NONE,
     stationId: station && `${feed.id}:${station.id}`,
+    code: code || null,
     platform: platform || null,
     zone: zone || null,
     stepFree,

@@ -48,6 +48,8 @@ export interface Stop extends Point {
   group: GroupIndex;
   /** `feed:parent_station` */
   stationId: string | null;
+  /** What its pole says: `stop_code`, or that of its station. */
+  code: string | null;
   platform: string | null;
   /** The feed's `zone_id`. Like `stepFree`, it falls back on the parent station's. */
   zone: string | null;
@@ -69,6 +71,8 @@ export interface TimetableLine extends Line {
   /** `feed:route_id` */
   id: string;
   feed: string;
+  /** `agency_name` */
+  operator: string;
   /** As the feed spells them, for matching disruption notices. */
   agencyId: string;
   routeType: number;
