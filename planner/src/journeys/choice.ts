@@ -65,7 +65,9 @@ export class JourneyChooser {
 
     const working = this.collect(cursor, avoid);
     const lost = withCancelled.paths.filter(
-      path => path.cancelled && !working.paths.some(other => bySpan(other, path) === 0),
+      path =>
+        path.barriers & Barrier.cancelled &&
+        !working.paths.some(other => bySpan(other, path) === 0),
     );
 
     const paths = [...working.paths, ...lost].sort(bySpan);
@@ -95,7 +97,11 @@ export class JourneyChooser {
       }
       if (paths.length === JOURNEYS_PER_PAGE || isHopeless(pointless)) break;
     }
-    return { paths, metPointless: pointless.length > 0, metCancellation: search.metCancellation };
+    return {
+      paths,
+      metPointless: pointless.length > 0,
+      metCancellation: (search.barriersMet & Barrier.cancelled) !== 0,
+    };
   }
 
   /**

@@ -35,7 +35,7 @@ export function optimisePath(
   accessEgress: AccessEgress,
   path: RaptorPath,
 ): RaptorPath {
-  const avoid = request.avoid | (path.cancelled ? 0 : Barrier.cancelled);
+  const avoid = request.avoid | (Barrier.cancelled & ~path.barriers);
   const optimiser = new PathOptimiser(context, { ...request, avoid }, path.rides);
   const { toFirstStop, fromLastStop } = waysAtEnds(accessEgress, path);
 

@@ -20,15 +20,16 @@ export function transitJourney(
   const { rides, ridesBeforeVia } = journey;
   const ridesId = encodeJourneyId(timetable, { kind: 'rides', rides });
   const stopsRidden = rides.map(ride => callsOfRide(context, ride).map(call => call.plannedStop));
+  const legs = transitLegs(context, ends, journey, detail);
 
   return {
     id: ends
       ? encodeJourneyId(timetable, { kind: 'timed', request: ends.request, rides, ridesBeforeVia })
       : ridesId,
     ridesId,
-    ...sumUp(context, transitLegs(context, ends, journey, detail)),
+    ...sumUp(context, legs),
     transfers: rides.filter(ride => !ride.seated).length - 1,
-    fare: fareFor(tariff, timetable, stopsRidden),
+    fare: legs.some(leg => leg.longDistance) ? null : fareFor(tariff, timetable, stopsRidden),
     liveAt: oldestFeedTime(context, rides),
   };
 }

@@ -19,6 +19,14 @@ export function createOfferMaker({
 
   return journey => {
     const rides = journey.legs.filter(isRide);
+    if (rides.some(ride => ride.longDistance)) {
+      throw new ApiError(
+        422,
+        'outside_tariff',
+        'Ticket not available in app: regional tickets are not valid on long-distance services.',
+      );
+    }
+
     const stops = rides.flatMap(ride => [ride.from, ...(ride.intermediateStops ?? []), ride.to]);
     const span =
       tariff &&
