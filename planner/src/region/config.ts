@@ -18,6 +18,8 @@ export interface RegionConfig {
 interface RegionJson extends RegionConfig {
   name: string | null;
   tariff: Tariff | null;
+  /** Feeds, and agencies as `feed:agency_id`, all of whose lines are long-distance. */
+  longDistance: string[];
   credits: Credit[];
 }
 
@@ -67,6 +69,7 @@ function configSchema(feedIds: string[], secretOf: SecretSource): z.ZodType<Regi
       'Each entry needs an id of its own',
     ),
     tariff: tariffSchema.nullable().default(null),
+    longDistance: list(text),
     credits: list(z.strictObject({ name: text, url: webAddress.nullable().default(null) })),
   });
 }

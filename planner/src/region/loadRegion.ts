@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { Tariff } from '../fares';
+import { markLongDistance } from '../fares/longDistance';
 import type { Credit } from '../gtfs';
 import { dateOfDay } from '../timetable/layout';
 import { groupBy } from '../groupBy';
@@ -41,12 +42,13 @@ export interface LoadOptions {
 /** Throws `RegionFileError` for a file that cannot be used. The folder is only read. */
 export async function loadRegion(dir: string, options: LoadOptions): Promise<LoadedRegion> {
   const folder = await listFolder(dir);
-  const { name, credits, tariff, ...config } = await readConfig(
+  const { name, credits, tariff, longDistance, ...config } = await readConfig(
     folder,
     options.secretOf ?? (variable => process.env[variable]),
   );
   const compiled = await compileOnce(folder, options);
   const { timeZone, calendar } = compiled.timetable;
+  markLongDistance(compiled.timetable, longDistance);
 
   return {
     ...compiled,

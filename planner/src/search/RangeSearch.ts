@@ -14,14 +14,19 @@ const SHORT_SKIP = 10 * MINUTE;
 /** The search gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 
+/** No journey starts between one window and the next. */
+export interface SearchWindow extends RangeResult {
+  from: number;
+  until: number;
+}
+
 /**
  * Goes through the endless list of a request's Pareto-optimal paths, a window at a time. Where the
  * windows are cut changes nothing in the list, so pages join without a repeat or a gap.
  */
 export class RangeSearch {
-  /** While this is false, leaving the cancelled runs out would have changed nothing. */
-  metCancellation = false;
-  private opened: { day: Day; search: Search } | null = null;
+  /** Avoiding a barrier that is not among these would have changed nothing so far. */
+  barriersMet = 0;
   private reverse: RangeSearch | null = null;
   private readonly latestStarts = new Map<string, number>();
   private readonly timeZone: string;
@@ -36,13 +41,18 @@ export class RangeSearch {
 
   /** The journeys that start at or after a time, first to last. */
   *from(time: number): Generator<RaptorPath> {
+    for (const { within } of this.windowsFrom(time)) yield* within;
+  }
+
+  *windowsFrom(time: number): Generator<SearchWindow> {
+    const lastStart = this.request.limits?.end ?? Infinity;
     let giveUpAt = time + LONGEST_GAP;
 
-    for (let from = time, isDense = true; from < giveUpAt;) {
+    for (let from = time, isDense = true; from < giveUpAt && from <= lastStart;) {
       const { ends } = this.dayAround(from);
       const until = Math.min(from + (isDense ? SEARCH_WINDOW : MINUTE), ends);
       const { within, after } = this.range(from, until);
-      yield* within;
+      yield { from, until, within, after };
 
       if (within.length > 0) giveUpAt = until + LONGEST_GAP;
       if (after.length === 0) {
@@ -58,13 +68,17 @@ export class RangeSearch {
 
   /** The journeys that start before a time, last to first. */
   *before(time: number): Generator<RaptorPath> {
+    for (const { within } of this.windowsBefore(time)) yield* within.toReversed();
+  }
+
+  *windowsBefore(time: number): Generator<SearchWindow> {
     let giveUpAt = time - LONGEST_GAP;
 
     for (let until = time, isDense = true; until > giveUpAt;) {
       const { begins } = this.dayAround(until - MINUTE);
       const from = Math.max(until - (isDense ? SEARCH_WINDOW : MINUTE), begins);
       const { within, after } = this.range(from, until);
-      yield* within.toReversed();
+      yield { from, until, within, after };
 
       if (within.length > 0) giveUpAt = from - LONGEST_GAP;
       if (isDense && within.length > 0) {
@@ -89,17 +103,13 @@ export class RangeSearch {
   /** One range, which starts within one day. */
   range(from: number, until: number, maxTransfers = this.request.maxTransfers): RangeResult {
     const result = rangeRaptor(this.searchAt(from), from, until, maxTransfers + 1);
-    this.metCancellation ||= [...result.within, ...result.after].some(found => found.cancelled);
+    for (const path of [...result.within, ...result.after]) this.barriersMet |= path.barriers;
     return result;
   }
 
   private searchAt(time: number): Search {
-    const day = dayAt(this.timeZone, time, this.request.direction);
-    if (this.opened?.day !== day) {
-      const memory = this.router.memoryFor(this.overlay, day, this.request.direction);
-      this.opened = { day, search: memory.open(this.request) };
-    }
-    return this.opened.search;
+    const { router, overlay, request } = this;
+    return router.memoryFor(overlay, this.dayAround(time).day, request.direction).open(request);
   }
 
   /** The next start worth searching: anything sooner ends no better than these journeys do. */
@@ -123,21 +133,33 @@ export class RangeSearch {
   /** No journey that keeps to this end and these transfers starts later, as a reverse search shows. */
   private latestStart(end: number, maxTransfers: number): number {
     return getOrCompute(this.latestStarts, `${end} ${maxTransfers}`, () => {
-      const request = { ...this.request, direction: opposite(this.request.direction) };
-      const reverse = (this.reverse ??= new RangeSearch(this.router, request, this.overlay));
+      const { router, request, overlay } = this;
+      const reverse = (this.reverse ??= new RangeSearch(router, reversed(request), overlay));
       const found = reverse.range(-end, -end, maxTransfers).after.at(-1);
 
-      this.metCancellation ||= reverse.metCancellation;
+      this.barriersMet |= reverse.barriersMet;
       return -Math.min(found?.end ?? Infinity, reverse.dayAround(-end).ends + LONGEST_JOURNEY);
     });
   }
 
-  private dayAround(time: number): { begins: number; ends: number } {
-    const { direction } = this.request;
-    const day = dayAt(this.timeZone, time, direction);
+  /** Penalties put a start before the request's limit, which needs no other day's schedule. */
+  private dayAround(time: number): { day: Day; begins: number; ends: number } {
+    const { direction, limits } = this.request;
+    const firstStart = limits?.start ?? -Infinity;
+    const day = dayAt(this.timeZone, Math.max(time, firstStart), direction);
+    const begins = dayBegins(this.timeZone, day, direction);
     return {
-      begins: dayBegins(this.timeZone, day, direction),
+      day,
+      begins: begins <= firstStart ? -Infinity : begins,
       ends: dayBegins(this.timeZone, day + direction, direction),
     };
   }
+}
+
+function reversed({ direction, limits, ...request }: RaptorRequest): RaptorRequest {
+  return {
+    ...request,
+    direction: opposite(direction),
+    limits: limits && { start: -limits.end, end: -limits.start },
+  };
 }

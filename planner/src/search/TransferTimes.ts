@@ -17,6 +17,8 @@ import { anyVehicleAt, type TransferRuleIndex } from './TransferRuleIndex';
 export interface StopLink {
   stop: StopIndex;
   seconds: number;
+  /** The part of `seconds` that is not on the clock, which makes a long way less attractive. */
+  penalty?: number;
 }
 
 export interface TransferPolicy {

@@ -26,6 +26,7 @@ export const Barrier = {
   cancelled: 1 << 6,
   /** A rule names this line or trip, so its transfers are worked out run by run. */
   constrained: 1 << 7,
+  longDistance: 1 << 8,
 } as const;
 
 /** Holds one set of Barrier bits in each row. Its width is the limit on how many there can be. */
@@ -40,11 +41,13 @@ export interface CallBarriers {
   alighting: number;
 }
 
-export function barriersFor({ modes, stepFree, bikeCarriage }: RoutingPreferences): number {
+export function barriersFor(preferences: RoutingPreferences): number {
+  const { modes, stepFree, bikeCarriage, longDistance } = preferences;
   let barriers: number = Barrier.forbidden | Barrier.cancelled;
   for (const mode of RIDE_MODES) if (!modes.includes(mode)) barriers |= Barrier[mode];
   if (stepFree) barriers |= Barrier.steps;
   if (bikeCarriage) barriers |= Barrier.noBikes;
+  if (!longDistance) barriers |= Barrier.longDistance;
   return barriers;
 }
 
@@ -53,7 +56,7 @@ export function modeBarrier(mode: Mode): number {
 }
 
 export function vehicleBarriers(
-  { runs }: Timetable,
+  { runs, patterns, lines }: Timetable,
   overlay: LiveOverlay,
   run: RunIndex,
   update: UpdateIndex,
@@ -61,6 +64,7 @@ export function vehicleBarriers(
   let barriers = 0;
   if (runs.stepFree[run] === Allowance.no) barriers |= Barrier.steps;
   if (runs.bikes[run] === Allowance.no) barriers |= Barrier.noBikes;
+  if (lines[patterns.line[runs.pattern[run]]].longDistance) barriers |= Barrier.longDistance;
   if (update !== NONE && overlay.status[update] !== RunStatus.running)
     barriers |= Barrier.cancelled;
   return barriers;

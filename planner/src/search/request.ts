@@ -28,6 +28,8 @@ export interface RaptorRequest {
   /** The earliest pickup, in epoch seconds, for which a taxi-bus can still be booked. */
   bookableFrom: number;
   transferTimes: TransferTimes;
+  /** With its penalties taken off, no journey starts sooner or ends later than this. */
+  limits?: Span;
   /** Asked before each round. Once it says yes, the search ends with a PlanningError. */
   shouldStop?: () => boolean;
 }
@@ -65,7 +67,8 @@ export interface Span {
 /** A journey as the search finds it: runs and times, and no legs yet. */
 export interface RaptorPath extends Rides, Span {
   transfers: number;
-  cancelled: boolean;
+  /** The Barrier bits of all that it boards, rides and leaves. */
+  barriers: number;
 }
 
 /** The request as the search sees it: backwards, it starts at the rider's destination. */

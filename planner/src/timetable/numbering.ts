@@ -10,6 +10,9 @@ import {
 } from './layout';
 import { getOrCompute } from './lists';
 
+/** High-speed, long-distance, inter-regional and sleeper trains, and coaches. */
+const LONG_DISTANCE_TYPES = [101, 102, 103, 105, 200, 201, 202];
+
 /** A feed, with the indexes that its rows have in the region's timetable. */
 export interface NumberedFeed extends Feed {
   firstTrip: TripIndex;
@@ -74,6 +77,7 @@ function toLine(feed: Feed, route: FeedRoute): TimetableLine {
     operator: agency.name,
     agencyId: route.agencyId,
     routeType: route.type,
+    longDistance: LONG_DISTANCE_TYPES.includes(route.type),
     name: route.shortName || route.longName || route.id,
     mode: MODES[route.vehicle],
     vehicle: route.vehicle,

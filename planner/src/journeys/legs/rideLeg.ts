@@ -52,6 +52,7 @@ export function rideLeg(context: PlanningContext, ride: Ride, staysOn: boolean):
       ...callsUsed.map(call => stops[call.stop].stepFree),
     ]),
     bikeAllowed: isAllowed(runs.bikes[ride.run]),
+    ...(line.longDistance && { longDistance: true }),
     bookingRequired: mode === 'taxibus',
     tripId: timetable.tripIds[runs.trip[ride.run]],
     vehicle: mode === 'taxibus' && line.vehicle === 'bus' ? 'taxibus' : line.vehicle,

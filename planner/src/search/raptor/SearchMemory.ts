@@ -14,14 +14,20 @@ export class SearchMemory {
   private readonly markedCalls: Int32Array;
   private readonly finalState: RaptorState;
   private stateBeforeVia: RaptorState | null = null;
+  private opened: { request: RaptorRequest; search: Search } | null = null;
 
   constructor(readonly schedule: Schedule) {
     this.markedCalls = new Int32Array(Math.ceil(schedule.calls.stop.length / 32));
     this.finalState = new RaptorState(schedule);
   }
 
-  /** The search holds until the next one is opened. */
-  open(riderRequest: RaptorRequest): Search {
+  /** The search holds until one for another request is opened. */
+  open(request: RaptorRequest): Search {
+    if (this.opened?.request !== request) this.opened = { request, search: this.prepare(request) };
+    return this.opened.search;
+  }
+
+  private prepare(riderRequest: RaptorRequest): Search {
     const { schedule, finalState } = this;
     const request = orient(riderRequest);
     const { direction, via, transferTimes } = request;
@@ -32,8 +38,10 @@ export class SearchMemory {
     this.spreadBounds(finalState, request);
 
     const states = via ? [this.openStateBeforeVia(request, via), finalState] : [finalState];
-    const pickup =
-      Math.min(NEVER, Math.max(-NEVER, direction * request.bookableFrom - schedule.zero)) | 0;
+    const sinceZero = (time: number): number =>
+      Math.min(NEVER, Math.max(-NEVER, time - schedule.zero)) | 0;
+    const pickup = sinceZero(direction * request.bookableFrom);
+    const { start = -Infinity, end = Infinity } = request.limits ?? {};
     const maxRides = request.maxTransfers + 1;
 
     return {
@@ -48,6 +56,7 @@ export class SearchMemory {
       avoid: request.avoid,
       firstPickup: direction === FORWARD ? pickup : -NEVER,
       lastPickup: direction === FORWARD ? NEVER : pickup,
+      limits: { start: sinceZero(start), end: sinceZero(end) },
       shouldStop: request.shouldStop,
       tree: this.tree,
       markedCalls: this.markedCalls,
@@ -106,9 +115,10 @@ function accessesOf(
   firstState: RaptorState,
   finalState: RaptorState,
 ): Access[] {
-  const accesses = access.map(({ stop, seconds }) => ({
+  const accesses = access.map(({ stop, seconds, penalty = 0 }) => ({
     stop,
     seconds,
+    penalty,
     state: firstState,
     passesVia: false,
   }));
@@ -118,6 +128,7 @@ function accessesOf(
     accesses.push({
       stop,
       seconds: via.secondsFromOrigin + seconds,
+      penalty: 0,
       state: finalState,
       passesVia: true,
     });

@@ -1,5 +1,4 @@
 import { NONE } from '../../timetable/layout';
-import { Barrier } from '../barriers';
 import { floorMinute, FORWARD, NEVER } from '../clock';
 import type { RaptorPath, Ride } from '../request';
 import {
@@ -63,7 +62,7 @@ export function extractPath(search: Search, arrival: DestinationArrival): Raptor
     start: schedule.zero + latestStart(search, rides[0], ridesAfterVia === rides.length),
     end: schedule.zero + arrival.end,
     transfers: arrival.transfers,
-    cancelled: rides.some(ride => isCancelled(schedule, ride)),
+    barriers: rides.reduce((all, ride) => all | barriersOf(schedule, ride), 0),
     rides: (isForward ? rides : rides.toReversed()).map(ride => rideOf(schedule, ride)),
     ridesBeforeVia:
       isForward && ridesAfterVia !== null ? rides.length - ridesAfterVia : ridesAfterVia,
@@ -83,14 +82,14 @@ function latestStart(
   return floorMinute(departureAt(schedule, slot, board)) - seconds;
 }
 
-function isCancelled(
+function barriersOf(
   { lanes, calls, laneOfCall }: Schedule,
   { board, alight, firstCall }: LaneRide,
-): boolean {
+): number {
   let barriers = lanes.vehicleBarriers[laneOfCall[firstCall]];
   if (board !== NONE) barriers |= calls.boardBarriers[board];
   if (alight !== NONE) barriers |= calls.alightBarriers[alight];
-  return (barriers & Barrier.cancelled) !== 0;
+  return barriers;
 }
 
 function rideOf(

@@ -22,8 +22,9 @@ export function searchFromStops(
   openRound(search, 0);
 
   const overVia = search.tree.add(StepKind.passedVia, ORIGIN, NONE, NONE);
-  for (const { state, stop, seconds, passesVia } of accesses) {
-    enterFromStreet(search, state, passesVia ? overVia : ORIGIN, stop, start + seconds);
+  for (const { state, stop, seconds, penalty = 0, passesVia } of accesses) {
+    const ready = Math.max(start, search.limits.start - penalty) + seconds;
+    enterFromStreet(search, state, passesVia ? overVia : ORIGIN, stop, ready);
   }
   return runRounds(search);
 }
@@ -72,13 +73,8 @@ function openRound(search: Search, round: number): void {
 }
 
 /** The round's earliest end, if that is worth showing. Of equal ones, the least walk wins. */
-function bestArrival({
-  schedule,
-  states,
-  tree,
-  round,
-  latestEnds,
-}: Search): DestinationArrival | null {
+function bestArrival(search: Search): DestinationArrival | null {
+  const { schedule, states, tree, round, latestEnds } = search;
   let best: DestinationArrival | null = null;
   let bestEnd = latestEnds[round];
   let bestWalk = NEVER;
@@ -87,17 +83,30 @@ function bestArrival({
     const { alightings, egressSeconds } = state;
     for (let at = 0; at < alightings.length; at++) {
       const step = alightings.items[at];
-      const walk = egressSeconds[schedule.calls.stop[tree.call(step)]];
+      const stop = schedule.calls.stop[tree.call(step)];
+      const walk = egressSeconds[stop];
       if (walk === NEVER) continue;
 
       const end = ceilMinute(tree.time(step)) + walk;
       if (end > bestEnd || (end === bestEnd && walk >= bestWalk)) continue;
+      if (!endsInTime(search, end, stop, walk)) continue;
       best = { state, step, transfers: round - 1, end };
       bestEnd = end;
       bestWalk = walk;
     }
   }
   return best;
+}
+
+function endsInTime(
+  { limits, egresses }: Search,
+  end: number,
+  stop: number,
+  walk: number,
+): boolean {
+  if (end <= limits.end) return true;
+  const egress = egresses.find(link => link.stop === stop && link.seconds === walk);
+  return end - (egress?.penalty ?? 0) <= limits.end;
 }
 
 /** Target pruning: after an arrival, only what beats it is still worth looking for. */

@@ -1,3 +1,4 @@
+import type { Span } from '../request';
 import type { Schedule } from '../schedule/schedule';
 import type { StopLink, TransferTable, TransferTimes } from '../TransferTimes';
 import type { PathTree } from './PathTree';
@@ -27,6 +28,7 @@ export interface Search {
   /** Taxi-bus pickups lie between these. Only one of the two binds, by the direction. */
   firstPickup: number;
   lastPickup: number;
+  limits: Span;
   shouldStop: (() => boolean) | undefined;
 
   tree: PathTree;

@@ -76,6 +76,8 @@ export interface TimetableLine extends Line {
   /** As the feed spells them, for matching disruption notices. */
   agencyId: string;
   routeType: number;
+  /** By its route type, or because region.json says so. */
+  longDistance: boolean;
 }
 
 /** Bits of `Patterns.rules`. */
