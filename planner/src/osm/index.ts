@@ -1,2 +1,3 @@
-export type { MapFeature, MapNode, MapWay, OsmMap, Tags } from './osmMap';
-export { readOsm } from './readOsm';
+export type { MapFeature, MapNode, Tags } from './features';
+export { OsmMap, type MapWay } from './osmMap';
+export { checkMapSize, readOsm } from './readOsm';

@@ -1,35 +1,31 @@
 import type { Point } from '@halto/contract';
-
-export type Tags = Readonly<Partial<Record<string, string>>>;
-
-/** What a file holds: https://wiki.openstreetmap.org/wiki/Elements */
-export type OsmElement = { id: number; tags?: Tags } & (
-  | { type: 'node'; lat: number; lon: number }
-  | { type: 'way'; refs: number[] }
-  | { type: 'relation'; members: { type: string; ref: number; role: string }[] }
-);
-
-export interface MapNode extends Point {
-  id: number;
-}
+import type { MapFeature, MapNode, Tags } from './features';
 
 export interface MapWay {
   tags: Tags;
   nodes: MapNode[];
 }
 
-/** Something with a name or an address. An area stands at its middle. */
-export interface MapFeature extends Point {
-  tags: Tags;
-}
-
 /** The parts of a map that routing and place search draw on. */
-export interface OsmMap {
-  /** Streets, paths and platforms. */
-  ways: MapWay[];
-  /** Gates, bollards, kerbs and lifts, by node id. */
-  barriers: Map<number, Tags>;
-  /** Rivers, canals and the coast. */
-  waters: Point[][];
-  features: MapFeature[];
+export class OsmMap {
+  ways: MapWay[] = [];
+  barriers = new Map<number, Tags>();
+  waters: Point[][] = [];
+  features: MapFeature[] = [];
+
+  add(feature: MapFeature): void {
+    const { type, tags } = feature;
+    if (type === 'node') {
+      if ((tags.barrier ?? tags.kerb) || tags.highway === 'elevator' || tags.highway === 'steps')
+        this.barriers.set(feature.node, tags);
+    } else if (type === 'way') {
+      if (tags.highway || tags.railway === 'platform' || tags.public_transport === 'platform')
+        this.ways.push(...feature.lines.map(nodes => ({ tags, nodes })));
+      const flows = tags.waterway === 'river' || tags.waterway === 'canal';
+      if ((flows && !tags.tunnel) || tags.natural === 'coastline')
+        this.waters.push(...feature.lines);
+    }
+    if (tags.type !== 'boundary' && (tags.name || tags['addr:housenumber'] || tags['addr:city']))
+      this.features.push(feature);
+  }
 }

@@ -1,26 +1,53 @@
-import { readFile, stat } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { RegionFileError } from '../errors';
-import { collectMap } from './collectMap';
-import { decodePbf, MapFault } from './decodePbf';
-import type { OsmMap } from './osmMap';
+import { isOutOfMemory, RegionFileError } from '../errors';
+import { decodeBlock } from './decodeBlock';
+import { FeatureAssembler } from './FeatureAssembler';
+import { MapFault, type FeatureListener } from './features';
+import { readBlocks } from './readBlocks';
 
-/** An import takes up to 30 times the file's size in memory. */
-const MAX_MAP_MEGABYTES = 100;
+const MAX_MAP_GIGABYTES = 2;
 
-export async function readOsm(path: string): Promise<OsmMap> {
+/** Streams a map's features: nodes, then ways, then areas. `onProgress` hears the share that is read. */
+export async function readOsm(
+  path: string,
+  onFeature: FeatureListener,
+  onProgress: (share: number) => void = () => {},
+): Promise<void> {
+  await withMap(path, async (file, size) => {
+    const assembler = new FeatureAssembler(onFeature);
+    for await (const { bytes, end } of readBlocks(file, size)) {
+      decodeBlock(bytes, assembler);
+      onProgress(end / size);
+    }
+  });
+}
+
+/** Refuses a map for its size, without reading it. */
+export async function checkMapSize(path: string): Promise<void> {
+  await withMap(path, async () => {});
+}
+
+async function withMap(
+  path: string,
+  read: (file: FileHandle, size: number) => Promise<void>,
+): Promise<void> {
+  let file: FileHandle | undefined;
   try {
-    const { size } = await stat(path);
+    file = await open(path);
+    const { size } = await file.stat();
     if (size === 0) throw new MapFault('is empty');
-    if (size > MAX_MAP_MEGABYTES * 2 ** 20) {
+    if (size > MAX_MAP_GIGABYTES * 2 ** 30) {
       throw new MapFault(
-        `is larger than ${MAX_MAP_MEGABYTES} MB; "osmium extract" cuts it to the region`,
+        `is larger than ${MAX_MAP_GIGABYTES} GB; "osmium extract" cuts it to the region`,
       );
     }
-
-    return collectMap(await decodePbf(await readFile(path)));
+    await read(file, size);
   } catch (cause) {
+    if (isOutOfMemory(cause)) throw cause;
     throw new RegionFileError(`${basename(path)} ${describeFault(cause)}.`, { cause });
+  } finally {
+    await file?.close();
   }
 }
 

@@ -3,7 +3,7 @@ import type { Point } from '@halto/contract';
 import { RegionFileError } from '../errors';
 import { zoneAt, zonesSchema } from '../fares/zones';
 import { createSkipLog, readFeed, type Credit, type Feed } from '../gtfs';
-import { readOsm, type OsmMap } from '../osm';
+import { OsmMap, readOsm } from '../osm';
 import { buildGazetteer, type Gazetteer } from '../places/gazetteer';
 import type { StreetNetwork } from '../streets';
 import { buildTimetable, mainFeed } from '../timetable/buildTimetable';
@@ -55,7 +55,8 @@ export async function compileRegion(
   let map: OsmMap | null = null;
   if (folder.map !== null) {
     onProgress(`Reading ${basename(folder.map)}`);
-    map = await readOsm(folder.map);
+    map = new OsmMap();
+    await readOsm(folder.map, map.add.bind(map));
     credits.push(MAP_CREDIT);
   }
 

@@ -31,10 +31,10 @@ export function cutEdges(map: Pick<OsmMap, 'ways' | 'barriers'>): Draft {
   const junctionOfNode = new Map<number, number>();
 
   function junctionAt(node: MapNode, tags: Tags): number {
-    const junction = junctionOfNode.get(node.id) ?? junctions.push(node) - 1;
-    junctionOfNode.set(node.id, junction);
+    const junction = junctionOfNode.get(node.node) ?? junctions.push(node) - 1;
+    junctionOfNode.set(node.node, junction);
 
-    const barrier = map.barriers.get(node.id);
+    const barrier = map.barriers.get(node.node);
     if (!barrier) return junction;
 
     const before = junctions.push(node) - 1;
@@ -51,7 +51,7 @@ export function cutEdges(map: Pick<OsmMap, 'ways' | 'barriers'>): Draft {
   for (const { nodes, tags, access } of ways) {
     let first = 0;
     for (let last = 1; last < nodes.length; last++) {
-      const { id } = nodes[last];
+      const id = nodes[last].node;
       if (last < nodes.length - 1 && !meetings.has(id) && !map.barriers.has(id)) continue;
 
       const [from, to] = [junctionAt(nodes[first], tags), junctionAt(nodes[last], tags)];
@@ -63,6 +63,6 @@ export function cutEdges(map: Pick<OsmMap, 'ways' | 'barriers'>): Draft {
 }
 
 function repeatedIds(nodes: readonly MapNode[]): Set<number> {
-  const ids = new Float64Array(nodes.map(node => node.id)).sort();
+  const ids = new Float64Array(nodes.map(node => node.node)).sort();
   return new Set(ids.filter((id, at) => id === ids[at + 1]));
 }

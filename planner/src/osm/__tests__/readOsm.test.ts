@@ -6,10 +6,9 @@ import fc from 'fast-check';
 import { PbfWriter } from 'pbf';
 import { afterAll, describe, expect, test } from 'vitest';
 import { RegionFileError } from '../../errors';
-import { buildGazetteer } from '../../places';
 import { buildStreetNetwork, StreetRouter } from '../../streets';
-import { readOsm } from '..';
-import { collectMap } from '../collectMap';
+import { OsmMap, readOsm, type MapFeature } from '..';
+import { FeatureAssembler } from '../FeatureAssembler';
 
 const folder = mkdtempSync(join(tmpdir(), 'halto-map-'));
 const path = join(folder, 'town.osm.pbf');
@@ -39,7 +38,9 @@ function file(blocks: Buffer[], feature = 'DenseNodes') {
 }
 
 function block(groupField: number, write: (pbf: PbfWriter) => void) {
-  const strings = ['', 'highway', 'residential', 'name', 'Mühlweg', 'barrier', 'gate'];
+  const strings = ' highway residential name Mühlweg barrier gate type multipolygon inner'.split(
+    ' ',
+  );
   return message(pbf => {
     pbf.writeBytesField(
       1,
@@ -69,47 +70,94 @@ const street = block(3, pbf => {
 });
 const sound = file([nodes(), street]);
 
-function read(bytes: Buffer | string) {
+async function read(bytes: Buffer | string) {
+  const features: MapFeature[] = [];
   writeFileSync(path, bytes);
-  return readOsm(path);
+  await readOsm(path, feature => features.push(feature));
+  return features;
 }
 
 describe('a sound map', () => {
-  test('gives its ways and barriers', async () => {
-    const map = await read(sound);
+  const gate = { type: 'node', tags: { barrier: 'gate' }, lat: 49.001, lon: 9 };
 
-    expect(map.ways).toMatchObject([
-      { tags: { name: 'Mühlweg' }, nodes: [{ lat: 49 }, { lat: 49.001 }, { lat: 49.002 }] },
+  test('gives its tagged nodes and ways', async () => {
+    expect(await read(sound)).toMatchObject([
+      { ...gate, node: 1 },
+      { tags: { name: 'Mühlweg' }, lines: [[{ lat: 49 }, { node: 1 }, { lat: 49.002 }]] },
     ]);
-    expect([...map.barriers]).toEqual([[2, { barrier: 'gate' }]]);
   });
 
-  const loose = [5, 1, 4, 2].map(id => ({ type: 'node' as const, id, lat: id, lon: 0 }));
+  test('gives a relation its ways, and no node that has the same id as one', async () => {
+    const area = block(4, pbf => {
+      pbf.writePackedVarint(2, [7]);
+      pbf.writePackedVarint(3, [8]);
+      pbf.writePackedVarint(8, [9, 0]);
+      pbf.writePackedSVarint(9, [1, 0]);
+      pbf.writePackedVarint(10, [0, 1]);
+    });
+    const [, way, relation] = await read(file([nodes(), street, area]));
+
+    expect([relation.lines, relation.innerLines]).toEqual([way.lines, []]);
+  });
+
+  test('may have single nodes, on a grid of its own', async () => {
+    const node = block(1, pbf => {
+      pbf.writeSVarintField(1, 2 ** 40);
+      pbf.writePackedVarint(2, [5]);
+      pbf.writePackedVarint(3, [6]);
+      pbf.writeSVarintField(8, 1000);
+      pbf.writeSVarintField(9, 1e7);
+    });
+    const grid = message(pbf => {
+      pbf.writeVarintField(17, 1000);
+      pbf.writeVarintField(19, 49e9);
+      pbf.writeVarintField(20, -1e9);
+    });
+    expect(await read(file([Buffer.concat([node, grid])]))).toMatchObject([gate]);
+  });
+
+  test('is read block by block, with the share that is done', async () => {
+    const heard: (string | number)[] = [];
+    writeFileSync(path, file([nodes(), ...Array(9).fill(street)]));
+    await readOsm(
+      path,
+      ({ type }) => heard.push(type),
+      share => heard.push(share),
+    );
+
+    expect(heard).toHaveLength(20);
+    expect(heard.slice(0, 3)).toEqual(['node', expect.closeTo(0.15, 1), 'way']);
+    expect(heard.at(-1)).toBe(1);
+  });
+
+  function assembled(add: (assembler: FeatureAssembler) => void) {
+    const features: MapFeature[] = [];
+    const assembler = new FeatureAssembler(feature => features.push(feature));
+    for (const id of [5, 1, 4, 2]) assembler.node(id, id, 0, null);
+    add(assembler);
+    return features;
+  }
 
   test('may lack the nodes beyond its border, and list the others in any order', () => {
-    const { ways } = collectMap([
-      ...loose,
-      { type: 'way', id: 1, refs: [1, 2, 3, 4, 5], tags: { highway: 'path' } },
-    ]);
-    expect(ways.map(way => way.nodes.map(node => node.id))).toEqual([
-      [1, 2],
-      [4, 5],
+    const features = assembled(map => {
+      map.way(1, [1, 2, 3, 4, 5], { highway: 'path' });
+      map.way(2, [2, 3, 6], { highway: 'path' });
+    });
+    expect(features.map(way => way.lines.map(line => line.map(node => node.lat).join()))).toEqual([
+      ['1,2', '4,5'],
     ]);
   });
 
   test('puts an area of several ways at its middle', () => {
-    const { features } = collectMap([
-      ...loose,
-      { type: 'way', id: 1, refs: [1, 2] },
-      { type: 'way', id: 2, refs: [4, 5] },
-      {
-        type: 'relation',
-        id: 1,
-        members: [1, 2].map(ref => ({ type: 'way', ref, role: 'outer' })),
-        tags: { type: 'multipolygon', name: 'Park' },
-      },
-    ]);
-    expect(features).toMatchObject([{ tags: { name: 'Park' }, lat: 3, lon: 0 }]);
+    const [park] = assembled(map => {
+      map.way(1, [1, 2], null);
+      map.way(2, [4, 5], null);
+      map.relation(
+        [1, 2, 3].map(id => ({ id, role: 'outer' })),
+        { type: 'multipolygon', name: 'Park' },
+      );
+    });
+    expect([park.tags.name, park.lat, park.lon]).toEqual(['Park', 3, 0]);
   });
 });
 
@@ -127,15 +175,15 @@ describe('a broken map', () => {
   });
 
   test('is missing', async () => {
-    await expect(readOsm(join(folder, 'gone.osm.pbf'))).rejects.toThrow(
+    await expect(readOsm(join(folder, 'gone.osm.pbf'), () => {})).rejects.toThrow(
       'gone.osm.pbf cannot be opened (ENOENT).',
     );
   });
 
   test('is too large', async () => {
     writeFileSync(path, sound);
-    truncateSync(path, 101 * 2 ** 20);
-    await expect(readOsm(path)).rejects.toThrow(/town.osm.pbf is larger than \d+ MB/);
+    truncateSync(path, 2 ** 31 + 1);
+    await expect(readOsm(path, () => {})).rejects.toThrow('town.osm.pbf is larger than 2 GB');
   });
 
   test('is refused by name or can be routed on, whatever the damage', async () => {
@@ -154,11 +202,14 @@ describe('a broken map', () => {
 
     await fc.assert(
       fc.asyncProperty(files, async bytes => {
-        const map = await read(bytes).catch((error: Error) => error);
-        if (map instanceof Error)
-          return map instanceof RegionFileError && map.message.startsWith('town.osm.pbf ');
+        const features = await read(bytes).catch((error: Error) => error);
+        if (features instanceof Error)
+          return (
+            features instanceof RegionFileError && features.message.startsWith('town.osm.pbf ')
+          );
 
-        buildGazetteer(map);
+        const map = new OsmMap();
+        for (const feature of features) map.add(feature);
         const streets = new StreetRouter(buildStreetNetwork(map, { lat: [], lon: [] }));
         return streets.route({ lat: 49, lon: 9 }, { lat: 49.002, lon: 9 }, 'walk')!.metres >= 222;
       }),
