@@ -1,7 +1,7 @@
 import { metresBetween } from '@halto/contract';
 import { buildGazetteer, PlaceFinder } from '@halto/planner';
 import { describe, expect, test } from 'vitest';
-import { readOsm } from '../../planner/src/osm';
+import { OsmMap, readOsm } from '../../planner/src/osm';
 import { buildStreetNetwork } from '../../planner/src/streets';
 import { dataPath, loadRealRegion } from './realData';
 
@@ -70,7 +70,8 @@ describe.each<[string, [string, string][]]>([
 });
 
 describe('aachen', async () => {
-  const map = await readOsm(dataPath('samples/aachen.osm.pbf'));
+  const map = new OsmMap();
+  await readOsm(dataPath('samples/aachen.osm.pbf'), feature => map.add(feature));
   const gazetteer = buildGazetteer(map);
   const finder = new PlaceFinder(
     gazetteer,
