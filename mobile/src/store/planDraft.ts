@@ -1,16 +1,13 @@
-import type { Place } from '@halto/contract';
+import type { JourneyQuery, Place } from '@halto/contract';
 import { create } from 'zustand';
 
 export type PlanField = 'from' | 'via' | 'to';
 
-export interface PlanTime {
-  at: string;
-  arriveBy: boolean;
-}
+/** With no field set, it means "depart now". */
+export type PlanTime = Pick<JourneyQuery, 'at' | 'arriveBy' | 'lastTonight'>;
 
 export interface PlanDraft extends Record<PlanField, Place | null> {
-  /** Null means "depart now". */
-  time: PlanTime | null;
+  time: PlanTime;
 }
 
 /** What the Plan form holds. */
@@ -18,7 +15,7 @@ export const usePlanDraft = create<PlanDraft>(() => ({
   from: null,
   via: null,
   to: null,
-  time: null,
+  time: {},
 }));
 
 export function setPlanPlace(field: PlanField, place: Place | null): void {

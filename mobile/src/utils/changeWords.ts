@@ -1,4 +1,5 @@
 import {
+  LONG_WAIT_SECONDS,
   shownTime,
   spareSeconds,
   TIGHT_CHANGE_SECONDS,
@@ -13,6 +14,12 @@ export function riskOf(change: Change): ChangeRisk {
   const spare = spareSeconds(change);
   if (spare < 0 || change.onto.cancelled) return 'lost';
   return spare < TIGHT_CHANGE_SECONDS ? 'tight' : 'easy';
+}
+
+/** Null for a wait that is not worth a word. */
+export function longWaitMinutes(change: Change): number | null {
+  const spare = spareSeconds(change);
+  return spare > LONG_WAIT_SECONDS ? Math.floor(spare / 60) : null;
 }
 
 /** "1 min to spare after 2 min on foot". */

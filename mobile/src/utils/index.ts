@@ -2,6 +2,7 @@ export { formatMoney } from '@halto/contract';
 export * from './age';
 export * from './amounts';
 export * from './changeWords';
+export * from './countdown';
 export * from './fares';
 export * from './legWords';
 export * from './lineColors';

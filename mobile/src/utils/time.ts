@@ -48,6 +48,11 @@ export function formatDay(instant: Instant): string {
   return NEAR_DAYS[daysBetween(now(), instant)] ?? formatInRegion(instant, 'EEE d MMM');
 }
 
+/** The day's name, unless it is today. */
+export function otherDay(instant: Instant, today: Date): string | null {
+  return daysBetween(today, instant) === 0 ? null : formatDay(instant);
+}
+
 /** "Today 14:00". */
 export function formatDayTime(instant: Instant): string {
   return `${formatDay(instant)} ${formatTime(instant)}`;

@@ -11,6 +11,7 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconSource;
+  trailingIcon?: IconSource;
   selected?: boolean;
   /** `checkbox` for a filter that is on or off. */
   role?: 'button' | 'checkbox' | 'radio';
@@ -19,7 +20,15 @@ interface ChipProps {
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, icon, selected = false, role = 'button', 'aria-label': sentence, ...rest } = props;
+  const {
+    label,
+    icon,
+    trailingIcon,
+    selected = false,
+    role = 'button',
+    'aria-label': sentence,
+    ...rest
+  } = props;
   const words = (
     <Text variant="strong" color={selected ? 'primary' : 'text'} style={styles.label}>
       {label}
@@ -36,6 +45,7 @@ export function Chip(props: ChipProps): ReactElement {
     >
       {icon && <Icon source={icon} size={16} color={selected ? colors.primary : undefined} />}
       {sentence ? <Summary sentence={sentence}>{words}</Summary> : words}
+      {trailingIcon && <Icon source={trailingIcon} size={sizes.smallIcon} />}
     </Touchable>
   );
 }

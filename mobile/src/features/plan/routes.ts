@@ -1,4 +1,5 @@
 import type { Journey, Place } from '@halto/contract';
+import type { PlanTime } from '../../store';
 
 /** The places of a search, under the names that the rider chose. */
 export interface SearchPlaces {
@@ -7,10 +8,7 @@ export interface SearchPlaces {
   to: Place;
 }
 
-export interface JourneySearch extends SearchPlaces {
-  /** Now, if left out. */
-  at?: string;
-  arriveBy?: boolean;
+export interface JourneySearch extends SearchPlaces, PlanTime {
   /** The rider is on the way to a shared vehicle, and needs no other to get there. */
   withoutSharedCar?: boolean;
 }

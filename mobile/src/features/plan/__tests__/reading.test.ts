@@ -155,7 +155,7 @@ test('a drive with a via is booked whole', () => {
 });
 
 test('"My location" moves with the rider, and is never filled in at both ends', () => {
-  const homewards = atPosition({ from: null, via: null, to: here, time: null }, campus);
+  const homewards = atPosition({ from: null, via: null, to: here, time: {} }, campus);
 
   expect(homewards).toMatchObject({ from: null, to: { name: 'My location', lat: campus.lat } });
 });

@@ -6,7 +6,7 @@ import { PlanForm, type PlanFormProps } from '../components/form/PlanForm';
 import { NearbyStops, type NearbyStopsProps } from '../components/NearbyStops';
 import { PlanScreenView } from './PlanScreen.view';
 
-const emptyDraft = { from: null, via: null, to: null, time: null };
+const emptyDraft = { from: null, via: null, to: null, time: {} };
 
 const meta: Meta<PlanFormProps & NearbyStopsProps> = {
   title: 'Plan/Plan',

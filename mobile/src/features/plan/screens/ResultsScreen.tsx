@@ -1,30 +1,32 @@
 import type { Journey } from '@halto/contract';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useIsOnline, useNow } from '../../../hooks';
-import type { ScreenProps } from '../../../navigation';
-import { now, usePreferences } from '../../../store';
-import { minutesUntil } from '../../../utils';
+import { showTab, type ScreenProps } from '../../../navigation';
+import { usePlanDraft, type PlanTime } from '../../../store';
+import { minutesUntil, NOW_LASTS_MINUTES } from '../../../utils';
 import { useIsFavourite } from '../../favourites';
+import { useFixedSearch } from '../hooks/useFixedSearch';
 import { useJourneySearch } from '../hooks/useJourneySearch';
 import { useTaxiBus } from '../hooks/useTaxiBus';
 import { ResultsScreenView } from './ResultsScreen.view';
 
-const NOW_LASTS_MINUTES = 5;
+/** With every field, so that it replaces the time in a route's params. */
+function timeOf({ at, arriveBy, lastTonight }: PlanTime): PlanTime {
+  return { at, arriveBy, lastTonight };
+}
 
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactElement {
-  const { from, via, to, at, arriveBy = false } = route.params;
-  const preferences = usePreferences();
-  const isFavourite = useIsFavourite(route.params);
+  const fixed = useFixedSearch(route.params);
+  const { search, preferences, searchedAt, isPending } = fixed;
+  const { from, via, to } = search;
+  const time = timeOf(route.params);
 
-  // "Now" stands still once searched, so that a refresh keeps every row where it is.
-  const [searchedAt, setSearchedAt] = useState(() => now().toISOString());
-  const minutesSince = minutesUntil(useNow(60_000), searchedAt);
-  const isOutdated = at === undefined && Math.abs(minutesSince) >= NOW_LASTS_MINUTES;
+  const results = useJourneySearch(fixed);
+  const taxiBus = useTaxiBus(results.data?.journeys ?? [], search);
+  const isFavourite = useIsFavourite(search);
 
-  const time = { at: at ?? searchedAt, arriveBy };
-  const results = useJourneySearch(route.params, time);
-  const taxiBus = useTaxiBus(results.data?.journeys ?? [], route.params);
-  const canSearch = useIsOnline() && !results.error?.noConnection;
+  const canSearch = useIsOnline() && !results.error?.noConnection && !isPending;
+  const isOld = Math.abs(minutesUntil(useNow(60_000), searchedAt)) >= NOW_LASTS_MINUTES;
 
   const open = useCallback(
     (journey: Journey) =>
@@ -32,18 +34,26 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     [navigation, from, via, to],
   );
 
+  // The search may have come from a favourite or from another tab, and not from the form.
+  function changePlaces(): void {
+    usePlanDraft.setState({ from, via: via ?? null, to, time });
+    showTab('Plan');
+  }
+
   return (
     <ResultsScreenView
       {...taxiBus}
-      places={route.params}
+      places={search}
       time={time}
+      searchedAt={searchedAt}
       preferences={preferences}
-      results={results}
+      results={isPending ? { ...results, data: undefined, error: null } : results}
       isFavourite={isFavourite}
+      isOutdated={!time.at && !time.lastTonight && isOld && canSearch}
       onOpen={open}
-      onSearchFromNow={
-        isOutdated && canSearch ? () => setSearchedAt(now().toISOString()) : undefined
-      }
+      onChangeTime={chosen => navigation.setParams(timeOf(chosen))}
+      onRemoveVia={() => navigation.setParams({ via: undefined })}
+      onChangePlaces={changePlaces}
       onSaveFavourite={() => navigation.navigate('SaveFavourite', { from, via, to })}
       onPreferences={() => navigation.navigate('Preferences')}
       onBack={navigation.goBack}

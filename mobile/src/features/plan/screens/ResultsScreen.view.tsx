@@ -1,110 +1,106 @@
 import type { RoutingPreferences } from '@halto/contract';
+import Moon from 'lucide-react-native/icons/moon';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
-import { Button, IconButton, Row, Screen, Text } from '../../../components/ui';
+import { Banner, Button, Screen } from '../../../components/ui';
 import { useIsCurrent } from '../../../hooks';
 import type { PlanTime } from '../../../store';
-import { colors } from '../../../theme/tokens';
 import { dotted, knownSince } from '../../../utils';
 import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
-import { DirectChips } from '../components/results/DirectChips';
-import type { JourneyCardProps } from '../components/results/JourneyCard';
+import type { CardContext } from '../components/results/JourneyCard';
 import { JourneyList } from '../components/results/JourneyList';
 import { NoJourneys } from '../components/results/NoJourneys';
+import { ResultsToolbar } from '../components/results/ResultsToolbar';
 import type { FoundJourneys } from '../hooks/useJourneySearch';
 import type { SearchPlaces } from '../routes';
-import { changedPreferences, describePlanTime, describeRideModes } from '../utils/searchWords';
-import { styles } from './ResultsScreen.styles';
+import { changedPreferences, describeTonight } from '../utils/searchWords';
 
 interface ResultsScreenViewProps
-  extends Omit<JourneyCardProps, 'journey' | 'needs' | 'isCurrent'>, FavouriteStarProps {
+  extends Omit<CardContext, 'now' | 'needs' | 'isCurrent'>, FavouriteStarProps {
   places: SearchPlaces;
   time: PlanTime;
+  /** What "now" stood for when the search was made. */
+  searchedAt: string;
   preferences: RoutingPreferences;
   results: Remote<FoundJourneys>;
-  /** Offered once a search for "now" has grown old. */
-  onSearchFromNow?: () => void;
+  /** A search for "now" has grown old, and can be made again. */
+  isOutdated?: boolean;
+  onChangeTime: (time: PlanTime) => void;
+  onRemoveVia: () => void;
+  onChangePlaces: () => void;
   onPreferences: () => void;
   onBack: () => void;
 }
 
-function PreferencesShortcut({ preferences, onPreferences }: ResultsScreenViewProps): ReactElement {
-  const isNarrowed = changedPreferences(preferences).length > 0;
-
-  return (
-    <IconButton
-      outlined
-      icon={SlidersHorizontal}
-      label="Preferences"
-      color={isNarrowed ? colors.primary : colors.textSecondary}
-      style={isNarrowed && styles.narrowed}
-      onPress={onPreferences}
-    />
-  );
-}
-
-function Toolbar(props: ResultsScreenViewProps): ReactElement {
-  const direct = props.results.data?.direct ?? [];
-
-  return (
-    <Row style={styles.toolbar}>
-      {direct.length > 0 ? (
-        <DirectChips journeys={direct} onOpen={props.onOpen} />
-      ) : (
-        <Text variant="caption" style={styles.modes}>
-          {describeRideModes(props.preferences)}
-        </Text>
-      )}
-      <PreferencesShortcut {...props} />
-    </Row>
-  );
-}
-
 export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
-  const { places, time, preferences, results, onOpen, onBookTaxiBus, onSearchFromNow } = props;
-  const { from, via, to } = places;
-  const asOf = knownSince(results.data?.journeys ?? [], results.updatedAt);
+  const { places, time, searchedAt, preferences, results, onOpen, onPreferences } = props;
+  const { bookings, booksElsewhere, onBookTaxiBus } = props;
+  const found = results.data;
+  const asOf = knownSince(found?.journeys ?? [], results.updatedAt);
   const isCurrent = useIsCurrent(results, asOf);
+  const [isChoosingTime, setIsChoosingTime] = useState(false);
 
-  return (
-    <Screen
-      title={`${from.name} to ${to.name}`}
-      subtitle={dotted(
-        describePlanTime(time),
-        via && `via ${via.name}`,
-        ...changedPreferences(preferences),
-      )}
-      onBack={props.onBack}
-      actions={<FavouriteStar {...props} />}
-      toolbar={<Toolbar {...props} />}
-    >
-      {onSearchFromNow && (
+  function changeTime(chosen: PlanTime): void {
+    setIsChoosingTime(false);
+    props.onChangeTime(chosen);
+  }
+
+  const card = { needs: preferences, isCurrent, bookings, booksElsewhere, onOpen, onBookTaxiBus };
+  const remedies = {
+    places: props.onChangePlaces,
+    time: () => setIsChoosingTime(true),
+    preferences: onPreferences,
+    withoutVia: places.via && props.onRemoveVia,
+    fromNow: () => changeTime({}),
+  };
+  const tonight = time.lastTonight && found && describeTonight(found.firstPage, searchedAt);
+
+  const status = (
+    <>
+      {props.isOutdated && (
         <Button
           variant="secondary"
           compact
           icon={RotateCw}
           label="Search again from now"
-          onPress={onSearchFromNow}
+          onPress={remedies.fromNow}
         />
       )}
-      <QueryState query={results} asOf={asOf}>
-        {found => (
-          <JourneyList
-            found={found}
-            at={time.at}
-            empty={<NoJourneys {...props} found={found} />}
-            needs={preferences}
-            isCurrent={isCurrent}
-            bookings={props.bookings}
-            booksElsewhere={props.booksElsewhere}
-            onOpen={onOpen}
-            onBookTaxiBus={onBookTaxiBus}
-          />
-        )}
-      </QueryState>
+      <QueryState query={results} asOf={asOf} />
+      {tonight ? <Banner tone="primary" icon={Moon} message={tonight} /> : null}
+    </>
+  );
+
+  return (
+    <Screen
+      title={`${places.from.name} to ${places.to.name}`}
+      subtitle={dotted(places.via && `via ${places.via.name}`, ...changedPreferences(preferences))}
+      onBack={props.onBack}
+      actions={<FavouriteStar {...props} />}
+      toolbar={
+        <ResultsToolbar
+          {...props}
+          direct={found?.direct ?? []}
+          isChoosingTime={isChoosingTime}
+          onToggleTime={() => setIsChoosingTime(!isChoosingTime)}
+          onChangeTime={changeTime}
+        />
+      }
+      scroll={!found}
+    >
+      {found ? (
+        <JourneyList
+          {...card}
+          found={found}
+          time={{ ...time, at: time.at ?? searchedAt }}
+          header={status}
+          footer={<NoJourneys {...card} found={found} remedies={remedies} />}
+        />
+      ) : (
+        status
+      )}
     </Screen>
   );
 }

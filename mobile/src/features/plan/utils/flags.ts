@@ -3,6 +3,7 @@ import {
   isRide,
   taxiBusBookingFor,
   taxiBusDeadline,
+  type Change,
   type Journey,
   type Leg,
   type RoutingPreferences,
@@ -12,9 +13,11 @@ import type { Tone } from '../../../theme/tokens';
 import {
   canStillBook,
   describeCancellation,
+  formatDuration,
   formatLine,
   formatPlatform,
   formatTime,
+  longWaitMinutes,
   punctualityOf,
   riskOf,
 } from '../../../utils';
@@ -70,19 +73,32 @@ function rideFlags(ride: Leg, context: FlagContext, now: Date): Flag[] {
     ),
     ...bookingFlags(ride, context, now),
     ...notices.flatMap(notice => flag('warning', notice.title)),
+    ...flag('neutral', ride.longDistance && 'Long-distance'),
+  ];
+}
+
+function changeFlags(change: Change): Flag[] {
+  const risk = riskOf(change);
+  const wait = longWaitMinutes(change);
+
+  return [
+    ...flag('danger', risk === 'lost' && 'A connection will be missed'),
+    ...flag('warning', risk === 'tight' && 'Tight transfer'),
+    ...flag('warning', wait !== null && `${formatDuration(wait)} wait at ${change.onto.from.name}`),
   ];
 }
 
 /** Each once, the worst first. */
-export function flagsOf({ legs, cancelled }: Journey, context: FlagContext, now: Date): Flag[] {
+export function flagsOf(journey: Journey, context: FlagContext, now: Date): Flag[] {
+  const { legs, cancelled, lastTonight } = journey;
   const { needs } = context;
   const rides = legs.filter(isRide);
-  const risks = cancelled ? [] : changesOf(legs).map(riskOf);
+  const changes = cancelled ? [] : changesOf(legs);
 
   const flags = [
-    ...flag('danger', risks.includes('lost') && 'A connection will be missed'),
-    ...flag('warning', risks.includes('tight') && 'Tight transfer'),
+    ...changes.flatMap(changeFlags),
     ...rides.flatMap(ride => rideFlags(ride, context, now)),
+    ...flag('neutral', lastTonight && 'Last one tonight'),
     ...flag(
       'neutral',
       needs.stepFree && legs.some(leg => leg.stepFree === null) && 'Step-free access not confirmed',

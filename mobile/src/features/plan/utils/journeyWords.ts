@@ -1,6 +1,8 @@
-import { isRide, shownTime, type Fare, type Journey } from '@halto/contract';
+import { expectedDeparture, isRide, shownTime, type Fare, type Journey } from '@halto/contract';
 import {
   countOf,
+  describeCountdown,
+  describeStreetLeg,
   dotted,
   formatDuration,
   formatLine,
@@ -8,14 +10,12 @@ import {
   formatTime,
   formatValidity,
   formatZones,
-  minutesUntil,
+  hasLeft,
+  otherDay,
   spoken,
 } from '../../../utils';
-import type { Flag } from './flags';
 
 export const NO_TICKET = 'Ticket not available in app';
-
-const COUNTDOWN_MINUTES = 60;
 
 function arrivalTime(journey: Journey): string {
   return formatTime(shownTime(journey.arriveAt, 'arrival'));
@@ -30,13 +30,9 @@ export function describeTransfers({ transfers }: Journey): string {
   return transfers === 0 ? 'Direct' : countOf(transfers, 'transfer');
 }
 
-/** "Leave in 4 min", within an hour of the departure. */
-export function describeCountdown(journey: Journey, now: Date): string | null {
-  const minutes = minutesUntil(journey.departAt, now);
-  if (journey.cancelled || Math.abs(minutes) >= COUNTDOWN_MINUTES) return null;
-
-  if (minutes < 0) return `Started ${formatDuration(-minutes)} ago`;
-  return minutes === 0 ? 'Leave now' : `Leave in ${formatDuration(minutes)}`;
+/** The journey needs a ticket that the app cannot sell. */
+export function lacksTicket({ legs, fare, cancelled }: Journey): boolean {
+  return !fare && !cancelled && legs.some(isRide);
 }
 
 export function formatPrice(fare: Fare): string {
@@ -48,16 +44,30 @@ export function describeFare(fare: Fare): string {
   return dotted(formatZones(fare), `valid ${formatValidity(fare.validity)}`);
 }
 
-/** A whole result in one sentence, problems first. */
-export function speakJourney(journey: Journey, flags: Flag[], now: Date): string {
+function speakBoarding(ride: Leg): string {
+  const time = formatTime(expectedDeparture(ride));
+  if (!ride.platform) return `${time} from ${ride.from.name}`;
+  return `${time} from ${ride.from.name}, platform ${ride.platform}`;
+}
+
+/** A whole result in one sentence. That it has left comes first, so that nobody listens in vain. */
+export function speakJourney(journey: Journey, now: Date): string {
+  const { fare, cancelled } = journey;
+  const rides = journey.legs.filter(isRide);
+  const countdown = describeCountdown(journey, now);
+  const isGone = hasLeft(journey, now);
+
   return spoken(
-    ...flags.map(flag => flag.label),
-    `Depart ${formatTime(journey.departAt)}`,
-    `arrive ${arrivalTime(journey)}`,
+    isGone && countdown,
+    otherDay(journey.departAt, now),
+    `Depart ${formatTime(journey.departAt)}, arrive ${arrivalTime(journey)}`,
     formatDuration(journey.durationMin),
-    journey.legs.filter(isRide).map(formatLine).join(' then '),
-    describeTransfers(journey),
-    !journey.cancelled && (journey.fare ? formatPrice(journey.fare) : NO_TICKET),
-    describeCountdown(journey, now),
+    ...(rides.length > 0
+      ? [rides.map(formatLine).join(' then '), describeTransfers(journey)]
+      : journey.legs.map(describeStreetLeg)),
+    fare && !cancelled && formatPrice(fare),
+    lacksTicket(journey) && NO_TICKET,
+    !isGone && countdown,
+    rides.length > 0 && speakBoarding(rides[0]),
   );
 }

@@ -1,15 +1,42 @@
-import { DEFAULT_ROUTING_PREFERENCES, type RoutingPreferences } from '@halto/contract';
+import {
+  DEFAULT_ROUTING_PREFERENCES,
+  type Journey,
+  type RoutingPreferences,
+} from '@halto/contract';
+import { subHours } from 'date-fns/subHours';
 import type { PlanTime } from '../../../store';
-import { countOf, formatDay, formatTime } from '../../../utils';
+import { countOf, daysBetween, formatDay, formatTime } from '../../../utils';
 
-/** "Today, depart 08:00" or "Tue 12 Jan, arrive by 09:30". */
-export function describePlanTime({ at, arriveBy }: PlanTime): string {
-  return `${formatDay(at)}, ${arriveBy ? 'arrive by' : 'depart'} ${formatTime(at)}`;
+const NIGHT_ENDS_HOUR = 4;
+
+/** "Today, depart 08:00" or "Tue 12 Jan, arrive by 09:30". Null for now. */
+export function describePlanTime({ at, arriveBy, lastTonight }: PlanTime): string | null {
+  if (lastTonight) return 'Last one tonight';
+  if (!at) return null;
+
+  const [day, time] = [formatDay(at), formatTime(at)];
+  return arriveBy ? `${day}, arrive by ${time}` : `${day}, depart ${time}`;
+}
+
+/** The answer to "Last one tonight", from the first page of that search. */
+export function describeTonight(journeys: Journey[], searchedAt: string): string | null {
+  const last = journeys.find(journey => journey.lastTonight);
+  if (last) return `Leave by ${formatTime(last.departAt)} for the last one tonight.`;
+  if (journeys.length === 0) return null;
+
+  const { departAt } = journeys[0];
+  const nights = daysBetween(
+    subHours(searchedAt, NIGHT_ENDS_HOUR),
+    subHours(departAt, NIGHT_ENDS_HOUR),
+  );
+  return nights > 0
+    ? `Nothing more leaves tonight. The next journey starts at ${formatTime(departAt)}.`
+    : 'There is no last one: journeys run all night.';
 }
 
 /** What the rider has changed that narrows or alters a search. */
 export function changedPreferences(preferences: RoutingPreferences): string[] {
-  const { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers } = preferences;
+  const { modes, stepFree, bikeCarriage, walkSpeed, maxTransfers, longDistance } = preferences;
   const usual = DEFAULT_ROUTING_PREFERENCES;
   const transferLimit =
     maxTransfers === 0 ? 'no transfers' : `up to ${countOf(maxTransfers, 'transfer')}`;
@@ -20,19 +47,6 @@ export function changedPreferences(preferences: RoutingPreferences): string[] {
     walkSpeed !== usual.walkSpeed && `${walkSpeed} walking`,
     maxTransfers !== usual.maxTransfers && transferLimit,
     usual.modes.some(mode => !modes.includes(mode)) && 'some modes off',
+    !longDistance && 'no long-distance trains',
   ].filter(words => words !== false);
-}
-
-const RIDE_MODES = [
-  ['bus', 'bus'],
-  ['rail', 'rail'],
-  ['taxibus', 'taxi-bus'],
-] as const;
-
-/** "By bus, rail or taxi-bus". */
-export function describeRideModes({ modes }: RoutingPreferences): string {
-  const names = RIDE_MODES.filter(([mode]) => modes.includes(mode)).map(([, name]) => name);
-  if (names.length === 0) return 'Bus and rail are switched off';
-
-  return `By ${names.join(', ').replace(/, ([^,]+)$/, ' or $1')}`;
 }

@@ -3,13 +3,14 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bell from 'lucide-react-native/icons/bell';
 import Bike from 'lucide-react-native/icons/bike';
+import TrainTrack from 'lucide-react-native/icons/train-track';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { modeIcon } from '../../../components/common';
 import { List, Screen, Section, Stepper, Text, ToggleRow } from '../../../components/ui';
 import { WalkSpeedSlider } from '../components/WalkSpeedSlider';
-import { withBikeCarriage, withMode } from '../utils/modes';
+import { usesMode, withMode } from '../utils/modes';
 import { styles } from './PreferencesScreen.styles';
 
 const MODES: { mode: Mode; title: string; subtitle: string }[] = [
@@ -53,7 +54,7 @@ export function PreferencesScreenView({
           title="Take my bike along"
           subtitle="Leaves out rides that carry no bikes"
           value={preferences.bikeCarriage}
-          onChange={isOn => onChange(withBikeCarriage(preferences, isOn))}
+          onChange={bikeCarriage => onChange({ bikeCarriage })}
         />
         <Stepper
           icon={ArrowRightLeft}
@@ -83,10 +84,17 @@ export function PreferencesScreenView({
               key={mode}
               {...words}
               icon={modeIcon({ mode })}
-              value={preferences.modes.includes(mode)}
+              value={usesMode(preferences, mode)}
               onChange={isOn => onChange(withMode(preferences, mode, isOn))}
             />
           ))}
+          <ToggleRow
+            icon={TrainTrack}
+            title="Long-distance trains"
+            subtitle="Also coaches. Regional and monthly tickets are not valid on them"
+            value={preferences.longDistance}
+            onChange={longDistance => onChange({ longDistance })}
+          />
         </List>
       </Section>
 

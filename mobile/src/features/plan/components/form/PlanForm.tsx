@@ -67,8 +67,9 @@ function PlaceFields({ draft, onChange, onPick, onUseMyLocation }: PlanFormProps
 export function PlanForm(props: PlanFormProps): ReactElement {
   const { draft, hasOwnPreferences, onChange, onPreferences, onSearch } = props;
   const [isChoosingTime, setIsChoosingTime] = useState(false);
+  const when = describePlanTime(draft.time);
 
-  function setTime(time: PlanTime | null): void {
+  function setTime(time: PlanTime): void {
     setIsChoosingTime(false);
     onChange({ time });
   }
@@ -79,8 +80,8 @@ export function PlanForm(props: PlanFormProps): ReactElement {
       <Row wrap>
         <Chip
           icon={Clock}
-          label={draft.time ? describePlanTime(draft.time) : 'Depart now'}
-          selected={draft.time !== null}
+          label={when ?? 'Depart now'}
+          selected={when !== null}
           aria-expanded={isChoosingTime}
           onPress={() => setIsChoosingTime(!isChoosingTime)}
         />

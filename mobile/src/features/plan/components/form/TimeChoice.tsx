@@ -7,18 +7,20 @@ const OPTIONS = [
   { value: 'now', label: 'Now' },
   { value: 'depart', label: 'Depart at' },
   { value: 'arrive', label: 'Arrive by' },
+  { value: 'last', label: 'Last one tonight' },
 ] as const;
 
 type TimeMode = (typeof OPTIONS)[number]['value'];
 
-function modeOf(time: PlanTime | null): TimeMode {
-  if (!time) return 'now';
-  return time.arriveBy ? 'arrive' : 'depart';
+function modeOf({ at, arriveBy, lastTonight }: PlanTime): TimeMode {
+  if (lastTonight) return 'last';
+  if (!at) return 'now';
+  return arriveBy ? 'arrive' : 'depart';
 }
 
 interface TimeChoiceProps {
-  time: PlanTime | null;
-  onChange: (time: PlanTime | null) => void;
+  time: PlanTime;
+  onChange: (time: PlanTime) => void;
 }
 
 export function TimeChoice({ time, onChange }: TimeChoiceProps): ReactElement {
@@ -26,8 +28,9 @@ export function TimeChoice({ time, onChange }: TimeChoiceProps): ReactElement {
   const [picking, setPicking] = useState<{ from: Date; arriveBy: boolean } | null>(null);
 
   function choose(mode: TimeMode): void {
-    if (mode === 'now') onChange(null);
-    else setPicking({ from: time ? new Date(time.at) : now(), arriveBy: mode === 'arrive' });
+    if (mode === 'now') onChange({});
+    else if (mode === 'last') onChange({ lastTonight: true });
+    else setPicking({ from: time.at ? new Date(time.at) : now(), arriveBy: mode === 'arrive' });
   }
 
   return (

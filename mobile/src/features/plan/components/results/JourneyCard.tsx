@@ -1,5 +1,5 @@
 import type { Journey, Leg } from '@halto/contract';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LiveMark, modeIcon } from '../../../../components/common';
 import {
@@ -12,88 +12,90 @@ import {
   Text,
   Touchable,
 } from '../../../../components/ui';
-import { useNow } from '../../../../hooks';
 import { colors, spacing } from '../../../../theme/tokens';
-import { dotted, formatDuration } from '../../../../utils';
+import { dotted, spoken } from '../../../../utils';
 import { flagsOf, type FlagContext } from '../../utils/flags';
-import {
-  describeCountdown,
-  describeTransfers,
-  formatPrice,
-  formatSpan,
-  NO_TICKET,
-  speakJourney,
-} from '../../utils/journeyWords';
+import { formatPrice, lacksTicket, NO_TICKET } from '../../utils/journeyWords';
 import { taxiBusAction } from '../../utils/taxiBusAction';
 import { LegBar } from './LegBar';
 
-export interface JourneyCardProps extends FlagContext {
-  journey: Journey;
+/** What all cards of one list share. */
+export interface CardContext extends FlagContext {
+  now: Date;
   onOpen: (journey: Journey) => void;
   onBookTaxiBus: (journey: Journey, ride: Leg) => void;
 }
 
-interface OverviewProps {
+interface JourneyCardProps extends CardContext {
   journey: Journey;
-  isCurrent: boolean;
-  now: Date;
+  /** "08:07 – 08:33". */
+  title: string;
+  /** "26 min". */
+  aside: string;
+  /** The rider's first step, as the content of a `Text`. */
+  instruction: ReactNode;
+  /** "Leave in 7 min · 1 transfer". */
+  note: string;
+  /** What a screen reader hears after the flags. */
+  sentence: string;
+  /** For a journey that can no longer be taken. It loses its colours, and keeps its contrast. */
+  dimmed?: boolean;
 }
 
-function Overview({ journey, isCurrent, now }: OverviewProps): ReactElement {
+function Overview(props: JourneyCardProps): ReactElement {
+  const { journey, title, aside, instruction, note, isCurrent, dimmed } = props;
   const { cancelled, fare } = journey;
+  const look = { struck: cancelled, color: dimmed ? ('textSecondary' as const) : undefined };
 
   return (
     <>
-      <Row spread wrap>
-        <Row>
-          <Text variant="title" tabular struck={cancelled}>
-            {formatSpan(journey)}
-          </Text>
-          {isCurrent && journey.liveAt !== null && !cancelled && <LiveMark />}
-        </Row>
-        <Text variant="heading" struck={cancelled}>
-          {formatDuration(journey.durationMin)}
+      <Row wrap>
+        <Text variant="title" tabular {...look}>
+          {title}
+        </Text>
+        {isCurrent && journey.liveAt !== null && !cancelled && !dimmed && <LiveMark />}
+        <Text variant="heading" {...look} style={styles.aside}>
+          {aside}
         </Text>
       </Row>
-      <LegBar legs={journey.legs} />
-      {!cancelled && (
-        <Row spread wrap gap="xs">
-          <Text variant="caption">
-            {dotted(describeCountdown(journey, now), describeTransfers(journey))}
+      <LegBar legs={journey.legs} dimmed={dimmed} />
+      <Text color={dimmed || cancelled ? 'textSecondary' : 'text'}>{instruction}</Text>
+      <Row style={styles.footer}>
+        <Text variant="caption" style={styles.note}>
+          {note}
+        </Text>
+        {fare && !cancelled && (
+          <Text variant="strong" {...look}>
+            {formatPrice(fare)}
           </Text>
-          {fare ? (
-            <Text variant="strong">{formatPrice(fare)}</Text>
-          ) : (
-            <Text variant="caption">{NO_TICKET}</Text>
-          )}
-        </Row>
-      )}
+        )}
+      </Row>
     </>
   );
 }
 
-export const JourneyCard = memo(function JourneyCard({
-  journey,
-  onOpen,
-  onBookTaxiBus,
-  ...context
-}: JourneyCardProps): ReactElement {
-  const now = useNow(60_000);
-  const flags = flagsOf(journey, context, now);
+/** A journey at a glance, in the words of the list that shows it. */
+export function JourneyCard(props: JourneyCardProps): ReactElement {
+  const { journey, sentence, dimmed, now, onOpen, onBookTaxiBus } = props;
+  const flags = flagsOf(journey, props, now);
   const bookable = journey.cancelled
     ? []
-    : journey.legs.filter(leg => taxiBusAction(leg, context, now));
+    : journey.legs.filter(leg => taxiBusAction(leg, props, now));
 
   return (
-    <Card flush>
+    <Card flush style={dimmed && styles.dimmed}>
       <Touchable onPress={() => onOpen(journey)} pressedStyle={styles.pressed}>
-        <Summary sentence={speakJourney(journey, flags, now)} style={styles.summary}>
-          <Overview journey={journey} isCurrent={context.isCurrent} now={now} />
-          {flags.length > 0 && (
+        <Summary
+          sentence={spoken(...flags.map(flag => flag.label), sentence)}
+          style={styles.summary}
+        >
+          <Overview {...props} />
+          {(flags.length > 0 || lacksTicket(journey)) && (
             <Row wrap gap="xs">
-              {flags.map(flag => (
-                <Badge key={flag.label} {...flag} />
+              {flags.map(({ label, tone }) => (
+                <Badge key={label} label={label} tone={dimmed ? 'neutral' : tone} />
               ))}
+              {lacksTicket(journey) && <Badge label={NO_TICKET} />}
             </Row>
           )}
         </Summary>
@@ -105,7 +107,7 @@ export const JourneyCard = memo(function JourneyCard({
           <Button
             variant="link"
             icon={modeIcon(ride)}
-            label={dotted(taxiBusAction(ride, context, now), bookable.length > 1 && ride.line)}
+            label={dotted(taxiBusAction(ride, props, now), bookable.length > 1 && ride.line)}
             onPress={() => onBookTaxiBus(journey, ride)}
             style={styles.book}
           />
@@ -113,10 +115,14 @@ export const JourneyCard = memo(function JourneyCard({
       ))}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.s, paddingHorizontal: spacing.card, paddingVertical: spacing.m },
+  summary: { gap: 6, paddingHorizontal: spacing.card, paddingVertical: spacing.m },
+  aside: { marginLeft: 'auto' },
+  footer: { marginTop: -spacing.xs },
+  note: { flex: 1 },
+  dimmed: { backgroundColor: colors.page },
   pressed: { backgroundColor: colors.primaryTint },
   book: { borderRadius: 0 },
 });

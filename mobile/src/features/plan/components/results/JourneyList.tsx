@@ -1,14 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { Fragment, useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../../../components/common';
-import { Button, Text } from '../../../../components/ui';
-import { spacing } from '../../../../theme/tokens';
-import { formatDay } from '../../../../utils';
+import { Button, Row, Text } from '../../../../components/ui';
+import { useNow } from '../../../../hooks';
+import type { PlanTime } from '../../../../store';
+import { colors, spacing } from '../../../../theme/tokens';
 import type { Direction } from '../../hooks/useJourneyPages';
 import type { FoundJourneys } from '../../hooks/useJourneySearch';
-import { JourneyCard, type JourneyCardProps } from './JourneyCard';
+import { headingsOf, type ResultHeading } from '../../utils/resultHeadings';
+import type { CardContext } from './JourneyCard';
+import { ResultCard } from './ResultCard';
 
 const FIRST_SCREENFUL = 4;
 
@@ -26,7 +29,7 @@ function More({
 }): ReactElement | null {
   const end = found[direction];
   if ('reason' in end) {
-    return end.reason && found.journeys.length > 0 ? (
+    return end.reason && end.reason !== found.emptyReason?.message ? (
       <Text variant="caption" centred>
         {end.reason}
       </Text>
@@ -40,45 +43,85 @@ function More({
       variant="link"
       busy={end.loading}
       onPress={end.load}
-      style={styles[direction]}
+      style={styles.more}
     />
   );
 }
 
-interface JourneyListProps extends Omit<JourneyCardProps, 'journey'> {
-  found: FoundJourneys;
-  /** The time that was asked for. Journeys on any other day stand under a heading. */
-  at: string;
-  empty: ReactNode;
+function Heading({ day, gap }: ResultHeading): ReactElement {
+  return (
+    <Row spread wrap gap="xxs" style={styles.heading}>
+      <Text variant="strong" role="heading">
+        {day}
+      </Text>
+      {gap && <Text variant="caption">{gap}</Text>}
+    </Row>
+  );
 }
 
-export function JourneyList({ found, at, empty, ...card }: JourneyListProps): ReactElement {
+interface JourneyListProps extends Omit<CardContext, 'now'> {
+  found: FoundJourneys;
+  time: PlanTime;
+  /** What scrolls above the cards, and below them. */
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** It scrolls by itself, since only a scroll view's own children can stick to its top. */
+export function JourneyList({
+  found,
+  time,
+  header,
+  footer,
+  ...card
+}: JourneyListProps): ReactElement {
   // The cards below the fold follow a moment after those that the rider can see.
   const drawn = found.journeys.slice(0, useDeferredValue(Infinity, FIRST_SCREENFUL));
-  const days = [at, ...drawn.map(journey => journey.departAt)].map(formatDay);
+  const headings = headingsOf(
+    drawn,
+    useNow(60_000),
+    time.arriveBy || time.lastTonight ? undefined : time.at,
+  );
+
+  const rows = drawn.flatMap((journey, index) => {
+    const heading = headings[index];
+    const row = (
+      <View key={journey.id} style={styles.block}>
+        <ResultCard journey={journey} arriveBy={time.arriveBy} {...card} />
+      </View>
+    );
+    return heading ? [<Heading key={`above ${journey.id}`} {...heading} />, row] : row;
+  });
 
   return (
-    <View style={styles.list}>
-      <More direction="earlier" found={found} />
-      {found.journeys.length === 0 && empty}
-      {drawn.map((journey, index) => (
-        <Fragment key={journey.id}>
-          {days[index + 1] !== days[index] && (
-            <Text variant="section" role="heading" style={styles.day}>
-              {days[index + 1]}
-            </Text>
-          )}
-          <JourneyCard journey={journey} {...card} />
-        </Fragment>
-      ))}
-      {drawn.length === found.journeys.length && <More direction="later" found={found} />}
-    </View>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={styles.list}
+      // The header is child 0.
+      stickyHeaderIndices={rows.flatMap((row, index) => (row.type === Heading ? index + 1 : []))}
+    >
+      <View style={styles.block}>
+        {header}
+        <More direction="earlier" found={found} />
+      </View>
+      {rows}
+      {drawn.length === found.journeys.length && (
+        <View style={styles.block}>
+          {footer}
+          <More direction="later" found={found} />
+        </View>
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.s },
-  day: { marginTop: spacing.s },
-  earlier: { marginTop: -10, marginBottom: -6 },
-  later: { marginTop: -6 },
+  list: { paddingTop: spacing.s, paddingBottom: spacing.l },
+  block: { gap: spacing.s, paddingHorizontal: spacing.l, paddingBottom: spacing.s },
+  heading: {
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.s,
+    backgroundColor: colors.page,
+  },
+  more: { marginVertical: -6 },
 });

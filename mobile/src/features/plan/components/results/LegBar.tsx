@@ -1,50 +1,87 @@
-import { isRide, type Leg } from '@halto/contract';
+import { changesOf, isRide, type Leg } from '@halto/contract';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { modeIcon } from '../../../../components/common';
-import { Icon, Text } from '../../../../components/ui';
-import { colors, fonts, radii, sizes, spacing, tones } from '../../../../theme/tokens';
-import { colorOfLine, legibleOn, legMinutes } from '../../../../utils';
+import { Icon, Text, type IconSource } from '../../../../components/ui';
+import { fonts, modeColors, radii, sizes, spacing, tones } from '../../../../theme/tokens';
+import {
+  colorOfLine,
+  formatDistance,
+  formatDuration,
+  legibleOn,
+  legMinutes,
+  longWaitMinutes,
+} from '../../../../utils';
 
 const NOTABLE_TRANSFER_MINUTES = 5;
 const MOST_SEGMENTS_WITH_ICONS = 4;
 
-function Segment({ leg, isCrowded }: { leg: Leg; isCrowded: boolean }): ReactElement {
-  const minutes = legMinutes(leg);
-  const backgroundColor = isRide(leg) ? colorOfLine(leg) : colors.muted;
-  const color = isRide(leg) ? legibleOn(backgroundColor) : tones.neutral.text;
-
-  return (
-    <View style={[styles.segment, { flexGrow: minutes, backgroundColor }]}>
-      {!(isCrowded && leg.line) && (
-        <Icon source={modeIcon(leg)} size={sizes.smallIcon} color={color} />
-      )}
-      <Text
-        variant="captionStrong"
-        struck={leg.cancelled}
-        numberOfLines={1}
-        style={[styles.label, { color }]}
-      >
-        {isRide(leg) ? leg.line : minutes}
-      </Text>
-    </View>
-  );
+interface Segment {
+  minutes: number;
+  icon: IconSource;
+  label: string | null;
+  look: { text: string; background: string };
+  ride?: Leg;
 }
 
-/** The legs side by side, each as wide as its share of the time. */
-export function LegBar({ legs }: { legs: Leg[] }): ReactElement {
-  const shown = legs.filter(
-    (leg, index) =>
-      isRide(leg) ||
-      index === 0 ||
-      index === legs.length - 1 ||
-      legMinutes(leg) >= NOTABLE_TRANSFER_MINUTES,
-  );
+function rideSegment(ride: Leg, isDimmed: boolean): Segment {
+  const background = isDimmed ? modeColors.cancelled : colorOfLine(ride);
+  const look = { background, text: legibleOn(background) };
+  return { minutes: legMinutes(ride), icon: modeIcon(ride), label: ride.line, look, ride };
+}
+
+/** A leg that is the whole journey shows its length, since its minutes stand beside the bar. */
+function streetSegment(leg: Leg, isWholeJourney: boolean): Segment {
+  const minutes = legMinutes(leg);
+  const label =
+    isWholeJourney && leg.distanceMetres ? formatDistance(leg.distanceMetres) : String(minutes);
+  return { minutes, icon: modeIcon(leg), label, look: tones.neutral };
+}
+
+function waitSegment(minutes: number, isDimmed: boolean): Segment {
+  const look = isDimmed ? tones.neutral : tones.warning;
+  return { minutes, icon: Hourglass, label: formatDuration(minutes), look };
+}
+
+function segmentsOf(legs: Leg[], isDimmed: boolean): Segment[] {
+  const waits = new Map(changesOf(legs).map(change => [change.onto, longWaitMinutes(change)]));
+
+  return legs.flatMap((leg, index) => {
+    const wait = waits.get(leg);
+    if (wait) return [waitSegment(wait, isDimmed), rideSegment(leg, isDimmed)];
+    if (isRide(leg)) return rideSegment(leg, isDimmed);
+
+    const isAnEnd = index === 0 || index === legs.length - 1;
+    const isNotable = isAnEnd || legMinutes(leg) >= NOTABLE_TRANSFER_MINUTES;
+    return isNotable ? streetSegment(leg, legs.length === 1) : [];
+  });
+}
+
+/** The legs and long waits side by side, each as wide as its share of the time. */
+export function LegBar({ legs, dimmed = false }: { legs: Leg[]; dimmed?: boolean }): ReactElement {
+  const segments = segmentsOf(legs, dimmed);
+  const isCrowded = segments.length > MOST_SEGMENTS_WITH_ICONS;
 
   return (
     <View style={styles.bar}>
-      {shown.map(leg => (
-        <Segment key={leg.index} leg={leg} isCrowded={shown.length > MOST_SEGMENTS_WITH_ICONS} />
+      {segments.map(({ minutes, icon, label, look, ride }, index) => (
+        <View
+          key={index}
+          style={[styles.segment, { flexGrow: minutes, backgroundColor: look.background }]}
+        >
+          {!(isCrowded && ride?.line) && (
+            <Icon source={icon} size={sizes.smallIcon} color={look.text} />
+          )}
+          <Text
+            variant="captionStrong"
+            struck={ride?.cancelled}
+            numberOfLines={1}
+            style={[styles.label, { color: look.text }]}
+          >
+            {label}
+          </Text>
+        </View>
       ))}
     </View>
   );

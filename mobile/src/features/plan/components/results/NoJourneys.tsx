@@ -1,50 +1,87 @@
-import type { Journey, RoutingPreferences } from '@halto/contract';
-import Footprints from 'lucide-react-native/icons/footprints';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
-import { Button, EmptyState } from '../../../../components/ui';
-import { formatDuration } from '../../../../utils';
+import { Banner, Button, EmptyState, Section, Text } from '../../../../components/ui';
 import type { FoundJourneys } from '../../hooks/useJourneySearch';
-import { changedPreferences } from '../../utils/searchWords';
+import type { CardContext } from './JourneyCard';
+import { ResultCard } from './ResultCard';
 
-interface NoJourneysProps {
+const LABELS = {
+  places: 'Change places',
+  time: 'Change time',
+  preferences: 'Change preferences',
+  withoutVia: 'Search without the via',
+  fromNow: 'Show journeys from now',
+};
+
+type Remedy = keyof typeof LABELS;
+
+/** What may help against each cause, the likeliest first. */
+const REMEDIES: Partial<Record<string, Remedy[]>> = {
+  same_place: ['places'],
+  outside_region: ['places'],
+  outside_timetable: ['time'],
+  preferences: ['preferences', 'withoutVia'],
+  too_many_transfers: ['withoutVia', 'places'],
+  no_ride_needed: ['preferences', 'places'],
+};
+const USUAL_REMEDIES: Remedy[] = ['withoutVia', 'time', 'places'];
+
+interface NoJourneysProps extends Omit<CardContext, 'now'> {
   found: FoundJourneys;
-  preferences: RoutingPreferences;
-  onOpen: (journey: Journey) => void;
-  onPreferences: () => void;
-  onBack: () => void;
+  /** Undefined where one does not apply to this search. */
+  remedies: Record<Remedy, (() => void) | undefined>;
 }
 
-export function NoJourneys({
-  found: { direct, emptyReason },
-  preferences,
-  onOpen,
-  onPreferences,
-  onBack,
-}: NoJourneysProps): ReactElement {
-  const walk = direct.find(({ legs }) => legs.every(leg => leg.mode === 'walk'));
+/** Why a search found no ride, and what to do about it. */
+export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): ReactElement | null {
+  const { journeys, emptyReason, soonest } = found;
+  if (!emptyReason) return null;
 
-  if (walk && emptyReason?.code === 'no_ride_needed') {
+  const { code, message } = emptyReason;
+  const buttons = (names: Remedy[]): ReactElement[] =>
+    names
+      .flatMap(name => (remedies[name] ? { label: LABELS[name], onPress: remedies[name] } : []))
+      .map((button, index) => (
+        <Button
+          key={button.label}
+          {...button}
+          compact
+          variant={index === 0 ? 'secondary' : 'link'}
+        />
+      ));
+
+  if (code === 'too_late') {
     return (
-      <EmptyState
-        icon={Footprints}
-        title={`${formatDuration(walk.durationMin)} on foot`}
-        message={emptyReason.message}
-        action={{ label: 'Show the way', onPress: () => onOpen(walk) }}
-      />
+      <>
+        <Banner tone="warning" icon={ClockAlert} title="Too late to make it" message={message} />
+        {soonest && (
+          <Section title="Soonest arrival">
+            <ResultCard journey={soonest} {...card} />
+          </Section>
+        )}
+        {buttons(['fromNow'])}
+      </>
+    );
+  }
+
+  // The walk has its card above, and is all that the rider needs.
+  if (code === 'no_ride_needed' && journeys.length > 0) {
+    return (
+      <Text variant="caption" centred>
+        {message}
+      </Text>
     );
   }
 
   return (
     <EmptyState
-      icon={RouteOff}
+      icon={code === 'outside_timetable' ? CalendarX : RouteOff}
       title="No journey by bus or rail"
-      message={emptyReason?.message}
-      action={{ label: 'Change search', onPress: onBack }}
+      message={message}
     >
-      {changedPreferences(preferences).length > 0 && (
-        <Button variant="link" label="Change preferences" onPress={onPreferences} />
-      )}
+      {buttons(REMEDIES[code] ?? USUAL_REMEDIES)}
     </EmptyState>
   );
 }

@@ -1,0 +1,69 @@
+import type { Journey, RoutingPreferences } from '@halto/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Clock from 'lucide-react-native/icons/clock';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip, IconButton, Row } from '../../../../components/ui';
+import type { PlanTime } from '../../../../store';
+import { colors, spacing } from '../../../../theme/tokens';
+import { changedPreferences, describePlanTime } from '../../utils/searchWords';
+import { TimeChoice } from '../form/TimeChoice';
+import { DirectChip } from './DirectChip';
+
+interface ResultsToolbarProps {
+  time: PlanTime;
+  isChoosingTime: boolean;
+  direct: Journey[];
+  preferences: RoutingPreferences;
+  onToggleTime: () => void;
+  onChangeTime: (time: PlanTime) => void;
+  onOpen: (journey: Journey) => void;
+  onPreferences: () => void;
+}
+
+export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
+  const { time, isChoosingTime } = props;
+  const when = describePlanTime(time) ?? 'Now';
+  const isNarrowed = changedPreferences(props.preferences).length > 0;
+
+  return (
+    <View style={styles.toolbar}>
+      <Row>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <Chip
+            icon={Clock}
+            trailingIcon={isChoosingTime ? ChevronUp : ChevronDown}
+            label={when}
+            aria-label={`Time: ${when}`}
+            aria-expanded={isChoosingTime}
+            onPress={props.onToggleTime}
+          />
+          {props.direct.map(journey => (
+            <DirectChip key={journey.id} journey={journey} onOpen={props.onOpen} />
+          ))}
+        </ScrollView>
+        <IconButton
+          outlined
+          icon={SlidersHorizontal}
+          label="Preferences"
+          color={isNarrowed ? colors.primary : colors.textSecondary}
+          style={isNarrowed && styles.narrowed}
+          onPress={props.onPreferences}
+        />
+      </Row>
+      {isChoosingTime && <TimeChoice time={time} onChange={props.onChangeTime} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: spacing.s, paddingBottom: 10 },
+  chips: { gap: spacing.xs },
+  narrowed: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
+});

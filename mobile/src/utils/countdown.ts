@@ -1,0 +1,33 @@
+import { expectedDeparture, isRide, type Journey } from '@halto/contract';
+import { formatDuration, minutesUntil } from './time';
+import { formatLine } from './words';
+
+const COUNTDOWN_MINUTES = 60;
+
+/** How long a search for "now", and a walk that starts then, still hold. */
+export const NOW_LASTS_MINUTES = 5;
+
+/** A rider who runs may make up for a late start, so it is the first vehicle that counts. */
+export function hasLeft({ legs, departAt }: Journey, now: Date): boolean {
+  const ride = legs.find(isRide);
+  return ride
+    ? minutesUntil(expectedDeparture(ride), now) < 0
+    : minutesUntil(now, departAt) >= NOW_LASTS_MINUTES;
+}
+
+/** "Leave in 4 min" within an hour of the departure, and "Left 3 min ago" ever after. */
+export function describeCountdown(journey: Journey, now: Date): string | null {
+  const minutes = minutesUntil(journey.departAt, now);
+  if (journey.cancelled || minutes >= COUNTDOWN_MINUTES) return null;
+  if (minutes > 0) return `Leave in ${formatDuration(minutes)}`;
+  if (minutes === 0) return 'Leave now';
+
+  const ride = journey.legs.find(isRide);
+  if (!ride)
+    return hasLeft(journey, now) ? `Due to start ${formatDuration(-minutes)} ago` : 'Leave now';
+
+  const untilRide = minutesUntil(expectedDeparture(ride), now);
+  if (untilRide < 0) return `Left ${formatDuration(-untilRide)} ago`;
+  if (untilRide === 0) return `${formatLine(ride)} leaves now`;
+  return `${formatLine(ride)} leaves in ${formatDuration(untilRide)}`;
+}
