@@ -5,7 +5,7 @@ import type { FixedSearch } from './useFixedSearch';
 import { useJourneyPages, type Direction, type ListEnd, type Page } from './useJourneyPages';
 
 export interface FoundJourneys
-  extends Record<Direction, ListEnd>, Pick<Page, 'emptyReason' | 'soonest'> {
+  extends Record<Direction, ListEnd>, Pick<Page, 'emptyReason' | 'soonest' | 'walkFirst'> {
   /** Those with a card, which a walk has when it beats every ride. */
   journeys: Journey[];
   firstPage: Journey[];

@@ -150,7 +150,7 @@ export const FavouriteWithinAWalk: Story = {
     results: nothing(
       'no_ride_needed',
       'These places are so close that no ride would shorten the way.',
-      { journeys: [results.shortWalk] },
+      { journeys: [results.shortWalk], walkFirst: true },
     ),
   },
 };

@@ -1,4 +1,11 @@
-import { expectedDeparture, isRide, shownTime, type Fare, type Journey } from '@halto/contract';
+import {
+  expectedDeparture,
+  isRide,
+  shownTime,
+  type Fare,
+  type Journey,
+  type Leg,
+} from '@halto/contract';
 import {
   countOf,
   describeCountdown,

@@ -36,7 +36,7 @@ interface NoJourneysProps extends Omit<CardContext, 'now'> {
 
 /** Why a search found no ride, and what to do about it. */
 export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): ReactElement | null {
-  const { journeys, emptyReason, soonest } = found;
+  const { emptyReason, soonest, walkFirst } = found;
   if (!emptyReason) return null;
 
   const { code, message } = emptyReason;
@@ -52,6 +52,15 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
         />
       ));
 
+  // The walk has its card above, and is all that the rider needs.
+  if (walkFirst && (code === 'no_ride_needed' || code === 'too_late')) {
+    return (
+      <Text variant="caption" centred>
+        {message}
+      </Text>
+    );
+  }
+
   if (code === 'too_late') {
     return (
       <>
@@ -63,15 +72,6 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
         )}
         {buttons(['fromNow'])}
       </>
-    );
-  }
-
-  // The walk has its card above, and is all that the rider needs.
-  if (code === 'no_ride_needed' && journeys.length > 0) {
-    return (
-      <Text variant="caption" centred>
-        {message}
-      </Text>
     );
   }
 
