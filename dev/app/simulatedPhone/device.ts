@@ -33,6 +33,7 @@ export function simulateDevice(
     },
     openUrl: async url => log({ kind: 'opened', text: url }),
     openSettings: async () => log({ kind: 'opened', text: 'Settings' }),
+    share: async text => log({ kind: 'shared', text }),
     billing: null,
     push: null,
   };

@@ -4,7 +4,7 @@ import type { LocalNotification, LocationPermission, Position } from '../../../m
 export const PHONE_STORAGE_KEY = 'halto-dev-phone';
 
 export interface PhoneEvent {
-  kind: 'spoke' | 'vibrated' | 'notified' | 'opened';
+  kind: 'spoke' | 'vibrated' | 'notified' | 'opened' | 'shared';
   text: string;
   notification?: LocalNotification;
 }

@@ -28,6 +28,8 @@ export interface Device {
   /** Opens an https or tel address outside the app. */
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
+  /** Offers the text in the phone's share sheet. */
+  share(text: string): Promise<void>;
   /** Null when the publisher has handed none in. */
   billing: Billing | null;
   push: Push | null;

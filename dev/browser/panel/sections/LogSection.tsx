@@ -8,6 +8,7 @@ const verbs: Record<PhoneEvent['kind'], string> = {
   vibrated: 'Vibrated',
   notified: 'Notified',
   opened: 'Opened',
+  shared: 'Shared',
 };
 
 export function LogSection(): ReactElement {

@@ -5,6 +5,7 @@ export { describeTime, LiveMark, LiveTime } from './LiveTime';
 export { MapPreview } from './MapPreview';
 export { modeIcon } from './modeIcons';
 export { Notices } from './Notices';
+export { OngoingBar } from './OngoingBar';
 export { PlatformBadge } from './PlatformBadge';
 export { ErrorBanner, QueryState } from './QueryState';
 export { StatusCard } from './StatusCard';

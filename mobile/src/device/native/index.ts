@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Linking, Vibration } from 'react-native';
+import { Linking, Share, Vibration } from 'react-native';
 import type { Device } from '../device';
 import { DateTimePicker } from './DateTimePicker';
 import { GoogleMap } from './GoogleMap';
@@ -39,6 +39,7 @@ export function nativeDevice(hasMapsKey: boolean): Device {
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     openUrl: url => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
+    share: async message => void (await Share.share({ message })),
     billing: null,
     push: null,
   };
