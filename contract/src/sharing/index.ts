@@ -6,3 +6,4 @@ export * from './offers';
 export * from './refusals';
 export * from './rentalTimes';
 export * from './stations';
+export * from './trips';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../basics';
 import { endpoint } from '../endpoint';
+import { queryLatitude, queryLongitude } from '../query';
 import { carPriceSchema } from './carPrice';
 import { rentalLimitsSchema, rentalTimesSchema } from './rentalTimes';
 import { nearbyStationSchema, stationIdSchema } from './stations';
@@ -65,11 +66,29 @@ const carOffersSchema = z.object({
 });
 export type CarOffers = z.infer<typeof carOffersSchema>;
 
-const carSearchSchema = rentalTimesSchema.extend({ stationId: stationIdSchema });
+export const carSearchSchema = rentalTimesSchema.extend({ stationId: stationIdSchema });
 export type CarSearch = z.infer<typeof carSearchSchema>;
 
 export const carChoiceSchema = carSearchSchema.extend({ carId: carSchema.shape.id });
 export type CarChoice = z.infer<typeof carChoiceSchema>;
+
+export const MOST_STATIONS_SEARCHED = 10;
+
+const nearbyCarSearchSchema = rentalTimesSchema.extend({ lat: queryLatitude, lon: queryLongitude });
+export type NearbyCarSearch = z.infer<typeof nearbyCarSearchSchema>;
+
+const nearbyCarSchema = carOfferSchema
+  .pick({ car: true, busyTimes: true })
+  .extend({ price: carPriceSchema, station: nearbyStationSchema });
+export type NearbyCar = z.infer<typeof nearbyCarSchema>;
+
+const nearbyCarsSchema = z.object({
+  /** Nearest first, and cheapest first at each station. */
+  cars: z.array(nearbyCarSchema),
+  /** False when some of the stations could not be asked. */
+  complete: z.boolean(),
+});
+export type NearbyCars = z.infer<typeof nearbyCarsSchema>;
 
 export const carOffersApi = {
   operator: endpoint({
@@ -86,6 +105,14 @@ export const carOffersApi = {
     access: 'public',
     query: carSearchSchema,
     response: carOffersSchema,
+  }),
+  nearby: endpoint({
+    method: 'get',
+    path: '/carshare/cars',
+    summary: `The cars that are free for a span of time at the ${MOST_STATIONS_SEARCHED} nearest stations`,
+    access: 'public',
+    query: nearbyCarSearchSchema,
+    response: nearbyCarsSchema,
   }),
   quote: endpoint({
     method: 'get',

@@ -5,6 +5,7 @@ export const CARSHARE_REFUSALS = {
   station_not_bookable: 409,
   invalid_times: 422,
   operator_down: 503,
+  too_many_requests: 429,
 
   link_required: 409,
   link_expired: 409,

@@ -75,6 +75,12 @@ export function fitRentalTimes(
   return { pickUpAt: pickUp.toISOString(), returnAt: back.toISOString() };
 }
 
+/** The shortest bookable times that cover what is left of a trip. */
+export function coveringTimes(trip: RentalTimes, limits: RentalLimits, now: Date): RentalTimes {
+  const pickUp = onGrid(Math.max(Date.parse(trip.pickUpAt), now.getTime()), limits, Math.floor);
+  return fitRentalTimes({ pickUpAt: pickUp.toISOString(), returnAt: trip.returnAt }, limits, now);
+}
+
 function gridProblem(instant: Date, limits: RentalLimits): string | null {
   return nextOnGrid(instant, limits) > instant
     ? `Choose times in steps of ${limits.gridMinutes} minutes.`
@@ -107,4 +113,16 @@ export function rentalTimesProblem(
   if (pickUp < earliest) return 'This pick-up time has passed. Choose a later one.';
   if (pickUp > latest) return `Cars can be booked up to ${days(limits.daysAhead)} ahead.`;
   return gridProblem(pickUp, limits) ?? returnTimeProblem(times, limits);
+}
+
+const TIME_TO_CONFIRM_MS = 10 * millisecondsInMinute;
+
+/** The same for times that were chosen a moment ago: their step may have ended meanwhile. */
+export function chosenTimesProblem(
+  times: RentalTimes,
+  limits: RentalLimits,
+  now: Date,
+): string | null {
+  const chosenAt = new Date(now.getTime() - TIME_TO_CONFIRM_MS);
+  return rentalTimesProblem(times, limits, chosenAt) && rentalTimesProblem(times, limits, now);
 }

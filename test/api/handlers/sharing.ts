@@ -2,6 +2,7 @@ import {
   carBookingsApi,
   carOffersApi,
   CARSHARE_REFUSALS,
+  carTripsApi,
   linkedAccountsApi,
   stationsApi,
   type CarBooking,
@@ -10,7 +11,16 @@ import {
 } from '@halto/contract';
 import { isEqual } from 'date-fns/isEqual';
 import { at } from '../../fixtures';
-import { between, carBooking, fleet, lindauto, link, stations } from '../../fixtures/sharing';
+import {
+  between,
+  carBooking,
+  driveBack,
+  fleet,
+  lindauto,
+  link,
+  nearbyCars,
+  stations,
+} from '../../fixtures/sharing';
 import { found, Refusal, type StandIn } from '../standIn';
 
 export const REDIRECT_URI = 'https://halto.example.org/linked-accounts/callback';
@@ -49,6 +59,9 @@ function serveStations({ on }: StandIn, sharing: Sharing): void {
   on(stationsApi.read, ({ params }) => found(all.find(({ id }) => id === params.id)));
 
   on(carOffersApi.operator, () => ({ operator: lindauto }));
+  on(carOffersApi.nearby, () => ({ cars: nearbyCars, complete: true }));
+  on(carTripsApi.estimate, () => ({ estimate: { cents: 940, currency: 'EUR' } }));
+  on(carTripsApi.drive, () => ({ leg: driveBack }));
   on(carOffersApi.quote, ({ query }) => carWith(sharing, query.carId));
   on(carOffersApi.list, ({ query }) => {
     const cars = sharing.fleet.map(offer =>

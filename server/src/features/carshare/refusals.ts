@@ -11,6 +11,7 @@ import { OperatorFault } from './operator/CarshareOperator';
 const MESSAGES = {
   station_not_bookable: 'Cars at this station cannot be booked in the app.',
   operator_down: '{operator} cannot be reached right now. Try again in a moment.',
+  too_many_requests: 'There are too many searches for cars right now. Try again in a minute.',
 
   link_required: 'Link your {operator} account first.',
   link_expired: 'link expired',

@@ -1,4 +1,10 @@
-import { carBookingsApi, carOffersApi, linkedAccountsApi, type CarBooking } from '@halto/contract';
+import {
+  carBookingsApi,
+  carOffersApi,
+  carTripsApi,
+  linkedAccountsApi,
+  type CarBooking,
+} from '@halto/contract';
 import type { Customer } from '../../db/tables';
 import type { Services } from '../../feature';
 import type { Api } from '../../http/api';
@@ -17,6 +23,8 @@ import type { Context } from './context';
 import { endLink, listLinks } from './link/accounts';
 import { completeLink, startLink } from './link/attempts';
 import { serveCallbackPage } from './link/callbackPage';
+import { estimateTrip } from './offers/estimate';
+import { findNearbyCars } from './offers/nearbyCars';
 import { listOffers, quote } from './offers/offers';
 import { OperatorFault } from './operator/CarshareOperator';
 import { customRefusal, refusal } from './refusals';
@@ -39,6 +47,14 @@ function serveOffers(api: Api, connected: Context | null): void {
   api.serve(carOffersApi.list, ({ query }, http) =>
     withOperator(connected, context => listOffers(context, query, http.var.client)),
   );
+
+  api.serve(carOffersApi.nearby, ({ query }, http) =>
+    withOperator(connected, context => findNearbyCars(context, query, http.var.client)),
+  );
+
+  api.serve(carTripsApi.estimate, async ({ query }, http) => ({
+    estimate: connected && (await estimateTrip(connected, query, http.var.client)),
+  }));
 
   api.serve(carOffersApi.quote, ({ customer, query }) =>
     withOperator(connected, context => quote(context, customer.id, query)),

@@ -1,11 +1,14 @@
 import { deserialize, serialize } from 'node:v8';
-import type { ErrorBody, JourneyQuery } from '@halto/contract';
+import type { DriveQuery, ErrorBody, JourneyQuery } from '@halto/contract';
 import type { LoadedRegion } from '@halto/planner';
 
 export type WorkerRegion = Pick<LoadedRegion, 'timetable' | 'streets' | 'tariff'>;
 
 export type PlannerCall =
-  { kind: 'plan'; query: JourneyQuery } | { kind: 'read'; id: string } | { kind: 'prepare' };
+  | { kind: 'plan'; query: JourneyQuery }
+  | { kind: 'read'; id: string }
+  | { kind: 'drive'; query: DriveQuery }
+  | { kind: 'prepare' };
 
 export interface Task {
   call: PlannerCall;

@@ -1,4 +1,4 @@
-import { departuresApi, journeysApi, placesApi } from '@halto/contract';
+import { carTripsApi, departuresApi, journeysApi, placesApi } from '@halto/contract';
 import {
   departureBoard,
   type LoadedRegion,
@@ -26,6 +26,7 @@ export function servePlanning(api: Api, { region, pool, places, conditions }: Ro
   api.serve(journeysApi.read, ({ params }, context) =>
     inWorker({ kind: 'read', id: params.id }, context),
   );
+  api.serve(carTripsApi.drive, ({ query }, context) => inWorker({ kind: 'drive', query }, context));
 
   // These are quick, and are answered on this thread so that they never queue behind searches.
   api.serve(placesApi.search, ({ query }) => ({ places: places.search(query) }));

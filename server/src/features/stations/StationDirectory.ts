@@ -8,10 +8,11 @@ import {
   type NearbyStation,
   type Point,
 } from '@halto/contract';
+import type { Conditions } from '@halto/planner';
 import type { Listing } from './gbfs/listings';
 import { spreadOut } from './spreadOut';
 
-export type CarStation = Pick<MobilityStation, 'id' | 'name' | 'lat' | 'lon'>;
+export type CarStation = Conditions['carStations'][number];
 
 type StationFilter = (station: MobilityStation) => boolean;
 
@@ -27,8 +28,13 @@ function nearest(stations: MobilityStation[], point: Point, most: number): Nearb
     .slice(0, most);
 }
 
-function mayHaveCar({ kind, freeFloating, open, available }: MobilityStation): boolean {
-  return kind === 'carshare' && !freeFloating && open && available !== 0;
+function toCarStation({ station, cars }: Listing): CarStation | null {
+  const { id, name, lat, lon, kind, freeFloating, open, available } = station;
+  if (kind !== 'carshare' || freeFloating || !open) return null;
+
+  return cars.length > 0
+    ? { id, name, lat, lon, freeSlots: cars.flatMap(car => car.freeSlots) }
+    : { id, name, lat, lon, emptyNow: available === 0 };
 }
 
 /** The stations of all feeds, as last read. */
@@ -41,13 +47,10 @@ export class StationDirectory {
 
   replace(feedId: string, listings: Map<string, Listing>): void {
     this.feeds.set(feedId, listings);
-    this.stations = [...this.feeds.values()].flatMap(feed =>
-      Array.from(feed.values(), listing => listing.station),
-    );
+    const all = [...this.feeds.values()].flatMap(feed => [...feed.values()]);
+    this.stations = all.map(listing => listing.station);
 
-    const carStations = this.stations
-      .filter(mayHaveCar)
-      .map(({ id, name, lat, lon }) => ({ id, name, lat, lon }));
+    const carStations = all.flatMap(listing => toCarStation(listing) ?? []);
     if (!isDeepStrictEqual(carStations, this.carStations)) this.carStations = carStations;
   }
 

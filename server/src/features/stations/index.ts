@@ -9,10 +9,10 @@ import { StationDirectory, type CarStation } from './StationDirectory';
 export type { TimeSlot, StationCar } from './gbfs/cars';
 export type { Listing } from './gbfs/listings';
 
-export interface Stations extends Feature, Pick<StationDirectory, 'near'> {
+export interface Stations extends Feature, Pick<StationDirectory, 'near' | 'find'> {
   /** Fetches every file now, whatever its ttl. */
   refresh(): Promise<void>;
-  /** The open stations that have or may have a car; the very same array until they change. */
+  /** The open car stations, with when they have a car; the very same array until they change. */
   carStations(): CarStation[];
   /** Refuses with a 404 if there is none. */
   listing(id: string): Listing;
@@ -57,6 +57,7 @@ export function createStations(services: Services): Stations {
   return {
     carStations: () => directory.carStations,
     listing: id => requireListing(directory, id),
+    find: id => directory.find(id),
     near: (point, isWanted) => directory.near(point, isWanted),
     routes: api => serveStations(api, directory),
     feedHealth: () => feeds.map(feed => feed.health()),

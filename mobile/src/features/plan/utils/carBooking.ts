@@ -1,12 +1,9 @@
-import type { Leg } from '@halto/contract';
+import { roundTripMinutes, type CarTrip, type Leg } from '@halto/contract';
 import { addMinutes } from 'date-fns/addMinutes';
-import type { Routes } from '../../../navigation/types';
 import { legMinutes } from '../../../utils';
 
-const USUAL_STAY_MINUTES = 60;
-
-/** The car must go back to its station, so the booking covers both ways and a stay between. */
-export function carBookingFor(legs: readonly Leg[], stationId: string): Routes['MobilityDetail'] {
+/** The rental that a journey by car needs, the way back included. */
+export function carBookingFor(legs: readonly Leg[], stationId: string): CarTrip {
   // A via splits the drive in two.
   const drives = legs.filter(leg => leg.mode === 'carshare');
   const minutes = drives.reduce((sum, drive) => sum + legMinutes(drive), 0);
@@ -16,7 +13,7 @@ export function carBookingFor(legs: readonly Leg[], stationId: string): Routes['
   return {
     stationId,
     pickUpAt,
-    returnAt: addMinutes(pickUpAt, 2 * minutes + USUAL_STAY_MINUTES).toISOString(),
+    returnAt: addMinutes(pickUpAt, roundTripMinutes(minutes)).toISOString(),
     distanceKm: Math.ceil((2 * metres) / 1000),
   };
 }

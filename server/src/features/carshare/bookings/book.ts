@@ -1,4 +1,10 @@
-import { isSameCarPrice, rentalsOverlap, type CarBooking, type CarOrder } from '@halto/contract';
+import {
+  chosenTimesProblem,
+  isSameCarPrice,
+  rentalsOverlap,
+  type CarBooking,
+  type CarOrder,
+} from '@halto/contract';
 import { and, eq, or } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import type { Listing } from '../../stations';
@@ -154,7 +160,7 @@ export async function book(context: Context, order: Order): Promise<CarBooking> 
   const earlier = await findEarlier(context, context.db, order);
   if (earlier) return answerRepeat(context, earlier, deadline);
 
-  const listing = checkSearch(context, order);
+  const listing = checkSearch(context, order, chosenTimesProblem);
   const access = await openAccess(context, order, deadline);
 
   let offer: BookableOption;

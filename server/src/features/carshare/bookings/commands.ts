@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   cancellationCost,
   carActions,
-  rentalTimesProblem,
+  chosenTimesProblem,
   returnTimeProblem,
   type CarAction,
   type CarBooking,
@@ -46,7 +46,7 @@ export function changeCommand(times: RentalTimes): BookingCommand {
     },
     whenRefused: 'change_refused',
     check: ({ profile, clock }) =>
-      refuseTimes(rentalTimesProblem(times, profile.limits, clock.now())),
+      refuseTimes(chosenTimesProblem(times, profile.limits, clock.now())),
     send: ({ operator }, caller, row) => operator.change(caller, row.reference, times),
   };
 }

@@ -15,6 +15,12 @@ export class InquiryBudget {
     });
   }
 
+  /** Whether an inquiry that nobody asked for would leave half of the ration to those who do. */
+  async hasSpare(client: string): Promise<boolean> {
+    const rations = await Promise.all([this.byClient.get(client), this.overall.get('all')]);
+    return rations.every(ration => !ration || ration.consumedPoints < ration.remainingPoints);
+  }
+
   /** Takes one inquiry, if any is left. A client that is over its share uses up no one else's. */
   take(client: string): Promise<boolean> {
     return this.byClient

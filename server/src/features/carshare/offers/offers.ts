@@ -1,4 +1,5 @@
 import {
+  chosenTimesProblem,
   rentalMinutes,
   rentalTimesProblem,
   timePriceCents,
@@ -7,32 +8,38 @@ import {
   type CarOffers,
   type CarPrice,
   type CarSearch,
+  type RentalTimes,
 } from '@halto/contract';
-import { ApiError } from '../../../errors';
-import type { TimeSlot, StationCar } from '../../stations';
+import type { Listing, TimeSlot, StationCar } from '../../stations';
 import type { Context } from '../context';
 import { startDeadline } from '../deadline';
 import { openAccess } from '../link/access';
 import type { CarOption } from '../operator/CarshareOperator';
+import { refusal } from '../refusals';
 import { findAlternatives } from './alternatives';
 import { busySlots, busyTimesAround, nextFreeTimes, toSlot } from './freeTimes';
 import { carWithRange, checkSearch, isOptionFor, offerFor, rentalAt } from './rentals';
 
-function freeOffer(
+/** Each car once, cheapest first. */
+export function freeOffers(
   { clock }: Context,
-  option: CarOption,
-  fleet: StationCar[],
-  wanted: TimeSlot,
-): CarOffer {
-  const listed = fleet.find(known => known.car.id === option.car.id);
-  const busy = listed && busySlots(listed.freeSlots, wanted, true, clock.now());
+  options: CarOption[],
+  { cars }: Listing,
+  times: RentalTimes,
+): (Pick<CarOffer, 'car' | 'busyTimes'> & { price: CarPrice })[] {
+  const wanted = toSlot(times);
+  const centsOf = ({ price }: CarOption): number => timePriceCents(price, rentalMinutes(times));
 
-  return {
-    car: carWithRange(option, fleet),
-    price: option.price,
-    busyTimes: busy ? busyTimesAround(wanted, busy) : null,
-    nextFree: null,
-  };
+  // Of several options for one car, a booking takes the first.
+  return options
+    .filter((option, index) => options.findIndex(({ car }) => car.id === option.car.id) === index)
+    .sort((one, other) => centsOf(one) - centsOf(other))
+    .map(option => {
+      const listed = cars.find(known => known.car.id === option.car.id);
+      const busy = listed && busySlots(listed.freeSlots, wanted, true, clock.now());
+      const busyTimes = busy ? busyTimesAround(wanted, busy) : null;
+      return { car: carWithRange(option, cars), price: option.price, busyTimes };
+    });
 }
 
 function busyOffer(
@@ -58,22 +65,16 @@ export async function listOffers(
 ): Promise<CarOffers> {
   const deadline = startDeadline();
   const listing = checkSearch(context, search);
-  if (!(await context.inquiries.take(client))) {
-    const message = 'There are too many searches for cars right now. Try again in a minute.';
-    throw new ApiError(429, 'too_many_requests', message);
-  }
+  if (!(await context.inquiries.take(client))) throw refusal(context, 'too_many_requests');
 
   const options = await context.operator.inquire(rentalAt(listing, search), deadline);
-  const wanted = toSlot(search);
-  const centsOf = ({ price }: CarOption): number => timePriceCents(price, rentalMinutes(search));
-  const free = options
-    // Of several options for one car, a booking takes the first.
-    .filter((option, index) => options.findIndex(({ car }) => car.id === option.car.id) === index)
-    .sort((one, other) => centsOf(one) - centsOf(other))
-    .map(option => freeOffer(context, option, listing.cars, wanted));
+  const free = freeOffers(context, options, listing, search).map(offer => ({
+    ...offer,
+    nextFree: null,
+  }));
   const busy = listing.cars
     .filter(car => !options.some(option => isOptionFor(car, option)))
-    .map(car => busyOffer(context, car, wanted));
+    .map(car => busyOffer(context, car, toSlot(search)));
 
   const alternatives =
     free.length > 0
@@ -87,7 +88,7 @@ export async function quote(
   userId: string,
   choice: CarChoice,
 ): Promise<{ price: CarPrice }> {
-  const listing = checkSearch(context, choice);
+  const listing = checkSearch(context, choice, chosenTimesProblem);
   const access = await openAccess(context, { userId }, startDeadline());
 
   const { price } = await offerFor(context, access, listing, choice);

@@ -17,11 +17,15 @@ import {
 import { customRefusal, refusal } from '../refusals';
 
 /** The station of a search, once it is clear that the search could be booked. */
-export function checkSearch(context: Context, search: CarSearch): Listing {
+export function checkSearch(
+  context: Context,
+  search: CarSearch,
+  timesProblem = rentalTimesProblem,
+): Listing {
   const listing = context.stations.listing(search.stationId);
   if (!listing.station.bookable) throw refusal(context, 'station_not_bookable');
 
-  const problem = rentalTimesProblem(search, context.profile.limits, context.clock.now());
+  const problem = timesProblem(search, context.profile.limits, context.clock.now());
   if (problem) throw customRefusal('invalid_times', problem);
   return listing;
 }

@@ -9,9 +9,9 @@ const SOURCE = { id: 'feed', kind: 'bike', bookable: false } as const;
 
 const read = (name, data) => readGbfsFile(name, Buffer.from(JSON.stringify({ data })), NOW);
 
-function stationsOf(contents) {
+function stationsOf(contents, source: any = SOURCE) {
   const files = Object.entries(contents).map(([name, data]) => [name, read(name, data)]);
-  return [...listingsOf(SOURCE, Object.fromEntries(files)).values()].map(({ station }) => station);
+  return [...listingsOf(source, Object.fromEntries(files)).values()].map(({ station }) => station);
 }
 
 const MARKET = { station_id: '1', name: 'Market', lat: 49.5, lon: 10.2 };
@@ -184,4 +184,26 @@ test('any bytes are either read or refused with a reason', () => {
       }
     }),
   );
+});
+
+test.each([
+  ['bike', { bicycle: 1, cargo_bicycle: 1, scooter_standing: 2, car: 1 }, 2],
+  ['carshare', { bicycle: 1, moped: 1, car: 3 }, 3],
+  ['bike', { scooter: 5 }, 0],
+  ['bike', { bicycle: -1, scooter: 2 }, null],
+  ['bike', {}, 5],
+])('a %s station with %o counts %s', (kind, counts, available) => {
+  const types = Object.entries(counts).map(([name, count]) => ({
+    vehicle_type_id: name,
+    form_factor: name,
+    count,
+  }));
+  const status = { station_id: '1', num_bikes_available: 5, vehicle_types_available: types };
+  const files = {
+    station_information: { stations: [MARKET] },
+    station_status: { stations: [status] },
+    vehicle_types: { vehicle_types: types },
+  };
+
+  expect(stationsOf(files, { ...SOURCE, kind })).toMatchObject([{ kind, available }]);
 });

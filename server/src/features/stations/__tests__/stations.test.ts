@@ -91,16 +91,17 @@ test('a box with too many gives stations from all over it, even among the first 
   expect(new Set(tenthsOfDegree)).toEqual(new Set([0, 1, 2, 3, 4, 5, 6]));
 });
 
-test('the planner gets the open stations that may have a car, and a new array only if they change', async () => {
+test('the planner gets the open car stations, and a new array only if they change', async () => {
   const { carStations } = server.app.features.stations;
   const before = carStations();
-  expect(idsOf({ stations: before })).toEqual(['cars:0', 'cars:2']);
+  expect(idsOf({ stations: before })).toEqual(['cars:0', 'cars:1', 'cars:2']);
+  expect(before.map(station => station.emptyNow)).toEqual([false, true, false]);
 
   await publish([5, 0, -1, 'closed']);
   expect(carStations()).toBe(before);
 
   await publish([0, 0, -1, 'closed']);
-  expect(idsOf({ stations: carStations() })).toEqual(['cars:2']);
+  expect(carStations().map(station => station.emptyNow)).toEqual([true, true, false]);
 });
 
 test('a missing optional file is no error, and a bad row is counted', async () => {

@@ -28,6 +28,21 @@ export function modelName(type: Row<'vehicle_types'> | undefined): string | null
   return [type?.make, type?.model].filter(Boolean).join(' ') || (type?.name ?? null);
 }
 
+/** Feeds may cut one free time into several slots, such as one for each day. */
+function joinedSlots({ availabilities }: Row<'vehicle_availability'>): TimeSlot[] {
+  const slots = availabilities
+    .map(({ from, until }) => ({ from: from.getTime(), until: until?.getTime() ?? Infinity }))
+    .sort((one, other) => one.from - other.from);
+
+  const joined: TimeSlot[] = [];
+  for (const slot of slots) {
+    const last = joined.at(-1);
+    if (last && slot.from <= last.until) last.until = Math.max(last.until, slot.until);
+    else joined.push(slot);
+  }
+  return joined;
+}
+
 export function toStationCar(
   vehicle: Row<'vehicle_availability'>,
   type: Row<'vehicle_types'> | undefined,
@@ -45,9 +60,6 @@ export function toStationCar(
       rangeKm: type?.max_range_meters ? Math.round(type.max_range_meters / 1000) : null,
     },
     typeId: vehicle.vehicle_type_id,
-    freeSlots: vehicle.availabilities.map(({ from, until }) => ({
-      from: from.getTime(),
-      until: until?.getTime() ?? Infinity,
-    })),
+    freeSlots: joinedSlots(vehicle),
   };
 }

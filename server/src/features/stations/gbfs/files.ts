@@ -41,6 +41,7 @@ const rowSchemas = {
     station_id: id,
     num_vehicles_available: count,
     num_bikes_available: count,
+    vehicle_types_available: optional(z.array(z.object({ vehicle_type_id: id, count }))),
     is_installed: flag,
     is_renting: flag,
     last_reported: optional(instant),

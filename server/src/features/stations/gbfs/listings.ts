@@ -25,10 +25,33 @@ function reportedAt(row: { last_reported: Date | null } | undefined, fileTime: D
   return (rowTime < fileTime ? rowTime : fileTime).toISOString();
 }
 
-function carsByStation({ files, types }: System): Map<string, StationCar[]> {
+/** Null for a scooter or a moped, which the app does not show. */
+function kindOf({ types, source }: System, typeId: string | null): MobilityKind | null {
+  const formFactor = types.get(typeId)?.form_factor;
+
+  if (formFactor === 'car') return 'carshare';
+  if (formFactor?.endsWith('bicycle')) return 'bike';
+  return formFactor === 'moped' || formFactor?.startsWith('scooter') ? null : source.kind;
+}
+
+/** A station's own count takes in vehicles of every kind. */
+function countAvailable(system: System, status: Row<'station_status'>): number | null {
+  const all = status.num_vehicles_available ?? status.num_bikes_available;
+  const byType = status.vehicle_types_available ?? [];
+  const wanted = byType.filter(type => kindOf(system, type.vehicle_type_id) === system.source.kind);
+
+  if (byType.length === 0 || (wanted.length === byType.length && all !== null)) return all;
+  if (wanted.some(type => type.count === null)) return null;
+  return wanted.reduce((sum, type) => sum + (type.count ?? 0), 0);
+}
+
+function carsByStation(system: System): Map<string, StationCar[]> {
+  const { files, types, source } = system;
   const cars = new Map<string, StationCar[]>();
 
   for (const vehicle of files.vehicle_availability?.rows ?? []) {
+    if (kindOf(system, vehicle.vehicle_type_id) !== source.kind) continue;
+
     const atStation = cars.get(vehicle.station_id) ?? [];
     atStation.push(toStationCar(vehicle, types.get(vehicle.vehicle_type_id)));
     cars.set(vehicle.station_id, atStation);
@@ -46,7 +69,7 @@ function stationListings(system: System): Listing[] {
 
   return information.rows.map(({ station_id: operatorId, rental_uris: offerUrl, ...place }) => {
     const status = statuses.get(operatorId);
-    const available = status?.num_vehicles_available ?? status?.num_bikes_available ?? null;
+    const available = status ? countAvailable(system, status) : null;
     const based = cars.get(operatorId) ?? [];
 
     const station: MobilityStation = {
@@ -66,24 +89,15 @@ function stationListings(system: System): Listing[] {
   });
 }
 
-/** Null for a scooter or a moped, which the app does not show. */
-function kindOf(
-  formFactor: string | null | undefined,
-  feedKind: MobilityKind,
-): MobilityKind | null {
-  if (formFactor === 'car') return 'carshare';
-  if (formFactor?.endsWith('bicycle')) return 'bike';
-  return formFactor === 'moped' || formFactor?.startsWith('scooter') ? null : feedKind;
-}
-
-function vehicleListings({ source, files, operator, types }: System): Listing[] {
+function vehicleListings(system: System): Listing[] {
+  const { source, files, operator, types } = system;
   const file = files.vehicle_status;
   if (!file) return [];
 
   return file.rows.flatMap(vehicle => {
     const { lat, lon } = vehicle;
     const type = types.get(vehicle.vehicle_type_id);
-    const kind = kindOf(type?.form_factor, source.kind);
+    const kind = kindOf(system, vehicle.vehicle_type_id);
     const isOnOffer = !vehicle.station_id && !vehicle.is_reserved && !vehicle.is_disabled;
     if (!isOnOffer || !kind || lat === null || lon === null) return [];
 
