@@ -1,8 +1,10 @@
 import {
   DEFAULT_ROUTING_PREFERENCES,
+  type DriveQuery,
   type Journey,
   type JourneyPage,
   type JourneyQuery,
+  type Leg,
 } from '@halto/contract';
 import type { Tariff } from '../fares';
 import { BACKWARD, dayAt, FORWARD, Router } from '../search';
@@ -15,6 +17,7 @@ import { directJourney, transitJourney } from './legs/journeys';
 import { planPage } from './planPage';
 import { transferTimesFor } from './raptorRequest';
 import type { Conditions, PlanningContext } from './request';
+import { planDrive } from './sharedCar';
 
 interface PlanningData {
   timetable: Timetable;
@@ -58,6 +61,10 @@ export class JourneyPlanner {
     const way = traceDirectWay(context.streets, request, key.choice);
     if (!way) throw outdatedJourney();
     return { ...directJourney(context, request, way, key.start), id };
+  }
+
+  drive(query: DriveQuery, conditions: Conditions): Leg | null {
+    return planDrive({ ...this.region, ...conditions }, query);
   }
 
   /** Does ahead of time what the first search of a day, or on new live data, would wait for. */

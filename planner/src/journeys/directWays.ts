@@ -1,4 +1,4 @@
-import { metresBetween, type Place, type RoutingPreferences } from '@halto/contract';
+import type { Place, RoutingPreferences } from '@halto/contract';
 import { z } from 'zod';
 import {
   CYCLING_METRES_PER_SECOND,
@@ -7,7 +7,7 @@ import {
   type StreetRoute,
   type StreetRouter,
 } from '../streets';
-import { carStationSchema, type CarStation, type JourneyRequest } from './request';
+import { carStationSchema, type JourneyRequest } from './request';
 import { profileOf, secondsFor } from './streetWays';
 
 /** With the request, this is all that it takes to find a direct way again. */
@@ -35,17 +35,10 @@ export interface DirectWay {
 type FindRoute = StreetRouter['measure'];
 
 const MAX_DIRECT_SECONDS = 2 * 60 * 60;
-const MAX_STATION_WALK_METRES = 1500;
-/** The nearest station as the crow flies is not always the nearest on foot. */
-const STATIONS_TRIED = 4;
 const CAR_METRES_PER_SECOND_AT_BEST = 35;
 
-/** Walking, cycling and a shared car all the way, as far as the preferences allow each. */
-export function findDirectWays(
-  streets: StreetRouter,
-  request: JourneyRequest,
-  carStations: readonly CarStation[],
-): DirectWay[] {
+/** Walking and cycling all the way, as far as the preferences allow each. */
+export function findDirectWays(streets: StreetRouter, request: JourneyRequest): DirectWay[] {
   const { modes, bikeCarriage } = request.preferences;
   const measure: FindRoute = streets.measure.bind(streets);
 
@@ -53,13 +46,10 @@ export function findDirectWays(
   if (modes.includes('walk')) choices.push({ mode: 'walk' });
   if (modes.includes('bike') || bikeCarriage) choices.push({ mode: 'bike' });
 
-  const station = modes.includes('carshare') ? nearestStation(measure, request, carStations) : null;
-  if (station) choices.push({ mode: 'carshare', station });
-
   return choices.flatMap(choice => buildWay(measure, request, choice) ?? []);
 }
 
-/** One of the ways that `findDirectWays` gave, now with paths and steps. */
+/** A way that was found before, now with paths and steps. */
 export function traceDirectWay(
   streets: StreetRouter,
   request: JourneyRequest,
@@ -68,33 +58,7 @@ export function traceDirectWay(
   return buildWay(streets.route.bind(streets), request, choice);
 }
 
-function nearestStation(
-  measure: FindRoute,
-  request: JourneyRequest,
-  stations: readonly CarStation[],
-): CarStation | null {
-  const [from, via = from, to] = [request.from.place, request.via?.place, request.to.place];
-  const nearest = stations
-    .map(station => ({ station, metres: metresBetween(from, station) }))
-    .sort((a, b) => a.metres - b.metres)
-    .slice(0, STATIONS_TRIED);
-
-  // A car is no help if it stands further off than the destination.
-  let maxMetres = Math.min(
-    MAX_STATION_WALK_METRES,
-    metresBetween(from, via) + metresBetween(via, to),
-  );
-  let best: CarStation | null = null;
-  for (const { station } of nearest) {
-    const walk = measure(from, station, profileOf('walk', request.preferences), maxMetres);
-    if (!walk) continue;
-    best = { id: station.id, name: station.name, lat: station.lat, lon: station.lon };
-    maxMetres = walk.metres - 1;
-  }
-  return best;
-}
-
-function buildWay(
+export function buildWay(
   find: FindRoute,
   request: JourneyRequest,
   choice: DirectChoice,

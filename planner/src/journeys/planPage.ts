@@ -6,7 +6,7 @@ import {
 } from '@halto/contract';
 import { BACKWARD, ceilMinute, FORWARD, type Direction } from '../search';
 import { bySpan, JourneyChooser, type Chosen } from './choice';
-import { findDirectWays } from './directWays';
+import { findDirectWays, type DirectWay } from './directWays';
 import {
   isInTimetable,
   NO_MORE_JOURNEYS,
@@ -19,9 +19,10 @@ import { timeSchema } from './ids/tokens';
 import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
 import { isSamePlace, resolveRequest, type PlanningContext } from './request';
+import { findCarWay } from './sharedCar';
 
 export function planPage(context: PlanningContext, query: JourneyQuery): JourneyPage {
-  const { timetable, streets, carStations } = context;
+  const { timetable, streets } = context;
   const request = resolveRequest(timetable, query);
   if (!request.via && isSamePlace(request.from, request.to)) return emptyPage(SAME_PLACE);
 
@@ -39,10 +40,11 @@ export function planPage(context: PlanningContext, query: JourneyQuery): Journey
   const isSaneTime = timeSchema.safeParse(direction * start).success;
   if (!isSaneTime || page.emptyReason?.code === 'outside_region') return page;
 
-  const direct = findDirectWays(streets, request, carStations).map(way => {
-    const leaves = direction === FORWARD ? start : -start - shownSeconds(way.legs);
-    return directJourney(context, request, way, leaves);
-  });
+  const leavesAt = (way: DirectWay): number =>
+    direction === FORWARD ? start : -start - shownSeconds(way.legs);
+  const direct = findDirectWays(streets, request)
+    .concat(findCarWay(context, request, leavesAt) ?? [])
+    .map(way => directJourney(context, request, way, leavesAt(way)));
   return { ...page, direct };
 }
 

@@ -13,8 +13,11 @@ import type { StreetRouter } from '../streets';
 import type { Timetable } from '../timetable/layout';
 
 export const carStationSchema = placeSchema.omit({ kind: true });
-/** A station that has a car. */
-export type CarStation = z.infer<typeof carStationSchema>;
+export interface CarStation extends z.infer<typeof carStationSchema> {
+  /** Each is a time for which one car is free, in epoch milliseconds. Few feeds list them. */
+  freeSlots?: { from: number; until: number }[];
+  emptyNow?: boolean;
+}
 
 /** What changes from one request to the next. */
 export interface Conditions {

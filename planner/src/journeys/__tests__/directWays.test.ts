@@ -1,7 +1,7 @@
 import { DEFAULT_ROUTING_PREFERENCES, type RoutingPreferences } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
 import { at, streetsOf } from '../../streets/__tests__/tinyMap';
-import { directChoiceSchema, findDirectWays, traceDirectWay } from '../directWays';
+import { findDirectWays } from '../directWays';
 
 const streets = streetsOf([
   '-3000,0 0,0 500,0 50000,0',
@@ -13,7 +13,6 @@ const place = (position: string) => ({
   place: { id: position, kind: 'address' as const, name: position, ...at(position) },
   group: null,
 });
-const station = (position: string) => ({ id: `cars:${position}`, name: position, ...at(position) });
 
 function request(to: string, preferences: Partial<RoutingPreferences>, via?: string) {
   return {
@@ -24,13 +23,9 @@ function request(to: string, preferences: Partial<RoutingPreferences>, via?: str
   };
 }
 
-function ways(
-  to: string,
-  preferences: Partial<RoutingPreferences> = {},
-  { via = '', stations = [] as string[] } = {},
-) {
-  return findDirectWays(streets, request(to, preferences, via), stations.map(station)).map(
-    ({ legs }) => legs.map(leg => `${leg.mode} to ${leg.to.name} in ${leg.seconds} s`).join(', '),
+function ways(to: string, preferences: Partial<RoutingPreferences> = {}, { via = '' } = {}) {
+  return findDirectWays(streets, request(to, preferences, via)).map(({ legs }) =>
+    legs.map(leg => `${leg.mode} to ${leg.to.name} in ${leg.seconds} s`).join(', '),
   );
 }
 
@@ -62,35 +57,5 @@ describe('walking and cycling', () => {
   test('a step-free rider is not sent over steps', () => {
     expect(ways('500,1000')).toHaveLength(1);
     expect(ways('500,1000', { stepFree: true })).toEqual([]);
-  });
-});
-
-describe('a shared car', () => {
-  const byCar: Partial<RoutingPreferences> = { modes: ['carshare'] };
-
-  test('starts with the walk to the station that is nearest on foot', () => {
-    expect(ways('20000,0', byCar, { stations: ['500,400', '750,0', '1200,0'] })).toEqual([
-      expect.stringMatching(/^walk to 750,0 in 600 s, carshare to 20000,0 in 385\d s$/),
-    ]);
-  });
-
-  test('is not offered without the mode or a near station, or if the destination is nearer', () => {
-    expect(ways('20000,0', { modes: ['bus'] }, { stations: ['750,0'] })).toEqual([]);
-    expect(ways('20000,0', byCar, { stations: ['1600,0'] })).toEqual([]);
-    expect(ways('300,0', byCar, { stations: ['-400,0'] })).toEqual([]);
-  });
-
-  test('is found again from its stored choice, with paths and steps', () => {
-    const trip = request('20000,0', byCar, '-2000,0');
-    const [way] = findDirectWays(streets, trip, [station('750,0')]);
-    const traced = traceDirectWay(
-      streets,
-      trip,
-      directChoiceSchema.parse(JSON.parse(JSON.stringify(way.choice))),
-    )!;
-
-    expect(traced).toMatchObject(way);
-    expect(traced.legs.map(leg => leg.stationId)).toEqual([undefined, 'cars:750,0', 'cars:750,0']);
-    expect(traced.legs.every(leg => leg.path!.length > 1 && leg.steps!.length > 0)).toBe(true);
   });
 });
