@@ -42,9 +42,11 @@ export type Place = z.infer<typeof placeSchema>;
 export const listedPlaceSchema = placeSchema.extend({
   /** In a rider's words: "Stop", "Street", "Address", "University". */
   category: z.string(),
-  /** "Campusallee 1, Lindach", "Lindach" or "near Marktplatz". */
+  /** "Campusallee 1, Lindach", "Lindach", "Lindach area" or "near Marktplatz". */
   locality: z.string().nullable(),
   lines: z.array(lineSchema),
+  /** On a street that stands in for an address: the typed house number, which the map lacks. */
+  unmappedNumber: z.string().optional(),
   /** The straight line from the position of the request, if it had one. */
   distanceMetres: z.int().nullable(),
 });

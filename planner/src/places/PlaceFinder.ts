@@ -8,19 +8,12 @@ import {
   type Point,
 } from '@halto/contract';
 import { PointIndex, StreetNames, type StreetNetwork } from '../streets';
-import type { Timetable } from '../timetable/layout';
-import {
-  houseListing,
-  listing,
-  poiEntry,
-  stopEntries,
-  streetEntry,
-  type Entry,
-  type Listing,
-} from './catalogue';
-import { TownLocator, type Gazetteer } from './gazetteer';
+import type { StopGroup, Timetable } from '../timetable/layout';
+import { getOrCompute } from '../timetable/lists';
+import { Catalogue, listing, type Listing } from './Catalogue';
+import type { Gazetteer } from './gazetteer';
 import { mapPlace } from './placeIds';
-import { placeByStation, tellApart, type FindLandmarks } from './tellApart';
+import { tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
 import { TextSearch } from './TextSearch';
 
@@ -32,17 +25,17 @@ interface PlaceQuery extends Partial<Point> {
 const MAX_STOPS_IN_BOX = 200;
 /** How near each kind of thing must be to lend a map point its name. */
 const NAMING_METRES = { house: 50, poi: 50, street: 100 };
+/** How near something in a known town must be to say that a point is in it, or in its area. */
+const TOWN_METRES = { within: 1000, area: 10_000 };
 
-/** Answers all that riders ask about places. It builds its indexes once, so make one and keep it. */
+/** Answers all that riders ask about places. */
 export class PlaceFinder {
-  private readonly towns: TownLocator;
+  private readonly catalogue: Catalogue;
   private readonly streetNames: StreetNames;
   /** Busiest first. */
-  private readonly stops: Entry[];
-  private readonly pois: Entry[];
-  private readonly near: Record<'stops' | 'pois' | 'houses', PointIndex>;
-  private readonly landmarksNear: FindLandmarks;
-  private readonly stationsNear: FindLandmarks;
+  private readonly stops: StopGroup[];
+  private readonly stopRows = new Map<number, Listing>();
+  private readonly near: Record<'stops' | 'entries' | 'houses', PointIndex>;
   private readonly text: TextSearch;
 
   constructor(
@@ -50,22 +43,15 @@ export class PlaceFinder {
     timetable: Pick<Timetable, 'groups' | 'lines'>,
     streets: StreetNetwork,
   ) {
-    this.towns = new TownLocator(gazetteer);
+    this.catalogue = new Catalogue(gazetteer, timetable);
     this.streetNames = new StreetNames(streets);
-    this.stops = stopEntries(timetable, this.towns);
-    this.pois = gazetteer.pois.map(poiEntry);
+    this.stops = Array.from(gazetteer.stopGroups, group => timetable.groups[group]);
     this.near = {
       stops: PointIndex.of(this.stops),
-      pois: PointIndex.of(this.pois),
-      houses: new PointIndex(gazetteer.houses),
+      entries: new PointIndex(gazetteer.entries, gazetteer.trees.entries),
+      houses: new PointIndex(gazetteer.houses, gazetteer.trees.houses),
     };
-
-    const stations = this.stops.filter(isRailwayStation);
-    this.landmarksNear = landmarksAmong(this.stops, this.near.stops);
-    this.stationsNear = landmarksAmong(stations, PointIndex.of(stations));
-
-    const entries = [...this.stops, ...gazetteer.streets.map(streetEntry), ...this.pois];
-    this.text = new TextSearch(entries, gazetteer, this.stops.at(0));
+    this.text = new TextSearch(gazetteer, this.catalogue, this.stops.at(0));
   }
 
   search({ q, lat, lon, kind }: PlaceQuery): ListedPlace[] {
@@ -75,14 +61,14 @@ export class PlaceFinder {
       ? [this.nameOf(point)].filter(row => !kind || row.kind === kind)
       : this.text.find(q, position, kind);
 
-    const placed = rows.map(row => placeByStation(row, this.stationsNear));
+    const placed = rows.map(row => ({ ...row, locality: row.locality ?? this.areaOf(row) }));
     return tellApart(placed, this.landmarksNear).map(row => seenFrom(position, row));
   }
 
   /** First the very point under the best name for it, then the stop there, if there is one. */
   reverse(point: Point): ListedPlace[] {
     const stops = this.near.stops.nearest(point, NAMING_METRES.street, 1);
-    return [this.nameOf(point), ...stops.map(({ index }) => this.stops[index].listing)].map(row =>
+    return [this.nameOf(point), ...stops.map(({ index }) => this.stopRow(index))].map(row =>
       seenFrom(point, row),
     );
   }
@@ -90,7 +76,7 @@ export class PlaceFinder {
   nearbyStops(point: Point): ListedPlace[] {
     return this.near.stops
       .within(point, NEARBY_STOP_METRES)
-      .map(({ index }) => seenFrom(point, this.stops[index].listing));
+      .map(({ index }) => seenFrom(point, this.stopRow(index)));
   }
 
   stopsInBox(box: BoundingBox): ListedPlace[] {
@@ -98,42 +84,56 @@ export class PlaceFinder {
       .inBox(box)
       .sort((a, b) => a - b)
       .slice(0, MAX_STOPS_IN_BOX)
-      .map(index => seenFrom(null, this.stops[index].listing));
+      .map(index => seenFrom(null, this.stopRow(index)));
   }
+
+  private stopRow(stop: number): Listing {
+    return getOrCompute(this.stopRows, stop, () =>
+      this.catalogue.entry(this.gazetteer.firstStop + stop),
+    );
+  }
+
+  private readonly landmarksNear: FindLandmarks = (point, maxMetres, count) =>
+    this.near.stops
+      .nearest(point, maxMetres, count)
+      .map(({ index, metres }) => ({ name: this.stops[index].name, metres }));
 
   private nameOf(point: Point): Listing {
     const [house] = this.near.houses.nearest(point, NAMING_METRES.house, 1);
-    if (house) {
-      const { name, category, locality } = houseListing(this.gazetteer, house.index);
-      return listing(mapPlace('address', name, point), category, locality);
-    }
+    if (house) return movedTo(point, this.catalogue.house(house.index));
 
-    const [poi] = this.near.pois.nearest(point, NAMING_METRES.poi, 1);
-    if (poi) {
-      const { name, category, locality } = this.pois[poi.index].listing;
-      return listing(mapPlace('poi', name, point), category, locality);
-    }
+    const { firstPoi, firstStop } = this.gazetteer;
+    const poi = this.near.entries
+      .within(point, NAMING_METRES.poi)
+      .find(({ index }) => index >= firstPoi && index < firstStop);
+    if (poi) return movedTo(point, this.catalogue.entry(poi.index));
 
     const street = this.streetNames.nearest(point, NAMING_METRES.street);
     const [stop] = this.landmarksNear(point, NEARBY_STOP_METRES, 1);
-    const name = street ?? (stop ? `Near ${stop.name}` : UNNAMED_POINT);
+    const [neighbour] = this.near.entries.nearest(point, TOWN_METRES.within, 1);
     return listing(
-      mapPlace('address', name, point),
+      mapPlace('address', street ?? (stop ? `Near ${stop.name}` : UNNAMED_POINT), point),
       street ? 'Street' : 'Place',
-      this.towns.townAt(point),
+      neighbour ? this.catalogue.townOf(neighbour.index) : null,
     );
+  }
+
+  /** For a place in no known town: the town whose stops pull hardest, by their calls and distance. */
+  private areaOf(place: Listing): string | null {
+    let area: string | null = null;
+    let strongest = 0;
+
+    for (const { index, metres } of this.near.stops.within(place, TOWN_METRES.area)) {
+      const pull = this.stops[index].callCount / metres ** 2;
+      const town = pull > strongest && this.catalogue.townOf(this.gazetteer.firstStop + index);
+      if (town) [area, strongest] = [town, pull];
+    }
+    return area && area !== place.name ? `${area} area` : null;
   }
 }
 
-function isRailwayStation(stop: Entry): boolean {
-  return stop.listing.lines.some(line => line.vehicle === 'train');
-}
-
-function landmarksAmong(stops: readonly Entry[], positions: PointIndex): FindLandmarks {
-  return (point, maxMetres, count) =>
-    positions
-      .nearest(point, maxMetres, count)
-      .map(({ index, metres }) => ({ name: stops[index].listing.name, metres }));
+function movedTo(point: Point, { kind, name, category, locality }: Listing): Listing {
+  return listing(mapPlace(kind === 'poi' ? kind : 'address', name, point), category, locality);
 }
 
 function seenFrom(position: Point | null, row: Listing): ListedPlace {

@@ -1,33 +1,27 @@
-import { metresBetween, type Place, type Point } from '@halto/contract';
+import type { Place, Point } from '@halto/contract';
 import { getOrCompute } from '../timetable/lists';
-import { houseListing, type Entry, type Listing } from './catalogue';
-import { EntryMatcher, type Match, type TypedWord } from './EntryMatcher';
+import type { Catalogue, Listing } from './Catalogue';
 import type { Gazetteer } from './gazetteer';
-import { findHouses } from './houseNumbers';
-import { addressQueries, queryWords } from './text/query';
+import { HouseFinder } from './HouseFinder';
+import { Shortlist, type Hit, type Origin } from './Shortlist';
+import { readingsOfText } from './text/query';
+import { textAt } from './text/texts';
+import { wordsOf } from './text/words';
+import { TypedWord } from './TypedWord';
 
-interface Hit extends Match {
-  houseNumber?: string;
-}
-
-type WordReader = (word: string) => TypedWord;
-
-interface Ranked<Item> {
-  item: Item;
+/** Few rows are shown, so each is written out only when its turn comes. */
+interface Row {
   score: number;
+  write(): Listing;
 }
 
 const MAX_RESULTS = 12;
-/** House numbers are looked up on this many of the best streets. */
-const SHORTLIST = 60;
 /** Typos are looked for only with fewer hits than this, none of which is a whole name. */
 const FEW_HITS = 3;
 const WHOLE_NAME_SHARE = 0.8;
 
-/** What each consideration adds to a score at most. Importance adds up to 1. */
+/** What each consideration adds at most, beside those of the shortlist. */
 const POINTS = {
-  quality: 2.5,
-  share: 1,
   nearRider: 0.9,
   nearCentre: 0.2,
   /** A number in the text makes it an address, whether the map has that number or not. */
@@ -38,97 +32,86 @@ const POINTS = {
   /** Tells Försterstraße 2 from Forster Straße 2, which are otherwise the same words. */
   streetAsSpelled: 0.25,
 };
-/** At this distance, nearness is worth half its points. */
-const HALF_NEAR_METRES = 3000;
 
 /** Ranks what fits a typed text. */
 export class TextSearch {
-  private readonly matcher: EntryMatcher;
+  private readonly houses: HouseFinder;
 
   constructor(
-    entries: readonly Entry[],
     private readonly gazetteer: Gazetteer,
-    private readonly centre: Point | undefined,
+    private readonly catalogue: Catalogue,
+    private readonly centre: Point = { lat: 0, lon: 0 },
   ) {
-    this.matcher = new EntryMatcher(entries, gazetteer.towns);
+    this.houses = new HouseFinder(gazetteer);
   }
 
   find(text: string, position: Point | null, kind?: Place['kind']): Listing[] {
-    const forgiving = this.wordReader({ forgiveTypo: true });
-    let hits = this.hits(text, this.wordReader({ forgiveTypo: false }), 0, kind);
-    if (hits.length < FEW_HITS && !hits.some(hit => hit.share > WHOLE_NAME_SHARE)) {
-      hits = this.hits(text, forgiving, 0, kind);
+    const { lat, lon } = position ?? this.centre;
+    const origin = { lat, lon, points: position ? POINTS.nearRider : POINTS.nearCentre };
+    const rows = this.hits(text, origin, kind)
+      .flatMap(hit => this.rowsOf(hit, text))
+      .sort((a, b) => b.score - a.score);
+
+    const distinct = new Map<string, Listing>();
+    for (const row of rows) {
+      const written = row.write();
+      if (!distinct.has(written.id)) distinct.set(written.id, written);
+      if (distinct.size === MAX_RESULTS) break;
     }
-    if (hits.length === 0) hits = this.hits(text, forgiving, 1, kind);
-
-    const inTown = hits.filter(hit => !hit.inOtherTown);
-    const ranked = (inTown.length > 0 ? inTown : hits).map(hit => ({
-      item: hit,
-      score: this.score(hit, position),
-    }));
-    const rows = bestFirst(ranked)
-      .slice(0, SHORTLIST)
-      .flatMap(hit => this.rowsOf(hit, text));
-
-    const distinct = new Map(bestFirst(rows).map(({ item }) => [item.id, item]));
-    return [...distinct.values()].slice(0, MAX_RESULTS);
+    return [...distinct.values()];
   }
 
-  private wordReader({ forgiveTypo }: { forgiveTypo: boolean }): WordReader {
+  /** Takes the text as it is, then with a typo, then with one word too many. */
+  private hits(text: string, origin: Origin, kind?: Place['kind']): Hit[] {
+    const readings = readingsOfText(text).filter(
+      ({ houseNumber }) => !houseNumber || !kind || kind === 'address',
+    );
+    const attempt = (read: (word: string) => TypedWord, strayWords: number): Hit[] => {
+      const shortlist = new Shortlist(this.gazetteer, origin);
+      for (const { words, houseNumber } of readings) {
+        const wanted = houseNumber ? 'address' : kind;
+        shortlist.consider({ words: words.map(read), strayWords, kind: wanted, houseNumber });
+      }
+      return shortlist.best();
+    };
+
+    const asTyped = attempt(this.wordReader({ forgiveTypo: false }), 0);
+    if (asTyped.length >= FEW_HITS || asTyped.some(hit => hit.share > WHOLE_NAME_SHARE))
+      return asTyped;
+
+    const forgiving = this.wordReader({ forgiveTypo: true });
+    const corrected = attempt(forgiving, 0);
+    return corrected.length > 0 ? corrected : attempt(forgiving, 1);
+  }
+
+  private wordReader({ forgiveTypo }: { forgiveTypo: boolean }): (word: string) => TypedWord {
     const known = new Map<string, TypedWord>();
-    return word => getOrCompute(known, word, () => this.matcher.lookUp(word, forgiveTypo));
+    return word =>
+      getOrCompute(known, word, () => new TypedWord(this.gazetteer, word, forgiveTypo));
   }
 
-  private hits(text: string, read: WordReader, strayWords: number, kind?: Place['kind']): Hit[] {
-    const byName = this.matcher.match(
-      queryWords(text).map(read),
-      strayWords,
-      entry => !kind || entry.listing.kind === kind,
-    );
-    if (kind && kind !== 'address') return byName;
+  private rowsOf({ entry, houseNumber, share, score }: Hit, text: string): Row[] {
+    const write = (): Listing => this.catalogue.entry(entry);
+    if (!houseNumber) return [{ score, write }];
 
-    const byAddress = addressQueries(text).flatMap(({ words, houseNumber }) =>
-      this.matcher
-        .match(words.map(read), strayWords, entry => entry.street !== undefined)
-        .map(match => ({ ...match, houseNumber })),
-    );
-    return byName.concat(byAddress);
-  }
+    const street = textAt(this.gazetteer.texts, this.gazetteer.entries.name[entry]);
+    // The 17 of "Straße des 17. Juni" is no house.
+    if (share < 1 && wordsOf(street).includes(houseNumber)) return [{ score, write }];
 
-  private score({ entry, quality, share }: Hit, position: Point | null): number {
-    const from = position ?? this.centre;
-    const nearness = from ? HALF_NEAR_METRES / (HALF_NEAR_METRES + metresBetween(from, entry)) : 0;
-
-    return (
-      quality * POINTS.quality +
-      share * POINTS.share +
-      entry.importance +
-      nearness * (position ? POINTS.nearRider : POINTS.nearCentre)
-    );
-  }
-
-  private rowsOf(
-    { item: { entry, houseNumber, share }, score }: Ranked<Hit>,
-    text: string,
-  ): Ranked<Listing>[] {
-    if (!entry.street || !houseNumber) return [{ item: entry.listing, score }];
-
-    const asSpelled = text.toLowerCase().includes(entry.street.name.toLowerCase());
+    const asSpelled = text.toLowerCase().includes(street.toLowerCase());
     const asAddress =
       score + share * POINTS.readsAsAddress + (asSpelled ? POINTS.streetAsSpelled : 0);
-    const { exact, related } = findHouses(this.gazetteer.houses, entry.street, houseNumber);
-    const row = (house: number, points: number): Ranked<Listing> => ({
-      item: houseListing(this.gazetteer, house),
+    const { exact, related } = this.houses.find(entry, houseNumber);
+    const row = (house: number, points: number): Row => ({
       score: asAddress + points,
+      write: () => this.catalogue.house(house),
     });
 
     return [
-      exact === null ? { item: entry.listing, score: asAddress } : row(exact, POINTS.mappedNumber),
+      exact === null
+        ? { score: asAddress, write: () => ({ ...write(), unmappedNumber: houseNumber }) }
+        : row(exact, POINTS.mappedNumber),
       ...related.map(house => row(house, POINTS.relatedNumber)),
     ];
   }
-}
-
-function bestFirst<Item>(ranked: Ranked<Item>[]): Ranked<Item>[] {
-  return ranked.sort((a, b) => b.score - a.score);
 }

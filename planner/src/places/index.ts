@@ -1,3 +1,3 @@
-export { buildGazetteer } from './gazetteer';
+export { buildGazetteer, PlaceCollector } from './gazetteer';
 export { PlaceFinder } from './PlaceFinder';
 export { resolvePlace } from './resolvePlace';

@@ -10,16 +10,7 @@ interface Landmark {
 export type FindLandmarks = (point: Point, maxMetres: number, count: number) => Landmark[];
 
 const NEAR_METRES = 1500;
-const FURTHEST_STATION_METRES = 15_000;
 const FURTHEST_LANDMARK_METRES = 30_000;
-
-/** Where the map names no town, a stop is placed by the railway station that riders know. */
-export function placeByStation(row: Listing, findStations: FindLandmarks): Listing {
-  if (row.kind !== 'stop' || row.locality) return row;
-
-  const [station] = findStations(row, FURTHEST_STATION_METRES, 1);
-  return station && station.name !== row.name ? { ...row, locality: whereabouts(station) } : row;
-}
 
 /** Rows that read alike each get a landmark, and so does a street in no town. */
 export function tellApart(rows: readonly Listing[], findLandmarks: FindLandmarks): Listing[] {

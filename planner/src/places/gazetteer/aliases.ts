@@ -1,22 +1,41 @@
-import type { MapWay, Tags } from '../../osm';
+import type { Tags } from '../../osm';
+import { NAME_WEIGHT, type NewEntry } from './EntryTable';
 
-export type AliasReader = (tags: Tags) => string[];
+/** Short forms and other languages, each with the key of its tag. */
+export type Aliases = readonly (readonly [key: string, text: string])[];
 
-const OTHER_NAME_KEYS = ['alt_name', 'short_name', 'official_name', 'loc_name', 'name:en'];
+const NONE: Aliases = [];
+const OTHER_NAME_KEY = /^(?:(?:alt|short|official|loc)_name|name:[a-z]{2,3}|iata)$/;
 /** A language that this share of the streets has names in is spoken in the region. */
 const LOCAL_LANGUAGE_SHARE = 0.1;
 
-export function aliasReader(namedWays: readonly MapWay[]): AliasReader {
-  const uses = new Map<string, number>();
-  for (const key of namedWays.flatMap(way => Object.keys(way.tags))) {
-    if (/^name:[a-z]{2,3}$/.test(key)) uses.set(key, (uses.get(key) ?? 0) + 1);
+export function aliasesIn(tags: Tags): Aliases {
+  let aliases = NONE;
+  for (const key in tags) {
+    if (OTHER_NAME_KEY.test(key)) aliases = [...aliases, [key, tags[key] ?? '']];
+  }
+  return aliases;
+}
+
+/** Learns from a region's street names which languages its riders type in. */
+export class Languages {
+  private streets = 0;
+  private readonly uses = new Map<string, number>();
+
+  noteStreet(aliases: Aliases): void {
+    this.streets++;
+    for (const [key] of aliases) this.uses.set(key, (this.uses.get(key) ?? 0) + 1);
   }
 
-  const local = [...uses].filter(([, count]) => count >= namedWays.length * LOCAL_LANGUAGE_SHARE);
-  const keys = [...OTHER_NAME_KEYS, ...local.map(([key]) => key)];
+  otherNames(name: string, aliases: Aliases): NewEntry['otherNames'] {
+    if (aliases.length === 0) return [];
 
-  return tags =>
-    [...new Set(keys.flatMap(key => tags[key]?.split(';') ?? []))].filter(
-      alias => alias !== tags.name,
-    );
+    const texts = aliases.flatMap(([key, text]) => (this.isTyped(key) ? text.split(';') : []));
+    return [...new Set(texts)].filter(text => text !== name).map(text => [text, NAME_WEIGHT.alias]);
+  }
+
+  private isTyped(key: string): boolean {
+    if (key === 'name:en' || !key.startsWith('name:')) return true;
+    return (this.uses.get(key) ?? 0) > this.streets * LOCAL_LANGUAGE_SHARE;
+  }
 }

@@ -1,34 +1,48 @@
-import type { OsmMap, Tags } from '../../osm';
-import { aliasReader } from './aliases';
-import type { Gazetteer, Poi, Street } from './gazetteer';
-import { collectPois } from './pois';
-import { collectStreets } from './streets';
-import { collectTowns, TownLocator } from './towns';
+import { sharedCopy } from '../../sharedArrays';
+import { PointIndex } from '../../streets';
+import { buildTermTable } from '../text/termTable';
+import { packTexts, TextPool } from '../text/texts';
+import { EntryTable } from './EntryTable';
+import type { Gazetteer } from './gazetteer';
+import type { MapPlaces } from './PlaceCollector';
+import { stopEntries, type Network } from './stops';
 
-const NO_DESTINATION = /^(motorway|platform|bus_stop|corridor|elevator|proposed|abandoned|razed)/;
-
-export function buildGazetteer(map: OsmMap | null): Gazetteer {
-  const features = map?.features ?? [];
-  const namedWays = map?.ways.filter(way => isNamedStreet(way.tags)) ?? [];
-
-  const towns = collectTowns(features);
-  const locator = new TownLocator(towns);
-  const aliasesOf = aliasReader(namedWays);
-
-  const { streets, houses } = collectStreets(namedWays, features, locator, aliasesOf);
-  const streetNames = new Set(streets.map(fullName));
-  // A square is often mapped both as a place and as a street.
-  const pois = collectPois(features, locator, aliasesOf).filter(
-    poi => poi.category !== 'Square' || !streetNames.has(fullName(poi)),
+/** Adds the stops where something calls to the places of a map, and indexes them all. */
+export function buildGazetteer(places: MapPlaces, network: Network): Gazetteer {
+  const { groups } = network;
+  const served = [...groups.keys()]
+    .filter(group => groups[group].callCount > 0)
+    .sort((a, b) => groups[b].callCount - groups[a].callCount);
+  const stops = stopEntries(
+    served.map(group => groups[group]),
+    network,
+    places.townClues,
   );
 
-  return { ...towns, streets, houses, pois };
-}
+  const pool = new TextPool(places.texts);
+  const table = new EntryTable(pool, places.rows);
+  for (const stop of stops.entries) table.add(stop);
+  const towns = stops.towns.map(town => ({
+    ...town,
+    names: town.names.map(name => pool.idOf(name)),
+  }));
 
-function fullName({ name, town }: Street | Poi): string {
-  return `${name}, ${town}`;
-}
+  const { text, entry } = table.names.arrays;
+  const firstName = table.names.sort(text, entry, pool.texts.length);
+  const { entries, names } = table.rows();
 
-function isNamedStreet({ name, highway, public_transport }: Tags): boolean {
-  return Boolean(name && highway && !NO_DESTINATION.test(highway) && !public_transport);
+  return {
+    texts: packTexts(pool.texts),
+    terms: buildTermTable(pool.texts),
+    firstName: sharedCopy(Int32Array, firstName),
+    names: { entry: names.entry, weight: names.weight },
+    entries,
+    firstPoi: places.firstPoi,
+    firstStop: entries.name.length - served.length,
+    stopGroups: sharedCopy(Int32Array, served),
+    firstHouse: places.firstHouse,
+    houses: places.houses,
+    towns,
+    trees: { entries: new PointIndex(entries).packed, houses: places.houseTree },
+  };
 }

@@ -1,11 +1,16 @@
 import type { Tags } from '../../osm';
-import type { Poi } from './gazetteer';
+
+export interface Category {
+  /** In a rider's words. */
+  category: string;
+  /** From 0 to 1: how likely it is that riders travel there. */
+  importance: number;
+}
 
 /** The keys that make a named thing a destination, each with the word for a vague value. */
 const GENERAL_WORDS = new Map(
   Object.entries({
     place: 'Area',
-    aeroway: 'Airport',
     amenity: 'Place',
     shop: 'Shop',
     leisure: 'Leisure',
@@ -14,11 +19,14 @@ const GENERAL_WORDS = new Map(
     healthcare: 'Health care',
     office: 'Office',
     craft: 'Workshop',
+    aeroway: 'Airport',
     natural: 'Nature',
     landuse: 'Area',
     building: 'Building',
   }),
 );
+
+const KEYS = [...GENERAL_WORDS.keys()];
 
 const words = (text: string): Set<string> => new Set(text.trim().split(/\s+/));
 
@@ -44,8 +52,10 @@ const TRIVIAL = words('parking artwork memorial fountain pitch');
 const LEFT_OUT = words(`
   bench vending_machine recycling waste_basket post_box telephone atm clock toilets shelter
   information charging_station parking_entrance bicycle_parking bicycle_rental car_sharing
-  bus_station taxi city_block tree grass coastline boundary_stone runway taxiway
+  bus_station taxi city_block tree grass coastline boundary_stone
 `);
+/** Any other aeroway is a part of an airfield, or the helipad on a hospital or a tower. */
+const AIRPORTS = words('aerodrome terminal');
 
 const RIDERS_WORDS = new Map(
   Object.entries({
@@ -63,6 +73,7 @@ const RIDERS_WORDS = new Map(
     pitch: 'Sports ground',
     quarter: 'District',
     suburb: 'District',
+    terminal: 'Airport terminal',
     townhall: 'Town hall',
     water_park: 'Swimming pool',
   }),
@@ -80,13 +91,15 @@ const VAGUE_IMPORTANCE = 0.1;
 const FAME_IMPORTANCE = 0.1;
 
 /** Null for what nobody searches for. Stops come from the timetable, and streets stand apart. */
-export function categorise(tags: Tags): Pick<Poi, 'category' | 'importance'> | null {
+export function categorise(tags: Tags): Category | null {
   const isSight = tags.tourism === 'attraction';
   if ((tags.highway ?? tags.railway ?? tags.public_transport) && !isSight) return null;
 
-  const keys = [...GENERAL_WORDS.keys()].filter(key => tags[key]);
+  const tagged = KEYS.filter(key => tags[key] && (key !== 'aeroway' || AIRPORTS.has(tags[key])));
+  const keys = tagged.filter(key => !LEFT_OUT.has(tags[key] ?? ''));
   const values = keys.filter(key => key !== 'building').map(key => tags[key] ?? '');
-  if (keys.length === 0 || LEFT_OUT.has(values[0])) return null;
+  const isBareBuilding = keys.length > 0 && tagged.length === 1;
+  if (values.length === 0 && !isBareBuilding) return null;
 
   const value = values.find(candidate => IMPORTANCE.some(([known]) => known.has(candidate)));
   const rank = IMPORTANCE.find(([known]) => values.some(candidate => known.has(candidate)));

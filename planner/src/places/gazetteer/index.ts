@@ -1,3 +1,4 @@
 export { buildGazetteer } from './buildGazetteer';
 export * from './gazetteer';
-export { TownLocator } from './towns';
+export { PlaceCollector } from './PlaceCollector';
+export { Ruler } from './points';

@@ -1,11 +1,24 @@
 import { pointSchema, type Point } from '@halto/contract';
-import { withoutStop, wordsOf } from './words';
+import { keyOf, withoutStop, wordsOf } from './words';
 
-interface AddressQuery {
-  /** In lower case and without spaces, as in "83a" or "12-14". */
-  houseNumber: string;
+/** One way to understand a typed text. */
+export interface Reading {
   words: string[];
+  /** In lower case and without spaces, as in "83a" or "12-14". */
+  houseNumber?: string;
 }
+
+/** What a town's main station is called, by locals or by visitors, as `wordsOf` spells it. */
+export const MAIN_STATION_WORDS = new RegExp(
+  `\\b(${[
+    '(main|central) ((rail|railway|train) )?stat(ion|io|i)?',
+    'hbf|hb|hauptbf|hauptbahnh(of)?',
+    'centraal( station)?|centralstation(en)?|(gare |stazione )?centrale',
+    'dworzec glowny|glown[ay]$|hlavni nadrazi',
+    'paarautatieasema',
+  ].join('|')})\\b`,
+);
+export const MAIN_STATION_KEY = keyOf('main station');
 
 /** Far more than any name and its town have. */
 const MAX_WORDS = 12;
@@ -18,7 +31,20 @@ const HOUSE_NUMBER =
 const DEGREES = String.raw`([-+]?\d{1,3}[.,]\d+)\s*°?\s*`;
 const COORDINATE = new RegExp(String.raw`^\(?${DEGREES}([ns])?[\s,;]+${DEGREES}([eow])?\)?$`, 'i');
 
-export function queryWords(text: string): string[] {
+/** The text as a name, as a stop's code, as a main station and as an address. */
+export function readingsOfText(text: string): Reading[] {
+  const words = queryWords(text);
+  const asStation = words.join(' ').replace(MAIN_STATION_WORDS, MAIN_STATION_KEY).split(' ');
+
+  return [
+    { words },
+    { words: [keyOf(text)] },
+    ...(asStation.includes(MAIN_STATION_KEY) ? [{ words: asStation }] : []),
+    ...addressReadings(text),
+  ];
+}
+
+function queryWords(text: string): string[] {
   const withoutPostcode = wordsOf(text.replace(POSTCODE, ' '));
   const words = (withoutPostcode.length > 0 ? withoutPostcode : wordsOf(text)).map(withoutStop);
 
@@ -26,8 +52,8 @@ export function queryWords(text: string): string[] {
   return words.filter(word => !surplus.includes(word)).slice(0, MAX_WORDS);
 }
 
-/** The text read as an address, with its first or its last number as the house's. */
-export function addressQueries(text: string): AddressQuery[] {
+/** The first or the last number may be the house's. */
+function addressReadings(text: string): Reading[] {
   const plain = text.replace(POSTCODE, ' ');
   const numbers = [...plain.matchAll(HOUSE_NUMBER)];
 

@@ -30,23 +30,59 @@ const SYNONYMS = [
   ['blvd', 'boulevard'],
   ['pkwy', 'parkway'],
   ['ctr', 'center', 'centre'],
+  ['bway', 'broadway'],
+  ['hwy', 'highway'],
+  ['hts', 'heights'],
+  ['jct', 'junction'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+  ['n', 'north'],
+  ['e', 'east'],
+  ['s', 'south'],
+  ['w', 'west'],
   ['uni', 'universitat', 'university'],
+  ...'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'
+    .split(' ')
+    .map((ordinal, at) => [ordinal, `${at + 1}`]),
 ];
+
+/** No typed word and no name starts with it. */
+const KEY_MARK = '\0';
 
 export const naturalOrder = new Intl.Collator('en', { numeric: true }).compare;
 
 /** The words of a text in lower case, without accents. An abbreviated one keeps its full stop. */
 export function wordsOf(text: string): string[] {
-  const plain = text
-    .replace(/['’`´]/g, '')
+  const plain = withoutAccents(text.replace(/['’`´]/g, ''))
+    .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
+    .replace(/\d(?<=\p{L}{3}\d)/gu, ' $&');
+
+  return plain.match(/[\p{L}\p{N}]+(?:(?<=\p{L})\.)?/gu) ?? [];
+}
+
+function withoutAccents(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter])
-    .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
-    .replace(/(?<=\p{L}{3})(?=\d)/gu, ' ');
+    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter]);
+}
 
-  return plain.match(/[\p{L}\p{N}]+(?:(?<=\p{L})\.)?/gu) ?? [];
+/** A name that fits only when all of it is typed, such as the code on a stop's pole. */
+export function keyOf(text: string): string {
+  return KEY_MARK + wordsOf(text).map(withoutStop).join('');
+}
+
+export function isKey(text: string): boolean {
+  return text.startsWith(KEY_MARK);
+}
+
+/** Takes words whose umlauts are folded. */
+export function joinWords(head: string, tail: string): string {
+  const joined = withoutStop(head) + withoutStop(tail);
+  return tail.startsWith('e') ? foldUmlauts(joined) : joined;
 }
 
 export function withoutStop(word: string): string {
