@@ -1,8 +1,8 @@
 import { metresBetween } from '@halto/contract';
-import { buildGazetteer, PlaceFinder } from '@halto/planner';
+import { buildGazetteer, PlaceCollector, PlaceFinder } from '@halto/planner';
 import { describe, expect, test } from 'vitest';
-import { OsmMap, readOsm } from '../../planner/src/osm';
-import { buildStreetNetwork } from '../../planner/src/streets';
+import { regionOf } from '../../planner/src/__tests__/support';
+import { readOsm, type MapFeature } from '../../planner/src/osm';
 import { dataPath, loadRealRegion } from './realData';
 
 async function finderOf(region: string) {
@@ -70,14 +70,15 @@ describe.each<[string, [string, string][]]>([
 });
 
 describe('aachen', async () => {
-  const map = new OsmMap();
-  await readOsm(dataPath('samples/aachen.osm.pbf'), feature => map.add(feature));
-  const gazetteer = buildGazetteer(map);
-  const finder = new PlaceFinder(
-    gazetteer,
-    { groups: [], lines: [] },
-    buildStreetNetwork(map, { lat: [], lon: [] }),
-  );
+  const places = new PlaceCollector();
+  const houses: MapFeature[] = [];
+  await readOsm(dataPath('samples/aachen.osm.pbf'), feature => {
+    places.add(feature);
+    if (feature.tags['addr:housenumber']) houses.push(feature);
+  });
+
+  const { timetable, streets } = regionOf('1: far 08:00, away 09:00');
+  const finder = new PlaceFinder(buildGazetteer(places.finish(), timetable), timetable, streets);
 
   test.each([
     ['pontstr 141', 'Pontstraße 141 (Address)'],
@@ -92,7 +93,7 @@ describe('aachen', async () => {
   });
 
   test('every tenth address of the map is the first result for its own text', () => {
-    const missed = map.features
+    const missed = houses
       .filter(
         ({ tags }, at) =>
           at % 10 === 0 &&

@@ -10,7 +10,7 @@ export async function buildWorkers(): Promise<string> {
 
   await build({
     absWorkingDir: fileURLToPath(new URL('../../server', import.meta.url)),
-    entryPoints: ['src/plannerWorker.ts', 'src/liveWorker.ts'],
+    entryPoints: ['src/plannerWorker.ts', 'src/placesWorker.ts', 'src/liveWorker.ts'],
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,

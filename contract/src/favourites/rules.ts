@@ -25,7 +25,7 @@ export function savedStopId(stop: Place): string {
 }
 
 /** A new timetable may change a stop's id, name or position, so any two of them decide. */
-function isSamePlace(one: Place | null, other: Place | null): boolean {
+export function isSamePlace(one: Place | null, other: Place | null): boolean {
   if (!one || !other) return one === other;
 
   const hasSameId = one.id === other.id;

@@ -17,7 +17,7 @@ import { tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
 import { TextSearch } from './TextSearch';
 
-interface PlaceQuery extends Partial<Point> {
+export interface PlaceQuery extends Partial<Point> {
   q: string;
   kind?: Place['kind'];
 }

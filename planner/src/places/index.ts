@@ -1,3 +1,3 @@
 export { buildGazetteer, PlaceCollector } from './gazetteer';
-export { PlaceFinder } from './PlaceFinder';
+export { PlaceFinder, type PlaceQuery } from './PlaceFinder';
 export { resolvePlace } from './resolvePlace';

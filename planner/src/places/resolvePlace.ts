@@ -1,7 +1,9 @@
-import { metresBetween, type Place } from '@halto/contract';
+import type { Place } from '@halto/contract';
 import { PlanningError } from '../errors';
 import type { GroupIndex, Stop, StopGroup, Timetable } from '../timetable/layout';
+import { Ruler } from './gazetteer/points';
 import { parsePlaceId } from './placeIds';
+import { spellingOf } from './text/words';
 
 export interface ResolvedPlace {
   place: Place;
@@ -14,7 +16,7 @@ type Stops = Pick<Timetable, 'stops' | 'groups'>;
 /** How far a saved stop may have moved if it kept its name, and if it did not. */
 const MOVE_METRES = { sameName: 300, renamed: 50 };
 
-const groupsById = new WeakMap<Stops, Map<string, GroupIndex>>();
+const groupsById = new WeakMap<Stops['stops'], Map<string, GroupIndex>>();
 
 export function stopPlace({ id, name, lat, lon }: Stop | StopGroup): Place {
   return { id, kind: 'stop', name, lat, lon };
@@ -22,7 +24,7 @@ export function stopPlace({ id, name, lat, lon }: Stop | StopGroup): Place {
 
 /** The group of the stop or station that has this id. */
 function findGroup(timetable: Stops, id: string): GroupIndex | null {
-  let index = groupsById.get(timetable);
+  let index = groupsById.get(timetable.stops);
   if (!index) {
     index = new Map(
       timetable.stops.flatMap(({ id, stationId, group }) => [
@@ -30,22 +32,30 @@ function findGroup(timetable: Stops, id: string): GroupIndex | null {
         [stationId ?? id, group],
       ]),
     );
-    groupsById.set(timetable, index);
+    groupsById.set(timetable.stops, index);
   }
   return index.get(id) ?? null;
 }
 
 /** The served stop that now stands for a saved one: a namesake close by, else any on the spot. */
-function findGroupAgain({ groups }: Stops, saved: Place): GroupIndex | null {
-  const nearest = (candidates: readonly StopGroup[], maxMetres: number): StopGroup | undefined =>
-    candidates
-      .filter(group => group.callCount > 0 && metresBetween(saved, group) <= maxMetres)
-      .sort((one, other) => metresBetween(saved, one) - metresBetween(saved, other))
-      .at(0);
+function findGroupAgain({ stops, groups }: Stops, saved: Place): GroupIndex | null {
+  // What was a stop of its own may have become a part of a larger one, so platforms count too.
+  const ruler = new Ruler(saved);
+  const near: { group: GroupIndex; name: string; metres: number }[] = [];
+  const consider = ({ name, lat, lon }: Stop | StopGroup, group: GroupIndex): void => {
+    const metres = ruler.metresTo(lat, lon);
+    if (metres <= MOVE_METRES.sameName && groups[group].callCount > 0)
+      near.push({ group, name, metres });
+  };
+  groups.forEach(consider);
+  for (const stop of stops) consider(stop, stop.group);
+  near.sort((one, other) => one.metres - other.metres);
 
-  const namesakes = groups.filter(group => group.name === saved.name);
-  const found = nearest(namesakes, MOVE_METRES.sameName) ?? nearest(groups, MOVE_METRES.renamed);
-  return found ? groups.indexOf(found) : null;
+  const spelling = spellingOf(saved.name);
+  const found =
+    near.find(({ name, group }) => [name, groups[group].name].map(spellingOf).includes(spelling)) ??
+    near.find(({ metres }) => metres <= MOVE_METRES.renamed);
+  return found?.group ?? null;
 }
 
 /** The stop that a feed's id or a saved stop's id names. */

@@ -1,5 +1,5 @@
 import type { Point } from '@halto/contract';
-import type { Listing } from './catalogue';
+import type { Listing } from './Catalogue';
 
 interface Landmark {
   name: string;

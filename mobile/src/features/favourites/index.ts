@@ -5,6 +5,7 @@ import { FavouritesScreen } from './screens/FavouritesScreen';
 import { SaveFavouriteScreen } from './screens/SaveFavouriteScreen';
 
 export { FavouritesSection } from './components/FavouritesSection';
+export { useFavouritePlaces } from './hooks/useFavouritePlaces';
 export { useIsFavourite } from './hooks/useFavourites';
 
 export const favouritesFeature: Feature = {

@@ -1,9 +1,8 @@
 import { metresBetween } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
-import { regionOf } from '../../__tests__/support';
 import { at } from '../../streets/__tests__/tinyMap';
-import { buildGazetteer, PlaceFinder, resolvePlace } from '..';
-import { finder, timetable } from './town';
+import { resolvePlace } from '..';
+import { finder, placesOf, timetable } from './town';
 
 describe('the name of a map point', () => {
   test.each([
@@ -35,14 +34,8 @@ describe('stops by position', () => {
   });
 
   test('a wide viewport keeps the 200 busiest', () => {
-    const region = regionOf(
-      ...Array.from({ length: 250 }, (_, stop) => `t${stop}: s${stop} 08:00, hub 09:00`),
-    );
-    const stops = new PlaceFinder(
-      buildGazetteer(null),
-      region.timetable,
-      region.streets,
-    ).stopsInBox([-180, -90, 180, 90]);
+    const runs = Array.from({ length: 250 }, (_, stop) => `t${stop}: s${stop} 08:00, hub 09:00`);
+    const stops = placesOf([], runs).finder.stopsInBox([-180, -90, 180, 90]);
 
     expect(stops).toHaveLength(200);
     expect(stops[0].name).toBe('hub');

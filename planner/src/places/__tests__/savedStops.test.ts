@@ -14,6 +14,8 @@ test.each([
   ['has a new id', 'Rathaus', '300,200', 'test:rathaus'],
   ['has a namesake in another town', 'Rathaus', '6000,200', 'test:dorfrathaus'],
   ['has moved, and left another stop nearer', 'Schule', '900,940', 'test:nord'],
+  ['is spelled in another way', 'Neudorf Hauptbahnhof', '6000,-300', 'test:halt'],
+  ['became a platform of a larger stop', 'Bahnhof Ost', '85,-500', 'test:hbf1'],
   ['was renamed', 'Friedrich-Ebert-Straße', '920,900', 'test:ebert'],
 ])('finds a saved stop that %s', (_, name, position, id) => {
   expect(findAgain(name, position).place.id).toBe(id);

@@ -1,13 +1,7 @@
-import { listedPlaceSchema, type Place } from '@halto/contract';
+import { listedPlaceSchema } from '@halto/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { at } from '../../streets/__tests__/tinyMap';
-import { finder } from './town';
-
-function search(q: string, position?: string, kind?: Place['kind']) {
-  const places = finder.search({ q, kind, ...(position ? at(position) : {}) });
-  return places.map(({ name, category, locality }) => `${name} (${category}, ${locality})`);
-}
+import { finder, search } from './town';
 
 describe('spelling', () => {
   test.each([
@@ -147,6 +141,18 @@ describe('house numbers', () => {
       expect(search(query)[0]).toBe(`${query} (Address, Altstett)`);
     },
   );
+
+  test.each([
+    ['Hauptstraße 11', '11'],
+    ['Hauptstraße 85 B, Altstett, Germany', '85b'],
+    ['Straße des 17. Juni 5', '5'],
+    ['Hauptstraße 83', undefined],
+    ['Hauptstraße', undefined],
+    ['Straße des 17. Juni', undefined],
+    ['17 juni', undefined],
+  ])('the first row for %s says that the map lacks number %s', (q, number) => {
+    expect(finder.search({ q })[0].unmappedNumber).toBe(number);
+  });
 
   test("an unmapped number gives its street, not another town's number", () => {
     expect(search('Hauptstraße 99 Altstett')).toEqual(['Hauptstraße (Street, Altstett)']);

@@ -1,11 +1,28 @@
+import type { Place } from '@halto/contract';
 import { feedFiles, readFiles, regionOfFeeds } from '../../__tests__/support';
-import { mapOf } from '../../streets/__tests__/tinyMap';
-import { buildGazetteer, PlaceFinder } from '..';
+import { at, featuresOf, mapOf } from '../../streets/__tests__/tinyMap';
+import { buildGazetteer, PlaceCollector, PlaceFinder } from '..';
+
+/** Takes the lines of a map and of a feed. */
+export function placesOf(map: string[], feed: string[] = ['1: far 08:00, away 09:00']) {
+  const { timetable, streets } = regionOfFeeds([readFiles(feedFiles(...feed)).feed], mapOf(...map));
+  const places = new PlaceCollector();
+  for (const feature of featuresOf(...map)) places.add(feature);
+
+  const gazetteer = buildGazetteer(structuredClone(places.finish()), timetable);
+  const finder = new PlaceFinder(structuredClone(gazetteer), timetable, streets);
+
+  function search(q: string, position?: string, kind?: Place['kind']) {
+    const rows = finder.search({ q, kind, ...(position ? at(position) : {}) });
+    return rows.map(({ name, category, locality }) => `${name} (${category}, ${locality})`);
+  }
+  return { timetable, finder, search };
+}
 
 const house = (position: string, number: string, town: string) =>
   `${position} addr:street=Hauptstraße addr:housenumber=${number} addr:city=${town}`;
 
-const map = mapOf(
+const map = [
   '0,300 place=town name=Altstett',
   '6000,300 place=village name=Neudorf',
   '0,0 400,0 name=Hauptstraße',
@@ -26,26 +43,21 @@ const map = mapOf(
   '700,600 700,650 name=Burgweg',
   '700,500 amenity=bench name=Stadtblick',
   '-600,600 amenity=place_of_worship name=Münster',
-);
+];
 
-const { feed } = readFiles(
-  feedFiles(
-    'stop hbf1 x=0 y=-500 stop_name=Hauptbahnhof',
-    'stop hbf2 x=40 y=-500 stop_name=Hauptbahnhof',
-    'stop halt x=6000 y=-500 stop_name="Neudorf Hbf"',
-    'stop rathaus x=300 y=200 stop_name=Rathaus',
-    'stop dorfrathaus x=6000 y=200 stop_name=Rathaus',
-    'stop ebert x=900 y=900 stop_name=Fr.-Ebert-Str.',
-    'stop nord x=900 y=1200 stop_name=Schule',
-    'stop sued x=0 y=-1100 stop_name=Schule',
-    'stop unused x=0 y=50 stop_name=Stillgelegt',
-    '12: hbf1 08:00, rathaus 08:05, ebert 08:10, nord 08:15',
-    '4: sued 08:00, hbf2 08:05, rathaus 08:10',
-    '7: hbf1 08:00, halt 08:20, dorfrathaus 08:25',
-  ),
-);
+const feed = [
+  'stop hbf1 x=0 y=-500 stop_name=Hauptbahnhof',
+  'stop hbf2 x=40 y=-500 stop_name=Hauptbahnhof',
+  'stop halt x=6000 y=-500 stop_name="Neudorf Hbf"',
+  'stop rathaus x=300 y=200 stop_name=Rathaus',
+  'stop dorfrathaus x=6000 y=200 stop_name=Rathaus',
+  'stop ebert x=900 y=900 stop_name=Fr.-Ebert-Str.',
+  'stop nord x=900 y=1200 stop_name=Schule',
+  'stop sued x=0 y=-1100 stop_name=Schule',
+  'stop unused x=0 y=50 stop_name=Stillgelegt',
+  '12: hbf1 08:00, rathaus 08:05, ebert 08:10, nord 08:15',
+  '4: sued 08:00, hbf2 08:05, rathaus 08:10',
+  '7: hbf1 08:00, halt 08:20, dorfrathaus 08:25',
+];
 
-const region = regionOfFeeds([feed], map);
-
-export const { timetable } = region;
-export const finder = new PlaceFinder(buildGazetteer(map), timetable, region.streets);
+export const { timetable, finder, search } = placesOf(map, feed);

@@ -107,7 +107,9 @@ export class TownCollector {
     const level = Number(feature.tags.admin_level);
     if (!(level >= ADMIN_LEVEL.state && level <= ADMIN_LEVEL.municipality)) return;
 
-    const { lines } = feature;
+    const { lines, innerLines } = feature;
+    if (lines.length === innerLines.length) return;
+
     const metres = lines.reduce((sum, line) => sum + metresAlong(line), 0);
     if (level < ADMIN_LEVEL.largeMunicipality && metres > LONGEST_CITY_BORDER_METRES) return;
 

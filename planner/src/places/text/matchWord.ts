@@ -57,7 +57,7 @@ class Tally implements WordMatches {
 
   noteAbbreviations(word: string): void {
     for (let length = 1; length <= word.length; length++) {
-      const clear = length === word.length || (length > 5 && length >= word.length / 2);
+      const clear = isClearStem(length, word.length - length);
       this.noteTerm(`${word.slice(0, length)}.`, clear ? QUALITY.clearStem : VAGUE_QUALITY);
     }
   }
@@ -85,6 +85,11 @@ class Tally implements WordMatches {
       this.part[text] = beginningOf(postings.part[at], typed);
     }
   }
+}
+
+/** "Pädagog." is clear for its length, and "Alt." since it lacks only an ending. */
+function isClearStem(kept: number, dropped: number): boolean {
+  return dropped === 0 || (kept > 5 && dropped <= kept) || (kept > 2 && dropped <= 2);
 }
 
 /** The word with one letter dropped, added, changed or swapped with the next. */

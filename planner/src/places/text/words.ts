@@ -104,3 +104,10 @@ export function readingsOf(word: string): string[] {
     ...new Set([word, spellOut(word), ...SYNONYMS.filter(group => group.includes(word)).flat()]),
   ];
 }
+
+/** The same for all ways to write one name, such as "Haupt-Str." and "Hauptstraße". */
+export function spellingOf(name: string): string {
+  return wordsOf(name)
+    .map(word => foldUmlauts(withoutStop(spellOut(word))))
+    .join('');
+}

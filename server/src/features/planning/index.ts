@@ -3,6 +3,7 @@ import { PlaceFinder, type Conditions } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import type { Realtime } from '../realtime';
 import type { Stations } from '../stations';
+import { startPlaceSearch } from './placeSearch';
 import { startPool } from './pool';
 import { servePlanning } from './routes';
 
@@ -26,9 +27,9 @@ export async function createPlanning(deps: PlanningDeps): Promise<Planning> {
   });
 
   const pool = startPool({ region, workers: settings.plannerWorkers, workersDir, conditions, log });
-  const prepared = pool.prepare();
+  const started = Promise.all([startPlaceSearch(deps), pool.prepare()]);
   const places = new PlaceFinder(region.gazetteer, region.timetable, region.streets);
-  await prepared;
+  const [placeSearch] = await started;
 
   realtime.onChange(() => {
     pool
@@ -37,9 +38,11 @@ export async function createPlanning(deps: PlanningDeps): Promise<Planning> {
   });
 
   return {
-    routes: api => servePlanning(api, { region, pool, places, conditions }),
+    routes: api => servePlanning(api, { region, pool, places, placeSearch, conditions }),
     readJourney: async id => JSON.parse(await pool.run({ kind: 'read', id })) as Journey,
     searchStops: typed => places.search({ q: typed, kind: 'stop' }),
-    close: pool.close,
+    async close() {
+      await Promise.all([pool.close(), placeSearch.close()]);
+    },
   };
 }

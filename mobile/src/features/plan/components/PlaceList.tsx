@@ -14,42 +14,62 @@ function describePlace({ category, locality, lines }: ListedPlace): string {
   return dotted(category, locality, names.join(', ') + more);
 }
 
-interface PlaceListProps {
-  places: ListedPlace[];
+interface PlaceRowProps {
+  place: ListedPlace;
   typed?: string;
   onChoose: (place: ListedPlace) => void;
 }
 
-/** Memoised, so that a keystroke redraws the field alone. */
-export const PlaceList = memo(function PlaceList({
-  places,
+/** Memoised, so that a keystroke does not redraw the matches. */
+const PlaceRow = memo(function PlaceRow({
+  place,
   typed = '',
   onChoose,
-}: PlaceListProps): ReactElement {
-  return (
-    <List>
-      {places.map(place => {
-        const details = describePlace(place);
-        const distance =
-          place.distanceMetres === null ? null : formatDistance(place.distanceMetres);
+}: PlaceRowProps): ReactElement {
+  const details = describePlace(place);
+  const distance = place.distanceMetres === null ? null : formatDistance(place.distanceMetres);
+  const warning = place.unmappedNumber
+    ? `Number ${place.unmappedNumber} is not on our map, so this is the middle of the street`
+    : null;
 
-        return (
-          <ListRow
-            key={`${place.id} ${place.name}`}
-            leading={<IconTile source={placeIcon(place)} />}
-            title={highlight(place.name, typed).map(({ text, matched }, index) => (
-              <Text key={index} variant={matched ? 'section' : 'bodyLarge'}>
-                {text}
-              </Text>
-            ))}
-            subtitle={details}
-            trailing={distance}
-            chevron={false}
-            aria-label={spoken(place.name, details, distance)}
-            onPress={() => onChoose(place)}
-          />
-        );
-      })}
-    </List>
+  return (
+    <ListRow
+      leading={<IconTile source={placeIcon(place)} />}
+      title={highlight(place.name, typed).map(({ text, matched }, index) => (
+        <Text key={index} variant={matched ? 'section' : 'bodyLarge'}>
+          {text}
+        </Text>
+      ))}
+      subtitle={
+        <>
+          <Text variant="caption">{details}</Text>
+          {warning && (
+            <Text variant="caption" color="warning">
+              {warning}
+            </Text>
+          )}
+        </>
+      }
+      trailing={distance}
+      chevron={false}
+      aria-label={spoken(place.name, warning, details, distance)}
+      onPress={() => onChoose(place)}
+    />
   );
 });
+
+interface PlaceListProps extends Omit<PlaceRowProps, 'place'> {
+  places: ListedPlace[];
+}
+
+export function PlaceList({ places, ...row }: PlaceListProps): ReactElement | null {
+  if (places.length === 0) return null;
+
+  return (
+    <List>
+      {places.map(place => (
+        <PlaceRow key={`${place.id} ${place.name}`} place={place} {...row} />
+      ))}
+    </List>
+  );
+}

@@ -1,46 +1,24 @@
-import { MIN_SEARCH_LENGTH, placesApi, type ListedPlace, type Place } from '@halto/contract';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
-import { useApiQuery } from '../../../api';
+import type { ListedPlace, Place } from '@halto/contract';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { showToast } from '../../../components/ui';
-import { useDebounced, useLocation } from '../../../hooks';
+import { useLocation } from '../../../hooks';
 import { answerPlacePicker } from '../../../hooks/usePlacePicker';
 import type { ScreenProps } from '../../../navigation';
 import { myLocation, NO_POSITION, plainPlace } from '../../../utils';
+import { useFavouritePlaces } from '../../favourites';
+import { usePlaceMatches } from '../hooks/usePlaceMatches';
 import { clearRecentPlaces, rememberPlace, useRecentPlaces } from '../services/recentPlaces';
 import { PlaceSearchScreenView } from './PlaceSearchScreen.view';
-
-const DEBOUNCE_MS = 300;
 
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>): ReactElement {
   const { title, stopsOnly = false } = route.params;
   const { permission, position, locate } = useLocation();
-  // Fixed, so that rows do not swap under the finger of a rider on the move.
-  const [near] = useState(position);
-
   const [text, setText] = useState('');
-  const searched = useDebounced(text.trim(), DEBOUNCE_MS);
-  const query = { q: searched, kind: stopsOnly ? ('stop' as const) : undefined, ...near };
-  const matches = useApiQuery(
-    placesApi.search,
-    searched.length >= MIN_SEARCH_LENGTH ? { query } : null,
-    { keepPrevious: true },
-  );
+  const { matches, searched } = usePlaceMatches(text, stopsOnly, position);
 
-  // Deferred, so that a keystroke can interrupt the drawing of the rows.
-  const shown = { data: useDeferredValue(matches.data), searched: useDeferredValue(searched) };
-
-  const { places } = useRecentPlaces();
-  const recent = useMemo(
-    () => places.filter(place => !stopsOnly || place.kind === 'stop'),
-    [places, stopsOnly],
-  );
+  const isOffered = (place: Place): boolean => !stopsOnly || place.kind === 'stop';
+  const favourites = useFavouritePlaces().filter(isOffered);
+  const recent = useRecentPlaces().places.filter(isOffered);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => answerPlacePicker(null)),
@@ -76,11 +54,13 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
       title={title}
       stopsOnly={stopsOnly}
       text={text}
-      searched={shown.searched}
-      matches={{ ...matches, data: shown.data }}
+      searched={searched}
+      matches={matches}
+      favourites={favourites}
       recent={recent}
       onType={setText}
       onChoose={choose}
+      onChooseFavourite={finish}
       onMyLocation={stopsOnly || permission === 'denied' ? undefined : chooseMyLocation}
       onClearRecent={clearRecentPlaces}
       onBack={navigation.goBack}

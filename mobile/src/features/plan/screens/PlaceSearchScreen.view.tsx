@@ -1,10 +1,14 @@
-import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type ListedPlace } from '@halto/contract';
+import {
+  isSamePlace,
+  MAX_SEARCH_LENGTH,
+  MIN_SEARCH_LENGTH,
+  type ListedPlace,
+} from '@halto/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import {
@@ -18,35 +22,32 @@ import {
   Text,
   TextField,
 } from '../../../components/ui';
-import { useIsSlow } from '../../../hooks/useIsSlow';
 import { colors } from '../../../theme/tokens';
 import { PlaceList } from '../components/PlaceList';
+import { fitsTyped } from '../utils/highlight';
 import { styles } from './PlaceSearchScreen.styles';
+
+/** The others show as their names are typed. */
+const MOST_FAVOURITES_SHOWN = 6;
 
 interface PlaceSearchScreenViewProps {
   title: string;
   stopsOnly: boolean;
   text: string;
-  /** The text that was last sent, which lags behind the typing. */
+  /** The text that the rows answer, which lags behind the typing. */
   searched: string;
   matches: Remote<{ places: ListedPlace[] }>;
+  favourites: ListedPlace[];
   recent: ListedPlace[];
   onType: (text: string) => void;
   onChoose: (place: ListedPlace) => void;
+  onChooseFavourite: (place: ListedPlace) => void;
   onMyLocation?: () => void;
   onClearRecent: () => void;
   onBack: () => void;
 }
 
-function SearchField({
-  title,
-  stopsOnly,
-  text,
-  matches,
-  onType,
-}: PlaceSearchScreenViewProps): ReactElement {
-  const isSlowToUpdate = useIsSlow(matches.fetching && matches.data !== undefined);
-
+function SearchField({ title, stopsOnly, text, onType }: PlaceSearchScreenViewProps): ReactElement {
   return (
     <TextField
       label={title}
@@ -61,44 +62,32 @@ function SearchField({
       autoComplete="off"
       enterKeyHint="search"
       trailing={
-        <>
-          {isSlowToUpdate && <ActivityIndicator aria-label="Searching" color={colors.primary} />}
-          {text !== '' && (
-            <IconButton
-              icon={X}
-              label="Clear text"
-              color={colors.textSecondary}
-              onPress={() => onType('')}
-            />
-          )}
-        </>
+        text !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear text"
+            color={colors.textSecondary}
+            onPress={() => onType('')}
+          />
+        )
       }
     />
   );
 }
 
 export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactElement {
-  const { text, searched, matches, recent, onChoose, onMyLocation, onClearRecent, onBack } = props;
+  const { text, searched, matches, onChoose, onMyLocation, onClearRecent, onBack } = props;
   const isSearching = text.trim().length >= MIN_SEARCH_LENGTH;
+
+  const favourites = props.favourites
+    .filter(place => fitsTyped(place.name, text))
+    .slice(0, MOST_FAVOURITES_SHOWN);
+  const others = (places: ListedPlace[]): ListedPlace[] =>
+    places.filter(place => !favourites.some(favourite => isSamePlace(favourite, place)));
+  const recent = others(props.recent);
 
   return (
     <Screen title={<SearchField {...props} />} onBack={onBack}>
-      {isSearching && (
-        <QueryState query={matches} asOf={null} compact={recent.length > 0}>
-          {({ places }) =>
-            places.length > 0 ? (
-              <PlaceList places={places} typed={searched} onChoose={onChoose} />
-            ) : (
-              <EmptyState
-                icon={SearchX}
-                title="Nothing found"
-                message="Check the spelling, or try another name."
-              />
-            )
-          }
-        </QueryState>
-      )}
-
       {!isSearching && onMyLocation && (
         <List>
           <ListRow
@@ -110,6 +99,28 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
         </List>
       )}
 
+      {favourites.length > 0 && (
+        <Section title="From your favourites">
+          <PlaceList places={favourites} typed={text} onChoose={props.onChooseFavourite} />
+        </Section>
+      )}
+
+      {isSearching && (
+        <QueryState query={matches} asOf={null} compact={favourites.length + recent.length > 0}>
+          {({ places }) =>
+            places.length + favourites.length > 0 ? (
+              <PlaceList places={others(places)} typed={searched} onChoose={onChoose} />
+            ) : (
+              <EmptyState
+                icon={SearchX}
+                title="Nothing found"
+                message="Check the spelling, or try another name."
+              />
+            )
+          }
+        </QueryState>
+      )}
+
       {recent.length > 0 && (
         <Section
           title="Recent"
@@ -119,7 +130,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
         </Section>
       )}
 
-      {!isSearching && recent.length === 0 && (
+      {!isSearching && favourites.length + recent.length === 0 && (
         <Text color="textSecondary" centred style={styles.hint}>
           Type two letters or more of a stop, an address or a place. What you choose is remembered
           on this phone only.

@@ -13,9 +13,9 @@ export const useRecentPlaces = createStoredStore<{ places: ListedPlace[] }>({
 });
 
 export function rememberPlace(chosen: ListedPlace): void {
-  const place = withLastingId(chosen);
+  const place = { ...withLastingId(chosen), distanceMetres: null, unmappedNumber: undefined };
   const others = useRecentPlaces.getState().places.filter(({ id }) => id !== place.id);
-  const places = [{ ...place, distanceMetres: null }, ...others].slice(0, MOST_RECENT_PLACES);
+  const places = [place, ...others].slice(0, MOST_RECENT_PLACES);
 
   useRecentPlaces.setState({ places });
 }

@@ -12,11 +12,21 @@ function plain(text: string): string {
     .toLowerCase();
 }
 
-/** Splits a name so that the start of each word that the rider typed can stand out. */
-export function highlight(name: string, typed: string): NamePart[] {
-  const typedWords = plain(typed)
+function plainWords(text: string): string[] {
+  return plain(text)
     .split(SEPARATORS)
     .filter(word => !SEPARATORS.test(word));
+}
+
+/** Whether each typed word starts a word of the name. */
+export function fitsTyped(name: string, typed: string): boolean {
+  const words = plainWords(name);
+  return plainWords(typed).every(start => words.some(word => word.startsWith(start)));
+}
+
+/** Splits a name so that the start of each word that the rider typed can stand out. */
+export function highlight(name: string, typed: string): NamePart[] {
+  const typedWords = plainWords(typed);
   const parts: NamePart[] = [];
 
   function add(text: string, matched: boolean): void {
