@@ -4,7 +4,7 @@ import { RegionFileError } from '../errors';
 import { zoneAt, zonesSchema } from '../fares/zones';
 import { createSkipLog, readFeed, type Credit, type Feed } from '../gtfs';
 import { OsmMap, readOsm } from '../osm';
-import { buildGazetteer, type Gazetteer } from '../places/gazetteer';
+import { buildGazetteer, PlaceCollector, type Gazetteer } from '../places/gazetteer';
 import type { StreetNetwork } from '../streets';
 import { buildTimetable, mainFeed } from '../timetable/buildTimetable';
 import { joinStreets } from '../timetable/footpaths';
@@ -52,11 +52,15 @@ export async function compileRegion(
   const { name, credits, feeds, timetable } = await compileFeeds(folder, onProgress);
   if (zones) for (const stop of timetable.stops) stop.zone ??= zoneAt(zones, stop);
 
+  const places = new PlaceCollector();
   let map: OsmMap | null = null;
   if (folder.map !== null) {
     onProgress(`Reading ${basename(folder.map)}`);
     map = new OsmMap();
-    await readOsm(folder.map, map.add.bind(map));
+    await readOsm(folder.map, feature => {
+      map?.add(feature);
+      places.add(feature);
+    });
     credits.push(MAP_CREDIT);
   }
 
@@ -68,7 +72,7 @@ export async function compileRegion(
     mapFile: folder.map && basename(folder.map),
     centre: centreOf(timetable.groups),
     ...joinStreets(timetable, map),
-    gazetteer: buildGazetteer(map),
+    gazetteer: buildGazetteer(places.finish(), timetable),
   };
 }
 

@@ -23,11 +23,12 @@ const FIRST_LOOK_METRES = 50;
 export class PointIndex {
   private readonly tree: KDBush;
 
-  constructor(private readonly positions: Positions) {
-    const { lat, lon } = positions;
-    this.tree = new KDBush(lat.length);
-    for (let index = 0; index < lat.length; index++) this.tree.add(lon[index], lat[index]);
-    this.tree.finish();
+  /** Building takes time, unless it is given the `packed` index of the same positions. */
+  constructor(
+    private readonly positions: Positions,
+    readonly packed = packIndex(positions),
+  ) {
+    this.tree = KDBush.from(packed.buffer);
   }
 
   static of(points: readonly Point[]): PointIndex {
@@ -67,4 +68,10 @@ export class PointIndex {
       if (found.length >= count || metres >= maxMetres) return found.slice(0, count);
     }
   }
+}
+
+function packIndex({ lat, lon }: Positions): Uint8Array {
+  const tree = new KDBush(lat.length, undefined, Float64Array, SharedArrayBuffer);
+  for (let index = 0; index < lat.length; index++) tree.add(lon[index], lat[index]);
+  return new Uint8Array(tree.finish().data);
 }

@@ -7,6 +7,7 @@ import {
 } from '@halto/planner';
 import type { Api, HttpContext } from '../../http/api';
 import type { PlannerCall } from './messages';
+import type { PlaceSearch } from './placeSearch';
 import type { PlannerPool } from './pool';
 import { withRefusals } from './refusals';
 
@@ -14,10 +15,14 @@ interface RouteDeps {
   region: LoadedRegion;
   pool: PlannerPool;
   places: PlaceFinder;
+  placeSearch: PlaceSearch;
   conditions(): Conditions;
 }
 
-export function servePlanning(api: Api, { region, pool, places, conditions }: RouteDeps): void {
+export function servePlanning(
+  api: Api,
+  { region, pool, places, placeSearch, conditions }: RouteDeps,
+): void {
   async function inWorker(call: PlannerCall, context: HttpContext): Promise<Response> {
     return context.body(await pool.run(call), 200, { 'Content-Type': 'application/json' });
   }
@@ -27,9 +32,9 @@ export function servePlanning(api: Api, { region, pool, places, conditions }: Ro
     inWorker({ kind: 'read', id: params.id }, context),
   );
   api.serve(carTripsApi.drive, ({ query }, context) => inWorker({ kind: 'drive', query }, context));
+  api.serve(placesApi.search, async ({ query }) => ({ places: await placeSearch.search(query) }));
 
   // These are quick, and are answered on this thread so that they never queue behind searches.
-  api.serve(placesApi.search, ({ query }) => ({ places: places.search(query) }));
   api.serve(placesApi.reverse, ({ query }) => ({ places: places.reverse(query) }));
   api.serve(placesApi.nearbyStops, ({ query }) => ({ stops: places.nearbyStops(query) }));
   api.serve(placesApi.stopsInBox, ({ query }) => ({ stops: places.stopsInBox(query.bbox) }));
