@@ -22,7 +22,7 @@ export const journeySchema = z.object({
   /** Null with no tariff, with no ride, or when a ride is long-distance or leaves the tariff area. */
   fare: fareSchema.nullable(),
   cancelled: z.boolean(),
-  /** Present in a page, on the last journey to leave before the night's gap in service. */
+  /** Present on the last journey to leave before the night's gap in service. */
   lastTonight: z.boolean().optional(),
   fetchedAt: instantSchema,
   /** The timestamp of the oldest live feed that the journey draws on. */
@@ -57,7 +57,7 @@ export const journeyPageSchema = z.object({
   later: z.string().nullable(),
   /** Why `journeys` is empty, when it is. */
   emptyReason: errorBodySchema.nullable(),
-  /** With the reason `too_late`: what arrives first for a rider who sets off now. It may be a walk. */
+  /** When nothing meets a deadline that is ahead: what arrives first from now. It may be a walk. */
   soonest: journeySchema.optional(),
 });
 export type JourneyPage = z.infer<typeof journeyPageSchema>;

@@ -13,10 +13,12 @@ import type { Timetable } from '../timetable/layout';
 import { findAccessEgress } from './accessEgress';
 import { traceDirectWay } from './directWays';
 import { decodeJourneyId, outdatedJourney } from './ids/journeyIds';
+import { withLastTonight } from './lastTonight';
 import { directJourney, transitJourney } from './legs/journeys';
 import { planPage } from './planPage';
 import { transferTimesFor } from './raptorRequest';
 import type { Conditions, PlanningContext } from './request';
+import { boardingCall } from './rideCalls';
 import { planDrive } from './sharedCar';
 
 interface PlanningData {
@@ -54,8 +56,10 @@ export class JourneyPlanner {
 
     const { request } = key;
     if (key.kind === 'timed') {
-      const ends = { request, accessEgress: findAccessEgress(context, request) };
-      return { ...transitJourney(context, ends, key, 'full'), id };
+      const { plannedDeparture } = boardingCall(context, key.rides[0]);
+      const ends = { request, accessEgress: findAccessEgress(context, request, plannedDeparture) };
+      const journey = transitJourney(context, ends, key, 'full');
+      return { ...withLastTonight(context, request, journey, key), id };
     }
 
     const way = traceDirectWay(context.streets, request, key.choice);

@@ -1,7 +1,7 @@
 import type { ResolvedPlace } from '../places/resolvePlace';
-import type { Rides } from '../search';
+import { Barrier, barriersAt, barriersFor, dayAt, FORWARD, type Rides } from '../search';
 import { REACH_METRES, type Heading } from '../streets';
-import type { StopIndex } from '../timetable/layout';
+import { callCountOf, NONE, runsOnDay, type Day, type StopIndex } from '../timetable/layout';
 import type { JourneyRequest, PlanningContext } from './request';
 import {
   profileOf,
@@ -28,6 +28,8 @@ export interface AccessEgress {
   } | null;
 }
 
+const MODES = Barrier.bus | Barrier.rail | Barrier.taxibus;
+
 const AT_THE_STOP: StreetWay = {
   metres: 0,
   estimated: false,
@@ -36,13 +38,19 @@ const AT_THE_STOP: StreetWay = {
   seconds: 0,
 };
 
-export function findAccessEgress(context: PlanningContext, request: JourneyRequest): AccessEgress {
+/** With a time in epoch seconds, a stop counts as near only if it is served on that day. */
+export function findAccessEgress(
+  context: PlanningContext,
+  request: JourneyRequest,
+  time?: number,
+): AccessEgress {
   const { from, via, to, preferences } = request;
   const before = streetModes(preferences, 'beforeRides');
   const after = streetModes(preferences, 'afterRides');
+  const day = time === undefined ? null : dayAt(context.timetable.timeZone, time, FORWARD);
 
   const around = (place: ResolvedPlace, heading: Heading, modes: StreetMode[]): WaysByStop =>
-    waysAround(context, request, place, heading, modes);
+    waysAround(context, request, place, { heading, modes, day });
   const between = (
     start: ResolvedPlace,
     end: ResolvedPlace,
@@ -76,24 +84,64 @@ export function waysAtEnds(
   };
 }
 
+interface Reach {
+  heading: Heading;
+  modes: readonly StreetMode[];
+  day: Day | null;
+}
+
 function waysAround(
-  { streets, timetable }: PlanningContext,
+  context: PlanningContext,
   { preferences }: JourneyRequest,
   { place, group }: ResolvedPlace,
-  heading: Heading,
-  modes: readonly StreetMode[],
+  reach: Reach,
 ): WaysByStop {
+  const { streets, timetable } = context;
   const { firstOfStop } = timetable.visits;
-  const isServed = (stop: StopIndex): boolean => firstOfStop[stop] < firstOfStop[stop + 1];
+  const avoid = barriersFor(preferences);
+  const hasCalls = (stop: StopIndex): boolean => firstOfStop[stop] < firstOfStop[stop + 1];
+  const isUsable = (stop: StopIndex): boolean => serves(context, stop, avoid, reach);
   const ways: WaysByStop = new Map();
 
-  for (const mode of modes) {
+  for (const mode of reach.modes) {
     const profile = profileOf(mode, preferences);
-    for (const reached of streets.reachStops(place, profile, heading, isServed)) {
+    const stops = streets.reachStops(place, profile, reach.heading, hasCalls);
+    if (!stops.some(({ stop }) => isUsable(stop)))
+      stops.push(...streets.reachStops(place, profile, reach.heading, isUsable));
+
+    for (const reached of stops) {
       const way = timedWay(reached, mode, preferences);
       ways.set(reached.stop, quickerWay(ways.get(reached.stop), way));
     }
   }
   if (group !== null) for (const stop of timetable.groups[group].stops) ways.set(stop, AT_THE_STOP);
   return ways;
+}
+
+/** Whether the timetable has a run that this rider can board, or leave, at a stop. */
+function serves(
+  { timetable, live }: PlanningContext,
+  stop: StopIndex,
+  avoid: number,
+  { heading, day }: Reach,
+): boolean {
+  const { visits, patterns, runs, calendar } = timetable;
+
+  for (let visit = visits.firstOfStop[stop]; visit < visits.firstOfStop[stop + 1]; visit++) {
+    const [pattern, position] = [visits.pattern[visit], visits.position[visit]];
+    const [board, alight] =
+      heading === 'leaving' ? [position, position + 1] : [position - 1, position];
+
+    for (let run = patterns.firstRun[pattern]; run < patterns.firstRun[pattern + 1]; run++) {
+      if (board < 0 || alight === callCountOf(timetable, run)) break;
+      if (day !== null && !runsOnDay(calendar, runs.service[run], day)) continue;
+
+      // A ride has the mode of the call at which it starts.
+      const { boarding } = barriersAt(timetable, live.overlay, run, NONE, board);
+      const { alighting } = barriersAt(timetable, live.overlay, run, NONE, alight);
+      if (!(avoid & (heading === 'leaving' ? boarding : alighting | (boarding & MODES))))
+        return true;
+    }
+  }
+  return false;
 }

@@ -1,4 +1,4 @@
-import type { Place, RoutingPreferences } from '@halto/contract';
+import { metresBetween, type Place, type RoutingPreferences } from '@halto/contract';
 import { z } from 'zod';
 import {
   CYCLING_METRES_PER_SECOND,
@@ -7,8 +7,10 @@ import {
   type StreetRoute,
   type StreetRouter,
 } from '../streets';
+import type { WholeWay } from './choice/rule';
+import { shownSeconds } from './legs/streetLegs';
 import { carStationSchema, type JourneyRequest } from './request';
-import { profileOf, secondsFor } from './streetWays';
+import { profileOf, secondsFor, streetModes, type StreetMode } from './streetWays';
 
 /** With the request, this is all that it takes to find a direct way again. */
 export const directChoiceSchema = z.union([
@@ -37,16 +39,53 @@ type FindRoute = StreetRouter['measure'];
 const MAX_DIRECT_SECONDS = 2 * 60 * 60;
 const CAR_METRES_PER_SECOND_AT_BEST = 35;
 
-/** Walking and cycling all the way, as far as the preferences allow each. */
-export function findDirectWays(streets: StreetRouter, request: JourneyRequest): DirectWay[] {
-  const { modes, bikeCarriage } = request.preferences;
-  const measure: FindRoute = streets.measure.bind(streets);
+/** A request's ways without a ride. Each is measured once, and only if it is needed. */
+export class DirectWays {
+  private readonly measured = new Map<StreetMode, DirectWay | null>();
+  private readonly measure: FindRoute;
+  private readonly straightMetres: number;
 
-  const choices: DirectChoice[] = [];
-  if (modes.includes('walk')) choices.push({ mode: 'walk' });
-  if (modes.includes('bike') || bikeCarriage) choices.push({ mode: 'bike' });
+  constructor(
+    streets: StreetRouter,
+    private readonly request: JourneyRequest,
+  ) {
+    this.measure = streets.measure.bind(streets);
+    this.straightMetres = straightMetres(request);
+  }
 
-  return choices.flatMap(choice => buildWay(measure, request, choice) ?? []);
+  /** Walking and cycling, as far as the preferences allow each. */
+  allowed(): DirectWay[] {
+    const { preferences } = this.request;
+    return streetModes(preferences, 'beforeRides')
+      .filter(mode => mode === 'bike' || preferences.modes.includes(mode))
+      .flatMap(mode => this.by(mode) ?? []);
+  }
+
+  /** Takes a test that a way passes by being short. Most fail by the straight line alone. */
+  isSoShort(mode: StreetMode, test: (way: WholeWay) => boolean): boolean {
+    const metres = this.straightMetres;
+    if (!test({ mode, metres, seconds: metres / bestSpeed(mode, this.request.preferences) }))
+      return false;
+
+    const legs = this.by(mode)?.legs;
+    if (!legs) return metres < 1;
+    return test({
+      mode,
+      metres: legs.reduce((sum, leg) => sum + leg.metres, 0),
+      seconds: shownSeconds(legs),
+    });
+  }
+
+  private by(mode: StreetMode): DirectWay | null {
+    const { measured, measure, request } = this;
+    if (!measured.has(mode)) measured.set(mode, buildWay(measure, request, { mode }));
+    return measured.get(mode) ?? null;
+  }
+}
+
+export function straightMetres({ from, via, to }: JourneyRequest): number {
+  const middle = (via ?? from).place;
+  return metresBetween(from.place, middle) + metresBetween(middle, to.place);
 }
 
 /** A way that was found before, now with paths and steps. */

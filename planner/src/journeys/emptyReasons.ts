@@ -16,8 +16,8 @@ import {
   type Timetable,
 } from '../timetable/layout';
 import { findAccessEgress, type AccessEgress } from './accessEgress';
-import { JourneyChooser, type Chosen } from './choice';
-import type { Cursor } from './ids/cursors';
+import { JourneyChooser } from './choice/JourneyChooser';
+import type { JourneyRequest } from './request';
 
 export const SAME_PLACE: ErrorBody = {
   code: 'same_place',
@@ -28,6 +28,29 @@ const NO_RIDE_NEEDED: ErrorBody = {
   code: 'no_ride_needed',
   message: 'These places are so close that no ride would shorten the way.',
 };
+
+export const ONLY_ON_FOOT: ErrorBody = {
+  code: 'no_ride_needed',
+  message: 'No bus or train gets you there in time any more, but walking does.',
+};
+
+export const TOO_LATE: ErrorBody = {
+  code: 'too_late',
+  message: 'No bus or train gets you there in time any more.',
+};
+
+const TOO_MANY_TRANSFERS: ErrorBody = {
+  code: 'too_many_transfers',
+  message: `This journey would take more than ${MOST_TRANSFERS} transfers.`,
+};
+
+const NO_ROUTE_OVER_VIA: ErrorBody = {
+  code: 'no_route',
+  message: 'No bus or train passes the via on the way within three days of this time.',
+};
+
+/** More than any way through one region takes. */
+const ANY_TRANSFERS = 20;
 
 export const NO_MORE_JOURNEYS: ErrorBody = {
   code: 'no_more_journeys',
@@ -61,26 +84,35 @@ export function isInTimetable(
   return time >= midnight && time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds;
 }
 
-/** Why a first page is empty. Preferences are blamed only if a search without them finds something. */
-export function whyNoJourney(chooser: JourneyChooser, cursor: Cursor, chosen: Chosen): ErrorBody {
-  const { context, request, direction } = chooser;
+/** Why a first page is empty. Something is blamed only if a search without it finds a journey. */
+export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
+  const { context, request, occasion, directWays } = chooser;
   const { timetable } = context;
-  const isCovered = isInTimetable(timetable, direction * cursor.start, { overnight: false });
+  const { start } = occasion.limits;
+  const isCovered = isInTimetable(timetable, occasion.direction * start, { overnight: false });
   if (!isCovered) return outsideTimetable(timetable);
 
-  const easy = { ...request, preferences: DEFAULT_ROUTING_PREFERENCES };
-  const remote = remotePlace(findAccessEgress(context, easy));
+  const preferences = DEFAULT_ROUTING_PREFERENCES;
+  const remote = remotePlace(findAccessEgress(context, { ...request, preferences }));
   if (remote) {
     const message = `The ${remote} is outside this region, with no stop within reach.`;
     return { code: 'outside_region', message };
   }
 
-  const limits = limitsOf(request.preferences).join(', ');
-  if (limits && new JourneyChooser(context, easy, direction).choose(cursor).paths.length > 0) {
-    return { code: 'preferences', message: `No journey fits your preferences (${limits}).` };
-  }
+  const worksWith = (change: Partial<JourneyRequest>): boolean => {
+    const anyTime = { ...occasion, limits: { start, end: Infinity } };
+    return !new JourneyChooser(context, { ...request, ...change }, anyTime).withinLimits().next()
+      .done;
+  };
 
-  return chosen.metPointless || !chooser.isShorter(REACH_METRES.walk) ? NO_RIDE_NEEDED : NO_ROUTE;
+  const limits = limitsOf(request.preferences).join(', ');
+  if (limits && worksWith({ preferences }))
+    return { code: 'preferences', message: `No journey fits your preferences (${limits}).` };
+  if (chooser.metPointless || directWays.isSoShort('walk', way => way.metres <= REACH_METRES.walk))
+    return NO_RIDE_NEEDED;
+  if (worksWith({ preferences: { ...preferences, maxTransfers: ANY_TRANSFERS } }))
+    return TOO_MANY_TRANSFERS;
+  return request.via && worksWith({ preferences, via: null }) ? NO_ROUTE_OVER_VIA : NO_ROUTE;
 }
 
 function remotePlace({ access, egress, via }: AccessEgress): string | null {
@@ -89,11 +121,13 @@ function remotePlace({ access, egress, via }: AccessEgress): string | null {
   return via?.inbound.size === 0 ? 'via point' : null;
 }
 
-function limitsOf({ modes, stepFree, bikeCarriage, maxTransfers }: RoutingPreferences): string[] {
+function limitsOf(preferences: RoutingPreferences): string[] {
+  const { modes, stepFree, bikeCarriage, maxTransfers, longDistance } = preferences;
   const limits: string[] = [];
   if (!modes.includes('bus')) limits.push('no bus');
   if (!modes.includes('rail')) limits.push('no rail');
   if (!modes.includes('taxibus')) limits.push('no taxi-bus');
+  if (!longDistance) limits.push('no long-distance trains');
   if (stepFree) limits.push('step-free only');
   if (bikeCarriage) limits.push('bike on board');
   if (maxTransfers === 0) limits.push('no transfers');

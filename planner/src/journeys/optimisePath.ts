@@ -24,6 +24,8 @@ interface UsableCall {
 
 interface Candidate {
   rides: Ride[];
+  /** The next vehicle waits here. */
+  isTimed: boolean;
   metres: number;
   spareSeconds: number;
 }
@@ -86,6 +88,7 @@ class PathOptimiser {
         .filter(option => option.cost === present?.cost)
         .map(({ position, metres }) => ({
           rides: this.rides.with(index, { ...ride, [end]: position }),
+          isTimed: false,
           metres,
           spareSeconds: 0,
         })),
@@ -102,11 +105,10 @@ class PathOptimiser {
     for (const alighting of this.usableCalls(off, 'alight')) {
       for (let edge = first[alighting.stop]; edge < first[alighting.stop + 1]; edge++) {
         for (const boarding of boardings.get(to[edge]) ?? []) {
-          const needed = request.transferTimes.secondsBetween(
-            vehicleOf(context, off, alighting.stop),
-            vehicleOf(context, onto, boarding.stop),
-          );
-          const spareSeconds = boarding.time - alighting.time - needed;
+          const left = vehicleOf(context, off, alighting.stop);
+          const boarded = vehicleOf(context, onto, boarding.stop);
+          const spareSeconds =
+            boarding.time - alighting.time - request.transferTimes.secondsBetween(left, boarded);
           if (spareSeconds < 0) continue;
 
           const rides = this.rides.toSpliced(
@@ -116,7 +118,8 @@ class PathOptimiser {
             { ...onto, board: boarding.position },
           );
           const metres = transferMetres(context, request, alighting.stop, boarding.stop);
-          candidates.push({ rides, metres, spareSeconds });
+          const isTimed = request.transferTimes.isTimed(left, boarded);
+          candidates.push({ rides, isTimed, metres, spareSeconds });
         }
       }
     }
@@ -124,7 +127,9 @@ class PathOptimiser {
   }
 
   private takeBest(candidates: Candidate[]): void {
-    candidates.sort((a, b) => a.metres - b.metres || b.spareSeconds - a.spareSeconds);
+    candidates.sort(
+      (a, b) => +b.isTimed - +a.isTimed || a.metres - b.metres || b.spareSeconds - a.spareSeconds,
+    );
     this.rides = candidates.find(candidate => this.keepsVia(candidate.rides))?.rides ?? this.rides;
   }
 

@@ -1,84 +1,188 @@
 import {
   JOURNEYS_PER_PAGE,
   type ErrorBody,
+  type Journey,
   type JourneyPage,
   type JourneyQuery,
 } from '@halto/contract';
-import { BACKWARD, ceilMinute, FORWARD, type Direction } from '../search';
-import { bySpan, JourneyChooser, type Chosen } from './choice';
-import { findDirectWays, type DirectWay } from './directWays';
+import { BACKWARD, ceilMinute, FORWARD, MINUTE } from '../search';
+import { instantOf } from '../timetable/layout';
+import { cutAt } from './choice/CandidateList';
+import { JourneyChooser, type Occasion } from './choice/JourneyChooser';
+import { isCancelled, type Candidate } from './choice/rule';
+import type { DirectWay } from './directWays';
 import {
   isInTimetable,
   NO_MORE_JOURNEYS,
+  ONLY_ON_FOOT,
   outsideTimetable,
   SAME_PLACE,
+  TOO_LATE,
   whyNoJourney,
 } from './emptyReasons';
-import { decodeCursor, encodeCursor, type Cursor } from './ids/cursors';
+import { cursorAtStart, decodeCursor, encodeCursor, type Cursor } from './ids/cursors';
 import { timeSchema } from './ids/tokens';
+import { departureOf, endOfNight, withLastTonight } from './lastTonight';
 import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
 import { isSamePlace, resolveRequest, type PlanningContext } from './request';
 import { findCarWay } from './sharedCar';
 
 export function planPage(context: PlanningContext, query: JourneyQuery): JourneyPage {
-  const { timetable, streets } = context;
+  const { timetable } = context;
   const request = resolveRequest(timetable, query);
   if (!request.via && isSamePlace(request.from, request.to)) return emptyPage(SAME_PLACE);
 
-  const direction = query.arriveBy ? BACKWARD : FORWARD;
-  const pageAt = (cursor: Cursor, whyEmpty: typeof whyNoJourney): JourneyPage =>
-    transitPage(new JourneyChooser(context, request, direction), cursor, whyEmpty);
-  if (query.cursor) return pageAt(decodeCursor(query.cursor, direction), () => NO_MORE_JOURNEYS);
+  const occasion = occasionOf(context, query);
+  if (query.cursor) {
+    const { cursor, limits } = decodeCursor(query.cursor, occasion.direction);
+    return furtherPage(new JourneyChooser(context, request, { ...occasion, limits }), cursor);
+  }
 
-  const time = (query.at ? Date.parse(query.at) : context.now.getTime()) / 1000;
+  const time = occasion.direction * occasion.limits.start;
+  if (!timeSchema.safeParse(time).success) return emptyPage(outsideTimetable(timetable));
+
+  const chooser = new JourneyChooser(context, request, occasion);
+  if (!isInTimetable(timetable, time, { overnight: true }))
+    return { ...emptyPage(outsideTimetable(timetable)), direct: directJourneys(chooser) };
+  return (query.lastTonight ? lastPageTonight(chooser) : null) ?? firstPage(chooser);
+}
+
+function occasionOf(context: PlanningContext, query: Partial<JourneyQuery>): Occasion {
+  const direction = query.arriveBy && !query.lastTonight ? BACKWARD : FORWARD;
+  const now = context.now.getTime() / 1000;
+  const time = query.at ? Date.parse(query.at) / 1000 : now;
+
   const start = ceilMinute(direction * time);
-  const page = isInTimetable(timetable, time, { overnight: true })
-    ? pageAt({ side: 'from', start, end: start }, whyNoJourney)
-    : emptyPage(outsideTimetable(timetable));
-
-  const isSaneTime = timeSchema.safeParse(direction * start).success;
-  if (!isSaneTime || page.emptyReason?.code === 'outside_region') return page;
-
-  const leavesAt = (way: DirectWay): number =>
-    direction === FORWARD ? start : -start - shownSeconds(way.legs);
-  const direct = findDirectWays(streets, request)
-    .concat(findCarWay(context, request, leavesAt) ?? [])
-    .map(way => directJourney(context, request, way, leavesAt(way)));
-  return { ...page, direct };
+  const isDeadlineAhead = direction === BACKWARD && time > now;
+  const end = isDeadlineAhead ? Math.max(start, -ceilMinute(now)) : Infinity;
+  return { direction, limits: { start, end }, all: query.all ?? false };
 }
 
-function transitPage(
+function firstPage(chooser: JourneyChooser): JourneyPage {
+  const { limits, all } = chooser.occasion;
+  const chosen = takePage(chooser.withinLimits());
+  const working = chosen.filter(journey => !isCancelled(journey));
+  const direct = directJourneys(chooser);
+  const walk = direct.find(({ legs }) => legs.every(leg => leg.mode === 'walk'));
+  const walkFirst =
+    !all && walk && working.every(({ end }) => limits.start + walk.durationMin * MINUTE <= end);
+
+  const hasDeadline = limits.end < Infinity;
+  const shown = chosen.slice(0, JOURNEYS_PER_PAGE - (walkFirst ? 1 : 0));
+  const [before, after] = cursorsAround(chooser, shown);
+  const page = {
+    ...pageOf(chooser, shown, before, hasDeadline || isFull(chosen) ? after : null),
+    direct,
+    ...(walkFirst && { walkFirst }),
+  };
+
+  const late = hasDeadline && working.length === 0 ? latePage(chooser) : null;
+  if (late && !walk)
+    return { ...page, soonest: soonestOf(late), emptyReason: chosen.length > 0 ? null : TOO_LATE };
+  if (chosen.length > 0) return page;
+  if (late && !late.emptyReason) return { ...page, emptyReason: ONLY_ON_FOOT };
+
+  const empty = emptyPage(whyNoJourney(chooser));
+  return empty.emptyReason?.code === 'outside_region' ? empty : { ...page, ...empty, direct };
+}
+
+/** The page for a rider who sets off now, if there is a way at all and no ride meets the deadline. */
+function latePage({ context, request, occasion }: JourneyChooser): JourneyPage | null {
+  const fromNow = occasionOf(context, { all: occasion.all });
+  if (!isInTimetable(context.timetable, fromNow.limits.start, { overnight: true })) return null;
+
+  const page = firstPage(new JourneyChooser(context, request, fromNow));
+  const deadline = instantOf(-occasion.limits.start);
+  const isLate = page.emptyReason
+    ? page.emptyReason.code === 'no_ride_needed'
+    : page.journeys.every(journey => journey.cancelled || journey.arriveAt > deadline);
+  return isLate ? page : null;
+}
+
+function soonestOf({ journeys, direct, walkFirst }: JourneyPage): Journey | undefined {
+  const working = journeys.filter(journey => !journey.cancelled);
+  if (walkFirst || working.length === 0) return direct.at(0);
+  return working.reduce((best, other) => (other.arriveAt < best.arriveAt ? other : best));
+}
+
+/** Null when nothing more leaves tonight. */
+function lastPageTonight(chooser: JourneyChooser): JourneyPage | null {
+  const pageUpTo = (start: number): JourneyPage => {
+    const chosen = takePage(chooser.withinLimits(cursorAtStart(start, -1))).reverse();
+    return pageOf(chooser, chosen, ...cursorsAround(chooser, chosen));
+  };
+
+  const latest = pageUpTo(endOfNight(chooser.context, chooser.occasion.limits.start) - MINUTE);
+  const last = latest.journeys.findLast(journey => journey.lastTonight);
+  const isFollowed = last && last !== latest.journeys.findLast(journey => !journey.cancelled);
+  const page = isFollowed ? pageUpTo(departureOf(last)) : latest;
+  return page.journeys.length > 0 ? { ...page, direct: directJourneys(chooser) } : null;
+}
+
+function furtherPage(chooser: JourneyChooser, cursor: Cursor): JourneyPage {
+  const chosen = takePage(chooser.beyond(cursor));
+  if (chosen.length === 0) return emptyPage(NO_MORE_JOURNEYS);
+
+  if (cursor.side < 0) chosen.reverse();
+  const [before, after] = cursorsAround(chooser, chosen).map(next =>
+    next.side !== cursor.side || isFull(chosen) ? next : null,
+  );
+  return pageOf(chooser, chosen, before, after);
+}
+
+function takePage(journeys: Iterable<Candidate>): Candidate[] {
+  const page: Candidate[] = [];
+  for (const journey of journeys) if (page.push(journey) === JOURNEYS_PER_PAGE) break;
+  return page;
+}
+
+function isFull(page: readonly Candidate[]): boolean {
+  return page.length === JOURNEYS_PER_PAGE;
+}
+
+function cursorsAround({ occasion }: JourneyChooser, chosen: Candidate[]): [Cursor, Cursor] {
+  const cuts = chosen.length > 0 ? chosen.map(cutAt) : [cursorAtStart(occasion.limits.start, 1)];
+  return [
+    { ...cuts[0], side: -1 },
+    { ...cuts[cuts.length - 1], side: 1 },
+  ];
+}
+
+function pageOf(
   chooser: JourneyChooser,
-  cursor: Cursor,
-  whyEmpty: typeof whyNoJourney,
+  chosen: readonly Candidate[],
+  before: Cursor | null,
+  after: Cursor | null,
 ): JourneyPage {
-  const { context, request, accessEgress, direction } = chooser;
-  const chosen = chooser.choose(cursor);
-  if (chosen.paths.length === 0) return emptyPage(whyEmpty(chooser, cursor, chosen));
+  const { context, request, occasion } = chooser;
+  const { direction, limits } = occasion;
+  const [earlier, later] = (direction === FORWARD ? [before, after] : [after, before]).map(
+    cursor => cursor && encodeCursor(cursor, limits, direction),
+  );
 
-  const journeys = chosen.paths
-    .map(path => transitJourney(context, { request, accessEgress }, path, 'summary'))
+  const departures = chosen
+    .filter(journey => !isCancelled(journey))
+    .map(({ start, end }) => (direction === FORWARD ? start : -end));
+  const journeys = chosen
+    .map(path => {
+      const journey = transitJourney(context, chooser, path, 'summary');
+      return withLastTonight(context, request, journey, path, departures);
+    })
     .sort((a, b) => a.departAt.localeCompare(b.departAt) || a.arriveAt.localeCompare(b.arriveAt));
-  return { journeys, direct: [], ...cursorsAround(chosen, cursor, direction), emptyReason: null };
+  return { journeys, direct: [], earlier, later, emptyReason: null };
 }
 
-function cursorsAround(
-  { paths }: Chosen,
-  { side }: Cursor,
-  direction: Direction,
-): Pick<JourneyPage, 'earlier' | 'later'> {
-  const inOrder = paths.toSorted(bySpan);
-  const first = inOrder[0];
-  const last = inOrder[inOrder.length - 1];
-  const cursorAt = (cut: Cursor): string | null =>
-    cut.side === side && paths.length < JOURNEYS_PER_PAGE ? null : encodeCursor(cut, direction);
+function directJourneys({ context, request, occasion, directWays }: JourneyChooser): Journey[] {
+  const { direction, limits } = occasion;
+  const endOf = (way: DirectWay): number => limits.start + shownSeconds(way.legs);
+  const leavesAt = (way: DirectWay): number => (direction === FORWARD ? limits.start : -endOf(way));
 
-  const before = cursorAt({ side: 'before', start: first.start, end: first.end });
-  const from = cursorAt({ side: 'from', start: last.start, end: last.end + 1 });
-  return direction === FORWARD
-    ? { earlier: before, later: from }
-    : { earlier: from, later: before };
+  return directWays
+    .allowed()
+    .concat(findCarWay(context, request, leavesAt) ?? [])
+    .filter(way => endOf(way) <= limits.end)
+    .map(way => directJourney(context, request, way, leavesAt(way)));
 }
 
 function emptyPage(emptyReason: ErrorBody): JourneyPage {

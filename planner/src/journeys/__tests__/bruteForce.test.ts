@@ -33,6 +33,13 @@ const wayOf = journey => `${keyOf(journey)}: ${journey.rides.join(', ')}`;
 const boardsTwice = ({ rides }) =>
   new Set(rides.map(ride => ride.split(' ')[0])).size < rides.length;
 
+/** Of a cancelled and a working journey with equal times, the search may meet either first. */
+const isNotTied = (journey, _, all) =>
+  !journey.cancelled ||
+  !all.some(
+    ({ cancelled, start, end }) => !cancelled && start === journey.start && end === journey.end,
+  );
+
 function outline({ departAt, arriveAt, transfers, cancelled, legs }: Journey) {
   return {
     start: shownTime(departAt, 'departure').getTime() / 1000 - MIDNIGHT,
@@ -82,8 +89,17 @@ test.each([
       const town = townOf(region).withLive(...(isLive ? liveEntitiesOf(draft) : []));
       const { start, end } = best[startsAt % best.length] ?? { start: 0, end: 36 * 3600 };
       const at = instantOf(MIDNIGHT + (arriveBy ? end : start));
-      const pages = town.allPages(from, to, '00:00', { ...options, at, arriveBy, now: '23:00' });
-      const offered = pages.flatMap(page => page.journeys).map(outline);
+      const pages = town.allPages(from, to, '00:00', {
+        ...options,
+        at,
+        arriveBy,
+        all: true,
+        now: '23:00',
+      });
+      const offered = pages
+        .flatMap(page => page.journeys)
+        .map(outline)
+        .filter(isNotTied);
 
       expect(offered.map(keyOf).sort()).toEqual([...new Set(best.map(keyOf))].sort());
       expect(best.map(wayOf)).toEqual(expect.arrayContaining(offered.map(wayOf)));

@@ -13,14 +13,14 @@ describe('which journeys are offered', () => {
     expect(today('A', 'C', '07:55')).toEqual([expect.stringMatching(/^A 08:10 \w+ C 08:50$/)]);
   });
 
-  test('keeps a slower journey that saves a transfer, unless that costs over 90 min', () => {
+  test('with "all", keeps a slower journey that saves a transfer, unless that costs over 90 min', () => {
     const changing = ['in: A 08:00, B 08:10', 'out: B 08:15, C 08:30'];
 
-    expect(town(...changing, 'slow: A 08:00, C 10:00').today('A', 'C', '07:55')).toEqual([
+    expect(town(...changing, 'slow: A 08:00, C 10:00').today('A', 'C', '07:55', { all: true })).toEqual([
       'A 08:00 in B 08:10, B 08:15 out C 08:30',
       'A 08:00 slow C 10:00',
     ]);
-    expect(town(...changing, 'slow: A 08:00, C 10:01').today('A', 'C', '07:55')).toHaveLength(1);
+    expect(town(...changing, 'slow: A 08:00, C 10:01').today('A', 'C', '07:55', { all: true })).toHaveLength(1);
   });
 
   test('compares the minutes that are shown, not seconds', () => {

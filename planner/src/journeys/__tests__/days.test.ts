@@ -19,7 +19,7 @@ test("changes from one day's run to the next day's", () => {
   const expected = ['A 23:40 late B 23:55, B 00:05 early C 00:20'];
 
   expect(today('A', 'C', '23:00')).toEqual(expected);
-  expect(today('A', 'C', '00:30', { arriveBy: true })).toEqual(expected);
+  expect(today('A', 'C', '00:30', { arriveBy: true, now: '01:00' })).toEqual(expected);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { DEFAULT_ROUTING_PREFERENCES, type RoutingPreferences } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
 import { at, streetsOf } from '../../streets/__tests__/tinyMap';
-import { findDirectWays } from '../directWays';
+import { DirectWays } from '../directWays';
 
 const streets = streetsOf([
   '-3000,0 0,0 500,0 50000,0',
@@ -24,7 +24,7 @@ function request(to: string, preferences: Partial<RoutingPreferences>, via?: str
 }
 
 function ways(to: string, preferences: Partial<RoutingPreferences> = {}, { via = '' } = {}) {
-  return findDirectWays(streets, request(to, preferences, via)).map(({ legs }) =>
+  return new DirectWays(streets, request(to, preferences, via)).allowed().map(({ legs }) =>
     legs.map(leg => `${leg.mode} to ${leg.to.name} in ${leg.seconds} s`).join(', '),
   );
 }

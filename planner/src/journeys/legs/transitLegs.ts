@@ -38,6 +38,7 @@ export function transitLegs(
   const legs = rides.flatMap((ride, index) => {
     const before = streetLegs(index);
     const leg = rideLeg(context, ride, rides.at(index + 1)?.seated ?? false);
+    markVia(context, ends, leg);
 
     if (detail === 'full') leg.path = encodePath(ridePath(context.timetable, ride));
     if (index === 0) return [...legsToFirstRide(context, before, ride), leg];
@@ -49,6 +50,18 @@ export function transitLegs(
 
   const lastArrival = arrivalOf(context, rides[rides.length - 1]);
   return [...legs, ...scheduleLegs(streetLegs(rides.length), moved(lastArrival, ceilMinute))];
+}
+
+function markVia(
+  { timetable }: PlanningContext,
+  ends: JourneyEnds | null,
+  leg: UnnumberedLeg,
+): void {
+  const group = ends?.request.via?.group;
+  if (group == null) return;
+
+  const ids = timetable.groups[group].stops.map(stop => timetable.stops[stop].id);
+  for (const stop of leg.intermediateStops ?? []) if (ids.includes(stop.id)) stop.via = true;
 }
 
 function legsToFirstRide(

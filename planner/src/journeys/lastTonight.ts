@@ -1,0 +1,78 @@
+import type { Journey } from '@halto/contract';
+import { dayAt, dayBegins, floorMinute, FORWARD, HOUR, MINUTE, type Ride, type Rides } from '../search';
+import { runsOnDay } from '../timetable/layout';
+import { JourneyChooser } from './choice/JourneyChooser';
+import { isCancelled } from './choice/rule';
+import { cursorAtStart } from './ids/cursors';
+import { rideLeg } from './legs/rideLeg';
+import type { JourneyRequest, PlanningContext } from './request';
+
+/** "Tonight" lasts until this time of the morning. */
+const NIGHT_ENDS = 4 * HOUR;
+/** The first journeys of a morning may leave this much sooner. */
+const EARLY_START = 30 * MINUTE;
+/** An hourly night bus leaves no such gap. */
+const NIGHT_GAP = 2 * HOUR;
+
+export function endOfNight({ timetable: { timeZone } }: PlanningContext, time: number): number {
+  return dayBegins(timeZone, dayAt(timeZone, time - NIGHT_ENDS, FORWARD) + 1, FORWARD) + NIGHT_ENDS;
+}
+
+export function departureOf({ departAt }: Journey): number {
+  return floorMinute(Date.parse(departAt) / 1000);
+}
+
+/**
+ * Marks a journey if none that works leaves after it until the morning. The departures of others
+ * that are known to work can spare the search for one.
+ */
+export function withLastTonight(
+  context: PlanningContext,
+  request: JourneyRequest,
+  journey: Journey,
+  { rides }: Rides,
+  departures: readonly number[] = [],
+): Journey {
+  const leaves = departureOf(journey);
+  const morning = Math.max(leaves + NIGHT_GAP, endOfNight(context, leaves) - EARLY_START);
+  const isFollowed =
+    journey.cancelled ||
+    departures.some(departure => departure > leaves && departure < morning) ||
+    repeats(context, rides, morning - leaves) ||
+    leavesBetween(context, request, leaves, morning);
+  return isFollowed ? journey : { ...journey, lastTonight: true };
+}
+
+function leavesBetween(
+  context: PlanningContext,
+  request: JourneyRequest,
+  start: number,
+  morning: number,
+): boolean {
+  const limits = { start, end: Infinity };
+  const chooser = new JourneyChooser(context, request, { direction: FORWARD, limits, all: false });
+
+  for (const next of chooser.withinLimits(cursorAtStart(start + MINUTE, 1))) {
+    if (next.start >= morning) break;
+    if (!isCancelled(next)) return true;
+  }
+  return false;
+}
+
+/** By day, later runs of the same lines make the same journey, and no search needs to prove it. */
+function repeats(context: PlanningContext, rides: readonly Ride[], withinSeconds: number): boolean {
+  const { runs, patterns, calendar } = context.timetable;
+  let shift = MINUTE;
+
+  return rides.every(ride => {
+    for (let run = ride.run + 1; run < patterns.firstRun[runs.pattern[ride.run] + 1]; run++) {
+      const seconds = runs.start[run] - runs.start[ride.run];
+      if (seconds < shift || !runsOnDay(calendar, runs.service[run], ride.day)) continue;
+      if (rideLeg(context, { ...ride, run }, false).cancelled) continue;
+
+      shift = seconds;
+      return shift < withinSeconds;
+    }
+    return false;
+  });
+}
