@@ -104,7 +104,7 @@ test('skips no journey in a gap of over a day, whichever way it is paged', () =>
     'last service_id=later: A 00:30, C 01:00',
   );
   const lines = (clock: string, date: string) =>
-    allPages('A', 'C', clock, { date }).flatMap(page =>
+    allPages('A', 'C', clock, { date, all: true }).flatMap(page =>
       page.journeys.map(({ legs }) => legs[0].line),
     );
 
