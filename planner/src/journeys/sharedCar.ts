@@ -1,7 +1,7 @@
 import { metresBetween, roundTripMinutes, type DriveQuery, type Leg } from '@halto/contract';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { StreetRouter } from '../streets';
-import { buildWay, type DirectWay } from './directWays';
+import { buildWay, straightMetres, type DirectWay } from './directWays';
 import { scheduleLegs, shownSeconds } from './legs/streetLegs';
 import {
   resolveRequest,
@@ -21,10 +21,8 @@ const LONGEST_DRIVE_METRES = 500_000;
 type CarContext = Pick<PlanningContext, 'streets' | 'carStations' | 'now'>;
 
 /** A car is no help if it stands further off than the destination. */
-function longestWalk({ from, via, to }: JourneyRequest): number {
-  const between = (via ?? from).place;
-  const metres = metresBetween(from.place, between) + metresBetween(between, to.place);
-  return Math.min(MAX_STATION_WALK_METRES, metres);
+function longestWalk(request: JourneyRequest): number {
+  return Math.min(MAX_STATION_WALK_METRES, straightMetres(request));
 }
 
 function nearestOnFoot(

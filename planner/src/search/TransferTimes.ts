@@ -54,6 +54,10 @@ export class TransferTimes {
     return this.secondsUnder(this.rules.find(from, to), from.stop, to.stop);
   }
 
+  isTimed(from: TransferSide, to: TransferSide): boolean {
+    return this.rules.find(from, to)?.kind === 'timed';
+  }
+
   /** Null where there is no footpath, though a rule may still allow the transfer. */
   metresBetween(from: StopIndex, to: StopIndex): number | null {
     if (from === to) return 0;
