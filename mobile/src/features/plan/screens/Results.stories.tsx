@@ -70,7 +70,7 @@ const stepFree = { ...DEFAULT_PREFERENCES, stepFree: true };
 const withVia = { from: places.library, via: stops.hauptbahnhof, to: stops.technologiepark };
 const { nightWalk, lastTonight, firstTomorrow } = results;
 
-export const Journeys: Story = {};
+export const Journeys: Story = { args: { carCost: '€9.40' } };
 
 export const WalkFirstAndTheNightsGap: Story = {
   args: {

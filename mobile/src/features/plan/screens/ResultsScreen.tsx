@@ -5,6 +5,7 @@ import { showTab, type ScreenProps } from '../../../navigation';
 import { usePlanDraft, type PlanTime } from '../../../store';
 import { minutesUntil, NOW_LASTS_MINUTES } from '../../../utils';
 import { useIsFavourite } from '../../favourites';
+import { useCarCost } from '../hooks/useCarCost';
 import { useFixedSearch } from '../hooks/useFixedSearch';
 import { useJourneySearch } from '../hooks/useJourneySearch';
 import { useTaxiBus } from '../hooks/useTaxiBus';
@@ -23,15 +24,16 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
 
   const results = useJourneySearch(fixed);
   const taxiBus = useTaxiBus(results.data?.journeys ?? [], search);
+  const byCar = results.data?.direct.find(({ legs }) => legs.some(leg => leg.mode === 'carshare'));
+  const carCost = useCarCost(byCar ?? { legs: [] });
   const isFavourite = useIsFavourite(search);
 
   const canSearch = useIsOnline() && !results.error?.noConnection && !isPending;
   const isOld = Math.abs(minutesUntil(useNow(60_000), searchedAt)) >= NOW_LASTS_MINUTES;
 
   const open = useCallback(
-    (journey: Journey) =>
-      navigation.navigate('JourneyDetail', { journey, places: { from, via, to } }),
-    [navigation, from, via, to],
+    (journey: Journey) => navigation.navigate('JourneyDetail', { journey, places: search }),
+    [navigation, search],
   );
 
   // The search may have come from a favourite or from another tab, and not from the form.
@@ -48,6 +50,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       searchedAt={searchedAt}
       preferences={preferences}
       results={isPending ? { ...results, data: undefined, error: null } : results}
+      carCost={carCost}
       isFavourite={isFavourite}
       isOutdated={!time.at && !time.lastTonight && isOld && canSearch}
       onOpen={open}

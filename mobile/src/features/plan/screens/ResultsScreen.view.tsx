@@ -25,6 +25,8 @@ interface ResultsScreenViewProps
   searchedAt: string;
   preferences: RoutingPreferences;
   results: Remote<FoundJourneys>;
+  /** What the way by shared car costs, once that is known. */
+  carCost?: string | null;
   /** A search for "now" has grown old, and can be made again. */
   isOutdated?: boolean;
   onChangeTime: (time: PlanTime) => void;
@@ -88,19 +90,15 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
           onChangeTime={changeTime}
         />
       }
-      scroll={!found}
+      scroll={false}
     >
-      {found ? (
-        <JourneyList
-          {...card}
-          found={found}
-          time={{ ...time, at: time.at ?? searchedAt }}
-          header={status}
-          footer={<NoJourneys {...card} found={found} remedies={remedies} />}
-        />
-      ) : (
-        status
-      )}
+      <JourneyList
+        {...card}
+        found={found}
+        time={{ ...time, at: time.at ?? searchedAt }}
+        header={status}
+        footer={found && <NoJourneys {...card} found={found} remedies={remedies} />}
+      />
     </Screen>
   );
 }

@@ -60,7 +60,8 @@ function Heading({ day, gap }: ResultHeading): ReactElement {
 }
 
 interface JourneyListProps extends Omit<CardContext, 'now'> {
-  found: FoundJourneys;
+  /** Undefined until the search is answered. */
+  found: FoundJourneys | undefined;
   time: PlanTime;
   /** What scrolls above the cards, and below them. */
   header: ReactNode;
@@ -75,8 +76,9 @@ export function JourneyList({
   footer,
   ...card
 }: JourneyListProps): ReactElement {
+  const journeys = found?.journeys ?? [];
   // The cards below the fold follow a moment after those that the rider can see.
-  const drawn = found.journeys.slice(0, useDeferredValue(Infinity, FIRST_SCREENFUL));
+  const drawn = journeys.slice(0, useDeferredValue(Infinity, FIRST_SCREENFUL));
   const headings = headingsOf(
     drawn,
     useNow(60_000),
@@ -102,10 +104,10 @@ export function JourneyList({
     >
       <View style={styles.block}>
         {header}
-        <More direction="earlier" found={found} />
+        {found && <More direction="earlier" found={found} />}
       </View>
       {rows}
-      {drawn.length === found.journeys.length && (
+      {found && drawn.length === journeys.length && (
         <View style={styles.block}>
           {footer}
           <More direction="later" found={found} />

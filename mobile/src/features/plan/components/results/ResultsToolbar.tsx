@@ -16,6 +16,7 @@ interface ResultsToolbarProps {
   time: PlanTime;
   isChoosingTime: boolean;
   direct: Journey[];
+  carCost?: string | null;
   preferences: RoutingPreferences;
   onToggleTime: () => void;
   onChangeTime: (time: PlanTime) => void;
@@ -27,6 +28,7 @@ export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
   const { time, isChoosingTime } = props;
   const when = describePlanTime(time) ?? 'Now';
   const isNarrowed = changedPreferences(props.preferences).length > 0;
+  const quickestFirst = [...props.direct].sort((a, b) => a.durationMin - b.durationMin);
 
   return (
     <View style={styles.toolbar}>
@@ -44,8 +46,13 @@ export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
             aria-expanded={isChoosingTime}
             onPress={props.onToggleTime}
           />
-          {props.direct.map(journey => (
-            <DirectChip key={journey.id} journey={journey} onOpen={props.onOpen} />
+          {quickestFirst.map(journey => (
+            <DirectChip
+              key={journey.id}
+              journey={journey}
+              carCost={props.carCost}
+              onOpen={props.onOpen}
+            />
           ))}
         </ScrollView>
         <IconButton
