@@ -2,10 +2,9 @@ import { placesApi } from '@halto/contract';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button } from './support/locators';
 import { resultCards, searchJourneys } from './support/planning';
-import { onTestDay } from '../server/testDay';
 
 test('finds the last one tonight, and keeps the next day in view', async ({ page, backstage }) => {
-  await backstage.setClock(onTestDay('17:00'));
+  await backstage.setClock('2027-01-05T17:00:00+01:00');
   await page.goto('/');
   await searchJourneys(page, { from: 'Marktplatz', to: 'Steinbach Dorfplatz' });
 
@@ -50,7 +49,7 @@ test('says what has left, and searches again from where the rider is', async ({
 
   const { places } = await backstage.guest.call(placesApi.search, { query: { q: 'Hauptbahnhof' } });
   await phone.moveTo({ lat: places[0].lat, lon: places[0].lon });
-  await backstage.setClock(onTestDay('09:30'));
+  await backstage.setClock('2027-01-05T09:30:00+01:00');
   await phone.bringToFront();
   await expect(resultCards(page).first()).toContainText(/Left 1 h \d+ min ago/);
   await expectAccessible(page);
