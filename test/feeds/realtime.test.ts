@@ -4,7 +4,7 @@ import {
   departureBoard,
   FeedIndex,
   readLiveFeed,
-  SnapshotBuilder,
+  buildSnapshot,
 } from '@halto/planner';
 import bindings from 'gtfs-realtime-bindings';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -30,7 +30,7 @@ describe('the Caltrain capture', () => {
   });
 
   test('puts each predicted departure on its board at the time that the feed gives', () => {
-    const live = new SnapshotBuilder().build([read(bytes)], now);
+    const live = buildSnapshot(timetable, [read(bytes)], now);
     const predictions = FeedMessage.decode(bytes)
       .entity.flatMap(({ tripUpdate }) =>
         tripUpdate!.stopTimeUpdate!.slice(0, -1).map(({ stopId, departure }) => ({

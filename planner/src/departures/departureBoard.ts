@@ -5,16 +5,16 @@ import type { LiveSnapshot } from '../live';
 import { noticesForRide, noticesForStops, saysTheSame } from '../live/notices';
 import { resolveStop, stopPlace } from '../places/resolvePlace';
 import {
-  CallState,
+  callCountOf,
   directionAt,
   formerPlatformAt,
   instantOf,
   lineOf,
+  liveTimetable,
   modeAt,
   NONE,
   optionalInstantOf,
   readCall,
-  RunStatus,
   type LiveOverlay,
   type Timetable,
 } from '../timetable/layout';
@@ -22,20 +22,18 @@ import { nextCalls, type UpcomingCall } from './nextCalls';
 
 /** A run that skips this stop, or all that follow it, takes no one away from here. */
 function cancellationOf(
+  timetable: Timetable,
   overlay: LiveOverlay,
-  { update, position }: UpcomingCall,
+  upcoming: UpcomingCall,
 ): Pick<Departure, 'cancelled' | 'skipped'> {
-  if (update === NONE) return { cancelled: false };
-  if (overlay.status[update] === RunStatus.cancelled) return { cancelled: true };
+  const here = readCall(timetable, overlay, upcoming, upcoming.position);
+  if (here.skipped && !here.cancelled) return { cancelled: true, skipped: true };
 
-  const isSkipped = (state: number): boolean => (state & CallState.skipped) !== 0;
-  const [here, ...onward] = overlay.callState.subarray(
-    overlay.firstCall[update] + position,
-    overlay.firstCall[update + 1],
-  );
-  return isSkipped(here)
-    ? { cancelled: true, skipped: true }
-    : { cancelled: onward.every(isSkipped) };
+  for (let next = upcoming.position + 1; next < callCountOf(timetable, upcoming.run); next++) {
+    const { skipped, cancelled } = readCall(timetable, overlay, upcoming, next);
+    if (cancelled || !skipped) return { cancelled };
+  }
+  return { cancelled: true };
 }
 
 function departureOf(
@@ -61,19 +59,20 @@ function departureOf(
     ...(formerPlatform !== null && { formerPlatform }),
     plannedDep: instantOf(call.plannedDeparture),
     liveDep: optionalInstantOf(call.liveDeparture),
-    ...cancellationOf(live.overlay, upcoming),
+    ...cancellationOf(timetable, live.overlay, upcoming),
     notices: notices.filter(notice => !stopNotices.some(other => saysTheSame(notice, other))),
   };
 }
 
 /** The next departures from all platforms of the stop that has this id, or whose platform has. */
 export function departureBoard(
-  timetable: Timetable,
+  planned: Timetable,
   stopId: string,
   at: Date,
   { now, live }: { now: Date; live: LiveSnapshot },
 ): Board {
-  const groupIndex = resolveStop(timetable, stopId);
+  const timetable = liveTimetable(planned, live.overlay);
+  const groupIndex = resolveStop(planned, stopId);
   if (groupIndex === null) {
     throw new PlanningError(
       'unknown_place',

@@ -35,10 +35,8 @@ export class Field {
     return this.index >= 0 && this.index < cells.length ? trimmed(cells[this.index]) : '';
   }
 
-  /** Text for riders, on one line. */
   name(): string {
-    const oneLine = this.text().replace(/[\s\p{Cc}]+/gu, ' ');
-    return oneLine.normalize().slice(0, LONGEST_NAME).toWellFormed().trim();
+    return nameOf(this.text());
   }
 
   id(): string {
@@ -122,6 +120,12 @@ export class Field {
   refuse(fault: string): never {
     throw new BadRow(`${this.column} ${fault}`, this.text());
   }
+}
+
+/** Text for riders, on one line. */
+export function nameOf(text: string): string {
+  const oneLine = text.replace(/[\s\p{Cc}]+/gu, ' ');
+  return oneLine.normalize().slice(0, LONGEST_NAME).toWellFormed().trim();
 }
 
 // What follows reads character codes, since a large feed has tens of millions of values.

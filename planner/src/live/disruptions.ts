@@ -1,28 +1,22 @@
-import { randomUUID } from 'node:crypto';
-import { deserialize, serialize } from 'node:v8';
-import { sharedCopy } from '../sharedArrays';
-import type { Day, LineIndex, RunIndex, StopIndex } from '../timetable/layout';
+import { hash } from 'node:crypto';
+import {
+  fitsRun,
+  plannedStopsOf,
+  type Closure,
+  type Day,
+  type PatternIndex,
+  type RunIndex,
+  type Scope,
+  type StopIndex,
+} from '../timetable/layout';
+import { getOrCompute, rowsWith } from '../timetable/lists';
 import type { FeedIndex } from './FeedIndex';
-import { referredDay, referredRuns } from './matchRun';
+import { referredDay, referredRuns, runsOfPattern } from './matchRun';
 import type { Alert, InformedEntity, TripReference } from './message';
 
-/** An informed entity in the timetable's terms. Every field must fit, and null fits anything. */
-export interface Scope {
-  lines: readonly LineIndex[] | null;
-  direction: number | null;
-  runs: { run: RunIndex; day: Day | null }[] | null;
-  stops: readonly StopIndex[] | null;
-}
-
 /** An alert in the timetable's terms. It applies wherever one of its scopes fits. */
-export interface Disruption extends Pick<Alert, 'notice' | 'periods'> {
+export interface Disruption extends Omit<Alert, 'entities'> {
   scopes: Scope[];
-}
-
-/** On shared memory, since a snapshot goes to a planner thread with every request. */
-export interface PackedDisruptions {
-  key: string;
-  bytes: Uint8Array;
 }
 
 function linesOf(index: FeedIndex, entity: InformedEntity): Scope['lines'] {
@@ -30,10 +24,8 @@ function linesOf(index: FeedIndex, entity: InformedEntity): Scope['lines'] {
   const routeId = entity.routeId ?? entity.trip?.routeId ?? null;
   if (routeId === null && agencyId === null && routeType === null) return null;
 
-  const named = routeId === null ? null : index.lineOf(routeId);
-  const lines = index.lines.filter(line => {
-    if (named !== null && line !== named) return false;
-
+  const named = routeId === null ? index.lines : [index.lineOf(routeId) ?? []].flat();
+  const lines = named.filter(line => {
     // A feed with one agency need not give it an id.
     const facts = index.timetable.lines[line];
     const agencyFits = agencyId === null || facts.agencyId === '' || facts.agencyId === agencyId;
@@ -42,15 +34,14 @@ function linesOf(index: FeedIndex, entity: InformedEntity): Scope['lines'] {
 
   // Many feeds name their agency on every entity. With a stop, that is still about the stop itself.
   const isAboutStop = stopId !== null && routeId === null && lines.length === index.lines.length;
-  return isAboutStop ? null : lines;
+  return isAboutStop ? null : new Set(lines);
 }
 
 function runsOf(index: FeedIndex, trip: TripReference | null): Scope['runs'] {
-  if (!trip || (trip.tripId === null && trip.startTime === null)) return null;
-  return referredRuns(index, trip).map(run => ({
-    run,
-    day: referredDay(index.timetable, trip, run),
-  }));
+  if (!trip || (trip.tripId ?? trip.startTime ?? trip.startDay) === null) return null;
+  return new Map(
+    referredRuns(index, trip).map(run => [run, referredDay(index.timetable, trip, run)]),
+  );
 }
 
 function scopeOf(index: FeedIndex, entity: InformedEntity): Scope {
@@ -59,37 +50,74 @@ function scopeOf(index: FeedIndex, entity: InformedEntity): Scope {
     lines: linesOf(index, entity),
     direction: entity.direction ?? (runs ? null : (entity.trip?.direction ?? null)),
     runs,
-    stops: entity.stopId === null ? null : index.stopsOf(entity.stopId),
+    stops: entity.stopId === null ? null : new Set(index.stopsOf(entity.stopId)),
   };
 }
 
 function namesSomething({ lines, runs, stops }: Scope): boolean {
   const lists = [lines, runs, stops].filter(list => list !== null);
-  return lists.length > 0 && lists.every(list => list.length > 0);
+  return lists.length > 0 && lists.every(list => list.size > 0);
 }
 
-export function packDisruptions(index: FeedIndex, alerts: Alert[]): PackedDisruptions {
-  const disruptions = alerts
-    .map(({ notice, periods, entities }): Disruption => ({
-      notice: { ...notice, id: `${index.feed}:${notice.id}` },
-      periods,
-      scopes: entities.map(entity => scopeOf(index, entity)).filter(namesSomething),
-    }))
-    .filter(({ scopes }) => scopes.length > 0);
-
-  return { key: randomUUID(), bytes: sharedCopy(Uint8Array, serialize(disruptions)) };
+/** All that may have a run that fits. */
+function patternsOf(index: FeedIndex, { lines, runs, stops }: Scope): Set<PatternIndex> {
+  if (runs) return new Set(Array.from(runs.keys(), run => index.timetable.runs.pattern[run]));
+  if (stops) return new Set([...stops].flatMap(stop => index.patternsAround(stop)));
+  return new Set([...(lines ?? [])].flatMap(line => index.patternsOf(line)));
 }
 
-let lastUnpacked: { key: string; disruptions: Disruption[] } = { key: '', disruptions: [] };
+/** The same scope for those of its runs that riders see as another feed has them. */
+function onKeptRuns(index: FeedIndex, scope: Scope): Scope {
+  const { timetable } = index;
+  const { twins, stops, groups } = timetable;
+  const named = scope.stops;
+  const kept = new Map<RunIndex, Day | null>();
 
-/** Each thread unpacks a snapshot's disruptions once. */
-export function unpackDisruptions(packs: PackedDisruptions[]): Disruption[] {
-  const key = packs.map(pack => pack.key).join();
-  if (key !== lastUnpacked.key) {
-    lastUnpacked = {
-      key,
-      disruptions: packs.flatMap((pack): Disruption[] => deserialize(pack.bytes)),
-    };
+  for (const pattern of twins.copy.length > 0 ? patternsOf(index, scope) : []) {
+    const runs = runsOfPattern(timetable, pattern);
+    if (named && !plannedStopsOf(timetable, runs[0]).some(stop => named.has(stop))) continue;
+
+    for (const run of runs) {
+      const day = scope.runs?.get(run) ?? null;
+      if (!fitsRun(timetable, scope, { run, day: day ?? 0 })) continue;
+
+      for (const row of rowsWith(twins.copy, run))
+        kept.set(twins.kept[row], day === null ? null : day + twins.daysLater[row]);
+    }
   }
-  return lastUnpacked.disruptions;
+
+  const platformsBeside = (stop: StopIndex): StopIndex[] => groups[stops[stop].group].stops;
+  return {
+    lines: null,
+    direction: null,
+    runs: kept,
+    stops: named && new Set([...named].flatMap(platformsBeside)),
+  };
+}
+
+/** Puts one feed's alerts in the timetable's terms, and files its closures under their patterns. */
+export function resolveAlerts(
+  index: FeedIndex,
+  alerts: readonly Alert[],
+  closures: Map<PatternIndex, Closure[]>,
+): Disruption[] {
+  return alerts.flatMap(({ entities, notice, ...alert }) => {
+    const { periods, closes } = alert;
+    const when = hash('sha1', JSON.stringify([index.feed, periods]));
+
+    const scopes = entities.flatMap(entity => {
+      const own = scopeOf(index, entity);
+      const both = namesSomething(own) ? [own, onKeptRuns(index, own)].filter(namesSomething) : [];
+
+      for (const scope of closes ? both : []) {
+        const closure = { ...scope, periods, key: `${when} ${JSON.stringify(entity)}` };
+        for (const pattern of patternsOf(index, scope))
+          getOrCompute(closures, pattern, () => []).push(closure);
+      }
+      return both;
+    });
+
+    const id = `${index.feed}:${notice.id}`;
+    return scopes.length === 0 ? [] : { ...alert, notice: { ...notice, id }, scopes };
+  });
 }

@@ -3,8 +3,6 @@ import type { CallUpdates } from './matchCalls';
 import type { Prediction } from './message';
 import type { PlannedRun } from './plannedRun';
 
-const LIVE = CallState.liveArrival | CallState.liveDeparture;
-
 /** One run's rows of the overlay. */
 export interface ExpectedCalls {
   stop: ArrayLike<number>;
@@ -12,7 +10,7 @@ export interface ExpectedCalls {
   timings: ArrayLike<number>;
 }
 
-function ifBelievable(delay: number | null): number | null {
+export function ifBelievable(delay: number | null): number | null {
   return delay !== null && delay > -MOST_SECONDS_EARLY && delay <= LONGEST_DELAY_SECONDS
     ? delay
     : null;
@@ -76,7 +74,7 @@ export function expectedCalls(
     setTime(event + 1, departure);
 
     callState[position] =
-      (delay === null ? 0 : LIVE) | (status === 'skipped' ? CallState.skipped : 0);
+      (delay === null ? 0 : CallState.live) | (status === 'skipped' ? CallState.skipped : 0);
     stop[position] = call?.stop ?? planned.stops[position];
   }
 

@@ -3,4 +3,10 @@ export { FeedIndex } from './FeedIndex';
 export { isSilent, readLiveFeed, SILENT_AFTER_MINUTES, type LiveFeed } from './liveFeed';
 export { LiveMessageError } from './message';
 export { noticesForRide } from './notices';
-export { NO_LIVE_DATA, SnapshotBuilder, type LiveSnapshot } from './snapshot';
+export {
+  createSnapshotOpener,
+  shareSnapshot,
+  WeekAhead,
+  type SharedSnapshot,
+} from './sharedSnapshots';
+export { buildSnapshot, NO_LIVE_DATA, versionOf, type LiveSnapshot } from './snapshot';

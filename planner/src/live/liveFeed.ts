@@ -1,65 +1,67 @@
-import { RunStatus } from '../timetable/layout';
+import { randomUUID } from 'node:crypto';
+import type { AddedRun } from './added/addedRun';
+import { AddedRunList } from './added/AddedRunList';
 import { decodeLiveMessage } from './decodeMessage';
-import { packDisruptions, type PackedDisruptions } from './disruptions';
-import { expectedCalls } from './expectedCalls';
 import type { FeedIndex } from './FeedIndex';
-import { matchCalls } from './matchCalls';
-import { matchRun } from './matchRun';
+import { matchUpdate } from './matchUpdate';
 import { LiveMessageError, type Alert, type TripUpdate } from './message';
 import { packUpdates, type OverlayRows, type RunUpdate } from './overlayRows';
-import { plannedRun } from './plannedRun';
 
 export const SILENT_AFTER_MINUTES = 10;
 
 /** Every ride that is shown is checked against all of them. */
 const MOST_ALERT_PARTS = 100_000;
 
-/** One message, matched to the timetable. It passes between threads without being copied. */
+/** One message, matched to the timetable. */
 export interface LiveFeed {
+  /** Differs between any two messages. */
+  key: string;
+  feed: string;
   /** The feed's own timestamp, in epoch seconds. */
   time: number;
   /** When its address last answered with it. */
   servedAt: Date;
   rows: OverlayRows;
-  disruptions: PackedDisruptions;
-  /** The share of its trip updates that matched a run. Null if it has none. */
+  added: AddedRun[];
+  alerts: Alert[];
+  /** The share of its trip updates that matched or added a run. Null if it has none. */
   matchedShare: number | null;
+  /** How many did neither. */
+  skippedUpdates: number;
 }
 
-function matchUpdate(index: FeedIndex, update: TripUpdate, feedTime: number): RunUpdate | null {
-  if (update.status === 'extra') return null;
-  const dated = matchRun(index, update, feedTime);
-  if (!dated) return null;
-
-  const planned = plannedRun(index.timetable, dated);
-  const { stops, delay } = update.status === 'running' ? update : { stops: [], delay: null };
-  const calls = matchCalls(index, planned, stops);
-  // A trip of another timetable can have the same id, but then none of its stops fits.
-  if (stops.length > 0 && !calls.some(Boolean)) return null;
-
-  const { run, day } = dated;
-  const { stop, callState, timings } = expectedCalls(planned, calls, delay);
-  return { run, day, status: RunStatus[update.status], feedTime, stop, callState, timings };
-}
-
-/** Throws `LiveMessageError`. */
-export function readLiveFeed(index: FeedIndex, bytes: Uint8Array, receivedAt: Date): LiveFeed {
+/** `addedBefore` is from the address's last message. Throws `LiveMessageError`. */
+export function readLiveFeed(
+  index: FeedIndex,
+  bytes: Uint8Array,
+  receivedAt: Date,
+  addedBefore: readonly AddedRun[] = [],
+): LiveFeed {
   const { timestamp, entities } = decodeLiveMessage(bytes);
   // A timestamp from the future would keep a frozen feed live.
   const time = Math.min(timestamp ?? Infinity, Math.floor(receivedAt.getTime() / 1000));
 
   const updates: RunUpdate[] = [];
+  const added = new AddedRunList(index, time, addedBefore);
   const alerts: Alert[] = [];
   let updateCount = 0;
+  let skippedUpdates = 0;
   let alertParts = 0;
+
+  function take(update: TripUpdate): boolean {
+    if (added.take(update)) return true;
+
+    const matched = update.adds ? null : matchUpdate(index, update, time);
+    if (matched) updates.push(matched);
+    return matched !== null;
+  }
 
   for (const entity of entities) {
     if (entity.kind === 'alert') {
       alerts.push(entity.alert);
       alertParts += 1 + entity.alert.periods.length + entity.alert.entities.length;
     } else {
-      const update = entity.kind === 'tripUpdate' && matchUpdate(index, entity.update, time);
-      if (update) updates.push(update);
+      if (entity.kind === 'unreadable' || !take(entity.update)) skippedUpdates++;
       updateCount++;
     }
 
@@ -71,11 +73,15 @@ export function readLiveFeed(index: FeedIndex, bytes: Uint8Array, receivedAt: Da
   }
 
   return {
+    key: randomUUID(),
+    feed: index.feed,
     time,
     servedAt: receivedAt,
     rows: packUpdates(updates),
-    disruptions: packDisruptions(index, alerts),
-    matchedShare: updateCount === 0 ? null : updates.length / updateCount,
+    added: added.runs(),
+    alerts,
+    matchedShare: updateCount === 0 ? null : (updateCount - skippedUpdates) / updateCount,
+    skippedUpdates,
   };
 }
 

@@ -25,12 +25,15 @@ function chooseVisit(
   return choices[0] ?? NONE;
 }
 
-/** Updates that fit no call are left out. */
+/**
+ * Updates that fit no call are left out. Null if none fits, as when a trip of another timetable
+ * has the same id.
+ */
 export function matchCalls(
   index: FeedIndex,
   planned: PlannedRun,
   updates: StopUpdate[],
-): CallUpdates {
+): CallUpdates | null {
   const { stops } = index.timetable;
   const groupAt = (position: Position): number => stops[planned.stops[position]].group;
   const calls: CallUpdates = new Array(planned.stops.length);
@@ -50,12 +53,12 @@ export function matchCalls(
   }
 
   for (const update of updates) {
-    const named = update.stopId === null ? [] : index.stopsOf(update.stopId);
+    const named = index.stopsOf(update.stopId);
     const position = positionOf(update, named.at(0));
     if (position === NONE) continue;
 
     calls[position] = { update, stop: named.length === 1 ? named[0] : planned.stops[position] };
     previous = position;
   }
-  return calls;
+  return updates.length > 0 && previous === NONE ? null : calls;
 }

@@ -1,5 +1,5 @@
 import type { Notice } from '@halto/contract';
-import type { Day } from '../timetable/layout';
+import type { Day, Period } from '../timetable/layout';
 
 /**
  * What Halto reads of a GTFS-Realtime message. Ids are spelled as in the feed, times are epoch
@@ -26,9 +26,17 @@ export interface TripReference {
 }
 
 export interface TripUpdate {
+  /** Its entity's id. */
+  id: string;
   trip: TripReference;
-  /** An extra run is one that the timetable does not have. */
-  status: 'running' | 'cancelled' | 'deleted' | 'extra';
+  status: 'running' | 'cancelled' | 'deleted';
+  /** How it describes a run that the timetable lacks, if it does. */
+  adds: 'added' | 'new' | 'duplicated' | 'replacement' | null;
+  /** The id, day and start of a duplicate. */
+  copy: TripReference | null;
+  headsign: string | null;
+  /** An Allowance. */
+  stepFree: number | null;
   delay: number | null;
   stops: StopUpdate[];
 }
@@ -39,17 +47,26 @@ export interface StopUpdate {
   status: 'calling' | 'skipped' | 'noData';
   arrival: Prediction | null;
   departure: Prediction | null;
+  headsign: string | null;
+  /** CallRule bits. */
+  rules: number;
 }
 
 export interface Prediction {
   time: number | null;
+  /** The planned time at a call of an added run. */
+  scheduled: number | null;
   delay: number | null;
 }
 
 export interface Alert {
   notice: Notice;
-  /** With none, the alert holds for as long as it is in the feed. */
-  periods: { start: number; end: number }[];
+  /** When services are affected. */
+  periods: Period[];
+  /** When riders are to be told, also ahead of time. */
+  announced: Period[];
+  /** What it names is out of service during its periods. */
+  closes: boolean;
   entities: InformedEntity[];
 }
 

@@ -1,9 +1,10 @@
 import type { Notice } from '@halto/contract';
 import { decodeHTMLStrict } from 'entities';
-import type { transit_realtime as Wire } from 'gtfs-realtime-bindings';
+import type { WireAlert, WireText } from './wire';
 
 const LONGEST_TITLE = 200;
 const LONGEST_TEXT = 4000;
+const LONGEST_LINK = 2000;
 const APP_LANGUAGE = /^en(-|$)/i;
 
 // The standard asks for plain text, but editors paste from web pages.
@@ -23,6 +24,13 @@ const EFFECT_TITLES: Record<number, string | undefined> = {
   11: 'Limited step-free access',
 };
 
+/** By the number of `Alert.SeverityLevel`. */
+const SEVERITY_LEVELS: Record<number, Notice['severity']> = {
+  2: 'info',
+  3: 'warning',
+  4: 'severe',
+};
+
 function plainText(text: string): string {
   return decodeHTMLStrict(text.replace(LINE_TAGS, '\n').replace(INLINE_TAGS, ''))
     .split(/[\r\n]/)
@@ -35,26 +43,41 @@ function shortened(text: string, longest: number): string {
   return text.length <= longest ? text : `${text.slice(0, longest - 1).toWellFormed()}…`;
 }
 
-function inBestLanguage(text: Wire.ITranslatedString | null | undefined): string {
+function inBestLanguage(text: WireText | null): string {
   const versions = (text?.translation ?? []).filter(version => version.text.trim() !== '');
   const best =
-    versions.find(({ language }) => APP_LANGUAGE.test(language ?? '')) ??
+    versions.find(({ language }) => APP_LANGUAGE.test(language)) ??
     versions.find(({ language }) => !language) ??
     versions.at(0);
 
-  return plainText(best?.text ?? '');
+  return best?.text.trim() ?? '';
+}
+
+/** The app opens it, so only a secure web address passes. */
+function linkOf(text: string): string | undefined {
+  const url = URL.parse(text);
+  return url?.protocol === 'https:' && url.href.length <= LONGEST_LINK ? url.href : undefined;
 }
 
 /** Null when the alert has nothing to tell a rider. */
-export function noticeOf(id: string, alert: Wire.IAlert): Notice | null {
-  const header = inBestLanguage(alert.headerText).replaceAll('\n', ' ');
-  const description = inBestLanguage(alert.descriptionText);
+export function noticeOf(id: string, alert: WireAlert): Notice | null {
+  const header = plainText(inBestLanguage(alert.headerText)).replaceAll('\n', ' ');
+  const description = plainText(inBestLanguage(alert.descriptionText));
   const whole =
-    [...new Set([header, description])].join('\n').trim() || EFFECT_TITLES[alert.effect ?? 0];
+    [...new Set([header, description])].join('\n').trim() || EFFECT_TITLES[alert.effect];
   if (!whole) return null;
 
   const [firstLine] = whole.split('\n', 1);
   const title = shortened(firstLine, LONGEST_TITLE);
   const text = title === firstLine ? whole.slice(firstLine.length + 1) : whole;
-  return { id, title, text: shortened(text, LONGEST_TEXT) || null };
+  const url = linkOf(inBestLanguage(alert.url));
+  const severity = SEVERITY_LEVELS[alert.severityLevel];
+
+  return {
+    id,
+    title,
+    text: shortened(text, LONGEST_TEXT) || null,
+    ...(url && { url }),
+    ...(severity && { severity }),
+  };
 }

@@ -1,12 +1,18 @@
 import type { Notice } from '@halto/contract';
 import {
+  arrivesAt,
+  fitsRun,
+  leavesAt,
+  overlaps,
   readCall,
+  startOf,
   type DatedRun,
   type Position,
+  type Scope,
   type StopIndex,
   type Timetable,
 } from '../timetable/layout';
-import { unpackDisruptions, type Disruption, type Scope } from './disruptions';
+import type { Disruption } from './disruptions';
 import type { LiveSnapshot } from './snapshot';
 
 const MOST_NOTICES_SHOWN = 20;
@@ -16,24 +22,15 @@ interface RideOnRun extends DatedRun {
   alight: Position;
 }
 
-function isActive({ periods }: Disruption, from: number, until: number): boolean {
-  return periods.length === 0 || periods.some(({ start, end }) => start <= until && from < end);
-}
-
 export function saysTheSame(a: Notice, b: Notice): boolean {
   return a.title === b.title && a.text === b.text;
 }
 
-function noticesWhere(
-  live: LiveSnapshot,
-  from: number,
-  until: number,
-  fits: (scope: Scope) => boolean,
-): Notice[] {
+function noticesWhere(live: LiveSnapshot, applies: (disruption: Disruption) => boolean): Notice[] {
   const notices: Notice[] = [];
 
-  for (const disruption of unpackDisruptions(live.disruptions)) {
-    if (!isActive(disruption, from, until) || !disruption.scopes.some(fits)) continue;
+  for (const disruption of live.disruptions) {
+    if (!applies(disruption)) continue;
 
     // Feeds repeat one notice for each line that it concerns.
     const { notice } = disruption;
@@ -49,40 +46,42 @@ export function noticesForRide(
   live: LiveSnapshot,
   ride: RideOnRun,
 ): Notice[] {
-  const { patterns, runs } = timetable;
-  const line = patterns.line[runs.pattern[ride.run]];
+  if (live.disruptions.length === 0) return [];
+
   const on = readCall(timetable, live.overlay, ride, ride.board);
   const off = readCall(timetable, live.overlay, ride, ride.alight);
   const stopsUsed = [on.stop, on.plannedStop, off.stop, off.plannedStop];
-  const until = Math.max(
-    on.liveDeparture ?? on.plannedDeparture,
-    off.liveArrival ?? off.plannedArrival,
-  );
+  const until = Math.max(leavesAt(off), off.plannedArrival);
 
-  return noticesWhere(
-    live,
-    on.plannedDeparture,
-    until,
-    scope =>
-      (scope.lines?.includes(line) ?? true) &&
-      (scope.direction === null || scope.direction === runs.direction[ride.run]) &&
-      (scope.stops?.some(stop => stopsUsed.includes(stop)) ?? true) &&
-      (scope.runs?.some(({ run, day }) => run === ride.run && (day ?? ride.day) === ride.day) ??
-        true),
-  );
+  return noticesWhere(live, ({ periods, closes, scopes }) => {
+    // A closure that is over by the time of the ride may be why its vehicle never set out.
+    const from =
+      closes && on.cancelled
+        ? startOf(timetable, ride)
+        : Math.min(on.plannedDeparture, arrivesAt(on));
+    return (
+      overlaps(periods, from, until) &&
+      scopes.some(
+        scope =>
+          fitsRun(timetable, scope, ride) && stopsUsed.some(stop => scope.stops?.has(stop) ?? true),
+      )
+    );
+  });
 }
 
-/** The notices about some platforms themselves, whichever line calls there. */
+/** The notices about some platforms themselves, whichever line calls there, also ahead of time. */
 export function noticesForStops(
   live: LiveSnapshot,
   platforms: StopIndex[],
   time: number,
 ): Notice[] {
+  const isAboutStop = ({ lines, direction, runs, stops }: Scope): boolean =>
+    !lines && !runs && direction === null && platforms.some(stop => stops?.has(stop));
+
   return noticesWhere(
     live,
-    time,
-    time,
-    ({ lines, direction, runs, stops }) =>
-      !lines && !runs && direction === null && platforms.some(stop => stops?.includes(stop)),
+    ({ periods, announced, scopes }) =>
+      (overlaps(periods, time, time) || overlaps(announced, time, time)) &&
+      scopes.some(isAboutStop),
   );
 }

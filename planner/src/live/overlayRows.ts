@@ -1,8 +1,7 @@
-import { sharedArray, sharedCopy } from '../sharedArrays';
 import type { DatedRun, LiveOverlay } from '../timetable/layout';
 import type { ExpectedCalls } from './expectedCalls';
 
-export type OverlayRows = Omit<LiveOverlay, 'version'>;
+export type OverlayRows = Omit<LiveOverlay, 'version' | 'added' | 'closures'>;
 
 export interface RunUpdate extends DatedRun, ExpectedCalls {
   status: number;
@@ -25,14 +24,14 @@ export function packUpdates(unsorted: RunUpdate[]): OverlayRows {
   const callCount = updates.reduce((sum, update) => sum + update.stop.length, 0);
 
   const rows: OverlayRows = {
-    run: sharedCopy(Int32Array, column('run')),
-    day: sharedCopy(Int32Array, column('day')),
-    status: sharedCopy(Uint8Array, column('status')),
-    feedTime: sharedCopy(Float64Array, column('feedTime')),
-    firstCall: sharedArray(Int32Array, updates.length + 1),
-    stop: sharedArray(Int32Array, callCount),
-    callState: sharedArray(Uint8Array, callCount),
-    timings: sharedArray(Int32Array, 2 * callCount),
+    run: new Int32Array(column('run')),
+    day: new Int32Array(column('day')),
+    status: new Uint8Array(column('status')),
+    feedTime: new Float64Array(column('feedTime')),
+    firstCall: new Int32Array(updates.length + 1),
+    stop: new Int32Array(callCount),
+    callState: new Uint8Array(callCount),
+    timings: new Int32Array(2 * callCount),
   };
 
   updates.forEach(({ stop, callState, timings }, row) => {
@@ -45,7 +44,7 @@ export function packUpdates(unsorted: RunUpdate[]): OverlayRows {
   return rows;
 }
 
-function unpackUpdates(rows: OverlayRows): RunUpdate[] {
+export function unpackUpdates(rows: OverlayRows): RunUpdate[] {
   return Array.from(rows.run, (run, row) => {
     const [first, end] = [rows.firstCall[row], rows.firstCall[row + 1]];
     return {
@@ -58,8 +57,4 @@ function unpackUpdates(rows: OverlayRows): RunUpdate[] {
       timings: rows.timings.subarray(2 * first, 2 * end),
     };
   });
-}
-
-export function mergeRows(parts: OverlayRows[]): OverlayRows {
-  return parts.length === 1 ? parts[0] : packUpdates(parts.flatMap(unpackUpdates));
 }

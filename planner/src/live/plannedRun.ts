@@ -1,13 +1,7 @@
-import {
-  callCountOf,
-  patternCall,
-  serviceDayStart,
-  type DatedRun,
-  type Timetable,
-} from '../timetable/layout';
+import { plannedStopsOf, startOf, type DatedRun, type Timetable } from '../timetable/layout';
 
 /** One run's rows of the timetable. */
-export interface PlannedRun {
+export interface PlannedRun extends DatedRun {
   /** In epoch seconds. */
   start: number;
   stops: Int32Array;
@@ -17,13 +11,15 @@ export interface PlannedRun {
 }
 
 export function plannedRun(timetable: Timetable, { run, day }: DatedRun): PlannedRun {
-  const { patterns, runs, timeZone } = timetable;
-  const count = callCountOf(timetable, run);
-  const firstCall = patternCall(timetable, run, 0);
+  const { runs } = timetable;
+  const stops = plannedStopsOf(timetable, run);
+  const count = stops.length;
 
   return {
-    start: serviceDayStart(timeZone, day) + runs.start[run],
-    stops: patterns.stop.subarray(firstCall, firstCall + count),
+    run,
+    day,
+    start: startOf(timetable, { run, day }),
+    stops,
     sequences: runs.sequences.subarray(runs.sequenceRow[run], runs.sequenceRow[run] + count),
     timings: runs.timings.subarray(runs.timingRow[run], runs.timingRow[run] + 2 * count),
   };

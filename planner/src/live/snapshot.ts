@@ -1,45 +1,82 @@
-import { EMPTY_OVERLAY, type LiveOverlay } from '../timetable/layout';
-import type { PackedDisruptions } from './disruptions';
+import { SEVERITIES } from '@halto/contract';
+import type { Schedule } from '../search/schedule/schedule';
+import {
+  EMPTY_OVERLAY,
+  liveTimetable,
+  type Closure,
+  type LiveOverlay,
+  type PatternIndex,
+  type Timetable,
+} from '../timetable/layout';
+import { additionsOf, updatesOfAdded } from './added/additions';
+import { resolveAlerts, type Disruption } from './disruptions';
+import { FeedIndex } from './FeedIndex';
+import { withLateVehicles } from './lateVehicles';
 import { isSilent, isStillServed, type LiveFeed } from './liveFeed';
-import { mergeRows, type OverlayRows } from './overlayRows';
+import { packUpdates, unpackUpdates, type RunUpdate } from './overlayRows';
 
 /** All live data at one moment. A request sees one snapshot from start to end. */
 export interface LiveSnapshot {
   overlay: LiveOverlay;
-  disruptions: PackedDisruptions[];
+  /** The gravest come first. */
+  disruptions: Disruption[];
+  /** Those built ahead of time for this overlay. A search builds any other that it needs. */
+  schedules: Schedule[];
 }
 
-export const NO_LIVE_DATA: LiveSnapshot = { overlay: EMPTY_OVERLAY, disruptions: [] };
+export const NO_LIVE_DATA: LiveSnapshot = {
+  overlay: EMPTY_OVERLAY,
+  disruptions: [],
+  schedules: [],
+};
 
-let lastVersion = EMPTY_OVERLAY.version;
-
-function areSame<Item>(these: Item[], those: Item[]): boolean {
-  return these.length === those.length && these.every((item, place) => item === those[place]);
+function feedsInForce(latest: LiveFeed[], now: Date): Record<'timed' | 'alerting', LiveFeed[]> {
+  return {
+    timed: latest.filter(
+      feed => !isSilent(feed, now) && feed.rows.run.length + feed.added.length > 0,
+    ),
+    alerting: latest.filter(feed => isStillServed(feed, now) && feed.alerts.length > 0),
+  };
 }
 
-function rowsOf(feeds: LiveFeed[]): OverlayRows[] {
-  return feeds.map(feed => feed.rows).filter(rows => rows.run.length > 0);
+/** The `overlay.version` that a snapshot of these messages has at this time. */
+export function versionOf(latest: LiveFeed[], now: Date): string {
+  const { timed, alerting } = feedsInForce(latest, now);
+  return [
+    ...timed.map(feed => `times ${feed.key}`),
+    ...alerting.map(feed => `alerts ${feed.key}`),
+  ].join();
 }
 
-function overlayOf(rows: OverlayRows[]): LiveOverlay {
-  return rows.length === 0 ? EMPTY_OVERLAY : { ...mergeRows(rows), version: ++lastVersion };
+/** Where several feeds report one run, the last counts, but a cancellation outranks any time. */
+function updatesOf(feeds: LiveFeed[]): RunUpdate[] {
+  return feeds.flatMap(feed => unpackUpdates(feed.rows)).sort((a, b) => a.status - b.status);
 }
 
-/** Joins the latest message of each feed. What did not change stays the same object. */
-export class SnapshotBuilder {
-  private rows: OverlayRows[] = [];
-  private snapshot = NO_LIVE_DATA;
+function gravityOf({ closes, notice }: Disruption): number {
+  return (closes ? SEVERITIES.length : 0) + SEVERITIES.indexOf(notice.severity ?? 'warning');
+}
 
-  build(latest: LiveFeed[], now: Date): LiveSnapshot {
-    const rows = rowsOf(latest.filter(feed => !isSilent(feed, now)));
-    const disruptions = latest
-      .filter(feed => isStillServed(feed, now))
-      .map(feed => feed.disruptions);
+/** Joins the latest message of each feed. */
+export function buildSnapshot(planned: Timetable, latest: LiveFeed[], now: Date): LiveSnapshot {
+  const { timed, alerting } = feedsInForce(latest, now);
+  const addedRuns = timed.flatMap(({ added, time }) => added.map(run => ({ run, time })));
+  const added = additionsOf(
+    planned,
+    addedRuns.map(({ run }) => run),
+  );
+  const timetable = liveTimetable(planned, { added });
 
-    if (!areSame(rows, this.rows)) this.snapshot = { ...this.snapshot, overlay: overlayOf(rows) };
-    if (!areSame(disruptions, this.snapshot.disruptions))
-      this.snapshot = { ...this.snapshot, disruptions };
-    this.rows = rows;
-    return this.snapshot;
-  }
+  const updates = withLateVehicles(timetable, [
+    ...updatesOf(timed),
+    ...addedRuns.flatMap(({ run, time }, place) => updatesOfAdded(planned, run, place, time)),
+  ]);
+
+  const closures = new Map<PatternIndex, Closure[]>();
+  const disruptions = alerting
+    .flatMap(({ feed, alerts }) => resolveAlerts(new FeedIndex(timetable, feed), alerts, closures))
+    .sort((a, b) => gravityOf(b) - gravityOf(a));
+
+  const overlay = { version: versionOf(latest, now), added, closures, ...packUpdates(updates) };
+  return { overlay, disruptions, schedules: [] };
 }

@@ -1,6 +1,6 @@
-import bindings, { type transit_realtime as Wire } from 'gtfs-realtime-bindings';
-import protobuf from 'protobufjs/minimal.js';
+import protobuf from 'protobufjs';
 import { LiveMessageError } from './message';
+import { decodeHeader, type WireHeader } from './wire';
 
 // A tag is a field's number and, in its lowest three bits, its wire type.
 const HEADER_TAG = (1 << 3) | 2;
@@ -10,7 +10,7 @@ const MOST_ENTITIES = 200_000;
 const NOT_A_MESSAGE = 'It sent something other than a GTFS-Realtime message.';
 
 interface MessageParts {
-  header: Wire.FeedHeader;
+  header: WireHeader;
   entities: Uint8Array[];
 }
 
@@ -23,12 +23,12 @@ export function splitMessage(bytes: Uint8Array): MessageParts {
 
   const reader = protobuf.Reader.create(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
   const entities: Uint8Array[] = [];
-  let header: Wire.FeedHeader | undefined;
+  let header: WireHeader | undefined;
 
   try {
     while (reader.pos < reader.len && entities.length <= MOST_ENTITIES) {
       const tag = reader.uint32();
-      if (tag === HEADER_TAG) header = bindings.transit_realtime.FeedHeader.decode(reader.bytes());
+      if (tag === HEADER_TAG) header = decodeHeader(reader.bytes());
       else if (tag === ENTITY_TAG) entities.push(reader.bytes());
       else reader.skipType(tag & 7);
     }

@@ -75,6 +75,6 @@ export class CalendarBuilder {
   }
 }
 
-function setBit(bits: Uint8Array, bit: number): void {
+export function setBit(bits: Uint8Array, bit: number): void {
   bits[bit >>> 3] |= 1 << (bit & 7);
 }

@@ -16,6 +16,8 @@ import type { DraftRun } from './patterns';
 import { endOf } from './runs';
 
 const LONGEST_SEATED_WAIT_SECONDS = 600;
+/** After a longer break, a vehicle is taken to start on time however late it came in. */
+const LONGEST_LAYOVER_SECONDS = 2 * 3600;
 
 interface Run extends DraftRun {
   index: RunIndex;
@@ -25,6 +27,8 @@ interface Link {
   from: Run;
   to: Run;
   daysLater: number;
+  wait: number;
+  seated: boolean;
 }
 
 export function findContinuations(
@@ -49,15 +53,17 @@ export function findContinuations(
   const inOnePlace = ({ from, to }: Link): boolean =>
     groupAt(from, from.trip.callCount - 1, stops) === groupAt(to, 0, stops);
 
-  const ofBlocks = blocksOf(runs)
-    .flatMap(block => linksBetween(block, block))
-    .filter(link => inOnePlace(link) && !mustAlight(link));
+  const ofBlocks = blocksOf(runs).flatMap(block => linksBetween(block, block));
+  for (const link of ofBlocks) link.seated &&= inOnePlace(link) && !mustAlight(link);
 
   const runsByTrip = groupBy<Run, FeedTrip | null>(runs, run => run.trip);
   const stated = transfers
-    .filter(row => row.kind === 'seated')
-    .flatMap(({ from, to }) =>
-      linksBetween(runsByTrip.get(from.trip) ?? [], runsByTrip.get(to.trip) ?? []),
+    .filter(row => row.kind === 'seated' || row.kind === 'notSeated')
+    .flatMap(({ from, to, kind }) =>
+      linksBetween(runsByTrip.get(from.trip) ?? [], runsByTrip.get(to.trip) ?? []).map(link => ({
+        ...link,
+        seated: link.seated && kind === 'seated',
+      })),
     );
 
   return pack([...ofBlocks, ...stated]);
@@ -88,13 +94,13 @@ function groupAt({ feed, trip }: Run, position: number, stops: readonly Stop[]):
 function createLinker(calendar: Calendar): (arriving: Run[], leaving: Run[]) => Link[] {
   const firstOnSomeDay = createDayFilter(calendar);
   const slotOf = (time: number): number =>
-    Math.floor((time % DAY_SECONDS) / LONGEST_SEATED_WAIT_SECONDS);
+    Math.floor((time % DAY_SECONDS) / LONGEST_LAYOVER_SECONDS);
 
   return (arriving, leaving) => {
     const slots = groupBy(leaving, run => slotOf(run.start));
 
     return arriving.flatMap(from => {
-      const candidates = [0, LONGEST_SEATED_WAIT_SECONDS].flatMap(
+      const candidates = [0, LONGEST_LAYOVER_SECONDS].flatMap(
         wait => slots.get(slotOf(endOf(from) + wait)) ?? [],
       );
       return firstOnSomeDay(from, linksInTime(from, candidates));
@@ -137,22 +143,28 @@ function createDayFilter(calendar: Calendar): (from: Run, links: Link[]) => Link
 
 function linksInTime(from: Run, candidates: Run[]): Link[] {
   const end = endOf(from);
-  const links: (Link & { wait: number })[] = [];
+  const links: Link[] = [];
 
   for (const to of candidates) {
     const daysLater = to.start < end ? 1 : 0;
     const wait = to.start + daysLater * DAY_SECONDS - end;
     // Two runs that take no time must not continue as each other for ever.
     const movesOn = end + wait > from.start;
-    if (wait >= 0 && wait <= LONGEST_SEATED_WAIT_SECONDS && movesOn)
-      links.push({ from, to, daysLater, wait });
+    if (wait >= 0 && wait <= LONGEST_LAYOVER_SECONDS && movesOn)
+      links.push({ from, to, daysLater, wait, seated: wait <= LONGEST_SEATED_WAIT_SECONDS });
   }
   return links.sort((a, b) => a.wait - b.wait);
 }
 
 function pack(links: Link[]): Continuations {
   const distinct = links
-    .sort((a, b) => a.from.index - b.from.index || a.to.index - b.to.index)
+    .sort(
+      (a, b) =>
+        a.from.index - b.from.index ||
+        a.wait - b.wait ||
+        a.to.index - b.to.index ||
+        Number(b.seated) - Number(a.seated),
+    )
     .filter(
       ({ from, to }, at) => at === 0 || from !== links[at - 1].from || to !== links[at - 1].to,
     );
@@ -161,5 +173,6 @@ function pack(links: Link[]): Continuations {
     from: Int32Array.from(distinct, link => link.from.index),
     to: Int32Array.from(distinct, link => link.to.index),
     daysLater: Uint8Array.from(distinct, link => link.daysLater),
+    seated: Uint8Array.from(distinct, link => Number(link.seated)),
   };
 }

@@ -5,8 +5,22 @@ export function firstsOf(lengths: ArrayLike<number>): Int32Array {
   return firsts;
 }
 
+/** The rows of a sorted column that hold a value. */
+export function rowsWith(sorted: Int32Array, value: number): number[] {
+  let low = 0;
+  for (let high = sorted.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+
+  const rows: number[] = [];
+  while (low < sorted.length && sorted[low] === value) rows.push(low++);
+  return rows;
+}
+
 export function getOrCompute<Key, Value>(
-  known: Map<Key, Value>,
+  known: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
   key: Key,
   make: () => NoInfer<Value>,
 ): Value {

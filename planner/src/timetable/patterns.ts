@@ -1,4 +1,4 @@
-import { MUST_PHONE, NOT_SERVED, type FeedTrip } from '../gtfs';
+import { MUST_PHONE, NOT_SERVED, type FeedTrip } from '../gtfs/feed';
 import type { CalendarBuilder } from './calendar';
 import { CallRule, type Patterns, type ServiceIndex, type Visits } from './layout';
 import { firstsOf, getOrCompute } from './lists';
@@ -56,18 +56,24 @@ function runsOf(feed: NumberedFeed, trip: FeedTrip, calendar: CalendarBuilder): 
   return runs;
 }
 
+/** Takes `pickup_type` and `drop_off_type`. */
+export function callRulesOf(pickup: number, dropOff: number): number {
+  return (
+    (pickup === NOT_SERVED ? CallRule.noBoarding : 0) |
+    (dropOff === NOT_SERVED ? CallRule.noAlighting : 0) |
+    (pickup === MUST_PHONE ? CallRule.bookToBoard : 0)
+  );
+}
+
 function forEachCall(
   { feed, trip }: DraftRun,
   visit: (stop: number, rules: number, headsign: number) => void,
 ): void {
   const { stop, pickup, dropOff, headsign } = feed.calls;
-  const alwaysBooked = trip.route.vehicle === 'taxibus';
+  const ofLine = trip.route.vehicle === 'taxibus' ? CallRule.bookToBoard : 0;
 
   for (let call = trip.firstCall; call < trip.firstCall + trip.callCount; call++) {
-    const rules =
-      (pickup[call] === NOT_SERVED ? CallRule.noBoarding : 0) |
-      (dropOff[call] === NOT_SERVED ? CallRule.noAlighting : 0) |
-      (pickup[call] === MUST_PHONE || alwaysBooked ? CallRule.bookToBoard : 0);
+    const rules = callRulesOf(pickup[call], dropOff[call]) | ofLine;
     visit(
       feed.stopIndexes[stop[call]],
       rules,

@@ -1,11 +1,17 @@
 import { z } from 'zod';
+import { resolveStop } from '../../places/resolvePlace';
 import type { Ride } from '../../search';
 import {
+  addedRunNear,
   callCountOf,
+  keptRunOf,
+  matchingPosition,
   NONE,
   patternCall,
   runsOfTrip,
-  runsOnDay,
+  serviceDayStart,
+  shownAs,
+  type DatedRun,
   type Position,
   type RunIndex,
   type Timetable,
@@ -44,18 +50,48 @@ export function rideKeyOf(
   ];
 }
 
-export function findRide(
-  timetable: Timetable,
-  [tripId, day, from, to, seated]: RideKey,
-): Ride | null {
-  for (const run of runsOfTrip(timetable, tripId)) {
-    if (!runsOnDay(timetable.calendar, timetable.runs.service[run], day)) continue;
+/** A ride on a run that has a twin or a replacement moves to that one, if it serves both stops. */
+export function findRide(timetable: Timetable, key: RideKey): Ride | null {
+  const [tripId, day, from, to, seated] = key;
 
+  for (const run of runsOfTrip(timetable, tripId)) {
     const board = findCall(timetable, run, from, DEPARTURE, 0);
     const alight = board === NONE ? NONE : findCall(timetable, run, to, ARRIVAL, board + 1);
-    if (alight !== NONE) return { run, day, board, alight, seated };
+    const shown = alight === NONE ? null : shownAs(timetable, { run, day });
+    if (!shown) continue;
+
+    const rideOn = (dated: DatedRun | null): Ride | null =>
+      dated?.run === run ? { run, day, board, alight, seated } : similarRide(timetable, dated, key);
+    return rideOn(shown) ?? rideOn(keptRunOf(timetable, { run, day }));
   }
-  return null;
+
+  return similarRide(timetable, addedRunNear(timetable, tripId, day, from[1]), key);
+}
+
+/** Between the same stops, whatever the platforms and times. */
+function similarRide(
+  timetable: Timetable,
+  dated: DatedRun | null,
+  [, day, from, to, seated]: RideKey,
+): Ride | null {
+  if (!dated) return null;
+
+  const dayStart = serviceDayStart(timetable.timeZone, day);
+  const positionOf = ([stopId, time]: CallKey, first: Position): Position => {
+    const group = resolveStop(timetable, stopId);
+    if (group === null) return NONE;
+    return matchingPosition(
+      timetable,
+      dated,
+      timetable.groups[group].stops[0],
+      dayStart + time,
+      first,
+    );
+  };
+
+  const board = positionOf(from, 0);
+  const alight = board === NONE ? NONE : positionOf(to, board + 1);
+  return alight === NONE ? null : { run: dated.run, day: dated.day, board, alight, seated };
 }
 
 function callKeyOf(

@@ -5,14 +5,11 @@ import type { Ride } from '../../search';
 import {
   Allowance,
   directionAt,
-  findUpdate,
   formerPlatformAt,
   instantOf,
   lineOf,
   modeAt,
-  NONE,
   optionalInstantOf,
-  RunStatus,
   type Call,
   type Timetable,
 } from '../../timetable/layout';
@@ -30,8 +27,7 @@ export function rideLeg(context: PlanningContext, ride: Ride, staysOn: boolean):
 
   const line = lineOf(timetable, ride.run);
   const mode = modeAt(timetable, ride.run, ride.board);
-  const update = findUpdate(live.overlay, ride.run, ride.day);
-  const isRunning = update === NONE || live.overlay.status[update] === RunStatus.running;
+  const isRunning = !last.cancelled;
   const skippedCall = callsUsed.find(call => call.skipped);
   const formerPlatform = formerPlatformAt(timetable, first);
   const formerArrivalPlatform = formerPlatformAt(timetable, last);

@@ -1,10 +1,10 @@
 import { boardSchema } from '@halto/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodeLiveMessage, FeedIndex, LiveMessageError, readLiveFeed, SnapshotBuilder } from '..';
+import { decodeLiveMessage, FeedIndex, LiveMessageError, readLiveFeed, buildSnapshot } from '..';
 import { timetableOf } from '../../__tests__/support';
 import { departureBoard } from '../../departures';
-import { findUpdate } from '../../timetable/layout';
+import { findUpdate, liveTimetable } from '../../timetable/layout';
 import { plannedRun } from '../plannedRun';
 import { alert, delayed, messageOf, SENT_AT, update, words } from './messages';
 
@@ -58,14 +58,14 @@ const entity = someOf({
 const message = fc.array(entity).map(entities => messageOf(entities));
 
 function expectUsable(bytes) {
-  const live = new SnapshotBuilder().build([readLiveFeed(index, bytes, now)], now);
+  const live = buildSnapshot(timetable, [readLiveFeed(index, bytes, now)], now);
   const { overlay } = live;
   const groupsOf = stops => [...stops].map(stop => timetable.stops[stop].group);
 
   overlay.run.forEach((run, row) => {
     const [first, end] = overlay.firstCall.subarray(row);
     const times = [...overlay.timings.subarray(2 * first, 2 * end)];
-    const planned = plannedRun(timetable, { run, day: overlay.day[row] });
+    const planned = plannedRun(liveTimetable(timetable, overlay), { run, day: overlay.day[row] });
 
     expect(findUpdate(overlay, run, overlay.day[row])).toBe(row);
     expect(times).toEqual(times.toSorted((a, b) => a - b));

@@ -1,19 +1,21 @@
-import bindings from 'gtfs-realtime-bindings';
-import { FeedIndex, readLiveFeed, SnapshotBuilder } from '..';
+import { buildSnapshot, FeedIndex, readLiveFeed } from '..';
 import { TEST_FEED, timeAt } from '../../__tests__/support';
+import { WIRE_TYPES } from '../wire';
 
 export const [SKIPPED, NO_DATA] = [1, 2];
-export const [ADDED, DUPLICATED, DELETED] = [1, 6, 7];
+export const [ADDED, REPLACEMENT, DUPLICATED, DELETED, NEW] = [1, 5, 6, 7, 8];
 const CANCELED = 3;
 
 export const SENT_AT = timeAt('08:00');
 
 /** Real protobuf, so that tests meet the decoder's defaults. */
 export function messageOf(entities, header: object = { timestamp: SENT_AT }) {
-  return bindings.transit_realtime.FeedMessage.encode({
-    header: { gtfsRealtimeVersion: '2.0', ...header },
-    entity: entities.map((entity, place) => ({ id: `${place}`, ...entity })),
-  }).finish();
+  return WIRE_TYPES.lookupType('FeedMessage')
+    .encode({
+      header: { gtfsRealtimeVersion: '2.0', ...header },
+      entity: entities.map((entity, place) => ({ id: `${place}`, ...entity })),
+    })
+    .finish();
 }
 
 /** `trip` is a trip id or a whole TripDescriptor. */
@@ -46,7 +48,8 @@ export function feedAt(time: number, timetable, ...entities) {
 
 /** The snapshot of one message, sent at 08:00 on the test date. */
 export function liveOf(timetable, ...entities) {
-  return new SnapshotBuilder().build(
+  return buildSnapshot(
+    timetable,
     [feedAt(SENT_AT, timetable, ...entities)],
     new Date(SENT_AT * 1000),
   );

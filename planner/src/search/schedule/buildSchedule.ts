@@ -1,10 +1,8 @@
-import { serviceDayStart, type Day } from '../../timetable/layout';
 import { Barrier } from '../barriers';
-import { dayBegins, FORWARD, LONGEST_JOURNEY, NEVER, type Direction } from '../clock';
+import { NEVER, type Direction } from '../clock';
 import { EdgeCollector, listOfEachRow, listRows, type Edges } from '../lists';
-import { draftLanes, type ScheduleInput } from './draftLanes';
+import type { ScheduleInput } from './draftLanes';
 import { findInSeatTransfers } from './inSeatTransfers';
-import { mirrorLanes, packLanes } from './packLanes';
 import {
   departureAt,
   periodsBetween,
@@ -13,31 +11,16 @@ import {
   type Schedule,
 } from './schedule';
 
-/** In epoch seconds. */
-export interface Interval {
-  from: number;
-  until: number;
-}
-
-/** The day, and the longest journey after it or, backwards, before it. */
-export function coverageOf(timeZone: string, day: Day, direction: Direction): Interval {
-  const [from, until] = [serviceDayStart(timeZone, day), serviceDayStart(timeZone, day + 1)];
-  return direction === FORWARD
-    ? { from, until: until + LONGEST_JOURNEY }
-    : { from: from - LONGEST_JOURNEY, until };
-}
-
-export function buildSchedule(input: ScheduleInput, day: Day, direction: Direction): Schedule {
-  const { timetable } = input;
-  const stopCount = timetable.stops.length;
-  const zero = dayBegins(timetable.timeZone, day, direction);
-  const { from, until } = coverageOf(timetable.timeZone, day, direction);
-
-  const forwards = packLanes(input, draftLanes(input, from, until));
-  const packed = direction === FORWARD ? forwards : mirrorLanes(forwards, until - from);
+/** Adds what the search looks lanes up by. */
+export function buildSchedule(
+  input: ScheduleInput,
+  packed: Lanes,
+  direction: Direction,
+  zero: number,
+): Schedule {
+  const stopCount = input.timetable.stops.length;
   const { lanes, calls, slots, timings } = packed;
-  const inSeat = findInSeatTransfers(timetable, packed, direction);
-
+  const inSeat = findInSeatTransfers(input, packed, direction);
   const laneOfCall = listOfEachRow(lanes.firstCall);
 
   return {

@@ -1,12 +1,13 @@
-import { modeAt, type Timetable } from '../../timetable/layout';
-import { BarrierArray, modeBarrier } from '../barriers';
+import { callCountOf, modeAt, readCall } from '../../timetable/layout';
+import { Barrier, BarrierArray, modeBarrier } from '../barriers';
 import { FORWARD, type Direction } from '../clock';
 import { listOfEachRow, listRows } from '../lists';
+import type { ScheduleInput } from './draftLanes';
 import type { InSeatTransfers, Lanes, SlotIndex } from './schedule';
 
 /** The timetable's continuations whose two runs are both in the lanes. */
 export function findInSeatTransfers(
-  timetable: Timetable,
+  { timetable, overlay }: ScheduleInput,
   { lanes, slots }: Lanes,
   direction: Direction,
 ): InSeatTransfers {
@@ -17,7 +18,18 @@ export function findInSeatTransfers(
   const later: SlotIndex[] = [];
   const barriers: number[] = [];
 
+  function isCutShort(slot: SlotIndex): boolean {
+    const [run, day] = [slots.run[slot], slots.day[slot]];
+    return (
+      overlay.closures.has(runs.pattern[run]) &&
+      !(lanes.vehicleBarriers[laneOfSlot[slot]] & Barrier.cancelled) &&
+      readCall(timetable, overlay, { run, day }, callCountOf(timetable, run) - 1).cancelled
+    );
+  }
+
   for (let pair = 0; pair < continuations.from.length; pair++) {
+    if (!continuations.seated[pair]) continue;
+
     const fromRun = continuations.from[pair];
     const toRun = continuations.to[pair];
     const mode = modeAt(timetable, toRun, 0);
@@ -29,6 +41,7 @@ export function findInSeatTransfers(
         const from = slotsByRun[fromRow];
         const to = slotsByRun[toRow];
         if (slots.day[to] !== slots.day[from] + continuations.daysLater[pair]) continue;
+        if (isCutShort(from)) continue;
 
         earlier.push(from);
         later.push(to);

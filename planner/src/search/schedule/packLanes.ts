@@ -1,96 +1,170 @@
-import { NONE } from '../../timetable/layout';
-import { firstsOf } from '../../timetable/lists';
+import { callCountOf, NONE, readCall, type PatternIndex } from '../../timetable/layout';
 import { Barrier, BarrierArray, barriersAt, vehicleBarriers } from '../barriers';
-import type { DraftLane, ScheduleInput } from './draftLanes';
+import { IntList } from '../raptor/IntList';
+import { draftLanes, type ScheduleInput, type TimedRun } from './draftLanes';
 import type { Lanes } from './schedule';
 
-/** Packs lanes into flat arrays. */
-export function packLanes(input: ScheduleInput, drafts: readonly DraftLane[]): Lanes {
-  const { timetable, overlay, rules } = input;
-  const { runs, patterns } = timetable;
-  const samples = drafts.map(lane => lane.runs[0]);
-
-  const lanes = {
-    firstCall: firstsOf(drafts.map(lane => lane.callCount)),
-    firstSlot: firstsOf(drafts.map(lane => lane.runs.length)),
-    line: Int32Array.from(samples, ({ run }) => patterns.line[runs.pattern[run]]),
-    trip: Int32Array.from(samples, ({ run }) =>
-      rules.constrainsTrip(runs.trip[run]) ? runs.trip[run] : NONE,
-    ),
-    vehicleBarriers: BarrierArray.from(samples, ({ run, update }) =>
-      vehicleBarriers(timetable, overlay, run, update),
-    ),
-  };
-  return { lanes, calls: packCalls(input, drafts, lanes), ...packSlots(drafts, lanes) };
+/** A pattern's lanes are adjacent, and so are their timings, so that they can be copied as one. */
+export interface PackedLanes {
+  forwards: Lanes;
+  /** By pattern. */
+  firstLane: Int32Array;
+  firstTiming: Int32Array;
 }
 
-function packCalls(
-  { timetable, overlay, rules }: ScheduleInput,
-  drafts: readonly DraftLane[],
-  lanes: Lanes['lanes'],
-): Lanes['calls'] {
-  const count = lanes.firstCall[drafts.length];
-  const calls = {
-    stop: new Int32Array(count),
-    boardBarriers: new BarrierArray(count),
-    alightBarriers: new BarrierArray(count),
-  };
+/** Packs every pattern's lanes into flat arrays. Those that are not stale are taken from before. */
+export function packLanes(
+  input: ScheduleInput,
+  before: PackedLanes | null,
+  stale: ReadonlySet<PatternIndex>,
+): PackedLanes {
+  const patternCount = input.timetable.patterns.line.length;
+  const firstLane = new Int32Array(patternCount + 1);
+  const firstTiming = new Int32Array(patternCount + 1);
+  const writer = new LaneWriter(input);
 
-  for (const [lane, { callCount, runs }] of drafts.entries()) {
-    const [{ run, update }] = runs;
-    for (let position = 0; position < callCount; position++) {
-      const { stop, boarding, alighting } = barriersAt(timetable, overlay, run, update, position);
-      const vehicle = { stop, line: lanes.line[lane], trip: lanes.trip[lane] };
-      const call = lanes.firstCall[lane] + position;
+  for (let pattern = 0; pattern < patternCount; pattern++) {
+    if (!before || stale.has(pattern)) writer.addPattern(pattern);
+    else if (pattern + 1 < before.firstLane.length) writer.copyPattern(before, pattern);
 
-      calls.stop[call] = stop;
-      calls.boardBarriers[call] =
-        boarding | (rules.constrains('to', vehicle) ? Barrier.constrained : 0);
-      calls.alightBarriers[call] =
-        alighting | (rules.constrains('from', vehicle) ? Barrier.constrained : 0);
-    }
-
-    calls.alightBarriers[lanes.firstCall[lane]] |= Barrier.forbidden;
-    calls.boardBarriers[lanes.firstCall[lane + 1] - 1] |= Barrier.forbidden;
+    firstLane[pattern + 1] = writer.lanes.line.length;
+    firstTiming[pattern + 1] = writer.timings.length;
   }
-  return calls;
+  return { forwards: writer.finish(), firstLane, firstTiming };
 }
 
-function packSlots(
-  drafts: readonly DraftLane[],
-  lanes: Lanes['lanes'],
-): Pick<Lanes, 'slots' | 'timings'> {
-  const count = lanes.firstSlot[drafts.length];
-  const slots = {
-    run: new Int32Array(count),
-    day: new Int32Array(count),
-    start: new Int32Array(count),
-    row: new Int32Array(count),
-  };
-  const copies = new Map<number, { row: number; timings: Int32Array }>();
-  let length = 0;
-  let slot = 0;
+function listsOf<Name extends string>(...names: Name[]): Record<Name, IntList> {
+  return Object.fromEntries(names.map(name => [name, new IntList()])) as Record<Name, IntList>;
+}
 
-  for (const [lane, { callCount, runs }] of drafts.entries()) {
-    for (const { run, day, update, start, timings, row } of runs) {
-      const key = update === NONE ? row : -1 - update;
-      let copy = copies.get(key);
-      if (!copy) {
-        copy = { row: length, timings: timings.subarray(row, row + 2 * callCount) };
-        copies.set(key, copy);
-        length += 2 * callCount;
+function append(
+  list: IntList,
+  source: ArrayLike<number>,
+  from: number,
+  to: number,
+  shift = 0,
+): void {
+  for (let row = from; row < to; row++) list.push(source[row] + shift);
+}
+
+function arrayOf({ items, length }: IntList): Int32Array {
+  return items.slice(0, length);
+}
+
+class LaneWriter {
+  readonly lanes = listsOf('firstCall', 'firstSlot', 'line', 'trip', 'vehicleBarriers');
+  readonly timings = new IntList();
+  private readonly calls = listsOf('stop', 'boardBarriers', 'alightBarriers');
+  private readonly slots = listsOf('run', 'day', 'start', 'row');
+
+  constructor(private readonly input: ScheduleInput) {}
+
+  addPattern(pattern: PatternIndex): void {
+    const plannedRows = new Map<number, number>();
+
+    for (const runs of draftLanes(this.input, pattern)) {
+      const firstCall = this.calls.stop.length;
+      this.openLane(runs[0]);
+      const events = 2 * (this.calls.stop.length - firstCall);
+
+      for (const { run, day, update, start, timings, row } of runs) {
+        let copy = update === NONE ? plannedRows.get(row) : undefined;
+        if (copy === undefined) {
+          copy = this.timings.length;
+          append(this.timings, timings, row, row + events);
+          if (update === NONE) plannedRows.set(row, copy);
+        }
+
+        this.slots.run.push(run);
+        this.slots.day.push(day);
+        this.slots.start.push(start);
+        this.slots.row.push(copy - 2 * firstCall);
       }
-
-      slots.run[slot] = run;
-      slots.day[slot] = day;
-      slots.start[slot] = start;
-      slots.row[slot++] = copy.row - 2 * lanes.firstCall[lane];
     }
   }
 
-  const timings = new Int32Array(length);
-  for (const copy of copies.values()) timings.set(copy.timings, copy.row);
-  return { slots, timings };
+  copyPattern({ forwards, firstLane, firstTiming }: PackedLanes, pattern: PatternIndex): void {
+    const { lanes, calls, slots, timings } = forwards;
+    const [lane, endLane] = [firstLane[pattern], firstLane[pattern + 1]];
+    const [call, endCall] = [lanes.firstCall[lane], lanes.firstCall[endLane]];
+    const [slot, endSlot] = [lanes.firstSlot[lane], lanes.firstSlot[endLane]];
+    const callShift = this.calls.stop.length - call;
+    const slotShift = this.slots.run.length - slot;
+    const timingShift = this.timings.length - firstTiming[pattern];
+
+    append(this.lanes.firstCall, lanes.firstCall, lane, endLane, callShift);
+    append(this.lanes.firstSlot, lanes.firstSlot, lane, endLane, slotShift);
+    append(this.slots.row, slots.row, slot, endSlot, timingShift - 2 * callShift);
+    append(this.timings, timings, firstTiming[pattern], firstTiming[pattern + 1]);
+
+    for (const name of ['line', 'trip', 'vehicleBarriers'] as const)
+      append(this.lanes[name], lanes[name], lane, endLane);
+    for (const name of ['stop', 'boardBarriers', 'alightBarriers'] as const)
+      append(this.calls[name], calls[name], call, endCall);
+    for (const name of ['run', 'day', 'start'] as const)
+      append(this.slots[name], slots[name], slot, endSlot);
+  }
+
+  finish(): Lanes {
+    const { lanes, calls, slots } = this;
+    this.markLaneStart();
+
+    return {
+      lanes: {
+        firstCall: arrayOf(lanes.firstCall),
+        firstSlot: arrayOf(lanes.firstSlot),
+        line: arrayOf(lanes.line),
+        trip: arrayOf(lanes.trip),
+        vehicleBarriers: new BarrierArray(arrayOf(lanes.vehicleBarriers)),
+      },
+      calls: {
+        stop: arrayOf(calls.stop),
+        boardBarriers: new BarrierArray(arrayOf(calls.boardBarriers)),
+        alightBarriers: new BarrierArray(arrayOf(calls.alightBarriers)),
+      },
+      slots: {
+        run: arrayOf(slots.run),
+        day: arrayOf(slots.day),
+        start: arrayOf(slots.start),
+        row: arrayOf(slots.row),
+      },
+      timings: arrayOf(this.timings),
+    };
+  }
+
+  private markLaneStart(): void {
+    this.lanes.firstCall.push(this.calls.stop.length);
+    this.lanes.firstSlot.push(this.slots.run.length);
+  }
+
+  /** Adds a lane with its calls, which any one of its runs stands for. */
+  private openLane(sample: TimedRun): void {
+    const { timetable, overlay, rules } = this.input;
+    const { patterns, runs } = timetable;
+    const { run } = sample;
+    const line = patterns.line[runs.pattern[run]];
+    const trip = rules.constrainsTrip(runs.trip[run]) ? runs.trip[run] : NONE;
+
+    this.markLaneStart();
+    this.lanes.line.push(line);
+    this.lanes.trip.push(trip);
+    this.lanes.vehicleBarriers.push(vehicleBarriers(timetable, run, sample.isCancelled));
+
+    for (let position = 0, last = callCountOf(timetable, run) - 1; position <= last; position++) {
+      const call = readCall(timetable, overlay, sample, position);
+      const { boarding, alighting } = barriersAt(timetable, run, position, call);
+      const constraintOn = (end: 'from' | 'to'): number =>
+        rules.constrains(end, { stop: call.stop, line, trip }) ? Barrier.constrained : 0;
+
+      this.calls.stop.push(call.stop);
+      this.calls.boardBarriers.push(
+        boarding | constraintOn('to') | (position === last ? Barrier.forbidden : 0),
+      );
+      this.calls.alightBarriers.push(
+        alighting | constraintOn('from') | (position === 0 ? Barrier.forbidden : 0),
+      );
+    }
+  }
 }
 
 /** The same runs with time running backwards: every list is reversed, and times count from the end. */

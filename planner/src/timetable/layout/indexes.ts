@@ -16,6 +16,12 @@ export type Position = Index<'position'>;
 /** A calendar date, as days since 1970-01-01. */
 export type Day = Index<'day'>;
 
+/** A run on one service day. */
+export interface DatedRun {
+  run: RunIndex;
+  day: Day;
+}
+
 /** Stands where an index points at nothing. */
 export const NONE = -1;
 

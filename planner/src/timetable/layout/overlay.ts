@@ -1,11 +1,15 @@
+import { getOrCompute } from '../lists';
 import {
   NONE,
   type Column,
   type Day,
+  type PatternIndex,
   type RunIndex,
   type StopIndex,
   type UpdateIndex,
 } from './indexes';
+import type { Closure } from './scopes';
+import type { Timetable } from './timetable';
 
 // A prediction beyond these is a fault of the feed, such as a wrong date or milliseconds. No overlay
 // holds one, so boards and searches look this far for runs that are out of their time.
@@ -16,11 +20,21 @@ export const MOST_SECONDS_EARLY = 3600;
 export const RunStatus = { running: 0, cancelled: 1, deleted: 2 } as const;
 
 /** Bits of `LiveOverlay.callState`. */
-export const CallState = { liveArrival: 1, liveDeparture: 2, skipped: 4 } as const;
+export const CallState = { live: 1, skipped: 2 } as const;
+
+/** What a timetable gains by the runs that exist only in live feeds. */
+export interface Additions {
+  /** The same for the same runs. */
+  key: string;
+  /** These take the place of the timetable's own. */
+  columns: Pick<Timetable, 'patterns' | 'visits' | 'runs' | 'calendar' | 'addedDays'>;
+  /** These follow the timetable's own. */
+  names: Pick<Timetable, 'lines' | 'tripIds' | 'headsigns'>;
+}
 
 /**
- * What live data says about runs. It is never changed, only replaced whole, and its arrays are on
- * shared memory. An update is one run on one service day, and lists every call of its pattern.
+ * What live data says about runs. It is never changed, only replaced whole. An update is one run
+ * on one service day, and lists every call of its pattern. Every added run has one.
  *
  *   run        [7           9      ]    in order of run, then day
  *   firstCall  [0           3     5]
@@ -28,8 +42,10 @@ export const CallState = { liveArrival: 1, liveDeparture: 2, skipped: 4 } as con
  *   timings    [a d a d a d a d a d]    call i is at 2 * i
  */
 export interface LiveOverlay {
-  /** Differs between any two overlays of one process, since threads cache what they derive by it. */
-  version: number;
+  /** Differs between any two overlays, since threads cache what they derive by it. */
+  version: string;
+  added: Additions | null;
+  closures: ReadonlyMap<PatternIndex, readonly Closure[]>;
   run: Column<RunIndex>;
   day: Column<Day>;
   status: Uint8Array;
@@ -47,7 +63,9 @@ export interface LiveOverlay {
 }
 
 export const EMPTY_OVERLAY: LiveOverlay = {
-  version: 0,
+  version: '',
+  added: null,
+  closures: new Map(),
   run: new Int32Array(),
   day: new Int32Array(),
   status: new Uint8Array(),
@@ -57,6 +75,24 @@ export const EMPTY_OVERLAY: LiveOverlay = {
   callState: new Uint8Array(),
   timings: new Int32Array(),
 };
+
+const liveTimetables = new WeakMap<Additions, Timetable>();
+
+/** The timetable with the overlay's added runs, which read like any other. */
+export function liveTimetable(
+  planned: Timetable,
+  { added }: Pick<LiveOverlay, 'added'>,
+): Timetable {
+  if (!added) return planned;
+
+  return getOrCompute(liveTimetables, added, () => ({
+    ...planned,
+    ...added.columns,
+    lines: planned.lines.concat(added.names.lines),
+    tripIds: planned.tripIds.concat(added.names.tripIds),
+    headsigns: planned.headsigns.concat(added.names.headsigns),
+  }));
+}
 
 /** The update of a run on a service day, or NONE. */
 export function findUpdate(overlay: LiveOverlay, run: RunIndex, day: Day): UpdateIndex {

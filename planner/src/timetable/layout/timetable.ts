@@ -33,6 +33,11 @@ export interface Timetable {
   patterns: Patterns;
   visits: Visits;
   runs: Runs;
+  /** From this one on, runs exist only in live feeds. Each has a pattern of its own. */
+  firstAddedRun: RunIndex;
+  /** The one service day of each added run. */
+  addedDays: Day[];
+  twins: Twins;
   calendar: Calendar;
   shapes: Shapes;
   footpaths: Footpaths;
@@ -118,7 +123,10 @@ export interface Runs {
   pattern: Column<PatternIndex>;
   trip: Column<TripIndex>;
   service: Column<ServiceIndex>;
-  /** The first departure, in seconds from the start of the service day. It may pass 24 h. */
+  /**
+   * The first departure, in seconds from the start of the service day. It may pass 24 h.
+   * A run that replaces another keeps that one's start.
+   */
   start: Int32Array;
   timingRow: Int32Array;
   /** Seconds from the run's start. A row never decreases. */
@@ -184,12 +192,24 @@ export interface TransferRule {
 }
 
 /**
- * Pairs of runs between which riders stay seated, in order of `from`. A pair holds on the days on
- * which both run, so one run may be listed with several others.
+ * Pairs of runs that one vehicle makes in a row, by `from` and then the layover. A pair holds on
+ * the days on which both run, so one run may be listed with several others.
  */
 export interface Continuations {
   from: Column<RunIndex>;
   to: Column<RunIndex>;
   /** 1 where `to` belongs to the next service day, else 0. */
   daysLater: Uint8Array;
+  /** 1 where riders may stay on board. */
+  seated: Uint8Array;
+}
+
+/** Runs that two feeds both carry, in order of `copy`. A copy runs only on the days its twin does not. */
+export interface Twins {
+  copy: Column<RunIndex>;
+  kept: Column<RunIndex>;
+  /** The copy's days on which the kept run stands for it. */
+  service: Column<ServiceIndex>;
+  /** One feed's 24:30 may be the other's 00:30 of the next day. */
+  daysLater: Int8Array;
 }

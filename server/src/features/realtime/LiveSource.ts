@@ -10,7 +10,7 @@ import {
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import type { Services } from '../../feature';
 import { download, DownloadError } from '../../feeds/download';
-import type { MessageReader } from './MessageReader';
+import type { LiveThread } from './LiveThread';
 
 const LIMITS = { maxBytes: 32 * 1024 * 1024, timeoutMs: 10_000 };
 const SILENCE = `Its last message is more than ${SILENT_AFTER_MINUTES} minutes old.`;
@@ -27,7 +27,7 @@ export class LiveSource {
   constructor(
     private readonly id: string,
     private readonly config: RegionConfig['realtime'][number],
-    private readonly deps: Pick<Services, 'clock' | 'log'> & { reader: MessageReader },
+    private readonly deps: Pick<Services, 'clock' | 'log'> & { thread: LiveThread },
   ) {}
 
   async poll(signal: AbortSignal): Promise<void> {
@@ -73,7 +73,8 @@ export class LiveSource {
       return;
     }
 
-    this.latest = await this.deps.reader.read({ feed, bytes, receivedAt });
+    const addedBefore = this.latest?.added ?? [];
+    this.latest = await this.deps.thread.read({ feed, bytes, receivedAt, addedBefore });
     this.latestDigest = digest;
     this.hasSentTripUpdates ||= this.latest.matchedShare !== null;
   }

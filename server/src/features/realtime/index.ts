@@ -1,62 +1,61 @@
-import { SnapshotBuilder, type LiveSnapshot } from '@halto/planner';
+import type { LiveSnapshot } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import { startPolling } from '../../feeds/polling';
 import { LiveSource } from './LiveSource';
-import { MessageReader } from './MessageReader';
+import { LiveThread } from './LiveThread';
+import { Snapshots } from './Snapshots';
 
-export type { ReadAnswer, ReadRequest } from './MessageReader';
+export type { JoinRequest, ReadAnswer, ReadRequest } from './LiveThread';
 
 const POLL_EVERY_MS = 20_000;
+/** With fewer runs and no live feed, a planner thread builds a day sooner than a thread starts. */
+const FEWEST_RUNS_TO_SHARE = 5000;
 
 export interface Realtime extends Feature {
   /** The live data of this moment. It never waits for a feed. */
   snapshot(): LiveSnapshot;
-  /** Calls `listener` after each poll that changed the live times. */
+  /** Calls `listener` whenever there is a new snapshot. */
   onChange(listener: () => void): void;
   /** Polls every feed now. */
   refresh(): Promise<void>;
 }
 
 export function createRealtime({ region, clock, log, workersDir }: Services): Realtime {
-  const reader = new MessageReader(region.timetable, log, workersDir);
-  const snapshots = new SnapshotBuilder();
+  const thread = new LiveThread(region.timetable, log, workersDir);
+  const snapshots = new Snapshots(thread, { region, clock });
   const listeners: (() => void)[] = [];
 
   // An address can hold a key, so a source goes by its feed and its place in region.json.
   const sources = region.config.realtime.map(
     (config, place) =>
-      new LiveSource(`${config.feed}#${place + 1}`, config, { clock, log, reader }),
+      new LiveSource(`${config.feed}#${place + 1}`, config, { clock, log, thread }),
   );
-  const snapshot = (): LiveSnapshot =>
-    snapshots.build(
-      sources.flatMap(source => source.latest ?? []),
-      clock.now(),
-    );
+  const needsThread = sources.length > 0 || region.timetable.firstAddedRun >= FEWEST_RUNS_TO_SHARE;
+
+  const renewal = startPolling(async () => {
+    const feeds = sources.flatMap(source => source.latest ?? []);
+    if (needsThread && (await snapshots.renew(feeds))) listeners.forEach(listener => listener());
+    return POLL_EVERY_MS;
+  }, log);
 
   const pollings = sources.map(source =>
     startPolling(async signal => {
       await source.poll(signal);
-      announceChange();
+      await renewal.refresh();
       return POLL_EVERY_MS;
     }, log),
   );
-
-  let announced = snapshot().overlay;
-  function announceChange(): void {
-    const { overlay } = snapshot();
-    if (overlay !== announced) listeners.forEach(listener => listener());
-    announced = overlay;
-  }
+  pollings.push(renewal);
 
   return {
-    snapshot,
+    snapshot: () => snapshots.current(),
     onChange: listener => void listeners.push(listener),
     feedHealth: () => sources.map(source => source.health()),
     async refresh() {
       await Promise.all(pollings.map(polling => polling.refresh()));
     },
     async close() {
-      await Promise.all([...pollings.map(polling => polling.stop()), reader.close()]);
+      await Promise.all([...pollings.map(polling => polling.stop()), thread.close()]);
     },
   };
 }

@@ -1,4 +1,9 @@
-import { LiveMessageError, type LiveFeed, type LoadedRegion } from '@halto/planner';
+import {
+  LiveMessageError,
+  type LiveFeed,
+  type LoadedRegion,
+  type SharedSnapshot,
+} from '@halto/planner';
 import { Piscina } from 'piscina';
 import type { Services } from '../../feature';
 import type { Log } from '../../log';
@@ -8,6 +13,12 @@ export interface ReadRequest {
   feed: string;
   bytes: Uint8Array;
   receivedAt: Date;
+  addedBefore: LiveFeed['added'];
+}
+
+export interface JoinRequest {
+  feeds: LiveFeed[];
+  now: Date;
 }
 
 /** An error loses its class between threads, so a refusal comes back as its sentence. */
@@ -15,9 +26,9 @@ export type ReadAnswer = { feed: LiveFeed } | { refusal: string };
 
 const TIME_LIMIT_MS = 60_000;
 
-/** Reads messages on a thread of its own, so that a huge one holds up no request. */
-export class MessageReader {
-  private readonly thread: Piscina<ReadRequest, ReadAnswer>;
+/** Reads messages and builds schedules on a thread of its own, so that neither holds up a request. */
+export class LiveThread {
+  private readonly thread: Piscina;
   private closed = false;
 
   constructor(
@@ -38,7 +49,7 @@ export class MessageReader {
 
   /** Throws `LiveMessageError`. */
   async read(request: ReadRequest): Promise<LiveFeed> {
-    const answer = await this.thread
+    const answer: ReadAnswer = await this.thread
       .run(request, { signal: AbortSignal.timeout(TIME_LIMIT_MS) })
       .catch((cause: unknown) => {
         this.report(cause);
@@ -49,6 +60,10 @@ export class MessageReader {
 
     if ('refusal' in answer) throw new LiveMessageError(answer.refusal);
     return answer.feed;
+  }
+
+  join(request: JoinRequest): Promise<SharedSnapshot> {
+    return this.thread.run(request, { name: 'join', signal: AbortSignal.timeout(TIME_LIMIT_MS) });
   }
 
   close(): Promise<void> {

@@ -1,0 +1,90 @@
+import { groupBy } from '../../groupBy';
+import { LONGEST_DELAY_SECONDS } from '../../timetable/layout';
+import type { FeedIndex } from '../FeedIndex';
+import type { TripUpdate } from '../message';
+import type { AddedRun } from './addedRun';
+import { readAddedRun } from './readAddedRun';
+
+/** Each is a pattern of its own, which every search at its stops has to look at. */
+const MOST_ADDED_RUNS = 10_000;
+/** A stop that vanishes longer than this before its time was not passed, but taken off the run. */
+const EARLY_DROP_SECONDS = 300;
+
+/** Collects the added runs of one message. */
+export class AddedRunList {
+  private readonly found: { run: AddedRun; update: TripUpdate }[] = [];
+  private readonly earlier: Map<string, AddedRun[]>;
+
+  constructor(
+    private readonly index: FeedIndex,
+    private readonly feedTime: number,
+    ofLastMessage: readonly AddedRun[],
+  ) {
+    this.earlier = groupBy(ofLastMessage, run => run.tripId);
+  }
+
+  /** False if the update neither adds a run nor calls off one that was added before. */
+  take(update: TripUpdate): boolean {
+    if (this.found.length === MOST_ADDED_RUNS) return false;
+
+    const added = update.adds && readAddedRun(this.index, update, this.feedTime);
+    const run = added ? this.withPastCalls(added) : this.calledOff(update);
+    if (run) this.found.push({ run, update: { ...update, stops: [] } });
+    return run !== null;
+  }
+
+  /** A feed that is giving up ADDED sends each run in both forms, under one trip id. */
+  runs(): AddedRun[] {
+    const inNewForm = new Set(
+      this.found
+        .filter(({ update }) => update.adds === 'new' || update.adds === 'duplicated')
+        .flatMap(({ update }) => [update.trip.tripId, update.copy?.tripId]),
+    );
+    const distinct = this.found
+      .filter(
+        ({ update: { adds, trip } }) =>
+          adds !== 'added' || !trip.tripId || !inNewForm.has(trip.tripId),
+      )
+      .map(({ run }) => [`${run.tripId} ${run.day} ${run.start}`, run] as const);
+    return [...new Map(distinct).values()];
+  }
+
+  private calledOff({ trip, status }: TripUpdate): AddedRun | null {
+    if (status !== 'cancelled') return null;
+
+    const run = this.earlier
+      .get(`${this.index.feed}:${trip.tripId}`)
+      ?.find(({ day, replaces }) => !replaces && day === (trip.startDay ?? day));
+    return run ? { ...run, cancelled: true } : null;
+  }
+
+  /** Feeds drop the stops that a vehicle has passed, but its riders got on at one of them. */
+  private withPastCalls(run: AddedRun): AddedRun {
+    const { stops } = this.index.timetable;
+    const [first] = run.calls;
+
+    for (const { calls, day, start } of this.earlier.get(run.tripId) ?? []) {
+      const past = calls.slice(
+        0,
+        Math.max(
+          0,
+          calls.findLastIndex(
+            (call, position) =>
+              stops[call.stop].group === stops[first.stop].group &&
+              calls.length - position >= run.calls.length,
+          ),
+        ),
+      );
+      const last = past.at(-1);
+      const leadsOn =
+        last &&
+        last.expected[1] <= Math.min(first.expected[0], this.feedTime + EARLY_DROP_SECONDS) &&
+        last.planned[1] <= first.planned[0] &&
+        first.expected[0] - last.expected[1] < LONGEST_DELAY_SECONDS;
+
+      if (leadsOn && (!run.replaces || (day === run.day && start === run.start)))
+        return { ...run, day, start, calls: [...past, ...run.calls] };
+    }
+    return run;
+  }
+}
