@@ -1,10 +1,12 @@
-import protobuf, { type Long } from 'protobufjs';
+import protobuf from 'protobufjs';
 
 /**
  * The fields of GTFS-Realtime that Halto reads, under the standard's numbers. The published
  * bindings that run on Node 20 lack the newer ones. Enums are plain numbers here.
  */
-export const WIRE_TYPES = protobuf.parse(`
+export const WIRE_TYPES = protobuf
+  .parse(
+    `
   syntax = "proto2";
   message FeedMessage {
     required FeedHeader header = 1;
@@ -94,11 +96,13 @@ export const WIRE_TYPES = protobuf.parse(`
     required string text = 1;
     optional string language = 2;
   }
-`).root;
+`,
+  )
+  .root.resolveAll();
 
 // As decoded: an absent text is '' and an absent number 0, both from the prototype.
 
-export type WireTime = Long | number;
+export type WireTime = { toNumber(): number } | number;
 
 export interface WireHeader {
   incrementality: number;

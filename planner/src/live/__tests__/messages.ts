@@ -41,6 +41,10 @@ export function alert(title: string, informedEntity: object[], more = {}) {
   return { alert: { headerText: words(title), informedEntity, ...more } };
 }
 
+export function noService(informedEntity: object[], ...impactPeriod: object[]) {
+  return { alert: { effect: 1, informedEntity, impactPeriod } };
+}
+
 export function feedAt(time: number, timetable, ...entities) {
   const bytes = messageOf(entities, { timestamp: time });
   return readLiveFeed(new FeedIndex(timetable, TEST_FEED), bytes, new Date(time * 1000));

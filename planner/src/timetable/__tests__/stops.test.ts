@@ -152,7 +152,7 @@ describe('staying seated', () => {
       continuations.from,
       (from, link) =>
         `${name(from)} > ${name(continuations.to[link])}${continuations.daysLater[link] ? ' next day' : ''}`,
-    );
+    ).filter((_, link) => continuations.seated[link]);
   }
 
   test.each([

@@ -1,4 +1,4 @@
-import type { Conditions } from '@halto/planner';
+import { shareSnapshot, type Conditions } from '@halto/planner';
 import { Piscina } from 'piscina';
 import type { Log } from '../../log';
 import { workerEntry } from '../../workerEntry';
@@ -53,14 +53,14 @@ export function startPool({
   });
   threads.on('error', (error: unknown) => log.error({ err: error }, 'A planner thread failed'));
 
-  const [shareLive, shareStations] = [createSharedWriter(), createSharedWriter()];
+  const shareStations = createSharedWriter();
   function submit(call: PlannerCall, startBy: number): Promise<TaskResult> {
     const { now, live, carStations } = conditions();
     return threads.run({
       call,
       now: now.getTime(),
       startBy,
-      live: shareLive(live),
+      live: shareSnapshot(live),
       carStations: shareStations(carStations),
     });
   }

@@ -1,4 +1,5 @@
 import { metresBetween, WALK_SPEED_FACTORS } from '@halto/contract';
+import { expectedRuns } from './liveTown';
 
 const floorMinute = (time: number) => 60 * Math.floor(time / 60);
 const ceilMinute = (time: number) => 60 * Math.ceil(time / 60);
@@ -7,8 +8,10 @@ const ceilMinute = (time: number) => 60 * Math.ceil(time / 60);
  * Every way to get from one place to another in a random town, found by trying them all. `points`
  * has the position of each stop and place by its id.
  */
-export function everyJourney({ runs, rules }, points, options) {
+export function everyJourney(town, points, options) {
   const { from, to, via, maxTransfers, modes, stepFree, walkSpeed, isLive, bookableFrom } = options;
+  const { rules } = town;
+  const runs = isLive ? expectedRuns(town) : town.runs.filter(run => !run.isAdded);
   const isViaPoint = via?.includes(',');
   const journeys = [];
 
@@ -17,8 +20,8 @@ export function everyJourney({ runs, rules }, points, options) {
     Math.ceil(metres(a, b) / (1.25 * WALK_SPEED_FACTORS[speed]));
   const streetSeconds = (a, b) => (metres(a, b) <= 1500 ? ceilMinute(walk(a, b)) : Infinity);
   const overVia = (a, b) => (isViaPoint ? streetSeconds(a, via) + streetSeconds(via, b) : Infinity);
-  const late = run => (isLive && !run.isCancelled ? run.delay : 0);
-  const isLost = (run, position) => isLive && (run.isCancelled || run.skips === position);
+  const isLost = (run, position) =>
+    isLive && (run.isCancelled || Boolean(run.calls[position]?.isLost));
   const modeAt = (run, { book, noBoarding }) =>
     book && !noBoarding ? 'taxibus' : run.line === 'rail' ? 'rail' : 'bus';
   const suits = (run, call) => modes.includes(modeAt(run, call)) && !(stepFree && run.hasSteps);
@@ -29,7 +32,7 @@ export function everyJourney({ runs, rules }, points, options) {
         run,
         call,
         position,
-        leaves: call.departure + late(run),
+        leaves: call.departure,
       })),
     )
     .filter(
@@ -60,7 +63,7 @@ export function everyJourney({ runs, rules }, points, options) {
   function ride(run, entry, past) {
     for (let exit = entry + 1; exit < run.calls.length; exit++) {
       const stops = run.calls.slice(entry, exit + 1).map(call => call.stop);
-      const time = run.calls[exit].arrival + late(run);
+      const time = run.calls[exit].arrival;
       const now = {
         ...past,
         passed: past.passed || stops.includes(via),
@@ -72,7 +75,8 @@ export function everyJourney({ runs, rules }, points, options) {
       const next = exit === run.calls.length - 1 && runs.find(other => other.id === run.next);
       if (!next || !suits(next, next.calls[0]) || modeAt(next, next.calls[0]) === 'taxibus')
         continue;
-      if (next.calls[0].departure + late(next) >= time)
+      if (run.calls[exit].isCutOff && !run.isCancelled) continue;
+      if (next.calls[0].departure >= time)
         ride(next, 0, { ...now, cancelled: now.cancelled || isLost(next, -1) });
     }
   }

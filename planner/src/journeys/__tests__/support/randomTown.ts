@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { cancelled, delayed, SKIPPED, update } from '../../../live/__tests__/messages';
+import { timeAt } from '../../../__tests__/support';
+import {
+  cancelled,
+  delayed,
+  NEW,
+  noService,
+  SKIPPED,
+  update,
+} from '../../../live/__tests__/messages';
 
 /** Four villages, too far apart to walk. Within one, only some stops are near enough to change. */
 const STOPS = [
@@ -52,9 +60,10 @@ const draftRun = fc.record({
   ),
   hasSteps: sometimes(8),
   continues: sometimes(4),
-  delay: fc.oneof(fc.constant(0), fc.integer({ min: -120, max: 900 })),
+  delay: fc.oneof(fc.constantFrom(0, null), fc.integer({ min: -120, max: 900 })),
   isCancelled: sometimes(12),
   skips: fc.nat(30),
+  isAdded: sometimes(5),
 });
 
 const ruleSide = fc.record({
@@ -69,6 +78,13 @@ const draftRule = fc.record({
   seconds: fc.nat(10).map(minutes => 60 * minutes),
 });
 
+const draftClosure = fc.record({
+  about: ruleSide,
+  isAtStop: fc.boolean(),
+  from: fc.nat(270).map(step => 23 * 3600 + 20 * step),
+  seconds: fc.constantFrom(20, 600, 1800),
+});
+
 /** Runs of one service day, around its midnight. Times are seconds into that day. */
 export const randomTown = fc
   .noBias(
@@ -76,11 +92,12 @@ export const randomTown = fc
       courses: fc.tuple(...COURSES.map(courseThrough)),
       runs: fc.array(draftRun, { minLength: 12, maxLength: 40, size: 'max' }),
       rules: fc.array(draftRule, { maxLength: 30, size: 'max' }),
+      closures: fc.array(draftClosure, { maxLength: 4 }),
     }),
   )
   .map(draft => {
     const runs = runsOf(draft);
-    return { runs, rules: rulesOf(draft.rules, runs) };
+    return { runs, rules: rulesOf(draft.rules, runs), closures: closuresOf(draft.closures, runs) };
   });
 
 function runsOf({ courses, runs: drafts }) {
@@ -89,7 +106,9 @@ function runsOf({ courses, runs: drafts }) {
   for (const [index, { start, hoursLater, gaps, ...draft }] of drafts.entries()) {
     const { line, calls: stops } = courses[draft.course];
     const before =
-      draft.continues && runs.find(run => !run.next && run.calls.at(-1).stop === stops[0].stop);
+      draft.continues &&
+      !draft.isAdded &&
+      runs.find(run => !run.next && !run.isAdded && run.calls.at(-1).stop === stops[0].stop);
     let time = before ? before.calls.at(-1).arrival + gaps[0] : (23 + hoursLater) * 3600 + start;
 
     const calls = stops.map((call, position) => {
@@ -97,26 +116,48 @@ function runsOf({ courses, runs: drafts }) {
       const waits = position > 0 && position < stops.length - 1;
       return { ...call, arrival, departure: (time += waits ? gaps[2 * position + 1] / 4 : 0) };
     });
-    runs.push({ ...draft, id: `t${index}`, line, calls, next: null });
+    runs.push({
+      ...draft,
+      isCancelled: draft.isCancelled && !draft.isAdded,
+      id: `t${index}`,
+      line,
+      calls,
+      next: null,
+    });
     if (before) before.next = `t${index}`;
   }
   return runs;
 }
 
-function rulesOf(drafts, runs) {
-  const sideOf = ({ run: index, position, names }) => {
-    const { id, line, calls } = runs[index % runs.length];
-    return {
-      stop: calls[position % calls.length].stop,
-      line: names === 'line' ? line : '',
-      trip: names === 'trip' ? id : '',
-    };
+function sideOf({ run: index, position, names }, runs) {
+  const { id, line, calls } = runs[index % runs.length];
+  return {
+    stop: calls[position % calls.length].stop,
+    line: names === 'line' ? line : '',
+    trip: names === 'trip' ? id : '',
   };
+}
+
+function closuresOf(drafts, runs) {
+  return drafts.map(({ about, isAtStop, from, seconds }) => {
+    const { stop, line, trip } = sideOf(about, runs);
+    return {
+      line,
+      trip,
+      stop: isAtStop || about.names === 'stop' ? stop : '',
+      from,
+      until: from + seconds,
+    };
+  });
+}
+
+function rulesOf(drafts, runs) {
+  const isPlanned = ({ trip }) => !runs.some(run => run.id === trip && run.isAdded);
   const weightOf = side => (side.trip ? 3 : side.line ? 1 : 0);
 
   const rules = drafts
-    .map(rule => ({ ...rule, from: sideOf(rule.from), to: sideOf(rule.to) }))
-    .filter(({ from, to }) => from.stop[0] === to.stop[0])
+    .map(rule => ({ ...rule, from: sideOf(rule.from, runs), to: sideOf(rule.to, runs) }))
+    .filter(({ from, to }) => from.stop[0] === to.stop[0] && isPlanned(from) && isPlanned(to))
     .map(rule => ({ ...rule, rank: weightOf(rule.from) + weightOf(rule.to) }));
 
   // GTFS leaves open which of two equally precise rows applies.
@@ -139,13 +180,18 @@ export function feedLinesOf({ runs, rules }) {
 
   return [
     'calendar service_id=once start_date=20270310 end_date=20270310',
+    'route bus1',
+    'route bus2',
     'route rail route_type=2',
+    `empty: ${STOPS.map(({ id }) => `${id} 08:00 pickup_type=1 drop_off_type=1`).join(', ')}`,
     'elsewhere: X 08:00, Y 09:00',
     ...STOPS.map(({ id, x }) => `stop ${id} x=${x} y=0`),
-    ...runs.map(
-      run =>
-        `${run.id} route_id=${run.line} service_id=once wheelchair_accessible=${run.hasSteps ? 2 : 1}: ${run.calls.map(callText).join(', ')}`,
-    ),
+    ...runs
+      .filter(run => !run.isAdded)
+      .map(
+        run =>
+          `${run.id} route_id=${run.line} service_id=once wheelchair_accessible=${run.hasSteps ? 2 : 1}: ${run.calls.map(callText).join(', ')}`,
+      ),
     ...runs
       .filter(run => run.next)
       .map(run => `transfers from_trip_id=${run.id} to_trip_id=${run.next} transfer_type=4`),
@@ -156,11 +202,42 @@ export function feedLinesOf({ runs, rules }) {
   ];
 }
 
-export function liveEntitiesOf({ runs }) {
-  return runs.map(({ id, calls, delay, isCancelled, skips }) => {
-    const trip = { tripId: id, startDate: '20270310' };
-    if (isCancelled) return update({ ...cancelled(id).tripUpdate.trip, ...trip });
-    if (skips >= calls.length) return delayed(trip, delay);
-    return update(trip, [{ stopSequence: skips + 1, scheduleRelationship: SKIPPED }], delay);
-  });
+const MIDNIGHT = timeAt('00:00');
+
+function addedEntity({ id, line, calls, delay, skips, hasSteps }) {
+  const eventAt = (time: number) => ({ scheduledTime: MIDNIGHT + time, delay });
+  const stopTimeUpdate = calls.map((call, position) => ({
+    stopId: call.stop,
+    arrival: eventAt(call.arrival),
+    departure: eventAt(call.departure),
+    scheduleRelationship: position === skips ? SKIPPED : 0,
+    stopTimeProperties: {
+      pickupType: call.noBoarding ? 1 : call.book ? 2 : 0,
+      dropOffType: Number(call.noAlighting),
+    },
+  }));
+
+  const trip = { tripId: id, routeId: line, scheduleRelationship: NEW };
+  return {
+    tripUpdate: { trip, stopTimeUpdate, vehicle: { wheelchairAccessible: hasSteps ? 3 : 2 } },
+  };
+}
+
+function updateEntity({ id, calls, delay, isCancelled, skips }) {
+  const trip = { tripId: id, startDate: '20270310' };
+  if (isCancelled) return update({ ...cancelled(id).tripUpdate.trip, ...trip });
+  if (skips >= calls.length) return delay === null ? [] : delayed(trip, delay);
+  return update(trip, [{ stopSequence: skips + 1, scheduleRelationship: SKIPPED }], delay);
+}
+
+function closureEntity({ stop, line, trip, from, until }) {
+  const about = { stopId: stop, routeId: line, trip: { tripId: trip } };
+  return noService([about], { start: MIDNIGHT + from, end: MIDNIGHT + until });
+}
+
+export function liveEntitiesOf({ runs, closures }) {
+  return [
+    ...runs.flatMap(run => (run.isAdded ? addedEntity(run) : updateEntity(run))),
+    ...closures.map(closureEntity),
+  ];
 }
