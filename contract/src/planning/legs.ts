@@ -4,11 +4,18 @@ import { pointSchema } from '../geo';
 import { lineColorSchema, placeSchema, vehicleSchema } from './places';
 import { modeSchema } from './preferences';
 
+/** From the mildest to the gravest. */
+export const SEVERITIES = ['info', 'warning', 'severe'] as const;
+
 /** A disruption notice, in plain text. */
 export const noticeSchema = z.object({
   id: z.string(),
   title: z.string(),
   text: z.string().nullable(),
+  /** The operator's page about it. */
+  url: z.string().startsWith('https://').optional(),
+  /** Absent where the operator does not say. */
+  severity: z.enum(SEVERITIES).optional(),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 

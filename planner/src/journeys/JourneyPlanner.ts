@@ -9,7 +9,7 @@ import {
 import type { Tariff } from '../fares';
 import { BACKWARD, dayAt, FORWARD, Router } from '../search';
 import { StreetRouter, type StreetNetwork } from '../streets';
-import type { Timetable } from '../timetable/layout';
+import { liveTimetable, type Timetable } from '../timetable/layout';
 import { findAccessEgress } from './accessEgress';
 import { traceDirectWay } from './directWays';
 import { decodeJourneyId, outdatedJourney } from './ids/journeyIds';
@@ -41,7 +41,7 @@ export class JourneyPlanner {
   }
 
   plan(query: JourneyQuery, conditions: Conditions): JourneyPage {
-    return planPage({ ...this.region, ...conditions }, query);
+    return planPage(this.contextOf(conditions), query);
   }
 
   /**
@@ -49,7 +49,7 @@ export class JourneyPlanner {
    * back as it was given, even in an older form, since phones know a journey by it.
    */
   read(id: string, conditions: Conditions): Journey {
-    const context = { ...this.region, ...conditions };
+    const context = this.contextOf(conditions);
     const key = decodeJourneyId(context.timetable, id);
     if (key.kind === 'rides')
       return transitJourney(context, null, { ...key, ridesBeforeVia: null }, 'full');
@@ -68,16 +68,24 @@ export class JourneyPlanner {
   }
 
   drive(query: DriveQuery, conditions: Conditions): Leg | null {
-    return planDrive({ ...this.region, ...conditions }, query);
+    return planDrive(this.contextOf(conditions), query);
   }
 
   /** Does ahead of time what the first search of a day, or on new live data, would wait for. */
   prepare(conditions: Conditions): void {
-    const context = { ...this.region, ...conditions };
+    const context = this.contextOf(conditions);
     const today = dayAt(context.timetable.timeZone, conditions.now.getTime() / 1000, FORWARD);
 
     // A forward search takes its lower bounds from the backward table.
     transferTimesFor(context, DEFAULT_ROUTING_PREFERENCES).table(BACKWARD);
     context.router.memoryFor(conditions.live.overlay, today, FORWARD);
+  }
+
+  private contextOf(conditions: Conditions): PlanningContext {
+    const { timetable, router } = this.region;
+    const { overlay, schedules } = conditions.live;
+
+    router.schedules.adopt(overlay, schedules);
+    return { ...this.region, ...conditions, timetable: liveTimetable(timetable, overlay) };
   }
 }

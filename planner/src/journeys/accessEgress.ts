@@ -1,7 +1,14 @@
 import type { ResolvedPlace } from '../places/resolvePlace';
 import { Barrier, barriersAt, barriersFor, dayAt, FORWARD, type Rides } from '../search';
 import { REACH_METRES, type Heading } from '../streets';
-import { callCountOf, NONE, runsOnDay, type Day, type StopIndex } from '../timetable/layout';
+import {
+  callCountOf,
+  EMPTY_OVERLAY,
+  readCall,
+  runsOnDay,
+  type Day,
+  type StopIndex,
+} from '../timetable/layout';
 import type { JourneyRequest, PlanningContext } from './request';
 import {
   profileOf,
@@ -120,7 +127,7 @@ function waysAround(
 
 /** Whether the timetable has a run that this rider can board, or leave, at a stop. */
 function serves(
-  { timetable, live }: PlanningContext,
+  { timetable }: PlanningContext,
   stop: StopIndex,
   avoid: number,
   { heading, day }: Reach,
@@ -136,9 +143,11 @@ function serves(
       if (board < 0 || alight === callCountOf(timetable, run)) break;
       if (day !== null && !runsOnDay(calendar, runs.service[run], day)) continue;
 
+      const plannedAt = (at: number): ReturnType<typeof barriersAt> =>
+        barriersAt(timetable, run, at, readCall(timetable, EMPTY_OVERLAY, { run, day: 0 }, at));
       // A ride has the mode of the call at which it starts.
-      const { boarding } = barriersAt(timetable, live.overlay, run, NONE, board);
-      const { alighting } = barriersAt(timetable, live.overlay, run, NONE, alight);
+      const { boarding } = plannedAt(board);
+      const { alighting } = plannedAt(alight);
       if (!(avoid & (heading === 'leaving' ? boarding : alighting | (boarding & MODES))))
         return true;
     }

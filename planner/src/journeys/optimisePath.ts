@@ -10,7 +10,7 @@ import {
   type RaptorRequest,
   type Ride,
 } from '../search';
-import { callCountOf, findUpdate, type Position, type StopIndex } from '../timetable/layout';
+import { callCountOf, modeAt, type Position, type StopIndex } from '../timetable/layout';
 import { waysAtEnds, type AccessEgress, type WaysByStop } from './accessEgress';
 import type { PlanningContext } from './request';
 import { arrivesAt, callAt, callsOfRide, leavesAt, vehicleOf } from './rideCalls';
@@ -142,19 +142,17 @@ class PathOptimiser {
   }
 
   private usableCalls(ride: Ride, end: 'board' | 'alight'): UsableCall[] {
-    const { timetable, live } = this.context;
+    const { timetable } = this.context;
     const { avoid, bookableFrom } = this.request;
-    const update = findUpdate(live.overlay, ride.run, ride.day);
     const [from, until] =
       end === 'board' ? [0, ride.alight] : [ride.board + 1, callCountOf(timetable, ride.run)];
     // A shorter walk is no reason to make a rider book.
-    const isBooked =
-      barriersAt(timetable, live.overlay, ride.run, update, ride.board).boarding & Barrier.taxibus;
+    const isBooked = modeAt(timetable, ride.run, ride.board) === 'taxibus';
     const usable: UsableCall[] = [];
 
     for (let position = from; position < until; position++) {
-      const atCall = barriersAt(timetable, live.overlay, ride.run, update, position);
       const call = callAt(this.context, ride, position);
+      const atCall = barriersAt(timetable, ride.run, position, call);
       const barriers = end === 'board' ? atCall.boarding : atCall.alighting;
       const time = end === 'board' ? leavesAt(call) : arrivesAt(call);
 

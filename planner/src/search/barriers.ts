@@ -2,17 +2,12 @@ import type { Mode, RoutingPreferences } from '@halto/contract';
 import {
   Allowance,
   CallRule,
-  CallState,
   modeAt,
-  NONE,
   patternCall,
-  RunStatus,
-  type LiveOverlay,
+  type Call,
   type Position,
   type RunIndex,
-  type StopIndex,
   type Timetable,
-  type UpdateIndex,
 } from '../timetable/layout';
 
 /** What may keep a rider from boarding or alighting. One AND applies every preference. */
@@ -36,7 +31,6 @@ export type BarrierArray = InstanceType<typeof BarrierArray>;
 const RIDE_MODES = ['bus', 'rail', 'taxibus'] as const;
 
 export interface CallBarriers {
-  stop: StopIndex;
   boarding: number;
   alighting: number;
 }
@@ -57,39 +51,30 @@ export function modeBarrier(mode: Mode): number {
 
 export function vehicleBarriers(
   { runs, patterns, lines }: Timetable,
-  overlay: LiveOverlay,
   run: RunIndex,
-  update: UpdateIndex,
+  isCancelled: boolean,
 ): number {
   let barriers = 0;
   if (runs.stepFree[run] === Allowance.no) barriers |= Barrier.steps;
   if (runs.bikes[run] === Allowance.no) barriers |= Barrier.noBikes;
   if (lines[patterns.line[runs.pattern[run]]].longDistance) barriers |= Barrier.longDistance;
-  if (update !== NONE && overlay.status[update] !== RunStatus.running)
-    barriers |= Barrier.cancelled;
+  if (isCancelled) barriers |= Barrier.cancelled;
   return barriers;
 }
 
-/** Where a run really calls, and the barriers to getting on and off there. */
+/** The barriers to getting on and off at a call. */
 export function barriersAt(
   timetable: Timetable,
-  overlay: LiveOverlay,
   run: RunIndex,
-  update: UpdateIndex,
   position: Position,
+  call: Call,
 ): CallBarriers {
-  const call = patternCall(timetable, run, position);
-  const liveCall = update === NONE ? NONE : overlay.firstCall[update] + position;
-  const stop = update === NONE ? timetable.patterns.stop[call] : overlay.stop[liveCall];
+  let both = vehicleBarriers(timetable, run, call.cancelled || call.skipped);
+  if (timetable.stops[call.stop].stepFree === false) both |= Barrier.steps;
 
-  let both = vehicleBarriers(timetable, overlay, run, update);
-  if (timetable.stops[stop].stepFree === false) both |= Barrier.steps;
-  if (update !== NONE && overlay.callState[liveCall] & CallState.skipped) both |= Barrier.cancelled;
-
-  const rules = timetable.patterns.rules[call];
+  const rules = timetable.patterns.rules[patternCall(timetable, run, position)];
   const mode = modeBarrier(modeAt(timetable, run, position));
   return {
-    stop,
     boarding: both | mode | (rules & CallRule.noBoarding ? Barrier.forbidden : 0),
     alighting: both | (rules & CallRule.noAlighting ? Barrier.forbidden : 0),
   };

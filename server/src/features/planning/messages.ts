@@ -1,6 +1,6 @@
 import { deserialize, serialize } from 'node:v8';
 import type { DriveQuery, ErrorBody, JourneyQuery } from '@halto/contract';
-import type { LoadedRegion } from '@halto/planner';
+import type { LoadedRegion, SharedSnapshot } from '@halto/planner';
 
 export type WorkerRegion = Pick<LoadedRegion, 'timetable' | 'streets' | 'tariff'>;
 
@@ -16,7 +16,7 @@ export interface Task {
   now: number;
   /** By the real clock: after it, nobody is waiting for the answer. */
   startBy: number;
-  live: SharedValue;
+  live: SharedSnapshot;
   carStations: SharedValue;
 }
 

@@ -1,5 +1,10 @@
 import { workerData } from 'node:worker_threads';
-import { JourneyPlanner, PlanningError, type Conditions } from '@halto/planner';
+import {
+  createSnapshotOpener,
+  JourneyPlanner,
+  PlanningError,
+  type Conditions,
+} from '@halto/planner';
 import {
   BUSY,
   createSharedReader,
@@ -10,7 +15,7 @@ import {
 } from './messages';
 
 const planner = new JourneyPlanner(workerData as WorkerRegion);
-const readLive = createSharedReader<Conditions['live']>();
+const readLive = createSnapshotOpener();
 const readStations = createSharedReader<Conditions['carStations']>();
 
 export function work({ call, now, startBy, live, carStations }: Task): TaskResult {
