@@ -1,3 +1,4 @@
 export type { MapFeature, MapNode, Tags } from './features';
-export { OsmMap, type MapWay } from './osmMap';
 export { checkMapSize, readOsm } from './readOsm';
+export { LineList } from './LineList';
+export { isRing, outlineOf } from './rings';

@@ -1,41 +1,15 @@
 import Flatbush from 'flatbush';
-import { sharedCopy } from '../sharedArrays';
 import type { Lines } from './network';
 import { bearing, type Spot } from './plane';
 
 /** The place on a line that is closest to a spot. */
-interface Projection {
+export interface Projection extends Spot {
+  line: number;
   metres: number;
   /** From 0 at the line's start to 1 at its end. */
   share: number;
-  bearing: number;
-}
-
-export function packLines(lines: readonly (readonly Spot[])[]): Lines {
-  const start = [0];
-  const x: number[] = [];
-  const y: number[] = [];
-  const boxes = lines.length > 0 ? new Flatbush(lines.length, 16, Float32Array) : null;
-
-  for (const line of lines) {
-    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (const spot of line) {
-      x.push(spot.x);
-      y.push(spot.y);
-      [west, east] = [Math.min(west, spot.x), Math.max(east, spot.x)];
-      [south, north] = [Math.min(south, spot.y), Math.max(north, spot.y)];
-    }
-    boxes?.add(west, south, east, north);
-    start.push(x.length);
-  }
-  boxes?.finish();
-
-  return {
-    start: sharedCopy(Int32Array, start),
-    x: sharedCopy(Float32Array, x),
-    y: sharedCopy(Float32Array, y),
-    boxes: sharedCopy(Uint8Array, boxes ? new Uint8Array(boxes.data) : []),
-  };
+  /** The line's last point before it. */
+  after: number;
 }
 
 /** Answers questions of geometry about packed lines. */
@@ -54,19 +28,31 @@ export class LineIndex {
     return spots;
   }
 
-  /** Every line that comes within a distance of a spot, and some that do not. */
-  around({ x, y }: Spot, metres: number): number[] {
-    return this.boxes?.search(x - metres, y - metres, x + metres, y + metres) ?? [];
+  /** Every line that enters the box between two corners, and some that do not. */
+  inBox(a: Spot, b: Spot): number[] {
+    const [west, south] = [Math.min(a.x, b.x), Math.min(a.y, b.y)];
+    return this.boxes?.search(west, south, Math.max(a.x, b.x), Math.max(a.y, b.y)) ?? [];
+  }
+
+  /** The lines within a distance, nearest first. Given flags, only those that have one of them. */
+  near(spot: Spot, metres: number, flags?: number): Projection[] {
+    const { x, y } = spot;
+    return this.inBox({ x: x - metres, y: y - metres }, { x: x + metres, y: y + metres })
+      .filter(line => flags === undefined || this.lines.flags[line] & flags)
+      .map(line => this.project(line, spot))
+      .filter(projection => projection.metres <= metres)
+      .sort((a, b) => a.metres - b.metres);
   }
 
   project(line: number, spot: Spot): Projection {
     const { start, x, y } = this.lines;
-    let passed = 0;
-    let closestSquared = Infinity;
+    const first = start[line];
+    const closest = { line, x: x[first], y: y[first], metres: 0, share: 0, after: first };
+    let closestSquared = (x[first] - spot.x) ** 2 + (y[first] - spot.y) ** 2;
     let closestAlong = 0;
-    let closest = start[line];
+    let passed = 0;
 
-    for (let at = start[line]; at < start[line + 1] - 1; at++) {
+    for (let at = first; at < start[line + 1] - 1; at++) {
       const east = x[at + 1] - x[at];
       const north = y[at + 1] - y[at];
       const length = Math.sqrt(east * east + north * north);
@@ -77,38 +63,20 @@ export class LineIndex {
       if (squared < closestSquared) {
         closestSquared = squared;
         closestAlong = passed + length * share;
-        closest = at;
+        closest.x = x[at] + east * share;
+        closest.y = y[at] + north * share;
+        closest.after = at;
       }
       passed += length;
     }
 
-    return {
-      metres: Math.sqrt(closestSquared),
-      share: passed > 0 ? closestAlong / passed : 0,
-      bearing: bearing({ x: x[closest], y: y[closest] }, { x: x[closest + 1], y: y[closest + 1] }),
-    };
+    closest.metres = Math.sqrt(closestSquared);
+    closest.share = passed > 0 ? closestAlong / passed : 0;
+    return closest;
   }
 
-  /** Whether the straight line between two spots crosses any of the lines. */
-  separates(from: Spot, to: Spot): boolean {
-    const near = this.boxes?.search(
-      Math.min(from.x, to.x),
-      Math.min(from.y, to.y),
-      Math.max(from.x, to.x),
-      Math.max(from.y, to.y),
-    );
-
-    return (near ?? []).some(line =>
-      this.spots(line).some(
-        (spot, at, spots) =>
-          at > 0 &&
-          isLeftOf(from, to, spots[at - 1]) !== isLeftOf(from, to, spot) &&
-          isLeftOf(spots[at - 1], spot, from) !== isLeftOf(spots[at - 1], spot, to),
-      ),
-    );
+  bearingAt({ after }: Projection): number {
+    const { x, y } = this.lines;
+    return bearing({ x: x[after], y: y[after] }, { x: x[after + 1], y: y[after + 1] });
   }
-}
-
-function isLeftOf(from: Spot, to: Spot, spot: Spot): boolean {
-  return (to.x - from.x) * (spot.y - from.y) > (to.y - from.y) * (spot.x - from.x);
 }

@@ -1,19 +1,29 @@
 import { metresBetween, type Point } from '@halto/contract';
 import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH, UNPLEASANT_EFFORT } from './access';
-import { LineIndex } from './LineIndex';
-import { CENTIMETRES_PER_METRE, EdgeFlag, type Anchor, type StreetNetwork } from './network';
+import {
+  CENTIMETRES_PER_METRE,
+  EdgeFlag,
+  LEVEL_FLAGS,
+  NONE,
+  type Anchor,
+  type StreetNetwork,
+} from './network';
+import { Obstacles } from './Obstacles';
 import { toSpot } from './plane';
-import { estimateRoute, type Heading, type RouteSummary, type StreetProfile } from './travel';
+import { isRemote } from './Snapper';
+import { ESTIMATE_FACTOR, type Heading, type RouteSummary, type StreetProfile } from './travel';
 import { WaySearch, type Way } from './WaySearch';
 
 export interface End {
   point: Point;
-  /** Null when the map has no way near the point. */
+  /** Null when no way can be reached from the point. */
   anchor: Anchor | null;
+  /** The station whose platform it is, or `NONE`. */
+  station: number;
 }
 
 export interface MeasuredRoute extends RouteSummary {
-  /** Null for an estimate. */
+  /** Null when all of it is an estimate. */
   way: Way | null;
 }
 
@@ -43,15 +53,15 @@ export class OneToManySearch {
   private readonly search: WaySearch;
   /** For a step-free rider, finds the way that steps would open. */
   private readonly searchWithSteps: WaySearch;
-  private readonly waters: LineIndex;
+  private readonly obstacles: Obstacles;
 
-  private origin: End = { point: { lat: 0, lon: 0 }, anchor: null };
+  private origin: End = { point: { lat: 0, lon: 0 }, anchor: null, station: NONE };
   private profile: StreetProfile = 'walk';
 
   constructor(private readonly network: StreetNetwork) {
     this.search = new WaySearch(network.graph);
     this.searchWithSteps = new WaySearch(network.graph);
-    this.waters = new LineIndex(network.waters);
+    this.obstacles = new Obstacles(network.obstacles);
   }
 
   /** Naming the only target in advance makes the search quicker. */
@@ -76,29 +86,61 @@ export class OneToManySearch {
     return this.search.arcsOf(way);
   }
 
-  private choose({ point, anchor }: End, maxMetres: number): MeasuredRoute | null {
+  private choose(target: End, maxMetres: number): MeasuredRoute | null {
     const { origin, profile, search } = this;
+    const { point, anchor } = target;
     const straight = metresBetween(origin.point, point);
-    const estimate = { ...estimateRoute(origin.point, point), way: null };
+    const estimate = {
+      metres: Math.round(straight * ESTIMATE_FACTOR),
+      estimated: true,
+      stepFree: null,
+      way: null,
+    };
 
-    if (!origin.anchor || !anchor)
-      return this.isShutInBySteps(origin.anchor ?? anchor) ? null : estimate;
+    if (
+      !origin.anchor ||
+      !anchor ||
+      isRemote(origin.anchor, profile) ||
+      isRemote(anchor, profile)
+    ) {
+      if (estimate.metres > maxMetres) return null;
+      if (this.isShutInBySteps(origin.anchor) || this.isShutInBySteps(anchor)) return null;
+      if (!this.isCutOff(target)) return estimate;
+      return origin.anchor && anchor && this.mapped(search, anchor, maxMetres);
+    }
     if (estimate.metres > maxMetres) return this.mapped(search, anchor, maxMetres);
 
     // Between neighbours far from any way, going out to the way and back is absurd too.
     const offTheMap = (origin.anchor.gap + anchor.gap) / CENTIMETRES_PER_METRE > 2 * straight;
     const sensibleMetres = offTheMap ? 0 : straight * ABSURD_FACTOR + USUAL_DETOUR_METRES[profile];
-    const sensible = this.mapped(search, anchor, sensibleMetres);
+    const sensible = this.mapped(search, anchor, Math.min(sensibleMetres, maxMetres));
     if (sensible) return sensible;
+    if (this.isCutOff(target)) return this.mapped(search, anchor, maxMetres);
 
-    const explained = this.crossesWater(point) || this.stepsAreInTheWay(anchor);
-    return explained ? this.mapped(search, anchor, maxMetres) : estimate;
+    // A way that is sensible, though too long, is no hole.
+    if (this.mapped(search, anchor, sensibleMetres)) return null;
+    return this.stepsAreInTheWay(anchor) ? this.mapped(search, anchor, maxMetres) : estimate;
   }
 
-  /** A long way round to a bridge is no hole in the map. */
-  private crossesWater(target: Point): boolean {
+  /** A long way round what the map shows, or up to a bridge, is no hole in the map. */
+  private isCutOff(target: End): boolean {
+    const { origin } = this;
     const { plane } = this.network;
-    return this.waters.separates(toSpot(plane, this.origin.point), toSpot(plane, target));
+    if (origin.station !== NONE && origin.station === target.station) return false;
+
+    return (
+      this.levelOf(origin) !== this.levelOf(target) ||
+      this.obstacles.between(toSpot(plane, origin.point), toSpot(plane, target.point)) !== 0
+    );
+  }
+
+  private levelOf({ anchor }: End): number {
+    return this.flagsAt(anchor) & LEVEL_FLAGS;
+  }
+
+  /** Those of a remote way say nothing about the point. */
+  private flagsAt(anchor: Anchor | null): number {
+    return anchor && !isRemote(anchor, this.profile) ? this.network.edges.flags[anchor.edge] : 0;
   }
 
   private stepsAreInTheWay(target: Anchor): boolean {
@@ -108,8 +150,7 @@ export class OneToManySearch {
   }
 
   private isShutInBySteps(anchor: Anchor | null): boolean {
-    if (this.profile !== 'stepFree' || !anchor) return false;
-    return (this.network.edgeFlags[anchor.edge] & EdgeFlag.behindSteps) !== 0;
+    return this.profile === 'stepFree' && (this.flagsAt(anchor) & EdgeFlag.behindSteps) !== 0;
   }
 
   private mapped(search: WaySearch, target: Anchor, maxMetres: number): MeasuredRoute | null {
@@ -119,9 +160,11 @@ export class OneToManySearch {
 
     const centimetres = way.origin.gap + way.centimetres + target.gap;
     const metres = Math.round(centimetres / CENTIMETRES_PER_METRE);
+    if (metres > maxMetres) return null;
+
+    const estimated = isRemote(way.origin, this.profile) || isRemote(target, this.profile);
     const onFoot = this.profile === 'walk' || this.profile === 'stepFree';
-    return metres > maxMetres
-      ? null
-      : { metres, estimated: false, stepFree: onFoot ? !way.overSteps : null, way };
+    const isKnown = onFoot && (way.overSteps || !estimated);
+    return { metres, estimated, stepFree: isKnown ? !way.overSteps : null, way };
   }
 }

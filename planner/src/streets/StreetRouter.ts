@@ -1,7 +1,6 @@
 import type { Point } from '@halto/contract';
 import { LOWEST_KMH, TOP_KMH } from './access';
 import { describeWay } from './describeWay';
-import { LineIndex } from './LineIndex';
 import { CENTIMETRES_PER_METRE, NONE, type StreetNetwork } from './network';
 import { OneToManySearch, type End, type MeasuredRoute } from './OneToManySearch';
 import { PointIndex } from './PointIndex';
@@ -30,13 +29,11 @@ const UNMAPPED_ROAD_KMH = 40;
 export class StreetRouter {
   private readonly search: OneToManySearch;
   private readonly snapper: Snapper;
-  private readonly edges: LineIndex;
   private readonly stops: PointIndex;
 
   constructor(private readonly network: StreetNetwork) {
     this.search = new OneToManySearch(network);
     this.snapper = new Snapper(network);
-    this.edges = new LineIndex(network.edges);
     this.stops = new PointIndex(network.stops);
   }
 
@@ -83,7 +80,7 @@ export class StreetRouter {
     });
   }
 
-  /** Null when steps or water leave no way, or none of at most `maxMetres`. */
+  /** Null when steps or obstacles leave no way, or none of at most `maxMetres`. */
   measure(
     from: Point,
     to: Point,
@@ -104,9 +101,7 @@ export class StreetRouter {
       { lat: to.lat, lon: to.lon },
     ];
     const way = measured.way && { ...measured.way, arcs: this.search.arcsOf(measured.way) };
-    const course = way
-      ? describeWay(this.network, this.edges, way, ends)
-      : { path: ends, steps: [] };
+    const course = way ? describeWay(this.network, way, ends) : { path: ends, steps: [] };
     return { ...summaryOf(measured, profile), ...course };
   }
 
@@ -141,15 +136,23 @@ export class StreetRouter {
     return reached;
   }
 
+  /** A stop has been joined with more knowledge than its position gives. */
   private endAt(point: Point, profile: StreetProfile): End {
-    return { point, anchor: this.snapper.snap(point, profile) };
+    const stop = this.stops.within(point, 0).at(0);
+    if (stop && profile !== 'car') return this.stopEnd(stop.index, profile);
+    return { point, anchor: this.snapper.snap(point, profile), station: NONE };
   }
 
   private stopEnd(stop: number, profile: StopProfile): End {
-    const { edge, along, gap } = this.network.stopAnchors[profile === 'bike' ? 'bike' : 'walk'];
-    const anchor =
-      edge[stop] === NONE ? null : { edge: edge[stop], along: along[stop], gap: gap[stop] };
-    return { point: this.stops.point(stop), anchor };
+    const { stops, stopAnchors } = this.network;
+    const { edge, along, gap, opening } = stopAnchors[profile === 'bike' ? 'bike' : 'walk'];
+    const anchor = { edge: edge[stop], along: along[stop], gap: gap[stop], opening: opening[stop] };
+
+    return {
+      point: this.stops.point(stop),
+      anchor: anchor.edge === NONE ? null : anchor,
+      station: stops.station[stop],
+    };
   }
 }
 

@@ -43,7 +43,7 @@ export class WaySearch {
   private touchedCount = 0;
   private readonly queue: FlatQueue;
 
-  private origin: Anchor = { edge: NONE, along: 0, gap: 0 };
+  private origin: Anchor = { edge: NONE, along: 0, gap: 0, opening: NONE };
   private profile: StreetProfile = 'walk';
   private backwards = false;
   private goal: Spot | null = null;

@@ -1,5 +1,7 @@
-export { buildStreetNetwork } from './buildStreetNetwork';
-export type { StreetNetwork } from './network';
+export { buildStreetNetwork } from './compile/buildStreetNetwork';
+export type { StopSite } from './compile/StopSnapper';
+export { StreetCollector } from './compile/StreetCollector';
+export type { StreetMap, StreetNetwork } from './network';
 export { PointIndex } from './PointIndex';
 export { StreetNames } from './StreetNames';
 export { StreetRouter } from './StreetRouter';

@@ -11,16 +11,27 @@ import type { StreetProfile } from './travel';
  * The arcs that leave a junction lie side by side, from junctionArcs[junction] up to the next
  * junction's. Lengths and costs are whole centimetres, so every search adds up to the same sum.
  */
-export interface StreetNetwork {
+export interface StreetMap {
   plane: Plane;
   graph: StreetGraph;
+  /** With `EdgeFlag`s. */
   edges: Lines;
   /** An index into `names`, whose first entry is the empty name. */
   edgeName: Int32Array;
-  edgeFlags: Uint8Array;
   names: string[];
-  waters: Lines;
-  stops: { lat: Float64Array; lon: Float64Array };
+  /** Each is one kind of `Obstacle`. */
+  obstacles: Lines;
+  /** Single points, each an `Opening`, at which a fence can be passed. */
+  openings: Lines;
+  /** Railways and tram lines, with the `EdgeFlag` of their level. */
+  tracks: Lines;
+  /** Single points on roads and tracks, at which vehicles halt. */
+  stopPositions: Lines;
+}
+
+export interface StreetNetwork extends StreetMap {
+  /** The platforms of a station share a `station`. That of any other stop is `NONE`. */
+  stops: { lat: Float64Array; lon: Float64Array; station: Int32Array };
   stopAnchors: Record<'walk' | 'bike', AnchorTable>;
 }
 
@@ -52,6 +63,7 @@ export interface Lines {
   start: Int32Array;
   x: Float32Array;
   y: Float32Array;
+  flags: Uint16Array;
   /** The bytes of a Flatbush index of each line's box. Empty when there are no lines. */
   boxes: Uint8Array;
 }
@@ -63,6 +75,8 @@ export interface Anchor {
   along: number;
   /** Centimetres from the point to the edge. */
   gap: number;
+  /** The gate or end of a fence that lies between, or `NONE`. */
+  opening: number;
 }
 
 /** Anchors by stop. A stop with no way near it has the edge `NONE`. */
@@ -77,13 +91,33 @@ export const EdgeFlag = {
   stairs: 1,
   /** Steps, or a few ways that only steps lead to. */
   behindSteps: 2,
-  /** Below the ground or inside a building. */
-  outOfSight: 4,
-  platform: 8,
-  walkStart: 16,
-  bikeStart: 32,
-  carStart: 64,
+  raised: 4,
+  underground: 8,
+  indoors: 16,
+  road: 32,
+  path: 64,
+  platform: 128,
+  /** A platform for trains or trams. */
+  railway: 256,
+  noStopping: 512,
+  walkStart: 1024,
+  bikeStart: 2048,
+  carStart: 4096,
 } as const;
+
+export const LEVEL_FLAGS = EdgeFlag.raised | EdgeFlag.underground;
+
+export const Obstacle = {
+  /** Or a wall, hedge or cliff. */
+  fence: 1,
+  rails: 2,
+  motorway: 4,
+  water: 8,
+  /** It has water on its right. To someone who comes from the land, it is `water`. */
+  shore: 16,
+} as const;
+
+export const Opening = { public: 1, private: 2 } as const;
 
 /** A step-free walk starts where any walk does, or it would jump the steps in front of a door. */
 export const START_FLAG: Record<StreetProfile, number> = {

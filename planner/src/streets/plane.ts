@@ -78,3 +78,34 @@ export function spotAlong(line: readonly Spot[], metres: number): Spot {
   }
   return line[line.length - 1];
 }
+
+export function isLeftOf(from: Spot, to: Spot, spot: Spot): boolean {
+  return leftness(from, to, spot) > 0;
+}
+
+/** Where the line from `a` to `b` crosses a course: 0 at `from`, 1 at `to`, and NaN for nowhere. */
+export function crossingShare(from: Spot, to: Spot, a: Spot, b: Spot): number {
+  if (isLeftOf(from, to, a) === isLeftOf(from, to, b)) return NaN;
+
+  const before = leftness(a, b, from);
+  return before / (before - leftness(a, b, to));
+}
+
+function leftness(from: Spot, to: Spot, spot: Spot): number {
+  return (to.x - from.x) * (spot.y - from.y) - (to.y - from.y) * (spot.x - from.x);
+}
+
+/** From 0 for lines that run side by side, in either direction, to 90 degrees. */
+export function angleBetweenLines(oneBearing: number, otherBearing: number): number {
+  const angle = Math.abs(turnAngle(oneBearing, otherBearing));
+  return Math.min(angle, 180 - angle);
+}
+
+/** NaN if the segment has no length. */
+export function distanceToSegment(spot: Spot, from: Spot, to: Spot): number {
+  const ahead = (spot.x - from.x) * (to.x - from.x) + (spot.y - from.y) * (to.y - from.y);
+  return distance(
+    spot,
+    between(from, to, Math.min(Math.max(ahead / distance(from, to) ** 2, 0), 1)),
+  );
+}

@@ -41,9 +41,9 @@ export interface StopWalk extends ReachedStop {
 export const REACH_METRES = { walk: 1500, stepFree: 1500, bike: 5000 };
 export const MAX_TRANSFER_METRES = 600;
 export const CYCLING_METRES_PER_SECOND = 4.2;
+export const ESTIMATE_FACTOR = 1.3;
 
 const WALKING_METRES_PER_SECOND = 1.25;
-const ESTIMATE_FACTOR = 1.3;
 
 /** Stands in for a way that the map lacks. */
 export function estimateRoute(from: Point, to: Point): RouteSummary {

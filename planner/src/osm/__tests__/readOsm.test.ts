@@ -6,8 +6,8 @@ import fc from 'fast-check';
 import { PbfWriter } from 'pbf';
 import { afterAll, describe, expect, test } from 'vitest';
 import { RegionFileError } from '../../errors';
-import { buildStreetNetwork, StreetRouter } from '../../streets';
-import { OsmMap, readOsm, type MapFeature } from '..';
+import { buildStreetNetwork, StreetCollector, StreetRouter } from '../../streets';
+import { readOsm, type MapFeature } from '..';
 import { FeatureAssembler } from '../FeatureAssembler';
 
 const folder = mkdtempSync(join(tmpdir(), 'halto-map-'));
@@ -208,9 +208,9 @@ describe('a broken map', () => {
             features instanceof RegionFileError && features.message.startsWith('town.osm.pbf ')
           );
 
-        const map = new OsmMap();
+        const map = new StreetCollector();
         for (const feature of features) map.add(feature);
-        const streets = new StreetRouter(buildStreetNetwork(map, { lat: [], lon: [] }));
+        const streets = new StreetRouter(buildStreetNetwork(map.finish(), []));
         return streets.route({ lat: 49, lon: 9 }, { lat: 49.002, lon: 9 }, 'walk')!.metres >= 222;
       }),
       { seed: 7, numRuns: 300 },

@@ -1,8 +1,7 @@
 import { pointAt } from '../../__tests__/support/feedText';
-import { OsmMap } from '../../osm';
 import { FeatureAssembler } from '../../osm/FeatureAssembler';
 import type { MapFeature, Tags, WayMember } from '../../osm/features';
-import { buildStreetNetwork, StreetRouter } from '..';
+import { buildStreetNetwork, StreetCollector, StreetRouter } from '..';
 
 /** "300,-20" is 300 m east and 20 m south of the test town's middle. */
 export function at(position: string) {
@@ -60,13 +59,11 @@ export function featuresOf(...lines: string[]) {
 
 /** Takes the lines of `featuresOf`. */
 export function mapOf(...lines: string[]) {
-  const map = new OsmMap();
+  const map = new StreetCollector();
   for (const feature of featuresOf(...lines)) map.add(feature);
-  return map;
+  return map.finish();
 }
 
 export function streetsOf(lines: string[] | null, stops: string[] = []) {
-  const points = stops.map(at);
-  const positions = { lat: points.map(point => point.lat), lon: points.map(point => point.lon) };
-  return new StreetRouter(buildStreetNetwork(lines && mapOf(...lines), positions));
+  return new StreetRouter(buildStreetNetwork(lines && mapOf(...lines), stops.map(at)));
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildStreetNetwork, STREET_PROFILES } from '..';
-import { CLOSED, type StreetGraph } from '../network';
+import { STREET_PROFILES } from '..';
+import { CLOSED, NONE, type StreetGraph } from '../network';
 import { WaySearch } from '../WaySearch';
 import { mapOf } from './tinyMap';
 import { anyMap } from './anyMap';
@@ -27,9 +27,9 @@ function cheapestFrom(
 test('on any map, the search finds the cheapest way between junctions of one island', () => {
   fc.assert(
     fc.property(anyMap, fc.constantFrom(...STREET_PROFILES), (lines, profile) => {
-      const { graph } = buildStreetNetwork(mapOf('0,0 300,11', ...lines), { lat: [], lon: [] });
+      const { graph } = mapOf('0,0 300,11', ...lines);
       const [origin, ...targets] = Array.from(graph.edgeArc, (arc, edge) => ({
-        anchor: { edge, along: graph.arcLength[arc], gap: 0 },
+        anchor: { edge, along: graph.arcLength[arc], gap: 0, opening: NONE },
         junction: graph.arcEnd[arc],
       })).filter(({ anchor }) => anchor.along > 0);
       const expected = cheapestFrom(graph, graph.arcCost[profile], origin.junction);

@@ -1,39 +1,34 @@
-import type { Tags } from '../osm';
-import { wayKind } from './access';
-import type { DraftEdge } from './cutEdges';
-import { CENTIMETRES_PER_METRE, CLOSED, EdgeFlag, type StreetGraph } from './network';
-import type { StreetProfile } from './travel';
+import { CENTIMETRES_PER_METRE, CLOSED, EdgeFlag, type StreetGraph } from '../network';
+import type { StreetProfile } from '../travel';
+import type { RawStreets } from './buildStreetMap';
+import type { Edges } from './cutEdges';
 
 /** Ways that add up to less than this and join no others are a yard or a slip in the map. */
 const TINY_ISLAND_METRES = 1000;
 
-export function flagEdges(edges: readonly DraftEdge[], graph: StreetGraph): number[] {
+export function flagEdges(
+  { ways, wayTypes }: RawStreets,
+  edges: Edges,
+  graph: StreetGraph,
+): Int32Array {
   const leadsOnByFoot = mainlandTest(graph, 'walk');
   const leadsOnStepFree = mainlandTest(graph, 'stepFree');
   const leadsOnByBike = mainlandTest(graph, 'bike');
   const leadsOnByCar = mainlandTest(graph, 'car');
 
-  return edges.map(({ tags }, edge) => {
-    const kind = wayKind(tags);
-    const stairs = kind === 'steps' && graph.arcCost.stepFree[graph.edgeArc[edge]] === CLOSED;
-    const behindSteps = leadsOnByFoot(edge) && !leadsOnStepFree(edge);
-    const noStopping = /^(motorway|trunk)/.test(kind) || tags.motorroad === 'yes';
+  return edges.way.map((way, edge) => {
+    const { flags } = wayTypes[ways.kindOf(way)];
+    const hasRamp = graph.arcCost.stepFree[graph.edgeArc[edge]] !== CLOSED;
+    const byFoot = leadsOnByFoot(edge);
 
     return (
-      (stairs ? EdgeFlag.stairs : 0) |
-      (behindSteps ? EdgeFlag.behindSteps : 0) |
-      (isOutOfSight(tags) ? EdgeFlag.outOfSight : 0) |
-      (kind === 'platform' ? EdgeFlag.platform : 0) |
-      (leadsOnByFoot(edge) ? EdgeFlag.walkStart : 0) |
+      (hasRamp ? flags & ~EdgeFlag.stairs : flags) |
+      (byFoot && !leadsOnStepFree(edge) ? EdgeFlag.behindSteps : 0) |
+      (byFoot ? EdgeFlag.walkStart : 0) |
       (leadsOnByBike(edge) ? EdgeFlag.bikeStart : 0) |
-      (leadsOnByCar(edge) && !noStopping ? EdgeFlag.carStart : 0)
+      (leadsOnByCar(edge) && !(flags & EdgeFlag.noStopping) ? EdgeFlag.carStart : 0)
     );
   });
-}
-
-function isOutOfSight(tags: Tags): boolean {
-  const belowGround = tags.tunnel === 'yes' || tags.level?.includes('-') === true;
-  return belowGround || tags.indoor === 'yes' || tags.highway === 'corridor';
 }
 
 /** Tells whether an edge is open to a profile and belongs to the largest island or a sizeable one. */

@@ -1,0 +1,93 @@
+import { LineList } from '../../osm';
+import { SHUT, type Access } from '../access';
+import { Obstacle, Opening, type Plane, type StreetMap } from '../network';
+import { Obstacles } from '../Obstacles';
+import { planeAround } from '../plane';
+import { buildGraph } from './buildGraph';
+import { cutEdges } from './cutEdges';
+import { flagEdges } from './flagEdges';
+import { packLines, packList } from './packLines';
+import { crossSquare } from './squares';
+import { sharedCopy } from '../../sharedArrays';
+
+/** What a map says about getting around, before it is a graph. */
+export interface RawStreets {
+  /** A way's kind is an index into `wayTypes`. */
+  ways: LineList;
+  wayTypes: { access: Access; flags: number }[];
+  /** The ways that run round each square or platform, with the space on their right. */
+  squares: number[][];
+  /** The type of each gate, bollard, kerb and lift, by its node. */
+  barriers: Map<number, number>;
+  obstacles: LineList;
+  tracks: LineList;
+  stopPositions: LineList;
+}
+
+export function buildStreetMap(raw: RawStreets): StreetMap {
+  const { ways } = raw;
+  const plane = planeOf(ways.length > 0 ? ways : raw.obstacles);
+  const obstacles = packList(raw.obstacles, plane);
+
+  const site = { ways, plane, uses: countUses(ways), obstacles: new Obstacles(obstacles) };
+  for (const outline of raw.squares) crossSquare(site, outline);
+
+  const edges = cutEdges(raw, countUses(ways));
+  const graph = buildGraph(raw, edges, plane);
+
+  return {
+    plane,
+    graph,
+    edges: packLines(ways, plane, edges, flagEdges(raw, edges, graph)),
+    edgeName: sharedCopy(
+      Int32Array,
+      edges.way.map(way => ways.nameOf(way)),
+    ),
+    names: ways.names,
+    obstacles,
+    openings: packList(findOpenings(raw), plane),
+    tracks: packList(raw.tracks, plane),
+    stopPositions: packList(raw.stopPositions, plane),
+  };
+}
+
+function planeOf(lines: LineList): Plane {
+  if (lines.length === 0) return planeAround([]);
+
+  let nearestPole = lines.nodeAt(0);
+  for (let point = 0, { length } = lines.nodes; point < length; point++) {
+    const node = lines.nodeAt(point);
+    if (Math.abs(node.lat) > Math.abs(nearestPole.lat)) nearestPole = node;
+  }
+  return planeAround([[lines.nodeAt(0), nearestPole]]);
+}
+
+/** How often lines pass each node: never, once, or 2 for more. */
+function countUses({ nodes }: LineList): Uint8Array {
+  const uses = new Uint8Array(nodes.reduce((most, node) => Math.max(most, node), -1) + 1);
+  for (let point = 0; point < nodes.length; point++)
+    uses[nodes[point]] = Math.min(uses[nodes[point]] + 1, 2);
+  return uses;
+}
+
+/** The gates in fences, and the ends that touch no other obstacle. */
+function findOpenings({ obstacles, barriers, wayTypes }: RawStreets): LineList {
+  const { nodes } = obstacles;
+  const uses = countUses(obstacles);
+  const openings = new LineList();
+
+  for (let line = 0; line < obstacles.length; line++) {
+    if (obstacles.kindOf(line) !== Obstacle.fence) continue;
+
+    const [first, last] = [obstacles.firstPoint(line), obstacles.lastPoint(line)];
+    for (let point = first; point <= last; point++) {
+      const gate = barriers.get(nodes[point]);
+      const isEnd = (point === first || point === last) && uses[nodes[point]] === 1;
+      if (gate === undefined && !isEnd) continue;
+
+      const isShut = gate !== undefined && wayTypes[gate].access.walk[0] === SHUT;
+      openings.add([obstacles.nodeAt(point)], isShut && !isEnd ? Opening.private : Opening.public);
+    }
+  }
+  return openings;
+}
