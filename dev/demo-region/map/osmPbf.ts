@@ -7,6 +7,12 @@ import type { Tags } from './roads';
 export interface OsmData {
   nodes: (Point & { tags: Tags })[];
   ways: { nodeIds: number[]; tags: Tags }[];
+  relations?: Relation[];
+}
+
+interface Relation {
+  members: { wayId: number; role: string }[];
+  tags: Tags;
 }
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
@@ -15,9 +21,12 @@ const BLOB = { rawSize: 2, zlibData: 3 };
 const HEADER_BLOCK = { requiredFeatures: 4, optionalFeatures: 5 };
 const PRIMITIVE_BLOCK = { stringTable: 1, group: 2 };
 const STRING_TABLE = { entry: 1 };
-const GROUP = { denseNodes: 2, way: 3 };
+const GROUP = { denseNodes: 2, way: 3, relation: 4 };
 const DENSE_NODES = { ids: 1, lats: 8, lons: 9, keysAndValues: 10 };
-const WAY = { id: 1, keys: 2, values: 3, nodeIds: 8 };
+const ELEMENT = { id: 1, keys: 2, values: 3 };
+const WAY = { nodeIds: 8 };
+const RELATION = { roles: 8, memberIds: 9, memberTypes: 10 };
+const WAY_MEMBER = 1;
 
 const UNITS_PER_DEGREE = 1e7;
 
@@ -84,14 +93,33 @@ function way(
   stringId: StringId,
 ): Uint8Array {
   return message(pbf => {
-    pbf.writeVarintField(WAY.id, id);
-    pbf.writePackedVarint(WAY.keys, Object.keys(tags).map(stringId));
-    pbf.writePackedVarint(WAY.values, Object.values(tags).map(stringId));
+    writeElement(pbf, id, tags, stringId);
     pbf.writePackedSVarint(WAY.nodeIds, differences(nodeIds));
   });
 }
 
-export function encodeOsmPbf({ nodes, ways }: OsmData): Buffer {
+function relation(id: number, { members, tags }: Relation, stringId: StringId): Uint8Array {
+  return message(pbf => {
+    writeElement(pbf, id, tags, stringId);
+    pbf.writePackedVarint(
+      RELATION.roles,
+      members.map(({ role }) => stringId(role)),
+    );
+    pbf.writePackedSVarint(RELATION.memberIds, differences(members.map(({ wayId }) => wayId)));
+    pbf.writePackedVarint(
+      RELATION.memberTypes,
+      members.map(() => WAY_MEMBER),
+    );
+  });
+}
+
+function writeElement(pbf: PbfWriter, id: number, tags: Tags, stringId: StringId): void {
+  pbf.writeVarintField(ELEMENT.id, id);
+  pbf.writePackedVarint(ELEMENT.keys, Object.keys(tags).map(stringId));
+  pbf.writePackedVarint(ELEMENT.values, Object.values(tags).map(stringId));
+}
+
+export function encodeOsmPbf({ nodes, ways, relations = [] }: OsmData): Buffer {
   const header = message(pbf => {
     pbf.writeStringField(HEADER_BLOCK.requiredFeatures, 'OsmSchema-V0.6');
     pbf.writeStringField(HEADER_BLOCK.requiredFeatures, 'DenseNodes');
@@ -105,6 +133,11 @@ export function encodeOsmPbf({ nodes, ways }: OsmData): Buffer {
     ),
     dataBlock((pbf, stringId) => {
       ways.forEach((data, index) => pbf.writeBytesField(GROUP.way, way(index + 1, data, stringId)));
+    }),
+    dataBlock((pbf, stringId) => {
+      relations.forEach((data, index) =>
+        pbf.writeBytesField(GROUP.relation, relation(index + 1, data, stringId)),
+      );
     }),
   ]);
 }

@@ -3,9 +3,9 @@ import type { Point } from '@halto/contract';
 import { RegionFileError } from '../errors';
 import { zoneAt, zonesSchema } from '../fares/zones';
 import { createSkipLog, readFeed, type Credit, type Feed } from '../gtfs';
-import { OsmMap, readOsm } from '../osm';
+import { readOsm } from '../osm';
 import { buildGazetteer, PlaceCollector, type Gazetteer } from '../places/gazetteer';
-import type { StreetNetwork } from '../streets';
+import { StreetCollector, type StreetNetwork } from '../streets';
 import { buildTimetable, mainFeed } from '../timetable/buildTimetable';
 import { joinStreets } from '../timetable/footpaths';
 import type { StopGroup, Timetable } from '../timetable/layout';
@@ -53,12 +53,11 @@ export async function compileRegion(
   if (zones) for (const stop of timetable.stops) stop.zone ??= zoneAt(zones, stop);
 
   const places = new PlaceCollector();
-  let map: OsmMap | null = null;
+  const map = new StreetCollector();
   if (folder.map !== null) {
     onProgress(`Reading ${basename(folder.map)}`);
-    map = new OsmMap();
     await readOsm(folder.map, feature => {
-      map?.add(feature);
+      map.add(feature);
       places.add(feature);
     });
     credits.push(MAP_CREDIT);
@@ -71,7 +70,7 @@ export async function compileRegion(
     feeds,
     mapFile: folder.map && basename(folder.map),
     centre: centreOf(timetable.groups),
-    ...joinStreets(timetable, map),
+    ...joinStreets(timetable, map.finish()),
     gazetteer: buildGazetteer(places.finish(), timetable),
   };
 }

@@ -1,4 +1,4 @@
-import type { Point } from '@halto/contract';
+import { metresBetween, type Point } from '@halto/contract';
 import { LOWEST_KMH, TOP_KMH } from './access';
 import { describeWay } from './describeWay';
 import { CENTIMETRES_PER_METRE, NONE, type StreetNetwork } from './network';
@@ -6,6 +6,7 @@ import { OneToManySearch, type End, type MeasuredRoute } from './OneToManySearch
 import { PointIndex } from './PointIndex';
 import { Snapper } from './Snapper';
 import {
+  ESTIMATE_FACTOR,
   MAX_TRANSFER_METRES,
   REACH_METRES,
   type Heading,
@@ -23,6 +24,8 @@ type StopFilter = (stop: number) => boolean;
 const FURTHEST_REACH_METRES = 10_000;
 /** A remote place gets a choice: every stop up to this much further than its nearest. */
 const REMOTE_CHOICE_METRES = 750;
+/** Mapped ways that wind more than this go round something, which an estimate has no need to. */
+const MOST_LOCAL_DETOUR = 2;
 const UNMAPPED_ROAD_KMH = 40;
 
 /** Routes on one region's streets. It holds the search state, so a thread makes one and keeps it. */
@@ -45,7 +48,10 @@ export class StreetRouter {
     isServed: StopFilter = () => true,
   ): ReachedStop[] {
     this.search.start(this.endAt(point, profile), profile, heading);
-    const near = this.measureStops(point, profile, REACH_METRES[profile], isServed);
+    const reachedWithin = (maxMetres: number): ReachedStop[] =>
+      this.withLocalDetour(point, this.measureStops(point, profile, maxMetres, isServed));
+
+    const near = reachedWithin(REACH_METRES[profile]);
     if (near.length > 0) return near;
 
     let nearestMetres = FURTHEST_REACH_METRES;
@@ -56,8 +62,13 @@ export class StreetRouter {
         this.search.measure(this.stopEnd(stop, profile), nearestMetres)?.metres ?? nearestMetres;
     }
 
-    const maxMetres = Math.min(nearestMetres + REMOTE_CHOICE_METRES, FURTHEST_REACH_METRES);
-    return this.measureStops(point, profile, maxMetres, isServed);
+    return reachedWithin(Math.min(nearestMetres + REMOTE_CHOICE_METRES, FURTHEST_REACH_METRES));
+  }
+
+  /** Whether a stop would be in reach if nothing were in the way. */
+  isInRegion(point: Point, isServed: StopFilter): boolean {
+    const near = this.stops.within(point, FURTHEST_REACH_METRES / ESTIMATE_FACTOR);
+    return near.some(({ index }) => isServed(index));
   }
 
   /** The walks from a stop to every other that is near enough for a transfer. */
@@ -134,6 +145,24 @@ export class StreetRouter {
         });
     }
     return reached;
+  }
+
+  /** Lets estimates wind as much as the mapped ways that they compete with, or a guess would win. */
+  private withLocalDetour(centre: Point, reached: ReachedStop[]): ReachedStop[] {
+    const mapped = reached.filter(way => !way.estimated);
+    if (mapped.length === reached.length) return reached;
+
+    const straight = ({ stop }: ReachedStop): number =>
+      metresBetween(centre, this.stops.point(stop));
+    const detour =
+      mapped.reduce((sum, way) => sum + way.metres, 0) /
+      mapped.reduce((sum, way) => sum + straight(way), 0);
+    if (!(detour > ESTIMATE_FACTOR)) return reached;
+
+    return reached.map(way => {
+      const metres = Math.round(straight(way) * Math.min(detour, MOST_LOCAL_DETOUR));
+      return way.estimated && metres > way.metres ? { ...way, metres } : way;
+    });
   }
 
   /** A stop has been joined with more knowledge than its position gives. */

@@ -48,6 +48,7 @@ const oneOf =
     value !== undefined && values.includes(value);
 
 const isFootway = oneOf('footway', 'pedestrian', 'platform', 'corridor', 'elevator');
+const isPavement = oneOf('sidewalk', 'crossing');
 const isCyclePath = oneOf('cycleway', 'path', 'track');
 const isMotorway = oneOf('motorway', 'motorway_link');
 const isBusyRoad = oneOf('trunk', 'trunk_link', 'primary', 'primary_link', 'secondary');
@@ -75,9 +76,19 @@ const letsCarsPass = oneOf(
   'no',
 );
 
-/** Platforms are often mapped with no `highway` tag. */
+/** Its `highway` tag, or the one that it amounts to. Anything that is no way gives ''. */
 export function wayKind(tags: Tags): string {
-  return tags.highway ?? 'platform';
+  if (tags.highway) return tags.highway;
+  if (tags.railway === 'platform' || tags.public_transport === 'platform') return 'platform';
+  // Fences, ferries and whole parks also say who may use them.
+  if (tags.building || tags.barrier || tags.route || tags.aerialway || tags.waterway) return '';
+
+  if (tags.indoor === 'corridor' || tags.indoor === 'area') return 'corridor';
+  if (tags.place === 'square' || tags.amenity === 'marketplace') return 'pedestrian';
+
+  const isLand = tags.landuse ?? tags.natural ?? tags.boundary;
+  const isSigned = isInvited(tags.foot) && !isLand && (tags.leisure ?? 'track') === 'track';
+  return isSigned || tags.man_made === 'pier' || isPavement(tags.footway) ? 'footway' : '';
 }
 
 export function isRoad(tags: Tags): boolean {

@@ -1,5 +1,5 @@
 export { buildStreetNetwork } from './compile/buildStreetNetwork';
-export type { StopSite } from './compile/StopSnapper';
+export { stopSites } from './compile/stopSites';
 export { StreetCollector } from './compile/StreetCollector';
 export type { StreetMap, StreetNetwork } from './network';
 export { PointIndex } from './PointIndex';

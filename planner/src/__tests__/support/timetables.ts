@@ -1,5 +1,5 @@
 import { createSkipLog, startFeed, type Feed } from '../../gtfs';
-import type { OsmMap } from '../../osm';
+import type { StreetMap } from '../../streets';
 import { buildTimetable } from '../../timetable/buildTimetable';
 import { joinStreets } from '../../timetable/footpaths';
 import type { Timetable } from '../../timetable/layout';
@@ -21,7 +21,7 @@ export function readFiles(files: FeedFiles, id = TEST_FEED) {
 }
 
 /** What the journey planner needs. Without a map, walks are estimates. */
-export function regionOfFeeds(feeds: Feed[], map: OsmMap | null = null) {
+export function regionOfFeeds(feeds: Feed[], map: StreetMap | null = null) {
   return { ...joinStreets(buildTimetable(feeds), map), tariff: null };
 }
 
