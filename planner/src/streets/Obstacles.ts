@@ -52,7 +52,7 @@ export class Obstacles {
       const share = crossingShare(from, to, a, b);
       if (!(share > margin && share < 1 - margin)) continue;
 
-      const entersWater = flags[line] === Obstacle.shore && isLeftOf(a, b, from);
+      const entersWater = flags[line] & (Obstacle.shore | Obstacle.coast) && isLeftOf(a, b, from);
       obstacles |= entersWater ? Obstacle.water : flags[line];
     }
     return obstacles;

@@ -1,5 +1,6 @@
 import { metresBetween, type Point } from '@halto/contract';
 import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH, UNPLEASANT_EFFORT } from './access';
+import { LineIndex } from './LineIndex';
 import {
   CENTIMETRES_PER_METRE,
   EdgeFlag,
@@ -9,7 +10,7 @@ import {
   type StreetNetwork,
 } from './network';
 import { Obstacles } from './Obstacles';
-import { toSpot } from './plane';
+import { between, distance, distanceToSegment, toSpot, type Spot } from './plane';
 import { isRemote } from './Snapper';
 import { ESTIMATE_FACTOR, type Heading, type RouteSummary, type StreetProfile } from './travel';
 import { WaySearch, type Way } from './WaySearch';
@@ -37,6 +38,9 @@ const USUAL_DETOUR_METRES: Record<StreetProfile, number> = {
   car: 5000,
 };
 
+/** An estimate keeps this share of its length away from where the mapped coast ends. */
+const SHARE_OFF_COAST_END = 0.25;
+
 /** Turns a limit on a way's length into one on its cost, at which the search gives up. */
 const WORST_COST: Record<StreetProfile, { factor: number; extraMetres: number }> = {
   walk: { factor: 1, extraMetres: 1 },
@@ -54,6 +58,7 @@ export class OneToManySearch {
   /** For a step-free rider, finds the way that steps would open. */
   private readonly searchWithSteps: WaySearch;
   private readonly obstacles: Obstacles;
+  private readonly coastEnds: LineIndex;
 
   private origin: End = { point: { lat: 0, lon: 0 }, anchor: null, station: NONE };
   private profile: StreetProfile = 'walk';
@@ -62,6 +67,7 @@ export class OneToManySearch {
     this.search = new WaySearch(network.graph);
     this.searchWithSteps = new WaySearch(network.graph);
     this.obstacles = new Obstacles(network.obstacles);
+    this.coastEnds = new LineIndex(network.coastEnds);
   }
 
   /** Naming the only target in advance makes the search quicker. */
@@ -128,10 +134,18 @@ export class OneToManySearch {
     const { plane } = this.network;
     if (origin.station !== NONE && origin.station === target.station) return false;
 
-    return (
-      this.levelOf(origin) !== this.levelOf(target) ||
-      this.obstacles.between(toSpot(plane, origin.point), toSpot(plane, target.point)) !== 0
-    );
+    if (this.levelOf(origin) !== this.levelOf(target)) return true;
+
+    const [from, to] = [toSpot(plane, origin.point), toSpot(plane, target.point)];
+    return this.obstacles.between(from, to) !== 0 || this.leavesMapByTheSea(from, to);
+  }
+
+  /** The coast goes on beyond the map's border, and the further it goes the less is known of it. */
+  private leavesMapByTheSea(from: Spot, to: Spot): boolean {
+    const length = distance(from, to);
+    return this.coastEnds
+      .near(between(from, to, 0.5), length)
+      .some(end => distanceToSegment(end, from, to) < length * SHARE_OFF_COAST_END);
   }
 
   private levelOf({ anchor }: End): number {

@@ -89,16 +89,20 @@ export class Snapper {
     return this.throughOpening(spot, wish, Opening.public, inSight?.rating ?? metres) ?? inSight;
   }
 
-  /** Someone afloat goes ashore, and every yard has a gate, even if it is private or not mapped. */
+  /**
+   * For a point with no open link. A lake means its shore, a house by a brook has a plank over it,
+   * and every yard has a gate, even if it is private or not mapped.
+   */
   private wayOut(spot: Spot, wish: Wish, links: Link[], metres: number): Link | null {
-    const afloat = wish.passable | Obstacle.shore;
+    const atTheEdge = metres <= NEAR_METRES.walk ? Obstacle.brook | Obstacle.coast : 0;
+    const afloat = wish.passable | Obstacle.shore | atTheEdge;
     const ashore = this.firstClear(spot, links, afloat);
     if (ashore || !this.obstacles.surround(spot, metres)) return ashore;
 
     return (
       this.throughOpening(spot, wish, Opening.public | Opening.private, 2 * metres) ??
       this.firstClear(spot, links, afloat | Obstacle.fence) ??
-      this.firstClear(spot, links, ~Obstacle.water)
+      this.firstClear(spot, links, afloat | Obstacle.fence | Obstacle.rails | Obstacle.motorway)
     );
   }
 

@@ -42,7 +42,10 @@ const SHARE_OF_LIMIT = { inTown: 0.6, elsewhere: 0.8 };
 const TOWN_KMH = 50;
 const KMH_PER_MPH = 1.609;
 
-const oneOf =
+const KEYS_OF_NO_WAY =
+  /route|ferry|:highway$|^(aerialway|waterway|leisure|landuse|natural|boundary)$/;
+
+export const oneOf =
   (...values: string[]) =>
   (value: string | undefined): boolean =>
     value !== undefined && values.includes(value);
@@ -50,7 +53,7 @@ const oneOf =
 const isFootway = oneOf('footway', 'pedestrian', 'platform', 'corridor', 'elevator');
 const isPavement = oneOf('sidewalk', 'crossing');
 const isCyclePath = oneOf('cycleway', 'path', 'track');
-const isMotorway = oneOf('motorway', 'motorway_link');
+export const isMotorway = oneOf('motorway', 'motorway_link');
 const isBusyRoad = oneOf('trunk', 'trunk_link', 'primary', 'primary_link', 'secondary');
 const isOpenIfSigned = oneOf('bridleway', 'busway', 'motorway', 'motorway_link');
 const isInvited = oneOf('yes', 'designated', 'official', 'permissive', 'destination');
@@ -60,7 +63,7 @@ const isYes = oneOf('yes', 'true', '1');
 const isReversed = oneOf('-1', 'reverse');
 const isRoundabout = oneOf('roundabout', 'circular');
 const isContraflow = oneOf('opposite', 'opposite_lane', 'opposite_track', 'opposite_share_busway');
-const isSolid = oneOf('wall', 'fence', 'hedge', 'retaining_wall', 'ditch');
+export const isSolid = oneOf('wall', 'city_wall', 'fence', 'hedge', 'retaining_wall', 'ditch');
 const isSqueeze = oneOf('stile', 'turnstile', 'full-height_turnstile', 'kissing_gate', 'step');
 const letsCarsPass = oneOf(
   'gate',
@@ -80,15 +83,17 @@ const letsCarsPass = oneOf(
 export function wayKind(tags: Tags): string {
   if (tags.highway) return tags.highway;
   if (tags.railway === 'platform' || tags.public_transport === 'platform') return 'platform';
-  // Fences, ferries and whole parks also say who may use them.
-  if (tags.building || tags.barrier || tags.route || tags.aerialway || tags.waterway) return '';
+  if (tags.building || tags.barrier) return '';
 
   if (tags.indoor === 'corridor' || tags.indoor === 'area') return 'corridor';
   if (tags.place === 'square' || tags.amenity === 'marketplace') return 'pedestrian';
+  return tags.man_made === 'pier' || isSignedForWalking(tags) ? 'footway' : '';
+}
 
-  const isLand = tags.landuse ?? tags.natural ?? tags.boundary;
-  const isSigned = isInvited(tags.foot) && !isLand && (tags.leisure ?? 'track') === 'track';
-  return isSigned || tags.man_made === 'pier' || isPavement(tags.footway) ? 'footway' : '';
+/** Ferries, whole parks and ways that are gone (`was:highway`) also say who may use them. */
+function isSignedForWalking(tags: Tags): boolean {
+  if (!isInvited(tags.foot) && !isPavement(tags.footway)) return false;
+  return tags.leisure === 'track' || !Object.keys(tags).some(key => KEYS_OF_NO_WAY.test(key));
 }
 
 export function isRoad(tags: Tags): boolean {

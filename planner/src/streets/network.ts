@@ -21,8 +21,10 @@ export interface StreetMap {
   names: string[];
   /** Each is one kind of `Obstacle`. */
   obstacles: Lines;
-  /** Single points, each an `Opening`, at which a fence can be passed. */
+  /** Single points, each an `Opening`, at which an obstacle can be passed. */
   openings: Lines;
+  /** Single points at which the map's border cuts the coast. */
+  coastEnds: Lines;
   /** Railways and tram lines, with the `EdgeFlag` of their level. */
   tracks: Lines;
   /** Single points on roads and tracks, at which vehicles halt. */
@@ -113,8 +115,10 @@ export const Obstacle = {
   rails: 2,
   motorway: 4,
   water: 8,
-  /** It has water on its right. To someone who comes from the land, it is `water`. */
-  shore: 16,
+  brook: 16,
+  /** These two have water on their right. To someone who comes from the land, they are `water`. */
+  shore: 32,
+  coast: 64,
 } as const;
 
 export const Opening = { public: 1, private: 2 } as const;

@@ -110,6 +110,6 @@ function isOnRails({ vehicle }: StopSite): boolean {
 
 /** Feeds put a station among its tracks, and a landing stage in the water. */
 function ownObstacle(stop: StopSite): number {
-  if (stop.vehicle === 'ferry') return Obstacle.shore;
+  if (stop.vehicle === 'ferry') return Obstacle.shore | Obstacle.coast;
   return isOnRails(stop) ? Obstacle.rails : 0;
 }

@@ -34,6 +34,7 @@ export function buildStreetMap(raw: RawStreets): StreetMap {
 
   const edges = cutEdges(raw, countUses(ways));
   const graph = buildGraph(raw, edges, plane);
+  const { openings, coastEnds } = findGaps(raw);
 
   return {
     plane,
@@ -45,7 +46,8 @@ export function buildStreetMap(raw: RawStreets): StreetMap {
     ),
     names: ways.names,
     obstacles,
-    openings: packList(findOpenings(raw), plane),
+    openings: packList(openings, plane),
+    coastEnds: packList(coastEnds, plane),
     tracks: packList(raw.tracks, plane),
     stopPositions: packList(raw.stopPositions, plane),
   };
@@ -70,24 +72,29 @@ function countUses({ nodes }: LineList): Uint8Array {
   return uses;
 }
 
-/** The gates in fences, and the ends that touch no other obstacle. */
-function findOpenings({ obstacles, barriers, wayTypes }: RawStreets): LineList {
+/** The gates in obstacles, and the ends that touch no other obstacle. */
+function findGaps({
+  obstacles,
+  barriers,
+  wayTypes,
+}: RawStreets): Record<'openings' | 'coastEnds', LineList> {
   const { nodes } = obstacles;
   const uses = countUses(obstacles);
-  const openings = new LineList();
+  const [openings, coastEnds] = [new LineList(), new LineList()];
 
   for (let line = 0; line < obstacles.length; line++) {
-    if (obstacles.kindOf(line) !== Obstacle.fence) continue;
-
+    const ends = obstacles.kindOf(line) === Obstacle.coast ? coastEnds : openings;
     const [first, last] = [obstacles.firstPoint(line), obstacles.lastPoint(line)];
+
     for (let point = first; point <= last; point++) {
       const gate = barriers.get(nodes[point]);
-      const isEnd = (point === first || point === last) && uses[nodes[point]] === 1;
-      if (gate === undefined && !isEnd) continue;
-
-      const isShut = gate !== undefined && wayTypes[gate].access.walk[0] === SHUT;
-      openings.add([obstacles.nodeAt(point)], isShut && !isEnd ? Opening.private : Opening.public);
+      if ((point === first || point === last) && uses[nodes[point]] === 1) {
+        ends.add([obstacles.nodeAt(point)], Opening.public);
+      } else if (gate !== undefined) {
+        const isShut = wayTypes[gate].access.walk[0] === SHUT;
+        openings.add([obstacles.nodeAt(point)], isShut ? Opening.private : Opening.public);
+      }
     }
   }
-  return openings;
+  return { openings, coastEnds };
 }

@@ -1,12 +1,11 @@
 import type { Tags } from '../../osm';
-import { isRoad, wayKind } from '../access';
+import { isMotorway, isRoad, isSolid, oneOf, wayKind } from '../access';
 import { EdgeFlag, Obstacle } from '../network';
 
-const FENCE = /^(fence|wall|hedge|retaining_wall|city_wall|ditch|wire_fence|noise_barrier)$/;
-const FAST_ROAD = /^motorway(_link)?$/;
 /** People cross tram tracks wherever they like. */
-const RAILWAY = /^(rail|light_rail|subway|narrow_gauge|funicular|monorail)$/;
-const WATERWAY = /^(river|canal|stream|tidal_channel)$/;
+const isRailway = oneOf('rail', 'light_rail', 'subway', 'narrow_gauge', 'funicular', 'monorail');
+const isRiver = oneOf('river', 'canal', 'tidal_channel');
+const isPath = oneOf('footway', 'cycleway', 'path');
 
 /** `EdgeFlag.raised`, `EdgeFlag.underground`, or 0 on the ground. */
 export function levelOf({ tunnel, bridge, layer, level, location }: Tags): number {
@@ -30,7 +29,7 @@ export function wayFlags(tags: Tags): number {
     (kind === 'platform' ? EdgeFlag.platform : 0) |
     (tags.railway === 'platform' ? EdgeFlag.platform | EdgeFlag.railway : 0) |
     (isRoad(tags) ? EdgeFlag.road : 0) |
-    (/^(footway|cycleway|path)$/.test(kind) ? EdgeFlag.path : 0) |
+    (isPath(kind) ? EdgeFlag.path : 0) |
     (noStopping ? EdgeFlag.noStopping : 0)
   );
 }
@@ -41,24 +40,30 @@ export function isOpenSpace({ area, highway, type, leisure }: Tags): boolean {
   return type === 'multipolygon' || highway === 'platform' || (!highway && leisure !== 'track');
 }
 
-export function isTrack({ railway = '' }: Tags): boolean {
-  return railway === 'tram' || RAILWAY.test(railway);
+export function isTrack({ railway }: Tags): boolean {
+  return railway === 'tram' || isRailway(railway);
 }
 
 /** The `Obstacle` that a line is to someone on the ground, or 0. */
 export function obstacleOf(tags: Tags): number {
-  const { barrier, highway, railway, waterway, natural, tunnel } = tags;
-  if (tunnel && tunnel !== 'no') return 0;
+  const obstacle = waterOf(tags) || trafficOf(tags) || fenceOf(tags);
+  return obstacle && (tags.tunnel ?? 'no') === 'no' && levelOf(tags) === 0 ? obstacle : 0;
+}
 
-  let obstacle = 0;
-  if (natural === 'coastline' || isWaterArea(tags)) obstacle = Obstacle.shore;
-  else if (waterway && WATERWAY.test(waterway)) obstacle = Obstacle.water;
-  else if (railway && RAILWAY.test(railway)) obstacle = Obstacle.rails;
-  else if (highway)
-    obstacle = FAST_ROAD.test(highway) || tags.motorroad === 'yes' ? Obstacle.motorway : 0;
-  else if ((barrier && FENCE.test(barrier)) || natural === 'cliff') obstacle = Obstacle.fence;
+function waterOf(tags: Tags): number {
+  if (tags.natural === 'coastline') return Obstacle.coast;
+  if (isWaterArea(tags)) return Obstacle.shore;
+  if (tags.waterway === 'stream') return Obstacle.brook;
+  return isRiver(tags.waterway) ? Obstacle.water : 0;
+}
 
-  return obstacle && levelOf(tags) === 0 ? obstacle : 0;
+function trafficOf(tags: Tags): number {
+  if (isRailway(tags.railway)) return Obstacle.rails;
+  return isMotorway(tags.highway) || tags.motorroad === 'yes' ? Obstacle.motorway : 0;
+}
+
+function fenceOf(tags: Tags): number {
+  return (isSolid(tags.barrier) || tags.natural === 'cliff') && !tags.highway ? Obstacle.fence : 0;
 }
 
 export function isWaterArea({ natural, waterway, landuse }: Tags): boolean {
