@@ -15,7 +15,6 @@ import {
   type Day,
   type Timetable,
 } from '../timetable/layout';
-import { findAccessEgress, type AccessEgress } from './accessEgress';
 import { JourneyChooser } from './choice/JourneyChooser';
 import type { JourneyRequest } from './request';
 
@@ -93,7 +92,7 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
   if (!isCovered) return outsideTimetable(timetable);
 
   const preferences = DEFAULT_ROUTING_PREFERENCES;
-  const remote = remotePlace(findAccessEgress(context, { ...request, preferences }));
+  const remote = remotePlace(chooser);
   if (remote) {
     const message = `The ${remote} is outside this region, with no stop within reach.`;
     return { code: 'outside_region', message };
@@ -115,10 +114,15 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
   return request.via && worksWith({ preferences, via: null }) ? NO_ROUTE_OVER_VIA : NO_ROUTE;
 }
 
-function remotePlace({ access, egress, via }: AccessEgress): string | null {
-  if (access.size === 0) return 'start';
-  if (egress.size === 0) return 'destination';
-  return via?.inbound.size === 0 ? 'via point' : null;
+/** An island that no ferry serves is in the region, though no stop can be reached from it. */
+function remotePlace({ context, request: { from, via, to } }: JourneyChooser): string | null {
+  const { firstOfStop } = context.timetable.visits;
+  const isRemote = ({ place }: JourneyRequest['from']): boolean =>
+    !context.streets.isInRegion(place, stop => firstOfStop[stop] < firstOfStop[stop + 1]);
+
+  if (isRemote(from)) return 'start';
+  if (isRemote(to)) return 'destination';
+  return via && isRemote(via) ? 'via point' : null;
 }
 
 function limitsOf(preferences: RoutingPreferences): string[] {

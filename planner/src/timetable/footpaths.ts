@@ -1,17 +1,20 @@
-import type { OsmMap } from '../osm';
-import { buildStreetNetwork, StreetRouter, type StopWalk, type StreetNetwork } from '../streets';
+import {
+  buildStreetNetwork,
+  stopSites,
+  StreetRouter,
+  type StopWalk,
+  type StreetMap,
+  type StreetNetwork,
+} from '../streets';
 import { NO_STEP_FREE_WAY, type Footpaths, type StopIndex, type Timetable } from './layout';
 import { firstsOf } from './lists';
 
 /** Ties a timetable's stops to the map's streets, and gives it the walks between them. */
 export function joinStreets(
   timetable: Timetable,
-  map: OsmMap | null,
+  map: StreetMap | null,
 ): { timetable: Timetable; streets: StreetNetwork } {
-  const streets = buildStreetNetwork(map, {
-    lat: timetable.stops.map(stop => stop.lat),
-    lon: timetable.stops.map(stop => stop.lon),
-  });
+  const streets = buildStreetNetwork(map, stopSites(timetable));
   const footpaths = findFootpaths(timetable, new StreetRouter(streets));
 
   return { timetable: { ...timetable, footpaths }, streets };
