@@ -9,9 +9,9 @@ import {
   type Scope,
   type StopIndex,
 } from '../timetable/layout';
-import { getOrCompute, rowsWith } from '../timetable/lists';
+import { getOrCompute, rangeOf, rowsWith } from '../timetable/lists';
 import type { FeedIndex } from './FeedIndex';
-import { referredDay, referredRuns, runsOfPattern } from './matchRun';
+import { referredDay, referredRuns } from './matchRun';
 import type { Alert, InformedEntity, TripReference } from './message';
 
 /** An alert in the timetable's terms. It applies wherever one of its scopes fits. */
@@ -74,7 +74,7 @@ function onKeptRuns(index: FeedIndex, scope: Scope): Scope {
   const kept = new Map<RunIndex, Day | null>();
 
   for (const pattern of twins.copy.length > 0 ? patternsOf(index, scope) : []) {
-    const runs = runsOfPattern(timetable, pattern);
+    const runs = rangeOf(timetable.patterns.firstRun, pattern);
     if (named && !plannedStopsOf(timetable, runs[0]).some(stop => named.has(stop))) continue;
 
     for (const run of runs) {

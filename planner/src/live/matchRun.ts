@@ -13,6 +13,7 @@ import {
   type StopIndex,
   type Timetable,
 } from '../timetable/layout';
+import { rangeOf } from '../timetable/lists';
 import type { FeedIndex } from './FeedIndex';
 import type { TripReference, TripUpdate } from './message';
 
@@ -37,15 +38,6 @@ function secondsApartOnClock(a: number, b: number): number {
   return Math.min(apart, DAY_SECONDS - apart);
 }
 
-export function runsOfPattern(
-  { patterns: { firstRun } }: Timetable,
-  pattern: PatternIndex,
-): RunIndex[] {
-  const runs: RunIndex[] = [];
-  for (let run = firstRun[pattern]; run < firstRun[pattern + 1]; run++) runs.push(run);
-  return runs;
-}
-
 function patternsOfRoute(index: FeedIndex, routeId: string | null): readonly PatternIndex[] {
   const line = index.lineOf(routeId);
   return line === undefined ? [] : index.patternsOf(line);
@@ -62,7 +54,7 @@ function runsLike(
     (startTime === null || secondsApartOnClock(runs.start[run], startTime) === 0) &&
     (direction === null || [direction, NONE].includes(runs.direction[run]));
 
-  return patterns.flatMap(pattern => runsOfPattern(timetable, pattern).filter(fits));
+  return patterns.flatMap(pattern => rangeOf(timetable.patterns.firstRun, pattern).filter(fits));
 }
 
 /** The runs that a reference can mean, on whatever day: by trip, or by route, direction and start. */

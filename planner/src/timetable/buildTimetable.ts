@@ -6,21 +6,28 @@ import type { Patterns, Stop, StopGroup, Timetable } from './layout';
 import { numberFeeds } from './numbering';
 import { draftPatterns, packPatterns, visitsOf } from './patterns';
 import { endOf, packRuns } from './runs';
-import { groupStops } from './stopGroups';
-import { transferRulesOf } from './transferRules';
+import { groupStops, joinGroups } from './stopGroups';
+import { transferRulesOf, withRulesForTwins } from './transferRules';
+import { mergeTwins, packTwins } from './twins';
 
 /** Joins one or more feeds. The result has no footpaths yet, since streets are tied to its stops. */
 export function buildTimetable(sources: readonly Feed[]): Timetable {
   const { timeZone } = mainFeed(sources).agencies[0];
-  const { stops, groups, indexes } = groupStops(sources);
+  const { stops, groups: namesakes, indexes } = groupStops(sources);
   const { feeds, ...names } = numberFeeds(sources, indexes);
 
   const services = new CalendarBuilder(timeZone);
   const runsByPattern = draftPatterns(feeds, services);
   const drafts = runsByPattern.flat();
+  const patterns = packPatterns(runsByPattern);
+  const { runs, shapes } = packRuns(runsByPattern);
+
+  const network = { stops, lines: names.lines, patterns, runs };
+  const twins = mergeTwins(network, services);
   const calendar = services.build(drafts.reduce((latest, run) => Math.max(latest, endOf(run)), 0));
 
-  const patterns = packPatterns(runsByPattern);
+  const sameStops = [...new Set(twins.map(twin => twin.stops))].flatMap(pairs => [...pairs]);
+  const groups = joinGroups(namesakes, stops, sameStops);
   addServiceToGroups(patterns, stops, groups);
 
   return {
@@ -30,23 +37,20 @@ export function buildTimetable(sources: readonly Feed[]): Timetable {
     ...names,
     patterns,
     visits: visitsOf(patterns, stops.length),
-    ...packRuns(runsByPattern),
+    runs,
+    shapes,
     firstAddedRun: drafts.length,
     addedDays: [],
-    twins: {
-      copy: new Int32Array(),
-      kept: new Int32Array(),
-      service: new Int32Array(),
-      daysLater: new Int8Array(),
-    },
+    twins: packTwins(twins),
     calendar,
     footpaths: packFootpaths(stops.map(() => [])),
-    transferRules: feeds.flatMap(transferRulesOf),
+    transferRules: withRulesForTwins(feeds.flatMap(transferRulesOf), twins, network),
     continuations: findContinuations(
       drafts,
       feeds.flatMap(feed => feed.transfers),
       stops,
       calendar,
+      twins,
     ),
   };
 }

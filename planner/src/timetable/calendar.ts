@@ -12,12 +12,19 @@ interface ShiftedService {
   shift: number;
 }
 
+/** A service's days, parted into those that it has in common with another and the rest. */
+interface SplitService {
+  shared: ServiceIndex;
+  rest: ServiceIndex;
+}
+
 /** Collects the services of all feeds, on the clock of the region's time zone. */
 export class CalendarBuilder {
   /** A bit for each day, since lists of days that reach to the century's end would fill the memory. */
   private readonly services: { firstDay: Day; lastDay: Day; bits: Uint8Array }[] = [];
   private readonly onOwnDay = new Map<FeedService, ShiftedService[]>();
   private readonly onDayBefore = new Map<FeedService, ShiftedService[]>();
+  private readonly splits = new Map<string, SplitService | null>();
 
   constructor(private readonly timeZone: string) {}
 
@@ -27,6 +34,25 @@ export class CalendarBuilder {
     if (shifted.every(({ shift }) => start + shift >= 0)) return shifted;
 
     return getOrCompute(this.onDayBefore, service, () => this.add(service, feedZone, 1));
+  }
+
+  /** Null if the other service never runs `daysLater` after a day of this one. */
+  split(service: ServiceIndex, other: ServiceIndex, daysLater: number): SplitService | null {
+    return getOrCompute(this.splits, `${service} ${other} ${daysLater}`, () => {
+      const { firstDay, lastDay, bits } = this.services[service];
+      const shared = new Uint8Array(bits.length);
+      for (let day = firstDay; day <= lastDay; day++) {
+        if (this.runsOn(service, day) && this.runsOn(other, day + daysLater))
+          setBit(shared, day - firstDay);
+      }
+      if (!shared.some(Boolean)) return null;
+
+      const rest = bits.map((byte, at) => byte & ~shared[at]);
+      return {
+        shared: this.services.push({ firstDay, lastDay, bits: shared }) - 1,
+        rest: this.services.push({ firstDay, lastDay, bits: rest }) - 1,
+      };
+    });
   }
 
   build(latestTime: number): Calendar {
@@ -49,10 +75,15 @@ export class CalendarBuilder {
     for (const [index, service] of services.entries()) {
       const firstBit = index * dayCount + service.firstDay - firstDay;
       for (let bit = 0; bit <= service.lastDay - service.firstDay; bit++) {
-        if (service.bits[bit >>> 3] & (1 << (bit & 7))) setBit(activeBits, firstBit + bit);
+        if (hasBit(service.bits, bit)) setBit(activeBits, firstBit + bit);
       }
     }
     return { firstDay, dayCount, activeBits, latestTime };
+  }
+
+  private runsOn(service: ServiceIndex, day: Day): boolean {
+    const { firstDay, lastDay, bits } = this.services[service];
+    return day >= firstDay && day <= lastDay && hasBit(bits, day - firstDay);
   }
 
   private add(service: FeedService, feedZone: string, daysEarlier: number): ShiftedService[] {
@@ -73,6 +104,10 @@ export class CalendarBuilder {
       return { service: this.services.push({ firstDay, lastDay, bits }) - 1, shift };
     });
   }
+}
+
+function hasBit(bits: Uint8Array, bit: number): boolean {
+  return (bits[bit >>> 3] & (1 << (bit & 7))) !== 0;
 }
 
 export function setBit(bits: Uint8Array, bit: number): void {

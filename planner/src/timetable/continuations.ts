@@ -14,6 +14,7 @@ import {
 import { getOrCompute } from './lists';
 import type { DraftRun } from './patterns';
 import { endOf } from './runs';
+import type { Twin } from './twins';
 
 const LONGEST_SEATED_WAIT_SECONDS = 600;
 /** After a longer break, a vehicle is taken to start on time however late it came in. */
@@ -36,6 +37,7 @@ export function findContinuations(
   transfers: readonly FeedTransfer[],
   stops: readonly Stop[],
   calendar: Calendar,
+  twins: readonly Twin[],
 ): Continuations {
   const runs = drafts.map(({ feed, trip, service, start }, index): Run => ({
     feed,
@@ -66,7 +68,34 @@ export function findContinuations(
       })),
     );
 
-  return pack([...ofBlocks, ...stated]);
+  return pack(withLinksForTwins([...ofBlocks, ...stated], twins, runs));
+}
+
+/** The vehicle of a copy is that of its twin, where the two end or start at the same call. */
+function withLinksForTwins(links: Link[], twins: readonly Twin[], runs: Run[]): Link[] {
+  const twinsOfCopy = groupBy(twins, twin => twin.copy);
+  const alike = (
+    { index }: Run,
+    end: 'startsAlike' | 'endsAlike',
+  ): Pick<Twin, 'kept' | 'daysLater'>[] => [
+    { kept: index, daysLater: 0 },
+    ...(twinsOfCopy.get(index) ?? []).filter(twin => twin[end]),
+  ];
+
+  return links.flatMap(link => {
+    if (!twinsOfCopy.has(link.from.index) && !twinsOfCopy.has(link.to.index)) return link;
+
+    return alike(link.from, 'endsAlike')
+      .flatMap(from =>
+        alike(link.to, 'startsAlike').map(to => ({
+          ...link,
+          from: runs[from.kept],
+          to: runs[to.kept],
+          daysLater: link.daysLater + to.daysLater - from.daysLater,
+        })),
+      )
+      .filter(({ daysLater }) => daysLater >= 0);
+  });
 }
 
 /** A block is of use only if it is one vehicle, which a trip of frequencies.txt is not. */

@@ -5,6 +5,13 @@ export function firstsOf(lengths: ArrayLike<number>): Int32Array {
   return firsts;
 }
 
+/** The rows of one list, given the `first…` column. */
+export function rangeOf(firsts: Int32Array, list: number): number[] {
+  const rows: number[] = [];
+  for (let row = firsts[list]; row < firsts[list + 1]; row++) rows.push(row);
+  return rows;
+}
+
 /** The rows of a sorted column that hold a value. */
 export function rowsWith(sorted: Int32Array, value: number): number[] {
   let low = 0;

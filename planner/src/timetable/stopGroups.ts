@@ -1,7 +1,8 @@
-import { METRES_PER_DEGREE_NORTH, metresBetween, pointId } from '@halto/contract';
+import { METRES_PER_DEGREE_NORTH, metresBetween, type Point } from '@halto/contract';
 import { groupBy } from '../groupBy';
 import type { Feed, FeedStop } from '../gtfs';
-import { NONE, type Stop, type StopGroup, type StopIndex } from './layout';
+import { spellingOf } from '../places/text/words';
+import { NONE, type GroupIndex, type Stop, type StopGroup, type StopIndex } from './layout';
 import { getOrCompute } from './lists';
 
 const NAMESAKE_METRES = 300;
@@ -16,7 +17,7 @@ export function groupStops(feeds: readonly Feed[]): GroupedStops {
   const stops: Stop[] = [];
   const indexes = new Map<FeedStop, StopIndex>();
   const stations = new Map<FeedStop, StopGroup>();
-  const loose: StopIndex[] = [];
+  const loose: StopGroup[] = [];
 
   for (const feed of feeds) {
     for (const stop of platformsOf(feed)) {
@@ -26,21 +27,45 @@ export function groupStops(feeds: readonly Feed[]): GroupedStops {
       const station = stop.isStation ? stop : stop.station;
       if (station)
         getOrCompute(stations, station, () => toGroup(toStop(feed, station), [])).stops.push(index);
-      else loose.push(index);
+      else loose.push(toGroup(stops[index], [index]));
     }
   }
 
-  const namesakes = [...groupBy(loose, stop => stops[stop].name.toLowerCase()).values()];
-  const clusters = namesakes.flatMap(members => clustersOf(members, stops));
-  const groups = [
-    ...joinLevels(stations.values()),
-    ...clusters.map(members => groupAround(members, stops)),
-  ];
+  // Stations come first, and the lowest id among equals, whatever the order of a file's rows.
+  const isStation = new Set(stations.values());
+  const byRank = (a: StopGroup, b: StopGroup): number =>
+    Number(isStation.has(b)) - Number(isStation.has(a)) || (a.id < b.id ? -1 : 1);
 
+  const namesakes = groupBy([...isStation, ...loose], ({ name }) => spellingOf(name) || name);
+  const groups = [...namesakes.values()]
+    .flatMap(clustersOf)
+    .map(parts => joined(parts.sort(byRank)));
+  return { stops, groups: numbered(groups, stops), indexes };
+}
+
+/** Joins the groups of stops that have turned out to be one, whatever they are called. */
+export function joinGroups(
+  groups: StopGroup[],
+  stops: Stop[],
+  sameStops: [copy: StopIndex, kept: StopIndex][],
+): StopGroup[] {
+  const joinedInto: GroupIndex[] = [...groups.keys()];
+  const rootOf = (group: GroupIndex): GroupIndex =>
+    joinedInto[group] === group ? group : rootOf(joinedInto[group]);
+  for (const [copy, kept] of sameStops)
+    joinedInto[rootOf(stops[copy].group)] = rootOf(stops[kept].group);
+
+  const families = Array.from(groupBy(groups.keys(), rootOf), ([root, members]) =>
+    joined([...new Set([root, ...members])].map(group => groups[group])),
+  );
+  return numbered(families, stops);
+}
+
+function numbered(groups: StopGroup[], stops: Stop[]): StopGroup[] {
   for (const [index, group] of groups.entries()) {
     for (const stop of group.stops) stops[stop].group = index;
   }
-  return { stops, groups, indexes };
+  return groups;
 }
 
 /** Against the standard, some feeds have trips call at a station itself. */
@@ -73,50 +98,33 @@ function toGroup({ id, name, lat, lon }: Stop, stops: StopIndex[]): StopGroup {
   return { id, name, lat, lon, stops, lines: [], callCount: 0 };
 }
 
-/** The lowest id names a group, so that it does not change with the order of a file's rows. */
-function byId(one: { id: string }, other: { id: string }): number {
-  return one.id < other.id ? -1 : 1;
-}
+/** One group in the middle of its parts, with the id and name of the first. */
+function joined(parts: StopGroup[]): StopGroup {
+  if (parts.length === 1) return parts[0];
 
-/** Some feeds make each level of a station a station of its own, with the same name and position. */
-function joinLevels(stations: Iterable<StopGroup>): StopGroup[] {
-  const twins = groupBy(stations, station => `${pointId(station)} ${station.name}`);
-
-  return Array.from(twins.values(), levels => ({
-    ...levels.toSorted(byId)[0],
-    stops: levels.flatMap(level => level.stops),
-  }));
-}
-
-function groupAround(members: StopIndex[], stops: readonly Stop[]): StopGroup {
-  const places = members.map(stop => stops[stop]).sort(byId);
   const middle = (axis: 'lat' | 'lon'): number =>
-    Number((places.reduce((sum, place) => sum + place[axis], 0) / places.length).toFixed(6));
-
-  const centre = places.length > 1 ? { lat: middle('lat'), lon: middle('lon') } : {};
-  return toGroup(
-    { ...places[0], ...centre },
-    members.toSorted((a, b) => a - b),
-  );
+    Number((parts.reduce((sum, part) => sum + part[axis], 0) / parts.length).toFixed(6));
+  const stops = parts.flatMap(part => part.stops).sort((a, b) => a - b);
+  return { ...parts[0], lat: middle('lat'), lon: middle('lon'), stops };
 }
 
-/** Joins the nearest stops first, and never lets a row of stops along a road chain into one. */
-function clustersOf(members: StopIndex[], stops: readonly Stop[]): StopIndex[][] {
-  const clusterOf = members.map(stop => [stop]);
-  const near = (a: StopIndex, b: StopIndex): boolean =>
-    metresBetween(stops[a], stops[b]) <= NAMESAKE_METRES;
+/** Joins the nearest places first, and never lets a row of stops along a road chain into one. */
+function clustersOf(places: StopGroup[]): StopGroup[][] {
+  const clusterOf = places.map((_, place) => [place]);
+  const near = (a: number, b: number): boolean =>
+    metresBetween(places[a], places[b]) <= NAMESAKE_METRES;
 
-  for (const pair of nearPairs(members.map(stop => stops[stop]))) {
+  for (const pair of nearPairs(places)) {
     const [one, other] = [clusterOf[pair.one], clusterOf[pair.other]];
     if (one === other || !one.every(a => other.every(b => near(a, b)))) continue;
 
     one.push(...other);
-    for (const stop of other) clusterOf[members.indexOf(stop)] = one;
+    for (const place of other) clusterOf[place] = one;
   }
-  return [...new Set(clusterOf)];
+  return Array.from(new Set(clusterOf), cluster => cluster.map(place => places[place]));
 }
 
-function nearPairs(places: Stop[]): { one: number; other: number; metres: number }[] {
+function nearPairs(places: Point[]): { one: number; other: number; metres: number }[] {
   const northwards = [...places.keys()].sort((a, b) => places[a].lat - places[b].lat);
   const pairs = [];
 

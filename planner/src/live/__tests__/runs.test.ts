@@ -103,8 +103,10 @@ describe('an update', () => {
   );
 
   test('stays within its own feed when feeds reuse ids', () => {
-    const files = feedFiles('t: A 08:00, B 08:30');
-    const both = regionOfFeeds(['east', 'west'].map(id => readFiles(files, id).feed)).timetable;
+    const filesOf = id => feedFiles(`t route_id=${id}: A 08:00, B 08:30`);
+    const both = regionOfFeeds(
+      ['east', 'west'].map(id => readFiles(filesOf(id), id).feed),
+    ).timetable;
     const { rows } = readLiveFeed(
       new FeedIndex(both, 'west'),
       messageOf([delayed('t', 60)]),

@@ -1,6 +1,13 @@
 import { savedStopId } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
-import { bareId, feedFiles, readFiles, stopIndexOf, timetableOf } from '../../__tests__/support';
+import {
+  bareId,
+  feedFiles,
+  pointAt,
+  readFiles,
+  stopIndexOf,
+  timetableOf,
+} from '../../__tests__/support';
 import { FeedIndex } from '../../live';
 import { resolvePlace } from '../../places';
 import { buildTimetable } from '../buildTimetable';
@@ -24,22 +31,25 @@ describe('stop groups', () => {
     expect(groupsOf(timetable)).toEqual(['S: A B', 'Z: Z']);
   });
 
-  test('stations of one name on one spot are one group, found by either id and when saved', () => {
+  test('stations of one name close together are one group, found by any id and when saved', () => {
     const timetable = timetableOf(
       TRIP,
       'deep: B 08:00, Z 08:10',
       'stop upper x=0 location_type=1 stop_name=Cross',
-      'stop lower x=0 location_type=1 stop_name=Cross',
-      'stop east x=200 location_type=1 stop_name=Cross',
+      'stop lower x=120 location_type=1 stop_name=Cross',
+      'stop east x=900 location_type=1 stop_name=Cross',
+      'stop kerb x=40 stop_name=CROSS',
       'stop A x=0 parent_station=upper',
-      'stop B x=0 parent_station=lower',
-      'stop C x=200 parent_station=east',
+      'stop B x=120 parent_station=lower',
+      'stop C x=900 parent_station=east',
     );
     const { place } = resolvePlace(timetable, 'test:upper');
 
-    expect(groupsOf(timetable)).toEqual(['lower: A B', 'east: C', 'Z: Z']);
+    expect(groupsOf(timetable)).toEqual(['lower: kerb A B', 'east: C', 'Z: Z']);
     expect(place.id).toBe('test:lower');
     expect(resolvePlace(timetable, savedStopId(place)).place).toEqual(place);
+    const savedBefore = savedStopId({ ...place, ...pointAt(120) });
+    expect(resolvePlace(timetable, savedBefore).place).toEqual(place);
     // A notice for one level is none for the other.
     expect(new FeedIndex(timetable, 'test').stopsOf('upper')).toEqual([
       stopIndexOf(timetable, 'A'),
