@@ -5,3 +5,4 @@ export * from './journeys';
 export * from './live';
 export * from './places';
 export * from './region';
+export * from './runs';

@@ -9,7 +9,7 @@ export const DEPARTURES_PER_BOARD = 20;
 
 export const departureSchema = z.object({
   tripId: z.string(),
-  /** For GET /runs/{id}. A board that an older app has stored lacks it. */
+  /** For GET /runs/{id}. */
   runId: z.string().optional(),
   line: z.string(),
   mode: modeSchema,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from '../basics';
 import { endpoint } from '../endpoint';
 import { queryNumber } from '../query';
 import { journeyIdSchema, journeyPageSchema } from './journeys';
@@ -9,10 +10,13 @@ export const MOST_SECONDS_OFF_TIME = 6 * 3600;
 
 const legParamsSchema = z.object({ id: journeyIdSchema, index: queryNumber(z.int().min(0)) });
 
-const onwardQuerySchema = z.object({
+/** The time to answer for, when it is not now. */
+const timeQuerySchema = z.object({ at: instantSchema.optional() });
+
+const onwardQuerySchema = timeQuerySchema.extend({
   /** Where a rider is who is not aboard. The legs before the one named are behind them. */
   from: placeIdSchema.optional(),
-  /** How late the rider's position shows the vehicle to be. It counts where live data is silent. */
+  /** How far behind its expected times the rider's position shows the vehicle to be. */
   lateSeconds: queryNumber(
     z.int().min(-MOST_SECONDS_OFF_TIME).max(MOST_SECONDS_OFF_TIME),
   ).optional(),
@@ -38,6 +42,7 @@ export const underWayApi = {
     summary: 'The journey with this ride swapped for the departure before it and the next three',
     access: 'public',
     params: legParamsSchema,
+    query: timeQuerySchema,
     response: journeyPageSchema.pick({ journeys: true }),
   }),
 };

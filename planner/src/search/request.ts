@@ -44,8 +44,8 @@ export interface Ride extends DatedRun {
 /** A rider on a vehicle, from which a forward search can start. */
 export interface Aboard extends DatedRun {
   board: Position;
-  /** Null for any stop still ahead, also on the runs that the vehicle goes on as. */
-  alight: Position | null;
+  /** Where to get off, on this run or one that the vehicle goes on as. Null for any stop ahead. */
+  exit: Pick<Ride, 'run' | 'alight'> | null;
   /** In epoch seconds. Nobody gets off sooner. */
   now: number;
   /** How far the vehicle is behind the times that the search knows. */

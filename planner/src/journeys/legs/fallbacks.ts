@@ -1,118 +1,103 @@
-import { DEFAULT_ROUTING_PREFERENCES, type Fallback } from '@halto/contract';
-import { resolvePlace, type ResolvedPlace } from '../../places/resolvePlace';
 import {
-  ceilMinute,
-  dayAt,
-  dayBegins,
-  FORWARD,
-  HOUR,
-  NEVER,
-  RangeSearch,
-  type RaptorRequest,
-  type Rides,
-} from '../../search';
-import { instantOf, lineOf, type Call, type StopIndex } from '../../timetable/layout';
-import { findAccessEgress } from '../accessEgress';
-import { raptorRequestFor } from '../raptorRequest';
+  changesOf,
+  expectedDeparture,
+  isRide,
+  spareSeconds,
+  type Fallback,
+  type Journey,
+  type Leg,
+} from '@halto/contract';
+import { ceilMinute, HOUR } from '../../search';
+import { traceDirectWay } from '../directWays';
+import { endOfNight } from '../lastTonight';
 import type { PlanningContext } from '../request';
-import { alightingCall, arrivesAt, boardingCall, callsOfRide, leavesAt } from '../rideCalls';
-import type { JourneyEnds } from './streetLegs';
+import { alightingCall, arrivesAt, boardingCall, leavesAt } from '../rideCalls';
+import { fromRide, type Itinerary } from '../underWay/itinerary';
+import { WayOnSearch, type WayOn } from '../underWay/WayOnSearch';
+import { directJourney, transitJourney } from './journeys';
 
-/** "Tonight" lasts until this time of the morning. */
-const NIGHT_ENDS = 4 * HOUR;
 /** A loss up to this is worth naming even if it runs into the next morning. */
 const BEARABLE_LOSS = 2 * HOUR;
 
-/** The quickest way on for a rider who reaches the stop of a ride just after it has left. */
-export function fallbackFor(
+/** Gives each ride that is boarded the quickest way on for a rider who does not get it. */
+export function withFallbacks(
   context: PlanningContext,
-  ends: JourneyEnds | null,
-  journey: Rides,
+  itinerary: Itinerary,
+  journey: Journey,
+): Journey {
+  const rides = journey.legs.filter(isRide);
+  const lost = changesOf(journey.legs)
+    .filter(change => !change.off.cancelled && (change.onto.cancelled || spareSeconds(change) < 0))
+    .map(change => change.onto);
+
+  const fallbackFor = (leg: Leg, index: number): Fallback | null => {
+    if (lost.includes(leg)) return insteadOf(context, itinerary, index);
+    return afterMissing(context, index === 0 ? fromRide(context, itinerary, 0) : itinerary, index);
+  };
+  const legs = journey.legs.map(leg =>
+    isRide(leg) && !leg.staySeated
+      ? { ...leg, ifMissed: fallbackFor(leg, rides.indexOf(leg)) }
+      : leg,
+  );
+  return { ...journey, legs };
+}
+
+/** The rider goes on from where they get off, and need not wait for the lost ride's time. */
+function insteadOf(context: PlanningContext, itinerary: Itinerary, index: number): Fallback | null {
+  const [off, lost] = itinerary.rides.slice(index - 1);
+  const knownAt = Math.min(context.now.getTime() / 1000, leavesAt(boardingCall(context, lost)));
+  const now = Math.max(Math.ceil(knownAt), arrivesAt(alightingCall(context, off)));
+
+  const ways = new WayOnSearch(context, itinerary, index - 1).after(off, { now, lateSeconds: 0 });
+  return quickestTonight(context, itinerary, index, ways, now);
+}
+
+/** The rider reaches the stop just after the vehicle has left. */
+function afterMissing(
+  context: PlanningContext,
+  itinerary: Itinerary,
   index: number,
-  walkSeconds: number,
 ): Fallback | null {
-  const { rides } = journey;
-  const missed = boardingCall(context, rides[index]);
-  const reached = arrivesAt(alightingCall(context, rides[index - 1])) + walkSeconds;
-  const stranded = Math.max(leavesAt(missed) + 1, reached);
+  const missed = boardingCall(context, itinerary.rides[index]);
+  const stranded = leavesAt(missed) + 1;
 
-  const raptorRequest = raptorRequestFrom(
-    context,
-    ends ?? stopsAsEnds(context, journey),
-    journey,
-    index,
-  );
-  const next = new RangeSearch(context.router, raptorRequest, context.live.overlay).earliestArrival(
-    stranded,
-  );
+  const ways = new WayOnSearch(context, itinerary, index).from(missed.stop, stranded);
+  const byRide = quickestTonight(context, itinerary, index, ways, stranded);
+  if (!itinerary.ends.accessEgress.egress.has(missed.stop)) return byRide;
 
-  const rest = raptorRequest.via
-    ? undefined
-    : raptorRequest.egress.find(link => link.stop === missed.stop);
-  const onFoot = rest ? ceilMinute(stranded) + rest.seconds : Infinity;
-  if (rest && onFoot <= (next?.end ?? Infinity)) {
-    return { line: null, departAt: instantOf(ceilMinute(stranded)), arriveAt: instantOf(onFoot) };
-  }
-
-  const usualEnd = arrivesAt(alightingCall(context, rides[rides.length - 1]));
-  if (!next || next.end > Math.max(endOfNight(context, stranded), usualEnd + BEARABLE_LOSS))
-    return null;
-
-  const [ride] = next.rides;
-  return {
-    line: lineOf(context.timetable, ride.run).name,
-    departAt: instantOf(leavesAt(boardingCall(context, ride))),
-    arriveAt: instantOf(next.end),
-  };
+  const onFoot = walkAllOf(context, fromRide(context, itinerary, index), ceilMinute(stranded));
+  return onFoot && (!byRide || onFoot.arriveAt <= byRide.arriveAt) ? onFoot : byRide;
 }
 
-function raptorRequestFrom(
+function quickestTonight(
   context: PlanningContext,
-  { request, accessEgress }: JourneyEnds,
-  { rides, ridesBeforeVia }: Rides,
+  { rides }: Itinerary,
   index: number,
-): RaptorRequest {
-  const raptorRequest = raptorRequestFor(context, request, accessEgress, FORWARD);
-  const { via } = raptorRequest;
-  const done = rides.slice(0, index);
+  ways: readonly WayOn[],
+  time: number,
+): Fallback | null {
+  const way = ways.at(-1);
+  const usualEnd = arrivesAt(alightingCall(context, rides[rides.length - 1]));
+  if (!way || way.end > Math.max(endOfNight(context, time), usualEnd + BEARABLE_LOSS)) return null;
 
-  const isViaPassed =
-    via?.kind === 'stops'
-      ? done.some(ride => callsOfRide(context, ride).some(call => via.stops.includes(call.stop)))
-      : (ridesBeforeVia ?? 0) <= index;
-
-  const { stop } = boardingCall(context, rides[index]);
-  return {
-    ...raptorRequest,
-    access: raptorRequest.transferTimes.linksAround(stop, FORWARD),
-    via: isViaPassed ? null : viaSeenFrom(stop, via),
-    maxTransfers: Math.max(
-      0,
-      raptorRequest.maxTransfers - done.filter(ride => !ride.seated).length,
-    ),
-  };
+  const journey = transitJourney(context, way.ends, way, 'summary');
+  const rideLegs = journey.legs.filter(isRide);
+  const next = rideLegs.at(index) ?? journey.legs.at(rideLegs[index - 1].index + 1);
+  return next ? fallbackOf(journey, next) : null;
 }
 
-function viaSeenFrom(stop: StopIndex, via: RaptorRequest['via']): RaptorRequest['via'] {
-  if (via?.kind !== 'point') return via;
-  const secondsFromOrigin = via.inbound.find(link => link.stop === stop)?.seconds ?? NEVER;
-  return { ...via, secondsFromOrigin };
+function walkAllOf(
+  context: PlanningContext,
+  { ends: { request } }: Itinerary,
+  start: number,
+): Fallback | null {
+  const mode = request.preferences.bikeCarriage ? 'bike' : 'walk';
+  const way = traceDirectWay(context.streets, request, { mode });
+  const journey = way && directJourney(context, request, way, start);
+  return journey && fallbackOf(journey, journey.legs[0]);
 }
 
-/** A journey named by its rides alone goes from its first stop to its last. */
-function stopsAsEnds(context: PlanningContext, { rides }: Rides): JourneyEnds {
-  const { timetable } = context;
-  const placeAt = ({ stop }: Call): ResolvedPlace =>
-    resolvePlace(timetable, timetable.stops[stop].id);
-  const request = {
-    from: placeAt(boardingCall(context, rides[0])),
-    via: null,
-    to: placeAt(alightingCall(context, rides[rides.length - 1])),
-    preferences: DEFAULT_ROUTING_PREFERENCES,
-  };
-  return { request, accessEgress: findAccessEgress(context, request) };
-}
-
-function endOfNight({ timetable: { timeZone } }: PlanningContext, time: number): number {
-  return dayBegins(timeZone, dayAt(timeZone, time - NIGHT_ENDS, FORWARD) + 1, FORWARD) + NIGHT_ENDS;
+function fallbackOf({ id, arriveAt }: Journey, next: Leg): Fallback {
+  const { line, vehicle } = next;
+  return { line, vehicle, departAt: expectedDeparture(next), arriveAt, journeyId: id };
 }

@@ -34,24 +34,28 @@ function findSlot({ slots }: Schedule, { run, day }: Aboard): SlotIndex {
 
 function rideOn(search: Search, firstState: RaptorState, step: StepIndex, aboard: Aboard): void {
   const { schedule, tree } = search;
-  const { calls, lanes, inSeat } = schedule;
-  const { board, alight, lateSeconds } = aboard;
+  const { calls, lanes, laneOfCall, slots, inSeat } = schedule;
+  const { exit, lateSeconds } = aboard;
   const [slot, from, now] = [tree.slot(step), tree.call(step), aboard.now - schedule.zero];
-  const until = alight === null ? lastCallOf(schedule, from) : from + alight - board;
+  const endsHere = exit?.run === slots.run[slot];
+  const until = endsHere
+    ? lanes.firstCall[laneOfCall[from]] + exit.alight
+    : lastCallOf(schedule, from);
   let state = firstState;
 
   for (let call = from; call <= until; call++) {
     if (state.next && state.isVia[calls.stop[call]]) state = state.next;
 
-    const isExit =
-      alight === null ? departureAt(schedule, slot, call) + lateSeconds >= now : call === until;
+    const isExit = exit
+      ? endsHere && call === until
+      : departureAt(schedule, slot, call) + lateSeconds >= now;
     if (call === from || !isExit || calls.alightBarriers[call] & search.avoid) continue;
 
     // A vehicle that is early may yet wait for its time.
     const time = Math.max(now, arrivalAt(schedule, slot, call) + Math.max(0, lateSeconds));
     state.alightings.push(tree.add(StepKind.alighted, step, slot, call, time));
   }
-  if (alight !== null) return;
+  if (endsHere) return;
 
   for (let next = inSeat.firstOfSlot[slot]; next < inSeat.firstOfSlot[slot + 1]; next++) {
     if (!canStaySeated(search, slot, until, next)) continue;

@@ -6,7 +6,10 @@ import { BUSY } from './messages';
 const STATUSES: Record<string, ApiError['status'] | undefined> = {
   unknown_place: 404,
   unknown_journey: 404,
+  unknown_leg: 404,
+  unknown_run: 404,
   journey_outdated: 410,
+  run_outdated: 410,
   [BUSY.code]: 503,
 };
 
