@@ -4,6 +4,7 @@ import { isInTimetable, outsideTimetable } from '../journeys/emptyReasons';
 import type { LiveSnapshot } from '../live';
 import { noticesForRide, noticesForStops, saysTheSame } from '../live/notices';
 import { resolveStop, stopPlace } from '../places/resolvePlace';
+import { encodeRunId } from '../runs/runIds';
 import {
   callCountOf,
   directionAt,
@@ -50,6 +51,7 @@ function departureOf(
 
   return {
     tripId: timetable.tripIds[timetable.runs.trip[run]],
+    runId: encodeRunId(timetable, upcoming),
     line: line.name,
     mode: modeAt(timetable, run, position),
     vehicle: line.vehicle,

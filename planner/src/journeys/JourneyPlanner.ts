@@ -5,20 +5,21 @@ import {
   type JourneyPage,
   type JourneyQuery,
   type Leg,
+  type OnwardQuery,
+  type WaysOn,
 } from '@halto/contract';
 import type { Tariff } from '../fares';
 import { BACKWARD, dayAt, FORWARD, Router } from '../search';
 import { StreetRouter, type StreetNetwork } from '../streets';
 import { liveTimetable, type Timetable } from '../timetable/layout';
-import { findAccessEgress } from './accessEgress';
-import { traceDirectWay } from './directWays';
-import { decodeJourneyId, outdatedJourney } from './ids/journeyIds';
 import { withLastTonight } from './lastTonight';
-import { directJourney, transitJourney } from './legs/journeys';
+import { withFallbacks } from './legs/fallbacks';
 import { planPage } from './planPage';
 import { transferTimesFor } from './raptorRequest';
 import type { Conditions, PlanningContext } from './request';
-import { boardingCall } from './rideCalls';
+import { planAlternatives } from './underWay/alternatives';
+import { planOnward } from './underWay/onward';
+import { openJourney, type LegName } from './underWay/openJourney';
 import { planDrive } from './sharedCar';
 
 interface PlanningData {
@@ -50,21 +51,24 @@ export class JourneyPlanner {
    */
   read(id: string, conditions: Conditions): Journey {
     const context = this.contextOf(conditions);
-    const key = decodeJourneyId(context.timetable, id);
-    if (key.kind === 'rides')
-      return transitJourney(context, null, { ...key, ridesBeforeVia: null }, 'full');
+    const { journey, request, itinerary } = openJourney(context, id, 'full');
+    if (!itinerary) return { ...journey, id };
 
-    const { request } = key;
-    if (key.kind === 'timed') {
-      const { plannedDeparture } = boardingCall(context, key.rides[0]);
-      const ends = { request, accessEgress: findAccessEgress(context, request, plannedDeparture) };
-      const journey = transitJourney(context, ends, key, 'full');
-      return { ...withLastTonight(context, request, journey, key), id };
-    }
+    const detailed = withFallbacks(context, itinerary, journey);
+    if (journey.id === journey.ridesId) return detailed;
+    return { ...withLastTonight(context, request, detailed, itinerary), id };
+  }
 
-    const way = traceDirectWay(context.streets, request, key.choice);
-    if (!way) throw outdatedJourney();
-    return { ...directJourney(context, request, way, key.start), id };
+  onward(leg: LegName, query: OnwardQuery, conditions: Conditions): WaysOn {
+    return planOnward(this.contextOf(conditions), leg, query);
+  }
+
+  alternatives(
+    leg: LegName,
+    { at }: OnwardQuery,
+    conditions: Conditions,
+  ): Pick<WaysOn, 'journeys'> {
+    return { journeys: planAlternatives(this.contextOf(conditions), leg, at) };
   }
 
   drive(query: DriveQuery, conditions: Conditions): Leg | null {

@@ -1,6 +1,7 @@
 import type { IntermediateStop, Leg } from '@halto/contract';
 import { noticesForRide } from '../../live';
 import { stopPlace } from '../../places/resolvePlace';
+import { encodeRunId } from '../../runs/runIds';
 import type { Ride } from '../../search';
 import {
   Allowance,
@@ -51,6 +52,7 @@ export function rideLeg(context: PlanningContext, ride: Ride, staysOn: boolean):
     ...(line.longDistance && { longDistance: true }),
     bookingRequired: mode === 'taxibus',
     tripId: timetable.tripIds[runs.trip[ride.run]],
+    runId: encodeRunId(timetable, ride),
     vehicle: mode === 'taxibus' && line.vehicle === 'bus' ? 'taxibus' : line.vehicle,
     lineColor: line.color,
     cancelled: !isRunning || skippedCall !== undefined,
@@ -61,7 +63,7 @@ export function rideLeg(context: PlanningContext, ride: Ride, staysOn: boolean):
   };
 }
 
-function intermediateStop({ stops }: Timetable, call: Call): IntermediateStop {
+export function intermediateStop({ stops }: Timetable, call: Call): IntermediateStop {
   // A page has hundreds of these, and spreading them takes several times as long.
   return Object.assign(timesBetween(call, call), stopPlace(stops[call.stop]), {
     skipped: call.skipped,

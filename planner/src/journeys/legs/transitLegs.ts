@@ -4,7 +4,6 @@ import type { StreetLeg } from '../directWays';
 import { transferTimesFor } from '../raptorRequest';
 import type { PlanningContext } from '../request';
 import { alightingCall, arrivesAt, boardingCall, leavesAt, vehicleOf } from '../rideCalls';
-import { fallbackFor } from './fallbacks';
 import { rideLeg } from './rideLeg';
 import { ridePath } from './ridePath';
 import {
@@ -19,7 +18,7 @@ import {
   type UnnumberedLeg,
 } from './streetLegs';
 
-/** Only one journey read by its id has paths, steps and fallbacks. */
+/** Only one journey read by its id has paths and steps. */
 export type Detail = 'summary' | 'full';
 
 export function transitLegs(
@@ -42,9 +41,6 @@ export function transitLegs(
 
     if (detail === 'full') leg.path = encodePath(ridePath(context.timetable, ride));
     if (index === 0) return [...legsToFirstRide(context, before, ride), leg];
-
-    if (detail === 'full' && !ride.seated)
-      leg.ifMissed = fallbackFor(context, ends, journey, index, shownSeconds(before));
     return [...transferLegs(context, preferences, before, [rides[index - 1], ride]), leg];
   });
 

@@ -1,5 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
-import type { DriveQuery, ErrorBody, JourneyQuery } from '@halto/contract';
+import type { DriveQuery, ErrorBody, JourneyQuery, OnwardQuery } from '@halto/contract';
 import type { LoadedRegion, SharedSnapshot } from '@halto/planner';
 
 export type WorkerRegion = Pick<LoadedRegion, 'timetable' | 'streets' | 'tariff'>;
@@ -8,6 +8,7 @@ export type PlannerCall =
   | { kind: 'plan'; query: JourneyQuery }
   | { kind: 'read'; id: string }
   | { kind: 'drive'; query: DriveQuery }
+  | { kind: 'onward' | 'alternatives'; leg: { id: string; index: number }; query: OnwardQuery }
   | { kind: 'prepare' };
 
 export interface Task {

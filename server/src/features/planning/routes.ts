@@ -1,6 +1,14 @@
-import { carTripsApi, departuresApi, journeysApi, placesApi } from '@halto/contract';
+import {
+  carTripsApi,
+  departuresApi,
+  journeysApi,
+  placesApi,
+  runsApi,
+  underWayApi,
+} from '@halto/contract';
 import {
   departureBoard,
+  wholeRun,
   type LoadedRegion,
   type PlaceFinder,
   type Conditions,
@@ -31,6 +39,12 @@ export function servePlanning(
   api.serve(journeysApi.read, ({ params }, context) =>
     inWorker({ kind: 'read', id: params.id }, context),
   );
+  api.serve(underWayApi.onward, ({ params, query }, context) =>
+    inWorker({ kind: 'onward', leg: params, query }, context),
+  );
+  api.serve(underWayApi.alternatives, ({ params, query }, context) =>
+    inWorker({ kind: 'alternatives', leg: params, query }, context),
+  );
   api.serve(carTripsApi.drive, ({ query }, context) => inWorker({ kind: 'drive', query }, context));
   api.serve(placesApi.search, async ({ query }) => ({ places: await placeSearch.search(query) }));
 
@@ -38,6 +52,9 @@ export function servePlanning(
   api.serve(placesApi.reverse, ({ query }) => ({ places: places.reverse(query) }));
   api.serve(placesApi.nearbyStops, ({ query }) => ({ stops: places.nearbyStops(query) }));
   api.serve(placesApi.stopsInBox, ({ query }) => ({ stops: places.stopsInBox(query.bbox) }));
+  api.serve(runsApi.read, ({ params }) =>
+    withRefusals(() => wholeRun(region.timetable, params.id, conditions())),
+  );
   api.serve(departuresApi.board, ({ params, query }) => {
     const present = conditions();
     const at = query.at ? new Date(query.at) : present.now;

@@ -37,6 +37,7 @@ export function work({ call, now, startBy, live, carStations }: Task): TaskResul
 function answer(call: PlannerCall, conditions: Conditions): object {
   if (call.kind === 'plan') return planner.plan(call.query, conditions);
   if (call.kind === 'read') return planner.read(call.id, conditions);
+  if ('leg' in call) return planner[call.kind](call.leg, call.query, conditions);
   if (call.kind === 'drive') return { leg: planner.drive(call.query, conditions) };
 
   planner.prepare(conditions);

@@ -6,10 +6,11 @@ const ceilMinute = (time: number) => 60 * Math.ceil(time / 60);
 
 /**
  * Every way to get from one place to another in a random town, found by trying them all. `points`
- * has the position of each stop and place by its id.
+ * has the position of each stop and place by its id. With `aboard`, they start on that vehicle.
  */
 export function everyJourney(town, points, options) {
   const { from, to, via, maxTransfers, modes, stepFree, walkSpeed, isLive, bookableFrom } = options;
+  const { aboard } = options;
   const { rules } = town;
   const runs = isLive ? expectedRuns(town) : town.runs.filter(run => !run.isAdded);
   const isViaPoint = via?.includes(',');
@@ -69,8 +70,9 @@ export function everyJourney(town, points, options) {
         passed: past.passed || stops.includes(via),
         rides: [...past.rides, `${run.id} ${stops[0]} ${stops.at(-1)}`],
       };
-      if (!run.calls[exit].noAlighting)
-        alight(run, stops.at(-1), time, { ...now, cancelled: now.cancelled || isLost(run, exit) });
+      const off = aboard && past.transfers === 0 ? aboard.getsOffAt(run, exit) : time;
+      if (!run.calls[exit].noAlighting && off < Infinity)
+        alight(run, stops.at(-1), off, { ...now, cancelled: now.cancelled || isLost(run, exit) });
 
       const next = exit === run.calls.length - 1 && runs.find(other => other.id === run.next);
       if (!next || !suits(next, next.calls[0]) || modeAt(next, next.calls[0]) === 'taxibus')
@@ -94,6 +96,11 @@ export function everyJourney(town, points, options) {
       if (!past.passed && next.leaves >= time + overVia(stop, next.call.stop) + 60)
         board(next, { ...now, passed: true });
     }
+  }
+
+  if (aboard) {
+    ride(aboard.run, aboard.position, { start: 0, transfers: 0, rides: [], passed: !via });
+    return journeys;
   }
 
   for (const first of boardings) {

@@ -61,6 +61,8 @@ export function townOf(region, live = NO_LIVE_DATA) {
   }
 
   return {
+    planner,
+    conditions,
     page,
     allPages,
     plan: (...query: Parameters<typeof page>) => page(...query).journeys.map(inWords),
