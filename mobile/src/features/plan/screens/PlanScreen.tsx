@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { now } from '../../../store';
+import { formatDayTime, formatMoney } from '../../../utils';
 import { FavouritesSection } from '../../favourites';
 import { PlanForm } from '../components/form/PlanForm';
 import { NearbyStops } from '../components/NearbyStops';
@@ -15,7 +17,15 @@ function NearbySection(): ReactElement {
   return <NearbyStops {...useNearbyStops()} />;
 }
 
+/** The first use of `Intl` loads its locale data, which would hold up the first results. */
+function warmUpFormats(): void {
+  formatDayTime(now());
+  formatMoney(0, 'EUR');
+}
+
 export function PlanScreen(): ReactElement {
+  useEffect(warmUpFormats, []);
+
   return (
     <PlanScreenView form={<FormSection />}>
       <FavouritesSection />

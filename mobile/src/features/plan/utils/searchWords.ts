@@ -20,17 +20,16 @@ export function describePlanTime({ at, arriveBy, lastTonight }: PlanTime): strin
 
 /** The answer to "Last one tonight", from the first page of that search. */
 export function describeTonight(journeys: Journey[], searchedAt: string): string | null {
-  const last = journeys.find(journey => journey.lastTonight);
+  const last = journeys.filter(journey => journey.lastTonight).at(-1);
   if (last) return `Leave by ${formatTime(last.departAt)} for the last one tonight.`;
-  if (journeys.length === 0) return null;
 
-  const { departAt } = journeys[0];
-  const nights = daysBetween(
-    subHours(searchedAt, NIGHT_ENDS_HOUR),
-    subHours(departAt, NIGHT_ENDS_HOUR),
-  );
-  return nights > 0
-    ? `Nothing more leaves tonight. The next journey starts at ${formatTime(departAt)}.`
+  const running = journeys.filter(journey => !journey.cancelled).map(journey => journey.departAt);
+  if (running.length === 0) return null;
+
+  // The page reaches into the morning only if the night had nothing left.
+  const nightOf = (instant: string): Date => subHours(instant, NIGHT_ENDS_HOUR);
+  return daysBetween(nightOf(searchedAt), nightOf(running[running.length - 1])) > 0
+    ? `Nothing more leaves tonight. The next journey starts at ${formatTime(running[0])}.`
     : 'There is no last one: journeys run all night.';
 }
 

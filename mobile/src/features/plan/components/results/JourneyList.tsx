@@ -13,7 +13,7 @@ import { headingsOf, type ResultHeading } from '../../utils/resultHeadings';
 import type { CardContext } from './JourneyCard';
 import { ResultCard } from './ResultCard';
 
-const FIRST_SCREENFUL = 4;
+const FIRST_SCREENFUL = 3;
 
 const BUTTONS = {
   earlier: { label: 'Earlier', icon: ChevronUp },
@@ -78,7 +78,10 @@ export function JourneyList({
 }: JourneyListProps): ReactElement {
   const journeys = found?.journeys ?? [];
   // The cards below the fold follow a moment after those that the rider can see.
-  const drawn = journeys.slice(0, useDeferredValue(Infinity, FIRST_SCREENFUL));
+  const drawn = journeys.slice(
+    0,
+    useDeferredValue(found ? Infinity : FIRST_SCREENFUL, FIRST_SCREENFUL),
+  );
   const headings = headingsOf(
     drawn,
     useNow(60_000),

@@ -34,12 +34,9 @@ interface NoJourneysProps extends Omit<CardContext, 'now'> {
   remedies: Record<Remedy, (() => void) | undefined>;
 }
 
-/** Why a search found no ride, and what to do about it. */
+/** Why a search found no ride to take, and what to do about it. */
 export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): ReactElement | null {
   const { emptyReason, soonest, walkFirst } = found;
-  if (!emptyReason) return null;
-
-  const { code, message } = emptyReason;
   const buttons = (names: Remedy[]): ReactElement[] =>
     names
       .flatMap(name => (remedies[name] ? { label: LABELS[name], onPress: remedies[name] } : []))
@@ -52,19 +49,16 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
         />
       ));
 
-  // The walk has its card above, and is all that the rider needs.
-  if (walkFirst && (code === 'no_ride_needed' || code === 'too_late')) {
-    return (
-      <Text variant="caption" centred>
-        {message}
-      </Text>
-    );
-  }
-
-  if (code === 'too_late') {
+  // The soonest also comes with a page on which every journey is cancelled.
+  if (soonest || emptyReason?.code === 'too_late') {
     return (
       <>
-        <Banner tone="warning" icon={ClockAlert} title="Too late to make it" message={message} />
+        <Banner
+          tone="warning"
+          icon={ClockAlert}
+          title="Too late to make it"
+          message={emptyReason?.message ?? 'Every journey that would arrive in time is cancelled.'}
+        />
         {soonest && (
           <Section title="Soonest arrival">
             <ResultCard journey={soonest} {...card} />
@@ -72,6 +66,18 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
         )}
         {buttons(['fromNow'])}
       </>
+    );
+  }
+
+  if (!emptyReason) return null;
+
+  const { code, message } = emptyReason;
+  // The walk has its card above, and is all that the rider needs.
+  if (walkFirst && code === 'no_ride_needed') {
+    return (
+      <Text variant="caption" centred>
+        {message}
+      </Text>
     );
   }
 
