@@ -19,12 +19,12 @@ export function hasLeft({ legs, departAt }: Journey, now: Date): boolean {
 export function describeCountdown(journey: Journey, now: Date): string | null {
   const minutes = minutesUntil(journey.departAt, now);
   if (journey.cancelled || minutes >= COUNTDOWN_MINUTES) return null;
-  if (minutes > 0) return `Leave in ${formatDuration(minutes)}`;
-  if (minutes === 0) return 'Leave now';
 
   const ride = journey.legs.find(isRide);
-  if (!ride)
-    return hasLeft(journey, now) ? `Due to start ${formatDuration(-minutes)} ago` : 'Leave now';
+  // A walk from "now" starts on the next full minute.
+  if (minutes > (ride ? 0 : 1)) return `Leave in ${formatDuration(minutes)}`;
+  if (!ride && hasLeft(journey, now)) return `Due to start ${formatDuration(-minutes)} ago`;
+  if (!ride || minutes === 0) return 'Leave now';
 
   const untilRide = minutesUntil(expectedDeparture(ride), now);
   if (untilRide < 0) return `Left ${formatDuration(-untilRide)} ago`;

@@ -32,6 +32,7 @@ test.each([
 
 test('a late bus has not left at its planned time, and a walk waits a few minutes', () => {
   expect(hasLeft(journeys.tightTransfer, new Date(at('08:08')))).toBe(false);
+  expect(describeCountdown(shortWalk, new Date(at('07:59:10')))).toBe('Leave now');
   expect(describeCountdown(shortWalk, new Date(at('08:04')))).toBe('Leave now');
   expect(describeCountdown(shortWalk, new Date(at('08:05')))).toBe('Due to start 5 min ago');
 });
@@ -86,7 +87,8 @@ test.each([
     tomorrow('00:30'),
     [firstTomorrow],
   ],
+  ['The last one tonight has left.', at('00:30'), [{ ...results.gone, lastTonight: true }]],
   ['There is no last one: journeys run all night.', at('20:00'), [leaving(tomorrow('02:30'))]],
 ])('answers "Last one tonight": %s', (words, searchedAt, page) => {
-  expect(describeTonight(page, searchedAt)).toBe(words);
+  expect(describeTonight(page, searchedAt, now)).toBe(words);
 });

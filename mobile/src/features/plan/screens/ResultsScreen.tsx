@@ -52,7 +52,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       results={isPending ? { ...results, data: undefined, error: null } : results}
       carCost={carCost}
       isFavourite={isFavourite}
-      isOutdated={!time.at && !time.lastTonight && isOld && canSearch}
+      isOutdated={!time.at && isOld && canSearch}
       onOpen={open}
       onChangeTime={chosen => navigation.setParams(timeOf(chosen))}
       onRemoveVia={() => navigation.setParams({ via: undefined })}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import { Banner, Button, Screen } from '../../../components/ui';
-import { useIsCurrent } from '../../../hooks';
+import { useIsCurrent, useNow } from '../../../hooks';
 import type { PlanTime } from '../../../store';
 import { dotted, knownSince } from '../../../utils';
 import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
@@ -42,6 +42,7 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
   const found = results.data;
   const asOf = knownSince(found?.journeys ?? [], results.updatedAt);
   const isCurrent = useIsCurrent(results, asOf);
+  const now = useNow(60_000);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
 
   function changeTime(chosen: PlanTime): void {
@@ -57,7 +58,7 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
     withoutVia: places.via && props.onRemoveVia,
     fromNow: () => changeTime({}),
   };
-  const tonight = time.lastTonight && found && describeTonight(found.firstPage, searchedAt);
+  const tonight = time.lastTonight && found && describeTonight(found.firstPage, searchedAt, now);
 
   const status = (
     <>
@@ -67,7 +68,7 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
           compact
           icon={RotateCw}
           label="Search again from now"
-          onPress={remedies.fromNow}
+          onPress={() => changeTime(time)}
         />
       )}
       <QueryState query={results} asOf={asOf} />
@@ -95,6 +96,7 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
       <JourneyList
         {...card}
         found={found}
+        now={now}
         time={{ ...time, at: time.at ?? searchedAt }}
         header={status}
         footer={found && <NoJourneys {...card} found={found} remedies={remedies} />}

@@ -5,7 +5,7 @@ import {
 } from '@halto/contract';
 import { subHours } from 'date-fns/subHours';
 import type { PlanTime } from '../../../store';
-import { countOf, daysBetween, formatDay, formatTime } from '../../../utils';
+import { countOf, daysBetween, formatDay, formatTime, hasLeft } from '../../../utils';
 
 const NIGHT_ENDS_HOUR = 4;
 
@@ -19,8 +19,9 @@ export function describePlanTime({ at, arriveBy, lastTonight }: PlanTime): strin
 }
 
 /** The answer to "Last one tonight", from the first page of that search. */
-export function describeTonight(journeys: Journey[], searchedAt: string): string | null {
+export function describeTonight(journeys: Journey[], searchedAt: string, now: Date): string | null {
   const last = journeys.filter(journey => journey.lastTonight).at(-1);
+  if (last && hasLeft(last, now)) return 'The last one tonight has left.';
   if (last) return `Leave by ${formatTime(last.departAt)} for the last one tonight.`;
 
   const running = journeys.filter(journey => !journey.cancelled).map(journey => journey.departAt);

@@ -4,7 +4,6 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../../../components/common';
 import { Button, Row, Text } from '../../../../components/ui';
-import { useNow } from '../../../../hooks';
 import type { PlanTime } from '../../../../store';
 import { colors, spacing } from '../../../../theme/tokens';
 import type { Direction } from '../../hooks/useJourneyPages';
@@ -59,7 +58,7 @@ function Heading({ day, gap }: ResultHeading): ReactElement {
   );
 }
 
-interface JourneyListProps extends Omit<CardContext, 'now'> {
+interface JourneyListProps extends CardContext {
   /** Undefined until the search is answered. */
   found: FoundJourneys | undefined;
   time: PlanTime;
@@ -72,6 +71,7 @@ interface JourneyListProps extends Omit<CardContext, 'now'> {
 export function JourneyList({
   found,
   time,
+  now,
   header,
   footer,
   ...card
@@ -82,11 +82,7 @@ export function JourneyList({
     0,
     useDeferredValue(found ? Infinity : FIRST_SCREENFUL, FIRST_SCREENFUL),
   );
-  const headings = headingsOf(
-    drawn,
-    useNow(60_000),
-    time.arriveBy || time.lastTonight ? undefined : time.at,
-  );
+  const headings = headingsOf(drawn, now, time.arriveBy || time.lastTonight ? undefined : time.at);
 
   const rows = drawn.flatMap((journey, index) => {
     const heading = headings[index];
@@ -113,7 +109,7 @@ export function JourneyList({
       {found && drawn.length === journeys.length && (
         <View style={styles.block}>
           {footer}
-          <More direction="later" found={found} />
+          {!found.soonest && <More direction="later" found={found} />}
         </View>
       )}
     </ScrollView>
