@@ -48,7 +48,7 @@ test('reads each result as one sentence, problems first, and loads later ones', 
     ),
   ).toBeOnTheScreen();
   expect(screen.getByText('08:19 – 08:48')).toHaveStyle({ textDecorationLine: 'line-through' });
-  expect(screen.getByText('Roadworks at Rathaus')).toBeOnTheScreen();
+  expect(await screen.findByText('Roadworks at Rathaus')).toBeOnTheScreen();
   expect(screen.getAllByLabelText('Live')).toHaveLength(3);
 
   await tap('Later');
