@@ -13,8 +13,9 @@ const TURNS: Record<Turn, string> = {
 };
 
 /** "Turn left into Marktstraße". */
-export function describeStep({ turn, street, stairs }: StreetStep): string {
+export function describeStep({ turn, street, stairs, sign }: StreetStep): string {
   const goesStraight = turn === 'start' || turn === 'straight';
+  if (sign) return stairs ? `Take the steps signed “${sign}”` : `Follow the signs for “${sign}”`;
   if (stairs) return goesStraight ? 'Take the steps' : `${TURNS[turn]} and take the steps`;
   if (!street) return turn === 'start' ? 'Set off along the path' : TURNS[turn];
 

@@ -1,4 +1,4 @@
-import type { Vehicle } from '@halto/contract';
+import type { Point, Vehicle } from '@halto/contract';
 
 /** One GTFS feed as read: ids are resolved to rows, and what could not be used is left out. */
 export interface Feed {
@@ -14,6 +14,8 @@ export interface Feed {
   /** The values of `stop_headsign`. The first is empty. */
   headsigns: string[];
   transfers: FeedTransfer[];
+  /** One for each direction in which a row may be walked. */
+  pathways: FeedPathway[];
   shapes: Map<string, FeedShape>;
 }
 
@@ -120,6 +122,33 @@ export interface FeedTransfer {
   to: TransferEnd;
   kind: (typeof TRANSFER_KINDS)[number];
   seconds: number;
+}
+
+/** An entrance, or a spot where pathways meet inside a station. */
+export interface FeedNode extends Point {
+  isEntrance: boolean;
+  stepFree: boolean | null;
+}
+
+/** By `pathway_mode`, from 1. */
+export const PATHWAY_MODES = [
+  'walkway',
+  'stairs',
+  'travelator',
+  'escalator',
+  'lift',
+  'fareGate',
+  'exitGate',
+] as const;
+
+export interface FeedPathway {
+  from: FeedStop | FeedNode;
+  to: FeedStop | FeedNode;
+  mode: (typeof PATHWAY_MODES)[number];
+  metres: number | null;
+  seconds: number | null;
+  stairCount: number;
+  sign: string;
 }
 
 export interface FeedShape {

@@ -84,10 +84,11 @@ export class Field {
   }
 
   degrees(most: number): number {
-    const value = this.decimal();
-    return Math.abs(value) <= most
-      ? value
-      : this.refuse(`is not a number from -${most} to ${most}`);
+    return this.decimalBetween(-most, most);
+  }
+
+  optionalDecimal(least: number, most: number): number | null {
+    return this.text() === '' ? null : this.decimalBetween(least, most);
   }
 
   /** GTFS's three states: 1 is yes, 2 is no, and 0 or nothing is unknown. */
@@ -119,6 +120,13 @@ export class Field {
 
   refuse(fault: string): never {
     throw new BadRow(`${this.column} ${fault}`, this.text());
+  }
+
+  private decimalBetween(least: number, most: number): number {
+    const value = this.decimal();
+    return value >= least && value <= most
+      ? value
+      : this.refuse(`is not a number from ${least} to ${most}`);
   }
 }
 

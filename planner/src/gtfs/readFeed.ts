@@ -2,7 +2,8 @@ import { basename } from 'node:path';
 import { RegionFileError } from '../errors';
 import { agencyTable, publisherTables } from './agencies';
 import { calendarTables } from './calendars';
-import type { Feed, FeedStop } from './feed';
+import type { Feed, FeedNode, FeedStop } from './feed';
+import { pathwayTable } from './pathways';
 import { shapeTable } from './shapes';
 import type { Skip } from './skips';
 import { stopTable } from './stops';
@@ -36,19 +37,22 @@ export function startFeed(
     calls: allocateCalls(0),
     headsigns: [''],
     transfers: [],
+    pathways: [],
     shapes: new Map(),
   };
   const stopsById = new Map<string, FeedStop>();
+  const nodesById = new Map<string, FeedStop | FeedNode>();
   const tables = [
     agencyTable(feed),
     ...publisherTables(feed),
-    stopTable(feed, stopsById, skip),
+    stopTable(feed, { stopsById, nodesById }, skip),
     routeTable(feed),
     ...calendarTables(feed),
     tripTable(feed),
     stopTimeTable(feed, stopsById, skip),
     frequencyTable(feed),
     transferTable(feed, stopsById),
+    pathwayTable(feed, nodesById),
     shapeTable(feed),
   ];
 

@@ -1,15 +1,24 @@
-import type { Feed, FeedStop } from './feed';
+import type { Feed, FeedNode, FeedStop } from './feed';
 import { BadRow, type Skip } from './skips';
 import { table, type Table } from './table';
 
 const FILE = 'stops.txt';
 const STATION = 1;
+const ENTRANCE = 2;
 const BOARDING_AREA = 4;
 
 /** Leaves room for the feed's name in a place id. */
 const LONGEST_STOP_ID = 200;
 
-export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Skip): Table {
+interface StopsById {
+  /** Platforms and stations. */
+  stopsById: Map<string, FeedStop>;
+  /** Whatever a pathway may lead to. A boarding area stands for its platform. */
+  nodesById: Map<string, FeedStop | FeedNode>;
+}
+
+export function stopTable(feed: Feed, { stopsById, nodesById }: StopsById, skip: Skip): Table {
+  const nodes: { id: string; type: number; parentId: string; node: FeedNode }[] = [];
   const children: { stop: FeedStop; parentId: string; line: number }[] = [];
 
   return table({
@@ -24,11 +33,24 @@ export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Sk
       'wheelchair_boarding',
     ],
     read(row, line) {
-      // No vehicle calls at entrances, nodes and boarding areas.
       const type = row.location_type.integer(BOARDING_AREA, 0);
-      if (type > STATION) return;
-
       const parentId = type === STATION ? '' : row.parent_station.text();
+
+      // No vehicle calls at entrances, nodes and boarding areas.
+      if (type > STATION) {
+        const isEntrance = type === ENTRANCE;
+        const lat = row.stop_lat.optionalDecimal(-90, 90) ?? 0;
+        const lon = row.stop_lon.optionalDecimal(-180, 180) ?? 0;
+        const stepFree = isEntrance ? row.wheelchair_boarding.yesNo() : null;
+        nodes.push({
+          id: row.stop_id.id(),
+          type,
+          parentId,
+          node: { lat, lon, isEntrance, stepFree },
+        });
+        return;
+      }
+
       const stop: FeedStop = {
         index: feed.stops.length,
         id: row.stop_id.newId(stopsById),
@@ -59,6 +81,14 @@ export function stopTable(feed: Feed, stopsById: Map<string, FeedStop>, skip: Sk
         else skip(FILE, line, 'parent_station is not a station, so it counts as empty', parentId);
         stop.name ||= stop.id;
       }
+
+      for (const { id, type, parentId, node } of nodes) {
+        const parent = stopsById.get(parentId);
+        const place = node.lat === 0 && node.lon === 0 ? parent : node;
+        if (type === BOARDING_AREA && parent && !parent.isStation) nodesById.set(id, parent);
+        else if (place) nodesById.set(id, { ...node, lat: place.lat, lon: place.lon });
+      }
+      for (const stop of feed.stops) if (!stop.isStation) nodesById.set(stop.id, stop);
     },
   });
 }

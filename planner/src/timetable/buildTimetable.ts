@@ -4,6 +4,7 @@ import { findContinuations } from './continuations';
 import { packFootpaths } from './footpaths';
 import type { Patterns, Stop, StopGroup, Timetable } from './layout';
 import { numberFeeds } from './numbering';
+import { numberPathways } from './pathways';
 import { draftPatterns, packPatterns, visitsOf } from './patterns';
 import { endOf, packRuns } from './runs';
 import { groupStops, joinGroups } from './stopGroups';
@@ -43,6 +44,7 @@ export function buildTimetable(sources: readonly Feed[]): Timetable {
     addedDays: [],
     twins: packTwins(twins),
     calendar,
+    ...numberPathways(sources, indexes),
     footpaths: packFootpaths(stops.map(() => [])),
     transferRules: withRulesForTwins(feeds.flatMap(transferRulesOf), twins, network),
     continuations: findContinuations(

@@ -1,3 +1,4 @@
+import { levelMetres, StationRouter } from '../stations';
 import {
   buildStreetNetwork,
   stopSites,
@@ -14,24 +15,42 @@ export function joinStreets(
   timetable: Timetable,
   map: StreetMap | null,
 ): { timetable: Timetable; streets: StreetNetwork } {
-  const streets = buildStreetNetwork(map, stopSites(timetable));
+  const streets = buildStreetNetwork(map, [...stopSites(timetable), ...timetable.entrances]);
   const footpaths = findFootpaths(timetable, new StreetRouter(streets));
 
   return { timetable: { ...timetable, footpaths }, streets };
 }
 
-/** An idle platform of a served station keeps its walks, since live data may send a train there. */
-function findFootpaths({ stops, groups }: Timetable, streets: StreetRouter): Footpaths {
+type Footpath = Pick<StopWalk, 'stop' | 'metres' | 'stepFreeMetres'>;
+
+/** An idle stop keeps its walks to and from served ones, since live data may send a vehicle there. */
+function findFootpaths(timetable: Timetable, streets: StreetRouter): Footpaths {
+  const { stops, groups } = timetable;
+  const router = new StationRouter(timetable, streets);
   const isServed = (stop: StopIndex): boolean => groups[stops[stop].group].callCount > 0;
 
+  const ofServed = stops.map((_, from) => (isServed(from) ? footpathsFrom(router, from) : []));
+  const idle = new Set(
+    ofServed.flatMap(walks => walks.map(({ stop }) => stop).filter(stop => !isServed(stop))),
+  );
+
   return packFootpaths(
-    stops.map((_, from) =>
-      isServed(from) ? streets.walksFromStop(from).filter(walk => isServed(walk.stop)) : [],
+    ofServed.map((walks, from) =>
+      idle.has(from) ? footpathsFrom(router, from).filter(({ stop }) => isServed(stop)) : walks,
     ),
   );
 }
 
-export function packFootpaths(walksByStop: readonly StopWalk[][]): Footpaths {
+function footpathsFrom(router: StationRouter, from: StopIndex): Footpath[] {
+  const { any, stepFree } = router.walksFromStop(from);
+
+  return Array.from(any, ([stop, walk]) => {
+    const level = stepFree.get(stop);
+    return { stop, metres: levelMetres(walk), stepFreeMetres: level ? levelMetres(level) : null };
+  });
+}
+
+export function packFootpaths(walksByStop: readonly Footpath[][]): Footpaths {
   const walks = walksByStop.flat();
 
   return {

@@ -84,7 +84,7 @@ function withDefaults(tables: Record<string, Row[]>): Record<string, Row[]> {
   const { agency = [{}], calendar = [], routes, trips, stops, stop_times } = tables;
   const everyDay = Object.fromEntries(WEEK.map(day => [day, '1']));
   const stations = stops
-    .filter(stop => stop.parent_station)
+    .filter(stop => stop.parent_station && stop.location_type !== '4')
     .map(({ parent_station, x, y }) => ({ stop_id: parent_station, location_type: '1', x, y }));
 
   return {

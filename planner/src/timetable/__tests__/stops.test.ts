@@ -96,17 +96,18 @@ test('a platform inherits what it does not state from its station', () => {
   ]);
 });
 
-test('footpaths join served stops up to 600 m apart as walked', () => {
+test('footpaths join a served stop to any other up to 600 m apart as walked', () => {
   const { footpaths } = timetableOf(
     't: A 08:00, B 08:05, C 08:10',
     'stop A x=0',
     'stop B x=400',
     'stop C x=900',
-    'stop idle x=10',
+    'stop idle x=-100',
+    'stop remote x=-500',
   );
 
-  expect([...footpaths.firstOfStop]).toEqual([0, 1, 2, 2, 2]);
-  expect([...footpaths.metres]).toEqual([520, 520]);
+  expect([...footpaths.firstOfStop]).toEqual([0, 2, 3, 3, 4, 4]);
+  expect([...footpaths.metres]).toEqual([130, 520, 520, 130]);
 });
 
 describe('transfers.txt', () => {

@@ -9,6 +9,8 @@ export type RunIndex = Index<'run'>;
 export type TripIndex = Index<'trip'>;
 export type ServiceIndex = Index<'service'>;
 export type ShapeIndex = Index<'shape'>;
+/** An end of a pathway: a StopIndex or, numbered on from there, an entrance and then any other. */
+export type NodeIndex = number;
 /** A row of the live overlay. */
 export type UpdateIndex = Index<'update'>;
 /** A call's place along its run, from 0. Unlike `stop_sequence` it has no gaps. */

@@ -4,6 +4,7 @@ import type {
   Day,
   GroupIndex,
   LineIndex,
+  NodeIndex,
   PatternIndex,
   Position,
   RunIndex,
@@ -40,6 +41,8 @@ export interface Timetable {
   twins: Twins;
   calendar: Calendar;
   shapes: Shapes;
+  entrances: Point[];
+  pathways: Pathway[];
   footpaths: Footpaths;
   transferRules: TransferRule[];
   continuations: Continuations;
@@ -164,10 +167,27 @@ export interface Shapes {
 
 export const SHAPE_UNITS_PER_DEGREE = 1e6;
 
+/** A row of pathways.txt, in one direction. */
+export interface Pathway {
+  from: NodeIndex;
+  to: NodeIndex;
+  start: Point;
+  end: Point;
+  metres: number;
+  /** At a normal pace. */
+  seconds: number;
+  stairs: boolean;
+  stepFree: boolean;
+  sign: string | null;
+}
+
 /** In `Footpaths.stepFreeMetres`: every way within the limit leads over steps. */
 export const NO_STEP_FREE_WAY = 0xffff;
 
-/** Walks of up to 600 m from each stop to other stops, listed in both directions. */
+/**
+ * The walks from each stop to others, with up to 600 m on the street. A pathway counts as the
+ * distance that is walked on level ground in its time.
+ */
 export interface Footpaths {
   firstOfStop: Int32Array;
   to: Column<StopIndex>;

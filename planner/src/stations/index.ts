@@ -1,0 +1,2 @@
+export { indoorMetres, levelMetres, StationRouter, type StationWay } from './StationRouter';
+export { traceWay } from './traceWay';
