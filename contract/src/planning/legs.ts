@@ -37,6 +37,8 @@ export const streetStepSchema = pointSchema.extend({
   turn: turnSchema,
   street: z.string().nullable(),
   stairs: z.boolean(),
+  /** What the signs say along this stretch of a station. */
+  sign: z.string().optional(),
   distanceMetres: z.int(),
 });
 export type StreetStep = z.infer<typeof streetStepSchema>;

@@ -1,5 +1,6 @@
 import type { ResolvedPlace } from '../places/resolvePlace';
 import { Barrier, barriersAt, barriersFor, dayAt, FORWARD, type Rides } from '../search';
+import { StationRouter } from '../stations';
 import { REACH_METRES, type Heading } from '../streets';
 import {
   callCountOf,
@@ -108,13 +109,14 @@ function waysAround(
   const avoid = barriersFor(preferences);
   const hasCalls = (stop: StopIndex): boolean => firstOfStop[stop] < firstOfStop[stop + 1];
   const isUsable = (stop: StopIndex): boolean => serves(context, stop, avoid, reach);
+  const router = new StationRouter(timetable, streets);
   const ways: WaysByStop = new Map();
 
   for (const mode of reach.modes) {
     const profile = profileOf(mode, preferences);
-    const stops = streets.reachStops(place, profile, reach.heading, hasCalls);
+    const stops = router.reachStops(place, profile, reach.heading, hasCalls);
     if (!stops.some(({ stop }) => isUsable(stop)))
-      stops.push(...streets.reachStops(place, profile, reach.heading, isUsable));
+      stops.push(...router.reachStops(place, profile, reach.heading, isUsable));
 
     for (const reached of stops) {
       const way = timedWay(reached, mode, preferences);

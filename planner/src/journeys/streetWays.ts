@@ -1,10 +1,11 @@
 import type { Point, RoutingPreferences } from '@halto/contract';
 import { ceilMinute } from '../search';
-import { cycleSeconds, walkSeconds, type RouteSummary, type StreetRouter } from '../streets';
+import { indoorMetres, levelMetres, type StationWay } from '../stations';
+import { cycleSeconds, walkSeconds, type StreetRouter } from '../streets';
 
 export type StreetMode = 'walk' | 'bike';
 
-export interface StreetWay extends RouteSummary {
+export interface StreetWay extends StationWay {
   mode: StreetMode;
   seconds: number;
 }
@@ -28,20 +29,33 @@ export function profileOf<Mode extends keyof typeof PROFILES>(
 }
 
 export function secondsFor(
-  { metres, driveSeconds }: RouteSummary,
+  way: StationWay,
   mode: keyof typeof PROFILES,
   { walkSpeed }: RoutingPreferences,
 ): number {
-  return driveSeconds ?? (mode === 'bike' ? cycleSeconds(metres) : walkSeconds(metres, walkSpeed));
+  if (mode !== 'bike') return way.driveSeconds ?? walkSeconds(levelMetres(way), walkSpeed);
+
+  const pushed = indoorMetres(way);
+  return (
+    cycleSeconds(way.metres - pushed) +
+    walkSeconds(levelMetres(way) - way.metres + pushed, walkSpeed)
+  );
 }
 
 export function timedWay(
-  summary: RouteSummary,
+  summary: StationWay,
   mode: StreetMode,
   preferences: RoutingPreferences,
 ): StreetWay {
-  const { metres, estimated, stepFree } = summary;
-  return { metres, estimated, stepFree, mode, seconds: secondsFor(summary, mode, preferences) };
+  const { metres, estimated, stepFree, indoors } = summary;
+  return {
+    metres,
+    estimated,
+    stepFree,
+    indoors,
+    mode,
+    seconds: secondsFor(summary, mode, preferences),
+  };
 }
 
 /** The first way stays unless the second saves a whole minute, so nobody cycles a few steps. */

@@ -7,6 +7,7 @@ import {
 } from '@halto/contract';
 import { stopPlace } from '../../places/resolvePlace';
 import { ceilMinute, type Rides } from '../../search';
+import { StationRouter, traceWay } from '../../stations';
 import { estimateRoute } from '../../streets';
 import { instantOf, optionalInstantOf, type StopIndex } from '../../timetable/layout';
 import type { AccessEgress } from '../accessEgress';
@@ -58,7 +59,10 @@ export function streetLegsBefore(
     ];
   }
 
-  if (off !== null && onto !== null) return off === onto ? [] : [leg(placeOf(off), placeOf(onto))];
+  if (off !== null && onto !== null)
+    return off === onto
+      ? []
+      : [leg(placeOf(off), placeOf(onto), stationWalk(context, off, onto, preferencesOf(ends)))];
   if (!ends) return [];
 
   const { from, to } = ends.request;
@@ -75,9 +79,21 @@ export function traceLeg(
   leg: StreetLeg,
   preferences: RoutingPreferences,
 ): StreetLeg {
-  const { from, to, mode } = leg;
-  const route = streets.route(from, to, profileOf(mode, preferences), LONGEST_LEG_METRES);
-  return { ...leg, path: route?.path ?? [from, to], steps: route?.steps ?? [] };
+  const profile = profileOf(leg.mode, preferences);
+  return {
+    ...leg,
+    ...traceWay(leg, (from, to) => streets.route(from, to, profile, LONGEST_LEG_METRES)),
+  };
+}
+
+function stationWalk(
+  { timetable, streets }: PlanningContext,
+  from: StopIndex,
+  to: StopIndex,
+  preferences: RoutingPreferences,
+): StreetWay | undefined {
+  const way = new StationRouter(timetable, streets).walkBetween(from, to, preferences.stepFree);
+  return way && timedWay(way, 'walk', preferences);
 }
 
 function measureWalk(
