@@ -3,6 +3,7 @@ import {
   createApp,
   createLog,
   DEFAULT_CACHE_DIR,
+  importInProcess,
   migrateDatabase,
   readSettings,
   startJobs,
@@ -56,7 +57,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     options.serveApp({ apiUrl: api.url, controlUrl: control.url }),
     loadRegion(regionDir, {
       cacheDir: options.settings.CACHE_DIR || DEFAULT_CACHE_DIR,
-      onProgress: demo ? undefined : console.log,
+      ...(!demo && { onProgress: console.log, runImport: importInProcess }),
     }),
     startInbox(clock),
     migrateDatabase(databaseUrl),

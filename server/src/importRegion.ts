@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { describeRegion, loadRegion } from '@halto/planner';
 import { SetupError } from './errors';
+import { importInProcess } from './importInProcess';
 import { runCommand } from './lifecycle';
 import { DEFAULT_CACHE_DIR, loadEnvironment } from './settings';
 
@@ -20,6 +21,7 @@ await runCommand(async () => {
     cacheDir: CACHE_DIR?.trim() || DEFAULT_CACHE_DIR,
     // No feed is polled here, so none of their secrets has to be set.
     secretOf: name => process.env[name] || 'https://example.org',
+    runImport: importInProcess,
     onProgress(step) {
       imported = true;
       console.error(step);

@@ -5,6 +5,7 @@ export { connectClient, migrateDatabase } from './db/migrate';
 export { SetupError } from './errors';
 export type * from './features/payments';
 export { listen, type FetchHandler, type Listener } from './http/listen';
+export { importInProcess } from './importInProcess';
 export { startJobs } from './jobs/runner';
 export { runCommand, waitForStopSignal } from './lifecycle';
 export { createLog } from './log';

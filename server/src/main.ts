@@ -3,7 +3,7 @@ import { createApp } from './app';
 import { systemClock } from './clock';
 import { migrateDatabase } from './db/migrate';
 import { listen } from './http/listen';
-import { importInThread } from './importInThread';
+import { importInProcess } from './importInProcess';
 import { startJobs } from './jobs/runner';
 import { runCommand, waitForStopSignal } from './lifecycle';
 import { createLog } from './log';
@@ -17,7 +17,7 @@ await runCommand(async () => {
     loadRegion(settings.regionDir, {
       cacheDir: settings.cacheDir,
       onProgress: step => log.info(step),
-      runImport: importInThread,
+      runImport: importInProcess,
     }),
     migrateDatabase(settings.databaseUrl),
   ]);

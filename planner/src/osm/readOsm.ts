@@ -1,6 +1,6 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { isOutOfMemory, RegionFileError } from '../errors';
+import { RegionFileError } from '../errors';
 import { decodeBlock } from './decodeBlock';
 import { FeatureAssembler } from './FeatureAssembler';
 import { MapFault, type FeatureListener } from './features';
@@ -44,7 +44,8 @@ async function withMap(
     }
     await read(file, size);
   } catch (cause) {
-    if (isOutOfMemory(cause)) throw cause;
+    // A lack of memory is no fault of the file.
+    if (cause instanceof RangeError && cause.message.includes('allocation failed')) throw cause;
     throw new RegionFileError(`${basename(path)} ${describeFault(cause)}.`, { cause });
   } finally {
     await file?.close();

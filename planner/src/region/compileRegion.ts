@@ -2,17 +2,18 @@ import { basename } from 'node:path';
 import type { Point } from '@halto/contract';
 import { RegionFileError } from '../errors';
 import { zoneAt, zonesSchema } from '../fares/zones';
-import { createSkipLog, readFeed, type Credit, type Feed } from '../gtfs';
-import { readOsm } from '../osm';
-import { buildGazetteer, PlaceCollector, type Gazetteer } from '../places/gazetteer';
-import { StreetCollector, type StreetNetwork } from '../streets';
+import type { Credit } from '../gtfs';
+import { buildGazetteer, type Gazetteer } from '../places/gazetteer';
+import type { StreetNetwork } from '../streets';
 import { buildTimetable, mainFeed } from '../timetable/buildTimetable';
 import { joinStreets } from '../timetable/footpaths';
 import type { StopGroup, Timetable } from '../timetable/layout';
 import { codeFingerprint } from './codeFingerprint';
 import type { RegionFolder } from './folder';
 import { readJsonFile } from './jsonFile';
-import { describeSkipped, reportOn, summariseSkipped, type FeedReport } from './report';
+import { pack } from './packing';
+import { READERS, type Progress } from './readers';
+import { describeSkipped, type FeedReport } from './report';
 
 /** All that comes from a region's feeds, map and zones. */
 export interface CompiledRegion {
@@ -26,8 +27,6 @@ export interface CompiledRegion {
   streets: StreetNetwork;
   gazetteer: Gazetteer;
 }
-
-export type Progress = (step: string) => void;
 
 const MAP_CREDIT: Credit = {
   name: '© OpenStreetMap contributors',
@@ -44,53 +43,48 @@ export function compilerVersion(): string {
   return (fingerprint ??= codeFingerprint(import.meta.url));
 }
 
-export async function compileRegion(
+/** The compiled region, packed as the cache holds it. */
+export async function* importFolder(
   folder: RegionFolder,
   onProgress: Progress,
+  read = READERS,
+): AsyncGenerator<Uint8Array> {
+  yield* pack(await compileRegion(folder, onProgress, read));
+}
+
+async function compileRegion(
+  folder: RegionFolder,
+  onProgress: Progress,
+  read: typeof READERS,
 ): Promise<CompiledRegion> {
   const zones = folder.zones === null ? null : await readJsonFile(folder.zones, zonesSchema);
-  const { name, credits, feeds, timetable } = await compileFeeds(folder, onProgress);
+  const [{ name, credits, feeds, timetable }, map] = await Promise.all([
+    compileFeeds(folder, onProgress, read),
+    read.map({ path: folder.map }, onProgress),
+  ]);
   if (zones) for (const stop of timetable.stops) stop.zone ??= zoneAt(zones, stop);
-
-  const places = new PlaceCollector();
-  const map = new StreetCollector();
-  if (folder.map !== null) {
-    onProgress(`Reading ${basename(folder.map)}`);
-    await readOsm(folder.map, feature => {
-      map.add(feature);
-      places.add(feature);
-    });
-    credits.push(MAP_CREDIT);
-  }
 
   onProgress('Finding the walks between stops');
   return {
     name,
-    credits,
+    credits: folder.map === null ? credits : [...credits, MAP_CREDIT],
     feeds,
     mapFile: folder.map && basename(folder.map),
     centre: centreOf(timetable.groups),
-    ...joinStreets(timetable, map.finish()),
-    gazetteer: buildGazetteer(places.finish(), timetable),
+    ...joinStreets(timetable, map.streets),
+    gazetteer: buildGazetteer(map.places, timetable),
   };
 }
 
-/** A function of its own, so that the feeds' rows are freed before the map is read. */
+/** A function of its own, so that the feeds' rows are freed while the map is still being read. */
 async function compileFeeds(
   folder: RegionFolder,
   onProgress: Progress,
+  read: typeof READERS,
 ): Promise<Pick<CompiledRegion, 'name' | 'credits' | 'feeds' | 'timetable'>> {
-  const feeds: Feed[] = [];
-  const reports: FeedReport[] = [];
-
-  for (const { id, path } of folder.feeds) {
-    onProgress(`Reading ${basename(path)}`);
-    const { skip, skipped } = createSkipLog();
-    const feed = await readFeed(id, path, skip);
-    feeds.push(feed);
-    reports.push(reportOn(basename(path), feed, skipped));
-    if (skipped.length > 0) onProgress(summariseSkipped(skipped));
-  }
+  const files = await Promise.all(folder.feeds.map(file => read.feed(file, onProgress)));
+  const feeds = files.map(file => file.feed);
+  const reports = files.map(file => file.report);
 
   onProgress('Building the timetable');
   const timetable = buildTimetable(feeds);

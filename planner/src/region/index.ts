@@ -1,5 +1,6 @@
-export { compilerVersion } from './compileRegion';
+export { compilerVersion, importFolder } from './compileRegion';
 export type { RegionConfig } from './config';
 export { describeRegion } from './describeRegion';
 export type { RegionFolder } from './folder';
-export { importFolder, loadRegion, type LoadedRegion } from './loadRegion';
+export { loadRegion, type LoadedRegion } from './loadRegion';
+export { READERS } from './readers';

@@ -7,16 +7,14 @@ import { markLongDistance } from '../fares/longDistance';
 import type { Credit } from '../gtfs';
 import { dateOfDay } from '../timetable/layout';
 import { groupBy } from '../groupBy';
-import { pack, readCache, unpack, writeCache } from './cache';
-import {
-  compileRegion,
-  compilerVersion,
-  type CompiledRegion,
-  type Progress,
-} from './compileRegion';
+import { checkMapSize } from '../osm';
+import { readCache, writeCache } from './cache';
+import { compilerVersion, importFolder, type CompiledRegion } from './compileRegion';
 import { readConfig, type RegionConfig, type SecretSource } from './config';
 import { listFolder, type RegionFolder } from './folder';
 import { refuseUnreadable } from './jsonFile';
+import { unpack } from './packing';
+import type { Progress } from './readers';
 
 const HASHED_BYTES_AT_ONCE = 1 << 20;
 
@@ -62,28 +60,21 @@ export async function loadRegion(dir: string, options: LoadOptions): Promise<Loa
   };
 }
 
-/** The compiled region, as the cache holds it. */
-export async function importFolder(
-  folder: RegionFolder,
-  onProgress: Progress,
-): Promise<Uint8Array> {
-  return pack(await compileRegion(folder, onProgress));
-}
-
 async function compileOnce(
   folder: RegionFolder,
   { cacheDir, onProgress = () => {}, runImport = importFolder }: LoadOptions,
 ): Promise<CompiledRegion> {
-  const key = await cacheKeyOf(folder);
-  let packed = await readCache(cacheDir, key);
+  if (folder.map !== null) await checkMapSize(folder.map);
 
-  if (!packed) {
-    packed = await runImport(folder, onProgress);
-    await writeCache(cacheDir, key, packed).catch(({ code }: NodeJS.ErrnoException) => {
-      onProgress(`The cache ${cacheDir} cannot be written (${code}), so each start imports again`);
-    });
-  }
-  return unpack(packed) as CompiledRegion;
+  const key = await cacheKeyOf(folder);
+  const cached = await readCache(cacheDir, key);
+  if (cached) return cached as CompiledRegion;
+
+  const compiled = (await unpack(runImport(folder, onProgress))) as CompiledRegion;
+  await writeCache(cacheDir, key, compiled).catch(({ code }: NodeJS.ErrnoException) => {
+    onProgress(`The cache ${cacheDir} cannot be written (${code}), so each start imports again`);
+  });
+  return compiled;
 }
 
 /** region.json is no part of the key: a new price or feed address needs no import. */

@@ -35,8 +35,8 @@ export function describeSkipped({ zip, skipped }: FeedReport): string[] {
   });
 }
 
-export function summariseSkipped(skipped: Skipped[]): string {
+export function summariseSkipped({ zip, skipped }: FeedReport): string {
   const count = skipped.reduce((sum, kind) => sum + kind.count, 0);
   const [{ file, reason, examples }] = skipped;
-  return `Faulty rows: ${count}, starting with ${file} line ${examples[0].line}: ${reason}`;
+  return `Faulty rows in ${zip}: ${count}, starting with ${file} line ${examples[0].line}: ${reason}`;
 }
