@@ -10,6 +10,7 @@ import { install as region } from './handlers/region';
 import { install as sales } from './handlers/sales';
 import { install as sharing } from './handlers/sharing';
 import { install as taxiBus } from './handlers/taxiBus';
+import { install as underWay } from './handlers/underWay';
 import { startStandIn, type StandInServer } from './server';
 
 const features = {
@@ -25,6 +26,7 @@ const features = {
   sales,
   sharing,
   taxiBus,
+  underWay,
 };
 
 type Controls = { [Name in keyof typeof features]: ReturnType<(typeof features)[Name]> };

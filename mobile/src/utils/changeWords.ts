@@ -5,8 +5,10 @@ import {
   TIGHT_CHANGE_SECONDS,
   type Change,
   type Fallback,
+  type Leg,
 } from '@halto/contract';
 import { formatDuration, formatTime } from './time';
+import { formatLine } from './words';
 
 export type ChangeRisk = 'easy' | 'tight' | 'lost';
 
@@ -41,14 +43,15 @@ function describeWayOn(fallback: Fallback | null): string {
   const arrival = `arrive ${formatTime(shownTime(fallback.arriveAt, 'arrival'))}`;
   if (fallback.line === null) return `walk the rest, ${arrival}`;
 
-  const line = /^\d/.test(fallback.line) ? `line ${fallback.line}` : fallback.line;
+  const bare = /^\d/.test(fallback.line) ? `line ${fallback.line}` : fallback.line;
+  const line = fallback.vehicle ? formatLine(fallback) : bare;
   return `${line} at ${formatTime(fallback.departAt)}, ${arrival}`;
 }
 
 /** "If you miss it: S 2 at 08:48, arrive 09:03". Null until the server has worked that out. */
-export function describeFallback(change: Change): string | null {
-  const { ifMissed } = change.onto;
+export function describeFallback({ ifMissed }: Leg, isLost: boolean): string | null {
   if (ifMissed === undefined) return null;
 
-  return `${riskOf(change) === 'lost' ? 'Instead' : 'If you miss it'}: ${describeWayOn(ifMissed)}`;
+  const way = describeWayOn(ifMissed);
+  return isLost ? `Instead: ${way}` : `If you miss it: ${way}`;
 }

@@ -16,6 +16,16 @@ function channelsOf(color: string): number[] {
   return [1, 3, 5].map(start => parseInt(color.slice(start, start + 2), 16));
 }
 
+function withChannels(color: string, change: (channel: number) => number): string {
+  const digits = channelsOf(color).map(channel => Math.floor(change(channel)).toString(16));
+  return `#${digits.map(pair => pair.padStart(2, '0')).join('')}`;
+}
+
+/** For the stretch of a line that the rider does not travel. */
+export function paled(color: string): string {
+  return withChannels(color, channel => 255 - (255 - channel) * 0.35);
+}
+
 /** WCAG's relative luminance of a `#RRGGBB` colour. */
 function luminance(color: string): number {
   const [red, green, blue] = channelsOf(color).map(channel => {
@@ -33,12 +43,7 @@ function deepened(color: string): string {
   const contrast = contrastWithWhite(color);
   if (contrast < NEARLY_LEGIBLE_CONTRAST || contrast >= LEAST_TEXT_CONTRAST) return color;
 
-  const darker = channelsOf(color).map(channel =>
-    Math.floor(channel * 0.97)
-      .toString(16)
-      .padStart(2, '0'),
-  );
-  return deepened(`#${darker.join('')}`);
+  return deepened(withChannels(color, channel => channel * 0.97));
 }
 
 export function colorOfLine({ mode, lineColor, cancelled }: LineLook): string {

@@ -8,6 +8,7 @@ import {
   type Point,
 } from '@halto/contract';
 import { journeys, places, stops } from '../../fixtures';
+import { ways } from '../../fixtures/underWay';
 import { Refusal, type StandIn } from '../standIn';
 
 const allStops = Object.values(stops);
@@ -68,7 +69,7 @@ export function install({ on }: StandIn): void {
   on(journeysApi.plan, ({ query }) => (query.cursor ? lastPage : firstPage));
 
   on(journeysApi.read, ({ params }) => {
-    const journey = Object.values(journeys).find(({ id, ridesId }) =>
+    const journey = Object.values({ ...journeys, ...ways }).find(({ id, ridesId }) =>
       [id, ridesId].includes(params.id),
     );
     if (!journey)

@@ -10,3 +10,4 @@ export { PlatformBadge } from './PlatformBadge';
 export { ErrorBanner, QueryState } from './QueryState';
 export { StatusCard } from './StatusCard';
 export { StopRow } from './StopRow';
+export { BEYOND, DOTTED, DottedLine, TimelineRow, TimelineStop, type Track } from './TimelineRow';

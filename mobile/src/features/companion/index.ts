@@ -3,6 +3,8 @@ import { CompanionBackground } from './components/CompanionBackground';
 import { CompanionBar } from './components/CompanionBar';
 import { CompanionScreen } from './screens/CompanionScreen';
 
+export { guidedAs, startGuiding } from './services/guide';
+
 export const companionFeature: Feature = {
   screens: { Companion: { component: CompanionScreen } },
   Background: CompanionBackground,

@@ -1,6 +1,15 @@
 import type { Journey, Place } from '@halto/contract';
+import type { PlanTime } from '../../store';
+import type { Trail } from '../../whereabouts/trail';
+
+export interface GuidedJourney {
+  journey: Journey;
+  search?: PlanTime & { via?: Place };
+  /** What is known of a rider who is already under way. */
+  trail?: Trail;
+}
 
 export type CompanionRoutes = {
   /** With no journey, it shows the one under way. */
-  Companion: { journey?: Journey; via?: Place } | undefined;
+  Companion: GuidedJourney | undefined;
 };

@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation';
+import { AnotherWayScreen } from './screens/AnotherWayScreen';
 import { JourneyDetailScreen } from './screens/JourneyDetailScreen';
 import { JourneyMapScreen } from './screens/JourneyMapScreen';
 import { PlaceSearchScreen } from './screens/PlaceSearchScreen';
@@ -11,6 +12,7 @@ export const planFeature: Feature = {
     PlaceSearch: { component: PlaceSearchScreen },
     Results: { component: ResultsScreen, tabBar: true },
     JourneyDetail: { component: JourneyDetailScreen },
+    AnotherWay: { component: AnotherWayScreen, tabBar: true },
     JourneyMap: { component: JourneyMapScreen },
   },
 };

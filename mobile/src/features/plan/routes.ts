@@ -1,5 +1,6 @@
 import type { Journey, Place } from '@halto/contract';
 import type { PlanTime } from '../../store';
+import type { Trail } from '../../whereabouts/trail';
 
 /** The places of a search, under the names that the rider chose. */
 export interface SearchPlaces {
@@ -18,6 +19,8 @@ export type PlanRoutes = {
   /** Opened by `usePlacePicker`. The title names the search field. */
   PlaceSearch: { title: string; stopsOnly?: boolean };
   Results: JourneySearch;
-  JourneyDetail: { journey: Journey; places: SearchPlaces };
+  /** The trail is what is known of a rider who is already under way. */
+  JourneyDetail: { journey: Journey; places: JourneySearch; trail?: Trail };
+  AnotherWay: { journey: Journey; search: JourneySearch; trail: Trail };
   JourneyMap: { journey: Journey };
 };

@@ -1,15 +1,17 @@
-import { journeysApi } from '@halto/contract';
+import { journeysApi, underWayApi } from '@halto/contract';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, journeys, stops } from '../../../../../test/fixtures';
 import { commute } from '../../../../../test/fixtures/guidedJourneys';
+import { ways } from '../../../../../test/fixtures/underWay';
 import { queryClient } from '../../../api/queryClient';
 import { now, usePreferences } from '../../../store';
 import { useGuideStatus } from '../services/trip';
 
 const RIDE = 'Ride Bus 12 for 3 stops. You reach Hauptbahnhof at 08:12.';
 const GET_OFF = 'Get off at Hauptbahnhof in 2 minutes. Change to S 2, at 08:18 from Platform 2.';
+const BEFORE_RATHAUS = { lat: 49.552, lon: 10.2002 };
 
 const realNow = Date.now;
 let skippedMs = 0;
@@ -34,8 +36,8 @@ function answered() {
   );
 }
 
-/** On bus 12 at 08:07, with the system's list of scheduled notifications. */
-async function startOnTheBus(options = {}) {
+/** The commute, from 08:07 unless told otherwise, with the system's list of scheduled notifications. */
+async function startOnTheBus(options = {}, time = '08:07') {
   const app = await renderApp(options);
   const { notifications, speech } = app.device;
   const scheduled = new Map<string, number>();
@@ -45,15 +47,29 @@ async function startOnTheBus(options = {}) {
   });
 
   app.api.on(journeysApi.read, ({ params }) =>
-    params.id === 'commute' ? commute() : journeys.outsideTariff,
+    [commute(), journeys.outsideTariff, ...Object.values(ways)].find(({ id }) => id === params.id),
   );
   await waitFor(() => expect(now().toISOString()).toContain('2027-01-07T07:00'));
-  skipTo('08:07');
+  skipTo(time);
+  await app.phone.moveTo(time === '08:07' ? BEFORE_RATHAUS : stops.marktplatz);
   await app.open('Companion', { journey: commute() });
   await answered();
 
   const said = () => jest.mocked(speech.speak).mock.calls.flat();
-  return { ...app, scheduled, said };
+
+  /** The server tells of a change at that time. */
+  async function learn(time: string, journey = commute()) {
+    skipTo(time);
+    app.api.on(journeysApi.read, ({ params }) =>
+      params.id === journey.id
+        ? { ...journey, fetchedAt: at(time) }
+        : Object.values(ways).find(({ id }) => id === params.id),
+    );
+    await app.phone.bringToFront();
+    await answered();
+  }
+  const lastSearch = () => app.api.requests(underWayApi.onward).at(-1);
+  return { ...app, scheduled, said, learn, lastSearch };
 }
 
 test.each([
@@ -151,7 +167,7 @@ test('a sharp position brings the warning forward, and a blurred one does not', 
   expect(said()).toEqual([RIDE, GET_OFF]);
 });
 
-test('a delay moves the notifications, and one tap searches on from the next stop', async () => {
+test('a delay moves the notifications, and one tap searches on from the bus', async () => {
   const { api, phone, scheduled, said } = await startOnTheBus();
   api.on(journeysApi.read, () => commute(3));
   skipTo('08:09:30');
@@ -166,10 +182,85 @@ test('a delay moves the notifications, and one tap searches on from the next sto
     Date.parse(at('08:13:05')),
     -3,
   );
-  await screen.findByLabelText(/Depart 08:11/);
-  expect(api.requests(journeysApi.plan)).toMatchObject([
-    { query: { from: stops.rathaus.id, at: new Date(at('08:11')).toISOString() } },
+  await screen.findByLabelText(/Arrive 08:39, 6 minutes later, Stay on until Universitätsklinik/);
+  expect(api.requests(underWayApi.onward)).toMatchObject([
+    { params: { id: 'commute', index: 1 }, query: {} },
   ]);
+});
+
+describe.each(['whileUsing', 'denied'])('with the location permission %s', permission => {
+  const [, bus] = commute().legs;
+  const withoutBus = { ...commute(), legs: commute().legs.with(1, { ...bus, cancelled: true }) };
+
+  test.each([
+    ['cancelled', withoutBus, /You need another way/],
+    ['4 min late', commute(4), /Board in 4 minutes/],
+  ])(
+    'a rider who waits for a bus that is %s searches from the stop, now',
+    async (_, journey, action) => {
+      const { learn, lastSearch } = await startOnTheBus({ phone: { permission } }, '08:05:50');
+      await learn('08:06', journey);
+
+      expect(screen.getAllByLabelText(action)[0]).toBeVisible();
+      await tap('Find another way');
+      await screen.findByLabelText(
+        /Arrive 08:37, 4 minutes later, Walk to Theater for Bus 33 at 08:12/,
+      );
+      expect(lastSearch().query).toEqual({ from: stops.marktplatz.id });
+    },
+  );
+
+  test('a rider who chooses to stay on is guided past the old stop to the new one', async () => {
+    const { learn, said } = await startOnTheBus({ phone: { permission } });
+    await learn('08:07:20', commute(0, { cancelled: true }));
+    await tap('Find another way');
+    await tap(/Stay on until Universitätsklinik/);
+    await screen.findByLabelText(/^Get off in 11 minutes, Universitätsklinik/);
+
+    await learn('08:10:30');
+    await learn('08:16');
+    expect(said().filter(words => words.startsWith('Get off'))).toEqual([
+      expect.stringMatching(/^Get off at Universitätsklinik in 2 minutes. Change to Bus 33/),
+    ]);
+  });
+});
+
+test('one tap corrects the guess that the rider is aboard', async () => {
+  const { lastSearch } = await startOnTheBus({ phone: { permission: 'denied' } });
+  await tap('Find another way');
+  expect(await screen.findByRole('radio', { name: 'I am on Bus 12' })).toBeChecked();
+
+  await tap('I am not on it', 'radio');
+  await screen.findByLabelText(/Walk to Theater/);
+  expect(lastSearch().query).toEqual({ from: stops.marktplatz.id });
+});
+
+test('a rider who is left behind gets the next departure, and may say that they are aboard', async () => {
+  const { phone, said } = await startOnTheBus({}, '08:05:50');
+  skipTo('08:07:40');
+  await phone.moveTo(stops.marktplatz);
+  await answered();
+
+  expect(said().at(-1)).toBe(
+    'Missed it? Bus 12 left at 08:06. Instead: line 33 at 08:12, arrive 08:37.',
+  );
+  await tap('I am on it');
+  await screen.findByLabelText(/^Get off in \d+ minutes, Hauptbahnhof/);
+  expect(said()).toContain(RIDE);
+});
+
+test('a cancellation after a tight transfer speaks and vibrates, and outlasts the feed', async () => {
+  const { device, learn, said } = await startOnTheBus({ phone: { permission: 'denied' } });
+  await learn('08:08', commute(3));
+  await waitFor(() => expect(said().at(-1)).toMatch(/to spare/));
+  jest.mocked(device.vibrate).mockClear();
+  await learn('08:08:30', commute(3, { cancelled: true }));
+  await waitFor(() => expect(said().at(-1)).toMatch(/^S 2 is cancelled/));
+  expect(device.vibrate).toHaveBeenCalledTimes(1);
+
+  await learn('08:17:30', commute(3));
+  expect(screen.getByText('S 2 is cancelled')).toBeVisible();
+  expect(said().join()).not.toContain('Take S 2');
 });
 
 test('another journey takes over, and ending it leaves nothing behind', async () => {

@@ -12,27 +12,30 @@ import {
   walk,
 } from '../../../../../test/fixtures';
 import { commute, delayed, staySeated } from '../../../../../test/fixtures/guidedJourneys';
+import { during } from '../../../../../dev/storybook/whereabouts';
 import { rememberRegion } from '../../../store/region';
+import { disruptionsOf, NO_TRAIL, refreshedJourney, whereaboutsOf } from '../../../whereabouts';
 import { cuesOf } from '../utils/cues';
 import { nextActionOf } from '../utils/nextAction';
-import { refreshedJourney } from '../utils/refreshed';
-import { searchOnward, disruptionsOf } from '../utils/disruptions';
 
 const { marktplatz, rathaus, stadtpark } = stops;
 
 beforeEach(() => rememberRegion(region));
 
-function during(journey: Journey, time: string, position: Point | null = null) {
-  return { journey, now: Date.parse(at(time)), position };
-}
+/** A rider whom the companion follows. Each call gives the titles of what is new. */
+function listener(given: string[] = []) {
+  let trail = NO_TRAIL;
 
-/** A rider who remembers what they were told. Each call gives the titles of what is new. */
-function listener() {
-  const given: string[] = [];
-  return (...moment: Parameters<typeof during>) => {
-    const { due } = cuesOf(during(...moment), given);
-    given.push(...due.map(cue => cue.id));
-    return due.map(cue => cue.title);
+  return (journey: Journey, time: string, position: Point | null = null) => {
+    const moment = {
+      journey: { ...journey, fetchedAt: at(time) },
+      now: Date.parse(at(time)),
+      position,
+    };
+    const whereabouts = whereaboutsOf(moment, trail);
+    const cues = cuesOf(whereabouts, given);
+    [trail, given] = [whereabouts.trail, cues.given];
+    return cues.due.map(cue => cue.title);
   };
 }
 
@@ -116,14 +119,28 @@ describe('with a position', () => {
 
     expect(hear(commute(), '08:07', rathaus)).toEqual(['Ride Bus 12 for 3 stops']);
     expect(hear(commute(), '08:08', nearlyThere)).toEqual(['Get off at Hauptbahnhof in 2 min']);
-    expect(hear(commute(), '08:10')).toEqual([]);
+    expect(hear(commute(), '08:09')).toEqual([]);
     expect(nextActionOf(during(commute(), '08:08', nearlyThere)).countdown).toBe('2 min');
   });
 
-  test('a position far behind does not hold the warning back', () => {
-    expect(listener()(commute(), '08:10', marktplatz)).toEqual([
-      'Get off at Hauptbahnhof in 2 min',
-    ]);
+  test('a bus that is seen to be far behind its times is warned of at the real stop', () => {
+    const hear = listener();
+    hear(commute(), '08:06', marktplatz);
+
+    expect(hear(commute(), '08:07:30', rathaus)).toEqual(['Ride Bus 12 for 3 stops']);
+    expect(hear(commute(), '08:10', rathaus)).toEqual(['Get off at Hauptbahnhof in 2 min']);
+    expect(hear(commute(), '08:11', rathaus)).toContain('Stay on, Bus 12 is running late');
+    expect(hear(commute(), '08:13', stadtpark)).toEqual(['Get off at Hauptbahnhof in 2 min']);
+  });
+
+  test('a rider who stays at the stop is asked once, and is told nothing of the ride', () => {
+    const hear = listener();
+    const times = ['08:05:30', '08:06:30', '08:07:30', '08:08:30', '08:10', '08:13'];
+
+    expect([
+      ...times.flatMap(time => hear(commute(), time, marktplatz)),
+      ...hear(commute(), '08:20'),
+    ]).toEqual(['Take Bus 12 to Klinikum', 'Missed it? Bus 12 left at 08:06']);
   });
 
   test('a loop that passes its last stop on the way out gives no warning there', () => {
@@ -200,11 +217,53 @@ describe('re-planning', () => {
     expect(titles(commute(0, { plannedDep: at('08:15') }))).toEqual([]);
   });
 
-  test('is said once for a transfer, however the delay comes and goes', () => {
+  test('tells a tight transfer once, and each worse turn that it takes', () => {
     const hear = listener();
 
-    expect(hear(commute(3), '08:00')).toEqual(['Only 1 min to spare for your transfer']);
-    expect([0, 4, 9].flatMap(delay => hear(commute(delay), '08:01'))).toEqual([]);
+    expect([3, 0, 4, 5, 9, 5, 9].flatMap(delay => hear(commute(delay), '08:01'))).toEqual([
+      'Only 1 min to spare for your transfer',
+      'You may miss S 2 at Hauptbahnhof',
+      'You will miss S 2 at Hauptbahnhof',
+    ]);
+  });
+
+  test('tells a cancellation after a tight transfer, and again if it was taken back', () => {
+    const hear = listener();
+
+    expect(
+      [false, true, true, false, true].flatMap((cancelled, step) =>
+        hear(commute(step < 3 ? 3 : 0, { cancelled }), '08:01'),
+      ),
+    ).toEqual(['Only 1 min to spare for your transfer', 'S 2 is cancelled', 'S 2 is cancelled']);
+  });
+
+  test('tells a change of platform to a rider who waits at the old one', () => {
+    const hear = listener();
+    const moved = commute(0, { platform: '5', formerPlatform: '2' });
+    hear(commute(), '08:17');
+
+    expect([hear(moved, '08:17:20'), hear(moved, '08:17:40')]).toEqual([
+      ['Take S 2 to Waldheim'],
+      [],
+    ]);
+  });
+
+  test.each(['08:10:30', '08:12:20'])('warns again of a stop that moves off at %s', time => {
+    const hear = listener();
+    expect(hear(commute(), '08:10')).toEqual(['Get off at Hauptbahnhof in 2 min']);
+    expect(hear(commute(1), '08:10:20')).toEqual([]);
+    hear(commute(), time);
+
+    expect(hear(commute(6), time)).toContain('Stay on, Bus 12 is running late');
+    expect(hear(commute(6), '08:15:50')).toEqual([]);
+    expect(hear(commute(6), '08:16')).toEqual(['Get off at Hauptbahnhof in 2 min']);
+  });
+
+  test('counts the cues that release 1.0.0 stored as given', () => {
+    const hear = listener(['street-0-1:street', 'ride-0:board', 'ride-0:start', 'ride-0:alight']);
+
+    expect(hear(commute(), '08:11')).toEqual([]);
+    expect(hear(commute(), '08:12')).toEqual(['Walk to platform 2']);
   });
 
   test('is suggested for a cancelled ride, which the rider is not led onto', () => {
@@ -212,30 +271,6 @@ describe('re-planning', () => {
     expect(script(journeys.cancelled).at(-1)).toBe(
       '08:25:00 Get off at Hauptbahnhof in 2 min. S 2 is cancelled.',
     );
-  });
-
-  test.each([
-    [commute(3), '05:00', 'My location', '08:07'],
-    [commute(3), '08:00', 'My location', undefined],
-    [commute(3), '08:07:30', 'Marktplatz', '08:09'],
-    [commute(3), '08:12', 'Stadtpark', '08:13'],
-    [commute(3), '08:14', 'Hauptbahnhof', '08:15'],
-    [commute(9), '08:25', 'Hauptbahnhof', undefined],
-    [journeys.disrupted, '08:37', 'Stadtpark', '08:40'],
-  ])('searches on from the next stop that is served (%#)', (journey, time, from, when) => {
-    const search = searchOnward(during(journey, time));
-
-    expect(search).toMatchObject({ from: { name: from }, to: { name: 'Universität Nord' } });
-    expect(search.at && Date.parse(search.at)).toBe(when && Date.parse(at(when)));
-  });
-
-  test.each([
-    ['08:00', 'Rathaus', rathaus],
-    ['08:12', undefined, rathaus],
-    ['08:12', 'Hauptbahnhof', stops.hauptbahnhof],
-    ['08:14', undefined, stops.hauptbahnhof],
-  ])('keeps a via only while it is ahead (%s: %s)', (time, kept, via) => {
-    expect(searchOnward(during(commute(3), time), via).via?.name).toBe(kept);
   });
 
   test('with its first ride gone, names the destination and not "My location"', () => {
@@ -263,6 +298,16 @@ describe('a refresh', () => {
       countdown: '5 min',
       delay: { label: '10 min late' },
     });
+  });
+
+  test('from a feed that has fallen silent keeps a cancellation and a changed platform', () => {
+    const changes = { cancelled: true, platform: '5', formerPlatform: '2' };
+    const silent = refreshedJourney(commute(0, changes), commute());
+    expect(silent).toMatchObject({ cancelled: true, legs: { 3: changes } });
+    expect(listener()(silent, '08:17')).toEqual(['S 2 is cancelled']);
+
+    const running = commute(0, delayed(commute().legs[3], 0));
+    expect(refreshedJourney(silent, running).cancelled).toBe(false);
   });
 
   test('that cancels a ride which is over changes nothing, and the chosen names stay', () => {

@@ -5,7 +5,8 @@ import { LineBadge, modeIcon } from '../../../components/common';
 import { Badge, Icon, Row, Summary, Text } from '../../../components/ui';
 import { colors, fontSizes, radii, spacing } from '../../../theme/tokens';
 import { describeStreetLeg, spoken } from '../../../utils';
-import type { NextAction } from '../utils/nextAction';
+import type { Whereabouts } from '../../../whereabouts';
+import { nextActionOf } from '../utils/nextAction';
 import { describeService } from '../utils/words';
 
 /** "59 min" fits the narrowest phone at full size, and "1 h 50 min" does not. */
@@ -42,17 +43,18 @@ function Countdown({ text }: { text: string }): ReactElement {
 }
 
 interface ActionPanelProps {
-  action: NextAction;
-  now: number;
+  whereabouts: Whereabouts;
   /** A delay stands until there is other news, but only current data can say "on time". */
   isCurrent: boolean;
 }
 
 /** The current leg, and the countdown to what the rider does next. */
-export function ActionPanel({ action, now, isCurrent }: ActionPanelProps): ReactElement {
+export function ActionPanel({ whereabouts, isCurrent }: ActionPanelProps): ReactElement {
+  const action = nextActionOf(whereabouts);
   const { label, countdown, place, detail } = action;
   const delay = isCurrent || action.delay?.tone !== 'good' ? action.delay : null;
-  const { leg, from, until } = action.stage;
+  const { now, stage } = whereabouts;
+  const { leg, from, until } = stage;
 
   const sentence = spoken(
     countdown ? `${label} ${countdown}` : label,
@@ -78,7 +80,7 @@ export function ActionPanel({ action, now, isCurrent }: ActionPanelProps): React
         {place}
       </Text>
       {detail ? <Text color="onHero">{detail}</Text> : null}
-      {Number.isFinite(until - from) && (
+      {countdown !== null && Number.isFinite(until - from) && (
         <View style={styles.track}>
           <View style={[styles.done, { width: `${(100 * (now - from)) / (until - from)}%` }]} />
         </View>

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { navigationRef } from '../../../navigation';
-import { useJourneyProgress } from '../hooks/useJourneyProgress';
+import { useGuidedRider } from '../hooks/useGuidedRider';
 import { CompanionBarView } from './CompanionBar.view';
 
 export function CompanionBar(): ReactElement | null {
-  const progress = useJourneyProgress();
-  if (!progress) return null;
+  const whereabouts = useGuidedRider();
+  if (!whereabouts) return null;
 
   return (
-    <CompanionBarView progress={progress} onOpen={() => navigationRef.navigate('Companion')} />
+    <CompanionBarView
+      whereabouts={whereabouts}
+      onOpen={() => navigationRef.navigate('Companion')}
+    />
   );
 }

@@ -3,18 +3,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { OngoingBar } from '../../../components/common';
 import { colors, heroLineColors } from '../../../theme/tokens';
+import { disruptionsOf, type Whereabouts } from '../../../whereabouts';
 import { nextActionOf } from '../utils/nextAction';
-import type { Progress } from '../utils/stages';
-import { disruptionsOf } from '../utils/disruptions';
 
 interface CompanionBarViewProps {
-  progress: Progress;
+  whereabouts: Whereabouts;
   onOpen: () => void;
 }
 
-export function CompanionBarView({ progress, onOpen }: CompanionBarViewProps): ReactElement {
-  const { label, countdown, place } = nextActionOf(progress);
-  const disruption = disruptionsOf(progress).at(0);
+export function CompanionBarView({ whereabouts, onOpen }: CompanionBarViewProps): ReactElement {
+  const { label, countdown, place } = nextActionOf(whereabouts);
+  const disruption = disruptionsOf(whereabouts).at(0);
 
   return (
     <OngoingBar

@@ -11,7 +11,7 @@ import {
   legMinutes,
   spoken,
 } from '../../../utils';
-import { lostRide, type Stage } from '../utils/stages';
+import type { Whereabouts } from '../../../whereabouts';
 import { departurePlatform, describeService, describeWay } from '../utils/words';
 
 function noteOn(ride: Leg, isLost: boolean): string {
@@ -42,16 +42,17 @@ function RideRow({ ride, isLost, isCurrent }: RideRowProps): ReactElement {
 }
 
 interface WhatComesNextProps {
-  legs: Leg[];
-  stage: Stage;
+  whereabouts: Whereabouts;
   isCurrent: boolean;
 }
 
 /** The turns of the current walk, for a rider with no position or no voice, and the legs after it. */
-export function WhatComesNext({ legs, stage, isCurrent }: WhatComesNextProps): ReactElement {
+export function WhatComesNext({ whereabouts, isCurrent }: WhatComesNextProps): ReactElement | null {
+  const { journey, state, stage, ride, lost } = whereabouts;
+  if (state === 'leftBehind' || (lost && lost === ride)) return null;
+
   const steps = stage.kind === 'street' ? (stage.leg.steps ?? []) : [];
-  const lost = lostRide(legs);
-  const later = legs.slice(stage.leg.index + 1, lost && lost.index + 1);
+  const later = journey.legs.slice(stage.leg.index + 1, lost && lost.index + 1);
 
   return (
     <>
@@ -78,7 +79,7 @@ export function WhatComesNext({ legs, stage, isCurrent }: WhatComesNextProps): R
                 <ListRow
                   key={leg.index}
                   icon={modeIcon(leg)}
-                  title={describeWay(legs, leg)}
+                  title={describeWay(journey.legs, leg)}
                   trailing={formatDuration(legMinutes(leg))}
                 />
               ),

@@ -4,24 +4,23 @@ import { useDevice } from '../../../device';
 import { useNotificationAccess } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences } from '../../../store';
-import { useJourneyProgress } from '../hooks/useJourneyProgress';
-import { startGuiding, stopGuiding } from '../services/guide';
+import { useGuidedRider } from '../hooks/useGuidedRider';
+import { confirmAboard, startGuiding, stopGuiding } from '../services/guide';
 import { refreshTrip, useGuideStatus, useTrip } from '../services/trip';
-import { searchOnward } from '../utils/disruptions';
 import { CompanionScreenView } from './CompanionScreen.view';
 
 export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>): ReactElement {
-  const { journey: chosen, via } = route.params ?? {};
+  const chosen = route.params;
   const device = useDevice();
-  const progress = useJourneyProgress();
+  const whereabouts = useGuidedRider();
   const { error, fetching } = useGuideStatus();
   const { mayNotify } = useNotificationAccess();
   const { signalVoice } = usePreferences();
 
   // Before the first paint, which would otherwise show no journey or the one before.
   useLayoutEffect(() => {
-    if (chosen) void startGuiding(chosen, via);
-  }, [chosen, via]);
+    if (chosen) void startGuiding(chosen);
+  }, [chosen]);
 
   function toggleVoice(): void {
     if (signalVoice) device.speech.stop();
@@ -29,7 +28,17 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
   }
 
   function findAnotherWay(): void {
-    if (progress) navigation.replace('Results', searchOnward(progress, useTrip.getState().via));
+    const { journey, trail, via, time } = useTrip.getState();
+    if (!journey) return;
+
+    const { legs } = journey;
+    const search = {
+      from: legs[0].from,
+      to: legs[legs.length - 1].to,
+      via: via ?? undefined,
+      ...time,
+    };
+    navigation.navigate('AnotherWay', { journey, search, trail });
   }
 
   function end(): void {
@@ -49,13 +58,14 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
 
   return (
     <CompanionScreenView
-      progress={progress}
+      whereabouts={whereabouts}
       refresh={{ error, fetching, retry: () => void refreshTrip() }}
       isVoiceOn={signalVoice}
       areNotificationsOff={mayNotify === false}
       onToggleVoice={toggleVoice}
       onOpenSettings={() => void device.openSettings()}
       onFindAnotherWay={findAnotherWay}
+      onConfirmAboard={confirmAboard}
       onHide={navigation.goBack}
       onEnd={() => void askToEnd()}
       onDone={end}

@@ -1,4 +1,4 @@
-import { isRide, type Journey } from '@halto/contract';
+import type { Journey, Leg } from '@halto/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Flag from 'lucide-react-native/icons/flag';
@@ -13,16 +13,14 @@ import { Banner, Button, EmptyState, IconButton, Row, Screen } from '../../../co
 import { useIsCurrent } from '../../../hooks';
 import { colors } from '../../../theme/tokens';
 import { knownSince } from '../../../utils';
+import { disruptionsOf, type Disruption, type Whereabouts } from '../../../whereabouts';
 import { ActionPanel } from '../components/ActionPanel';
 import { WhatComesNext } from '../components/WhatComesNext';
-import { nextActionOf } from '../utils/nextAction';
-import type { Progress } from '../utils/stages';
-import { disruptionsOf } from '../utils/disruptions';
 import { styles } from './CompanionScreen.styles';
 
 interface CompanionScreenViewProps {
   /** Null with no journey under way. */
-  progress: Progress | null;
+  whereabouts: Whereabouts | null;
   /** How the last attempt to refresh the journey went. */
   refresh: Pick<Remote<Journey>, 'error' | 'fetching' | 'retry'>;
   isVoiceOn: boolean;
@@ -30,6 +28,7 @@ interface CompanionScreenViewProps {
   onToggleVoice: () => void;
   onOpenSettings: () => void;
   onFindAnotherWay: () => void;
+  onConfirmAboard: (ride: Leg) => void;
   onHide: () => void;
   onEnd: () => void;
   onDone: () => void;
@@ -73,45 +72,53 @@ function Arrived({
   );
 }
 
+function Trouble({
+  disruption: { kind, ride, tone, title, fallback },
+  onFindAnotherWay,
+  onConfirmAboard,
+}: CompanionScreenViewProps & { disruption: Disruption }): ReactElement {
+  return (
+    <Banner tone={tone} title={title} message={fallback}>
+      <Button label="Find another way" variant="secondary" compact onPress={onFindAnotherWay} />
+      {kind === 'leftBehind' && (
+        <Button label="I am on it" variant="link" onPress={() => onConfirmAboard(ride)} />
+      )}
+    </Banner>
+  );
+}
+
 export function CompanionScreenView(props: CompanionScreenViewProps): ReactElement {
-  const { progress, refresh, onEnd } = props;
-  const updatedAt = progress && knownSince([progress.journey], null);
+  const { whereabouts, refresh } = props;
+  const updatedAt = whereabouts && knownSince([whereabouts.journey], null);
   const isCurrent = useIsCurrent(refresh, updatedAt);
-  if (!progress) return <NoJourney {...props} />;
+  if (!whereabouts) return <NoJourney {...props} />;
 
-  const { journey, now } = progress;
-  const action = nextActionOf(progress);
-  if (action.stage.kind === 'arrived') return <Arrived {...props} place={action.place} />;
+  const { journey, stage, ride } = whereabouts;
+  if (stage.kind === 'arrived') return <Arrived {...props} place={stage.leg.to.name} />;
 
-  const disruption = disruptionsOf(progress).at(0);
-  const needsLiveTimes = journey.legs.slice(action.stage.leg.index).some(isRide);
+  const disruption = disruptionsOf(whereabouts).at(0);
 
   const hero = (
     <View style={styles.hero}>
       <Controls {...props} />
-      <ActionPanel action={action} now={now} isCurrent={isCurrent} />
+      <ActionPanel whereabouts={whereabouts} isCurrent={isCurrent} />
     </View>
+  );
+  const footer = (
+    <Row wrap style={styles.footer}>
+      {ride && !disruption && (
+        <Button label="Find another way" variant="link" onPress={props.onFindAnotherWay} />
+      )}
+      <Button label="End companion" variant="link" onPress={props.onEnd} />
+    </Row>
   );
 
   return (
-    <Screen hero={hero} footer={<Button label="End companion" variant="link" onPress={onEnd} />}>
-      {disruption && (
-        <Banner
-          tone={disruption.isLost ? 'danger' : 'warning'}
-          title={disruption.title}
-          message={disruption.fallback}
-        >
-          <Button
-            label="Find another way"
-            variant="secondary"
-            compact
-            onPress={props.onFindAnotherWay}
-          />
-        </Banner>
-      )}
-      {needsLiveTimes && <QueryState query={{ ...refresh, data: journey, updatedAt }} />}
+    <Screen hero={hero} footer={footer}>
+      {disruption && <Trouble {...props} disruption={disruption} />}
+      {ride && <QueryState query={{ ...refresh, data: journey, updatedAt }} />}
       {!props.areNotificationsOff && <LateAlertsNotice alerts="Cues" />}
-      <WhatComesNext legs={journey.legs} stage={action.stage} isCurrent={isCurrent} />
+      <WhatComesNext whereabouts={whereabouts} isCurrent={isCurrent} />
       {props.areNotificationsOff && (
         <Banner
           icon={BellOff}

@@ -3,9 +3,10 @@ import type { Device, LocalNotification } from '../../../device';
 import { useNotificationAccess } from '../../../hooks';
 import { toServerTime, usePreferences } from '../../../store';
 import { spoken } from '../../../utils';
-import { cuesOf, type Cue } from '../utils/cues';
-import type { Progress } from '../utils/stages';
-import { useTrip } from './trip';
+import type { Whereabouts } from '../../../whereabouts';
+import { cuesOf } from '../utils/cues';
+import type { Cue } from '../utils/guidanceCues';
+import { remember, useTrip } from './trip';
 
 const ID_PREFIX = 'companion:';
 /** An app that is awake has this long to give a cue itself and withdraw its notification. */
@@ -25,14 +26,12 @@ export class Announcer {
     this.device = device;
   }
 
-  update(progress: Progress): void {
+  update(whereabouts: Whereabouts): void {
     const trip = useTrip.getState();
     const notified = trip.scheduled.filter(({ dueAt }) => dueAt <= Date.now()).map(({ id }) => id);
-    const { due, coming } = cuesOf(progress, [...trip.given, ...notified]);
+    const { due, coming, given } = cuesOf(whereabouts, [...trip.given, ...notified]);
 
-    const news = [...notified, ...due.map(cue => cue.id)];
-    if (news.length > 0) useTrip.setState({ given: [...trip.given, ...news] });
-
+    remember('given', given);
     this.schedule(coming);
     if (due.length > 0) this.signal(due);
   }

@@ -1,10 +1,11 @@
-import { expectedArrival, type Journey, type Place } from '@halto/contract';
+import type { Journey, Leg } from '@halto/contract';
 import type { Device } from '../../../device';
 import { askToNotify, checkNotificationAccess } from '../../../hooks/useNotificationAccess';
 import { now as serverNow } from '../../../store';
-import { currentStage } from '../utils/stages';
+import { arrivalOf, noteFix, trailAboard, type Trail } from '../../../whereabouts';
+import type { GuidedJourney } from '../routes';
 import { Announcer } from './Announcer';
-import { noteFix, positionAt, refreshTrip, setTrip, useGuideStatus, useTrip } from './trip';
+import { follow, refreshTrip, setTrip, useGuideStatus, useTrip } from './trip';
 
 const REFRESH_MS = 30_000;
 // A locked phone cannot start a watch, and one that ran all night would drain it.
@@ -36,15 +37,15 @@ export function advance(): void {
   if (!journey) return;
 
   const now = serverNow().getTime();
-  const arrives = Math.max(...journey.legs.map(leg => Date.parse(expectedArrival(leg))));
+  const whereabouts = follow(journey, now);
+  const arrives = Math.max(...whereabouts.journey.legs.map(arrivalOf));
   if (now > arrives + ENDS_AFTER_ARRIVAL_MS) return stopGuiding();
 
-  const { fix, askedAt } = useGuideStatus.getState();
-  const progress = { journey, now, position: positionAt(now, fix) };
-  guide?.announcer.update(progress);
+  guide?.announcer.update(whereabouts);
 
+  const { askedAt } = useGuideStatus.getState();
   const isSoon = now >= Date.parse(journey.departAt) - WATCHES_AHEAD_MS;
-  watchIf(isSoon && currentStage(progress).kind !== 'arrived');
+  watchIf(isSoon && whereabouts.stage.kind !== 'arrived');
   if (Math.abs(Date.now() - askedAt) >= REFRESH_MS) void refreshTrip();
 }
 
@@ -64,18 +65,31 @@ export function setUpGuide(device: Device): void {
 }
 
 /** Takes the place of any other journey. The one under way carries on where it is. */
-export async function startGuiding(journey: Journey, via?: Place): Promise<void> {
-  if (!guide || useTrip.getState().journey?.id === journey.id) return;
+export async function startGuiding(guided: GuidedJourney): Promise<void> {
+  if (!guide || useTrip.getState().journey?.id === guided.journey.id) return;
   const { notifications, location } = guide.device;
 
   guide.announcer.silence();
-  setTrip(journey, via);
+  setTrip(guided);
   advance();
 
   await askToNotify(notifications);
   advance();
   if ((await location.permission()) === 'undetermined')
     await location.requestPermission('whileUsing');
+}
+
+/** What the companion knows of this journey, or null if it is not the one under way. */
+export function guidedAs({ id }: Journey): { journey: Journey; trail: Trail } | null {
+  const { journey, trail } = useTrip.getState();
+  return journey?.id === id ? { journey, trail } : null;
+}
+
+/** Takes the rider's word over the guess that the vehicle left without them. */
+export function confirmAboard(ride: Leg): void {
+  const { journey, trail } = useTrip.getState();
+  if (journey) useTrip.setState({ trail: trailAboard(journey, ride, trail) });
+  advance();
 }
 
 export function stopGuiding(): void {

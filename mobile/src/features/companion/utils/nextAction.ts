@@ -8,17 +8,15 @@ import {
   formatPlatform,
   toneOfDelay,
 } from '../../../utils';
-import { alightingTime } from './cues';
+import { continuationOf, type Whereabouts } from '../../../whereabouts';
+import { alightingTime } from './guidanceCues';
 import {
-  continuationOf,
-  currentStage,
-  rideAfter,
-  rideBefore,
-  type Progress,
-  type Stage,
-} from './stages';
-import { strandedAt } from './disruptions';
-import { arrivalTime, departurePlatform, departureTime, formatWait } from './words';
+  arrivalTime,
+  departurePlatform,
+  departureTime,
+  describeService,
+  formatWait,
+} from './words';
 
 interface Action {
   /** "Get off". */
@@ -31,7 +29,6 @@ interface Action {
 }
 
 export interface NextAction extends Omit<Action, 'at'> {
-  stage: Stage;
   /** "2 min" or "now". It finishes the label. */
   countdown: string | null;
   /** Of the ride that the rider is on or heading for. Null without live data. */
@@ -65,10 +62,15 @@ function resting(label: string, place: string): Action {
   return { label, place, at: null, detail: '' };
 }
 
-function actionOf(progress: Progress, stage: Stage): Action {
-  const { legs } = progress.journey;
+function actionOf(whereabouts: Whereabouts): Action {
+  const { journey, state, stage, ride, lost } = whereabouts;
+  const { legs } = journey;
   const { kind, leg, until } = stage;
   const next = legs.at(leg.index + 1);
+
+  if (state === 'leftBehind' && ride) return resting('Missed it?', describeService(ride));
+  if (lost && lost === ride)
+    return resting('You need another way', `to ${legs[legs.length - 1].to.name}`);
 
   switch (kind) {
     case 'leave':
@@ -87,19 +89,14 @@ function actionOf(progress: Progress, stage: Stage): Action {
       return arriving(
         continuationOf(legs, leg) ? 'Stay seated: the line changes' : 'Get off',
         leg,
-        alightingTime(progress, leg),
+        alightingTime(whereabouts, leg),
       );
-    case 'stranded':
-      return rideBefore(legs, leg)
-        ? resting('You need another way', `from ${strandedAt(legs, leg).name}`)
-        : resting('You need another way', `to ${legs[legs.length - 1].to.name}`);
     case 'arrived':
       return resting('You have arrived', leg.to.name);
   }
 }
 
-function delayOf(legs: readonly Leg[], { kind, leg }: Stage): NextAction['delay'] {
-  const ride = isRide(leg) ? leg : rideAfter(legs, leg);
+function delayOf({ ride, stage: { kind, leg } }: Whereabouts): NextAction['delay'] {
   if (!ride) return null;
 
   const minutes =
@@ -112,12 +109,11 @@ function delayOf(legs: readonly Leg[], { kind, leg }: Stage): NextAction['delay'
   return { label: subject + formatDelay(minutes), tone: toneOfDelay(minutes) };
 }
 
-export function nextActionOf(progress: Progress): NextAction {
-  const stage = currentStage(progress);
-  const { at, label, place, detail } = actionOf(progress, stage);
-  const action = { stage, place, detail, delay: delayOf(progress.journey.legs, stage) };
+export function nextActionOf(whereabouts: Whereabouts): NextAction {
+  const { at, label, place, detail } = actionOf(whereabouts);
+  const action = { place, detail, delay: delayOf(whereabouts) };
   if (at === null) return { ...action, label, countdown: null };
 
-  const wait = formatWait(at - progress.now);
+  const wait = formatWait(at - whereabouts.now);
   return { ...action, label: wait ? `${label} in` : label, countdown: wait ?? 'now' };
 }

@@ -1,13 +1,6 @@
 import { expectedArrival, expectedDeparture, isRide, shownTime, type Leg } from '@halto/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
-import {
-  describeCancellation,
-  formatDuration,
-  formatLine,
-  formatPlatform,
-  formatTime,
-  streetVerb,
-} from '../../../utils';
+import { formatDuration, formatLine, formatPlatform, formatTime, streetVerb } from '../../../utils';
 
 /** "2 min", or null once the time has come. */
 export function formatWait(milliseconds: number): string | null {
@@ -43,10 +36,4 @@ export function describeWay(legs: readonly Leg[], leg: Leg): string {
     return `${streetVerb(leg)} to ${leg.to.name}`;
 
   return `${streetVerb(leg)} to ${next.platform ? `platform ${next.platform}` : formatLine(next)}`;
-}
-
-export function describeLoss(ride: Leg): string {
-  return ride.cancelled
-    ? describeCancellation(ride)
-    : `You will miss ${formatLine(ride)} at ${ride.from.name}`;
 }

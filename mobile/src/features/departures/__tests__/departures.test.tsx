@@ -1,5 +1,5 @@
 import { departuresApi } from '@halto/contract';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, lines, stops } from '../../../../../test/fixtures';
 import { board, departure } from '../../../../../test/fixtures/departures';
@@ -44,7 +44,7 @@ test('shows red from 3 minutes late and with words, strikes a cancellation, and 
   expect(row(/^Bus 4/).getByLabelText('Live')).toBeOnTheScreen();
   expect(row(/^Taxi-bus/).queryByLabelText('Live')).toBeNull();
 
-  await tap('Line 21 is diverted');
+  fireEvent.press(screen.getByRole('button', { name: 'Line 21 is diverted', expanded: false }));
   expect(screen.getByText(/because of roadworks/)).toBeOnTheScreen();
 });
 

@@ -34,7 +34,8 @@ function Rows({
   departures,
   preview,
   isCurrent,
-}: {
+  onOpenRun,
+}: Pick<DepartureBoardProps, 'onOpenRun'> & {
   departures: Departure[];
   preview: boolean;
   isCurrent: boolean;
@@ -60,6 +61,7 @@ function Rows({
                 lineWidth={lineWidth}
                 isCurrent={isCurrent}
                 fullNotices={preview ? [] : newNotices}
+                onOpen={onOpenRun && departure.runId ? () => onOpenRun(departure) : undefined}
               />
             ))}
           </List>
@@ -73,9 +75,14 @@ interface DepartureBoardProps {
   board: Remote<Board>;
   /** Only the first few rows, for a part of a screen. */
   preview?: boolean;
+  onOpenRun?: (departure: Departure) => void;
 }
 
-export function DepartureBoard({ board, preview = false }: DepartureBoardProps): ReactElement {
+export function DepartureBoard({
+  board,
+  preview = false,
+  onOpenRun,
+}: DepartureBoardProps): ReactElement {
   const previewRows = useWindowDimensions().height <= SMALL_PHONE.height ? 2 : 3;
   const asOf = board.data?.liveAt ?? board.updatedAt;
   const isCurrent = useIsCurrent(board, asOf);
@@ -93,6 +100,7 @@ export function DepartureBoard({ board, preview = false }: DepartureBoardProps):
               departures={preview ? departures.slice(0, previewRows) : departures}
               preview={preview}
               isCurrent={isCurrent}
+              onOpenRun={onOpenRun}
             />
           )}
         </>

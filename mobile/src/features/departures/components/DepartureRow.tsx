@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineBadge, LiveTime, Notices } from '../../../components/common';
-import { Badge, Row, Summary, Text } from '../../../components/ui';
+import { Badge, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
 import { dotted, formatDelay, formatLine, formatPlatform } from '../../../utils';
 import {
@@ -59,6 +59,7 @@ interface DepartureRowProps extends StatusProps {
   /** These can be unfolded. The row's other notices are only named. */
   fullNotices: Notice[];
   isCurrent: boolean;
+  onOpen?: () => void;
 }
 
 export function DepartureRow({
@@ -67,45 +68,60 @@ export function DepartureRow({
   lineWidth,
   fullNotices,
   isCurrent,
+  onOpen,
 }: DepartureRowProps): ReactElement {
   const { direction, plannedDep, liveDep, cancelled } = departure;
   const namedNotices = departure.notices.filter(notice => !fullNotices.includes(notice));
 
+  const summary = (
+    <Summary
+      standalone={!onOpen}
+      sentence={describeDeparture(departure, now)}
+      style={styles.summary}
+    >
+      {lineWidth !== null && (
+        <View style={[styles.line, { width: lineWidth }]}>
+          <View style={styles.badge}>
+            <LineBadge ride={departure} />
+          </View>
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Row wrap style={styles.pair}>
+          {lineWidth === null && <LineBadge ride={departure} hideIcon />}
+          <Text variant="strong" struck={cancelled} style={styles.direction}>
+            {direction}
+          </Text>
+          <View style={styles.end}>
+            <LiveTime
+              planned={plannedDep}
+              live={liveDep}
+              event="departure"
+              cancelled={cancelled}
+              isCurrent={isCurrent}
+            />
+          </View>
+        </Row>
+        <Row wrap style={styles.pair}>
+          <Boarding {...departure} />
+          <Status departure={departure} now={now} />
+        </Row>
+        {namedNotices.map(({ id, title }) => (
+          <Badge key={id} quiet tone="warning" icon={TriangleAlert} label={title} />
+        ))}
+      </View>
+    </Summary>
+  );
+
   return (
     <View style={styles.row}>
-      <Summary standalone sentence={describeDeparture(departure, now)} style={styles.summary}>
-        {lineWidth !== null && (
-          <View style={[styles.line, { width: lineWidth }]}>
-            <View style={styles.badge}>
-              <LineBadge ride={departure} />
-            </View>
-          </View>
-        )}
-        <View style={styles.texts}>
-          <Row wrap style={styles.pair}>
-            {lineWidth === null && <LineBadge ride={departure} hideIcon />}
-            <Text variant="strong" struck={cancelled} style={styles.direction}>
-              {direction}
-            </Text>
-            <View style={styles.end}>
-              <LiveTime
-                planned={plannedDep}
-                live={liveDep}
-                event="departure"
-                cancelled={cancelled}
-                isCurrent={isCurrent}
-              />
-            </View>
-          </Row>
-          <Row wrap style={styles.pair}>
-            <Boarding {...departure} />
-            <Status departure={departure} now={now} />
-          </Row>
-          {namedNotices.map(({ id, title }) => (
-            <Badge key={id} quiet tone="warning" icon={TriangleAlert} label={title} />
-          ))}
-        </View>
-      </Summary>
+      {onOpen ? (
+        <Touchable accessibilityHint="Shows its whole run" onPress={onOpen} style={styles.target}>
+          {summary}
+        </Touchable>
+      ) : (
+        summary
+      )}
       <Notices notices={fullNotices} />
     </View>
   );
@@ -113,6 +129,8 @@ export function DepartureRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.s, paddingHorizontal: spacing.card, paddingVertical: 10 },
+  // Takes in the row's padding, to be large enough for a thumb.
+  target: { marginVertical: -spacing.s, paddingVertical: spacing.s },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   line: { maxWidth: '32%', alignItems: 'flex-start' },
   badge: { maxWidth: '100%' },

@@ -1,7 +1,7 @@
 import { departuresApi, type Board } from '@halto/contract';
 import { useApiQuery, type Remote } from '../../../api';
 
-const REFRESH_MS = 30_000;
+export const REFRESH_MS = 30_000;
 
 /** A stop's departures, kept fresh while the caller's screen is visible. */
 export function useBoard(stopId: string | null): Remote<Board> {

@@ -12,6 +12,7 @@ const meta = {
     stopName: board.stop.name,
     board: loaded(board),
     onPlanFromHere: action('plan from here'),
+    onOpenRun: action('open run'),
     onBack: action('back'),
   },
 } satisfies Meta<typeof DeparturesScreenView>;

@@ -20,6 +20,7 @@ export function DeparturesScreen({ navigation, route }: ScreenProps<'Departures'
       stopName={stop.name}
       board={board}
       onPlanFromHere={planFromHere}
+      onOpenRun={departure => navigation.push('Run', { ride: { ...departure, from: stop } })}
       onBack={navigation.goBack}
     />
   );

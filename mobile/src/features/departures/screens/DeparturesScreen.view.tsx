@@ -1,4 +1,4 @@
-import type { Board } from '@halto/contract';
+import type { Board, Departure } from '@halto/contract';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
@@ -11,6 +11,7 @@ interface DeparturesScreenViewProps {
   stopName: string;
   board: Remote<Board>;
   onPlanFromHere: () => void;
+  onOpenRun: (departure: Departure) => void;
   onBack: () => void;
 }
 
@@ -18,6 +19,7 @@ export function DeparturesScreenView({
   stopName,
   board,
   onPlanFromHere,
+  onOpenRun,
   onBack,
 }: DeparturesScreenViewProps): ReactElement {
   const isCurrent = useIsCurrent(board, board.data?.liveAt ?? board.updatedAt);
@@ -32,7 +34,7 @@ export function DeparturesScreenView({
         <IconButton icon={Route} label="Plan a journey from here" onPress={onPlanFromHere} />
       }
     >
-      <DepartureBoard board={board} />
+      <DepartureBoard board={board} onOpenRun={onOpenRun} />
     </Screen>
   );
 }

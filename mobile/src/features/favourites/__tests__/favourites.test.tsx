@@ -11,6 +11,7 @@ import { renderApp, tap } from '../../../../../test/app';
 import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { here, places, stops } from '../../../../../test/fixtures';
 import { errands, favourites } from '../../../../../test/fixtures/favourites';
+import { refresh } from '../../../api';
 import { endSession } from '../../../store';
 import { usePhoneFavourites } from '../services/stores';
 
@@ -187,4 +188,26 @@ test("an account's favourites are readable offline, need a connection to change,
 
   await act(endSession);
   expect(screen.queryByText('Office')).toBeNull();
+});
+
+test('the first three on Home show their next journey, while it is in view and can be read', async () => {
+  const { api, open, phone } = await start({ onPhone: errands(4) });
+
+  await waitFor(() =>
+    expect(screen.getAllByText('08:09, 3 min late, from Marktplatz')).toHaveLength(3),
+  );
+  expect(
+    screen.getByLabelText(/^Errand 4, Marktplatz to Ringstraße 4, Leave in 4 minutes, Bus 12/),
+  ).toBeVisible();
+  expect(screen.getByText('Marktplatz to Ringstraße 1')).toBeVisible();
+
+  await open('Preferences');
+  const asked = api.requests(journeysApi.plan).length;
+  await act(() => refresh(journeysApi.plan));
+  expect(api.requests(journeysApi.plan)).toHaveLength(asked);
+
+  await phone.setOnline(false);
+  await tap('Back');
+  expect(await screen.findByText('Marktplatz to Ringstraße 4')).toBeVisible();
+  expect(screen.queryByText(/min late/)).toBeNull();
 });

@@ -2,17 +2,29 @@ import { favouriteName, type Favourite } from '@halto/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Banner, IconButton, List, ListRow, Text } from '../../../components/ui';
 import { colors, spacing } from '../../../theme/tokens';
-import { describeOverflow } from '../utils/words';
+import { describeOverflow, describePlaces } from '../utils/words';
+
+export interface LiveRowProps {
+  favourite: Favourite;
+  onPress: () => void;
+  /** The plain row, for when there is nothing more to say. */
+  children: ReactElement;
+}
+
+/** Each costs a search at every refresh. */
+const MOST_LIVE_ROWS = 3;
 
 interface FavouriteListProps {
   favourites: Favourite[];
   overflow: number;
   onPlan: (favourite: Favourite) => void;
   onEdit?: (favourite: Favourite) => void;
+  /** Draws the first few favourites with their next journey. */
+  LiveRow?: ComponentType<LiveRowProps>;
 }
 
 function Details({
@@ -22,12 +34,10 @@ function Details({
   favourite: Favourite;
   overflow: number;
 }): ReactElement {
-  const { from, via, to, userId } = favourite;
-
   return (
     <>
-      <Text variant="caption">{`${from.name} to ${to.name}${via ? ` via ${via.name}` : ''}`}</Text>
-      {overflow > 0 && userId === null && (
+      <Text variant="caption">{describePlaces(favourite)}</Text>
+      {overflow > 0 && favourite.userId === null && (
         <Badge quiet tone="warning" icon={Smartphone} label="On this phone only" />
       )}
     </>
@@ -39,25 +49,38 @@ export function FavouriteList({
   overflow,
   onPlan,
   onEdit,
+  LiveRow,
 }: FavouriteListProps): ReactElement {
+  function rowOf(favourite: Favourite, index: number): ReactElement {
+    const onPress = (): void => onPlan(favourite);
+    const plain = (
+      <ListRow
+        icon={Star}
+        iconColor={colors.primary}
+        title={favouriteName(favourite)}
+        subtitle={<Details favourite={favourite} overflow={overflow} />}
+        chevron={!onEdit}
+        onPress={onPress}
+      />
+    );
+    if (!LiveRow || index >= MOST_LIVE_ROWS) return plain;
+
+    return (
+      <LiveRow favourite={favourite} onPress={onPress}>
+        {plain}
+      </LiveRow>
+    );
+  }
+
   return (
     <>
       {overflow > 0 && (
         <Banner tone="warning" icon={Smartphone} message={describeOverflow(overflow)} />
       )}
       <List>
-        {favourites.map(favourite => (
+        {favourites.map((favourite, index) => (
           <View key={favourite.id} style={styles.row}>
-            <View style={styles.journey}>
-              <ListRow
-                icon={Star}
-                iconColor={colors.primary}
-                title={favouriteName(favourite)}
-                subtitle={<Details favourite={favourite} overflow={overflow} />}
-                chevron={!onEdit}
-                onPress={() => onPlan(favourite)}
-              />
-            </View>
+            <View style={styles.journey}>{rowOf(favourite, index)}</View>
             {onEdit && (
               <IconButton
                 icon={Pencil}

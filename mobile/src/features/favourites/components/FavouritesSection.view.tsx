@@ -1,16 +1,17 @@
 import type { Favourite } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { QueryState } from '../../../components/common';
 import { List, ListRow, Section } from '../../../components/ui';
 import type { Favourites } from '../hooks/useFavourites';
 import { NO_FAVOURITES } from '../utils/words';
-import { FavouriteList } from './FavouriteList';
+import { FavouriteList, type LiveRowProps } from './FavouriteList';
 
 /** More would push the nearby stops out of reach. */
 const MOST_ON_HOME = 5;
 
 interface FavouritesSectionViewProps extends Favourites {
+  LiveRow?: ComponentType<LiveRowProps>;
   onPlan: (favourite: Favourite) => void;
   onShowAll: () => void;
 }
@@ -19,6 +20,7 @@ export function FavouritesSectionView({
   all,
   overflow,
   account,
+  LiveRow,
   onPlan,
   onShowAll,
 }: FavouritesSectionViewProps): ReactElement {
@@ -33,6 +35,7 @@ export function FavouritesSectionView({
         <FavouriteList
           favourites={all.slice(0, MOST_ON_HOME)}
           overflow={overflow}
+          LiveRow={LiveRow}
           onPlan={onPlan}
         />
       )}

@@ -1,10 +1,11 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
 import { action } from 'storybook/actions';
 import { loaded, loading, offline, stale } from '../../../../../dev/storybook/remote';
-import { rider } from '../../../../../test/fixtures';
+import { journeys, rider } from '../../../../../test/fixtures';
 import { errands, favourites } from '../../../../../test/fixtures/favourites';
-import { Screen } from '../../../components/ui';
+import { List, Screen } from '../../../components/ui';
 import { FavouritesSectionView } from '../components/FavouritesSection.view';
+import { NextJourneyRow } from '../components/NextJourneyRow';
 import { FavouritesScreenView } from './FavouritesScreen.view';
 
 const meta = {
@@ -40,6 +41,27 @@ export const OnThePlanScreen: Story = {
   render: args => (
     <Screen title="Plan">
       <FavouritesSectionView {...args} onShowAll={action('show all')} />
+    </Screen>
+  ),
+};
+export const WithTheirNextJourneys: Story = {
+  render: ({ all: [favourite] }) => (
+    <Screen title="Plan">
+      <List>
+        {[
+          { journey: journeys.oneBus },
+          { journey: journeys.tightTransfer },
+          { journey: journeys.disrupted, cancelled: journeys.cancelled },
+          { journey: journeys.onFoot },
+        ].map(next => (
+          <NextJourneyRow
+            key={next.journey.id}
+            favourite={favourite}
+            next={next}
+            onPress={action('plan')}
+          />
+        ))}
+      </List>
     </Screen>
   ),
 };

@@ -1,10 +1,14 @@
-import { MOST_FAVOURITES } from '@halto/contract';
+import { MOST_FAVOURITES, type Favourite } from '@halto/contract';
 import { countOf } from '../../../utils';
 
 export const NO_FAVOURITES = {
   title: 'No favourites yet',
   message: 'Tap the star on a journey to keep it here.',
 };
+
+export function describePlaces({ from, via, to }: Favourite): string {
+  return via ? `${from.name} to ${to.name} via ${via.name}` : `${from.name} to ${to.name}`;
+}
 
 export function describeOverflow(count: number): string {
   const stay = countOf(count, 'more stays', 'more stay');

@@ -13,7 +13,7 @@ import {
 } from '../../../../../test/fixtures';
 import { describeTime } from '../../../components/common';
 import { rememberRegion } from '../../../store/region';
-import { describeChange, describeFallback } from '../../../utils';
+import { describeChange, describeFallback, riskOf } from '../../../utils';
 import { carBookingFor } from '../utils/carBooking';
 import { atPosition } from '../utils/draft';
 import { flagsOf } from '../utils/flags';
@@ -90,7 +90,10 @@ test.each([
     const ifMissed = wayOn && { ...wayOn, departAt: at('08:48'), arriveAt: at('09:02:10') };
     const [change] = changesOf([bus({ liveArr: at(arrives) }), train({ ifMissed })]);
 
-    expect([describeChange(change), describeFallback(change)]).toEqual([spare, cost]);
+    expect([
+      describeChange(change),
+      describeFallback(change.onto, riskOf(change) === 'lost'),
+    ]).toEqual([spare, cost]);
   },
 );
 

@@ -1,20 +1,25 @@
-import { journeysApi, type Leg } from '@halto/contract';
+import { isRide, journeysApi, type Journey, type Leg } from '@halto/contract';
 import { useMemo, type ReactElement } from 'react';
-import { refresh, useApiQuery } from '../../../api';
+import { call, refresh, useAction, useApiQuery } from '../../../api';
+import { showToast } from '../../../components/ui';
+import { useDevice } from '../../../device';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences, useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
+import { useWhereabouts, type Trail } from '../../../whereabouts';
+import { guidedAs, startGuiding } from '../../companion';
 import { useIsFavourite } from '../../favourites';
+import { OtherDepartures } from '../components/detail/OtherDepartures';
+import { useCarCost } from '../hooks/useCarCost';
 import { LIVE_REFRESH_MS } from '../hooks/useJourneyPages';
 import { useTaxiBus } from '../hooks/useTaxiBus';
 import { carBookingFor } from '../utils/carBooking';
-import { JourneyDetailScreenView } from './JourneyDetailScreen.view';
+import { shareTextOf } from '../utils/shareText';
+import { JourneyDetailScreenView, OUTDATED } from './JourneyDetailScreen.view';
 
-export function JourneyDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'JourneyDetail'>): ReactElement {
+function Detail({ navigation, route }: ScreenProps<'JourneyDetail'>): ReactElement {
   const { journey: result, places } = route.params;
+  const { share } = useDevice();
   const isOnSale = useRegion()?.onSale.tickets ?? false;
   const preferences = usePreferences();
   const isFavourite = useIsFavourite(places);
@@ -27,9 +32,10 @@ export function JourneyDetailScreen({
   );
   const latest = refreshed.data ?? result;
   const journey = useMemo(
-    () => withChosenNames(latest, [places.from, places.via, places.to]),
-    [latest, places],
+    () => withChosenNames(latest, [places.from, places.via, places.to, result.legs[0].from]),
+    [latest, places, result],
   );
+  const whereabouts = useWhereabouts(journey, guidedAs(journey)?.trail ?? route.params.trail);
   const { onBookTaxiBus, ...taxiBus } = useTaxiBus([journey], places);
 
   function bookCar(drive: Leg): void {
@@ -37,8 +43,35 @@ export function JourneyDetailScreen({
       navigation.navigate('MobilityDetail', carBookingFor(journey.legs, drive.stationId));
   }
 
+  /** The companion has seen more of the rider, and forgets no cancellation. */
+  function known(): { journey: Journey; trail: Trail } {
+    return guidedAs(journey) ?? { journey, trail: whereabouts.trail };
+  }
+
+  /** Another journey takes the trail over only if it begins with the same ride. */
+  function movedTo(other: Journey): { journey: Journey; trail?: Trail } {
+    const [own, theirs] = [journey, other].map(({ legs }) => legs.find(isRide)?.tripId);
+    const named = withChosenNames(other, [journey.legs[0].from, places.via, places.to]);
+    return { journey: named, trail: own === theirs ? known().trail : undefined };
+  }
+
+  function swap(other: Journey): void {
+    const moved = movedTo(other);
+    if (guidedAs(journey)) void startGuiding({ ...moved, search: places });
+    navigation.setParams(moved);
+  }
+
+  const openFallback = useAction((id: string) => call(journeysApi.read, { params: { id } }), {
+    onSuccess: other => navigation.push('JourneyDetail', { ...movedTo(other), places }),
+    onError: error => showToast(error.message),
+  });
+
   function findAnotherWay(): void {
-    navigation.goBack();
+    if (refreshed.error?.code !== OUTDATED)
+      return navigation.navigate('AnotherWay', { ...known(), search: places });
+
+    // The server can make nothing of the journey any more, only of its places.
+    navigation.popTo('Results', places);
     void refresh(journeysApi.plan);
   }
 
@@ -46,18 +79,31 @@ export function JourneyDetailScreen({
     <JourneyDetailScreenView
       {...taxiBus}
       journey={journey}
+      whereabouts={whereabouts}
       refreshed={refreshed}
+      carCost={useCarCost(journey)}
       needs={preferences}
       isFavourite={isFavourite}
       onEnlargeMap={() => navigation.navigate('JourneyMap', { journey })}
-      onOpenStop={stop => navigation.navigate('Departures', { stop })}
-      onBookTaxiBus={ride => onBookTaxiBus(journey, ride)}
+      timeline={{
+        onOpenStop: stop => navigation.push('Departures', { stop }),
+        onOpenRun: ride => navigation.push('Run', { ride }),
+        onOpenFallback: openFallback.run,
+        onBookTaxiBus: ride => onBookTaxiBus(journey, ride),
+        otherDeparturesOf: ride => <OtherDepartures journey={journey} ride={ride} onSwap={swap} />,
+      }}
+      onShare={() => void share(shareTextOf(journey))}
       onBookCar={bookCar}
       onBuyTicket={isOnSale ? () => navigation.navigate('BuyTicket', { journey }) : undefined}
-      onStartCompanion={() => navigation.navigate('Companion', { journey, via: places.via })}
+      onStartCompanion={() => navigation.navigate('Companion', { ...known(), search: places })}
       onFindAnotherWay={findAnotherWay}
       onSaveFavourite={() => navigation.navigate('SaveFavourite', places)}
       onBack={navigation.goBack}
     />
   );
+}
+
+/** A ride that is swapped in makes another journey, with its own map and its own trail. */
+export function JourneyDetailScreen(props: ScreenProps<'JourneyDetail'>): ReactElement {
+  return <Detail key={props.route.params.journey.id} {...props} />;
 }

@@ -1,25 +1,19 @@
-import { changesOf, isRide, type Journey, type Leg, type Place } from '@halto/contract';
+import { isRide, type Journey, type Leg } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
-import { Banner, Button, Row, Screen } from '../../../components/ui';
+import { Banner, Button, IconButton, Row, Screen } from '../../../components/ui';
 import { useIsCurrent } from '../../../hooks';
-import {
-  describeCancellation,
-  dotted,
-  formatDay,
-  formatDuration,
-  formatLine,
-  knownSince,
-  riskOf,
-} from '../../../utils';
+import { dotted, formatDay, formatDuration, knownSince } from '../../../utils';
+import { disruptionsOf, type Whereabouts } from '../../../whereabouts';
 import { JourneyMap } from '../components/detail/JourneyMap';
 import { TicketInfo } from '../components/detail/TicketInfo';
-import { Timeline } from '../components/detail/Timeline';
+import { Timeline, type TimelineActions } from '../components/detail/Timeline';
 import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
 import type { FlagContext } from '../utils/flags';
 import { describeTransfers, formatSpan } from '../utils/journeyWords';
@@ -27,11 +21,14 @@ import { ROOM_FOR_ICONS, styles } from './JourneyDetailScreen.styles';
 
 interface JourneyDetailScreenViewProps extends Omit<FlagContext, 'isCurrent'>, FavouriteStarProps {
   journey: Journey;
+  whereabouts: Whereabouts;
   /** How the last attempt to refresh the journey went. */
   refreshed: Remote<Journey>;
+  /** What the journey's shared car would cost, once that is known. */
+  carCost: string | null;
+  timeline: TimelineActions;
   onEnlargeMap: () => void;
-  onOpenStop: (stop: Place) => void;
-  onBookTaxiBus: (ride: Leg) => void;
+  onShare: () => void;
   onBookCar: (drive: Leg) => void;
   /** Left out where the app sells no tickets. */
   onBuyTicket?: () => void;
@@ -40,24 +37,27 @@ interface JourneyDetailScreenViewProps extends Omit<FlagContext, 'isCurrent'>, F
   onBack: () => void;
 }
 
-const OUTDATED = 'journey_outdated';
+export const OUTDATED = 'journey_outdated';
 
 /** Why the journey can no longer be made, if so. */
-function breakdownOf({
-  journey: { legs },
-  refreshed,
-}: JourneyDetailScreenViewProps): string | null {
+function breakdownOf({ whereabouts, refreshed }: JourneyDetailScreenViewProps): string | undefined {
   if (refreshed.error?.code === OUTDATED) return refreshed.error.message;
-
-  const cancelled = legs.find(leg => leg.cancelled);
-  if (cancelled) return describeCancellation(cancelled);
-
-  const lost = changesOf(legs).find(change => riskOf(change) === 'lost');
-  return lost ? `You would miss ${formatLine(lost.onto)} at ${lost.onto.from.name}` : null;
+  return disruptionsOf(whereabouts).find(({ tone }) => tone === 'danger')?.title;
 }
 
 function driveOf({ legs }: Journey): Leg | undefined {
   return legs.find(leg => leg.mode === 'carshare');
+}
+
+/** A rider who has set off can look for another way at any time. */
+function UnderWay({
+  whereabouts,
+  onFindAnotherWay,
+}: JourneyDetailScreenViewProps): ReactElement | null {
+  const { state, ride } = whereabouts;
+  if (state === 'notSetOff' || !ride) return null;
+
+  return <Button label="Find another way" variant="secondary" compact onPress={onFindAnotherWay} />;
 }
 
 function Actions(props: JourneyDetailScreenViewProps): ReactElement {
@@ -86,7 +86,7 @@ function Actions(props: JourneyDetailScreenViewProps): ReactElement {
 }
 
 export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): ReactElement {
-  const { journey, refreshed, needs, bookings } = props;
+  const { journey, refreshed, needs, bookings, booksElsewhere, carCost, timeline } = props;
   const asOf = knownSince([journey], refreshed.updatedAt);
   const isCurrent = useIsCurrent(refreshed, asOf);
   const hasRides = journey.legs.some(isRide);
@@ -102,7 +102,12 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
         hasRides && describeTransfers(journey),
       )}
       onBack={props.onBack}
-      actions={<FavouriteStar {...props} />}
+      actions={
+        <>
+          <IconButton icon={Share2} label="Share this journey" onPress={props.onShare} />
+          <FavouriteStar {...props} />
+        </>
+      }
       hero={<JourneyMap legs={journey.legs} onEnlarge={props.onEnlargeMap} />}
       footer={<Actions {...props} />}
     >
@@ -110,22 +115,26 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
         <QueryState query={{ ...refreshed, data: journey }} asOf={asOf} />
       )}
       {breakdown ? <Banner tone="danger" icon={CircleAlert} title={breakdown} /> : null}
+      {!breakdown && <UnderWay {...props} />}
       {drive && (
         <Banner
           tone="car"
           icon={CarFront}
           title="The car goes back to its station"
-          message={`Book it for long enough to return it to ${drive.from.name}.`}
+          message={[
+            `Book it for long enough to return it to ${drive.from.name}.`,
+            ...(carCost ? [`About ${carCost} there and back, with an hour's stay.`] : []),
+          ].join(' ')}
         />
       )}
       <Timeline
+        {...timeline}
         legs={journey.legs}
-        context={{ needs, isCurrent, bookings }}
-        onOpenStop={props.onOpenStop}
-        onBookTaxiBus={breakdown ? undefined : props.onBookTaxiBus}
+        context={{ needs, isCurrent, bookings, booksElsewhere }}
+        onBookTaxiBus={breakdown ? undefined : timeline.onBookTaxiBus}
       />
       {hasRides && !journey.cancelled && (
-        <TicketInfo fare={journey.fare} isOnSale={props.onBuyTicket !== undefined} />
+        <TicketInfo journey={journey} isOnSale={props.onBuyTicket !== undefined} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
 import Rss from 'lucide-react-native/icons/rss';
+import TrainFront from 'lucide-react-native/icons/train-front';
 import type { IconSource } from '../../../components/ui';
 import { cancellationLabel, punctualityOf } from '../../../utils';
 import { bookingFlags, type Flag, type Needs, type FlagContext } from './flags';
@@ -54,6 +55,7 @@ export function marksOf(
   ];
   if (ride.staySeated)
     marks.unshift({ label: 'Stay seated: same vehicle', tone: 'primary', icon: Armchair });
+  if (ride.longDistance) marks.push({ label: 'Long-distance', tone: 'primary', icon: TrainFront });
   if (needs.bikeCarriage) marks.push(bikeMark(ride));
 
   const isProblem = ({ tone }: Mark): boolean => tone !== 'good' && tone !== 'neutral';

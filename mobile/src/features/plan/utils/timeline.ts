@@ -25,7 +25,7 @@ export interface Waypoint {
 }
 
 export type TimelineEntry =
-  Waypoint | { kind: 'street' | 'ride'; leg: Leg } | { kind: 'change'; leg: Leg; change: Change };
+  Waypoint | { kind: 'street' | 'ride'; leg: Leg } | { kind: 'change'; leg: Leg; change?: Change };
 
 function departureOf(leg: Leg): Waypoint {
   const { from: place, plannedDep: planned, liveDep: live, platform, formerPlatform } = leg;
@@ -76,7 +76,8 @@ function rideEntries(leg: Leg, next: Leg | undefined, changes: Change[]): Timeli
   const entries: TimelineEntry[] = [departureOf(leg), { kind: 'ride', leg }];
 
   const change = changes.find(({ onto }) => onto === leg);
-  if (change) entries.unshift({ kind: 'change', leg, change });
+  const needsFallback = leg.cancelled && leg.ifMissed !== undefined;
+  if (change || needsFallback) entries.unshift({ kind: 'change', leg, change });
 
   const roundsDown = changes.some(after => after.off === leg && wouldReadBackwards(after));
   // A rider who stays seated passes the stop once. Two rounded times there could run backwards.

@@ -1,36 +1,43 @@
-import type { Change } from '@halto/contract';
+import type { Change, Leg } from '@halto/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Summary, Text } from '../../../../components/ui';
-import { radii, spacing, tones, type Tone } from '../../../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { BEYOND, DOTTED, TimelineRow } from '../../../../components/common';
+import { Icon, Summary, Text, Touchable } from '../../../../components/ui';
+import { radii, sizes, spacing, tones, type Tone } from '../../../../theme/tokens';
 import {
+  describeCancellation,
   describeChange,
   describeFallback,
   riskOf,
   spoken,
   type ChangeRisk,
 } from '../../../../utils';
-import { DOTTED, TimelineRow } from './TimelineRow';
 
 const RISK_TONES: Record<ChangeRisk, Tone> = { easy: 'neutral', tight: 'warning', lost: 'danger' };
 
-/** The time to spare at a transfer, and what missing it would cost. */
-export function ChangeRow({ change }: { change: Change }): ReactElement {
-  const { text: color, background } = tones[RISK_TONES[riskOf(change)]];
-  const spare = describeChange(change);
-  const fallback = describeFallback(change);
+interface ChangeRowProps {
+  ride: Leg;
+  /** Left out before a first ride, which has this row only when it is cancelled. */
+  change?: Change;
+  onOpenFallback: (journeyId: string) => void;
+}
 
-  return (
-    <TimelineRow track={DOTTED}>
-      <Summary
-        standalone
-        sentence={spoken(spare, fallback)}
-        style={[
-          styles.box,
-          change.walkSeconds > 0 && styles.afterWalk,
-          { backgroundColor: background },
-        ]}
-      >
+/** The time to spare before a ride, and the way on without it. */
+export function ChangeRow({ ride, change, onOpenFallback }: ChangeRowProps): ReactElement {
+  const risk = change ? riskOf(change) : 'lost';
+  const { text: color, background } = tones[RISK_TONES[risk]];
+  const spare = change ? describeChange(change) : describeCancellation(ride);
+  const fallback = describeFallback(ride, risk === 'lost');
+  const journeyId = ride.ifMissed?.journeyId;
+
+  const box = (
+    <Summary
+      standalone={!journeyId}
+      sentence={spoken(spare, fallback)}
+      style={[styles.box, { backgroundColor: background }]}
+    >
+      <View style={styles.texts}>
         <Text variant="captionStrong" style={{ color }}>
           {spare}
         </Text>
@@ -39,18 +46,39 @@ export function ChangeRow({ change }: { change: Change }): ReactElement {
             {fallback}
           </Text>
         ) : null}
-      </Summary>
+      </View>
+      {journeyId ? <Icon source={ChevronRight} size={sizes.smallIcon} color={color} /> : null}
+    </Summary>
+  );
+
+  return (
+    <TimelineRow track={ride.index === 0 ? BEYOND : DOTTED}>
+      <View style={[styles.place, change?.walkSeconds ? styles.afterWalk : null]}>
+        {journeyId ? (
+          <Touchable
+            accessibilityHint="Opens that journey"
+            onPress={() => onOpenFallback(journeyId)}
+          >
+            {box}
+          </Touchable>
+        ) : (
+          box
+        )}
+      </View>
     </TimelineRow>
   );
 }
 
 const styles = StyleSheet.create({
+  place: { marginVertical: spacing.s },
+  afterWalk: { marginTop: 0 },
   box: {
-    gap: 1,
-    marginVertical: spacing.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: 7,
     borderRadius: radii.m,
   },
-  afterWalk: { marginTop: -spacing.xs },
+  texts: { flex: 1, gap: 1 },
 });

@@ -3,24 +3,34 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Summary, Text, Touchable, type IconSource } from '../../../../components/ui';
-import { sizes } from '../../../../theme/tokens';
+import { colors, sizes } from '../../../../theme/tokens';
 
 interface FoldLabelProps {
   label: string;
   icon?: IconSource;
   /** Left out when there is nothing to unfold. */
   isOpen?: boolean;
+  /** It unfolds something to choose from. */
+  isLink?: boolean;
 }
 
-export function FoldLabel({ label, icon, isOpen }: FoldLabelProps): ReactElement {
+export function FoldLabel({ label, icon, isOpen, isLink }: FoldLabelProps): ReactElement {
   return (
     <Row gap="xs">
       {icon && <Icon source={icon} size={sizes.smallIcon} />}
-      <Text variant="caption" style={styles.label}>
+      <Text
+        variant={isLink ? 'captionStrong' : 'caption'}
+        color={isLink ? 'primary' : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
       {isOpen !== undefined && (
-        <Icon source={isOpen ? ChevronUp : ChevronDown} size={sizes.smallIcon} />
+        <Icon
+          source={isOpen ? ChevronUp : ChevronDown}
+          size={sizes.smallIcon}
+          color={isLink ? colors.primary : undefined}
+        />
       )}
     </Row>
   );

@@ -1,10 +1,17 @@
 import { isLate, delayMinutes, type IntermediateStop, type Leg } from '@halto/contract';
-import { useState, type ReactElement } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeTime, LineBadge, Notices } from '../../../../components/common';
-import { Badge, Button, Row, Summary, Text } from '../../../../components/ui';
+import {
+  describeTime,
+  LineBadge,
+  Notices,
+  TimelineRow,
+  TimelineStop,
+} from '../../../../components/common';
+import { Badge, Button, Icon, Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
-import { spacing } from '../../../../theme/tokens';
+import { sizes, spacing } from '../../../../theme/tokens';
 import {
   colorOfLine,
   countOf,
@@ -19,13 +26,12 @@ import type { FlagContext } from '../../utils/flags';
 import { marksOf } from '../../utils/rideMarks';
 import { taxiBusAction } from '../../utils/taxiBusAction';
 import { Fold, FoldLabel } from './Fold';
-import { TimelineRow, TimelineStop } from './TimelineRow';
 
 function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }): ReactElement {
-  const { name, skipped, plannedDep: planned, liveDep: live } = stop;
+  const { name, skipped, via, plannedDep: planned, liveDep: live } = stop;
   const delay = skipped ? null : delayMinutes(planned, live, 'departure');
   const sentence = spoken(
-    name,
+    via ? `Via ${name}` : name,
     skipped ? 'does not stop here' : describeTime({ planned, live, event: 'departure' }),
   );
 
@@ -43,9 +49,10 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
         }
       >
         <Row spread wrap gap="xxs">
-          <Text struck={skipped} style={styles.words}>
+          <Text variant={via ? 'strong' : 'body'} struck={skipped} style={styles.words}>
             {name}
           </Text>
+          {via && <Badge label="Via" tone="primary" />}
           {skipped && (
             <Text variant="captionStrong" color="danger">
               Does not stop
@@ -62,27 +69,68 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
   );
 }
 
-interface RideRowsProps {
-  ride: Leg;
-  context: FlagContext;
+export interface RideActions {
+  onOpenRun: (ride: Leg) => void;
   /** Left out when the journey cannot be made anyway. */
-  onBook?: (ride: Leg) => void;
+  onBookTaxiBus?: (ride: Leg) => void;
+  /** What "Other departures" unfolds. */
+  otherDeparturesOf: (ride: Leg) => ReactNode;
 }
 
-export function RideRows({ ride, context, onBook }: RideRowsProps): ReactElement {
+function directionOf(ride: Leg): string {
+  return ride.direction ?? ride.to.name;
+}
+
+interface ServiceProps extends Pick<RideActions, 'onOpenRun'> {
+  ride: Leg;
+  /** Its badges, which a screen reader hears with the stops. */
+  children: ReactNode;
+}
+
+function Service({ ride, onOpenRun, children }: ServiceProps): ReactElement {
+  return (
+    <Touchable disabled={!ride.runId} onPress={() => onOpenRun(ride)}>
+      <Summary
+        sentence={`Whole run of ${formatLine(ride)} to ${directionOf(ride)}`}
+        style={styles.service}
+      >
+        <Row>
+          <LineBadge ride={ride} />
+          <Text struck={ride.cancelled} style={styles.words}>
+            {`to ${directionOf(ride)}`}
+          </Text>
+          {ride.runId ? <Icon source={ChevronRight} size={sizes.smallIcon} /> : null}
+        </Row>
+        <Row wrap style={styles.marks}>
+          {children}
+        </Row>
+      </Summary>
+    </Touchable>
+  );
+}
+
+interface RideRowsProps extends RideActions {
+  ride: Leg;
+  context: FlagContext;
+}
+
+export function RideRows(props: RideRowsProps): ReactElement {
+  const { ride, context, onBookTaxiBus } = props;
   const now = useNow(60_000);
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [unfolded, setUnfolded] = useState<'stops' | 'departures' | null>(null);
+  const toggle = (part: typeof unfolded): void => setUnfolded(part === unfolded ? null : part);
+
   const { intermediateStops: passed = [], notices = [] } = ride;
-  const isOpen = passed.length > 0 ? isUnfolded : undefined;
+  const showsStops = passed.length > 0 ? unfolded === 'stops' : undefined;
+  const showsDepartures = unfolded === 'departures';
 
   const color = colorOfLine(ride);
   const { problems, facts } = marksOf(ride, context, now);
   const action = taxiBusAction(ride, context, now);
-  const direction = `to ${ride.direction ?? ride.to.name}`;
   const extent = `${countOf(passed.filter(stop => !stop.skipped).length + 1, 'stop')}, ${formatDuration(legMinutes(ride))}`;
   const sentence = spoken(
     ...problems.map(mark => mark.label),
-    `${formatLine(ride)} ${direction}`,
+    `${formatLine(ride)} to ${directionOf(ride)}`,
     extent,
     ...facts.map(mark => mark.label),
   );
@@ -90,43 +138,51 @@ export function RideRows({ ride, context, onBook }: RideRowsProps): ReactElement
   return (
     <>
       <TimelineRow track={color}>
-        <View style={styles.ride}>
-          <Fold sentence={sentence} isOpen={isOpen} onToggle={() => setIsUnfolded(!isUnfolded)}>
-            <Row>
-              <LineBadge ride={ride} />
-              <Text struck={ride.cancelled} style={styles.words}>
-                {direction}
-              </Text>
-            </Row>
-            {problems.length > 0 && (
-              <Row wrap gap="xs">
-                {problems.map(mark => (
-                  <Badge key={mark.label} {...mark} />
-                ))}
-              </Row>
-            )}
-            <Row wrap spread style={styles.facts}>
-              <FoldLabel label={extent} isOpen={isOpen} />
-              <Row wrap style={styles.words}>
-                {facts.map(mark => (
-                  <Badge key={mark.label} {...mark} quiet />
-                ))}
-              </Row>
-            </Row>
-          </Fold>
+        <View style={styles.news}>
+          <Service {...props}>
+            {[...problems, ...facts].map(mark => (
+              <Badge key={mark.label} {...mark} quiet={facts.includes(mark)} />
+            ))}
+          </Service>
           <Notices notices={notices} />
-          {onBook && action !== null && (
-            <Button variant="secondary" compact label={action} onPress={() => onBook(ride)} />
+          {onBookTaxiBus && action !== null && (
+            <Button
+              variant="secondary"
+              compact
+              label={action}
+              onPress={() => onBookTaxiBus(ride)}
+            />
           )}
         </View>
+        <Row wrap spread style={styles.folds}>
+          <Fold sentence={sentence} isOpen={showsStops} onToggle={() => toggle('stops')}>
+            <FoldLabel label={extent} isOpen={showsStops} />
+          </Fold>
+          {!ride.staySeated && (
+            <Fold
+              sentence={`Other departures from ${ride.from.name}`}
+              isOpen={showsDepartures}
+              onToggle={() => toggle('departures')}
+            >
+              <FoldLabel isLink label="Other departures" isOpen={showsDepartures} />
+            </Fold>
+          )}
+        </Row>
+        {showsDepartures && <View style={styles.departures}>{props.otherDeparturesOf(ride)}</View>}
       </TimelineRow>
-      {isOpen && passed.map((stop, index) => <PassedStop key={index} stop={stop} color={color} />)}
+      {passed.map(
+        (stop, index) =>
+          (showsStops || stop.via) && <PassedStop key={index} stop={stop} color={color} />,
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  ride: { gap: spacing.s, paddingTop: spacing.xs, paddingBottom: spacing.s },
-  facts: { rowGap: spacing.xxs },
+  service: { minHeight: sizes.touch, gap: 6 },
+  news: { gap: spacing.s, paddingTop: spacing.s },
+  marks: { rowGap: spacing.xs },
+  folds: { rowGap: 0 },
+  departures: { gap: spacing.s, paddingBottom: spacing.m },
   words: { flexShrink: 1 },
 });

@@ -7,12 +7,11 @@ import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { modeIcon } from '../../../../components/common';
+import { DOTTED, modeIcon, TimelineRow } from '../../../../components/common';
 import { Icon, Summary, Text, type IconSource } from '../../../../components/ui';
 import { sizes, spacing } from '../../../../theme/tokens';
 import { describeStep, describeStreetLeg, dotted, formatDistance, spoken } from '../../../../utils';
 import { Fold, FoldLabel } from './Fold';
-import { DOTTED, TimelineRow } from './TimelineRow';
 
 const TURN_ICONS: Record<Turn, IconSource> = {
   start: ArrowUp,

@@ -1,18 +1,27 @@
-import type { Fare } from '@halto/contract';
+import type { Journey } from '@halto/contract';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { List, ListRow, Text } from '../../../../components/ui';
 import { colors } from '../../../../theme/tokens';
 import { describeFare, formatPrice, NO_TICKET } from '../../utils/journeyWords';
 
+function whyNoTicket({ legs }: Journey, isOnSale: boolean): string {
+  if (legs.some(leg => leg.longDistance))
+    return 'Regional tickets are not valid on a long-distance ride. Buy your ticket from the operator.';
+
+  return isOnSale
+    ? 'A ride is outside the tariff area. Buy your ticket from the operator.'
+    : 'Buy your ticket from the operator.';
+}
+
 export function TicketInfo({
-  fare,
+  journey,
   isOnSale,
 }: {
-  fare: Fare | null;
+  journey: Journey;
   isOnSale: boolean;
 }): ReactElement {
-  const cause = isOnSale ? 'A ride is outside the tariff area. ' : '';
+  const { fare } = journey;
 
   return (
     <List>
@@ -27,11 +36,7 @@ export function TicketInfo({
           trailing={<Text variant="heading">{formatPrice(fare)}</Text>}
         />
       ) : (
-        <ListRow
-          icon={Ticket}
-          title={NO_TICKET}
-          subtitle={`${cause}Buy your ticket from the operator.`}
-        />
+        <ListRow icon={Ticket} title={NO_TICKET} subtitle={whyNoTicket(journey, isOnSale)} />
       )}
     </List>
   );

@@ -1,15 +1,15 @@
 import type { Leg, Place } from '@halto/contract';
 import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BEYOND, DOTTED, DottedLine, type Track } from '../../../../components/common';
 import { Card } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { colorOfLine } from '../../../../utils';
 import type { FlagContext } from '../../utils/flags';
 import { timelineOf, type TimelineEntry } from '../../utils/timeline';
 import { ChangeRow } from './ChangeRow';
-import { RideRows } from './RideRows';
+import { RideRows, type RideActions } from './RideRows';
 import { StreetRows } from './StreetRows';
-import { BEYOND, DOTTED, DottedLine, type Track } from './TimelineRow';
 import { WaypointRow } from './WaypointRow';
 
 const FIRST_SCREENFUL = 11;
@@ -19,18 +19,22 @@ function trackOf(entry: TimelineEntry | undefined): Track {
   return entry.kind === 'ride' ? colorOfLine(entry.leg) : DOTTED;
 }
 
-interface TimelineProps {
+export interface TimelineActions extends RideActions {
+  onOpenStop: (stop: Place) => void;
+  onOpenFallback: (journeyId: string) => void;
+}
+
+interface TimelineProps extends TimelineActions {
   legs: Leg[];
   context: FlagContext;
-  onOpenStop: (stop: Place) => void;
-  onBookTaxiBus?: (ride: Leg) => void;
 }
 
 export function Timeline({
   legs,
   context,
   onOpenStop,
-  onBookTaxiBus,
+  onOpenFallback,
+  ...actions
 }: TimelineProps): ReactElement {
   const entries = timelineOf(legs);
   const drawn = entries.slice(
@@ -52,9 +56,9 @@ export function Timeline({
       case 'street':
         return <StreetRows leg={entry.leg} needsStepFree={context.needs.stepFree} />;
       case 'ride':
-        return <RideRows ride={entry.leg} context={context} onBook={onBookTaxiBus} />;
+        return <RideRows ride={entry.leg} context={context} {...actions} />;
       case 'change':
-        return <ChangeRow change={entry.change} />;
+        return <ChangeRow ride={entry.leg} change={entry.change} onOpenFallback={onOpenFallback} />;
     }
   }
 

@@ -1,12 +1,18 @@
 import { isRide, type Place } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeTime, LiveTime, PlatformBadge } from '../../../../components/common';
+import {
+  BEYOND,
+  describeTime,
+  LiveTime,
+  PlatformBadge,
+  TimelineStop,
+  type Track,
+} from '../../../../components/common';
 import { Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { colors } from '../../../../theme/tokens';
 import { cancellationLabel, colorOfLine, formatPlatform, spoken } from '../../../../utils';
 import type { Waypoint } from '../../utils/timeline';
-import { BEYOND, TimelineStop, type Track } from './TimelineRow';
 
 interface WaypointRowProps {
   waypoint: Waypoint;

@@ -1,13 +1,8 @@
-import {
-  expectedArrival,
-  metresBetween,
-  type Leg,
-  type Point,
-  type StreetStep,
-} from '@halto/contract';
+import { decodePath, metresBetween, type Leg, type Point, type StreetStep } from '@halto/contract';
+import { arrivalOf } from './stages';
 
 /** Nearer than this, a phone cannot tell two places apart. */
-const NEAR_METRES = 25;
+export const NEAR_METRES = 25;
 const TURN_NOTICE_SECONDS = 10;
 /** How much longer than the straight line the way between two stops may be. */
 const WINDING = 1.5;
@@ -20,17 +15,19 @@ function metresVia(position: Point, from: Point, to: Point): number {
   return metresBetween(from, position) + metresBetween(position, to);
 }
 
-/** The first step, from `first` on, whose way can lead through the position. -1 if none can. */
-function stepAt({ steps = [], to }: Leg, position: Point, first = 0): number {
-  return steps.findIndex(
-    (step, index) =>
-      index >= first &&
-      metresVia(position, step, steps.at(index + 1) ?? to) <= step.distanceMetres + 2 * NEAR_METRES,
-  );
+/** Whether a way of so many metres between two points can lead through the position. */
+function canPass(position: Point, from: Point, to: Point, metres: number): boolean {
+  return metresVia(position, from, to) <= metres + 2 * NEAR_METRES;
 }
 
-export function hasSetOff(leg: Leg, position: Point): boolean {
-  return stepAt(leg, position) >= 0 && metresBetween(leg.from, position) > 2 * NEAR_METRES;
+/** The first step, from `first` on, whose way can lead through the position. -1 if none can. */
+function stepAt({ steps, from, to, distanceMetres = 0 }: Leg, position: Point, first = 0): number {
+  const stretches = steps?.length ? steps : [{ ...from, distanceMetres }];
+
+  return stretches.findIndex(
+    (step, index) =>
+      index >= first && canPass(position, step, stretches.at(index + 1) ?? to, step.distanceMetres),
+  );
 }
 
 /** How long the rest of a street leg takes. Null at its end, and away from its way. */
@@ -56,29 +53,39 @@ export function turnAhead(
     : null;
 }
 
+function isOnPath({ path = '' }: Leg, position: Point): boolean {
+  return decodePath(path).some((to, index, points) => {
+    const from = points[Math.max(0, index - 1)];
+    return canPass(position, from, to, metresBetween(from, to) + 2 * NEAR_METRES);
+  });
+}
+
 /** How long a ride takes from the position to its end, by the timetable. Null away from its line. */
 export function rideMsLeft(ride: Leg, position: Point, now: number): number | null {
   const { plannedDep, plannedArr, intermediateStops = [] } = ride;
   const starts = [{ ...ride.from, plannedDep }, ...intermediateStops];
   const ends = [...intermediateStops, { ...ride.to, plannedArr }];
 
-  const hops = starts.flatMap((start, index) => {
+  const hops = starts.map((start, index) => {
     const straight = metresBetween(start, ends[index]);
     const via = metresVia(position, start, ends[index]);
-    if (via > straight * WINDING + 2 * NEAR_METRES) return [];
-
     const leaves = Date.parse(start.plannedDep);
     const share = metresBetween(start, position) / Math.max(1, via);
     const passes = leaves + share * (Date.parse(ends[index].plannedArr) - leaves);
-    return [{ detour: via - straight, msLeft: Date.parse(plannedArr) - passes }];
+
+    return {
+      isNear: canPass(position, start, ends[index], straight * WINDING),
+      detour: via - straight,
+      msLeft: Date.parse(plannedArr) - passes,
+    };
   });
+  if (!hops.some(hop => hop.isNear) && !isOnPath(ride, position)) return null;
 
   // Where a line passes one spot twice, the clock tells which time this is.
   const leastDetour = Math.min(...hops.map(hop => hop.detour));
-  const byClock = Date.parse(expectedArrival(ride)) - now;
-  const candidates = hops
+  const byClock = arrivalOf(ride) - now;
+  return hops
     .filter(hop => hop.detour <= leastDetour + 2 * NEAR_METRES)
     .map(hop => hop.msLeft)
-    .sort((one, other) => Math.abs(one - byClock) - Math.abs(other - byClock));
-  return candidates.at(0) ?? null;
+    .sort((one, other) => Math.abs(one - byClock) - Math.abs(other - byClock))[0];
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useFontScale } from '../../../../hooks';
-import { colors, radii } from '../../../../theme/tokens';
+import { useFontScale } from '../../hooks';
+import { colors, radii } from '../../theme/tokens';
 
 /** A ride's colour, `DOTTED` for the way between rides, or `BEYOND` past the journey's ends. */
 export type Track = string | null;

@@ -1,0 +1,137 @@
+import {
+  expectedDeparture,
+  favouriteName,
+  isRide,
+  type Favourite,
+  type Journey,
+  type Leg,
+} from '@halto/contract';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineBadge } from '../../../components/common';
+import { Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
+import { useNow } from '../../../hooks';
+import { colors, spacing } from '../../../theme/tokens';
+import {
+  describeCancellation,
+  describeCountdown,
+  describeStreetLeg,
+  formatLine,
+  formatTime,
+  otherDay,
+  punctualityOf,
+  spoken,
+} from '../../../utils';
+import type { NextJourney } from '../hooks/useNextJourney';
+import { describePlaces } from '../utils/words';
+
+function describeLeaving(journey: Journey, now: Date): string {
+  const day = otherDay(journey.departAt, now);
+  const time = formatTime(journey.departAt);
+  return describeCountdown(journey, now) ?? (day ? `${day} ${time}` : `Leave at ${time}`);
+}
+
+/** "08:15, 3 min late, from Theater". */
+function describeBoarding(ride: Leg): { words: string; isLate: boolean } {
+  const time = formatTime(expectedDeparture(ride));
+  const timing = punctualityOf(ride);
+  if (!timing || timing.onArrival || timing.tone === 'good')
+    return { words: `${time} from ${ride.from.name}`, isLate: false };
+
+  return {
+    words: `${time}, ${timing.words}, from ${ride.from.name}`,
+    isLate: timing.tone === 'danger',
+  };
+}
+
+/** What the first ride's time does not tell: a cancellation before it, or a delay further on. */
+function troubleOf({ journey, cancelled }: NextJourney): string | undefined {
+  const off = cancelled?.legs.find(leg => leg.cancelled);
+  if (off)
+    return off.skips
+      ? describeCancellation(off)
+      : `${formatLine(off)} at ${formatTime(off.plannedDep)} is cancelled`;
+
+  return journey.legs
+    .filter(isRide)
+    .flatMap((ride, index) => {
+      const timing = punctualityOf(ride);
+      if (timing?.tone !== 'danger') return [];
+      if (timing.onArrival) return `${formatLine(ride)} arrives ${timing.words}`;
+      return index > 0 ? `${formatLine(ride)} is ${timing.words}` : [];
+    })
+    .at(0);
+}
+
+interface NextJourneyRowProps {
+  favourite: Favourite;
+  next: NextJourney;
+  onPress: () => void;
+}
+
+export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps): ReactElement {
+  const { legs } = next.journey;
+  const ride = legs.find(isRide);
+  const name = favouriteName(favourite);
+  const leaving = describeLeaving(next.journey, useNow(60_000));
+  const first = ride
+    ? describeBoarding(ride)
+    : { words: describeStreetLeg(legs[0]), isLate: false };
+  const trouble = troubleOf(next);
+
+  return (
+    <Touchable onPress={onPress} pressedStyle={styles.pressed}>
+      <Summary
+        sentence={spoken(
+          name,
+          describePlaces(favourite),
+          trouble,
+          leaving,
+          ride && formatLine(ride),
+          first.words,
+        )}
+        style={styles.row}
+      >
+        <Icon source={Star} color={colors.primary} />
+        <View style={styles.texts}>
+          <Row spread wrap style={styles.head}>
+            <Text variant="strong" style={styles.words}>
+              {name}
+            </Text>
+            <Text variant="strong">{leaving}</Text>
+          </Row>
+          <Row>
+            {ride && <LineBadge ride={ride} />}
+            <Text
+              variant="caption"
+              color={first.isLate ? 'danger' : undefined}
+              style={styles.words}
+            >
+              {first.words}
+            </Text>
+          </Row>
+          {trouble ? (
+            <Text variant="caption" color="danger">
+              {trouble}
+            </Text>
+          ) : null}
+        </View>
+      </Summary>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.s,
+  },
+  pressed: { backgroundColor: colors.muted },
+  texts: { flex: 1, gap: spacing.xxs },
+  head: { rowGap: 0 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,101 @@
+import { isRide, type Journey, type WaysOn } from '@halto/contract';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { ReactElement } from 'react';
+import type { Remote } from '../../../api';
+import { QueryState } from '../../../components/common';
+import { EmptyState, Text } from '../../../components/ui';
+import { useIsCurrent, useNow } from '../../../hooks';
+import {
+  describeCountdown,
+  describeStreetLeg,
+  dotted,
+  formatLine,
+  knownSince,
+  spoken,
+} from '../../../utils';
+import type { Start } from '../../../whereabouts';
+import { describeTransfers, formatPrice } from '../utils/journeyWords';
+import { describeArrival, describeCost, instructionFor, type Instruction } from '../utils/wayWords';
+import { JourneyCard, type CardContext } from './results/JourneyCard';
+
+interface Comparison {
+  /** The journey that the rider gives up. */
+  planned: Journey;
+  start: Start;
+}
+
+function NextStep({ sentence, place }: Instruction): ReactElement {
+  const at = sentence.lastIndexOf(place);
+
+  return (
+    <>
+      {sentence.slice(0, at)}
+      <Text variant="strong">{place}</Text>
+      {sentence.slice(at + place.length)}
+    </>
+  );
+}
+
+function WayCard({
+  way,
+  planned,
+  start,
+  ...context
+}: CardContext & Comparison & { way: Journey }): ReactElement {
+  const title = describeArrival(way, planned, context.now);
+  const cost = describeCost(way, planned);
+  const instruction = instructionFor(way, planned, start);
+  const rides = way.legs.filter(isRide);
+  const note = dotted(
+    !isRide(way.legs[0]) && describeCountdown(way, context.now),
+    rides.length > 0 ? describeTransfers(way) : describeStreetLeg(way.legs[0]),
+  );
+  const lines = rides.map(formatLine).join(' then ');
+
+  return (
+    <JourneyCard
+      {...context}
+      journey={way}
+      title={title}
+      aside={cost}
+      instruction={<NextStep {...instruction} />}
+      note={note}
+      sentence={spoken(
+        title,
+        cost,
+        instruction.sentence,
+        lines,
+        note,
+        way.fare && formatPrice(way.fare),
+      )}
+    />
+  );
+}
+
+interface WayListProps extends Omit<CardContext, 'now' | 'isCurrent'>, Comparison {
+  ways: Remote<WaysOn>;
+}
+
+export function WayList({ ways, ...context }: WayListProps): ReactElement {
+  const now = useNow(60_000);
+  const asOf = knownSince(ways.data?.journeys ?? [], ways.updatedAt);
+  const isCurrent = useIsCurrent(ways, asOf);
+
+  return (
+    <QueryState query={ways} asOf={asOf}>
+      {({ journeys, emptyReason }) =>
+        journeys.length === 0 ? (
+          <EmptyState
+            icon={RouteOff}
+            title="No other way from here"
+            message={emptyReason?.message}
+          />
+        ) : (
+          journeys.map(way => (
+            <WayCard key={way.id} {...context} way={way} now={now} isCurrent={isCurrent} />
+          ))
+        )
+      }
+    </QueryState>
+  );
+}

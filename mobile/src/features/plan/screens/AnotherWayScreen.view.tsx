@@ -1,0 +1,79 @@
+import { shownTime } from '@halto/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { modeIcon } from '../../../components/common';
+import { Banner, ChipGroup, Screen, type IconSource } from '../../../components/ui';
+import { formatTime, isMyLocation } from '../../../utils';
+import { disruptionsOf, type Start, type Whereabouts } from '../../../whereabouts';
+import { describeStart } from '../utils/wayWords';
+import { styles } from './AnotherWayScreen.styles';
+
+interface AnotherWayScreenViewProps {
+  whereabouts: Whereabouts;
+  /** The app's guess comes first. */
+  starts: Start[];
+  start: Start;
+  onCorrect: (kind: Start['kind']) => void;
+  onBack: () => void;
+  /** The ways from `start`. */
+  children: ReactNode;
+}
+
+function iconOf({ kind, leg }: Start): IconSource {
+  if (kind === 'aboard') return modeIcon(leg);
+  return kind === 'onFoot' ? LocateFixed : MapPin;
+}
+
+function subtitleOf(start: Start, now: number): string {
+  const time = formatTime(new Date(start.kind === 'onFoot' ? start.at : now));
+  if (start.kind === 'aboard') return `Now, ${time}`;
+
+  const place = start.kind === 'onFoot' ? start.place : start.leg.from;
+  if (start.kind === 'notSetOff')
+    return isMyLocation(place) ? 'From where you start' : `From ${place.name}`;
+  return isMyLocation(place) ? `From your location, ${time}` : `From ${place.name}, ${time}`;
+}
+
+export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactElement {
+  const { whereabouts, starts, start } = props;
+  const { legs, arriveAt } = whereabouts.journey;
+  const disruption = disruptionsOf(whereabouts).find(
+    ({ kind }) => kind !== 'leftBehind' || start.kind !== 'aboard',
+  );
+  const options = starts.map(one => ({
+    value: one.kind,
+    label: describeStart(one, starts[0]),
+    icon: iconOf(one),
+  }));
+
+  return (
+    <Screen
+      title={`On to ${legs[legs.length - 1].to.name}`}
+      subtitle={subtitleOf(start, whereabouts.now)}
+      onBack={props.onBack}
+      toolbar={
+        starts.length > 1 && (
+          <View style={styles.starts}>
+            <ChipGroup
+              label="Where you are"
+              options={options}
+              value={start.kind}
+              onChange={props.onCorrect}
+            />
+          </View>
+        )
+      }
+    >
+      {disruption && (
+        <Banner
+          tone={disruption.tone}
+          title={disruption.title}
+          message={`You were due at ${formatTime(shownTime(arriveAt, 'arrival'))}.`}
+        />
+      )}
+      {props.children}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { changesOf, spareSeconds, type Change, type Leg } from '@halto/contract';
+import {
+  describeCancellation,
+  describeFallback,
+  formatDuration,
+  formatLine,
+  formatTime,
+  riskOf,
+} from '../utils';
+import type { Whereabouts } from './whereabouts';
+
+/** A reason to look for another way. */
+export interface Disruption {
+  kind: 'tight' | 'doubtful' | 'missed' | 'skipped' | 'cancelled' | 'leftBehind';
+  /** The ride that is at risk. */
+  ride: Leg;
+  tone: 'warning' | 'danger';
+  title: string;
+  /** What missing the ride costs, once the server has said. */
+  fallback: string | null;
+}
+
+type Trouble = Pick<Disruption, 'kind' | 'tone' | 'title'>;
+
+/** A transfer that was this tight in the timetable is one that the rider chose. */
+function hasBecomeTight(change: Change): boolean {
+  const { off, onto } = change;
+  const planned = { ...change, off: { ...off, liveArr: null }, onto: { ...onto, liveDep: null } };
+  return riskOf(change) !== 'easy' && spareSeconds(change) < spareSeconds(planned);
+}
+
+function tightChange(change: Change): Trouble {
+  const { onto } = change;
+  const minutes = Math.floor(spareSeconds(change) / 60);
+  if (minutes < 0) {
+    const title = `You may miss ${formatLine(onto)} at ${onto.from.name}`;
+    return { kind: 'doubtful', tone: 'danger', title };
+  }
+
+  const title =
+    minutes === 0
+      ? 'Under 1 min to spare for your transfer'
+      : `Only ${formatDuration(minutes)} to spare for your transfer`;
+  return { kind: 'tight', tone: 'warning', title };
+}
+
+export function describeLoss(ride: Leg): string {
+  return ride.cancelled
+    ? describeCancellation(ride)
+    : `You will miss ${formatLine(ride)} at ${ride.from.name}`;
+}
+
+function loss(ride: Leg): Trouble {
+  const absence = ride.skips ? 'skipped' : 'cancelled';
+  return { kind: ride.cancelled ? absence : 'missed', tone: 'danger', title: describeLoss(ride) };
+}
+
+/** A vehicle with no live data may simply be late. */
+function leftBehind(ride: Leg): Trouble {
+  const title = ride.liveDep
+    ? `Missed it? ${formatLine(ride)} left at ${formatTime(ride.liveDep)}`
+    : `Missed it? ${formatLine(ride)} was due at ${formatTime(ride.plannedDep)}, and may be late`;
+  return { kind: 'leftBehind', tone: 'warning', title };
+}
+
+/** What threatens the rides that are not behind the rider, the worst first. */
+export function disruptionsOf(whereabouts: Whereabouts): Disruption[] {
+  const { journey, now, state, ahead, ride: next, lost } = whereabouts;
+
+  function about(ride: Leg, trouble: Trouble): Disruption {
+    const hasLeft = !!ride.ifMissed && Date.parse(ride.ifMissed.departAt) < now;
+    const isOnIt = state === 'aboard' && ride === next;
+    const fallback = hasLeft || isOnIt ? null : describeFallback(ride, trouble.kind !== 'tight');
+    return { ...trouble, ride, fallback };
+  }
+
+  if (state === 'leftBehind' && next) return [about(next, leftBehind(next))];
+
+  const isInReach = ({ onto }: Change): boolean =>
+    ahead.some(({ kind, leg }) => kind === 'ride' && leg === onto) &&
+    onto.index < (lost?.index ?? Infinity);
+  const tight = changesOf(journey.legs)
+    .filter(change => isInReach(change) && hasBecomeTight(change))
+    .map(change => about(change.onto, tightChange(change)));
+  return lost ? [about(lost, loss(lost)), ...tight] : tight;
+}
