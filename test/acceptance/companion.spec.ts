@@ -16,15 +16,20 @@ const test = base.extend({
     });
 
     await phone.set({ hasMapsKey: false });
+    await page.clock.install();
     await page.goto('/');
     await searchJourneys(page, { to: 'Universität Nord' });
     const answer = page.waitForResponse('**/api/journeys/*');
     await button(page, /Depart 08:06.*Bus 12 then S 2/).click();
     const [bus, train] = (await (await answer).json()).legs.filter(leg => leg.tripId);
 
+    let isGuided = false;
+
     /** The app reads the server's clock and live times when it comes to the front. */
     async function look() {
       const answers = ['region', 'journeys/*'].map(path => page.waitForResponse(`**/api/${path}`));
+      // Journey detail does not ask again for an answer that is a few seconds old.
+      if (!isGuided) await page.clock.fastForward(10_000);
       await phone.bringToFront();
       await Promise.all(answers);
     }
@@ -33,6 +38,7 @@ const test = base.extend({
       bus,
       train,
       async startCompanion() {
+        isGuided = true;
         await button(page, 'Start companion').click();
         await expect(shown(page, 'Leave in')).toBeVisible();
       },

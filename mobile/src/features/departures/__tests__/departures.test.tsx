@@ -1,5 +1,5 @@
 import { departuresApi } from '@halto/contract';
-import { fireEvent, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, lines, stops } from '../../../../../test/fixtures';
 import { board, departure } from '../../../../../test/fixtures/departures';
