@@ -115,7 +115,7 @@ for (const [change, action] of [
     await button(page, 'Find another way').click();
 
     await expect(shown(page, 'From Marktplatz, 08:08')).toBeVisible();
-    await expect(button(page, /Arrive 08:37, .* Bus 33 at 08:12/)).toBeVisible();
+    await expect(button(page, /Arrive 08:37, .* Bus 33, Leave in 4 minutes/)).toBeVisible();
   });
 }
 

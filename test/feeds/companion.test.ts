@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { isRide } from '@halto/contract';
-import { FeedIndex, JourneyPlanner, readLiveFeed, SnapshotBuilder } from '@halto/planner';
+import { buildSnapshot, FeedIndex, JourneyPlanner, readLiveFeed } from '@halto/planner';
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   arrivalOf,
@@ -34,7 +34,7 @@ describe('a journey on the Caltrain capture', () => {
     // No second message follows, so the feed falls silent during the journey.
     conditionsAt = now => ({
       now: new Date(now),
-      live: new SnapshotBuilder().build([feed], new Date(now)),
+      live: buildSnapshot(timetable, [feed], new Date(now)),
       carStations: [],
     });
 

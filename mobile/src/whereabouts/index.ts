@@ -5,6 +5,6 @@ export { continuationOf, legKey, rideAfter, ridesBefore } from './rides';
 export { ALIGHT_NOTICE_MS } from './sightings';
 export { arrivalOf, departureOf, type Stage } from './stages';
 export { onwardQueryOf, startsOf, trailAboard, trailFrom, type Start } from './starts';
-export { NO_TRAIL, type Trail } from './trail';
+export { asTravelled, NO_TRAIL, type Trail } from './trail';
 export { noteFix, positionAt, useFix, useWhereabouts } from './useWhereabouts';
 export { whereaboutsOf, type Whereabouts } from './whereabouts';

@@ -1,4 +1,4 @@
-import { isRide, type Journey, type Leg, type Point } from '@halto/contract';
+import { expectedArrival, isRide, type Journey, type Leg, type Point } from '@halto/contract';
 import { rideAfter } from './rides';
 import { departureOf, stagesOf } from './stages';
 
@@ -74,5 +74,7 @@ export function asTravelled(journey: Journey, { setOffAt, boarded, lateMs }: Tra
     legs = movedFrom(legs, legs[0], Math.min(0, setOffAt - departureOf(legs[0])));
 
   const ride = stagesOf(legs).find(stage => stage.rank === boarded)?.leg;
-  return { ...journey, legs: ride ? movedFrom(legs, ride, lateMs) : legs };
+  if (ride) legs = movedFrom(legs, ride, lateMs);
+
+  return { ...journey, legs, arriveAt: expectedArrival(legs[legs.length - 1]) };
 }

@@ -11,10 +11,27 @@ import {
 } from '@halto/contract';
 import { vi } from 'vitest';
 import { cuesOf } from '../../../mobile/src/features/companion/utils/cues';
-import { NO_TRAIL, whereaboutsOf } from '../../../mobile/src/whereabouts';
+import { rememberRegion } from '../../../mobile/src/store/region';
+import {
+  arrivalOf,
+  departureOf,
+  NO_TRAIL,
+  onwardQueryOf,
+  refreshedJourney,
+  startsOf,
+  trailFrom,
+  whereaboutsOf,
+} from '../../../mobile/src/whereabouts';
 
-export { rememberRegion } from '../../../mobile/src/store/region';
-export * from '../../../mobile/src/whereabouts';
+export {
+  arrivalOf,
+  departureOf,
+  onwardQueryOf,
+  refreshedJourney,
+  rememberRegion,
+  startsOf,
+  trailFrom,
+};
 
 vi.mock('react-native', () => ({ Dimensions: { get: () => ({ width: 390 }) } }));
 vi.mock('@react-native-async-storage/async-storage', () => ({

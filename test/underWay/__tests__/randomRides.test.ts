@@ -12,13 +12,7 @@ import {
   type Journey,
   type Point,
 } from '@halto/contract';
-import {
-  FeedIndex,
-  JourneyPlanner,
-  loadRegion,
-  readLiveFeed,
-  SnapshotBuilder,
-} from '@halto/planner';
+import { buildSnapshot, FeedIndex, JourneyPlanner, loadRegion, readLiveFeed } from '@halto/planner';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { writeDemoRegion } from '../../../dev/demo-region';
@@ -87,7 +81,7 @@ function conditionsAt(now: number, entities: object[] = []) {
   const feed = readLiveFeed(feedIndex, bytes, new Date(now));
   return {
     now: new Date(now),
-    live: new SnapshotBuilder().build([feed], new Date(now)),
+    live: buildSnapshot(region.timetable, [feed], new Date(now)),
     carStations: [],
   };
 }

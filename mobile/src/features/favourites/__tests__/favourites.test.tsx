@@ -90,7 +90,7 @@ test('"My location" is saved without a position, and plans from where the rider 
   const { api, open, phone } = await start({ signedIn: true });
   await open('SaveFavourite', { from: here, to: stops.campus });
   await saveAs('Uni');
-  await screen.findByText('My location to Campus');
+  await screen.findByRole('button', { name: /My location to Campus/ });
   expect(JSON.stringify(api.requests(favouritesApi.replace))).not.toContain(String(here.lon));
 
   await phone.moveTo(stops.seestadt);
@@ -148,7 +148,7 @@ test('a save that another phone overtakes keeps both favourites', async () => {
   await open('SaveFavourite', toCampus);
   await saveAs('Uni');
 
-  await screen.findByText('Marktplatz to Campus');
+  await screen.findByRole('button', { name: /Marktplatz to Campus/ });
   expect(api.requests(favouritesApi.replace).map(({ body }) => body.revision)).toEqual([1, 2]);
   expect(labelsInAccount(api)).toEqual(['Work', 'Uni']);
 });
@@ -167,7 +167,7 @@ test('a save whose answer was lost can be repeated', async () => {
   await screen.findByText('Lost.');
   await tap('Save');
 
-  await screen.findByText('Marktplatz to Campus');
+  await screen.findByRole('button', { name: /Marktplatz to Campus/ });
   expect(labelsInAccount(api)).toEqual(['Uni']);
 });
 

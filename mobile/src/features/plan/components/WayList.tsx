@@ -1,4 +1,5 @@
 import { isRide, type Journey, type WaysOn } from '@halto/contract';
+import { compareAsc } from 'date-fns/compareAsc';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
@@ -13,12 +14,19 @@ import {
   knownSince,
   spoken,
 } from '../../../utils';
-import type { Start } from '../../../whereabouts';
+import { asTravelled, trailFrom, type Start, type Whereabouts } from '../../../whereabouts';
 import { describeTransfers, formatPrice } from '../utils/journeyWords';
-import { describeArrival, describeCost, instructionFor, type Instruction } from '../utils/wayWords';
+import {
+  describeArrival,
+  describeCost,
+  dueAt,
+  instructionFor,
+  type Instruction,
+} from '../utils/wayWords';
 import { JourneyCard, type CardContext } from './results/JourneyCard';
 
-interface Comparison {
+interface WayCardProps extends CardContext {
+  way: Journey;
   /** The journey that the rider gives up. */
   planned: Journey;
   start: Start;
@@ -36,14 +44,9 @@ function NextStep({ sentence, place }: Instruction): ReactElement {
   );
 }
 
-function WayCard({
-  way,
-  planned,
-  start,
-  ...context
-}: CardContext & Comparison & { way: Journey }): ReactElement {
+function WayCard({ way, planned, start, ...context }: WayCardProps): ReactElement {
   const title = describeArrival(way, planned, context.now);
-  const cost = describeCost(way, planned);
+  const cost = describeCost(way, dueAt(planned));
   const instruction = instructionFor(way, planned, start);
   const rides = way.legs.filter(isRide);
   const note = dotted(
@@ -72,27 +75,44 @@ function WayCard({
   );
 }
 
-interface WayListProps extends Omit<CardContext, 'now' | 'isCurrent'>, Comparison {
+interface WayListProps extends Omit<CardContext, 'now' | 'isCurrent'> {
+  whereabouts: Whereabouts;
+  start: Start;
   ways: Remote<WaysOn>;
 }
 
-export function WayList({ ways, ...context }: WayListProps): ReactElement {
+/** The soonest arrival first. */
+export function WayList({ ways, whereabouts, onOpen, ...context }: WayListProps): ReactElement {
   const now = useNow(60_000);
   const asOf = knownSince(ways.data?.journeys ?? [], ways.updatedAt);
   const isCurrent = useIsCurrent(ways, asOf);
 
+  // The server's times lack the delay that only the rider's position shows.
+  const trail = trailFrom(whereabouts, context.start);
+  const choices = (ways.data?.journeys ?? [])
+    .map(way => ({ way, shown: asTravelled(way, trail) }))
+    .sort((one, other) => compareAsc(one.shown.arriveAt, other.shown.arriveAt));
+
   return (
     <QueryState query={ways} asOf={asOf}>
-      {({ journeys, emptyReason }) =>
-        journeys.length === 0 ? (
+      {({ emptyReason }) =>
+        choices.length === 0 ? (
           <EmptyState
             icon={RouteOff}
             title="No other way from here"
             message={emptyReason?.message}
           />
         ) : (
-          journeys.map(way => (
-            <WayCard key={way.id} {...context} way={way} now={now} isCurrent={isCurrent} />
+          choices.map(({ way, shown }) => (
+            <WayCard
+              key={way.id}
+              {...context}
+              way={shown}
+              planned={whereabouts.journey}
+              onOpen={() => onOpen(way)}
+              now={now}
+              isCurrent={isCurrent}
+            />
           ))
         )
       }

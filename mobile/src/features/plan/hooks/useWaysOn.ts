@@ -7,7 +7,6 @@ import {
   type Leg,
   type WaysOn,
 } from '@halto/contract';
-import { compareAsc } from 'date-fns/compareAsc';
 import { useApiQuery, type Remote } from '../../../api';
 import { usePreferences } from '../../../store';
 import { withChosenNames } from '../../../utils';
@@ -34,7 +33,7 @@ function reliesOn(way: Journey, off: Leg): boolean {
   );
 }
 
-/** The ways that a rider can take from a start, the soonest arrival first. */
+/** The ways that a rider can take from a start. */
 export function useWaysOn(
   whereabouts: Whereabouts,
   start: Start,
@@ -66,7 +65,6 @@ export function useWaysOn(
 
   const journeys = found.data.journeys
     .filter(way => !way.cancelled && !cancelled.some(off => reliesOn(way, off)))
-    .map(way => withChosenNames(way, names))
-    .sort((one, other) => compareAsc(one.arriveAt, other.arriveAt));
+    .map(way => withChosenNames(way, names));
   return { ...found, data: { journeys, emptyReason: found.data.emptyReason } };
 }

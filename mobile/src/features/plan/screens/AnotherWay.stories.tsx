@@ -30,7 +30,7 @@ function AnotherWay({ whereabouts, found }: Situation): ReactElement {
     >
       <WayList
         ways={found}
-        planned={whereabouts.journey}
+        whereabouts={whereabouts}
         start={starts[0]}
         needs={DEFAULT_PREFERENCES}
         onOpen={action('choose')}

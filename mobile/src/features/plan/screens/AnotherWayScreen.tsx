@@ -36,7 +36,7 @@ function Ways({ whereabouts, start, search, onChoose }: WaysProps): ReactElement
     <WayList
       {...useTaxiBus(ways.data?.journeys ?? [], search)}
       ways={ways}
-      planned={whereabouts.journey}
+      whereabouts={whereabouts}
       start={start}
       needs={usePreferences()}
       onOpen={onChoose}

@@ -7,7 +7,7 @@ import { modeIcon } from '../../../components/common';
 import { Banner, ChipGroup, Screen, type IconSource } from '../../../components/ui';
 import { formatTime, isMyLocation } from '../../../utils';
 import { disruptionsOf, type Start, type Whereabouts } from '../../../whereabouts';
-import { describeStart } from '../utils/wayWords';
+import { describeStart, dueAt } from '../utils/wayWords';
 import { styles } from './AnotherWayScreen.styles';
 
 interface AnotherWayScreenViewProps {
@@ -38,7 +38,7 @@ function subtitleOf(start: Start, now: number): string {
 
 export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactElement {
   const { whereabouts, starts, start } = props;
-  const { legs, arriveAt } = whereabouts.journey;
+  const { legs } = whereabouts.journey;
   const disruption = disruptionsOf(whereabouts).find(
     ({ kind }) => kind !== 'leftBehind' || start.kind !== 'aboard',
   );
@@ -70,7 +70,7 @@ export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactEle
         <Banner
           tone={disruption.tone}
           title={disruption.title}
-          message={`You were due at ${formatTime(shownTime(arriveAt, 'arrival'))}.`}
+          message={`You were due at ${formatTime(shownTime(dueAt(whereabouts.journey), 'arrival'))}.`}
         />
       )}
       {props.children}

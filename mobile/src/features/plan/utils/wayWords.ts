@@ -17,11 +17,13 @@ export interface Instruction {
   place: string;
 }
 
-function minutesLost(journey: Journey, planned: Journey): number {
-  return minutesUntil(
-    shownTime(journey.arriveAt, 'arrival'),
-    shownTime(planned.arriveAt, 'arrival'),
-  );
+/** When the journey was to arrive, before any delay. */
+export function dueAt({ legs }: Journey): string {
+  return legs[legs.length - 1].plannedArr;
+}
+
+function minutesLost({ arriveAt }: Journey, due: string): number {
+  return minutesUntil(shownTime(arriveAt, 'arrival'), shownTime(due, 'arrival'));
 }
 
 /** "Arrive 08:39", with the day if that is not the planned one. */
@@ -34,8 +36,8 @@ export function describeArrival({ arriveAt }: Journey, planned: Journey, now: Da
 }
 
 /** "6 min later". */
-export function describeCost(journey: Journey, planned: Journey): string {
-  const minutes = minutesLost(journey, planned);
+export function describeCost(journey: Journey, due: string): string {
+  const minutes = minutesLost(journey, due);
   if (minutes === 0) return 'As planned';
   return minutes > 0 ? `${formatDuration(minutes)} later` : `${formatDuration(-minutes)} sooner`;
 }
@@ -47,7 +49,7 @@ export function describeGain(
 ): string | null {
   const change = changesOf(journey.legs).find(({ off }) => off === ride);
   const before = changesOf(planned.legs).find(({ off }) => off === own);
-  if (!change || !before || minutesLost(journey, planned) !== 0) return null;
+  if (!change || !before || minutesLost(journey, planned.arriveAt) !== 0) return null;
 
   const minutes = Math.floor((spareSeconds(change) - spareSeconds(before)) / 60);
   return minutes > 0 ? `${formatDuration(minutes)} more to change` : null;

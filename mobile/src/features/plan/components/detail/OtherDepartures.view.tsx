@@ -42,7 +42,7 @@ function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
   const flaw = flawOf(choice);
   const outcome = flaw ?? describeArrival(journey, present[0], now);
   const gain = !flaw && describeGain(choice, present);
-  const cost = !flaw && !isPresent && (gain || describeCost(journey, present[0]));
+  const cost = !flaw && !isPresent && (gain || describeCost(journey, present[0].arriveAt));
 
   return (
     <Touchable
