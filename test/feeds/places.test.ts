@@ -10,6 +10,17 @@ async function finderOf(region: string) {
   return { timetable, finder: new PlaceFinder(gazetteer, timetable, streets) };
 }
 
+async function finderOfMap(path: string, onFeature: (feature: MapFeature) => void) {
+  const places = new PlaceCollector();
+  await readOsm(dataPath(path), feature => {
+    onFeature(feature);
+    places.add(feature);
+  });
+
+  const { timetable, streets } = regionOf('1: far 08:00, away 09:00');
+  return new PlaceFinder(buildGazetteer(places.finish(), timetable), timetable, streets);
+}
+
 function best(finder: PlaceFinder, q: string) {
   const [{ name, category }] = finder.search({ q });
   return `${name} (${category})`;
@@ -27,7 +38,13 @@ describe.each<[string, [string, string][]]>([
       ['weinheim hbf', 'Weinheim Hauptbahnh. (Stop)'],
       ['pädagogische hochschule', 'Pädagog. Hochschule (Stop)'],
       ['friedrich ebert platz', 'Fr.-Ebert-Platz (Stop)'],
-      ['heidelberg', 'Heidelberg Hbf (Stop)'],
+      ['heidelberg', 'HD Hauptbahnhof (Stop)'],
+      ['main station', 'HD Hauptbahnhof (Stop)'],
+      ['mannheim central station', 'Mannheim Hbf (Stop)'],
+      ['mannheim rathaus', 'MA Rathaus/REM (Stop)'],
+      ['town hall ludwigshafen', 'LU Rathaus (Stop)'],
+      ['neckargemünd rathaus', 'Ngmd. Altes Rathaus (Stop)'],
+      ['Alter OEG Bahnhof', 'Weinheim Alt. OEG-Bf (Stop)'],
     ],
   ],
   [
@@ -38,6 +55,11 @@ describe.each<[string, [string, string][]]>([
       ['Aleksanterinkatu 52, 00100 Helsinki', 'Aleksanterinkatu 52 (Address)'],
       ['Fredrikinkatu 21 A 5', 'Fredrikinkatu 21 (Address)'],
       ['mannerheimvägen 12', 'Mannerheimintie 12 (Address)'],
+      ['H0201', 'Luonnontiet.museo (Stop)'],
+      ['0201', 'Luonnontiet.museo (Stop)'],
+      ['central station', 'Helsingin rautatieasema (Stop)'],
+      ['pasila station', 'Pasilan asema (Stop)'],
+      ['meilahti hospital', 'Meilahden sairaala (Stop)'],
       ['oodi', 'Helsingin keskustakirjasto Oodi (Library)'],
     ],
   ],
@@ -46,6 +68,18 @@ describe.each<[string, [string, string][]]>([
     [
       ['Bydgoszcz dworzec glowny', 'Dworzec Główny (Stop)'],
       ['loskon', 'Łoskoń (Stop)'],
+      ['main station', 'Dworzec Główny (Stop)'],
+      ['airport', 'Port Lotniczy (Stop)'],
+      ['ul. Gdańska Dworcowa', 'Gdańska - Dworcowa (Stop)'],
+    ],
+  ],
+  [
+    'new-york',
+    [
+      ['coney island', 'Coney Island-Stillwell Av (Stop)'],
+      ['lexington at 59th', 'Lexington Av/59 St (Stop)'],
+      ['west 4th subway', 'W 4 St-Wash Sq (Stop)'],
+      ['main st', 'Flushing-Main St (Stop)'],
     ],
   ],
 ])('%s', async (region, queries) => {
@@ -69,16 +103,30 @@ describe.each<[string, [string, string][]]>([
   });
 });
 
+test('stops in Rhein-Neckar say their town or its area, on a map with no boundaries', async () => {
+  const { finder } = await finderOf('rhein-neckar');
+  const localities = ['Bismarckplatz', 'LU Rathaus', 'Paradeplatz', 'Sandhofen'].map(
+    q => finder.search({ q })[0].locality,
+  );
+  expect(localities).toEqual(['Heidelberg', 'Ludwigshafen', 'Mannheim area', 'Mannheim area']);
+});
+
+// No map at hand holds a whole municipality.
+test("Helsinki's districts, read as municipalities, name the places within them", async () => {
+  const finder = await finderOfMap('regions/helsinki/helsinki.osm.pbf', ({ tags }) => {
+    if (tags.admin_level === '10') Object.assign(tags, { admin_level: '8' });
+  });
+  const localities = ['Aleksanterinkatu 52', 'Fredrikinkatu 21', 'Liisankatu 14'].map(
+    q => finder.search({ q })[0].locality,
+  );
+  expect(localities).toEqual(['Kluuvi', 'Punavuori', 'Kruununhaka']);
+});
+
 describe('aachen', async () => {
-  const places = new PlaceCollector();
   const houses: MapFeature[] = [];
-  await readOsm(dataPath('samples/aachen.osm.pbf'), feature => {
-    places.add(feature);
+  const finder = await finderOfMap('samples/aachen.osm.pbf', feature => {
     if (feature.tags['addr:housenumber']) houses.push(feature);
   });
-
-  const { timetable, streets } = regionOf('1: far 08:00, away 09:00');
-  const finder = new PlaceFinder(buildGazetteer(places.finish(), timetable), timetable, streets);
 
   test.each([
     ['pontstr 141', 'Pontstraße 141 (Address)'],
@@ -90,6 +138,14 @@ describe('aachen', async () => {
     ['elisenbrunen', 'Elisenbrunnen (Sight)'],
   ])('"%s" finds %s', (q, expected) => {
     expect(best(finder, q)).toBe(expected);
+  });
+
+  test("the hospital's helipads are no airport", () => {
+    expect(finder.search({ q: 'airport' })).toEqual([]);
+  });
+
+  test('says which house number the map lacks', () => {
+    expect(finder.search({ q: 'Roermonder Straße 9999' })[0].unmappedNumber).toBe('9999');
   });
 
   test('every tenth address of the map is the first result for its own text', () => {

@@ -27,6 +27,8 @@ const MAX_STOPS_IN_BOX = 200;
 const NAMING_METRES = { house: 50, poi: 50, street: 100 };
 /** How near something in a known town must be to say that a point is in it, or in its area. */
 const TOWN_METRES = { within: 1000, area: 10_000 };
+/** A weaker pull than the busiest stop has from this far names no area. */
+const PULL_METRES = 20_000;
 
 /** Answers all that riders ask about places. */
 export class PlaceFinder {
@@ -121,7 +123,7 @@ export class PlaceFinder {
   /** For a place in no known town: the town whose stops pull hardest, by their calls and distance. */
   private areaOf(place: Listing): string | null {
     let area: string | null = null;
-    let strongest = 0;
+    let strongest = (this.stops.at(0)?.callCount ?? 0) / PULL_METRES ** 2;
 
     for (const { index, metres } of this.near.stops.within(place, TOWN_METRES.area)) {
       const pull = this.stops[index].callCount / metres ** 2;

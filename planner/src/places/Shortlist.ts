@@ -22,7 +22,7 @@ export interface Origin extends Point {
 
 interface Attempt {
   words: readonly TypedWord[];
-  /** Beside a whole name, this many words may fit nothing. */
+  /** This many words may fit nothing. With any, only whole names count. */
   strayWords: number;
   kind: Place['kind'] | undefined;
   houseNumber: string | undefined;
@@ -31,9 +31,16 @@ interface Attempt {
 /** Several times a page, since an entry is there once for each of its names that fits. */
 const LENGTH = 60;
 /** What each consideration adds to a score at most. Importance adds up to 1. */
-const POINTS = { quality: 2.5, share: 1, typedTown: 0.5, otherTown: -10 };
-/** At this distance, nearness is worth half its points. */
-const HALF_NEAR_METRES = 3000;
+const POINTS = {
+  quality: 2.5,
+  share: 1,
+  startOfName: 0.1,
+  inRegion: 0.6,
+  typedTown: 0.5,
+  otherTown: -10,
+};
+/** At these distances, nearness is worth half its points. Long-distance trains call far outside the region. */
+const HALF_METRES = { near: 3000, inRegion: 30_000 };
 const LEAST_QUALITY = 0.45;
 const CONFIRMED_GUESS_QUALITY = 0.8;
 /** This many words of a name confirm what an abbreviation beside them stands for. */
@@ -49,32 +56,32 @@ export class Shortlist {
   private hits: Hit[] = [];
   private scoreToBeat = -Infinity;
   private readonly fromOrigin: Ruler;
+  private readonly ranges: Record<Place['kind'] | 'any', { first: EntryIndex; end: EntryIndex }>;
 
   constructor(
     private readonly gazetteer: Gazetteer,
     private readonly origin: Origin,
   ) {
+    const { firstPoi, firstStop, entries } = gazetteer;
     this.fromOrigin = new Ruler(origin);
+    this.ranges = {
+      address: { first: 0, end: firstPoi },
+      poi: { first: firstPoi, end: firstStop },
+      stop: { first: firstStop, end: entries.name.length },
+      any: { first: 0, end: entries.name.length },
+    };
   }
 
   consider(attempt: Attempt): void {
-    const { firstName, names, entries, firstPoi, firstStop } = this.gazetteer;
-    const count = entries.name.length;
-    const ranges = { address: [0, firstPoi], poi: [firstPoi, firstStop], stop: [firstStop, count] };
-    const [first, end] = attempt.kind ? ranges[attempt.kind] : [0, count];
-
     // The rarest word goes first, since it rules out most.
     const words = attempt.words.toSorted((a, b) => a.inTexts.texts.length - b.inTexts.texts.length);
-    const sorted = { ...attempt, words };
+    if (words.at(attempt.strayWords)?.inTexts.texts.length === 0) return;
 
+    const sorted = { ...attempt, words };
+    const seen = new Uint8Array(this.gazetteer.terms.textCount);
     for (const word of words) {
       for (const text of word.inTexts.texts) {
-        if (words.find(earlier => earlier.inTexts.quality[text] > 0) !== word) continue;
-
-        for (let name = firstName[text]; name < firstName[text + 1]; name++) {
-          const entry = names.entry[name];
-          if (entry >= first && entry < end) this.judge(entry, text, names.weight[name], sorted);
-        }
+        if (seen[text]++ === 0) this.considerName(text, sorted);
       }
     }
   }
@@ -83,6 +90,39 @@ export class Shortlist {
   best(): Hit[] {
     this.trim();
     return this.hits.filter(hit => hit.inOtherTown === this.hits[0].inOtherTown);
+  }
+
+  /** Judges the entries that go by one name, but not those that the name alone rules out. */
+  private considerName(text: TextId, attempt: Attempt): void {
+    const { firstName, names, firstPoi } = this.gazetteer;
+    const { words, strayWords, kind } = attempt;
+    let [total, parts, townPoints, unfitForStreets] = [0, 0, 0, 0];
+
+    for (const word of words) {
+      const asName = word.inTexts.quality[text];
+      total += Math.max(
+        asName,
+        asName > 0 && asName <= VAGUE_QUALITY ? CONFIRMED_GUESS_QUALITY : 0,
+        word.bestBesideName,
+      );
+      parts |= word.inTexts.part[text];
+      townPoints ||= pointsForTown(word.bestBesideName, attempt);
+      if (asName === 0 && !word.mayDescribeStreet) unfitForStreets++;
+    }
+    if (strayWords > 0 && shareOfName(parts) < 1) return;
+
+    const mostPoints = pointsForName(total / words.length, parts);
+    const { first, end } = this.ranges[kind ?? 'any'];
+    const firstFit = unfitForStreets > strayWords ? Math.max(first, firstPoi) : first;
+
+    for (let name = firstName[text + 1] - 1; name >= firstName[text]; name--) {
+      const entry = names.entry[name];
+      if (entry < firstFit) break;
+
+      const weight = names.weight[name];
+      if (entry < end && this.makesList(entry, mostPoints * weight + townPoints))
+        this.judge(entry, text, weight, attempt);
+    }
   }
 
   private judge(entry: EntryIndex, text: TextId, weight: number, attempt: Attempt): void {
@@ -98,7 +138,7 @@ export class Shortlist {
       const asName = word.inTexts.quality[text];
       const asTown = word.asOwnTown(entry);
       let fit = Math.max(asName, asTown);
-      if (asTown >= TYPED_TOWN_QUALITY && words.length > 1) townPoints ||= POINTS.typedTown;
+      townPoints ||= pointsForTown(asTown, attempt);
 
       if (asName > VAGUE_QUALITY) {
         sure++;
@@ -125,8 +165,7 @@ export class Shortlist {
     const isConfirmed = isDoubtful ? share === 1 && strays + guesses < words.length : share > 0;
     if (!isConfirmed || quality < LEAST_QUALITY) return;
 
-    const points = (quality * POINTS.quality + share * POINTS.share) * weight + townPoints;
-    const score = points + this.standingOf(entry);
+    const score = pointsForName(quality, parts) * weight + townPoints + this.standingOf(entry);
     if (score <= this.scoreToBeat) return;
 
     this.hits.push({
@@ -139,17 +178,33 @@ export class Shortlist {
     if (this.hits.length === 2 * LENGTH) this.trim();
   }
 
+  private makesList(entry: EntryIndex, points: number): boolean {
+    const lacking = this.scoreToBeat - points;
+    const ifNearest =
+      this.gazetteer.entries.importance[entry] + this.origin.points + POINTS.inRegion;
+    return lacking < 0 || (ifNearest > lacking && this.standingOf(entry) > lacking);
+  }
+
   /** What an entry scores whatever was typed. */
   private standingOf(entry: EntryIndex): number {
     const { importance, lat, lon } = this.gazetteer.entries;
     const metres = this.fromOrigin.metresTo(lat[entry], lon[entry]);
-    return (
-      importance[entry] + (this.origin.points * HALF_NEAR_METRES) / (HALF_NEAR_METRES + metres)
-    );
+    const near = this.origin.points / (1 + metres / HALF_METRES.near);
+    return importance[entry] + near + POINTS.inRegion / (1 + metres / HALF_METRES.inRegion);
   }
 
   private trim(): void {
     this.hits = this.hits.sort((a, b) => b.score - a.score).slice(0, LENGTH);
     this.scoreToBeat = this.hits.at(LENGTH - 1)?.score ?? -Infinity;
   }
+}
+
+function pointsForName(quality: number, parts: number): number {
+  return (
+    quality * POINTS.quality + shareOfName(parts) * POINTS.share + (parts & 1) * POINTS.startOfName
+  );
+}
+
+function pointsForTown(quality: number, { words }: Attempt): number {
+  return quality >= TYPED_TOWN_QUALITY && words.length > 1 ? POINTS.typedTown : 0;
 }

@@ -4,7 +4,8 @@ import type { Catalogue, Listing } from './Catalogue';
 import type { Gazetteer } from './gazetteer';
 import { HouseFinder } from './HouseFinder';
 import { Shortlist, type Hit, type Origin } from './Shortlist';
-import { readingsOfText } from './text/query';
+import type { Leeway } from './text/matchWord';
+import { readingsOf } from './text/query';
 import { textAt } from './text/texts';
 import { wordsOf } from './text/words';
 import { TypedWord } from './TypedWord';
@@ -63,7 +64,7 @@ export class TextSearch {
 
   /** Takes the text as it is, then with a typo, then with one word too many. */
   private hits(text: string, origin: Origin, kind?: Place['kind']): Hit[] {
-    const readings = readingsOfText(text).filter(
+    const readings = readingsOf(text).filter(
       ({ houseNumber }) => !houseNumber || !kind || kind === 'address',
     );
     const attempt = (read: (word: string) => TypedWord, strayWords: number): Hit[] => {
@@ -75,19 +76,19 @@ export class TextSearch {
       return shortlist.best();
     };
 
-    const asTyped = attempt(this.wordReader({ forgiveTypo: false }), 0);
+    const isOnlyWord = wordsOf(text).length === 1;
+    const asTyped = attempt(this.wordReader({ forgiveTypo: false, isOnlyWord }), 0);
     if (asTyped.length >= FEW_HITS || asTyped.some(hit => hit.share > WHOLE_NAME_SHARE))
       return asTyped;
 
-    const forgiving = this.wordReader({ forgiveTypo: true });
+    const forgiving = this.wordReader({ forgiveTypo: true, isOnlyWord });
     const corrected = attempt(forgiving, 0);
     return corrected.length > 0 ? corrected : attempt(forgiving, 1);
   }
 
-  private wordReader({ forgiveTypo }: { forgiveTypo: boolean }): (word: string) => TypedWord {
+  private wordReader(leeway: Leeway): (word: string) => TypedWord {
     const known = new Map<string, TypedWord>();
-    return word =>
-      getOrCompute(known, word, () => new TypedWord(this.gazetteer, word, forgiveTypo));
+    return word => getOrCompute(known, word, () => new TypedWord(this.gazetteer, word, leeway));
   }
 
   private rowsOf({ entry, houseNumber, share, score }: Hit, text: string): Row[] {

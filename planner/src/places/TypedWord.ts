@@ -1,5 +1,5 @@
 import { NO_TOWN, Ruler, type EntryIndex, type Gazetteer, type TownIndex } from './gazetteer';
-import { matchWord, VAGUE_QUALITY, type WordMatches } from './text/matchWord';
+import { matchWord, VAGUE_QUALITY, type Leeway, type WordMatches } from './text/matchWord';
 
 interface NamedTown {
   quality: number;
@@ -8,14 +8,19 @@ interface NamedTown {
   reachMetres: number;
 }
 
+const FIRST_STREET: EntryIndex = 0;
 const DETAIL_WEIGHT = 0.6;
-const REACH_METRES = { town: 12_000, district: 3000 };
+const REACH_METRES = { town: 12_000, district: 2000 };
 /** A word that begins more towns than this names none of them yet. */
 const MOST_NAMED_TOWNS = 4;
 
 /** How one typed word fits the names of entries, their details and their towns. */
 export class TypedWord {
   readonly inTexts: WordMatches;
+  /** The most that it fits any entry by its town or details. */
+  readonly bestBesideName: number;
+  /** Beside its name, a street has only its town and the word "Street". */
+  readonly mayDescribeStreet: boolean;
   /** By town, from 0 to 1. */
   private readonly inTowns: Float32Array;
   private readonly namedTowns: NamedTown[];
@@ -23,10 +28,10 @@ export class TypedWord {
   constructor(
     private readonly gazetteer: Gazetteer,
     word: string,
-    forgiveTypo: boolean,
+    leeway: Leeway,
   ) {
     const { terms, towns } = gazetteer;
-    this.inTexts = matchWord(terms, word, forgiveTypo);
+    this.inTexts = matchWord(terms, word, leeway);
     this.inTowns = new Float32Array(towns.length);
 
     let best = VAGUE_QUALITY;
@@ -37,6 +42,9 @@ export class TypedWord {
         best = Math.max(best, quality);
       }
     });
+
+    this.bestBesideName = Math.max(best, DETAIL_WEIGHT);
+    this.mayDescribeStreet = best > VAGUE_QUALITY || this.asDetail(FIRST_STREET) > 0;
 
     const named = towns.filter((_, town) => this.inTowns[town] === best);
     this.namedTowns = (named.length > MOST_NAMED_TOWNS ? [] : named).map(town => ({

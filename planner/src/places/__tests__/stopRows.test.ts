@@ -39,6 +39,15 @@ describe('with no map, the names of stations give the towns', () => {
     expect(finder.search({ q })[0].locality).toBe(locality);
   });
 
+  test('a bus stop that is named after the station founds no town', () => {
+    const feed = [
+      'stop a x=0 stop_name="Busbahnhof Hbf"',
+      'stop b x=500 stop_name=Markt',
+      '1: a 08:00, b 08:05',
+    ];
+    expect(placesOf([], feed).search('Markt')).toEqual(['Markt (Stop, null)']);
+  });
+
   test('a typed town beats a busier stop where the rider stands', () => {
     expect(search('altstett rathaus', '2000,0')).toEqual(['AS Rathaus/Museum (Stop, Altstett)']);
     expect(search('rathaus neuburg', '1000,0')).toEqual(['NB Rathaus (Stop, Neuburg)']);
@@ -51,6 +60,8 @@ test.each([
   ['Neuburg Alter OEG-Bahnhof', 'Neuburg Alt. OEG-Bf'],
   ['fifth avenue and west 42nd street', '5 AV/W 42 ST'],
   ['main st', 'Main St/Central Av'],
+  ['altstett town hall', 'AS Rathaus/Museum'],
+  ['neuburg', 'Neuburg Hauptbahnh.'],
   ['markt bus stop', 'Markt'],
   ['neuburg central station', 'Neuburg Hauptbahnh.'],
   ['neuburg train station', 'Neuburg Hauptbahnh.'],
@@ -73,6 +84,7 @@ test.each([
 
 test.each([
   ['H0201', ['Markt']],
+  ['0201', ['Markt']],
   ['h 0201', ['Markt']],
   ['40312', ['AS Rathaus/Museum']],
   ['#40312', ['AS Rathaus/Museum']],

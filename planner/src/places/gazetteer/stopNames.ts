@@ -1,22 +1,19 @@
-import { MAIN_STATION_WORDS } from '../text/query';
+import { MAIN_STATION_NAME } from '../text/mainStation';
 import { withoutStop, wordsOf } from '../text/words';
 
-const MAIN_STATION = new RegExp(
-  `^(${MAIN_STATION_WORDS.source}|central|grand central( terminal)?|(penn|union) station)$`,
-);
 /** "Ludwigshafen(Rh)Hbf" and "Amsterdam Centraal" */
 const TOWN_AND_STATION =
-  /^(\p{Lu}\p{Ll}[^(,]+?)\s*(?:\(.*\))?[\s,]*\b(?:Hbf|HB|Hauptbahnh(?:of)?|Centraal|Główn[ay])\.?$/u;
+  /^(\p{Lu}\p{Ll}[^(,]+?)\s*(?:\(.*\))?[\s,]*\b(?:Hbf|HB|Hauptbahnh(?:of)?|Centraal)\.?$/u;
 /** "MA Rathaus" and "Viernh. Kapellenberg", but not "AV X/E 3 ST", which is all capitals. */
 const SHORT_FORM = /^(?:\p{Lu}{2,3}(?=[ ,-].*\p{Ll})|\p{Lu}\p{Ll}{3,}\.)/u;
 
 export function isMainStationName(name: string): boolean {
-  return MAIN_STATION.test(plainWords(name));
+  return MAIN_STATION_NAME.test(plainWords(name));
 }
 
 /** The town that a main station is named after. */
 export function townOfStation(name: string): string | null {
-  return isMainStationName(name) ? null : (TOWN_AND_STATION.exec(name)?.[1] ?? null);
+  return TOWN_AND_STATION.exec(name)?.[1] ?? null;
 }
 
 /** "Frankenthal (Pfalz)" and "Ludwigshafen am Rhein" without what tells them from namesakes. */

@@ -1,8 +1,7 @@
-import { metresBetween } from '@halto/contract';
-import { groupBy } from '../../groupBy';
+import { metresBetween, type Point } from '@halto/contract';
 import { PointIndex } from '../../streets';
 import type { StopGroup, Timetable } from '../../timetable/layout';
-import { MAIN_STATION_KEY } from '../text/query';
+import { MAIN_STATION_KEY } from '../text/mainStation';
 import { keyOf } from '../text/words';
 import { NAME_WEIGHT, type NewEntry } from './EntryTable';
 import { NO_TOWN, type Town, type TownIndex } from './gazetteer';
@@ -29,12 +28,12 @@ interface PlacedStop {
 const QUIETEST_STOP_IMPORTANCE = 0.65;
 /** How far from a town's middle a stop may be named after it. */
 const TOWN_METRES = 15_000;
-/** Words that riders add to a stop's name. */
-const KIND_WORDS = {
-  train: 'stop train railway station bahnhof asema dworzec',
-  metro: 'stop metro subway underground station metroasema',
-  ferry: 'stop ferry pier',
-  other: 'stop bus tram haltestelle pysäkki przystanek',
+/** The words that riders add to a stop's name, and how many busloads one vehicle brings. */
+const KINDS = {
+  train: { words: 'stop train railway station bahnhof asema dworzec', size: 5 },
+  metro: { words: 'stop metro subway underground station metroasema', size: 5 },
+  ferry: { words: 'stop ferry pier', size: 1 },
+  other: { words: 'stop bus tram haltestelle pysäkki przystanek', size: 1 },
 };
 
 /** The entries of some groups in their order, and the map's towns with what stop names add. */
@@ -43,40 +42,63 @@ export function stopEntries(
   network: Network,
   clues: TownClues,
 ): { entries: NewEntry[]; towns: Town[] } {
-  const towns = withStationTowns(clues.towns, groups);
+  const towns = withStationTowns(clues.towns, groups, network);
   const stops = placeStops(groups, towns, new TownLocator(clues));
   const mainStations = findMainStations(stops, network);
-  const mostCalls = groups.reduce((most, group) => Math.max(most, group.callCount), 0);
+  const ridersAt = (group: StopGroup): number =>
+    group.callCount * KINDS[kindOf(group, network)].size;
+  const mostRiders = groups.reduce((most, group) => Math.max(most, ridersAt(group)), 0);
 
   for (const { town, prefix } of stops) {
     if (prefix && !towns[town].names.includes(prefix)) towns[town].names.push(prefix);
   }
 
   const entries = stops.map((stop): NewEntry => {
-    const { name, lat, lon, callCount } = stop.group;
-    const busyness = Math.sqrt(callCount / mostCalls);
+    const { group, town, prefix, localName } = stop;
+    const asMainStation = mainStations.get(stop);
+    const otherNames: NewEntry['otherNames'] = codesOf(group, network).map(code => [
+      keyOf(code),
+      NAME_WEIGHT.alias,
+    ]);
+    if (prefix && localName) otherNames.push([localName, NAME_WEIGHT.own]);
+    if (asMainStation) otherNames.push([MAIN_STATION_KEY, asMainStation]);
+    if (asMainStation && town !== NO_TOWN)
+      otherNames.push([everydayName(towns[town].names[0]), NAME_WEIGHT.own]);
+
+    const busyness = Math.sqrt(ridersAt(group) / mostRiders);
     return {
-      name,
-      otherNames: otherNamesOf(stop, network, mainStations.get(stop)),
-      category: KIND_WORDS[kindOf(stop.group, network)],
+      name: group.name,
+      otherNames,
+      category: KINDS[kindOf(group, network)].words,
       importance: QUIETEST_STOP_IMPORTANCE + (1 - QUIETEST_STOP_IMPORTANCE) * busyness,
-      town: stop.town,
-      lat,
-      lon,
+      town,
+      lat: group.lat,
+      lon: group.lon,
     };
   });
   return { entries, towns };
 }
 
-/** "Worms Hbf" shows where Worms is, also on a map that does not. */
-function withStationTowns(mapped: readonly Town[], groups: readonly StopGroup[]): Town[] {
+/**
+ * "Worms Hbf" shows where Worms is, also on a map that does not. It takes a railway station of that
+ * name, or a bus stop "Am Hauptbahnhof" would found a town.
+ */
+function withStationTowns(
+  mapped: readonly Town[],
+  groups: readonly StopGroup[],
+  network: Network,
+): Town[] {
   const towns = mapped.map(town => ({ ...town, names: [...town.names] }));
+  const stations = groups.filter(group => kindOf(group, network) === 'train');
 
-  for (const { name: station, lat, lon } of groups) {
-    const name = townOfStation(station);
-    const isKnown = (town: Town): boolean =>
-      everydayName(town.names[0]) === name && metresBetween(town, { lat, lon }) < TOWN_METRES;
-    if (name && !towns.some(isKnown)) towns.push({ names: [name], lat, lon, partOf: NO_TOWN });
+  for (const group of groups) {
+    const name = townOfStation(group.name);
+    const isNear = (place: Point): boolean => metresBetween(place, group) < TOWN_METRES;
+    if (!name || !stations.some(station => station.name.startsWith(name) && isNear(station)))
+      continue;
+
+    if (!towns.some(town => town.names[0].startsWith(name) && isNear(town)))
+      towns.push({ names: [name], lat: group.lat, lon: group.lon, partOf: NO_TOWN });
   }
   return towns;
 }
@@ -100,38 +122,33 @@ function placeStops(groups: readonly StopGroup[], towns: Town[], map: TownLocato
 }
 
 /**
- * The stops that are called a main station, with the weight of that name. A town with none has
- * the railway station that bears just its name, or else its busiest.
+ * The stops that are called a main station or bear just their town's name, with the weight of that
+ * title. Where there is none, the busiest railway station stands in.
  */
 function findMainStations(stops: PlacedStop[], network: Network): Map<PlacedStop, number> {
-  const found = new Map<PlacedStop, number>();
+  const stations = stops.filter(stop => kindOf(stop.group, network) === 'train');
+  const named = [
+    ...stops.filter(stop => isMainStationName(stop.localName)),
+    ...stations.filter(stop => stop.localName === ''),
+  ];
+  const found = new Map(named.map(stop => [stop, NAME_WEIGHT.own]));
 
-  for (const inTown of groupBy(stops, stop => stop.town).values()) {
-    const stations = inTown.filter(stop => kindOf(stop.group, network) === 'train');
-    const called = inTown.filter(stop => isMainStationName(stop.localName));
-    const namedAsTown = stations.find(stop => stop.localName === '');
-    const standIn = namedAsTown ?? (called.length === 0 ? stations.at(0) : undefined);
-
-    for (const stop of called) found.set(stop, NAME_WEIGHT.own);
-    if (standIn) found.set(standIn, called.length > 0 ? NAME_WEIGHT.own : NAME_WEIGHT.category);
+  const towns = new Set(named.map(stop => stop.town));
+  if (stations.some(station => station.town !== NO_TOWN)) towns.add(NO_TOWN);
+  for (const station of stations) {
+    if (!towns.has(station.town)) found.set(station, NAME_WEIGHT.category);
+    towns.add(station.town);
   }
   return found;
 }
 
-function otherNamesOf(
-  { group, prefix, localName }: PlacedStop,
-  { stops }: Network,
-  asMainStation: number | undefined,
-): NewEntry['otherNames'] {
-  const codes = new Set(group.stops.flatMap(stop => stops[stop].code ?? []));
-  const names: NewEntry['otherNames'] = [...codes].map(code => [keyOf(code), NAME_WEIGHT.alias]);
-
-  if (prefix && localName) names.push([localName, NAME_WEIGHT.own]);
-  if (asMainStation) names.push([MAIN_STATION_KEY, asMainStation]);
-  return names;
+/** The codes on a stop's poles. Riders leave out the letters before a long number. */
+function codesOf(group: StopGroup, { stops }: Network): string[] {
+  const codes = group.stops.flatMap(stop => stops[stop].code ?? []);
+  return [...new Set(codes.flatMap(code => [code, code.replace(/^\p{L}+(?=\d{4,}$)/u, '')]))];
 }
 
-function kindOf(group: StopGroup, { lines }: Network): keyof typeof KIND_WORDS {
+function kindOf(group: StopGroup, { lines }: Network): keyof typeof KINDS {
   const kinds = ['train', 'metro', 'ferry'] as const;
   return kinds.find(kind => group.lines.some(line => lines[line].vehicle === kind)) ?? 'other';
 }

@@ -1,7 +1,8 @@
+import { synonymsOf, translationsOf } from './synonyms';
 import { beginningOf } from './terms';
 import { findTerm, lettersAfter, termsBeginningWith, type TermTable } from './termTable';
 import type { TextId } from './texts';
-import { foldUmlauts, isKey, readingsOf } from './words';
+import { foldUmlauts, isKey, spellOut } from './words';
 
 /** How one typed word fits each text, by the text's number. */
 export interface WordMatches {
@@ -12,24 +13,45 @@ export interface WordMatches {
   part: Int32Array;
 }
 
+export interface Leeway {
+  forgiveTypo: boolean;
+  /** Alone, "st" is the beginning of a name, and not short for "street". */
+  isOnlyWord: boolean;
+}
+
 const FRAGMENT_WEIGHT = 0.85;
 /** "Fr." fits "Friedrich", but also "Friedhof". It takes the rest of the name to confirm it. */
 export const VAGUE_QUALITY = 0.125;
-const QUALITY = { exact: 1, beginning: 0.72, mostOfIt: 0.15, clearStem: 0.9, typo: 0.75 };
+const QUALITY = {
+  exact: 1,
+  beginning: 0.72,
+  mostOfIt: 0.15,
+  clearStem: 0.9,
+  translated: 0.9,
+  typo: 0.75,
+};
 const TYPOS_FROM_LENGTH = 4;
+const INFLECTED_FROM_LENGTH = 8;
 
 /** Finds the texts that a word fits: whole, as a beginning, abbreviated or with one typo. */
-export function matchWord(table: TermTable, word: string, forgiveTypo: boolean): WordMatches {
+export function matchWord(
+  table: TermTable,
+  word: string,
+  { forgiveTypo, isOnlyWord }: Leeway,
+): WordMatches {
   const matches = new Tally(table);
   if (isKey(word)) {
     matches.noteTerm(word, QUALITY.exact);
     return matches;
   }
 
-  for (const reading of readingsOf(word).map(foldUmlauts)) {
+  const readings = [word, spellOut(word), ...(isOnlyWord ? [] : synonymsOf(word))];
+  for (const reading of new Set(readings.map(foldUmlauts))) {
     matches.noteTerm(reading, QUALITY.exact);
     matches.noteAbbreviations(reading);
   }
+  for (const local of translationsOf(word))
+    matches.noteTerm(foldUmlauts(local), QUALITY.translated);
   if (/^\d/.test(word)) return matches;
 
   matches.noteBeginnings(foldUmlauts(word), 1);
@@ -92,9 +114,10 @@ function isClearStem(kept: number, dropped: number): boolean {
   return dropped === 0 || (kept > 5 && dropped <= kept) || (kept > 2 && dropped <= 2);
 }
 
-/** The word with one letter dropped, added, changed or swapped with the next. */
+/** The word with one letter dropped, added, changed or swapped with the next, or without its ending. */
 function corrections(table: TermTable, word: string): Set<string> {
-  const found: string[] = [];
+  // "Meilahti" is in "Meilahden sairaala".
+  const found = word.length >= INFLECTED_FROM_LENGTH ? [word.slice(0, -2)] : [];
 
   for (let at = 0; at < word.length; at++) {
     const [head, tail] = [word.slice(0, at), word.slice(at + 1)];

@@ -18,34 +18,6 @@ const SHORT_FORMS: [RegExp, string][] = [
   [/(?<=...)pl\.?$/, 'platz'],
 ];
 
-/** Short forms that stand for several words, or that are words of their own elsewhere. */
-const SYNONYMS = [
-  ['st', 'street'],
-  ['st', 'sankt', 'saint'],
-  ['pl', 'platz'],
-  ['pl', 'place'],
-  ['av', 'ave', 'avenue'],
-  ['rd', 'road'],
-  ['sq', 'square'],
-  ['blvd', 'boulevard'],
-  ['pkwy', 'parkway'],
-  ['ctr', 'center', 'centre'],
-  ['bway', 'broadway'],
-  ['hwy', 'highway'],
-  ['hts', 'heights'],
-  ['jct', 'junction'],
-  ['ft', 'fort'],
-  ['mt', 'mount'],
-  ['n', 'north'],
-  ['e', 'east'],
-  ['s', 'south'],
-  ['w', 'west'],
-  ['uni', 'universitat', 'university'],
-  ...'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'
-    .split(' ')
-    .map((ordinal, at) => [ordinal, `${at + 1}`]),
-];
-
 /** No typed word and no name starts with it. */
 const KEY_MARK = '\0';
 
@@ -96,13 +68,6 @@ export function foldUmlauts(word: string): string {
 
 export function spellOut(word: string): string {
   return SHORT_FORMS.reduce((spelled, [short, full]) => spelled.replace(short, full), word);
-}
-
-/** A word and the others that mean the same. */
-export function readingsOf(word: string): string[] {
-  return [
-    ...new Set([word, spellOut(word), ...SYNONYMS.filter(group => group.includes(word)).flat()]),
-  ];
 }
 
 /** The same for all ways to write one name, such as "Haupt-Str." and "Hauptstraße". */
