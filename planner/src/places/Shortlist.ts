@@ -40,7 +40,7 @@ const POINTS = {
   otherTown: -10,
 };
 /** At these distances, nearness is worth half its points. Long-distance trains call far outside the region. */
-const HALF_METRES = { near: 3000, inRegion: 30_000 };
+const HALF_METRES = { near: 3000, inRegion: 50_000 };
 const LEAST_QUALITY = 0.45;
 const CONFIRMED_GUESS_QUALITY = 0.8;
 /** This many words of a name confirm what an abbreviation beside them stands for. */
@@ -190,7 +190,7 @@ export class Shortlist {
     const { importance, lat, lon } = this.gazetteer.entries;
     const metres = this.fromOrigin.metresTo(lat[entry], lon[entry]);
     const near = this.origin.points / (1 + metres / HALF_METRES.near);
-    return importance[entry] + near + POINTS.inRegion / (1 + metres / HALF_METRES.inRegion);
+    return importance[entry] + near + POINTS.inRegion / (1 + (metres / HALF_METRES.inRegion) ** 2);
   }
 
   private trim(): void {

@@ -127,13 +127,11 @@ function placeStops(groups: readonly StopGroup[], towns: Town[], map: TownLocato
  */
 function findMainStations(stops: PlacedStop[], network: Network): Map<PlacedStop, number> {
   const stations = stops.filter(stop => kindOf(stop.group, network) === 'train');
-  const named = [
-    ...stops.filter(stop => isMainStationName(stop.localName)),
-    ...stations.filter(stop => stop.localName === ''),
-  ];
-  const found = new Map(named.map(stop => [stop, NAME_WEIGHT.own]));
+  const found = new Map<PlacedStop, number>();
+  for (const stop of stops) if (isMainStationName(stop.localName)) found.set(stop, NAME_WEIGHT.own);
+  for (const stop of stations) if (stop.localName === '') found.set(stop, NAME_WEIGHT.alias);
 
-  const towns = new Set(named.map(stop => stop.town));
+  const towns = new Set(Array.from(found.keys(), stop => stop.town));
   if (stations.some(station => station.town !== NO_TOWN)) towns.add(NO_TOWN);
   for (const station of stations) {
     if (!towns.has(station.town)) found.set(station, NAME_WEIGHT.category);

@@ -25,7 +25,7 @@ test('offers each place of the favourites once, and plans to it', async () => {
   expect(screen.getAllByText('My location')).toHaveLength(1);
   expect(screen.getByLabelText('Lindenstraße 14, Address, Work')).toBeOnTheScreen();
   await tap(/^Technologiepark, Stop/);
-  await tap('Find journeys');
+  await tap('Search');
 
   await waitFor(() =>
     expect(api.requests(journeysApi.plan).at(-1)?.query.to).toBe(
