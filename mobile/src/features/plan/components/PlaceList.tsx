@@ -62,9 +62,7 @@ interface PlaceListProps extends Omit<PlaceRowProps, 'place'> {
   places: ListedPlace[];
 }
 
-export function PlaceList({ places, ...row }: PlaceListProps): ReactElement | null {
-  if (places.length === 0) return null;
-
+export function PlaceList({ places, ...row }: PlaceListProps): ReactElement {
   return (
     <List>
       {places.map(place => (

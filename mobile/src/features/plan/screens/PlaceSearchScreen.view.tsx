@@ -86,6 +86,21 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
     places.filter(place => !favourites.some(favourite => isSamePlace(favourite, place)));
   const recent = others(props.recent);
 
+  function showMatches(places: ListedPlace[]): ReactElement | null {
+    const list = <PlaceList places={places} typed={searched} onChoose={onChoose} />;
+    if (favourites.length > 0)
+      return places.length > 0 ? <Section title="Other places">{list}</Section> : null;
+    if (places.length > 0) return list;
+
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="Nothing found"
+        message="Check the spelling, or try another name."
+      />
+    );
+  }
+
   return (
     <Screen title={<SearchField {...props} />} onBack={onBack}>
       {!isSearching && onMyLocation && (
@@ -107,17 +122,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
 
       {isSearching && (
         <QueryState query={matches} asOf={null} compact={favourites.length + recent.length > 0}>
-          {({ places }) =>
-            places.length + favourites.length > 0 ? (
-              <PlaceList places={others(places)} typed={searched} onChoose={onChoose} />
-            ) : (
-              <EmptyState
-                icon={SearchX}
-                title="Nothing found"
-                message="Check the spelling, or try another name."
-              />
-            )
-          }
+          {({ places }) => showMatches(others(places))}
         </QueryState>
       )}
 
