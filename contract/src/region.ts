@@ -25,6 +25,8 @@ export const feedHealthSchema = z.object({
   updatedAt: instantSchema.nullable(),
   /** The share of its updates that matched a run, or of its rows that could be read. */
   matchedShare: z.number().nullable(),
+  /** How many trip updates of its last message were unreadable, malformed or about no known run. */
+  skippedUpdates: z.int().optional(),
   problem: z.string().nullable(),
 });
 export type FeedHealth = z.infer<typeof feedHealthSchema>;

@@ -16,14 +16,18 @@ export const NOTICES = [
     title: 'Bus 21 does not stop at Hauptpost',
     text: 'The stop is too short for articulated buses during roadworks. Use Arbeitsagentur or Hauptbahnhof instead.',
     about: { routeId: '21' },
+    severity: 'WARNING',
+    url: 'https://example.org/roadworks',
   },
   {
     id: 'ticket-machine-ostbahnhof',
     title: 'Ticket machine out of order at Ostbahnhof',
     text: 'Please buy your ticket in the app before you board.',
     about: { stopId: 'ostbahnhof' },
+    severity: 'INFO',
+    url: null,
   },
-];
+] as const;
 
 /** By trip id, so that the Hauptbahnhof's board shows some of each kind at any hour of the day. */
 const REGULAR_INCIDENTS: [RegExp, Incident][] = [

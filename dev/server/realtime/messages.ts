@@ -4,7 +4,7 @@ import type { Call } from '../../demo-region/network/courses';
 import type { Incident, NOTICES } from './incidents';
 import { timeInto, type Run } from './runs';
 
-const { FeedMessage, TripDescriptor, TripUpdate } = bindings.transit_realtime;
+const { Alert, FeedMessage, TripDescriptor, TripUpdate } = bindings.transit_realtime;
 const { CANCELED } = TripDescriptor.ScheduleRelationship;
 const { SKIPPED } = TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
@@ -41,11 +41,15 @@ export function alertEntity({
   title,
   text,
   about,
+  severity,
+  url,
 }: (typeof NOTICES)[number]): Wire.IFeedEntity {
   return {
     id,
     alert: {
       informedEntity: [about],
+      severityLevel: Alert.SeverityLevel[severity],
+      url: url && { translation: [{ text: url }] },
       headerText: { translation: [{ text: title, language: 'en' }] },
       descriptionText: { translation: [{ text, language: 'en' }] },
     },

@@ -1,37 +1,73 @@
 import type { Notice } from '@halto/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Info from 'lucide-react-native/icons/info';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
-import { Icon, Row, Text, Touchable } from '../ui';
+import { useDevice } from '../../device';
+import { radii, sizes, spacing, tones } from '../../theme/tokens';
+import { toneOfNotice } from '../../utils';
+import { Button, Icon, Row, showToast, Text, Touchable } from '../ui';
+
+/** Each severity has its own shape, so that colour never tells them apart alone. */
+const ICONS = { info: Info, warning: TriangleAlert, severe: OctagonAlert };
+
+function NoticeLink({ url }: { url: string }): ReactElement {
+  const device = useDevice();
+
+  return (
+    <Button
+      variant="link"
+      icon={ExternalLink}
+      label="Read more on the web"
+      onPress={() => device.openUrl(url).catch(() => showToast('This page could not be opened.'))}
+      style={styles.link}
+    />
+  );
+}
 
 function NoticeBox({ notice }: { notice: Notice }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const { title, text, url, severity = 'warning' } = notice;
+  const { text: color, background } = tones[toneOfNotice(notice)];
+  const hasMore = Boolean(text ?? url);
 
   const headline = (
     <Row>
-      <Icon source={TriangleAlert} size={16} color={colors.warning} />
-      <Text variant="captionStrong" color="warning" style={styles.title}>
-        {notice.title}
-      </Text>
-      {notice.text ? (
-        <Icon source={isOpen ? ChevronUp : ChevronDown} size={16} color={colors.warning} />
-      ) : null}
+      <Icon source={ICONS[severity]} size={16} color={color} />
+      <View style={styles.title}>
+        {severity === 'severe' && (
+          <Text variant="caption" style={{ color }}>
+            Severe disruption
+          </Text>
+        )}
+        <Text variant="captionStrong" style={{ color }}>
+          {title}
+        </Text>
+      </View>
+      {hasMore && <Icon source={isOpen ? ChevronUp : ChevronDown} size={16} color={color} />}
     </Row>
   );
-  if (!notice.text) return <View style={styles.notice}>{headline}</View>;
 
   return (
-    <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.notice}>
-      {headline}
-      {isOpen && (
-        <Text variant="caption" color="text">
-          {notice.text}
-        </Text>
+    <View style={[styles.notice, { backgroundColor: background }]}>
+      {hasMore ? (
+        <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.words}>
+          {headline}
+          {isOpen && text ? (
+            <Text variant="caption" color="text">
+              {text}
+            </Text>
+          ) : null}
+        </Touchable>
+      ) : (
+        <View style={styles.words}>{headline}</View>
       )}
-    </Touchable>
+      {isOpen && url ? <NoticeLink url={url} /> : null}
+    </View>
   );
 }
 
@@ -51,14 +87,14 @@ export function Notices({ notices }: { notices: readonly Notice[] }): ReactEleme
 
 const styles = StyleSheet.create({
   notices: { gap: 6 },
-  notice: {
+  notice: { borderRadius: radii.m, overflow: 'hidden' },
+  words: {
     minHeight: sizes.touch,
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: spacing.s,
-    backgroundColor: tones.warning.background,
-    borderRadius: radii.m,
   },
   title: { flex: 1 },
+  link: { alignSelf: 'flex-start' },
 });

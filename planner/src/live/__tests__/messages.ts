@@ -25,6 +25,14 @@ export function update(trip, stopTimeUpdate: object[] = [], delay?: number) {
   };
 }
 
+/** Stop updates with times, from a text such as `A 08:10, B 08:30`. */
+export function callsAt(calls: string) {
+  return calls.split(', ').map(call => {
+    const [stopId, clock] = call.split(' ');
+    return { stopId, departure: { time: timeAt(clock) } };
+  });
+}
+
 export function delayed(trip, seconds: number) {
   return update(trip, [], seconds);
 }

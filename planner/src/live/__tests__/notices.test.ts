@@ -70,6 +70,17 @@ describe('a notice', () => {
     expect(during({ end: timeAt('08:05') }, { start: timeAt('10:15') })).toEqual(['out', 'train']);
   });
 
+  test('that is graver comes first', () => {
+    const levels = [2, undefined, 4].map(severityLevel =>
+      alert(`Level ${severityLevel}`, [{ routeId: 'bus' }], { severityLevel }),
+    );
+    expect(noticesOn('out', liveOf(timetable, ...levels)).map(notice => notice.severity)).toEqual([
+      'severe',
+      undefined,
+      'info',
+    ]);
+  });
+
   test('that the feed repeats shows once', () => {
     const live = liveOf(
       timetable,
@@ -118,6 +129,15 @@ describe('the words of a notice', () => {
     });
     expect(noticeOf({ effect: 4 })).toMatchObject({ title: 'Diversion', text: null });
     expect(noticeOf({})).toBeUndefined();
+  });
+
+  test('keep their severity, and their link if it is https', () => {
+    const noticeWith = (url: string) => noticeOf({ effect: 4, severityLevel: 4, url: words(url) });
+    const url = 'https://example.org/works?line=7&copy;=1';
+
+    expect(noticeWith(` ${url} `)).toMatchObject({ url, severity: 'severe' });
+    for (const other of ['http://example.org', 'javascript:alert(1)', 'see our site'])
+      expect(noticeWith(other).url).toBeUndefined();
   });
 
   test('of an overlong header move into the text', () => {

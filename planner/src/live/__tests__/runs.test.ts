@@ -75,6 +75,21 @@ describe('an update', () => {
     expect(matched(trip)).toEqual([]);
   });
 
+  test('with an unknown trip_id is matched if all else that it says fits exactly one run', () => {
+    const described = (trip, stops = []) =>
+      runsIn(feedAt(SENT_AT, timetable, update({ tripId: 'renamed', ...trip }, stops, 60)).rows);
+    const lateAtB = { stopId: 'B', arrival: { time: timeAt('08:35'), delay: 300 } };
+    const morning = ['test:morning 8 2027-03-10'];
+
+    expect(described({ routeId: 'R', directionId: 0, startTime: '08:00:00' })).toEqual(morning);
+    expect(described({ routeId: 'R', startTime: '08:00:00' }, [{ stopId: 'A' }, lateAtB])).toEqual(
+      morning,
+    );
+    expect(described({}, [lateAtB])).toEqual(morning);
+    expect(described({ routeId: 'R', directionId: 0 })).toEqual([]);
+    expect(described({ startTime: '08:00:00' }, [{ stopId: 'A' }, { stopId: 'B' }])).toEqual([]);
+  });
+
   test('counts its times from the service day when the clocks change', () => {
     const time = timeAt('08:34', '2027-03-28');
     const { rows } = feedAt(

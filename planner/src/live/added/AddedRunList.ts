@@ -29,8 +29,10 @@ export class AddedRunList {
 
     const added = update.adds && readAddedRun(this.index, update, this.feedTime);
     const run = added ? this.withPastCalls(added) : this.calledOff(update);
-    if (run) this.found.push({ run, update: { ...update, stops: [] } });
-    return run !== null;
+    if (!run || run.calls.length < 2) return false;
+
+    this.found.push({ run, update: { ...update, stops: [] } });
+    return true;
   }
 
   /** A feed that is giving up ADDED sends each run in both forms, under one trip id. */
@@ -61,29 +63,30 @@ export class AddedRunList {
   /** Feeds drop the stops that a vehicle has passed, but its riders got on at one of them. */
   private withPastCalls(run: AddedRun): AddedRun {
     const { stops } = this.index.timetable;
-    const [first] = run.calls;
+    const [next] = run.calls;
+    const gone = Math.min(next.expected[0], this.feedTime + EARLY_DROP_SECONDS);
 
-    for (const { calls, day, start } of this.earlier.get(run.tripId) ?? []) {
-      const past = calls.slice(
-        0,
-        Math.max(
-          0,
-          calls.findLastIndex(
-            (call, position) =>
-              stops[call.stop].group === stops[first.stop].group &&
-              calls.length - position >= run.calls.length,
-          ),
-        ),
-      );
-      const last = past.at(-1);
-      const leadsOn =
-        last &&
-        last.expected[1] <= Math.min(first.expected[0], this.feedTime + EARLY_DROP_SECONDS) &&
-        last.planned[1] <= first.planned[0] &&
-        first.expected[0] - last.expected[1] < LONGEST_DELAY_SECONDS;
+    for (const earlier of this.earlier.get(run.tripId) ?? []) {
+      const { calls, day, start, line } = earlier;
+      if (run.replaces && (day !== run.day || start !== run.start)) continue;
 
-      if (leadsOn && (!run.replaces || (day === run.day && start === run.start)))
-        return { ...run, day, start, calls: [...past, ...run.calls] };
+      const reached = calls
+        .slice(0, Math.max(0, calls.length - run.calls.length + 1))
+        .findLastIndex(call => stops[call.stop].group === stops[next.stop].group);
+      if (reached < 1) continue;
+
+      const { expected, planned } = calls[reached - 1];
+      const isSameRun =
+        Math.abs(calls[reached].expected[0] - next.expected[0]) < LONGEST_DELAY_SECONDS;
+      if (isSameRun && expected[1] <= gone && planned[1] <= next.planned[0])
+        return {
+          ...run,
+          day,
+          start,
+          line,
+          isExtra: earlier.isExtra,
+          calls: [...calls.slice(0, reached), ...run.calls],
+        };
     }
     return run;
   }

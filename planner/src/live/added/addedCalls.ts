@@ -51,8 +51,8 @@ export function copiedCalls(
 }
 
 /**
- * The calls that an update lists, without those that have no known stop or no time. Null if they
- * make no run. A run that is replaced lends its planned times where the two call at one stop.
+ * The calls that an update lists, without those that have no known stop or no time. Null if their
+ * times make no sense. A run that is replaced lends its planned times where the two call at one stop.
  */
 export function listedCalls(
   index: FeedIndex,
@@ -74,7 +74,7 @@ export function listedCalls(
   }
 
   const isSound =
-    calls.length >= 2 &&
+    calls.length > 0 &&
     makeRise(calls, 'expected') <= MOST_SECONDS_BACKWARDS &&
     calls[calls.length - 1].expected[1] - calls[0].expected[0] <= LONGEST_RUN_SECONDS;
   makeRise(calls, 'planned');

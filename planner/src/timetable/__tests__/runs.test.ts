@@ -223,3 +223,13 @@ test("a shape's points are put in order, and a run without one has none", () => 
   expect([...shapes.lat]).toEqual([49_100_000, 49_200_000]);
   expect([...runs.shape]).toEqual([0, NONE]);
 });
+
+test('a loop with no headsign reads as going to its furthest stop, then to its last', () => {
+  const timetable = timetableOf(
+    'loop: out 08:00, B 08:05, C 08:10, D 08:15, in 08:20',
+    'stop out x=0 stop_name=Market',
+    'stop in x=30 stop_name=Market',
+    ...['B x=1000', 'C x=2000', 'D y=1000'].map(stop => `stop ${stop}`),
+  );
+  expect([0, 2].map(position => directionAt(timetable, 0, position))).toEqual(['C', 'Market']);
+});

@@ -57,6 +57,7 @@ export class LiveSource {
       up: problem === null,
       updatedAt: latest && fromUnixTime(latest.time).toISOString(),
       matchedShare: latest?.matchedShare ?? null,
+      skippedUpdates: latest?.skippedUpdates,
       problem,
     };
   }

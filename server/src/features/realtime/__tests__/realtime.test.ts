@@ -85,6 +85,7 @@ test('/health has the age of each feed and the share that matched', async () => 
       kind: 'realtime',
       up: true,
       matchedShare: 0.5,
+      skippedUpdates: 1,
       updatedAt: new Date(START).toISOString(),
     },
     { id: 'lindach#2', up: true, matchedShare: null, problem: null },
@@ -169,6 +170,11 @@ test.each([
     expect((await busOnBoard()).liveDep).toBe('2027-01-05T07:14:00.000Z');
   },
 );
+
+test('times that have grown too old go at once, with no poll in between', async () => {
+  server.clock.set(new Date(START + 10 * 60_000));
+  expect([(await busOnBoard()).liveDep, (await busInJourney()).liveDep]).toEqual([null, null]);
+});
 
 test('a notice stays while it is served, however old its message, and 10 minutes more', async () => {
   const unchanged = send([delayed(BUS, 300), alert('Strike', [{ routeId: '12' }])]);
