@@ -6,6 +6,7 @@ export * from './countdown';
 export * from './fares';
 export * from './legWords';
 export * from './lineColors';
+export * from './notices';
 export * from './places';
 export * from './streetSteps';
 export * from './time';

@@ -20,6 +20,7 @@ import {
   longWaitMinutes,
   punctualityOf,
   riskOf,
+  toneOfNotice,
 } from '../../../utils';
 
 /** Something that a rider should know before choosing a journey. */
@@ -72,7 +73,7 @@ function rideFlags(ride: Leg, context: FlagContext, now: Date): Flag[] {
       platform && formerPlatform && `${name}: ${formatPlatform(platform, formerPlatform)}`,
     ),
     ...bookingFlags(ride, context, now),
-    ...notices.flatMap(notice => flag('warning', notice.title)),
+    ...notices.flatMap(notice => flag(toneOfNotice(notice), notice.title)),
     ...flag('neutral', ride.longDistance && 'Long-distance'),
   ];
 }
