@@ -1,16 +1,11 @@
+import { metresBetween } from '@halto/contract';
 import type { ResolvedPlace } from '../places/resolvePlace';
-import { Barrier, barriersAt, barriersFor, dayAt, FORWARD, type Rides } from '../search';
+import { barriersFor, FORWARD, HOUR, type Direction, type Rides } from '../search';
 import { StationRouter } from '../stations';
 import { REACH_METRES, type Heading } from '../streets';
-import {
-  callCountOf,
-  EMPTY_OVERLAY,
-  readCall,
-  runsOnDay,
-  type Day,
-  type StopIndex,
-} from '../timetable/layout';
+import type { StopIndex } from '../timetable/layout';
 import type { JourneyRequest, PlanningContext } from './request';
+import { servedStops } from './servedStops';
 import {
   profileOf,
   quickerWay,
@@ -36,7 +31,11 @@ export interface AccessEgress {
   } | null;
 }
 
-const MODES = Barrier.bus | Barrier.rail | Barrier.taxibus;
+/** When no near stop serves the rider for so long, stops count up to this far as the crow flies. */
+const FURTHER_REACH = [
+  { seconds: 2 * HOUR, metres: 2000 },
+  { seconds: 24 * HOUR, metres: Infinity },
+];
 
 const AT_THE_STOP: StreetWay = {
   metres: 0,
@@ -46,19 +45,19 @@ const AT_THE_STOP: StreetWay = {
   seconds: 0,
 };
 
-/** With a time in epoch seconds, a stop counts as near only if it is served on that day. */
+/** The time is in epoch seconds. Backwards, the service before it counts. */
 export function findAccessEgress(
   context: PlanningContext,
   request: JourneyRequest,
-  time?: number,
+  time = context.now.getTime() / 1000,
+  direction: Direction = FORWARD,
 ): AccessEgress {
   const { from, via, to, preferences } = request;
   const before = streetModes(preferences, 'beforeRides');
   const after = streetModes(preferences, 'afterRides');
-  const day = time === undefined ? null : dayAt(context.timetable.timeZone, time, FORWARD);
 
   const around = (place: ResolvedPlace, heading: Heading, modes: StreetMode[]): WaysByStop =>
-    waysAround(context, request, place, { heading, modes, day });
+    waysAround(context, request, place, { heading, modes, time, direction });
   const between = (
     start: ResolvedPlace,
     end: ResolvedPlace,
@@ -95,28 +94,35 @@ export function waysAtEnds(
 interface Reach {
   heading: Heading;
   modes: readonly StreetMode[];
-  day: Day | null;
+  time: number;
+  direction: Direction;
 }
 
 function waysAround(
   context: PlanningContext,
   { preferences }: JourneyRequest,
   { place, group }: ResolvedPlace,
-  reach: Reach,
+  { heading, modes, time, direction }: Reach,
 ): WaysByStop {
   const { streets, timetable } = context;
   const { firstOfStop } = timetable.visits;
-  const avoid = barriersFor(preferences);
   const hasCalls = (stop: StopIndex): boolean => firstOfStop[stop] < firstOfStop[stop + 1];
-  const isUsable = (stop: StopIndex): boolean => serves(context, stop, avoid, reach);
   const router = new StationRouter(timetable, streets);
   const ways: WaysByStop = new Map();
 
-  for (const mode of reach.modes) {
+  for (const mode of modes) {
     const profile = profileOf(mode, preferences);
-    const stops = router.reachStops(place, profile, reach.heading, hasCalls);
-    if (!stops.some(({ stop }) => isUsable(stop)))
-      stops.push(...router.reachStops(place, profile, reach.heading, isUsable));
+    const stops = router.reachStops(place, profile, heading, hasCalls);
+
+    for (const { seconds, metres } of FURTHER_REACH) {
+      const times = [time, time + direction * seconds].sort((a, b) => a - b);
+      const isServed = servedStops(context, barriersFor(preferences), heading, times);
+      if (stops.some(({ stop }) => isServed(stop))) break;
+
+      const counts = (stop: StopIndex): boolean =>
+        metresBetween(place, timetable.stops[stop]) <= metres && isServed(stop);
+      stops.push(...router.reachStops(place, profile, heading, counts));
+    }
 
     for (const reached of stops) {
       const way = timedWay(reached, mode, preferences);
@@ -125,34 +131,4 @@ function waysAround(
   }
   if (group !== null) for (const stop of timetable.groups[group].stops) ways.set(stop, AT_THE_STOP);
   return ways;
-}
-
-/** Whether the timetable has a run that this rider can board, or leave, at a stop. */
-function serves(
-  { timetable }: PlanningContext,
-  stop: StopIndex,
-  avoid: number,
-  { heading, day }: Reach,
-): boolean {
-  const { visits, patterns, runs, calendar } = timetable;
-
-  for (let visit = visits.firstOfStop[stop]; visit < visits.firstOfStop[stop + 1]; visit++) {
-    const [pattern, position] = [visits.pattern[visit], visits.position[visit]];
-    const [board, alight] =
-      heading === 'leaving' ? [position, position + 1] : [position - 1, position];
-
-    for (let run = patterns.firstRun[pattern]; run < patterns.firstRun[pattern + 1]; run++) {
-      if (board < 0 || alight === callCountOf(timetable, run)) break;
-      if (day !== null && !runsOnDay(calendar, runs.service[run], day)) continue;
-
-      const plannedAt = (at: number): ReturnType<typeof barriersAt> =>
-        barriersAt(timetable, run, at, readCall(timetable, EMPTY_OVERLAY, { run, day: 0 }, at));
-      // A ride has the mode of the call at which it starts.
-      const { boarding } = plannedAt(board);
-      const { alighting } = plannedAt(alight);
-      if (!(avoid & (heading === 'leaving' ? boarding : alighting | (boarding & MODES))))
-        return true;
-    }
-  }
-  return false;
 }

@@ -88,8 +88,8 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
   const { context, request, occasion, directWays } = chooser;
   const { timetable } = context;
   const { start } = occasion.limits;
-  const isCovered = isInTimetable(timetable, occasion.direction * start, { overnight: false });
-  if (!isCovered) return outsideTimetable(timetable);
+  const time = occasion.direction * start;
+  if (!isInTimetable(timetable, time, { overnight: false })) return outsideTimetable(timetable);
 
   const preferences = DEFAULT_ROUTING_PREFERENCES;
   const remote = remotePlace(chooser);

@@ -51,7 +51,7 @@ export function optimisePath(
 }
 
 /** As walked, or by the straight line where only a transfer rule joins two stops. */
-export function transferMetres(
+function transferMetres(
   { timetable }: PlanningContext,
   { transferTimes }: RaptorRequest,
   from: StopIndex,

@@ -11,6 +11,7 @@ import type { JourneyEnds } from '../legs/streetLegs';
 import { optimisePath } from '../optimisePath';
 import type { PlanningContext } from '../request';
 import { hides, isCancelled, rivalBounds, SPECIAL_RIDES, weightsFor, type Candidate } from './rule';
+import { walksPastShortRides } from './shortRides';
 import { weigh } from './weigh';
 
 /** One search, which has covered the starts from `from` up to `until`. */
@@ -24,8 +25,19 @@ interface Source {
   endWithEffort: number;
 }
 
+interface Found {
+  journey: Candidate;
+  cut: Cut;
+  /** As the search knows it. */
+  endWithEffort: number;
+  /** It would be in the list if nothing were cancelled. */
+  isAsPlanned: boolean;
+}
+
 /** Journeys with the same times differ in these, or only one of them is shown. */
 const KINDS = Barrier.cancelled | SPECIAL_RIDES;
+/** Polishing may put a start off by this much. */
+const MOST_POLISH = 8 * MINUTE;
 
 export function cutAt({ start, end, barriers }: Candidate): Cut {
   return { start, end, kind: barriers & KINDS };
@@ -44,7 +56,7 @@ function byCut(a: Cut, b: Cut): number {
 export class CandidateList {
   /** By the barriers that they avoid. */
   private readonly sources = new Map<number, Source>();
-  private readonly found: { journey: Candidate; cut: Cut; isAsPlanned: boolean }[] = [];
+  private readonly found: Found[] = [];
   /** A search knows a journey by a start that is up to this much too soon. */
   private readonly penalty: number;
   private readonly origin: number;
@@ -58,7 +70,7 @@ export class CandidateList {
   ) {
     const links = request.direction > 0 ? request.access : request.egress;
     this.penalty = Math.max(0, ...links.map(link => link.penalty ?? 0));
-    this.origin = cursor.start + (cursor.side > 0 ? -this.penalty : MINUTE);
+    this.origin = cursor.side > 0 ? this.searchStartFor(cursor.start) : cursor.start + MINUTE;
     this.open(request.avoid & ~Barrier.cancelled);
   }
 
@@ -88,6 +100,7 @@ export class CandidateList {
     const isBeaten = (): boolean =>
       this.found.some(
         other =>
+          other.endWithEffort <= bounds.endWithEffort &&
           (other.isAsPlanned || !isCancelled(journey)) &&
           hides(other.journey, journey) &&
           isRival(other.journey),
@@ -104,14 +117,12 @@ export class CandidateList {
 
   /** Searches one more window, unless no source falls short. */
   private searchOn(fallsShort: (source: Source) => boolean): boolean {
-    const { transfer } = weightsFor(this.ends.request.preferences);
-
     for (const [avoid, source] of this.sources) {
       if (source.until === Infinity || !fallsShort(source)) continue;
 
       const { until = Infinity, within = [], after = [] } = source.later.next().value ?? {};
       source.until = until;
-      source.endWithEffort = Math.min(...after.map(path => path.end + path.transfers * transfer));
+      source.endWithEffort = Math.min(...after.map(path => this.endWithEffort(path)));
       this.add(avoid, source, within);
       return true;
     }
@@ -119,10 +130,8 @@ export class CandidateList {
   }
 
   private searchBackTo(start: number): boolean {
-    const from = Math.max(start, this.request.limits?.start ?? start) - this.penalty;
-
     for (const [avoid, source] of this.sources) {
-      if (source.from <= from) continue;
+      if (source.from <= this.searchStartFor(start)) continue;
 
       const window = source.earlier.next().value;
       source.from = window?.from ?? -Infinity;
@@ -132,18 +141,44 @@ export class CandidateList {
     return false;
   }
 
-  private add(avoid: number, { search }: Source, paths: readonly RaptorPath[]): void {
-    const { context, ends } = this;
-    const request = { ...this.request, avoid };
+  /** A search from then on finds every journey that truly starts from a time on. */
+  private searchStartFor(start: number): number {
+    return Math.max(start - MOST_POLISH, this.request.limits?.start ?? -Infinity) - this.penalty;
+  }
 
+  private add(avoid: number, { search }: Source, paths: readonly RaptorPath[]): void {
     for (const path of paths) {
-      const optimised = optimisePath(context, request, ends.accessEgress, path);
-      const journey = weigh(context, ends, request, optimised);
-      this.found.push({ journey, cut: cutAt(journey), isAsPlanned: !(avoid & Barrier.cancelled) });
+      const journey = this.polish(path, { ...this.request, avoid });
+      this.found.push({
+        journey,
+        cut: cutAt(journey),
+        endWithEffort: this.endWithEffort(path),
+        isAsPlanned: !(avoid & Barrier.cancelled),
+      });
     }
     for (const barriers of this.doubtful) {
       if (search.barriersMet & barriers) this.open(avoid | barriers);
     }
+  }
+
+  private polish(path: RaptorPath, request: RaptorRequest): Candidate {
+    const { context, ends } = this;
+    const optimised = optimisePath(context, request, ends.accessEgress, path);
+    const journey = weigh(context, ends, request, optimised);
+    if (journey.barriers & KINDS) return journey;
+
+    // A start outside these would belong to another window's part of the list.
+    const { start = -Infinity, end = Infinity } = request.limits ?? {};
+    const [first, last] = [Math.max(start, path.start), path.start + this.penalty + MOST_POLISH];
+    const simpler = walksPastShortRides(context, ends.request, optimised)
+      .map(other => weigh(context, ends, request, other))
+      .filter(other => other.start >= first && other.start <= last && other.end <= end);
+    return simpler.find(other => hides(other, journey)) ?? journey;
+  }
+
+  /** The penalty in a path's end is the effort of its last walk. */
+  private endWithEffort({ end, transfers }: RaptorPath): number {
+    return end + transfers * weightsFor(this.ends.request.preferences).transfer;
   }
 
   private open(avoid: number): void {

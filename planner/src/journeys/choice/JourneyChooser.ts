@@ -51,7 +51,7 @@ export class JourneyChooser {
     const { direction, limits, all } = occasion;
     this.directWays = new DirectWays(context.streets, request);
 
-    const ways = findAccessEgress(context, request, direction * limits.start);
+    const ways = findAccessEgress(context, request, direction * limits.start, direction);
     this.accessEgress = all
       ? ways
       : { ...ways, access: this.nearStops(ways.access), egress: this.nearStops(ways.egress) };

@@ -6,9 +6,7 @@ import {
   type RaptorRequest,
 } from '../../search';
 import { walkSeconds } from '../../streets';
-import type { Call } from '../../timetable/layout';
-import type { JourneyEnds } from '../legs/streetLegs';
-import { transferMetres } from '../optimisePath';
+import { streetLegsBefore, type JourneyEnds } from '../legs/streetLegs';
 import type { PlanningContext } from '../request';
 import { alightingCall, arrivesAt, boardingCall, leavesAt } from '../rideCalls';
 import type { StreetWay } from '../streetWays';
@@ -19,32 +17,26 @@ type Way = Pick<StreetWay, 'metres' | 'seconds'>;
 /** Measures a path for the rule. Its times come from its rides, and so have no penalty in them. */
 export function weigh(
   context: PlanningContext,
-  { request: { preferences }, accessEgress: { access, egress, via } }: JourneyEnds,
-  raptorRequest: RaptorRequest,
+  ends: JourneyEnds,
+  { direction, transferTimes }: RaptorRequest,
   path: RaptorPath,
 ): Candidate {
+  const { preferences } = ends.request;
   const { rides, ridesBeforeVia } = path;
   const boardings = rides.map(ride => boardingCall(context, ride));
   const alightings = rides.map(ride => alightingCall(context, ride));
 
-  function waysBetween(index: number, off?: Call, onto?: Call): (Way | null | undefined)[] {
-    if (via && index === ridesBeforeVia) {
-      return [
-        off ? via.inbound.get(off.stop) : via.fromOrigin,
-        onto ? via.outbound.get(onto.stop) : via.toDestination,
-      ];
-    }
-    if (!off || !onto) return [onto && access.get(onto.stop), off && egress.get(off.stop)];
-    if (rides[index].seated) return [];
-
-    const metres = transferMetres(context, raptorRequest, off.stop, onto.stop);
-    return [{ metres, seconds: walkSeconds(metres, preferences.walkSpeed) }];
-  }
-
   // Those before each ride, and then those after the last.
-  const ways = [undefined, ...alightings].map((off, index) =>
-    waysBetween(index, off, boardings.at(index)).filter(way => way != null),
-  );
+  const ways = Array.from({ length: rides.length + 1 }, (_, index): Way[] => {
+    const isTransfer = index > 0 && index < rides.length && index !== ridesBeforeVia;
+    const metres =
+      isTransfer && !rides[index].seated
+        ? transferTimes.metresBetween(alightings[index - 1].stop, boardings[index].stop)
+        : null;
+    return metres === null
+      ? streetLegsBefore(context, ends, path, index)
+      : [{ metres, seconds: walkSeconds(metres, preferences.walkSpeed) }];
+  });
   const [leaves, arrives] = [boardings.map(leavesAt), alightings.map(arrivesAt)];
   const last = rides.length - 1;
   const departure = floorMinute(leaves[0]) - sum(ways[0], way => ceilMinute(way.seconds));
@@ -55,7 +47,7 @@ export function weigh(
     index === 0 || seated ? [] : leaves[index] - arrives[index - 1] - streetSeconds[index],
   );
   const rideSeconds = rides.map((_, index) => arrives[index] - leaves[index]);
-  const isForward = raptorRequest.direction === FORWARD;
+  const isForward = direction === FORWARD;
 
   return {
     ...path,
