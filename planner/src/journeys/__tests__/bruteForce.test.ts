@@ -1,4 +1,4 @@
-import { isRide, shownTime, type Journey } from '@halto/contract';
+import { isRide, shownTime, type Journey, type JourneyPage } from '@halto/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { regionOf, timeAt } from '../../__tests__/support';
@@ -52,61 +52,92 @@ function outline({ departAt, arriveAt, transfers, cancelled, legs }: Journey) {
   };
 }
 
-test.each([
+const MODES = [
   { arriveBy: false, isLive: false },
   { arriveBy: true, isLive: false },
   { arriveBy: false, isLive: true },
   { arriveBy: true, isLive: true },
-])('all pages, joined, are what brute force finds best: %o', ({ arriveBy, isLive }) => {
+];
+
+function ask(draft, { from, to, startsAt, ...options }, { arriveBy, isLive }, all: boolean) {
+  // In a village with no service, the planner would look further for a stop.
+  fc.pre(
+    ['A', 'B', 'D'].every(village =>
+      draft.runs.some(run => run.calls.some(call => call.stop[0] === village)),
+    ),
+  );
+
+  const region = regionOf(...feedLinesOf(draft));
+  const points = Object.fromEntries([
+    ...[from, to, options.via ?? ''].map(id => [id, parsePlaceId(id)]),
+    ...region.timetable.stops.map(stop => [stop.name, stop]),
+  ]);
+  const possible = everyJourney(draft, points, {
+    ...options,
+    from,
+    to,
+    isLive,
+    bookableFrom: 23.5 * 3600,
+  });
+  const best = journeysToShow(possible, arriveBy);
+  fc.pre(!best.some(boardsTwice));
+
+  const town = townOf(region).withLive(...(isLive ? liveEntitiesOf(draft) : []));
+  const { start, end } = best[startsAt % best.length] ?? { start: 0, end: 36 * 3600 };
+  const at = instantOf(MIDNIGHT + (arriveBy ? end : start));
+  const query = { ...options, at, arriveBy, all, now: '23:00' };
+
+  return {
+    possible,
+    best,
+    pages: town.allPages(from, to, '00:00', query),
+    pageAt: (cursor: string) => town.page(from, to, '00:00', { ...query, cursor }),
+  };
+}
+
+test.each(MODES)('with "all", the pages joined are what brute force finds best: %o', mode => {
   let journeysCompared = 0;
 
-  const property = fc.property(
-    randomTown,
-    randomOptions,
-    (draft, { from, to, startsAt, ...options }) => {
-      // In a village with no service, the planner would look further for a stop.
-      fc.pre(
-        ['A', 'B', 'D'].every(village =>
-          draft.runs.some(run => run.calls.some(call => call.stop[0] === village)),
-        ),
-      );
+  const property = fc.property(randomTown, randomOptions, (draft, options) => {
+    const { best, pages } = ask(draft, options, mode, true);
+    const offered = pages.flatMap(page => page.journeys.map(outline)).filter(isNotTied);
 
-      const region = regionOf(...feedLinesOf(draft));
-      const points = Object.fromEntries([
-        ...[from, to, options.via ?? ''].map(id => [id, parsePlaceId(id)]),
-        ...region.timetable.stops.map(stop => [stop.name, stop]),
-      ]);
-      const possible = everyJourney(draft, points, {
-        ...options,
-        from,
-        to,
-        isLive,
-        bookableFrom: 23.5 * 3600,
-      });
-      const best = journeysToShow(possible, arriveBy);
-      fc.pre(!best.some(boardsTwice));
-
-      const town = townOf(region).withLive(...(isLive ? liveEntitiesOf(draft) : []));
-      const { start, end } = best[startsAt % best.length] ?? { start: 0, end: 36 * 3600 };
-      const at = instantOf(MIDNIGHT + (arriveBy ? end : start));
-      const pages = town.allPages(from, to, '00:00', {
-        ...options,
-        at,
-        arriveBy,
-        all: true,
-        now: '23:00',
-      });
-      const offered = pages
-        .flatMap(page => page.journeys)
-        .map(outline)
-        .filter(isNotTied);
-
-      expect(offered.map(keyOf).sort()).toEqual([...new Set(best.map(keyOf))].sort());
-      expect(best.map(wayOf)).toEqual(expect.arrayContaining(offered.map(wayOf)));
-      journeysCompared += offered.length;
-    },
-  );
+    expect(offered.map(keyOf).sort()).toEqual([...new Set(best.map(keyOf))].sort());
+    expect(best.map(wayOf)).toEqual(expect.arrayContaining(offered.map(wayOf)));
+    journeysCompared += offered.length;
+  });
 
   fc.assert(property, { numRuns: TOWNS });
   expect(journeysCompared).toBeGreaterThan(TOWNS);
+});
+
+test.each(MODES)('chosen pages hold real journeys, and join with no repeat or gap: %o', mode => {
+  let pagesCompared = 0;
+
+  const property = fc.property(randomTown, randomOptions, (draft, options) => {
+    const { possible, best, pages, pageAt } = ask(draft, options, mode, false);
+    const keysOf = (...some: JourneyPage[]) =>
+      some.flatMap(page => page.journeys.map(outline).map(keyOf)).sort();
+    const offered = pages.flatMap(page => page.journeys.map(outline).map(wayOf));
+
+    expect(new Set(offered).size).toBe(offered.length);
+    expect(possible.map(wayOf)).toEqual(expect.arrayContaining(offered));
+    expect(offered.length > 0).toBe(best.length > 0);
+
+    // From either end, the same list is cut in other places.
+    for (const [end, side] of [
+      [0, 'later'],
+      [-1, 'earlier'],
+    ] as const) {
+      const again = pages.filter(page => page.journeys.length > 0).splice(end, 1);
+      for (let cursor = again.at(0)?.[side]; cursor; cursor = again.at(-1)![side]) {
+        again.push(pageAt(cursor));
+      }
+      expect(keysOf(...again)).toEqual(keysOf(...pages));
+      pagesCompared += again.length;
+    }
+  });
+
+  fc.assert(property, { numRuns: TOWNS });
+  expect(pagesCompared).toBeGreaterThan(2 * TOWNS);
 });

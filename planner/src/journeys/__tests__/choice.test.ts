@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { spot, town } from './support/town';
+import { inWords, spot, town, type QueryOptions } from './support/town';
 
 describe('which journeys are offered', () => {
   test('drops a journey that another matches or beats', () => {
@@ -16,11 +16,12 @@ describe('which journeys are offered', () => {
   test('with "all", keeps a slower journey that saves a transfer, unless that costs over 90 min', () => {
     const changing = ['in: A 08:00, B 08:10', 'out: B 08:15, C 08:30'];
 
-    expect(town(...changing, 'slow: A 08:00, C 10:00').today('A', 'C', '07:55', { all: true })).toEqual([
-      'A 08:00 in B 08:10, B 08:15 out C 08:30',
-      'A 08:00 slow C 10:00',
-    ]);
-    expect(town(...changing, 'slow: A 08:00, C 10:01').today('A', 'C', '07:55', { all: true })).toHaveLength(1);
+    expect(
+      town(...changing, 'slow: A 08:00, C 10:00').today('A', 'C', '07:55', { all: true }),
+    ).toEqual(['A 08:00 in B 08:10, B 08:15 out C 08:30', 'A 08:00 slow C 10:00']);
+    expect(
+      town(...changing, 'slow: A 08:00, C 10:01').today('A', 'C', '07:55', { all: true }),
+    ).toHaveLength(1);
   });
 
   test('compares the minutes that are shown, not seconds', () => {
@@ -127,5 +128,32 @@ describe('the way to and from stops', () => {
 
     expect(today(spot(0), 'B', '07:00')).toEqual(['walk 1300 m, Near 08:00 slow B 09:00']);
     expect(today(spot(-1000), 'B', '07:00')).toEqual(['walk 2860 m, Far 08:30 quick B 08:40']);
+  });
+
+  test.each([
+    ['a bus stop, with Bus off', 'bus: Near 08:00, B 09:00', { modes: ['walk', 'rail'] }],
+    ['buses with steps', 'bus wheelchair_accessible=2: Near 08:00, B 09:00', { stepFree: true }],
+    ['a stop where buses only end', 'bus: B 07:30, Near 08:00', {}],
+    ['a stop with no bus that day', 'bus service_id=summer: Near 08:00, B 09:00', {}],
+  ] as [string, string, QueryOptions][])('walks past %s', (_, bus, options) => {
+    const { today } = town(
+      'calendar service_id=summer start_date=20270701 end_date=20270831',
+      'stop Near x=100',
+      'stop Far x=3000',
+      'route train route_type=2',
+      'train: Far 08:30, B 08:40',
+      bus,
+    );
+    expect(today(spot(0), 'B', '07:00', options)).toEqual(['walk 3900 m, Far 08:30 train B 08:40']);
+  });
+
+  test('walks a little further once the near stops have had their last bus', () => {
+    const { first } = town(
+      'stop Near x=100',
+      'stop Far x=1500',
+      'bus: A 18:00, Near 18:30',
+      'tram: A 23:00, Far 23:20',
+    );
+    expect(inWords(first('A', spot(0), '22:50'))).toBe('A 23:00 tram Far 23:20, walk 1950 m');
   });
 });

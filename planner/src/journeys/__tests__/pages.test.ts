@@ -104,6 +104,17 @@ describe('an empty page names its cause', () => {
     expect(emptyReason).toEqual({ code, message: expect.stringMatching(message) });
   });
 
+  test('which may be a via that takes too many transfers, or that no ride leaves', () => {
+    const stops = [...'ABCVDEFZ'];
+    const { page } = town(
+      ...stops.slice(1).map((stop, at) => `t${at}: ${stops[at]} 1${at}:00, ${stop} 1${at}:30`),
+      'direct: A 08:00, Z 08:30, End 08:40',
+    );
+
+    expect(page('A', 'Z', '07:00', { via: 'V' }).emptyReason?.code).toBe('too_many_transfers');
+    expect(page('A', 'Z', '07:00', { via: 'End' }).emptyReason?.message).toMatch(/the via/);
+  });
+
   test('but an unknown place is an error', () => {
     expect(() => page('A', 'Nowhere', '07:55')).toThrow(
       expect.objectContaining({ code: 'unknown_place' }),

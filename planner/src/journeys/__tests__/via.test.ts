@@ -75,3 +75,10 @@ test('the fallback of a change before the via point still leads over it', () => 
 test('a via at the start changes nothing', () => {
   expect(today('A', 'B', '07:55', { via: 'A' })).toEqual(today('A', 'B', '07:55'));
 });
+
+test('a via that is ridden through is marked among the stops on the way', () => {
+  const { first } = town('bus: A 08:00, M 08:05, V 08:10, B 08:20');
+  const [ride] = first('A', 'B', '07:55', { via: 'V' }).legs;
+
+  expect(ride.intermediateStops?.map(stop => stop.via)).toEqual([undefined, true]);
+});
