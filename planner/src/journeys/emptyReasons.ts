@@ -49,7 +49,7 @@ const NO_ROUTE_OVER_VIA: ErrorBody = {
 };
 
 /** More than any way through one region takes. */
-const ANY_TRANSFERS = 20;
+const ANY_TRANSFERS = 12;
 
 export const NO_MORE_JOURNEYS: ErrorBody = {
   code: 'no_more_journeys',

@@ -1,5 +1,14 @@
 import type { Journey } from '@halto/contract';
-import { dayAt, dayBegins, floorMinute, FORWARD, HOUR, MINUTE, type Ride, type Rides } from '../search';
+import {
+  dayAt,
+  dayBegins,
+  floorMinute,
+  FORWARD,
+  HOUR,
+  MINUTE,
+  type Ride,
+  type Rides,
+} from '../search';
 import { runsOnDay } from '../timetable/layout';
 import { JourneyChooser } from './choice/JourneyChooser';
 import { isCancelled } from './choice/rule';
@@ -10,7 +19,7 @@ import type { JourneyRequest, PlanningContext } from './request';
 /** "Tonight" lasts until this time of the morning. */
 const NIGHT_ENDS = 4 * HOUR;
 /** The first journeys of a morning may leave this much sooner. */
-const EARLY_START = 30 * MINUTE;
+export const EARLY_START = 30 * MINUTE;
 /** An hourly night bus leaves no such gap. */
 const NIGHT_GAP = 2 * HOUR;
 

@@ -22,7 +22,7 @@ import {
 } from './emptyReasons';
 import { cursorAtStart, decodeCursor, encodeCursor, type Cursor } from './ids/cursors';
 import { timeSchema } from './ids/tokens';
-import { departureOf, endOfNight, withLastTonight } from './lastTonight';
+import { departureOf, EARLY_START, endOfNight, withLastTonight } from './lastTonight';
 import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
 import { isSamePlace, resolveRequest, type PlanningContext } from './request';
@@ -113,11 +113,14 @@ function lastPageTonight(chooser: JourneyChooser): JourneyPage | null {
     return pageOf(chooser, chosen, ...cursorsAround(chooser, chosen));
   };
 
-  const latest = pageUpTo(endOfNight(chooser.context, chooser.occasion.limits.start) - MINUTE);
-  const last = latest.journeys.findLast(journey => journey.lastTonight);
-  const isFollowed = last && last !== latest.journeys.findLast(journey => !journey.cancelled);
-  const page = isFollowed ? pageUpTo(departureOf(last)) : latest;
-  return page.journeys.length > 0 ? { ...page, direct: directJourneys(chooser) } : null;
+  const morning = endOfNight(chooser.context, chooser.occasion.limits.start);
+  const latest = pageUpTo(morning - MINUTE);
+  const working = latest.journeys.filter(journey => !journey.cancelled);
+  const last = working.findLast(journey => journey.lastTonight);
+  if (!last && working.every(journey => departureOf(journey) >= morning - EARLY_START)) return null;
+
+  const page = last && last !== working.at(-1) ? pageUpTo(departureOf(last)) : latest;
+  return { ...page, direct: directJourneys(chooser) };
 }
 
 function furtherPage(chooser: JourneyChooser, cursor: Cursor): JourneyPage {

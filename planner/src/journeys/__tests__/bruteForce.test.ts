@@ -119,9 +119,10 @@ test.each(MODES)('chosen pages hold real journeys, and join with no repeat or ga
     const keysOf = (...some: JourneyPage[]) =>
       some.flatMap(page => page.journeys.map(outline).map(keyOf)).sort();
     const offered = pages.flatMap(page => page.journeys.map(outline).map(wayOf));
+    const real = new Set(possible.map(wayOf));
 
     expect(new Set(offered).size).toBe(offered.length);
-    expect(possible.map(wayOf)).toEqual(expect.arrayContaining(offered));
+    expect(offered.filter(way => !real.has(way))).toEqual([]);
     expect(offered.length > 0).toBe(best.length > 0);
 
     // From either end, the same list is cut in other places.
