@@ -2,6 +2,7 @@ import {
   DEFAULT_ROUTING_PREFERENCES,
   MOST_TRANSFERS,
   type ErrorBody,
+  type Mode,
   type RoutingPreferences,
 } from '@halto/contract';
 import { fromZonedTime } from 'date-fns-tz';
@@ -104,9 +105,15 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
       .done;
   };
 
-  const limits = limitsOf(request.preferences).join(', ');
-  if (limits && worksWith({ preferences }))
-    return { code: 'preferences', message: `No journey fits your preferences (${limits}).` };
+  const limits = limitsOf(request.preferences);
+  if (limits.length > 0 && worksWith({ preferences })) {
+    const culprit = limits.find(
+      ({ lifted }) =>
+        limits.length === 1 || worksWith({ preferences: { ...request.preferences, ...lifted } }),
+    );
+    const words = (culprit ? [culprit] : limits).map(limit => limit.words).join(', ');
+    return { code: 'preferences', message: `No journey fits your preferences (${words}).` };
+  }
   if (chooser.metPointless || directWays.isSoShort('walk', way => way.metres <= REACH_METRES.walk))
     return NO_RIDE_NEEDED;
   if (worksWith({ preferences: { ...preferences, maxTransfers: ANY_TRANSFERS } }))
@@ -125,19 +132,27 @@ function remotePlace({ context, request: { from, via, to } }: JourneyChooser): s
   return via && isRemote(via) ? 'via point' : null;
 }
 
-function limitsOf(preferences: RoutingPreferences): string[] {
+interface Limit {
+  words: string;
+  lifted: Partial<RoutingPreferences>;
+}
+
+function limitsOf(preferences: RoutingPreferences): Limit[] {
   const { modes, stepFree, bikeCarriage, maxTransfers, longDistance } = preferences;
-  const limits: string[] = [];
-  if (!modes.includes('bus')) limits.push('no bus');
-  if (!modes.includes('rail')) limits.push('no rail');
-  if (!modes.includes('taxibus')) limits.push('no taxi-bus');
-  if (!longDistance) limits.push('no long-distance trains');
-  if (stepFree) limits.push('step-free only');
-  if (bikeCarriage) limits.push('bike on board');
-  if (maxTransfers === 0) limits.push('no transfers');
-  else if (maxTransfers < MOST_TRANSFERS)
-    limits.push(`at most ${maxTransfers} ${maxTransfers === 1 ? 'transfer' : 'transfers'}`);
-  return limits;
+  const without = (mode: Mode, words: string): Limit | false =>
+    !modes.includes(mode) && { words, lifted: { modes: [...modes, mode] } };
+  const transfers =
+    ['no transfers', 'at most 1 transfer'].at(maxTransfers) ?? `at most ${maxTransfers} transfers`;
+
+  return [
+    without('bus', 'no bus'),
+    without('rail', 'no rail'),
+    without('taxibus', 'no taxi-bus'),
+    !longDistance && { words: 'no long-distance trains', lifted: { longDistance: true } },
+    maxTransfers < MOST_TRANSFERS && { words: transfers, lifted: { maxTransfers: MOST_TRANSFERS } },
+    bikeCarriage && { words: 'bike on board', lifted: { bikeCarriage: false } },
+    stepFree && { words: 'step-free only', lifted: { stepFree: false } },
+  ].filter(limit => limit !== false);
 }
 
 function dateInWords(day: Day): string {

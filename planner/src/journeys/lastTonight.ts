@@ -32,8 +32,8 @@ export function departureOf({ departAt }: Journey): number {
 }
 
 /**
- * Marks a journey if none that works leaves after it until the morning. The departures of others
- * that are known to work can spare the search for one.
+ * Marks a journey if none that works leaves after it until the morning. The working departures
+ * on its page spare the search for one.
  */
 export function withLastTonight(
   context: PlanningContext,
@@ -42,13 +42,16 @@ export function withLastTonight(
   { rides }: Rides,
   departures: readonly number[] = [],
 ): Journey {
+  if (journey.cancelled) return journey;
+
   const leaves = departureOf(journey);
   const morning = Math.max(leaves + NIGHT_GAP, endOfNight(context, leaves) - EARLY_START);
+  const later = departures.filter(departure => departure > leaves);
   const isFollowed =
-    journey.cancelled ||
-    departures.some(departure => departure > leaves && departure < morning) ||
-    repeats(context, rides, morning - leaves) ||
-    leavesBetween(context, request, leaves, morning);
+    later.length > 0
+      ? Math.min(...later) < morning
+      : repeats(context, rides, morning - leaves) ||
+        leavesBetween(context, request, leaves, morning);
   return isFollowed ? journey : { ...journey, lastTonight: true };
 }
 

@@ -81,21 +81,22 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   if (late && !walk)
     return { ...page, soonest: soonestOf(late), emptyReason: chosen.length > 0 ? null : TOO_LATE };
   if (chosen.length > 0) return page;
-  if (late && !late.emptyReason) return { ...page, emptyReason: ONLY_ON_FOOT };
+  if (late && late.emptyReason?.code !== 'no_ride_needed')
+    return { ...page, emptyReason: ONLY_ON_FOOT };
 
   const empty = emptyPage(whyNoJourney(chooser));
   return empty.emptyReason?.code === 'outside_region' ? empty : { ...page, ...empty, direct };
 }
 
 /** The page for a rider who sets off now, if there is a way at all and no ride meets the deadline. */
-function latePage({ context, request, occasion }: JourneyChooser): JourneyPage | null {
+function latePage(chooser: JourneyChooser): JourneyPage | null {
+  const { context, request, occasion } = chooser;
   const fromNow = occasionOf(context, { all: occasion.all });
-  if (!isInTimetable(context.timetable, fromNow.limits.start, { overnight: true })) return null;
-
   const page = firstPage(new JourneyChooser(context, request, fromNow));
   const deadline = instantOf(-occasion.limits.start);
   const isLate = page.emptyReason
-    ? page.emptyReason.code === 'no_ride_needed'
+    ? page.emptyReason.code === 'no_ride_needed' ||
+      !chooser.beyond(cursorAtStart(occasion.limits.start, 1)).next().done
     : page.journeys.every(journey => journey.cancelled || journey.arriveAt > deadline);
   return isLate ? page : null;
 }

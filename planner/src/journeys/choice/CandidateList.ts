@@ -59,6 +59,7 @@ export class CandidateList {
   private readonly found: Found[] = [];
   /** A search knows a journey by a start that is up to this much too soon. */
   private readonly penalty: number;
+  private readonly leastPenalty: number;
   private readonly origin: number;
 
   constructor(
@@ -69,7 +70,9 @@ export class CandidateList {
     private readonly cursor: Cut & { side: Side },
   ) {
     const links = request.direction > 0 ? request.access : request.egress;
-    this.penalty = Math.max(0, ...links.map(link => link.penalty ?? 0));
+    const penalties = links.map(link => link.penalty ?? 0);
+    this.penalty = Math.max(0, ...penalties);
+    this.leastPenalty = Math.min(this.penalty, ...penalties);
     this.origin = cursor.side > 0 ? this.searchStartFor(cursor.start) : cursor.start + MINUTE;
     this.open(request.avoid & ~Barrier.cancelled);
   }
@@ -176,9 +179,9 @@ export class CandidateList {
     return simpler.find(other => hides(other, journey)) ?? journey;
   }
 
-  /** The penalty in a path's end is the effort of its last walk. */
+  /** At the least. Penalties are the effort of walks, and a path's end has that of the last. */
   private endWithEffort({ end, transfers }: RaptorPath): number {
-    return end + transfers * weightsFor(this.ends.request.preferences).transfer;
+    return end + this.leastPenalty + transfers * weightsFor(this.ends.request.preferences).transfer;
   }
 
   private open(avoid: number): void {

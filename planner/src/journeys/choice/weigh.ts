@@ -1,4 +1,5 @@
 import {
+  barriersAt,
   ceilMinute,
   floorMinute,
   FORWARD,
@@ -47,10 +48,19 @@ export function weigh(
     index === 0 || seated ? [] : leaves[index] - arrives[index - 1] - streetSeconds[index],
   );
   const rideSeconds = rides.map((_, index) => arrives[index] - leaves[index]);
+  // Polishing may have moved a change away from a skipped stop, or from one that needs booking.
+  const barriers = rides.reduce(
+    (all, { run, board, alight }, index) =>
+      all |
+      barriersAt(context.timetable, run, board, boardings[index]).boarding |
+      barriersAt(context.timetable, run, alight, alightings[index]).alighting,
+    0,
+  );
   const isForward = direction === FORWARD;
 
   return {
     ...path,
+    barriers: path.barriers & barriers,
     start: isForward ? departure : -arrival,
     end: isForward ? arrival : -departure,
     effort: effortOf(weightsFor(preferences), sum(streetSeconds, Number), waits),
