@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { CAR_STATION_SITES } from '../../dev/demo-region/landmarks';
 import { TEST_CUSTOMER } from '../../dev/server/sharing/customer';
 import { linkAccount } from '../operator/consent';
 import { newEmail, type SignedInClient } from '../server/apiClient';
@@ -165,4 +166,75 @@ test('a shared car from the results is booked, unlocked and returned', async ({ 
 
   await expect(shown(page, 'Returned')).toBeVisible();
   await expect(shown(page, 'Billed by')).toBeVisible();
+});
+
+test('find by time, book, unlock, report a problem, way back, return', async ({
+  page,
+  phone,
+  rider,
+  backstage,
+}) => {
+  const site = (id: string) => CAR_STATION_SITES.find(station => station.id === id)!.position;
+  async function setClock(time: string) {
+    await backstage.setClock(`2027-01-09T${time}:00+01:00`);
+    await phone.bringToFront();
+  }
+  await linkAccount(rider, TEST_CUSTOMER);
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Sharing' }).click();
+
+  await button(page, 'Find a car').click();
+  await button(page, /^Pick up:/).click();
+  await phone.pickTime({ date: '2027-01-09', time: '12:00' });
+  await page.getByRole('checkbox', { name: 'Van', exact: true }).click();
+  await expect(button(page, /^Renault Zoe/)).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, /^VW Caddy.*€8\.00.*Theaterplatz/).click();
+  await button(page, 'Confirm booking').click();
+  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await setClock('11:35');
+  await expect(button(page, /^Your car is ready at 12:00/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Your car is ready at 12:00/).click();
+  await phone.moveTo(site('theaterplatz'));
+  await setClock('12:01');
+  await expect(page.getByRole('group', { name: /^Key safe PIN, 4 8/ })).toBeVisible();
+  await button(page, 'Unlock car').click();
+  await button(page, 'Unlock and start').click();
+  await expect(shown(page, 'Car unlocked')).toBeVisible();
+
+  await button(page, 'Known damage (2)').click();
+  await expect(shown(page, /^Bumper: scratch/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Report new damage').click();
+  await page.getByRole('textbox', { name: 'Describe it' }).fill('The left mirror is cracked.');
+  await expectAccessible(page);
+  await button(page, 'Send to Lindauto').dblclick();
+  await expect(shown(page, /^Sent today 12:0\d: New damage/)).toBeVisible();
+
+  await phone.moveTo(site('campus'));
+  await setClock('13:25');
+  await expect(shown(page, /^Set off by 13:[34]\d/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Way back to the station').click();
+  await expect(shown(page, 'Park at Theaterplatz')).toBeVisible();
+  await setClock('13:56');
+  await expect(shown(page, /^You cannot be back before 14:/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Keep the car longer').click();
+  await button(page, /^Extend until 14:[13]/).click();
+  await phone.moveTo(site('theaterplatz'));
+  await expect(shown(page, 'You are at Theaterplatz')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Return car').click();
+  await button(page, 'Lock and return').click();
+  await expect(shown(page, 'Returned')).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Key safe PIN, 4 8/ })).toHaveCount(0);
+  expect(await bookingsAtOperator(backstage)).toMatchObject([
+    { state: 'FINISHED', reports: ['The left mirror is cracked.'] },
+  ]);
 });

@@ -35,6 +35,12 @@ export async function renderSharing({
   };
 }
 
+/** Rental times as the app writes them in a request. */
+export function asSent(pickUp: string, back: string) {
+  const [pickUpAt, returnAt] = [pickUp, back].map(time => new Date(at(time)).toISOString());
+  return { pickUpAt, returnAt };
+}
+
 export async function pickTime(field: 'Pick up' | 'Return', time: string) {
   await tap(new RegExp(`^${field}:`));
   fireEvent(screen.getByTestId('date-time-picker'), 'pick', new Date(at(time)));

@@ -1,4 +1,4 @@
-import { carCost } from '@halto/contract';
+import { carCost, carProblemSchema } from '@halto/contract';
 import { createLog } from '@halto/server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createSettableClock } from '../../dev/server/clock';
@@ -6,7 +6,7 @@ import { TEST_CUSTOMER } from '../../dev/server/sharing/customer';
 import { DEMO_FLEET } from '../../dev/server/sharing/fleet';
 import { oidcAccounts } from '../../server/src/features/carshare/operator/oidc';
 import { tompBookings } from '../../server/src/features/carshare/operator/tomp';
-import { journalSchema } from '../../server/src/features/carshare/operator/tomp/fares';
+import { journalSchema, toFinalCost } from '../../server/src/features/carshare/operator/tomp/fares';
 import {
   bookingSchema,
   toOperatorBooking,
@@ -54,6 +54,19 @@ async function makeEveryCall() {
   const { legId } = await tomp.commit(caller, driven);
   await refused(tomp.commit(caller, driven), 'forbidden');
 
+  Object.assign(operator.state.switches, {
+    repeatsFare: true,
+    omitsCurrency: true,
+    takesDeposit: true,
+    inclusiveScales: true,
+  });
+  await tomp.list(caller, rental);
+  for (const kind of carProblemSchema.shape.kind.options) {
+    const report = { kind, comment: 'Help', reference: driven, at: TEST_START };
+    await tomp.report(caller, report);
+    await tomp.hasReport(caller, report);
+  }
+
   await tomp.change(caller, driven, { ...rental, returnAt: '2027-01-05T09:00:00Z' });
   await refused(
     tomp.change(caller, driven, { ...rental, returnAt: '2027-01-06T09:00:00Z' }),
@@ -67,6 +80,7 @@ async function makeEveryCall() {
   await tomp.read(caller, cancelled);
   await tomp.hold(caller, cancelled);
   await tomp.cancel(caller, cancelled);
+  await refused(tomp.giveBack(caller, cancelled), 'forbidden');
 
   operator.state.switches.blocksCustomer = true;
   await refused(tomp.hold(caller, blocked), 'customerBlocked');
@@ -111,7 +125,7 @@ test('what the server sends and what the stand-in answers pass the schema', () =
   const exchanges = operator.state.exchanges.filter(
     ({ step }) => !['signIn', 'token'].includes(step),
   );
-  expect(new Set(exchanges.map(({ step }) => step)).size).toBe(9);
+  expect(new Set(exchanges.map(({ step }) => step)).size).toBe(12);
 
   for (const { method, route, headers, body, status, answer } of exchanges) {
     const label = `${method} ${route} ${status}`;
@@ -140,12 +154,14 @@ test('example messages that the stand-in did not write are read', async () => {
   const booking = toOperatorBooking(
     bookingSchema.parse(await example('5-confirmed-response.booking.json')),
   );
-  const bill = journalSchema.parse([await example('8-journal-entry.journalEntry.json')]);
+  const bill = toFinalCost(
+    journalSchema.parse([await example('8-journal-entry.journalEntry.json')]),
+  );
 
   expect(booking).toMatchObject({
     state: 'confirmed',
     legId: 'leg-1',
-    car: { seats: 5, fuel: 'electric' },
+    vehicle: { car: { seats: 5, fuel: 'electric' } },
   });
   expect(carCost(booking.price!, { minutes: 180, km: bill!.distanceKm! }).totalCents).toBe(
     bill!.cents,

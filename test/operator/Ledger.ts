@@ -31,6 +31,11 @@ export interface LedgerBooking extends Span {
   expiresAt: number;
   raisedPrice?: boolean;
   locked?: boolean;
+  /** The car has been swapped, and its plate is given out only when the rental starts. */
+  plateToFollow?: boolean;
+  /** An offer can be held once, even if the booking gets another id. */
+  takenUp?: boolean;
+  reports?: { comment: string }[];
   bill?: { cents: number; km?: number };
 }
 

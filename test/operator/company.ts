@@ -5,6 +5,8 @@ export const COMPANY = {
   // From the range that is kept free for films.
   phone: '+49 30 23125 400',
   website: 'https://lindauto.example',
+  audience: 'https://api.lindauto.example',
+  keySafePin: '48#2193',
   freeCancelHours: 2,
   lateCancelPercent: 50,
 };

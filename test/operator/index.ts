@@ -8,13 +8,14 @@ import { Hono } from 'hono';
 import { COMPANY, type OperatorCustomer, type Partner } from './company';
 import type { Fleet } from './fleet';
 import { gbfsRoutes } from './gbfs';
-import { Ledger, type Span } from './Ledger';
+import { Ledger, type LedgerBooking, type Span } from './Ledger';
 import { createProvider } from './oauth/provider';
 import { oauthRoutes } from './oauth/routes';
 import { TokenStore } from './oauth/TokenStore';
 import type { OperatorState } from './state';
-import { USUAL_SWITCHES } from './switches';
+import { USUAL_SWITCHES, type Move } from './switches';
 import { tompRoutes } from './tomp/routes';
+import { reassign } from './tomp/rules';
 
 const ACCESS_TOKEN_SECONDS = 3600;
 
@@ -36,6 +37,8 @@ export interface StandInOperator {
   occupy(cars: { stationId: string; carId?: string }, span: Span): void;
   /** Cancels every confirmed booking that was made through Halto. */
   cancelBookings(): void;
+  /** Changes every confirmed booking that was made through Halto. */
+  moveBookings(move: Move): void;
   reset(): void;
   close(): Promise<void>;
 }
@@ -77,8 +80,10 @@ function initialState(): Pick<
 function controlsOf(
   state: OperatorState,
   tokens: TokenStore,
-): Pick<StandInOperator, 'occupy' | 'cancelBookings' | 'reset'> {
+): Pick<StandInOperator, 'occupy' | 'cancelBookings' | 'moveBookings' | 'reset'> {
   const { ledger } = state;
+  const confirmed = (): LedgerBooking[] =>
+    ledger.all().filter(booking => booking.customerId && booking.state === 'CONFIRMED');
 
   return {
     occupy({ stationId, carId }, { from, until }) {
@@ -89,9 +94,10 @@ function controlsOf(
         ledger.add({ car, from, until, customerId: null, state: 'CONFIRMED' });
     },
     cancelBookings() {
-      for (const booking of ledger.all()) {
-        if (booking.customerId && booking.state === 'CONFIRMED') booking.state = 'CANCELLED';
-      }
+      for (const booking of confirmed()) booking.state = 'CANCELLED';
+    },
+    moveBookings(move) {
+      for (const booking of confirmed()) reassign(ledger, booking, move);
     },
     reset() {
       Object.assign(state, initialState());

@@ -13,8 +13,11 @@ export type Step =
   | 'commit'
   | 'cancel'
   | 'read'
+  | 'list'
   | 'change'
   | 'legEvent'
+  | 'support'
+  | 'supportStatus'
   | 'journal';
 
 export interface Fault {
@@ -22,7 +25,7 @@ export interface Fault {
   /** Whether the call takes effect before it goes wrong. */
   when: 'before' | 'after';
   /** A status to answer with, or a change to make at that moment. */
-  effect: 'hang' | 'drop' | 401 | 503 | (() => void);
+  effect: 'hang' | 'drop' | 401 | 403 | 503 | (() => void);
   /** How many calls it strikes; one unless given. */
   times?: number;
   /** Strikes only this customer's TOMP calls. */
@@ -57,4 +60,9 @@ export interface OperatorState {
 export interface OperatorEnvironment {
   Bindings: HttpBindings;
   Variables: { customerId: string | undefined };
+}
+
+/** The id by which the booking API knows a customer. */
+export function customerNumberOf({ switches }: OperatorState, accountId: string): string {
+  return switches.signIn === 'customerClaim' ? `K-${accountId}` : accountId;
 }

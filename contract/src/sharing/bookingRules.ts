@@ -34,6 +34,17 @@ export function isOpenCarBooking(
   return now.getTime() < lastSign + millisecondsInDay;
 }
 
+/** Damage may be noticed only after the return, so there is a day's grace. */
+export function mayReportCarProblem(
+  booking: Pick<CarBooking, 'status' | 'returnAt'>,
+  now: Date,
+): boolean {
+  if (booking.status === 'started') return true;
+
+  const hadCar = booking.status === 'confirmed' || booking.status === 'finished';
+  return hadCar && now.getTime() < Date.parse(booking.returnAt) + millisecondsInDay;
+}
+
 /** Such a booking needs the link, so neither the link nor the account can be removed. */
 export function isCarBookingUnderWay(
   booking: Pick<CarBooking, 'status' | 'returnAt' | 'checkedAt'>,

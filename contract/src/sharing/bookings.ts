@@ -3,6 +3,7 @@ import { centsSchema, errorBodySchema, instantSchema, uuidParamsSchema } from '.
 import { endpoint } from '../endpoint';
 import { carPriceSchema } from './carPrice';
 import { cancellationTermsSchema, carChoiceSchema, carSchema } from './offers';
+import { carDamageSchema, carInstructionSchema, carProblemSchema } from './rentalDay';
 import { rentalTimesSchema } from './rentalTimes';
 import { mobilityStationSchema } from './stations';
 
@@ -35,6 +36,15 @@ export const carBookingSchema = rentalTimesSchema.extend({
   cancellation: cancellationTermsSchema.nullable(),
   remoteAccess: z.boolean(),
   doors: z.enum(['locked', 'unlocked']).nullable(),
+  /** Empty again once the booking has ended. */
+  instructions: z.array(carInstructionSchema).default([]),
+  /** Null when the operator does not say, which is not the same as none. */
+  damages: z.array(carDamageSchema).nullable().default(null),
+  chargePercent: z.int().nullable().default(null),
+  /** The problems that the operator has been told of. */
+  reports: z.array(z.object({ kind: carProblemSchema.shape.kind, at: instantSchema })).default([]),
+  /** What the operator has changed of its own accord since the rider last acted on the booking. */
+  operatorChanges: z.array(z.enum(['station', 'car', 'times', 'price'])).default([]),
   /** `operator` covers whatever was not done in this app. */
   cancelledBy: z.enum(['rider', 'operator']).nullable(),
   failure: errorBodySchema.nullable(),
@@ -48,12 +58,18 @@ export const carBookingSchema = rentalTimesSchema.extend({
 });
 export type CarBooking = z.infer<typeof carBookingSchema>;
 
+export type OperatorChange = CarBooking['operatorChanges'][number];
+
 const carOrderSchema = carChoiceSchema.extend({
   distanceKm: rentalKmSchema,
   /** As the rider saw it. */
   price: carPriceSchema,
 });
 export type CarOrder = z.infer<typeof carOrderSchema>;
+
+const onceOnlyHeaders = z.object({
+  'idempotency-key': z.string().regex(/^[!-~]{8,200}$/, 'Use 8 to 200 visible characters.'),
+});
 
 const onBooking = {
   access: 'customer',
@@ -67,9 +83,7 @@ export const carBookingsApi = {
     path: '/carshare/bookings',
     summary: 'Book a car, once for each key however often it is sent',
     access: 'customer',
-    headers: z.object({
-      'idempotency-key': z.string().regex(/^[!-~]{8,200}$/, 'Use 8 to 200 visible characters.'),
-    }),
+    headers: onceOnlyHeaders,
     body: carOrderSchema,
     response: carBookingSchema,
     status: 201,
@@ -125,5 +139,13 @@ export const carBookingsApi = {
     method: 'post',
     path: '/carshare/bookings/{id}/return',
     summary: 'Lock the car and end the rental',
+  }),
+  report: endpoint({
+    ...onBooking,
+    method: 'post',
+    path: '/carshare/bookings/{id}/problems',
+    summary: 'Tell the operator of a problem, once for each key however often it is sent',
+    headers: onceOnlyHeaders,
+    body: carProblemSchema,
   }),
 };

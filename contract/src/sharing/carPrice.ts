@@ -139,3 +139,13 @@ export function isSameCarPrice(one: CarPrice, other: CarPrice): boolean {
 
   return one.currency === other.currency && figuresOf(one) === figuresOf(other);
 }
+
+const LONG_DRIVE_KM = 1000;
+
+/** The distance is only the rider's guess, so a price must be no dearer for a short or long drive either. */
+export function isDearerCarPrice(price: CarPrice, agreed: CarPrice, usage: CarUsage): boolean {
+  const costsMore = (km: number): boolean =>
+    carCost(price, { ...usage, km }).totalCents > carCost(agreed, { ...usage, km }).totalCents;
+
+  return price.currency !== agreed.currency || [0, usage.km, LONG_DRIVE_KM].some(costsMore);
+}

@@ -4,6 +4,7 @@ export * from './carPrice';
 export * from './links';
 export * from './offers';
 export * from './refusals';
+export * from './rentalDay';
 export * from './rentalTimes';
 export * from './stations';
 export * from './trips';

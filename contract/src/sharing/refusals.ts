@@ -27,11 +27,13 @@ export const CARSHARE_REFUSALS = {
   booking_not_found: 404,
   other_account: 409,
   action_not_allowed: 409,
+  too_many_reports: 409,
   fee_changed: 409,
   change_refused: 409,
   action_refused: 409,
   action_failed: 503,
   outcome_unknown: 503,
+  report_in_doubt: 503,
 } as const;
 
 export type CarshareRefusal = keyof typeof CARSHARE_REFUSALS;

@@ -2,7 +2,7 @@ import { instantSchema } from '@halto/contract';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import type { StandInOperator } from '../../../test/operator';
-import { switchesSchema } from '../../../test/operator/switches';
+import { moveSchema, switchesSchema } from '../../../test/operator/switches';
 import { TEST_CUSTOMER } from './customer';
 import type { OperatorReport } from './report';
 
@@ -24,6 +24,7 @@ function reportOn({ state }: StandInOperator): OperatorReport {
       car: `${model.make} ${model.model}`,
       from: new Date(from).toISOString(),
       until: new Date(until).toISOString(),
+      reports: booking.reports?.map(report => report.comment) ?? [],
     }));
   return { switches: state.switches, customer: TEST_CUSTOMER, bookings };
 }
@@ -44,6 +45,9 @@ export function operatorControls(operator: StandInOperator): Hono {
   );
   control('POST', '/expire-links', () => operator.tokens.revoke());
   control('POST', '/cancel-bookings', () => operator.cancelBookings());
+  control('POST', '/move-bookings', body =>
+    operator.moveBookings(z.object({ move: moveSchema }).parse(body).move),
+  );
   control('POST', '/occupy', body => {
     const { from, until, ...cars } = occupySchema.parse(body);
     operator.occupy(cars, { from, until });

@@ -6,5 +6,12 @@ export interface OperatorReport {
   switches: Switches;
   customer: OperatorCustomer;
   /** Those made through Halto, as the operator has them. */
-  bookings: { id: string; state: string; car: string; from: string; until: string }[];
+  bookings: {
+    id: string;
+    state: string;
+    car: string;
+    from: string;
+    until: string;
+    reports: string[];
+  }[];
 }

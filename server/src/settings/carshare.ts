@@ -9,8 +9,15 @@ export interface CarshareSettings {
   inquiriesPerMinute: number;
   /** What riders are told. */
   profile: CarOperator;
-  oidc: { issuer: string; clientId: string; clientSecret: string; extraScopes: string[] };
-  tomp: { url: string; apiKey: string; maasId: string };
+  oidc: {
+    issuer: string;
+    clientId: string;
+    clientSecret: string;
+    extraScopes: string[];
+    customerClaim: string;
+    signInParameters: Record<string, string>;
+  };
+  tomp: { url: string; apiKey: string; maasId: string; apiVersion: string };
 }
 
 function headerSetting(error: string): z.ZodString {
@@ -27,8 +34,14 @@ const variablesSchema = z.object({
   CARSHARE_CLIENT_ID: z.string('must be the OAuth client id from the operator'),
   CARSHARE_CLIENT_SECRET: z.string('must be the OAuth client secret from the operator'),
   CARSHARE_EXTRA_SCOPES: listSetting(z.string()),
+  CARSHARE_SIGN_IN_PARAMS: z
+    .string()
+    .regex(/^\w+=/, 'must be a query string, such as audience=https://api.example')
+    .optional(),
+  CARSHARE_CUSTOMER_CLAIM: z.string().default('sub'),
   CARSHARE_API_URL: secureUrlSetting,
   CARSHARE_API_KEY: headerSetting('must be the partner key from the operator'),
+  CARSHARE_API_VERSION: headerSetting('must be a version, such as 1.6.1').default('1.6.1'),
   CARSHARE_MAAS_ID: headerSetting('must be the partner id from the operator'),
   CARSHARE_AVAILABILITY_URL: secureUrlSetting.optional(),
   CARSHARE_INQUIRIES_PER_MINUTE: wholeNumberSetting(10, 1_000_000).default(600),
@@ -89,11 +102,14 @@ function toSettings(env: Variables): CarshareSettings {
       clientId: env.CARSHARE_CLIENT_ID,
       clientSecret: env.CARSHARE_CLIENT_SECRET,
       extraScopes: env.CARSHARE_EXTRA_SCOPES,
+      customerClaim: env.CARSHARE_CUSTOMER_CLAIM,
+      signInParameters: Object.fromEntries(new URLSearchParams(env.CARSHARE_SIGN_IN_PARAMS)),
     },
     tomp: {
       url: env.CARSHARE_API_URL.replace(/\/+$/, ''),
       apiKey: env.CARSHARE_API_KEY,
       maasId: env.CARSHARE_MAAS_ID,
+      apiVersion: env.CARSHARE_API_VERSION,
     },
   };
 }

@@ -94,7 +94,7 @@ function serveLinks({ on, now }: StandIn, sharing: Sharing): void {
   });
 }
 
-function serveBookings({ on }: StandIn, sharing: Sharing): void {
+function serveBookings({ on, now }: StandIn, sharing: Sharing): void {
   const withId = (id: string): CarBooking => found(sharing.bookings.find(own => own.id === id));
   const update = ({ id }: { id: string }, changes: Partial<CarBooking>): CarBooking =>
     Object.assign(withId(id), changes);
@@ -117,6 +117,9 @@ function serveBookings({ on }: StandIn, sharing: Sharing): void {
   on(carBookingsApi.lock, ({ params }) => update(params, { doors: 'locked' }));
   on(carBookingsApi.return, ({ params }) =>
     update(params, { status: 'finished', doors: null, finalCost }),
+  );
+  on(carBookingsApi.report, ({ params, body }) =>
+    update(params, { reports: [{ kind: body.kind, at: now().toISOString() }] }),
   );
   on(carBookingsApi.cancel, ({ params }) =>
     update(params, { status: 'cancelled', cancelledBy: 'rider' }),

@@ -1,10 +1,20 @@
+import { COMPANY } from '../company';
 import { FUEL_NAMES } from '../fleet';
 import type { LedgerBooking } from '../Ledger';
+import { customerNumberOf, type OperatorState } from '../state';
+import type { Switches } from '../switches';
 import { fareOf } from './tariff';
 
 type Option = Omit<LedgerBooking, 'expiresAt'>;
 
 const LEG_SUFFIX = '.1';
+const CHARGE_PERCENT = 64;
+const DEPOSIT = { amount: 500, currencyCode: 'EUR' };
+
+const DAMAGES = [
+  { vehicleComponent: 'REAR', vehicleComponentName: 'Bumper', description: 'scratch, about 10 cm' },
+  { vehicleComponent: 'LEFT', description: "Small dent in the driver's door" },
+];
 
 export function bookingIdOf(legId: string): string {
   return legId.endsWith(LEG_SUFFIX) ? legId.slice(0, -LEG_SUFFIX.length) : '';
@@ -24,8 +34,31 @@ function legStateOf({ state, locked }: Option): string {
   return state === 'FINISHED' || state === 'CANCELLED' ? state : 'NOT_STARTED';
 }
 
+function instructionsOf({ car, from, until }: Option): object {
+  const text =
+    car.model.fuel === 'electric'
+      ? 'The charging card is in the glove box. Plug the car in when you return it.'
+      : 'The fuel card is in the glove box. Return the car at least a quarter full.';
+
+  return {
+    assetAccessData: {
+      validFrom: new Date(from),
+      validUntil: new Date(until),
+      tokenType: 'tokenDefault',
+      tokenData: { tokenType: 'tokenDefault', keySafePin: COMPANY.keySafePin },
+    },
+    userCommunication: [
+      { type: 'PLAIN_TEXT', goal: 'INSTRUCTIONS', text },
+      { type: 'URL', goal: 'INSTRUCTIONS', url: `${COMPANY.website}/cars/${car.model.id}` },
+    ],
+  };
+}
+
 export function legMessage(option: Option): object {
   const { id, plate, model } = option.car;
+  const isBooked = option.state === 'CONFIRMED' || option.state === 'STARTED';
+  const hasPlate = option.state === 'STARTED' || (option.state !== 'NEW' && !option.plateToFollow);
+  const stateOfCharge = model.fuel === 'electric' ? CHARGE_PERCENT : undefined;
 
   return {
     id: option.id + LEG_SUFFIX,
@@ -42,22 +75,33 @@ export function legMessage(option: Option): object {
         fuel: FUEL_NAMES[model.fuel].tomp,
       },
     },
-    asset: { id, licensePlate: option.state === 'NEW' ? undefined : plate },
+    asset: {
+      id,
+      licensePlate: hasPlate ? plate : undefined,
+      ...(isBooked && { damages: DAMAGES, stateOfCharge }),
+    },
+    ...(isBooked && instructionsOf(option)),
   };
 }
 
-export function bookingMessage(option: Option): object {
+export function bookingMessage(
+  state: OperatorState,
+  option: Option,
+  switches = state.switches,
+): object {
+  const pricing = fareOf(option, switches);
+
   return {
     id: option.id,
     state: option.state,
     ...tripOf(option),
-    customer: option.customerId ? { id: option.customerId } : undefined,
-    pricing: fareOf(option),
-    legs: [legMessage(option)],
+    customer: option.customerId ? { id: customerNumberOf(state, option.customerId) } : undefined,
+    pricing,
+    legs: [{ ...legMessage(option), ...(switches.repeatsFare && { pricing }) }],
   };
 }
 
-export function journalMessage({ id, bill }: LedgerBooking): object[] {
+export function journalMessage({ id, bill }: LedgerBooking, { takesDeposit }: Switches): object[] {
   if (!bill) return [];
 
   const entry = {
@@ -66,7 +110,10 @@ export function journalMessage({ id, bill }: LedgerBooking): object[] {
     amount: bill.cents / 100,
     currencyCode: 'EUR',
   };
-  return bill.km
-    ? [{ ...entry, category: 'FARE', distance: bill.km, distanceType: 'KM' }]
-    : [{ ...entry, category: 'OTHER', comment: 'Late cancellation' }];
+  const charge = bill.km
+    ? { ...entry, category: 'FARE', distance: bill.km, distanceType: 'KM' }
+    : { ...entry, category: 'OTHER', comment: 'Late cancellation' };
+  const details = { ...DEPOSIT, category: 'DEPOSIT', description: 'Deposit' };
+
+  return takesDeposit ? [charge, { ...entry, ...DEPOSIT, details }] : [charge];
 }

@@ -4,7 +4,7 @@ import type Provider from 'oidc-provider';
 import { z } from 'zod';
 import { injectFaults } from '../faults';
 import { HOLD_MS, type LedgerBooking } from '../Ledger';
-import type { OperatorEnvironment, OperatorState } from '../state';
+import { customerNumberOf, type OperatorEnvironment, type OperatorState } from '../state';
 import { bookingIdOf, bookingMessage, journalMessage, legMessage } from './messages';
 import { cancel, change, commit, extend, hold, operateDoors, refusal } from './rules';
 
@@ -21,6 +21,7 @@ const legEventSchema = z.object({
   event: z.enum(['TIME_EXTEND', 'SET_IN_USE', 'PAUSE', 'FINISH']),
   time,
 });
+const supportSchema = z.looseObject({ id: z.string(), comment: z.string() });
 
 async function bodyOf<Body>(call: Call, schema: z.ZodType<Body>): Promise<Body> {
   const body = schema.safeParse(await call.req.json());
@@ -30,13 +31,15 @@ async function bodyOf<Body>(call: Call, schema: z.ZodType<Body>): Promise<Body> 
 
 function identify(
   provider: Provider,
-  { partner }: OperatorState,
+  state: OperatorState,
 ): MiddlewareHandler<OperatorEnvironment> {
   return async (call, next) => {
+    const { partner, switches } = state;
     const headers = call.req.header();
     if (headers['x-api-key'] !== partner.apiKey || headers['maas-id'] !== partner.id) {
       throw refusal(401, 'Unknown partner');
     }
+    if (headers['api-version'] !== switches.apiVersion) throw refusal(400, 'Unknown version');
 
     const token = await provider.AccessToken.find(headers.authorization?.replace('Bearer ', ''));
     call.set('customerId', token?.accountId);
@@ -76,8 +79,12 @@ function planningRoutes(routes: Routes, state: OperatorState): void {
 
     const options = ledger.fleet.cars
       .filter(car => car.site.id === trip.from.stationId && ledger.isFree(car, span))
-      .map(car =>
-        bookingMessage(customerId ? ledger.add({ ...terms, car }) : { ...terms, car, id: car.id }),
+      .map(car => (customerId ? ledger.add({ ...terms, car }) : { ...terms, car, id: car.id }))
+      .map((option, index) =>
+        bookingMessage(state, option, {
+          ...state.switches,
+          ...(index > 0 && { omitsCurrency: false }),
+        }),
       );
     return call.json({ validUntil: new Date(ledger.now() + HOLD_MS), options }, 201);
   }
@@ -91,14 +98,15 @@ function planningRoutes(routes: Routes, state: OperatorState): void {
 function bookingRoutes(routes: Routes, state: OperatorState): void {
   routes.post('/bookings', injectFaults(state, 'hold'), async call => {
     const { id, customer } = await bodyOf(call, holdSchema);
-    if (customer.id !== customerOf(call)) throw refusal(403, "That is not the token's customer");
+    if (customer.id !== customerNumberOf(state, customerOf(call)))
+      throw refusal(403, "That is not the token's customer");
 
     const offer = state.ledger.find(id);
-    if (offer?.customerId !== customer.id) throw refusal(410);
+    if (offer?.customerId !== customerOf(call)) throw refusal(410);
 
-    hold(state, offer);
-    return call.json(bookingMessage(offer), 201, {
-      Expires: new Date(offer.expiresAt).toUTCString(),
+    const booking = hold(state, offer);
+    return call.json(bookingMessage(state, booking), 201, {
+      Expires: new Date(booking.expiresAt).toUTCString(),
     });
   });
 
@@ -107,11 +115,19 @@ function bookingRoutes(routes: Routes, state: OperatorState): void {
     const booking = ownBooking(state, call, call.req.param('id'));
 
     (operation === 'COMMIT' ? commit : cancel)(state, booking);
-    return call.json(bookingMessage(booking));
+    return call.json(bookingMessage(state, booking));
+  });
+
+  routes.get('/bookings', injectFaults(state, 'list'), call => {
+    if (!state.switches.listsBookings) throw refusal(501);
+
+    const customerId = customerOf(call);
+    const own = state.ledger.all().filter(booking => booking.customerId === customerId);
+    return call.json(own.map(booking => bookingMessage(state, booking)));
   });
 
   routes.get('/bookings/:id', injectFaults(state, 'read'), call =>
-    call.json(bookingMessage(ownBooking(state, call, call.req.param('id')))),
+    call.json(bookingMessage(state, ownBooking(state, call, call.req.param('id')))),
   );
 
   routes.put('/bookings/:id', injectFaults(state, 'change'), async call => {
@@ -119,7 +135,7 @@ function bookingRoutes(routes: Routes, state: OperatorState): void {
     const booking = ownBooking(state, call, call.req.param('id'));
 
     change(state, booking, { from: trip.departureTime, until: trip.arrivalTime });
-    return call.json(bookingMessage(booking));
+    return call.json(bookingMessage(state, booking));
   });
 }
 
@@ -139,14 +155,29 @@ function legRoutes(routes: Routes, state: OperatorState): void {
 
   routes.get('/payment/journal-entry', injectFaults(state, 'journal'), call => {
     const booking = state.ledger.find(bookingIdOf(call.req.query('id') ?? ''));
-    return call.json(booking?.customerId === customerOf(call) ? journalMessage(booking) : []);
+    return call.json(
+      booking?.customerId === customerOf(call) ? journalMessage(booking, state.switches) : [],
+    );
   });
+}
+
+function supportRoutes(routes: Routes, state: OperatorState): void {
+  routes.post('/support/', injectFaults(state, 'support'), async call => {
+    const report = { ...(await bodyOf(call, supportSchema)), status: 'PROCESSING' };
+
+    (ownBooking(state, call, report.id).reports ??= []).push(report);
+    return call.json(report);
+  });
+
+  routes.get('/support/:id/status', injectFaults(state, 'supportStatus'), call =>
+    call.json(ownBooking(state, call, call.req.param('id')).reports ?? []),
+  );
 }
 
 export function tompRoutes(provider: Provider, state: OperatorState): Routes {
   const routes = new Hono<OperatorEnvironment>();
   routes.use(identify(provider, state));
 
-  for (const add of [planningRoutes, bookingRoutes, legRoutes]) add(routes, state);
+  for (const add of [planningRoutes, bookingRoutes, legRoutes, supportRoutes]) add(routes, state);
   return routes;
 }

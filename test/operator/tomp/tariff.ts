@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { COMPANY } from '../company';
 import type { LedgerBooking } from '../Ledger';
+import type { Switches } from '../switches';
 
 type Rental = Pick<LedgerBooking, 'car' | 'from' | 'until' | 'raisedPrice'>;
 
@@ -17,12 +18,12 @@ function timeCents(rental: Rental): number {
   return Math.round((centsPerHour(rental) * (rental.until - rental.from)) / millisecondsInHour);
 }
 
-export function fareOf(rental: Rental): object {
+export function fareOf(rental: Rental, { omitsCurrency, inclusiveScales }: Switches): object {
   const rate = (name: string, cents: number, unit: object): object => ({
     type: 'FLEX',
     name,
     amount: cents / 100,
-    currencyCode: 'EUR',
+    currencyCode: omitsCurrency ? undefined : 'EUR',
     ...unit,
   });
   const { centsPerKm } = rental.car.model;
@@ -32,7 +33,10 @@ export function fareOf(rental: Rental): object {
     estimated: true,
     parts: [
       rate('Time', centsPerHour(rental) / 4, { unitType: 'MINUTE', units: 15 }),
-      rate('Distance', centsPerKm, { ...perKm, scaleTo: LONG_TRIP_KM }),
+      rate('Distance', centsPerKm, {
+        ...perKm,
+        scaleTo: inclusiveScales ? LONG_TRIP_KM - 1 : LONG_TRIP_KM,
+      }),
       rate('Long distance', centsPerKm - LONG_TRIP_REBATE_CENTS, {
         ...perKm,
         scaleFrom: LONG_TRIP_KM,

@@ -43,7 +43,7 @@ function connect(
   return {
     ...deps,
     profile,
-    operator: { ...accounts, ...tompBookings(tomp) },
+    operator: { ...accounts, ...tompBookings(tomp, deps.region.tariff?.currency) },
     refreshes: new TokenRefreshes(),
     inquiries: new InquiryBudget(inquiriesPerMinute),
   };

@@ -3,10 +3,12 @@ import {
   LINK_ATTEMPT_MINUTES,
   needsLink,
   type CarshareRefusal,
+  type ErrorBody,
 } from '@halto/contract';
 import { ApiError } from '../../errors';
 import type { Context } from './context';
 import { OperatorFault } from './operator/CarshareOperator';
+import type { BookingFailure } from './tables';
 
 const MESSAGES = {
   station_not_bookable: 'Cars at this station cannot be booked in the app.',
@@ -34,18 +36,57 @@ const MESSAGES = {
 
   other_account: 'This booking was made on another {operator} account. Link that one to manage it.',
   action_not_allowed: 'This is not possible with the booking as it now stands. Check its status.',
+  too_many_reports: 'You have sent many reports about this booking. Call {operator} for more help.',
   fee_changed: 'The cost of cancelling has changed. Check it and confirm again.',
   change_refused: '{operator} cannot offer the car for those times. Your booking is unchanged.',
   action_refused: '{operator} refused this. Call {operator} for help.',
   action_failed: '{operator} could not do this just now. Try again, or call {operator}.',
   outcome_unknown:
     '{operator} did not answer, so this may or may not have worked. Check the booking in a moment.',
+  report_in_doubt:
+    '{operator} did not answer, so your report may or may not have arrived. Try again: it is never sent twice. If it is urgent, call {operator}.',
 } satisfies Partial<Record<CarshareRefusal, string>>;
 
 export type RefusalCode = keyof typeof MESSAGES;
 
-export function refusalMessage(code: RefusalCode, operator: string): string {
-  return MESSAGES[code].split('{operator}').join(operator);
+/** The failures that say more than their code's usual message. */
+const FAILURES = {
+  other_station: [
+    'booking_rejected',
+    '{operator} held a car at another station, so we gave it back. Nothing is booked.',
+  ],
+  other_class: [
+    'booking_rejected',
+    '{operator} held another kind of car than you chose, so we gave it back. Nothing is booked.',
+  ],
+  other_times: [
+    'booking_rejected',
+    '{operator} held the car for other times, so we gave it back. Nothing is booked.',
+  ],
+  price_changed: [
+    'price_changed',
+    '{operator} held the car at another price than you agreed to, so we gave it back. Nothing is booked.',
+  ],
+  hold_untraced: [
+    'hold_expired',
+    '{operator} never confirmed this booking. If it shows in your {operator} account all the same, call {operator}.',
+  ],
+} as const satisfies Partial<Record<BookingFailure, [RefusalCode, string]>>;
+
+function isExplained(failure: BookingFailure): failure is keyof typeof FAILURES {
+  return failure in FAILURES;
+}
+
+function naming(operator: string, message: string): string {
+  return message.split('{operator}').join(operator);
+}
+
+export function describeFailure(
+  failure: BookingFailure,
+  operator: string,
+): ErrorBody & { code: RefusalCode } {
+  const [code, message] = isExplained(failure) ? FAILURES[failure] : [failure, MESSAGES[failure]];
+  return { code, message: naming(operator, message) };
 }
 
 export function customRefusal(code: CarshareRefusal, message: string, cause?: unknown): ApiError {
@@ -53,7 +94,7 @@ export function customRefusal(code: CarshareRefusal, message: string, cause?: un
 }
 
 export function refusal({ profile }: Context, code: RefusalCode, cause?: unknown): ApiError {
-  return customRefusal(code, refusalMessage(code, profile.name), cause);
+  return customRefusal(code, naming(profile.name, MESSAGES[code]), cause);
 }
 
 /** A `catch` handler for work that may be left undone. It lets a missing link pass too. */

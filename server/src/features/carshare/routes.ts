@@ -19,6 +19,7 @@ import {
 } from './bookings/commands';
 import { listBookings, storedBooking } from './bookings/queries';
 import { readBooking } from './bookings/reconcile';
+import { reportProblem } from './bookings/reports';
 import type { Context } from './context';
 import { endLink, listLinks } from './link/accounts';
 import { completeLink, startLink } from './link/attempts';
@@ -120,6 +121,13 @@ function serveCommands(api: Api, connected: Context | null): void {
   for (const action of ['unlock', 'lock', 'return'] as const) {
     api.serve(carBookingsApi[action], call => run(call, doorCommand(action)));
   }
+
+  api.serve(carBookingsApi.report, ({ customer, params, headers, body }) => {
+    const problem = { ...body, key: headers['idempotency-key'] };
+    return withOperator(connected, context =>
+      reportProblem(context, { userId: customer.id, id: params.id }, problem),
+    );
+  });
 }
 
 /** With no operator connected, past bookings stay readable and the rest is refused. */

@@ -1,4 +1,4 @@
-import type { CarBooking } from '@halto/contract';
+import type { CarBooking, RentalTimes } from '@halto/contract';
 import {
   boolean,
   index,
@@ -43,6 +43,7 @@ export const linkedAccounts = pgTable(
     externalId: text().notNull(),
     /** Null once the link has expired. */
     sealedTokens: text(),
+    expiryMailed: boolean().notNull().default(false),
     linkedAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [
@@ -62,7 +63,18 @@ export const endedLinks = pgTable('ended_links', {
 });
 
 export type BookingFailure =
-  'car_taken' | 'hold_expired' | 'customer_blocked' | 'booking_rejected' | 'price_changed';
+  | 'car_taken'
+  | 'hold_expired'
+  | 'hold_untraced'
+  | 'customer_blocked'
+  | 'booking_rejected'
+  | 'other_station'
+  | 'other_class'
+  | 'other_times'
+  | 'price_changed';
+
+/** What a rider wrote goes to the operator, and is not kept here. */
+export type StoredReport = CarBooking['reports'][number] & { key: string; arrived: boolean };
 
 export const carBookings = pgTable(
   'car_bookings',
@@ -81,6 +93,8 @@ export const carBookings = pgTable(
     operatorPhone: text().notNull(),
     station: jsonb().$type<CarBooking['station']>().notNull(),
     car: jsonb().$type<CarBooking['car']>().notNull(),
+    /** The operator's id for the car's type. Bookings made before it was kept have none. */
+    typeId: text(),
     plate: text(),
     pickUpAt: timestamp({ withTimezone: true }).notNull(),
     returnAt: timestamp({ withTimezone: true }).notNull(),
@@ -89,11 +103,18 @@ export const carBookings = pgTable(
     cancellation: jsonb().$type<CarBooking['cancellation']>(),
     doors: text().$type<CarBooking['doors']>(),
     finalCost: jsonb().$type<CarBooking['finalCost']>(),
+    sealedInstructions: text(),
+    damages: jsonb().$type<CarBooking['damages']>(),
+    chargePercent: integer(),
+    reports: jsonb().$type<StoredReport[]>().notNull().default([]),
+    operatorChanges: jsonb().$type<CarBooking['operatorChanges']>().notNull().default([]),
 
     failure: text().$type<BookingFailure>(),
     /** Refused within the request that made it, so to the rider it never was a booking. */
     refusedAtOnce: boolean().notNull().default(false),
+    /** These two tell the rider's own doing from the operator's, also when a reply is lost. */
     cancelAskedAt: timestamp({ withTimezone: true }),
+    askedTimes: jsonb().$type<RentalTimes>(),
 
     createdAt: timestamp({ withTimezone: true }).notNull(),
     endedAt: timestamp({ withTimezone: true }),

@@ -1,7 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { confirm, showToast } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation';
+import { useState } from 'react';
+import { useUnsavedText } from '../../../hooks/useUnsavedText';
 
 interface LabelForm {
   label: string;
@@ -12,26 +10,8 @@ interface LabelForm {
 
 /** The name being typed, which is not thrown away without a question. */
 export function useLabelForm(savedLabel: string): LabelForm {
-  const navigation = useAppNavigation();
   const [label, setLabel] = useState(savedLabel);
-  const isFinished = useRef(false);
-
-  usePreventRemove(label.trim() !== savedLabel, async ({ data }) => {
-    const mayLeave =
-      isFinished.current ||
-      (await confirm({
-        title: 'Leave without saving?',
-        confirmLabel: 'Leave',
-        cancelLabel: 'Keep editing',
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
-  });
-
-  function finish(news: string): void {
-    isFinished.current = true;
-    showToast(news);
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const finish = useUnsavedText(label.trim() !== savedLabel, 'Leave without saving?');
 
   return { label, setLabel, finish };
 }

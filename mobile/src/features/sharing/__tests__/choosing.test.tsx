@@ -1,9 +1,9 @@
-import { stationsApi } from '@halto/contract';
+import { carBookingsApi, carOffersApi, regionApi, stationsApi } from '@halto/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { tap } from '../../../../../test/app';
-import { pickTime, renderSharing } from '../../../../../test/app/renderSharing';
-import { region, stops } from '../../../../../test/fixtures';
-import { between, fleet, stations } from '../../../../../test/fixtures/sharing';
+import { asSent, pickTime, renderSharing } from '../../../../../test/app/renderSharing';
+import { at, region, stops } from '../../../../../test/fixtures';
+import { between, carDraft, fleet, stations } from '../../../../../test/fixtures/sharing';
 
 test('lists stations by kind, around the centre or a chosen place when location is denied', async () => {
   const { api } = await renderSharing({ signedIn: false, phone: { permission: 'denied' } });
@@ -68,4 +68,56 @@ test('with nothing free, offers the nearest station and the next free time', asy
 
   await tap(/^Today 15:30 – 18:30/);
   expect(await screen.findByText('€9.60')).toBeOnTheScreen();
+});
+
+test('a chosen car that is not free for new times is not swapped for another', async () => {
+  const { openStation } = await renderSharing();
+  await openStation(between('16:00', '18:00'));
+  await tap(/^Toyota Corolla/, 'radio');
+
+  await pickTime('Pick up', '14:00');
+
+  await screen.findByText('The Toyota Corolla is not free for these times');
+  expect(screen.queryByRole('radio', { name: /^Renault Zoe/, checked: true })).toBeNull();
+});
+
+test('cars are found by time, filtered, and lead to the review', async () => {
+  const { api } = await renderSharing();
+  const listed = () =>
+    ['Renault Zoe', 'VW Caddy', 'Toyota Corolla'].filter(name => screen.queryByText(name));
+  await tap('Sharing', 'tab');
+  await tap('Find a car');
+  await pickTime('Pick up', '16:00');
+  await waitFor(() =>
+    expect(api.requests(carOffersApi.nearby).at(-1)?.query).toMatchObject(asSent('16:00', '18:00')),
+  );
+
+  await tap('Automatic', 'checkbox');
+  expect(listed()).toEqual(['Renault Zoe', 'Toyota Corolla']);
+  await tap('Electric', 'checkbox');
+  expect(listed()).toEqual(['Renault Zoe']);
+  await tap('Van', 'checkbox');
+  await tap('Show all free cars');
+  await tap(/^VW Caddy.*€8\.00.*6 minutes walk to Theaterplatz/);
+  await tap('Confirm booking');
+
+  await screen.findByText('Your booking');
+  expect(api.requests(carBookingsApi.book)).toMatchObject([
+    { body: { carId: 'caddy-310', ...asSent('16:00', '18:00') } },
+  ]);
+});
+
+test('a booking for "now" moves on when its step ends during the review', async () => {
+  const { api, open, phone } = await renderSharing();
+  await open('ReviewCar', { draft: { ...carDraft, ...between('08:00', '10:00') } });
+  await screen.findByRole('button', { name: 'Confirm booking', disabled: false });
+
+  api.on(regionApi.read, () => ({ ...region, now: at('08:16') }));
+  await phone.bringToFront();
+  await waitFor(() => expect(api.requests(carOffersApi.quote)).toHaveLength(2));
+  await tap('Confirm booking');
+
+  await waitFor(() =>
+    expect(api.requests(carBookingsApi.book)).toMatchObject([{ body: asSent('08:15', '10:00') }]),
+  );
 });

@@ -2,9 +2,21 @@ import { carBookingsApi, journeysApi, pointId, type CarBooking } from '@halto/co
 import { screen, waitFor } from '@testing-library/react-native';
 import { refusal } from '../../../../../test/api/handlers/sharing';
 import { poll, tap } from '../../../../../test/app';
-import { leaveConsentPage, pickTime, renderSharing } from '../../../../../test/app/renderSharing';
+import {
+  asSent,
+  leaveConsentPage,
+  pickTime,
+  renderSharing,
+} from '../../../../../test/app/renderSharing';
 import { at } from '../../../../../test/fixtures';
-import { between, carBooking, link, stations } from '../../../../../test/fixtures/sharing';
+import {
+  between,
+  busy,
+  carBooking,
+  fleet,
+  link,
+  stations,
+} from '../../../../../test/fixtures/sharing';
 
 const BOTH_REMINDERS = [
   [330, 'Your car is ready at 14:00'],
@@ -14,7 +26,7 @@ const BOTH_REMINDERS = [
 async function openBooking(details: Partial<CarBooking> = {}, options = {}) {
   const app = await renderSharing({ has: { bookings: [carBooking(details)] }, ...options });
   await tap('Sharing', 'tab');
-  await tap(/^Renault Zoe/);
+  await tap(/^Renault Zoe,/);
   return app;
 }
 
@@ -70,7 +82,7 @@ test('a booking is readable from a cold start with no signal, and offers the pho
   await restart();
 
   await tap('Sharing', 'tab');
-  await tap(/^Renault Zoe/);
+  await tap(/^Renault Zoe,/);
   expect(screen.getByText('LI-LA 214E')).toBeOnTheScreen();
 
   await tap('Unlock car');
@@ -152,6 +164,91 @@ test('"Get me to the car" searches for a journey that arrives by the pick-up, in
   await tap('Get me to the car');
 
   const query = { to: pointId(stations.theaterplatz), at: at('14:00'), arriveBy: true };
-  await waitFor(() => expect(api.requests(journeysApi.plan)[0]).toMatchObject({ query }));
-  expect(api.requests(journeysApi.plan)[0].query.modes).toEqual(['walk', 'bus', 'rail', 'taxibus']);
+  await waitFor(() => expect(api.requests(journeysApi.plan).at(-1)).toMatchObject({ query }));
+  for (const request of api.requests(journeysApi.plan))
+    expect(request.query.modes).toEqual(['walk', 'bus', 'rail', 'taxibus']);
+});
+
+test('a rider who cannot reach the car in time is told how late, and can move the booking', async () => {
+  const { api } = await openBooking(between('08:05', '10:05'));
+
+  await tap('Get me to the car');
+  await screen.findByText(/^You will be \d+ min late$/);
+  await tap('Move the booking');
+  await tap('Confirm new times');
+
+  await waitFor(() =>
+    expect(api.requests(carBookingsApi.change)).toMatchObject([{ body: asSent('08:30', '10:30') }]),
+  );
+});
+
+test('with an expired link, the list says so and the reminders go', async () => {
+  const { sharing, phone, reminders } = await renderSharing({
+    has: { bookings: [carBooking()] },
+    phone: { notificationPermission: 'granted' },
+  });
+  await tap('Sharing', 'tab');
+  await waitFor(() => expect(reminders()).toEqual(BOTH_REMINDERS));
+
+  sharing.bookings[0].linked = false;
+  await phone.bringToFront();
+
+  await screen.findByLabelText(/^Renault Zoe, No longer checked/);
+  await waitFor(() => expect(reminders()).toEqual([]));
+});
+
+const zoeBusy = (booking, ...busyTimes) => ({
+  has: { bookings: [booking], fleet: [{ ...fleet[0], busyTimes }] },
+});
+
+test("after a change, the rider's former hour is not called taken while the calendar lags", async () => {
+  await openBooking({}, zoeBusy(carBooking(), busy('14:00', '17:00'), busy('17:30', '19:00')));
+  await tap('Change times');
+  await pickTime('Return', '16:00');
+  await tap('Confirm new times');
+
+  await tap('Extend booking');
+  await tap('+2 h', 'radio');
+  await screen.findByText('This car is taken today 17:30 – 19:00.');
+  await tap('+1 h', 'radio');
+  expect(screen.queryByText(/is taken/)).toBeNull();
+});
+
+test.each([
+  ['08:15', 'Extend until 08:15'],
+  ['08:00', 'This booking cannot be extended'],
+])('an overdue car that is booked again from %s is offered no clash', async (next, words) => {
+  const overdue = carBooking({ ...between('06:00', '07:45'), status: 'started' });
+  await openBooking({}, zoeBusy(overdue, busy(next, '10:00')));
+
+  await tap('Extend booking');
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test('Extend closes on a booking that turns out to be cancelled', async () => {
+  const { api, sharing } = await openBooking();
+  api.on(carBookingsApi.extend, () => {
+    Object.assign(sharing.bookings[0], { status: 'cancelled', cancelledBy: 'operator' });
+    throw refusal('action_not_allowed', 'This booking has been cancelled.');
+  });
+
+  await tap('Extend booking');
+  await tap('Extend until 17:30');
+
+  await screen.findByText('Find another car');
+  expect(screen.queryByText(/stays as it is/)).toBeNull();
+});
+
+test('"cannot tell" goes once the booking has been checked', async () => {
+  const { api, sharing, phone } = await openBooking();
+  api.refuse(carBookingsApi.cancel, refusal('outcome_unknown', 'Lindauto did not answer.'));
+  await tap('Cancel booking');
+  await tap('Cancel for free');
+  await screen.findByText(/^We cannot tell/);
+
+  sharing.bookings[0].checkedAt = at('08:05');
+  await phone.bringToFront();
+
+  await waitFor(() => expect(screen.queryByText(/^We cannot tell/)).toBeNull());
 });

@@ -10,9 +10,10 @@ interface CarHeadingProps {
   mark?: ReactNode;
   /** Beside the last of the details. */
   note?: string | null;
+  children?: ReactNode;
 }
 
-export function CarHeading({ name, details, mark, note }: CarHeadingProps): ReactElement {
+export function CarHeading({ name, details, mark, note, children }: CarHeadingProps): ReactElement {
   return (
     <Row gap="m">
       <StationTile kind="carshare" />
@@ -34,6 +35,7 @@ export function CarHeading({ name, details, mark, note }: CarHeadingProps): Reac
           </Text>
           {note ? <Text variant="caption">{note}</Text> : null}
         </Row>
+        {children}
       </View>
     </Row>
   );

@@ -1,15 +1,12 @@
 import type { NearbyStation } from '@halto/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import CarFront from 'lucide-react-native/icons/car-front';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { QueryState } from '../../../components/common';
-import { ChipGroup, EmptyState, List, ListRow, Section, Text } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
-import { isMyLocation } from '../../../utils';
+import { ChipGroup, EmptyState, List, Section } from '../../../components/ui';
 import type { NearbyStations } from '../hooks/useNearbyStations';
+import { NearRows } from './NearRows';
 import { StationRow } from './StationRow';
 
 const KINDS = [
@@ -29,31 +26,12 @@ interface StationListProps extends NearbyStations {
 }
 
 export function StationList(props: StationListProps): ReactElement {
-  const { near, kind, stations, onKind, onChoosePlace, onLocate, onOpen } = props;
+  const { kind, stations, onKind, onOpen } = props;
 
   return (
     <Section title="Stations">
       <List>
-        <ListRow
-          icon={MapPin}
-          iconColor={colors.primary}
-          title={near ? `Near ${isMyLocation(near) ? 'my location' : near.name}` : 'Choose a place'}
-          trailing={
-            <Text variant="strong" color="primary">
-              Change
-            </Text>
-          }
-          chevron={false}
-          onPress={onChoosePlace}
-        />
-        {onLocate && (
-          <ListRow
-            icon={LocateFixed}
-            iconColor={colors.primary}
-            title="Show stations near me"
-            onPress={onLocate}
-          />
-        )}
+        <NearRows {...props} />
       </List>
       <ChipGroup label="Kind of station" options={KINDS} value={kind} onChange={onKind} />
       <QueryState query={stations} asOf={null} compact>

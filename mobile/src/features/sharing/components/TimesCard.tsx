@@ -6,9 +6,9 @@ import {
   type RentalTimes,
 } from '@halto/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
+import { Icon, List, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { useDevice, type DateTimePickerProps } from '../../../device';
 import { useNow } from '../../../hooks';
 import { regionTimeZone } from '../../../store';
@@ -64,6 +64,8 @@ interface TimesCardProps {
   /** For an extension, which leaves the pick-up as it is. */
   earliestReturn?: Date;
   onChange: (times: RentalTimes) => void;
+  /** Rows above the times. */
+  children?: ReactNode;
 }
 
 export function TimesCard({
@@ -71,37 +73,41 @@ export function TimesCard({
   limits,
   earliestReturn,
   onChange,
+  children,
 }: TimesCardProps): ReactElement {
   const now = useNow();
   const pickUps = allowedPickUps(limits, now);
   const returns = allowedReturns(limits, new Date(times.pickUpAt));
 
   return (
-    <Card flush style={styles.card}>
-      <TimeField
-        title="Pick up"
-        fixed={earliestReturn !== undefined}
-        value={new Date(times.pickUpAt)}
-        minimum={pickUps.earliest}
-        maximum={pickUps.latest}
-        minuteStep={limits.gridMinutes}
-        onPick={pickUp => onChange(fitRentalTimes(movedTo(pickUp, times), limits, now))}
-      />
-      <View style={styles.divider} />
-      <TimeField
-        title="Return"
-        value={new Date(times.returnAt)}
-        minimum={earliestReturn ?? returns.earliest}
-        maximum={returns.latest}
-        minuteStep={limits.gridMinutes}
-        onPick={back => onChange({ pickUpAt: times.pickUpAt, returnAt: back.toISOString() })}
-      />
-    </Card>
+    <List>
+      {children}
+      <View style={styles.times}>
+        <TimeField
+          title="Pick up"
+          fixed={earliestReturn !== undefined}
+          value={new Date(times.pickUpAt)}
+          minimum={pickUps.earliest}
+          maximum={pickUps.latest}
+          minuteStep={limits.gridMinutes}
+          onPick={pickUp => onChange(fitRentalTimes(movedTo(pickUp, times), limits, now))}
+        />
+        <View style={styles.divider} />
+        <TimeField
+          title="Return"
+          value={new Date(times.returnAt)}
+          minimum={earliestReturn ?? returns.earliest}
+          maximum={returns.latest}
+          minuteStep={limits.gridMinutes}
+          onPick={back => onChange({ pickUpAt: times.pickUpAt, returnAt: back.toISOString() })}
+        />
+      </View>
+    </List>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  times: { flexDirection: 'row' },
   field: { flex: 1, paddingHorizontal: spacing.card, paddingVertical: 10 },
   pressed: { backgroundColor: colors.muted },
   divider: { width: 1, marginVertical: 10, backgroundColor: colors.border },

@@ -1,7 +1,9 @@
 import { carBookingsApi, isOpenCarBooking, type CarBooking } from '@halto/contract';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { call, queryKeyOf, useRemote, type Remote } from '../../../api';
 import { useIsVisible } from '../../../hooks';
+import { useAppNavigation } from '../../../navigation';
 import { now, useUser } from '../../../store';
 import { keepBooking, useBookings } from '../services/bookings';
 
@@ -33,4 +35,17 @@ export function useBooking(id: string): Remote<CarBooking> {
   );
 
   return { ...check, data: booking, error: bookings.error ?? check.error };
+}
+
+/** For a screen that makes no sense without its booking, and so closes once the phone forgets it. */
+export function useHeldBooking(id: string): CarBooking | undefined {
+  const navigation = useAppNavigation();
+  const booking = useBooking(id).data;
+  const shouldClose = useIsVisible() && !booking;
+
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
+
+  return booking;
 }

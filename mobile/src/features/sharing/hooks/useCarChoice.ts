@@ -2,6 +2,7 @@ import {
   allowedPickUps,
   carOffersApi,
   fitRentalTimes,
+  type Car,
   type CarOffer,
   type CarOffers,
   type CarOperator,
@@ -16,9 +17,11 @@ export interface CarChoice {
   operator: CarOperator;
   times: RentalTimes;
   offers: Remote<CarOffers>;
-  /** The rider's car while it is free, and otherwise the cheapest that is. */
+  /** The rider's car while it is free. Until they choose one, the cheapest that is. */
   selected: CarOffer | undefined;
-  onSelect: (carId: string) => void;
+  /** The rider's car while it is not free. */
+  unavailable?: Car;
+  onSelect: (car: Car) => void;
 }
 
 /** Null at a station whose cars cannot be booked, and until its operator is known. */
@@ -29,7 +32,7 @@ export function useCarChoice(
   const now = useNow();
   // Fixed, so that the times do not creep forward while the rider compares cars or signs in.
   const [openedAt] = useState(now);
-  const [carId, setCarId] = useState<string>();
+  const [chosen, setChosen] = useState<Car>();
 
   function fitTimes({ limits }: CarOperator): RentalTimes {
     // A journey reaches the station between two steps, and the car should be ready by then.
@@ -43,7 +46,10 @@ export function useCarChoice(
   });
 
   const free = offers.data?.cars.filter(offer => offer.price) ?? [];
-  const selected = free.find(offer => offer.car.id === carId) ?? free.at(0);
+  const selected = chosen ? free.find(offer => offer.car.id === chosen.id) : free.at(0);
+  const unavailable = selected || offers.fetching ? undefined : chosen;
 
-  return operator && times ? { operator, times, offers, selected, onSelect: setCarId } : null;
+  return operator && times
+    ? { operator, times, offers, selected, unavailable, onSelect: setChosen }
+    : null;
 }

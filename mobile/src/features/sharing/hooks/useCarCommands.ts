@@ -44,7 +44,7 @@ async function agree(command: CarCommand, booking: CarBooking): Promise<Order | 
 export function useCarCommands(current: CarBooking | undefined): CarCommands {
   const device = useDevice();
 
-  const { run, pending, error, latest } = useBookingAction(async (order: Order) => {
+  const { run, pending, error, latest } = useBookingAction(current, async (order: Order) => {
     const booking = await send(order);
     // A rider at the car is looking at its doors, not at the phone.
     if (order.command !== 'cancel') device.vibrate();

@@ -91,7 +91,12 @@ export function useReview(
   }
 
   async function recover({ code }: ApiError): Promise<void> {
-    void refresh(carOffersApi.list, carBookingsApi.list, linkedAccountsApi.list);
+    void refresh(
+      carOffersApi.list,
+      carOffersApi.nearby,
+      carBookingsApi.list,
+      linkedAccountsApi.list,
+    );
 
     if (!navigation.isFocused())
       showToast(`Your booking of the ${draft.car.name} is not confirmed.`);

@@ -3,7 +3,13 @@ import type { Meta, StoryObj } from '@storybook/react-vite';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { action } from 'storybook/actions';
 import { at } from '../../../../../test/fixtures';
-import { between, carBooking, pastCarBookings } from '../../../../../test/fixtures/sharing';
+import {
+  between,
+  carBooking,
+  driveBack,
+  handover,
+  pastCarBookings,
+} from '../../../../../test/fixtures/sharing';
 import { ApiError } from '../../../api';
 import { useNotificationAccess } from '../../../hooks';
 import { CarBookingScreenView } from './CarBookingScreen.view';
@@ -20,6 +26,8 @@ const meta = {
     mayRemind: true,
     onAction: action('action'),
     onFindWay: action('find way'),
+    onExtend: action('extend'),
+    onOpen: action('open'),
     onBookAgain: action('book again'),
     onAllowReminders: action('allow reminders'),
     onLink: action('link'),
@@ -53,13 +61,30 @@ export const Confirmed: Story = {};
 export const RemindersOff = bookingWith({ plate: null }, { mayRemind: false });
 export const RemindersMayBeLate: Story = { render: args => <WithoutExactAlarms {...args} /> };
 export const Confirming = bookingWith({ status: 'confirming', plate: null });
-export const ReadyToUnlock = bookingWith(between('08:00', '10:00'));
+export const ReadyToUnlock = bookingWith({ ...between('08:00', '10:00'), ...handover });
 export const NoRemoteAccess = bookingWith({
   ...between('08:00', '10:00'),
   remoteAccess: false,
   cancellation: null,
 });
 export const Unlocked = bookingWith({ ...started, doors: 'unlocked' });
+export const TimeToSetOff = bookingWith(
+  { ...started, ...between('07:00', '08:30'), ...handover, doors: 'unlocked' },
+  { drive: driveBack },
+);
+export const CannotMakeIt = bookingWith(
+  {
+    ...started,
+    ...between('07:00', '08:10'),
+    doors: 'locked',
+    reports: [{ kind: 'dirty', at: at('07:05') }],
+  },
+  { drive: driveBack },
+);
+export const ChangedByOperator = bookingWith({
+  plate: null,
+  operatorChanges: ['station', 'car', 'times', 'price'],
+});
 export const LockJammed = bookingWith(
   { ...started, doors: 'locked' },
   { failure: { command: 'unlock', error: jammed } },

@@ -1,14 +1,16 @@
 import type { CarAction, CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../../device';
-import { askToNotify, useNotificationAccess } from '../../../hooks';
+import { askToNotify, useNotificationAccess, useNow } from '../../../hooks';
 import { requestSignIn, type ScreenProps } from '../../../navigation';
-import { now, useUser } from '../../../store';
+import { useUser } from '../../../store';
 import { useBooking } from '../hooks/useBooking';
 import { useCarCommands } from '../hooks/useCarCommands';
 import { useLinkFlow } from '../hooks/useLinkFlow';
+import { useWayBack } from '../hooks/useWayBack';
 import { useWayToStation } from '../hooks/useWayToStation';
 import { timesOf } from '../utils/draft';
+import { mayHaveCar } from '../utils/rentalDay';
 import { CarBookingScreenView } from './CarBookingScreen.view';
 
 export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'>): ReactElement {
@@ -18,6 +20,10 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
   const commands = useCarCommands(booking.data);
   const way = useWayToStation();
   const openLinkFlow = useLinkFlow();
+  const now = useNow();
+  const wayBack = useWayBack(
+    booking.data && mayHaveCar(booking.data, now) ? booking.data : undefined,
+  );
 
   function act(action: CarAction, current: CarBooking): void {
     if (commands.running) return;
@@ -28,7 +34,7 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
   }
 
   function bookAgain(former: CarBooking): void {
-    const times = now() < new Date(former.pickUpAt) ? timesOf(former) : {};
+    const times = now < new Date(former.pickUpAt) ? timesOf(former) : {};
     navigation.push('MobilityDetail', { stationId: former.station.id, ...times });
   }
 
@@ -46,7 +52,10 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
       findingWay={way.pending}
       mayRemind={useNotificationAccess().mayNotify}
       onAction={act}
-      onFindWay={way.run}
+      drive={wayBack.drive.data}
+      onFindWay={current => way.run({ station: current.station, booking: current })}
+      onExtend={minutes => navigation.navigate('ChangeCarTimes', { id, action: 'extend', minutes })}
+      onOpen={screen => navigation.navigate(screen, { id })}
       onBookAgain={bookAgain}
       onAllowReminders={allowReminders}
       onLink={() => openLinkFlow({ replacesLink: true })}

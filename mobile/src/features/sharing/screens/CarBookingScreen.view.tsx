@@ -1,4 +1,4 @@
-import { isOpenCarBooking, type CarBooking } from '@halto/contract';
+import { isOpenCarBooking, type CarBooking, type Leg } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
@@ -15,6 +15,9 @@ import {
   type BookingActionsProps,
 } from '../components/booking/BookingActions';
 import { BookingCosts } from '../components/booking/BookingCosts';
+import { Instructions } from '../components/booking/Instructions';
+import { OperatorChanges } from '../components/booking/OperatorChanges';
+import { ReturnBanner } from '../components/booking/ReturnBanner';
 import { FailureBanner } from '../components/FailureBanner';
 import type { CarCommands } from '../hooks/useCarCommands';
 import { REMINDER_MINUTES, remindersOf } from '../services/reminders';
@@ -28,6 +31,9 @@ interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'>
   checkError: ApiError | null;
   failure: CarCommands['failure'];
   mayRemind: boolean | null;
+  /** Back to the station, while the rider is out with the car. */
+  drive?: Leg | null;
+  onExtend: (minutes: number) => void;
   onAllowReminders: () => void;
   onLink: () => void;
   /** Given while the sign-in has expired. */
@@ -50,7 +56,8 @@ function BookingStatus({ booking, mayRemind }: KnownBookingProps): ReactElement 
 }
 
 function Details(props: KnownBookingProps): ReactElement {
-  const { booking, checkError, mayRemind, onAllowReminders, onLink, onSignIn } = props;
+  const { booking, checkError, mayRemind, drive, onExtend, onAllowReminders, onLink, onSignIn } =
+    props;
   const now = useNow();
   const isOpen = isOpenCarBooking(booking, now);
   // From then on, the doors matter more than the price.
@@ -65,6 +72,8 @@ function Details(props: KnownBookingProps): ReactElement {
         onSignIn={onSignIn}
         message="This booking is saved on this phone."
       />
+      {isOpen && <OperatorChanges booking={booking} />}
+      {drive && <ReturnBanner booking={booking} drive={drive} onExtend={onExtend} />}
       <BookingStatus {...props} />
       {isOpen && booking.linked && <DataAge asOf={booking.checkedAt} />}
       {isOpen && !booking.linked && (
@@ -80,9 +89,10 @@ function Details(props: KnownBookingProps): ReactElement {
       <BookedCar booking={booking} />
       {!hasBegun && <BookingCosts booking={booking} />}
       <BookingButtons {...props} />
-      {hasBegun && <BookingCosts booking={booking} />}
+      {isOpen && <Instructions booking={booking} />}
       {mayRemind && hasReminders && <LateAlertsNotice alerts="Reminders" />}
       <BookingMenu {...props} onAllowReminders={couldRemind ? onAllowReminders : undefined} />
+      {hasBegun && <BookingCosts booking={booking} />}
     </>
   );
 }

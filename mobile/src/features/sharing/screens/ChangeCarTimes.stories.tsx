@@ -6,9 +6,9 @@ import { between, carBooking, carDraft, lindauto } from '../../../../../test/fix
 import { ApiError, type Remote } from '../../../api';
 import { ChangeCarTimesScreenView, type TimesChange } from './ChangeCarTimesScreen.view';
 
-function changeTo(times: RentalTimes): Remote<TimesChange> {
+function changeTo(times: RentalTimes, booking = carBooking()): Remote<TimesChange> {
   const others = { asked: times, busyTimes: carDraft.busyTimes };
-  return loaded({ booking: carBooking(), limits: lindauto.limits, times, others });
+  return loaded({ booking, limits: lindauto.limits, times, others });
 }
 
 const meta = {
@@ -35,6 +35,12 @@ const error = new ApiError('refused', {
 export const Change: Story = {};
 export const Extend: Story = {
   args: { action: 'extend', change: changeTo(between('14:00', '17:30')) },
+};
+export const NoRoomToExtend: Story = {
+  args: {
+    action: 'extend',
+    change: changeTo(between('14:00', '19:30'), carBooking(between('14:00', '19:30'))),
+  },
 };
 export const Refused: Story = {
   args: { change: changeTo(between('18:00', '21:00')), saving: { pending: false, error } },

@@ -1,24 +1,30 @@
 import {
   allowedPickUps,
+  carActions,
   carBookingsApi,
   carOffersApi,
   fitRentalTimes,
   rentalsOverlap,
   type CarBooking,
+  type RentalLimits,
   type RentalTimes,
 } from '@halto/contract';
+import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 import { useEffect, useState, type ReactElement } from 'react';
 import { call, useApiQuery } from '../../../api';
 import { showToast } from '../../../components/ui';
 import { useIsVisible, useNow } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
-import { useBooking } from '../hooks/useBooking';
+import { useHeldBooking } from '../hooks/useBooking';
 import { useBookingAction } from '../hooks/useBookingAction';
+import type { SharingRoutes } from '../routes';
+import { useOwnTimes } from '../services/bookings';
 import { useOperator } from '../services/links';
+import { describeBookingStatus } from '../utils/bookingStatus';
 import { describeTimes } from '../utils/carWords';
-import { isSameTimes, timesOf } from '../utils/draft';
-import { extendedBy } from '../utils/extension';
+import { isSameTimes, movedTo, timesOf } from '../utils/draft';
+import { extendedBy, freePartOf } from '../utils/extension';
 import { withoutOwnTimes } from '../utils/strip';
 import { ChangeCarTimesScreenView, type TimesChange } from './ChangeCarTimesScreen.view';
 
@@ -35,6 +41,7 @@ function timesToAsk({ booking, limits, times }: RequestedChange, now: Date): Ren
 
 function useOtherBookings(requested: RequestedChange | undefined): TimesChange['others'] {
   const now = useNow();
+  const ownTimes = useOwnTimes(requested?.booking);
   const query = requested && {
     stationId: requested.booking.station.id,
     ...timesToAsk(requested, now),
@@ -43,7 +50,21 @@ function useOtherBookings(requested: RequestedChange | undefined): TimesChange['
 
   const busy = offers.data?.cars.find(({ car }) => car.id === requested?.booking.car.id)?.busyTimes;
   if (!requested || !query || !busy) return null;
-  return { asked: query, busyTimes: withoutOwnTimes(busy, requested.booking) };
+  return { asked: query, busyTimes: ownTimes.reduce(withoutOwnTimes, busy) };
+}
+
+function suggestTimes(
+  { action, minutes }: SharingRoutes['ChangeCarTimes'],
+  booking: CarBooking,
+  limits: RentalLimits,
+  now: Date,
+): RentalTimes {
+  if (action === 'extend')
+    return extendedBy(minutes ?? USUAL_EXTENSION_MINUTES, booking, limits, now);
+
+  return minutes
+    ? fitRentalTimes(movedTo(addMinutes(booking.pickUpAt, minutes), booking), limits, now)
+    : timesOf(booking);
 }
 
 export function ChangeCarTimesScreen({
@@ -51,25 +72,36 @@ export function ChangeCarTimesScreen({
   route,
 }: ScreenProps<'ChangeCarTimes'>): ReactElement {
   const { id, action } = route.params;
-  const booking = useBooking(id).data;
+  const booking = useHeldBooking(id);
   const operator = useOperator();
   const limits = operator.data?.limits;
-  const [openedAt] = useState(useNow());
+  const now = useNow();
+  const [openedAt] = useState(now);
   const [chosen, setChosen] = useState<RentalTimes>();
 
   const requested = booking &&
     limits && {
       booking,
       limits,
-      times:
-        chosen ??
-        (action === 'extend'
-          ? extendedBy(USUAL_EXTENSION_MINUTES, booking, limits, openedAt)
-          : timesOf(booking)),
+      times: chosen ?? suggestTimes(route.params, booking, limits, openedAt),
     };
   const others = useOtherBookings(requested);
+  const change = requested && {
+    ...requested,
+    others,
+    times:
+      action === 'extend' && !chosen && others
+        ? freePartOf(
+            requested.times,
+            requested.booking,
+            others.busyTimes,
+            requested.limits,
+            openedAt,
+          )
+        : requested.times,
+  };
 
-  const saving = useBookingAction((times: RentalTimes): Promise<CarBooking> => {
+  const saving = useBookingAction(booking, (times: RentalTimes): Promise<CarBooking> => {
     setChosen(times);
     return action === 'extend'
       ? call(carBookingsApi.extend, { params: { id }, body: { returnAt: times.returnAt } })
@@ -78,14 +110,18 @@ export function ChangeCarTimesScreen({
 
   // The booking tells, so a change whose answer got lost ends here too.
   const sent = saving.latest;
-  const news = booking && sent && isSameTimes(booking, sent) && describeTimes(booking);
-  const shouldClose = useIsVisible() && (Boolean(news) || !booking);
+  const isDone = booking && sent && isSameTimes(booking, sent);
+  const hasEnded = booking && carActions(booking, now).length === 0;
+  const news = hasEnded
+    ? describeBookingStatus(booking, now).message
+    : isDone && `Now booked for ${describeTimes(booking)}`;
+  const isVisible = useIsVisible();
 
   useEffect(() => {
-    if (!shouldClose) return;
-    if (news) showToast(`Now booked for ${news}`);
+    if (!news || !isVisible) return;
+    showToast(news);
     navigation.goBack();
-  }, [shouldClose, news, navigation]);
+  }, [news, isVisible, navigation]);
 
   function choose(times: RentalTimes): void {
     if (saving.pending) return;
@@ -96,7 +132,7 @@ export function ChangeCarTimesScreen({
   return (
     <ChangeCarTimesScreenView
       action={action}
-      change={{ ...operator, data: requested && { ...requested, others } }}
+      change={{ ...operator, data: change }}
       saving={saving}
       onTimes={choose}
       onSave={saving.run}

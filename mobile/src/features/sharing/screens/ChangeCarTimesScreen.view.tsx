@@ -22,6 +22,7 @@ import {
 import { useNow } from '../../../hooks';
 import { formatDuration } from '../../../utils';
 import { BusyStrip } from '../components/BusyStrip';
+import { CallButton } from '../components/CallButton';
 import { CarHeading } from '../components/CarHeading';
 import { FailureBanner } from '../components/FailureBanner';
 import { TimesCard } from '../components/TimesCard';
@@ -84,7 +85,10 @@ function Form(props: FormProps): ReactElement {
   const { action, booking, limits, times, others, onTimes } = props;
   const now = useNow();
   const changed = { ...booking, ...times };
-  const clash = others && firstClash(others.busyTimes, times);
+  // With no extension chosen, it is the shortest that must be free.
+  const isStuck = action === 'extend' && isSameTimes(times, booking);
+  const clash =
+    others && firstClash(others.busyTimes, isStuck ? extendedBy(1, booking, limits, now) : times);
 
   return (
     <>
@@ -102,7 +106,10 @@ function Form(props: FormProps): ReactElement {
           tone="warning"
           icon={TriangleAlert}
           message={`This car is taken ${describeTimes({ pickUpAt: clash.from, returnAt: clash.until })}.`}
-        />
+          title={isStuck ? 'This booking cannot be extended' : undefined}
+        >
+          {isStuck && <CallButton operator={booking.operator} phone={booking.operatorPhone} />}
+        </Banner>
       )}
       <List>
         <KeyValueRow label="Estimate so far" value={formatEstimate(booking)} />

@@ -58,6 +58,9 @@ export const NothingFree: Story = {
     choice: { ...choice, selected: undefined, offers: loaded({ cars: [taken], alternatives }) },
   },
 };
+export const ChosenCarNotFree: Story = {
+  args: { choice: { ...choice, selected: undefined, unavailable: taken.car } },
+};
 export const NoFreeTimesListed: Story = {
   args: {
     choice: {

@@ -1,15 +1,17 @@
+import { coveringTimes, rentalsOverlap } from '@halto/contract';
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { showToast } from '../../../components/ui';
 import { useDevice } from '../../../device';
-import { askToNotify } from '../../../hooks';
-import { useIsVisible } from '../../../hooks';
+import { askToNotify, useIsVisible, useNow } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
+import { formatTime } from '../../../utils';
 import { useReview } from '../hooks/useReview';
 import { abandonDraft } from '../services/drafts';
-import { timesOf } from '../utils/draft';
+import { isSameTimes, timesOf } from '../utils/draft';
 import { ReviewCarScreenView } from './ReviewCarScreen.view';
 
-const OUTDATED_SCREENS = ['MobilityDetail', 'ReviewCar', 'CarBooking'];
+const OUTDATED_SCREENS = ['FindCar', 'MobilityDetail', 'ReviewCar', 'CarBooking'];
 
 export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>): ReactElement {
   const { draft, justLinked = false } = route.params;
@@ -38,17 +40,35 @@ export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>)
     [navigation, draft],
   );
 
+  // A booking for "now" moves on with the clock, unless its order may have left.
+  const times = coveringTimes(draft, draft.operator.limits, useNow());
+  const isBehind = !isSameTimes(times, draft) && rentalsOverlap(times, draft);
+  const mayMove = !booking && !review.waiting && !review.unanswered;
+
+  const catchUp = useEffectEvent(() => {
+    abandonDraft(draft);
+    navigation.setParams({ draft: { ...draft, ...times } });
+    showToast(`The pick-up is now ${formatTime(times.pickUpAt)}.`);
+  });
+
+  useEffect(() => {
+    if (isBehind && mayMove && isVisible) catchUp();
+  }, [isBehind, mayMove, isVisible]);
+
+  function chooseAgain(): void {
+    if (navigation.getState().routes.at(-2)?.name === 'FindCar') return navigation.goBack();
+    navigation.popTo('MobilityDetail', {
+      stationId: draft.station.id,
+      distanceKm,
+      ...timesOf(draft),
+    });
+  }
+
   return (
     <ReviewCarScreenView
       review={review}
       onDistance={setDistanceKm}
-      onChooseAgain={() =>
-        navigation.popTo('MobilityDetail', {
-          stationId: draft.station.id,
-          distanceKm,
-          ...timesOf(draft),
-        })
-      }
+      onChooseAgain={chooseAgain}
       onBack={navigation.goBack}
     />
   );

@@ -27,6 +27,8 @@ const meta = {
     drafts: [],
     bookings: loaded([]),
     nearby,
+    onFindCar: action('find car'),
+    onLink: action('link'),
     onResume: action('resume'),
     onDiscard: action('discard'),
     onOpenBooking: action('open booking'),
@@ -47,6 +49,10 @@ const saved = { draft: carDraft, key: 'first-try', unanswered: null };
 export const Stations: Story = {};
 export const WithBookings: Story = {
   args: { bookings: loaded([carBooking(), lost, ...pastCarBookings]) },
+};
+export const LinkExpired: Story = { args: { bookings: loaded([carBooking({ linked: false })]) } };
+export const ChangedByOperator: Story = {
+  args: { bookings: loaded([carBooking({ operatorChanges: ['station'] })]) },
 };
 export const UnfinishedBooking: Story = { args: { drafts: [saved] } };
 export const UnansweredBooking: Story = {

@@ -4,12 +4,17 @@ import { setAnswer, useAction } from '../../../api';
 import { showToast } from '../../../components/ui';
 import { requestSignIn, type ScreenProps } from '../../../navigation';
 import { useUser } from '../../../store';
+import { useLinkFlow } from '../hooks/useLinkFlow';
 import { useNearbyStations } from '../hooks/useNearbyStations';
 import { useBookings } from '../services/bookings';
 import { discardDraft, useSavedDrafts } from '../services/drafts';
+import { useOperator } from '../services/links';
 import { SharingScreenView } from './SharingScreen.view';
 
 export function SharingScreen({ navigation }: ScreenProps<'Sharing'>): ReactElement {
+  const nearby = useNearbyStations();
+  const operator = useOperator().data;
+  const openLinkFlow = useLinkFlow();
   const discard = useAction(discardDraft, {
     onSuccess: booking => booking && showToast('This car was booked after all. Open it to cancel.'),
     onError: error => showToast(error.message),
@@ -24,7 +29,11 @@ export function SharingScreen({ navigation }: ScreenProps<'Sharing'>): ReactElem
     <SharingScreenView
       drafts={useSavedDrafts()}
       bookings={useBookings()}
-      nearby={useNearbyStations()}
+      nearby={nearby}
+      onFindCar={
+        operator ? () => navigation.navigate('FindCar', { near: nearby.chosen }) : undefined
+      }
+      onLink={() => openLinkFlow({ replacesLink: true })}
       onResume={draft => navigation.navigate('ReviewCar', { draft })}
       onDiscard={discard.run}
       onOpenBooking={({ id }) => navigation.navigate('CarBooking', { id })}

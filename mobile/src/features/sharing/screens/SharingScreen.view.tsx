@@ -1,7 +1,9 @@
-import type { CarBooking, NearbyStation } from '@halto/contract';
+import { isOpenCarBooking, type CarBooking, type NearbyStation } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Search from 'lucide-react-native/icons/search';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
@@ -20,6 +22,9 @@ interface SharingScreenViewProps {
   drafts: SavedDraft[];
   bookings: Remote<CarBooking[]>;
   nearby: NearbyStations;
+  /** Given where cars can be booked. */
+  onFindCar?: () => void;
+  onLink: () => void;
   onResume: (draft: CarDraft) => void;
   onDiscard: (draft: CarDraft) => void;
   onOpenBooking: (booking: CarBooking) => void;
@@ -56,10 +61,11 @@ function UnfinishedBooking({
 }
 
 function Bookings(props: SharingScreenViewProps): ReactElement | null {
-  const { bookings, onOpenBooking, onOpenPast, onSignIn } = props;
+  const { bookings, onOpenBooking, onOpenPast, onLink, onSignIn } = props;
   const now = useNow();
   const drafts = props.drafts.filter(saved => isStillAhead(saved, now));
   const { current, past } = groupBookings(bookings.data ?? [], now);
+  const unchecked = current.find(booking => !booking.linked && isOpenCarBooking(booking, now));
 
   const hasBookings = current.length + past.length > 0;
   if (!hasBookings && drafts.length === 0) return null;
@@ -71,6 +77,14 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
           error={bookings.error}
           onSignIn={onSignIn}
           message="Your bookings are saved on this phone."
+        />
+      )}
+      {unchecked && (
+        <Banner
+          tone="warning"
+          icon={Unlink}
+          message={`With no link to ${unchecked.operator}, we hear of no change or cancellation, and send no reminders.`}
+          action={{ label: 'Link', onPress: onLink }}
         />
       )}
       {drafts.map(saved => (
@@ -98,6 +112,7 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
 export function SharingScreenView(props: SharingScreenViewProps): ReactElement {
   return (
     <Screen title="Sharing">
+      {props.onFindCar && <Button label="Find a car" icon={Search} onPress={props.onFindCar} />}
       <Bookings {...props} />
       <StationList {...props.nearby} onOpen={props.onOpenStation} />
     </Screen>

@@ -1,8 +1,16 @@
-import { carBookingsApi, isOpenCarBooking, type CarBooking } from '@halto/contract';
+import {
+  carBookingsApi,
+  isOpenCarBooking,
+  type CarBooking,
+  type RentalTimes,
+} from '@halto/contract';
+import { addMinutes } from 'date-fns/addMinutes';
+import { create } from 'zustand';
 import type { Remote } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import { now } from '../../../store';
 import { countOf } from '../../../utils';
+import { isSameTimes, timesOf } from '../utils/draft';
 
 function signOutWarning({ bookings }: { bookings: CarBooking[] }): string | null {
   const open = bookings.filter(booking => isOpenCarBooking(booking, now()));
@@ -14,9 +22,23 @@ function signOutWarning({ bookings }: { bookings: CarBooking[] }): string | null
     : null;
 }
 
+const ADDED_IN_VERSION_2 = {
+  instructions: [],
+  damages: null,
+  chargePercent: null,
+  reports: [],
+  operatorChanges: [],
+};
+
 const mirror = createMirror({
   name: 'carBookings',
-  version: 1,
+  version: 2,
+  migrate: stored => ({
+    bookings: (stored as { bookings: CarBooking[] }).bookings.map(booking => ({
+      ...booking,
+      ...ADDED_IN_VERSION_2,
+    })),
+  }),
   endpoint: carBookingsApi.list,
   request: {},
   signOutWarning,
@@ -28,9 +50,33 @@ export function useBookings(): Remote<CarBooking[]> {
   return { ...answer, data: answer.data?.bookings };
 }
 
+/** For so long after a change, the operator's calendar may still show the times before it. */
+const CALENDAR_LAG_MINUTES = 6;
+
+const useFormerTimes = create<{ id: string; times: RentalTimes; until: Date }[]>(() => []);
+
+function noteFormerTimes(booking: CarBooking): void {
+  const entry = {
+    id: booking.id,
+    times: timesOf(booking),
+    until: addMinutes(now(), CALENDAR_LAG_MINUTES),
+  };
+  useFormerTimes.setState(entries => [...entries, entry], true);
+}
+
+/** The times at which the operator's calendar may show the car as busy because of this booking. */
+export function useOwnTimes(booking: CarBooking | undefined): RentalTimes[] {
+  const former = useFormerTimes().filter(({ id, until }) => id === booking?.id && until > now());
+  return booking ? [booking, ...former.map(({ times }) => times)] : [];
+}
+
 export async function keepBooking(booking: CarBooking): Promise<CarBooking> {
-  await mirror.update(answer => ({
-    bookings: [booking, ...(answer?.bookings ?? []).filter(other => other.id !== booking.id)],
-  }));
+  await mirror.update(answer => {
+    const bookings = answer?.bookings ?? [];
+    const before = bookings.find(other => other.id === booking.id);
+    if (before && !isSameTimes(before, booking)) noteFormerTimes(before);
+
+    return { bookings: [booking, ...bookings.filter(other => other !== before)] };
+  });
   return booking;
 }

@@ -37,9 +37,11 @@ export function remindersOf(
     `The ${car.name} goes back to ${station.name}. Running late? Extend the booking.`,
   );
 
+  // With no link, the operator may have cancelled it without our knowing.
+  const isSure = status === 'confirmed' && booking.linked;
   return {
-    start: status === 'confirmed' ? start : null,
-    end: status === 'confirmed' || status === 'started' ? end : null,
+    start: isSure ? start : null,
+    end: isSure || status === 'started' ? end : null,
   };
 }
 

@@ -8,6 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { IconSource } from '../../../components/ui';
 import type { Tone } from '../../../theme/tokens';
 import { formatDuration, minutesUntil } from '../../../utils';
@@ -25,6 +26,11 @@ function whileConfirmed(booking: CarBooking, now: Date): StatusWords {
   const { operator, pickUpAt, returnAt, remoteAccess } = booking;
   if (now >= new Date(returnAt))
     return { title: 'Ended', message: 'The booked time is over.', tone: 'neutral', icon: Flag };
+
+  if (!booking.linked) {
+    const message = `We cannot tell whether ${operator} has changed or cancelled this booking.`;
+    return { title: 'No longer checked', message, tone: 'warning', icon: Unlink };
+  }
 
   if (now < new Date(pickUpAt)) {
     const message = `Starts in ${formatDuration(minutesUntil(pickUpAt, now))}.`;

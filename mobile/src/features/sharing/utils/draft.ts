@@ -20,6 +20,23 @@ export interface CarDraft extends Rental {
   busyTimes: BusyTime[] | null;
 }
 
+const USUAL_DISTANCE_KM = 25;
+
+export function draftOf(
+  operator: CarOperator,
+  {
+    car,
+    price,
+    busyTimes,
+    station: { id, name, address, lat, lon },
+  }: Pick<CarDraft, 'car' | 'price' | 'busyTimes' | 'station'>,
+  times: RentalTimes,
+  distanceKm = USUAL_DISTANCE_KM,
+): CarDraft {
+  const station = { id, name, address, lat, lon };
+  return { operator, station, car, price, busyTimes, distanceKm, ...times };
+}
+
 export function timesOf({ pickUpAt, returnAt }: RentalTimes): RentalTimes {
   return { pickUpAt, returnAt };
 }

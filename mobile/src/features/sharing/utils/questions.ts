@@ -1,6 +1,6 @@
 import type { CancellationCost, CarBooking } from '@halto/contract';
 import type { confirm } from '../../../components/ui';
-import { countOf, dotted, formatMoney } from '../../../utils';
+import { countOf, dotted, formatDuration, formatMoney, formatTime } from '../../../utils';
 
 type Question = Parameters<typeof confirm>[0];
 
@@ -25,12 +25,25 @@ export function cancelQuestion(
   return { ...question, message, confirmLabel: `Cancel for ${fee}` };
 }
 
-export function startQuestion({ car, plate }: CarBooking): Question {
+export function startQuestion({ car, plate, damages }: CarBooking): Question {
+  const check = damages?.length
+    ? `Before you drive off, compare it with the known damage (${damages.length}) and report anything new.`
+    : 'Before you drive off, look it over and report any damage.';
+
   return {
     title: 'Are you at the car?',
-    message: `${dotted(car.name, plate)}\nThis opens its doors and starts your rental.`,
+    message: `${dotted(car.name, plate)}\nThis opens its doors and starts your rental. ${check}`,
     confirmLabel: 'Unlock and start',
     cancelLabel: 'Not yet',
+  };
+}
+
+export function lateQuestion(station: string, arriveAt: string, minutesLate: number): Question {
+  return {
+    title: `You will be ${formatDuration(minutesLate)} late`,
+    message: `The soonest you can be at ${station} is ${formatTime(arriveAt)}. You pay from the pick-up time, unless you move the booking.`,
+    confirmLabel: 'Move the booking',
+    cancelLabel: 'Keep it and show the way',
   };
 }
 

@@ -1,4 +1,10 @@
-import type { MobilityKind, MobilityStation } from '@halto/contract';
+import {
+  WALK_SPEED_FACTORS,
+  type MobilityKind,
+  type MobilityStation,
+  type NearbyStation,
+  type WalkSpeed,
+} from '@halto/contract';
 import type { Tone } from '../../../theme/tokens';
 import { countOf } from '../../../utils';
 
@@ -18,4 +24,14 @@ export function describeAvailability(station: MobilityStation): { label: string;
     ? `${available} of ${countOf(total, vehicle)}`
     : countOf(available, vehicle);
   return { label: `${count} available`, tone: 'good' };
+}
+
+/** As the crow flies, for a rider who follows the streets. */
+const METRES_PER_MINUTE = 58;
+const LONGEST_WALK_MINUTES = 30;
+
+/** Null for a station that few would walk to. */
+export function walkMinutesTo({ distanceMetres }: NearbyStation, speed: WalkSpeed): number | null {
+  const minutes = Math.ceil(distanceMetres / (METRES_PER_MINUTE * WALK_SPEED_FACTORS[speed]));
+  return minutes <= LONGEST_WALK_MINUTES ? Math.max(1, minutes) : null;
 }

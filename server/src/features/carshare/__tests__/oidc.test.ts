@@ -15,7 +15,14 @@ test('keeps the old refresh token when an operator that does not rotate sends no
   );
   onTestFinished(host.close);
 
-  const settings = { issuer: host.url, clientId: 'halto', clientSecret: 'secret', extraScopes: [] };
+  const settings = {
+    issuer: host.url,
+    clientId: 'halto',
+    clientSecret: 'secret',
+    extraScopes: [],
+    customerClaim: 'sub',
+    signInParameters: {},
+  };
   const accounts = oidcAccounts(settings, `${host.url}/callback`, createLog('silent'));
 
   expect(await accounts.refresh('old')).toEqual({

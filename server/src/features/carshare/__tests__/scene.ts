@@ -1,9 +1,10 @@
 import { carBookingsApi, carOffersApi, linkedAccountsApi } from '@halto/contract';
 import { addMinutes } from 'date-fns';
-import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect } from 'vitest';
 import { createSettableClock } from '../../../../../dev/server/clock';
 import { DEMO_FLEET } from '../../../../../dev/server/sharing/fleet';
 import { startOperator, type StandInOperator } from '../../../../../test/operator';
+import { COMPANY } from '../../../../../test/operator/company';
 import { linkAccount } from '../../../../../test/operator/consent';
 import { TEST_START } from '../../../../../test/server/testDay';
 import {
@@ -28,6 +29,31 @@ export async function startServer(
   });
   await started.app.features.stations.refresh();
   return started;
+}
+
+/** The usual operator, and one that makes every other choice that needs no setting. */
+const OPERATORS = Object.entries({
+  'the usual operator': {},
+  'another operator': {
+    repeatsFare: true,
+    renamesBookings: true,
+    omitsCurrency: true,
+    takesDeposit: true,
+    inclusiveScales: true,
+    signIn: 'secretInBody',
+  },
+});
+
+export function flip(switches) {
+  Object.assign(operator.state.switches, switches);
+}
+
+/** Runs the tests over each of the operators. */
+export function atEachOperator(tests: () => void) {
+  describe.each(OPERATORS)('at %s', (_, switches) => {
+    beforeEach(() => flip(switches));
+    tests();
+  });
 }
 
 /** One server and one operator for the file, both put back to the start before each test. */
@@ -55,7 +81,9 @@ export function setUpScene() {
     const { clientSecret, apiKey } = operator.state.partner;
     const traces = await everythingWritten();
     expect(
-      [...operator.tokens.issued, clientSecret, apiKey].filter(secret => traces.includes(secret)),
+      [...operator.tokens.issued, clientSecret, apiKey, COMPANY.keySafePin].filter(secret =>
+        traces.includes(secret),
+      ),
     ).toEqual([]);
   });
 

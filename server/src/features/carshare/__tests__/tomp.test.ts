@@ -9,7 +9,7 @@ let host, tomp, reply: () => Response;
 
 beforeAll(async () => {
   host = await listen(() => reply(), { host: '127.0.0.1', port: 0 });
-  tomp = tompBookings({ url: host.url, apiKey: 'key', maasId: 'halto' });
+  tomp = tompBookings({ url: host.url, apiKey: 'key', maasId: 'halto', apiVersion: '1.6.1' });
 });
 afterAll(() => host.close());
 
@@ -34,7 +34,8 @@ function inquire(...options) {
 test('reads an option with no legs, for a class and not a car', async () => {
   expect(await inquire(SMALL)).toMatchObject([
     {
-      classId: 's',
+      typeId: 's',
+      anyOfType: true,
       car: { id: 'class:s', name: 'Small car', seats: null },
       price: { parts: [{ kind: 'fixed', cents: 995 }] },
     },
@@ -55,6 +56,7 @@ test('passes over options for other stations, times and vehicles', async () => {
 });
 
 const HOURLY = { type: 'FLEX', amount: 3, unitType: 'HOUR', units: 1 };
+const BY_MINUTE = { type: 'FLEX', amount: 0.01, unitType: 'MINUTE', units: 1 };
 
 test.each([
   ['miles', [{ type: 'FLEX', amount: 0.29, unitType: 'MILE', units: 1 }], 32 * 29],
@@ -66,6 +68,23 @@ test.each([
       { ...HOURLY, scaleFrom: 60, scaleType: 'MINUTE' },
     ],
     1100,
+  ],
+  [
+    'minutes 0 to 59 and from 60',
+    [
+      { ...BY_MINUTE, amount: 0.1, scaleTo: 59 },
+      { ...BY_MINUTE, scaleFrom: 60 },
+    ],
+    720,
+  ],
+  ['minutes 0 to 59 alone', [{ ...BY_MINUTE, scaleTo: 59 }], 60],
+  ['the first hour alone', [{ ...HOURLY, scaleTo: 1 }], 300],
+  [
+    'hours 0 to 0, 1 to 1 and from 2',
+    [0, 1]
+      .map(hour => ({ ...HOURLY, amount: 5, scaleFrom: hour, scaleTo: hour }))
+      .concat({ ...HOURLY, scaleFrom: 2, scaleTo: 9 }),
+    1300,
   ],
   ['a cap', [HOURLY, { type: 'MAX', amount: 7.5 }], 750],
   [
@@ -106,6 +125,7 @@ test('names the setting when a call with no customer is not authorised', async (
 test('adds up the journal, with refunds and without the deposit', async () => {
   const entries = [
     { category: 'DEPOSIT', amount: 100 },
+    { details: { category: 'DEPOSIT' }, amount: 500 },
     { category: 'FARE', amount: 21.1, distance: 40 },
     { category: 'REFUND', amount: -1.2 },
   ];
@@ -115,5 +135,62 @@ test('adds up the journal, with refunds and without the deposit', async () => {
     cents: 1990,
     currency: 'EUR',
     distanceKm: 40,
+  });
+});
+
+const FEE = { type: 'FIXED', name: 'Booking fee', amount: 1 };
+
+test.each([
+  ['the same fare', [HOURLY], [{ ...HOURLY, name: 'Time' }], 900],
+  ['a fee and the fare of the leg again', [FEE, HOURLY], [HOURLY], 1000],
+  ['different parts', [FEE], [HOURLY, { ...FEE, name: 'Unlocking' }], 1100],
+])('counts each part once when booking and leg have %s', async (_, ofBooking, ofLeg, cents) => {
+  const legs = [{ assetType: SMALL.mainAssetType, pricing: priced(...ofLeg) }];
+  const [{ price }] = await inquire({ pricing: priced(...ofBooking), legs });
+
+  expect(carCost(price, { minutes: 180, km: 0 }).totalCents).toBe(cents);
+});
+
+test('one odd option does not cost the others, and takes its currency from them', async () => {
+  const inFrancs = { ...SMALL, pricing: priced({ amount: 1, currencyCode: 'CHF' }) };
+  const bare = { ...SMALL, pricing: { parts: [{ amount: 2 }] } };
+  const options = await inquire({ legs: 'none' }, { ...SMALL, pricing: null }, bare, inFrancs);
+
+  expect(options.map(({ price }) => price.currency)).toEqual(['CHF', 'CHF']);
+});
+
+test('takes codes, words and https links for the rider, and no advertising', async () => {
+  const token = (tokenType, tokenData) => ({ tokenType, tokenData: { tokenType, ...tokenData } });
+  const glovebox = { type: 'PLAIN_TEXT', text: 'Card: glove box\0\nPIN <1234>' };
+  const leg = {
+    assetType: SMALL.mainAssetType,
+    allAssetAccessData: [
+      token('tokenDefault', { pin: 4821, safe_number: '07', url: 'http://cars.example/key' }),
+      token('tokenDeeplink', { url: 'cars://open' }),
+      token('tokenQR', { base64: 'AAAA' }),
+    ],
+    userCommunication: [
+      glovebox,
+      {
+        type: 'HTML',
+        text: '<p>Plug in &amp; <a href="https://cars.example/?a=1&amp;b=2">go</a></p>',
+      },
+      { type: 'URL', url: 'javascript:alert(1)' },
+      { type: 'PLAIN_TEXT', goal: 'SALES', text: 'Buy more' },
+      null,
+    ],
+  };
+  reply = () => Response.json({ state: 'CONFIRMED', legs: [leg], userCommunication: [glovebox] });
+
+  expect((await tomp.read(caller, '1')).instructions).toEqual({
+    access: [
+      { kind: 'code', label: 'PIN', code: '4821' },
+      { kind: 'code', label: 'Safe number', code: '07' },
+    ],
+    advice: [
+      { kind: 'text', text: 'Card: glove box \nPIN <1234>' },
+      { kind: 'text', text: 'Plug in & go' },
+      { kind: 'link', url: 'https://cars.example/?a=1&b=2' },
+    ],
   });
 });

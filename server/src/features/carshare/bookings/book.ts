@@ -13,7 +13,7 @@ import { startDeadline } from '../deadline';
 import { grantOf, linkOf, openAccess, type Access } from '../link/access';
 import { checkSearch, offerFor } from '../offers/rentals';
 import { OperatorFault, type BookableOption } from '../operator/CarshareOperator';
-import { refusal } from '../refusals';
+import { customRefusal, describeFailure, refusal } from '../refusals';
 import { carBookings, linkedAccounts, type BookingRow } from '../tables';
 import { saveChanges } from './changes';
 import { confirm } from './confirm';
@@ -82,6 +82,7 @@ function draftRow(
     operatorPhone: profile.phone,
     station: { id, name, address, lat, lon },
     car: offer.car,
+    typeId: offer.typeId,
     pickUpAt: new Date(order.pickUpAt),
     returnAt: new Date(order.returnAt),
     distanceKm: order.distanceKm,
@@ -135,9 +136,11 @@ async function confirmNew(context: Context, access: Access, lease: Lease): Promi
   }
 }
 
-function unlessFailed(context: Context, row: BookingRow): BookingRow {
-  if (row.failure) throw refusal(context, row.failure);
-  return row;
+function unlessFailed(row: BookingRow): BookingRow {
+  if (!row.failure) return row;
+
+  const { code, message } = describeFailure(row.failure, row.operator);
+  throw customRefusal(code, message);
 }
 
 async function answerRepeat(
@@ -151,7 +154,7 @@ async function answerRepeat(
           leaveInDoubt(context, earlier, error),
         )
       : earlier;
-  return storedBooking(context, unlessFailed(context, row));
+  return storedBooking(context, unlessFailed(row));
 }
 
 /** A request with the same key may overtake this one at any step. Both then give its booking. */
@@ -178,5 +181,5 @@ export async function book(context: Context, order: Order): Promise<CarBooking> 
   if ('earlier' in stored) return answerRepeat(context, stored.earlier, deadline);
 
   const row = await confirmNew(context, access, stored.lease);
-  return toBooking(context, unlessFailed(context, row), true);
+  return toBooking(context, unlessFailed(row), true);
 }

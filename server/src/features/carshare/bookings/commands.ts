@@ -9,14 +9,23 @@ import {
   type RentalTimes,
 } from '@halto/contract';
 import { max } from 'date-fns';
+import { and, ne } from 'drizzle-orm';
+import { ApiError } from '../../../errors';
 import type { Context } from '../context';
 import { startDeadline } from '../deadline';
 import { openAccess, type Access } from '../link/access';
-import { OperatorFault, type Caller, type OperatorBooking } from '../operator/CarshareOperator';
+import {
+  asFault,
+  OperatorFault,
+  type Caller,
+  type Instructions,
+  type OperatorBooking,
+} from '../operator/CarshareOperator';
 import { customRefusal, ignoreOperatorFaults, refusal, type RefusalCode } from '../refusals';
-import type { BookingRow } from '../tables';
-import { changesFrom, saveChanges, type Changes } from './changes';
-import { withLease, type Lease } from './lease';
+import { carBookings, type BookingRow } from '../tables';
+import { saveChanges, type Changes } from './changes';
+import { addInstructions, changesFrom } from './following';
+import { holdsLease, withLease, type Lease } from './lease';
 import { storedBooking, timesOf, toBooking, type BookingId } from './queries';
 import { addFinalCost, reread } from './reconcile';
 
@@ -29,7 +38,7 @@ export interface BookingCommand {
   /** Refuses before the operator is asked. */
   check?(context: Context, row: BookingRow): void;
   /** Gives the booking where the operator's answer holds it. */
-  send(context: Context, caller: Caller, row: BookingRow): Promise<OperatorBooking | null>;
+  send(context: Context, caller: Caller, row: BookingRow): Promise<OperatorBooking | Instructions>;
 }
 
 function refuseTimes(problem: string | null): void {
@@ -62,8 +71,7 @@ export function extendCommand(returnAt: string): BookingCommand {
       if (end <= max([row.returnAt, clock.now()])) refuseTimes('Choose a later return time.');
       refuseTimes(returnTimeProblem({ ...timesOf(row), returnAt }, profile.limits));
     },
-    send: ({ operator }, caller, row) =>
-      operator.command(caller, row.legId, 'extend', end).then(() => null),
+    send: ({ operator }, caller, row) => operator.command(caller, row.legId, 'extend', end),
   };
 }
 
@@ -92,7 +100,7 @@ export function doorCommand(action: keyof typeof DOOR_GOALS): BookingCommand {
     goal: DOOR_GOALS[action],
     whenRefused: 'action_refused',
     send: ({ operator, clock }, caller, row) =>
-      operator.command(caller, row.legId, action, clock.now()).then(() => null),
+      operator.command(caller, row.legId, action, clock.now()),
   };
 }
 
@@ -105,6 +113,12 @@ function isRepeat(command: BookingCommand, row: BookingRow): boolean {
   return ['extend', 'cancel', 'return'].includes(command.action) && isDone(command, row);
 }
 
+function notAllowed(context: Context, { status }: BookingRow): ApiError {
+  return status === 'cancelled'
+    ? customRefusal('action_not_allowed', 'This booking has been cancelled.')
+    : refusal(context, 'action_not_allowed');
+}
+
 /** After a refusal or a lost reply the operator's state decides, since the command may be done. */
 async function recoverFromFault(
   context: Context,
@@ -115,7 +129,7 @@ async function recoverFromFault(
 ): Promise<Lease> {
   const current = await reread(context, access, lease).catch(ignoreOperatorFaults(context));
   if (current && isDone(command, current)) return current;
-  if (current && current.status !== lease.status) throw refusal(context, 'action_not_allowed');
+  if (current && current.status !== lease.status) throw notAllowed(context, current);
 
   if (fault.kind === 'unavailable')
     throw refusal(context, current ? 'action_failed' : 'outcome_unknown', fault);
@@ -129,25 +143,53 @@ async function sendCommand(
   lease: Lease,
   command: BookingCommand,
 ): Promise<Lease> {
-  const answer = await access
-    .call(caller => command.send(context, caller, lease))
-    .catch((error: unknown) => {
-      if (error instanceof OperatorFault) return error;
-      throw error;
-    });
+  const answer = await access.call(caller => command.send(context, caller, lease)).catch(asFault);
   if (answer instanceof OperatorFault)
     return recoverFromFault(context, access, lease, command, answer);
 
-  const now = context.clock.now();
-  if (answer) {
-    const current = await saveChanges(context, lease, changesFrom(lease, answer, now));
+  if ('state' in answer) {
+    const current = await saveChanges(context, lease, changesFrom(context, lease, answer));
     if (!isDone(command, current)) throw refusal(context, 'outcome_unknown');
     return current;
   }
 
   // The operator said yes and no more. Reading brings what else changed, such as the price.
-  const done = await saveChanges(context, lease, { ...command.goal, checkedAt: now });
+  const done = await saveChanges(context, lease, {
+    ...command.goal,
+    ...addInstructions(context, lease, answer),
+    checkedAt: context.clock.now(),
+  });
   return (await reread(context, access, done).catch(ignoreOperatorFaults(context))) ?? done;
+}
+
+/** Noted first, so that the job finds out what happened if this server dies. */
+function noteRequest(
+  context: Context,
+  lease: Lease,
+  { action, goal }: BookingCommand,
+): Promise<Lease> {
+  const now = context.clock.now();
+  const { pickUpAt, returnAt } = timesOf({ ...lease, ...goal });
+
+  return saveChanges(context, lease, {
+    nextCheckAt: now,
+    operatorChanges: [],
+    ...(action === 'cancel' && { cancelAskedAt: now }),
+    ...(goal.returnAt && { askedTimes: { pickUpAt, returnAt } }),
+    // What we last knew of the doors must not pass for the operator's word that this is done.
+    ...(lease.doors === goal.doors && { doors: null }),
+  });
+}
+
+/** A request to cancel that came to nothing must not pass off a later cancellation as the rider's. */
+async function forgetFailedCancel({ db }: Context, lease: Lease, error: unknown): Promise<void> {
+  const fault = error instanceof ApiError ? error.cause : error;
+  if (fault instanceof OperatorFault && fault.replyLost) return;
+
+  await db
+    .update(carBookings)
+    .set({ cancelAskedAt: null })
+    .where(and(holdsLease(lease), ne(carBookings.status, 'cancelled')));
 }
 
 export async function executeCommand(
@@ -163,18 +205,20 @@ export async function executeCommand(
     const now = context.clock.now();
     const booking = toBooking(context, lease, true);
     if (!booking.linked || !carActions(booking, now).includes(command.action)) {
-      throw refusal(context, 'action_not_allowed');
+      throw notAllowed(context, lease);
     }
     command.check?.(context, lease);
     const access = await openAccess(context, lease, deadline);
 
-    // Noted first, so that the job finds out what happened if this server dies.
-    const cancelAskedAt = command.action === 'cancel' ? now : lease.cancelAskedAt;
-    // What we last knew of the doors must not pass for the operator's word that this is done.
-    const doors = lease.doors === command.goal.doors ? null : lease.doors;
-    const noted = await saveChanges(context, lease, { nextCheckAt: now, cancelAskedAt, doors });
-
-    await addFinalCost(context, access, await sendCommand(context, access, noted, command));
+    const noted = await noteRequest(context, { ...lease, riderWaits: true }, command);
+    const done = await sendCommand(context, access, noted, command).catch(
+      async (error: unknown) => {
+        if (command.action === 'cancel' && !lease.cancelAskedAt)
+          await forgetFailedCancel(context, lease, error);
+        throw error;
+      },
+    );
+    await addFinalCost(context, access, done);
   });
 
   return storedBooking(context, bookingId);

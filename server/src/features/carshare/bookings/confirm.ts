@@ -1,18 +1,23 @@
-import { isSameCarPrice } from '@halto/contract';
-import { addHours, addMinutes, clamp, differenceInMinutes, isEqual } from 'date-fns';
+import { addHours, addMinutes, clamp, differenceInMinutes } from 'date-fns';
 import type { Context } from '../context';
 import type { Access } from '../link/access';
 import {
+  asFault,
   isFault,
   OperatorFault,
   type FaultKind,
   type OperatorBooking,
 } from '../operator/CarshareOperator';
 import type { BookingFailure, BookingRow } from '../tables';
-import { changesFrom, type Changes } from './changes';
+import { saveChanges, type Changes } from './changes';
+import { objectionTo } from './differences';
+import { changesFrom, idChanges } from './following';
+import type { Lease } from './lease';
+import { traceLostHold, type Trace } from './lostHolds';
 
-// TOMP has no idempotency key, but the offer's id is stored before anything is held. So after
-// any doubtful answer the booking is read, and the operator's state decides.
+// TOMP has no idempotency key, but the offer's id is stored before anything is held, and the
+// booking's as soon as it is known. So after any doubtful answer the booking is looked up, and the
+// operator's state decides.
 
 // A hold that got no answer may still arrive. It is sent again for a while, and the booking counts
 // as not made only once the last one has had ample time.
@@ -34,8 +39,14 @@ const FAILURES: Partial<Record<FaultKind, BookingFailure>> = {
 
 type Outcome = OperatorBooking | BookingFailure;
 
-interface Steps extends Record<'hold' | 'commit' | 'cancel', () => Promise<OperatorBooking>> {
+interface Steps extends Record<'hold' | 'commit' | 'giveBack', () => Promise<OperatorBooking>> {
   read(): Promise<OperatorBooking | null>;
+  traceHold(): Promise<Trace>;
+  objectionTo(booking: OperatorBooking): BookingFailure | null;
+}
+
+function isOff({ state }: OperatorBooking): boolean {
+  return state === 'cancelled' || state === 'lapsed' || state === 'rejected';
 }
 
 /** Throws the error again unless it is the operator's clear no. */
@@ -45,49 +56,60 @@ function failureOf(error: unknown): BookingFailure {
   return failure;
 }
 
-async function hold(steps: Steps): Promise<Outcome> {
+/** Under the offer's id, or else under one of its own. An offer that was taken up may be "gone". */
+async function find(steps: Steps): Promise<Trace> {
+  const booking = await steps.read();
+  if (booking && (booking.reference || !isOff(booking))) return booking;
+
+  const trace = await steps.traceHold();
+  return trace === 'none' && booking ? booking : trace;
+}
+
+async function hold(steps: Steps, { isRepeat = false } = {}): Promise<Outcome> {
   try {
     return await steps.hold();
   } catch (error) {
-    const mayExist = isFault(error, 'unavailable', 'conflict', 'forbidden');
-    return (mayExist ? await steps.read() : null) ?? failureOf(error);
-  }
-}
+    if (isRepeat || isFault(error, 'unavailable')) {
+      const found = await find(steps);
+      if (typeof found !== 'string') return found;
 
-/** Only a hold that is surely gone is a failure: an earlier COMMIT may yet reach one that stays. */
-async function release(steps: Steps, reason: BookingFailure): Promise<BookingFailure> {
-  await steps.cancel();
-  return reason;
-}
-
-async function commit(steps: Steps): Promise<Outcome> {
-  try {
-    return await steps.commit();
-  } catch (error) {
-    if (!(error instanceof OperatorFault)) throw error;
-
-    const booking = await steps.read();
-    return booking?.state === 'held'
-      ? release(steps, failureOf(error))
-      : (booking ?? failureOf(error));
+      const failure = failureOf(error);
+      return found === 'unsure' ? 'hold_untraced' : failure;
+    }
+    return (
+      (isFault(error, 'conflict', 'forbidden') ? await steps.read() : null) ?? failureOf(error)
+    );
   }
 }
 
 async function resume(steps: Steps, minutesOld: number): Promise<Outcome> {
-  const booking = await steps.read();
-  if (booking) return booking;
+  const found = await find(steps);
+  if (typeof found !== 'string') return found;
 
-  if (minutesOld < RESEND_HOLD_MINUTES) return hold(steps);
-  return minutesOld < GIVE_UP_MINUTES ? { state: 'undecided' } : 'hold_expired';
+  if (minutesOld < RESEND_HOLD_MINUTES) return hold(steps, { isRepeat: true });
+  if (minutesOld < GIVE_UP_MINUTES) return { state: 'undecided' };
+  return found === 'unsure' ? 'hold_untraced' : 'hold_expired';
 }
 
-/** Why a hold is not what the rider agreed to, if it is not. */
-function objectionTo(held: OperatorBooking, row: BookingRow): BookingFailure | null {
-  const { pickUpAt = row.pickUpAt, returnAt = row.returnAt, price = row.price } = held;
+/** Only a booking that is surely gone is a failure: an earlier COMMIT may yet reach one that stays. */
+async function giveBack(steps: Steps, reason: BookingFailure): Promise<Outcome> {
+  const answer = await steps.giveBack().catch(asFault);
+  const booking = answer instanceof OperatorFault ? await steps.read() : answer;
+  if (booking && isOff(booking)) return reason;
 
-  if (!isEqual(pickUpAt, row.pickUpAt) || !isEqual(returnAt, row.returnAt))
-    return 'booking_rejected';
-  return isSameCarPrice(price, row.price) ? null : 'price_changed';
+  // The operator will not take it back, so the rider has this booking and must be told.
+  if (booking?.state === 'confirmed' && !isFault(answer, 'unavailable')) return booking;
+  throw new OperatorFault('unavailable', 'It has not taken a booking back.');
+}
+
+async function commit(steps: Steps): Promise<Outcome> {
+  const answer = await steps.commit().catch(asFault);
+  const booking = answer instanceof OperatorFault ? await steps.read() : answer;
+  if (!booking) return failureOf(answer);
+  if (booking !== answer && booking.state === 'held') return giveBack(steps, failureOf(answer));
+
+  const objection = !isOff(booking) && steps.objectionTo(booking);
+  return objection ? giveBack(steps, objection) : booking;
 }
 
 function decisionDueAt({ pickUpAt, createdAt }: BookingRow): Date {
@@ -103,44 +125,65 @@ async function conclude(
   row: BookingRow,
   now: Date,
 ): Promise<Outcome> {
-  if (booking.state === 'held') {
-    const objection = objectionTo(booking, row);
-    return objection ? release(steps, objection) : commit(steps);
-  }
+  if (booking.state === 'started' || booking.state === 'finished') return booking;
+
+  const objection = steps.objectionTo(booking);
+  if (objection) return isOff(booking) ? objection : giveBack(steps, objection);
+  if (booking.state === 'held') return commit(steps);
   if (booking.state !== 'undecided' || now < decisionDueAt(row)) return booking;
 
-  return release(steps, 'hold_expired').catch((error: unknown): BookingFailure => {
+  return giveBack(steps, 'hold_expired').catch((error: unknown): BookingFailure => {
     // Once its time is over it can give the rider no car, even if the operator will not cancel it.
     if (error instanceof OperatorFault && now >= row.returnAt) return 'hold_expired';
     throw error;
   });
 }
 
+function stepsFor(context: Context, access: Access, row: BookingRow): Steps {
+  const { operator, clock } = context;
+
+  return {
+    hold: () => access.call(caller => operator.hold(caller, row.reference)),
+    commit: () => access.call(caller => operator.commit(caller, row.reference)),
+    giveBack: () => access.call(caller => operator.giveBack(caller, row.reference)),
+    read: () => access.call(caller => operator.read(caller, row.reference)),
+    traceHold: () =>
+      traceLostHold(context, access, row).catch((error: unknown): Trace => {
+        // The list is optional in TOMP, so its failing may be for good.
+        if (error instanceof OperatorFault && clock.now() >= decisionDueAt(row)) return 'unsure';
+        throw error;
+      }),
+    objectionTo: booking =>
+      booking.price === null
+        ? 'price_changed'
+        : objectionTo(row, { ...row, ...changesFrom(context, row, booking) }),
+  };
+}
+
 /** Takes a `confirming` booking as far as the operator lets it. Throws if the outcome stays unknown. */
 export async function confirm(
   context: Context,
   access: Access,
-  row: BookingRow,
+  lease: Lease,
   attempt: 'first' | 'later',
 ): Promise<Changes> {
-  const { operator, clock } = context;
-  const steps: Steps = {
-    hold: () => access.call(caller => operator.hold(caller, row.reference)),
-    commit: () => access.call(caller => operator.commit(caller, row.reference)),
-    cancel: () => access.call(caller => operator.cancel(caller, row.reference)),
-    read: () => access.call(caller => operator.read(caller, row.reference)),
-  };
-
+  const { clock } = context;
+  const steps = stepsFor(context, access, lease);
   const found =
     attempt === 'first'
       ? await hold(steps)
-      : await resume(steps, differenceInMinutes(clock.now(), row.createdAt));
+      : await resume(steps, differenceInMinutes(clock.now(), lease.createdAt));
+
+  const ids = typeof found === 'string' ? {} : idChanges(lease, found);
+  const row = ids.reference ? await saveChanges(context, lease, ids) : lease;
   const outcome =
-    typeof found === 'string' ? found : await conclude(steps, found, row, clock.now());
+    typeof found === 'string'
+      ? found
+      : await conclude(stepsFor(context, access, row), found, row, clock.now());
 
   const changes: Changes =
     typeof outcome === 'string'
       ? { status: 'failed', failure: outcome }
-      : changesFrom(row, outcome, clock.now());
-  return { ...changes, refusedAtOnce: attempt === 'first' && changes.status === 'failed' };
+      : changesFrom(context, row, outcome);
+  return { ...ids, ...changes, refusedAtOnce: attempt === 'first' && changes.status === 'failed' };
 }

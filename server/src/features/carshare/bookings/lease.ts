@@ -15,7 +15,11 @@ const FIRST_PAUSE_MS = 20;
 const LONGEST_PAUSE_MS = 250;
 
 /** A booking's row, as the holder of its lease has it. */
-export type Lease = BookingRow & { leaseId: string };
+export type Lease = BookingRow & {
+  leaseId: string;
+  /** Held for a rider's command, whose answer tells them how it went. */
+  riderWaits?: boolean;
+};
 
 export function newLease(now: Date): { leaseId: string; leaseEndsAt: Date } {
   return { leaseId: crypto.randomUUID(), leaseEndsAt: addMilliseconds(now, LEASE_MS) };

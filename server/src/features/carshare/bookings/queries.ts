@@ -1,9 +1,10 @@
 import { isOpenCarBooking, MOST_LISTED_CAR_BOOKINGS, type CarBooking } from '@halto/contract';
-import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { advisoryLock } from '../../../db/locks';
 import type { Services } from '../../../feature';
-import { customRefusal, refusalMessage } from '../refusals';
+import { unseal } from '../link/sealed';
+import { customRefusal, describeFailure } from '../refusals';
 import { carBookings, linkedAccounts, type BookingRow } from '../tables';
 
 export function timesOf(row: BookingRow): Pick<CarBooking, 'pickUpAt' | 'returnAt' | 'checkedAt'> {
@@ -14,10 +15,16 @@ export function timesOf(row: BookingRow): Pick<CarBooking, 'pickUpAt' | 'returnA
   };
 }
 
-export function toBooking({ settings }: Services, row: BookingRow, hasLink: boolean): CarBooking {
+export function toBooking(
+  { settings, secrets }: Services,
+  row: BookingRow,
+  hasLink: boolean,
+): CarBooking {
   // A booking outlives the connection to its operator.
   const profile = settings.carshare?.feed === row.provider ? settings.carshare.profile : null;
   const canceller = row.cancelAskedAt ? 'rider' : 'operator';
+  const { access = [], advice = [] } =
+    unseal(secrets, 'car instructions', row.sealedInstructions) ?? {};
 
   return {
     ...timesOf(row),
@@ -34,11 +41,13 @@ export function toBooking({ settings }: Services, row: BookingRow, hasLink: bool
     cancellation: row.cancellation,
     remoteAccess: profile?.remoteAccess ?? false,
     doors: row.status === 'started' ? row.doors : null,
+    instructions: [...access, ...advice],
+    damages: row.damages,
+    chargePercent: row.chargePercent,
+    reports: row.reports.filter(report => report.arrived).map(({ kind, at }) => ({ kind, at })),
+    operatorChanges: row.operatorChanges,
     cancelledBy: row.status === 'cancelled' ? canceller : null,
-    failure: row.failure && {
-      code: row.failure,
-      message: refusalMessage(row.failure, row.operator),
-    },
+    failure: row.failure && describeFailure(row.failure, row.operator),
     finalCost: row.finalCost,
     linked: hasLink && profile !== null,
   };
@@ -49,11 +58,10 @@ export interface BookingId {
   id: string;
 }
 
-export const hasWorkingLink = and(
+export const isLinkOfBooking = and(
   eq(linkedAccounts.userId, carBookings.userId),
   eq(linkedAccounts.provider, carBookings.provider),
   eq(linkedAccounts.externalId, carBookings.externalId),
-  isNotNull(linkedAccounts.sealedTokens),
 );
 
 export function bookingWith({ userId, id }: BookingId): SQL | undefined {
@@ -79,13 +87,17 @@ export async function openBookingRows(
 
 async function selectBookings(services: Services, where: SQL | undefined): Promise<CarBooking[]> {
   const rows = await services.db
-    .select({ row: carBookings, link: linkedAccounts.externalId })
+    .select({ row: carBookings, tokens: linkedAccounts.sealedTokens })
     .from(carBookings)
-    .leftJoin(linkedAccounts, hasWorkingLink)
+    .leftJoin(linkedAccounts, isLinkOfBooking)
     .where(where)
     .orderBy(desc(isNull(carBookings.endedAt)), desc(carBookings.pickUpAt))
     .limit(MOST_LISTED_CAR_BOOKINGS);
-  return rows.map(({ row, link }) => toBooking(services, row, link !== null));
+
+  // One customer has one link, so its tokens need opening only once.
+  const sealed = rows.find(({ tokens }) => tokens)?.tokens ?? null;
+  const linkWorks = unseal(services.secrets, 'link tokens', sealed) !== null;
+  return rows.map(({ row, tokens }) => toBooking(services, row, linkWorks && tokens !== null));
 }
 
 export function listBookings(services: Services, userId: string): Promise<CarBooking[]> {

@@ -1,15 +1,18 @@
 import type { CarBooking } from '@halto/contract';
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lte, or } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import { ApiError } from '../../../errors';
 import type { Context } from '../context';
 import { startDeadline, startShortDeadline } from '../deadline';
 import { openAccess, type Access } from '../link/access';
 import { ignoreOperatorFaults } from '../refusals';
 import { carBookings, linkedAccounts } from '../tables';
-import { changesFrom, saveChanges } from './changes';
+import { saveChanges } from './changes';
 import { confirm } from './confirm';
+import { mailAboutExpiry } from './expiredLinks';
+import { changesFrom } from './following';
 import { withLease, type Lease } from './lease';
-import { hasWorkingLink, storedBooking, type BookingId } from './queries';
+import { isLinkOfBooking, storedBooking, type BookingId } from './queries';
 
 const CHECKS_AT_ONCE = 6;
 // A run of the job ends before the next one starts, even when the operator hangs.
@@ -29,7 +32,7 @@ export async function reread(context: Context, access: Access, lease: Lease): Pr
 
   // TOMP's 404 may also mean "not yours to see", which is no ground to tell a rider it is cancelled.
   if (!booking) context.log.warn({ booking: lease.id }, 'The operator does not know a booking');
-  const changes = booking ? changesFrom(lease, booking, context.clock.now()) : {};
+  const changes = booking ? changesFrom(context, lease, booking) : {};
   return saveChanges(context, lease, changes);
 }
 
@@ -61,13 +64,27 @@ export async function readBooking(context: Context, bookingId: BookingId): Promi
   return storedBooking(context, bookingId);
 }
 
+const worksOrIsUntold = or(
+  isNotNull(linkedAccounts.sealedTokens),
+  eq(linkedAccounts.expiryMailed, false),
+);
+
+async function checkBooking(context: Context, bookingId: BookingId): Promise<void> {
+  try {
+    await reconcileBooking(context, bookingId, startDeadline());
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'link_expired')) throw error;
+    await mailAboutExpiry(context, bookingId.userId);
+  }
+}
+
 /** Settles what is `confirming`, and notices what the operator has cancelled, changed or billed. */
 export async function reconcileDueBookings(context: Context, now: Date): Promise<void> {
   const stopAt = performance.now() + LONGEST_RUN_MS;
   const due = await context.db
     .select({ id: carBookings.id, userId: carBookings.userId })
     .from(carBookings)
-    .innerJoin(linkedAccounts, hasWorkingLink)
+    .innerJoin(linkedAccounts, and(isLinkOfBooking, worksOrIsUntold))
     .where(
       and(lte(carBookings.nextCheckAt, now), eq(carBookings.provider, context.profile.provider)),
     )
@@ -76,7 +93,7 @@ export async function reconcileDueBookings(context: Context, now: Date): Promise
   await pLimit(CHECKS_AT_ONCE).map(due, async bookingId => {
     if (performance.now() > stopAt) return;
 
-    await reconcileBooking(context, bookingId, startDeadline()).catch((error: unknown) => {
+    await checkBooking(context, bookingId).catch((error: unknown) => {
       context.log.warn({ err: error, booking: bookingId.id }, 'A car booking could not be checked');
     });
   });

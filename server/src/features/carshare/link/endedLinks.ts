@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Queryable } from '../../../db/database';
 import { enqueue, handleTask, type TaskHandler } from '../../../jobs/tasks';
 import type { Context } from '../context';
-import { isFault, OperatorFault, type Tokens } from '../operator/CarshareOperator';
+import { asFault, type Tokens } from '../operator/CarshareOperator';
 import { endedLinks, linkedAccounts } from '../tables';
-import { createAccess, type Access } from './access';
+import { createAccess } from './access';
 import { seal, unseal, type EndedLink } from './sealed';
 
 const cleanUpTask = { name: 'wind_up_link', payload: z.object({ id: z.uuid() }) };
@@ -32,18 +32,12 @@ export async function queueEndedLink(
   await enqueue(transaction, cleanUpTask, queued);
 }
 
-async function cancelIfPossible(
-  { operator, log }: Context,
-  access: Access,
-  reference: string,
-): Promise<void> {
-  try {
-    await access.call(caller => operator.cancel(caller, reference));
-  } catch (error) {
-    // It is cancelled already, or it cannot be: either way, asking again is no use.
-    if (!(error instanceof OperatorFault) || isFault(error, 'unavailable')) throw error;
-    log.info({ err: error }, 'The operator refused to cancel a booking of a deleted account');
-  }
+/** A `catch` handler. It is done already, or it cannot be: either way, asking again is no use. */
+function acceptRefusal({ log }: Context): (error: unknown) => void {
+  return error => {
+    if (asFault(error).kind === 'unavailable') throw error;
+    log.info({ err: error }, 'The operator refused a call for a link that has ended');
+  };
 }
 
 async function isLinkedAgain({ db, profile }: Context, externalId: string): Promise<boolean> {
@@ -72,10 +66,11 @@ async function cleanUp(context: Context, id: string, link: EndedLink): Promise<v
     deadline: AbortSignal.timeout(JOB_DEADLINE_MS),
   });
   for (const reference of link.referencesToCancel)
-    await cancelIfPossible(context, access, reference);
+    await access.call(caller => operator.cancel(caller, reference)).catch(acceptRefusal(context));
 
   // Where the operator keeps one grant for each customer, revoking would end the new link too.
-  if (!(await isLinkedAgain(context, link.externalId))) await operator.revoke(tokens.refreshToken);
+  if (await isLinkedAgain(context, link.externalId)) return;
+  await operator.revoke(tokens.refreshToken).catch(acceptRefusal(context));
 }
 
 export function cleanUpEndedLinks(context: Context): TaskHandler {

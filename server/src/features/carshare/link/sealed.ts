@@ -1,5 +1,5 @@
 import type { Secrets } from '../../../secrets';
-import type { Grant, LinkChecks, Tokens } from '../operator/CarshareOperator';
+import type { Grant, Instructions, LinkChecks, Tokens } from '../operator/CarshareOperator';
 
 export interface EndedLink extends Grant {
   referencesToCancel: string[];
@@ -9,6 +9,7 @@ interface Sealables {
   'link checks': Omit<LinkChecks, 'state'>;
   'link tokens': Tokens;
   'ended link': EndedLink;
+  'car instructions': Instructions;
 }
 
 export function seal<Purpose extends keyof Sealables>(

@@ -11,7 +11,7 @@ import type { Access } from '../link/access';
 import {
   isFault,
   type BookableOption,
-  type CarOption,
+  type OperatorCar,
   type Rental,
 } from '../operator/CarshareOperator';
 import { customRefusal, refusal } from '../refusals';
@@ -37,11 +37,11 @@ export function rentalAt(
   return { station: { ...station, id: operatorId }, pickUpAt, returnAt };
 }
 
-export function isOptionFor({ car, typeId }: StationCar, option: CarOption): boolean {
-  return option.classId ? option.classId === typeId : option.car.id === car.id;
+export function isOptionFor({ car, typeId }: StationCar, option: OperatorCar): boolean {
+  return option.anyOfType ? option.typeId === typeId : option.car.id === car.id;
 }
 
-export function carWithRange(option: CarOption, fleet: StationCar[]): Car {
+export function carWithRange(option: OperatorCar, fleet: StationCar[]): Car {
   const listed = fleet.find(known => isOptionFor(known, option));
   return { ...option.car, rangeKm: option.car.rangeKm ?? listed?.car.rangeKm ?? null };
 }

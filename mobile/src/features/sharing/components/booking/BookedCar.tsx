@@ -2,21 +2,26 @@ import type { CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Text } from '../../../../components/ui';
+import { useNow } from '../../../../hooks';
 import { spacing } from '../../../../theme/tokens';
 import { dotted, formatDayTime } from '../../../../utils';
+import { isRentalAtHand } from '../../utils/rentalDay';
 import { CarHeading } from '../CarHeading';
 
 export function BookedCar({ booking }: { booking: CarBooking }): ReactElement {
-  const { car, plate, station, status } = booking;
+  const { car, plate, station, status, chargePercent } = booking;
   const isOff = status === 'cancelled' || status === 'failed';
   const plateLabel = plate ?? (status === 'confirmed' ? 'Plate to follow' : null);
+  // Days ahead, the charge says nothing about what the rider will find.
+  const charge =
+    isRentalAtHand(booking, useNow()) && chargePercent !== null && `${chargePercent}% charged`;
   const times = { 'Pick up': booking.pickUpAt, Return: booking.returnAt };
 
   return (
     <Card>
       <CarHeading
         name={car.name}
-        details={[dotted(station.name, station.address)]}
+        details={[dotted(station.name, station.address, charge)]}
         mark={plateLabel ? <Badge label={plateLabel} /> : null}
       />
       <Row style={styles.times}>

@@ -1,5 +1,12 @@
-import { carActions, isOpenCarBooking, type CarAction, type CarBooking } from '@halto/contract';
+import {
+  carActions,
+  isOpenCarBooking,
+  mayReportCarProblem,
+  type CarAction,
+  type CarBooking,
+} from '@halto/contract';
 import Bell from 'lucide-react-native/icons/bell';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Flag from 'lucide-react-native/icons/flag';
@@ -7,6 +14,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -16,6 +24,9 @@ import { useIsSlow } from '../../../../hooks/useIsSlow';
 import { colors } from '../../../../theme/tokens';
 import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 import { REMINDER_MINUTES } from '../../services/reminders';
+import { dayAndTime } from '../../utils/carWords';
+import { PROBLEM_NAMES } from '../../utils/problemWords';
+import { isRentalAtHand, mayHaveCar } from '../../utils/rentalDay';
 
 const ACTIONS = {
   unlock: { label: 'Unlock car', icon: LockOpen },
@@ -38,6 +49,7 @@ export interface BookingActionsProps {
   onAction: (action: CarAction, booking: CarBooking) => void;
   onFindWay: (booking: CarBooking) => void;
   onBookAgain: (booking: CarBooking) => void;
+  onOpen: (screen: 'WayBack' | 'KnownDamage' | 'ReportProblem') => void;
 }
 
 /** What a rider at the car needs is a button. The rest, such as a second try at a door, is a row. */
@@ -95,11 +107,20 @@ export function BookingMenu({
   booking,
   running,
   onAction,
+  onOpen,
   onAllowReminders,
 }: BookingActionsProps & { onAllowReminders?: () => void }): ReactElement {
   const { dial } = useOutsideLinks();
-  const { rows } = sortActions(booking, useNow());
+  const now = useNow();
+  const { rows } = sortActions(booking, now);
   const isSlow = useIsSlow(running !== null);
+
+  const isAtHand = isRentalAtHand(booking, now);
+  const mayReport =
+    booking.linked &&
+    (isAtHand || now >= new Date(booking.pickUpAt)) &&
+    mayReportCarProblem(booking, now);
+  const report = booking.reports.at(-1);
 
   const rowFor = (action: CarAction): ReactElement => (
     <ListRow
@@ -124,7 +145,25 @@ export function BookingMenu({
           onPress={onAllowReminders}
         />
       )}
+      {mayHaveCar(booking, now) && (
+        <ListRow icon={Route} title="Way back to the station" onPress={() => onOpen('WayBack')} />
+      )}
       {rows.filter(action => action !== 'cancel').map(rowFor)}
+      {isAtHand && booking.damages && (
+        <ListRow
+          icon={ClipboardList}
+          title={`Known damage (${booking.damages.length})`}
+          onPress={() => onOpen('KnownDamage')}
+        />
+      )}
+      {mayReport && (
+        <ListRow
+          icon={TriangleAlert}
+          title="Report a problem"
+          subtitle={report && `Sent ${dayAndTime(report.at)}: ${PROBLEM_NAMES[report.kind]}`}
+          onPress={() => onOpen('ReportProblem')}
+        />
+      )}
       <ListRow
         icon={Phone}
         title={`Call ${booking.operator}`}

@@ -1,7 +1,7 @@
-import type { CarBooking } from '@halto/contract';
+import { isOpenCarBooking, type CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Summary, Touchable } from '../../../../components/ui';
+import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
 import { colors, spacing } from '../../../../theme/tokens';
 import { formatMoney, spoken } from '../../../../utils';
 import { capitalised, describeTimes } from '../../utils/carWords';
@@ -17,18 +17,28 @@ interface BookingRowProps {
 export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElement {
   const { car, station, finalCost } = booking;
   const { title, tone } = describeBookingStatus(booking, now);
+  const news =
+    isOpenCarBooking(booking, now) &&
+    booking.operatorChanges.length > 0 &&
+    `Changed by ${booking.operator}`;
   const details = [capitalised(describeTimes(booking)), station.name];
   const cost = finalCost && formatMoney(finalCost.cents, finalCost.currency);
 
   return (
     <Touchable onPress={() => onOpen(booking)} pressedStyle={styles.pressed}>
-      <Summary sentence={spoken(car.name, title, ...details, cost)} style={styles.row}>
+      <Summary sentence={spoken(car.name, title, news, ...details, cost)} style={styles.row}>
         <CarHeading
           name={car.name}
           details={details}
           note={cost}
           mark={<Badge label={title} tone={tone} />}
-        />
+        >
+          {news ? (
+            <Text variant="captionStrong" color="warning">
+              {news}
+            </Text>
+          ) : null}
+        </CarHeading>
       </Summary>
     </Touchable>
   );

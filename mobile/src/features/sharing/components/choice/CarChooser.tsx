@@ -64,11 +64,11 @@ function Alternatives({
 }
 
 export function CarChooser(props: CarChooserProps): ReactElement {
-  const { operator, times, offers, selected, onSelect } = props.choice;
+  const { operator, times, offers, selected, unavailable, onSelect } = props.choice;
   const timeChoice = { times, limits: operator.limits, onChange: props.onTimes };
 
   function choose({ car, price, nextFree }: CarOffer): void {
-    onSelect(car.id);
+    onSelect(car);
     if (price || !nextFree) return;
 
     props.onTimes(nextFree);
@@ -83,6 +83,14 @@ export function CarChooser(props: CarChooserProps): ReactElement {
         {({ cars, alternatives }) => (
           <>
             {alternatives && <Alternatives {...alternatives} {...props} />}
+            {unavailable && !alternatives && (
+              <Banner
+                tone="warning"
+                icon={CalendarX}
+                title={`The ${unavailable.name} is not free for these times`}
+                message="Choose another car, or change the times."
+              />
+            )}
             <View role="radiogroup" aria-label="Cars" style={styles.cars}>
               {cars.map(offer => (
                 <OfferCard

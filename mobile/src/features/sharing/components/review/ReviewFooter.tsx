@@ -20,6 +20,7 @@ const TITLES: Partial<Record<string, string>> = {
 /** Confirming the same car and times again would only be refused again. */
 const NEEDS_NEW_CHOICE = [
   'car_taken',
+  'booking_rejected',
   'invalid_times',
   'station_not_found',
   'station_not_bookable',

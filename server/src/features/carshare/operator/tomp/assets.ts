@@ -1,19 +1,9 @@
-import type { Car } from '@halto/contract';
+import { carPartSchema, type Car, type CarDamage } from '@halto/contract';
 import { z } from 'zod';
-import { oneLine } from '../../../../feeds/oneLine';
+import { anyCarId, type OperatorCar } from '../CarshareOperator';
+import { detail, idSchema, readableItems, words } from './fields';
 
-/** Nothing that only describes a car is worth refusing an answer for. */
-function detail<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
-  return schema.optional().catch(undefined);
-}
-
-const words = detail(z.string().transform(oneLine).pipe(z.string().min(1)));
-
-export const idSchema = z
-  .string()
-  .min(1)
-  .max(400)
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u);
+const MOST_DAMAGES = 100;
 
 const propertiesSchema = detail(
   z.object({
@@ -33,9 +23,22 @@ export const assetTypeSchema = z.object({
   sharedProperties: propertiesSchema,
 });
 
+const damageSchema = z
+  .object({
+    vehicleComponent: z.string().toLowerCase().pipe(carPartSchema).catch('other'),
+    vehicleComponentName: words,
+    description: words,
+  })
+  .transform((damage): CarDamage => ({
+    part: damage.vehicleComponent,
+    description: [damage.vehicleComponentName, damage.description].filter(Boolean).join(': '),
+  }));
+
 export const assetSchema = z.object({
   id: idSchema,
   licensePlate: words,
+  stateOfCharge: detail(z.int().min(0).max(100)),
+  damages: detail(readableItems(damageSchema).transform(all => all.slice(0, MOST_DAMAGES))),
   overriddenProperties: propertiesSchema,
 });
 
@@ -56,18 +59,18 @@ const GEARBOXES = new Map<string | undefined, Car['gearbox']>([
   ['SEMIAUTOMATIC', 'automatic'],
 ]);
 
-export function toCar(
+export function toOperatorCar(
   type: z.infer<typeof assetTypeSchema>,
   asset: z.infer<typeof assetSchema> | null | undefined,
-): Car {
+): OperatorCar {
   const own = asset?.overriddenProperties;
   const shared = type.sharedProperties;
   const model = [own?.brand ?? shared?.brand, own?.model ?? shared?.model]
     .filter(Boolean)
     .join(' ');
 
-  return {
-    id: asset?.id ?? `class:${type.id}`,
+  const car: Car = {
+    id: asset?.id ?? anyCarId(type.id),
     name: model || (own?.name ?? shared?.name ?? 'Car'),
     carClass: type.assetSubClass ?? null,
     seats: own?.persons ?? shared?.persons ?? null,
@@ -76,4 +79,5 @@ export function toCar(
     // TOMP's schema allows no range above 100 metres, so it is taken from GBFS.
     rangeKm: null,
   };
+  return { car, typeId: type.id, anyOfType: !asset };
 }

@@ -7,10 +7,19 @@ const FAULT_KINDS: Record<number, FaultKind | undefined> = {
   401: 'unauthorized',
   403: 'forbidden',
   404: 'notFound',
+  405: 'unsupported',
   409: 'conflict',
   410: 'gone',
   428: 'customerBlocked',
+  501: 'unsupported',
 };
+
+/** A gateway gives these when it has not heard back from the operator. */
+const GATEWAY_STATUSES = [502, 504];
+
+const neverConnectedSchema = z.object({
+  cause: z.object({ code: z.enum(['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN']) }),
+});
 
 const errorSchema = z.object({ errorcode: z.int() });
 
@@ -26,7 +35,12 @@ export type TompClient = <Answer>(
   call: TompCall<Answer>,
 ) => Promise<Answer>;
 
-export function createTompClient({ url, apiKey, maasId }: CarshareSettings['tomp']): TompClient {
+export function createTompClient({
+  url,
+  apiKey,
+  maasId,
+  apiVersion,
+}: CarshareSettings['tomp']): TompClient {
   return async ({ accessToken, deadline }, { method, path, body, answer }) => {
     const response = await fetch(url + path, {
       method,
@@ -35,7 +49,7 @@ export function createTompClient({ url, apiKey, maasId }: CarshareSettings['tomp
       redirect: 'error',
       headers: {
         Api: 'TOMP',
-        'Api-Version': '1.6.1',
+        'Api-Version': apiVersion,
         'maas-id': maasId,
         'X-API-Key': apiKey,
         Accept: 'application/json',
@@ -45,7 +59,8 @@ export function createTompClient({ url, apiKey, maasId }: CarshareSettings['tomp
       },
       body: JSON.stringify(body),
     }).catch((cause: unknown) => {
-      throw new OperatorFault('unavailable', 'It gave no answer.', { cause });
+      const replyLost = !neverConnectedSchema.safeParse(cause).success;
+      throw new OperatorFault('unavailable', 'It gave no answer.', { cause, replyLost });
     });
 
     if (response.status === 401 && !accessToken) {
@@ -65,6 +80,7 @@ async function readAnswer<Answer>(response: Response, schema: z.ZodType<Answer>)
     throw new OperatorFault(
       FAULT_KINDS[response.status] ?? 'unavailable',
       `It answered with status ${response.status} (error code: ${errorcode}).`,
+      { replyLost: GATEWAY_STATUSES.includes(response.status) },
     );
   }
 
@@ -75,5 +91,6 @@ async function readAnswer<Answer>(response: Response, schema: z.ZodType<Answer>)
   throw new OperatorFault(
     'unavailable',
     `Its answer is not TOMP at "${path.join('.')}": ${message}`,
+    { replyLost: true },
   );
 }

@@ -1,6 +1,14 @@
-import { carPriceSchema, type CarBooking, type CarPrice, type CarPricePart } from '@halto/contract';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  carPriceSchema,
+  isSameCarPrice,
+  type CarBooking,
+  type CarPrice,
+  type CarPricePart,
+} from '@halto/contract';
 import { z } from 'zod';
 import { oneLine } from '../../../../feeds/oneLine';
+import { detail } from './fields';
 
 const KM_PER_MILE = 1.609344;
 
@@ -36,20 +44,39 @@ function toCents(amount: number): number {
   return Math.round(amount * 1e6) / 1e4;
 }
 
-function scaleOf(part: FarePart): CarPricePart['scale'] {
+function scaleUnitOf(part: FarePart): (typeof UNITS)[keyof typeof UNITS] | null {
   const unit = part.scaleType ?? part.unitType;
-  if (!unit || unit === 'PERCENTAGE' || (!part.scaleFrom && part.scaleTo == null)) return null;
-
-  const { of, size } = UNITS[unit];
-  return {
-    of,
-    from: (part.scaleFrom ?? 0) * size,
-    to: part.scaleTo == null ? null : part.scaleTo * size,
-  };
+  return unit && unit !== 'PERCENTAGE' ? UNITS[unit] : null;
 }
 
-function toPricePart(part: FarePart): CarPricePart | null {
-  const basics = { name: part.name || null, scale: scaleOf(part) };
+/**
+ * TOMP's wiki counts `scaleTo` in (minutes 0 to 59, then from 60), and its schema's examples do
+ * not (hours 0 to 1, then from 1). Where the next part starts shows which is meant, and failing
+ * that, an end just short of a round number.
+ */
+function scaleOf(part: FarePart, fare: FarePart[]): CarPricePart['scale'] {
+  const unit = scaleUnitOf(part);
+  const { scaleFrom, scaleTo } = part;
+  if (!unit || (!scaleFrom && scaleTo == null)) return null;
+
+  const { of, size } = unit;
+  const from = (scaleFrom ?? 0) * size;
+  if (scaleTo == null) return { of, from, to: null };
+
+  const isFollowedAt = (start: number): boolean =>
+    start * size > from &&
+    fare.some(other => {
+      const otherUnit = scaleUnitOf(other);
+      return otherUnit?.of === of && (other.scaleFrom ?? 0) * otherUnit.size === start * size;
+    });
+  const isShortOfRound = unit !== UNITS.HOUR && scaleTo > 5 && (scaleTo + 1) % 5 === 0;
+  const isInclusive = !isFollowedAt(scaleTo) && (isFollowedAt(scaleTo + 1) || isShortOfRound);
+
+  return { of, from, to: (isInclusive ? scaleTo + 1 : scaleTo) * size };
+}
+
+function toPricePart(part: FarePart, fare: FarePart[]): CarPricePart | null {
+  const basics = { name: part.name || null, scale: scaleOf(part, fare) };
   if (part.unitType === 'PERCENTAGE') return { ...basics, kind: 'percent', percent: part.amount };
 
   const cents = toCents(part.amount);
@@ -66,37 +93,64 @@ function toPricePart(part: FarePart): CarPricePart | null {
   }
 }
 
-/** Undefined unless every part is understood: a price with a part left out would be a wrong one. */
-export function toPrice(fareParts: FarePart[]): CarPrice | undefined {
-  // A rate for pauses stands in place of the one for driving, not on top of it.
-  const parts = fareParts.filter(part => part.assetState !== 'PAUSED');
-  return carPriceSchema.safeParse({ currency: oneCurrency(parts), parts: parts.map(toPricePart) })
-    .data;
+/** `usual` is for amounts that name no currency. */
+export function oneCurrency(
+  amounts: z.infer<typeof moneySchema>[],
+  usual: string | undefined,
+): string | undefined {
+  const [currency = usual, ...others] = new Set(
+    amounts.flatMap(amount => amount.currencyCode ?? []),
+  );
+  return others.length > 0 ? undefined : carPriceSchema.shape.currency.safeParse(currency).data;
 }
 
-function oneCurrency(amounts: z.infer<typeof moneySchema>[]): string | undefined {
-  const currencies = [...new Set(amounts.flatMap(amount => amount.currencyCode ?? []))];
-  return currencies.length === 1
-    ? carPriceSchema.shape.currency.safeParse(currencies[0]).data
-    : undefined;
-}
-
-const journalEntrySchema = moneySchema.extend({
-  category: z.string().nullish(),
-  distance: z.number().nullish(),
-  distanceType: z.enum(['KM', 'MILE']).nullish(),
-});
-
-export const journalSchema = z
-  .array(journalEntrySchema)
-  .transform((journal): CarBooking['finalCost'] => {
-    const entries = journal.filter(entry => entry.category !== 'DEPOSIT');
-    const currency = oneCurrency(entries);
-    if (!currency) return null;
-
-    const [distanceKm = null] = entries.flatMap(({ distance, distanceType }) =>
-      distance == null ? [] : distance * UNITS[distanceType ?? 'KM'].size,
-    );
-    const cents = Math.round(entries.reduce((sum, entry) => sum + toCents(entry.amount), 0));
-    return { cents, currency, distanceKm };
+/** Null unless every part is understood: a price with a part left out would be a wrong one. */
+export function toPrice(
+  ofBooking: FarePart[],
+  ofLeg: FarePart[],
+  usualCurrency: string | undefined,
+): CarPrice | null {
+  const currency = oneCurrency([...ofBooking, ...ofLeg], usualCurrency);
+  const [booking, leg] = [ofBooking, ofLeg].map(fare => {
+    // A rate for pauses stands in place of the one for driving, not on top of it.
+    const parts = fare.filter(part => part.assetState !== 'PAUSED');
+    return carPriceSchema.safeParse({
+      currency,
+      parts: parts.map(part => toPricePart(part, parts)),
+    }).data;
   });
+  if (!booking || !leg || booking.parts.length + leg.parts.length === 0) return null;
+
+  // TOMP says that the two add up, but its reference implementation repeats one on the other.
+  if (isSameCarPrice(booking, leg)) return booking;
+  const further = leg.parts.filter(
+    part => !booking.parts.some(same => isDeepStrictEqual(same, part)),
+  );
+  return carPriceSchema.safeParse({ currency, parts: [...booking.parts, ...further] }).data ?? null;
+}
+
+export const journalSchema = z.array(
+  moneySchema.extend({
+    category: z.string().nullish(),
+    details: detail(z.object({ category: z.string() })),
+    distance: z.number().nullish(),
+    distanceType: z.enum(['KM', 'MILE']).nullish(),
+  }),
+);
+
+export function toFinalCost(
+  journal: z.infer<typeof journalSchema>,
+  usualCurrency?: string,
+): CarBooking['finalCost'] {
+  const entries = journal.filter(
+    ({ category, details }) => category !== 'DEPOSIT' && details?.category !== 'DEPOSIT',
+  );
+  const currency = oneCurrency(entries, usualCurrency);
+  if (!currency || entries.length === 0) return null;
+
+  const [distanceKm = null] = entries.flatMap(({ distance, distanceType }) =>
+    distance == null ? [] : distance * UNITS[distanceType ?? 'KM'].size,
+  );
+  const cents = Math.round(entries.reduce((sum, entry) => sum + toCents(entry.amount), 0));
+  return { cents, currency, distanceKm };
+}

@@ -1,4 +1,4 @@
-import { instantSchema } from '@halto/contract';
+import { instantSchema, latitudeSchema, longitudeSchema } from '@halto/contract';
 import { z } from 'zod';
 import {
   OperatorFault,
@@ -6,8 +6,10 @@ import {
   type OperatorBooking,
   type Rental,
 } from '../CarshareOperator';
-import { assetSchema, assetTypeSchema, idSchema, toCar } from './assets';
-import { fareSchema, toPrice } from './fares';
+import { assetSchema, assetTypeSchema, toOperatorCar } from './assets';
+import { fareSchema, oneCurrency, toPrice } from './fares';
+import { detail, idSchema, words } from './fields';
+import { instructionsSchema, toInstructions } from './instructions';
 
 const STATES = {
   NEW: 'undecided',
@@ -29,9 +31,24 @@ const DOORS = new Map<unknown, OperatorBooking['doors']>([
 
 const time = instantSchema.transform(text => new Date(text)).nullish();
 
-const tripSchema = z.object({
+const stationSchema = z
+  .object({
+    stationId: idSchema,
+    name: words,
+    coordinates: detail(z.object({ lat: latitudeSchema, lng: longitudeSchema })),
+    physicalAddress: detail(z.object({ streetAddress: words })),
+  })
+  .transform(({ stationId, name, coordinates, physicalAddress }) => ({
+    id: stationId,
+    name,
+    address: physicalAddress?.streetAddress,
+    lat: coordinates?.lat,
+    lon: coordinates?.lng,
+  }));
+
+const tripSchema = instructionsSchema.extend({
   id: idSchema.nullish(),
-  from: z.object({ stationId: z.string().nullish() }).nullish(),
+  from: detail(stationSchema),
   departureTime: time,
   arrivalTime: time,
   pricing: fareSchema.nullish(),
@@ -50,53 +67,94 @@ const optionSchema = tripSchema.extend({
 });
 type Option = z.infer<typeof optionSchema>;
 
-export const planningSchema = z.object({ options: z.array(optionSchema) });
+/** An option that cannot be read is undefined. */
+export const planningSchema = z.object({ options: z.array(detail(optionSchema)) });
+type Planning = z.infer<typeof planningSchema>;
 
 export const bookingSchema = optionSchema.extend({
   state: z.enum(Object.keys(STATES) as (keyof typeof STATES)[]),
+  customer: detail(z.object({ id: z.string() })),
 });
+type Booking = z.infer<typeof bookingSchema>;
 
-function detailsOf(option: Option): Omit<OperatorBooking, 'state'> {
+function faresOf(option: Option): z.infer<typeof fareSchema>['parts'][] {
+  return [option, option.legs?.at(0)].map(priced => priced?.pricing?.parts ?? []);
+}
+
+export function currencyOf({ options }: Planning): string | undefined {
+  return oneCurrency(
+    options.flatMap(option => (option ? faresOf(option).flat() : [])),
+    undefined,
+  );
+}
+
+function detailsOf(option: Option, usualCurrency?: string): Omit<OperatorBooking, 'state'> {
   const leg = option.legs?.at(0);
   const type = leg?.assetType ?? option.mainAssetType;
+  const [bookingFare, legFare] = faresOf(option);
+  const isPriced = bookingFare.length + legFare.length > 0;
 
   return {
+    reference: option.id ?? undefined,
     legId: leg?.id ?? undefined,
+    station: leg?.from ?? option.from,
     pickUpAt: leg?.departureTime ?? option.departureTime ?? undefined,
     returnAt: leg?.arrivalTime ?? option.arrivalTime ?? undefined,
-    car: type ? toCar(type, leg?.asset) : undefined,
-    plate: leg?.asset?.licensePlate,
-    price: toPrice([option, leg].flatMap(priced => priced?.pricing?.parts ?? [])),
+    vehicle: type ? toOperatorCar(type, leg?.asset) : undefined,
+    plate: leg && !leg.asset ? null : leg?.asset?.licensePlate,
+    price: isPriced ? toPrice(bookingFare, legFare, usualCurrency) : undefined,
     doors: DOORS.get(leg?.state),
+    instructions: toInstructions(leg ? [leg, option] : [option]),
+    damages: leg?.asset?.damages,
+    chargePercent: leg?.asset?.stateOfCharge,
   };
 }
 
-export function toOperatorBooking(booking: z.infer<typeof bookingSchema>): OperatorBooking {
-  return { ...detailsOf(booking), state: STATES[booking.state] };
+export function toOperatorBooking(booking: Booking, usualCurrency?: string): OperatorBooking {
+  return { ...detailsOf(booking, usualCurrency), state: STATES[booking.state] };
 }
 
-/** Null for what operators add of their own accord: other times, stations or kinds of vehicle. */
-export function toCarOption(option: Option, rental: Rental): CarOption | null {
-  const leg = option.legs?.at(0);
-  const type = leg?.assetType ?? option.mainAssetType;
-  const { car, price, pickUpAt, returnAt } = detailsOf(option);
+export type PlannedOption = CarOption & Pick<OperatorBooking, 'reference'>;
+
+/** Operators add options of their own accord: other times, stations or kinds of vehicle. */
+function toCarOption(
+  option: Option,
+  rental: Rental,
+  usualCurrency?: string,
+): PlannedOption | 'unasked' | 'unusable' {
+  const type = option.legs?.at(0)?.assetType ?? option.mainAssetType;
+  const { reference, station, vehicle, price, pickUpAt, returnAt } = detailsOf(
+    option,
+    usualCurrency,
+  );
 
   const givenAndAsked = [
-    [leg?.from?.stationId ?? option.from?.stationId, rental.station.id],
+    [station?.id, rental.station.id],
     [pickUpAt?.getTime(), Date.parse(rental.pickUpAt)],
     [returnAt?.getTime(), Date.parse(rental.returnAt)],
     [type?.assetClass, 'CAR'],
   ];
-  if (givenAndAsked.some(([given, asked]) => given != null && given !== asked)) return null;
+  if (givenAndAsked.some(([given, asked]) => given != null && given !== asked)) return 'unasked';
+  return vehicle && price ? { ...vehicle, price, reference } : 'unusable';
+}
 
-  // To pass over it would tell riders that a free car is taken.
-  if (!type || !car || !price) {
+export function toCarOptions(
+  { options }: Planning,
+  rental: Rental,
+  usualCurrency?: string,
+): PlannedOption[] {
+  const read = options.map(option =>
+    option ? toCarOption(option, rental, usualCurrency) : 'unusable',
+  );
+  const usable = read.filter(option => typeof option !== 'string');
+
+  // An empty list would tell riders that every car is taken.
+  if (usable.length === 0 && read.includes('unusable'))
     throw new OperatorFault(
       'unavailable',
-      'It offers an option with no asset type or no usable price.',
+      'None of its options has an asset type and a usable price.',
     );
-  }
-  return { car, price, classId: leg?.asset ? null : type.id };
+  return usable;
 }
 
 export function planningRequest({ station, pickUpAt, returnAt }: Rental): object {

@@ -1,0 +1,59 @@
+import { rentalMinutes, timePriceCents, type NearbyCar, type RentalTimes } from '@halto/contract';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Row, Summary, Text, Touchable } from '../../../../components/ui';
+import { usePreferences } from '../../../../store';
+import { sizes, spacing } from '../../../../theme/tokens';
+import { formatDistance, formatDuration, formatMoney, spoken } from '../../../../utils';
+import { describeCar } from '../../utils/carWords';
+import { describeKmRate } from '../../utils/priceWords';
+import { walkMinutesTo } from '../../utils/stationWords';
+import { CarHeading } from '../CarHeading';
+
+interface FoundCarProps {
+  found: NearbyCar;
+  times: RentalTimes;
+  onPress: () => void;
+}
+
+export function FoundCar({
+  found: { car, price, station },
+  times,
+  onPress,
+}: FoundCarProps): ReactElement {
+  const minutes = rentalMinutes(times);
+  const details = describeCar(car);
+  const cost = formatMoney(timePriceCents(price, minutes), price.currency);
+  const kmRate = describeKmRate(price, minutes);
+
+  const walk = walkMinutesTo(station, usePreferences().walkSpeed);
+  const way = walk
+    ? `${formatDuration(walk)} walk to ${station.name}`
+    : `${formatDistance(station.distanceMetres)} to ${station.name}`;
+
+  return (
+    <Touchable onPress={onPress}>
+      <Card>
+        <Summary sentence={spoken(car.name, ...details, cost, kmRate, way)}>
+          <CarHeading
+            name={car.name}
+            details={details}
+            note={kmRate}
+            mark={<Text variant="heading">{cost}</Text>}
+          >
+            <Row gap="xs" style={styles.way}>
+              <Icon source={walk ? Footprints : MapPin} size={sizes.smallIcon} />
+              <Text variant="caption" color="text" style={styles.words}>
+                {way}
+              </Text>
+            </Row>
+          </CarHeading>
+        </Summary>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ way: { marginTop: spacing.xs }, words: { flex: 1 } });

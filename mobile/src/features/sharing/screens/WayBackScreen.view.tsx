@@ -1,0 +1,124 @@
+import { decodePath, type CarBooking, type Leg } from '@halto/contract';
+import Flag from 'lucide-react-native/icons/flag';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { useMemo, type ReactElement } from 'react';
+import { MapPreview, QueryState } from '../../../components/common';
+import { EmptyState, List, ListRow, Screen, Text } from '../../../components/ui';
+import { tones } from '../../../theme/tokens';
+import { describeStep, dotted, formatDistance } from '../../../utils';
+import { ReturnBanner } from '../components/booking/ReturnBanner';
+import type { WayBack } from '../hooks/useWayBack';
+
+interface WayBackScreenViewProps {
+  booking: CarBooking;
+  way: WayBack;
+  onChooseStart: () => void;
+  onExtend: (minutes: number) => void;
+  onBack: () => void;
+}
+
+function DriveMap({
+  booking: { station },
+  way,
+  path,
+}: WayBackScreenViewProps & { path: string }): ReactElement {
+  const camera = useMemo(() => ({ fit: decodePath(path) }), [path]);
+
+  return (
+    <MapPreview
+      height={240}
+      camera={camera}
+      position={way.from}
+      lines={[{ id: 'drive', points: camera.fit, color: tones.car.text, dotted: false }]}
+      pins={[{ ...station, kind: 'carshare', label: station.name, selected: true }]}
+      accessibilityLabel={`Map of the way to ${station.name}`}
+    />
+  );
+}
+
+function Directions({
+  booking,
+  drive,
+  onExtend,
+}: WayBackScreenViewProps & { drive: Leg }): ReactElement {
+  const { name, address } = booking.station;
+
+  return (
+    <>
+      <ReturnBanner booking={booking} drive={drive} onExtend={onExtend} />
+      <List>
+        {drive.steps?.map((step, index) => (
+          <ListRow
+            key={index}
+            title={describeStep(step)}
+            trailing={formatDistance(step.distanceMetres)}
+          />
+        ))}
+        <ListRow icon={Flag} title={`Park at ${name}`} subtitle={address} />
+      </List>
+      <Text variant="caption">
+        {drive.estimated
+          ? 'The map has no roads here, so the time is a rough guess.'
+          : 'The time does not allow for traffic.'}
+      </Text>
+    </>
+  );
+}
+
+function Body(props: WayBackScreenViewProps): ReactElement {
+  const { booking, way, onChooseStart } = props;
+  const chooseStart = { label: 'Choose a start', onPress: onChooseStart };
+
+  if (!way.from)
+    return (
+      <EmptyState
+        icon={LocateOff}
+        title="We do not know where you are"
+        message="Tell us where you set off from, and we work out when."
+        action={chooseStart}
+      />
+    );
+  if (way.atStation)
+    return (
+      <EmptyState
+        icon={Flag}
+        tone="good"
+        title={`You are at ${booking.station.name}`}
+        message="Park where you found the car, and take all your things."
+      />
+    );
+
+  return (
+    <QueryState query={way.drive} asOf={null}>
+      {drive =>
+        drive ? (
+          <Directions {...props} drive={drive} />
+        ) : (
+          <EmptyState
+            icon={RouteOff}
+            title="We found no road from here"
+            message="Try a start on a street nearby."
+            action={chooseStart}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
+
+export function WayBackScreenView(props: WayBackScreenViewProps): ReactElement {
+  const { name, address } = props.booking.station;
+  const path = props.way.drive.data?.path;
+
+  return (
+    <Screen
+      title="Way back"
+      subtitle={dotted(name, address)}
+      onBack={props.onBack}
+      hero={path ? <DriveMap {...props} path={path} /> : null}
+    >
+      <Body {...props} />
+    </Screen>
+  );
+}
