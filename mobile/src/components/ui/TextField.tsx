@@ -60,7 +60,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, (input.numberOfLines ?? 1) > 1 && styles.tall]}
         />
         {trailing}
       </View>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.l,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.primaryTint}` },
+  tall: { minHeight: 2 * sizes.touch + spacing.l },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,

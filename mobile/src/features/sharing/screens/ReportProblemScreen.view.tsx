@@ -95,7 +95,7 @@ export function ReportProblemScreenView(props: ReportProblemScreenViewProps): Re
         label="Describe it"
         hint={`This goes to ${booking.operator} with your booking number.`}
         multiline
-        rows={4}
+        numberOfLines={4}
         textAlignVertical="top"
         maxLength={MAX_PROBLEM_LENGTH}
         editable={!sending.pending}
