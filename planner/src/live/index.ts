@@ -3,6 +3,7 @@ export { FeedIndex } from './FeedIndex';
 export { isSilent, readLiveFeed, SILENT_AFTER_MINUTES, type LiveFeed } from './liveFeed';
 export { LiveMessageError } from './message';
 export { noticesForRide } from './notices';
+export { plainText } from './noticeText';
 export {
   createSnapshotOpener,
   shareSnapshot,

@@ -31,7 +31,7 @@ const SEVERITY_LEVELS: Record<number, Notice['severity']> = {
   4: 'severe',
 };
 
-function plainText(text: string): string {
+export function plainText(text: string): string {
   return decodeHTMLStrict(text.replace(LINE_TAGS, '\n').replace(INLINE_TAGS, ''))
     .split(/[\r\n]/)
     .map(line => line.replace(/[\s\p{Cc}]+/gu, ' ').trim())
