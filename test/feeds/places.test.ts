@@ -50,7 +50,7 @@ describe.each<[string, [string, string][]]>([
   [
     'helsinki',
     [
-      ['kamppi', 'Kamppi (M) (Stop)'],
+      ['kamppi', 'Kampin metroasema (Stop)'],
       ['kauppatroi', 'Kauppatori (Stop)'],
       ['Aleksanterinkatu 52, 00100 Helsinki', 'Aleksanterinkatu 52 (Address)'],
       ['Fredrikinkatu 21 A 5', 'Fredrikinkatu 21 (Address)'],

@@ -92,3 +92,21 @@ test.each([
 ])('the code %s finds %j', (q, names) => {
   expect(finder.search({ q }).map(stop => stop.name)).toEqual(names);
 });
+
+test("a station goes by its platforms' names, and by either half of its own", () => {
+  const { search } = placesOf(
+    [],
+    [
+      'stop station x=0 location_type=1 stop_name="Coney Island-Stillwell Avenue"',
+      'stop platform x=0 parent_station=station stop_name=Boardwalk',
+      'stop kerb x=3000 stop_name="Coney Island Av"',
+      'route metro route_type=1',
+      'metro: platform 08:00, far 08:30',
+      '1: kerb 08:00, far 08:30',
+    ],
+  );
+
+  expect(['boardwalk', 'coney island'].map(q => search(q)[0])).toEqual(
+    Array(2).fill('Coney Island-Stillwell Avenue (Stop, null)'),
+  );
+});

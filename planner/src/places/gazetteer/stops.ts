@@ -28,13 +28,16 @@ interface PlacedStop {
 const QUIETEST_STOP_IMPORTANCE = 0.65;
 /** How far from a town's middle a stop may be named after it. */
 const TOWN_METRES = 15_000;
-/** The words that riders add to a stop's name, and how many busloads one vehicle brings. */
-const KINDS = {
-  train: { words: 'stop train railway station bahnhof asema dworzec', size: 5 },
-  metro: { words: 'stop metro subway underground station metroasema', size: 5 },
-  ferry: { words: 'stop ferry pier', size: 1 },
-  other: { words: 'stop bus tram haltestelle pysäkki przystanek', size: 1 },
+/** The words that riders add to a stop's name. */
+const KIND_WORDS = {
+  train: 'stop train railway station bahnhof asema dworzec',
+  metro: 'stop metro subway underground station metroasema',
+  ferry: 'stop ferry pier',
+  other: 'stop bus tram haltestelle pysäkki przystanek',
 };
+const BUSLOADS_PER_TRAIN = 5;
+/** Riders call a station such as "14 St-Union Sq" by either half. */
+const HALF_NAME_WEIGHT = 0.95;
 
 /** The entries of some groups in their order, and the map's towns with what stop names add. */
 export function stopEntries(
@@ -44,32 +47,26 @@ export function stopEntries(
 ): { entries: NewEntry[]; towns: Town[] } {
   const towns = withStationTowns(clues.towns, groups, network);
   const stops = placeStops(groups, towns, new TownLocator(clues));
-  const mainStations = findMainStations(stops, network);
-  const ridersAt = (group: StopGroup): number =>
-    group.callCount * KINDS[kindOf(group, network)].size;
-  const mostRiders = groups.reduce((most, group) => Math.max(most, ridersAt(group)), 0);
+  const mainStations = findMainStations(stops, towns, network);
+  const mostRiders = groups.reduce((most, group) => Math.max(most, ridersAt(group, network)), 0);
 
   for (const { town, prefix } of stops) {
     if (prefix && !towns[town].names.includes(prefix)) towns[town].names.push(prefix);
   }
 
   const entries = stops.map((stop): NewEntry => {
-    const { group, town, prefix, localName } = stop;
+    const { group, town } = stop;
     const asMainStation = mainStations.get(stop);
-    const otherNames: NewEntry['otherNames'] = codesOf(group, network).map(code => [
-      keyOf(code),
-      NAME_WEIGHT.alias,
-    ]);
-    if (prefix && localName) otherNames.push([localName, NAME_WEIGHT.own]);
+    const otherNames = otherNamesOf(stop, network);
     if (asMainStation) otherNames.push([MAIN_STATION_KEY, asMainStation]);
     if (asMainStation && town !== NO_TOWN)
       otherNames.push([everydayName(towns[town].names[0]), NAME_WEIGHT.own]);
 
-    const busyness = Math.sqrt(ridersAt(group) / mostRiders);
+    const busyness = Math.sqrt(ridersAt(group, network) / mostRiders);
     return {
       name: group.name,
       otherNames,
-      category: KINDS[kindOf(group, network)].words,
+      category: KIND_WORDS[kindOf(group, network)],
       importance: QUIETEST_STOP_IMPORTANCE + (1 - QUIETEST_STOP_IMPORTANCE) * busyness,
       town,
       lat: group.lat,
@@ -125,19 +122,42 @@ function placeStops(groups: readonly StopGroup[], towns: Town[], map: TownLocato
  * The stops that are called a main station or bear just their town's name, with the weight of that
  * title. Where there is none, the busiest railway station stands in.
  */
-function findMainStations(stops: PlacedStop[], network: Network): Map<PlacedStop, number> {
+function findMainStations(
+  stops: PlacedStop[],
+  towns: Town[],
+  network: Network,
+): Map<PlacedStop, number> {
   const stations = stops.filter(stop => kindOf(stop.group, network) === 'train');
   const found = new Map<PlacedStop, number>();
   for (const stop of stops) if (isMainStationName(stop.localName)) found.set(stop, NAME_WEIGHT.own);
-  for (const stop of stations) if (stop.localName === '') found.set(stop, NAME_WEIGHT.alias);
+  for (const stop of stations.filter(({ town }) => town !== NO_TOWN)) {
+    const [town] = towns[stop.town].names;
+    if (stop.localName === '' || platformNames(stop.group, network).includes(town))
+      found.set(stop, NAME_WEIGHT.alias);
+  }
 
-  const towns = new Set(Array.from(found.keys(), stop => stop.town));
-  if (stations.some(station => station.town !== NO_TOWN)) towns.add(NO_TOWN);
+  const settled = new Set(Array.from(found.keys(), stop => stop.town));
+  if (stations.some(station => station.town !== NO_TOWN)) settled.add(NO_TOWN);
   for (const station of stations) {
-    if (!towns.has(station.town)) found.set(station, NAME_WEIGHT.category);
-    towns.add(station.town);
+    if (!settled.has(station.town)) found.set(station, NAME_WEIGHT.category);
+    settled.add(station.town);
   }
   return found;
+}
+
+function otherNamesOf({ group, localName }: PlacedStop, network: Network): NewEntry['otherNames'] {
+  const weighing = (names: string[], weight: number): NewEntry['otherNames'] =>
+    names.filter(name => name && name !== group.name).map(name => [name, weight]);
+
+  return [
+    ...weighing([localName, ...platformNames(group, network)], NAME_WEIGHT.own),
+    ...weighing(isTrain(kindOf(group, network)) ? localName.split(/[-/]/) : [], HALF_NAME_WEIGHT),
+    ...weighing(codesOf(group, network).map(keyOf), NAME_WEIGHT.alias),
+  ];
+}
+
+function platformNames(group: StopGroup, { stops }: Network): string[] {
+  return [...new Set(group.stops.map(stop => stops[stop].name))];
 }
 
 /** The codes on a stop's poles. Riders leave out the letters before a long number. */
@@ -146,7 +166,17 @@ function codesOf(group: StopGroup, { stops }: Network): string[] {
   return [...new Set(codes.flatMap(code => [code, code.replace(/^\p{L}+(?=\d{4,}$)/u, '')]))];
 }
 
-function kindOf(group: StopGroup, { lines }: Network): keyof typeof KINDS {
+/** In busloads, as if each line called equally often. */
+function ridersAt(group: StopGroup, { lines }: Network): number {
+  const trains = group.lines.filter(line => isTrain(lines[line].vehicle)).length;
+  return group.callCount * (1 + ((BUSLOADS_PER_TRAIN - 1) * trains) / group.lines.length);
+}
+
+function isTrain(vehicle: string): boolean {
+  return vehicle === 'train' || vehicle === 'metro';
+}
+
+function kindOf(group: StopGroup, { lines }: Network): keyof typeof KIND_WORDS {
   const kinds = ['train', 'metro', 'ferry'] as const;
   return kinds.find(kind => group.lines.some(line => lines[line].vehicle === kind)) ?? 'other';
 }
