@@ -60,7 +60,7 @@ export function calendarTables({ services }: Feed): Table[] {
 }
 
 /** The days on which a service runs, in order. */
-export function daysOf({ firstDay, lastDay, weekdays, exceptions }: FeedService): Day[] {
+export function daysOf({ firstDay, lastDay, weekdays, exceptions }: FeedService): Int32Array {
   const days: Day[] = [];
 
   for (let day = Math.max(firstDay, EARLIEST_DAY); day <= Math.min(lastDay, LATEST_DAY); day++) {
@@ -69,5 +69,5 @@ export function daysOf({ firstDay, lastDay, weekdays, exceptions }: FeedService)
   for (const [day, runs] of exceptions) {
     if (runs && day >= EARLIEST_DAY && day <= LATEST_DAY) days.push(day);
   }
-  return days.sort((a, b) => a - b);
+  return new Int32Array(days).sort();
 }

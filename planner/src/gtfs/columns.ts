@@ -31,9 +31,11 @@ export class Columns<Arrays extends Record<keyof Arrays, Column>> {
     const order = new Int32Array(this.length);
     const next = starts.slice();
     const unsorted = new Set<number>();
+    let hasMoved = false;
     for (let row = 0; row < this.length; row++) {
       const place = next[owner[row]]++;
       order[place] = row;
+      hasMoved ||= place !== row;
       if (place > starts[owner[row]] && sequence[order[place - 1]] > sequence[row])
         unsorted.add(owner[row]);
     }
@@ -43,7 +45,7 @@ export class Columns<Arrays extends Record<keyof Arrays, Column>> {
         .subarray(starts[index], starts[index + 1])
         .sort((a, b) => sequence[a] - sequence[b] || a - b);
     }
-    if (order.some((row, place) => row !== place)) this.reorder(order);
+    if (hasMoved || unsorted.size > 0) this.reorder(order);
     return starts;
   }
 

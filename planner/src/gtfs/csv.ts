@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { RegionFileError } from '../errors';
+import { CsvRow } from './CsvRow';
 
 const LONGEST_LINE = 1_000_000;
 const MOST_LINES_PER_ROW = 30;
@@ -9,7 +10,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 export interface CsvListener {
   /** Whether these cells are the header, and not a title above it. */
   header(cells: string[]): boolean;
-  row(cells: string[], line: number): void;
+  /** The row holds until the next one. */
+  row(row: CsvRow, line: number): void;
   unclosedQuote(line: number): void;
 }
 
@@ -18,12 +20,15 @@ export interface CsvListener {
  * only, since on a stream one stray quote would swallow the rest of the file.
  */
 export class CsvReader {
+  private readonly row = new CsvRow();
   private unread = '';
   private line = 1;
   private delimiter = ',';
   /** The number of columns, once the header is found. */
   private width = 0;
   private titleLines = 0;
+
+  private readonly report = (row: CsvRow): void => this.listener.row(row, this.line++);
 
   constructor(
     private readonly file: string,
@@ -49,7 +54,14 @@ export class CsvReader {
 
   /** Returns the lines that have to wait for more text. */
   private readLines(lines: string, atEnd: boolean): string {
-    const text = this.unpadQuotes(this.width === 0 ? this.readHeader(lines) : lines);
+    const text = this.width === 0 ? this.readHeader(lines) : lines;
+    if (text.includes('"')) return this.readQuotedLines(this.unpadQuotes(text), atEnd);
+
+    this.row.forEachLine(text, this.delimiter, this.report);
+    return '';
+  }
+
+  private readQuotedLines(text: string, atEnd: boolean): string {
     let start = 0;
 
     // Row by row, since whole results outlive the young heap and cost three times as much.
@@ -60,7 +72,7 @@ export class CsvReader {
         if (!isOneSoundLine) return parser.abort();
 
         start = meta.cursor;
-        this.listener.row(data, this.line++);
+        this.report(this.row.takeCells(data));
       },
     });
     return start < text.length ? this.readLineByLine(text.slice(start), atEnd) : '';
@@ -93,7 +105,7 @@ export class CsvReader {
       if (!atEnd && candidates.length < MOST_LINES_PER_ROW) return `${candidates.join('\n')}\n`;
 
       const cells = this.firstRow(candidates);
-      if (cells) this.listener.row(cells, this.line);
+      if (cells) this.listener.row(this.row.takeCells(cells), this.line);
       else this.listener.unclosedQuote(this.line);
 
       const lineCount = cells?.join('').split('\n').length ?? 1;

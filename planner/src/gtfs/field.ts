@@ -1,4 +1,6 @@
 import { DAY_SECONDS } from '../timetable/layout';
+import { getOrCompute } from '../timetable/lists';
+import type { CsvRow } from './CsvRow';
 import { BadRow } from './skips';
 
 export const NO_TIME = -1;
@@ -9,13 +11,11 @@ const LONGEST_ID = 1000;
 const LONGEST_NAME = 200;
 const MAYBE_THOUSANDS = /^[1-9]\d*[.,]\d{3}$/;
 const ZERO = '0'.charCodeAt(0);
-const SPACE = ' '.charCodeAt(0);
-const NO_BREAK_SPACE = 0xa0;
 const COLON = ':'.charCodeAt(0);
 
 /** The row that a table's reader stands on. */
 export interface Cursor {
-  cells: string[];
+  cells: CsvRow;
   /** Reports a value that is left out while the rest of its row is kept. */
   ignore(reason: string, value: string): void;
 }
@@ -24,6 +24,10 @@ export interface Cursor {
 export class Field {
   /** The column's place in the header, or -1 if the file has no such column. */
   index = -1;
+  private readonly lastCodes = new Uint16Array(LONGEST_ID);
+  private lastLength = 0;
+  private readonly knownNames = new Map<string, string>();
+  private readonly knownDays = new Map<string, number>();
 
   constructor(
     private readonly column: string,
@@ -31,12 +35,16 @@ export class Field {
   ) {}
 
   text(): string {
-    const { cells } = this.cursor;
-    return this.index >= 0 && this.index < cells.length ? trimmed(cells[this.index]) : '';
+    return this.cursor.cells.at(this.index);
+  }
+
+  isEmpty(): boolean {
+    return this.cursor.cells.lengthAt(this.index) === 0;
   }
 
   name(): string {
-    return nameOf(this.text());
+    const text = this.text();
+    return text && getOrCompute(this.knownNames, text, () => nameOf(text));
   }
 
   id(): string {
@@ -56,22 +64,49 @@ export class Field {
     return known.get(this.id()) ?? this.refuse(`is not in ${file}`);
   }
 
-  /** Whether this value is that row's id. V8's `===` is slow on slices of a longer text. */
+  /** Whether this value is that row's id. */
   names({ id }: { id: string }): boolean {
-    const text = this.text();
-    return text.length === id.length && text.includes(id);
+    const { cells } = this.cursor;
+    if (cells.lengthAt(this.index) !== id.length) return false;
+
+    const { codes } = cells;
+    const start = cells.starts[this.index];
+    for (let at = 0; at < id.length; at++)
+      if (codes[start + at] !== id.charCodeAt(at)) return false;
+    return true;
+  }
+
+  /** Whether the value differs from the one it had when this was last asked. */
+  hasChanged(): boolean {
+    const { cells } = this.cursor;
+    const { lastCodes } = this;
+    const length = cells.lengthAt(this.index);
+    if (length === 0 || length > lastCodes.length) {
+      this.lastLength = 0;
+      return true;
+    }
+
+    const { codes } = cells;
+    const start = cells.starts[this.index];
+    let difference = length ^ this.lastLength;
+    for (let at = 0; at < length; at++) {
+      difference |= lastCodes[at] ^ codes[start + at];
+      lastCodes[at] = codes[start + at];
+    }
+    this.lastLength = length;
+    return difference !== 0;
   }
 
   optionalLookUp<Row>(known: ReadonlyMap<string, Row>, file: string): Row | null {
-    return this.text() === '' ? null : this.lookUp(known, file);
+    return this.isEmpty() ? null : this.lookUp(known, file);
   }
 
   integer(most: number, ifEmpty?: number): number {
-    const text = this.text();
-    if (text === '') return ifEmpty ?? this.refuse('is empty');
+    if (this.isEmpty()) return ifEmpty ?? this.refuse('is empty');
 
-    const plain = digits(text, 0, text.length);
-    const value = plain >= 0 || MAYBE_THOUSANDS.test(text) ? plain : this.decimal();
+    const { codes, starts, ends } = this.cursor.cells;
+    const plain = digits(codes, starts[this.index], ends[this.index]);
+    const value = plain >= 0 || MAYBE_THOUSANDS.test(this.text()) ? plain : this.decimal();
     return Number.isInteger(value) && value >= 0 && value <= most
       ? value
       : this.refuse(`is not a whole number from 0 to ${most}`);
@@ -79,8 +114,7 @@ export class Field {
 
   /** NaN if there is no number. Spreadsheets that save semicolons also save decimal commas. */
   decimal(): number {
-    const text = this.text();
-    return text === '' ? NaN : Number(text.replace(',', '.'));
+    return this.isEmpty() ? NaN : Number(this.text().replace(',', '.'));
   }
 
   degrees(most: number): number {
@@ -88,7 +122,7 @@ export class Field {
   }
 
   optionalDecimal(least: number, most: number): number | null {
-    return this.text() === '' ? null : this.decimalBetween(least, most);
+    return this.isEmpty() ? null : this.decimalBetween(least, most);
   }
 
   /** GTFS's three states: 1 is yes, 2 is no, and 0 or nothing is unknown. */
@@ -101,16 +135,17 @@ export class Field {
 
   /** Seconds into the service day, or `NO_TIME` if the value is empty. */
   time(): number {
-    const text = this.text();
-    if (text === '') return NO_TIME;
+    if (this.isEmpty()) return NO_TIME;
 
-    const seconds = secondsOf(text);
+    const { codes, starts, ends } = this.cursor.cells;
+    const seconds = secondsIn(codes, starts[this.index], ends[this.index]);
     return seconds < LATEST_HOUR * 3600 ? seconds : this.refuse('is not a time such as 08:05:00');
   }
 
   /** Days since 1970. */
   date(): number {
-    const day = dayOf(this.text());
+    const text = this.text();
+    const day = getOrCompute(this.knownDays, text, () => dayOf(text));
     return Number.isNaN(day) ? this.refuse('is not a date such as 20270131') : day;
   }
 
@@ -138,22 +173,11 @@ export function nameOf(text: string): string {
 
 // What follows reads character codes, since a large feed has tens of millions of values.
 
-export function trimmed(text: string): string {
-  if (text === '') return text;
-  return maybeSpace(text.charCodeAt(0)) || maybeSpace(text.charCodeAt(text.length - 1))
-    ? text.trim()
-    : text;
-}
-
-function maybeSpace(code: number): boolean {
-  return code <= SPACE || code >= NO_BREAK_SPACE;
-}
-
 /** The number that a stretch of text spells, or -1 if it holds anything but digits. */
-function digits(text: string, start: number, end: number): number {
+function digits(codes: Uint16Array, start: number, end: number): number {
   let value = 0;
   for (let at = start; at < end; at++) {
-    const digit = text.charCodeAt(at) - ZERO;
+    const digit = codes[at] - ZERO;
     if (digit < 0 || digit > 9) return -1;
     value = value * 10 + digit;
   }
@@ -161,17 +185,22 @@ function digits(text: string, start: number, end: number): number {
 }
 
 /** Reads `:MM` or `:SS` after at least one character, else gives -1. */
-function sixtieths(text: string, colon: number): number {
-  if (colon < 1 || text.charCodeAt(colon) !== COLON) return -1;
-  const value = digits(text, colon + 1, colon + 3);
+function sixtieths(codes: Uint16Array, start: number, colon: number): number {
+  if (colon <= start || codes[colon] !== COLON) return -1;
+  const value = digits(codes, colon + 1, colon + 3);
   return value < 60 ? value : -1;
 }
 
 /** `H:MM:SS` or `H:MM`, else NaN. */
 export function secondsOf(text: string): number {
-  const last = sixtieths(text, text.length - 3);
-  const middle = sixtieths(text, text.length - 6);
-  const hours = digits(text, 0, text.length - (middle < 0 ? 3 : 6));
+  const codes = Uint16Array.from(Buffer.from(text));
+  return secondsIn(codes, 0, codes.length);
+}
+
+function secondsIn(codes: Uint16Array, start: number, end: number): number {
+  const last = sixtieths(codes, start, end - 3);
+  const middle = sixtieths(codes, start, end - 6);
+  const hours = digits(codes, start, end - (middle < 0 ? 3 : 6));
   if (last < 0 || hours < 0) return NaN;
 
   return hours * 3600 + (middle < 0 ? last * 60 : middle * 60 + last);

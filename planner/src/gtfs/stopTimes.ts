@@ -62,7 +62,8 @@ export function stopTimeTable(
       }
 
       // A trip's rows mostly follow one another, and comparing an id is cheaper than hashing it.
-      if (!trip || !row.trip_id.names(trip)) trip = row.trip_id.lookUp(feed.trips, 'trips.txt');
+      if (row.trip_id.hasChanged()) trip = undefined;
+      trip ??= row.trip_id.lookUp(feed.trips, 'trips.txt');
       const stop = stopOf(row.stop_id);
       const sequence = row.stop_sequence.integer(LAST_SEQUENCE);
       const pickup = row.pickup_type.integer(ASK_THE_DRIVER, 0);
@@ -103,9 +104,9 @@ function headsignIndexer(headsigns: string[]): (field: Field) => number {
   const indexes = new Map<string, number>();
 
   return field => {
-    const text = field.text();
-    if (text === '') return 0;
+    if (field.isEmpty()) return 0;
 
+    const text = field.text();
     let index = indexes.get(text);
     if (index === undefined) indexes.set(text, (index = headsigns.push(field.name()) - 1));
     return index;

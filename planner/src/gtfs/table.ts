@@ -1,6 +1,7 @@
 import { RegionFileError } from '../errors';
 import { CsvReader, type CsvListener } from './csv';
-import { Field, trimmed, type Cursor } from './field';
+import { CsvRow } from './CsvRow';
+import { Field, type Cursor } from './field';
 import { BadRow, type Skip } from './skips';
 
 /** How one file of a feed is read. */
@@ -37,10 +38,8 @@ export function openTable(definition: Table, skip: Skip, mayBeEmpty: boolean): T
   };
 }
 
-const isBlank = (cell: string): boolean => trimmed(cell) === '';
-
 class RowReader implements CsvListener, Cursor {
-  cells: string[] = [];
+  cells = new CsvRow();
   private line = 0;
   private columns: string[] = [];
   private readonly fields: Record<string, Field>;
@@ -54,7 +53,7 @@ class RowReader implements CsvListener, Cursor {
   }
 
   header(cells: string[]): boolean {
-    if (cells.every(isBlank)) return false;
+    if (cells.every(cell => cell.trim() === '')) return false;
 
     this.columns = cells.map(cell =>
       cell
@@ -74,13 +73,13 @@ class RowReader implements CsvListener, Cursor {
     return true;
   }
 
-  row(cells: string[], line: number): void {
-    if (cells.every(isBlank)) return;
+  row(cells: CsvRow, line: number): void {
+    if (cells.isBlankFrom(0)) return;
     this.cells = cells;
     this.line = line;
 
     try {
-      if (cells.length > this.columns.length && !cells.slice(this.columns.length).every(isBlank)) {
+      if (!cells.isBlankFrom(this.columns.length)) {
         throw new BadRow('the row has more values than the header has columns');
       }
       this.table.read(this.fields, line);

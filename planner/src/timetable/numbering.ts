@@ -18,6 +18,8 @@ export interface NumberedFeed extends Feed {
   firstTrip: TripIndex;
   /** By `FeedStop.index`. NONE for a station. */
   stopIndexes: StopIndex[];
+  /** By the place in `Feed.headsigns`. */
+  headsignIndexes: number[];
   lineIndexOf(route: FeedRoute): LineIndex;
   /** NONE for an empty one. */
   headsignIndexOf(headsign: string): number;
@@ -42,9 +44,8 @@ export function numberFeeds(
   const lineIndexes = new Map<FeedRoute, LineIndex>();
   const tripIds: string[] = [];
   const headsigns = new Map<string, number>();
-  const addHeadsign = (headsign: string): void => {
-    if (headsign !== '') getOrCompute(headsigns, headsign, () => headsigns.size);
-  };
+  const headsignIndexOf = (headsign: string): number =>
+    headsign === '' ? NONE : getOrCompute(headsigns, headsign, () => headsigns.size);
 
   const numbered = feeds.map((feed): NumberedFeed => {
     const firstTrip = tripIds.length;
@@ -52,16 +53,16 @@ export function numberFeeds(
       lineIndexes.set(route, lines.push(toLine(feed, route)) - 1);
     for (const trip of feed.trips.values()) {
       tripIds.push(`${feed.id}:${trip.id}`);
-      addHeadsign(trip.headsign);
+      headsignIndexOf(trip.headsign);
     }
-    feed.headsigns.forEach(addHeadsign);
 
     return {
       ...feed,
       firstTrip,
       stopIndexes: feed.stops.map(stop => stopIndexes.get(stop) ?? NONE),
       lineIndexOf: route => lineIndexes.get(route) ?? NONE,
-      headsignIndexOf: headsign => (headsign === '' ? NONE : (headsigns.get(headsign) ?? NONE)),
+      headsignIndexes: feed.headsigns.map(headsignIndexOf),
+      headsignIndexOf,
     };
   });
 

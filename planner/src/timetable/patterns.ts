@@ -74,11 +74,7 @@ function forEachCall(
 
   for (let call = trip.firstCall; call < trip.firstCall + trip.callCount; call++) {
     const rules = callRulesOf(pickup[call], dropOff[call]) | ofLine;
-    visit(
-      feed.stopIndexes[stop[call]],
-      rules,
-      feed.headsignIndexOf(feed.headsigns[headsign[call]]),
-    );
+    visit(feed.stopIndexes[stop[call]], rules, feed.headsignIndexes[headsign[call]]);
   }
 }
 

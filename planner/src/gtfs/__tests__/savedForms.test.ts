@@ -78,7 +78,10 @@ function rowsOf(...pieces: string[]) {
   const rows: string[] = [];
   const reader = new CsvReader('any.txt', {
     header: () => true,
-    row: (cells, line) => cells.join('') && rows.push(`${line}: ${cells.join('|')}`),
+    row(row, line) {
+      const cells = Array.from({ length: row.length }, (_, index) => row.at(index));
+      if (cells.join('')) rows.push(`${line}: ${cells.join('|')}`);
+    },
     unclosedQuote: line => rows.push(`${line}: unclosed`),
   });
 

@@ -19,6 +19,10 @@ import { CLOCK_CHANGE } from './draftLanes';
 import { mirrorLanes, packLanes, type PackedLanes } from './packLanes';
 import type { Schedule } from './schedule';
 
+/** Beyond its size, the cache keeps what fits in this: weeks of a usual region. */
+const SPARE_BYTES = 48 * 1024 * 1024;
+const MOST_SPANS = 32;
+
 /** Two days in a row: searches go forwards from the first, and backwards from the second. */
 interface Span {
   /** In epoch seconds. */
@@ -31,10 +35,14 @@ interface Span {
 }
 
 interface CacheOptions {
-  /** How many spans it keeps. */
+  /** How many spans it keeps however large they are. */
   size: number;
   /** Moves a new schedule to where it is to be kept. */
   store?(schedule: Schedule): Schedule;
+}
+
+function roughBytesOf({ timings, slots, calls, stopCount }: Schedule): number {
+  return timings.byteLength + 20 * slots.run.length + 32 * calls.stop.length + 12 * stopCount;
 }
 
 /** Builds the schedules of one timetable, and builds again only what new live data changes. */
@@ -106,9 +114,16 @@ export class ScheduleCache {
 
     this.spans.delete(day);
     this.spans.set(day, span);
-    for (const oldest of [...this.spans.keys()].slice(0, -this.options.size))
-      this.spans.delete(oldest);
+    this.dropOldest();
     return span;
+  }
+
+  private dropOldest(): void {
+    let bytes = 0;
+    for (const [rank, [day, { schedules }]] of [...this.spans].reverse().entries()) {
+      for (const schedule of schedules.values()) bytes += roughBytesOf(schedule);
+      if (rank >= (bytes <= SPARE_BYTES ? MOST_SPANS : this.options.size)) this.spans.delete(day);
+    }
   }
 
   private swapOverlay(overlay: LiveOverlay): void {
