@@ -9,35 +9,12 @@ import {
   type Leg,
   type Point,
 } from '@halto/contract';
-import { vi } from 'vitest';
+import './withoutPhone';
 import { cuesOf } from '../../../mobile/src/features/companion/utils/cues';
-import { rememberRegion } from '../../../mobile/src/store/region';
-import {
-  arrivalOf,
-  departureOf,
-  NO_TRAIL,
-  onwardQueryOf,
-  refreshedJourney,
-  startsOf,
-  trailFrom,
-  whereaboutsOf,
-} from '../../../mobile/src/whereabouts';
+import { NO_TRAIL, whereaboutsOf } from '../../../mobile/src/whereabouts';
 
-export {
-  arrivalOf,
-  departureOf,
-  onwardQueryOf,
-  refreshedJourney,
-  rememberRegion,
-  startsOf,
-  trailFrom,
-};
-
-vi.mock('react-native', () => ({ Dimensions: { get: () => ({ width: 390 }) } }));
-vi.mock('@react-native-async-storage/async-storage', () => ({
-  default: { getItem: async () => null, setItem: async () => undefined },
-}));
-vi.mock('../../../mobile/src/whereabouts/useWhereabouts', () => ({}));
+export { rememberRegion } from '../../../mobile/src/store/region';
+export * from '../../../mobile/src/whereabouts';
 
 /** Each call is one moment of the companion's, and gives what it says then. */
 export function companion(trail = NO_TRAIL) {

@@ -66,7 +66,7 @@ const anyDay = fc.noBias(
     to: doorstep,
     minute: fc.nat(600),
     fates: fc.array(fate, { minLength: 4, maxLength: 4 }),
-    isLocated: fc.constantFrom(true, true, false),
+    sky: fc.constantFrom('open', 'open', 'tunnels', 'denied'),
     noise: fc.array(metres(30), { minLength: 23, maxLength: 23 }),
     asksAtPercent: fc.nat(100),
   }),
@@ -87,7 +87,8 @@ function conditionsAt(now: number, entities: object[] = []) {
 }
 
 /** The planned journey's rides meet their fates. Without a position, only a feed can tell of them. */
-function worldOf(planned: Journey, { fates, isLocated }) {
+function worldOf(planned: Journey, { fates, sky }) {
+  const isLocated = sky === 'open';
   const rides = planned.legs.filter(isRide).map((ride, index) => {
     const { event, minutesLate, grows, isInFeed } = fates[index % fates.length];
     return {
@@ -109,6 +110,9 @@ function worldOf(planned: Journey, { fates, isLocated }) {
     return update(ride.tripId, now >= growsAt ? [later] : [], minutesLate * 60);
   }
 
+  const news = (now: number) => rides.filter(one => one.isInFeed).map(one => entityOf(one, now));
+  const answers = new Map<string, Journey>();
+
   return {
     missed: rides.filter(({ event }) => event === 'missed').map(({ ride }) => ride.tripId),
     truth: (now: number) =>
@@ -116,11 +120,14 @@ function worldOf(planned: Journey, { fates, isLocated }) {
         now,
         rides.map(one => entityOf(one, Infinity)),
       ),
-    feed: (now: number) =>
-      conditionsAt(
-        now,
-        rides.filter(one => one.isInFeed).map(one => entityOf(one, now)),
-      ),
+    feed: (now: number) => conditionsAt(now, news(now)),
+
+    /** What the server says of a journey. It is worked out again only when there is news. */
+    read(id: string, now: number) {
+      const key = JSON.stringify([id, news(now)]);
+      if (!answers.has(key)) answers.set(key, planner.read(id, conditionsAt(now, news(now))));
+      return { ...answers.get(key), fetchedAt: new Date(now).toISOString() };
+    },
   };
 }
 
@@ -134,7 +141,7 @@ function legsTravelled({ legs }: Journey, missed: string[]) {
 }
 
 /** Rides a journey with the companion, and checks the warning of each alighting on the way. */
-function ride(id: string, world, { isLocated, noise }, { from, until, trail, missed = [] }) {
+function ride(id: string, world, { sky, noise }, { from, until, trail, missed = [] }) {
   const { legs, end } = legsTravelled(planner.read(id, world.truth(from)), missed);
   const spotAt = legs.length > 0 ? travelling(legs) : () => end.from;
   const guide = companion(trail);
@@ -143,7 +150,8 @@ function ride(id: string, world, { isLocated, noise }, { from, until, trail, mis
   let whereabouts;
 
   for (let step = 0, now = from; now <= until; step++, now += STEP_MS) {
-    if (step % 6 === 0) known = planner.read(id, world.feed(now));
+    if (step % 6 === 0) known = world.read(id, now);
+    const isLocated = sky === 'open' || (sky === 'tunnels' && step % 70 < 30);
     const moment = guide(
       known,
       now,
