@@ -11,7 +11,7 @@ import {
 } from '@halto/contract';
 import type { Tone } from '../theme/tokens';
 import { formatDistance } from './amounts';
-import { formatDuration, minutesUntil } from './time';
+import { formatDuration, formatTime, minutesUntil } from './time';
 import { formatDelay, formatLine } from './words';
 
 export function legMinutes(leg: Leg): number {
@@ -71,6 +71,13 @@ export function canStillBook(ride: Leg, now: Date): boolean {
 /** Why a cancelled ride is of no use: "S 2 is cancelled" or "Bus 21 does not stop at Hauptpost". */
 export function describeCancellation(ride: Leg): string {
   return `${formatLine(ride)} ${ride.skips ? `does not stop at ${ride[ride.skips].name}` : 'is cancelled'}`;
+}
+
+/** The same, beside other runs of its line: "S 2 at 08:18 is cancelled". */
+export function describeCancelledRun(ride: Leg): string {
+  return ride.skips
+    ? describeCancellation(ride)
+    : `${formatLine(ride)} at ${formatTime(ride.plannedDep)} is cancelled`;
 }
 
 /** The same, where the ride's line stands beside it. */

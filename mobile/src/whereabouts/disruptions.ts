@@ -58,8 +58,8 @@ function loss(ride: Leg): Trouble {
 /** A vehicle with no live data may simply be late. */
 function leftBehind(ride: Leg): Trouble {
   const title = ride.liveDep
-    ? `Missed it? ${formatLine(ride)} left at ${formatTime(ride.liveDep)}`
-    : `Missed it? ${formatLine(ride)} was due at ${formatTime(ride.plannedDep)}, and may be late`;
+    ? `${formatLine(ride)} left at ${formatTime(ride.liveDep)}`
+    : `${formatLine(ride)} was due at ${formatTime(ride.plannedDep)}, and may be late`;
   return { kind: 'leftBehind', tone: 'warning', title };
 }
 

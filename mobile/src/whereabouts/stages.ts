@@ -19,7 +19,6 @@ export interface Stage {
 
 const RANKS_PER_RIDE = 100;
 const RANKS = { leave: 0, board: 98, arrived: 98, ride: 99 };
-export const FIRST_RIDE_RANK = RANKS.ride;
 
 // Timetables in whole minutes have rides that take no time, and those need their cues too.
 const SHORTEST_STAGE_MS = 10_000;
@@ -28,6 +27,10 @@ const BOARDING_MS = MINUTE;
 
 export const departureOf = (leg: Leg): number => Date.parse(expectedDeparture(leg));
 export const arrivalOf = (leg: Leg): number => Date.parse(expectedArrival(leg));
+
+export function rankOfRide(ridesBefore: number): number {
+  return ridesBefore * RANKS_PER_RIDE + RANKS.ride;
+}
 
 /** Ends each stage where the next begins, and gives each a moment at least. */
 export function joined(stages: readonly Omit<Stage, 'until'>[]): Stage[] {

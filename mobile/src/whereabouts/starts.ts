@@ -1,7 +1,7 @@
 import {
   expectedArrival,
+  isRide,
   metresBetween,
-  type Journey,
   type Leg,
   type OnwardQuery,
   type Place,
@@ -11,8 +11,8 @@ import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { myLocation } from '../utils/places';
 import { approachTo, ridesBefore } from './rides';
 import { WORST_ACCURACY_METRES } from './sightings';
-import { arrivalOf, departureOf, FIRST_RIDE_RANK, stagesOf } from './stages';
-import { NO_TRAIL, type Trail } from './trail';
+import { arrivalOf, departureOf, rankOfRide } from './stages';
+import { NO_TRAIL, trailAboard, type Trail } from './trail';
 import type { Whereabouts } from './whereabouts';
 
 /** Where a search for another way begins. The legs before `leg` are behind the rider. */
@@ -77,7 +77,7 @@ function onFoot({
 function rideInDoubt({ journey, now, state, stage, ride }: Whereabouts): Leg | undefined {
   if (state === 'leftBehind') return ride;
 
-  const hasEnded = stage.kind === 'arrived' && stage.leg.tripId !== undefined;
+  const hasEnded = stage.kind === 'arrived' && isRide(stage.leg);
   const last = hasEnded ? stage.leg : ridesBefore(journey.legs, stage.leg).at(-1);
   if (last && now <= arrivalOf(last) + MAY_BE_ABOARD_MS.after) return last;
 
@@ -108,16 +108,7 @@ export function startsOf(whereabouts: Whereabouts): Start[] {
 
   const doubtful = rideInDoubt(whereabouts);
   const starts: Start[] = doubtful ? [walking, { kind: 'aboard', leg: doubtful }] : [walking];
-  return stage.rank < FIRST_RIDE_RANK && state === 'onFoot' ? [...starts, notSetOff] : starts;
-}
-
-/** The trail of a rider who says that they are on this ride. */
-export function trailAboard({ legs }: Journey, ride: Leg, trail: Trail = NO_TRAIL): Trail {
-  const [{ rank }] = stagesOf(legs).filter(
-    ({ kind, leg }) => kind === 'ride' && leg.index === ride.index,
-  );
-  const lateMs = trail.boarded === rank ? trail.lateMs : 0;
-  return { ...trail, reached: rank, boarded: rank, lateMs, isLeftBehind: false };
+  return stage.rank < rankOfRide(0) && state === 'onFoot' ? [...starts, notSetOff] : starts;
 }
 
 /** How late the position has shown this ride to be. */
@@ -147,6 +138,6 @@ export function onwardQueryOf(whereabouts: Whereabouts, start: Start): OnwardQue
 export function trailFrom(whereabouts: Whereabouts, { kind, leg }: Start): Trail {
   if (kind !== 'aboard') return NO_TRAIL;
 
-  const aboard = { reached: FIRST_RIDE_RANK, boarded: FIRST_RIDE_RANK };
+  const aboard = { reached: rankOfRide(0), boarded: rankOfRide(0) };
   return { ...NO_TRAIL, ...aboard, lateMs: lateMsOn(whereabouts, leg), fix: whereabouts.trail.fix };
 }

@@ -1,6 +1,6 @@
 import { expectedArrival, isRide, type Journey, type Leg, type Point } from '@halto/contract';
-import { rideAfter } from './rides';
-import { departureOf, stagesOf } from './stages';
+import { rideAfter, ridesBefore } from './rides';
+import { departureOf, rankOfRide, stagesOf } from './stages';
 
 /** All that is known at one moment. Times are milliseconds on the server's clock. */
 export interface Moment {
@@ -77,4 +77,25 @@ export function asTravelled(journey: Journey, { setOffAt, boarded, lateMs }: Tra
   if (ride) legs = movedFrom(legs, ride, lateMs);
 
   return { ...journey, legs, arriveAt: expectedArrival(legs[legs.length - 1]) };
+}
+
+/** The trail of a rider who says that they are on this ride. */
+export function trailAboard({ legs }: Journey, ride: Leg, trail: Trail): Trail {
+  const rank = rankOfRide(ridesBefore(legs, ride).length);
+  const lateMs = trail.boarded === rank ? trail.lateMs : 0;
+  return { ...trail, reached: rank, boarded: rank, lateMs, isLeftBehind: false };
+}
+
+/** What still holds of a trail on another journey: all up to the first ride that differs. */
+export function trailOnto(other: Journey, own: Journey, trail: Trail): Trail {
+  const ridden = own.legs.filter(isRide);
+  const rides = other.legs.filter(isRide);
+  const parting = rides.findIndex((ride, index) => ride.runId !== ridden.at(index)?.runId);
+  const shared = parting < 0 ? rides.length : parting;
+  if (shared === 0) return NO_TRAIL;
+
+  const limit = rankOfRide(shared) - 1;
+  const ride = (trail.boarded ?? 0) > limit ? { boarded: null, lateMs: 0 } : {};
+  const reached = Math.min(trail.reached, limit);
+  return { ...trail, ...ride, reached, isLeftBehind: false, wasForewarned: false };
 }

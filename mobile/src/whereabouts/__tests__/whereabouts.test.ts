@@ -1,7 +1,8 @@
 import type { Journey, Point } from '@halto/contract';
 import { at, here, journeyOf, lines, region, ride, stops, walk } from '../../../../test/fixtures';
 import { commute } from '../../../../test/fixtures/guidedJourneys';
-import { NO_TRAIL, onwardQueryOf, startsOf, whereaboutsOf } from '..';
+import { ways } from '../../../../test/fixtures/underWay';
+import { NO_TRAIL, onwardQueryOf, startsOf, trailOnto, whereaboutsOf } from '..';
 import { rememberRegion } from '../../store/region';
 import { formatTime } from '../../utils';
 
@@ -161,4 +162,14 @@ test('a rider who comes up from the metro and walks back above it is on foot', (
     after([metro, '08:00', marktplatz], [metro, '08:01:30', rathaus], [metro, '08:08', above])
       .state,
   ).toBe('onFoot');
+});
+
+test('a rider whom the clock had put on the train is back on the platform for the next one', () => {
+  const { trail, now } = after([commute(), '08:22']);
+  const moment = { journey: ways.nextTrain, now, position: null };
+
+  expect(whereaboutsOf(moment, trailOnto(ways.nextTrain, commute(), trail)).stage.kind).toBe(
+    'board',
+  );
+  expect(trailOnto(ways.laterBus, commute(), trail)).toBe(NO_TRAIL);
 });

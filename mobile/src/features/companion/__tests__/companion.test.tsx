@@ -238,7 +238,8 @@ test('one tap corrects the guess that the rider is aboard', async () => {
 test('a rider who is left behind gets the next departure, and may say that they are aboard', async () => {
   const { phone, said } = await startOnTheBus({}, '08:05:50');
   skipTo('08:07:40');
-  await phone.moveTo(stops.marktplatz);
+  await phone.bringToFront();
+  await waitFor(() => expect(said()).toHaveLength(2));
   await answered();
 
   expect(said().at(-1)).toBe(

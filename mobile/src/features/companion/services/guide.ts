@@ -1,8 +1,16 @@
-import type { Journey, Leg } from '@halto/contract';
+import { isRide, type Journey, type Leg, type Point } from '@halto/contract';
 import type { Device } from '../../../device';
 import { askToNotify, checkNotificationAccess } from '../../../hooks/useNotificationAccess';
 import { now as serverNow } from '../../../store';
-import { arrivalOf, noteFix, trailAboard, type Trail } from '../../../whereabouts';
+import {
+  arrivalOf,
+  isAtStop,
+  noteFix,
+  positionAt,
+  trailAboard,
+  useFix,
+  type Trail,
+} from '../../../whereabouts';
 import type { GuidedJourney } from '../routes';
 import { Announcer } from './Announcer';
 import { follow, refreshTrip, setTrip, useGuideStatus, useTrip } from './trip';
@@ -13,8 +21,16 @@ const WATCHES_AHEAD_MS = 60 * 60_000;
 const ENDS_AFTER_ARRIVAL_MS = 30 * 60_000;
 const WATCH_OPTIONS = { background: { notice: 'Halto is guiding you on your journey.' } };
 
+interface Guide {
+  device: Device;
+  announcer: Announcer;
+  stopWatch?: () => void;
+  /** The last time that the phone was asked for a position, and the old one that caused it. */
+  question?: { about: Point; isOpen: boolean };
+}
+
 /** Lives outside React, which Android unmounts when the app is swiped away. */
-let guide: { device: Device; announcer: Announcer; stopWatch?: () => void } | undefined;
+let guide: Guide | undefined;
 
 function watchIf(isWanted: boolean): void {
   if (!guide) return;
@@ -31,12 +47,30 @@ function watchIf(isWanted: boolean): void {
   }
 }
 
+/** A rider last seen at their stop may be there still, so the phone is asked before the clock counts. */
+function awaitsPosition({ legs }: Journey, now: number): boolean {
+  const { fix } = useFix.getState();
+  if (!guide || !fix || positionAt(now)) return false;
+  if (guide.question?.about === fix) return guide.question.isOpen;
+  if (!legs.some(leg => isRide(leg) && isAtStop(fix, leg, 'from'))) return false;
+
+  const question = { about: fix, isOpen: true };
+  guide.question = question;
+  void guide.device.location.current().then(position => {
+    if (position) noteFix(position);
+    question.isOpen = false;
+  });
+  return true;
+}
+
 /** Does whatever is due. It may be called at any moment. */
 export function advance(): void {
   const { journey } = useTrip.getState();
   if (!journey) return;
 
   const now = serverNow().getTime();
+  if (awaitsPosition(journey, now)) return;
+
   const whereabouts = follow(journey, now);
   const arrives = Math.max(...whereabouts.journey.legs.map(arrivalOf));
   if (now > arrives + ENDS_AFTER_ARRIVAL_MS) return stopGuiding();

@@ -11,12 +11,14 @@ interface Cues {
 /** These are told anew if they come back after all was well. A tight transfer would nag. */
 const RECURRING: Disruption['kind'][] = ['missed', 'skipped', 'cancelled', 'leftBehind'];
 
+const OFFER = 'Halto can find you another way.';
+
 function troubleCue({ journey, now }: Whereabouts, disruption: Disruption): Cue {
   const { ride, kind, title, fallback } = disruption;
-  const body =
-    kind === 'leftBehind' && fallback ? `${fallback}.` : 'Halto can find you another way.';
+  const cue = { id: cueId(journey.legs, ride, kind), from: now, until: Infinity };
+  if (kind !== 'leftBehind') return { ...cue, title, body: OFFER };
 
-  return { id: cueId(journey.legs, ride, kind), title, body, from: now, until: Infinity };
+  return { ...cue, title: `Missed it? ${title}`, body: fallback ? `${fallback}.` : OFFER };
 }
 
 /** The beginnings of the ids of cues that turned out not to hold, and so may be needed again. */

@@ -41,6 +41,7 @@ function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }):
   const call = run.calls[index];
   const { name, skipped, platform, formerPlatform } = call;
   const isOwn = index >= first && index <= last;
+  const showsPlatform = index === first || index === last || formerPlatform !== undefined;
   const isOff = skipped || run.cancelled;
 
   const color = colorOfLine(run);
@@ -51,7 +52,7 @@ function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }):
   const sentence = spoken(
     name,
     skipped ? 'does not stop here' : describeTime(time),
-    platform && formatPlatform(platform, formerPlatform),
+    showsPlatform && platform && formatPlatform(platform, formerPlatform),
     isOwn && 'on your way',
     hasVehicle && 'the vehicle is about here',
   );
@@ -74,7 +75,7 @@ function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }):
                 <Text variant={isOwn ? 'strong' : 'body'} struck={isOff} style={styles.name}>
                   {name}
                 </Text>
-                <PlatformBadge platform={platform} former={formerPlatform} />
+                {showsPlatform && <PlatformBadge platform={platform} former={formerPlatform} />}
               </Row>
               <View style={styles.chevron}>
                 <Icon source={ChevronRight} size={sizes.smallIcon} />

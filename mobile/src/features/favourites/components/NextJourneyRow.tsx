@@ -14,7 +14,7 @@ import { Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { colors, spacing } from '../../../theme/tokens';
 import {
-  describeCancellation,
+  describeCancelledRun,
   describeCountdown,
   describeStreetLeg,
   formatLine,
@@ -48,10 +48,7 @@ function describeBoarding(ride: Leg): { words: string; isLate: boolean } {
 /** What the first ride's time does not tell: a cancellation before it, or a delay further on. */
 function troubleOf({ journey, cancelled }: NextJourney): string | undefined {
   const off = cancelled?.legs.find(leg => leg.cancelled);
-  if (off)
-    return off.skips
-      ? describeCancellation(off)
-      : `${formatLine(off)} at ${formatTime(off.plannedDep)} is cancelled`;
+  if (off) return describeCancelledRun(off);
 
   return journey.legs
     .filter(isRide)

@@ -5,7 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { modeIcon } from '../../../components/common';
 import { Banner, ChipGroup, Screen, type IconSource } from '../../../components/ui';
-import { formatTime, isMyLocation } from '../../../utils';
+import { describeCancelledRun, formatTime, isMyLocation } from '../../../utils';
 import { disruptionsOf, type Start, type Whereabouts } from '../../../whereabouts';
 import { describeStart, dueAt } from '../utils/wayWords';
 import { styles } from './AnotherWayScreen.styles';
@@ -69,7 +69,9 @@ export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactEle
       {disruption && (
         <Banner
           tone={disruption.tone}
-          title={disruption.title}
+          title={
+            disruption.ride.cancelled ? describeCancelledRun(disruption.ride) : disruption.title
+          }
           message={`You were due at ${formatTime(shownTime(dueAt(whereabouts.journey), 'arrival'))}.`}
         />
       )}

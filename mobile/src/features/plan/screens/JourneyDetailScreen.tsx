@@ -1,4 +1,4 @@
-import { isRide, journeysApi, type Journey, type Leg } from '@halto/contract';
+import { journeysApi, type Journey, type Leg } from '@halto/contract';
 import { useMemo, type ReactElement } from 'react';
 import { call, refresh, useAction, useApiQuery } from '../../../api';
 import { showToast } from '../../../components/ui';
@@ -6,7 +6,7 @@ import { useDevice } from '../../../device';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences, useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
-import { useWhereabouts, type Trail } from '../../../whereabouts';
+import { trailOnto, useWhereabouts, type Trail } from '../../../whereabouts';
 import { guidedAs, startGuiding } from '../../companion';
 import { useIsFavourite } from '../../favourites';
 import { OtherDepartures } from '../components/detail/OtherDepartures';
@@ -48,11 +48,9 @@ function Detail({ navigation, route }: ScreenProps<'JourneyDetail'>): ReactEleme
     return guidedAs(journey) ?? { journey, trail: whereabouts.trail };
   }
 
-  /** Another journey takes the trail over only if it begins with the same ride. */
-  function movedTo(other: Journey): { journey: Journey; trail?: Trail } {
-    const [own, theirs] = [journey, other].map(({ legs }) => legs.find(isRide)?.tripId);
+  function movedTo(other: Journey): { journey: Journey; trail: Trail } {
     const named = withChosenNames(other, [journey.legs[0].from, places.via, places.to]);
-    return { journey: named, trail: own === theirs ? known().trail : undefined };
+    return { journey: named, trail: trailOnto(other, journey, known().trail) };
   }
 
   function swap(other: Journey): void {

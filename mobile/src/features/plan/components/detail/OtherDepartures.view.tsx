@@ -1,6 +1,6 @@
 import { changesOf, isRide, type Journey, type Leg } from '@halto/contract';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Remote } from '../../../../api';
 import { describeTime, LineBadge, LiveTime, QueryState } from '../../../../components/common';
 import { Card, Divider, Summary, Text, Touchable } from '../../../../components/ui';
@@ -15,6 +15,8 @@ import {
 } from '../../../../utils';
 import { departureOf, ridesBefore } from '../../../../whereabouts';
 import { describeArrival, describeCost, describeGain } from '../../utils/wayWords';
+
+const ROOM_FOR_ICONS = 360;
 
 /** A journey, and its ride between the two stops. */
 type Choice = [Journey, Leg];
@@ -34,6 +36,7 @@ interface ChoiceRowProps {
 }
 
 function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
+  const { width } = useWindowDimensions();
   const now = useNow(60_000);
   const [journey, ride] = choice;
   const isPresent = choice === present;
@@ -56,7 +59,7 @@ function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
         style={styles.row}
       >
         <LiveTime {...time} stacked cancelled={ride.cancelled} />
-        <LineBadge ride={ride} />
+        <LineBadge ride={ride} hideIcon={width < ROOM_FOR_ICONS} />
         <View style={styles.outcome}>
           <Text variant="caption" color={flaw ? 'danger' : 'text'} style={styles.words}>
             {outcome}
@@ -93,7 +96,10 @@ export function OtherDeparturesView({
     return journeys
       .map((other): Choice => [other, other.legs.filter(isRide)[position]])
       .concat([present])
-      .sort(([, one], [, other]) => departureOf(one) - departureOf(other));
+      .sort(
+        ([, one], [, other]) =>
+          departureOf(one) - departureOf(other) || one.plannedDep.localeCompare(other.plannedDep),
+      );
   }
 
   return (
@@ -134,6 +140,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   present: { backgroundColor: colors.primaryTint },
-  outcome: { flexGrow: 1, flexShrink: 1, flexBasis: 70 },
+  outcome: { flexGrow: 1, flexShrink: 1, flexBasis: 74 },
   words: { textAlign: 'right' },
 });
