@@ -33,7 +33,7 @@ const SOON_MS = 60 * MINUTE;
 
 function placeAt(position: Point, legs: readonly Leg[]): Place {
   const [nearest] = legs
-    .flatMap(leg => [leg.from, leg.to])
+    .flatMap(leg => [leg.from, ...(leg.intermediateStops ?? []), leg.to])
     .filter(
       place => place.kind === 'stop' && metresBetween(position, place) <= WORST_ACCURACY_METRES,
     )

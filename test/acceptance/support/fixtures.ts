@@ -70,6 +70,8 @@ export const test = base.extend<Fixtures, { stack: { child: ChildProcess; appUrl
     // The stored offset to the server's clock counts from the real time of the capture.
     const stored = structuredClone(released.phone);
     const clockOffsetMs = Date.parse(released.now) - Date.now();
+    for (const cue of stored['halto.companion'].state.scheduled)
+      cue.dueAt += stored['halto.region'].state.clockOffsetMs - clockOffsetMs;
     Object.assign(stored['halto.region'].state, { clockOffsetMs });
 
     await phone.set({ token: released.token });

@@ -58,8 +58,8 @@ function arriving(label: string, leg: Leg, at: number): Action {
   };
 }
 
-function resting(label: string, place: string): Action {
-  return { label, place, at: null, detail: '' };
+function resting(label: string, place: string, detail = ''): Action {
+  return { label, place, detail, at: null };
 }
 
 function actionOf(whereabouts: Whereabouts): Action {
@@ -68,7 +68,8 @@ function actionOf(whereabouts: Whereabouts): Action {
   const { kind, leg, until } = stage;
   const next = legs.at(leg.index + 1);
 
-  if (state === 'leftBehind' && ride) return resting('Missed it?', describeService(ride));
+  if (state === 'leftBehind' && ride)
+    return resting('Missed it?', describeService(ride), `${ride.from.name} to ${ride.to.name}`);
   if (lost && lost === ride)
     return resting('You need another way', `to ${legs[legs.length - 1].to.name}`);
 

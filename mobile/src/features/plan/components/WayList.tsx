@@ -100,7 +100,7 @@ export function WayList({ ways, whereabouts, onOpen, ...context }: WayListProps)
           <EmptyState
             icon={RouteOff}
             title="No other way from here"
-            message={emptyReason?.message}
+            message={emptyReason?.message ?? 'The next journeys all need a ride that is cancelled.'}
           />
         ) : (
           choices.map(({ way, shown }) => (
