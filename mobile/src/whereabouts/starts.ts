@@ -56,7 +56,8 @@ function onFoot({
   const here = { kind: 'onFoot', leg, at: now } as const;
   const approach = approachTo(legs, leg);
 
-  if (position) return { ...here, place: placeAt(position, legs) };
+  const seenAt = position ?? (trail.isLeftBehind ? trail.fix : null);
+  if (seenAt) return { ...here, place: placeAt(seenAt, legs) };
   if (kind === 'ride') {
     const passed = leg.intermediateStops?.filter(
       call => !call.skipped && Date.parse(expectedArrival(call)) <= now,
@@ -69,7 +70,7 @@ function onFoot({
     return { ...here, place: leg.from };
 
   const walk = kind === 'board' ? legs.slice(approach.index, leg.index).at(-1) : leg;
-  const at = walk && !trail.isLeftBehind ? Math.max(now, arrivalOf(walk)) : now;
+  const at = walk ? Math.max(now, arrivalOf(walk)) : now;
   return { ...here, place: walk?.to ?? leg.from, at };
 }
 

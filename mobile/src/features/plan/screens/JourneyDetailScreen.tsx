@@ -6,7 +6,7 @@ import { useDevice } from '../../../device';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences, useRegion } from '../../../store';
 import { withChosenNames } from '../../../utils';
-import { trailOnto, useWhereabouts, type Trail } from '../../../whereabouts';
+import { refreshedJourney, trailOnto, useWhereabouts, type Trail } from '../../../whereabouts';
 import { guidedAs, startGuiding } from '../../companion';
 import { useIsFavourite } from '../../favourites';
 import { OtherDepartures } from '../components/detail/OtherDepartures';
@@ -31,10 +31,12 @@ function Detail({ navigation, route }: ScreenProps<'JourneyDetail'>): ReactEleme
     { pollMs: LIVE_REFRESH_MS },
   );
   const latest = refreshed.data ?? result;
-  const journey = useMemo(
-    () => withChosenNames(latest, [places.from, places.via, places.to, result.legs[0].from]),
-    [latest, places, result],
-  );
+  const journey = useMemo(() => {
+    // The companion forgets no cancellation when the feed falls silent.
+    const guided = guidedAs(latest)?.journey;
+    const names = [places.from, places.via, places.to, result.legs[0].from];
+    return withChosenNames(guided ? refreshedJourney(guided, latest) : latest, names);
+  }, [latest, places, result]);
   const whereabouts = useWhereabouts(journey, guidedAs(journey)?.trail ?? route.params.trail);
   const { onBookTaxiBus, ...taxiBus } = useTaxiBus([journey], places);
 
@@ -43,7 +45,7 @@ function Detail({ navigation, route }: ScreenProps<'JourneyDetail'>): ReactEleme
       navigation.navigate('MobilityDetail', carBookingFor(journey.legs, drive.stationId));
   }
 
-  /** The companion has seen more of the rider, and forgets no cancellation. */
+  /** The companion has seen more of the rider than this screen. */
   function known(): { journey: Journey; trail: Trail } {
     return guidedAs(journey) ?? { journey, trail: whereabouts.trail };
   }
