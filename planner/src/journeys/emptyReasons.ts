@@ -29,6 +29,11 @@ const NO_RIDE_NEEDED: ErrorBody = {
   message: 'These places are so close that no ride would shorten the way.',
 };
 
+const CYCLING_IS_BETTER: ErrorBody = {
+  code: 'no_ride_needed',
+  message: 'Cycling all the way is about as quick as any journey with a bus or train.',
+};
+
 export const ONLY_ON_FOOT: ErrorBody = {
   code: 'no_ride_needed',
   message: 'No bus or train gets you there in time any more, but walking does.',
@@ -98,6 +103,9 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
     const message = `The ${remote} is outside this region, with no stop within reach.`;
     return { code: 'outside_region', message };
   }
+
+  if (chooser.metPointless && directWays.allowed().some(way => way.choice.mode === 'bike'))
+    return CYCLING_IS_BETTER;
 
   const worksWith = (change: Partial<JourneyRequest>): boolean => {
     const anyTime = { ...occasion, limits: { start, end: Infinity } };

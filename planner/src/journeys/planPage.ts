@@ -65,8 +65,9 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   const working = chosen.filter(journey => !isCancelled(journey));
   const direct = directJourneys(chooser);
   const walk = direct.find(({ legs }) => legs.every(leg => leg.mode === 'walk'));
-  const walkFirst =
-    !all && walk && working.every(({ end }) => limits.start + walk.durationMin * MINUTE <= end);
+  const hasBike = direct.some(({ legs }) => legs[0].mode === 'bike');
+  const walkEnd = walk && !hasBike && !all ? limits.start + walk.durationMin * MINUTE : null;
+  const walkFirst = walkEnd !== null && working.every(journey => walkEnd <= journey.end);
 
   const hasDeadline = limits.end < Infinity;
   const shown = chosen.slice(0, JOURNEYS_PER_PAGE - (walkFirst ? 1 : 0));

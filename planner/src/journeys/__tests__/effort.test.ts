@@ -125,6 +125,14 @@ describe('walking', () => {
     expect(journeys).toHaveLength(6);
   });
 
+  test('gives way to cycling, which is not blamed on taking the bike along', () => {
+    const { page } = town(...STOPS, 'bus: A 08:00, M 08:01, N 08:02', 'stop N x=500');
+    const { emptyReason, walkFirst } = page('A', 'B', '07:55', { bikeCarriage: true });
+
+    expect(walkFirst).toBeUndefined();
+    expect(emptyReason?.message).toMatch(/^Cycling all the way/);
+  });
+
   test('goes past the usual limit to spare a one-minute ride between two walks', () => {
     const { first, read } = town(
       'stop A x=1100',

@@ -97,7 +97,7 @@ describe('an empty page names its cause', () => {
     ['outside_region', /destination is outside/, page('A', spot(90_000), '07:55')],
     ['outside_region', /via point is outside/, page('A', 'B', '07:55', { via: spot(90_000) })],
     ['preferences', /step-free only/, page('A', 'B', '07:55', { stepFree: true })],
-    ['preferences', /no bus/, page('A', 'B', '07:55', { modes: ['walk', 'rail'] })],
+    ['preferences', /\(no bus\)/, page('A', 'B', '07:55', { modes: ['walk', 'rail'] })],
     ['no_route', /No bus or train/, page('B', 'C', '07:55', { stepFree: true })],
   ])('%s: %s', (code, message, { journeys, emptyReason }) => {
     expect(journeys).toEqual([]);

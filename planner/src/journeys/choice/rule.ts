@@ -102,7 +102,8 @@ function timeLost(one: Candidate, other: Candidate): number {
 
 function byCost(a: Candidate, b: Candidate): number {
   const effort = a.effort - b.effort;
-  return durationOf(a) - durationOf(b) + effort || effort || a.end - b.end;
+  const special = (a.barriers & SPECIAL_RIDES) - (b.barriers & SPECIAL_RIDES);
+  return durationOf(a) - durationOf(b) + effort || effort || special || a.end - b.end;
 }
 
 function durationOf({ start, end }: Candidate): number {
