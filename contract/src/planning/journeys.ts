@@ -31,6 +31,8 @@ export const journeySchema = z.object({
 export type Journey = z.infer<typeof journeySchema>;
 
 export const JOURNEYS_PER_PAGE = 6;
+/** "Tonight" lasts until this hour of the morning. */
+export const NIGHT_ENDS_HOUR = 4;
 
 export const journeyQuerySchema = z.object({
   from: placeIdSchema,

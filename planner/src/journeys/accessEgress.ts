@@ -117,7 +117,7 @@ function waysAround(
     for (const { seconds, metres } of FURTHER_REACH) {
       const times = [time, time + direction * seconds].sort((a, b) => a - b);
       const isServed = servedStops(context, barriersFor(preferences), heading, times);
-      if (stops.some(({ stop }) => isServed(stop))) break;
+      if (stops.length === 0 || stops.some(({ stop }) => isServed(stop))) break;
 
       const counts = (stop: StopIndex): boolean =>
         metresBetween(place, timetable.stops[stop]) <= metres && isServed(stop);

@@ -93,8 +93,7 @@ export function isInTimetable(
 export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
   const { context, request, occasion, directWays } = chooser;
   const { timetable } = context;
-  const { start } = occasion.limits;
-  const time = occasion.direction * start;
+  const time = occasion.direction * occasion.limits.start;
   if (!isInTimetable(timetable, time, { overnight: false })) return outsideTimetable(timetable);
 
   const preferences = DEFAULT_ROUTING_PREFERENCES;
@@ -107,11 +106,8 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
   if (chooser.metPointless && directWays.allowed().some(way => way.choice.mode === 'bike'))
     return CYCLING_IS_BETTER;
 
-  const worksWith = (change: Partial<JourneyRequest>): boolean => {
-    const anyTime = { ...occasion, limits: { start, end: Infinity } };
-    return !new JourneyChooser(context, { ...request, ...change }, anyTime).withinLimits().next()
-      .done;
-  };
+  const worksWith = (change: Partial<JourneyRequest>): boolean =>
+    new JourneyChooser(context, { ...request, ...change }, occasion).hasJourney();
 
   const limits = limitsOf(request.preferences);
   if (limits.length > 0 && worksWith({ preferences })) {
@@ -124,6 +120,8 @@ export function whyNoJourney(chooser: JourneyChooser): ErrorBody {
   }
   if (chooser.metPointless || directWays.isSoShort('walk', way => way.metres <= REACH_METRES.walk))
     return NO_RIDE_NEEDED;
+  if (chooser.cutOff)
+    return { code: 'no_route', message: `No way on foot links the ${chooser.cutOff} to a stop.` };
   if (worksWith({ preferences: { ...preferences, maxTransfers: ANY_TRANSFERS } }))
     return TOO_MANY_TRANSFERS;
   return request.via && worksWith({ preferences, via: null }) ? NO_ROUTE_OVER_VIA : NO_ROUTE;

@@ -1,4 +1,4 @@
-import type { Journey } from '@halto/contract';
+import { NIGHT_ENDS_HOUR, type Journey } from '@halto/contract';
 import {
   dayAt,
   dayBegins,
@@ -16,8 +16,7 @@ import { cursorAtStart } from './ids/cursors';
 import { rideLeg } from './legs/rideLeg';
 import type { JourneyRequest, PlanningContext } from './request';
 
-/** "Tonight" lasts until this time of the morning. */
-const NIGHT_ENDS = 4 * HOUR;
+const NIGHT_ENDS = NIGHT_ENDS_HOUR * HOUR;
 /** The first journeys of a morning may leave this much sooner. */
 export const EARLY_START = 30 * MINUTE;
 /** An hourly night bus leaves no such gap. */

@@ -96,8 +96,7 @@ function latePage(chooser: JourneyChooser): JourneyPage | null {
   const page = firstPage(new JourneyChooser(context, request, fromNow));
   const deadline = instantOf(-occasion.limits.start);
   const isLate = page.emptyReason
-    ? page.emptyReason.code === 'no_ride_needed' ||
-      !chooser.beyond(cursorAtStart(occasion.limits.start, 1)).next().done
+    ? page.emptyReason.code === 'no_ride_needed' || chooser.hasJourney()
     : page.journeys.every(journey => journey.cancelled || journey.arriveAt > deadline);
   return isLate ? page : null;
 }

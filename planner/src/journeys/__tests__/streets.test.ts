@@ -70,3 +70,11 @@ test('a place that only stairs lead out of is inside the region', () => {
     'preferences',
   );
 });
+
+test('a place across a river with no bridge is named as the cause of an empty page', () => {
+  const { page } = townWith('-20000,900 20000,900 waterway=river', '-3000,1500 3000,1500');
+
+  expect(page('A', spot(0, 1500), '07:30').emptyReason?.message).toBe(
+    'No way on foot links the destination to a stop.',
+  );
+});

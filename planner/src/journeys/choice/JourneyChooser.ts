@@ -3,6 +3,7 @@ import {
   floorMinute,
   LONGEST_JOURNEY,
   MINUTE,
+  RangeSearch,
   type Direction,
   type RaptorRequest,
   type Span,
@@ -39,7 +40,9 @@ const Part = { startsTooSoon: -1, withinLimits: 0, endsTooLate: 1 } as const;
 export class JourneyChooser {
   readonly accessEgress: AccessEgress;
   readonly directWays: DirectWays;
-  readonly raptorRequest: RaptorRequest;
+  /** The end of the journey from which no way leads to any stop. */
+  readonly cutOff: 'start' | 'destination' | null;
+  private readonly raptorRequest: RaptorRequest;
   /** Some rides were left out because walking or cycling serves better. */
   metPointless = false;
 
@@ -52,6 +55,7 @@ export class JourneyChooser {
     this.directWays = new DirectWays(context.streets, request);
 
     const ways = findAccessEgress(context, request, direction * limits.start, direction);
+    this.cutOff = ways.access.size === 0 ? 'start' : ways.egress.size === 0 ? 'destination' : null;
     this.accessEgress = all
       ? ways
       : { ...ways, access: this.nearStops(ways.access), egress: this.nearStops(ways.egress) };
@@ -83,7 +87,21 @@ export class JourneyChooser {
     }
   }
 
+  /** Whether any starts from the time asked for on. Only between near places may all be pointless. */
+  hasJourney(): boolean {
+    const { start } = this.occasion.limits;
+    if (this.directWays.isSoShort('walk', way => way.metres <= 2 * REACH_METRES.walk))
+      return !this.beyond(cursorAtStart(start, 1)).next().done;
+
+    const { router, live } = this.context;
+    const search = new RangeSearch(router, this.raptorRequest, live.overlay);
+    return [0, 1, 2].some(days => search.earliestArrival(start + days * DAY_SECONDS));
+  }
+
   private *inPart(part: number, cursor: Cursor): Generator<Candidate> {
+    const { access, egress } = this.accessEgress;
+    if (access.size === 0 || egress.size === 0) return;
+
     const { limits, all } = this.occasion;
     const request = { ...this.raptorRequest, ...(part === Part.withinLimits && { limits }) };
     const doubtful = all ? [Barrier.cancelled] : [Barrier.cancelled, SPECIAL_RIDES];
