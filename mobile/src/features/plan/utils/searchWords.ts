@@ -1,13 +1,12 @@
 import {
   DEFAULT_ROUTING_PREFERENCES,
+  NIGHT_ENDS_HOUR,
   type Journey,
   type RoutingPreferences,
 } from '@halto/contract';
 import { subHours } from 'date-fns/subHours';
 import type { PlanTime } from '../../../store';
 import { countOf, daysBetween, formatDay, formatTime, hasLeft } from '../../../utils';
-
-const NIGHT_ENDS_HOUR = 4;
 
 /** "Today, depart 08:00" or "Tue 12 Jan, arrive by 09:30". Null for now. */
 export function describePlanTime({ at, arriveBy, lastTonight }: PlanTime): string | null {
