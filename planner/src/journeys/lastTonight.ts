@@ -1,56 +1,43 @@
-import { NIGHT_ENDS_HOUR, type Journey } from '@halto/contract';
-import {
-  dayAt,
-  dayBegins,
-  floorMinute,
-  FORWARD,
-  HOUR,
-  MINUTE,
-  type Ride,
-  type Rides,
-} from '../search';
+import { changesOf, spareSeconds, type Journey } from '@halto/contract';
+import { floorMinute, FORWARD, HOUR, MINUTE, type Ride, type Rides } from '../search';
 import { runsOnDay } from '../timetable/layout';
 import { JourneyChooser } from './choice/JourneyChooser';
-import { isCancelled } from './choice/rule';
+import { endOfNight } from './endOfNight';
 import { cursorAtStart } from './ids/cursors';
+import { transitJourney } from './legs/journeys';
 import { rideLeg } from './legs/rideLeg';
 import type { JourneyRequest, PlanningContext } from './request';
 
-const NIGHT_ENDS = NIGHT_ENDS_HOUR * HOUR;
 /** The first journeys of a morning may leave this much sooner. */
 export const EARLY_START = 30 * MINUTE;
 /** An hourly night bus leaves no such gap. */
 const NIGHT_GAP = 2 * HOUR;
 
-export function endOfNight({ timetable: { timeZone } }: PlanningContext, time: number): number {
-  return dayBegins(timeZone, dayAt(timeZone, time - NIGHT_ENDS, FORWARD) + 1, FORWARD) + NIGHT_ENDS;
-}
-
 export function departureOf({ departAt }: Journey): number {
   return floorMinute(Date.parse(departAt) / 1000);
 }
 
-/**
- * Marks a journey if none that works leaves after it until the morning. The working departures
- * on its page spare the search for one.
- */
+/** A journey that spends the night at a stop gets nobody home tonight. */
+export function getsThrough({ cancelled, legs }: Journey): boolean {
+  return !cancelled && changesOf(legs).every(change => spareSeconds(change) < NIGHT_GAP);
+}
+
+/** Marks a journey if no later one gets through until the morning. Its page may show that. */
 export function withLastTonight(
   context: PlanningContext,
   request: JourneyRequest,
   journey: Journey,
   { rides }: Rides,
-  departures: readonly number[] = [],
+  page: readonly Journey[] = [],
 ): Journey {
-  if (journey.cancelled) return journey;
+  if (!getsThrough(journey)) return journey;
 
   const leaves = departureOf(journey);
   const morning = Math.max(leaves + NIGHT_GAP, endOfNight(context, leaves) - EARLY_START);
-  const later = departures.filter(departure => departure > leaves);
-  const isFollowed =
-    later.length > 0
-      ? Math.min(...later) < morning
-      : repeats(context, rides, morning - leaves) ||
-        leavesBetween(context, request, leaves, morning);
+  const next = page.find(other => departureOf(other) > leaves && getsThrough(other));
+  const isFollowed = next
+    ? departureOf(next) < morning
+    : repeats(context, rides, morning - leaves) || leavesBetween(context, request, leaves, morning);
   return isFollowed ? journey : { ...journey, lastTonight: true };
 }
 
@@ -65,7 +52,7 @@ function leavesBetween(
 
   for (const next of chooser.withinLimits(cursorAtStart(start + MINUTE, 1))) {
     if (next.start >= morning) break;
-    if (!isCancelled(next)) return true;
+    if (getsThrough(transitJourney(context, chooser, next, 'summary'))) return true;
   }
   return false;
 }

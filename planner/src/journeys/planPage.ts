@@ -20,9 +20,10 @@ import {
   TOO_LATE,
   whyNoJourney,
 } from './emptyReasons';
+import { endOfNight } from './endOfNight';
 import { cursorAtStart, decodeCursor, encodeCursor, type Cursor } from './ids/cursors';
 import { timeSchema } from './ids/tokens';
-import { departureOf, EARLY_START, endOfNight, withLastTonight } from './lastTonight';
+import { departureOf, EARLY_START, getsThrough, withLastTonight } from './lastTonight';
 import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
 import { isSamePlace, resolveRequest, type PlanningContext } from './request';
@@ -116,7 +117,7 @@ function lastPageTonight(chooser: JourneyChooser): JourneyPage | null {
 
   const morning = endOfNight(chooser.context, chooser.occasion.limits.start);
   const latest = pageUpTo(morning - MINUTE);
-  const working = latest.journeys.filter(journey => !journey.cancelled);
+  const working = latest.journeys.filter(getsThrough);
   const last = working.findLast(journey => journey.lastTonight);
   if (!last && working.every(journey => departureOf(journey) >= morning - EARLY_START)) return null;
 
@@ -165,15 +166,13 @@ function pageOf(
     cursor => cursor && encodeCursor(cursor, limits, direction),
   );
 
-  const departures = chosen
-    .filter(journey => !isCancelled(journey))
-    .map(({ start, end }) => (direction === FORWARD ? start : -end));
-  const journeys = chosen
-    .map(path => {
-      const journey = transitJourney(context, chooser, path, 'summary');
-      return withLastTonight(context, request, journey, path, departures);
-    })
-    .sort((a, b) => a.departAt.localeCompare(b.departAt) || a.arriveAt.localeCompare(b.arriveAt));
+  const described = chosen.map(path => transitJourney(context, chooser, path, 'summary'));
+  const inOrder = described.toSorted(
+    (a, b) => a.departAt.localeCompare(b.departAt) || a.arriveAt.localeCompare(b.arriveAt),
+  );
+  const journeys = inOrder.map(journey =>
+    withLastTonight(context, request, journey, chosen[described.indexOf(journey)], inOrder),
+  );
   return { journeys, direct: [], earlier, later, emptyReason: null };
 }
 

@@ -84,6 +84,16 @@ describe('the last journey tonight', () => {
     expect(departures(page('A', 'B', '16:00')).slice(0, 2)).toEqual(['17:00 last', '18:00']);
   });
 
+  test('is not one that spends the night at a stop', () => {
+    const { page } = town(
+      'through: A 18:00, C 18:40',
+      'in: A 23:30, B 23:50',
+      'out: B 04:10, C 04:30',
+    );
+    expect(departures(page('A', 'C', '17:00')).slice(0, 2)).toEqual(['18:00 last', '23:30']);
+    expect(departures(page('A', 'C', '17:00', { lastTonight: true }))).toEqual(['18:00 last']);
+  });
+
   test('ends the page that asks for it, which holds nothing that has left', () => {
     const last = (clock: string) => departures(page('A', 'B', clock, { lastTonight: true }));
 

@@ -51,7 +51,7 @@ function byCut(a: Cut, b: Cut): number {
  * The endless list of a request's journeys, searched only as far as it is asked about.
  *
  * A search drops whatever a cancelled run beats. So once it meets one, a second search without them
- * adds to the list. The same goes for each set of barriers in `doubtful`.
+ * adds to the list. The same goes for special rides, unless the clock alone is to decide.
  */
 export class CandidateList {
   /** By the barriers that they avoid. */
@@ -66,7 +66,7 @@ export class CandidateList {
     private readonly context: PlanningContext,
     private readonly ends: JourneyEnds,
     private readonly request: RaptorRequest,
-    private readonly doubtful: readonly number[],
+    private readonly byClock: boolean,
     private readonly cursor: Cut & { side: Side },
   ) {
     const links = request.direction > 0 ? request.access : request.egress;
@@ -159,7 +159,7 @@ export class CandidateList {
         isAsPlanned: !(avoid & Barrier.cancelled),
       });
     }
-    for (const barriers of this.doubtful) {
+    for (const barriers of [Barrier.cancelled, this.byClock ? 0 : SPECIAL_RIDES]) {
       if (search.barriersMet & barriers) this.open(avoid | barriers);
     }
   }
@@ -168,7 +168,7 @@ export class CandidateList {
     const { context, ends } = this;
     const optimised = optimisePath(context, request, ends.accessEgress, path);
     const journey = weigh(context, ends, request, optimised);
-    if (journey.barriers & KINDS) return journey;
+    if (this.byClock || journey.barriers & KINDS) return journey;
 
     // A start outside these would belong to another window's part of the list.
     const { start = -Infinity, end = Infinity } = request.limits ?? {};

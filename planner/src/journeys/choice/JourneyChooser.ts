@@ -104,8 +104,7 @@ export class JourneyChooser {
 
     const { limits, all } = this.occasion;
     const request = { ...this.raptorRequest, ...(part === Part.withinLimits && { limits }) };
-    const doubtful = all ? [Barrier.cancelled] : [Barrier.cancelled, SPECIAL_RIDES];
-    const list = new CandidateList(this.context, this, request, doubtful, cursor);
+    const list = new CandidateList(this.context, this, request, all, cursor);
     let pointless: Candidate[] = [];
 
     for (const journey of list.upTo(this.startsOf(part)[cursor.side > 0 ? 1 : 0])) {
