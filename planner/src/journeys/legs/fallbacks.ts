@@ -9,7 +9,7 @@ import {
 } from '@halto/contract';
 import { ceilMinute, HOUR } from '../../search';
 import { traceDirectWay } from '../directWays';
-import { endOfNight } from '../lastTonight';
+import { endOfNight } from '../endOfNight';
 import type { PlanningContext } from '../request';
 import { alightingCall, arrivesAt, boardingCall, leavesAt } from '../rideCalls';
 import { fromRide, type Itinerary } from '../underWay/itinerary';
