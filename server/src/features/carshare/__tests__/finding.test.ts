@@ -41,7 +41,10 @@ describe('finding a car by time', () => {
   });
 
   test('says when some stations did not answer, and fails when none did', async () => {
-    operator.state.faults.push({ step: 'inquiry', when: 'before', effect: 503 });
+    operator.state.faults.push(
+      { step: 'inquiry', when: 'before', effect: 503 },
+      { step: 'inquiry', when: 'before', effect: 'hang' },
+    );
     const some = await server.guest.call(carOffersApi.nearby, { query });
     expect([some.cars.length > 0, some.complete]).toEqual([true, false]);
 

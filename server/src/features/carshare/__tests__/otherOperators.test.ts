@@ -3,7 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { COMPANY } from '../../../../../test/operator/company';
 import { answerConsent, linkAccount, startLink } from '../../../../../test/operator/consent';
 import { createApiClient } from '../../../../../test/server/apiClient';
-import { endedLinks } from '../tables';
+import { carBookings, endedLinks } from '../tables';
 import {
   AFTERNOON,
   at,
@@ -123,6 +123,17 @@ describe("a booking whose id is not the offer's, when the reply is lost", () => 
     },
   );
 
+  test('stays in doubt while the list is down, but not for ever', async () => {
+    operator.state.faults.push({ step: 'list', when: 'before', effect: 503, times: Infinity });
+    const { rider } = await loseReply({});
+
+    for (const status of ['confirming', 'failed']) {
+      skipMinutes(16);
+      await server.runJobs();
+      expect(await ourStatuses(rider)).toEqual([status]);
+    }
+  });
+
   test('is not mixed up with one that the customer made with the operator directly', async () => {
     const { rider, params } = await loseReply({}, 'before');
     operator.occupy(
@@ -179,6 +190,17 @@ test.each([
     ]);
   },
 );
+
+test('a booking stored with no car type or instructions is followed, and not taken for changed', async () => {
+  const { rider, booking, params } = await bookedRider();
+  await server.db
+    .update(carBookings)
+    .set({ typeId: null, sealedInstructions: null, damages: null });
+  await server.runJobs();
+
+  expect(await rider.call(read, { params })).toEqual({ ...booking, checkedAt: expect.any(String) });
+  expect(mailsTo(rider)).toHaveLength(1);
+});
 
 describe('sign-in', () => {
   test.each(['noOfflineScope', 'secretInBody', 'secretInBodyUnannounced', 'noRevocation'])(

@@ -23,6 +23,8 @@ import { traceLostHold, type Trace } from './lostHolds';
 // as not made only once the last one has had ample time.
 const RESEND_HOLD_MINUTES = 2;
 const GIVE_UP_MINUTES = 4;
+// The list of bookings is optional in TOMP, so its failing may be for good.
+const WAIT_FOR_LIST_MINUTES = 30;
 
 // An operator has until the pick-up to decide on a booking, within these bounds.
 const LEAST_MINUTES_TO_DECIDE = 15;
@@ -149,8 +151,8 @@ function stepsFor(context: Context, access: Access, row: BookingRow): Steps {
     read: () => access.call(caller => operator.read(caller, row.reference)),
     traceHold: () =>
       traceLostHold(context, access, row).catch((error: unknown): Trace => {
-        // The list is optional in TOMP, so its failing may be for good.
-        if (error instanceof OperatorFault && clock.now() >= decisionDueAt(row)) return 'unsure';
+        const hasWaited = differenceInMinutes(clock.now(), row.createdAt) >= WAIT_FOR_LIST_MINUTES;
+        if (error instanceof OperatorFault && hasWaited) return 'unsure';
         throw error;
       }),
     objectionTo: booking =>

@@ -69,7 +69,8 @@ export function CarChooser(props: CarChooserProps): ReactElement {
 
   function choose({ car, price, nextFree }: CarOffer): void {
     onSelect(car);
-    if (price || !nextFree) return;
+    // While new times load, the card still speaks of the former ones.
+    if (price || !nextFree || offers.fetching) return;
 
     props.onTimes(nextFree);
     showToast(`Moved to ${describeTimes(nextFree)}`);
