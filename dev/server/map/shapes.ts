@@ -1,16 +1,16 @@
-import type { Feature, Position } from 'geojson';
-import { createOSMStream } from 'osm-pbf-parser-node';
-
-type Tags = Record<string, string | undefined>;
-
-type OsmElement =
-  | { type: 'node'; id: number; lat: number; lon: number }
-  | { type: 'way'; refs: number[]; tags?: Tags }
-  | { type?: 'relation' };
+import type { BoundingBox } from '@halto/contract';
+import type { Feature } from 'geojson';
+import { isRing, LineList, readOsm } from '../../../planner/src/osm';
+import { packList, planeOf } from '../../../planner/src/streets/compile/packLines';
+import { LineIndex } from '../../../planner/src/streets/LineIndex';
+import { distance, lengthOf, toSpot } from '../../../planner/src/streets/plane';
 
 export type ShapeKind = 'mainRoad' | 'street' | 'path' | 'rail' | 'river' | 'water' | 'park';
 
-const rules: [kind: ShapeKind, tag: string, values: RegExp][] = [
+/** What can be made out in a tile, as GeoJSON. */
+export type ShapeFinder = (tile: BoundingBox, zoom: number) => Feature[];
+
+const RULES: [kind: ShapeKind, tag: string, values: RegExp][] = [
   ['mainRoad', 'highway', /^(motorway|trunk|primary|secondary|tertiary)/],
   ['street', 'highway', /^(residential|unclassified|living_street|pedestrian)$/],
   ['path', 'highway', /^(service|footway|path|cycleway|track|steps)$/],
@@ -24,35 +24,52 @@ const rules: [kind: ShapeKind, tag: string, values: RegExp][] = [
   ['park', 'natural', /^wood$/],
 ];
 
-function toShape(tags: Tags, coordinates: Position[]): Feature | null {
-  const kind = rules.find(([, tag, values]) => values.test(tags[tag] ?? ''))?.[0];
-  if (!kind || coordinates.length < 2) return null;
+/** The map's style hides these from further out. */
+const FIRST_ZOOM: Partial<Record<ShapeKind, number>> = { street: 10, path: 13 };
+/** A shape that is shorter than this share of a tile's diagonal would be a speck. */
+const LEAST_SHARE = { line: 1 / 1500, area: 1 / 60 };
 
-  const isArea = kind === 'water' || kind === 'park';
-  if (isArea && coordinates[0] !== coordinates.at(-1)) return null;
+const isArea = (kind: ShapeKind): boolean => kind === 'water' || kind === 'park';
 
-  return {
-    type: 'Feature',
-    properties: { kind, name: tags.name ?? '' },
-    geometry: isArea
-      ? { type: 'Polygon', coordinates: [coordinates] }
-      : { type: 'LineString', coordinates },
+/** Indexes the streets, rails, water and parks of an OpenStreetMap extract. */
+export async function readShapes(file: string): Promise<ShapeFinder> {
+  const shapes = new LineList();
+  await readOsm(file, feature => {
+    const { type, tags } = feature;
+    if (type !== 'way') return;
+
+    const rule = RULES.findIndex(([, tag, values]) => tags[tag] && values.test(tags[tag]));
+    for (const line of rule < 0 ? [] : feature.lines) {
+      if (!isArea(RULES[rule][0]) || isRing(line)) shapes.add(line, rule, tags.name);
+    }
+  });
+
+  const plane = planeOf(shapes);
+  const index = new LineIndex(packList(shapes, plane));
+
+  return ([west, south, east, north], zoom) => {
+    const southWest = toSpot(plane, { lat: south, lon: west });
+    const northEast = toSpot(plane, { lat: north, lon: east });
+
+    return index.inBox(southWest, northEast).flatMap(shape => {
+      const [kind] = RULES[shapes.kindOf(shape)];
+      if (zoom < (FIRST_ZOOM[kind] ?? 0)) return [];
+
+      const share = lengthOf(index.spots(shape)) / distance(southWest, northEast);
+      return share < LEAST_SHARE[isArea(kind) ? 'area' : 'line']
+        ? []
+        : toFeature(shapes, shape, kind);
+    });
   };
 }
 
-/** The streets, rails, water and parks of an OpenStreetMap extract, as GeoJSON. */
-export async function readShapes(file: string): Promise<Feature[]> {
-  const withTags = { node: false, way: ['name', ...rules.map(([, tag]) => tag)], relation: false };
-  const nodes = new Map<number, Position>();
-  const shapes: Feature[] = [];
-
-  for await (const element of createOSMStream(file, { withTags }) as AsyncIterable<OsmElement>) {
-    if (element.type === 'node') nodes.set(element.id, [element.lon, element.lat]);
-    if (element.type !== 'way' || !element.tags) continue;
-
-    const coordinates = element.refs.map(id => nodes.get(id)).filter(node => node !== undefined);
-    const shape = toShape(element.tags, coordinates);
-    if (shape) shapes.push(shape);
-  }
-  return shapes;
+function toFeature(shapes: LineList, shape: number, kind: ShapeKind): Feature {
+  const coordinates = shapes.nodesOf(shape).map(({ lat, lon }) => [lon, lat]);
+  return {
+    type: 'Feature',
+    properties: { kind, name: shapes.names[shapes.nameOf(shape)] },
+    geometry: isArea(kind)
+      ? { type: 'Polygon', coordinates: [coordinates] }
+      : { type: 'LineString', coordinates },
+  };
 }

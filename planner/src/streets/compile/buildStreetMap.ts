@@ -1,12 +1,11 @@
 import { LineList } from '../../osm';
 import { SHUT, type Access } from '../access';
-import { Obstacle, Opening, type Plane, type StreetMap } from '../network';
+import { Obstacle, Opening, type StreetMap } from '../network';
 import { Obstacles } from '../Obstacles';
-import { planeAround } from '../plane';
 import { buildGraph } from './buildGraph';
 import { cutEdges } from './cutEdges';
 import { flagEdges } from './flagEdges';
-import { packLines, packList } from './packLines';
+import { packLines, packList, planeOf } from './packLines';
 import { crossSquare } from './squares';
 import { sharedCopy } from '../../sharedArrays';
 
@@ -51,17 +50,6 @@ export function buildStreetMap(raw: RawStreets): StreetMap {
     tracks: packList(raw.tracks, plane),
     stopPositions: packList(raw.stopPositions, plane),
   };
-}
-
-function planeOf(lines: LineList): Plane {
-  if (lines.length === 0) return planeAround([]);
-
-  let nearestPole = lines.nodeAt(0);
-  for (let point = 0, { length } = lines.nodes; point < length; point++) {
-    const node = lines.nodeAt(point);
-    if (Math.abs(node.lat) > Math.abs(nearestPole.lat)) nearestPole = node;
-  }
-  return planeAround([[lines.nodeAt(0), nearestPole]]);
 }
 
 /** How often lines pass each node: never, once, or 2 for more. */

@@ -2,10 +2,21 @@ import Flatbush from 'flatbush';
 import type { LineList } from '../../osm';
 import { sharedArray, sharedCopy } from '../../sharedArrays';
 import type { Lines, Plane } from '../network';
-import { toSpot } from '../plane';
+import { planeAround, toSpot } from '../plane';
 
 /** The first and last point of each line, among those of a `LineList`. */
 type Spans = Record<'first' | 'last', Int32Array>;
+
+export function planeOf(lines: LineList): Plane {
+  if (lines.length === 0) return planeAround([]);
+
+  let nearestPole = lines.nodeAt(0);
+  for (let point = 0, { length } = lines.nodes; point < length; point++) {
+    const node = lines.nodeAt(point);
+    if (Math.abs(node.lat) > Math.abs(nearestPole.lat)) nearestPole = node;
+  }
+  return planeAround([[lines.nodeAt(0), nearestPole]]);
+}
 
 /** A line's kind becomes its flags. */
 export function packList(list: LineList, plane: Plane): Lines {
