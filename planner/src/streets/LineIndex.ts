@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
 import type { Lines } from './network';
-import { bearing, type Spot } from './plane';
+import { bearing, distance, type Spot } from './plane';
 
-/** The place on a line that is closest to a spot. */
+/** A place where a line comes closest to a spot. */
 export interface Projection extends Spot {
   line: number;
   metres: number;
@@ -34,49 +34,64 @@ export class LineIndex {
     return this.boxes?.search(west, south, Math.max(a.x, b.x), Math.max(a.y, b.y)) ?? [];
   }
 
-  /** The lines within a distance, nearest first. Given flags, only those that have one of them. */
+  /**
+   * Where lines pass within a distance, nearest first. One that winds may pass several times.
+   * Given flags, only the lines that have one of them count.
+   */
   near(spot: Spot, metres: number, flags?: number): Projection[] {
     const { x, y } = spot;
-    return this.inBox({ x: x - metres, y: y - metres }, { x: x + metres, y: y + metres })
-      .filter(line => flags === undefined || this.lines.flags[line] & flags)
-      .map(line => this.project(line, spot))
-      .filter(projection => projection.metres <= metres)
-      .sort((a, b) => a.metres - b.metres);
+    const found: Projection[] = [];
+
+    for (const line of this.inBox(
+      { x: x - metres, y: y - metres },
+      { x: x + metres, y: y + metres },
+    )) {
+      if (flags === undefined || this.lines.flags[line] & flags)
+        this.addPasses(found, line, spot, metres);
+    }
+    return found.sort(byDistance);
   }
 
   project(line: number, spot: Spot): Projection {
-    const { start, x, y } = this.lines;
-    const first = start[line];
-    const closest = { line, x: x[first], y: y[first], metres: 0, share: 0, after: first };
-    let closestSquared = (x[first] - spot.x) ** 2 + (y[first] - spot.y) ** 2;
-    let closestAlong = 0;
-    let passed = 0;
-
-    for (let at = first; at < start[line + 1] - 1; at++) {
-      const east = x[at + 1] - x[at];
-      const north = y[at + 1] - y[at];
-      const length = Math.sqrt(east * east + north * north);
-      const ahead = (spot.x - x[at]) * east + (spot.y - y[at]) * north;
-      const share = length > 0 ? Math.min(Math.max(ahead / length ** 2, 0), 1) : 0;
-      const squared = (x[at] + east * share - spot.x) ** 2 + (y[at] + north * share - spot.y) ** 2;
-
-      if (squared < closestSquared) {
-        closestSquared = squared;
-        closestAlong = passed + length * share;
-        closest.x = x[at] + east * share;
-        closest.y = y[at] + north * share;
-        closest.after = at;
-      }
-      passed += length;
-    }
-
-    closest.metres = Math.sqrt(closestSquared);
-    closest.share = passed > 0 ? closestAlong / passed : 0;
-    return closest;
+    const found: Projection[] = [];
+    this.addPasses(found, line, spot, Infinity);
+    return found.sort(byDistance)[0];
   }
 
   bearingAt({ after }: Projection): number {
     const { x, y } = this.lines;
     return bearing({ x: x[after], y: y[after] }, { x: x[after + 1], y: y[after + 1] });
   }
+
+  /** Adds each place where a line stops coming closer. */
+  private addPasses(found: Projection[], line: number, spot: Spot, maxMetres: number): void {
+    const { start, x, y } = this.lines;
+    const last = start[line + 1] - 1;
+    const firstFound = found.length;
+    let passed = 0;
+
+    // The last point counts as a segment of no length.
+    for (let at = start[line], isNearing = true; at <= last; at++) {
+      const east = at < last ? x[at + 1] - x[at] : 0;
+      const north = at < last ? y[at + 1] - y[at] : 0;
+      const length = Math.sqrt(east * east + north * north);
+      const ahead =
+        length > 0 ? ((spot.x - x[at]) * east + (spot.y - y[at]) * north) / length ** 2 : 0;
+
+      if (ahead < 1 && (ahead > 0 || isNearing)) {
+        const part = Math.max(ahead, 0);
+        const foot = { x: x[at] + east * part, y: y[at] + north * part };
+        const metres = distance(spot, foot);
+        const [share, after] = [passed + length * part, Math.min(at, last - 1)];
+        if (metres <= maxMetres) found.push({ line, x: foot.x, y: foot.y, metres, share, after });
+      }
+      isNearing = ahead >= 1;
+      passed += length;
+    }
+    for (let at = firstFound; at < found.length; at++) found[at].share /= passed || 1;
+  }
+}
+
+function byDistance(a: Projection, b: Projection): number {
+  return a.metres - b.metres;
 }

@@ -1,5 +1,6 @@
 import { metresBetween, type Point } from '@halto/contract';
 import { LOWEST_KMH, PUSHING_EFFORT, TOP_KMH, UNPLEASANT_EFFORT } from './access';
+import { Goal } from './Goal';
 import { LineIndex } from './LineIndex';
 import {
   CENTIMETRES_PER_METRE,
@@ -12,7 +13,13 @@ import {
 import { Obstacles } from './Obstacles';
 import { between, distance, distanceToSegment, toSpot, type Spot } from './plane';
 import { isRemote } from './Snapper';
-import { ESTIMATE_FACTOR, type Heading, type RouteSummary, type StreetProfile } from './travel';
+import {
+  ESTIMATE_FACTOR,
+  isOnFoot,
+  type Heading,
+  type RouteSummary,
+  type StreetProfile,
+} from './travel';
 import { WaySearch, type Way } from './WaySearch';
 
 export interface End {
@@ -40,6 +47,9 @@ const USUAL_DETOUR_METRES: Record<StreetProfile, number> = {
 
 /** An estimate keeps this share of its length away from where the mapped coast ends. */
 const SHARE_OFF_COAST_END = 0.25;
+
+/** No search for steps goes further than anyone would walk. */
+const LONGEST_WALK_METRES = 12_000;
 
 /** Turns a limit on a way's length into one on its cost, at which the search gives up. */
 const WORST_COST: Record<StreetProfile, { factor: number; extraMetres: number }> = {
@@ -76,7 +86,10 @@ export class OneToManySearch {
     this.profile = profile;
     if (!origin.anchor) return;
 
-    const goal = onlyTarget ? toSpot(this.network.plane, onlyTarget.point) : null;
+    const { graph, plane } = this.network;
+    const goal = onlyTarget?.anchor
+      ? new Goal(graph, profile, toSpot(plane, onlyTarget.point), onlyTarget.anchor)
+      : null;
     this.search.start(origin.anchor, profile, heading, goal);
     if (profile === 'stepFree') this.searchWithSteps.start(origin.anchor, 'walk', heading, goal);
   }
@@ -160,7 +173,7 @@ export class OneToManySearch {
   private stepsAreInTheWay(target: Anchor): boolean {
     if (this.profile !== 'stepFree') return false;
     if (this.isShutInBySteps(this.origin.anchor) !== this.isShutInBySteps(target)) return true;
-    return this.mapped(this.searchWithSteps, target, Infinity)?.stepFree === false;
+    return this.mapped(this.searchWithSteps, target, LONGEST_WALK_METRES)?.stepFree === false;
   }
 
   private isShutInBySteps(anchor: Anchor | null): boolean {
@@ -177,8 +190,7 @@ export class OneToManySearch {
     if (metres > maxMetres) return null;
 
     const estimated = isRemote(way.origin, this.profile) || isRemote(target, this.profile);
-    const onFoot = this.profile === 'walk' || this.profile === 'stepFree';
-    const isKnown = onFoot && (way.overSteps || !estimated);
+    const isKnown = isOnFoot(this.profile) && (way.overSteps || !estimated);
     return { metres, estimated, stepFree: isKnown ? !way.overSteps : null, way };
   }
 }

@@ -35,7 +35,9 @@ interface Wish {
   passable: number;
 }
 
-interface Link extends Projection {
+interface Link {
+  foot: Projection;
+  metres: number;
   /** The metres with the way's handicap. */
   rating: number;
   opening: number;
@@ -79,7 +81,9 @@ export class Snapper {
     const nearest = this.edges
       .near(toSpot(this.map.plane, point), BESIDE_METRES, START_FLAG[profile])
       .find(({ line }) => fits(this.map.edges.flags[line]));
-    return nearest ? this.anchorOf({ ...nearest, opening: NONE }, profile) : null;
+    return nearest
+      ? this.anchorOf({ foot: nearest, metres: nearest.metres, opening: NONE }, profile)
+      : null;
   }
 
   /** The best link in plain sight, or through a gate, or round the end of a fence. */
@@ -118,7 +122,7 @@ export class Snapper {
       if (!link) continue;
 
       const [metres, rating] = [opening.metres + link.metres, opening.metres + link.rating];
-      best = { ...link, metres, rating, opening: opening.line };
+      best = { foot: link.foot, metres, rating, opening: opening.line };
     }
     return best;
   }
@@ -127,9 +131,10 @@ export class Snapper {
   private linksFrom(spot: Spot, { startFlag }: Wish, maxRating: number): Link[] {
     return this.edges
       .near(spot, maxRating, startFlag)
-      .map(near => ({
-        ...near,
-        rating: near.metres + handicap(this.map.edges.flags[near.line]),
+      .map(foot => ({
+        foot,
+        metres: foot.metres,
+        rating: foot.metres + handicap(this.map.edges.flags[foot.line]),
         opening: NONE,
       }))
       .filter(link => link.rating < maxRating)
@@ -137,7 +142,7 @@ export class Snapper {
   }
 
   private firstClear(spot: Spot, links: Link[], passable: number): Link | null {
-    return links.find(link => this.obstacles.between(spot, link, passable) === 0) ?? null;
+    return links.find(link => this.obstacles.between(spot, link.foot, passable) === 0) ?? null;
   }
 
   private anchorOf(link: Omit<Link, 'rating'>, profile: StreetProfile): Anchor {
@@ -145,8 +150,8 @@ export class Snapper {
     const metres = link.metres * (link.metres > NEAR_METRES[profile] ? ESTIMATE_FACTOR : 1);
 
     return {
-      edge: link.line,
-      along: Math.round(link.share * arcLength[edgeArc[link.line]]),
+      edge: link.foot.line,
+      along: Math.round(link.foot.share * arcLength[edgeArc[link.foot.line]]),
       gap: Math.round(metres * CENTIMETRES_PER_METRE),
       opening: link.opening,
     };

@@ -42,8 +42,7 @@ const SHARE_OF_LIMIT = { inTown: 0.6, elsewhere: 0.8 };
 const TOWN_KMH = 50;
 const KMH_PER_MPH = 1.609;
 
-const KEYS_OF_NO_WAY =
-  /route|ferry|:highway$|^(aerialway|waterway|leisure|landuse|natural|boundary)$/;
+const KEYS_OF_NO_WAY = /route|ferry|:highway$|^(aerialway|leisure|landuse|natural|boundary)$/;
 
 export const oneOf =
   (...values: string[]) =>

@@ -52,6 +52,15 @@ export interface StreetGraph {
   edgeArc: Int32Array;
   /** Junctions have the same number when a profile can get from each to the other. */
   island: Record<StreetProfile, Int32Array>;
+  /** For the profiles that go far. */
+  landmarks: Partial<Record<StreetProfile, Landmarks>>;
+}
+
+/** The cost between each junction and each landmark, in a row of `LANDMARK_COUNT` per junction. */
+export interface Landmarks {
+  costs: Uint16Array;
+  /** What 1 stands for in `costs`. */
+  unit: number;
 }
 
 /** A flat map round an origin, in metres east (x) and north (y). */
@@ -84,6 +93,7 @@ export interface Anchor {
 /** Anchors by stop. A stop with no way near it has the edge `NONE`. */
 export type AnchorTable = Record<keyof Anchor, Int32Array>;
 
+export const LANDMARK_COUNT = 8;
 export const NONE = -1;
 export const FORK = -2;
 export const CLOSED = -1;

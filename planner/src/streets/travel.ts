@@ -9,6 +9,10 @@ import {
 export const STREET_PROFILES = ['walk', 'stepFree', 'bike', 'car'] as const;
 export type StreetProfile = (typeof STREET_PROFILES)[number];
 
+export function isOnFoot(profile: StreetProfile): boolean {
+  return profile === 'walk' || profile === 'stepFree';
+}
+
 /** Whether a search's own point is where its ways start or where they end. */
 export type Heading = 'leaving' | 'arriving';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { STREET_PROFILES } from '..';
+import { Goal } from '../Goal';
 import { CLOSED, NONE, type StreetGraph } from '../network';
 import { WaySearch } from '../WaySearch';
 import { mapOf } from './tinyMap';
@@ -42,5 +43,28 @@ test('on any map, the search finds the cheapest way between junctions of one isl
       }
     }),
     { seed: 3, numRuns: 150 },
+  );
+});
+
+test('on any map, heading for a goal finds as cheap a way as searching all round', () => {
+  fc.assert(
+    fc.property(anyMap, fc.constantFrom(...STREET_PROFILES), (lines, profile) => {
+      const { graph } = mapOf('0,0 300,11', ...lines);
+      const search = new WaySearch(graph);
+      const origin = { edge: 0, along: 0, gap: 0, opening: NONE };
+
+      graph.edgeArc.forEach((arc, edge) => {
+        const target = { ...origin, edge, along: graph.arcLength[arc] };
+        const spot = {
+          x: graph.junctionX[graph.arcEnd[arc]],
+          y: graph.junctionY[graph.arcEnd[arc]],
+        };
+        const [aimed, plain] = [new Goal(graph, profile, spot, target), null].map(goal => {
+          search.start(origin, profile, 'leaving', goal);
+          return search.wayTo(target, Infinity)?.cost;
+        });
+        expect(aimed).toBe(plain);
+      });
+    }),
   );
 });

@@ -16,6 +16,7 @@ import type { StreetProfile } from '../travel';
 import type { RawStreets } from './buildStreetMap';
 import type { Edges } from './cutEdges';
 import { findIslands } from './islands';
+import { measureLandmarks } from './landmarks';
 
 type Arcs = Pick<StreetGraph, 'junctionArcs' | 'arcEnd' | 'arcTwin' | 'arcEdge' | 'edgeArc'>;
 
@@ -59,7 +60,7 @@ export function buildGraph(
     return costs;
   });
 
-  return {
+  const graph = {
     ...arcs,
     junctionX,
     junctionY,
@@ -67,6 +68,11 @@ export function buildGraph(
     arcCost,
     arcOnward: byProfile(profile => onwardArcs(arcs, arcCost[profile])),
     island: byProfile(profile => findIslands(arcs, arcCost[profile])),
+    landmarks: {},
+  };
+  return {
+    ...graph,
+    landmarks: { bike: measureLandmarks(graph, 'bike'), car: measureLandmarks(graph, 'car') },
   };
 }
 
