@@ -150,7 +150,7 @@ export class OneToManySearch {
     if (this.levelOf(origin) !== this.levelOf(target)) return true;
 
     const [from, to] = [toSpot(plane, origin.point), toSpot(plane, target.point)];
-    return this.obstacles.between(from, to) !== 0 || this.leavesMapByTheSea(from, to);
+    return this.obstacles.separate(from, to) || this.leavesMapByTheSea(from, to);
   }
 
   /** The coast goes on beyond the map's border, and the further it goes the less is known of it. */

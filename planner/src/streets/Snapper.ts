@@ -8,6 +8,7 @@ import {
   Obstacle,
   Opening,
   START_FLAG,
+  WATERS_EDGE,
   type Anchor,
   type StreetMap,
 } from './network';
@@ -101,11 +102,16 @@ export class Snapper {
     const atTheEdge = metres <= NEAR_METRES.walk ? Obstacle.brook | Obstacle.coast : 0;
     const afloat = wish.passable | Obstacle.shore | atTheEdge;
     const ashore = this.firstClear(spot, links, afloat);
-    if (ashore || !this.obstacles.surround(spot, metres)) return ashore;
+    if (ashore) return ashore;
 
+    const overFence = this.firstClear(spot, links, afloat | Obstacle.fence);
+    if (!this.obstacles.surround(spot, metres)) {
+      const isOffQuay = overFence && this.obstacles.separate(spot, overFence.foot, ~WATERS_EDGE);
+      return isOffQuay ? overFence : null;
+    }
     return (
       this.throughOpening(spot, wish, Opening.public | Opening.private, 2 * metres) ??
-      this.firstClear(spot, links, afloat | Obstacle.fence) ??
+      overFence ??
       this.firstClear(spot, links, afloat | Obstacle.fence | Obstacle.rails | Obstacle.motorway)
     );
   }
@@ -116,7 +122,7 @@ export class Snapper {
     for (const opening of this.openings.near(spot, maxRating, kinds)) {
       const left = Math.min((best?.rating ?? maxRating) - opening.metres, BESIDE_METRES);
       if (left <= 0) break;
-      if (this.obstacles.between(spot, opening, wish.passable) !== 0) continue;
+      if (this.obstacles.separate(spot, opening, wish.passable)) continue;
 
       const link = this.firstClear(opening, this.linksFrom(opening, wish, left), wish.passable);
       if (!link) continue;
@@ -142,7 +148,7 @@ export class Snapper {
   }
 
   private firstClear(spot: Spot, links: Link[], passable: number): Link | null {
-    return links.find(link => this.obstacles.between(spot, link.foot, passable) === 0) ?? null;
+    return links.find(link => !this.obstacles.separate(spot, link.foot, passable)) ?? null;
   }
 
   private anchorOf(link: Omit<Link, 'rating'>, profile: StreetProfile): Anchor {

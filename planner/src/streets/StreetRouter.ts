@@ -1,4 +1,5 @@
 import { metresBetween, type Point } from '@halto/contract';
+import { getOrCompute } from '../timetable/lists';
 import { LOWEST_KMH, TOP_KMH } from './access';
 import { describeWay } from './describeWay';
 import { CENTIMETRES_PER_METRE, NONE, type StreetNetwork } from './network';
@@ -27,12 +28,15 @@ const REMOTE_CHOICE_METRES = 750;
 /** Mapped ways that wind more than this go round something, which an estimate has no need to. */
 const MOST_LOCAL_DETOUR = 2;
 const UNMAPPED_ROAD_KMH = 40;
+const RECENT_ENDS = 32;
 
 /** Routes on one region's streets. It holds the search state, so a thread makes one and keeps it. */
 export class StreetRouter {
   private readonly search: OneToManySearch;
   private readonly snapper: Snapper;
   private readonly stops: PointIndex;
+  /** A page asks about each of its places several times. */
+  private readonly recentEnds = new Map<string, End>();
 
   constructor(private readonly network: StreetNetwork) {
     this.search = new OneToManySearch(network);
@@ -169,7 +173,13 @@ export class StreetRouter {
   private endAt(point: Point, profile: StreetProfile): End {
     const stop = this.stops.within(point, 0).at(0);
     if (stop && profile !== 'car') return this.stopEnd(stop.index, profile);
-    return { point, anchor: this.snapper.snap(point, profile), station: NONE };
+
+    if (this.recentEnds.size > RECENT_ENDS) this.recentEnds.clear();
+    return getOrCompute(this.recentEnds, `${point.lat} ${point.lon} ${profile}`, () => ({
+      point,
+      anchor: this.snapper.snap(point, profile),
+      station: NONE,
+    }));
   }
 
   private stopEnd(stop: number, profile: StopProfile): End {

@@ -131,6 +131,8 @@ export const Obstacle = {
   coast: 64,
 } as const;
 
+export const WATERS_EDGE = Obstacle.shore | Obstacle.coast;
+
 export const Opening = { public: 1, private: 2 } as const;
 
 /** A step-free walk starts where any walk does, or it would jump the steps in front of a door. */

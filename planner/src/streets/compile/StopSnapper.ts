@@ -1,6 +1,13 @@
 import type { Point, Vehicle } from '@halto/contract';
 import { LineIndex } from '../LineIndex';
-import { EdgeFlag, LEVEL_FLAGS, Obstacle, type Anchor, type StreetMap } from '../network';
+import {
+  EdgeFlag,
+  LEVEL_FLAGS,
+  Obstacle,
+  WATERS_EDGE,
+  type Anchor,
+  type StreetMap,
+} from '../network';
 import { angleBetweenLines, toSpot, type Spot } from '../plane';
 import { Snapper } from '../Snapper';
 import type { StreetProfile } from '../travel';
@@ -110,6 +117,6 @@ function isOnRails({ vehicle }: StopSite): boolean {
 
 /** Feeds put a station among its tracks, and a landing stage in the water. */
 function ownObstacle(stop: StopSite): number {
-  if (stop.vehicle === 'ferry') return Obstacle.shore | Obstacle.coast;
+  if (stop.vehicle === 'ferry') return WATERS_EDGE;
   return isOnRails(stop) ? Obstacle.rails : 0;
 }

@@ -1,4 +1,5 @@
 import { isRing, LineList, outlineOf, type MapFeature, type MapNode } from '../../osm';
+import { getOrCompute } from '../../timetable/lists';
 import { barrierAccess, SHUT, wayAccess, wayKind, isRoad, type Access } from '../access';
 import { Obstacle, type StreetMap } from '../network';
 import { STREET_PROFILES } from '../travel';
@@ -72,11 +73,7 @@ export class StreetCollector {
   private typeOf(access: Access, flags: number): number {
     const { walk, stepFree, bike, car } = access;
     const key = `${flags} ${walk[0]} ${stepFree[0]} ${bike[0]} ${bike[1]} ${car[0]} ${car[1]}`;
-
-    let type = this.typeNumbers.get(key);
-    if (type === undefined)
-      this.typeNumbers.set(key, (type = this.raw.wayTypes.push({ access, flags }) - 1));
-    return type;
+    return getOrCompute(this.typeNumbers, key, () => this.raw.wayTypes.push({ access, flags }) - 1);
   }
 }
 

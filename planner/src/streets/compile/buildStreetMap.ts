@@ -1,4 +1,5 @@
 import { LineList } from '../../osm';
+import { sharedCopy } from '../../sharedArrays';
 import { SHUT, type Access } from '../access';
 import { Obstacle, Opening, type StreetMap } from '../network';
 import { Obstacles } from '../Obstacles';
@@ -7,7 +8,6 @@ import { cutEdges } from './cutEdges';
 import { flagEdges } from './flagEdges';
 import { packLines, packList, planeOf } from './packLines';
 import { crossSquare } from './squares';
-import { sharedCopy } from '../../sharedArrays';
 
 /** What a map says about getting around, before it is a graph. */
 export interface RawStreets {

@@ -1,4 +1,5 @@
 import { sharedCopy } from '../../sharedArrays';
+import { getOrCompute } from '../../timetable/lists';
 import {
   NONE,
   type Anchor,
@@ -19,15 +20,12 @@ export function buildStreetNetwork(
 
   // A route knows a stop only by its position, so those that share one must be joined alike.
   const byPosition = new Map<string, ReturnType<StopSnapper['snap']> & { station: number }>();
-  const joined = stops.map(stop => {
-    const position = `${stop.lat},${stop.lon}`;
-    const known = byPosition.get(position) ?? {
+  const joined = stops.map(stop =>
+    getOrCompute(byPosition, `${stop.lat},${stop.lon}`, () => ({
       ...snapper.snap(stop),
       station: stop.station ?? NONE,
-    };
-    byPosition.set(position, known);
-    return known;
-  });
+    })),
+  );
 
   return {
     ...streets,

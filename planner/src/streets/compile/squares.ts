@@ -49,7 +49,7 @@ export function crossSquare(site: Site, outline: readonly number[]): void {
     if (walks[from][to] <= metres * DETOUR.factor + DETOUR.metres) continue;
 
     const [start, end] = [corners[from], corners[to]];
-    if (!staysInside(rings, start, end) || obstacles.between(start, end) !== 0) continue;
+    if (!staysInside(rings, start, end) || obstacles.separate(start, end)) continue;
 
     ways.add([start.node, end.node], ways.kindOf(outline[0]), ways.names[ways.nameOf(outline[0])]);
     shorten(walks, from, to, metres);
