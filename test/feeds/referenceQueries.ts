@@ -41,6 +41,7 @@ export type ReferenceQuery = z.infer<typeof queriesSchema>[number] & { arrival: 
 export interface ReferenceRouter {
   earliestArrival(query: ReferenceQuery): number | null;
   range(query: ReferenceQuery, seconds: number): RaptorPath[];
+  next(query: ReferenceQuery, count: number): RaptorPath[];
 }
 
 /** Reads PREFIX.json and PREFIX.truth.json. */
@@ -99,5 +100,11 @@ export async function loadReferenceRouter(prefix: string): Promise<ReferenceRout
       );
       return [...within, ...after];
     },
+
+    next: (query, count) =>
+      new RangeSearch(router, requestOf(query), EMPTY_OVERLAY).next(
+        dayStartOf(query) + query.time,
+        count,
+      ),
   };
 }

@@ -1,16 +1,19 @@
 import { DAY_SECONDS, type Day, type LiveOverlay } from '../timetable/layout';
 import { getOrCompute } from '../timetable/lists';
-import { dayAt, dayBegins, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
+import { ceilMinute, dayAt, dayBegins, HOUR, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
 import { latestEndBeside } from './dominance';
+import { guessHeadway } from './headway';
 import { rangeRaptor, raptorAboard, type RangeResult } from './raptor/rangeRaptor';
 import type { Search } from './raptor/search';
 import type { Aboard, RaptorPath, RaptorRequest } from './request';
 import type { Router } from './Router';
 
-/** Once a window holds no journey, the search skips from one journey to the next. */
-const SEARCH_WINDOW = 30 * MINUTE;
-/** After a skip shorter than this, whole windows pay again. */
-const SHORT_SKIP = 10 * MINUTE;
+/** Each window begins with a search that costs as much as several of the journeys in it. */
+const WINDOW = { narrowest: 20 * MINUTE, widest: 4 * HOUR };
+/** Of more frequent departures, few begin a journey of their own. */
+const SHORTEST_HEADWAY = 3 * MINUTE;
+/** A page shows six, and needs those that it hides and some that follow. */
+const PATHS_PER_PAGE = 12;
 /** The search gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 
@@ -39,54 +42,53 @@ export class RangeSearch {
     this.timeZone = router.timetable.timeZone;
   }
 
-  /** The journeys that start at or after a time, first to last. */
-  *from(time: number): Generator<RaptorPath> {
-    for (const { within } of this.windowsFrom(time)) yield* within;
+  /** The first journeys that start at or after a time. */
+  next(time: number, count: number): RaptorPath[] {
+    const paths: RaptorPath[] = [];
+    for (const { within } of this.windowsFrom(time, count)) {
+      if (paths.push(...within) >= count) break;
+    }
+    return paths.slice(0, count);
   }
 
-  *windowsFrom(time: number): Generator<SearchWindow> {
+  /** First to last. They are cut so that few hold the `wanted` number of journeys. */
+  *windowsFrom(time: number, wanted = PATHS_PER_PAGE): Generator<SearchWindow> {
     const lastStart = this.request.limits?.end ?? Infinity;
     let giveUpAt = time + LONGEST_GAP;
+    let missing = wanted;
+    let headway = guessHeadway(this.searchAt(time), time);
 
-    for (let from = time, isDense = true; from < giveUpAt && from <= lastStart;) {
+    for (let from = time; from < giveUpAt && from <= lastStart;) {
       const { ends } = this.dayAround(from);
-      const until = Math.min(from + (isDense ? SEARCH_WINDOW : MINUTE), ends);
+      const until = Math.min(from + widthFor(missing, headway), ends);
       const { within, after } = this.range(from, until);
       yield { from, until, within, after };
 
-      if (within.length > 0) giveUpAt = until + LONGEST_GAP;
-      if (after.length === 0) {
-        from = ends;
-      } else if (isDense && within.length > 0) {
-        from = until;
-      } else {
-        from = Math.max(until, this.nextStart(after, ends));
-        isDense = from - until < SHORT_SKIP;
+      if (within.length > 0) {
+        giveUpAt = until + LONGEST_GAP;
+        missing = within.length < missing ? missing - within.length + 1 : wanted / 2;
+        headway = (until - from) / within.length;
       }
+      if (after.length === 0) from = ends;
+      else from = within.length > 0 ? until : Math.max(until, this.nextStart(after, ends));
     }
   }
 
-  /** The journeys that start before a time, last to first. */
-  *before(time: number): Generator<RaptorPath> {
-    for (const { within } of this.windowsBefore(time)) yield* within.toReversed();
-  }
-
+  /** Last to first. The first is narrow, since most callers look back only for a journey's rivals. */
   *windowsBefore(time: number): Generator<SearchWindow> {
     let giveUpAt = time - LONGEST_GAP;
+    let width = WINDOW.narrowest;
 
-    for (let until = time, isDense = true; until > giveUpAt;) {
-      const { begins } = this.dayAround(until - MINUTE);
-      const from = Math.max(until - (isDense ? SEARCH_WINDOW : MINUTE), begins);
+    for (let until = time; until > giveUpAt;) {
+      const from = Math.max(until - width, this.dayAround(until - MINUTE).begins);
       const { within, after } = this.range(from, until);
       yield { from, until, within, after };
 
-      if (within.length > 0) giveUpAt = from - LONGEST_GAP;
-      if (isDense && within.length > 0) {
-        until = from;
-      } else {
-        until = Math.min(from, this.previousStart([...within, ...after], from) + MINUTE);
-        isDense = from - until < SHORT_SKIP;
+      if (within.length > 0) {
+        giveUpAt = from - LONGEST_GAP;
+        width = widthFor(PATHS_PER_PAGE / 2, (until - from) / within.length);
       }
+      until = within.length > 0 ? from : Math.min(from, this.previousStart(after, from) + MINUTE);
     }
   }
 
@@ -109,7 +111,7 @@ export class RangeSearch {
 
   private searchAt(time: number): Search {
     const { router, overlay, request } = this;
-    return router.memoryFor(overlay, this.dayAround(time).day, request.direction).open(request);
+    return router.openSearch(overlay, this.dayAround(time).day, request);
   }
 
   /** The next start worth searching: anything sooner ends no better than these journeys do. */
@@ -154,6 +156,11 @@ export class RangeSearch {
       ends: dayBegins(this.timeZone, day + direction, direction),
     };
   }
+}
+
+function widthFor(journeys: number, headway: number): number {
+  const width = ceilMinute(journeys * Math.max(SHORTEST_HEADWAY, headway));
+  return Math.min(WINDOW.widest, Math.max(WINDOW.narrowest, width));
 }
 
 function reversed({ direction, limits, ...request }: RaptorRequest): RaptorRequest {

@@ -9,7 +9,7 @@ interface ViaStops {
 }
 
 /** A place that is passed on the street. A way that does not exist takes NEVER. */
-export interface ViaPoint {
+interface ViaPoint {
   kind: 'point';
   inbound: readonly StopLink[];
   outbound: readonly StopLink[];
@@ -17,11 +17,13 @@ export interface ViaPoint {
   secondsToDestination: number;
 }
 
+export type Via = ViaStops | ViaPoint;
+
 export interface RaptorRequest {
   direction: Direction;
   access: readonly StopLink[];
   egress: readonly StopLink[];
-  via: ViaStops | ViaPoint | null;
+  via: Via | null;
   maxTransfers: number;
   /** The Barrier bits that stop this rider. */
   avoid: number;

@@ -3,33 +3,32 @@ import { NEVER } from '../clock';
 import type { CallIndex, Schedule } from '../schedule/schedule';
 import { IntList } from './IntList';
 import type { StepIndex } from './PathTree';
+import { RideBounds } from './RideBounds';
 import { RoundLabels } from './RoundLabels';
 
 const NO_ROUND = 0xff;
 
 /** A search's labels. With a via there are two: for riders before it, and for riders past it. */
 export class RaptorState {
-  /** Where riders go on once they pass the via. Null in the final state. */
-  next: RaptorState | null = null;
-
   // By stop, and fixed during a search.
   readonly isVia: Uint8Array;
   readonly secondsToVia: Int32Array;
   readonly egressSeconds: Int32Array;
   /** No journey from the stop to the destination takes less time. */
   readonly lowerBounds: Int32Array;
+  readonly fewestRides: RideBounds;
 
   // These outlast one start of a range: what a later start reached, an earlier one need not.
   /** By stop, arrivals by vehicle. Riders may walk on from these, unlike from `readyTimes`. */
-  readonly arrivals: RoundLabels;
+  readonly arrivals = new RoundLabels();
   /** By stop, when a rider can get on, with any transfer done. */
-  readonly readyTimes: RoundLabels;
+  readonly readyTimes = new RoundLabels();
   /** By call, the first slot on which a rider has left it. */
-  readonly riddenSlots: RoundLabels;
+  readonly riddenSlots = new RoundLabels();
   /** By lane, the first slot into which a rider stayed seated. */
-  readonly seatedSlots: RoundLabels;
+  readonly seatedSlots = new RoundLabels();
   /** By slot, the first round that followed its continuations. */
-  readonly continuedInRound: Uint8Array;
+  continuedInRound = new Uint8Array();
 
   // Where the current round starts in each of the labels.
   stopRow = 0;
@@ -49,17 +48,16 @@ export class RaptorState {
   /** Steps off a vehicle. */
   readonly alightings = new IntList();
 
-  constructor({ stopCount, lanes, calls, slots }: Schedule) {
+  /** `next` is where riders go on once they pass the via, and null in the final state. */
+  constructor(
+    stopCount: number,
+    readonly next: RaptorState | null,
+  ) {
     this.isVia = new Uint8Array(stopCount);
     this.secondsToVia = new Int32Array(stopCount);
     this.egressSeconds = new Int32Array(stopCount);
     this.lowerBounds = new Int32Array(stopCount);
-
-    this.arrivals = new RoundLabels(stopCount);
-    this.readyTimes = new RoundLabels(stopCount);
-    this.riddenSlots = new RoundLabels(calls.stop.length);
-    this.seatedSlots = new RoundLabels(lanes.line.length);
-    this.continuedInRound = new Uint8Array(slots.run.length);
+    this.fewestRides = new RideBounds(stopCount);
 
     this.markedAfter = new Int32Array(stopCount).fill(NONE);
     this.formerReadyTimes = new Int32Array(stopCount);
@@ -71,14 +69,28 @@ export class RaptorState {
     this.isVia.fill(0);
     this.secondsToVia.fill(NEVER);
     this.egressSeconds.fill(NEVER);
+    this.lowerBounds.fill(NEVER);
   }
 
-  clearLabels(lastRound: number): void {
-    this.arrivals.reset(lastRound);
-    this.readyTimes.reset(lastRound);
-    this.riddenSlots.reset(lastRound);
-    this.seatedSlots.reset(lastRound);
+  clearLabels({ stopCount, lanes, calls, slots }: Schedule, lastRound: number): void {
+    this.arrivals.reset(stopCount, lastRound);
+    this.readyTimes.reset(stopCount, lastRound);
+    this.riddenSlots.reset(calls.stop.length, lastRound);
+    this.seatedSlots.reset(lanes.line.length, lastRound);
+
+    if (this.continuedInRound.length < slots.run.length)
+      this.continuedInRound = new Uint8Array(slots.run.length);
     this.continuedInRound.fill(NO_ROUND);
+
+    // A search that was stopped leaves its riders behind.
+    this.unmarkStops();
+    this.rides.length = this.alightings.length = 0;
+  }
+
+  unmarkStops(): void {
+    const { markedStops, markedAfter } = this;
+    for (let at = 0; at < markedStops.length; at++) markedAfter[markedStops.items[at]] = NONE;
+    markedStops.length = 0;
   }
 
   openRound(round: number): void {

@@ -9,10 +9,10 @@ import { NEVER } from '../clock';
 export class RoundLabels {
   values = new Int32Array();
   private openLength = 0;
+  private itemCount = 0;
 
-  constructor(private readonly itemCount: number) {}
-
-  reset(lastRound: number): void {
+  reset(itemCount: number, lastRound: number): void {
+    this.itemCount = itemCount;
     const length = (lastRound + 1) * this.itemCount;
     if (this.values.length < length) this.values = new Int32Array(length);
 

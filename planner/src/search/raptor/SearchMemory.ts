@@ -1,48 +1,47 @@
 import { FORWARD, NEVER, opposite } from '../clock';
-import { orient, type RaptorRequest } from '../request';
+import { orient, type RaptorRequest, type Via } from '../request';
 import type { Schedule } from '../schedule/schedule';
 import type { StopLink } from '../TransferTimes';
 import { LowerBoundSearch } from './LowerBoundSearch';
 import { PathTree } from './PathTree';
 import { RaptorState } from './RaptorState';
+import type { Network } from './RideBounds';
 import type { Access, Search } from './search';
+import { SortedSet } from './SortedSet';
 
-/** A schedule with the memory to search it, which one search after another uses. */
+/** The memory that one search after another works in. It grows to fit the largest schedule. */
 export class SearchMemory {
   private readonly tree = new PathTree();
   private readonly lowerBoundSearch = new LowerBoundSearch();
-  private readonly markedCalls: Int32Array;
   private readonly finalState: RaptorState;
-  private stateBeforeVia: RaptorState | null = null;
-  private opened: { request: RaptorRequest; search: Search } | null = null;
+  private readonly stateBeforeVia: RaptorState;
+  private markedCalls = new SortedSet(0);
+  /** What the states' bounds hold for. They do so too for a rider who avoids more. */
+  private bounded: { network: Network; goal: string } | null = null;
 
-  constructor(readonly schedule: Schedule) {
-    this.markedCalls = new Int32Array(Math.ceil(schedule.calls.stop.length / 32));
-    this.finalState = new RaptorState(schedule);
+  constructor(stopCount: number) {
+    this.finalState = new RaptorState(stopCount, null);
+    this.stateBeforeVia = new RaptorState(stopCount, this.finalState);
   }
 
-  /** The search holds until one for another request is opened. */
-  open(request: RaptorRequest): Search {
-    if (this.opened?.request !== request) this.opened = { request, search: this.prepare(request) };
-    return this.opened.search;
-  }
-
-  private prepare(riderRequest: RaptorRequest): Search {
-    const { schedule, finalState } = this;
+  /** The search holds until the next is opened. */
+  open(schedule: Schedule, riderRequest: RaptorRequest): Search {
+    const { finalState, stateBeforeVia } = this;
     const request = orient(riderRequest);
-    const { direction, via, transferTimes } = request;
+    const { direction, via, transferTimes, avoid } = request;
+    const maxRides = request.maxTransfers + 1;
 
-    finalState.clearPlaces();
-    setLinks(finalState.egressSeconds, request.egress);
-    finalState.lowerBounds.set(finalState.egressSeconds);
-    this.spreadBounds(finalState, request);
+    const transfersInto = transferTimes.table(opposite(direction)).quickest;
+    this.findBounds({ schedule, transfersInto, avoid, maxRides }, request);
 
-    const states = via ? [this.openStateBeforeVia(request, via), finalState] : [finalState];
+    const callCount = schedule.calls.stop.length;
+    if (this.markedCalls.drained.length < callCount) this.markedCalls = new SortedSet(callCount);
+
+    const states = via ? [stateBeforeVia, finalState] : [finalState];
     const sinceZero = (time: number): number =>
       Math.min(NEVER, Math.max(-NEVER, time - schedule.zero)) | 0;
     const pickup = sinceZero(direction * request.bookableFrom);
     const { start = -Infinity, end = Infinity } = request.limits ?? {};
-    const maxRides = request.maxTransfers + 1;
 
     return {
       schedule,
@@ -53,7 +52,7 @@ export class SearchMemory {
       egresses: [...request.egress, ...egressesOverVia(request)],
       fromVia: via?.kind === 'point' ? via.outbound : [],
       maxRides,
-      avoid: request.avoid,
+      avoid,
       firstPickup: direction === FORWARD ? pickup : -NEVER,
       lastPickup: direction === FORWARD ? NEVER : pickup,
       limits: { start: sinceZero(start), end: sinceZero(end) },
@@ -61,19 +60,31 @@ export class SearchMemory {
       tree: this.tree,
       markedCalls: this.markedCalls,
       round: 0,
-      latestEnds: new Int32Array(maxRides + 1),
+      // A round plus the rides that are still needed may be this far past the most allowed.
+      latestEnds: new Int32Array(2 * maxRides + 2),
     };
   }
 
-  private openStateBeforeVia(
-    request: RaptorRequest,
-    via: NonNullable<RaptorRequest['via']>,
-  ): RaptorState {
-    const state = (this.stateBeforeVia ??= new RaptorState(this.schedule));
-    const { lowerBounds } = this.finalState;
-    state.next = this.finalState;
+  private findBounds(network: Network, request: RaptorRequest): void {
+    const { finalState, bounded } = this;
+    const { egress, via } = request;
+    const goal = JSON.stringify([egress, via]);
+    if (bounded?.goal === goal && isPartOf(network, bounded.network)) return;
+
+    finalState.clearPlaces();
+    setLinks(finalState.egressSeconds, egress);
+    setLinks(finalState.lowerBounds, egress);
+    this.spreadBounds(finalState, network);
+    finalState.fewestRides.toDestination(network, egress);
+
+    if (via) this.findBoundsBeforeVia(network, via, egressesOverVia(request));
+    this.bounded = { network, goal };
+  }
+
+  private findBoundsBeforeVia(network: Network, via: Via, egress: readonly StopLink[]): void {
+    const state = this.stateBeforeVia;
+    const { lowerBounds, fewestRides } = this.finalState;
     state.clearPlaces();
-    state.lowerBounds.fill(NEVER);
 
     if (via.kind === 'stops') {
       for (const stop of via.stops) {
@@ -83,18 +94,26 @@ export class SearchMemory {
     } else {
       const onward = via.outbound.map(({ stop, seconds }) => seconds + lowerBounds[stop]);
       setLinks(state.secondsToVia, via.inbound);
-      setLinks(state.egressSeconds, egressesOverVia(request));
+      setLinks(state.egressSeconds, egress);
       setLinks(state.lowerBounds, via.inbound, Math.min(via.secondsToDestination, ...onward));
     }
 
-    this.spreadBounds(state, request);
-    return state;
+    this.spreadBounds(state, network);
+    state.fewestRides.overVia(network, via, fewestRides);
   }
 
-  private spreadBounds(state: RaptorState, { transferTimes, direction }: RaptorRequest): void {
-    const transfersInto = transferTimes.table(opposite(direction)).quickest;
-    this.lowerBoundSearch.spread(state.lowerBounds, this.schedule.hopsInto, transfersInto);
+  private spreadBounds(state: RaptorState, { schedule, transfersInto }: Network): void {
+    this.lowerBoundSearch.spread(state.lowerBounds, schedule.hopsInto, transfersInto);
   }
+}
+
+function isPartOf(part: Network, whole: Network): boolean {
+  return (
+    part.schedule === whole.schedule &&
+    part.transfersInto === whole.transfersInto &&
+    part.maxRides === whole.maxRides &&
+    (whole.avoid & ~part.avoid) === 0
+  );
 }
 
 function setLinks(byStop: Int32Array, links: readonly StopLink[], extraSeconds = 0): void {

@@ -1,7 +1,6 @@
 import { NONE } from '../../timetable/layout';
 import { Barrier } from '../barriers';
 import {
-  departureAt,
   firstSlotFrom,
   periodsBetween,
   type CallIndex,
@@ -11,16 +10,15 @@ import { StepKind, type StepIndex } from './PathTree';
 import type { RaptorState } from './RaptorState';
 import type { Search } from './search';
 
-/** Puts everyone who waits on the first run of each lane that nobody has ridden from there yet. */
-export function boardVehicles(search: Search, state: RaptorState): void {
-  const { markedStops, markedAfter } = state;
-  if (markedStops.length === 0) return;
-
-  markCalls(search, state);
-  boardMarkedCalls(search, state);
-
-  for (let at = 0; at < markedStops.length; at++) markedAfter[markedStops.items[at]] = NONE;
-  markedStops.length = 0;
+/**
+ * Puts everyone who waits on the first run of each lane that nobody has ridden from there yet. With
+ * `lastRides`, only on the lanes that lead straight to the destination, and the riders wait on.
+ */
+export function boardVehicles(search: Search, state: RaptorState, lastRides: boolean): void {
+  const mostRides = lastRides ? 1 : search.maxRides;
+  markCalls(search, state, mostRides);
+  boardMarkedCalls(search, state, mostRides);
+  if (!lastRides) state.unmarkStops();
 }
 
 /** The first slot at a call for a rider who is ready at some time. */
@@ -43,65 +41,83 @@ export function firstCatchable(
   return boardsAgain ? slot + 1 : slot;
 }
 
-function markCalls({ schedule, markedCalls, latestEnds, round }: Search, state: RaptorState): void {
+function markCalls(search: Search, state: RaptorState, mostRides: number): void {
+  const { schedule, markedCalls, latestEnds, round } = search;
   const { first, call: calls, periods } = schedule.boardings;
   const { markedStops, formerReadyTimes, lowerBounds } = state;
+  const { fromStop } = state.fewestRides;
+  const readyTimes = state.readyTimes.values;
   const readyRow = state.stopRow - schedule.stopCount;
 
   for (let at = 0; at < markedStops.length; at++) {
     const stop = markedStops.items[at];
-    const lastUseful = Math.min(formerReadyTimes[stop], latestEnds[round] - lowerBounds[stop]);
-    const useful = periodsBetween(state.readyTimes.values[readyRow + stop], lastUseful);
+    if (fromStop[stop] > mostRides) continue;
 
+    const ready = readyTimes[readyRow + stop];
+    const lastUseful = latestEnds[round - 1 + fromStop[stop]] - lowerBounds[stop];
+    if (ready > lastUseful) continue;
+
+    const useful = periodsBetween(ready, Math.min(formerReadyTimes[stop], lastUseful));
     for (let boarding = first[stop], end = first[stop + 1]; boarding < end; boarding++) {
-      if (periods[boarding] & useful)
-        markedCalls[calls[boarding] >> 5] |= 1 << (calls[boarding] & 31);
+      markedCalls.addIf(calls[boarding], periods[boarding] & useful);
     }
   }
 }
 
-/** The bits come in the order of travel, so a ride lasts until an earlier run can be caught. */
-function boardMarkedCalls(search: Search, state: RaptorState): void {
-  const { schedule, markedCalls, tree } = search;
-  const { lanes, calls, laneOfCall } = schedule;
-  const { rides, callRow } = state;
+/** The calls come in the order of travel, so a ride lasts until an earlier run can be caught. */
+function boardMarkedCalls(search: Search, state: RaptorState, mostRides: number): void {
+  const { schedule, markedCalls, tree, latestEnds, round } = search;
+  const { lanes, laneOfCall, timings } = schedule;
+  const { stop: stops, boardBarriers } = schedule.calls;
+  const { start: starts, row: rows } = schedule.slots;
+  const { rides, callRow, lowerBounds, markedAfter } = state;
+  const { fromCall } = state.fewestRides;
   const readyTimes = state.readyTimes.values;
   const readyRow = state.stopRow - schedule.stopCount;
   const riddenSlots = state.riddenSlots.values;
   const avoid = search.avoid | Barrier.constrained;
 
-  let lastCall = NONE;
+  let lastCall = -1;
   let firstSlot = 0;
   let bestSlot = 0;
   let isRiding = false;
 
-  for (let word = 0; word < markedCalls.length; word++) {
-    for (let bits = markedCalls[word]; bits !== 0; bits ^= bits & -bits) {
-      const call = 32 * word + 31 - Math.clz32(bits & -bits);
-      if (calls.boardBarriers[call] & avoid) continue;
+  const count = markedCalls.drain();
+  const { drained } = markedCalls;
 
-      if (call > lastCall) {
-        const lane = laneOfCall[call];
-        lastCall = lanes.firstCall[lane + 1] - 1;
-        firstSlot = lanes.firstSlot[lane];
-        bestSlot = lanes.firstSlot[lane + 1];
-        isRiding = false;
-      }
+  for (let at = 0; at < count; at++) {
+    const call = drained[at];
+    if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;
 
-      const stop = calls.stop[call];
-      const ready = readyTimes[readyRow + stop];
-      bestSlot = Math.min(bestSlot, riddenSlots[callRow + call]);
-      if (bestSlot === firstSlot || departureAt(schedule, bestSlot - 1, call) < ready) continue;
-
-      const slot = firstCatchable(search, state.markedAfter[stop], call, ready);
-      if (slot >= bestSlot) continue;
-
-      if (isRiding) rides.items[rides.length - 1] = call;
-      rides.push(tree.add(StepKind.boarded, state.markedAfter[stop], slot, call));
-      rides.push(lastCall);
-      bestSlot = slot;
-      isRiding = true;
+    if (call > lastCall) {
+      const lane = laneOfCall[call];
+      lastCall = lanes.firstCall[lane + 1] - 1;
+      firstSlot = lanes.firstSlot[lane];
+      bestSlot = lanes.firstSlot[lane + 1];
+      isRiding = false;
     }
-    markedCalls[word] = 0;
+
+    bestSlot = Math.min(bestSlot, riddenSlots[callRow + call]);
+    if (bestSlot === firstSlot) continue;
+
+    const stop = stops[call];
+    const ready = readyTimes[readyRow + stop];
+    const departure = 2 * call + 1;
+    if (starts[bestSlot - 1] + timings[rows[bestSlot - 1] + departure] < ready) continue;
+
+    const lastUseful = latestEnds[round - 1 + fromCall[call]] - lowerBounds[stop];
+    if (ready > lastUseful) continue;
+
+    const slot = firstCatchable(search, markedAfter[stop], call, ready);
+    if (slot >= bestSlot) continue;
+
+    // A run that is of no use from here on is of none from further along.
+    bestSlot = slot;
+    if (starts[slot] + timings[rows[slot] + departure] > lastUseful) continue;
+
+    if (isRiding) rides.items[rides.length - 1] = call;
+    rides.push(tree.add(StepKind.boarded, markedAfter[stop], slot, call));
+    rides.push(lastCall);
+    isRiding = true;
   }
 }

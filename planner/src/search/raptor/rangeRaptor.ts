@@ -53,9 +53,11 @@ export function raptorAboard(search: Search, aboard: Aboard, maxRides: number): 
 
 function clear(search: Search, maxRides: number): void {
   search.maxRides = maxRides;
-  for (const state of search.states) state.clearLabels(maxRides);
+  for (const state of search.states) state.clearLabels(search.schedule, maxRides);
   const penalty = search.egresses.reduce((most, link) => Math.max(most, link.penalty ?? 0), 0);
-  search.latestEnds.fill(Math.min(NEVER - 1, search.limits.end + penalty));
+  search.latestEnds
+    .fill(Math.min(NEVER - 1, search.limits.end + penalty))
+    .fill(-NEVER, maxRides + 1);
 }
 
 /** For each minute, the access stops at which a rider who starts then just catches something. */

@@ -43,12 +43,16 @@ function ride(
   until: CallIndex,
 ): void {
   const { schedule, tree, avoid } = search;
-  const { calls, timings } = schedule;
+  const { timings } = schedule;
+  const { stop: stops, alightBarriers } = schedule.calls;
   const { next, arrivals, riddenSlots, lowerBounds, stopRow, callRow } = state;
-  const latestEnd = search.latestEnds[search.round];
-  if (next !== null && state.isVia[calls.stop[from]])
+  const { latestEnds, round } = search;
+  const { fromCall, afterStop } = state.fewestRides;
+  if (next !== null && state.isVia[stops[from]])
     return ride(search, next, step, from, lastCallOf(schedule, from));
 
+  const ridden = riddenSlots.values;
+  const earliest = arrivals.values;
   const slot = tree.slot(step);
   const start = schedule.slots.start[slot];
   const row = schedule.slots.row[slot];
@@ -56,21 +60,23 @@ function ride(
   const waited = tree.kind(step) === StepKind.boarded;
 
   for (let call = from + 1; call <= until; call++) {
-    if (riddenSlots.values[callRow + call - 1] <= slot) return;
+    if (ridden[callRow + call - 1] <= slot) return;
     if (waited) riddenSlots.lower(callRow + call - 1, slot);
 
-    const stop = calls.stop[call];
+    const stop = stops[call];
     const time = start + timings[row + 2 * call];
-    if (time + lowerBounds[stop] > latestEnd) return;
+    const end = time + lowerBounds[stop];
+    if (end > latestEnds[round - 1 + fromCall[call - 1]]) return;
     if (next !== null && state.isVia[stop])
       return ride(search, next, step, call - 1, lastCallOf(schedule, call));
 
-    const barriers = calls.alightBarriers[call];
+    if (end > latestEnds[round + afterStop[stop]]) continue;
+    const barriers = alightBarriers[call];
     if (barriers & avoid || (barriers & Barrier.taxibus && time > search.lastPickup)) continue;
 
     if (barriers & Barrier.constrained) {
       state.alightings.push(tree.add(StepKind.alighted, step, slot, call, time));
-    } else if (time < arrivals.values[stopRow + stop]) {
+    } else if (time < earliest[stopRow + stop]) {
       arrivals.lower(stopRow + stop, time);
       if (state.reachedAfter[stop] === NONE) state.reachedStops.push(stop);
       state.reachedAfter[stop] = step;

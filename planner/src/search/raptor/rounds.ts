@@ -47,9 +47,8 @@ function runRounds(search: Search): RaptorPath[] {
       throw new PlanningError('search_stopped', 'This search took too long, so please try again.');
 
     openRound(search, search.round + 1);
-    for (const state of states) boardVehicles(search, state);
-    for (const state of states) rideVehicles(search, state);
-
+    // Rides to the destination come first, so that their arrival already prunes all the others.
+    takeRides(search, true);
     const arrival = bestArrival(search);
     if (arrival) {
       tightenEnds(search, arrival);
@@ -59,12 +58,19 @@ function runRounds(search: Search): RaptorPath[] {
       ];
     }
 
+    takeRides(search, false);
+
     for (const state of states) {
       if (search.round < search.maxRides) relaxTransfers(search, state);
       state.alightings.length = 0;
     }
   }
   return arrivals.map(arrival => extractPath(search, arrival));
+}
+
+function takeRides(search: Search, lastRides: boolean): void {
+  for (const state of search.states) boardVehicles(search, state, lastRides);
+  for (const state of search.states) rideVehicles(search, state);
 }
 
 function openRound(search: Search, round: number): void {

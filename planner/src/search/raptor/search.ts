@@ -3,6 +3,7 @@ import type { Schedule } from '../schedule/schedule';
 import type { StopLink, TransferTable, TransferTimes } from '../TransferTimes';
 import type { PathTree } from './PathTree';
 import type { RaptorState } from './RaptorState';
+import type { SortedSet } from './SortedSet';
 
 /** A stop where a journey may begin. */
 export interface Access extends StopLink {
@@ -32,10 +33,10 @@ export interface Search {
   shouldStop: (() => boolean) | undefined;
 
   tree: PathTree;
-  /** One bit for each call at which someone waits. */
-  markedCalls: Int32Array;
+  /** The calls at which someone waits. */
+  markedCalls: SortedSet;
   /** How many rides the riders have taken, counting the one that they are on. */
   round: number;
-  /** By its number of rides, the latest end at which a journey is still worth showing. */
+  /** By its number of rides, the latest end at which a journey is still worth showing. It never rises. */
   latestEnds: Int32Array;
 }

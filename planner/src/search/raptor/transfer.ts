@@ -37,8 +37,10 @@ export function relaxTransfers(search: Search, state: RaptorState): void {
     if (isConstrained) continue;
 
     for (let edge = first[stop], end = first[stop + 1]; edge < end; edge++) {
+      const next = to[edge];
       const ready = time + seconds[edge];
-      if (ready < readyTimes[stopRow + to[edge]]) markStop(search, state, step, to[edge], ready);
+      if (ready < readyTimes[stopRow + next] && ready + lowerBounds[next] <= latestEnd)
+        markStop(search, state, step, next, ready);
     }
   }
 
@@ -92,7 +94,11 @@ function markStop(
 ): void {
   const former = state.readyTimes.values[state.stopRow + stop];
   if (ready >= former) return;
-  if (ready + state.lowerBounds[stop] > search.latestEnds[search.round + 1]) return;
+  if (
+    ready + state.lowerBounds[stop] >
+    search.latestEnds[search.round + state.fewestRides.fromStop[stop]]
+  )
+    return;
 
   if (state.markedAfter[stop] === NONE) {
     state.markedStops.push(stop);

@@ -165,13 +165,17 @@ describe('a fallback opens as a journey', () => {
   });
 });
 
-test('a search ends when it is told to, and the next is none the worse', () => {
-  const { planner, conditions, first } = town(...LINES);
-  let asked = 0;
-  const query = { from: 'test:A', to: 'test:Z' };
+test.each([1, 2, 3])(
+  'a search ends in round %i when told to, and the next is none the worse',
+  round => {
+    const { planner, conditions, first } = town(...LINES);
+    let asked = 0;
+    const shouldStop = () => ++asked === round;
 
-  expect(() =>
-    planner.plan(query, { ...conditions('07:55'), shouldStop: () => ++asked > 1 }),
-  ).toThrow('took too long');
-  expect(first('A', 'Z', '07:55')).toEqual(journey);
-});
+    expect(() =>
+      planner.plan({ from: 'test:A', to: 'test:Z' }, { ...conditions('07:55'), shouldStop }),
+    ).toThrow('took too long');
+    expect(inWords(first('B', 'Z', '08:20'))).toBe('B 08:35 later Z 08:50');
+    expect(first('A', 'Z', '07:55')).toEqual(journey);
+  },
+);
