@@ -82,7 +82,7 @@ export class JourneyPlanner {
 
     // A forward search takes its lower bounds from the backward table.
     transferTimesFor(context, DEFAULT_ROUTING_PREFERENCES).table(BACKWARD);
-    context.router.memoryFor(conditions.live.overlay, today, FORWARD);
+    context.router.schedules.scheduleFor(conditions.live.overlay, today, FORWARD);
   }
 
   private contextOf(conditions: Conditions): PlanningContext {
