@@ -121,7 +121,8 @@ function lastPageTonight(chooser: JourneyChooser): JourneyPage | null {
   const last = working.findLast(journey => journey.lastTonight);
   if (!last && working.every(journey => departureOf(journey) >= morning - EARLY_START)) return null;
 
-  const page = last && last !== working.at(-1) ? pageUpTo(departureOf(last)) : latest;
+  const isFollowed = last && last !== latest.journeys.findLast(journey => !journey.cancelled);
+  const page = isFollowed ? pageUpTo(departureOf(last)) : latest;
   return { ...page, direct: directJourneys(chooser) };
 }
 
