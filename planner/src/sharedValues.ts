@@ -20,6 +20,13 @@ const ALIGNMENT = Float64Array.BYTES_PER_ELEMENT;
 
 const blocks = new WeakMap<object, Shared<object>>();
 
+/**
+ * Shared memory is freed once every thread has collected its garbage, but V8 does not count it when
+ * it decides whether to. So each opened value holds as much ordinary memory, which is never touched
+ * and thus costs only addresses. Without it, a large region's old schedules pile up by the gigabyte.
+ */
+const weights = new WeakMap<object, Buffer>();
+
 class Writer extends Serializer {
   readonly arrays: { offset: number; bytes: Uint8Array }[] = [];
   arraysEnd = 0;
@@ -79,5 +86,6 @@ export function openShared<Value extends object>(block: Shared<Value>): Value {
 
   const value = reader.readValue() as Value;
   blocks.set(value, block);
+  weights.set(value, Buffer.allocUnsafeSlow(block.bytes.byteLength));
   return value;
 }

@@ -7,7 +7,7 @@ const dataDir = resolve(process.env.INIT_CWD ?? '.', dir ?? '');
 
 if (!dir || !existsSync(join(dataDir, 'regions'))) {
   console.error(
-    'Usage: npm run test:feeds -- DIR [FILTER…], where DIR holds regions/, samples/, bench/ and standards/.',
+    'Usage: npm run test:feeds -- DIR [FILTER…], where DIR holds regions/, samples/, cases/, bench/ and standards/.',
   );
   process.exit(1);
 }

@@ -7,10 +7,31 @@ import {
   buildSnapshot,
 } from '@halto/planner';
 import bindings from 'gtfs-realtime-bindings';
+import protobuf from 'protobufjs';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { WIRE_TYPES } from '../../planner/src/live/wire';
 import { dataPath, loadRealRegion } from './realData';
 
 const { FeedMessage } = bindings.transit_realtime;
+
+test('every field that is read has the number and type that the standard gives it', () => {
+  const standard = protobuf
+    .loadSync(dataPath('standards/gtfs-realtime/gtfs-realtime.proto'))
+    .resolveAll();
+  const shapeOf = ({ id, type, resolvedType, repeated, required }: protobuf.Field) => ({
+    id,
+    type: resolvedType instanceof protobuf.Enum ? 'int32' : type,
+    repeated,
+    required,
+  });
+
+  for (const { name, fieldsArray } of WIRE_TYPES.nestedArray as protobuf.Type[]) {
+    for (const field of fieldsArray)
+      expect(shapeOf(field), field.fullName).toEqual(
+        shapeOf(standard.lookupType(name).fields[field.name]),
+      );
+  }
+});
 
 describe('the Caltrain capture', () => {
   const now = new Date('2023-11-08T01:05:40Z');

@@ -186,7 +186,9 @@ function addServices(planned: Timetable, added: readonly AddedRun[], days: Day[]
     setBit(activeBits, (firstService + place) * dayCount + day - firstDay),
   );
 
-  const ends = added.map(run => run.start + Math.max(...timingsOf(planned, run, 'planned')));
+  const ends = added.map(
+    ({ calls, day }) => calls[calls.length - 1].planned[1] - serviceDayStart(planned.timeZone, day),
+  );
   return {
     firstDay,
     dayCount,

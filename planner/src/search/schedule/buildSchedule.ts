@@ -1,15 +1,11 @@
+import { NONE, type StopIndex } from '../../timetable/layout';
 import { Barrier } from '../barriers';
 import { NEVER, type Direction } from '../clock';
-import { EdgeCollector, listOfEachRow, listRows, type Edges } from '../lists';
+import { listOfEachRow, listRows, type Edges } from '../lists';
+import { IntList } from '../raptor/IntList';
 import type { ScheduleInput } from './draftLanes';
 import { findInSeatTransfers } from './inSeatTransfers';
-import {
-  departureAt,
-  periodsBetween,
-  type InSeatTransfers,
-  type Lanes,
-  type Schedule,
-} from './schedule';
+import { departureAt, periodsBetween, type Lanes, type Schedule } from './schedule';
 
 /** Adds what the search looks lanes up by. */
 export function buildSchedule(
@@ -22,6 +18,7 @@ export function buildSchedule(
   const { lanes, calls, slots, timings } = packed;
   const inSeat = findInSeatTransfers(input, packed, direction);
   const laneOfCall = listOfEachRow(lanes.firstCall);
+  const callsAtStop = listRows(calls.stop, stopCount);
 
   return {
     lanes,
@@ -32,9 +29,9 @@ export function buildSchedule(
     zero,
     stopCount,
     laneOfCall,
-    callsAtStop: listRows(calls.stop, stopCount),
+    callsAtStop,
     boardings: listBoardings(packed, laneOfCall, stopCount),
-    hopsInto: findHops(packed, inSeat, stopCount),
+    hopsInto: findHops(packed, { inSeat, callsAtStop, laneOfCall, stopCount }),
     inSeat,
   };
 }
@@ -65,37 +62,65 @@ function listBoardings(
   return { first, call: rows, periods: rows.map(call => periodsOfLane[laneOfCall[call]]) };
 }
 
-function findHops(packed: Lanes, inSeat: InSeatTransfers, stopCount: number): Edges {
+function findHops(
+  packed: Lanes,
+  {
+    inSeat,
+    callsAtStop,
+    laneOfCall,
+    stopCount,
+  }: Pick<Schedule, 'inSeat' | 'callsAtStop' | 'laneOfCall' | 'stopCount'>,
+): Edges {
   const { lanes, calls } = packed;
   const quickest = quickestHops(packed);
-  const hops = new EdgeCollector();
+  const seatedInto = listRows(inSeat.lane, lanes.line.length);
+  const seatedFrom = listOfEachRow(lanes.firstSlot.map(slot => inSeat.firstOfSlot[slot]));
 
-  for (let lane = 0; lane < lanes.line.length; lane++) {
-    const lastCall = lanes.firstCall[lane + 1] - 1;
-    for (let call = lanes.firstCall[lane] + 1; call <= lastCall; call++) {
-      hops.add(calls.stop[call], calls.stop[call - 1], quickest[call]);
-    }
+  const first = new Int32Array(stopCount + 1);
+  const [to, seconds] = [new IntList(), new IntList()];
+  const lastHopFrom = new Int32Array(stopCount).fill(NONE);
 
-    const endTransfer = inSeat.firstOfSlot[lanes.firstSlot[lane + 1]];
-    for (
-      let transfer = inSeat.firstOfSlot[lanes.firstSlot[lane]];
-      transfer < endTransfer;
-      transfer++
-    ) {
-      hops.add(calls.stop[lanes.firstCall[inSeat.lane[transfer]]], calls.stop[lastCall], 0);
+  function add(stop: StopIndex, before: StopIndex, time: number): void {
+    const known = lastHopFrom[before];
+    if (known >= first[stop]) {
+      seconds.items[known] = Math.min(seconds.items[known], time);
+    } else {
+      lastHopFrom[before] = to.length;
+      to.push(before);
+      seconds.push(time);
     }
   }
-  return hops.pack(stopCount);
+
+  for (let stop = 0; stop < stopCount; first[++stop] = to.length) {
+    for (let row = callsAtStop.first[stop]; row < callsAtStop.first[stop + 1]; row++) {
+      const call = callsAtStop.rows[row];
+      const lane = laneOfCall[call];
+      if (call > lanes.firstCall[lane]) {
+        add(stop, calls.stop[call - 1], quickest[call]);
+        continue;
+      }
+
+      for (let at = seatedInto.first[lane]; at < seatedInto.first[lane + 1]; at++)
+        add(stop, calls.stop[lanes.firstCall[seatedFrom[seatedInto.rows[at]] + 1] - 1], 0);
+    }
+  }
+  return { first, to: to.items.slice(0, to.length), seconds: seconds.items.slice(0, to.length) };
 }
 
 /** For each call, the least time that any run takes from the call before it. */
 function quickestHops({ lanes, calls, slots, timings }: Lanes): Int32Array {
   const quickest = new Int32Array(calls.stop.length).fill(NEVER);
+  const lastLaneOfRow = new Int32Array(timings.length / 2).fill(NONE);
 
   for (let lane = 0; lane < lanes.line.length; lane++) {
-    const rows = new Set(slots.row.subarray(lanes.firstSlot[lane], lanes.firstSlot[lane + 1]));
-    for (const row of rows) {
-      for (let call = lanes.firstCall[lane] + 1; call < lanes.firstCall[lane + 1]; call++) {
+    const [firstCall, endCall] = [lanes.firstCall[lane], lanes.firstCall[lane + 1]];
+
+    for (let slot = lanes.firstSlot[lane]; slot < lanes.firstSlot[lane + 1]; slot++) {
+      const row = slots.row[slot];
+      if (lastLaneOfRow[(row >> 1) + firstCall] === lane) continue;
+      lastLaneOfRow[(row >> 1) + firstCall] = lane;
+
+      for (let call = firstCall + 1; call < endCall; call++) {
         const arrival = row + 2 * call;
         quickest[call] = Math.min(quickest[call], timings[arrival] - timings[arrival - 1]);
       }

@@ -12,7 +12,8 @@ export function findInSeatTransfers(
   direction: Direction,
 ): InSeatTransfers {
   const { continuations, runs } = timetable;
-  const { first, rows: slotsByRun } = listRows(slots.run, runs.start.length);
+  const linkedRuns = continuations.seated.includes(1) ? slots.run : new Int32Array();
+  const { first, rows: slotsByRun } = listRows(linkedRuns, runs.start.length);
   const laneOfSlot = listOfEachRow(lanes.firstSlot);
   const earlier: SlotIndex[] = [];
   const later: SlotIndex[] = [];
@@ -55,7 +56,7 @@ export function findInSeatTransfers(
   }
 
   const [sources, targets] = direction === FORWARD ? [earlier, later] : [later, earlier];
-  const { first: firstOfSlot, rows } = listRows(sources, slots.run.length);
+  const { first: firstOfSlot, rows } = listRows(new Int32Array(sources), slots.run.length);
   return {
     firstOfSlot,
     slot: rows.map(row => targets[row]),

@@ -44,7 +44,16 @@ function append(
   to: number,
   shift = 0,
 ): void {
-  for (let row = from; row < to; row++) list.push(source[row] + shift);
+  const start = list.length;
+  list.length += to - from;
+  if (list.length > list.items.length) {
+    const larger = new Int32Array(4 * list.length);
+    larger.set(list.items);
+    list.items = larger;
+  }
+
+  const { items } = list;
+  for (let row = from; row < to; row++) items[start + row - from] = source[row] + shift;
 }
 
 function arrayOf({ items, length }: IntList): Int32Array {
@@ -167,6 +176,13 @@ class LaneWriter {
   }
 }
 
+/** Last to first, each as its distance from an end. */
+function countedFrom(end: number, values: Int32Array): Int32Array {
+  const mirrored = values.toReversed();
+  for (let row = 0; row < mirrored.length; row++) mirrored[row] = end - mirrored[row];
+  return mirrored;
+}
+
 /** The same runs with time running backwards: every list is reversed, and times count from the end. */
 export function mirrorLanes({ lanes, calls, slots, timings }: Lanes, lastSecond: number): Lanes {
   const callCount = calls.stop.length;
@@ -174,8 +190,8 @@ export function mirrorLanes({ lanes, calls, slots, timings }: Lanes, lastSecond:
 
   return {
     lanes: {
-      firstCall: lanes.firstCall.map(call => callCount - call).reverse(),
-      firstSlot: lanes.firstSlot.map(slot => slotCount - slot).reverse(),
+      firstCall: countedFrom(callCount, lanes.firstCall),
+      firstSlot: countedFrom(slotCount, lanes.firstSlot),
       line: lanes.line.toReversed(),
       trip: lanes.trip.toReversed(),
       vehicleBarriers: lanes.vehicleBarriers.toReversed(),
@@ -188,9 +204,9 @@ export function mirrorLanes({ lanes, calls, slots, timings }: Lanes, lastSecond:
     slots: {
       run: slots.run.toReversed(),
       day: slots.day.toReversed(),
-      start: slots.start.map(start => lastSecond - start).reverse(),
-      row: slots.row.map(row => timings.length - 2 * callCount - row).reverse(),
+      start: countedFrom(lastSecond, slots.start),
+      row: countedFrom(timings.length - 2 * callCount, slots.row),
     },
-    timings: timings.map(time => -time).reverse(),
+    timings: countedFrom(0, timings),
   };
 }
