@@ -6,7 +6,7 @@ import {
   type JourneyQuery,
 } from '@halto/contract';
 import { BACKWARD, ceilMinute, FORWARD, MINUTE } from '../search';
-import { instantOf } from '../timetable/layout';
+import { DAY_SECONDS, instantOf } from '../timetable/layout';
 import { cutAt } from './choice/CandidateList';
 import { JourneyChooser, type Occasion } from './choice/JourneyChooser';
 import { isCancelled, type Candidate } from './choice/rule';
@@ -28,6 +28,8 @@ import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
 import { isSamePlace, resolveRequest, type PlanningContext } from './request';
 import { findCarWay } from './sharedCar';
+
+const LONGEST_WAIT_FOR_SERVICE = 3 * DAY_SECONDS;
 
 export function planPage(context: PlanningContext, query: JourneyQuery): JourneyPage {
   const { timetable } = context;
@@ -79,27 +81,29 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
     ...(walkFirst && { walkFirst }),
   };
 
-  const late = hasDeadline && working.length === 0 ? latePage(chooser) : null;
+  const late = working.length === 0 ? latePage(chooser, direct) : null;
   if (late && !walk)
     return { ...page, soonest: soonestOf(late), emptyReason: chosen.length > 0 ? null : TOO_LATE };
   if (chosen.length > 0) return page;
-  if (late && late.emptyReason?.code !== 'no_ride_needed')
-    return { ...page, emptyReason: ONLY_ON_FOOT };
+  if (late) return { ...page, emptyReason: ONLY_ON_FOOT };
 
   const empty = emptyPage(whyNoJourney(chooser));
   return empty.emptyReason?.code === 'outside_region' ? empty : { ...page, ...empty, direct };
 }
 
-/** The page for a rider who sets off now, if there is a way at all and no ride meets the deadline. */
-function latePage(chooser: JourneyChooser): JourneyPage | null {
+/** The page for a rider who sets off now, if it is the deadline that leaves no journey. */
+function latePage(chooser: JourneyChooser, directInTime: Journey[]): JourneyPage | null {
   const { context, request, occasion } = chooser;
-  const fromNow = occasionOf(context, { all: occasion.all });
-  const page = firstPage(new JourneyChooser(context, request, fromNow));
-  const deadline = instantOf(-occasion.limits.start);
-  const isLate = page.emptyReason
-    ? page.emptyReason.code === 'no_ride_needed' || chooser.hasJourney()
-    : page.journeys.every(journey => journey.cancelled || journey.arriveAt > deadline);
-  return isLate ? page : null;
+  const { limits, all } = occasion;
+  if (limits.end - limits.start > LONGEST_WAIT_FOR_SERVICE) return null;
+
+  const page = firstPage(new JourneyChooser(context, request, occasionOf(context, { all })));
+  if (page.emptyReason?.code === 'no_ride_needed')
+    return directInTime.length === 0 && page.direct.length > 0 ? page : null;
+  if (page.emptyReason) return !chooser.metPointless && chooser.hasJourney() ? page : null;
+
+  const deadline = instantOf(-limits.start);
+  return page.journeys.every(next => next.cancelled || next.arriveAt > deadline) ? page : null;
 }
 
 function soonestOf({ journeys, direct, walkFirst }: JourneyPage): Journey | undefined {

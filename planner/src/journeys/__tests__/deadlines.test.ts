@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { clockOf } from '../../__tests__/support';
 import { cancelled } from '../../live/__tests__/messages';
-import { inWords, town } from './support/town';
+import { inWords, spot, town, type QueryOptions } from './support/town';
 
 const departures = ({ journeys }) =>
   journeys.map(({ departAt, lastTonight }) => `${clockOf(departAt)}${lastTonight ? ' last' : ''}`);
@@ -41,6 +41,14 @@ describe('a deadline that is still ahead', () => {
       emptyReason: { message: expect.stringMatching(/walking does/) },
     });
     expect(inWords(by('09:30', '09:10').soonest!)).toBe('walk 2600 m');
+  });
+
+  test('is not blamed between neighbours, unless even the walk would miss it', () => {
+    const reason = (options: QueryOptions) =>
+      page(spot(900), spot(1100), '09:00', { arriveBy: true, ...options }).emptyReason?.code;
+
+    expect(reason({ now: '08:00', modes: ['bus', 'rail', 'taxibus'] })).toBe('no_ride_needed');
+    expect(reason({ now: '08:58' })).toBe('too_late');
   });
 
   test('has the soonest arrival beside a cancelled journey that would have met it', () => {

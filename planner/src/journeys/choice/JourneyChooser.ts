@@ -1,5 +1,4 @@
 import {
-  Barrier,
   floorMinute,
   LONGEST_JOURNEY,
   MINUTE,
@@ -18,7 +17,7 @@ import { raptorRequestFor } from '../raptorRequest';
 import type { JourneyRequest, PlanningContext } from '../request';
 import { streetModes } from '../streetWays';
 import { CandidateList } from './CandidateList';
-import { isPointless, SPECIAL_RIDES, weightsFor, type Candidate } from './rule';
+import { isPointless, weightsFor, type Candidate } from './rule';
 
 const MOST_POINTLESS_IN_A_ROW = 40;
 
