@@ -1,5 +1,6 @@
 import { metresBetween, type Place, type RoutingPreferences } from '@halto/contract';
 import { z } from 'zod';
+import { ceilMinute } from '../search';
 import {
   CYCLING_METRES_PER_SECOND,
   walkingMetresPerSecond,
@@ -8,7 +9,6 @@ import {
   type StreetRouter,
 } from '../streets';
 import type { WholeWay } from './choice/rule';
-import { shownSeconds } from './legs/streetLegs';
 import { carStationSchema, type JourneyRequest } from './request';
 import { profileOf, secondsFor, streetModes, type StreetMode } from './streetWays';
 
@@ -72,7 +72,7 @@ export class DirectWays {
     return test({
       mode,
       metres: legs.reduce((sum, leg) => sum + leg.metres, 0),
-      seconds: shownSeconds(legs),
+      seconds: legs.reduce((sum, leg) => sum + ceilMinute(leg.seconds), 0),
     });
   }
 
