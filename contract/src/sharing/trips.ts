@@ -37,6 +37,6 @@ export const carTripsApi = {
     summary: 'A drive that starts now, such as the way back to a station',
     access: 'public',
     query: driveQuerySchema,
-    response: z.object({ leg: legSchema.nullable() }),
+    response: z.object({ leg: legSchema }),
   }),
 };

@@ -1,6 +1,12 @@
-import { metresBetween, roundTripMinutes, type DriveQuery, type Leg } from '@halto/contract';
+import {
+  metresBetween,
+  roundTripMinutes,
+  type DriveQuery,
+  type Leg,
+  type Point,
+} from '@halto/contract';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import type { StreetRouter } from '../streets';
+import { estimateRoute, type StreetRoute, type StreetRouter } from '../streets';
 import { buildWay, straightMetres, type DirectWay } from './directWays';
 import { scheduleLegs, shownSeconds } from './legs/streetLegs';
 import {
@@ -17,6 +23,7 @@ const STATIONS_TRIED = 4;
 /** For so long, a station with no car and no calendar is taken to stay empty. */
 const COUNT_HOLDS_MS = millisecondsInHour;
 const LONGEST_DRIVE_METRES = 500_000;
+const OVERLAND_METRES_PER_SECOND = 15;
 
 type CarContext = Pick<PlanningContext, 'streets' | 'carStations' | 'now'>;
 
@@ -88,14 +95,19 @@ export function findCarWay(
   return null;
 }
 
+/** Riders take cars far beyond the region's map, and still need to know when to set off. */
+function guessDrive(from: Point, to: Point): StreetRoute {
+  const guess = estimateRoute(from, to);
+  const driveSeconds = Math.round(guess.metres / OVERLAND_METRES_PER_SECOND);
+  return { ...guess, driveSeconds, path: [from, to], steps: [] };
+}
+
 /** A drive that starts now, with its path and steps. */
-export function planDrive(
-  { timetable, streets, now }: PlanningContext,
-  query: DriveQuery,
-): Leg | null {
+export function planDrive({ timetable, streets, now }: PlanningContext, query: DriveQuery): Leg {
   const { from, to, preferences } = resolveRequest(timetable, query);
-  const route = streets.route(from.place, to.place, 'car', LONGEST_DRIVE_METRES);
-  if (!route) return null;
+  const route =
+    streets.route(from.place, to.place, 'car', LONGEST_DRIVE_METRES) ??
+    guessDrive(from.place, to.place);
 
   const seconds = secondsFor(route, 'carshare', preferences);
   const [leg] = scheduleLegs(

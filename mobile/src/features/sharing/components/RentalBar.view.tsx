@@ -12,7 +12,7 @@ import { adviseOnReturn } from '../utils/rentalDay';
 interface RentalBarViewProps {
   booking: CarBooking;
   /** Back to the station, where that is known. */
-  drive?: Leg | null;
+  drive?: Leg;
   onOpen: () => void;
 }
 

@@ -18,8 +18,7 @@ const REPLAN_SHARE = 0.1;
 export interface WayBack {
   from: Point | null;
   atStation: boolean;
-  /** Null where no road is known. */
-  drive: Remote<Leg | null>;
+  drive: Remote<Leg>;
 }
 
 /** The drive to a booking's station, from the rider's position unless a start is given. */

@@ -32,7 +32,7 @@ interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'>
   failure: CarCommands['failure'];
   mayRemind: boolean | null;
   /** Back to the station, while the rider is out with the car. */
-  drive?: Leg | null;
+  drive?: Leg;
   onExtend: (minutes: number) => void;
   onAllowReminders: () => void;
   onLink: () => void;

@@ -27,6 +27,5 @@ export const TooLate: Story = {
 };
 export const AtTheStation: Story = { args: { way: { ...way, atStation: true } } };
 export const NoPosition: Story = { args: { way: { ...way, from: null } } };
-export const NoRoad: Story = { args: { way: { ...way, drive: loaded(null) } } };
 export const Loading: Story = { args: { way: { ...way, drive: loading } } };
 export const Offline: Story = { args: { way: { ...way, drive: offline } } };

@@ -1,7 +1,6 @@
 import { decodePath, type CarBooking, type Leg } from '@halto/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import { useMemo, type ReactElement } from 'react';
 import { MapPreview, QueryState } from '../../../components/common';
 import { EmptyState, List, ListRow, Screen, Text } from '../../../components/ui';
@@ -68,7 +67,6 @@ function Directions({
 
 function Body(props: WayBackScreenViewProps): ReactElement {
   const { booking, way, onChooseStart } = props;
-  const chooseStart = { label: 'Choose a start', onPress: onChooseStart };
 
   if (!way.from)
     return (
@@ -76,7 +74,7 @@ function Body(props: WayBackScreenViewProps): ReactElement {
         icon={LocateOff}
         title="We do not know where you are"
         message="Tell us where you set off from, and we work out when."
-        action={chooseStart}
+        action={{ label: 'Choose a start', onPress: onChooseStart }}
       />
     );
   if (way.atStation)
@@ -91,18 +89,7 @@ function Body(props: WayBackScreenViewProps): ReactElement {
 
   return (
     <QueryState query={way.drive} asOf={null}>
-      {drive =>
-        drive ? (
-          <Directions {...props} drive={drive} />
-        ) : (
-          <EmptyState
-            icon={RouteOff}
-            title="We found no road from here"
-            message="Try a start on a street nearby."
-            action={chooseStart}
-          />
-        )
-      }
+      {drive => <Directions {...props} drive={drive} />}
     </QueryState>
   );
 }

@@ -46,7 +46,7 @@ export function adviseOnReturn(
   const driveMinutes = legMinutes(drive);
   const minutesLeft = Math.max(0, minutesUntil(returnAt, now));
   const minutesShort = driveMinutes + RETURNING_MINUTES - minutesLeft;
-  const message = `The drive to ${station.name} takes ${formatDuration(driveMinutes)}, and the car is due at ${timeSeenFrom(now, returnAt)}.`;
+  const message = `The drive to ${station.name} takes about ${formatDuration(driveMinutes)}, and the car is due at ${timeSeenFrom(now, returnAt)}.`;
 
   if (driveMinutes > minutesLeft) {
     const title = `You cannot be back before ${timeSeenFrom(now, addMinutes(now, driveMinutes))}`;

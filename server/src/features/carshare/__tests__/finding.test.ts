@@ -114,6 +114,15 @@ describe('a journey by car', () => {
     expect(await estimate()).toBeNull();
   });
 
+  test('has a guess at the way back from beyond the map', async () => {
+    const { leg } = await server.guest.call(carTripsApi.drive, {
+      query: { ...ends, from: '50.1,10.2' },
+    });
+
+    expect(leg).toMatchObject({ estimated: true, steps: [] });
+    expect(leg.durationSeconds! / 3600).toBeCloseTo(1.5, 0);
+  });
+
   test('has a way back, with a path and steps', async () => {
     const { leg } = await server.guest.call(carTripsApi.drive, { query: ends });
 
