@@ -71,7 +71,7 @@ export class JourneyPlanner {
     return { journeys: planAlternatives(this.contextOf(conditions), leg, at) };
   }
 
-  drive(query: DriveQuery, conditions: Conditions): Leg | null {
+  drive(query: DriveQuery, conditions: Conditions): Leg {
     return planDrive(this.contextOf(conditions), query);
   }
 
