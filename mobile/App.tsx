@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { connectApi } from './src/api/client';
-import { driveQueriesBy, forgetCustomerAnswers, queryClient } from './src/api/queryClient';
+import { driveQueriesBy, queryClient } from './src/api/queryClient';
 import { ConfirmHost } from './src/components/ui/confirm';
 import { ToastHost } from './src/components/ui/toast';
 import { DeviceContext, type Device } from './src/device';
@@ -25,7 +25,7 @@ async function prepare({ device, apiUrl }: AppProps): Promise<void> {
 
   await loadStoredStores();
   await Promise.allSettled([
-    restoreSession(device.keystore, forgetCustomerAnswers),
+    restoreSession(device.keystore),
     followLocationPermission(device.location),
   ]);
 }

@@ -1,4 +1,4 @@
-import { accountApi, chatApi, subscriptionsApi } from '@halto/contract';
+import { accountApi, chatApi, deletionApi, subscriptionsApi } from '@halto/contract';
 import type { Page } from '@playwright/test';
 import { checkIn, checkOut } from '../server/checkIns';
 import { addCard, buyTicket, payAt, subscribe } from '../server/purchases';
@@ -42,6 +42,9 @@ test('a rider and staff chat, with typing status and an unread badge', async ({
   await expect(staff.getByRole('log')).toContainText('It is green.');
   await button(staff, 'Send').click();
   await expect(staff.getByRole('log')).toContainText('We have it.');
+  await expect(button(staff, 'No reply needed')).toBeHidden();
+  await staff.goBack();
+  await expect(staff.getByLabel('Reply')).toHaveValue('');
   await page.clock.fastForward(2000);
   await expect(page.getByText('We have it.')).toBeVisible();
   await expect(page.getByText('Service is typing…')).toBeHidden();
@@ -179,4 +182,25 @@ test('deleting the account says what will be lost, and the phone forgets it', as
   await button(page, 'Privacy').click();
   await expect(page.getByRole('heading', { name: 'Data in this app comes from' })).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a second phone learns of the deletion, and forgets address and barcodes', async ({
+  page,
+  phone,
+  backstage,
+  rider,
+}) => {
+  const ticket = await buyTicket(rider, payAt(backstage));
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await expect(page.getByRole('img', { name: /^Barcode/ })).toBeVisible();
+
+  await rider.call(deletionApi.deleteAccount);
+  await phone.bringToFront();
+
+  await expect(page.getByText('You travel as a guest')).toBeVisible();
+  await expect(page.getByText('Welcome back')).toHaveCount(0);
+  const stored = await page.evaluate(() => JSON.stringify(localStorage));
+  for (const trace of [rider.user.id, rider.user.email, ticket.number])
+    expect(stored).not.toContain(trace);
 });

@@ -5,8 +5,8 @@ import type { TestApi } from '../api';
 import { rider } from '../fixtures';
 
 /** Signs a running app in, without the screens. */
-export async function signInAsRider(api: TestApi) {
+export async function signInAsRider(api: TestApi, user = rider) {
   const token = randomUUID();
-  api.sessions.set(token, { ...rider });
-  await act(() => startSession({ token, user: rider }));
+  api.sessions.set(token, { ...user });
+  await act(() => startSession({ token, user }));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { uuidParamsSchema } from '../basics';
 import { centsSchema, doneSchema } from '../basics';
 import { endpoint } from '../endpoint';
 import { carBookingSchema } from '../sharing';
@@ -38,6 +39,14 @@ export const deletionApi = {
     summary: 'What deleting the account would end, cancel or charge now',
     access: 'customer',
     response: deletionPreviewSchema,
+  }),
+  status: endpoint({
+    method: 'get',
+    path: '/accounts/{id}/deletion',
+    summary: 'Whether an account is gone, for a phone that holds its data and no sign-in',
+    access: 'public',
+    params: uuidParamsSchema,
+    response: z.object({ deleted: z.boolean() }),
   }),
   deleteAccount: endpoint({
     method: 'delete',

@@ -69,12 +69,25 @@ export function favouriteListRefusal(list: readonly Favourite[]): ErrorBody | nu
   return null;
 }
 
+/** The list, in which a favourite with no label takes that of its duplicate among the others. */
+export function withLabelsOf(
+  list: readonly Favourite[],
+  others: readonly Favourite[],
+): Favourite[] {
+  const labelled = others.filter(other => other.label);
+
+  return list.map(favourite => {
+    const duplicate = !favourite.label && findDuplicate(labelled, favourite);
+    return duplicate ? { ...favourite, label: duplicate.label } : favourite;
+  });
+}
+
 /** The list with each of the newcomers that is no duplicate and fits, in their order. */
 export function mergeFavourites(
   list: readonly Favourite[],
   newcomers: readonly Favourite[],
 ): Favourite[] {
-  const merged = [...list];
+  const merged = withLabelsOf(list, newcomers);
   for (const favourite of newcomers) {
     if (!favouriteRefusal(merged, favourite)) merged.push(favourite);
   }

@@ -37,7 +37,7 @@ export const taxiBusBookingSchema = z.object({
   passengers: passengersSchema,
   bike: z.boolean(),
   status: z.enum(['requested', 'confirmed', 'rejected', 'cancelled']),
-  /** Why it was rejected. */
+  /** Why it was rejected, or cancelled by the service. Null if the rider cancelled it. */
   reason: z.string().nullable(),
   tripId: z.string(),
   line: z.string(),

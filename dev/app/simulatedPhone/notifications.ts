@@ -52,6 +52,9 @@ export function simulateNotifications(phone: PhoneControls): Notifications {
       }));
     },
 
+    clearShown: async () =>
+      phone.update(({ log }) => ({ log: log.filter(entry => entry.kind !== 'notified') })),
+
     cancel: async idPrefix => unschedule(phone, id => id.startsWith(idPrefix)),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  deletionApi,
   toHttpRequest,
   type Endpoint,
   type HttpRequest,
@@ -7,7 +8,7 @@ import {
 } from '@halto/contract';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
-import { currentSession, expireSession } from '../store/session';
+import { currentSession, expireSession, forgetDeletedAccount } from '../store/session';
 import { ApiError, toApiError } from './ApiError';
 
 const TIMEOUT_MS = 15_000;
@@ -58,8 +59,8 @@ export async function send<Answer>(
 }
 
 /**
- * Calls the API, and throws an `ApiError` on failure. A 401 opens sign-in, and the call is made
- * again once the same customer is back.
+ * Calls the API, and throws an `ApiError` on failure. A 401 opens sign-in unless the account is
+ * deleted, and the call is made again once the same customer is back.
  */
 export async function call<E extends Endpoint>(
   endpoint: E,
@@ -80,10 +81,17 @@ export async function call<E extends Endpoint>(
   } catch (error) {
     if (toApiError(error).kind !== 'signedOut') throw error;
 
+    if (userId) await Promise.allSettled([forgetIfDeleted(userId)]);
     await expireSession(token);
     const wasSignedIn = userId !== null && isSameCustomer();
     const isBack = wasSignedIn && (await ensureSignedIn()) && isSameCustomer();
     if (isBack) return call(endpoint, request, signal);
   }
   throw new ApiError('signedOut');
+}
+
+/** Asks after an account that the phone holds data of, but no sign-in that works. */
+export async function forgetIfDeleted(userId: string): Promise<void> {
+  const { deleted } = await call(deletionApi.status, { params: { id: userId } });
+  if (deleted) await forgetDeletedAccount(userId, 'deletedElsewhere');
 }

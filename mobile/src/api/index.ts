@@ -1,6 +1,6 @@
 export { ApiError, toApiError } from './ApiError';
-export { call } from './client';
-export { forgetCallsOf, queueCall } from './outbox';
+export { call, forgetIfDeleted } from './client';
+export { queueCall } from './outbox';
 export { queryKeyOf, refresh, setAnswer } from './queryClient';
 export { useRemote, type Remote } from './remote';
 export { createSender } from './sender';

@@ -19,8 +19,11 @@ interface MirrorOptions<E extends Endpoint> {
 interface Mirror<Answer> {
   /** For a feature's background: reads at sign-in, and whenever the app or the signal comes back. */
   useSync: () => void;
-  /** What the phone holds, read again whenever the caller's screen is shown. */
-  useAnswer: () => Remote<Answer>;
+  /** What the phone holds, read again whenever the caller's screen is shown, and every `pollMs`. */
+  useAnswer: (options?: {
+    enabled?: boolean;
+    pollMs?: (answer: Answer) => number | undefined;
+  }) => Remote<Answer>;
   /** Resolves once the change is on disk. */
   update: (change: (answer: Answer | null) => Answer) => Promise<void>;
 }
@@ -66,12 +69,15 @@ export function createMirror<E extends Endpoint>(
       useQuery({ ...query, enabled: useUser() !== null, notifyOnChangeProps: [] });
     },
 
-    useAnswer() {
+    useAnswer({ enabled: isWanted = true, pollMs } = {}) {
+      const data = useStore(state => state.answer) ?? undefined;
       const isVisible = useIsVisible();
-      const remote = useRemote(useQuery({ ...query, enabled: useUser() !== null && isVisible }));
+      const enabled = useUser() !== null && isVisible && isWanted;
+      const refetchInterval = data === undefined ? undefined : pollMs?.(data);
+      const remote = useRemote(useQuery({ ...query, enabled, refetchInterval }));
       const error = useIsOnline() ? remote.error : new ApiError('unreachable');
 
-      return { ...remote, error, data: useStore(state => state.answer) ?? undefined };
+      return { ...remote, error, data };
     },
 
     async update(change) {

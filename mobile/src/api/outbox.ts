@@ -23,6 +23,7 @@ const useQueue = createStoredStore<{ calls: QueuedCall[] }>({
   version: 1,
   initial: { calls: [] },
   owner: 'phone',
+  leftovers: 'calls',
 });
 
 /** A full disk must not keep a call from the server, so a failed write is no error. */
@@ -64,11 +65,6 @@ export async function queueCall<E extends Endpoint>(
   const { userId } = currentSession();
   if (userId)
     await change(calls => [...calls, { userId, request: toHttpRequest(endpoint, request) }]);
-}
-
-/** For an account that was deleted, and so never comes back. */
-export function forgetCallsOf(userId: string): Promise<void> {
-  return change(calls => calls.filter(queued => queued.userId !== userId));
 }
 
 /** Sends the queued calls, and then revokes the tokens of those who have signed out. */

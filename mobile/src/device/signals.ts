@@ -25,6 +25,8 @@ export interface Notifications {
   schedule(notification: LocalNotification, inMilliseconds: number): Promise<void>;
   /** Removes every scheduled notification whose id starts with `idPrefix`. */
   cancel(idPrefix: string): Promise<void>;
+  /** Takes those that were shown off the lock screen and the list. */
+  clearShown(): Promise<void>;
 }
 
 interface PushMessage {

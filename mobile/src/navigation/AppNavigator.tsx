@@ -14,6 +14,7 @@ import { navigationRef } from './navigationRef';
 import { TabBar } from './TabBar';
 import { showsTabBar, tabs } from './tabs';
 import type { RouteName, Routes, TabName, TabRoutes } from './types';
+import { useFreshStart } from './useFreshStart';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -72,10 +73,18 @@ export function AppNavigator(): ReactElement {
   useProfileRecovery();
   useOutbox();
   useNotificationAccessSync();
+  // A new key closes every screen, also one that would ask before it is left.
+  const freshStarts = useFreshStart();
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={freshStarts}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Tabs.Navigator
+        initialRouteName={freshStarts > 0 ? 'AccountTab' : 'PlanTab'}
         screenOptions={{ headerShown: false }}
         tabBar={props => <TabBar {...props} />}
       >

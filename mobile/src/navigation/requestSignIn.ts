@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { currentSession, onSignIn } from '../store/session';
+import { currentSession, onAccountForgotten, onSignIn } from '../store/session';
 import { navigationRef } from './navigationRef';
 
 let openRequest: Promise<boolean> | undefined;
@@ -23,14 +23,19 @@ function openSignIn(): Promise<boolean> {
   navigationRef.navigate('SignIn');
 
   return new Promise(resolve => {
-    const stopClosing = onSignIn(closeSignIn);
-    const stopWatching = navigationRef.addListener('state', () => {
-      if (findSignIn()) return;
+    const subscriptions = [
+      onSignIn(closeSignIn),
+      // What one account began must not go on in the name of the next.
+      onAccountForgotten(() => finish(false)),
+      navigationRef.addListener('state', () => {
+        if (!findSignIn()) finish(currentSession().token !== null);
+      }),
+    ];
 
-      stopClosing();
-      stopWatching();
-      resolve(currentSession().token !== null);
-    });
+    function finish(isSignedIn: boolean): void {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      resolve(isSignedIn);
+    }
   });
 }
 

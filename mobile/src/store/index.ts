@@ -9,11 +9,12 @@ export { usePreferences } from './preferences';
 export { now, regionTimeZone, toServerTime, useRegion } from './region';
 export {
   currentSession,
-  endSession,
+  forgetDeletedAccount,
+  onAccountForgotten,
   signOut,
   startSession,
   updateUser,
   useAccountOwner,
   useUser,
 } from './session';
-export { createStoredStore, signOutWarnings } from './storedStore';
+export { accountsWithLeftovers, createStoredStore, signOutWarnings } from './storedStore';

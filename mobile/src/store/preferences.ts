@@ -5,5 +5,5 @@ export const usePreferences = createStoredStore<Preferences>({
   name: 'preferences',
   version: 1,
   initial: DEFAULT_PREFERENCES,
-  owner: 'phone',
+  owner: 'account',
 });

@@ -2,7 +2,8 @@ import type { User } from '@halto/contract';
 import { create } from 'zustand';
 import type { Keystore } from '../device';
 import { createQueue } from '../utils/queue';
-import { createStoredStore, wipeAccountStores } from './storedStore';
+import { usePlanDraft } from './planDraft';
+import { createStoredStore, dropLeftoversOf, wipeAccountStores } from './storedStore';
 
 const useOwnerStore = createStoredStore<{ user: User | null }>({
   name: 'account',
@@ -19,8 +20,16 @@ interface Tokens {
 
 export const useTokens = create<Tokens>(() => ({ token: null, toRevoke: [] }));
 
+/** `deletedElsewhere` is the one that nobody asked for on this phone. */
+type Parting = 'signedOut' | 'replaced' | 'deleted' | 'deletedElsewhere';
+
+/** How often the phone has forgotten an account since the app started, and why it last did. */
+export const usePartings = create<{ count: number; last: Parting | null }>(() => ({
+  count: 0,
+  last: null,
+}));
+
 let keystore: Keystore | undefined;
-let onSessionEnd: (() => void) | undefined;
 const inTurn = createQueue();
 
 /**
@@ -70,9 +79,13 @@ export function onSignIn(listener: () => void): () => void {
   return useTokens.subscribe(({ token }) => token !== null && listener());
 }
 
-export async function restoreSession(phoneKeystore: Keystore, onEnd?: () => void): Promise<void> {
+/** For what shows or holds a person's affairs outside the stored stores. */
+export function onAccountForgotten(listener: (parting: Parting) => void): () => void {
+  return usePartings.subscribe(({ last }) => last && listener(last));
+}
+
+export async function restoreSession(phoneKeystore: Keystore): Promise<void> {
   keystore = phoneKeystore;
-  onSessionEnd = onEnd;
 
   const entry = await inTurn(() => phoneKeystore.read()).catch(() => null);
   const [current, ...ended] = (entry ?? '').split('\n');
@@ -82,7 +95,7 @@ export async function restoreSession(phoneKeystore: Keystore, onEnd?: () => void
 
 export async function startSession({ token, user }: { token: string; user: User }): Promise<void> {
   const { userId } = currentSession();
-  if (userId !== null && userId !== user.id) await signOut();
+  if (userId !== null && userId !== user.id) await signOut('replaced');
 
   // The code is spent, so a full disk must not undo the sign-in.
   await Promise.allSettled([useOwnerStore.setState({ user })]);
@@ -102,22 +115,24 @@ export function expireSession(deadToken: string): Promise<void> {
   });
 }
 
-async function forgetAccount(ended: Tokens['toRevoke']): Promise<void> {
+async function forgetAccount(parting: Parting, ended: Tokens['toRevoke'] = []): Promise<void> {
   // The wipe starts first: it queues the account's last calls, which the revocation must wait for.
   await Promise.all([
     wipeAccountStores(),
     saveTokens({ token: null, toRevoke: [...useTokens.getState().toRevoke, ...ended] }),
   ]);
-  onSessionEnd?.();
+  usePlanDraft.setState(usePlanDraft.getInitialState(), true);
+  usePartings.setState(({ count }) => ({ count: count + 1, last: parting }));
 }
 
-/** Makes the phone forget an account whose sign-in the server has ended. */
-export function endSession(): Promise<void> {
-  return forgetAccount([]);
+/** A deleted account never comes back, so nothing waits for it either. */
+export async function forgetDeletedAccount(userId: string, parting: Parting): Promise<void> {
+  if (currentSession().userId === userId) await forgetAccount(parting);
+  await dropLeftoversOf(userId);
 }
 
 /** Makes the phone forget the account at once, and leaves its token to the outbox to revoke. */
-export function signOut(): Promise<void> {
+export function signOut(parting: Parting = 'signedOut'): Promise<void> {
   const { token, userId } = currentSession();
-  return forgetAccount(token && userId ? [{ userId, token }] : []);
+  return forgetAccount(parting, token && userId ? [{ userId, token }] : []);
 }

@@ -7,20 +7,26 @@ import { createQueue } from '../utils/queue';
 const ACCOUNT_STORES = [
   'account',
   'accountFavourites',
+  'agreedPreferences',
   'carBookings',
   'carDrafts',
   'chatAnnouncements',
   'chatOutbox',
   'checkIns',
-  'deletionInDoubt',
   'favouritesOverflow',
   'followedTrip',
+  'preferences',
+  'recentPlaces',
   'subscription',
+  'taxiBusBookings',
   'wallet',
 ] as const;
 export type AccountStoreName = (typeof ACCOUNT_STORES)[number];
 
-/** An account's data survives a 401, and goes on sign-out or when another account signs in. */
+/**
+ * An account's data survives a 401, and goes on sign-out or when another account signs in.
+ * What a guest has put in such a store becomes the account's at sign-in.
+ */
 type Identity = { owner: 'phone'; name: string } | { owner: 'account'; name: AccountStoreName };
 
 /** A store can change its format only with a way to carry the rider's data over. */
@@ -28,12 +34,16 @@ export type Versioning<State> =
   | { version: 1; migrate?: undefined }
   | { version: number; migrate: (stored: unknown, storedVersion: number) => State };
 
+type Leftovers = { userId: string }[];
+
 interface StoredStoreOptions<State> {
   initial: State;
   /** A sentence for the sign-out confirmation, when the rider would lose something of value. */
   signOutWarning?: (state: State) => string | null;
   /** The last chance to queue what the server must still hear from this account. */
   beforeWipe?: (state: State) => unknown;
+  /** A list whose entries outlast a sign-out and wait for their account, until that is deleted. */
+  leftovers?: { [Key in keyof State]: State[Key] extends Leftovers ? Key : never }[keyof State];
 }
 
 type StoredStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
@@ -44,6 +54,8 @@ interface Registration {
   beforeWipe(): unknown;
   wipe(): unknown;
   warning(): string | null;
+  readLeftovers(): Leftovers;
+  dropLeftovers(userId: string): unknown;
 }
 
 const registry = new Map<string, Registration>();
@@ -59,7 +71,7 @@ const keyOf = (name: string): string => `halto.${name}`;
 export function createStoredStore<State extends object>(
   options: StoredStoreOptions<State> & Identity & Versioning<State>,
 ): StoredStore<State> {
-  const { name, version, initial, owner, signOutWarning, beforeWipe } = options;
+  const { name, version, initial, owner, signOutWarning, beforeWipe, leftovers } = options;
   // After a downgrade, or a failed read or migration, the store leaves the disk as it is.
   let holdsUnreadData = false;
   // Android runs storage calls on a pool of threads, where an older write could land last.
@@ -113,6 +125,9 @@ export function createStoredStore<State extends object>(
   store.setState = (...change: unknown[]) =>
     loading ? loading.then(() => write(...change)) : write(...change);
 
+  const leftoversIn = (state: State): Leftovers =>
+    leftovers ? (state[leftovers] as Leftovers) : [];
+
   void load();
   registry.set(keyOf(name), {
     owner,
@@ -123,6 +138,13 @@ export function createStoredStore<State extends object>(
       return store.setState(initial, true);
     },
     warning: () => signOutWarning?.(store.getState()) ?? null,
+    readLeftovers: () => leftoversIn(store.getState()),
+    dropLeftovers: userId =>
+      leftovers &&
+      store.setState(state => ({
+        ...state,
+        [leftovers]: leftoversIn(state).filter(entry => entry.userId !== userId),
+      })),
   });
   return store;
 }
@@ -147,10 +169,18 @@ export async function wipeAccountStores(): Promise<void> {
   for (const key of unclaimed) readAhead.set(key, null);
 
   await Promise.allSettled([
-    ...owned.map(store => store.beforeWipe()),
+    ...[...registry.values()].map(store => store.beforeWipe()),
     ...owned.map(store => store.wipe()),
     AsyncStorage.removeMany(unclaimed),
   ]);
+}
+
+export function accountsWithLeftovers(): string[] {
+  return [...registry.values()].flatMap(store => store.readLeftovers().map(entry => entry.userId));
+}
+
+export async function dropLeftoversOf(userId: string): Promise<void> {
+  await Promise.allSettled([...registry.values()].map(store => store.dropLeftovers(userId)));
 }
 
 export function signOutWarnings(): string[] {

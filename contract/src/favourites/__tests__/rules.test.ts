@@ -45,3 +45,14 @@ test('a merge gives a valid list, keeps the account as it was, and loses no jour
     }),
   );
 });
+
+test.each([
+  ['', 'Office', 'Office'],
+  ['Work', 'Office', 'Work'],
+  ['Work', '', 'Work'],
+])('merging a duplicate of %j that is labelled %j leaves %j', (inAccount, onPhone, label) => {
+  const duplicate = { ...work, id: lectures.id, label: onPhone };
+  expect(mergeFavourites([{ ...work, label: inAccount }], [duplicate])).toEqual([
+    { ...work, label },
+  ]);
+});

@@ -10,7 +10,7 @@ import { features, screens } from '../../navigation/features';
 import {
   createStoredStore,
   currentSession,
-  endSession,
+  signOut,
   now,
   signOutWarnings,
   startSession,
@@ -155,7 +155,7 @@ test('sign-out wipes the data, and drops an answer that was still on its way', a
   await waitFor(() => expect(release).toBeDefined());
   expect(signOutWarnings()).toContain('You have a note.');
 
-  await act(endSession);
+  await act(signOut);
   release();
 
   await screen.findByText('Sign in to continue.');

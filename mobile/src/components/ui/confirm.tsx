@@ -39,22 +39,22 @@ export async function confirm(question: Question): Promise<boolean> {
   return new Promise(resolve => useQuestion.setState({ open: { ...question, resolve } }));
 }
 
+export function dismissQuestion(): void {
+  answer(false);
+}
+
 export function ConfirmHost(): ReactElement | null {
   const { open } = useQuestion();
   if (!open) return null;
 
   return (
-    <Dialog title={open.title} message={open.message} onClose={() => answer(false)}>
+    <Dialog title={open.title} message={open.message} onClose={dismissQuestion}>
       <Button
         label={open.confirmLabel}
         variant={open.destructive ? 'danger' : 'primary'}
         onPress={() => answer(true)}
       />
-      <Button
-        label={open.cancelLabel ?? 'Cancel'}
-        variant="secondary"
-        onPress={() => answer(false)}
-      />
+      <Button label={open.cancelLabel ?? 'Cancel'} variant="secondary" onPress={dismissQuestion} />
     </Dialog>
   );
 }

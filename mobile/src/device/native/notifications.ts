@@ -92,6 +92,8 @@ export function createNotifications(): Notifications {
       return inTurn(() => createTrigger(notification, dueAt));
     },
 
+    clearShown: () => inTurn(() => notifee.cancelDisplayedNotifications()),
+
     cancel: idPrefix =>
       inTurn(async () => {
         const ids = (await notifee.getTriggerNotificationIds()).filter(id =>

@@ -4,6 +4,7 @@ import { UnreadChatBadge } from './components/UnreadChatBadge';
 import { ChatScreen } from './screens/ChatScreen';
 
 export { UnreadChatBadge };
+export { addToDraft } from './services/unsent';
 
 export const chatFeature: Feature = {
   screens: { Chat: { component: ChatScreen } },

@@ -21,8 +21,8 @@ export interface Chat extends Feature {
   /** Those that have waited longest, then the rest by their last message. Pages count from 1. */
   listConversations(page: number): Promise<ConversationList>;
   readConversation(id: string, range: ChatRange): Promise<Conversation>;
-  /** Safe to repeat. */
-  reply(conversationId: string, draft: Draft): Promise<ChatMessage>;
+  /** Safe to repeat. A rider who has written since `seenNumber` keeps waiting. */
+  reply(conversationId: string, draft: Draft, seenNumber?: number): Promise<ChatMessage>;
   /** The rider sees it for the next few seconds, whichever server they ask. */
   noteTyping(conversationId: string): Promise<void>;
   /** Ends the wait with no reply, unless a message has come since `seenNumber`. */
@@ -47,7 +47,8 @@ export function createChat(services: Services): Chat {
   return {
     listConversations: page => listConversations(db, page),
     readConversation: (id, range) => readConversation(db, id, range),
-    reply: (conversationId, draft) => sendAsAgent(services, conversationId, draft),
+    reply: (conversationId, draft, seenNumber) =>
+      sendAsAgent(services, conversationId, draft, seenNumber),
     noteTyping: conversationId => noteTyping(services, conversationId),
     markDone: (conversationId, seenNumber) => markDone(db, conversationId, seenNumber),
     routes,

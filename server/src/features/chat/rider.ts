@@ -75,7 +75,9 @@ export async function sendAsRider(
       .for('update');
     if (!conversation) throw new ApiError(401, 'signed_out', 'This account was deleted.');
 
-    return appendMessage(tx, conversation, { ...draft, sender: 'user', sentAt: clock.now() });
+    const sentAt = clock.now();
+    const waitingSince = conversation.waitingSince ?? sentAt;
+    return appendMessage(tx, conversation, { ...draft, sender: 'user', sentAt }, { waitingSince });
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ChatMessage, ChatRange } from '@halto/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
@@ -11,6 +12,7 @@ import { appendMessage, readMessages, type Draft } from './thread';
 const PAGE_SIZE = 50;
 const EXCERPT_LENGTH = 200;
 const TYPING_SECONDS = 6;
+const RESEND_MINUTES = 10;
 
 interface ConversationSummary {
   id: string;
@@ -102,10 +104,18 @@ export async function readConversation(
   };
 }
 
+/** A form that is loaded again has a new id, so a reply that is sent again is known by its words. */
+function findResent(thread: ChatMessage[], { body }: Draft, now: Date): ChatMessage | undefined {
+  return thread
+    .slice(thread.findLastIndex(message => message.sender === 'user') + 1)
+    .find(reply => reply.body === body && differenceInMinutes(now, reply.sentAt) < RESEND_MINUTES);
+}
+
 export function sendAsAgent(
   { db, clock }: Services,
   id: string,
   draft: Draft,
+  seenNumber = Infinity,
 ): Promise<ChatMessage> {
   return db.transaction(async tx => {
     const [row] = await tx
@@ -115,7 +125,15 @@ export function sendAsAgent(
       .for('update');
     if (!row) throw unknownConversation();
 
-    return appendMessage(tx, row, { ...draft, sender: 'agent', sentAt: clock.now() });
+    const sentAt = clock.now();
+    const thread = await readMessages(tx, row, {});
+    const hasUnseen = thread.some(({ sender, number }) => sender === 'user' && number > seenNumber);
+    const wait = { waitingSince: hasUnseen ? row.waitingSince : null, typingUntil: null };
+
+    return (
+      findResent(thread, draft, sentAt) ??
+      appendMessage(tx, row, { ...draft, sender: 'agent', sentAt }, wait)
+    );
   });
 }
 

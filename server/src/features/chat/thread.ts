@@ -53,13 +53,14 @@ async function enforceRiderLimits(tx: Queryable, conversationId: string, now: Da
   }
 }
 
-/** `tx` must hold the conversation's row lock. */
+/** `tx` must hold the conversation's row lock. `wait` is stored only if the message is new. */
 export async function appendMessage(
   tx: Queryable,
   conversation: ConversationRow,
   message: Omit<MessageRow, 'conversationId' | 'number'>,
+  wait: Partial<Pick<ConversationRow, 'waitingSince' | 'typingUntil'>>,
 ): Promise<ChatMessage> {
-  const { id: conversationId, lastNumber, waitingSince } = conversation;
+  const { id: conversationId, lastNumber } = conversation;
   const { id, sender, body, sentAt } = message;
 
   const [earlier] = await tx
@@ -78,14 +79,10 @@ export async function appendMessage(
   if (sender === 'user') await enforceRiderLimits(tx, conversationId, sentAt);
 
   const row = { ...message, conversationId, number: lastNumber + 1 };
-  const waiting =
-    sender === 'user'
-      ? { waitingSince: waitingSince ?? sentAt }
-      : { waitingSince: null, typingUntil: null };
   await tx.insert(messages).values(row);
   await tx
     .update(conversations)
-    .set({ ...waiting, lastNumber: row.number, lastSentAt: sentAt })
+    .set({ ...wait, lastNumber: row.number, lastSentAt: sentAt })
     .where(eq(conversations.id, conversationId));
   return toMessage(row, conversation);
 }

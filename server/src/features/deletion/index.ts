@@ -111,6 +111,10 @@ export function createDeletion(deps: DeletionDeps): Feature {
   return {
     routes(api) {
       api.serve(deletionApi.preview, ({ customer }) => previewDeletion(deps, customer.id));
+      // Nobody can guess an id, so one that is unknown was deleted, and no record of that is needed.
+      api.serve(deletionApi.status, async ({ params }) => ({
+        deleted: (await deps.db.$count(users, eq(users.id, params.id))) === 0,
+      }));
       api.serve(deletionApi.deleteAccount, async ({ customer }) => {
         await deleteAccount(deps, customer);
         return {};

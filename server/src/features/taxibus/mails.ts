@@ -35,11 +35,15 @@ function adviceFor(services: Services, row: BookingRow): string {
     case 'rejected':
       return `Reason: ${row.reason}`;
     case 'cancelled':
-      return 'You will not be picked up.';
+      return row.reason
+        ? `You will not be picked up. Reason: ${row.reason}`
+        : 'You will not be picked up.';
   }
 }
 
 export async function mailRider(services: Services, tx: Queryable, row: BookingRow): Promise<void> {
+  if (!row.userId) return;
+
   const subject = SUBJECTS[row.status];
   const text = [`${subject}.`, adviceFor(services, row), factsOf(services, row)].join('\n\n');
 
@@ -47,10 +51,12 @@ export async function mailRider(services: Services, tx: Queryable, row: BookingR
 }
 
 export async function askStaff(services: Services, tx: Queryable, row: BookingRow): Promise<void> {
+  if (!row.userId) return;
+
   const { staffEmails, publicUrl } = services.settings;
   const subject = `Taxi-bus request ${bookingNumber(row.number)}`;
   const due = mailTime(services, taxiBusAnswerDue(row.pickupAt));
-  const text = `${factsOf(services, row)}\n\nConfirm or reject it by ${due}:\n${publicUrl}/console`;
+  const text = `${factsOf(services, row)}\n\nConfirm or reject it by ${due}:\n${publicUrl}/console/taxi-bus`;
 
   for (const to of staffEmails) await queueMail(tx, { aboutUserId: row.userId, to, subject, text });
 }
@@ -78,7 +84,7 @@ export function sendCallOffs(services: Services): TaskHandler {
     if (!to) return;
 
     const [row] = await db.select().from(bookings).where(eq(bookings.number, number));
-    const details = row
+    const details = row?.userId
       ? factsOf(services, row)
       : `The rider has deleted their account. The stop and the time are in the mail "Taxi-bus request ${bookingNumber(number)}".`;
 

@@ -14,10 +14,9 @@ export function bookingNumber(serial: number): string {
   return `TB-${serial}`;
 }
 
-export function toBooking(row: BookingRow): TaxiBusBooking {
+export function describeBooking(row: BookingRow): Omit<TaxiBusBooking, 'userId'> {
   return {
     id: row.id,
-    userId: row.userId,
     number: bookingNumber(row.number),
     journeyId: row.journeyId,
     legIndex: row.legIndex,
@@ -58,7 +57,7 @@ export async function listBookings(
     .where(eq(bookings.userId, userId))
     .orderBy(desc(isOpen(now)), desc(bookings.pickupAt), desc(bookings.number))
     .limit(MOST_LISTED);
-  return rows.map(toBooking);
+  return rows.map(row => ({ ...describeBooking(row), userId }));
 }
 
 /** Staff name no `userId`. To a customer, another's booking does not exist. */
@@ -76,16 +75,28 @@ export async function findBooking(db: Queryable, { id, userId }: BookingKey): Pr
   return row;
 }
 
-export type StaffBooking = TaxiBusBooking & { email: string; displayName: string };
+/** A pick-up matters for an hour more, since its rider may still be waiting. */
+export function isCurrent(now: Date): SQL {
+  return gt(bookings.pickupAt, subHours(now, 1));
+}
 
-/** A pick-up stays for an hour, since a rider who is still waiting may ask about it. */
+export async function countUnanswered(db: Queryable): Promise<number> {
+  return db.$count(bookings, eq(bookings.status, 'requested'));
+}
+
+/** Address and name are null once the account is deleted. */
+export type StaffBooking = Omit<TaxiBusBooking, 'userId'> & {
+  email: string | null;
+  displayName: string | null;
+};
+
 export async function listRequests(db: Queryable, now: Date): Promise<StaffBooking[]> {
   const rows = await db
     .select({ booking: bookings, email: users.email, displayName: users.displayName })
     .from(bookings)
-    .innerJoin(users, eq(users.id, bookings.userId))
-    .where(gt(bookings.pickupAt, subHours(now, 1)))
+    .leftJoin(users, eq(users.id, bookings.userId))
+    .where(isCurrent(now))
     .orderBy(desc(eq(bookings.status, 'requested')), bookings.pickupAt, bookings.number)
     .limit(MOST_LISTED_FOR_STAFF);
-  return rows.map(({ booking, ...rider }) => ({ ...toBooking(booking), ...rider }));
+  return rows.map(({ booking, ...rider }) => ({ ...describeBooking(booking), ...rider }));
 }

@@ -101,14 +101,14 @@ async function findRepeated(
         eq(bookings.userId, userId),
         eq(bookings.tripId, details.tripId),
         eq(bookings.pickupAt, details.pickupAt),
+        eq(bookings.pickupStop, details.pickupStop),
+        eq(bookings.dropOffStop, details.dropOffStop),
         inArray(bookings.status, OPEN_TAXIBUS_STATUSES),
       ),
     );
   if (!open) return null;
 
-  const { passengers, bike, dropOffStop } = details;
-  if (open.passengers === passengers && open.bike === bike && open.dropOffStop === dropOffStop)
-    return open;
+  if (open.passengers === details.passengers && open.bike === details.bike) return open;
 
   throw new ApiError(
     409,

@@ -5,13 +5,13 @@ import {
   taxiBusAnswerDue,
 } from '@halto/contract';
 import { addMinutes } from 'date-fns';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, not } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import type { Services } from '../../feature';
 import { forEachSettled } from '../../jobs/tasks';
 import { callOffPickup, mailRider } from './mails';
-import { findBooking, lockBookings, type BookingKey } from './records';
+import { bookingNumber, findBooking, isCurrent, lockBookings, type BookingKey } from './records';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
 type StatusChange = Pick<BookingRow, 'status' | 'reason'>;
@@ -22,13 +22,14 @@ const UNANSWERED: StatusChange = {
 };
 
 /** `decide` sees the booking under its lock, and gives null to leave it as it is. */
-function changeStatus(
+export function changeStatus(
   services: Services,
   key: BookingKey,
   decide: (row: BookingRow) => StatusChange | null,
 ): Promise<BookingRow> {
   return services.db.transaction(async tx => {
-    await lockBookings(tx, key.userId ?? (await findBooking(tx, key)).userId);
+    const userId = key.userId ?? (await findBooking(tx, key)).userId;
+    if (userId) await lockBookings(tx, userId);
 
     const before = await findBooking(tx, key);
     const change = decide(before);
@@ -51,11 +52,22 @@ export function cancelBooking(services: Services, key: Required<BookingKey>): Pr
   });
 }
 
-async function answer(services: Services, id: string, change: StatusChange): Promise<void> {
-  await changeStatus(services, { id }, ({ status, pickupAt }) => {
-    if (status === change.status) return null;
-    if (status !== 'requested')
-      throw new ApiError(409, 'already_answered', `This booking is already ${status}.`);
+/** Only the very same answer counts as a repeat, so nobody is told that a lost one was saved. */
+async function answer(
+  services: Services,
+  id: string,
+  expected: BookingRow['status'],
+  change: StatusChange,
+): Promise<void> {
+  await changeStatus(services, { id }, ({ status, reason, number, pickupAt }) => {
+    if (status === change.status && reason === change.reason) return null;
+    if (status !== expected) {
+      throw new ApiError(
+        409,
+        'already_answered',
+        `${bookingNumber(number)} is already ${status}, so your answer was not saved.`,
+      );
+    }
     if (change.status === 'confirmed' && services.clock.now() >= taxiBusAnswerDue(pickupAt))
       throw new ApiError(409, 'answer_too_late', 'It is too late to confirm this request.');
 
@@ -63,20 +75,31 @@ async function answer(services: Services, id: string, change: StatusChange): Pro
   });
 }
 
+function readReason(typed: string): string {
+  const reason = rejectionReasonSchema.safeParse(typed);
+  if (!reason.success) throw new ApiError(400, 'bad_reason', reason.error.issues[0].message);
+  return reason.data;
+}
+
 export function confirmRequest(services: Services, id: string): Promise<void> {
-  return answer(services, id, { status: 'confirmed', reason: null });
+  return answer(services, id, 'requested', { status: 'confirmed', reason: null });
 }
 
 export async function rejectRequest(services: Services, id: string, typed: string): Promise<void> {
-  const reason = rejectionReasonSchema.safeParse(typed);
-  if (!reason.success) throw new ApiError(400, 'bad_reason', reason.error.issues[0].message);
+  await answer(services, id, 'requested', { status: 'rejected', reason: readReason(typed) });
+}
 
-  await answer(services, id, { status: 'rejected', reason: reason.data });
+export async function withdrawConfirmation(
+  services: Services,
+  id: string,
+  typed: string,
+): Promise<void> {
+  await answer(services, id, 'confirmed', { status: 'cancelled', reason: readReason(typed) });
 }
 
 export async function rejectUnanswered(services: Services, now: Date): Promise<void> {
   const overdue = await services.db
-    .select({ id: bookings.id, userId: bookings.userId })
+    .select({ id: bookings.id })
     .from(bookings)
     .where(
       and(
@@ -90,14 +113,29 @@ export async function rejectUnanswered(services: Services, now: Date): Promise<v
   );
 }
 
-export async function deleteBookings(
+/** Keeps of the coming pick-ups what staff need to call them off. The rest goes with the account. */
+export async function forgetRider(
   services: Services,
   tx: Queryable,
   userId: string,
 ): Promise<void> {
+  const now = services.clock.now();
   await lockBookings(tx, userId);
-  const removed = await tx.delete(bookings).where(eq(bookings.userId, userId)).returning();
 
-  const open = removed.filter(row => isOpenTaxiBusBooking(row, services.clock.now()));
+  const rows = await tx
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), isCurrent(now)));
+  const open = rows.filter(row => isOpenTaxiBusBooking(row, now));
+  const kept = [...open, ...rows.filter(row => row.status === 'cancelled')].map(row => row.id);
+
+  await tx
+    .update(bookings)
+    .set({ userId: null, journeyId: '', dropOffStop: '', status: 'cancelled', reason: null })
+    .where(inArray(bookings.id, kept));
   for (const row of open) await callOffPickup(services, tx, row);
+}
+
+export async function dropRiderless({ db }: Services, now: Date): Promise<void> {
+  await db.delete(bookings).where(and(isNull(bookings.userId), not(isCurrent(now))));
 }

@@ -16,9 +16,8 @@ export const taxiBusBookings = pgTable(
   'taxibus_bookings',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Null for a deleted account's pick-up, which staff see as cancelled until it has passed. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 10_001 }),
     journeyId: text().notNull(),
     legIndex: integer().notNull(),
@@ -40,7 +39,10 @@ export const taxiBusBookings = pgTable(
     index('taxibus_bookings_unanswered')
       .on(table.pickupAt)
       .where(sql`status = 'requested'`),
-    check('taxibus_bookings_reason', sql`(reason is not null) = (status = 'rejected')`),
+    check(
+      'taxibus_bookings_reason',
+      sql`status = 'cancelled' or (reason is not null) = (status = 'rejected')`,
+    ),
   ],
 );
 

@@ -1,7 +1,7 @@
 import { accountApi } from '@halto/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { call, setAnswer, useAction, useApiQuery } from '../../../api';
-import { confirm, showToast } from '../../../components/ui';
+import { confirm } from '../../../components/ui';
 import { useIsVisible } from '../../../hooks';
 import { requestSignIn, type ScreenProps } from '../../../navigation';
 import {
@@ -20,20 +20,15 @@ import { AccountScreenView } from './AccountScreen.view';
 const OPEN_TO_GUESTS = ['Preferences', 'Privacy'];
 
 async function confirmAndSignOut(): Promise<void> {
-  const usual = 'Your account stays as it is, and this phone forgets it.';
+  const usual = 'Your account stays as it is. This phone forgets it, and your recent searches.';
   const message = [usual, ...signOutWarnings()].join('\n\n');
-  if (
-    !(await confirm({
-      title: 'Sign out?',
-      message,
-      confirmLabel: 'Yes, sign out',
-      destructive: true,
-    }))
-  )
-    return;
-
-  await signOut();
-  showToast('You are signed out');
+  const isSure = await confirm({
+    title: 'Sign out?',
+    message,
+    confirmLabel: 'Yes, sign out',
+    destructive: true,
+  });
+  if (isSure) await signOut();
 }
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {

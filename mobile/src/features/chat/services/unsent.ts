@@ -49,3 +49,10 @@ export async function sendDraft(): Promise<void> {
   useUnsent.setState({ draft: '', unsent: [...unsent, { id: randomUuid(), body }] });
   await chatSender.sendNow();
 }
+
+/** For a screen that opens the chat about something. What the rider has typed stays. */
+export function addToDraft(text: string): void {
+  useUnsent.setState(({ draft }) => ({
+    draft: draft.includes(text) ? draft : [draft, text].filter(Boolean).join('\n'),
+  }));
+}

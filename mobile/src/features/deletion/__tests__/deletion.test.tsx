@@ -56,6 +56,7 @@ test('when the answer is lost, the phone finds out and forgets the account', asy
   const { api } = await renderApp({ signedIn: true });
   api.on(deletionApi.deleteAccount, () => {
     api.sessions.clear();
+    api.controls.deletion.add(rider.id);
     throw new Refusal(504, 'timeout', 'No answer.');
   });
 

@@ -4,7 +4,7 @@ import { showToast } from '../../../components/ui';
 import { createStoredStore } from '../../../store';
 import { describeOverflow } from '../utils/words';
 import { editAccountList, editPhoneList } from './edits';
-import { usePhoneFavourites } from './stores';
+import { bringFavouritesBack, usePhoneFavourites } from './stores';
 
 const useOverflow = createStoredStore({
   name: 'favouritesOverflow',
@@ -15,11 +15,12 @@ const useOverflow = createStoredStore({
 
 /** A favourite leaves the phone's own list only once the account is known to have it. */
 export const favouritesSender = createSender(async () => {
+  await bringFavouritesBack();
   if (usePhoneFavourites.getState().favourites.length === 0) return;
 
   const inAccount = await editAccountList(list => {
     const merged = mergeFavourites(list, usePhoneFavourites.getState().favourites);
-    return merged.length > list.length ? merged : list;
+    return merged.some((favourite, index) => favourite !== list[index]) ? merged : list;
   });
   await editPhoneList(list => favouritesMissingFrom(inAccount, list));
 

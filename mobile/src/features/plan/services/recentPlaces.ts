@@ -9,7 +9,7 @@ export const useRecentPlaces = createStoredStore<{ places: ListedPlace[] }>({
   name: 'recentPlaces',
   version: 1,
   initial: { places: [] },
-  owner: 'phone',
+  owner: 'account',
 });
 
 export function rememberPlace(chosen: ListedPlace): void {

@@ -3,6 +3,7 @@ import {
   isRide,
   taxiBusBookingFor,
   taxiBusDeadline,
+  taxiBusRefusalFor,
   type Change,
   type Journey,
   type Leg,
@@ -53,6 +54,9 @@ export function bookingFlags(ride: Leg, { bookings }: FlagContext, now: Date): F
   const status = taxiBusBookingFor(ride, bookings)?.status;
   if (status === 'confirmed') return flag('good', 'Your taxi-bus is confirmed');
   if (status === 'requested') return flag('warning', 'Your taxi-bus is requested');
+
+  const refusal = taxiBusRefusalFor(ride, bookings);
+  if (refusal) return flag('danger', `Your taxi-bus was turned down: ${refusal}`);
   if (!canStillBook(ride, now)) return flag('warning', 'Taxi-bus booking has closed');
 
   return flag('warning', `Book the taxi-bus by ${formatTime(taxiBusDeadline(ride.plannedDep))}`);

@@ -1,4 +1,4 @@
-import { taxiBusBookingFor, type Leg } from '@halto/contract';
+import { taxiBusBookingFor, taxiBusRefusalFor, type Leg } from '@halto/contract';
 import { canStillBook } from '../../../utils';
 import type { FlagContext } from './flags';
 
@@ -10,6 +10,7 @@ export function taxiBusAction(
 ): string | null {
   if (taxiBusBookingFor(ride, bookings)) return 'Show booking';
   if (!canStillBook(ride, now)) return null;
+  if (booksElsewhere) return 'How to book';
 
-  return booksElsewhere ? 'How to book' : 'Book taxi-bus';
+  return taxiBusRefusalFor(ride, bookings) ? 'Ask again' : 'Book taxi-bus';
 }

@@ -4,7 +4,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../../test/api/standIn';
 import { renderApp } from '../../../../../test/app';
 import { signInAsRider } from '../../../../../test/app/signInAsRider';
-import { endSession, usePreferences } from '../../../store';
+import { signOut, usePreferences } from '../../../store';
 import { hasUnsentChanges } from '../services/sync';
 
 const choose = change => act(async () => void usePreferences.setState(change));
@@ -71,7 +71,7 @@ test('what a phone kept from before a sign-out does not overwrite newer choices'
   await choose({ walkSpeed: 'fast' });
   await expectEverywhere(api, { walkSpeed: 'fast' });
 
-  await act(endSession);
+  await act(signOut);
   api.controls.preferences.change({ walkSpeed: 'slow' });
   await signInAsRider(api);
 

@@ -1,5 +1,5 @@
 import { DEFAULT_PREFERENCES, preferencesApi, type Preferences } from '@halto/contract';
-import { call, createSender } from '../../../api';
+import { call, createSender, queueCall } from '../../../api';
 import { createStoredStore, usePreferences } from '../../../store';
 
 /** Null where a change went unanswered, so nobody knows what the account holds. */
@@ -19,7 +19,7 @@ const UNANSWERED_IN_VERSION_1: Agreed = {
 
 /**
  * The choices that phone and account last had in common. Whatever differs from them was changed on
- * this phone. They outlast a sign-out, so that old choices do not overwrite the account's later.
+ * this phone.
  */
 const useAgreed = createStoredStore<{ agreed: Agreed }>({
   name: 'agreedPreferences',
@@ -28,7 +28,11 @@ const useAgreed = createStoredStore<{ agreed: Agreed }>({
     agreed: { ...UNANSWERED_IN_VERSION_1, ...(stored as { agreed: Agreed }).agreed },
   }),
   initial: { agreed: DEFAULT_PREFERENCES },
-  owner: 'phone',
+  owner: 'account',
+  beforeWipe({ agreed }) {
+    const body = changesSince(agreed);
+    return Object.keys(body).length > 0 && queueCall(preferencesApi.change, { body });
+  },
 });
 
 /** A preference that is newer than `known` counts from its default. */

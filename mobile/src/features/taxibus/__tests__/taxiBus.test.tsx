@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { poll, renderApp, tap } from '../../../../../test/app';
 import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { Refusal } from '../../../../../test/api/standIn';
-import { at, journeys } from '../../../../../test/fixtures';
+import { at, journeys, stops } from '../../../../../test/fixtures';
 import { taxiBusBooking } from '../../../../../test/fixtures/taxiBus';
+import { signOutWarnings } from '../../../store';
 
 async function openForm(options = {}) {
   const app = await renderApp({ signedIn: true, ...options });
@@ -90,4 +91,64 @@ test('a booking is found again, and is cancelled only after a question', async (
   await screen.findByText('No taxi-bus comes for this booking.');
   await tap('Back');
   expect(await screen.findByRole('button', { name: /Cancelled/ })).toBeVisible();
+});
+
+const detail = { journey: journeys.taxiBus, places: { from: stops.marktplatz, to: stops.campus } };
+const having = changes => api => api.controls.taxiBus.push(taxiBusBooking(changes));
+
+test('a booking can be read after a start with no connection', async () => {
+  const { open, phone, restart } = await renderApp({
+    signedIn: true,
+    prepare: having({ status: 'confirmed' }),
+  });
+  await waitFor(() =>
+    expect(signOutWarnings()).toContain('Your taxi-bus booking is not cancelled.'),
+  );
+  await phone.setOnline(false);
+  await restart();
+  await open('TaxiBusBookings');
+  await tap(/Universitätsklinik to Campus/);
+
+  expect(await screen.findByText('TB-10001')).toBeVisible();
+  expect(screen.getByText('No connection')).toBeVisible();
+});
+
+test('a confirmed booking that is called off says so by itself, with the reason', async () => {
+  const { api, open } = await renderApp({
+    signedIn: true,
+    prepare: having({ status: 'confirmed' }),
+  });
+  await open('TaxiBusBooking', { id: taxiBusBooking().id });
+  await screen.findByText(/^Be at/);
+
+  Object.assign(api.controls.taxiBus[0], { status: 'cancelled', reason: 'A flat tyre.' });
+  await poll();
+  await screen.findByText('A flat tyre.');
+  await screen.findByText('Your taxi-bus from Universitätsklinik is cancelled: A flat tyre.');
+  expect(screen.queryByText(/^Be at/)).toBeNull();
+});
+
+test('after a rejection, the journey and the form give the reason', async () => {
+  const { open } = await renderApp({
+    signedIn: true,
+    prepare: having({ status: 'rejected', reason: 'No room for a bike.' }),
+  });
+  await open('JourneyDetail', detail);
+  await screen.findByText('Your taxi-bus was turned down: No room for a bike.');
+  await tap('Ask again');
+
+  expect(await screen.findByText('No room for a bike.')).toBeVisible();
+});
+
+test('a booking to another stop of the run does not count for this journey', async () => {
+  const { open } = await renderApp({
+    signedIn: true,
+    prepare: having({ status: 'confirmed', dropOffStop: 'Sportpark' }),
+  });
+  await open('JourneyDetail', detail);
+  await tap('Book taxi-bus');
+  await screen.findByText(/It goes from Universitätsklinik to Sportpark/);
+  await tap('Back');
+
+  expect(screen.getByText(/^Book the taxi-bus by/)).toBeVisible();
 });

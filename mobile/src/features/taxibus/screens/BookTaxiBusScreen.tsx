@@ -1,11 +1,18 @@
-import { isRide, taxiBusApi, taxiBusBookingFor, type TaxiBusBooking } from '@halto/contract';
+import {
+  isRide,
+  overlappingTaxiBusBooking,
+  taxiBusApi,
+  taxiBusBookingFor,
+  taxiBusRefusalFor,
+  type TaxiBusBooking,
+} from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import { call, refresh, useAction } from '../../../api';
 import { showToast } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation';
 import { usePreferences, useRegion } from '../../../store';
-import { useBookingsOf } from '../hooks/useBookingsOf';
-import { rememberBooking, showChangedBooking } from '../services/bookings';
+import { useBookingsOf } from '../hooks/useBookings';
+import { saveBooking } from '../services/bookings';
 import { BookTaxiBusScreenView } from './BookTaxiBusScreen.view';
 
 export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBus'>): ReactElement {
@@ -20,10 +27,9 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
     bike: bikeCarriage && ride.bikeAllowed !== false,
   });
 
-  const existing = taxiBusBookingFor(ride, useBookingsOf([route.params.journey]));
+  const bookings = useBookingsOf([route.params.journey]);
 
   function openBooking(booking: TaxiBusBooking): void {
-    rememberBooking(booking);
     navigation.replace('TaxiBusBooking', { id: booking.id });
   }
 
@@ -32,7 +38,7 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
     {
       signedIn: true,
       onSuccess(booking) {
-        showChangedBooking(booking);
+        void saveBooking(booking);
         if (navigation.isFocused()) openBooking(booking);
         else showToast('Your taxi-bus is requested');
       },
@@ -45,7 +51,9 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
     <BookTaxiBusScreenView
       ride={ride}
       isOffered={isOffered}
-      existing={existing}
+      existing={taxiBusBookingFor(ride, bookings)}
+      overlapping={overlappingTaxiBusBooking(ride, bookings)}
+      refusal={taxiBusRefusalFor(ride, bookings)}
       party={party}
       request={book}
       onChange={setParty}

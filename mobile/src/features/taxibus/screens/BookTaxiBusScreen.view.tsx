@@ -34,6 +34,10 @@ interface BookTaxiBusScreenViewProps {
   isOffered: boolean;
   /** The rider's open booking for this very ride. */
   existing?: TaxiBusBooking;
+  /** Their open booking between other stops of this run. */
+  overlapping?: TaxiBusBooking;
+  /** Why their last request for this ride was turned down. */
+  refusal?: string | null;
   party: Party;
   request: { pending: boolean; error: ApiError | null };
   onChange: (party: Party) => void;
@@ -105,7 +109,7 @@ function PartyForm({ ride, party, onChange }: BookTaxiBusScreenViewProps): React
 }
 
 export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactElement {
-  const { ride, request, onConfirm, onBack } = props;
+  const { ride, overlapping, refusal, request, onConfirm, onBack } = props;
   const now = useNow();
   const obstacle = obstacleOf(props, now);
 
@@ -127,6 +131,16 @@ export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactE
       />
       {obstacle ?? (
         <>
+          {refusal && (
+            <Banner tone="danger" title="Your last request was turned down" message={refusal} />
+          )}
+          {overlapping && (
+            <Banner
+              tone="warning"
+              title="You have another booking on this taxi-bus"
+              message={`It goes from ${overlapping.pickupStop} to ${overlapping.dropOffStop}, and stays until you cancel it.`}
+            />
+          )}
           <PartyForm {...props} />
           <Banner
             tone="primary"

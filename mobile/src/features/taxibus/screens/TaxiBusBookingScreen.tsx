@@ -1,27 +1,21 @@
 import { taxiBusApi } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { call, useAction, useApiQuery } from '../../../api';
+import { call, useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation';
-import { useSignInPrompt } from '../hooks/useSignInPrompt';
-import { showChangedBooking } from '../services/bookings';
-import { pollWhileRequested } from '../utils/polling';
+import { useBookings } from '../hooks/useBookings';
+import { saveBooking } from '../services/bookings';
 import { TaxiBusBookingScreenView } from './TaxiBusBookingScreen.view';
 
 export function TaxiBusBookingScreen({
   navigation,
   route: { params },
 }: ScreenProps<'TaxiBusBooking'>): ReactElement {
-  const booking = useSignInPrompt(
-    useApiQuery(
-      taxiBusApi.read,
-      { params },
-      { pollMs: known => pollWhileRequested(known && [known]) },
-    ),
-  );
+  const list = useBookings();
+  const booking = { ...list, data: list.data?.bookings.find(({ id }) => id === params.id) };
   const cancel = useAction(() => call(taxiBusApi.cancel, { params }), {
     signedIn: true,
-    onSuccess: showChangedBooking,
+    onSuccess: saveBooking,
   });
 
   async function askToCancel(): Promise<void> {

@@ -38,8 +38,9 @@ function Details({ booking, now }: { booking: TaxiBusBooking; now: Date }): Reac
 export function TaxiBusBookingScreenView(props: TaxiBusBookingScreenViewProps): ReactElement {
   const { booking, cancellation, onCancel, onBack } = props;
   const now = useNow();
+  const isOpen = booking.data && isOpenTaxiBusBooking(booking.data, now);
 
-  const footer = booking.data && isOpenTaxiBusBooking(booking.data, now) && (
+  const footer = isOpen && (
     <>
       <ErrorBanner error={cancellation.error} />
       <Button
@@ -53,10 +54,7 @@ export function TaxiBusBookingScreenView(props: TaxiBusBookingScreenViewProps): 
 
   return (
     <Screen title="Taxi-bus booking" onBack={onBack} footer={footer}>
-      <QueryState
-        query={booking}
-        asOf={booking.data?.status === 'requested' ? booking.updatedAt : null}
-      >
+      <QueryState query={booking} asOf={isOpen ? booking.updatedAt : null}>
         {data => <Details booking={data} now={now} />}
       </QueryState>
     </Screen>

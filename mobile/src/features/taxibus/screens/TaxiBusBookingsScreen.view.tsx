@@ -1,4 +1,4 @@
-import type { TaxiBusBooking } from '@halto/contract';
+import { isOpenTaxiBusBooking, type TaxiBusBooking } from '@halto/contract';
 import { compareAsc } from 'date-fns/compareAsc';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import type { ReactElement } from 'react';
@@ -66,7 +66,7 @@ export function TaxiBusBookingsScreenView(props: TaxiBusBookingsScreenViewProps)
   const coming = bookings
     .filter(booking => !past.includes(booking))
     .sort((one, other) => compareAsc(one.pickupAt, other.pickupAt));
-  const canAge = bookings.some(booking => booking.status === 'requested');
+  const canAge = bookings.some(booking => isOpenTaxiBusBooking(booking, now));
 
   return (
     <Screen title="Taxi-bus bookings" onBack={onBack}>

@@ -1,12 +1,24 @@
-import { taxiBusApi, type TaxiBusBooking } from '@halto/contract';
-import { refresh, setAnswer } from '../../../api';
+import { isOpenTaxiBusBooking, taxiBusApi, type TaxiBusBooking } from '@halto/contract';
+import { createMirror } from '../../../api/mirror';
+import { now } from '../../../store';
 
-/** Lets the status screen open with no wait. */
-export function rememberBooking(booking: TaxiBusBooking): void {
-  setAnswer(taxiBusApi.read, { params: { id: booking.id } }, booking);
-}
+export const isAnyOpen = (bookings: TaxiBusBooking[]): boolean =>
+  bookings.some(booking => isOpenTaxiBusBooking(booking, now()));
 
-export function showChangedBooking(booking: TaxiBusBooking): void {
-  rememberBooking(booking);
-  void refresh(taxiBusApi.list);
+export const savedBookings = createMirror({
+  name: 'taxiBusBookings',
+  version: 1,
+  endpoint: taxiBusApi.list,
+  request: {},
+  signOutWarning: ({ bookings }) =>
+    isAnyOpen(bookings) ? 'Your taxi-bus booking is not cancelled.' : null,
+});
+
+/** The server has the booking, so a full disk is no error. */
+export async function saveBooking(booking: TaxiBusBooking): Promise<void> {
+  await Promise.allSettled([
+    savedBookings.update(known => ({
+      bookings: [booking, ...(known?.bookings ?? []).filter(({ id }) => id !== booking.id)],
+    })),
+  ]);
 }

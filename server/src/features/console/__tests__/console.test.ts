@@ -1,4 +1,4 @@
-import { accountApi, chatApi, subscriptionsApi, taxiBusApi } from '@halto/contract';
+import { accountApi, chatApi, deletionApi, subscriptionsApi, taxiBusApi } from '@halto/contract';
 import { addDays, addHours } from 'date-fns';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import type { SignedInClient } from '../../../../../test/server/apiClient';
@@ -124,6 +124,30 @@ test('a reply goes once, counts a line break as one character, and is kept if re
   expect(html).toMatch(/Use at most 2000 characters.*>b{2001}<\/textarea/s);
 });
 
+test('a reply ends the wait only if the agent has seen all that the rider wrote', async () => {
+  const path = await openConversation();
+  const seenOn = async page =>
+    (await staff.visit(page)).html.match(/form="reply" name="seen" value="(\d+)"/)![1];
+  const isWaiting = async () => (await staff.visit(path)).html.includes('No reply needed');
+
+  const seen = await seenOn(path);
+  await openConversation('And another thing.');
+  await staff.visit(path, { ...reply('Hello!'), seen });
+  expect(await isWaiting()).toBe(true);
+
+  await staff.visit(path, { ...reply('That too.'), seen: await seenOn(`${path}/news?after=1`) });
+  expect(await isWaiting()).toBe(false);
+});
+
+test('a reply that is sent again from a reloaded form is stored once, until the rider writes', async () => {
+  const path = await openConversation();
+  for (const body of ['Yes.', 'Anything else?', 'Yes.']) await staff.visit(path, reply(body));
+  await openConversation('Sure?');
+  await staff.visit(path, reply('Yes.'));
+
+  expect(await thread()).toEqual(['Hello?', 'Yes.', 'Anything else?', 'Sure?', 'Yes.']);
+});
+
 test('errors are pages', async () => {
   const { id } = await buyTicket(rider, shop.pay);
   vi.spyOn(shop.store.provider, 'refund').mockRejectedValueOnce(new Error('Down'));
@@ -149,6 +173,48 @@ test('staff hear when a taxi-bus request lacks a reason, or was cancelled meanwh
 
   await rider.call(taxiBusApi.cancel, { params: { id } });
   expect((await staff.visit(`/taxi-bus/${id}/confirm`, {})).html).toContain('already cancelled');
+});
+
+test('the second of two rejections is told that it was not saved', async () => {
+  const { id, number } = await bookTaxiBus(rider);
+  const reject = reason => staff.visit(`/taxi-bus/${id}/reject`, { reason });
+  await reject('Full.');
+
+  expect((await reject('Full.')).status).toBe(303);
+  expect(await reject('No driver.')).toMatchObject({
+    status: 409,
+    html: expect.stringContaining(`${number} is already rejected, so your answer was not saved.`),
+  });
+  expect(await rider.call(taxiBusApi.read, { params: { id } })).toMatchObject({ reason: 'Full.' });
+});
+
+test('an open request is counted on every page, and its mail leads to it through sign-in', async () => {
+  await shop.runJobs();
+  const { id, number } = await bookTaxiBus(rider);
+  await shop.runJobs();
+  const mail = shop.inbox.messages.find(({ subject }) => subject === `Taxi-bus request ${number}`);
+  expect(mail?.text).toContain(`${ORIGIN}/halto/console/taxi-bus`);
+  const { headers } = await visitConsole(shop.url)('/taxi-bus');
+  expect(headers.get('location')).toBe('/halto/console/sign-in?to=%2Ftaxi-bus');
+  expect((await visitConsole(shop.url)('/sign-in?to=/../elsewhere')).html).not.toContain(
+    'elsewhere',
+  );
+
+  for (const page of ['', '/tickets']) expect((await staff.visit(page)).html).toContain('>1 open<');
+  await staff.visit(`/taxi-bus/${id}/confirm`, {});
+  expect((await staff.visit('')).html).not.toContain(' open<');
+});
+
+test("a deleted rider's confirmed pick-up reads cancelled", async () => {
+  const { id, number } = await bookTaxiBus(rider);
+  await staff.visit(`/taxi-bus/${id}/confirm`, {});
+  await rider.call(deletionApi.deleteAccount);
+
+  const { html } = await staff.visit('/taxi-bus');
+  expect(html).toMatch(
+    new RegExp(`${number}.*Cancelled.*Mühlhausen Bahnhof.*Account deleted`, 's'),
+  );
+  expect(html).not.toContain(rider.user.email);
 });
 
 test('a month paid ahead is refunded from the list', async () => {

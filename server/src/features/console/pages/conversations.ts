@@ -48,6 +48,7 @@ export function serveConversations(pages: Pages, site: Site): void {
       hx-get="${linkTo(page)}"
       hx-trigger="every 5s"
       hx-select="#queue"
+      hx-select-oob="#open-requests"
       hx-swap="outerHTML"
     >
       ${heading('Conversations', describeQueue(waiting))}

@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 import type { ApiError } from '../../../errors';
-import type { PageContext, Site } from '../site';
+import { CONSOLE_PATH, type PageContext, type Site } from '../site';
 import { render } from '../views/layout';
 import { heading } from '../views/parts';
 
@@ -38,7 +38,10 @@ export async function askToSignIn(site: Site, context: PageContext): Promise<Res
       'HX-Reselect': 'p',
     });
   }
-  if (context.req.method !== 'POST') return context.redirect(site.link('/sign-in'), 303);
+  if (context.req.method !== 'POST') {
+    const to = context.req.path.slice(CONSOLE_PATH.length);
+    return context.redirect(site.link('/sign-in', to ? { to } : undefined), 303);
+  }
 
   const body = html`<div class="card">
     ${heading('Your sign-in has ended', 'Nothing was sent.')}

@@ -1,5 +1,6 @@
 import { emailSchema, SIGN_IN_CODE_MINUTES, signInCodeSchema } from '@halto/contract';
 import { html } from 'hono/html';
+import { z } from 'zod';
 import type { ApiError } from '../../../errors';
 import type { Mail } from '../../../mail/mailer';
 import { formField, parseInput, refusalOf } from '../forms';
@@ -8,8 +9,17 @@ import type { PageContext, Pages, Site } from '../site';
 import { render } from '../views/layout';
 import { heading, problem, type Html } from '../views/parts';
 
-function addressForm(site: Site, email: string, error: ApiError | null): Html {
-  return html`<form class="card" method="post" action="${site.link('/sign-in/code')}">
+const returnPathSchema = z
+  .string()
+  .regex(/^(\/[\w-]+)*$/)
+  .catch('');
+
+/** The console page that was asked for before signing in, such as the one that a mail links to. */
+const returnPath = (context: PageContext): string =>
+  returnPathSchema.parse(context.req.query('to'));
+
+function addressForm(site: Site, to: string, email: string, error: ApiError | null): Html {
+  return html`<form class="card" method="post" action="${site.link('/sign-in/code', { to })}">
     ${heading('Sign in', `For the service staff of ${site.region.name}.`)}
     <label>
       E-mail address
@@ -20,10 +30,10 @@ function addressForm(site: Site, email: string, error: ApiError | null): Html {
   </form>`;
 }
 
-function codeForm(site: Site, email: string, error: ApiError | null): Html {
+function codeForm(site: Site, to: string, email: string, error: ApiError | null): Html {
   const explanation = `If ${email} is a staff address, a code is on its way. It works for ${SIGN_IN_CODE_MINUTES} minutes.`;
 
-  return html`<form class="card" method="post" action="${site.link('/sign-in')}">
+  return html`<form class="card" method="post" action="${site.link('/sign-in', { to })}">
     ${heading('Enter your code', explanation)}
     <input type="hidden" name="email" value="${email}" />
     <label>
@@ -32,7 +42,7 @@ function codeForm(site: Site, email: string, error: ApiError | null): Html {
     </label>
     ${problem(error?.message)}
     <button>Sign in</button>
-    <a class="button" href="${site.link('/sign-in')}">Ask for a new code</a>
+    <a class="button" href="${site.link('/sign-in', { to })}">Ask for a new code</a>
   </form>`;
 }
 
@@ -59,7 +69,7 @@ export function serveSignIn(pages: Pages, site: Site): void {
     render(site, context, { title: 'Sign in', shape: 'narrow', status: error?.status, body });
 
   pages.on('GET', ['/sign-in', '/sign-in/code'], context =>
-    show(context, addressForm(site, '', null), null),
+    show(context, addressForm(site, returnPath(context), '', null), null),
   );
 
   pages.post('/sign-in/code', async context => {
@@ -67,7 +77,11 @@ export function serveSignIn(pages: Pages, site: Site): void {
     const error = await refusalOf(() =>
       sendCodeIfStaff(site, parseInput(emailSchema, typed), context.var.client),
     );
-    return show(context, (error ? addressForm : codeForm)(site, typed, error), error);
+    return show(
+      context,
+      (error ? addressForm : codeForm)(site, returnPath(context), typed, error),
+      error,
+    );
   });
 
   pages.post('/sign-in', async context => {
@@ -77,9 +91,9 @@ export function serveSignIn(pages: Pages, site: Site): void {
     const error = await refusalOf(() =>
       site.auth.redeemCode({ email, audience: 'console' }, parseInput(signInCodeSchema, code)),
     );
-    if (error) return show(context, codeForm(site, email, error), error);
+    if (error) return show(context, codeForm(site, returnPath(context), email, error), error);
 
     await openSession(site, context, email);
-    return context.redirect(site.link(''), 303);
+    return context.redirect(site.link(returnPath(context)), 303);
   });
 }

@@ -1,4 +1,4 @@
-import { taxiBusAnswerDue } from '@halto/contract';
+import { OPEN_TAXIBUS_STATUSES, taxiBusAnswerDue } from '@halto/contract';
 import { html } from 'hono/html';
 import type { StaffBooking } from '../../taxibus';
 import { formField, idInPath, refusalOf, type RefusedForm } from '../forms';
@@ -24,41 +24,56 @@ const STATUSES: Record<StaffBooking['status'], Status> = {
   cancelled: ['Cancelled', 'neutral'],
 };
 
-function answerForms(site: Site, id: string, refused?: RefusedForm): Html {
+function reasonForm(action: string, label: string, refused?: RefusedForm): Html {
+  return html`<form class="row grow" method="post" action="${action}">
+    <label class="grow">
+      Reason to give the rider
+      <input name="reason" value="${refused?.typed}" autocomplete="off" required />
+    </label>
+    <button class="secondary">${label}</button>
+  </form>`;
+}
+
+function answerForms(site: Site, { id, status }: StaffBooking, refused?: RefusedForm): Html {
+  const linkTo = (action: string): string => site.link(`${PATH}/${id}/${action}`);
+
+  if (status === 'confirmed') {
+    return html`<details ${refused && 'open'}>
+        <summary>Withdraw the confirmation</summary>
+        ${reasonForm(linkTo('withdraw'), 'Withdraw', refused)}
+      </details>
+      ${problem(refused?.error.message)}`;
+  }
   return html`
     <div class="row">
-      <form method="post" action="${site.link(`${PATH}/${id}/confirm`)}">
+      <form method="post" action="${linkTo('confirm')}">
         <button>Confirm</button>
       </form>
-      <form class="row grow" method="post" action="${site.link(`${PATH}/${id}/reject`)}">
-        <label class="grow">
-          Reason to give the rider
-          <input name="reason" value="${refused?.typed}" required />
-        </label>
-        <button class="secondary">Reject</button>
-      </form>
+      ${reasonForm(linkTo('reject'), 'Reject', refused)}
     </div>
     ${problem(refused?.error.message)}
   `;
 }
 
+const hasForms = ({ status }: StaffBooking): boolean => OPEN_TAXIBUS_STATUSES.includes(status);
+
 function card(site: Site, booking: StaffBooking, refused?: RefusedForm): Html {
   const { id, status, pickupAt, passengers } = booking;
-  const isOpen = status === 'requested';
 
   return entry({
     title: `${booking.number} · ${booking.line}`,
     status: STATUSES[status],
     facts: {
       'Pick-up': `${site.time(pickupAt)} · ${booking.pickupStop}`,
-      'Drop-off': `${site.time(booking.dropOffAt)} · ${booking.dropOffStop}`,
+      'Drop-off': booking.email && `${site.time(booking.dropOffAt)} · ${booking.dropOffStop}`,
       Passengers: booking.bike ? `${passengers}, with a bike` : passengers,
       Name: booking.displayName || null,
-      Rider: booking.email,
-      'Answer by': isOpen ? site.time(taxiBusAnswerDue(pickupAt)) : null,
+      Rider: booking.email ?? 'Account deleted',
+      'Answer by': status === 'requested' ? site.time(taxiBusAnswerDue(pickupAt)) : null,
       Reason: booking.reason,
     },
-    actions: isOpen && answerForms(site, id, refused?.id === id ? refused : undefined),
+    actions:
+      hasForms(booking) && answerForms(site, booking, refused?.id === id ? refused : undefined),
   });
 }
 
@@ -68,13 +83,14 @@ async function showRequests(
   refused?: RefusedForm,
 ): Promise<Response> {
   const bookings = await site.taxiBus.listRequests();
-  const open = bookings.filter(booking => booking.status === 'requested');
-  const cards = bookings.map(booking => card(site, booking, refused));
+  // A booking that changed meanwhile has moved down the page, so that news goes on top.
+  const mistyped = refused?.error.status === 400 ? refused : undefined;
+  const cards = bookings.map(booking => card(site, booking, mistyped));
 
   const body = html`
     ${heading('Taxi-bus', 'Requests that need an answer, then the other coming pick-ups.')}
     ${context.req.query('done') && success('Your answer is saved. The rider gets it by e-mail.')}
-    ${strayProblem(refused, open)}
+    ${strayProblem(refused, mistyped ? bookings.filter(hasForms) : [])}
     ${orEmpty(cards, 'No coming pick-ups. You get an e-mail for each new request.')}
   `;
   return render(site, context, {
@@ -101,4 +117,5 @@ export function serveTaxiBus(pages: Pages, site: Site): void {
   pages.get(PATH, context => showRequests(site, context));
   pages.post(`${PATH}/:id/confirm`, context => answer(context, site.taxiBus.confirm));
   pages.post(`${PATH}/:id/reject`, context => answer(context, site.taxiBus.reject));
+  pages.post(`${PATH}/:id/withdraw`, context => answer(context, site.taxiBus.withdraw));
 }

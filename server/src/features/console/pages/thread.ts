@@ -42,12 +42,20 @@ function poller(site: Site, { id, messages, waitingSince }: Conversation): Html 
     hx-trigger="every 2s"
     hx-swap="outerHTML"
   >
+    <input type="hidden" form="reply" name="seen" value="${after}" />
     ${waitingSince && doneForm}
   </div>`;
 }
 
+/** With autocomplete on, Back would put a reply that was sent into the form again. */
 function replyForm(site: Site, id: string, refused?: RefusedForm): Html {
-  return html`<form class="stack" method="post" action="${linkTo(site, id)}">
+  return html`<form
+    id="reply"
+    class="stack"
+    method="post"
+    action="${linkTo(site, id)}"
+    autocomplete="off"
+  >
     <input type="hidden" name="id" value="${randomUUID()}" />
     ${problem(refused?.error.message)}
     <div
@@ -99,6 +107,11 @@ async function showThread(
   });
 }
 
+/** The number of the last message that the agent's page showed. */
+async function seenNumber(context: PageContext): Promise<number> {
+  return parseParam(queryNumber(z.int32()), (await formField(context, 'seen')) || '0');
+}
+
 export function serveThread(pages: Pages, site: Site): void {
   pages.get(PATH, context => showThread(site, context));
 
@@ -117,9 +130,10 @@ export function serveThread(pages: Pages, site: Site): void {
     const id = idInPath(context);
     const messageId = parseParam(z.uuid(), await formField(context, 'id'));
     const typed = await formField(context, 'body');
+    const seen = await seenNumber(context);
 
     const error = await refusalOf(() =>
-      site.chat.reply(id, { id: messageId, body: parseInput(chatBodySchema, typed) }),
+      site.chat.reply(id, { id: messageId, body: parseInput(chatBodySchema, typed) }, seen),
     );
     return error
       ? showThread(site, context, { id, typed, error })
@@ -133,7 +147,7 @@ export function serveThread(pages: Pages, site: Site): void {
 
   pages.post(`${PATH}/done`, async context => {
     const id = idInPath(context);
-    const seen = parseParam(queryNumber(z.int32()), await formField(context, 'seen'));
+    const seen = await seenNumber(context);
 
     const error = await refusalOf(() => site.chat.markDone(id, seen));
     return error

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { PageContext, Site } from '../site';
-import type { Html } from './parts';
+import { badge, type Html } from './parts';
 
 const SECTIONS = {
   Conversations: '',
@@ -29,11 +29,17 @@ interface Page {
   body: Html;
 }
 
+async function openRequests(site: Site): Promise<Html> {
+  // The page that tells of a database outage has this header too.
+  const count = await site.taxiBus.countUnanswered().catch(() => 0);
+  return html`<span id="open-requests">${count > 0 && badge([`${count} open`, 'warning'])}</span>`;
+}
+
 function navigation(site: Site, staffEmail: string, { section }: Page): Html {
   const links = Object.entries(SECTIONS).map(
     ([name, path]) =>
       html`<a href="${site.link(path)}" aria-current="${name === section ? 'page' : 'false'}"
-        >${name}</a
+        >${name} ${name === 'Taxi-bus' && openRequests(site)}</a
       >`,
   );
 

@@ -71,7 +71,10 @@ test('with every table filled, deleting leaves no trace of the person or their p
     checkIn: { isCheckedIn: true, unbilledTrips: 1, disputedTrips: 1, dueCents: 340 },
   });
 
+  const status = () => shop.guest.call(deletionApi.status, { params: { id: rider.user.id } });
+  expect(await status()).toEqual({ deleted: false });
   await rider.call(deletionApi.deleteAccount);
+  expect(await status()).toEqual({ deleted: true });
 
   // The month paid ahead needs the provider's reference until it is paid back.
   const [due] = await refundsDueTo(shop, null);
