@@ -21,6 +21,15 @@ const UNANSWERED: StatusChange = {
   reason: 'Nobody was able to confirm this ride in time.',
 };
 
+const NO_RIDER = {
+  userId: null,
+  journeyId: '',
+  tripId: '',
+  pickupStop: '',
+  dropOffStop: '',
+  reason: null,
+};
+
 /** `decide` sees the booking under its lock, and gives null to leave it as it is. */
 export function changeStatus(
   services: Services,
@@ -113,7 +122,7 @@ export async function rejectUnanswered(services: Services, now: Date): Promise<v
   );
 }
 
-/** Keeps of the coming pick-ups what staff need to call them off. The rest goes with the account. */
+/** Staff still see each coming pick-up, by number, line and time. The rest goes with the account. */
 export async function forgetRider(
   services: Services,
   tx: Queryable,
@@ -131,7 +140,7 @@ export async function forgetRider(
 
   await tx
     .update(bookings)
-    .set({ userId: null, journeyId: '', dropOffStop: '', status: 'cancelled', reason: null })
+    .set({ ...NO_RIDER, status: 'cancelled' })
     .where(inArray(bookings.id, kept));
   for (const row of open) await callOffPickup(services, tx, row);
 }

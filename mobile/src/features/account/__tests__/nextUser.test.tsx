@@ -12,7 +12,12 @@ import { usePhoneFavourites } from '../../favourites/services/stores';
 import { rememberPlace } from '../../plan/services/recentPlaces';
 
 const { lectures, work, unnamed } = favourites;
-const next = { ...rider, id: '00000000-0000-4000-8000-00000000beef', email: 'next@example.org' };
+const next = {
+  ...rider,
+  id: '00000000-0000-4000-8000-00000000beef',
+  email: 'next@example.org',
+  authSubject: 'mailto:next@example.org',
+};
 const clinic = { ...places.library, name: 'Private clinic' };
 
 const stored = async () =>

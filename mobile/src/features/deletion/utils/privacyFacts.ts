@@ -50,6 +50,6 @@ export const NOT_LINKED: Fact[] = [
   {
     icon: Search,
     title: 'Your searches',
-    text: 'They are sent without your account and are not stored. Recent searches stay on this phone.',
+    text: 'They are sent without your account and are not stored. Recent searches stay on this phone, and go when you sign out.',
   },
 ];

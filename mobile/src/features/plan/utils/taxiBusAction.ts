@@ -9,8 +9,11 @@ export function taxiBusAction(
   now: Date,
 ): string | null {
   if (taxiBusBookingFor(ride, bookings)) return 'Show booking';
-  if (!canStillBook(ride, now)) return null;
-  if (booksElsewhere) return 'How to book';
 
-  return taxiBusRefusalFor(ride, bookings) ? 'Ask again' : 'Book taxi-bus';
+  const isOpen = canStillBook(ride, now);
+  if (taxiBusRefusalFor(ride, bookings) && !ride.cancelled)
+    return isOpen ? 'Ask again' : 'Show reason';
+  if (!isOpen) return null;
+
+  return booksElsewhere ? 'How to book' : 'Book taxi-bus';
 }

@@ -27,6 +27,10 @@ export const Form: Story = {};
 export const Sending: Story = { args: { request: { pending: true, error: null } } };
 export const Offline: Story = { args: { request: { pending: false, error: offline.error } } };
 export const AlreadyBooked: Story = { args: { existing: taxiBusBooking() } };
+export const TurnedDown: Story = { args: { refusal: 'There is no room for a bike.' } };
+export const BookedToAnotherStop: Story = {
+  args: { overlapping: taxiBusBooking({ dropOffStop: 'Oberried Kirche' }) },
+};
 export const NotOffered: Story = { args: { isOffered: false } };
 
 export const Closed: Story = {

@@ -129,11 +129,11 @@ export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactE
         dropOffStop={ride.to.name}
         dropOffAt={ride.plannedArr}
       />
+      {refusal && (
+        <Banner tone="danger" title="Your last request was turned down" message={refusal} />
+      )}
       {obstacle ?? (
         <>
-          {refusal && (
-            <Banner tone="danger" title="Your last request was turned down" message={refusal} />
-          )}
           {overlapping && (
             <Banner
               tone="warning"

@@ -30,5 +30,12 @@ export const Rejected: Story = {
 export const Cancelled: Story = {
   args: { booking: loaded(taxiBusBooking({ status: 'cancelled' })) },
 };
+export const Withdrawn: Story = {
+  args: {
+    booking: loaded(
+      taxiBusBooking({ status: 'cancelled', reason: 'The vehicle has broken down.' }),
+    ),
+  },
+};
 export const Offline: Story = { args: { booking: stale(taxiBusBooking()) } };
 export const Loading: Story = { args: { booking: loading } };

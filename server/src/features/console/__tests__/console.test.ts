@@ -175,6 +175,16 @@ test('staff hear when a taxi-bus request lacks a reason, or was cancelled meanwh
   expect((await staff.visit(`/taxi-bus/${id}/confirm`, {})).html).toContain('already cancelled');
 });
 
+test('a month paid ahead is refunded from the list', async () => {
+  const { id, priceCents } = await subscribe(rider, shop.pay, '2027-02-01');
+  await rider.call(subscriptionsApi.cancel, { params: { id } });
+
+  const [action] = (await staff.visit('/refunds')).html.match(/\/refunds\/[\w-]+/)!;
+  await staff.visit(action, {});
+  expect([...shop.store.provider.refunds.values()]).toEqual([priceCents]);
+  expect((await staff.visit('/refunds')).html).toContain('No refunds are due.');
+});
+
 test('the second of two rejections is told that it was not saved', async () => {
   const { id, number } = await bookTaxiBus(rider);
   const reject = reason => staff.visit(`/taxi-bus/${id}/reject`, { reason });
@@ -211,20 +221,8 @@ test("a deleted rider's confirmed pick-up reads cancelled", async () => {
   await rider.call(deletionApi.deleteAccount);
 
   const { html } = await staff.visit('/taxi-bus');
-  expect(html).toMatch(
-    new RegExp(`${number}.*Cancelled.*Mühlhausen Bahnhof.*Account deleted`, 's'),
-  );
+  expect(html).toMatch(new RegExp(`${number}.*Cancelled.*Account deleted`, 's'));
   expect(html).not.toContain(rider.user.email);
-});
-
-test('a month paid ahead is refunded from the list', async () => {
-  const { id, priceCents } = await subscribe(rider, shop.pay, '2027-02-01');
-  await rider.call(subscriptionsApi.cancel, { params: { id } });
-
-  const [action] = (await staff.visit('/refunds')).html.match(/\/refunds\/[\w-]+/)!;
-  await staff.visit(action, {});
-  expect([...shop.store.provider.refunds.values()]).toEqual([priceCents]);
-  expect((await staff.visit('/refunds')).html).toContain('No refunds are due.');
 });
 
 test('a disputed trip is settled at a stop that staff name exactly or choose, or is waived', async () => {

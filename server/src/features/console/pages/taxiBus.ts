@@ -64,7 +64,7 @@ function card(site: Site, booking: StaffBooking, refused?: RefusedForm): Html {
     title: `${booking.number} · ${booking.line}`,
     status: STATUSES[status],
     facts: {
-      'Pick-up': `${site.time(pickupAt)} · ${booking.pickupStop}`,
+      'Pick-up': [site.time(pickupAt), booking.pickupStop].filter(Boolean).join(' · '),
       'Drop-off': booking.email && `${site.time(booking.dropOffAt)} · ${booking.dropOffStop}`,
       Passengers: booking.bike ? `${passengers}, with a bike` : passengers,
       Name: booking.displayName || null,
