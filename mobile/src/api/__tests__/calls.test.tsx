@@ -29,10 +29,14 @@ const useNotes = createStoredStore({
   signOutWarning: ({ note }) => (note === 'Kept' ? 'You have a note.' : null),
 });
 
+const failures: string[] = [];
+beforeEach(() => void failures.splice(0));
+
 function RenameScreen() {
   const rename = useAction(() => call(accountApi.update, { body: { displayName: 'Renamed' } }), {
     signedIn: true,
     onSuccess: user => useNotes.setState({ note: user.displayName }),
+    onError: ({ kind }) => failures.push(kind),
   });
 
   return (
@@ -136,19 +140,20 @@ test("an account's data outlasts a 401 and an offline restart", async () => {
 });
 
 test("another account inherits neither the last one's data nor its call", async () => {
-  const { api } = await openRename();
+  const { api, open } = await openRename();
   api.sessions.clear();
 
   await tap('Rename');
   await signInAs(api, otherRider);
 
-  await screen.findByText('Sign in to continue.');
+  await waitFor(() => expect(failures).toEqual(['signedOut']));
+  await open('Rename');
   expect(screen.getByText('Nothing saved')).toBeOnTheScreen();
   expect(api.requests(accountApi.update)).toEqual([]);
 });
 
 test('sign-out wipes the data, and drops an answer that was still on its way', async () => {
-  const { api, phone } = await openRename();
+  const { api, phone, open } = await openRename();
   let release;
   api.on(accountApi.update, () => new Promise(resolve => (release = () => resolve(rider))));
   await tap('Rename');
@@ -158,7 +163,8 @@ test('sign-out wipes the data, and drops an answer that was still on its way', a
   await act(signOut);
   release();
 
-  await screen.findByText('Sign in to continue.');
+  await waitFor(() => expect(failures).toEqual(['signedOut']));
+  await open('Rename');
   expect(screen.getByText('Nothing saved')).toBeOnTheScreen();
   expect(phone.state.token).toBeNull();
 });

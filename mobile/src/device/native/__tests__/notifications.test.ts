@@ -9,6 +9,7 @@ const native = {
   removeListeners: jest.fn(),
   createChannel: jest.fn(async () => undefined),
   displayNotification: jest.fn(async () => undefined),
+  cancelDisplayedNotifications: jest.fn(async () => undefined),
   stopForegroundService: jest.fn(async () => undefined),
   getNotificationSettings: async () => settings,
   requestPermission: async () => settings,
@@ -62,6 +63,11 @@ test('cancels by prefix, in the order of the calls', async () => {
   ]);
 
   expect([...triggers.keys()]).toEqual(['car:1', 'cue:2']);
+});
+
+test('what was shown can be cleared', async () => {
+  await notifications.clearShown();
+  expect(native.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
 });
 
 test.each([
