@@ -10,6 +10,7 @@ const PUBLIC_ROUTES = [
   'GET /region',
   'POST /auth/code',
   'POST /auth/sign-in',
+  'GET /accounts/:id/deletion',
   'GET /places',
   'GET /places/reverse',
   'GET /stops',
@@ -69,7 +70,8 @@ async function admitted(candidates: string[], headers = {}) {
     await response.arrayBuffer();
 
     const isRefused =
-      response.status === 401 || response.headers.get('location') === '/console/sign-in';
+      response.status === 401 ||
+      response.headers.get('location')?.split('?')[0] === '/console/sign-in';
     if (!isRefused) open.push(route);
   }
   return open;

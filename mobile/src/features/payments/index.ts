@@ -9,7 +9,7 @@ export { useReceiptDelivery } from './hooks/useReceiptDelivery';
 export { useSale, type PaymentState } from './hooks/useSale';
 export { usePaymentMethods } from './services/paymentMethods';
 export { purchase, type Sale } from './services/purchase';
-export { forgetReceiptsOf, useWaitingReceipts, type Redeem } from './services/receipts';
+export { useWaitingReceipts, type Redeem } from './services/receipts';
 export { hasBegun, hasExpired, periodStatus } from './utils/passStatus';
 
 export const paymentsFeature: Feature = {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useDevice } from '../../../device';
 import { useOnResume } from '../../../hooks';
-import { advance, setUpGuide, resumeGuiding } from '../services/guide';
+import { onAccountForgotten } from '../../../store';
+import { advance, setUpGuide, resumeGuiding, stopGuiding } from '../services/guide';
 import { useTrip } from '../services/trip';
 
 const TICK_MS = 1000;
@@ -11,6 +12,8 @@ export function CompanionBackground(): null {
   const isUnderWay = useTrip(trip => trip.journey !== null);
 
   useEffect(() => setUpGuide(device), [device]);
+  // A rider who did nothing on this phone still counts on being told where to get off.
+  useEffect(() => onAccountForgotten(why => why !== 'deletedElsewhere' && stopGuiding()), []);
   useOnResume(() => void resumeGuiding());
 
   useEffect(() => {

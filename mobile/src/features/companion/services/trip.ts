@@ -47,6 +47,7 @@ export const useTrip = createStoredStore<Trip>({
   version: 1,
   initial: NO_TRIP,
   owner: 'phone',
+  signOutWarning: ({ journey }) => journey && 'The companion stops guiding you.',
 });
 
 export const useGuideStatus = create<GuideStatus>(() => ({

@@ -12,7 +12,7 @@ import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { here, places, stops } from '../../../../../test/fixtures';
 import { errands, favourites } from '../../../../../test/fixtures/favourites';
 import { refresh } from '../../../api';
-import { endSession } from '../../../store';
+import { signOut } from '../../../store';
 import { usePhoneFavourites } from '../services/stores';
 
 const { work, lectures, unnamed } = favourites;
@@ -186,7 +186,7 @@ test("an account's favourites are readable offline, need a connection to change,
   await screen.findByText('Office');
   expect(labelsInAccount(api)).toEqual(['Office']);
 
-  await act(endSession);
+  await act(signOut);
   expect(screen.queryByText('Office')).toBeNull();
 });
 

@@ -27,6 +27,7 @@ const useReceiptStore = createStoredStore<{ receipts: SavedReceipt[] }>({
   version: 1,
   initial: { receipts: [] },
   owner: 'phone',
+  leftovers: 'receipts',
   signOutWarning: ({ receipts }) =>
     receipts.some(saved => isOwn(saved) && !saved.restored)
       ? 'A payment is still being confirmed. It will be finished when you sign in here again.'
@@ -113,9 +114,4 @@ export function saveRestored(userId: string, entitlements: Entitlement[]): Promi
       .map(({ receipt, productCode }) => ({ receipt, productCode, userId, restored: true }));
     return [...paidHere, ...restored];
   });
-}
-
-/** For an account that was deleted, and so never comes back. */
-export function forgetReceiptsOf(userId: string): Promise<void> {
-  return change(receipts => receipts.filter(saved => saved.userId !== userId));
 }

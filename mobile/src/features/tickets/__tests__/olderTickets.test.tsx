@@ -2,7 +2,7 @@ import { ticketsApi } from '@halto/contract';
 import { act, screen } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { ticketOf, tickets } from '../../../../../test/fixtures/ticketing';
-import { endSession } from '../../../store';
+import { signOut } from '../../../store';
 
 const { validFrom, validUntil } = tickets.expired;
 const expired = (euros: number) =>
@@ -30,6 +30,6 @@ test('older tickets stay when another pushes them along, and go at sign-out', as
   await screen.findByText(/€3.00/);
   expect(screen.getAllByText(/€\d.00/)).toHaveLength(4);
 
-  await act(endSession);
+  await act(signOut);
   expect(screen.queryByText(/€\d.00/)).toBeNull();
 });

@@ -5,7 +5,7 @@ import { tap } from '../../../../../test/app';
 import { renderShop } from '../../../../../test/app/renderShop';
 import { at, journeys, rider } from '../../../../../test/fixtures';
 import { ticketOffer, tickets } from '../../../../../test/fixtures/ticketing';
-import { endSession, signOutWarnings, startSession } from '../../../store';
+import { signOut, signOutWarnings, startSession } from '../../../store';
 
 type Shop = Awaited<ReturnType<typeof renderShop>>;
 
@@ -231,7 +231,7 @@ describe('the wallet', () => {
     await open('Ticket', { ticket: tickets.valid });
     expect(signOutWarnings()).toEqual([expect.stringContaining('1 valid ticket')]);
 
-    await act(endSession);
+    await act(signOut);
 
     expect(screen.queryByLabelText(BARCODE, { includeHiddenElements: true })).toBeNull();
   });
