@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { Deserializer, Serializer } from 'node:v8';
-import { getOrCompute } from './timetable/lists';
+import { putTogether, takeApart } from './serialising';
+import { firstsOf, getOrCompute } from './timetable/lists';
 
 /**
  * A value in one block of shared memory, which passes between threads for nothing.
@@ -15,7 +15,6 @@ export interface Shared<Value> {
   value?: Value;
 }
 
-const ARRAY_TYPES = [Int8Array, Uint8Array, Uint16Array, Int32Array, Uint32Array, Float64Array];
 const ALIGNMENT = Float64Array.BYTES_PER_ELEMENT;
 
 const blocks = new WeakMap<object, Shared<object>>();
@@ -27,53 +26,19 @@ const blocks = new WeakMap<object, Shared<object>>();
  */
 const weights = new WeakMap<object, Buffer>();
 
-class Writer extends Serializer {
-  readonly arrays: { offset: number; bytes: Uint8Array }[] = [];
-  arraysEnd = 0;
-
-  constructor() {
-    super();
-    this._setTreatArrayBufferViewsAsHostObjects(true);
-  }
-
-  declare _setTreatArrayBufferViewsAsHostObjects: (flag: boolean) => void;
-
-  _writeHostObject(array: Int32Array): void {
-    const { buffer, byteOffset, byteLength } = array;
-    this.writeUint32(ARRAY_TYPES.findIndex(Type => array instanceof Type));
-    this.writeUint32(this.arraysEnd);
-    this.writeUint32(array.length);
-
-    this.arrays.push({
-      offset: this.arraysEnd,
-      bytes: new Uint8Array(buffer, byteOffset, byteLength),
-    });
-    this.arraysEnd += Math.ceil(byteLength / ALIGNMENT) * ALIGNMENT;
-  }
-}
-
-class Reader extends Deserializer {
-  constructor(private readonly block: Shared<object>) {
-    super(new Uint8Array(block.bytes, block.arraysEnd));
-  }
-
-  _readHostObject(): ArrayBufferView {
-    const Type = ARRAY_TYPES[this.readUint32()] as Int32ArrayConstructor;
-    return new Type(this.block.bytes, this.readUint32(), this.readUint32());
-  }
+function padded(bytes: number): number {
+  return Math.ceil(bytes / ALIGNMENT) * ALIGNMENT;
 }
 
 /** Copies a value to shared memory, unless it was shared before or was opened from there. */
 export function share<Value extends object>(value: Value): Shared<Value> {
   return getOrCompute(blocks, value, () => {
-    const writer = new Writer();
-    writer.writeHeader();
-    writer.writeValue(value);
+    const { arrays, rest } = takeApart(value);
+    const offsets = firstsOf(arrays.map(array => padded(array.length)));
+    const arraysEnd = offsets[arrays.length];
 
-    const { arrays, arraysEnd } = writer;
-    const rest = writer.releaseBuffer();
     const memory = new Uint8Array(new SharedArrayBuffer(arraysEnd + rest.length));
-    for (const { offset, bytes } of arrays) memory.set(bytes, offset);
+    arrays.forEach((array, place) => memory.set(array, offsets[place]));
     memory.set(rest, arraysEnd);
     return { key: randomUUID(), bytes: memory.buffer, arraysEnd };
   }) as Shared<Value>;
@@ -81,10 +46,13 @@ export function share<Value extends object>(value: Value): Shared<Value> {
 
 /** The value, with its typed arrays still on the shared memory. */
 export function openShared<Value extends object>(block: Shared<Value>): Value {
-  const reader = new Reader(block);
-  reader.readHeader();
+  let offset = 0;
+  const value = putTogether(new Uint8Array(block.bytes, block.arraysEnd), (Type, length) => {
+    const array = new Type(block.bytes, offset, length);
+    offset += padded(array.byteLength);
+    return array;
+  }) as Value;
 
-  const value = reader.readValue() as Value;
   blocks.set(value, block);
   weights.set(value, Buffer.allocUnsafeSlow(block.bytes.byteLength));
   return value;

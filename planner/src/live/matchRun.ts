@@ -63,8 +63,14 @@ export function referredRuns(index: FeedIndex, trip: TripReference): readonly Ru
   const { tripId, routeId, startTime } = trip;
   const ofTrip = index.runsOfTrip(tripId);
 
-  if (ofTrip.length === 0 && (tripId === null || startTime !== null))
-    return runsLike(timetable, patternsOfRoute(index, routeId), trip);
+  if (ofTrip.length === 0 && (tripId === null || startTime !== null)) {
+    const alike = runsLike(timetable, patternsOfRoute(index, routeId), trip);
+    // Runs that start at one time from several places cannot all be the one that is meant.
+    const origins = new Set(
+      alike.map(run => timetable.stops[plannedStopsOf(timetable, run)[0]].group),
+    );
+    return startTime === null || origins.size === 1 ? alike : [];
+  }
   if (startTime === null || ofTrip.length === 1) return ofTrip;
 
   const offBy = (run: RunIndex): number =>

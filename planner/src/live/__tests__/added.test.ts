@@ -40,6 +40,11 @@ const duplicate = (tripProperties: object, delay?: number) => ({
     delay,
   },
 });
+const inMilliseconds = (trip: object) =>
+  update(
+    trip,
+    ['A', 'B'].map((stopId, at) => ({ stopId, arrival: { time: (SENT_AT + 60 * at) * 1000 } })),
+  );
 const boardAt = (stop: string, ...entities) =>
   boardOf(timetable, liveOf(timetable, ...entities), stop);
 
@@ -138,12 +143,10 @@ describe('an added run', () => {
     ['has one known stop', relief('A 08:10, Abroad 08:30')],
     ['has no times', update({ scheduleRelationship: NEW }, [{ stopId: 'A' }, { stopId: 'B' }])],
     ['runs backwards', relief('A 08:30, B 08:10')],
+    ['counts in milliseconds', inMilliseconds({ scheduleRelationship: NEW })],
     [
-      'counts in milliseconds',
-      update(
-        { scheduleRelationship: NEW },
-        ['A', 'B'].map((stopId, at) => ({ stopId, arrival: { time: SENT_AT * 1000 + at } })),
-      ),
+      'replaces a run in milliseconds',
+      inMilliseconds({ tripId: 'early', scheduleRelationship: REPLACEMENT }),
     ],
     ['copies nothing', update({ tripId: 'unknown', scheduleRelationship: DUPLICATED })],
     ['copies to no time', duplicate({ tripId: 'copy' })],

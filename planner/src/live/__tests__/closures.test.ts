@@ -40,6 +40,19 @@ test.each([
   expect(lostAt('M', [noService([entity])])).toEqual(lost);
 });
 
+test('a trip that is only described is cancelled if that leaves no doubt', () => {
+  const both = regionOf(
+    'out route_id=7 direction_id=0: A 08:00, B 08:20',
+    'back route_id=7 direction_id=1: B 08:00, A 08:20',
+  ).timetable;
+  const trip = { tripId: 'renamed', routeId: '7', startTime: '08:00:00' };
+  const boardFor = (described: object) =>
+    boardOf(both, liveOf(both, noService([{ trip: described }])), 'A');
+
+  expect(boardFor(trip)).toEqual(['08:00 7']);
+  expect(boardFor({ ...trip, directionId: 0 })).toEqual(['08:00 7 cancelled']);
+});
+
 test('a closed line shows struck through with its notice, even if a trip update says on time', () => {
   const { page } = planned.withLive(noService(line, { end: timeAt('12:00') }), delayed('out', 0));
   const [today, tomorrow] = page('A', 'B', '07:55').journeys;

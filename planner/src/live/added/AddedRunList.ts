@@ -2,7 +2,7 @@ import { groupBy } from '../../groupBy';
 import { LONGEST_DELAY_SECONDS } from '../../timetable/layout';
 import type { FeedIndex } from '../FeedIndex';
 import type { TripUpdate } from '../message';
-import type { AddedRun } from './addedRun';
+import type { AddedCall, AddedRun } from './addedRun';
 import { readAddedRun } from './readAddedRun';
 
 /** Each is a pattern of its own, which every search at its stops has to look at. */
@@ -62,32 +62,27 @@ export class AddedRunList {
 
   /** Feeds drop the stops that a vehicle has passed, but its riders got on at one of them. */
   private withPastCalls(run: AddedRun): AddedRun {
-    const { stops } = this.index.timetable;
-    const [next] = run.calls;
-    const gone = Math.min(next.expected[0], this.feedTime + EARLY_DROP_SECONDS);
-
     for (const earlier of this.earlier.get(run.tripId) ?? []) {
-      const { calls, day, start, line } = earlier;
-      if (run.replaces && (day !== run.day || start !== run.start)) continue;
+      const { day, start, line, isExtra } = earlier;
+      const isSameRun = !run.replaces || (day === run.day && start === run.start);
+      const past = isSameRun ? this.callsBefore(run.calls[0], earlier) : [];
 
-      const reached = calls
-        .slice(0, Math.max(0, calls.length - run.calls.length + 1))
-        .findLastIndex(call => stops[call.stop].group === stops[next.stop].group);
-      if (reached < 1) continue;
-
-      const { expected, planned } = calls[reached - 1];
-      const isSameRun =
-        Math.abs(calls[reached].expected[0] - next.expected[0]) < LONGEST_DELAY_SECONDS;
-      if (isSameRun && expected[1] <= gone && planned[1] <= next.planned[0])
-        return {
-          ...run,
-          day,
-          start,
-          line,
-          isExtra: earlier.isExtra,
-          calls: [...calls.slice(0, reached), ...run.calls],
-        };
+      if (past.length > 0)
+        return { ...run, day, start, line, isExtra, calls: [...past, ...run.calls] };
     }
     return run;
+  }
+
+  private callsBefore(next: AddedCall, { calls }: AddedRun): AddedCall[] {
+    const { stops } = this.index.timetable;
+    const offBy = (call: AddedCall): number => Math.abs(call.expected[0] - next.expected[0]);
+    const reached = calls
+      .filter(call => stops[call.stop].group === stops[next.stop].group)
+      .sort((a, b) => offBy(a) - offBy(b))
+      .find(call => offBy(call) < LONGEST_DELAY_SECONDS);
+
+    const past = reached ? calls.slice(0, calls.indexOf(reached)) : [];
+    const goneBy = Math.min(next.expected[0], this.feedTime + EARLY_DROP_SECONDS);
+    return past.filter(call => call.expected[1] <= goneBy && call.planned[1] <= next.planned[0]);
   }
 }

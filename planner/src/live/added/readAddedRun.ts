@@ -59,11 +59,11 @@ function replacingCourse(index: FeedIndex, update: TripUpdate, replaced: DatedRu
   const { timetable } = index;
   const { runs, tripIds } = timetable;
   const { run, day } = keptRunOf(timetable, replaced) ?? replaced;
-  const calls = listedCalls(index, update, plannedRun(timetable, replaced));
+  const planned = plannedRun(timetable, replaced);
+  const calls = listedCalls(index, update, planned);
+  if (!calls || Math.abs(calls[0].planned[1] - planned.start) > DAY_SECONDS) return null;
 
-  return (
-    calls && { tripId: tripIds[runs.trip[run]], day, start: runs.start[run], original: run, calls }
-  );
+  return { tripId: tripIds[runs.trip[run]], day, start: runs.start[run], original: run, calls };
 }
 
 function extraCourse(index: FeedIndex, update: TripUpdate, feedTime: number): Course | null {
