@@ -1,5 +1,5 @@
-import { DefaultDeserializer, DefaultSerializer } from 'node:v8';
 import { crc32 } from 'node:zlib';
+import { bytesOf, putTogether, takeApart } from '../serialising';
 import { sharedArray } from '../sharedArrays';
 
 /*
@@ -9,45 +9,10 @@ import { sharedArray } from '../sharedArrays';
  *   [length of the rest] [the rest, as V8 serialises it] [typed array] [typed array] …
  */
 
-const ARRAY_TYPES = [
-  Int8Array,
-  Uint8Array,
-  Int16Array,
-  Uint16Array,
-  Int32Array,
-  Uint32Array,
-  Float32Array,
-  Float64Array,
-];
-
-class Packer extends DefaultSerializer {
-  readonly arrays: ArrayBufferView[] = [];
-
-  _writeHostObject(array: Int32Array): void {
-    this.writeUint32(ARRAY_TYPES.findIndex(Type => array instanceof Type));
-    this.writeUint32(array.length);
-    this.arrays.push(array);
-  }
-}
-
-class Unpacker extends DefaultDeserializer {
-  readonly arrays: ArrayBufferView[] = [];
-
-  _readHostObject(): ArrayBufferView {
-    const Type = ARRAY_TYPES[this.readUint32()] as Int32ArrayConstructor;
-    const array = sharedArray(Type, this.readUint32());
-    this.arrays.push(array);
-    return array;
-  }
-}
-
 export function* pack(value: object): Generator<Uint8Array> {
-  const packer = new Packer();
-  packer.writeHeader();
-  packer.writeValue(value);
-  const rest = packer.releaseBuffer();
+  const { arrays, rest } = takeApart(value);
 
-  for (const part of [Uint32Array.of(rest.length), rest, ...packer.arrays]) {
+  for (const part of [Uint32Array.of(rest.length), rest, ...arrays]) {
     yield bytesOf(part);
     yield bytesOf(Uint32Array.of(crc32(bytesOf(part))));
   }
@@ -81,17 +46,16 @@ export async function unpack(packed: AsyncIterable<Uint8Array>): Promise<unknown
 
   try {
     const [length] = await read(new Uint32Array(1));
-    const unpacker = new Unpacker(await read(new Uint8Array(length)));
-    unpacker.readHeader();
+    const arrays: ArrayBufferView[] = [];
+    const value = putTogether(await read(new Uint8Array(length)), (Type, count) => {
+      const array = sharedArray(Type, count);
+      arrays.push(array);
+      return array;
+    });
 
-    const value: unknown = unpacker.readValue();
-    for (const array of unpacker.arrays) await read(array);
+    for (const array of arrays) await read(array);
     return value;
   } finally {
     await chunks.return?.();
   }
-}
-
-function bytesOf({ buffer, byteOffset, byteLength }: ArrayBufferView): Uint8Array {
-  return new Uint8Array(buffer, byteOffset, byteLength);
 }
