@@ -2,6 +2,7 @@ import {
   expectedArrival,
   isRide,
   metresBetween,
+  MOST_SECONDS_OFF_TIME,
   type Leg,
   type OnwardQuery,
   type Place,
@@ -132,7 +133,7 @@ export function onwardQueryOf(whereabouts: Whereabouts, start: Start): OnwardQue
   }
   // A vehicle that is ahead of its time may yet wait, so no change is built on that.
   const lateMs = lateMsOn(whereabouts, start.leg);
-  return lateMs > 0 ? { lateSeconds: lateMs / 1000 } : {};
+  return lateMs > 0 ? { lateSeconds: Math.min(lateMs / 1000, MOST_SECONDS_OFF_TIME) } : {};
 }
 
 /** The trail with which the rider takes up a way that was found from `start`. */
