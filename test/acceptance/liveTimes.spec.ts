@@ -8,7 +8,7 @@ const RED = 'rgb(200, 30, 30)';
 /** It leaves Marktplatz at 08:09, on time unless a test says otherwise. */
 const BUS_12 = '/live/runs/lindach:12-0-0758';
 
-const boardRows = (page: Page, name = / to .*\d\d:\d\d/) => page.getByRole('group', { name });
+const boardRows = (page: Page, name = / to .*\d\d:\d\d/) => button(page, name);
 
 test.beforeEach(async ({ page, phone }) => {
   await phone.set({ hasMapsKey: false });

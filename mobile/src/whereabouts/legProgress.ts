@@ -60,23 +60,34 @@ function isOnPath({ path = '' }: Leg, position: Point): boolean {
   });
 }
 
-/** How long a ride takes from the position to its end, by the timetable. Null away from its line. */
+type Time = [planned: string, live: string | null];
+
+/** Feeds drop the stops behind a vehicle, and a planned time beside a live one would add the delay. */
+function msBetween([plannedFrom, liveFrom]: Time, [plannedTo, liveTo]: Time): number {
+  return liveFrom && liveTo
+    ? Date.parse(liveTo) - Date.parse(liveFrom)
+    : Date.parse(plannedTo) - Date.parse(plannedFrom);
+}
+
+/** How long a ride takes from the position to its end. Null away from its line. */
 export function rideMsLeft(ride: Leg, position: Point, now: number): number | null {
-  const { plannedDep, plannedArr, intermediateStops = [] } = ride;
-  const starts = [{ ...ride.from, plannedDep }, ...intermediateStops];
-  const ends = [...intermediateStops, { ...ride.to, plannedArr }];
+  const { plannedDep, liveDep, plannedArr, liveArr, intermediateStops = [] } = ride;
+  const starts = [{ ...ride.from, plannedDep, liveDep }, ...intermediateStops];
+  const ends = [...intermediateStops, { ...ride.to, plannedArr, liveArr }];
 
   const hops = starts.map((start, index) => {
-    const straight = metresBetween(start, ends[index]);
-    const via = metresVia(position, start, ends[index]);
-    const leaves = Date.parse(start.plannedDep);
-    const share = metresBetween(start, position) / Math.max(1, via);
-    const passes = leaves + share * (Date.parse(ends[index].plannedArr) - leaves);
+    const end = ends[index];
+    const straight = metresBetween(start, end);
+    const via = metresVia(position, start, end);
+    const shareLeft = metresBetween(position, end) / Math.max(1, via);
+    const arrives: Time = [end.plannedArr, end.liveArr];
 
     return {
-      isNear: canPass(position, start, ends[index], straight * WINDING),
+      isNear: canPass(position, start, end, straight * WINDING),
       detour: via - straight,
-      msLeft: Date.parse(plannedArr) - passes,
+      msLeft:
+        shareLeft * msBetween([start.plannedDep, start.liveDep], arrives) +
+        msBetween(arrives, [plannedArr, liveArr]),
     };
   });
   if (!hops.some(hop => hop.isNear) && !isOnPath(ride, position)) return null;

@@ -2,7 +2,7 @@ import { metresBetween, type Leg, type Point } from '@halto/contract';
 import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { NEAR_METRES, rideMsLeft, streetMsLeft } from './legProgress';
 import { arrivalOf, departureOf, type Stage } from './stages';
-import type { Trail } from './trail';
+import { wasFollowed, type Trail } from './trail';
 
 /** A position, beside what was known before it. */
 export interface Sighting {
@@ -61,14 +61,19 @@ function lagOf({ position, now }: Sighting, ride: Leg): number | null {
   return msLeft === null ? null : now + msLeft - arrivalOf(ride);
 }
 
+/** Further from the ride's last stop than a rider who got off at that time could have walked. */
+function isShortOfEnd({ position, now }: Sighting, ride: Leg, since: number): boolean {
+  return metresBetween(position, ride.to) > stopMetres(ride) + walkingMetres(since, now);
+}
+
 /** A vehicle may be diverted or held up, so it takes its stop to be rid of a passenger. */
 function isStillAboard(sighting: Sighting, { leg, until }: Stage): boolean {
-  const { position, now, trail } = sighting;
+  const { now, trail } = sighting;
   if (now < until) return true;
   if (isAtEnd(sighting, leg) || lagOf(sighting, leg) === null) return false;
 
   const unseenSince = Math.max(until, (trail.fix?.at ?? -Infinity) + MINUTE);
-  return metresBetween(position, leg.to) > stopMetres(leg) + walkingMetres(unseenSince, now);
+  return isShortOfEnd(sighting, leg, unseenSince);
 }
 
 function isAlong(sighting: Sighting, { leg, until }: Stage): boolean {
@@ -83,10 +88,13 @@ function isAlong(sighting: Sighting, { leg, until }: Stage): boolean {
 }
 
 export function isSurelyAboard(sighting: Sighting, stage: Stage): boolean {
-  const { boarded, reached } = sighting.trail;
-  const { kind, leg, rank } = stage;
+  const { now, trail } = sighting;
+  const { kind, leg, rank, until } = stage;
   if (kind !== 'ride') return false;
-  if (boarded === rank && reached === rank) return isStillAboard(sighting, stage);
+  if (trail.boarded === rank && trail.reached === rank) return isStillAboard(sighting, stage);
+
+  // After a gap, a fast pace may belong to a ride that is over.
+  if (now >= until && !wasFollowed(trail, now) && !isShortOfEnd(sighting, leg, until)) return false;
 
   const tookPassengers = !leg.cancelled || leg.skips === 'to';
   return tookPassengers && isSpeedingAway(sighting, leg) && isAlong(sighting, stage);

@@ -57,7 +57,8 @@ function onFoot({
   const here = { kind: 'onFoot', leg, at: now } as const;
   const approach = approachTo(legs, leg);
 
-  const seenAt = position ?? (trail.isLeftBehind ? trail.fix : null);
+  const wasSeenLeft = trail.isLeftBehind && ride && (trail.fix?.at ?? 0) >= departureOf(ride);
+  const seenAt = position ?? (wasSeenLeft ? trail.fix : null);
   if (seenAt) return { ...here, place: placeAt(seenAt, legs) };
   if (kind === 'ride') {
     const passed = leg.intermediateStops?.filter(

@@ -38,6 +38,13 @@ export const NO_TRAIL: Trail = {
   fix: null,
 };
 
+const FOLLOWED_MS = 90_000;
+
+/** The positions have had no gap in which a stage could have passed unseen. */
+export function wasFollowed({ fix }: Trail, now: number): boolean {
+  return fix !== null && now - fix.at <= FOLLOWED_MS;
+}
+
 type Times = Pick<Leg, 'plannedDep' | 'liveDep' | 'plannedArr' | 'liveArr'>;
 
 function moved<Call extends Times>(call: Call, ms: number): Call {

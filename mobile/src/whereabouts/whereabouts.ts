@@ -1,4 +1,4 @@
-import { isRide, metresBetween, type Leg } from '@halto/contract';
+import { changesOf, isRide, metresBetween, spareSeconds, type Leg } from '@halto/contract';
 import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { streetMsLeft } from './legProgress';
 import { approachTo, lostRides } from './rides';
@@ -12,7 +12,7 @@ import {
   type Sighting,
 } from './sightings';
 import { departureOf, joined, stagesOf, type Stage } from './stages';
-import { asTravelled, NO_TRAIL, type Moment, type Trail } from './trail';
+import { asTravelled, NO_TRAIL, wasFollowed, type Moment, type Trail } from './trail';
 
 /** Where the rider is. Its journey has the times as they were travelled. */
 export interface Whereabouts extends Moment {
@@ -37,15 +37,9 @@ interface Placing {
 /** A feed has caught up this long after a vehicle was due. */
 const NEWS_LAG_MS = MINUTE;
 const FIX_KEPT_MS = MINUTE;
-/** With no longer gap in the positions than this, no stage can have passed unseen. */
-const FOLLOWED_MS = 1.5 * MINUTE;
 const LEFT_BEHIND_MS = { live: 1.5 * MINUTE, timetable: 3 * MINUTE };
 const ELSEWHERE_METRES = 200;
 const HOLD_MS = 30_000;
-
-function wasFollowed({ fix }: Trail, now: number): boolean {
-  return fix !== null && now - fix.at <= FOLLOWED_MS;
-}
 
 function unfinished(stages: Stage[], { reached }: Trail): Stage[] {
   const rest = stages.filter(stage => stage.rank >= reached);
@@ -54,10 +48,11 @@ function unfinished(stages: Stage[], { reached }: Trail): Stage[] {
 
 /** The clock carries a rider on from where they were, but never onto a ride that they cannot take. */
 function stageByClock(stages: Stage[], { journey, now }: Moment, trail: Trail): Stage {
-  const lost = lostRides(journey.legs);
+  const missed = changesOf(journey.legs).filter(change => spareSeconds(change) < 0);
   const rest = unfinished(stages, trail);
   const barred = ({ kind, leg }: Stage): boolean =>
-    kind === 'ride' && (trail.isLeftBehind || lost.includes(leg));
+    kind === 'ride' &&
+    (trail.isLeftBehind || leg.cancelled || missed.some(({ onto }) => onto === leg));
 
   const end = rest.findIndex((stage, index) => index > 0 && (stage.from > now || barred(stage)));
   return rest[(end < 0 ? rest.length : end) - 1];
@@ -196,8 +191,7 @@ export function whereaboutsOf(moment: Moment, before: Trail = NO_TRAIL): Whereab
     leg => rides.includes(leg) && (leg.cancelled || !isAboard || leg !== ride),
   );
 
-  const isWaiting = !isAboard && (placing.by !== 'clock' || before.isLeftBehind);
-  trail.isLeftBehind = isWaiting && !!ride && ride !== lost && isLongGone(ride, now);
+  trail.isLeftBehind = !isAboard && !!ride && ride !== lost && isLongGone(ride, now);
   trail.wasForewarned =
     !!lost &&
     (before.wasForewarned || Date.parse(journey.fetchedAt) < departureOf(approachTo(legs, lost)));

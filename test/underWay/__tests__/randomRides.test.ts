@@ -38,6 +38,7 @@ let dir;
 let region;
 let planner;
 let feedIndex;
+const everHeard = new Set<string>();
 
 beforeAll(async () => {
   dir = await mkdtemp(join(tmpdir(), 'halto-rides-'));
@@ -76,6 +77,8 @@ function moved({ lat, lon }: Point, [east, north]: number[]): Point {
   return { lat: lat + north / METRES_PER_DEGREE_NORTH, lon: lon + east / metresPerDegreeEast(lat) };
 }
 
+const idInFeed = (id: string) => id.slice(DEMO_FEED_ID.length + 1);
+
 function conditionsAt(now: number, entities: object[] = []) {
   const bytes = messageOf(entities, { timestamp: Math.floor(now / 1000) });
   const feed = readLiveFeed(feedIndex, bytes, new Date(now));
@@ -102,12 +105,12 @@ function worldOf(planned: Journey, { fates, sky }) {
   });
 
   function entityOf({ ride, event, minutesLate, grows, growsAt }, now: number) {
-    if (event === 'cancelled') return cancelled(ride.tripId);
+    if (event === 'cancelled') return cancelled(idInFeed(ride.tripId));
     const later = {
-      stopId: ride.to.id.slice(DEMO_FEED_ID.length + 1),
+      stopId: idInFeed(ride.to.id),
       arrival: { delay: (minutesLate + grows) * 60 },
     };
-    return update(ride.tripId, now >= growsAt ? [later] : [], minutesLate * 60);
+    return update(idInFeed(ride.tripId), now >= growsAt ? [later] : [], minutesLate * 60);
   }
 
   const news = (now: number) => rides.filter(one => one.isInFeed).map(one => entityOf(one, now));
@@ -170,6 +173,14 @@ function ride(id: string, world, { sky, noise }, { from, until, trail, missed = 
     );
     expect(arrivalOf(leg) - warning?.now, `notice of ${leg.to.name}`).toBeLessThan(6 * MINUTE);
   }
+  for (const { title, now } of heard) {
+    const last = legs.findLast(
+      leg => isRide(leg) && title.startsWith(`Get off at ${leg.to.name} `),
+    );
+    if (last)
+      expect(now, `${title}, after getting off`).toBeLessThan(arrivalOf(last) + AT_THE_DOOR_MS);
+    everHeard.add(title);
+  }
   return { whereabouts, rides: legs.filter(isRide), spot: spotAt(whereabouts.now) };
 }
 
@@ -225,4 +236,9 @@ test('wherever a journey breaks, the way on can be taken, and each alighting has
   });
 
   fc.assert(property, { numRuns: Number(process.env.RUNS ?? 30), endOnFailure: true });
-});
+
+  const troubles = [/is cancelled/, /^Stay on/, /^Missed it/];
+  expect([...everHeard], 'the days held every kind of trouble').toEqual(
+    expect.arrayContaining(troubles.map(words => expect.stringMatching(words))),
+  );
+}, 300_000);

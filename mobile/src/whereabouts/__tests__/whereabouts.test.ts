@@ -173,3 +173,8 @@ test('a rider whom the clock had put on the train is back on the platform for th
   );
   expect(trailOnto(ways.laterBus, commute(), trail)).toBe(NO_TRAIL);
 });
+
+test('the clock puts nobody on a train that they had no time to walk to, but asks', () => {
+  expect(after([commute(5), '08:22']).state).toBe('leftBehind');
+  expect(startsAfter([commute(5), '08:22'])).toEqual(['Hauptbahnhof 08:22', 'on S 2']);
+});
