@@ -87,11 +87,11 @@ export class StreetRouter {
     );
 
     this.search.start(origin, 'stepFree', 'leaving');
-    return walks.map(walk => {
-      const level = walk.stepFree
-        ? walk
-        : this.search.measure(this.stopEnd(walk.stop, 'stepFree'), MAX_TRANSFER_METRES);
-      return { ...walk, stepFreeMetres: level?.metres ?? null };
+    return walks.map(({ stop, metres, estimated, stepFree }) => {
+      const level = stepFree
+        ? { metres }
+        : this.search.measure(this.stopEnd(stop, 'stepFree'), MAX_TRANSFER_METRES);
+      return { stop, metres, estimated, stepFree, stepFreeMetres: level?.metres ?? null };
     });
   }
 

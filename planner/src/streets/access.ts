@@ -50,6 +50,7 @@ export const oneOf =
     value !== undefined && values.includes(value);
 
 const isFootway = oneOf('footway', 'pedestrian', 'platform', 'corridor', 'elevator');
+const isHall = oneOf('corridor', 'area');
 const isPavement = oneOf('sidewalk', 'crossing');
 const isCyclePath = oneOf('cycleway', 'path', 'track');
 export const isMotorway = oneOf('motorway', 'motorway_link');
@@ -84,7 +85,8 @@ export function wayKind(tags: Tags): string {
   if (tags.railway === 'platform' || tags.public_transport === 'platform') return 'platform';
   if (tags.building || tags.barrier) return '';
 
-  if (tags.indoor === 'corridor' || tags.indoor === 'area') return 'corridor';
+  // The halls on a building's floors share their corners, which would join them without stairs.
+  if (isHall(tags.indoor)) return (tags.level ?? '0') === '0' ? 'corridor' : '';
   if (tags.place === 'square' || tags.amenity === 'marketplace') return 'pedestrian';
   return tags.man_made === 'pier' || isSignedForWalking(tags) ? 'footway' : '';
 }

@@ -126,6 +126,13 @@ describe('a doorstep', () => {
     ).toBeNull();
   });
 
+  test('in the sea just off a fenced quay means the quay', () => {
+    const quay = ['3000,20 -3000,20 natural=coastline', '-3000,10 3000,10 barrier=fence'];
+
+    expect(walk([street, ...quay], '0,100', '500,0')!.metres).toBe(600);
+    expect(walk([street, ...quay], '0,300', '500,0')).toBeNull();
+  });
+
   test('with no way on its own bank crosses a brook, but no river', () => {
     const beyond = (waterway: string) =>
       walk([street, `-3000,10 3000,10 waterway=${waterway}`], '0,20', '500,0');

@@ -87,6 +87,7 @@ describe('ways with no highway tag', () => {
     ['leisure=track foot=yes', 250],
     ['waterway=dam foot=yes', 250],
     ['man_made=pier access=private', 750],
+    ['indoor=corridor level=1', 750],
     ['route=ferry foot=yes', 750],
     ['was:route=ferry foot=yes', 750],
     ['was:highway=footway foot=yes', 750],
