@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { loadRegion, RegionFileError } from '@halto/planner';
 import { describe, expect, test, vi } from 'vitest';
-import { feedFiles, runsOn } from '../../../planner/src/__tests__/support';
+import { feedFiles } from '../../../planner/src/__tests__/support';
 import { folderOf, zipOf } from '../../../planner/src/__tests__/support/folders';
 import { importInProcess } from '../importInProcess';
 

@@ -3,8 +3,9 @@ import { getOrCompute } from '../../timetable/lists';
 import { barrierAccess, SHUT, wayAccess, wayKind, isRoad, type Access } from '../access';
 import { Obstacle, type StreetMap } from '../network';
 import { STREET_PROFILES } from '../travel';
-import { buildStreetMap, type RawStreets } from './buildStreetMap';
+import { buildStreetMap } from './buildStreetMap';
 import { isOpenSpace, isTrack, isWaterArea, levelOf, obstacleOf, wayFlags } from './classify';
+import type { RawStreets } from './rawStreets';
 
 /** A long line is kept in pieces, whose boxes say more about where it runs. */
 const PIECE_POINTS = 16;

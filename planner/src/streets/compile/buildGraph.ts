@@ -13,7 +13,7 @@ import {
 } from '../network';
 import { toSpot } from '../plane';
 import type { StreetProfile } from '../travel';
-import type { RawStreets } from './buildStreetMap';
+import type { RawStreets } from './rawStreets';
 import type { Edges } from './cutEdges';
 import { findIslands } from './islands';
 import { measureLandmarks } from './landmarks';

@@ -1,27 +1,14 @@
 import { LineList } from '../../osm';
 import { sharedCopy } from '../../sharedArrays';
-import { SHUT, type Access } from '../access';
+import { SHUT } from '../access';
 import { Obstacle, Opening, type StreetMap } from '../network';
 import { Obstacles } from '../Obstacles';
 import { buildGraph } from './buildGraph';
 import { cutEdges } from './cutEdges';
 import { flagEdges } from './flagEdges';
 import { packLines, packList, planeOf } from './packLines';
+import type { RawStreets } from './rawStreets';
 import { crossSquare } from './squares';
-
-/** What a map says about getting around, before it is a graph. */
-export interface RawStreets {
-  /** A way's kind is an index into `wayTypes`. */
-  ways: LineList;
-  wayTypes: { access: Access; flags: number }[];
-  /** The ways that run round each square or platform, with the space on their right. */
-  squares: number[][];
-  /** The type of each gate, bollard, kerb and lift, by its node. */
-  barriers: Map<number, number>;
-  obstacles: LineList;
-  tracks: LineList;
-  stopPositions: LineList;
-}
 
 export function buildStreetMap(raw: RawStreets): StreetMap {
   const { ways } = raw;

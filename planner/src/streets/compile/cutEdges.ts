@@ -1,7 +1,7 @@
 import { Columns } from '../../gtfs/columns';
 import { SHUT } from '../access';
 import { STREET_PROFILES } from '../travel';
-import type { RawStreets } from './buildStreetMap';
+import type { RawStreets } from './rawStreets';
 
 /** Columns by edge. `first` and `last` are points of `RawStreets.ways`. */
 export interface Edges extends Record<

@@ -1,6 +1,6 @@
 import { CENTIMETRES_PER_METRE, CLOSED, EdgeFlag, type StreetGraph } from '../network';
 import type { StreetProfile } from '../travel';
-import type { RawStreets } from './buildStreetMap';
+import type { RawStreets } from './rawStreets';
 import type { Edges } from './cutEdges';
 
 /** Ways that add up to less than this and join no others are a yard or a slip in the map. */
