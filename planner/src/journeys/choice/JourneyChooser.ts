@@ -88,12 +88,13 @@ export class JourneyChooser {
 
   /** Whether any starts from the time asked for on. Only between near places may all be pointless. */
   hasJourney(): boolean {
-    const { start } = this.occasion.limits;
+    const { context, request, accessEgress, occasion } = this;
+    const { start } = occasion.limits;
     if (this.directWays.isSoShort('walk', way => way.metres <= 2 * REACH_METRES.walk))
       return !this.beyond(cursorAtStart(start, 1)).next().done;
 
-    const { router, live } = this.context;
-    const search = new RangeSearch(router, this.raptorRequest, live.overlay);
+    const byClock = raptorRequestFor(context, request, accessEgress, occasion.direction);
+    const search = new RangeSearch(context.router, byClock, context.live.overlay);
     return [0, 1, 2].some(days => search.earliestArrival(start + days * DAY_SECONDS));
   }
 
