@@ -88,13 +88,13 @@ export class Field {
 
     const { codes } = cells;
     const start = cells.starts[this.index];
-    let difference = length ^ this.lastLength;
-    for (let at = 0; at < length; at++) {
-      difference |= lastCodes[at] ^ codes[start + at];
-      lastCodes[at] = codes[start + at];
-    }
+    let same = 0;
+    while (same < length && lastCodes[same] === codes[start + same]) same++;
+    if (same === length && length === this.lastLength) return false;
+
+    for (let at = same; at < length; at++) lastCodes[at] = codes[start + at];
     this.lastLength = length;
-    return difference !== 0;
+    return true;
   }
 
   optionalLookUp<Row>(known: ReadonlyMap<string, Row>, file: string): Row | null {

@@ -21,7 +21,7 @@ export function buildTimetable(sources: readonly Feed[]): Timetable {
   const runsByPattern = draftPatterns(feeds, services);
   const drafts = runsByPattern.flat();
   const patterns = packPatterns(runsByPattern);
-  const { runs, shapes } = packRuns(runsByPattern);
+  const { runs, shapes } = packRuns(drafts, patterns);
 
   const network = { stops, lines: names.lines, patterns, runs };
   const twins = mergeTwins(network, services);

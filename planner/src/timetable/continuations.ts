@@ -55,7 +55,8 @@ export function findContinuations(
   const inOnePlace = ({ from, to }: Link): boolean =>
     groupAt(from, from.trip.callCount - 1, stops) === groupAt(to, 0, stops);
 
-  const ofBlocks = blocksOf(runs).flatMap(block => linksBetween(block, block));
+  const ofBlocks: Link[] = [];
+  for (const block of blocksOf(runs)) linksBetween(block, block, ofBlocks);
   for (const link of ofBlocks) link.seated &&= inOnePlace(link) && !mustAlight(link);
 
   const runsByTrip = groupBy<Run, FeedTrip | null>(runs, run => run.trip);
@@ -73,6 +74,8 @@ export function findContinuations(
 
 /** The vehicle of a copy is that of its twin, where the two end or start at the same call. */
 function withLinksForTwins(links: Link[], twins: readonly Twin[], runs: Run[]): Link[] {
+  if (twins.length === 0) return links;
+
   const twinsOfCopy = groupBy(twins, twin => twin.copy);
   const alike = (
     { index }: Run,
@@ -101,8 +104,9 @@ function withLinksForTwins(links: Link[], twins: readonly Twin[], runs: Run[]): 
 /** A block is of use only if it is one vehicle, which a trip of frequencies.txt is not. */
 function blocksOf(runs: Run[]): Run[][] {
   const inBlocks = runs.filter(({ trip }) => trip.blockId !== '' && !trip.starts);
-  const blocks = groupBy(inBlocks, ({ feed, trip }) => `${feed.id}:${trip.blockId}`);
-  return [...blocks.values()].filter(isOneVehicle);
+  return [...groupBy(inBlocks, run => run.feed).values()]
+    .flatMap(ofFeed => [...groupBy(ofFeed, run => run.trip.blockId).values()])
+    .filter(isOneVehicle);
 }
 
 /** Some feeds give a whole line one block_id, and its runs are under way side by side. */
@@ -120,20 +124,24 @@ function groupAt({ feed, trip }: Run, position: number, stops: readonly Stop[]):
 }
 
 /** Links each arriving run to those that are, on at least one day, the first to leave after it. */
-function createLinker(calendar: Calendar): (arriving: Run[], leaving: Run[]) => Link[] {
+function createLinker(
+  calendar: Calendar,
+): (arriving: Run[], leaving: Run[], links?: Link[]) => Link[] {
   const firstOnSomeDay = createDayFilter(calendar);
   const slotOf = (time: number): number =>
     Math.floor((time % DAY_SECONDS) / LONGEST_LAYOVER_SECONDS);
 
-  return (arriving, leaving) => {
+  return (arriving, leaving, links = []) => {
     const slots = groupBy(leaving, run => slotOf(run.start));
 
-    return arriving.flatMap(from => {
-      const candidates = [0, LONGEST_LAYOVER_SECONDS].flatMap(
-        wait => slots.get(slotOf(endOf(from) + wait)) ?? [],
+    for (const from of arriving) {
+      const end = endOf(from);
+      const candidates = (slots.get(slotOf(end)) ?? []).concat(
+        slots.get(slotOf(end + LONGEST_LAYOVER_SECONDS)) ?? [],
       );
-      return firstOnSomeDay(from, linksInTime(from, candidates));
-    });
+      links.push(...firstOnSomeDay(from, linksInTime(from, candidates)));
+    }
+    return links;
   };
 }
 
@@ -164,7 +172,7 @@ function createDayFilter(calendar: Calendar): (from: Run, links: Link[]) => Link
 
     return links.filter(link => {
       const before = open;
-      open = without(open, link);
+      if (open.length > 0) open = without(open, link);
       return open !== before;
     });
   };
@@ -199,9 +207,9 @@ function pack(links: Link[]): Continuations {
     );
 
   return {
-    from: Int32Array.from(distinct, link => link.from.index),
-    to: Int32Array.from(distinct, link => link.to.index),
-    daysLater: Uint8Array.from(distinct, link => link.daysLater),
-    seated: Uint8Array.from(distinct, link => Number(link.seated)),
+    from: new Int32Array(distinct.map(link => link.from.index)),
+    to: new Int32Array(distinct.map(link => link.to.index)),
+    daysLater: new Uint8Array(distinct.map(link => link.daysLater)),
+    seated: new Uint8Array(distinct.map(link => Number(link.seated))),
   };
 }

@@ -29,14 +29,17 @@ function findFootpaths(timetable: Timetable, streets: StreetRouter): Footpaths {
   const router = new StationRouter(timetable, streets);
   const isServed = (stop: StopIndex): boolean => groups[stops[stop].group].callCount > 0;
 
-  const ofServed = stops.map((_, from) => (isServed(from) ? footpathsFrom(router, from) : []));
+  const walksFrom = (stop: StopIndex): Footpath[] =>
+    timetable.pathways.length === 0 ? streets.walksFromStop(stop) : footpathsFrom(router, stop);
+
+  const ofServed = stops.map((_, from) => (isServed(from) ? walksFrom(from) : []));
   const idle = new Set(
     ofServed.flatMap(walks => walks.map(({ stop }) => stop).filter(stop => !isServed(stop))),
   );
 
   return packFootpaths(
     ofServed.map((walks, from) =>
-      idle.has(from) ? footpathsFrom(router, from).filter(({ stop }) => isServed(stop)) : walks,
+      idle.has(from) ? walksFrom(from).filter(({ stop }) => isServed(stop)) : walks,
     ),
   );
 }

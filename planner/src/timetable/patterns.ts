@@ -29,8 +29,7 @@ export function draftPatterns(
       keys.push(feed.lineIndexOf(trip.route));
       forEachCall(runs[0], (stop, rules, headsign) => {
         keys.push(stop);
-        keys.push(rules);
-        keys.push(headsign);
+        keys.push((headsign << 8) | rules);
       });
 
       const pattern = getOrCompute(patterns, keys.endRow(), () => []);

@@ -39,8 +39,9 @@ export class RowPool {
   }
 
   private repeats(start: number): boolean {
-    for (let at = this.rowStart; at < this.end; at++) {
-      if (this.values[at] !== this.values[start + at - this.rowStart]) return false;
+    const { values, rowStart, end } = this;
+    for (let at = rowStart; at < end; at++) {
+      if (values[at] !== values[start + at - rowStart]) return false;
     }
     return true;
   }

@@ -1,11 +1,23 @@
 import type { FeedShape } from '../gtfs';
-import { Allowance, NONE, SHAPE_UNITS_PER_DEGREE, type Runs, type Shapes } from './layout';
+import {
+  Allowance,
+  NONE,
+  SHAPE_UNITS_PER_DEGREE,
+  type Patterns,
+  type Runs,
+  type Shapes,
+} from './layout';
 import { firstsOf, getOrCompute } from './lists';
 import type { DraftRun } from './patterns';
 import { RowPool } from './rowPool';
 
-export function packRuns(patterns: readonly DraftRun[][]): { runs: Runs; shapes: Shapes } {
-  const drafts = patterns.flat();
+export function packRuns(
+  drafts: readonly DraftRun[],
+  { firstRun }: Patterns,
+): { runs: Runs; shapes: Shapes } {
+  const pattern = new Int32Array(drafts.length);
+  firstRun.forEach((first, index) => pattern.fill(index, first, firstRun[index + 1]));
+
   const timings = new RowPool();
   const sequences = new RowPool();
   const shapes = new Map<FeedShape, number>();
@@ -16,7 +28,7 @@ export function packRuns(patterns: readonly DraftRun[][]): { runs: Runs; shapes:
   };
 
   const runs: Runs = {
-    pattern: new Int32Array(patterns.flatMap((members, pattern) => members.map(() => pattern))),
+    pattern,
     trip: new Int32Array(drafts.map(({ feed, trip }) => feed.firstTrip + trip.index)),
     service: new Int32Array(drafts.map(run => run.service)),
     start: new Int32Array(drafts.map(run => run.start)),
