@@ -1,4 +1,5 @@
 import {
+  Barrier,
   floorMinute,
   LONGEST_JOURNEY,
   MINUTE,
@@ -94,7 +95,8 @@ export class JourneyChooser {
       return !this.beyond(cursorAtStart(start, 1)).next().done;
 
     const byClock = raptorRequestFor(context, request, accessEgress, occasion.direction);
-    const search = new RangeSearch(context.router, byClock, context.live.overlay);
+    const avoid = byClock.avoid & ~Barrier.cancelled;
+    const search = new RangeSearch(context.router, { ...byClock, avoid }, context.live.overlay);
     return [0, 1, 2].some(days => search.earliestArrival(start + days * DAY_SECONDS));
   }
 
