@@ -66,8 +66,9 @@ export function stagesOf(legs: readonly Leg[]): Stage[] {
       add('street', leg, previous ? reached : leaves);
       continue;
     }
-    const notice = previous && !isRide(previous) ? BOARDING_MS : 0;
-    if (!leg.staySeated) add('board', leg, Math.min(reached, leaves - notice));
+    const isWalkedTo = previous && !isRide(previous);
+    const boardsFrom = isWalkedTo ? Math.min(reached, leaves - BOARDING_MS) : reached;
+    if (!leg.staySeated) add('board', leg, boardsFrom);
     add('ride', leg, leg.staySeated ? reached : leaves);
     rides += 1;
     streets = 0;

@@ -259,6 +259,15 @@ describe('re-planning', () => {
     expect(hear(commute(6), '08:16')).toEqual(['Get off at Hauptbahnhof in 2 min']);
   });
 
+  test('warns of the stop although the connection from the same platform has left', () => {
+    const journey = journeyOf(
+      'commute',
+      commute(12).legs.filter(leg => leg.index !== 2),
+    );
+
+    expect(listener()(journey, '08:22')).toContain('Get off at Hauptbahnhof in 2 min');
+  });
+
   test('counts the cues that release 1.0.0 stored as given', () => {
     const hear = listener(['street-0-1:street', 'ride-0:board', 'ride-0:start', 'ride-0:alight']);
 
