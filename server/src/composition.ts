@@ -48,7 +48,14 @@ export async function createFeatures(
   const payments = createPayments({ ...services, provider });
   const tickets = createTickets({ ...services, payments, planning });
   const subscriptions = createSubscriptions({ ...services, payments });
-  const checkIn = createCheckIn({ ...services, payments, planning, subscriptions });
+  const checkIn = createCheckIn({
+    ...services,
+    payments,
+    planning,
+    realtime,
+    subscriptions,
+    tickets,
+  });
   const sales = { payments, tickets, subscriptions, checkIn };
 
   const taxiBus = createTaxiBus({ ...services, planning });

@@ -4,6 +4,8 @@ import { validUntil } from '../ticketing';
 
 export const LONGEST_TRIP_HOURS = 6;
 export const TARIFF_DAY_END = '03:00';
+/** How far from the middle of a plain stop a phone is still at it. */
+export const STOP_RADIUS_METRES = 100;
 
 /** When a trip's barcode expires, and the server ends the trip if the phone has not. */
 export function tripDeadline(startAt: Date | string): Date {

@@ -3,13 +3,24 @@ import { centsSchema, instantSchema, uuidParamsSchema } from '../basics';
 import { endpoint } from '../endpoint';
 import { placeIdSchema, placeSchema } from '../planning';
 
-const MAX_SIGHTINGS = 500;
+/** An arrival and a departure for each stop of a six-hour ride. */
+export const MAX_SIGHTINGS = 1000;
 
-export const checkInStopSchema = placeSchema.omit({ kind: true }).extend({ inArea: z.boolean() });
+export const checkInStopSchema = placeSchema.omit({ kind: true }).extend({
+  inArea: z.boolean(),
+  /** How far from its middle vehicles halt, where that is further than at a plain stop. */
+  radiusMetres: z.int().optional(),
+});
 export type CheckInStop = z.infer<typeof checkInStopSchema>;
 
-/** The rider's vehicle halted at a stop. Nothing finer about a trip leaves the phone. */
-export const sightingSchema = z.object({ stopId: placeIdSchema, at: instantSchema });
+/** The rider's vehicle halted at a stop, or left it. Nothing finer about a trip leaves the phone. */
+export const sightingSchema = z.object({
+  stopId: placeIdSchema,
+  at: instantSchema,
+  leaving: z.boolean().optional(),
+  /** On arriving: how long the phone had no position since it left the last stop. */
+  unseenSeconds: z.int().min(0).optional(),
+});
 export type Sighting = z.infer<typeof sightingSchema>;
 
 const sightings = z.array(sightingSchema).max(MAX_SIGHTINGS);
@@ -37,7 +48,9 @@ export const checkInTripSchema = z.object({
   tariffDay: z.iso.date(),
   startAt: instantSchema,
   startPlace: placeSchema,
-  /** The last known stop. */
+  /** When its first ride began, once it has ended. */
+  boardedAt: instantSchema.nullish(),
+  /** The last known stop. Once the trip has ended, the last one that a run explains. */
   lastPlace: placeSchema,
   lastSeenAt: instantSchema,
   endAt: instantSchema.nullable(),
@@ -49,7 +62,9 @@ export const checkInTripSchema = z.object({
   currency: z.string(),
   /** Why it is left out of its day's fare. */
   exemption: z.enum(['no_ride', 'monthly_ticket', 'waived']).nullable(),
-  /** Billed, and the charge was refused. */
+  /** The name of a ticket from the rider's wallet that covers all or some of it. */
+  coveredBy: z.string().nullish(),
+  /** Billed, and no payment method paid. */
   owed: z.boolean(),
 });
 export type CheckInTrip = z.infer<typeof checkInTripSchema>;
@@ -58,6 +73,8 @@ export const tripHistorySchema = z.object({
   /** The latest ones, newest first. */
   trips: z.array(checkInTripSchema),
   owedCents: centsSchema,
+  /** Whether a charge for it was refused. If not, there was no payment method to try. */
+  wasRefused: z.boolean().optional(),
 });
 export type TripHistory = z.infer<typeof tripHistorySchema>;
 

@@ -4,6 +4,8 @@ import { instantOnClocks } from './validity';
 
 export const LAST_DAY_TO_START_THIS_MONTH = 9;
 export const RENEWAL_DAYS_AHEAD = 5;
+/** A higher price is charged no sooner than this after the mail that announces it. */
+export const PRICE_NOTICE_DAYS = 30;
 
 /** A month is named by its first day, so months sort as text. */
 export const monthSchema = z.iso

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, uuidParamsSchema } from '../basics';
+import { centsSchema, instantSchema, uuidParamsSchema } from '../basics';
 import { endpoint } from '../endpoint';
 
 export const receiptClaimSchema = z.object({
@@ -27,6 +27,16 @@ export function methodInUse<Method extends { active: boolean }>(methods: Method[
   return methods.find(method => method.active) ?? null;
 }
 
+export const refundSchema = z.object({
+  id: z.uuid(),
+  /** Null for a payment that bought nothing, such as the second one for an order. */
+  boughtName: z.string().nullable(),
+  amountCents: centsSchema,
+  currency: z.string(),
+  paidAt: instantSchema,
+});
+export type Refund = z.infer<typeof refundSchema>;
+
 const methodList = z.object({ paymentMethods: z.array(paymentMethodSchema) });
 
 export const paymentsApi = {
@@ -52,6 +62,13 @@ export const paymentsApi = {
     access: 'customer',
     params: uuidParamsSchema,
     response: methodList,
+  }),
+  listRefunds: endpoint({
+    method: 'get',
+    path: '/refunds',
+    summary: 'The payments that are due back to the customer, oldest first',
+    access: 'customer',
+    response: z.object({ refunds: z.array(refundSchema) }),
   }),
   barcodeKeys: endpoint({
     method: 'get',

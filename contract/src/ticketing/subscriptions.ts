@@ -27,6 +27,8 @@ export const subscriptionSchema = z.object({
   /** The number in its barcodes. */
   externalRef: z.string(),
   ...subscriptionOfferSchema.pick({ productName: true, priceCents: true, currency: true }).shape,
+  /** While `priceCents` is a rise that is not yet in force: what the months before `until` cost. */
+  formerPrice: z.object({ cents: centsSchema, until: monthSchema }).nullish(),
   status: z.enum(['pending', 'active', 'cancelling', 'ended', 'payment_failed']),
   startMonth: monthSchema,
   /** Null until the first payment. */
@@ -60,7 +62,8 @@ export const subscriptionsApi = {
   order: endpoint({
     method: 'post',
     path: '/subscriptions',
-    summary: 'Order the monthly ticket, which is pending until its receipt comes',
+    summary:
+      'Order the monthly ticket, which is pending until its receipt comes, unless its month is paid already',
     access: 'customer',
     body: z.object({ startMonth: monthSchema }),
     response: subscriptionSchema,
@@ -72,6 +75,15 @@ export const subscriptionsApi = {
     summary: 'Pay the month that is due with a receipt. Safe to repeat',
     access: 'customer',
     body: receiptClaimSchema,
+    response: subscriptionSchema,
+  }),
+  renew: endpoint({
+    method: 'post',
+    path: '/subscriptions/{id}/renew',
+    summary:
+      "Charge the month that is due to a stored payment method, at the subscriber's own price",
+    access: 'customer',
+    params: uuidParamsSchema,
     response: subscriptionSchema,
   }),
   reportRefusal: endpoint({

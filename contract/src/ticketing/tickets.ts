@@ -6,6 +6,9 @@ import { receiptClaimSchema } from './payments';
 import { ticketPassengersSchema, ticketProductSchema } from './products';
 import { validUntil } from './validity';
 
+/** The one zone of a flat fare. */
+export const WHOLE_NETWORK = 'all';
+
 const zoneSpanSchema = z.object({
   tariffZoneFrom: z.string(),
   tariffZoneTo: z.string(),

@@ -16,7 +16,7 @@ export function quote(
   if (productCode === MONTHLY_PRODUCT)
     return monthly && { name: monthly.name, amountCents: monthly.cents, currency };
 
-  const product = tariff.zones
+  const product = Array.from({ length: tariff.zones.length || 1 })
     .flatMap((_, index) => productsFor(tariff, index + 1))
     .find(candidate => candidate.productCode === productCode);
   const amountCents = product && priceForPassengers(product, passengers);

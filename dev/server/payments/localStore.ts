@@ -44,6 +44,13 @@ export class LocalProvider implements PaymentProvider {
     return Promise.resolve(answer);
   };
 
+  withdraw: PaymentProvider['withdraw'] = key => {
+    const answer = this.charges.get(key) ?? { outcome: 'refused', amountCents: 0 };
+
+    this.charges.set(key, answer);
+    return Promise.resolve(answer);
+  };
+
   refund: PaymentProvider['refund'] = ({ reference, amountCents }) => {
     this.refunds.set(reference, amountCents);
     return Promise.resolve();

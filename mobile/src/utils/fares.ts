@@ -1,10 +1,12 @@
-import type { Validity, ZoneSpan } from '@halto/contract';
+import { WHOLE_NETWORK, type Validity, type ZoneSpan } from '@halto/contract';
 import { formatDuration } from './time';
 
 type Zones = Omit<ZoneSpan, 'zones'> & Partial<ZoneSpan>;
 
 /** "Zone 100", "Zone 100 to 110" or "Zone 100 to 120 via 110". */
 export function formatZones({ tariffZoneFrom: from, tariffZoneTo: to, zones = [] }: Zones): string {
+  if (from === WHOLE_NETWORK) return 'Whole network';
+
   const ends = from === to ? `Zone ${from}` : `Zone ${from} to ${to}`;
   const between = zones.filter(zone => zone !== from && zone !== to);
 

@@ -1,5 +1,5 @@
 import { priceLevel } from './prices';
-import type { Product, Tariff } from './tariff';
+import { standardProducts, type Product, type Tariff } from './tariff';
 
 /** Times are milliseconds since 1970. */
 export interface TripMade {
@@ -24,7 +24,7 @@ const MOST_PART_COVERS = 128;
 /** The price of the cheapest tickets that cover one rider's trips of one tariff day. */
 export function dayFare(tariff: Tariff, tripsOfDay: readonly TripMade[]): number {
   const trips = [...tripsOfDay].sort((a, b) => a.start - b.start);
-  const products = tariff.products.filter(product => product.groupSize === null);
+  const products = standardProducts(tariff);
   const allTrips = bit(trips.length) - 1n;
 
   // Each round covers one more trip, and keeps the least price of each set of trips so covered.

@@ -1,7 +1,8 @@
 import type { Fare, ZoneSpan } from '@halto/contract';
 import type { StopIndex, Timetable } from '../timetable/layout';
+import { tariffZoneOf } from './area';
 import { priceLevel } from './prices';
-import type { Tariff } from './tariff';
+import { standardProducts, type Tariff } from './tariff';
 
 /** Takes the zone of each stop on the way. Null with no stop, or one outside the tariff area. */
 export function zonesTouched(
@@ -11,10 +12,9 @@ export function zonesTouched(
   const zones: string[] = [];
   let last: string | null = null;
 
-  for (const zone of stopZones) {
+  for (const stopZone of stopZones) {
+    const zone = tariffZoneOf(tariff, stopZone);
     if (zone === null) return null;
-    if (zone === last) continue;
-    if (!tariff.zones.includes(zone)) return null;
 
     if (!zones.includes(zone)) zones.push(zone);
     last = zone;
@@ -22,7 +22,7 @@ export function zonesTouched(
   return last === null ? null : { tariffZoneFrom: zones[0], tariffZoneTo: last, zones };
 }
 
-/** The cheapest ticket for one passenger. Each ride is its stops, from boarding to alighting. */
+/** The cheapest standard ticket. Each ride is its stops, from boarding to alighting. */
 export function fareFor(
   tariff: Tariff | null,
   timetable: Timetable,
@@ -37,15 +37,13 @@ export function fareFor(
   if (!span) return null;
 
   const { tariffZoneFrom, tariffZoneTo, zones } = span;
-  const fares = tariff.products
-    .filter(product => product.groupSize === null)
-    .map(product => ({
-      tariffZoneFrom,
-      tariffZoneTo,
-      productName: product.name,
-      currency: tariff.currency,
-      validity: product.validity,
-      ...priceLevel(product, zones.length),
-    }));
+  const fares = standardProducts(tariff).map(product => ({
+    tariffZoneFrom,
+    tariffZoneTo,
+    productName: product.name,
+    currency: tariff.currency,
+    validity: product.validity,
+    ...priceLevel(product, zones.length),
+  }));
   return fares.sort((a, b) => a.priceCents - b.priceCents).at(0) ?? null;
 }

@@ -14,12 +14,14 @@ export interface Product {
   centsByZonesTouched: number[];
   /** How many passengers one price covers. Null when each pays the price. */
   groupSize: number | null;
+  /** Whether only some may use it, such as children. Null where the tariff does not say. */
+  concession: boolean | null;
 }
 
 /** Plain data, so that it can be handed to worker threads. */
 export interface Tariff {
   currency: string;
-  /** The tariff area. */
+  /** The tariff area. None for a flat fare, which holds at every stop. */
   zones: string[];
   products: Product[];
   monthly: { name: string; cents: number } | null;
@@ -58,6 +60,7 @@ const productSchema = z
       .max(100)
       .refine(neverFalls, 'More zones must not cost less than fewer'),
     groupSize: z.int().min(SMALLEST_GROUP).max(MAX_TICKET_PASSENGERS).nullable().default(null),
+    concession: z.boolean('It must be true or false').nullable().default(null),
   })
   .transform(({ validMinutes: minutes, validUntil: until, ...product }, context): Product => {
     if (minutes && !until) return { ...product, validity: { minutes } };
@@ -79,13 +82,42 @@ export const tariffSchema: z.ZodType<Tariff> = z
       .array(productSchema)
       .max(20)
       .refine(haveOwnCodes, 'Each product needs a code of its own')
+      .superRefine(askWhichIsConcession, { when: ({ issues }) => issues.length === 0 })
       .default([]),
     monthly: z.strictObject({ name, cents }).nullable().default(null),
   })
-  .refine(tariff => tariff.products.length === 0 || tariff.zones.length > 0, {
+  .refine(({ zones, products }) => zones.length > 0 || products.every(hasOnePrice), {
     path: ['zones'],
-    error: 'It must list the zones in which the products are valid',
+    error: 'It must list the zones in which the products are valid, unless each has one price',
   });
+
+/** Those that anyone may buy for themselves, and that can therefore be a fare. */
+export function standardProducts({ products }: Tariff): Product[] {
+  return products.filter(product => product.groupSize === null && !product.concession);
+}
+
+function hasOnePrice(product: Product): boolean {
+  return product.centsByZonesTouched.length === 1;
+}
+
+function differInPriceAlone(a: Product, b: Product): boolean {
+  const terms = ({ validity, groupSize }: Product): string => JSON.stringify([validity, groupSize]);
+  return terms(a) === terms(b) && a.centsByZonesTouched.join() !== b.centsByZonesTouched.join();
+}
+
+/** Left alone, the cheaper of two such products would become everybody's fare. */
+function askWhichIsConcession(products: Product[], context: z.RefinementCtx): void {
+  const open = products.filter(product => !product.concession);
+
+  for (const unmarked of open.filter(product => product.concession === null)) {
+    const rival = open.find(other => differInPriceAlone(unmarked, other));
+    if (!rival) continue;
+
+    return context.addIssue(
+      `"${unmarked.name}" and "${rival.name}" differ in price alone. Which is a concession, such as a child ticket? Give it "concession": true, or give both "concession": false if anyone may use either`,
+    );
+  }
+}
 
 function neverFalls(prices: number[]): boolean {
   return prices.slice(1).every((price, before) => price >= prices[before]);

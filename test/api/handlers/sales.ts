@@ -3,6 +3,7 @@ import {
   subscriptionsApi,
   ticketsApi,
   type PaymentMethod,
+  type Refund,
   type Subscription,
   type Ticket,
 } from '@halto/contract';
@@ -28,6 +29,7 @@ export interface Sales {
   tickets: Ticket[];
   subscription: Subscription | null;
   paymentMethods: PaymentMethod[];
+  refunds: Refund[];
 }
 
 /** Any other receipt is a fault of the app, and fails the test. */
@@ -86,6 +88,7 @@ function serveSubscription({ on }: StandIn, sales: Sales): void {
     subscription: sales.subscription?.userId === user.id ? sales.subscription : null,
   }));
   on(subscriptionsApi.reportRefusal, () => change({ status: 'payment_failed' }));
+  on(subscriptionsApi.renew, () => change(subscriptionOf()));
   on(subscriptionsApi.cancel, () => change({ status: 'cancelling' }));
   on(subscriptionsApi.resume, () => change({ status: 'active' }));
 
@@ -120,6 +123,7 @@ function serveMethods({ on }: StandIn, sales: Sales): void {
     sales.paymentMethods.filter(method => method.id !== id);
 
   on(paymentsApi.listMethods, () => ({ paymentMethods: sales.paymentMethods }));
+  on(paymentsApi.listRefunds, () => ({ refunds: sales.refunds }));
   on(paymentsApi.removeMethod, ({ params }) => change(without(params.id)));
   on(paymentsApi.addMethod, ({ body }) => {
     assertFromStore(sales, body.receipt);
@@ -134,6 +138,7 @@ export function install(standIn: StandIn): Sales {
     tickets: [],
     subscription: null,
     paymentMethods: [],
+    refunds: [],
     billing: {
       restore: async () => sales.entitlements,
       async purchase(productCode, passengers) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fareFor, productsFor, tariffSchema, zoneAt, zonesSchema, zonesTouched } from '..';
+import { dayFare, fareFor, productsFor, tariffSchema, zoneAt, zonesSchema, zonesTouched } from '..';
 import { stopIndexOf, timetableOf } from '../../__tests__/support';
 
 const single = {
@@ -11,6 +11,7 @@ const single = {
 };
 const day = { code: 'day', name: 'Day', validUntil: '03:00', centsByZonesTouched: [600, 800] };
 const group = { ...day, code: 'group', groupSize: 4, centsByZonesTouched: [1500] };
+const child = { ...single, code: 'child', name: 'Child', centsByZonesTouched: [140] };
 const written = { currency: 'EUR', zones: ['1', '2', '3', '4'], products: [day, single, group] };
 const tariff = tariffSchema.parse(written);
 
@@ -35,6 +36,44 @@ describe('a fare', () => {
       currency: 'EUR',
       validity: { minutes: 90 },
     });
+  });
+
+  const fareUnder = (change: object, ...ride: string[]) =>
+    fareFor(tariffSchema.parse({ ...written, ...change }), timetable, stopsOf([ride]));
+
+  test('is never a concession, which is still on sale', () => {
+    const products = [{ ...child, concession: true }, single];
+    const withChild = tariffSchema.parse({ ...written, products });
+
+    expect(fareUnder({ products }, 'A', 'B')).toMatchObject({ productName: 'Single' });
+    expect(dayFare(withChild, [{ start: 0, end: 0, zones: ['1'] }])).toBe(200);
+    expect(productsFor(withChild, 1).map(product => product.productName)).toEqual([
+      'Child',
+      'Single',
+    ]);
+  });
+
+  test('is the cheaper of two products that are both marked as open to anyone', () => {
+    const products = [single, child].map(product => ({ ...product, concession: false }));
+
+    expect(fareUnder({ products }, 'A', 'B')).toMatchObject({ priceCents: 140 });
+  });
+
+  test('holds at every stop if it is flat and lists no zones', () => {
+    expect(
+      fareUnder({ zones: undefined, products: [child] }, 'A', 'Beyond', 'Unzoned'),
+    ).toMatchObject({ productCode: 'child.1', tariffZoneFrom: 'all' });
+  });
+
+  test.each([
+    [['100'], '100.0', ['100']],
+    [['100'], '100,00', ['100']],
+    [['100.0'], '100', ['100.0']],
+    [['1', '1.0'], '1.0', ['1.0']],
+    [['1.1'], '1.10', undefined],
+    [['1'], '1.000', undefined],
+  ])('in zones %j takes a zone_id of %s as %j', (zones, zoneId, touched) => {
+    expect(zonesTouched({ ...tariff, zones }, [zoneId])?.zones).toEqual(touched);
   });
 
   test('is null with no ride or no tariff', () => {
@@ -119,6 +158,7 @@ describe('a tariff', () => {
     [{ products: [{ ...day, validUntil: undefined }] }, 'either validMinutes or validUntil'],
     [{ products: [{ ...day, validUntil: '3 am' }] }, 'time of day'],
     [{ products: [single, single] }, 'code of its own'],
+    [{ products: [single, child] }, '"Single" and "Child" differ in price alone. Which'],
     [{ zones: [] }, 'list the zones'],
     [{ currency: '€' }, 'such as EUR'],
   ])('with %j is refused with its cause', (change, cause) => {

@@ -1,10 +1,12 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { lockSales } from '../payments';
-import { closeDays, collectBills, readBills, totalOf, type PaymentOutcome } from './billing';
+import { closeDays, collectBills, OWED, readBills, totalOf, type PaymentOutcome } from './billing';
+import { totalFare } from './dayPrices';
 import type { CheckInDeps } from './deps';
-import { priceEndedTrips, readDay, totalFare } from './fares';
+import { priceEndedTrips, readDay } from './fares';
 import { checkInBills as bills, checkInTrips as trips, type TripRow } from './tables';
+import { afterLastStop } from './transitions';
 import { changeTrip, endOverdueTrips } from './trips';
 
 export interface OpenTrips {
@@ -28,8 +30,8 @@ function daysOf(unbilled: TripRow[]): Set<string> {
   return new Set(unbilled.map(trip => trip.tariffDay));
 }
 
-function endAtLastStop(trip: TripRow, now: Date): TripRow {
-  return trip.status === 'active' ? { ...trip, status: 'ended', endAt: now } : trip;
+function endAtLastStop(deps: CheckInDeps, trip: TripRow, now: Date): TripRow {
+  return trip.status === 'active' ? afterLastStop(trip, { ...deps, now }) : trip;
 }
 
 export async function readOpenTrips(deps: CheckInDeps, userId: string): Promise<OpenTrips> {
@@ -41,7 +43,7 @@ export async function readOpenTrips(deps: CheckInDeps, userId: string): Promise<
   const priced: TripRow[] = [];
   for (const tariffDay of daysOf(unbilled)) {
     const day = await readDay(db, { userId, tariffDay });
-    const asIfEnded = day.map(trip => endAtLastStop(trip, clock.now()));
+    const asIfEnded = day.map(trip => endAtLastStop(deps, trip, clock.now()));
     priced.push(...(await priceEndedTrips(deps, db, asIfEnded)));
   }
 
@@ -49,7 +51,7 @@ export async function readOpenTrips(deps: CheckInDeps, userId: string): Promise<
     isCheckedIn: countOf('active') > 0,
     disputedTrips: countOf('disputed'),
     unbilledTrips: countOf('ended'),
-    dueCents: totalFare(priced) + totalOf(await readBills(db, userId, ['due', 'refused'])),
+    dueCents: totalFare(priced) + totalOf(await readBills(db, userId, ['due', ...OWED])),
     currency: region.tariff?.currency ?? null,
   };
 }
@@ -58,11 +60,11 @@ export async function settleAccount(deps: CheckInDeps, userId: string): Promise<
   const unbilled = await readUnbilled(deps, userId);
 
   const active = unbilled.find(trip => trip.status === 'active');
-  if (active) await changeTrip(deps, active, endAtLastStop);
+  if (active) await changeTrip(deps, active, (trip, now) => endAtLastStop(deps, trip, now));
   for (const tariffDay of daysOf(unbilled)) await closeDays(deps, [{ userId, tariffDay }]);
 
   // With sales switched off nothing can be charged, and that must not hold up a deletion.
-  return deps.tariff ? collectBills(deps, userId, ['due', 'refused']) : 'paid';
+  return deps.tariff ? collectBills(deps, userId, ['due', ...OWED]) : 'paid';
 }
 
 export async function deleteTrips(tx: Queryable, userId: string): Promise<void> {

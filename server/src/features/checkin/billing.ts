@@ -5,12 +5,16 @@ import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { forEachSettled } from '../../jobs/tasks';
 import { queueMail } from '../../mail/outbox';
+import { WHY_UNPAID, type ChargeResult, type Unpaid } from '../payments';
+import { totalFare } from './dayPrices';
 import type { CheckInDeps } from './deps';
-import { priceEndedTrips, totalFare, type RidersDay } from './fares';
+import { priceEndedTrips, readHeldTickets, type RidersDay } from './fares';
 import { checkInBills as bills, checkInTrips as trips, type BillRow, type TripRow } from './tables';
 
 /** The job's time goes into round trips, so many days share a transaction. */
 const DAYS_AT_ONCE = 50;
+
+export const OWED: Unpaid[] = ['refused', 'no_method'];
 
 /** Closes each tariff day that is over, then charges whatever is unpaid. */
 export async function billPastDays(deps: CheckInDeps, now: Date): Promise<void> {
@@ -36,6 +40,7 @@ export async function billPastDays(deps: CheckInDeps, now: Date): Promise<void> 
 export function closeDays(deps: CheckInDeps, days: RidersDay[]): Promise<void> {
   return deps.db.transaction(async tx => {
     const locked = await lockTrips(tx, days);
+    const held = await readHeldTickets(deps, tx, locked);
     const opened: BillRow[] = [];
     const billed: TripRow[] = [];
 
@@ -43,7 +48,8 @@ export function closeDays(deps: CheckInDeps, days: RidersDay[]): Promise<void> {
       const day = locked.filter(trip => trip.userId === userId && trip.tariffDay === tariffDay);
       if (day.some(trip => trip.status === 'active')) continue;
 
-      const priced = await priceEndedTrips(deps, tx, day);
+      const own = held.filter(ticket => ticket.userId === userId);
+      const priced = await priceEndedTrips(deps, tx, day, own);
       const amountCents = totalFare(priced);
       const id = amountCents > 0 ? randomUUID() : null;
 
@@ -82,16 +88,17 @@ async function markBilled(tx: Queryable, billed: TripRow[]): Promise<void> {
 
   await tx.execute(sql`
     update ${trips}
-    set status = 'billed', bill_id = fare.bill, fare_cents = fare.cents, exemption = fare.exemption
+    set status = 'billed', bill_id = fare.bill, fare_cents = fare.cents, exemption = fare.exemption,
+      covered_by = fare.ticket
     from unnest(
       ${column('id')}::uuid[], ${column('billId')}::uuid[],
-      ${column('fareCents')}::int[], ${column('exemption')}::text[]
-    ) as fare(id, bill, cents, exemption)
+      ${column('fareCents')}::int[], ${column('exemption')}::text[], ${column('coveredBy')}::text[]
+    ) as fare(id, bill, cents, exemption, ticket)
     where ${trips.id} = fare.id
   `);
 }
 
-export type PaymentOutcome = 'paid' | 'refused';
+export type PaymentOutcome = ChargeResult['outcome'];
 
 export function readBills(
   db: Queryable,
@@ -126,7 +133,8 @@ async function collect({ db, payments }: CheckInDeps, bill: BillRow): Promise<Pa
   });
 
   if (outcome === 'paid') await db.update(bills).set({ status: 'paid' }).where(eq(bills.id, id));
-  else if (bill.status === 'due') await db.transaction(tx => recordRefusal(tx, bill));
+  else if (![outcome, 'refused'].includes(bill.status))
+    await db.transaction(tx => recordDebt(tx, bill, outcome));
   return outcome;
 }
 
@@ -143,18 +151,18 @@ export async function collectBills(
 }
 
 /** The rider hears of it once, and before they next stand at a stop. */
-async function recordRefusal(tx: Queryable, bill: BillRow): Promise<void> {
+async function recordDebt(tx: Queryable, bill: BillRow, status: Unpaid): Promise<void> {
   const { rowCount } = await tx
     .update(bills)
-    .set({ status: 'refused' })
-    .where(and(eq(bills.id, bill.id), eq(bills.status, 'due')));
-  if (!rowCount) return;
+    .set({ status })
+    .where(and(eq(bills.id, bill.id), eq(bills.status, bill.status)));
+  if (!rowCount || bill.status !== 'due') return;
 
   await queueMail(tx, {
     aboutUserId: bill.userId,
     subject: `Your trips of ${dayOf(bill)} are not paid`,
     text: [
-      `We could not take the payment for your check-in trips of ${dayOf(bill)}.`,
+      `We could not take the payment for your check-in trips of ${dayOf(bill)}. ${WHY_UNPAID[status]}`,
       'To pay it and check in again, open Halto, go to Tickets, then Check in, and add a payment method.',
     ].join('\n\n'),
   });

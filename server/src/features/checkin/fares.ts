@@ -1,7 +1,9 @@
-import { dayFare, type TripMade } from '@halto/planner';
-import { isLastDayOfMonth, parseISO } from 'date-fns';
+import { tripDeadline } from '@halto/contract';
+import { isLastDayOfMonth, max, min, parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
+import type { HeldTicket } from '../tickets';
+import { priceDay, ridesOf } from './dayPrices';
 import type { CheckInDeps } from './deps';
 import { checkInTrips as trips, type TripRow } from './tables';
 
@@ -15,12 +17,17 @@ export function readDay(db: Queryable, { userId, tariffDay }: RidersDay): Promis
     .orderBy(trips.startAt);
 }
 
-export function totalFare(priced: TripRow[]): number {
-  return priced.reduce((total, trip) => total + (trip.fareCents ?? 0), 0);
-}
+/** The tickets that the riders of these trips held at the time, in one query. */
+export async function readHeldTickets(
+  { tickets }: CheckInDeps,
+  db: Queryable,
+  made: TripRow[],
+): Promise<HeldTicket[]> {
+  if (made.length === 0) return [];
 
-function asMade({ startAt, lastSeenAt, zones }: TripRow): TripMade {
-  return { start: startAt.getTime(), end: lastSeenAt.getTime(), zones };
+  const starts = made.map(trip => trip.startAt);
+  const riders = [...new Set(made.map(trip => trip.userId))];
+  return tickets.heldBy(db, riders, { start: min(starts), end: tripDeadline(max(starts)) });
 }
 
 /** One answer serves a whole tariff day, unless its small hours belong to the next month. */
@@ -30,40 +37,41 @@ function monthlyCover(
 ): (trip: TripRow) => Promise<boolean> {
   let answer: Promise<boolean> | undefined;
 
-  return ({ userId, tariffDay, startAt }) => {
+  return trip => {
+    const { userId, tariffDay } = trip;
     if (!answer || isLastDayOfMonth(parseISO(tariffDay)))
-      answer = subscriptions.covers(db, userId, startAt);
+      answer = subscriptions.covers(db, userId, new Date(ridesOf(trip)[0].start));
     return answer;
   };
 }
 
-/**
- * The ended trips of one rider's day, each with what it adds to the day's fare. Billed trips count
- * as paid, so a trip that comes late costs only the difference.
- */
+/** The ended trips of one rider's day with their fares, after the tickets that the rider holds. */
 export async function priceEndedTrips(
   deps: CheckInDeps,
   db: Queryable,
   day: TripRow[],
+  held?: HeldTicket[],
 ): Promise<TripRow[]> {
-  const { tariff } = deps;
-  if (!tariff) return [];
+  if (!deps.tariff) return [];
 
   const hasMonthlyTicket = monthlyCover(deps, db);
-  const counted = day.filter(trip => trip.status === 'billed' && !trip.exemption);
+  const marked: TripRow[] = [];
+  for (const trip of day) {
+    const isCovered = trip.status === 'ended' && !trip.exemption && (await hasMonthlyTicket(trip));
+    marked.push(isCovered ? { ...trip, exemption: 'monthly_ticket' } : trip);
+  }
+  return priceDay(deps.tariff, marked, held ?? (await readHeldTickets(deps, db, day)));
+}
+
+/** These trips, with a provisional fare for each that has ended. They are all one rider's. */
+export async function withFares(deps: CheckInDeps, rows: TripRow[]): Promise<TripRow[]> {
+  const ended = rows.filter(row => row.status === 'ended');
   const priced: TripRow[] = [];
 
-  for (const trip of day.filter(({ status }) => status === 'ended')) {
-    if (trip.exemption) {
-      priced.push({ ...trip, fareCents: 0 });
-    } else if (await hasMonthlyTicket(trip)) {
-      priced.push({ ...trip, fareCents: 0, exemption: 'monthly_ticket' });
-    } else {
-      const rise = dayFare(tariff, [...counted, trip].map(asMade)) - totalFare(counted);
-      const charged = { ...trip, fareCents: Math.max(0, rise) };
-      counted.push(charged);
-      priced.push(charged);
-    }
+  for (const ridersDay of new Map(ended.map(row => [row.tariffDay, row])).values()) {
+    const stored = await readDay(deps.db, ridersDay);
+    const day = stored.map(trip => ended.find(({ id }) => id === trip.id) ?? trip);
+    priced.push(...(await priceEndedTrips(deps, deps.db, day)));
   }
-  return priced;
+  return rows.map(row => priced.find(({ id }) => id === row.id) ?? row);
 }

@@ -1,8 +1,8 @@
 import { tripDeadline, type CheckInTrip, type TripHistory } from '@halto/contract';
 import { desc, eq } from 'drizzle-orm';
-import { readBills, totalOf } from './billing';
+import { OWED, readBills, totalOf } from './billing';
 import type { CheckInDeps } from './deps';
-import { priceEndedTrips, readDay } from './fares';
+import { withFares } from './fares';
 import { checkInTrips as trips, type BillRow, type TripRow } from './tables';
 import { endOverdueTrips } from './trips';
 
@@ -29,24 +29,17 @@ export async function presentTrip(deps: CheckInDeps, row: TripRow): Promise<Chec
 }
 
 async function present(deps: CheckInDeps, userId: string, rows: TripRow[]): Promise<TripHistory> {
-  const refused = await readBills(deps.db, userId, ['refused']);
-  const openDays = new Set(rows.filter(row => row.status === 'ended').map(row => row.tariffDay));
-
-  const provisional = new Map<string, TripRow>();
-  for (const tariffDay of openDays) {
-    const day = await readDay(deps.db, { userId, tariffDay });
-    for (const trip of await priceEndedTrips(deps, deps.db, day)) provisional.set(trip.id, trip);
-  }
+  const owed = await readBills(deps.db, userId, OWED);
+  const priced = await withFares(deps, rows);
 
   return {
-    trips: await Promise.all(
-      rows.map(row => toTrip(deps, provisional.get(row.id) ?? row, refused)),
-    ),
-    owedCents: totalOf(refused),
+    trips: await Promise.all(priced.map(row => toTrip(deps, row, owed))),
+    owedCents: totalOf(owed),
+    wasRefused: owed.some(bill => bill.status === 'refused'),
   };
 }
 
-async function toTrip(deps: CheckInDeps, row: TripRow, refused: BillRow[]): Promise<CheckInTrip> {
+async function toTrip(deps: CheckInDeps, row: TripRow, owed: BillRow[]): Promise<CheckInTrip> {
   const isPriced = row.fareCents !== null;
 
   return {
@@ -58,6 +51,7 @@ async function toTrip(deps: CheckInDeps, row: TripRow, refused: BillRow[]): Prom
     tariffDay: row.tariffDay,
     startAt: row.startAt.toISOString(),
     startPlace: row.startPlace,
+    boardedAt: row.rides?.length ? new Date(row.rides[0].start).toISOString() : null,
     lastPlace: row.lastPlace,
     lastSeenAt: row.lastSeenAt.toISOString(),
     endAt: row.endAt?.toISOString() ?? null,
@@ -66,7 +60,8 @@ async function toTrip(deps: CheckInDeps, row: TripRow, refused: BillRow[]): Prom
     fareCents: row.fareCents,
     currency: row.currency,
     exemption: isPriced ? row.exemption : null,
-    owed: row.fareCents !== 0 && refused.some(bill => bill.id === row.billId),
+    coveredBy: row.coveredBy,
+    owed: row.fareCents !== 0 && owed.some(bill => bill.id === row.billId),
   };
 }
 

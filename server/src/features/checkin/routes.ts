@@ -19,14 +19,14 @@ export function serveCheckIn(api: Api, deps: CheckInDeps): void {
 
   api.serve(checkInApi.report, async ({ customer, params, body }) => {
     const trip = await changeTrip(deps, { ...params, userId: customer.id }, (before, now) =>
-      afterSightings(before, body.sightings, { stops, now }),
+      afterSightings(before, body.sightings, { ...deps, now }),
     );
     return presentTrip(deps, trip);
   });
 
   api.serve(checkInApi.end, async ({ customer, params, body }) => {
     const trip = await changeTrip(deps, { ...params, userId: customer.id }, (before, now) =>
-      afterCheckOut(before, body, { stops, now }),
+      afterCheckOut(before, body, { ...deps, now }),
     );
     return presentTrip(deps, trip);
   });

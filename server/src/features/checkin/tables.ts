@@ -1,4 +1,5 @@
 import type { CheckInTrip, DisputeReason, Place } from '@halto/contract';
+import type { Hop, TripMade } from '@halto/planner';
 import { sql } from 'drizzle-orm';
 import {
   date,
@@ -24,7 +25,8 @@ export const checkInBills = pgTable(
     tariffDay: date().notNull(),
     amountCents: integer().notNull(),
     currency: text().notNull(),
-    status: text({ enum: ['due', 'refused', 'paid'] }).notNull(),
+    /** With `no_method` it is owed like a refused one, but no charge was tried. */
+    status: text({ enum: ['due', 'refused', 'no_method', 'paid'] }).notNull(),
   },
   table => [
     index('checkin_bills_user').on(table.userId),
@@ -49,19 +51,26 @@ export const checkInTrips = pgTable(
     startPlace: jsonb().$type<Place>().notNull(),
     /** The last known stop, which is the end stop once the trip is over. */
     lastPlace: jsonb().$type<Place>().notNull(),
-    /** When the rider reached it. A ticket has to last until then, not until they check out. */
+    /** When the rider reached it. */
     lastSeenAt: timestamp({ withTimezone: true }).notNull(),
     endAt: timestamp({ withTimezone: true }),
-    /** In the order of entering. This is all that is kept of the stops on the way. */
-    zones: text().array().notNull(),
-    /** `no_ride` until a second stop is reached. */
+    /** The stops on the way and the runs that fit them, until the trip has ended or is settled. */
+    hops: jsonb().$type<Hop[]>(),
+    /** What is charged for. This is all that is kept of the way. */
+    rides: jsonb().$type<TripMade[]>(),
+    /** In place of both, on a trip that was stored before halts were matched to runs. */
+    zones: text().array().notNull().default([]),
+    /** `no_ride` until it ends with one. */
     exemption: text().$type<NonNullable<CheckInTrip['exemption']>>(),
     fareCents: integer(),
+    /** The name of a ticket that covers all or some of it. */
+    coveredBy: text(),
     currency: text().notNull(),
     billId: uuid(),
   },
   table => [
     index('checkin_trips_user').on(table.userId, table.tariffDay),
+    index('checkin_trips_number').on(table.number),
     index('checkin_trips_open')
       .on(table.status, table.startAt)
       .where(sql`status <> 'billed'`),

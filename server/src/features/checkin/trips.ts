@@ -4,7 +4,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { lockSales, newTicketNumber, salesUnavailable } from '../payments';
-import { collectBills } from './billing';
+import { collectBills, OWED } from './billing';
 import type { CheckInDeps } from './deps';
 import { checkInTrips as trips, type TripRow } from './tables';
 
@@ -21,10 +21,10 @@ export async function startTrip(
 ): Promise<TripRow> {
   const { db, tariff, region, clock, log } = deps;
   if (!tariff) throw salesUnavailable();
-  const { place, zones } = deps.stops.inArea(stopId);
+  const { place } = deps.stops.inArea(stopId);
 
   // A new method first pays what is owed, and is no longer active if it refuses that too.
-  await collectBills(deps, userId, ['refused']).catch((err: unknown) =>
+  await collectBills(deps, userId, OWED).catch((err: unknown) =>
     log.warn({ err }, 'What a rider owes was not collected at check-in'),
   );
 
@@ -50,7 +50,7 @@ export async function startTrip(
         startPlace: place,
         lastSeenAt: now,
         lastPlace: place,
-        zones: zones.slice(0, 1),
+        hops: [],
         exemption: 'no_ride',
         currency: tariff.currency,
       })

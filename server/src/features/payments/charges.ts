@@ -16,14 +16,30 @@ export interface Charge {
   currency: string;
 }
 
+export type Unpaid = 'refused' | 'no_method';
+
+export const WHY_UNPAID: Record<Unpaid, string> = {
+  refused: 'The payment was refused.',
+  no_method: 'Your account has no payment method that we can charge.',
+};
+
 /** `amountCents` is what the key was first charged with. */
 export type ChargeResult =
-  { outcome: 'paid'; paymentId: string; amountCents: number } | { outcome: 'refused' };
+  { outcome: 'paid'; paymentId: string; amountCents: number } | { outcome: Unpaid };
 
-/** Throws while the result is unknown. A refused key can be charged again, to another method. */
+/**
+ * Tries each active method in turn, since a refusal deactivates one. Throws while the result is
+ * unknown. An unpaid key can be charged again.
+ */
 export async function charge(deps: PaymentDeps, debt: Charge): Promise<ChargeResult> {
-  const attempt = await openAttempt(deps, debt);
-  return attempt ? complete(deps, attempt) : { outcome: 'refused' };
+  let result: ChargeResult = { outcome: 'no_method' };
+
+  while (result.outcome !== 'paid') {
+    const attempt = await openAttempt(deps, debt);
+    if (!attempt) break;
+    result = await complete(deps, attempt);
+  }
+  return result;
 }
 
 /** The attempt is on record before the provider hears of it, so a crash cannot charge twice. */
@@ -60,8 +76,11 @@ async function complete(deps: PaymentDeps, attempt: PaymentRow): Promise<ChargeR
   const paid: ChargeResult = { outcome: 'paid', paymentId: id, amountCents };
   if (methodReference === null) return paid;
 
+  // The first request may never have arrived, and asking again must not charge a deleted account.
   const answer = await askProvider(deps, provider =>
-    provider.charge({ key: id, methodReference, amountCents, currency }),
+    userId
+      ? provider.charge({ key: id, methodReference, amountCents, currency })
+      : provider.withdraw(id),
   );
 
   if (answer.outcome === 'paid') {

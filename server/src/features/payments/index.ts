@@ -19,6 +19,7 @@ import {
 } from './refunds';
 import { servePayments } from './routes';
 
+export { WHY_UNPAID, type ChargeResult, type Unpaid } from './charges';
 export { lockSales } from './lock';
 export {
   salesUnavailable,

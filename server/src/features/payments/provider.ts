@@ -31,6 +31,8 @@ export interface PaymentProvider {
   verify(receipt: string): Promise<Purchase | null>;
   /** Moves money at most once for each key, and repeats its first answer. */
   charge(charge: Amount & { key: string; methodReference: string }): Promise<ProviderCharge>;
+  /** Moves no money. Repeats a key's first answer or, if it has none, refuses that key for good. */
+  withdraw(key: string): Promise<ProviderCharge>;
   /** Pays a payment back in full, at most once. */
   refund(payment: Amount & { reference: string }): Promise<void>;
 }

@@ -40,7 +40,7 @@ export async function redeem(deps: PaymentDeps, redemption: Redemption): Promise
   if (payment.purpose === 'unmatched') {
     throw refusal(
       'receipt_mismatch',
-      'Your payment does not match the order. Customer service will refund it.',
+      'The order was paid already, or your payment does not match it. Customer service will refund it.',
     );
   }
   return payment.id;

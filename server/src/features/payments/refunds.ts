@@ -1,3 +1,4 @@
+import type { Refund } from '@halto/contract';
 import { and, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
@@ -64,6 +65,22 @@ export async function listRefundsDue(db: Queryable): Promise<RefundDue[]> {
     currency: payment.currency,
     paidAt: payment.createdAt,
     email,
+  }));
+}
+
+export async function listOwedTo(db: Queryable, userId: string): Promise<Refund[]> {
+  const rows = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.userId, userId), isOwedBack))
+    .orderBy(payments.createdAt);
+
+  return rows.map(({ id, purpose, description, amountCents, currency, createdAt }) => ({
+    id,
+    boughtName: purpose === 'unmatched' ? null : description,
+    amountCents,
+    currency,
+    paidAt: createdAt.toISOString(),
   }));
 }
 

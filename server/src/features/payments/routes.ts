@@ -4,6 +4,7 @@ import type { Barcodes } from './barcodes';
 import { listMethods, removeMethod } from './methods';
 import type { PaymentDeps } from './provider';
 import { redeem, type Redemption } from './receipts';
+import { listOwedTo } from './refunds';
 
 const acceptEnrolment: Redemption['fulfil'] = (_, { productCode }) =>
   Promise.resolve(productCode === ENROLMENT_PRODUCT ? 'Payment method added' : null);
@@ -15,6 +16,9 @@ export function servePayments(api: Api, deps: PaymentDeps, barcodes: Barcodes): 
 
   api.serve(paymentsApi.barcodeKeys, () => barcodes.publicKeys);
   api.serve(paymentsApi.listMethods, ({ customer }) => methodList(customer.id));
+  api.serve(paymentsApi.listRefunds, async ({ customer }) => ({
+    refunds: await listOwedTo(deps.db, customer.id),
+  }));
 
   api.serve(paymentsApi.addMethod, async ({ customer, body }) => {
     await redeem(deps, { ...body, userId: customer.id, fulfil: acceptEnrolment });

@@ -13,6 +13,7 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { newTicketNumber, receiptUsed, salesUnavailable, type Purchase } from '../payments';
+import { reuseEarlierPayment } from './paidBefore';
 import {
   currentTerms,
   lockState,
@@ -73,6 +74,9 @@ export async function orderSubscription(
     } else {
       throw new ApiError(409, 'already_subscribed', 'You already have a monthly ticket.');
     }
+
+    const ordered = await readState(deps, tx, userId);
+    if (ordered) await reuseEarlierPayment(deps, tx, ordered, startMonth);
   });
 }
 

@@ -10,7 +10,14 @@ import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
 import { lockSales, type Payments } from '../payments';
-import { dueMonth, isAfterEnd, paidMonths, statusOf, type SubscriptionState } from './state';
+import {
+  dueMonth,
+  isAfterEnd,
+  paidMonths,
+  priceOf,
+  statusOf,
+  type SubscriptionState,
+} from './state';
 import { subscriptionMonths, subscriptions, type MonthRow } from './tables';
 
 export type SubscriptionDeps = Services & { payments: Payments };
@@ -118,6 +125,7 @@ export async function readSubscription(
     productName,
     priceCents,
     currency,
+    formerPrice: formerPriceOf(state, priceCents),
     status: statusOf(state),
     startMonth,
     lastPaidMonth: held.at(-1) ?? null,
@@ -126,6 +134,12 @@ export async function readSubscription(
     barcode: tickets.find(ticket => ticket.month === current)?.barcode ?? null,
     tickets,
   };
+}
+
+function formerPriceOf(state: SubscriptionState, tariffCents: number): Subscription['formerPrice'] {
+  const { current, formerUntil: until } = state;
+  const cents = priceOf(state, current, tariffCents);
+  return until !== null && current < until && cents < tariffCents ? { cents, until } : null;
 }
 
 /** Ed25519 has no randomness, so a month's barcode is the same each time that it is signed. */

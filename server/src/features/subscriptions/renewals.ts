@@ -2,6 +2,7 @@ import {
   formatMoney,
   formatMonth,
   monthAt,
+  PRICE_NOTICE_DAYS,
   RENEWAL_DAYS_AHEAD,
   shiftMonth,
   type Month,
@@ -10,12 +11,28 @@ import { addHours } from 'date-fns';
 import { and, eq, exists, gte, isNull, ne, not, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
+import { ApiError } from '../../errors';
 import { forEachSettled } from '../../jobs/tasks';
 import { queueMail } from '../../mail/outbox';
-import { lockSales } from '../payments';
+import {
+  lockSales,
+  salesUnavailable,
+  WHY_UNPAID,
+  type ChargeResult,
+  type Unpaid,
+} from '../payments';
 import { describeMonth } from './orders';
+import { reuseEarlierPayment } from './paidBefore';
 import { currentTerms, withMonths, writeMonth, type SubscriptionDeps, type Terms } from './records';
-import { chargingMonth, isAfterEnd, isPaid, monthOf, type SubscriptionState } from './state';
+import {
+  chargingMonth,
+  dueMonth,
+  isAfterEnd,
+  isPaid,
+  monthOf,
+  priceOf,
+  type SubscriptionState,
+} from './state';
 import { subscriptionMonths as months, subscriptions } from './tables';
 
 interface Subscriber {
@@ -29,6 +46,8 @@ interface RenewalRun extends SubscriptionDeps {
   current: Month;
   /** The month that should be paid by now: the next one in the last days of the current one. */
   target: Month;
+  /** The first month that can cost more, if the mail goes out now. */
+  firstAfterNotice: Month;
 }
 
 function hasMonth({ db }: RenewalRun, ...conditions: SQL[]): SQL {
@@ -60,17 +79,49 @@ function whileLocked<Result>(
   });
 }
 
-export async function renewSubscriptions(deps: SubscriptionDeps, now: Date): Promise<void> {
+function runAt(deps: SubscriptionDeps, now: Date): RenewalRun | null {
   const terms = currentTerms(deps);
-  if (!terms) return;
+  const monthIn = (days: number): Month => monthAt(addHours(now, days * 24), deps.region.timeZone);
 
-  const { timeZone } = deps.region;
-  const target = monthAt(addHours(now, RENEWAL_DAYS_AHEAD * 24), timeZone);
-  const run = { ...deps, terms, target, current: monthAt(now, timeZone) };
+  return (
+    terms && {
+      ...deps,
+      terms,
+      current: monthIn(0),
+      target: monthIn(RENEWAL_DAYS_AHEAD),
+      firstAfterNotice: shiftMonth(monthIn(PRICE_NOTICE_DAYS + RENEWAL_DAYS_AHEAD), 1),
+    }
+  );
+}
+
+export async function renewSubscriptions(deps: SubscriptionDeps, now: Date): Promise<void> {
+  const run = runAt(deps, now);
+  if (!run) return;
 
   const due = await findDue(run);
   await announceNewPrice(run);
-  await forEachSettled(deps.log, due, subscriber => renew(run, subscriber));
+  await forEachSettled(deps.log, due, async subscriber => {
+    const month = await whileLocked(run, subscriber, (tx, state) => beginCharge(run, tx, state));
+    if (month) await chargeMonth(run, subscriber, month);
+  });
+}
+
+/** A payment sheet knows only the tariff's price, so this is how a rider pays a former one. */
+export async function renewNow(deps: SubscriptionDeps, subscriber: Subscriber): Promise<void> {
+  const run = runAt(deps, deps.clock.now());
+  if (!run) throw salesUnavailable();
+
+  const month = await whileLocked(run, subscriber, async (tx, state) => {
+    if (state.knownCents === null)
+      throw new ApiError(409, 'not_started', 'The first month is paid when you subscribe.');
+
+    const due = dueMonth(state);
+    if (due) await writeMonth(tx, state.id, due, { status: 'charging' });
+    return due ?? chargingMonth(state);
+  });
+
+  const outcome = month ? await chargeMonth(run, subscriber, month) : 'paid';
+  if (outcome !== 'paid') throw new ApiError(409, 'renewal_unpaid', WHY_UNPAID[outcome]);
 }
 
 function findDue(run: RenewalRun): Promise<Subscriber[]> {
@@ -85,38 +136,43 @@ function findDue(run: RenewalRun): Promise<Subscriber[]> {
   return findSubscribers(run, or(isDue, hasMonth(run, eq(months.status, 'charging'))));
 }
 
-async function renew(run: RenewalRun, subscriber: Subscriber): Promise<void> {
-  const { payments, terms } = run;
+async function chargeMonth(
+  run: RenewalRun,
+  subscriber: Subscriber,
+  month: Month,
+): Promise<ChargeResult['outcome']> {
+  const { db, payments, terms } = run;
   const { id, userId } = subscriber;
-
-  const month = await whileLocked(run, subscriber, (tx, state) => beginCharge(run, tx, state));
-  if (!month) return;
+  const [row] = await db.select().from(subscriptions).where(eq(subscriptions.id, id));
 
   const result = await payments.charge({
     userId,
     key: `monthly ${id} ${month}`,
     purpose: 'monthly',
     description: describeMonth(terms, month),
-    amountCents: terms.priceCents,
+    amountCents: priceOf(row, month, terms.priceCents),
     currency: terms.currency,
   });
 
   await whileLocked(run, subscriber, (tx, state) =>
     result.outcome === 'paid'
       ? recordPayment(run, tx, state, { month, paymentId: result.paymentId })
-      : recordRefusal(tx, state, month),
+      : recordRefusal(tx, state, month, result.outcome),
   );
+  return result.outcome;
 }
 
 /** A refused month is tried on another method only until it begins. Then the rider decides. */
 async function beginCharge(
-  { payments, target, current }: RenewalRun,
+  run: RenewalRun,
   tx: Queryable,
   state: SubscriptionState,
 ): Promise<Month | null> {
+  const { payments, target, current } = run;
   const unfinished = chargingMonth(state);
   if (unfinished) return unfinished;
   if (state.lastMonth !== null || isPaid(state, target)) return null;
+  if (await reuseEarlierPayment(run, tx, state, target)) return null;
 
   const wasRefused = monthOf(state, target)?.status === 'refused';
   if (wasRefused && (target === current || !(await payments.hasActiveMethod(tx, state.userId))))
@@ -139,14 +195,19 @@ async function recordPayment(
   if (paidBy !== paymentId || isAfterEnd(state, month)) await payments.markRefundDue(tx, paymentId);
 }
 
-async function recordRefusal(tx: Queryable, state: SubscriptionState, month: Month): Promise<void> {
+async function recordRefusal(
+  tx: Queryable,
+  state: SubscriptionState,
+  month: Month,
+  why: Unpaid,
+): Promise<void> {
   if (chargingMonth(state) !== month) return;
 
   await writeMonth(tx, state.id, month, { status: 'refused' });
   if (state.lastMonth !== null) return;
 
   const paragraphs = [
-    `We could not take the payment for your monthly ticket for ${formatMonth(month)}.`,
+    `We could not take the payment for your monthly ticket for ${formatMonth(month)}. ${WHY_UNPAID[why]}`,
     month > state.current && `Your ticket for ${formatMonth(state.current)} stays valid.`,
     'To get the new barcode, open Halto, go to Tickets, then Monthly ticket, and pay there.',
   ];
@@ -174,7 +235,7 @@ async function announceNewPrice(run: RenewalRun): Promise<void> {
 }
 
 async function announce(
-  { terms }: RenewalRun,
+  { terms, firstAfterNotice }: RenewalRun,
   tx: Queryable,
   state: SubscriptionState,
 ): Promise<void> {
@@ -183,21 +244,26 @@ async function announce(
   // Another server may have been first.
   if (!lastCharged || knownCents === null || knownCents === terms.priceCents) return;
 
-  const from = formatMonth(shiftMonth(lastCharged.month, 1));
+  const next = shiftMonth(lastCharged.month, 1);
+  const formerCents = priceOf(state, next, knownCents);
+  const formerUntil = terms.priceCents > formerCents ? firstAfterNotice : next;
+
+  const from = formatMonth(formerUntil);
   const money = (cents: number): string => formatMoney(cents, terms.currency);
   const paragraphs = [
     `From ${from}, your ${terms.productName} costs ${money(terms.priceCents)} a month instead of ${money(knownCents)}.`,
+    formerUntil > next && `Until then you pay ${money(formerCents)} a month.`,
     `Each month is charged up to ${RENEWAL_DAYS_AHEAD} days ahead. If you cancel before a month begins, you pay nothing for it or get your money back.`,
     'To cancel, open Halto and go to Tickets, then Monthly ticket.',
   ];
 
   await tx
     .update(subscriptions)
-    .set({ knownCents: terms.priceCents })
+    .set({ knownCents: terms.priceCents, formerCents, formerUntil })
     .where(eq(subscriptions.id, id));
   await queueMail(tx, {
     aboutUserId: userId,
     subject: `Your monthly ticket has a new price from ${from}`,
-    text: paragraphs.join('\n\n'),
+    text: paragraphs.filter(Boolean).join('\n\n'),
   });
 }

@@ -4,6 +4,7 @@ import { ApiError } from '../../errors';
 import type { Api, Call } from '../../http/api';
 import { cancel, noteRefusal, orderSubscription, readOffer, redeemMonth, resume } from './orders';
 import { lockState, readSubscription, type SubscriptionDeps } from './records';
+import { renewNow } from './renewals';
 import type { SubscriptionState } from './state';
 
 function unknownSubscription(): ApiError {
@@ -41,6 +42,14 @@ export function serveSubscriptions(api: Api, deps: SubscriptionDeps): void {
 
   api.serve(subscriptionsApi.redeem, async ({ customer, body }) => {
     await redeemMonth(deps, customer.id, body);
+    return answer(customer.id);
+  });
+
+  api.serve(subscriptionsApi.renew, async ({ customer, params }) => {
+    const subscription = await answer(customer.id);
+    if (subscription.id !== params.id) throw unknownSubscription();
+
+    await renewNow(deps, subscription);
     return answer(customer.id);
   });
 

@@ -50,3 +50,13 @@ export function dueMonth(state: SubscriptionState): Month | null {
 export function chargingMonth({ months }: SubscriptionState): Month | null {
   return months.find(row => row.status === 'charging')?.month ?? null;
 }
+
+/** Never more than the rider has had due notice of. A lower price holds at once. */
+export function priceOf(
+  { knownCents, formerCents, formerUntil }: SubscriptionRow,
+  month: Month,
+  tariffCents: number,
+): number {
+  const agreed = formerUntil !== null && month < formerUntil ? formerCents : knownCents;
+  return Math.min(agreed ?? tariffCents, tariffCents);
+}

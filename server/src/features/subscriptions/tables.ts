@@ -25,6 +25,9 @@ export const subscriptions = pgTable(
     currency: text().notNull(),
     /** The price that the rider last paid in the app or was mailed. Null until they have paid. */
     knownCents: integer(),
+    /** After a rise: the months before `formerUntil` still cost `formerCents`. */
+    formerCents: integer(),
+    formerUntil: date(),
     startMonth: date().notNull(),
     /** Set by cancelling. */
     lastMonth: date(),

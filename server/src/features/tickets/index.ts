@@ -8,9 +8,10 @@ import { redeemTicket, type TicketDeps } from './issue';
 import { createOfferMaker } from './offers';
 import { anonymiseTickets, dropUnpaidOrders, failTicket, orderTicket } from './orders';
 import { completeTicketRefunds, findTickets, refundTicket, type FoundTicket } from './staff';
-import { countUsable, readWallet } from './wallet';
+import { countUsable, readHeld, readWallet } from './wallet';
 
 export type { FoundTicket } from './staff';
+export type { HeldTicket } from './wallet';
 
 export interface Tickets extends Feature {
   onSale: boolean;
@@ -19,6 +20,8 @@ export interface Tickets extends Feature {
   /** For staff: pays the ticket back and removes its barcode. Safe to repeat. */
   refund(ticketId: string): Promise<void>;
   countUsable(userId: string): Promise<number>;
+  /** Some customers' issued tickets that are valid at any time of a period. */
+  heldBy: typeof readHeld;
   /** For deleting an account. */
   forget(tx: Queryable, userId: string): Promise<void>;
 }
@@ -52,6 +55,7 @@ export function createTickets(deps: TicketDeps & { planning: Planning }): Ticket
     find: search => findTickets(db, search),
     refund: ticketId => refundTicket(deps, ticketId),
     countUsable: userId => countUsable(db, userId, clock.now()),
+    heldBy: readHeld,
     forget: anonymiseTickets,
     routes,
     cronJobs: [

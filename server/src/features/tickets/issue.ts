@@ -1,4 +1,4 @@
-import { ticketPeriod, type ReceiptClaim, type Ticket } from '@halto/contract';
+import { ticketPeriod, WHOLE_NETWORK, type ReceiptClaim, type Ticket } from '@halto/contract';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
@@ -73,7 +73,7 @@ async function issue(
     number,
     productCode,
     passengers,
-    zones: span.zones,
+    zones: span.zones.includes(WHOLE_NETWORK) ? undefined : span.zones,
     ...period,
   });
 

@@ -1,5 +1,5 @@
 import type { Ticket, WalletPage } from '@halto/contract';
-import { and, desc, eq, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
 import { tickets, type TicketRow } from './tables';
@@ -74,4 +74,27 @@ export async function countUsable(db: Queryable, userId: string, now: Date): Pro
     tickets,
     and(eq(tickets.userId, userId), eq(tickets.status, 'issued'), gt(tickets.validUntil, now)),
   );
+}
+
+export type HeldTicket = Pick<
+  TicketRow,
+  'userId' | 'productName' | 'span' | 'validFrom' | 'validUntil'
+>;
+
+export function readHeld(
+  db: Queryable,
+  userIds: string[],
+  { start, end }: { start: Date; end: Date },
+): Promise<HeldTicket[]> {
+  return db
+    .select()
+    .from(tickets)
+    .where(
+      and(
+        inArray(tickets.userId, userIds),
+        eq(tickets.status, 'issued'),
+        gt(tickets.validUntil, start),
+        lte(tickets.validFrom, end),
+      ),
+    );
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { unseen, type Move } from '../../../../../test/checkin/receiver';
 import { stopOfCheckOut } from '../utils/beOut';
-import { follow, ride, repeat, stand, STOPS, unseen, walk, type Move } from './support/traces';
+import { follow, ride, repeat, stand, STOPS, walk } from './support/traces';
 
 const toB = [stand(3), ride(600), stand(0.4)];
 const toC = [...toB, ride(600), stand(0.4)];
@@ -45,7 +46,9 @@ describe('a trip ends where the rider got off, and only after that', () => {
 
 test('notes the stops at which the vehicle halted, and not those it sped past', () => {
   forManyPhones([...toB, ride(4400, 25), stand(1)], ({ track }) => {
-    expect(track.sightings.map(sighting => sighting.stopId)).toEqual(['B', 'D']);
+    expect(
+      track.sightings.map(({ stopId, leaving }) => `${leaving ? 'from' : 'to'} ${stopId}`),
+    ).toEqual(['from A', 'to B', 'from B', 'to D']);
   });
 });
 
@@ -53,6 +56,19 @@ test('ends the trip of a rider who lives at the stop, at the time they got off',
   forManyPhones([...toC, walk(0, 60), stand(80)], ({ left }) => {
     expect(left).toMatchObject({ stopId: 'C' });
     expect(left!.second).toBeLessThan(400);
+  });
+});
+
+test.each(
+  Object.entries({
+    'a drive from home': [walk(0, 400), stand(5), ride(4400), walk(0, -400)],
+    'a drive that begins between stops': [walk(300), stand(5), ride(4100)],
+    'cycling on': [ride(4400, 5.6)],
+  }),
+)('%s is no ride', (_, moves) => {
+  forManyPhones([...toB, ...moves, stand(1), walkOff, stand(70)], ({ left, track }) => {
+    expect(left?.stopId).toBe('B');
+    expect(track.sightings.map(sighting => sighting.stopId)).toEqual(['A', 'B']);
   });
 });
 

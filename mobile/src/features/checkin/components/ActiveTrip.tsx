@@ -57,8 +57,8 @@ export function ActiveTrip(props: ActiveTripProps): ReactElement {
       <Button label="Check out" busy={checkOut.pending} onPress={() => checkOut.run(trip)} />
       {isWatched && (
         <Text variant="caption" centred>
-          Stay checked in when you change. Halto checks you out once you walk away. If you go on by
-          car or bike, check out first.
+          Stay checked in when you change. Halto checks you out once you walk away. You pay only for
+          rides by bus and train.
         </Text>
       )}
     </>

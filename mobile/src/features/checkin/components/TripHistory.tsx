@@ -8,17 +8,27 @@ import { styles } from '../screens/CheckInPanel.styles';
 import { pastDays, type TripDay } from '../utils/tripList';
 import { noteOn, routeOf, standingOf } from '../utils/tripWords';
 
-const TripRow = memo(function TripRow({ trip }: { trip: CheckInTrip }): ReactElement {
-  const times = `${formatTime(trip.startAt)} to ${formatTime(trip.endAt ?? trip.lastSeenAt)}`;
+interface Asking {
+  /** Opens the chat about a trip. Left out where there is no chat. */
+  onAsk?: (trip: CheckInTrip) => void;
+}
+
+const TripRow = memo(function TripRow({
+  trip,
+  onAsk,
+}: Asking & { trip: CheckInTrip }): ReactElement {
+  const times = `${formatTime(trip.boardedAt ?? trip.startAt)} to ${formatTime(trip.endAt ?? trip.lastSeenAt)}`;
   const fare = trip.fareCents !== null && formatMoney(trip.fareCents, trip.currency);
   const standing = standingOf(trip);
   const note = noteOn(trip);
+  const number = `Trip ${trip.number}`;
 
   return (
     <ListRow
-      aria-label={spoken(routeOf(trip), times, fare, standing.label, note)}
+      aria-label={spoken(routeOf(trip), times, fare, standing.label, note, number)}
       title={routeOf(trip)}
-      subtitle={note ? `${times}\n${note}` : times}
+      subtitle={[times, note, number].filter(Boolean).join('\n')}
+      onPress={onAsk && (() => onAsk(trip))}
       trailing={
         <View style={styles.fare}>
           {fare ? (
@@ -33,7 +43,7 @@ const TripRow = memo(function TripRow({ trip }: { trip: CheckInTrip }): ReactEle
   );
 });
 
-function Day({ tariffDay, trips }: TripDay): ReactElement {
+function Day({ tariffDay, trips, onAsk }: Asking & TripDay): ReactElement {
   const fares = trips.flatMap(trip => trip.fareCents ?? []);
   const total = fares.reduce((sum, cents) => sum + cents, 0);
 
@@ -41,7 +51,7 @@ function Day({ tariffDay, trips }: TripDay): ReactElement {
     <Section title={formatDay(instantOnClocks(tariffDay, '12:00', regionTimeZone()))}>
       <List>
         {trips.map(trip => (
-          <TripRow key={trip.id} trip={trip} />
+          <TripRow key={trip.id} trip={trip} onAsk={onAsk} />
         ))}
         {fares.length > 1 && (
           <KeyValueRow label="The day’s fare" value={formatMoney(total, trips[0].currency)} />
@@ -56,7 +66,7 @@ function Day({ tariffDay, trips }: TripDay): ReactElement {
   );
 }
 
-export function TripHistory({ trips }: { trips: CheckInTrip[] }): ReactElement {
+export function TripHistory({ trips, onAsk }: Asking & { trips: CheckInTrip[] }): ReactElement {
   if (trips.length === 0) {
     return (
       <Section title="Your trips">
@@ -65,11 +75,15 @@ export function TripHistory({ trips }: { trips: CheckInTrip[] }): ReactElement {
     );
   }
 
+  const days = pastDays(trips);
   return (
     <>
-      {pastDays(trips).map(day => (
-        <Day key={day.tariffDay} {...day} />
+      {days.map(day => (
+        <Day key={day.tariffDay} {...day} onAsk={onAsk} />
       ))}
+      {onAsk && days.length > 0 && (
+        <Text variant="caption">Tap a trip to ask customer service about it.</Text>
+      )}
     </>
   );
 }

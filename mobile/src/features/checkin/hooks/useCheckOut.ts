@@ -7,7 +7,7 @@ import { knownStops } from '../services/stopList';
 import { asFollowed, currentFix, endTrip } from '../services/trips';
 import { stopOfCheckOut } from '../utils/beOut';
 import { nearestStop } from '../utils/nearestStop';
-import type { NamedStop } from '../utils/track';
+import type { NamedStop } from '../utils/logbook';
 import type { TripAction } from './useCheckIn';
 
 const STAY = { confirmLabel: 'Yes, check out', cancelLabel: 'Stay checked in' };

@@ -1,9 +1,10 @@
-import { paymentsApi } from '@halto/contract';
-import type { ReactElement } from 'react';
+import { paymentsApi, type CheckInTrip } from '@halto/contract';
+import { useCallback, type ReactElement } from 'react';
 import { refresh } from '../../../api';
 import { useLocation, useNow, useOnResume, useSignedInAction } from '../../../hooks';
 import { requestSignIn, useAppNavigation } from '../../../navigation';
-import { useUser } from '../../../store';
+import { useRegion, useUser } from '../../../store';
+import { addToDraft } from '../../chat';
 import { hasBegun, useIsOnSale, usePaymentMethods } from '../../payments';
 import { ticketToShow, useSubscription } from '../../subscription';
 import { useActiveTrip } from '../hooks/useActiveTrip';
@@ -46,6 +47,15 @@ export function CheckInPanel(): ReactElement {
   };
   useOnResume(() => void refresh(paymentsApi.listMethods));
 
+  const hasChat = useRegion()?.offered.chat ?? true;
+  const askAbout = useCallback(
+    ({ number }: CheckInTrip) => {
+      addToDraft(`About my trip ${number}: `);
+      navigation.navigate('Chat');
+    },
+    [navigation],
+  );
+
   return (
     <CheckInPanelView
       history={useHistory()}
@@ -53,6 +63,7 @@ export function CheckInPanel(): ReactElement {
       unsent={useFollowing(state => state.trip?.ending ?? null)}
       start={isOnSale ? start : null}
       location={{ hasAlways: permission === 'always', onAllowAlways: () => void allowAlways() }}
+      onAskAbout={hasChat ? askAbout : undefined}
       onSignIn={isSignedIn ? undefined : () => void requestSignIn()}
     />
   );

@@ -23,6 +23,7 @@ interface CheckInPanelViewProps {
   /** Null when check-in is not on sale. */
   start: StartControls | null;
   location: { hasAlways: boolean; onAllowAlways: () => void };
+  onAskAbout?: (trip: CheckInTrip) => void;
   /** Given while the rider is not signed in. */
   onSignIn?: () => void;
 }
@@ -45,7 +46,7 @@ function EndNotice({ history, active, unsent }: CheckInPanelViewProps): ReactEle
   );
 }
 
-function Debt({ trips, owedCents }: History): ReactElement | null {
+function Debt({ trips, owedCents, wasRefused }: History): ReactElement | null {
   if (owedCents === 0) return null;
 
   return (
@@ -53,7 +54,11 @@ function Debt({ trips, owedCents }: History): ReactElement | null {
       tone="danger"
       icon={CircleAlert}
       title={`${formatMoney(owedCents, trips[0].currency)} is still to pay`}
-      message="Your payment was refused. Once you have a payment method that works, we charge it within the hour."
+      message={
+        wasRefused === false
+          ? 'You had no payment method that we could charge. Once you have one, we charge it within the hour.'
+          : 'Your payment was refused. Once you have a payment method that works, we charge it within the hour.'
+      }
     />
   );
 }
@@ -79,7 +84,9 @@ export function CheckInPanelView(props: CheckInPanelViewProps): ReactElement {
 
       {active ? <ActiveTrip {...active} {...location} /> : offer}
 
-      {trips && (start || trips.length > 0) && <TripHistory trips={trips} />}
+      {trips && (start || trips.length > 0) && (
+        <TripHistory trips={trips} onAsk={props.onAskAbout} />
+      )}
       {!trips && !onSignIn && <QueryState query={history} compact />}
     </>
   );

@@ -1,7 +1,14 @@
-import { checkInApi, tripDeadline, type CheckInTrip, type RequestOf } from '@halto/contract';
+import {
+  checkInApi,
+  MAX_SIGHTINGS,
+  tripDeadline,
+  type CheckInTrip,
+  type RequestOf,
+} from '@halto/contract';
 import { queueCall } from '../../../api';
 import { createStoredStore } from '../../../store';
-import { startTrack, type NamedStop, type Track } from '../utils/track';
+import type { NamedStop } from '../utils/logbook';
+import { startTrack, type Track } from '../utils/track';
 
 export interface Ending {
   stop: NamedStop | null;
@@ -24,21 +31,39 @@ interface Following {
   trip: FollowedTrip | null;
 }
 
+/** Version 1 noted no departures. A ride that is under way set off from its last halt, unwatched. */
+function fromVersion1({ requestedId, trip }: Following): Following {
+  if (!trip) return { requestedId, trip };
+
+  const { halt, phase, sightings } = trip.track;
+  const stopId = halt.stop?.id ?? sightings.at(-1)?.stopId ?? '';
+  const isOnBoard = phase === 'riding' || phase === 'halted';
+  const departure = isOnBoard
+    ? { stopId, timestamp: halt.timestamp, unseenSeconds: 0, isRide: true }
+    : null;
+  return { requestedId, trip: { ...trip, track: { ...trip.track, end: halt, departure } } };
+}
+
 export const useFollowing = createStoredStore<Following>({
   name: 'followedTrip',
-  version: 1,
+  version: 2,
+  migrate: stored => fromVersion1(stored as Following),
   initial: { requestedId: null, trip: null },
   owner: 'account',
   beforeWipe: ({ trip }) =>
     trip?.ending && queueCall(checkInApi.end, checkOutRequest(trip, trip.ending)),
 });
 
+export function unsentSightings({ track, sentCount }: FollowedTrip): Track['sightings'] {
+  return track.sightings.slice(sentCount, sentCount + MAX_SIGHTINGS);
+}
+
 export function checkOutRequest(
-  { id, track, sentCount }: FollowedTrip,
+  trip: FollowedTrip,
   { stop, at }: Ending,
 ): RequestOf<typeof checkInApi.end> {
-  const sightings = track.sightings.slice(sentCount);
-  return { params: { id }, body: { stopId: stop?.id ?? null, at, sightings } };
+  const sightings = unsentSightings(trip);
+  return { params: { id: trip.id }, body: { stopId: stop?.id ?? null, at, sightings } };
 }
 
 export function toFollow(trip: CheckInTrip): FollowedTrip {

@@ -1,10 +1,13 @@
 import { checkInApi, type CheckInTrip } from '@halto/contract';
 import { call, createSender, toApiError } from '../../../api';
-import { checkOutRequest, useFollowing, type FollowedTrip } from './followedTrip';
+import { checkOutRequest, unsentSightings, useFollowing, type FollowedTrip } from './followedTrip';
 import { keepTrip } from './history';
 
+/** A departure waits for the next arrival. */
 export function hasUnsent(trip: FollowedTrip | null): trip is FollowedTrip {
-  return trip !== null && (trip.ending !== null || trip.sentCount < trip.track.sightings.length);
+  return (
+    trip !== null && (trip.ending !== null || unsentSightings(trip).some(seen => !seen.leaving))
+  );
 }
 
 /** Null for a trip that the server no longer has. */
@@ -12,7 +15,7 @@ async function send(trip: FollowedTrip): Promise<CheckInTrip | null> {
   try {
     if (trip.ending) return await call(checkInApi.end, checkOutRequest(trip, trip.ending));
 
-    const sightings = trip.track.sightings.slice(trip.sentCount);
+    const sightings = unsentSightings(trip);
     return await call(checkInApi.report, { params: { id: trip.id }, body: { sightings } });
   } catch (error) {
     if (toApiError(error).code === 'unknown_trip') return null;

@@ -4,7 +4,8 @@ import type { LocationService } from '../../../device';
 import { toServerTime } from '../../../store';
 import { randomUuid } from '../../../utils/randomUuid';
 import type { Fix } from '../utils/fixes';
-import { isUsable } from '../utils/track';
+import { withNamedEnd } from '../utils/logbook';
+import { isUsable, lastFix } from '../utils/track';
 import {
   reconcileFollowedTrip,
   toFollow,
@@ -44,6 +45,9 @@ export function asFollowed(trip: CheckInTrip): FollowedTrip {
 /** Needs no signal: the check-out is on disk, with its time, before it is sent. */
 export async function endTrip(trip: CheckInTrip, ending: Ending): Promise<void> {
   const followed = asFollowed(trip);
-  await useFollowing.setState({ trip: { ...followed, ending: followed.ending ?? ending } });
+  const times = { lastFixAt: lastFix(followed.track).timestamp, now: Date.parse(ending.at) };
+  const track = ending.stop ? withNamedEnd(followed.track, ending.stop, times) : followed.track;
+
+  await useFollowing.setState({ trip: { ...followed, track, ending: followed.ending ?? ending } });
   await tripSender.sendNow();
 }

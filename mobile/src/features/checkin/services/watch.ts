@@ -11,7 +11,7 @@ import { knownStops } from './stopList';
 const NOTICE = 'You are checked in. Halto notices when you get off.';
 
 function endingOf({ track, deadline }: FollowedTrip, at: Date): Ending | null {
-  const { stop, timestamp } = track.halt;
+  const { stop, timestamp } = track.end;
   if (hasLeft(track, knownStops())) return { stop, at: new Date(timestamp).toISOString() };
 
   return at.getTime() > deadline ? { stop: null, at: at.toISOString() } : null;
@@ -26,7 +26,7 @@ function onPosition({ notifications }: Device, position: Position): void {
   const ending = endingOf({ ...before, track }, at);
   useFollowing.setState({ trip: { ...before, track, ending } });
 
-  if (ending || track.sightings !== before.track.sightings) void tripSender.sendNow();
+  if (ending || track.end !== before.track.end) void tripSender.sendNow();
   if (!ending) return;
 
   void notifications.show({

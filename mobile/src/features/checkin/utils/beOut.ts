@@ -1,21 +1,24 @@
 import type { CheckInStop } from '@halto/contract';
 import { secondsBetween, sureMetres, type Fix } from './fixes';
+import type { NamedStop } from './logbook';
 import { nearestStop } from './nearestStop';
-import { advanceAtOnce, lastFix, type NamedStop, type Track } from './track';
+import { advanceAtOnce, lastFix, type Track } from './track';
 
 // A trip ends at the time of getting off, so taking long to be sure costs the rider nothing.
 const LONGEST_WAIT_MINUTES = 65;
+/** Between stops. After it, the phone is in a house that a car or a bike took it to. */
+const LONGEST_HOLD_MINUTES = 150;
 const LONGEST_CHANGE = { minutes: 15, metres: 700 };
 const WAITING_AREA_METRES = 150;
 const FRESH_FIX_MS = 60_000;
 
-/** Whether the rider has left their last vehicle for good. The trip then ended at `track.halt`. */
+/** Whether the rider has left their last vehicle for good. The trip then ended at `track.end`. */
 export function hasLeft(track: Track, stops: readonly CheckInStop[]): boolean {
   const { phase, halt, slowSince, recent } = track;
-  // No one gets off between stops, however long the vehicle stands.
-  if (phase === 'riding' || (phase === 'halted' && !halt.stop)) return false;
+  if (phase === 'riding') return false;
 
   const minutes = secondsBetween(slowSince, lastFix(track)) / 60;
+  if (phase === 'halted' && !halt.stop) return minutes >= LONGEST_HOLD_MINUTES;
   if (minutes >= LONGEST_WAIT_MINUTES) return true;
   if (phase !== 'walking' || !halt.stop) return false;
 
@@ -33,5 +36,6 @@ export function stopOfCheckOut(
   const track = fix ? advanceAtOnce(before, fix, stops) : before;
   const isFresh = now.getTime() - lastFix(track).timestamp <= FRESH_FIX_MS;
   const isSure = track.phase === 'walking' || (track.phase !== 'riding' && isFresh);
-  return isSure ? track.halt.stop : null;
+  const isBetweenStops = track.phase === 'halted' && track.departure?.isRide;
+  return isSure && !isBetweenStops ? track.end.stop : null;
 }

@@ -1,4 +1,4 @@
-import type { CheckInStop, CheckInTrip, Place, Sighting } from '@halto/contract';
+import type { CheckInStop, CheckInTrip } from '@halto/contract';
 import {
   paceBetween,
   secondsBetween,
@@ -9,10 +9,18 @@ import {
   withLatest,
   type Fix,
 } from './fixes';
-import { nearestStop } from './nearestStop';
+import {
+  withArrival,
+  withDeparture,
+  withRide,
+  withUnseen,
+  type Logbook,
+  type NamedStop,
+} from './logbook';
+import { nearestStop, stopAt } from './nearestStop';
 
 /** Metres a second. */
-const PACE = { standing: 0.4, walking: 2.5, running: 5, fastestTrain: 70 };
+const PACE = { standing: 0.4, walking: 2.5, running: 5, cycling: 7, fastestTrain: 70 };
 
 const METRES = {
   /** A fix that is vaguer than this says nothing. */
@@ -26,22 +34,18 @@ const METRES = {
   rideWithoutSpeed: 500,
   /** A jam does not move this far at a walker's pace without standing. */
   walk: 120,
-  atStop: 100,
   leap: 300,
 };
 
 const LEAP_PROOF_MS = 30_000;
 const TUNNEL_SECONDS = { shortest: 30, longest: 45 * 60 };
 
-export type NamedStop = Pick<Place, 'id' | 'name'>;
-
 /** What the phone knows of a trip. It holds a handful of positions, and never the trail. */
-export interface Track {
+export interface Track extends Logbook {
   /** `halted` is a red light, a jam or a stop: nothing tells them apart until the rider walks. */
   phase: 'waiting' | 'riding' | 'halted' | 'walking';
-  /** Where the rider got off, if they did. The stop is null between stops, and when unknown. */
+  /** Where the phone last came to rest. The stop is null between stops, and when unknown. */
   halt: { stop: NamedStop | null; timestamp: number };
-  sightings: Sighting[];
   /** The latest fixes as they came, and smoothed. Both are oldest first, and never empty. */
   received: Fix[];
   recent: Fix[];
@@ -65,11 +69,13 @@ export function startTrack(trip: Pick<CheckInTrip, 'lastPlace' | 'lastSeenAt'>):
     received: Array.from({ length: SMOOTHING_FIXES }, () => fix),
     phase: 'waiting',
     halt: { stop: { id, name }, timestamp },
+    end: { stop: { id, name }, timestamp },
+    departure: null,
     sightings: [],
   };
 }
 
-function restingAt(fix: Fix): Omit<Track, 'phase' | 'halt' | 'sightings' | 'received'> {
+function restingAt(fix: Fix): Omit<Track, keyof Logbook | 'phase' | 'halt' | 'received'> {
   return {
     recent: [fix],
     leapAt: null,
@@ -112,12 +118,34 @@ function isLeap(track: Track, fix: Fix): boolean {
 
 /** Takes the trip up again at the far end of a stretch without positions. */
 function land(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
-  const landed = { ...track, ...restingAt(fix) };
-  if (wasCarried(track, fix)) return step({ ...landed, phase: 'riding' }, fix, stops);
+  const seconds = secondsBetween(lastFix(track), fix);
+  if (wasCarried(track, fix))
+    return emerge(withUnseen(submerge(track, stops), seconds), fix, stops);
 
   // At this pace the rider may have walked or ridden, so only one who was on foot keeps their stop.
+  const landed = { ...withUnseen(track, seconds), ...restingAt(fix) };
   if (track.phase === 'walking') return landed;
-  return { ...landed, phase: 'waiting', halt: { stop: null, timestamp: fix.timestamp } };
+  return {
+    ...landed,
+    phase: 'waiting',
+    halt: { stop: null, timestamp: fix.timestamp },
+    end: { ...track.end, stop: null },
+  };
+}
+
+/** Positions end at a station's entrance, which may be far from its middle. */
+function submerge(track: Track, stops: readonly CheckInStop[]): Track {
+  const fix = lastFix(track);
+  if (track.phase === 'riding') return withRide(track);
+
+  const wasOnBoard = track.phase === 'halted' && track.departure?.isRide;
+  return withRide(moveOff(track, (wasOnBoard ? stopAt : nearestStop)(stops, fix), fix));
+}
+
+function emerge(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
+  const track = step({ ...before, ...restingAt(fix), phase: 'riding' }, fix, stops);
+  const exit = track.phase === 'halted' && track.halt.stop;
+  return exit ? withArrival(track, exit, fix.timestamp) : track;
 }
 
 function wasCarried(track: Track, fix: Fix): boolean {
@@ -134,8 +162,18 @@ function step(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
   const isFast = speed >= PACE.walking;
   const isSpurt = isFast && sureMetres(before.fastSince, fix) >= METRES.spurt;
 
+  const last = lastFix(before);
+  const gap = secondsBetween(last, fix);
+  const movesOff =
+    isFast && before.phase !== 'riding' && before.fastSince.timestamp === last.timestamp;
+  const logged = movesOff
+    ? moveOff(before, stopAt(stops, last) ?? stopReached(before), last)
+    : before;
+
   const track: Track = {
-    ...before,
+    ...(gap > TUNNEL_SECONDS.shortest && before.phase === 'riding'
+      ? withUnseen(logged, gap)
+      : logged),
     recent: withLatest(before.recent, fix),
     leapAt: null,
     fastSince: isFast ? before.fastSince : fix,
@@ -144,33 +182,49 @@ function step(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
     strollingSince: isFast || speed < PACE.standing ? fix : before.strollingSince,
   };
 
-  if (track.phase === 'riding') return isFast ? track : haltAt(track, fix, stops);
-  if (hasSetOff(track, fix)) return { ...track, phase: 'riding' };
-  return sureMetres(track.strollingSince, fix) >= METRES.walk
-    ? { ...track, phase: 'walking' }
-    : track;
+  if (track.phase === 'riding' && !isFast)
+    return arriveIfAtStop(haltAt(track, fix, stops), fix, stops);
+  if (track.phase === 'riding' || hasSetOff(track, fix))
+    return { ...(speed > PACE.cycling ? withRide(track) : track), phase: 'riding' };
+
+  if (sureMetres(track.strollingSince, fix) < METRES.walk) return arriveIfAtStop(track, fix, stops);
+  // A ride that is under way may only be crawling.
+  return {
+    ...track,
+    phase: 'walking',
+    departure: track.departure?.isRide ? track.departure : null,
+  };
+}
+
+/** A vehicle that has arrived at the edge of a stop leaves from it, wherever the next fix falls. */
+function stopReached({ phase, halt, end }: Track): NamedStop | null {
+  return phase === 'halted' && end.timestamp >= halt.timestamp ? end.stop : null;
+}
+
+function moveOff(track: Track, stop: NamedStop | null, { timestamp }: Fix): Track {
+  return stop ? withDeparture(track, stop, timestamp) : track;
+}
+
+/** A vehicle may halt short of its stop and creep up to it. */
+function arriveIfAtStop(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
+  const stop = track.phase === 'halted' && track.departure?.isRide && stopAt(stops, fix);
+  return stop ? withArrival(track, stop, fix.timestamp) : track;
 }
 
 function hasSetOff({ phase, drivingSince }: Track, fix: Fix): boolean {
   const metres = sureMetres(drivingSince, fix);
   if (fix.metresPerSecond === null) return metres >= METRES.rideWithoutSpeed;
 
-  return metres >= (phase === 'halted' ? METRES.drivingOn : METRES.ride);
+  const isInVehicle = phase === 'halted' || fix.metresPerSecond > PACE.cycling;
+  return metres >= (isInVehicle ? METRES.drivingOn : METRES.ride);
 }
 
 function haltAt(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
-  const { timestamp } = fix;
-  const stopId = nearestStop(stops, fix, METRES.atStop)?.id;
-  const isNews = stopId !== undefined && stopId !== track.sightings.at(-1)?.stopId;
-
   return {
     ...track,
     phase: 'halted',
     slowSince: fix,
     strollingSince: fix,
-    halt: { stop: nearestStop(stops, fix), timestamp },
-    sightings: isNews
-      ? [...track.sightings, { stopId, at: new Date(timestamp).toISOString() }]
-      : track.sightings,
+    halt: { stop: nearestStop(stops, fix), timestamp: fix.timestamp },
   };
 }

@@ -7,11 +7,11 @@ import type { Ending } from '../services/followedTrip';
 const DISPUTES: Record<DisputeReason, string> = {
   timed_out: `No check-out within ${LONGEST_TRIP_HOURS} hours.`,
   end_unknown: 'We do not know where it ended.',
-  outside_area: 'It ended outside the tariff area.',
+  outside_area: 'It left the tariff area or used a long-distance service.',
 };
 
 const EXEMPTIONS: Record<NonNullable<CheckInTrip['exemption']>, string> = {
-  no_ride: 'You did not ride.',
+  no_ride: 'We found no ride by bus or train.',
   monthly_ticket: 'Covered by your monthly ticket.',
   waived: 'Customer service waived the fare.',
 };
@@ -24,7 +24,7 @@ export function formatElapsed(startAt: string, now: Date): string {
 
 export function describeEnding({ stop, at }: Ending): string {
   return stop
-    ? `Your trip ended at ${stop.name} at ${formatTime(at)}.`
+    ? `Your last stop was ${stop.name} at ${formatTime(at)}.`
     : 'We could not tell where your trip ended. Customer service settles it.';
 }
 
@@ -35,22 +35,31 @@ export function routeOf({ startPlace, lastPlace, exemption }: CheckInTrip): stri
   return `${startPlace.name} to ${lastPlace.name}`;
 }
 
-export function standingOf({ status, owed, exemption }: CheckInTrip): {
+export function standingOf({ status, owed, exemption, coveredBy, fareCents }: CheckInTrip): {
   label: string;
   tone: Tone;
 } {
   if (status === 'disputed') return { label: 'Disputed', tone: 'warning' };
-  if (exemption) return { label: 'No charge', tone: 'good' };
+  if (exemption || (coveredBy && fareCents === 0)) return { label: 'No charge', tone: 'good' };
   if (status !== 'billed') return { label: 'Provisional', tone: 'neutral' };
 
   return owed ? { label: 'Unpaid', tone: 'danger' } : { label: 'Billed', tone: 'good' };
 }
 
 /** Why a trip has no fare, or costs nothing. */
-export function noteOn({ disputeReason, exemption, fareCents }: CheckInTrip): string | null {
+export function noteOn({
+  disputeReason,
+  exemption,
+  coveredBy,
+  fareCents,
+}: CheckInTrip): string | null {
   if (disputeReason)
     return `${DISPUTES[disputeReason]} Nothing is charged until customer service settles it.`;
   if (exemption) return EXEMPTIONS[exemption];
+  if (coveredBy)
+    return fareCents === 0
+      ? `Covered by your ${coveredBy}.`
+      : `Partly covered by your ${coveredBy}.`;
 
   return fareCents === 0 ? 'Covered by your other fares that day.' : null;
 }

@@ -1,10 +1,11 @@
 import {
   kindOfProduct,
+  paymentsApi,
   RECEIPT_REFUSALS,
   type ProductKind,
   type ReceiptClaim,
 } from '@halto/contract';
-import { toApiError } from '../../../api';
+import { refresh, toApiError } from '../../../api';
 import { showToast } from '../../../components/ui';
 import type { Entitlement } from '../../../device';
 import { createStoredStore, currentSession, useAccountOwner } from '../../../store';
@@ -83,6 +84,7 @@ export async function deliver<Bought>(
       return { outcome: 'waiting' };
 
     await change(others);
+    void refresh(paymentsApi.listRefunds);
     throw error;
   } finally {
     beingSent.delete(receipt);

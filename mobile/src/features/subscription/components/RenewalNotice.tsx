@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner, Button } from '../../../components/ui';
 import { formatMoney } from '../../../utils';
 import { PaymentFailure, type PaymentState } from '../../payments';
-import { ticketToShow } from '../utils/standing';
+import { dueCents, ticketToShow } from '../utils/standing';
 
 interface RenewalNoticeProps {
   subscription: Subscription;
@@ -22,7 +22,7 @@ export function RenewalNotice({
   payment,
   onPay,
 }: RenewalNoticeProps): ReactElement | null {
-  const { dueMonth, priceCents, currency } = subscription;
+  const { dueMonth, currency } = subscription;
   const ticket = ticketToShow(subscription, now);
 
   if (!dueMonth) {
@@ -41,7 +41,7 @@ export function RenewalNotice({
       <Banner
         tone={ticket ? 'warning' : 'danger'}
         icon={CircleAlert}
-        title={`The payment for ${formatMonth(dueMonth)} failed`}
+        title={`${formatMonth(dueMonth)} is not paid`}
         message={
           ticket
             ? `Your ticket for ${formatMonth(ticket.month)} stays valid.`
@@ -50,7 +50,7 @@ export function RenewalNotice({
       >
         {onPay && (
           <Button
-            label={`Pay ${formatMoney(priceCents, currency)} now`}
+            label={`Pay ${formatMoney(dueCents(subscription), currency)} now`}
             variant="secondary"
             compact
             busy={payment.pending}

@@ -25,9 +25,9 @@ export function SubscriptionDetails({
   onCancel,
   onResume,
 }: SubscriptionControls & { subscription: Subscription }): ReactElement {
-  const { status, startMonth, lastPaidMonth, priceCents, currency } = subscription;
+  const { status, startMonth, lastPaidMonth, priceCents, formerPrice, currency } = subscription;
   const lastPaid = formatMonth(lastPaidMonth ?? startMonth);
-  const price = `${formatMoney(priceCents, currency)} a month`;
+  const monthly = (cents: number): string => `${formatMoney(cents, currency)} a month`;
 
   if (status === 'cancelling') {
     return (
@@ -38,7 +38,7 @@ export function SubscriptionDetails({
         />
         <ErrorBanner error={changeError} />
         <Button
-          label={`Keep it for ${price}`}
+          label={`Keep it for ${monthly(priceCents)}`}
           variant="secondary"
           busy={isChanging}
           onPress={() => onResume(subscription)}
@@ -50,7 +50,13 @@ export function SubscriptionDetails({
   return (
     <>
       <List>
-        <KeyValueRow label="Price" value={price} />
+        <KeyValueRow label="Price" value={monthly(formerPrice?.cents ?? priceCents)} />
+        {formerPrice && (
+          <KeyValueRow
+            label={`From ${formatMonth(formerPrice.until)}`}
+            value={monthly(priceCents)}
+          />
+        )}
         <KeyValueRow label="Start month" value={formatMonth(startMonth)} />
         <KeyValueRow label="Last month paid" value={lastPaid} />
         <PaymentMethodRow

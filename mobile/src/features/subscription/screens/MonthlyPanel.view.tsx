@@ -1,9 +1,8 @@
-import { formatMonth, type Subscription, type SubscriptionOffer } from '@halto/contract';
+import type { Subscription, SubscriptionOffer } from '@halto/contract';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
-import { Banner } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { PaymentWaiting, SalesUnavailable, type PaymentState } from '../../payments';
 import { MonthCard } from '../components/MonthCard';
@@ -51,21 +50,7 @@ export function MonthlyPanelView(props: MonthlyPanelViewProps): ReactElement {
   const now = useNow();
   const subscription = current.data?.subscription;
 
-  const refundNotice = subscription?.refundMonth && (
-    <Banner
-      tone="primary"
-      message={`${formatMonth(subscription.refundMonth)} was paid before you cancelled. Customer service refunds it.`}
-    />
-  );
-
-  if (!subscription || !isRunning(subscription, now)) {
-    return (
-      <>
-        {refundNotice}
-        <Offer {...props} />
-      </>
-    );
-  }
+  if (!subscription || !isRunning(subscription, now)) return <Offer {...props} />;
 
   return (
     <>
@@ -86,7 +71,6 @@ export function MonthlyPanelView(props: MonthlyPanelViewProps): ReactElement {
       )}
       <MonthCard subscription={subscription} now={now} />
       <SubscriptionDetails subscription={subscription} {...controls} />
-      {refundNotice}
     </>
   );
 }

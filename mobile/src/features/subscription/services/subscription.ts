@@ -1,4 +1,5 @@
 import {
+  formatMonth,
   MONTHLY_PRODUCT,
   paymentsApi,
   subscriptionsApi,
@@ -7,10 +8,11 @@ import {
 } from '@halto/contract';
 import { call, queueCall, refresh } from '../../../api';
 import { createMirror } from '../../../api/mirror';
+import { showToast } from '../../../components/ui';
 import type { Billing } from '../../../device';
 import { now } from '../../../store';
-import { purchase, type Redeem, type Sale } from '../../payments';
-import { isRunning } from '../utils/standing';
+import { addPaymentMethod, purchase, type Redeem, type Sale } from '../../payments';
+import { dueCents, isRunning } from '../utils/standing';
 
 const mirror = createMirror({
   name: 'subscription',
@@ -27,6 +29,7 @@ export const { useSync: useSubscriptionSync, useAnswer: useSubscription } = mirr
 
 async function keep(subscription: Subscription): Promise<Subscription> {
   await mirror.update(() => ({ subscription }));
+  void refresh(paymentsApi.listRefunds);
   return subscription;
 }
 
@@ -47,15 +50,32 @@ async function pay(billing: Billing, { id }: Subscription): Promise<Sale<Subscri
 }
 
 export async function subscribe(billing: Billing, startMonth: Month): Promise<Sale<Subscription>> {
-  return pay(billing, await keep(await call(subscriptionsApi.order, { body: { startMonth } })));
+  const ordered = await keep(await call(subscriptionsApi.order, { body: { startMonth } }));
+  if (ordered.dueMonth) return pay(billing, ordered);
+
+  showToast(`${formatMonth(startMonth)} is paid already`);
+  return { outcome: 'delivered', bought: ordered };
+}
+
+/** The payment sheet would take the new price, so it only stores a method for the server to charge. */
+async function payFormerPrice(billing: Billing, { id }: Subscription): Promise<Sale<Subscription>> {
+  const enrolment = await addPaymentMethod(billing);
+  if (enrolment.outcome !== 'delivered') return enrolment;
+
+  return {
+    outcome: 'delivered',
+    bought: await keep(await call(subscriptionsApi.renew, { params: { id } })),
+  };
 }
 
 /** Asks the server first: a renewal or another phone may have paid since the screen was drawn. */
 export async function payDueMonth(billing: Billing): Promise<Sale<Subscription>> {
   const { subscription } = await call(subscriptionsApi.read);
   await mirror.update(() => ({ subscription }));
+  if (!subscription?.dueMonth) return { outcome: 'dismissed' };
 
-  return subscription?.dueMonth ? pay(billing, subscription) : { outcome: 'dismissed' };
+  const hasFormerPrice = dueCents(subscription) < subscription.priceCents;
+  return hasFormerPrice ? payFormerPrice(billing, subscription) : pay(billing, subscription);
 }
 
 export async function cancelSubscription({ id }: Subscription): Promise<void> {

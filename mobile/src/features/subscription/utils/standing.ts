@@ -12,3 +12,8 @@ export function isRunning({ status, lastPaidMonth }: Subscription, now: Date): b
   if (lastPaidMonth === null || status === 'ended') return false;
   return status !== 'cancelling' || lastPaidMonth >= monthAt(now, regionTimeZone());
 }
+
+/** Less than the tariff's price while a rise is not yet in force for this rider. */
+export function dueCents({ dueMonth, formerPrice, priceCents }: Subscription): number {
+  return dueMonth && formerPrice && dueMonth < formerPrice.until ? formerPrice.cents : priceCents;
+}

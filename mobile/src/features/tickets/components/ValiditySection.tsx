@@ -31,6 +31,19 @@ export function ValiditySection({ choice, onChoose }: ValiditySectionProps): Rea
   );
 }
 
+function OutlastedWarning({ validUntil, outlastedBy }: Choice): ReactElement | null {
+  return (
+    outlastedBy && (
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        title={`This ticket ends at ${formatTime(validUntil)}`}
+        message={`The ${outlastedBy.productName} lasts longer, until ${formatTime(outlastedBy.validUntil)}.`}
+      />
+    )
+  );
+}
+
 export function EndsEarlyWarning({
   offer,
   choice,
@@ -38,7 +51,7 @@ export function EndsEarlyWarning({
   offer: TicketOffer;
   choice: Choice;
 }): ReactElement | null {
-  if (!choice.endsBeforeArrival) return null;
+  if (!choice.endsBeforeArrival) return <OutlastedWarning {...choice} />;
 
   const canStartLater = choice.start === 'now' && !choice.hasDeparted;
   const advice = canStartLater

@@ -20,6 +20,8 @@ export interface Choice extends Omit<TicketOrder, 'ridesId'> {
   validUntil: Date;
   hasDeparted: boolean;
   endsBeforeArrival: boolean;
+  /** For a day ticket near the day's end: a cheaper ticket that would be valid for longer. */
+  outlastedBy: { productName: string; validUntil: Date } | null;
 }
 
 /** The price for that many passengers, or for the nearest number that the product is sold for. */
@@ -53,7 +55,27 @@ export function completeChoice(offer: TicketOffer, picked: PartialChoice, now: D
     ...period,
     hasDeparted,
     endsBeforeArrival: period.validUntil < new Date(offer.arriveAt),
+    outlastedBy: 'until' in product.validity ? longerAndCheaper(offer, product, period) : null,
   };
+}
+
+/** The dearest such ticket, since the cheapest may be a concession. */
+function longerAndCheaper(
+  { products }: TicketOffer,
+  chosen: TicketProduct,
+  period: Pick<Choice, 'validFrom' | 'validUntil'>,
+): Choice['outlastedBy'] {
+  const priceOf = (product: TicketProduct): number => nearestPrice(product).priceCents;
+
+  const longer = products
+    .filter(product => priceOf(product) < priceOf(chosen))
+    .sort((a, b) => priceOf(b) - priceOf(a))
+    .map(({ productName, validity }) => ({
+      productName,
+      validUntil: validUntil(validity, period.validFrom, regionTimeZone()),
+    }))
+    .find(other => other.validUntil > period.validUntil);
+  return longer ?? null;
 }
 
 function usualStart(

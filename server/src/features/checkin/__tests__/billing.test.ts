@@ -2,7 +2,7 @@ import { checkInApi, paymentsApi } from '@halto/contract';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import type { SignedInClient } from '../../../../../test/server/apiClient';
-import { checkIn, checkOut, travel } from '../../../../../test/server/checkIns';
+import { checkIn, checkOut, sightingsOnTheWay, travel } from '../../../../../test/server/checkIns';
 import { addCard, subscribe } from '../../../../../test/server/purchases';
 import { loseNextChargeAnswer, startShop, type Shop } from '../../../../../test/server/sales';
 import { startTestServer } from '../../../../../test/server/testServer';
@@ -30,6 +30,13 @@ async function travelAt(...times: string[]) {
     setClock(time);
     await travel(shop, rider);
   }
+}
+
+/** Gives a function that sends the trip's check-out. */
+async function travelOffline() {
+  const trip = await checkIn(rider, 'lindach:hauptbahnhof');
+  const sightings = await sightingsOnTheWay(rider, 'lindach:hauptbahnhof', 'lindach:campus');
+  return () => checkOut(rider, trip, { ...sightings.at(-1)!, sightings });
 }
 
 async function runJobsAt(time: string) {
@@ -69,12 +76,12 @@ test('charges a day once it is over, in one payment capped at the day ticket', a
 test('waits for a trip that runs past 03:00, and starts a new day after it', async () => {
   await travelAt('01-05T08:00', '01-05T17:00');
   setClock('01-06T02:50');
-  const trip = await checkIn(rider);
-  await runJobsAt('01-06T03:11');
-  await checkOut(rider, trip, { stopId: 'lindach:campus', at: instant('01-06T03:10') });
-  await travelAt('01-06T03:20');
+  const sendCheckOut = await travelOffline();
+  await runJobsAt('01-06T03:55');
+  await sendCheckOut();
+  await travelAt('01-06T03:56');
 
-  await runJobsAt('01-06T04:11');
+  await runJobsAt('01-06T05:11');
   await runJobsAt('01-07T03:11');
 
   expect(paid()).toEqual([820, 340]);
@@ -95,7 +102,7 @@ test.each([
 });
 
 test('charges nothing for no ride, for a disputed trip, or to a monthly ticket', async () => {
-  await travel(shop, rider, { to: 'lindach:marktplatz' });
+  await travel(shop, rider, { to: 'lindach:hauptbahnhof' });
   await travel(shop, rider, { to: 'lindach:seestadt' });
   const holder = await newRider();
   await travel(shop, holder);
@@ -127,10 +134,10 @@ test('keeps to the cap for trips that are settled or sent after their day was bi
   const forgotten = await checkIn(rider);
   await travelAt('01-05T14:00', '01-05T17:00');
   setClock('01-05T20:00');
-  const offline = await checkIn(rider);
+  const sendCheckOut = await travelOffline();
   await runJobsAt('01-06T03:11');
 
-  await checkOut(rider, offline, { stopId: 'lindach:campus', at: instant('01-05T20:20') });
+  await sendCheckOut();
   await runJobsAt('01-06T09:11');
   await shop.app.features.checkIn.settle(forgotten.id, 'lindach:campus');
   await runJobsAt('01-08T09:11');
@@ -167,7 +174,7 @@ test("takes a lost answer for no refusal, and it stops no other rider's", async 
 });
 
 test("a day that cannot be closed stops no other rider's", async () => {
-  await travel(shop, rider, { to: 'lindach:theater' });
+  await travel(shop, rider, { to: 'lindach:ostbahnhof' });
   await travel(shop, await newRider());
 
   await shop.db.execute(
@@ -181,6 +188,32 @@ test("a day that cannot be closed stops no other rider's", async () => {
   expect(paid()).toEqual([340, 280]);
 });
 
+const unpaidMails = () =>
+  shop.inbox.messages.filter(mail => mail.to === rider.user.email && /not paid/.test(mail.subject));
+
+test('a spare card pays at once, and no mail asks for a new one', async () => {
+  await addCard(rider, shop.pay, 'refusing');
+  await travel(shop, rider);
+
+  await runJobsAt('01-06T03:11');
+
+  expect([paid(), unpaidMails()]).toEqual([[340], []]);
+});
+
+test('with no card to try, neither the history nor the mail speaks of a refusal', async () => {
+  await travel(shop, rider);
+  const [params] = (await rider.call(paymentsApi.listMethods)).paymentMethods;
+  await rider.call(paymentsApi.removeMethod, { params });
+
+  await runJobsAt('01-06T03:11');
+  expect(await history()).toMatchObject({ owedCents: 340, wasRefused: false });
+
+  await addCard(rider, shop.pay, 'refusing');
+  await runJobsAt('01-06T04:11');
+  expect(await history()).toMatchObject({ owedCents: 340, wasRefused: true });
+  expect(unpaidMails()).toMatchObject([{ text: expect.stringContaining('no payment method') }]);
+});
+
 describe('a refused charge', () => {
   beforeEach(async () => {
     rider = await shop.signIn();
@@ -192,7 +225,11 @@ describe('a refused charge', () => {
 
   test('stays owed, deactivates the method, is mailed once and is paid by the next one', async () => {
     const mails = shop.inbox.messages.filter(mail => mail.to === rider.user.email);
-    expect(await history()).toMatchObject({ owedCents: 340, trips: [{ owed: true }] });
+    expect(await history()).toMatchObject({
+      owedCents: 340,
+      wasRefused: true,
+      trips: [{ owed: true }],
+    });
     expect((await rider.call(paymentsApi.listMethods)).paymentMethods).toMatchObject([
       { active: false },
     ]);
@@ -221,8 +258,10 @@ test('an account that goes pays what it was told, and leaves no trip behind', as
   await travelAt('01-05T08:00');
   await travel(shop, rider, { to: 'lindach:seestadt' });
   setClock('01-05T12:00');
-  const sightings = [{ stopId: 'lindach:theater', at: instant('01-05T12:01') }];
-  await rider.call(checkInApi.report, { params: await checkIn(rider), body: { sightings } });
+  const params = await checkIn(rider);
+  setClock('01-05T12:09');
+  const sightings = [{ stopId: 'lindach:theater', at: instant('01-05T12:08') }];
+  await rider.call(checkInApi.report, { params, body: { sightings } });
 
   expect(await feature.readOpen(rider.user.id)).toEqual({
     isCheckedIn: true,

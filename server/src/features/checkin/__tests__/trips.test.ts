@@ -2,7 +2,7 @@ import { checkInApi, paymentsApi, regionApi, type CheckInTrip } from '@halto/con
 import { createLocalJWKSet, jwtVerify } from 'jose';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import type { SignedInClient } from '../../../../../test/server/apiClient';
-import { checkIn, checkOut, travel } from '../../../../../test/server/checkIns';
+import { checkIn, checkOut, sightingsOnTheWay, travel } from '../../../../../test/server/checkIns';
 import { addCard } from '../../../../../test/server/purchases';
 import { startShop, type Shop } from '../../../../../test/server/sales';
 import { startTestServer } from '../../../../../test/server/testServer';
@@ -29,8 +29,15 @@ beforeEach(async () => {
 });
 afterAll(() => shop.close());
 
-async function checkInUntil(time: string, stopId?: string) {
-  const trip = await checkIn(rider, stopId);
+// The S 2 of 08:18, as the first release of the app reports it: arrivals only.
+const toCampus = [
+  seen('ostbahnhof', '08:21'),
+  seen('gartenstadt-bahnhof', '08:24'),
+  seen('campus', '08:27'),
+];
+
+async function checkInUntil(time: string) {
+  const trip = await checkIn(rider, 'lindach:hauptbahnhof');
   shop.clock.set(at(time));
   return trip;
 }
@@ -81,7 +88,7 @@ describe('checking in', () => {
   });
 
   test('stops at 30 trips a day', async () => {
-    for (let made = 0; made < 30; made++) await travel(shop, rider, { minutes: 1 });
+    for (let made = 0; made < 30; made++) await travel(shop, rider, { to: 'lindach:hauptbahnhof' });
 
     await expect(checkIn(rider)).rejects.toThrow('too_many_trips');
   });
@@ -99,7 +106,7 @@ describe('checking in', () => {
 describe('checking out', () => {
   test('counts the zones on the way, and a second check-out changes nothing', async () => {
     const trip = await checkInUntil('08:40');
-    await report(trip, seen('campus', '08:27'));
+    await report(trip, ...toCampus);
     const ended = await checkOut(rider, trip, seen('waldheim', '08:33'));
 
     expect(ended).toMatchObject({
@@ -112,35 +119,67 @@ describe('checking out', () => {
   });
 
   test('is free with no ride, and not after a round trip', async () => {
-    const idle = await checkOut(rider, await checkInUntil('08:10'), seen('marktplatz', '08:10'));
-    const round = await checkOut(rider, await checkInUntil('09:00'), {
-      ...seen('marktplatz', '09:00'),
-      sightings: [seen('campus', '08:30')],
+    const idle = await checkOut(rider, await checkInUntil('08:10'), seen('hauptbahnhof', '08:10'));
+    const trip = await checkInUntil('08:30');
+    const back = await sightingsOnTheWay(rider, 'lindach:campus', 'lindach:hauptbahnhof');
+    shop.clock.set(at('09:30'));
+    const round = await checkOut(rider, trip, {
+      ...back.at(-1)!,
+      sightings: [...toCampus, ...back],
     });
 
     expect(idle).toMatchObject({ fareCents: 0, exemption: 'no_ride' });
-    expect(round).toMatchObject({ fareCents: 340, exemption: null });
+    expect(round).toMatchObject({ fareCents: 340, endPlace: { name: 'Hauptbahnhof' } });
   });
 
   test('does not charge for the time between arriving and checking out', async () => {
-    const trip = await checkInUntil('09:50');
-    await report(trip, seen('campus', '09:00'));
+    const trip = await checkInUntil('10:50');
+    await report(trip, ...toCampus);
 
-    expect(await checkOut(rider, trip, seen('campus', '09:50'))).toMatchObject({ fareCents: 340 });
+    expect(await checkOut(rider, trip, seen('campus', '10:50'))).toMatchObject({ fareCents: 340 });
   });
 
-  test('cannot undo a stop that was reported', async () => {
+  test('cannot undo a stop that was reported, however often', async () => {
     const trip = await checkInUntil('08:40');
-    await report(trip, seen('campus', '08:27'), seen('theater', '08:05'), seen('gone', '08:30'));
+    await report(trip, ...toCampus, seen('theater', '08:05'), seen('gone', '08:30'));
+    await report(trip, ...toCampus);
     expect((await latest()).lastPlace.name).toBe('Campus');
 
-    const ended = await checkOut(rider, trip, seen('marktplatz', '08:01'));
+    const ended = await checkOut(rider, trip, seen('hauptbahnhof', '08:01'));
     expect(ended).toMatchObject({ fareCents: 340, endAt: at('08:27') });
+  });
+
+  test('ends at the last stop that a run explains, and forgets the stops on the way', async () => {
+    const sightings = [...toCampus, seen('waldheim', '08:57')];
+    const ended = await checkOut(rider, await checkInUntil('09:10'), {
+      ...sightings[3],
+      sightings,
+    });
+
+    expect(ended).toMatchObject({ fareCents: 340, endPlace: { name: 'Campus' } });
+    expect(JSON.stringify(await shop.db.select().from(checkInTrips))).not.toMatch(
+      /ostbahnhof|waldheim/,
+    );
+  });
+
+  test('carries on a trip that was stored with zones in place of hops', async () => {
+    const trip = await checkInUntil('08:40');
+    await report(trip, ...toCampus);
+    await shop.db.update(checkInTrips).set({ hops: null, zones: ['100', '110'], exemption: null });
+
+    expect(await checkOut(rider, trip, seen('waldheim', '08:33'))).toMatchObject({
+      fareCents: 460,
+    });
   });
 
   test.each([
     ['with no stop', { stopId: null, at: at('08:30') }, 'end_unknown'],
     ['at a stop that the timetable has lost', seen('gone', '08:30'), 'end_unknown'],
+    [
+      'at a stop that no one run leads to, with nothing seen',
+      seen('sonnenberg', '08:01'),
+      'end_unknown',
+    ],
     ['in the future', seen('campus', '11:00'), 'end_unknown'],
     ['before checking in', seen('campus', '07:00'), 'end_unknown'],
     ['outside the tariff area', seen('seestadt', '08:30'), 'outside_area'],
@@ -156,7 +195,7 @@ describe('after six hours', () => {
 
   beforeEach(async () => {
     trip = await checkInUntil('13:59');
-    await report(trip, seen('campus', '08:27'), seen('waldheim', '08:33'));
+    await report(trip, ...toCampus, seen('waldheim', '08:33'));
     await shop.runJobs();
     expect(await staff().listDisputed()).toEqual([]);
 
@@ -193,6 +232,14 @@ describe('after six hours', () => {
 
     expect(await latest()).toMatchObject({ status: 'ended', fareCents });
     await expect(staff().settle(trip.id, null)).rejects.toThrow('no longer disputed');
+  });
+
+  test("staff find it by its number as typed, or by its rider's address", async () => {
+    const found = [{ id: trip.id, email: rider.user.email }];
+
+    expect(await staff().find(trip.number.toLowerCase().replaceAll('-', ' '))).toMatchObject(found);
+    expect(await staff().find(` ${rider.user.email.toUpperCase()}`)).toMatchObject(found);
+    expect(await staff().find('nobody@example.org')).toEqual([]);
   });
 
   test('staff find a stop of the tariff area as they type it', async () => {

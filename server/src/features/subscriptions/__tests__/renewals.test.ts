@@ -56,6 +56,13 @@ describe('renewing', () => {
     expect(await refundsDueTo(shop, rider.user.email)).toEqual([]);
   });
 
+  test('goes on to a spare card at once, and then mails nothing', async () => {
+    await addCard(rider, shop.pay, 'refusing');
+    await runJobsAt('01-28T08:00');
+
+    expect([charges(), warnings()]).toEqual([['refused', 'paid'], []]);
+  });
+
   test('catches up when no job ran before the month began', async () => {
     await runJobsAt('02-02T08:00');
 
@@ -82,16 +89,20 @@ describe('a new price', () => {
   const priceMails = () =>
     shop.inbox.messages.filter(mail => mail.to === rider.user.email && /price/.test(mail.subject));
 
-  function raisePrice() {
+  const amountsCharged = () =>
+    [...shop.store.provider.charges.values()].map(paid => paid.amountCents);
+
+  function raisePrice(cents = 700) {
     const monthly = shop.app.services.region.tariff!.monthly!;
-    monthly.cents += 700;
-    onTestFinished(() => void (monthly.cents -= 700));
+    monthly.cents += cents;
+    onTestFinished(() => void (monthly.cents -= cents));
   }
 
   test.each([
-    ['before the renewal', '01-15T08:00', '01-15T09:00', 'February', [7000, 7000]],
-    ['just as it is due', '01-26T23:00', '01-27T00:00', 'February', [7000, 7000]],
-    ['with a month paid ahead', '01-28T08:00', '01-28T09:00', 'March', [6300, 7000]],
+    ['30 days before a renewal', '01-24T22:00', '01-24T23:00', 'March', [6300, 7000, 7000]],
+    ['an hour too late for that', '01-25T00:00', '01-25T01:00', 'April', [6300, 6300, 7000]],
+    ['just as one is due', '01-26T23:00', '01-27T00:00', 'April', [6300, 6300, 7000]],
+    ['with a month paid ahead', '01-28T08:00', '01-28T09:00', 'April', [6300, 6300, 7000]],
   ])('%s is mailed at once, and once', async (_, before, after, month, amounts) => {
     await subscribe(rider, shop.pay, JANUARY);
     await runJobsAt(before);
@@ -102,11 +113,40 @@ describe('a new price', () => {
       { text: expect.stringMatching(`From ${month} 2027.*€70.00.*€63.00[^]*cancel`) },
     ]);
 
-    for (const time of ['01-29T08:00', '02-26T08:00']) await runJobsAt(time);
+    for (const time of ['01-29T08:00', '02-24T00:00', '03-28T08:00']) await runJobsAt(time);
     expect(priceMails()).toHaveLength(1);
-    expect([...shop.store.provider.charges.values()].map(paid => paid.amountCents)).toEqual(
-      amounts,
+    expect(amountsCharged()).toEqual(amounts);
+  });
+
+  test('that is lower holds at once, and a second rise has a notice of its own', async () => {
+    await subscribe(rider, shop.pay, JANUARY);
+    raisePrice(-300);
+    await runJobsAt('01-27T08:00');
+    raisePrice(1000);
+    await runJobsAt('01-28T08:00');
+    raisePrice(500);
+
+    for (const time of ['02-26T08:00', '03-28T08:00', '04-27T08:00']) await runJobsAt(time);
+    expect(amountsCharged()).toEqual([6000, 6000, 6000, 7500]);
+  });
+
+  test('is not asked of a rider who pays an unpaid month during the notice', async () => {
+    const params = await subscribe(rider, shop.pay, JANUARY);
+    const { paymentMethods } = await rider.call(paymentsApi.listMethods);
+    await rider.call(paymentsApi.removeMethod, { params: paymentMethods[0] });
+    raisePrice();
+    await runJobsAt('01-27T08:00');
+    setClock('02-02T08:00');
+
+    expect(await read()).toMatchObject({ dueMonth: FEBRUARY, formerPrice: { cents: 6300 } });
+    await expect(rider.call(subscriptionsApi.renew, { params })).rejects.toThrow(
+      'no payment method',
     );
+    await addCard(rider, shop.pay);
+    await Promise.all([1, 2].map(() => rider.call(subscriptionsApi.renew, { params })));
+
+    expect(await read()).toMatchObject({ status: 'active', lastPaidMonth: FEBRUARY });
+    expect(amountsCharged()).toEqual([6300]);
   });
 
   test('is mailed to a rider who has cancelled only if they take that back', async () => {

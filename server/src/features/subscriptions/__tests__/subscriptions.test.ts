@@ -1,5 +1,5 @@
-import { subscriptionsApi } from '@halto/contract';
-import { describe, expect, test, vi } from 'vitest';
+import { paymentsApi, subscriptionsApi } from '@halto/contract';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { addCard, subscribe } from '../../../../../test/server/purchases';
 import {
   forgetCustomer,
@@ -25,6 +25,8 @@ import {
 
 setUpScene();
 
+const shownRefunds = async () => (await rider.call(paymentsApi.listRefunds)).refunds;
+
 describe('ordering', () => {
   test("offers the current month through the 9th on the region's clocks", async () => {
     setClock('01-09T23:59');
@@ -44,6 +46,49 @@ describe('ordering', () => {
     await expect(order(FEBRUARY)).rejects.toThrow('already_subscribed');
     await expect(payDue()).rejects.toThrow('will refund it');
     expect(await refundsDueTo(shop, rider.user.email)).toMatchObject([{ amountCents: 6300 }]);
+    expect(await shownRefunds()).toMatchObject([{ amountCents: 6300, boughtName: null }]);
+  });
+
+  describe('again after cancelling a month that is paid', () => {
+    beforeEach(async () => {
+      await subscribe(rider, shop.pay, FEBRUARY);
+      await cancel();
+    });
+
+    test('asks for nothing, and renews as before', async () => {
+      expect(await shownRefunds()).toMatchObject([
+        { boughtName: expect.stringContaining('February') },
+      ]);
+      expect(await order(FEBRUARY)).toMatchObject({ status: 'active', dueMonth: null });
+      expect(await shownRefunds()).toEqual([]);
+
+      for (const time of ['01-28T08:00', '02-26T08:00']) await runJobsAt(time);
+      expect([charges(), (await read()).lastPaidMonth]).toEqual([['paid'], MARCH]);
+    });
+
+    test('from an earlier month renews with that payment', async () => {
+      await subscribe(rider, shop.pay, JANUARY);
+      expect(await shownRefunds()).toHaveLength(1);
+
+      await runJobsAt('01-28T08:00');
+      expect([charges(), await shownRefunds(), await covers('2027-02-02')]).toEqual([[], [], true]);
+    });
+
+    test('asks for it anew once it is refunded', async () => {
+      await shop.app.features.payments.payRefundDue((await shownRefunds())[0].id);
+
+      expect(await order(FEBRUARY)).toMatchObject({ status: 'pending', dueMonth: FEBRUARY });
+    });
+  });
+
+  test('lets staff find the ticket by its number or address', async () => {
+    const { externalRef: number } = await subscribe(rider, shop.pay, JANUARY);
+    const { email } = rider.user;
+
+    for (const search of [number.toLowerCase(), email])
+      expect(await shop.app.features.subscriptions.find(search)).toMatchObject([
+        { number, email, status: 'active', lastPaidMonth: JANUARY },
+      ]);
   });
 
   test('with a refused first payment gives no barcode until a retry succeeds', async () => {

@@ -1,0 +1,184 @@
+import { metresBetween } from '@halto/contract';
+import {
+  gapBetween,
+  LATENESS,
+  latenessOf,
+  SLACK,
+  wentStraightOn,
+  type Fit,
+  type Halt,
+  type Hop,
+  type RideMade,
+} from './hops';
+
+/** A hop from one of a run's stops to its next counts 1, and each doubt halves that. */
+const EVIDENCE = {
+  least: 0.5,
+  /** A car meets a few red lights beside a bus's stops, but nobody gets on before or off after. */
+  forOpenEnd: 3,
+};
+/** Seconds of lateness that are believed for each hop after the first. */
+const LATENESS_PER_HOP = 7 * 60;
+/** No car keeps a run's times at so many stops, however many others the run passes. */
+const HALTS_BEYOND_CHANCE = 5;
+/** With more, the rider may have changed to a car that went the same way. */
+const LAST_HOP = { doubts: 3, secondsLost: 120 };
+
+const CHANGE = { metres: 1000, metresPerSecond: 2, blurMetres: 200 };
+
+/** Hops in a row that one run explains. */
+interface Chain {
+  fit: Fit;
+  before: Chain | null;
+  /** The first hop, and the one after the last. */
+  first: number;
+  next: number;
+  halts: number;
+  doubts: number;
+  evidence: number;
+  lateness: number;
+}
+
+interface Explanation {
+  rides: RideMade[];
+  /** The trip went on out of the phone's sight, in a way that no one run explains. */
+  isInDoubt: boolean;
+}
+
+/** The rides that the timetable explains, for a rider who checked in at `start`. */
+export function explainHops(start: Halt, hops: readonly Hop[]): Explanation {
+  const chains = withoutChanceFits(start, hops, bestCover(chainsByLastHop(hops)));
+
+  const rest = hops.slice(chains.at(-1)?.next ?? 0);
+  return {
+    rides: chains.map(toRide),
+    isInDoubt: rest.some(wasUnseen) || (chains.length === 0 && rest.some(mayHaveBeenUnseen)),
+  };
+}
+
+function wasUnseen({ from, to, unseenSeconds }: Hop): boolean {
+  return to !== null && (unseenSeconds ?? 0) > (to.time - from.time) / 2;
+}
+
+function mayHaveBeenUnseen({ unseenSeconds, fits }: Hop): boolean {
+  return unseenSeconds === null && fits.some(fit => latenessOf(fit) <= LATENESS.slight);
+}
+
+function chainsByLastHop(hops: readonly Hop[]): Chain[][] {
+  const chains: Chain[][] = [];
+
+  for (const [index, { fits }] of hops.entries()) {
+    chains[index] = fits.map(fit => {
+      const first = index + 1 - fit.hopCount;
+      const [before = null] = (chains[first - 1] ?? [])
+        .filter(chain => staysOnBoard(chain.fit, fit))
+        .sort((a, b) => b.evidence - a.evidence);
+
+      return {
+        fit,
+        before,
+        first: before?.first ?? first,
+        next: index + 1,
+        halts: (before?.halts ?? 0) + 1,
+        doubts: (before?.doubts ?? 0) + fit.doubts,
+        evidence: (before?.evidence ?? 0) + 0.5 ** fit.doubts,
+        lateness: Math.max(before?.lateness ?? 0, latenessOf(fit)),
+      };
+    });
+  }
+  return chains;
+}
+
+function staysOnBoard(arriving: Fit, leaving: Fit): boolean {
+  return arriving.run === leaving.run && gapBetween(arriving.behind[1], leaving.behind[0]) <= SLACK;
+}
+
+/** On a busy line some run is always a little late, so more lateness takes more evidence. */
+function isBelievable({ halts, doubts, evidence, lateness }: Chain, openEnds = 0): boolean {
+  const left = evidence - openEnds * EVIDENCE.forOpenEnd;
+  return (
+    (doubts <= halts || halts >= HALTS_BEYOND_CHANCE) &&
+    left >= EVIDENCE.least &&
+    lateness <= LATENESS.slight + Math.max(0, Math.floor(left) - 1) * LATENESS_PER_HOP
+  );
+}
+
+function mayEnd({ fit, before }: Chain): boolean {
+  const lost = before ? gapBetween(before.fit.behind[1], fit.behind[1]) : 0;
+  return fit.doubts <= LAST_HOP.doubts && lost <= LAST_HOP.secondsLost;
+}
+
+interface Cover {
+  chains: Chain[];
+  hopCount: number;
+  evidence: number;
+  zoneCount: number;
+}
+
+function betterFirst(a: Cover, b: Cover): number {
+  return (
+    b.hopCount - a.hopCount ||
+    a.chains.length - b.chains.length ||
+    b.evidence - a.evidence ||
+    a.zoneCount - b.zoneCount
+  );
+}
+
+/** The chains that together explain the most hops. */
+function bestCover(chainsByHop: Chain[][]): Chain[] {
+  const upTo: Cover[] = [{ chains: [], hopCount: 0, evidence: 0, zoneCount: 0 }];
+
+  for (const [index, chains] of chainsByHop.entries()) {
+    const covers = chains
+      .filter(chain => isBelievable(chain) && mayEnd(chain))
+      .map(chain => {
+        const before = upTo[chain.first];
+        return {
+          chains: [...before.chains, chain],
+          hopCount: before.hopCount + chain.next - chain.first,
+          evidence: before.evidence + chain.evidence,
+          zoneCount: before.zoneCount + chain.fit.zones.length,
+        };
+      });
+    upTo.push([upTo[index], ...covers].sort(betterFirst)[0]);
+  }
+  return upTo[chainsByHop.length].chains;
+}
+
+function isWalk(from: Halt, to: Halt): boolean {
+  const inTime = CHANGE.blurMetres + (to.time - from.time) * CHANGE.metresPerSecond;
+  return metresBetween(from, to) <= Math.min(CHANGE.metres, inTime);
+}
+
+/** Drops the short chains that lie within a longer drive. That may lay their neighbours open too. */
+function withoutChanceFits(start: Halt, hops: readonly Hop[], chains: Chain[]): Chain[] {
+  function gotOn({ first }: Chain, before?: Chain): boolean {
+    const lastOnFoot = first === 0 ? start : before?.next === first && hops[first - 1].to;
+    return lastOnFoot ? isWalk(lastOnFoot, hops[first].from) : false;
+  }
+
+  function gotOff({ next }: Chain, after?: Chain): boolean {
+    const onward = hops.at(next);
+    if (!onward || onward.unseenSeconds === null || after?.first === next) return true;
+    return !wentStraightOn(hops[next - 1], onward);
+  }
+
+  const kept = chains.filter((chain, index) => {
+    const ends = [gotOn(chain, chains[index - 1]), gotOff(chain, chains[index + 1])];
+    return isBelievable(chain, ends.filter(isClosed => !isClosed).length);
+  });
+  return kept.length < chains.length ? withoutChanceFits(start, hops, kept) : kept;
+}
+
+function toRide({ fit, before }: Chain): RideMade {
+  const { start, end, zones, stopId, leavesTariff } = fit;
+  const soFar = before && toRide(before);
+
+  return {
+    start: soFar?.start ?? start,
+    end,
+    zones: [...new Set([...(soFar?.zones ?? []), ...zones])],
+    stopId,
+    leavesTariff: leavesTariff || (soFar?.leavesTariff ?? false),
+  };
+}

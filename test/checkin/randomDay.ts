@@ -1,0 +1,137 @@
+import { metresBetween } from '@halto/contract';
+import {
+  buildSnapshot,
+  dayFare,
+  FeedIndex,
+  NO_LIVE_DATA,
+  readLiveFeed,
+  type LoadedRegion,
+} from '@halto/planner';
+import { priceDay, totalFare } from '../../server/src/features/checkin/dayPrices';
+import type { StopDirectory } from '../../server/src/features/checkin/stops';
+import type { TripRow } from '../../server/src/features/checkin/tables';
+import { afterCheckOut } from '../../server/src/features/checkin/transitions';
+import { delayed, messageOf } from '../../planner/src/live/__tests__/messages';
+import { chance } from '../../dev/demo-region/random';
+import { Outing } from './Outing';
+import { detect } from './phone';
+import { seededRandom } from './receiver';
+
+/** Up to three rides with waits and changes, and then home on foot, by bike or by car. */
+function randomOuting(
+  region: LoadedRegion,
+  stops: StopDirectory,
+  start: number,
+  random: () => number,
+) {
+  const { groups } = region.timetable;
+  const between = (least: number, most: number) => least + random() * (most - least);
+  const oneOf = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+  const served = groups.filter(group => group.callCount > 0 && stops.find(group.id)!.inArea);
+  const near = (metres: number) =>
+    served.filter(group => metresBetween(group, outing.trace.last) < metres);
+
+  let here = oneOf(served);
+  const outing = new Outing(region, here, start, random);
+  const story = [here.name];
+  const delays: Record<string, number> = {};
+
+  for (let rides = oneOf([0, 1, 1, 1, 2, 2, 3]); rides > 0; rides--) {
+    const run = oneOf(
+      outing
+        .departures(here, 4)
+        .filter(({ calls }) => calls[0].plannedDeparture < outing.now + 50 * 60),
+    );
+    if (!run) break;
+
+    const calls = run.calls.slice(0, Math.floor(between(2, run.calls.length + 1)));
+    const tunnel = run.line.mode === 'rail' && random() < 0.3 ? calls.slice(1, -1).slice(-2) : [];
+    const lateSeconds = random() < 0.9 ? between(-20, 150) : between(150, 600);
+    outing.ride(
+      { ...run, calls },
+      {
+        lateSeconds,
+        passes: 0.2,
+        lights: 0.25,
+        isUnseen: call => tunnel.some(dark => dark === call),
+      },
+    );
+    delays[run.tripId] = Math.round(lateSeconds + between(-45, 45));
+    here = groups[calls.at(-1)!.group];
+    story.push(
+      `${run.line.name}, ${Math.round(lateSeconds)} s late, ${calls.length - 1} stops to ${here.name}`,
+    );
+
+    if (rides > 1 && random() < 0.3) outing.walk((here = oneOf(near(450)) ?? here));
+  }
+
+  const home = oneOf(['walk', 'walk', 'bike', 'lift', 'own car']);
+  if (home === 'own car') outing.walk(outing.pointAway(between(150, 500)));
+  outing.stand(home === 'bike' ? between(10, 120) : between(30, 1200));
+
+  if (home !== 'walk') {
+    // Cars and bikes mostly share the road with a bus line, and often end beside one of its stops.
+    const bus = oneOf(outing.departures(here, 4).filter(({ line }) => line.mode === 'bus'));
+    const road = bus && random() < 0.7 ? bus.calls.slice(1, Math.floor(between(5, 16))) : [];
+    const way = road.length >= 4 ? road : [...road, outing.pointAway(between(1000, 5000))];
+    outing.drive(way, home === 'bike' ? between(3.5, 6.2) : between(9, 15), 0.25);
+  }
+  outing.walk(outing.pointAway(between(20, 900)));
+  outing.stand(160 * 60);
+  return { outing, delays, story: [...story, home].join(' > ') };
+}
+
+function liveTimes({ timetable }: LoadedRegion, delays: Record<string, number>, time: number) {
+  const now = new Date(time * 1000);
+  const feeds = Object.entries(delays).map(([id, seconds]) => {
+    const [feed, tripId] = id.split(/:(.*)/);
+    const message = messageOf([delayed(tripId, seconds)], { timestamp: time });
+    return readLiveFeed(new FeedIndex(timetable, feed), message, now);
+  });
+  return buildSnapshot(timetable, feeds, now);
+}
+
+/** One rider's day, through the app's detection and the server's matching. Half have live times. */
+export function playDay(region: LoadedRegion, stops: StopDirectory, morning: number, seed: string) {
+  const random = seededRandom(Math.floor(chance(seed) * 2 ** 32));
+  const starts = [0, 9]
+    .slice(0, random() < 0.5 ? 1 : 2)
+    .map(hours => morning + Math.round((hours + 3 * random()) * 3600));
+  const played = starts.map(start => randomOuting(region, stops, start, random));
+  const hasLiveTimes = random() < 0.5;
+
+  const trips = played.map(({ outing, delays }) => {
+    const live = hasLiveTimes ? liveTimes(region, delays, outing.start) : NO_LIVE_DATA;
+    const matching = { region, stops, realtime: { snapshot: () => live } };
+    const { place } = stops.find(outing.from.id)!;
+    const startAt = new Date(outing.start * 1000);
+    const checkOut = detect(
+      outing,
+      { lastPlace: place, lastSeenAt: startAt.toISOString() },
+      stops.list.stops,
+      outing.start,
+    );
+    const trip: Partial<TripRow> = {
+      status: 'active',
+      startAt,
+      startPlace: place,
+      lastSeenAt: startAt,
+      lastPlace: place,
+      hops: [],
+    };
+    return afterCheckOut(trip as TripRow, checkOut, {
+      ...matching,
+      now: new Date(outing.now * 1000),
+    });
+  });
+
+  return {
+    seed,
+    stories: played.map(({ story }, index) => `${story} (${trips[index].status})`),
+    trueCents: dayFare(
+      region.tariff!,
+      played.flatMap(({ outing }) => outing.rides),
+    ),
+    chargedCents: totalFare(priceDay(region.tariff!, trips, [])),
+  };
+}
