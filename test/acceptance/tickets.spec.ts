@@ -1,5 +1,8 @@
-import { subscriptionsApi, ticketsApi } from '@halto/contract';
+import { createPublicKey, verify } from 'node:crypto';
+import { paymentsApi, subscriptionsApi, ticketsApi } from '@halto/contract';
 import type { Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
 import { buyTicket, payAt, subscribe } from '../server/purchases';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, shown } from './support/locators';
@@ -106,4 +109,55 @@ test('a ticket that was paid in a dead spot arrives with the signal', async ({
 
   await expect(barcodes(page)).toBeVisible();
   expect((await rider.call(ticketsApi.list)).tickets).toMatchObject([{ status: 'issued' }]);
+});
+
+test('an independent reader decodes the wallet, and the published key verifies it', async ({
+  page,
+  backstage,
+  rider,
+}) => {
+  const { number } = await buyTicket(rider, payAt(backstage));
+  await page.goto('/');
+  await tab(page, 'Tickets').click();
+  await expect(barcodes(page)).toBeInViewport({ ratio: 1 });
+
+  const { data, width, height } = PNG.sync.read(await page.screenshot());
+  const read = jsQR(new Uint8ClampedArray(data), width, height);
+  const [header, claims, signature] = read!.data.split('.');
+
+  const { keys } = await rider.call(paymentsApi.barcodeKeys);
+  const key = createPublicKey({ key: keys[0], format: 'jwk' });
+  const isSigned = (text: string) =>
+    verify(null, Buffer.from(text), key, Buffer.from(signature, 'base64url'));
+
+  expect([isSigned(`${header}.${claims}`), isSigned(`${header}.${claims}A`)]).toEqual([
+    true,
+    false,
+  ]);
+  expect(JSON.parse(Buffer.from(claims, 'base64url').toString())).toMatchObject({
+    jti: number,
+    product: 'single.2',
+    zones: ['100', '110'],
+  });
+});
+
+test('a cancelled month is shown as due back, and ordering it again costs nothing', async ({
+  page,
+  backstage,
+  rider,
+}) => {
+  await subscribe(rider, payAt(backstage), '2027-02-01');
+  await page.goto('/');
+  await tab(page, 'Tickets').click();
+  await tab(page, 'Monthly ticket').click();
+  await button(page, 'Cancel monthly ticket').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(shown(page, '€63.00 is due back to you')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'February 2027' }).click();
+  await button(page, 'Subscribe and pay €63.00').click();
+
+  await expect(shown(page, 'Not yet valid')).toBeVisible();
+  await expect(shown(page, /is due back/)).toHaveCount(0);
 });

@@ -33,7 +33,6 @@ export const refundSchema = z.object({
   boughtName: z.string().nullable(),
   amountCents: centsSchema,
   currency: z.string(),
-  paidAt: instantSchema,
 });
 export type Refund = z.infer<typeof refundSchema>;
 

@@ -9,7 +9,12 @@ const tariffOf = (...products: object[]) =>
   tariffSchema.parse({
     currency: 'EUR',
     zones: ZONES,
-    products: products.map((product, code) => ({ code: `p${code}`, name: 'Ticket', ...product })),
+    products: products.map((product, code) => ({
+      code: `p${code}`,
+      name: 'Ticket',
+      concession: false,
+      ...product,
+    })),
   });
 const single = { validMinutes: 90, centsByZonesTouched: [200, 300, 450] };
 const day = { validUntil: '03:00', centsByZonesTouched: [500, 800, 1200] };

@@ -75,12 +75,11 @@ export async function listOwedTo(db: Queryable, userId: string): Promise<Refund[
     .where(and(eq(payments.userId, userId), isOwedBack))
     .orderBy(payments.createdAt);
 
-  return rows.map(({ id, purpose, description, amountCents, currency, createdAt }) => ({
+  return rows.map(({ id, purpose, description, amountCents, currency }) => ({
     id,
     boughtName: purpose === 'unmatched' ? null : description,
     amountCents,
     currency,
-    paidAt: createdAt.toISOString(),
   }));
 }
 

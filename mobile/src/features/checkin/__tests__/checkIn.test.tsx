@@ -96,7 +96,10 @@ test('keeps the barcode and a check-out with no signal, and sends its true time 
   expect(await screen.findByLabelText(/Marktplatz to Stadtpark.*Provisional/)).toBeOnTheScreen();
   const [{ body }] = api.requests(checkInApi.end);
   expect(Date.parse(body.at)).toBeLessThanOrEqual(checkedOutBy);
-  expect(body.sightings).toMatchObject([{ stopId: stops.stadtpark.id }]);
+  expect(body.sightings).toMatchObject([
+    { stopId: stops.marktplatz.id, leaving: true },
+    { stopId: stops.stadtpark.id },
+  ]);
 });
 
 async function checkedOutOffline() {
@@ -171,4 +174,58 @@ test("does not follow another phone's trip, and asks before ending it at a guess
   expect(await screen.findByLabelText(/Disputed/)).toBeOnTheScreen();
   expect(api.requests(checkInApi.end)).toMatchObject([{ body: { stopId: null } }]);
   expect(device.location.watch).not.toHaveBeenCalledWith(expect.anything(), expect.anything());
+});
+
+test('reports a stop that the rider names as reached unseen', async () => {
+  const { api } = await openCheckIn({
+    phone: { permission: 'always', position: stops.hauptbahnhof },
+    prepare: standIn => (standIn.controls.checkIn.trips = [activeTripOf()]),
+  });
+
+  await tap('Check out');
+  await tap('Yes, check out');
+
+  await screen.findByLabelText(/Provisional/);
+  const [sighting] = api.requests(checkInApi.end)[0].body.sightings!;
+  expect(sighting.stopId).toBe(stops.hauptbahnhof.id);
+  expect(sighting.unseenSeconds).toBeGreaterThan(600);
+});
+
+test('mends its notice when the server finds no ride', async () => {
+  const { api, device, move } = await checkedIn();
+  api.on(checkInApi.end, ({ params }) =>
+    tripOf(0, { ...params, lastPlace: stops.marktplatz, exemption: 'no_ride' }),
+  );
+
+  await move(stops.hauptbahnhof, 10);
+  await move({ lat: 49.561, lon: 10.188 }, 1.4);
+
+  await waitFor(() =>
+    expect(device.notifications.show).toHaveBeenLastCalledWith(
+      expect.objectContaining({ body: 'We found no ride by bus or train.', sound: false }),
+    ),
+  );
+});
+
+test('a row names the ticket that covers it, and leads to the chat with its number', async () => {
+  const trip = tripOf(1, { fareCents: 0, coveredBy: 'Day ticket' });
+  await openCheckIn({ prepare: standIn => (standIn.controls.checkIn.trips = [trip]) });
+
+  await tap(/Covered by your Day ticket.*Trip 4T8C-W2NM-60RH/);
+
+  expect(await screen.findByDisplayValue(/About my trip 4T8C-W2NM-60RH/)).toBeOnTheScreen();
+});
+
+test.each([
+  [true, /Your payment was refused/],
+  [false, /You had no payment method/],
+])('says why a bill is unpaid (refused: %s)', async (wasRefused, why) => {
+  const history = {
+    trips: [tripOf(1, { status: 'billed', owed: true })],
+    owedCents: 340,
+    wasRefused,
+  };
+  await openCheckIn({ prepare: api => api.on(checkInApi.list, () => history) });
+
+  expect(await screen.findByText(why)).toBeOnTheScreen();
 });

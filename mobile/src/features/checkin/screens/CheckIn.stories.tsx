@@ -34,6 +34,7 @@ const meta = {
     unsent: null,
     start,
     location: { ...whileUsing, hasAlways: true },
+    onAskAbout: action('ask'),
   },
 } satisfies Meta<typeof CheckInPanelView>;
 
@@ -94,6 +95,7 @@ export const History: Story = {
       trips: [
         tripOf(1, { ...during('07:20', '07:38'), ...back, fareCents: 0 }),
         tripOf(2),
+        tripOf(6, { ...during('05:40', '05:58'), fareCents: 0, coveredBy: 'Single ticket' }),
         tripOf(3, {
           ...during('17:05', '23:05', '2027-01-06'),
           lastPlace: longName,

@@ -31,17 +31,16 @@ interface Following {
   trip: FollowedTrip | null;
 }
 
-/** Version 1 noted no departures. A ride that is under way set off from its last halt, unwatched. */
+/** Version 1 noted no departures. The server then takes a ride to have left from its last arrival. */
 function fromVersion1({ requestedId, trip }: Following): Following {
   if (!trip) return { requestedId, trip };
 
-  const { halt, phase, sightings } = trip.track;
-  const stopId = halt.stop?.id ?? sightings.at(-1)?.stopId ?? '';
-  const isOnBoard = phase === 'riding' || phase === 'halted';
-  const departure = isOnBoard
-    ? { stopId, timestamp: halt.timestamp, unseenSeconds: 0, isRide: true }
-    : null;
-  return { requestedId, trip: { ...trip, track: { ...trip.track, end: halt, departure } } };
+  const { halt, phase } = trip.track;
+  const ride = phase === 'riding' || phase === 'halted' ? { unseenSeconds: 0 } : null;
+  return {
+    requestedId,
+    trip: { ...trip, track: { ...trip.track, end: halt, departure: null, ride } },
+  };
 }
 
 export const useFollowing = createStoredStore<Following>({

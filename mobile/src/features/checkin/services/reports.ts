@@ -10,6 +10,13 @@ export function hasUnsent(trip: FollowedTrip | null): trip is FollowedTrip {
   );
 }
 
+let latestAnswer: CheckInTrip | null = null;
+
+/** The trip as the server last answered a report of it. */
+export function answerAbout(id: string): CheckInTrip | null {
+  return latestAnswer?.id === id ? latestAnswer : null;
+}
+
 /** Null for a trip that the server no longer has. */
 async function send(trip: FollowedTrip): Promise<CheckInTrip | null> {
   try {
@@ -28,6 +35,7 @@ async function sendUntilDone(): Promise<void> {
   if (!hasUnsent(sent)) return;
 
   const answer = await send(sent);
+  latestAnswer = answer;
   if (answer) await keepTrip(answer);
 
   await useFollowing.setState(({ trip }) => {

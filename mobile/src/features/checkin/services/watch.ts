@@ -3,9 +3,9 @@ import { holdSentPositions } from '../../../hooks/useSentPosition';
 import { toServerTime } from '../../../store';
 import { hasLeft } from '../utils/beOut';
 import { advance } from '../utils/track';
-import { describeEnding } from '../utils/tripWords';
+import { describeCorrection, describeEnding } from '../utils/tripWords';
 import { useFollowing, type Ending, type FollowedTrip } from './followedTrip';
-import { tripSender } from './reports';
+import { answerAbout, tripSender } from './reports';
 import { knownStops } from './stopList';
 
 const NOTICE = 'You are checked in. Halto notices when you get off.';
@@ -17,7 +17,26 @@ function endingOf({ track, deadline }: FollowedTrip, at: Date): Ending | null {
   return at.getTime() > deadline ? { stop: null, at: at.toISOString() } : null;
 }
 
-function onPosition({ notifications }: Device, position: Position): void {
+/** The rider hears of it at once. If the last ride turns out to end elsewhere, the text is mended. */
+async function checkOut({ notifications }: Device, id: string, ending: Ending): Promise<void> {
+  const notify = (body: string, isNews: boolean): void =>
+    void notifications.show({
+      id: 'checked-out',
+      title: 'You are checked out',
+      body,
+      sound: isNews,
+      vibrate: isNews,
+    });
+
+  notify(describeEnding(ending), true);
+  await tripSender.sendNow();
+
+  const answer = answerAbout(id);
+  const correction = answer && describeCorrection(ending, answer);
+  if (correction) notify(correction, false);
+}
+
+function onPosition(device: Device, position: Position): void {
   const before = useFollowing.getState().trip;
   if (!before || before.ending) return;
 
@@ -26,16 +45,8 @@ function onPosition({ notifications }: Device, position: Position): void {
   const ending = endingOf({ ...before, track }, at);
   useFollowing.setState({ trip: { ...before, track, ending } });
 
-  if (ending || track.end !== before.track.end) void tripSender.sendNow();
-  if (!ending) return;
-
-  void notifications.show({
-    id: 'checked-out',
-    title: 'You are checked out',
-    body: describeEnding(ending),
-    sound: true,
-    vibrate: true,
-  });
+  if (ending) void checkOut(device, before.id, ending);
+  else if (track.end !== before.track.end) void tripSender.sendNow();
 }
 
 let stopFollowing: (() => void) | undefined;

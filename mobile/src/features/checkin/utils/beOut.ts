@@ -36,6 +36,6 @@ export function stopOfCheckOut(
   const track = fix ? advanceAtOnce(before, fix, stops) : before;
   const isFresh = now.getTime() - lastFix(track).timestamp <= FRESH_FIX_MS;
   const isSure = track.phase === 'walking' || (track.phase !== 'riding' && isFresh);
-  const isBetweenStops = track.phase === 'halted' && track.departure?.isRide;
+  const isBetweenStops = track.phase === 'halted' && track.ride;
   return isSure && !isBetweenStops ? track.end.stop : null;
 }

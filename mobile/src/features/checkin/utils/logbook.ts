@@ -7,8 +7,10 @@ export interface Logbook {
   sightings: Sighting[];
   /** The last arrival, where the trip ends unless another follows. No stop if the phone lost track. */
   end: { stop: NamedStop | null; timestamp: number };
-  /** The stop that the phone has moved off from. It may be on foot until `isRide` is set. */
-  departure: { stopId: string; timestamp: number; unseenSeconds: number; isRide: boolean } | null;
+  /** A stop that the phone has moved off from, perhaps on foot. */
+  departure: Sighting | null;
+  /** From leaving a stop in a vehicle until arriving at one. */
+  ride: { unseenSeconds: number } | null;
 }
 
 export function withDeparture<Log extends Logbook>(
@@ -16,27 +18,25 @@ export function withDeparture<Log extends Logbook>(
   stop: NamedStop,
   timestamp: number,
 ): Log {
-  return { ...log, departure: { stopId: stop.id, timestamp, unseenSeconds: 0, isRide: false } };
+  const at = new Date(timestamp).toISOString();
+  return { ...log, departure: { stopId: stop.id, at, leaving: true }, ride: null };
 }
 
 /** The phone has gone faster than a bike, so it left its stop in a vehicle. */
 export function withRide<Log extends Logbook>(log: Log): Log {
   const { departure, sightings } = log;
-  if (!departure || departure.isRide) return log;
+  if (!departure) return log;
 
-  const at = new Date(departure.timestamp).toISOString();
   return {
     ...log,
-    departure: { ...departure, isRide: true },
-    sightings: [...sightings, { stopId: departure.stopId, at, leaving: true }],
+    departure: null,
+    ride: { unseenSeconds: 0 },
+    sightings: [...sightings, departure],
   };
 }
 
 export function withUnseen<Log extends Logbook>(log: Log, seconds: number): Log {
-  const { departure } = log;
-  if (!departure) return log;
-
-  return { ...log, departure: { ...departure, unseenSeconds: departure.unseenSeconds + seconds } };
+  return { ...log, ride: log.ride && { unseenSeconds: log.ride.unseenSeconds + seconds } };
 }
 
 export function withArrival<Log extends Logbook>(
@@ -44,17 +44,24 @@ export function withArrival<Log extends Logbook>(
   { id, name }: NamedStop,
   timestamp: number,
 ): Log {
-  const { departure, sightings } = log;
-  if (!departure?.isRide) return log;
+  const { ride, sightings } = log;
+  if (!ride) return log;
 
   const at = new Date(timestamp).toISOString();
-  const unseenSeconds = Math.max(0, Math.round(departure.unseenSeconds));
+  const unseenSeconds = Math.max(0, Math.round(ride.unseenSeconds));
   return {
     ...log,
-    departure: null,
+    ride: null,
     end: { stop: { id, name }, timestamp },
     sightings: [...sightings, { stopId: id, at, ...(unseenSeconds > 0 && { unseenSeconds }) }],
   };
+}
+
+/** The rider may have ridden on unseen. If a vehicle then reaches a stop, that arrival counts. */
+export function withLostTrack<Log extends Logbook>(log: Log, now: number): Log {
+  const { timestamp } = log.end;
+  const ride = { unseenSeconds: (now - timestamp) / 1000 };
+  return { ...log, end: { stop: null, timestamp }, departure: null, ride };
 }
 
 /** The rider says that they rode to a stop at which the phone did not see them arrive. */
@@ -65,8 +72,6 @@ export function withNamedEnd<Log extends Logbook>(
 ): Log {
   if (stop.id === log.end.stop?.id) return log;
 
-  const seenUntil = log.departure?.isRide ? lastFixAt : log.end.timestamp;
-  const unseenSeconds = (log.departure?.unseenSeconds ?? 0) + (now - seenUntil) / 1000;
-  const departure = { stopId: stop.id, timestamp: now, unseenSeconds, isRide: true };
-  return withArrival({ ...log, departure }, stop, now);
+  const underWay = log.ride ? withUnseen(log, (now - lastFixAt) / 1000) : withLostTrack(log, now);
+  return withArrival(underWay, stop, now);
 }

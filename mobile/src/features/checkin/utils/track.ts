@@ -12,6 +12,7 @@ import {
 import {
   withArrival,
   withDeparture,
+  withLostTrack,
   withRide,
   withUnseen,
   type Logbook,
@@ -71,6 +72,7 @@ export function startTrack(trip: Pick<CheckInTrip, 'lastPlace' | 'lastSeenAt'>):
     halt: { stop: { id, name }, timestamp },
     end: { stop: { id, name }, timestamp },
     departure: null,
+    ride: null,
     sightings: [],
   };
 }
@@ -123,14 +125,10 @@ function land(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
     return emerge(withUnseen(submerge(track, stops), seconds), fix, stops);
 
   // At this pace the rider may have walked or ridden, so only one who was on foot keeps their stop.
-  const landed = { ...withUnseen(track, seconds), ...restingAt(fix) };
-  if (track.phase === 'walking') return landed;
-  return {
-    ...landed,
-    phase: 'waiting',
-    halt: { stop: null, timestamp: fix.timestamp },
-    end: { ...track.end, stop: null },
-  };
+  if (track.phase === 'walking') return { ...track, ...restingAt(fix) };
+
+  const halt = { stop: null, timestamp: fix.timestamp };
+  return { ...withLostTrack(track, fix.timestamp), ...restingAt(fix), phase: 'waiting', halt };
 }
 
 /** Positions end at a station's entrance, which may be far from its middle. */
@@ -138,7 +136,7 @@ function submerge(track: Track, stops: readonly CheckInStop[]): Track {
   const fix = lastFix(track);
   if (track.phase === 'riding') return withRide(track);
 
-  const wasOnBoard = track.phase === 'halted' && track.departure?.isRide;
+  const wasOnBoard = track.phase === 'halted' && track.ride;
   return withRide(moveOff(track, (wasOnBoard ? stopAt : nearestStop)(stops, fix), fix));
 }
 
@@ -188,12 +186,7 @@ function step(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
     return { ...(speed > PACE.cycling ? withRide(track) : track), phase: 'riding' };
 
   if (sureMetres(track.strollingSince, fix) < METRES.walk) return arriveIfAtStop(track, fix, stops);
-  // A ride that is under way may only be crawling.
-  return {
-    ...track,
-    phase: 'walking',
-    departure: track.departure?.isRide ? track.departure : null,
-  };
+  return { ...track, phase: 'walking', departure: null };
 }
 
 /** A vehicle that has arrived at the edge of a stop leaves from it, wherever the next fix falls. */
@@ -207,7 +200,7 @@ function moveOff(track: Track, stop: NamedStop | null, { timestamp }: Fix): Trac
 
 /** A vehicle may halt short of its stop and creep up to it. */
 function arriveIfAtStop(track: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
-  const stop = track.phase === 'halted' && track.departure?.isRide && stopAt(stops, fix);
+  const stop = track.phase === 'halted' && track.ride && stopAt(stops, fix);
   return stop ? withArrival(track, stop, fix.timestamp) : track;
 }
 

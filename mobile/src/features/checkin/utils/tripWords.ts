@@ -24,8 +24,20 @@ export function formatElapsed(startAt: string, now: Date): string {
 
 export function describeEnding({ stop, at }: Ending): string {
   return stop
-    ? `Your last stop was ${stop.name} at ${formatTime(at)}.`
+    ? `Your trip ended at ${stop.name} at ${formatTime(at)}.`
     : 'We could not tell where your trip ended. Customer service settles it.';
+}
+
+/** Null where the server's matching leaves what the phone has said true. */
+export function describeCorrection(
+  { stop }: Ending,
+  { status, exemption, lastPlace, lastSeenAt }: CheckInTrip,
+): string | null {
+  if (status !== 'ended' || lastPlace.id === stop?.id) return null;
+
+  return exemption === 'no_ride'
+    ? EXEMPTIONS.no_ride
+    : describeEnding({ stop: lastPlace, at: lastSeenAt });
 }
 
 export function routeOf({ startPlace, lastPlace, exemption }: CheckInTrip): string {

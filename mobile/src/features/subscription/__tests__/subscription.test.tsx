@@ -1,6 +1,7 @@
 import { subscriptionsApi } from '@halto/contract';
 import { screen } from '@testing-library/react-native';
 import type { Sales } from '../../../../../test/api/handlers/sales';
+import { Refusal } from '../../../../../test/api/standIn';
 import { tap } from '../../../../../test/app';
 import { renderShop } from '../../../../../test/app/renderShop';
 import { monthTicket, subscriptionOf } from '../../../../../test/fixtures/ticketing';
@@ -37,7 +38,7 @@ test('subscribes from the chosen month after a refused first payment', async () 
 
 test('hides the barcode of an unpaid month until it is paid', async () => {
   await openMonthly({ subscription: unpaid });
-  await screen.findByText('The payment for January 2027 failed');
+  await screen.findByText('January 2027 is not paid');
   expect(screen.queryByLabelText(BARCODE)).toBeNull();
 
   await tap('Pay €63.00 now');
@@ -54,6 +55,42 @@ test('takes no money for a month that was paid meanwhile', async () => {
 
   await screen.findByLabelText(BARCODE);
   expect(sales.entitlements).toEqual([]);
+});
+
+test('opens no payment sheet when the month that is ordered is paid already', async () => {
+  const { api, sales } = await openMonthly();
+  api.on(subscriptionsApi.order, () => (sales.subscription = subscriptionOf()));
+
+  await tap('Subscribe and pay €63.00');
+
+  await screen.findByText('January 2027 is paid already');
+  expect(sales.entitlements).toEqual([]);
+});
+
+test('shows the money that is due back after another phone paid first', async () => {
+  const { api, sales } = await openMonthly();
+  api.on(subscriptionsApi.redeem, () => {
+    const { id, priceCents: amountCents, currency } = (sales.subscription = subscriptionOf());
+    sales.refunds = [{ id, amountCents, currency, boughtName: null }];
+    throw new Refusal(409, 'receipt_mismatch', 'The order was paid already.');
+  });
+
+  await tap('Subscribe and pay €63.00');
+
+  await screen.findByLabelText(BARCODE);
+  expect(await screen.findByText('€63.00 is due back to you')).toBeOnTheScreen();
+});
+
+test('pays an unpaid month at the former price while a rise is not in force', async () => {
+  const formerPrice = { cents: 5800, until: '2027-03-01' };
+  const { api, sales } = await openMonthly({ subscription: { ...unpaid, formerPrice } });
+  await screen.findByText('From March 2027');
+
+  await tap('Pay €58.00 now');
+
+  await screen.findByLabelText(BARCODE);
+  expect(sales.entitlements).toMatchObject([{ productCode: 'enrolment' }]);
+  expect(api.requests(subscriptionsApi.renew)).toHaveLength(1);
 });
 
 test.each([

@@ -60,6 +60,10 @@ export const StartsNextMonth = having({
   startMonth: '2027-02-01',
   tickets: [monthTicket('2027-02-01')],
 });
+export const PriceRises = having({
+  priceCents: 7000,
+  formerPrice: { cents: 6300, until: '2027-03-01' },
+});
 export const RenewalRefused = having({ dueMonth: '2027-02-01' });
 export const Unpaid = having({
   status: 'payment_failed',

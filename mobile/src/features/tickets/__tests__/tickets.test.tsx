@@ -71,6 +71,21 @@ describe('buying', () => {
     expect(screen.getByText('This ticket ends before you arrive at 09:44')).toBeOnTheScreen();
   });
 
+  test('warns of a day ticket that would end sooner than a single', async () => {
+    const night = {
+      ...ticketOffer,
+      departAt: at('02:10', '2027-01-08'),
+      arriveAt: at('02:34', '2027-01-08'),
+    };
+    await startBuying({ prepare: api => api.on(ticketsApi.offer, () => night) });
+    await screen.findByText('Tomorrow 03:40');
+    expect(screen.queryByText(/lasts longer/)).toBeNull();
+
+    await tap(/^Day ticket/, 'radio');
+
+    expect(screen.getByText('The Single ticket lasts longer, until 03:40.')).toBeOnTheScreen();
+  });
+
   test('tells a rider who already holds a ticket for the journey', async () => {
     await startBuying({ owns: { tickets: [tickets.valid] } });
 

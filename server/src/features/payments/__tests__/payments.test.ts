@@ -238,7 +238,7 @@ describe('a charge', () => {
 
     expect([await charge(), await charge()]).toEqual([
       { outcome: 'refused' },
-      { outcome: 'refused' },
+      { outcome: 'no_method' },
     ]);
     expect(await methods()).toMatchObject([{ active: false }]);
     expect(shop.store.provider.charges.size).toBe(1);
