@@ -139,11 +139,13 @@ test('at 320 px, staff settle a disputed trip and pay a refund that is due', asy
 
   await openSection(staff, 'Check-ins');
   await staff.getByLabel('End stop').fill('camp');
-  await button(staff, 'Settle').click();
+  await button(staff, 'Show fare').click();
   await staff.getByRole('combobox').selectOption('Campus');
   await expectAccessible(staff);
   expect(await staff.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
-  await button(staff, 'Settle').click();
+  await button(staff, 'Show fare').click();
+  await expectAccessible(staff);
+  await button(staff, 'Settle for €3.40').click();
   await expect(staff.getByText('No trips are disputed.')).toBeVisible();
 
   await openSection(staff, 'Refunds due');

@@ -1,3 +1,4 @@
+import { tariffZoneOf } from '../fares';
 import type { LoadedRegion } from './loadRegion';
 import { describeSkipped } from './report';
 
@@ -47,9 +48,10 @@ export function describeRegion(region: LoadedRegion): string {
 
 function describeTariff({ tariff, timetable: { stops } }: LoadedRegion): string {
   if (!tariff) return 'none, so journeys have no fare';
+  if (tariff.zones.length === 0) return 'no zones, so it holds at every stop';
 
-  const inside = stops.filter(({ zone }) => zone !== null && tariff.zones.includes(zone));
-  const empty = tariff.zones.filter(zone => !stops.some(stop => stop.zone === zone));
+  const inside = stops.flatMap(({ zone }) => tariffZoneOf(tariff, zone) ?? []);
+  const empty = tariff.zones.filter(zone => !inside.includes(zone));
   const coverage = `${counts({ zone: tariff.zones.length })}, with ${inside.length.toLocaleString('en')} of ${counts({ stop: stops.length })}`;
 
   return empty.length === 0 ? coverage : `${coverage}; no stop lies in ${empty.join(', ')}`;

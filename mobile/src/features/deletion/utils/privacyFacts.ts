@@ -22,7 +22,7 @@ export const LINKED: Fact[] = [
   {
     icon: MapPin,
     title: 'Check-in trips',
-    text: 'The stops and times at which each trip began and ended, and its zones.',
+    text: 'The stops and times at which each trip began and ended, and the times and zones of its rides. The stops between are kept until the trip has ended or is settled.',
   },
   {
     icon: Star,

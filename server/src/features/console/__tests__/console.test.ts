@@ -233,7 +233,7 @@ test('a disputed trip is settled at a stop that staff name exactly or choose, or
     return `/check-ins/${trip.id}`;
   }
   const [first, second] = [await dispute(), await dispute()];
-  const settle = stop => staff.visit(`${first}/settle`, { stop });
+  const settle = stop => staff.visit(`${first}/settle`, { stop, cents: '340' });
 
   expect((await settle('Xyzzy')).html).toMatch(/value="Xyzzy".*No stop of the tariff area/s);
   expect((await settle('camp')).html).toContain('<option value="lindach:campus">');
