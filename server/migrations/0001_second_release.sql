@@ -1,4 +1,5 @@
 ALTER TABLE "taxibus_bookings" DROP CONSTRAINT "taxibus_bookings_reason";--> statement-breakpoint
+ALTER TABLE "checkin_trips" ALTER COLUMN "zones" SET DEFAULT '{}';--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "car_bookings" ADD COLUMN "type_id" text;--> statement-breakpoint
 ALTER TABLE "car_bookings" ADD COLUMN "sealed_instructions" text;--> statement-breakpoint
@@ -8,5 +9,11 @@ ALTER TABLE "car_bookings" ADD COLUMN "reports" jsonb DEFAULT '[]'::jsonb NOT NU
 ALTER TABLE "car_bookings" ADD COLUMN "operator_changes" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "car_bookings" ADD COLUMN "asked_times" jsonb;--> statement-breakpoint
 ALTER TABLE "linked_accounts" ADD COLUMN "expiry_mailed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "checkin_trips" ADD COLUMN "hops" jsonb;--> statement-breakpoint
+ALTER TABLE "checkin_trips" ADD COLUMN "rides" jsonb;--> statement-breakpoint
+ALTER TABLE "checkin_trips" ADD COLUMN "covered_by" text;--> statement-breakpoint
 ALTER TABLE "preferences" ADD COLUMN "long_distance" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD COLUMN "former_cents" integer;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD COLUMN "former_until" date;--> statement-breakpoint
+CREATE INDEX "checkin_trips_number" ON "checkin_trips" USING btree ("number");--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" ADD CONSTRAINT "taxibus_bookings_reason" CHECK (status = 'cancelled' or (reason is not null) = (status = 'rejected'));
