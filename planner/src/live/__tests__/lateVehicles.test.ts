@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { regionOf } from '../../__tests__/support';
 import { townOf } from '../../journeys/__tests__/support/town';
 import { boardOf } from './boards';
-import { cancelled, delayed, liveOf, SKIPPED, update } from './messages';
+import { callsAt, cancelled, delayed, liveOf, REPLACEMENT, SKIPPED, update } from './messages';
 
 const region = regionOf(
   'first block_id=1: A 08:00, B 08:20',
@@ -16,6 +16,16 @@ const LATE = delayed('first', 20 * 60);
 test('a late vehicle stays late on its next runs, less each layover', () => {
   expect(boardAt('M', LATE)).toEqual(['08:58 second', '09:18 third']);
   expect(boardAt('M', delayed('first', 120))).toEqual(['08:40 second', '09:15 third']);
+});
+
+test('a replacement goes on as its original would have', () => {
+  const diverted = update(
+    { tripId: 'first', scheduleRelationship: REPLACEMENT },
+    callsAt('A 08:00, B 08:30'),
+  );
+  expect(townOf(region).withLive(diverted).today('A', 'C', '07:55')).toEqual([
+    'A 08:00 first B 08:30, seated B 08:30 second C 08:58',
+  ]);
 });
 
 test.each([

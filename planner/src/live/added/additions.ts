@@ -21,6 +21,7 @@ import { expectedCalls } from '../expectedCalls';
 import type { RunUpdate } from '../overlayRows';
 import { plannedRun } from '../plannedRun';
 import type { AddedRun } from './addedRun';
+import { withReplacedLinks } from './replacedLinks';
 
 const EXTRA_LINE_NAME = 'Extra';
 
@@ -76,6 +77,7 @@ export function additionsOf(planned: Timetable, added: readonly AddedRun[]): Add
       runs,
       visits: visitsOf(patterns, planned.stops.length),
       calendar: addServices(planned, added, days),
+      continuations: withReplacedLinks(planned, added),
       addedDays: added.map(run => run.day),
     },
     names: {

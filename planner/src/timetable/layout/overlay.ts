@@ -27,7 +27,10 @@ export interface Additions {
   /** The same for the same runs. */
   key: string;
   /** These take the place of the timetable's own. */
-  columns: Pick<Timetable, 'patterns' | 'visits' | 'runs' | 'calendar' | 'addedDays'>;
+  columns: Pick<
+    Timetable,
+    'patterns' | 'visits' | 'runs' | 'calendar' | 'continuations' | 'addedDays'
+  >;
   /** These follow the timetable's own. */
   names: Pick<Timetable, 'lines' | 'tripIds' | 'headsigns'>;
 }
