@@ -31,11 +31,35 @@ export const feedHealthSchema = z.object({
 });
 export type FeedHealth = z.infer<typeof feedHealthSchema>;
 
+const threadHealthSchema = z.object({
+  pool: z.enum(['journeys', 'places']),
+  wanted: z.int(),
+  up: z.int(),
+  /** Searches that wait for a thread. */
+  waiting: z.int(),
+});
+export type ThreadHealth = z.infer<typeof threadHealthSchema>;
+
 export const healthSchema = z.object({
   status: z.enum(['ok', 'degraded']),
   database: z.enum(['up', 'down']),
-  timetable: z.object({ lastDay: z.iso.date(), daysLeft: z.int() }),
+  timetable: z.object({
+    /** Of the feed that runs out first. */
+    lastDay: z.iso.date(),
+    daysLeft: z.int(),
+    /** A feed in which nothing ever runs has no last day. */
+    feeds: z.array(
+      z.object({
+        file: z.string(),
+        lastDay: z.iso.date().nullable(),
+        daysLeft: z.int().nullable(),
+      }),
+    ),
+    /** Why the files in the region's folder are not the ones in service. */
+    problem: z.string().nullable(),
+  }),
   feeds: z.array(feedHealthSchema),
+  threads: z.array(threadHealthSchema),
 });
 export type Health = z.infer<typeof healthSchema>;
 
@@ -50,7 +74,7 @@ export const regionApi = {
   health: endpoint({
     method: 'get',
     path: '/health',
-    summary: 'The state of the database, the timetable and the feeds',
+    summary: 'The state of the database, the timetable, the feeds and the threads',
     access: 'public',
     response: healthSchema,
   }),

@@ -1,10 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Health } from '@halto/contract';
+import type { LoadedRegion } from '@halto/planner';
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { RunnerOptions } from 'graphile-worker';
 import { createFeatures, type Features } from './composition';
 import { openDatabase } from './db/database';
 import type { Feature, Services } from './feature';
 import type { PaymentProvider } from './features/payments';
-import { serveRegion } from './features/region';
+import { checkHealth, serveRegion } from './features/region';
+import type { Stations } from './features/stations';
 import { createApi } from './http/api';
 import type { HttpEnvironment } from './http/environment';
 import { createRouter } from './http/router';
@@ -13,12 +17,13 @@ import { jobRunnerOptions } from './jobs/runner';
 import type { CronJob } from './jobs/tasks';
 import { createMailer } from './mail/mailer';
 import { dropFailedMail, sendQueuedMail } from './mail/outbox';
+import { createMetrics } from './metrics';
 import { createSecrets } from './secrets';
 
 /** Everything that differs between production, development and tests. */
 export interface AppDeps extends Pick<
   Services,
-  'settings' | 'region' | 'clock' | 'log' | 'workersDir'
+  'settings' | 'region' | 'regionProblem' | 'clock' | 'log' | 'workersDir'
 > {
   /** With none, nothing is on sale. */
   paymentProvider: PaymentProvider | null;
@@ -31,28 +36,41 @@ export interface App {
   cronJobs: CronJob[];
   /** For graphile-worker: the cron jobs on their schedules, and the queued tasks. */
   jobs: RunnerOptions;
-  close(): Promise<void>;
+  health(): Promise<Health>;
+  /** The same app on another region, ready to take over: its threads run and its feeds are read. */
+  withRegion(region: LoadedRegion): Promise<App>;
+  /** Leaves open what it shares with a successor that `withRegion` made. */
+  close(successor?: App): Promise<void>;
 }
 
 /** The database must be migrated already. */
-export async function createApp({ paymentProvider, ...deps }: AppDeps): Promise<App> {
+export function createApp({ paymentProvider, ...deps }: AppDeps): Promise<App> {
   const { settings, log } = deps;
   const services: Services = {
     ...deps,
     db: openDatabase(settings.databaseUrl, log),
     mailer: createMailer(settings.smtpUrl, settings.mailFrom),
+    metrics: createMetrics(),
     secrets: createSecrets(settings.secretKey),
   };
+  return assembleApp(services, paymentProvider);
+}
 
-  const features = await createFeatures(services, paymentProvider);
+async function assembleApp(
+  services: Services,
+  paymentProvider: PaymentProvider | null,
+  runningStations?: Stations,
+): Promise<App> {
+  const features = await createFeatures(services, paymentProvider, runningStations);
   const all: Feature[] = Object.values(features);
+  const health = (): Promise<Health> => checkHealth(services, all);
 
   const router = createRouter(services);
   const api = createApi(router, features.auth.requireCustomer);
   for (const feature of all) feature.routes?.(api);
   serveRegion(api, {
     ...services,
-    feedHealth: () => all.flatMap(feature => feature.feedHealth?.() ?? []),
+    health,
     onSale: {
       tickets: features.tickets.onSale,
       monthlyTicket: features.subscriptions.onSale,
@@ -74,9 +92,21 @@ export async function createApp({ paymentProvider, ...deps }: AppDeps): Promise<
     router,
     cronJobs,
     jobs: jobRunnerOptions(services, cronJobs, tasks),
-    async close() {
-      await Promise.all(all.map(feature => feature.close?.()));
-      await services.db.$client.end();
+    health,
+    async withRegion(region) {
+      // Stations need no timetable, and what they know must outlast an outage of their feed.
+      const keepsStations = isDeepStrictEqual(region.config.gbfs, services.region.config.gbfs);
+      const kept = keepsStations ? features.stations : undefined;
+
+      const next = await assembleApp({ ...services, region }, paymentProvider, kept);
+      const { realtime, stations } = next.features;
+      await Promise.all([realtime.refresh(), keepsStations || stations.refresh()]);
+      return next;
+    },
+    async close(successor) {
+      const inUse: Feature[] = Object.values(successor?.features ?? {});
+      await Promise.all(all.map(feature => inUse.includes(feature) || feature.close?.()));
+      if (!successor) await services.db.$client.end();
     },
   };
 }

@@ -33,16 +33,36 @@ export interface Features {
   deletion: Feature;
 }
 
-/** Each feature is handed the ones it builds on, so this order is also the order of dependence. */
+/** `runningStations` are taken over from another app. If a feature cannot start, nothing new is left running. */
 export async function createFeatures(
   services: Services,
   provider: PaymentProvider | null,
+  runningStations?: Stations,
 ): Promise<Features> {
-  const auth = createAuth(services);
-
   const realtime = createRealtime(services);
-  const stations = createStations(services);
-  const planning = await createPlanning({ ...services, realtime, stations });
+  const stations = runningStations ?? createStations(services);
+  let planning: Planning | undefined;
+
+  try {
+    planning = await createPlanning({ ...services, realtime, stations });
+    return addFeatures(services, provider, { realtime, stations, planning });
+  } catch (error) {
+    await Promise.all([
+      realtime.close?.(),
+      runningStations ?? stations.close?.(),
+      planning?.close?.(),
+    ]);
+    throw error;
+  }
+}
+
+/** Each feature is handed the ones it builds on, so this order is also the order of dependence. */
+function addFeatures(
+  services: Services,
+  provider: PaymentProvider | null,
+  { realtime, stations, planning }: Pick<Features, 'realtime' | 'stations' | 'planning'>,
+): Features {
+  const auth = createAuth(services);
   const carshare = createCarshare({ ...services, stations });
 
   const payments = createPayments({ ...services, provider });

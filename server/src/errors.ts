@@ -1,4 +1,4 @@
-import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { ContentfulStatusCode, UnofficialStatusCode } from 'hono/utils/http-status';
 
 /** A refusal, answered as `{code, message}`. The message is shown to the rider. */
 export class ApiError extends Error {
@@ -14,3 +14,8 @@ export class ApiError extends Error {
 
 /** Something that whoever runs the server must put right, said without a stack trace. */
 export class SetupError extends Error {}
+
+/** Nobody reads this answer. Its status, which is nginx's, keeps it apart from faults in the log. */
+export function callerLeft(): ApiError {
+  return new ApiError(499 as UnofficialStatusCode, 'caller_left', 'The request was broken off.');
+}

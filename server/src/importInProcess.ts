@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
+import { constants, getPriority, setPriority } from 'node:os';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { RegionFileError, type RegionFolder } from '@halto/planner';
@@ -14,19 +15,26 @@ const OUT_OF_MEMORY =
 /** What Node prints when a heap is full, and when a typed array cannot be had. */
 const OUT_OF_MEMORY_OUTPUT = /out of memory|allocation failed|bad_alloc/i;
 
+const BACKGROUND_PRIORITY = constants.priority.PRIORITY_BELOW_NORMAL;
 const MOST_SHARE_OF_MEMORY = 0.95;
 const MEMORY_CHECK_MS = 100;
 
 /**
  * Imports in a process of its own, which takes its garbage with it when it ends, and which can run
- * out of memory without harm to this one.
+ * out of memory without harm to this one. In the `background` it gives way to riders' searches.
  */
 export async function* importInProcess(
   folder: RegionFolder,
   onProgress: (step: string) => void,
+  background?: { signal: AbortSignal },
 ): AsyncGenerator<Uint8Array> {
   const { filename, execArgv } = workerEntry('importWorker');
-  const child = fork(new URL(filename), [JSON.stringify(folder)], { execArgv, silent: true });
+  const child = fork(new URL(filename), [JSON.stringify(folder)], {
+    execArgv,
+    silent: true,
+    ...background,
+  });
+  if (background && child.pid) setPriority(child.pid, Math.max(getPriority(), BACKGROUND_PRIORITY));
   const [stdout, stderr] = [child.stdout, child.stderr] as Readable[];
 
   let refusal: string | undefined;

@@ -1,9 +1,7 @@
 import { workerData } from 'node:worker_threads';
-import type { ListedPlace } from '@halto/contract';
 import { PlaceFinder, type PlaceQuery } from '@halto/planner';
+import { answering } from './threads/messages';
 
 const finder = new PlaceFinder(...(workerData as ConstructorParameters<typeof PlaceFinder>));
 
-export function search(query: PlaceQuery): ListedPlace[] {
-  return finder.search(query);
-}
+export const work = answering((query: PlaceQuery) => ({ places: finder.search(query) }));

@@ -1,6 +1,6 @@
 export { compilerVersion, importFolder } from './compileRegion';
 export type { RegionConfig } from './config';
 export { describeRegion } from './describeRegion';
-export type { RegionFolder } from './folder';
-export { loadRegion, type LoadedRegion } from './loadRegion';
+export { stampOfFolder, type RegionFolder } from './folder';
+export { loadRegion, reopenRegion, type LoadedRegion } from './loadRegion';
 export { READERS } from './readers';

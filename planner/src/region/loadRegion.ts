@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { RegionFileError } from '../errors';
 import type { Tariff } from '../fares';
 import { markLongDistance } from '../fares/longDistance';
 import type { Credit } from '../gtfs';
@@ -10,13 +11,19 @@ import { groupBy } from '../groupBy';
 import { checkMapSize } from '../osm';
 import { readCache, writeCache } from './cache';
 import { compilerVersion, importFolder, type CompiledRegion } from './compileRegion';
-import { readConfig, type RegionConfig, type SecretSource } from './config';
-import { listFolder, type RegionFolder } from './folder';
+import { readConfig, type RegionConfig, type RegionJson, type SecretSource } from './config';
+import { listFolder, stampOfFiles, type RegionFolder } from './folder';
 import { refuseUnreadable } from './jsonFile';
 import { unpack } from './packing';
 import type { Progress } from './readers';
 
 const HASHED_BYTES_AT_ONCE = 1 << 20;
+
+/** With the cache, enough to open a region again when its files are gone. */
+interface RegionOrigin {
+  cacheKey: string;
+  json: RegionJson;
+}
 
 export interface LoadedRegion extends CompiledRegion {
   timeZone: string;
@@ -25,6 +32,7 @@ export interface LoadedRegion extends CompiledRegion {
   lastDay: string;
   config: RegionConfig;
   tariff: Tariff | null;
+  origin: RegionOrigin;
 }
 
 export interface LoadOptions {
@@ -34,17 +42,30 @@ export interface LoadOptions {
   /** By default, secrets are environment variables. */
   secretOf?: SecretSource;
   /** Lets `importFolder` run somewhere else than on this thread. */
-  runImport?: typeof importFolder;
+  runImport?: (folder: RegionFolder, onProgress: Progress) => AsyncIterable<Uint8Array>;
 }
 
 /** Throws `RegionFileError` for a file that cannot be used. The folder is only read. */
 export async function loadRegion(dir: string, options: LoadOptions): Promise<LoadedRegion> {
   const folder = await listFolder(dir);
-  const { name, credits, tariff, longDistance, ...config } = await readConfig(
-    folder,
-    options.secretOf ?? (variable => process.env[variable]),
-  );
-  const compiled = await compileOnce(folder, options);
+  const json = await readConfig(folder, options.secretOf ?? (variable => process.env[variable]));
+  if (folder.map !== null) await checkMapSize(folder.map);
+
+  const { cacheKey, compiled } = await compileOnce(folder, options);
+  return complete(compiled, { cacheKey, json });
+}
+
+/** Null if the cache no longer has it. */
+export async function reopenRegion(
+  origin: RegionOrigin,
+  cacheDir: string,
+): Promise<LoadedRegion | null> {
+  const compiled = await readCache(cacheDir, origin.cacheKey);
+  return compiled ? complete(compiled as CompiledRegion, origin) : null;
+}
+
+function complete(compiled: CompiledRegion, origin: RegionOrigin): LoadedRegion {
+  const { name, credits, tariff, longDistance, ...config } = origin.json;
   const { timeZone, calendar } = compiled.timetable;
   markLongDistance(compiled.timetable, longDistance);
 
@@ -57,24 +78,28 @@ export async function loadRegion(dir: string, options: LoadOptions): Promise<Loa
     lastDay: dateOfDay(calendar.firstDay + calendar.dayCount - 1),
     config,
     tariff,
+    origin,
   };
 }
 
 async function compileOnce(
   folder: RegionFolder,
   { cacheDir, onProgress = () => {}, runImport = importFolder }: LoadOptions,
-): Promise<CompiledRegion> {
-  if (folder.map !== null) await checkMapSize(folder.map);
-
-  const key = await cacheKeyOf(folder);
-  const cached = await readCache(cacheDir, key);
-  if (cached) return cached as CompiledRegion;
+): Promise<{ cacheKey: string; compiled: CompiledRegion }> {
+  const stamp = await stampOfFiles(folder);
+  const cacheKey = await cacheKeyOf(folder);
+  const cached = await readCache(cacheDir, cacheKey);
+  if (cached) return { cacheKey, compiled: cached as CompiledRegion };
 
   const compiled = (await unpack(runImport(folder, onProgress))) as CompiledRegion;
-  await writeCache(cacheDir, key, compiled).catch(({ code }: NodeJS.ErrnoException) => {
+  // The cache would otherwise hold it under the key of files that it was not made from.
+  if (stamp !== (await stampOfFiles(folder)))
+    throw new RegionFileError("The region's files changed while they were being read.");
+
+  await writeCache(cacheDir, cacheKey, compiled).catch(({ code }: NodeJS.ErrnoException) => {
     onProgress(`The cache ${cacheDir} cannot be written (${code}), so each start imports again`);
   });
-  return compiled;
+  return { cacheKey, compiled };
 }
 
 /** region.json is no part of the key: a new price or feed address needs no import. */

@@ -1,4 +1,5 @@
-import type { Feed, Skipped } from '../gtfs';
+import { daysOf, type Feed, type Skipped } from '../gtfs';
+import { dateOfDay } from '../timetable/layout';
 
 /** What was found in one feed, and what was left out. */
 export interface FeedReport {
@@ -7,11 +8,17 @@ export interface FeedReport {
   routes: number;
   trips: number;
   stopTimes: number;
+  /** The last day on which one of its trips runs, as `2027-01-07`. Null if none ever does. */
+  lastDay: string | null;
   skipped: Skipped[];
 }
 
 export function reportOn(zip: string, feed: Feed, skipped: Skipped[]): FeedReport {
   const trips = [...feed.trips.values()].filter(trip => trip.callCount > 0);
+  const lastDay = [...new Set(trips.map(trip => trip.service))].reduce(
+    (day, service) => Math.max(day, daysOf(service).at(-1) ?? day),
+    -Infinity,
+  );
 
   return {
     zip,
@@ -19,6 +26,7 @@ export function reportOn(zip: string, feed: Feed, skipped: Skipped[]): FeedRepor
     routes: feed.routes.size,
     trips: trips.length,
     stopTimes: trips.reduce((sum, trip) => sum + trip.callCount, 0),
+    lastDay: Number.isFinite(lastDay) ? dateOfDay(lastDay) : null,
     skipped,
   };
 }

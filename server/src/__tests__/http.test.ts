@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { accountApi } from '@halto/contract';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -152,4 +154,21 @@ test('/openapi.json describes the calls and says which need a token', async () =
     [],
     [{ bearer: [] }],
   ]);
+});
+
+test.each([
+  ['of a known length', { 'content-length': 100 }],
+  ['in chunks', {}],
+])('an upload %s that breaks off is no fault of the server', async (_, length) => {
+  const before = server.logLines.length;
+  const logged = () => server.logLines.slice(before).map(line => JSON.parse(line));
+  const upload = request(`${server.url}/auth/code`, {
+    method: 'POST',
+    headers: { ...json, ...length, expect: '100-continue' },
+  }).on('error', () => {});
+
+  await once(upload, 'continue');
+  upload.write('{"email":', () => upload.destroy());
+
+  await expect.poll(logged).toMatchObject([{ msg: 'Request', status: 499 }]);
 });

@@ -1,12 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import { Client } from 'pg';
 import { afterAll, beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createTestDatabase, type TestDatabase } from '../../../test/server/testDatabases';
 import { systemClock } from '../clock';
 import { openDatabase, type Database } from '../db/database';
+import { connectClient, migrateDatabase } from '../db/migrate';
 import { jobRunnerOptions, startJobs } from '../jobs/runner';
 import { enqueue, type CronJob, type TaskHandler } from '../jobs/tasks';
 import { createLog } from '../log';
+import { createMetrics } from '../metrics';
 
 const log = createLog('silent');
 const patiently = { timeout: 20_000 };
@@ -26,7 +30,11 @@ afterAll(async () => {
 const queue = (name: string) => enqueue(db, { name, payload: z.object({}) }, {});
 
 function runJobs(cronJobs: CronJob[], tasks: TaskHandler[]) {
-  const options = jobRunnerOptions({ db, log, clock: systemClock }, cronJobs, tasks);
+  const options = jobRunnerOptions(
+    { db, log, clock: systemClock, metrics: createMetrics() },
+    cronJobs,
+    tasks,
+  );
   onTestFinished(startJobs(options, log).stop);
 }
 
@@ -37,6 +45,55 @@ test('a connection that dies as a transaction begins gives its place in the pool
   await expect(db.transaction(tx => tx.execute(sql`select 1`))).rejects.toThrow('begin');
 
   expect(pool.totalCount).toBe(pool.idleCount);
+});
+
+test.each([
+  ['query', () => db.execute(sql`select 2`)],
+  ['transaction', () => db.transaction(tx => tx.execute(sql`select 2`))],
+])('a %s gets past connections that died in silence, and tries only one', async (_, work) => {
+  const clients = await Promise.all(Array.from({ length: 8 }, () => db.$client.connect()));
+  const asked = clients.map(client => vi.spyOn(client, 'query'));
+  for (const client of clients) {
+    client.connection.stream.removeAllListeners('data');
+    client.release();
+  }
+  await sleep(50);
+
+  expect(await work()).toMatchObject({ rowCount: 1 });
+  expect(asked.flatMap(query => query.mock.calls)).toEqual([['select 1']]);
+});
+
+test('migrations and jobs leave nothing in a session, which a pooler would hand to others', async () => {
+  const query = vi.spyOn(Client.prototype, 'query');
+  const job = vi.fn(async () => {});
+
+  await migrateDatabase(database.url);
+  runJobs([], [{ name: 'pooled', run: job }]);
+  await queue('pooled');
+  await vi.waitFor(() => expect(job).toHaveBeenCalled(), patiently);
+
+  const sent = query.mock.calls.map(([one]: any) =>
+    typeof one === 'string' ? { text: one } : one,
+  );
+  expect(sent.some(({ text }) => text.includes('halto migrations'))).toBe(true);
+  expect(
+    sent.filter(({ name, text }) => name || /advisory_lock|^set (?!local)/i.test(text)),
+  ).toEqual([]);
+});
+
+test('a server says so while it waits for another to migrate', async () => {
+  const other = await connectClient(database.url);
+  await other.query("select pg_advisory_lock(hashtext('halto migrations'))");
+  const lines: string[] = [];
+
+  const migrated = migrateDatabase(
+    database.url,
+    createLog('warn', { write: line => lines.push(line) }),
+  );
+  await expect.poll(() => lines.join()).toContain('Waiting for another server');
+  await other.end();
+
+  await expect(migrated).resolves.toBeUndefined();
 });
 
 test('jobs go on after the database went away in the middle of one', async () => {

@@ -1,8 +1,9 @@
 import { userInfo } from 'node:os';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool, type PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { Log } from '../log';
+import { CheckedPool } from './CheckedPool';
 import { isDatabaseOutage } from './faults';
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -13,7 +14,7 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 const NAMING = { casing: 'snake_case' } as const;
 const POOL_SIZE = 24;
 const CONNECT_TIMEOUT_MS = 5000;
-// Ends a query on a connection that died silently, yet outlasts a lock held for an operator's call.
+// Ends a query whose connection dies under it, yet outlasts a lock held for an operator's call.
 const QUERY_TIMEOUT_MS = 30_000;
 
 /** Like psql, takes the system user when the address names none. pg would need USER to be set. */
@@ -49,7 +50,7 @@ function transactionsOn(pool: Pool): Database['transaction'] {
 }
 
 export function openDatabase(databaseUrl: string, log: Log): Database {
-  const pool = new Pool({
+  const pool = new CheckedPool({
     connectionString: withDefaultUser(databaseUrl),
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

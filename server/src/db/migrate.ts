@@ -1,12 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { Client } from 'pg';
 import { SetupError } from '../errors';
+import type { Log } from '../log';
 import { MIGRATIONS_DIR } from '../paths';
 import { withDefaultUser } from './database';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const TURN_PAUSE_MS = 250;
+const TRIES_PER_LOG_LINE = 40;
 
 /** One connection, or one sentence on why there is none. */
 export async function connectClient(databaseUrl: string): Promise<Client> {
@@ -14,6 +18,8 @@ export async function connectClient(databaseUrl: string): Promise<Client> {
     connectionString: withDefaultUser(databaseUrl),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
+  // The next query fails with the cause. With no listener, a lost connection would end the process.
+  client.on('error', () => {});
 
   try {
     await client.connect();
@@ -27,15 +33,38 @@ export async function connectClient(databaseUrl: string): Promise<Client> {
   }
 }
 
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = await connectClient(databaseUrl);
+/** Servers that start together take turns. */
+export async function migrateDatabase(databaseUrl: string, log?: Log): Promise<void> {
+  const lockHolder = await connectClient(databaseUrl);
 
   try {
-    // Servers that start together take turns. The lock goes with the connection.
-    await client.query("select pg_advisory_lock(hashtext('halto migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    for (let tries = 0; !(await takeLock(lockHolder)); tries++) {
+      if (tries % TRIES_PER_LOG_LINE === 0)
+        log?.warn('Waiting for another server to finish migrating the database');
+      await sleep(TURN_PAUSE_MS);
+    }
+
+    const client = await connectClient(databaseUrl);
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR }).finally(() =>
+      client.end(),
+    );
     await runMigrations({ connectionString: withDefaultUser(databaseUrl) });
+    await lockHolder.query('commit');
   } finally {
-    await client.end();
+    await lockHolder.end();
   }
+}
+
+/**
+ * The lock is a transaction's, since a pooler would keep a session's after we have left. A server
+ * that has to wait does so outside of it, and leaves the pooler's connections to the one at work.
+ */
+async function takeLock(client: Client): Promise<boolean> {
+  await client.query('begin; set local idle_in_transaction_session_timeout = 0');
+  const { rows } = await client.query<{ taken: boolean }>(
+    "select pg_try_advisory_xact_lock(hashtext('halto migrations')) as taken",
+  );
+
+  if (!rows[0].taken) await client.query('rollback');
+  return rows[0].taken;
 }

@@ -3,8 +3,9 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { z } from 'zod';
 import { isDatabaseOutage, refersToDeletedUser } from '../db/faults';
-import { ApiError } from '../errors';
+import { ApiError, callerLeft } from '../errors';
 import type { Log } from '../log';
+import type { HttpEnvironment } from './environment';
 
 export function invalidRequest({ issues: [issue] }: z.core.$ZodError): ApiError {
   const field = issue.path.length > 0 ? `"${issue.path.join('.')}"` : 'The request';
@@ -43,8 +44,12 @@ export function toApiError(error: unknown): ApiError {
   );
 }
 
-export function answerErrors(log: Log): ErrorHandler {
-  return (error, context) => {
+export function answerErrors(log: Log): ErrorHandler<HttpEnvironment> {
+  return (thrown, context) => {
+    // An upload that breaks off fails with the same codes as a connection to the database.
+    const { destroyed, complete } = context.env.incoming;
+    const error = destroyed && !complete ? callerLeft() : thrown;
+
     const { status, code, message } = toApiError(error);
     if (!(error instanceof ApiError) && status >= 500)
       log.error({ err: error }, 'A request failed');

@@ -1,18 +1,20 @@
 import type { MiddlewareHandler } from 'hono';
 import { routePath } from 'hono/route';
-import type { Log } from '../log';
+import type { Services } from '../feature';
 
 /** Logs the route's pattern and never the URL or the client: those say where someone is going. */
-export function logRequests(log: Log): MiddlewareHandler {
+export function logRequests({ log, metrics }: Services): MiddlewareHandler {
   return async (context, next) => {
     const started = performance.now();
     await next();
 
-    const milliseconds = Math.round(performance.now() - started);
-    const { method } = context.req;
-    log.info(
-      { method, route: routePath(context), status: context.res.status, milliseconds },
-      'Request',
-    );
+    const milliseconds = performance.now() - started;
+    const call = {
+      method: context.req.method,
+      route: routePath(context),
+      status: context.res.status,
+    };
+    log.info({ ...call, milliseconds: Math.round(milliseconds) }, 'Request');
+    metrics.calls.observe(call, milliseconds / 1000);
   };
 }

@@ -16,7 +16,8 @@ const forbidCaching: MiddlewareHandler = (context, next) => {
 };
 
 /** What every request passes through, with no routes of the features yet. */
-export function createRouter({ settings, log }: Services): OpenAPIHono<HttpEnvironment> {
+export function createRouter(services: Services): OpenAPIHono<HttpEnvironment> {
+  const { settings, log } = services;
   const router = new OpenAPIHono<HttpEnvironment>({
     defaultHook(result): void {
       if (!result.success) throw invalidRequest(result.error);
@@ -24,7 +25,7 @@ export function createRouter({ settings, log }: Services): OpenAPIHono<HttpEnvir
   });
 
   router.use(
-    logRequests(log),
+    logRequests(services),
     forbidCaching,
     identifyClient(settings.trustedProxies),
     limitRate(settings.rateLimitPerMinute),

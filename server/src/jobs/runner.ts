@@ -10,13 +10,22 @@ import type { CronJob, TaskHandler } from './tasks';
 const CONCURRENT_JOBS = 6;
 const RESTART_PAUSE_MS = 1000;
 
-function logged({ name, run }: TaskHandler, log: Log): Task {
-  return payload =>
-    run(payload).catch((error: unknown) => {
+type JobDeps = Pick<Services, 'db' | 'clock' | 'log' | 'metrics'>;
+
+function observed({ name, run }: TaskHandler, { log, metrics }: JobDeps): Task {
+  return async payload => {
+    const timeJob = metrics.jobs.startTimer({ task: name });
+
+    try {
+      await run(payload);
+      timeJob({ outcome: 'done' });
+    } catch (error) {
+      timeJob({ outcome: 'failed' });
       log.error({ err: error, job: name }, 'A job failed');
       // The queue stores the message, and the original's may quote a customer's data.
-      throw new Error("See the server's log.");
-    });
+      return Promise.reject(new Error("See the server's log."));
+    }
+  };
 }
 
 /** A slow cron job would otherwise take one more worker at each tick, until it had them all. */
@@ -41,24 +50,31 @@ function queueLogger(log: Log): Logger {
 }
 
 export function jobRunnerOptions(
-  { db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>,
+  deps: JobDeps,
   cronJobs: CronJob[],
   tasks: TaskHandler[],
 ): RunnerOptions {
+  const { db, clock, log } = deps;
   const handlers = [...tasks, ...cronJobs.map(cronJob => skippedWhileRunning(cronJob, clock))];
 
   return {
     pgPool: db.$client,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
+    // Behind a pooler, the next statement may run in another session.
+    noPreparedStatements: true,
     logger: queueLogger(log),
     // When the end of a job cannot be saved, graphile-worker by default leaves a rejection
     // unhandled, which ends the process. With these delays set, it stops its runner instead.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: Object.fromEntries(handlers.map(handler => [handler.name, logged(handler, log)])),
-    // A failed cron job is not retried: the next one does its work.
+    taskList: Object.fromEntries(handlers.map(handler => [handler.name, observed(handler, deps)])),
+    // A failed cron job is not retried: the next one does its work. None waits behind a pile of mail.
     parsedCronItems: parseCronItems(
-      cronJobs.map(({ name, cron }) => ({ task: name, match: cron, options: { maxAttempts: 1 } })),
+      cronJobs.map(({ name, cron }) => ({
+        task: name,
+        match: cron,
+        options: { maxAttempts: 1, priority: -1 },
+      })),
     ),
   };
 }

@@ -3,9 +3,11 @@ import { PlaceFinder, type Conditions } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import type { Realtime } from '../realtime';
 import type { Stations } from '../stations';
-import { startPlaceSearch } from './placeSearch';
-import { startPool } from './pool';
 import { servePlanning } from './routes';
+import { startSearches } from './searches';
+
+/** Purchases and bookings take turns as one client, whatever else their address is asking for. */
+const OTHER_FEATURES = { client: 'server' };
 
 export interface Planning extends Feature {
   /** Takes a journey's `id` or `ridesId`. Throws an ApiError for a bad or outdated one. */
@@ -19,30 +21,23 @@ interface PlanningDeps extends Services {
 }
 
 export async function createPlanning(deps: PlanningDeps): Promise<Planning> {
-  const { region, settings, clock, log, workersDir, realtime, stations } = deps;
+  const { region, clock, realtime, stations } = deps;
   const conditions = (): Conditions => ({
     now: clock.now(),
     live: realtime.snapshot(),
     carStations: stations.carStations(),
   });
 
-  const pool = startPool({ region, workers: settings.plannerWorkers, workersDir, conditions, log });
-  const started = Promise.all([startPlaceSearch(deps), pool.prepare()]);
+  const searches = await startSearches(deps, conditions);
   const places = new PlaceFinder(region.gazetteer, region.timetable, region.streets);
-  const [placeSearch] = await started;
-
-  realtime.onChange(() => {
-    pool
-      .prepare()
-      .catch((error: unknown) => log.warn({ err: error }, 'Live times were not prepared'));
-  });
+  realtime.onChange(searches.prepare);
 
   return {
-    routes: api => servePlanning(api, { region, pool, places, placeSearch, conditions }),
-    readJourney: async id => JSON.parse(await pool.run({ kind: 'read', id })) as Journey,
+    routes: api => servePlanning(api, { region, searches, places, conditions }),
+    readJourney: async id =>
+      JSON.parse(await searches.journeys({ kind: 'read', id }, OTHER_FEATURES)) as Journey,
     searchStops: typed => places.search({ q: typed, kind: 'stop' }),
-    async close() {
-      await Promise.all([pool.close(), placeSearch.close()]);
-    },
+    threadHealth: searches.health,
+    close: searches.close,
   };
 }

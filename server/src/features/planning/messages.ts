@@ -1,5 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
-import type { DriveQuery, ErrorBody, JourneyQuery, OnwardQuery } from '@halto/contract';
+import type { DriveQuery, JourneyQuery, OnwardQuery } from '@halto/contract';
 import type { LoadedRegion, SharedSnapshot } from '@halto/planner';
 
 export type WorkerRegion = Pick<LoadedRegion, 'timetable' | 'streets' | 'tariff'>;
@@ -15,19 +15,9 @@ export interface Task {
   call: PlannerCall;
   /** By the server's clock, in epoch milliseconds. */
   now: number;
-  /** By the real clock: after it, nobody is waiting for the answer. */
-  startBy: number;
   live: SharedSnapshot;
   carStations: SharedValue;
 }
-
-/** The worker writes the JSON, since a string crosses threads faster than a tree of objects. */
-export type TaskResult = { json: string } | { refusal: ErrorBody };
-
-export const BUSY: ErrorBody = {
-  code: 'planner_busy',
-  message: 'Many people are planning journeys right now. Try again in a moment.',
-};
 
 /** A value on shared memory, so that every task can carry it along for nothing. */
 export interface SharedValue {

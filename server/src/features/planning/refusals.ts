@@ -1,7 +1,6 @@
 import type { ErrorBody } from '@halto/contract';
 import { PlanningError } from '@halto/planner';
 import { ApiError } from '../../errors';
-import { BUSY } from './messages';
 
 const STATUSES: Record<string, ApiError['status'] | undefined> = {
   unknown_place: 404,
@@ -10,7 +9,6 @@ const STATUSES: Record<string, ApiError['status'] | undefined> = {
   unknown_run: 404,
   journey_outdated: 410,
   run_outdated: 410,
-  [BUSY.code]: 503,
 };
 
 export function toApiError({ code, message }: ErrorBody): ApiError {

@@ -14,26 +14,29 @@ import {
   type Conditions,
 } from '@halto/planner';
 import type { Api, HttpContext } from '../../http/api';
+import type { Caller } from '../../threads/ThreadPool';
 import type { PlannerCall } from './messages';
-import type { PlaceSearch } from './placeSearch';
-import type { PlannerPool } from './pool';
 import { withRefusals } from './refusals';
+import type { Searches } from './searches';
 
 interface RouteDeps {
   region: LoadedRegion;
-  pool: PlannerPool;
+  searches: Searches;
   places: PlaceFinder;
-  placeSearch: PlaceSearch;
   conditions(): Conditions;
 }
 
-export function servePlanning(
-  api: Api,
-  { region, pool, places, placeSearch, conditions }: RouteDeps,
-): void {
-  async function inWorker(call: PlannerCall, context: HttpContext): Promise<Response> {
-    return context.body(await pool.run(call), 200, { 'Content-Type': 'application/json' });
-  }
+async function respond(
+  context: HttpContext,
+  search: (caller: Caller) => Promise<string>,
+): Promise<Response> {
+  const json = await search({ client: context.var.client, signal: context.req.raw.signal });
+  return context.body(json, 200, { 'Content-Type': 'application/json' });
+}
+
+export function servePlanning(api: Api, { region, searches, places, conditions }: RouteDeps): void {
+  const inWorker = (call: PlannerCall, context: HttpContext): Promise<Response> =>
+    respond(context, caller => searches.journeys(call, caller));
 
   api.serve(journeysApi.plan, ({ query }, context) => inWorker({ kind: 'plan', query }, context));
   api.serve(journeysApi.read, ({ params }, context) =>
@@ -46,7 +49,9 @@ export function servePlanning(
     inWorker({ kind: 'alternatives', leg: params, query }, context),
   );
   api.serve(carTripsApi.drive, ({ query }, context) => inWorker({ kind: 'drive', query }, context));
-  api.serve(placesApi.search, async ({ query }) => ({ places: await placeSearch.search(query) }));
+  api.serve(placesApi.search, ({ query }, context) =>
+    respond(context, caller => searches.places(query, caller)),
+  );
 
   // These are quick, and are answered on this thread so that they never queue behind searches.
   api.serve(placesApi.reverse, ({ query }) => ({ places: places.reverse(query) }));

@@ -1,38 +1,20 @@
 import { workerData } from 'node:worker_threads';
-import {
-  createSnapshotOpener,
-  JourneyPlanner,
-  PlanningError,
-  type Conditions,
-} from '@halto/planner';
-import {
-  BUSY,
-  createSharedReader,
-  type PlannerCall,
-  type Task,
-  type TaskResult,
-  type WorkerRegion,
-} from './messages';
+import { createSnapshotOpener, JourneyPlanner, type Conditions } from '@halto/planner';
+import { answering } from '../../threads/messages';
+import { createSharedReader, type PlannerCall, type Task, type WorkerRegion } from './messages';
 
 const planner = new JourneyPlanner(workerData as WorkerRegion);
 const readLive = createSnapshotOpener();
 const readStations = createSharedReader<Conditions['carStations']>();
 
-export function work({ call, now, startBy, live, carStations }: Task): TaskResult {
-  if (Date.now() > startBy) return { refusal: BUSY };
-  const conditions = {
+export const work = answering(({ call, now, live, carStations }: Task, shouldStop) =>
+  answer(call, {
     now: new Date(now),
     live: readLive(live),
     carStations: readStations(carStations),
-  };
-
-  try {
-    return { json: JSON.stringify(answer(call, conditions)) };
-  } catch (error) {
-    if (!(error instanceof PlanningError)) throw error;
-    return { refusal: { code: error.code, message: error.message } };
-  }
-}
+    shouldStop,
+  }),
+);
 
 function answer(call: PlannerCall, conditions: Conditions): object {
   if (call.kind === 'plan') return planner.plan(call.query, conditions);

@@ -14,6 +14,7 @@ import type { LiveThread } from './LiveThread';
 
 const LIMITS = { maxBytes: 32 * 1024 * 1024, timeoutMs: 10_000 };
 const SILENCE = `Its last message is more than ${SILENT_AFTER_MINUTES} minutes old.`;
+const NO_MATCH = 'None of its trip updates matches the timetable.';
 
 /** One address that serves GTFS-Realtime. */
 export class LiveSource {
@@ -49,7 +50,8 @@ export class LiveSource {
   health(): FeedHealth {
     const { latest } = this;
     const isFrozen = this.hasSentTripUpdates && latest && isSilent(latest, this.deps.clock.now());
-    const problem = this.problem ?? (isFrozen ? SILENCE : null);
+    const mismatch = latest?.matchedShare === 0 ? NO_MATCH : null;
+    const problem = this.problem ?? (isFrozen ? SILENCE : mismatch);
 
     return {
       id: this.id,

@@ -51,8 +51,10 @@ function pollFeed(feed: GbfsFeed, directory: StationDirectory, log: Log): Pollin
 
 export function createStations(services: Services): Stations {
   const directory = new StationDirectory();
-  const feeds = sourcesOf(services).map(source => new GbfsFeed(source, services));
-  const pollings = feeds.map(feed => pollFeed(feed, directory, services.log));
+  // Stations outlive a region, and must not keep it in memory.
+  const { clock, log } = services;
+  const feeds = sourcesOf(services).map(source => new GbfsFeed(source, { clock, log }));
+  const pollings = feeds.map(feed => pollFeed(feed, directory, log));
 
   return {
     carStations: () => directory.carStations,

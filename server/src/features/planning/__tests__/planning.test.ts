@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
 import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
 import { createSharedReader, createSharedWriter } from '../messages';
-import { MOST_WAITING_PER_WORKER } from '../pool';
+import { MOST_WAITING_PER_WORKER } from '../searches';
 
 const query = { from: 'lindach:marktplatz', to: 'lindach:waldheim' };
 const board = { params: { id: query.from }, query: {} };

@@ -1,0 +1,28 @@
+import type { ErrorBody } from '@halto/contract';
+import { PlanningError } from '@halto/planner';
+
+export const STOPPED = 'search_stopped';
+
+export interface ThreadTask<Input> {
+  input: Input;
+  /** On shared memory. It turns 1 when the thread is to give this task up. */
+  stopFlag: Int32Array;
+}
+
+/** The thread writes the JSON, since a string crosses threads faster than a tree of objects. */
+export type Outcome = { json: string } | { refusal: ErrorBody } | { fault: unknown };
+
+/** Makes the function that a pool's thread exports as `work`. */
+export function answering<Input>(
+  answer: (input: Input, shouldStop: () => boolean) => object,
+): (task: ThreadTask<Input>) => Outcome {
+  return ({ input, stopFlag }) => {
+    try {
+      return { json: JSON.stringify(answer(input, () => Atomics.load(stopFlag, 0) === 1)) };
+    } catch (error) {
+      return error instanceof PlanningError
+        ? { refusal: { code: error.code, message: error.message } }
+        : { fault: error };
+    }
+  };
+}
