@@ -15,7 +15,7 @@ export interface RegionConfig {
   gbfs: (RemoteFeed & { id: string; kind: 'carshare' | 'bike' })[];
 }
 
-interface RegionJson extends RegionConfig {
+export interface RegionJson extends RegionConfig {
   name: string | null;
   tariff: Tariff | null;
   /** Feeds, and agencies as `feed:agency_id`, all of whose lines are long-distance. */

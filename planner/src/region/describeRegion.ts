@@ -1,6 +1,6 @@
 import { tariffZoneOf } from '../fares';
 import type { LoadedRegion } from './loadRegion';
-import { describeSkipped } from './report';
+import { describeSkipped, type FeedReport } from './report';
 
 /** What an import found and skipped, for whoever runs the server. */
 export function describeRegion(region: LoadedRegion): string {
@@ -9,15 +9,7 @@ export function describeRegion(region: LoadedRegion): string {
   const skipped = feeds.flatMap(describeSkipped);
 
   const facts = [
-    ...feeds.map(feed => [
-      feed.zip,
-      counts({
-        stop: feed.stops,
-        route: feed.routes,
-        trip: feed.trips,
-        'stop time': feed.stopTimes,
-      }),
-    ]),
+    ...feeds.map(feed => [feed.zip, describeFeed(feed)]),
     ['Timetable', `${region.firstDay} to ${region.lastDay}, ${region.timeZone}`],
     [
       'Network',
@@ -44,6 +36,11 @@ export function describeRegion(region: LoadedRegion): string {
     skipped.length === 0 ? 'Nothing was skipped.' : 'Skipped',
     ...skipped.map(line => `  ${line}`),
   ].join('\n');
+}
+
+function describeFeed({ stops, routes, trips, stopTimes, lastDay }: FeedReport): string {
+  const size = counts({ stop: stops, route: routes, trip: trips, 'stop time': stopTimes });
+  return lastDay === null ? `${size}; never runs` : `${size}; last day ${lastDay}`;
 }
 
 function describeTariff({ tariff, timetable: { stops } }: LoadedRegion): string {

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { RegionFileError } from '../errors';
 
@@ -42,6 +42,19 @@ export async function listFolder(dir: string): Promise<RegionFolder> {
     zones: onlyOne(/^zones\.geojson$/i),
     config: onlyOne(/^region\.json$/i),
   };
+}
+
+/** Changes whenever one of the region's files does. It reads none of them. */
+export async function stampOfFolder(dir: string): Promise<string> {
+  return listFolder(dir).then(stampOfFiles, String);
+}
+
+export async function stampOfFiles({ feeds, map, zones, config }: RegionFolder): Promise<string> {
+  const paths = [...feeds.map(feed => feed.path), map, zones, config].filter(path => path !== null);
+  const stamps = paths.map(path =>
+    stat(path).then(({ size, mtimeMs, ctimeMs }) => [path, size, mtimeMs, ctimeMs], String),
+  );
+  return JSON.stringify(await Promise.all(stamps));
 }
 
 function feedIdOf(name: string, zips: string[]): string {

@@ -84,7 +84,7 @@ export async function sendCode(
   });
 
   try {
-    await mailer.send(codeMail(recipient, code));
+    await mailer.send(codeMail(recipient, code), { riderWaits: true });
   } catch (error) {
     const refusal = notMailed(error);
     // An outage on our side must not use up the rider's limit.

@@ -92,6 +92,18 @@ test('/health has the age of each feed and the share that matched', async () => 
   ]);
 });
 
+test('a feed that matches nothing is reported', async () => {
+  await poll(send([delayed('unknown', 60)]));
+
+  expect(await health()).toMatchObject({
+    status: 'degraded',
+    feeds: [
+      { up: false, problem: 'None of its trip updates matches the timetable.' },
+      { up: true },
+    ],
+  });
+});
+
 test('each message replaces the last, even one with nothing in it', async () => {
   await poll(send([cancelled(BUS)]));
   expect(await busOnBoard()).toMatchObject({ cancelled: true, liveDep: null });
