@@ -9,9 +9,9 @@ import type { Aboard, RaptorPath, RaptorRequest } from './request';
 import type { Router } from './Router';
 
 /** Each window begins with a search that costs as much as several of the journeys in it. */
-const WINDOW = { narrowest: 20 * MINUTE, widest: 4 * HOUR };
+const WINDOW = { narrowest: 15 * MINUTE, widest: 4 * HOUR };
 /** Of more frequent departures, few begin a journey of their own. */
-const SHORTEST_HEADWAY = 3 * MINUTE;
+const SHORTEST_HEADWAY = 2.5 * MINUTE;
 /** A page shows six, and needs those that it hides and some that follow. */
 const PATHS_PER_PAGE = 12;
 /** The search gives up after this long without a journey. It bridges a weekend. */

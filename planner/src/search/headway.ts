@@ -4,6 +4,8 @@ import { firstSlotFrom, periodsBetween } from './schedule/schedule';
 import type { StopLink } from './TransferTimes';
 
 const COUNTED = 2 * HOUR;
+/** One may be quicker, and another have fewer transfers. */
+const JOURNEYS_PER_DEPARTURE = 1.3;
 
 /** A guess at the time between journeys: that between departures, at the quieter end. */
 export function guessHeadway({ schedule, accesses, egresses }: Search, time: number): number {
@@ -22,5 +24,7 @@ export function guessHeadway({ schedule, accesses, egresses }: Search, time: num
   }
 
   const busiest = (links: readonly StopLink[]): number => Math.max(0, ...links.map(departuresAt));
-  return COUNTED / Math.max(1, Math.min(busiest(accesses), busiest(egresses)));
+  return (
+    COUNTED / JOURNEYS_PER_DEPARTURE / Math.max(1, Math.min(busiest(accesses), busiest(egresses)))
+  );
 }

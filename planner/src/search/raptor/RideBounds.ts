@@ -25,7 +25,7 @@ const continuedFrom = new WeakMap<InSeatTransfers, Edges>();
  */
 export class RideBounds {
   /** For a rider who has got off at a stop. */
-  readonly afterStop: Uint8Array;
+  private readonly afterStop: Uint8Array;
   /** For a rider who gets on at a stop, counting that ride. */
   readonly fromStop: Uint8Array;
   /** For a rider who leaves a call on board, counting that ride. */
@@ -68,20 +68,28 @@ export class RideBounds {
     });
   }
 
+  /** Wide levels cost the most to find, and prune only the first rounds, which are small. */
   private spread(network: Network, seed: (rides: number) => void): void {
-    const { schedule, maxRides, avoid } = network;
+    const widest = Math.max(WIDEST_LEVEL.stops, WIDEST_LEVEL.share * this.afterStop.length);
+
+    for (let depth = 1; depth <= network.maxRides; depth++) {
+      if (this.spreadTo(depth, network, seed) > widest) return;
+    }
+  }
+
+  /** All that is further gets one ride more. Returns how many stops the last level has. */
+  private spreadTo(depth: number, network: Network, seed: (rides: number) => void): number {
+    const { schedule, avoid } = network;
     const { first, rows } = schedule.callsAtStop;
     const { alightBarriers } = schedule.calls;
     if (this.fromCall.length < rows.length) this.fromCall = new Uint8Array(rows.length);
 
     const { afterStop, fromStop, fromCall, exits } = this;
-    for (const bounds of [afterStop, fromStop, fromCall]) bounds.fill(maxRides + 1);
-    exits.length = 0;
-    const widest = Math.max(WIDEST_LEVEL.stops, WIDEST_LEVEL.share * afterStop.length);
+    for (const bounds of [afterStop, fromStop, fromCall]) bounds.fill(depth + 1);
+    let done = (exits.length = 0);
 
-    for (let rides = 1, done = 0; rides <= maxRides; rides++) {
+    for (let rides = 1; rides <= depth; rides++) {
       seed(rides);
-      if (rides > 1 && exits.length - done > widest) return this.giveUp(rides);
 
       for (; done < exits.length && afterStop[exits.items[done]] < rides; done++) {
         const stop = exits.items[done];
@@ -92,13 +100,7 @@ export class RideBounds {
         }
       }
     }
-  }
-
-  /** The widest levels cost the most to find, and prune only the first rounds, which are small. */
-  private giveUp(rides: number): void {
-    for (const bounds of [this.afterStop, this.fromStop, this.fromCall]) {
-      for (let at = 0; at < bounds.length; at++) bounds[at] = Math.min(bounds[at], rides);
-    }
+    return exits.length - done;
   }
 
   private rideBack(network: Network, lastCall: CallIndex, rides: number): void {

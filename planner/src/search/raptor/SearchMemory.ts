@@ -1,3 +1,4 @@
+import type { StopIndex } from '../../timetable/layout';
 import { FORWARD, NEVER, opposite } from '../clock';
 import { orient, type RaptorRequest, type Via } from '../request';
 import type { Schedule } from '../schedule/schedule';
@@ -67,21 +68,25 @@ export class SearchMemory {
 
   private findBounds(network: Network, request: RaptorRequest): void {
     const { finalState, bounded } = this;
-    const { egress, via } = request;
+    const { access, egress, via } = request;
     const goal = JSON.stringify([egress, via]);
     if (bounded?.goal === goal && isPartOf(network, bounded.network)) return;
 
     finalState.clearPlaces();
     setLinks(finalState.egressSeconds, egress);
     setLinks(finalState.lowerBounds, egress);
-    this.spreadBounds(finalState, network);
+    this.spreadBounds(
+      finalState,
+      network,
+      via?.kind === 'stops' ? via.stops[0] : nearestStop(via?.outbound ?? access),
+    );
     finalState.fewestRides.toDestination(network, egress);
 
-    if (via) this.findBoundsBeforeVia(network, via, egressesOverVia(request));
+    if (via) this.findBoundsBeforeVia(network, via, request);
     this.bounded = { network, goal };
   }
 
-  private findBoundsBeforeVia(network: Network, via: Via, egress: readonly StopLink[]): void {
+  private findBoundsBeforeVia(network: Network, via: Via, request: RaptorRequest): void {
     const state = this.stateBeforeVia;
     const { lowerBounds, fewestRides } = this.finalState;
     state.clearPlaces();
@@ -94,16 +99,20 @@ export class SearchMemory {
     } else {
       const onward = via.outbound.map(({ stop, seconds }) => seconds + lowerBounds[stop]);
       setLinks(state.secondsToVia, via.inbound);
-      setLinks(state.egressSeconds, egress);
+      setLinks(state.egressSeconds, egressesOverVia(request));
       setLinks(state.lowerBounds, via.inbound, Math.min(via.secondsToDestination, ...onward));
     }
 
-    this.spreadBounds(state, network);
+    this.spreadBounds(state, network, nearestStop(request.access));
     state.fewestRides.overVia(network, via, fewestRides);
   }
 
-  private spreadBounds(state: RaptorState, { schedule, transfersInto }: Network): void {
-    this.lowerBoundSearch.spread(state.lowerBounds, schedule.hopsInto, transfersInto);
+  private spreadBounds(
+    state: RaptorState,
+    { schedule, transfersInto }: Network,
+    origin?: StopIndex,
+  ): void {
+    this.lowerBoundSearch.spread(state.lowerBounds, schedule.hopsInto, transfersInto, origin);
   }
 }
 
@@ -114,6 +123,10 @@ function isPartOf(part: Network, whole: Network): boolean {
     part.maxRides === whole.maxRides &&
     (whole.avoid & ~part.avoid) === 0
   );
+}
+
+function nearestStop(links: readonly StopLink[]): StopIndex | undefined {
+  return links.toSorted((a, b) => a.seconds - b.seconds).at(0)?.stop;
 }
 
 function setLinks(byStop: Int32Array, links: readonly StopLink[], extraSeconds = 0): void {

@@ -4,6 +4,7 @@ import {
   firstSlotFrom,
   periodsBetween,
   type CallIndex,
+  type Schedule,
   type SlotIndex,
 } from '../schedule/schedule';
 import { StepKind, type StepIndex } from './PathTree';
@@ -21,24 +22,52 @@ export function boardVehicles(search: Search, state: RaptorState, lastRides: boo
   if (!lastRides) state.unmarkStops();
 }
 
-/** The first slot at a call for a rider who is ready at some time. */
+/** The first slot at a call that a rider can take, given the first that leaves late enough. */
 export function firstCatchable(
   search: Search,
   after: StepIndex,
   call: CallIndex,
-  ready: number,
+  first: SlotIndex,
 ): SlotIndex {
   const { schedule, tree } = search;
   const mustBook = schedule.calls.boardBarriers[call] & Barrier.taxibus;
-  const slot = firstSlotFrom(
-    schedule,
-    call,
-    mustBook ? Math.max(ready, search.firstPickup) : ready,
-  );
+  const slot = mustBook
+    ? Math.max(first, firstSlotFrom(schedule, call, search.firstPickup))
+    : first;
 
   // A vehicle may still stand there when a rider is back from the via point.
   const boardsAgain = slot === tree.slot(after) && tree.kind(after) === StepKind.passedVia;
   return boardsAgain ? slot + 1 : slot;
+}
+
+/**
+ * Like `firstSlotFrom`, given a slot that leaves late enough. It bisects the runs' starts, which lie
+ * side by side in memory, as if all ran like that one, and then corrects the guess.
+ */
+function firstSlotUpTo(
+  schedule: Schedule,
+  call: CallIndex,
+  time: number,
+  first: SlotIndex,
+  last: SlotIndex,
+): SlotIndex {
+  const {
+    slots: { start, row },
+    timings,
+  } = schedule;
+  const departure = 2 * call + 1;
+  if (last === first) return last;
+
+  const wantedStart = time - timings[row[last - 1] + departure];
+  if (start[last - 1] < wantedStart) return last;
+
+  let slot = first;
+  for (let count = last - first; count > 1; count -= count >> 1) {
+    slot += (count >> 1) & ((start[slot + (count >> 1) - 1] - wantedStart) >> 31);
+  }
+  while (slot > first && start[slot - 1] + timings[row[slot - 1] + departure] >= time) slot--;
+  while (start[slot] + timings[row[slot] + departure] < time) slot++;
+  return slot;
 }
 
 function markCalls(search: Search, state: RaptorState, mostRides: number): void {
@@ -108,7 +137,12 @@ function boardMarkedCalls(search: Search, state: RaptorState, mostRides: number)
     const lastUseful = latestEnds[round - 1 + fromCall[call]] - lowerBounds[stop];
     if (ready > lastUseful) continue;
 
-    const slot = firstCatchable(search, markedAfter[stop], call, ready);
+    const slot = firstCatchable(
+      search,
+      markedAfter[stop],
+      call,
+      firstSlotUpTo(schedule, call, ready, firstSlot, bestSlot - 1),
+    );
     if (slot >= bestSlot) continue;
 
     // A run that is of no use from here on is of none from further along.

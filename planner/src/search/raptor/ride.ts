@@ -46,8 +46,7 @@ function ride(
   const { timings } = schedule;
   const { stop: stops, alightBarriers } = schedule.calls;
   const { next, arrivals, riddenSlots, lowerBounds, stopRow, callRow } = state;
-  const { latestEnds, round } = search;
-  const { fromCall, afterStop } = state.fewestRides;
+  const latestEnd = search.latestEnds[search.round - 1 + state.fewestRides.fromCall[from]];
   if (next !== null && state.isVia[stops[from]])
     return ride(search, next, step, from, lastCallOf(schedule, from));
 
@@ -65,12 +64,10 @@ function ride(
 
     const stop = stops[call];
     const time = start + timings[row + 2 * call];
-    const end = time + lowerBounds[stop];
-    if (end > latestEnds[round - 1 + fromCall[call - 1]]) return;
+    if (time + lowerBounds[stop] > latestEnd) return;
     if (next !== null && state.isVia[stop])
       return ride(search, next, step, call - 1, lastCallOf(schedule, call));
 
-    if (end > latestEnds[round + afterStop[stop]]) continue;
     const barriers = alightBarriers[call];
     if (barriers & avoid || (barriers & Barrier.taxibus && time > search.lastPickup)) continue;
 

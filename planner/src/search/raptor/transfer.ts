@@ -161,7 +161,7 @@ function boardConstrainedCalls(
     const seconds = vehicleLeft
       ? transferSeconds(search, vehicleLeft, vehicleAt(schedule, call))
       : 0;
-    const slot = firstCatchable(search, after, call, time + seconds);
+    const slot = firstCatchable(search, after, call, firstSlotFrom(schedule, call, time + seconds));
     if (!canImprove(search, state, slot, call)) continue;
 
     state.rides.push(tree.add(StepKind.boarded, after, slot, call));
