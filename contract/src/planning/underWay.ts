@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../basics';
 import { endpoint } from '../endpoint';
-import { queryNumber } from '../query';
+import { queryBoolean, queryNumber } from '../query';
 import { journeyIdSchema, journeyPageSchema } from './journeys';
 import { placeIdSchema } from './places';
 
@@ -20,6 +20,8 @@ const onwardQuerySchema = timeQuerySchema.extend({
   lateSeconds: queryNumber(
     z.int().min(-MOST_SECONDS_OFF_TIME).max(MOST_SECONDS_OFF_TIME),
   ).optional(),
+  /** Every journey that is best by the clock, as in a page's query. */
+  all: queryBoolean.optional(),
 });
 export type OnwardQuery = z.infer<typeof onwardQuerySchema>;
 

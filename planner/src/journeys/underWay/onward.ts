@@ -1,4 +1,10 @@
-import { isRide, type ErrorBody, type OnwardQuery, type WaysOn } from '@halto/contract';
+import {
+  isRide,
+  type ErrorBody,
+  type JourneyQuery,
+  type OnwardQuery,
+  type WaysOn,
+} from '@halto/contract';
 import { resolvePlace } from '../../places/resolvePlace';
 import { transitJourney } from '../legs/journeys';
 import { planPage } from '../planPage';
@@ -26,16 +32,16 @@ const ALL_CANCELLED: ErrorBody = {
 };
 
 export function planOnward(context: PlanningContext, name: LegName, query: OnwardQuery): WaysOn {
-  const { from, at } = query;
+  const { from, at, all } = query;
   return from === undefined
     ? fromVehicle(context, name, query)
-    : fromPlace(context, name, from, at);
+    : fromPlace(context, name, { from, at, all });
 }
 
 function fromVehicle(
   context: PlanningContext,
   name: LegName,
-  { at, lateSeconds = 0 }: OnwardQuery,
+  { at, lateSeconds = 0, all = false }: OnwardQuery,
 ): WaysOn {
   const named = openAtRide(context, name);
   const itinerary = fromRide(context, named.itinerary, named.index);
@@ -44,7 +50,7 @@ function fromVehicle(
   const leaves = leavesAt(boardingCall(context, ride)) + lateSeconds;
   const now = Math.max(leaves, Math.ceil(new Date(at ?? context.now).getTime() / 1000));
 
-  const journeys = waysOn(context, itinerary, { now, lateSeconds }).map(way =>
+  const journeys = waysOn(context, itinerary, { now, lateSeconds }, all).map(way =>
     transitJourney(context, way.ends, way, 'summary'),
   );
   if (journeys.length > 0) return { journeys, emptyReason: null };
@@ -55,19 +61,31 @@ function fromVehicle(
 }
 
 /** Getting off as planned is among them even where it is beaten, as the rider will ask about it. */
-function waysOn(context: PlanningContext, itinerary: Itinerary, progress: Progress): WayOn[] {
+function waysOn(
+  context: PlanningContext,
+  itinerary: Itinerary,
+  progress: Progress,
+  all: boolean,
+): WayOn[] {
   const { rides } = itinerary;
   const exit = rides[lastOnVehicle(itinerary)];
   const isExitAhead = leavesAt(alightingCall(context, exit)) + progress.lateSeconds >= progress.now;
 
   const search = new WayOnSearch(context, itinerary, 0);
+  const byAnyExit = search.aboard(rides[0], progress);
+  if (all) return byAnyExit.reverse();
+
   const asPlanned = isExitAhead ? worthShowing(search.after(rides[0], progress, exit)) : [];
-  const best = worthShowing([...asPlanned, ...search.aboard(rides[0], progress)]);
+  const best = worthShowing([...asPlanned, ...byAnyExit]);
 
   return [...new Set([...best, ...asPlanned.slice(0, 1)])].sort((a, b) => a.end - b.end);
 }
 
-function fromPlace(context: PlanningContext, name: LegName, from: string, at?: string): WaysOn {
+function fromPlace(
+  context: PlanningContext,
+  name: LegName,
+  start: Pick<JourneyQuery, 'from' | 'at' | 'all'>,
+): WaysOn {
   const {
     request: { via, to, preferences },
     before,
@@ -80,10 +98,9 @@ function fromPlace(context: PlanningContext, name: LegName, from: string, at?: s
     { ...context, carStations: [] },
     {
       ...(before.some(isRide) ? afterRiding(preferences) : preferences),
-      from,
+      ...start,
       via: isViaAhead ? via.place.id : undefined,
       to: to.place.id,
-      at,
     },
   );
 

@@ -1,8 +1,11 @@
-import { LONGEST_JOURNEY, MINUTE, NEVER } from '../clock';
+import { HOUR, LONGEST_JOURNEY, MINUTE, NEVER } from '../clock';
 import type { Aboard, RaptorPath } from '../request';
 import { departureAt, firstSlotFrom, periodsBetween } from '../schedule/schedule';
 import { searchFromStops, searchFromVehicle } from './rounds';
 import type { Access, Search } from './search';
+
+/** Journeys with fewer rides cost little to find, and may be worth many hours more. */
+const HORIZON = { seconds: 3 * HOUR, fromRides: 3 };
 
 export interface RangeResult {
   /** The journeys that start in the range and that no other beats, not even a later one. */
@@ -28,8 +31,7 @@ export function rangeRaptor(
   const first = (from - schedule.zero) | 0;
   const end = (until - schedule.zero) | 0;
 
-  clear(search, maxRides);
-  const after = searchFromStops(search, end, search.accesses);
+  const after = searchAfresh(search, end, maxRides);
 
   const within: RaptorPath[] = [];
   const minutes = accessesByMinute(search, first, end);
@@ -49,6 +51,28 @@ export function rangeRaptor(
 export function raptorAboard(search: Search, aboard: Aboard, maxRides: number): RaptorPath[] {
   clear(search, maxRides);
   return searchFromVehicle(search, aboard);
+}
+
+/**
+ * No later start prunes this one, so it would ride lines that run only tonight or tomorrow. It first
+ * looks no further than most journeys need, and again without that horizon if nothing beat it.
+ */
+function searchAfresh(search: Search, start: number, maxRides: number): RaptorPath[] {
+  const { accesses, latestEnds } = search;
+  const quickest = Math.min(
+    ...accesses.map(({ state, stop, seconds }) => seconds + state.lowerBounds[stop]),
+  );
+  const horizon = start + 2 * quickest + HORIZON.seconds;
+
+  clear(search, maxRides);
+  if (horizon < latestEnds[HORIZON.fromRides]) {
+    latestEnds.fill(horizon, HORIZON.fromRides, maxRides + 1);
+    const paths = searchFromStops(search, start, accesses);
+    if (latestEnds[HORIZON.fromRides] < horizon) return paths;
+
+    clear(search, maxRides);
+  }
+  return searchFromStops(search, start, accesses);
 }
 
 function clear(search: Search, maxRides: number): void {
