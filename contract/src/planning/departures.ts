@@ -10,7 +10,7 @@ export const DEPARTURES_PER_BOARD = 20;
 export const departureSchema = z.object({
   tripId: z.string(),
   /** For GET /runs/{id}. */
-  runId: z.string().optional(),
+  runId: z.string(),
   line: z.string(),
   mode: modeSchema,
   vehicle: vehicleSchema,

@@ -5,7 +5,7 @@ import { searchFromStops, searchFromVehicle } from './rounds';
 import type { Access, Search } from './search';
 
 /** Journeys with fewer rides cost little to find, and may be worth many hours more. */
-const HORIZON = { seconds: 3 * HOUR, fromRides: 3 };
+const HORIZON = { seconds: 4 * HOUR, fromRides: 3 };
 
 export interface RangeResult {
   /** The journeys that start in the range and that no other beats, not even a later one. */
@@ -65,7 +65,8 @@ function searchAfresh(search: Search, start: number, maxRides: number): RaptorPa
   const horizon = start + 2 * quickest + HORIZON.seconds;
 
   clear(search, maxRides);
-  if (horizon < latestEnds[HORIZON.fromRides]) {
+  // Over a via, most journeys take too many rides to beat it.
+  if (search.states.length === 1 && horizon < latestEnds[HORIZON.fromRides]) {
     latestEnds.fill(horizon, HORIZON.fromRides, maxRides + 1);
     const paths = searchFromStops(search, start, accesses);
     if (latestEnds[HORIZON.fromRides] < horizon) return paths;
