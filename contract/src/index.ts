@@ -6,7 +6,7 @@ export * from './deletion';
 export * from './endpoint';
 export * from './favourites';
 export * from './geo';
-export * from './money';
+export * from './language';
 export * from './planning';
 export * from './query';
 export * from './region';
