@@ -16,6 +16,7 @@ const phoneOnlyLibraries = [
   '@react-native-community/datetimepicker',
   '@react-native-community/geolocation',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-maps',
   'react-native-permissions',
   'react-native-tts',

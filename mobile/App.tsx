@@ -8,6 +8,7 @@ import { ConfirmHost } from './src/components/ui/confirm';
 import { ToastHost } from './src/components/ui/toast';
 import { DeviceContext, type Device } from './src/device';
 import { followLocationPermission } from './src/hooks/useLocation';
+import { speakOneOf } from './src/language';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { requestSignIn } from './src/navigation/requestSignIn';
 import { restoreSession } from './src/store/session';
@@ -20,6 +21,7 @@ interface AppProps {
 
 /** Reads the phone alone, so the app opens as quickly with no network as with one. */
 async function prepare({ device, apiUrl }: AppProps): Promise<void> {
+  speakOneOf(device.languages());
   connectApi({ url: apiUrl, onUnauthorized: requestSignIn });
   driveQueriesBy(device);
 

@@ -1,4 +1,6 @@
+import { LANGUAGES } from '@halto/contract';
 import type { Preview } from '@storybook/react-vite';
+import { speakOneOf } from '../../mobile/src/language';
 import { rememberRegion } from '../../mobile/src/store/region';
 import { region } from '../../test/fixtures';
 import { browserDevice } from '../browser/device';
@@ -18,11 +20,15 @@ const viewports = {
 
 const preview: Preview = {
   parameters: { layout: 'fullscreen', viewport: { options: viewports } },
-  initialGlobals: { viewport: { value: 'phone' } },
-  beforeEach: () => rememberRegion(region),
+  globalTypes: { language: { toolbar: { icon: 'globe', items: LANGUAGES, dynamicTitle: true } } },
+  initialGlobals: { viewport: { value: 'phone' }, language: 'en' },
+  beforeEach({ globals }) {
+    speakOneOf([globals.language]);
+    rememberRegion(region);
+  },
   decorators: [
-    Story => (
-      <StoryFrame device={browserDevice}>
+    (Story, { globals }) => (
+      <StoryFrame key={globals.language} device={browserDevice}>
         <Story />
       </StoryFrame>
     ),

@@ -1,3 +1,4 @@
+export * from './dates';
 export * from './languages';
 export * from './numbers';
 export * from './translate';

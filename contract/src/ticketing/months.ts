@@ -1,6 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { z } from 'zod';
 import { instantOnClocks } from './validity';
+import { formatDate } from '../language';
 
 export const LAST_DAY_TO_START_THIS_MONTH = 9;
 export const RENEWAL_DAYS_AHEAD = 5;
@@ -32,7 +33,7 @@ export function monthPeriod(month: Month, timeZone: string): { validFrom: Date; 
 
 /** "February 2027". */
 export function formatMonth(month: Month): string {
-  return formatInTimeZone(`${month}T12:00Z`, 'UTC', 'MMMM yyyy');
+  return formatDate(`${month}T12:00Z`, 'UTC', 'month');
 }
 
 export function startMonthsAt(now: Date, timeZone: string): Month[] {

@@ -10,6 +10,7 @@ export function simulateDevice(
   const { read, update, watch, log } = phone;
 
   return {
+    languages: () => [read().language],
     location: simulateLocation(phone),
     notifications: simulateNotifications(phone),
     keystore: {

@@ -22,6 +22,7 @@ export interface PhoneState {
   exactAlarms: boolean;
   /** How the rider answers the system's permission prompts. */
   allowsWhenAsked: boolean;
+  language: string;
   online: boolean;
   hasMapsKey: boolean;
   tilesFail: boolean;
@@ -43,6 +44,7 @@ export const newPhone: PhoneState = {
   notificationPermission: 'undetermined',
   exactAlarms: true,
   allowsWhenAsked: true,
+  language: 'en',
   online: true,
   hasMapsKey: true,
   tilesFail: false,

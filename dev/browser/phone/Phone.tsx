@@ -12,10 +12,16 @@ const withoutMap: Device = { ...withMap, Map: null };
 
 export function Phone(): ReactElement {
   const hasMapsKey = usePhone(phone => phone.hasMapsKey);
+  // A phone starts its apps anew when its language changes.
+  const language = usePhone(phone => phone.language);
 
   return (
     <>
-      <App device={hasMapsKey ? withMap : withoutMap} apiUrl={`${location.origin}/api`} />
+      <App
+        key={language}
+        device={hasMapsKey ? withMap : withoutMap}
+        apiUrl={`${location.origin}/api`}
+      />
       <PaymentSheet />
     </>
   );

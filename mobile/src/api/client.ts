@@ -1,5 +1,6 @@
 import {
   deletionApi,
+  currentLanguage,
   toHttpRequest,
   type Endpoint,
   type HttpRequest,
@@ -46,7 +47,7 @@ export async function send<Answer>(
       method,
       url,
       data: body,
-      headers: { ...headers, ...authorization },
+      headers: { ...headers, ...authorization, 'accept-language': currentLanguage() },
       signal,
     })
     .catch((error: unknown) => Promise.reject(toApiError(error)));

@@ -18,6 +18,8 @@ export interface Device {
   Map: ComponentType<MapProps> | null;
   WebPage: ComponentType<WebPageProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** The rider's languages, such as "de-AT", the favourite first. */
+  languages(): readonly string[];
   location: LocationService;
   keystore: Keystore;
   speech: Speech;

@@ -8,6 +8,7 @@ export * from './legWords';
 export * from './lineColors';
 export * from './notices';
 export * from './places';
+export * from './speech';
 export * from './streetSteps';
 export * from './time';
 export * from './words';

@@ -1,7 +1,8 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { formatDate, t, type DateStyle } from '@halto/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { now, regionTimeZone } from '../store/region';
+import { formatAmount } from './speech';
 
 type Instant = Date | string;
 
@@ -24,15 +25,18 @@ function regionFormat(options: Intl.DateTimeFormatOptions): (instant: Instant) =
 export const formatTime = regionFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 
 /** "07/01/2027". */
-const formatDate = regionFormat({ day: '2-digit', month: '2-digit', year: 'numeric' });
+const numericDate = regionFormat({ day: '2-digit', month: '2-digit', year: 'numeric' });
 
-/** Any date-fns pattern, in the region's zone. */
-export function formatInRegion(instant: Instant, pattern: string): string {
-  return formatInTimeZone(new Date(instant), regionTimeZone(), pattern);
+export function formatInRegion(instant: Instant, style: DateStyle): string {
+  return formatDate(instant, regionTimeZone(), style);
+}
+
+export function yearOf(instant: Instant): string {
+  return numericDate(instant).slice(-4);
 }
 
 function dayNumber(instant: Instant): number {
-  const [day, month, year] = formatDate(instant).split(/\D+/).map(Number);
+  const [day, month, year] = numericDate(instant).split(/\D+/).map(Number);
   return Date.UTC(year, month - 1, day) / millisecondsInDay;
 }
 
@@ -41,11 +45,12 @@ export function daysBetween(from: Instant, to: Instant): number {
   return dayNumber(to) - dayNumber(from);
 }
 
-const NEAR_DAYS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const NEAR_DAYS = ['formats.yesterday', 'formats.today', 'formats.tomorrow'] as const;
 
 /** "Today", "Tomorrow" or "Tue 5 Jan". */
 export function formatDay(instant: Instant): string {
-  return NEAR_DAYS[daysBetween(now(), instant)] ?? formatInRegion(instant, 'EEE d MMM');
+  const days = daysBetween(now(), instant);
+  return Math.abs(days) <= 1 ? t(NEAR_DAYS[days + 1]) : formatInRegion(instant, 'weekdayDay');
 }
 
 /** The day's name, unless it is today. */
@@ -58,24 +63,30 @@ export function formatDayTime(instant: Instant): string {
   return `${formatDay(instant)} ${formatTime(instant)}`;
 }
 
-/** "29 min", "1 h 50 min" or "2 days 3 h". */
-export function formatDuration(totalMinutes: number): string {
+/** "29 min", "1 h 50 min" or "2 days 3 h". After "in" or "ago", German declines the days. */
+export function formatDuration(totalMinutes: number, { afterPreposition = false } = {}): string {
   const hours = Math.floor(totalMinutes / 60);
   const days = hours >= 48 ? Math.floor(hours / 24) : 0;
   const parts = [
     [days, 'days'],
-    [hours - days * 24, 'h'],
-    [totalMinutes % 60, 'min'],
+    [hours - days * 24, 'hours'],
+    [totalMinutes % 60, 'minutes'],
   ] as const;
 
   const shown = parts.filter(([amount]) => amount > 0).slice(0, 2);
-  return shown.map(part => part.join(' ')).join(' ') || '0 min';
+  const words = shown.map(([amount, unit]) =>
+    unit === 'days' && afterPreposition
+      ? t('formats.daysAfterPreposition', { amount })
+      : formatAmount(amount, unit),
+  );
+  return words.join(' ') || formatAmount(0, 'minutes');
 }
 
 /** "just now" or "3 min ago". */
 export function formatAge(instant: Instant, at: Date): string {
   const minutes = differenceInMinutes(at, instant);
-  return minutes < 1 ? 'just now' : `${formatDuration(minutes)} ago`;
+  if (minutes < 1) return t('formats.justNow');
+  return t('formats.ago', { duration: formatDuration(minutes, { afterPreposition: true }) });
 }
 
 /** Minutes as a rider counts them on a clock: from 08:00:50 to 08:04:00 is 4. */

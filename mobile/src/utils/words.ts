@@ -1,13 +1,8 @@
-import type { Vehicle } from '@halto/contract';
+import { t, type Vehicle } from '@halto/contract';
 import { countOf } from './amounts';
 import { formatDuration } from './time';
 
 type Part = string | false | null | undefined;
-
-/** "Stop · Lindach · 12, 33", without the parts that are missing. */
-export function dotted(...parts: Part[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 const UNITS: Record<string, string> = { min: 'minute', h: 'hour', km: 'kilometre', m: 'metre' };
 
@@ -24,25 +19,18 @@ export function spoken(...parts: Part[]): string {
 
 /** "3 min late", "2 min early" or "on time". */
 export function formatDelay(minutes: number): string {
-  if (minutes === 0) return 'on time';
-  return `${formatDuration(Math.abs(minutes))} ${minutes > 0 ? 'late' : 'early'}`;
+  if (minutes === 0) return t('formats.onTime');
+  return t(minutes > 0 ? 'formats.late' : 'formats.early', {
+    duration: formatDuration(Math.abs(minutes)),
+  });
 }
 
-/** "Platform 5" or "Platform 5 (was 2)". */
-export function formatPlatform(platform: string, former?: string): string {
-  return former ? `Platform ${platform} (was ${former})` : `Platform ${platform}`;
+/** "Platform 5" or "Platform 5 (was 2)". Some languages have one word for trains, one for the rest. */
+export function formatPlatform(platform: string, former?: string, vehicle?: Vehicle): string {
+  const kind = vehicle === 'train' || vehicle === 'metro' ? 'track' : 'kerb';
+  const words = t(`formats.platform.${kind}`, { platform });
+  return former ? t('formats.platform.changed', { platform: words, former }) : words;
 }
-
-const VEHICLE_NAMES: Record<Vehicle, string> = {
-  bus: 'Bus',
-  tram: 'Tram',
-  metro: 'Metro',
-  train: 'Train',
-  ferry: 'Ferry',
-  cablecar: 'Cable car',
-  funicular: 'Funicular',
-  taxibus: 'Taxi-bus',
-};
 
 /** "Bus 12" or "Tram 5". A train such as "S 2" already says what it is. */
 export function formatLine({
@@ -52,8 +40,9 @@ export function formatLine({
   line: string | null;
   vehicle?: Vehicle;
 }): string {
-  if (!line) return VEHICLE_NAMES[vehicle];
+  const kind = t(`formats.vehicle.${vehicle}`);
+  if (!line) return kind;
 
   const namesItself = vehicle === 'train' && /^\D+\d/.test(line);
-  return namesItself ? line : `${VEHICLE_NAMES[vehicle]} ${line}`;
+  return namesItself ? line : `${kind} ${line}`;
 }

@@ -1,8 +1,12 @@
+import { LANGUAGES } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { updatePhone, usePhone } from '../../phone/store';
 import { Choice, Section, Toggle } from '../parts';
 
 const permissions = { undetermined: 'Not asked yet', denied: 'Denied', granted: 'Allowed' };
+const languages = Object.fromEntries(
+  LANGUAGES.map(code => [code, new Intl.DisplayNames(code, { type: 'language' }).of(code) ?? code]),
+);
 
 export function PhoneSection(): ReactElement {
   const phone = usePhone();
@@ -34,6 +38,12 @@ export function PhoneSection(): ReactElement {
         label="No exact alarms"
         value={!phone.exactAlarms}
         onChange={on => updatePhone({ exactAlarms: !on })}
+      />
+      <Choice
+        label="Language"
+        value={phone.language}
+        options={languages}
+        onChange={language => updatePhone({ language })}
       />
       <Choice
         label="Notifications"

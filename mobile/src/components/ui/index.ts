@@ -11,6 +11,7 @@ export { KeyValueRow, ListRow } from './ListRow';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { Section } from './Section';
+export * from './Sentence';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';
 export { Summary } from './Summary';

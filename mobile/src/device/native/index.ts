@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Linking, Share, Vibration } from 'react-native';
+import { getLocales } from 'react-native-localize';
 import type { Device } from '../device';
 import { DateTimePicker } from './DateTimePicker';
 import { GoogleMap } from './GoogleMap';
@@ -33,6 +34,7 @@ export function nativeDevice(hasMapsKey: boolean): Device {
     WebPage,
     DateTimePicker,
     keystore,
+    languages: () => getLocales().map(({ languageTag }) => languageTag),
     vibrate: () => Vibration.vibrate(TWO_PULSES),
     // While the state is unknown, calls are worth trying.
     watchConnection: listener =>

@@ -9,6 +9,7 @@ jest.mock('@notifee/react-native', () => ({
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('@react-native-community/geolocation', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-tts', () => ({}));
 jest.mock('react-native-webview', () => ({}));

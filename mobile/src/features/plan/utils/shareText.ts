@@ -43,7 +43,7 @@ export function shareTextOf(journey: Journey): string {
 
   return [
     names.length > 1 ? `${names[0]} to ${names[names.length - 1]}` : names.at(0),
-    `${formatInRegion(journey.departAt, 'EEE d MMM')}, ${formatSpan(journey)}`,
+    `${formatInRegion(journey.departAt, 'weekdayDay')}, ${formatSpan(journey)}`,
     ...(rides.length > 0 ? rides.map(rideLine) : legs.map(describeStreetLeg)),
   ].join('\n');
 }

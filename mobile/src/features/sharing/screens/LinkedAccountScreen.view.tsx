@@ -48,7 +48,7 @@ function LinkFacts({ link }: { link: LinkedAccount }): ReactElement {
       <Banner {...STATUS_BANNERS[link.status]} />
       <List>
         <KeyValueRow label="Customer number" value={link.externalId} />
-        <KeyValueRow label="Linked on" value={formatInRegion(link.linkedAt, 'd MMM yyyy')} />
+        <KeyValueRow label="Linked on" value={formatInRegion(link.linkedAt, 'dayYear')} />
       </List>
       <Text variant="caption" style={styles.explanation}>
         Halto knows your customer number and the bookings you make here. Your password and payment

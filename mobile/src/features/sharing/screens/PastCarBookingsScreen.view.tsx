@@ -17,7 +17,7 @@ interface PastCarBookingsScreenViewProps {
 }
 
 function monthOf({ pickUpAt }: CarBooking): string {
-  return formatInRegion(pickUpAt, 'MMMM yyyy');
+  return formatInRegion(pickUpAt, 'month');
 }
 
 export function PastCarBookingsScreenView({

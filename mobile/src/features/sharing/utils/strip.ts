@@ -35,11 +35,11 @@ function floorOnClocks(time: number, unit: number): number {
 function labelAt(time: number, step: number, isLast: boolean): string {
   // Noon names the right day even when the clocks change on the way.
   if (step >= millisecondsInDay)
-    return formatInRegion(new Date(time + millisecondsInDay / 2), 'd MMM');
+    return formatInRegion(new Date(time + millisecondsInDay / 2), 'day');
 
   const hour = formatTime(new Date(time)).slice(0, 2);
   if (hour !== '00') return hour;
-  return isLast ? '24' : formatInRegion(new Date(time), 'EEE');
+  return isLast ? '24' : formatInRegion(new Date(time), 'weekday');
 }
 
 /** Lays out a car's hours around the chosen times. `asked` is the search that gave `busyTimes`. */

@@ -6,7 +6,7 @@ import { dotted, formatInRegion } from '../../../utils';
 import { periodStatus } from '../../payments';
 import { ticketToShow } from '../utils/standing';
 
-const DAY_PATTERN = 'EEE d MMM';
+const DAY_STYLE = 'weekdayDay';
 
 /** Draws nothing while no month is paid. */
 export function MonthCard({
@@ -27,8 +27,8 @@ export function MonthCard({
       barcode={ticket.barcode}
       number={subscription.externalRef}
       facts={[
-        { label: 'First day', value: formatInRegion(ticket.validFrom, DAY_PATTERN) },
-        { label: 'Last day', value: formatInRegion(subMinutes(ticket.validUntil, 1), DAY_PATTERN) },
+        { label: 'First day', value: formatInRegion(ticket.validFrom, DAY_STYLE) },
+        { label: 'Last day', value: formatInRegion(subMinutes(ticket.validUntil, 1), DAY_STYLE) },
       ]}
     />
   );

@@ -22,7 +22,7 @@ export function formatDeadline(deadline: Date, now: Date): string {
   const time = formatTime(deadline);
   return daysBetween(now, deadline) === 0
     ? time
-    : `${time} on ${formatInRegion(deadline, 'EEE d MMM')}`;
+    : `${time} on ${formatInRegion(deadline, 'weekdayDay')}`;
 }
 
 export function explainStatus(booking: TaxiBusBooking, now: Date): string {

@@ -3,7 +3,7 @@ import TicketIcon from 'lucide-react-native/icons/ticket';
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, List, ListRow, Section } from '../../../components/ui';
-import { dotted, formatDay, formatInRegion, formatMoney } from '../../../utils';
+import { dotted, formatDay, formatInRegion, formatMoney, yearOf } from '../../../utils';
 import { ticketStatus } from '../utils/ticketStatus';
 
 interface TicketGroupProps {
@@ -16,8 +16,8 @@ interface TicketGroupProps {
 }
 
 function dayOf({ validFrom }: Ticket, now: Date): string {
-  const isThisYear = formatInRegion(validFrom, 'yyyy') === formatInRegion(now, 'yyyy');
-  return isThisYear ? formatDay(validFrom) : formatInRegion(validFrom, 'd MMM yyyy');
+  const isThisYear = yearOf(validFrom) === yearOf(now);
+  return isThisYear ? formatDay(validFrom) : formatInRegion(validFrom, 'dayYear');
 }
 
 export function TicketGroup({
