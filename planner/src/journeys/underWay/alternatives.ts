@@ -170,7 +170,7 @@ class RideSwapper {
 
   /** The rider gets off at the same stop, unless staying on saves a transfer and loses no time. */
   private withRestPlanned({ ride, arrives }: DirectRide): Itinerary | undefined {
-    const { context, itinerary, index, search } = this;
+    const { itinerary, index, search } = this;
     if (index === itinerary.rides.length - 1) return this.swapped(ride);
 
     const progress = { now: arrives, lateSeconds: 0 };

@@ -1,4 +1,3 @@
-import { NONE } from '../../timetable/layout';
 import { Barrier } from '../barriers';
 import {
   firstSlotFrom,
