@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@halto/contract';
 import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** Every feature's tables refer to this one. */
@@ -5,6 +6,8 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   displayName: text().notNull().default(''),
+  /** That of the customer's last request, for mail. */
+  language: text().notNull().default(DEFAULT_LANGUAGE),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 

@@ -2,9 +2,11 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import type { MiddlewareHandler } from 'hono';
 import { ApiError } from '../errors';
 import type { Services } from '../feature';
+import { APP_NAME } from '../language';
 import { identifyClient } from './client';
 import type { HttpEnvironment } from './environment';
 import { answerErrors, invalidRequest } from './errors';
+import { followAcceptLanguage } from './language';
 import { limitBody, limitRate } from './limits';
 import { logRequests } from './requestLog';
 
@@ -26,6 +28,7 @@ export function createRouter(services: Services): OpenAPIHono<HttpEnvironment> {
 
   router.use(
     logRequests(services),
+    followAcceptLanguage,
     forbidCaching,
     identifyClient(settings.trustedProxies),
     limitRate(settings.rateLimitPerMinute),
@@ -34,7 +37,7 @@ export function createRouter(services: Services): OpenAPIHono<HttpEnvironment> {
 
   router.doc31('/openapi.json', {
     openapi: '3.1.0',
-    info: { title: 'Halto', version: '1' },
+    info: { title: APP_NAME, version: '1' },
     servers: [{ url: settings.publicUrl }],
   });
 

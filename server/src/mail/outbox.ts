@@ -1,9 +1,11 @@
+import { pickLanguage } from '@halto/contract';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../db/database';
 import { users } from '../db/tables';
 import type { Services } from '../feature';
 import { enqueue, handleTask, type CronJob, type TaskHandler } from '../jobs/tasks';
+import { inLanguage } from '../language';
 import { MailError, type Mail } from './mailer';
 import { outgoingMail } from './tables';
 
@@ -23,6 +25,17 @@ export async function queueMail(
     .values({ to: ownAddress, ...mail })
     .returning({ id: outgoingMail.id });
   await enqueue(transaction, sendMailTask, queued, queued.id);
+}
+
+/** Queues what `write` words, if anything, in the customer's own language, whoever is asking. */
+export async function mailCustomer(
+  transaction: Queryable,
+  userId: string,
+  write: () => Omit<Mail, 'to'> | null,
+): Promise<void> {
+  const [{ email, language }] = await transaction.select().from(users).where(eq(users.id, userId));
+  const mail = inLanguage(pickLanguage([language]), write);
+  if (mail) await queueMail(transaction, { ...mail, to: email, aboutUserId: userId });
 }
 
 export function sendQueuedMail({ db, mailer, log }: Services): TaskHandler {

@@ -1,4 +1,4 @@
-import type { User } from '@halto/contract';
+import type { Language, User } from '@halto/contract';
 import { eq } from 'drizzle-orm';
 import { users, type Customer } from '../../db/tables';
 import type { Services } from '../../feature';
@@ -30,6 +30,15 @@ export async function signIn(
     .returning();
 
   return { token: await openSession(services, customer.id), user: toUser(customer) };
+}
+
+export async function noteLanguage(
+  { db }: Services,
+  customer: Customer,
+  language: Language | null,
+): Promise<void> {
+  if (language && language !== customer.language)
+    await db.update(users).set({ language }).where(eq(users.id, customer.id));
 }
 
 export async function rename(

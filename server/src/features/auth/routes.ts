@@ -5,7 +5,7 @@ import type { Services } from '../../feature';
 import type { Api, HttpContext } from '../../http/api';
 import type { HttpEnvironment } from '../../http/environment';
 import { sendCode } from './codes';
-import { rename, signIn, toUser } from './customers';
+import { noteLanguage, rename, signIn, toUser } from './customers';
 import { closeSession, resumeSession } from './sessions';
 
 function bearerToken(context: HttpContext): string {
@@ -21,6 +21,7 @@ export function requireCustomer(services: Services): MiddlewareHandler<HttpEnvir
       throw new ApiError(401, 'signed_out', 'Sign in to continue.');
     }
 
+    await noteLanguage(services, customer, context.var.language);
     context.set('customer', customer);
     await next();
   };
