@@ -5,6 +5,7 @@ import type { Auth } from '../auth';
 import type { Chat } from '../chat';
 import type { CheckIn } from '../checkin';
 import type { Payments } from '../payments';
+import type { Subscriptions } from '../subscriptions';
 import type { TaxiBus } from '../taxibus';
 import type { Tickets } from '../tickets';
 
@@ -15,6 +16,7 @@ export interface ConsoleDeps extends Services {
   chat: Chat;
   checkIn: CheckIn;
   payments: Payments;
+  subscriptions: Subscriptions;
   taxiBus: TaxiBus;
   tickets: Tickets;
 }

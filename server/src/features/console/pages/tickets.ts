@@ -3,6 +3,7 @@ import { html } from 'hono/html';
 import type { FoundTicket } from '../../tickets';
 import { idInPath } from '../forms';
 import type { Pages, Site } from '../site';
+import { monthlyTicketCard, tripCard } from '../views/foundCards';
 import { render } from '../views/layout';
 import {
   entry,
@@ -43,25 +44,38 @@ function card(site: Site, ticket: FoundTicket, q: string): Html {
   });
 }
 
+async function lookUp(site: Site, q: string): Promise<Html[]> {
+  const [monthly, tickets, trips] = await Promise.all([
+    site.subscriptions.find(q),
+    site.tickets.find(q),
+    site.checkIn.find(q),
+  ]);
+
+  return [
+    ...monthly.map(monthlyTicketCard),
+    ...tickets.map(ticket => card(site, ticket, q)),
+    ...trips.map(trip => tripCard(site, trip)),
+  ];
+}
+
 export function serveTickets(pages: Pages, site: Site): void {
   pages.get(PATH, async context => {
     const q = context.req.query('q')?.trim() ?? '';
-    const found = q ? await site.tickets.find(q) : [];
-    const cards = found.map(ticket => card(site, ticket, q));
+    const cards = q ? await lookUp(site, q) : [];
 
     const body = html`
-      ${heading('Tickets', 'Look a ticket up to check or refund it.')}
+      ${heading('Tickets', 'Look up a ticket, a monthly ticket or a check-in trip.')}
       <form class="card" role="search" action="${site.link(PATH)}">
         <div class="row">
           <label class="grow">
-            Ticket number or e-mail address
+            Number or e-mail address
             <input name="q" type="search" value="${q}" autocomplete="off" required />
           </label>
           <button>Look up</button>
         </div>
       </form>
       ${context.req.query('done') && success('The ticket is refunded, and its barcode is removed.')}
-      ${q && orEmpty(cards, 'No ticket found. Check the number, or try the address of the account.')}
+      ${q && orEmpty(cards, 'Nothing found. Check the number, or try the address of the account.')}
     `;
     return render(site, context, { title: 'Tickets', section: 'Tickets', body });
   });
