@@ -1,4 +1,4 @@
-import { formatMoney } from '@halto/contract';
+import { formatMoney, WHOLE_NETWORK } from '@halto/contract';
 import { html } from 'hono/html';
 import type { FoundTicket } from '../../tickets';
 import { idInPath } from '../forms';
@@ -34,7 +34,9 @@ function card(site: Site, ticket: FoundTicket, q: string): Html {
       Rider: ticket.email ?? 'Account deleted',
       'Valid from': site.time(ticket.validFrom),
       'Valid until': site.time(ticket.validUntil),
-      Zones: ticket.zones.join(', ') || null,
+      Zones: ticket.zones.includes(WHOLE_NETWORK)
+        ? 'Whole network'
+        : ticket.zones.join(', ') || null,
       Passengers: ticket.passengers,
       Price: price,
     },
