@@ -8,10 +8,14 @@ import { readShapes, type ShapeFinder } from './shapes';
 
 /** A line just outside a tile is wide enough to show in it. */
 const TILE_MARGIN = 1 / 64;
+const PATIENCE_MS = 5000;
 
 async function indexShapes(regionDir: string): Promise<ShapeFinder> {
   const extract = (await readdir(regionDir)).find(name => /^[^.].*\.pbf$/i.test(name));
-  return extract ? readShapes(join(regionDir, extract)) : () => [];
+  if (!extract) return () => [];
+
+  const notice = setTimeout(console.log, PATIENCE_MS, `The map appears once ${extract} is read.`);
+  return readShapes(join(regionDir, extract)).finally(() => clearTimeout(notice));
 }
 
 /** https://wiki.openstreetmap.org/wiki/Slippy_map_tilenames */

@@ -106,50 +106,41 @@ export class OneToManySearch {
   }
 
   private choose(target: End, maxMetres: number): MeasuredRoute | null {
-    const { origin, profile, search } = this;
-    const { point, anchor } = target;
-    const straight = metresBetween(origin.point, point);
-    const estimate = {
-      metres: Math.round(straight * ESTIMATE_FACTOR),
-      estimated: true,
-      stepFree: null,
-      way: null,
-    };
+    const [start, end] = [this.origin.anchor, target.anchor];
+    const straight = metresBetween(this.origin.point, target.point);
+    const metres = Math.round(straight * ESTIMATE_FACTOR);
+    const estimate = { metres, estimated: true, stepFree: null, way: null };
+    const mapped = (limit: number): MeasuredRoute | null =>
+      start && end && this.mapped(this.search, end, limit);
 
-    if (
-      !origin.anchor ||
-      !anchor ||
-      isRemote(origin.anchor, profile) ||
-      isRemote(anchor, profile)
-    ) {
-      if (estimate.metres > maxMetres) return null;
-      if (this.isShutInBySteps(origin.anchor) || this.isShutInBySteps(anchor)) return null;
-      if (!this.isCutOff(target)) return estimate;
-      return origin.anchor && anchor && this.mapped(search, anchor, maxMetres);
+    if (!start || !end || isRemote(start, this.profile) || isRemote(end, this.profile)) {
+      if (metres > maxMetres || this.isShutInBySteps(start) || this.isShutInBySteps(end))
+        return null;
+      return this.isCutOff(target) ? mapped(maxMetres) : estimate;
     }
-    if (estimate.metres > maxMetres) return this.mapped(search, anchor, maxMetres);
+    if (metres > maxMetres) return mapped(maxMetres);
 
     // Between neighbours far from any way, going out to the way and back is absurd too.
-    const offTheMap = (origin.anchor.gap + anchor.gap) / CENTIMETRES_PER_METRE > 2 * straight;
-    const sensibleMetres = offTheMap ? 0 : straight * ABSURD_FACTOR + USUAL_DETOUR_METRES[profile];
-    const sensible = this.mapped(search, anchor, Math.min(sensibleMetres, maxMetres));
+    const areNeighbours = (start.gap + end.gap) / CENTIMETRES_PER_METRE > 2 * straight;
+    const sensibleMetres = areNeighbours
+      ? 0
+      : straight * ABSURD_FACTOR + USUAL_DETOUR_METRES[this.profile];
+    const sensible = mapped(Math.min(sensibleMetres, maxMetres));
     if (sensible) return sensible;
-    if (this.isCutOff(target)) return this.mapped(search, anchor, maxMetres);
+    if (this.isCutOff(target)) return mapped(maxMetres);
 
     // A way that is sensible, though too long, is no hole.
-    if (this.mapped(search, anchor, sensibleMetres)) return null;
-    return this.stepsAreInTheWay(anchor) ? this.mapped(search, anchor, maxMetres) : estimate;
+    if (mapped(sensibleMetres)) return null;
+    return this.stepsAreInTheWay(end) ? mapped(maxMetres) : estimate;
   }
 
   /** A long way round what the map shows, or up to a bridge, is no hole in the map. */
   private isCutOff(target: End): boolean {
     const { origin } = this;
-    const { plane } = this.network;
     if (origin.station !== NONE && origin.station === target.station) return false;
-
     if (this.levelOf(origin) !== this.levelOf(target)) return true;
 
-    const [from, to] = [toSpot(plane, origin.point), toSpot(plane, target.point)];
+    const [from, to] = [origin, target].map(({ point }) => toSpot(this.network.plane, point));
     return this.obstacles.separate(from, to) || this.leavesMapByTheSea(from, to);
   }
 
