@@ -20,7 +20,10 @@ const viewports = {
 
 const preview: Preview = {
   parameters: { layout: 'fullscreen', viewport: { options: viewports } },
-  globalTypes: { language: { toolbar: { icon: 'globe', items: LANGUAGES, dynamicTitle: true } } },
+  globalTypes: {
+    scheme: { toolbar: { title: 'Theme', icon: 'mirror', items: ['light', 'dark'] } },
+    language: { toolbar: { icon: 'globe', items: LANGUAGES, dynamicTitle: true } },
+  },
   initialGlobals: { viewport: { value: 'phone' }, language: 'en' },
   beforeEach({ globals }) {
     speakOneOf([globals.language]);
@@ -28,7 +31,7 @@ const preview: Preview = {
   },
   decorators: [
     (Story, { globals }) => (
-      <StoryFrame key={globals.language} device={browserDevice}>
+      <StoryFrame key={globals.language} device={browserDevice} scheme={globals.scheme}>
         <Story />
       </StoryFrame>
     ),

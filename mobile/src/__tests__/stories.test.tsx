@@ -5,6 +5,7 @@ import { StoryFrame } from '../../../dev/storybook/StoryFrame';
 import { createTestDevice } from '../../../test/app/testDevice';
 import { region } from '../../../test/fixtures';
 import { rememberRegion } from '../store/region';
+import { themes } from '../theme/tokens';
 
 // Storybook ships as ES modules alone.
 jest.mock('storybook/actions', () => ({ action: () => jest.fn() }), { virtual: true });
@@ -25,14 +26,18 @@ test('every screen has stories', () => {
 describe.each(storyFiles)('%s', file => {
   const { default: meta, ...stories } = jest.requireActual(join(source, file));
 
-  test.each(Object.keys(stories))('%s renders with no warning', async name => {
+  const cases = Object.keys(stories).flatMap(name =>
+    Object.values(themes).map(({ scheme }) => ({ name, scheme })),
+  );
+
+  test.each(cases)('$name renders in the $scheme with no warning', async ({ name, scheme }) => {
     const complaints = jest.spyOn(console, 'error');
     const story = stories[name];
     const Story = story.render ?? meta.render ?? meta.component;
     rememberRegion(region);
 
     await renderAsync(
-      <StoryFrame device={createTestDevice().device}>
+      <StoryFrame device={createTestDevice().device} scheme={scheme}>
         <Story {...meta.args} {...story.args} />
       </StoryFrame>,
     );

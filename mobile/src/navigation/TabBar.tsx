@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
-import { colors, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { themedStyles } from '../theme/useTheme';
 import { features } from './features';
 import { showsTabBar, tabs, type Tab } from './tabs';
 import type { RouteName } from './types';
@@ -15,12 +16,13 @@ interface TabButtonProps {
 }
 
 function TabButton({ tab, selected, onPress }: TabButtonProps): ReactElement {
+  const styles = useStyles();
   const color = selected ? 'primary' : 'textSecondary';
   const badges = features.flatMap(feature => feature.tabBadges?.[tab.name] ?? []);
 
   return (
     <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
-      <Icon source={tab.icon} size={24} color={colors[color]} />
+      <Icon source={tab.icon} size={24} color={color} />
       <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {tab.name}
       </Text>
@@ -34,6 +36,7 @@ function TabButton({ tab, selected, onPress }: TabButtonProps): ReactElement {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const styles = useStyles();
   const openScreen = getFocusedRouteNameFromRoute(state.routes[state.index]);
   if (openScreen && !showsTabBar(openScreen as RouteName)) return null;
 
@@ -61,7 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   tabs: {
     flexDirection: 'row',
     backgroundColor: colors.surface,
@@ -70,4 +73,4 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.s },
   badge: { position: 'absolute', top: spacing.xs, left: '55%' },
-});
+}));

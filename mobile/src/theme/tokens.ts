@@ -1,57 +1,137 @@
+import type { Mode } from '@halto/contract';
 import { Dimensions } from 'react-native';
 
-export const colors = {
+export type HexColor = `#${string}`;
+
+/** The same in both themes: barcodes, and what is drawn on the hero and the bars above the tabs. */
+export const fixedColors = {
+  white: '#FFFFFF',
+  black: '#000000',
+  onHero: '#DCE4FF',
+  heroTrack: '#4459AC',
+  heroBlue: '#3D6BFF',
+  heroGreen: '#2FC48D',
+  heroAmber: '#FFB547',
+  carBar: '#0B6B8A',
+} as const;
+
+const lightColors = {
+  ...fixedColors,
   primary: '#1747E6',
   primaryPressed: '#1238B8',
   primaryTint: '#EEF2FF',
   hero: '#0E2A8F',
-  onHero: '#DCE4FF',
-  heroTrack: '#4459AC',
 
   text: '#16181D',
   textSecondary: '#5B6270',
-  white: '#FFFFFF',
-  black: '#000000',
+  /** On whatever is filled with a colour that also serves as text. */
+  onFill: '#FFFFFF',
 
   page: '#F6F7F9',
   surface: '#FFFFFF',
   muted: '#ECEEF2',
   border: '#E4E7EC',
   /** The outline of a control, which needs a contrast of 3. */
-  outline: '#8A909C',
-  scrim: 'rgba(22, 24, 29, 0.5)',
+  outline: '#888E9A',
+  scrim: '#16181D80',
 
   danger: '#C81E1E',
   dangerPressed: '#A01818',
+  dangerTint: '#FDF0F0',
   warning: '#9A4A06',
   good: '#13753B',
 } as const;
 
-export type ColorName = keyof typeof colors;
+export type ColorName = keyof typeof lightColors;
 
-export const tones = {
-  neutral: { text: '#474D59', background: '#ECEEF2', border: colors.border },
-  primary: { text: colors.primaryPressed, background: colors.primaryTint, border: '#CBD6FB' },
-  good: { text: colors.good, background: '#EDF9F1', border: '#BDE6CB' },
-  warning: { text: colors.warning, background: '#FFF6E5', border: '#F5DBAE' },
-  danger: { text: colors.danger, background: '#FDF0F0', border: '#F5C9C9' },
-  car: { text: '#0B6B8A', background: '#E5F2F6', border: '#BFDDE7' },
-} as const;
+const darkColors: Record<ColorName, HexColor> = {
+  ...fixedColors,
+  primary: '#8FAAFF',
+  primaryPressed: '#B4C6FF',
+  primaryTint: '#1F2947',
+  hero: '#14246B',
 
-export type Tone = keyof typeof tones;
+  text: '#F1F3F7',
+  textSecondary: '#A6ADBB',
+  onFill: '#0F1115',
 
-/** For legs and lines that bring no colour of their own. */
-export const modeColors = {
-  walk: colors.textSecondary,
-  bike: colors.good,
-  bus: '#7A2E9E',
-  rail: '#B4232A',
-  taxibus: '#9A4A06',
-  carshare: tones.car.text,
-  cancelled: '#6B7280',
-} as const;
+  page: '#0F1115',
+  surface: '#1A1D24',
+  muted: '#282C36',
+  border: '#303541',
+  outline: '#747C8C',
+  scrim: '#000000A6',
 
-export const heroLineColors = { blue: '#3D6BFF', green: '#2FC48D', amber: '#FFB547' } as const;
+  danger: '#FF8F87',
+  dangerPressed: '#FFB3AD',
+  dangerTint: '#381C1D',
+  warning: '#F5B85C',
+  good: '#62D08F',
+};
+
+export type Tone = 'neutral' | 'primary' | 'good' | 'warning' | 'danger' | 'car';
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Record<ColorName, HexColor>;
+  tones: Record<Tone, Record<'text' | 'background' | 'border', HexColor>>;
+  /** For legs and lines that bring no colour of their own. */
+  modeColors: Record<Mode | 'cancelled', HexColor>;
+}
+
+const light: Theme = {
+  scheme: 'light',
+  colors: lightColors,
+  tones: {
+    neutral: { text: '#474D59', background: lightColors.muted, border: lightColors.border },
+    primary: {
+      text: lightColors.primaryPressed,
+      background: lightColors.primaryTint,
+      border: '#CBD6FB',
+    },
+    good: { text: lightColors.good, background: '#EDF9F1', border: '#BDE6CB' },
+    warning: { text: lightColors.warning, background: '#FFF6E5', border: '#F5DBAE' },
+    danger: { text: lightColors.danger, background: lightColors.dangerTint, border: '#F5C9C9' },
+    car: { text: '#0B6B8A', background: '#E5F2F6', border: '#BFDDE7' },
+  },
+  modeColors: {
+    walk: lightColors.textSecondary,
+    bike: lightColors.good,
+    bus: '#7A2E9E',
+    rail: '#B4232A',
+    taxibus: lightColors.warning,
+    carshare: '#0B6B8A',
+    cancelled: '#6B7280',
+  },
+};
+
+const dark: Theme = {
+  scheme: 'dark',
+  colors: darkColors,
+  tones: {
+    neutral: { text: '#C5CAD5', background: darkColors.muted, border: darkColors.border },
+    primary: {
+      text: darkColors.primaryPressed,
+      background: darkColors.primaryTint,
+      border: '#364783',
+    },
+    good: { text: darkColors.good, background: '#152B20', border: '#27573B' },
+    warning: { text: darkColors.warning, background: '#322612', border: '#5E461D' },
+    danger: { text: darkColors.danger, background: darkColors.dangerTint, border: '#693031' },
+    car: { text: '#6CC9E8', background: '#132C36', border: '#225061' },
+  },
+  modeColors: {
+    walk: darkColors.textSecondary,
+    bike: darkColors.good,
+    bus: '#9B4FC4',
+    rail: '#D0383F',
+    taxibus: darkColors.warning,
+    carshare: '#6CC9E8',
+    cancelled: '#6B7280',
+  },
+};
+
+export const themes = { light, dark };
 
 export const fonts = {
   regular: 'Inter-Regular',

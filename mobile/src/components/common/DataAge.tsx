@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { colors, sizes } from '../../theme/tokens';
+import { sizes } from '../../theme/tokens';
 import { formatAge, isOld } from '../../utils';
 import { Icon, Row, Text } from '../ui';
 
@@ -12,7 +12,7 @@ export function DataAge({ asOf }: { asOf: Date | string }): ReactElement | null 
 
   return (
     <Row gap="xs">
-      <Icon source={History} size={sizes.smallIcon} color={colors.warning} />
+      <Icon source={History} size={sizes.smallIcon} color="warning" />
       <Text variant="captionStrong" color="warning">
         Updated {formatAge(asOf, now)}
       </Text>

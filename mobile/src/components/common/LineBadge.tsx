@@ -2,6 +2,7 @@ import type { Leg } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fonts, radii, sizes, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { colorOfLine, legibleOn } from '../../utils';
 import { Icon, Text } from '../ui';
 import { modeIcon } from './modeIcons';
@@ -13,7 +14,8 @@ interface LineBadgeProps {
 }
 
 export function LineBadge({ ride, hideIcon }: LineBadgeProps): ReactElement {
-  const backgroundColor = colorOfLine(ride);
+  const theme = useTheme();
+  const backgroundColor = colorOfLine(ride, theme);
   const color = legibleOn(backgroundColor);
 
   return (

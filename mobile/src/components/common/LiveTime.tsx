@@ -2,7 +2,7 @@ import { delayMinutes, isLate, shownTime, type CallEvent } from '@halto/contract
 import Rss from 'lucide-react-native/icons/rss';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatDelay, formatTime } from '../../utils';
 import { Icon, Text } from '../ui';
 
@@ -16,7 +16,7 @@ interface CallTime {
 export function LiveMark(): ReactElement {
   return (
     <View role="img" aria-label="Live">
-      <Icon source={Rss} size={12} color={colors.good} />
+      <Icon source={Rss} size={12} color="good" />
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDevice, type MapProps } from '../../device';
-import { colors } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 
 /** A strip of map for the `hero` of a screen, or nothing in a build with no map. */
 export function MapPreview({
   height = 140,
   ...map
 }: MapProps & { height?: number }): ReactElement | null {
+  const styles = useStyles();
   const { Map } = useDevice();
   // A map is slow to start, so the rest of the screen is drawn first.
   const isDue = useDeferredValue(true, false);
@@ -18,4 +19,6 @@ export function MapPreview({
   );
 }
 
-const styles = StyleSheet.create({ strip: { overflow: 'hidden', backgroundColor: colors.muted } });
+const useStyles = themedStyles(({ colors }) => ({
+  strip: { overflow: 'hidden', backgroundColor: colors.muted },
+}));

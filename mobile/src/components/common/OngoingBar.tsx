@@ -1,14 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
+import { usePaint, type Paint } from '../../theme/useTheme';
 import { spoken } from '../../utils';
 import { Icon, Summary, Text, Touchable, type IconSource } from '../ui';
 
 interface OngoingBarProps {
   icon: IconSource;
-  iconColor?: string;
-  background: string;
+  iconColor?: Paint;
+  background: Paint;
   headline: string;
   note: string;
   /** What a tap does, for screen readers: "open companion". */
@@ -18,10 +19,11 @@ interface OngoingBarProps {
 
 /** The strip above the tabs that leads back to something under way. */
 export function OngoingBar(props: OngoingBarProps): ReactElement {
-  const { icon, iconColor = colors.white, background, headline, note, action, onPress } = props;
+  const { icon, iconColor = 'white', background, headline, note, action, onPress } = props;
+  const backgroundColor = usePaint(background);
 
   return (
-    <Touchable onPress={onPress} style={{ backgroundColor: background }}>
+    <Touchable onPress={onPress} style={{ backgroundColor }}>
       <Summary sentence={spoken(headline, note, action)} style={styles.bar}>
         <Icon source={icon} color={iconColor} />
         <View style={styles.texts}>
@@ -32,7 +34,7 @@ export function OngoingBar(props: OngoingBarProps): ReactElement {
             {note}
           </Text>
         </View>
-        <Icon source={ChevronRight} color={colors.white} />
+        <Icon source={ChevronRight} color="white" />
       </Summary>
     </Touchable>
   );

@@ -1,10 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { colors, spacing, type Tone } from '../../theme/tokens';
+import { radii, spacing, type Tone } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Badge, Card, Row, Text } from '../ui';
 
 const BARCODE_SIZE = 220;
+/** The four white modules that a scanner needs on each side, for a code of 45 modules or more. */
+const QUIET_ZONE = 20;
 
 interface PassCardProps {
   title: string;
@@ -19,6 +22,9 @@ interface PassCardProps {
 }
 
 const Barcode = memo(function Barcode({ value, of }: { value: string; of: string }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
   return (
     <View accessible role="img" aria-label={`Barcode: ${of}`} style={styles.barcode}>
       <QRCode
@@ -42,6 +48,8 @@ export function PassCard({
   facts,
   children,
 }: PassCardProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <Card style={styles.card}>
       <Row>
@@ -82,13 +90,17 @@ export function PassCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: { padding: spacing.l, gap: spacing.m },
   fill: { flex: 1 },
-  // With the card's gap, the four blank modules that a scanner needs on each side.
-  barcode: { alignSelf: 'center', paddingVertical: spacing.s },
+  barcode: {
+    alignSelf: 'center',
+    padding: QUIET_ZONE,
+    backgroundColor: colors.white,
+    borderRadius: radii.m,
+  },
   facts: { alignItems: 'flex-start' },
   fact: { flexShrink: 1 },
   atEnd: { textAlign: 'right' },
   number: { paddingTop: spacing.m, borderTopWidth: 1, borderTopColor: colors.border },
-});
+}));

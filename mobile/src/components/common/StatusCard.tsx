@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { tones, type Tone } from '../../theme/tokens';
+import type { Tone } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { spoken } from '../../utils';
 import { Card, Icon, Row, Text, type IconSource } from '../ui';
 import { LiveRegion } from '../ui/LiveRegion';
@@ -16,6 +17,7 @@ interface StatusCardProps {
 
 /** Where a booking stands, at the top of its screen. */
 export function StatusCard({ title, reason, message, tone, icon }: StatusCardProps): ReactElement {
+  const { tones } = useTheme();
   const color = tones[tone].text;
 
   return (

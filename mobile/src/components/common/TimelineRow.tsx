@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useFontScale } from '../../hooks';
-import { colors, radii } from '../../theme/tokens';
+import { radii } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 
 /** A ride's colour, `DOTTED` for the way between rides, or `BEYOND` past the journey's ends. */
 export type Track = string | null;
 
 // One dotted line runs behind the whole timeline, and the other tracks are painted over it.
 export const DOTTED = null;
-export const BEYOND = colors.surface;
+export const BEYOND = 'beyond';
 
 const TIME_WIDTH = 43;
 const TRACK_WIDTH = 4;
@@ -25,7 +26,18 @@ function useColumns(): { time: number; centre: number; content: number; firstLin
   return { time, centre: time + 13, content: time + 30, firstLine };
 }
 
+function Stretch({ track, place }: { track: Track; place: ViewStyle }): ReactElement | null {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (track === DOTTED) return null;
+
+  const backgroundColor = track === BEYOND ? colors.surface : track;
+  return <View style={[styles.stretch, place, { backgroundColor }]} />;
+}
+
 export function DottedLine(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const left = useColumns().centre - TRACK_WIDTH / 2;
 
   return (
@@ -59,7 +71,7 @@ export function TimelineRow({
 
   return (
     <View style={{ paddingLeft: content }}>
-      {track !== DOTTED && <View style={[styles.stretch, { left, backgroundColor: track }]} />}
+      <Stretch track={track} place={{ left }} />
       {children}
     </View>
   );
@@ -83,6 +95,7 @@ export function TimelineStop({
   time,
   children,
 }: TimelineStopProps): ReactElement {
+  const styles = useStyles();
   const columns = useColumns();
   const { centre, firstLine } = columns;
   const left = centre - TRACK_WIDTH / 2;
@@ -94,22 +107,18 @@ export function TimelineStop({
     <View style={[styles.stop, { gap: columns.content - columns.time }]}>
       <View style={[below !== BEYOND && styles.overhang, { width: columns.time }]}>{time}</View>
       <View style={styles.content}>{children}</View>
-      {above !== DOTTED && (
-        <View style={[styles.stretch, { left, height: firstLine, backgroundColor: above }]} />
-      )}
-      {below !== DOTTED && (
-        <View style={[styles.stretch, { left, top: firstLine, backgroundColor: below }]} />
-      )}
+      <Stretch track={above} place={{ left, height: firstLine }} />
+      <Stretch track={below} place={{ left, top: firstLine }} />
       <View style={[styles.ring, ring, { borderWidth: small ? 2 : 3, borderColor: color }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   stretch: { position: 'absolute', top: 0, bottom: 0, width: TRACK_WIDTH },
   stop: { flexDirection: 'row', paddingVertical: ROW_PADDING },
   // A live time hangs down beside the next row, and does not push it away.
   overhang: { marginBottom: -17 },
   ring: { position: 'absolute', backgroundColor: colors.surface, borderRadius: radii.round },
   content: { flex: 1 },
-});
+}));

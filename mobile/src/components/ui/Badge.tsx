@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../../theme/tokens';
+import { View } from 'react-native';
+import { radii, spacing, type Tone } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 
@@ -13,6 +14,8 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, quiet }: BadgeProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
   const { text, background } = tones[tone];
 
   return (
@@ -37,18 +40,19 @@ export function CountBadge({
   count: number;
   label: string;
 }): ReactElement | null {
+  const styles = useStyles();
   if (count === 0) return null;
 
   return (
     <View accessible role="img" aria-label={label} style={styles.count}>
-      <Text variant="captionStrong" color="white" centred maxFontSizeMultiplier={1.2}>
+      <Text variant="captionStrong" color="onFill" centred maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   badge: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -63,4 +67,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.danger,
     borderRadius: radii.round,
   },
-});
+}));

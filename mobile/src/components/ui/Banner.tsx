@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, type Tone } from '../../theme/tokens';
+import { radii, spacing, type Tone } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { LiveRegion } from './LiveRegion';
@@ -27,6 +28,7 @@ export function Banner({
   action,
   children,
 }: BannerProps): ReactElement {
+  const { tones } = useTheme();
   const { text: color, background, border } = tones[tone];
 
   return (

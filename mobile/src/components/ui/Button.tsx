@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Platform,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsSlow } from '../../hooks/useIsSlow';
-import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { themedStyles, useTheme, type Paint } from '../../theme/useTheme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const looks = {
-  primary: { text: 'white', fill: colors.primary, pressed: colors.primaryPressed },
-  secondary: { text: 'primary', fill: colors.surface, pressed: colors.primaryTint },
-  danger: { text: 'white', fill: colors.danger, pressed: colors.dangerPressed },
-  link: { text: 'primary', fill: undefined, pressed: colors.primaryTint },
-  dangerLink: { text: 'danger', fill: undefined, pressed: tones.danger.background },
+  primary: { text: 'onFill', fill: 'primary', pressed: 'primaryPressed' },
+  secondary: { text: 'primary', fill: 'surface', pressed: 'primaryTint' },
+  danger: { text: 'onFill', fill: 'danger', pressed: 'dangerPressed' },
+  link: { text: 'primary', fill: undefined, pressed: 'primaryTint' },
+  dangerLink: { text: 'danger', fill: undefined, pressed: 'dangerTint' },
 } as const;
 
 interface ButtonProps {
@@ -43,7 +38,10 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const look = looks[variant];
+  const fill = busy ? look.pressed : look.fill;
   const isSmall = compact || !look.fill;
   const isSlow = useIsSlow(busy);
 
@@ -53,10 +51,10 @@ export function Button({
       disabled={disabled || busy}
       // Android would name the button "busy", and keep that name afterwards.
       aria-busy={busy && Platform.OS !== 'android'}
-      pressedStyle={{ backgroundColor: look.pressed }}
+      pressedStyle={{ backgroundColor: colors[look.pressed] }}
       style={[
         styles.button,
-        { backgroundColor: busy ? look.pressed : look.fill },
+        { backgroundColor: fill && colors[fill] },
         variant === 'secondary' && styles.outlined,
         isSmall && styles.small,
         disabled && styles.disabled,
@@ -64,7 +62,7 @@ export function Button({
       ]}
     >
       {isSlow && <ActivityIndicator aria-hidden color={colors[look.text]} />}
-      {icon && !isSlow && <Icon source={icon} size={18} color={colors[look.text]} />}
+      {icon && !isSlow && <Icon source={icon} size={18} color={look.text} />}
       <Text variant={isSmall ? 'strong' : 'heading'} color={look.text} centred style={styles.label}>
         {label}
       </Text>
@@ -76,10 +74,10 @@ interface IconButtonProps {
   icon: IconSource;
   label: string;
   onPress: () => void;
-  color?: string;
+  color?: Paint;
   filled?: boolean;
   disabled?: boolean;
-  /** A white disc with a border, for use beside chips or over a map. */
+  /** A disc with a border, for use beside chips or over a map. */
   outlined?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -87,12 +85,14 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
-  color = colors.text,
+  color = 'text',
   filled,
   outlined,
   style,
   ...rest
 }: IconButtonProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <Touchable
       {...rest}
@@ -109,7 +109,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   button: {
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -132,4 +132,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   disc: { backgroundColor: colors.surface },
-});
+}));

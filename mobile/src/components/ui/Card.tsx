@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../../theme/tokens';
+import { View, type ViewProps } from 'react-native';
+import { radii, spacing, type Tone } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 
 interface CardProps extends ViewProps {
   tone?: Tone;
@@ -9,6 +10,8 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ tone, flush, style, ...rest }: CardProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
   const tint = tone && { backgroundColor: tones[tone].background, borderColor: tones[tone].border };
   return (
     <View {...rest} style={[styles.card, flush ? styles.flush : styles.padded, tint, style]} />
@@ -16,6 +19,7 @@ export function Card({ tone, flush, style, ...rest }: CardProps): ReactElement {
 }
 
 export function Divider({ inset }: { inset?: boolean }): ReactElement {
+  const styles = useStyles();
   return <View style={[styles.divider, inset && styles.inset]} />;
 }
 
@@ -33,7 +37,7 @@ export function List({ children, ...rest }: ViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: {
     backgroundColor: colors.surface,
     borderWidth: 1,
@@ -44,4 +48,4 @@ const styles = StyleSheet.create({
   flush: { overflow: 'hidden' },
   divider: { height: 1, backgroundColor: colors.border },
   inset: { marginHorizontal: spacing.card },
-});
+}));

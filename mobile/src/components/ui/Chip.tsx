@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, fontSizes, radii, sizes, spacing } from '../../theme/tokens';
+import { fontSizes, radii, sizes, spacing } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './Row';
 import { Summary } from './Summary';
@@ -20,6 +20,7 @@ interface ChipProps {
 }
 
 export function Chip(props: ChipProps): ReactElement {
+  const styles = useStyles();
   const {
     label,
     icon,
@@ -43,7 +44,7 @@ export function Chip(props: ChipProps): ReactElement {
       style={[styles.chip, selected && styles.selected]}
       pressedStyle={styles.pressed}
     >
-      {icon && <Icon source={icon} size={16} color={selected ? colors.primary : undefined} />}
+      {icon && <Icon source={icon} size={16} color={selected ? 'primary' : undefined} />}
       {sentence ? <Summary sentence={sentence}>{words}</Summary> : words}
       {trailingIcon && <Icon source={trailingIcon} size={sizes.smallIcon} />}
     </Touchable>
@@ -81,7 +82,7 @@ export function ChipGroup<Value>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   chip: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,
@@ -99,4 +100,4 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
   pressed: { backgroundColor: colors.muted },
   label: { flexShrink: 1, fontSize: fontSizes.chip },
-});
+}));

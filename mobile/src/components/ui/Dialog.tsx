@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, floatingShadow, radii, spacing } from '../../theme/tokens';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { floatingShadow, radii, spacing } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -13,6 +14,8 @@ interface DialogProps {
 
 /** Open while it is mounted. */
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -30,7 +33,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   dialog: {
     width: '88%',
@@ -42,4 +45,4 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.s, padding: 20 },
   controls: { gap: spacing.s, marginTop: spacing.s },
-});
+}));

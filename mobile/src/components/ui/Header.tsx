@@ -1,8 +1,9 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export interface HeaderProps {
 }
 
 export function Header({ title, subtitle, onBack, actions, toolbar }: HeaderProps): ReactElement {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
 
   return (
@@ -45,7 +47,7 @@ export function Header({ title, subtitle, onBack, actions, toolbar }: HeaderProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   header: {
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
@@ -62,4 +64,4 @@ const styles = StyleSheet.create({
   first: { marginLeft: spacing.l - spacing.xs },
   last: { marginRight: spacing.l - spacing.xs },
   toolbar: { paddingHorizontal: spacing.l },
-});
+}));

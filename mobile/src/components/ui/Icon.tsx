@@ -1,14 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, tones, type Tone } from '../../theme/tokens';
+import { radii, sizes, type Tone } from '../../theme/tokens';
+import { usePaint, useTheme, type Paint } from '../../theme/useTheme';
 
 export type IconSource = LucideIcon;
 
 interface IconProps {
   source: IconSource;
   size?: number;
-  color?: string;
+  color?: Paint;
   filled?: boolean;
 }
 
@@ -16,9 +17,11 @@ interface IconProps {
 export const Icon = memo(function Icon({
   source: Source,
   size = sizes.icon,
-  color = colors.textSecondary,
+  color: paint = 'textSecondary',
   filled,
 }: IconProps): ReactElement {
+  const color = usePaint(paint);
+
   return (
     <Source
       size={size}
@@ -44,6 +47,7 @@ export function IconTile({
   size = 36,
   square,
 }: IconTileProps): ReactElement {
+  const { tones } = useTheme();
   const shape = { width: size, height: size, borderRadius: square ? radii.m : radii.round };
 
   return (

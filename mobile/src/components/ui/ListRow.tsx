@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { themedStyles, type Paint } from '../../theme/useTheme';
 import { Icon, type IconSource } from './Icon';
 import { Summary } from './Summary';
 import { Text } from './Text';
@@ -12,7 +13,7 @@ interface ListRowProps {
   /** Text, or anything else to show under the title. */
   subtitle?: ReactNode;
   icon?: IconSource;
-  iconColor?: string;
+  iconColor?: Paint;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -29,12 +30,13 @@ function asCaption(content: ReactNode): ReactNode {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
+  const styles = useStyles();
   const { title, subtitle, icon, iconColor, leading, trailing, onPress, danger } = props;
   const { chevron = onPress !== undefined, 'aria-label': label } = props;
 
   const content = (
     <>
-      {icon && <Icon source={icon} color={danger ? colors.danger : iconColor} />}
+      {icon && <Icon source={icon} color={danger ? 'danger' : iconColor} />}
       {leading}
       <View style={styles.texts}>
         <Text variant="strong" color={danger ? 'danger' : 'text'}>
@@ -71,6 +73,8 @@ interface KeyValueRowProps {
 }
 
 export function KeyValueRow({ label, value, strong }: KeyValueRowProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <View accessible style={[styles.row, styles.pair]}>
       <Text
@@ -87,7 +91,7 @@ export function KeyValueRow({ label, value, strong }: KeyValueRowProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: {
     minHeight: sizes.touch + spacing.xs,
     flexDirection: 'row',
@@ -101,4 +105,4 @@ const styles = StyleSheet.create({
   pair: { minHeight: sizes.touch },
   key: { maxWidth: '65%' },
   value: { flex: 1, textAlign: 'right' },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsVisible } from '../../hooks/useIsVisible';
-import { colors, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 
@@ -31,6 +32,7 @@ export function Screen({
   children,
   ...header
 }: ScreenProps): ReactElement {
+  const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const hasHeader = header.title !== undefined;
   // A margin, since a map that fills the body would run on through padding.
@@ -67,7 +69,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   heroTop: { backgroundColor: colors.hero },
   // Shows while iOS lets the rider pull the screen down past its top.
@@ -93,4 +95,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-});
+}));

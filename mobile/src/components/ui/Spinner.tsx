@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsSlow } from '../../hooks/useIsSlow';
-import { colors } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 
 /** Holds its place at once and starts to spin after a second, so quick answers do not flicker. */
 export function Spinner({ label = 'Loading' }: { label?: string }): ReactElement {
+  const { colors } = useTheme();
   const isSlow = useIsSlow(true);
 
   return (

@@ -2,7 +2,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { colors } from '../../theme/tokens';
 import { IconButton } from './Button';
 import type { IconSource } from './Icon';
 import { ListRow } from './ListRow';
@@ -35,7 +34,7 @@ export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProp
         outlined
         icon={Minus}
         label={`Fewer ${unit}`}
-        color={colors.primary}
+        color="primary"
         disabled={value <= min}
         onPress={() => stepTo(value - 1)}
       />
@@ -46,7 +45,7 @@ export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProp
         outlined
         icon={Plus}
         label={`More ${unit}`}
-        color={colors.primary}
+        color="primary"
         disabled={value >= max}
         onPress={() => stepTo(value + 1)}
       />

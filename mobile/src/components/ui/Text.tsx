@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { stylesByToken } from '../../theme/stylesByToken';
-import { colors, fonts, fontSizes, LARGEST_FONT_SCALE, type ColorName } from '../../theme/tokens';
+import { fonts, fontSizes, LARGEST_FONT_SCALE, type ColorName } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: fontSizes.xl, lineHeight: 32 },
@@ -16,7 +17,7 @@ const variants = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: fontSizes.xs, lineHeight: 17 },
 });
 
-const inks = stylesByToken(colors, color => ({ color }));
+const useInks = themedStyles(({ colors }) => stylesByToken(colors, color => ({ color })));
 
 export type TextVariant = keyof typeof variants;
 
@@ -39,6 +40,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
+  const inks = useInks();
   const isQuiet = struck || variant === 'caption' || variant === 'captionStrong';
 
   return (

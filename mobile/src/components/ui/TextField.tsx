@@ -1,21 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
-import {
-  colors,
-  fonts,
-  fontSizes,
-  LARGEST_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../theme/tokens';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { fonts, fontSizes, LARGEST_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconSource } from './Icon';
 import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
@@ -42,6 +28,8 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -76,7 +64,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   field: { gap: 6 },
   box: {
     flexDirection: 'row',
@@ -106,4 +94,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+}));

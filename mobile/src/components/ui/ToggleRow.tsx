@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme/tokens';
+import { View } from 'react-native';
+import { radii } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import type { IconSource } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
@@ -15,6 +16,7 @@ interface ToggleRowProps {
 
 /** The whole row is the switch, for thumbs and for screen readers. */
 export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactElement {
+  const styles = useStyles();
   const track = (
     <View style={[styles.track, value && styles.trackOn]}>
       <View style={styles.thumb} />
@@ -35,9 +37,9 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.muted },
   track: { width: 46, padding: 3, backgroundColor: colors.outline, borderRadius: radii.round },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 22, height: 22, backgroundColor: colors.white, borderRadius: radii.round },
-});
+  thumb: { width: 22, height: 22, backgroundColor: colors.onFill, borderRadius: radii.round },
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import type { ChoiceProps } from './Chip';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,6 +13,8 @@ export function UnderlineTabs<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+
   return (
     <View role="tablist" aria-label={label} style={styles.tabs}>
       {options.map(option => {
@@ -35,7 +38,7 @@ export function UnderlineTabs<Value>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   tabs: { flexDirection: 'row', gap: spacing.xl },
   tab: {
     flexShrink: 1,
@@ -46,4 +49,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.surface,
   },
   selected: { borderBottomColor: colors.primary },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, floatingShadow, radii, spacing } from '../../theme/tokens';
+import { floatingShadow, radii, spacing } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import { Text } from './Text';
 
 const SHORTEST_MS = 3000;
@@ -20,18 +21,22 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-const config: ToastConfig = {
-  news: ({ text1, isVisible }) =>
-    isVisible && (
-      <View role="status" style={styles.toast}>
-        <Text variant="medium" color="white">
-          {text1}
-        </Text>
-      </View>
-    ),
-};
+function News({ text }: { text?: string }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Text variant="medium" color="onFill">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const config: ToastConfig = { news: ({ text1, isVisible }) => isVisible && <News text={text1} /> };
 
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
   return (
@@ -47,7 +52,7 @@ export function ToastHost(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   toast: {
     marginHorizontal: spacing.l,
@@ -58,4 +63,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     ...floatingShadow,
   },
-});
+}));

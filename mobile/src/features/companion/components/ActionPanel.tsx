@@ -1,9 +1,10 @@
 import { isRide, type Leg } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LineBadge, modeIcon } from '../../../components/common';
 import { Badge, Icon, Row, Summary, Text } from '../../../components/ui';
-import { colors, fontSizes, radii, spacing } from '../../../theme/tokens';
+import { fontSizes, radii, spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 import { describeStreetLeg, spoken } from '../../../utils';
 import type { Whereabouts } from '../../../whereabouts';
 import { nextActionOf } from '../utils/nextAction';
@@ -13,13 +14,11 @@ import { describeService } from '../utils/words';
 const LONGEST_LARGE_COUNTDOWN = 6;
 
 function LegTitle({ leg }: { leg: Leg }): ReactElement {
+  const styles = useStyles();
+
   return (
     <Row style={styles.shrinking}>
-      {isRide(leg) ? (
-        <LineBadge ride={leg} />
-      ) : (
-        <Icon source={modeIcon(leg)} color={colors.white} />
-      )}
+      {isRide(leg) ? <LineBadge ride={leg} /> : <Icon source={modeIcon(leg)} color="white" />}
       <Text variant="heading" color="white" style={styles.shrinking}>
         {isRide(leg) ? leg.direction && `to ${leg.direction}` : describeStreetLeg(leg)}
       </Text>
@@ -50,6 +49,7 @@ interface ActionPanelProps {
 
 /** The current leg, and the countdown to what the rider does next. */
 export function ActionPanel({ whereabouts, isCurrent }: ActionPanelProps): ReactElement {
+  const styles = useStyles();
   const action = nextActionOf(whereabouts);
   const { label, countdown, place, detail } = action;
   const delay = isCurrent || action.delay?.tone !== 'good' ? action.delay : null;
@@ -89,10 +89,10 @@ export function ActionPanel({ whereabouts, isCurrent }: ActionPanelProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   panel: { paddingHorizontal: spacing.l, paddingTop: spacing.xl, paddingBottom: spacing.xl },
   leg: { marginBottom: spacing.xl },
   shrinking: { flexShrink: 1 },
   track: { marginTop: spacing.xl, borderRadius: radii.round, backgroundColor: colors.heroTrack },
   done: { height: 6, minWidth: 6, borderRadius: radii.round, backgroundColor: colors.white },
-});
+}));

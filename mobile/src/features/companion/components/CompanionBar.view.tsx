@@ -2,7 +2,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { OngoingBar } from '../../../components/common';
-import { colors, heroLineColors } from '../../../theme/tokens';
 import { disruptionsOf, type Whereabouts } from '../../../whereabouts';
 import { nextActionOf } from '../utils/nextAction';
 
@@ -18,8 +17,8 @@ export function CompanionBarView({ whereabouts, onOpen }: CompanionBarViewProps)
   return (
     <OngoingBar
       icon={disruption ? TriangleAlert : Navigation}
-      iconColor={disruption && heroLineColors.amber}
-      background={colors.hero}
+      iconColor={disruption && 'heroAmber'}
+      background="hero"
       headline={countdown ? `${label} ${countdown}` : label}
       note={disruption && countdown ? disruption.title : place}
       action="open companion"

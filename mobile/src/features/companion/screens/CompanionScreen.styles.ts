@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 
-export const styles = StyleSheet.create({
+export const useStyles = themedStyles(({ colors }) => ({
   hero: { backgroundColor: colors.hero, paddingHorizontal: spacing.xs },
   controls: { paddingHorizontal: spacing.xs, paddingTop: spacing.s },
   footer: { justifyContent: 'space-evenly', columnGap: 0 },
-});
+}));

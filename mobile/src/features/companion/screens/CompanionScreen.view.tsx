@@ -11,12 +11,11 @@ import type { Remote } from '../../../api';
 import { LateAlertsNotice, QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
 import { useIsCurrent } from '../../../hooks';
-import { colors } from '../../../theme/tokens';
 import { knownSince } from '../../../utils';
 import { disruptionsOf, type Disruption, type Whereabouts } from '../../../whereabouts';
 import { ActionPanel } from '../components/ActionPanel';
 import { WhatComesNext } from '../components/WhatComesNext';
-import { styles } from './CompanionScreen.styles';
+import { useStyles } from './CompanionScreen.styles';
 
 interface CompanionScreenViewProps {
   /** Null with no journey under way. */
@@ -35,13 +34,15 @@ interface CompanionScreenViewProps {
 }
 
 function Controls({ isVoiceOn, onToggleVoice, onHide }: CompanionScreenViewProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <Row spread style={styles.controls}>
-      <IconButton icon={ChevronDown} label="Hide companion" color={colors.white} onPress={onHide} />
+      <IconButton icon={ChevronDown} label="Hide companion" color="white" onPress={onHide} />
       <IconButton
         icon={isVoiceOn ? Volume2 : VolumeX}
         label={isVoiceOn ? 'Turn voice off' : 'Turn voice on'}
-        color={colors.white}
+        color="white"
         onPress={onToggleVoice}
       />
     </Row>
@@ -88,6 +89,7 @@ function Trouble({
 }
 
 export function CompanionScreenView(props: CompanionScreenViewProps): ReactElement {
+  const styles = useStyles();
   const { whereabouts, refresh } = props;
   const updatedAt = whereabouts && knownSince([whereabouts.journey], null);
   const isCurrent = useIsCurrent(refresh, updatedAt);

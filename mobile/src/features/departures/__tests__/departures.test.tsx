@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { at, lines, stops } from '../../../../../test/fixtures';
 import { board, departure } from '../../../../../test/fixtures/departures';
-import { colors } from '../../../theme/tokens';
+import { themes } from '../../../theme/tokens';
 
 const rows = () => screen.getAllByLabelText(/ to .*\d\d:\d\d/);
 const row = (name: RegExp) => within(screen.getByLabelText(name));
@@ -35,9 +35,9 @@ test('gives a screen reader one sentence for each departure, problems first', as
 test('shows red from 3 minutes late and with words, strikes a cancellation, and marks live data', async () => {
   await openBoard();
 
-  expect(screen.getByText('08:15')).toHaveStyle({ color: colors.danger });
+  expect(screen.getByText('08:15')).toHaveStyle({ color: themes.light.colors.danger });
   expect(screen.getByText('3 min late · in 15 min')).toBeOnTheScreen();
-  expect(screen.getByText('08:04')).toHaveStyle({ color: colors.text });
+  expect(screen.getByText('08:04')).toHaveStyle({ color: themes.light.colors.text });
   expect(screen.getByText('2 min early · in 7 min')).toBeOnTheScreen();
   expect(screen.getByText('08:18')).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(row(/^Bus 4/).getAllByText('08:00')).toHaveLength(1);

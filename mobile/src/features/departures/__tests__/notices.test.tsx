@@ -2,7 +2,7 @@ import { departuresApi } from '@halto/contract';
 import { screen } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import { board } from '../../../../../test/fixtures/departures';
-import { tones } from '../../../theme/tokens';
+import { themes } from '../../../theme/tokens';
 
 const LINK = 'https://example.org/strike';
 const notices = [
@@ -17,9 +17,11 @@ test("shows a notice's severity in colour and words, and opens its link", async 
   });
   await tap(/^Marktplatz/);
 
-  expect(await screen.findByText('Severe disruption')).toHaveStyle({ color: tones.danger.text });
-  expect(screen.getByText('Roadworks')).toHaveStyle({ color: tones.warning.text });
-  expect(screen.getByText('New shelter')).toHaveStyle({ color: tones.neutral.text });
+  expect(await screen.findByText('Severe disruption')).toHaveStyle({
+    color: themes.light.tones.danger.text,
+  });
+  expect(screen.getByText('Roadworks')).toHaveStyle({ color: themes.light.tones.warning.text });
+  expect(screen.getByText('New shelter')).toHaveStyle({ color: themes.light.tones.neutral.text });
 
   await tap(/Strike/);
   await tap('Read more on the web');

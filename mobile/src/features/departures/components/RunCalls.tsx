@@ -12,6 +12,7 @@ import {
 } from '../../../components/common';
 import { Badge, Button, Card, Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { colorOfLine, formatPlatform, paled, plainPlace, spoken } from '../../../utils';
 import { reachedCall, type Span } from '../utils/runCalls';
 
@@ -37,6 +38,7 @@ function timeOf(
 }
 
 function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }): ReactElement {
+  const theme = useTheme();
   const { run, first, last, index, hasVehicle, isCurrent } = props;
   const call = run.calls[index];
   const { name, skipped, platform, formerPlatform } = call;
@@ -44,8 +46,8 @@ function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }):
   const showsPlatform = index === first || index === last || formerPlatform !== undefined;
   const isOff = skipped || run.cancelled;
 
-  const color = colorOfLine(run);
-  const shade = (isRidden: boolean): string => (isRidden ? color : paled(color));
+  const color = colorOfLine(run, theme);
+  const shade = (isRidden: boolean): string => (isRidden ? color : paled(color, theme));
   const time = timeOf(run, call, index === last);
   const vehicle = run.liveAt && isCurrent ? 'About here' : 'Due about here';
 

@@ -1,6 +1,7 @@
 import { decodePath, metresBetween, type Point, type Run } from '@halto/contract';
 import { useMemo, type ReactElement } from 'react';
 import { MapPreview } from '../../../components/common';
+import { useTheme } from '../../../theme/useTheme';
 import { colorOfLine, paled } from '../../../utils';
 import type { Span } from '../utils/runCalls';
 
@@ -21,8 +22,9 @@ function pointsOfCalls(path: Point[], stops: Point[]): number[] {
 
 /** The whole run, with the rider's part in full colour. */
 export function RunMap({ run, first, last }: { run: Run } & Span): ReactElement {
+  const theme = useTheme();
   const { calls } = run;
-  const color = colorOfLine(run);
+  const color = colorOfLine(run, theme);
   const camera = useMemo(() => ({ fit: decodePath(run.path) }), [run.path]);
 
   const shapes = useMemo(() => {
@@ -32,7 +34,7 @@ export function RunMap({ run, first, last }: { run: Run } & Span): ReactElement 
 
     return {
       lines: [
-        { id: 'run', points: path, color: paled(color), dotted: false },
+        { id: 'run', points: path, color: paled(color, theme), dotted: false },
         { id: 'part', points: part, color, dotted: false },
       ],
       pins: [calls[first], calls[last]].map(({ lat, lon, name }, index) => ({
@@ -44,7 +46,7 @@ export function RunMap({ run, first, last }: { run: Run } & Span): ReactElement 
         color,
       })),
     };
-  }, [camera, calls, first, last, color]);
+  }, [camera, calls, first, last, color, theme]);
 
   return <MapPreview accessibilityLabel="Map of the run" camera={camera} {...shapes} />;
 }

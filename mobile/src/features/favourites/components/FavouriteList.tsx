@@ -5,7 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Banner, IconButton, List, ListRow, Text } from '../../../components/ui';
-import { colors, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { describeOverflow, describePlaces } from '../utils/words';
 
 export interface LiveRowProps {
@@ -56,7 +56,7 @@ export function FavouriteList({
     const plain = (
       <ListRow
         icon={Star}
-        iconColor={colors.primary}
+        iconColor="primary"
         title={favouriteName(favourite)}
         subtitle={<Details favourite={favourite} overflow={overflow} />}
         chevron={!onEdit}
@@ -85,7 +85,7 @@ export function FavouriteList({
               <IconButton
                 icon={Pencil}
                 label={`Edit ${favouriteName(favourite)}`}
-                color={colors.textSecondary}
+                color="textSecondary"
                 onPress={() => onEdit(favourite)}
                 style={styles.edit}
               />

@@ -8,11 +8,12 @@ import {
 } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LineBadge } from '../../../components/common';
 import { Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { useNow } from '../../../hooks';
-import { colors, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 import {
   describeCancelledRun,
   describeCountdown,
@@ -68,6 +69,7 @@ interface NextJourneyRowProps {
 }
 
 export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps): ReactElement {
+  const styles = useStyles();
   const { legs } = next.journey;
   const ride = legs.find(isRide);
   const name = favouriteName(favourite);
@@ -90,7 +92,7 @@ export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps
         )}
         style={styles.row}
       >
-        <Icon source={Star} color={colors.primary} />
+        <Icon source={Star} color="primary" />
         <View style={styles.texts}>
           <Row spread wrap style={styles.head}>
             <Text variant="strong" style={styles.words}>
@@ -119,7 +121,7 @@ export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -131,4 +133,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs },
   head: { rowGap: 0 },
   words: { flexShrink: 1 },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { modeIcon } from '../../../components/common';
 import { Chip, Row } from '../../../components/ui';
-import { styles } from '../screens/MapScreen.styles';
+import { useStyles } from '../screens/MapScreen.styles';
 import { LAYER_NAMES, LAYERS, type Layer } from '../utils/spots';
 
 interface LayerChipsProps {
@@ -10,6 +10,8 @@ interface LayerChipsProps {
 }
 
 export function LayerChips({ layers, onChange }: LayerChipsProps): ReactElement {
+  const styles = useStyles();
+
   function toggle(toggled: Layer): void {
     onChange(LAYERS.filter(layer => layers.includes(layer) !== (layer === toggled)));
   }

@@ -3,16 +3,20 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 import { useIsVisible } from '../../../hooks';
-import { colors, floatingShadow, radii, spacing } from '../../../theme/tokens';
+import { floatingShadow, radii, spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 
 // The library's own background and handle present themselves to screen readers as sliders.
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }
 
 function Handle(): ReactElement {
+  const styles = useStyles();
+
   return (
     <View style={styles.handle}>
       <View style={styles.grip} />
@@ -43,6 +47,7 @@ interface SheetProps {
 
 /** Open while it is mounted, and as high as what it holds. */
 export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
   useAndroidBack(onClose);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
@@ -72,7 +77,7 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.xl,
@@ -85,4 +90,4 @@ const styles = StyleSheet.create({
   handle: { alignItems: 'center', paddingVertical: spacing.s },
   grip: { width: 36, height: 4, borderRadius: radii.round, backgroundColor: colors.outline },
   content: { gap: 10, paddingHorizontal: spacing.l, paddingBottom: spacing.m },
-});
+}));

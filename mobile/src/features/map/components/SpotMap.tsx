@@ -8,9 +8,9 @@ import { IconButton, Row, Text } from '../../../components/ui';
 import type { MapCamera, MapProps } from '../../../device';
 import { useIsOnline } from '../../../hooks';
 import { useIsSlow } from '../../../hooks/useIsSlow';
-import { colors } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import type { LayerSpots } from '../hooks/useLayers';
-import { styles } from '../screens/MapScreen.styles';
+import { useStyles } from '../screens/MapScreen.styles';
 import { LAYERS, pinOf, type Spot } from '../utils/spots';
 import { OVERVIEW_METRES, thinOut } from '../utils/thinOut';
 import { viewOf } from '../utils/viewport';
@@ -36,6 +36,8 @@ function hintFor(foundCount: number | undefined, shownCount: number, spanMetres:
 }
 
 function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const error = useIsOnline() ? spots.error : new ApiError('unreachable');
   const isSlow = useIsSlow(spots.fetching);
   if (error) return <ErrorBanner error={error} onRetry={spots.retry} busy={spots.retrying} />;
@@ -53,6 +55,7 @@ function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): Reac
 export function SpotMap(
   props: SpotMapProps & { Map: ComponentType<MapProps>; camera: MapCamera },
 ): ReactElement {
+  const styles = useStyles();
   const { Map, camera, viewport, position, spots, selected, onSelect, onLocate } = props;
   const spanMetres = viewport ? viewOf(viewport).spanMetres : 0;
 
@@ -88,7 +91,7 @@ export function SpotMap(
           outlined
           icon={LocateFixed}
           label="Show my location"
-          color={colors.primary}
+          color="primary"
           onPress={onLocate}
           style={styles.locate}
         />

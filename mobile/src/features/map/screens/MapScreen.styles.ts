@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { colors, floatingShadow, radii, spacing } from '../../../theme/tokens';
+import { floatingShadow, radii, spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 
-export const styles = StyleSheet.create({
+export const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   layers: { paddingBottom: 10 },
   list: {
@@ -29,4 +29,4 @@ export const styles = StyleSheet.create({
   },
   hintText: { flexShrink: 1 },
   locate: { position: 'absolute', right: spacing.l, bottom: spacing.xl, ...floatingShadow },
-});
+}));

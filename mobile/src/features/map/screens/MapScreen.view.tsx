@@ -16,7 +16,7 @@ import { SpotMap, type SpotMapProps } from '../components/SpotMap';
 import { SpotSheet } from '../components/SpotSheet';
 import type { Focus } from '../hooks/useFocus';
 import type { Layer, Spot } from '../utils/spots';
-import { styles } from './MapScreen.styles';
+import { useStyles } from './MapScreen.styles';
 
 interface MapScreenViewProps extends SpotMapProps {
   showsMap: boolean;
@@ -48,6 +48,7 @@ function Actions({ showsMap, onLocate, onSearch, onSwitchView }: MapScreenViewPr
 }
 
 function Body(props: MapScreenViewProps): ReactElement {
+  const styles = useStyles();
   const { showsMap, focus, layers, spots, selected, onSelect } = props;
   const { Map } = useDevice();
 

@@ -1,7 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 
 export interface FavouriteStarProps {
   isFavourite?: boolean;
@@ -13,7 +12,7 @@ export function FavouriteStar({ isFavourite, onSaveFavourite }: FavouriteStarPro
     <IconButton
       icon={Star}
       label={isFavourite ? 'Saved as a favourite' : 'Save favourite'}
-      color={isFavourite ? colors.primary : colors.text}
+      color={isFavourite ? 'primary' : 'text'}
       filled={isFavourite}
       onPress={onSaveFavourite}
     />

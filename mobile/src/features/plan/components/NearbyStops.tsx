@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState, StopRow } from '../../../components/common';
 import { List, ListRow, Section } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { formatDistance } from '../../../utils';
 
 export interface NearbyStopsProps {
@@ -68,7 +67,7 @@ export function NearbyStops({
           <ListRow
             {...PROMPTS[location]}
             icon={LocateFixed}
-            iconColor={colors.primary}
+            iconColor="primary"
             onPress={onLocate}
           />
         </List>

@@ -22,7 +22,6 @@ import {
   Text,
   TextField,
 } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { PlaceList } from '../components/PlaceList';
 import { fitsTyped } from '../utils/highlight';
 import { styles } from './PlaceSearchScreen.styles';
@@ -66,7 +65,7 @@ function SearchField({ title, stopsOnly, text, onType }: PlaceSearchScreenViewPr
           <IconButton
             icon={X}
             label="Clear text"
-            color={colors.textSecondary}
+            color="textSecondary"
             onPress={() => onType('')}
           />
         )

@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { colors, floatingShadow, radii, spacing } from '../../../theme/tokens';
+import { floatingShadow, radii, spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 
 const CARD_OVERLAP = 26;
 
-export const styles = StyleSheet.create({
+export const useStyles = themedStyles(({ colors }) => ({
   hero: { backgroundColor: colors.hero },
   greeting: {
     gap: 6,
@@ -21,4 +21,4 @@ export const styles = StyleSheet.create({
     borderRadius: radii.xl,
     ...floatingShadow,
   },
-});
+}));

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen, Text } from '../../../components/ui';
 import { HeroArt } from '../components/form/HeroArt';
-import { styles } from './PlanScreen.styles';
+import { useStyles } from './PlanScreen.styles';
 
 interface PlanScreenViewProps {
   form: ReactNode;
@@ -10,6 +10,7 @@ interface PlanScreenViewProps {
 }
 
 export function PlanScreenView({ form, children }: PlanScreenViewProps): ReactElement {
+  const styles = useStyles();
   const hero = (
     <>
       <View style={styles.hero}>

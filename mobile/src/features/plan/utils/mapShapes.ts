@@ -1,5 +1,6 @@
 import { decodePath, isRide, type Leg, type Place, type Point } from '@halto/contract';
 import type { MapLine, MapPin } from '../../../device';
+import type { Theme } from '../../../theme/tokens';
 import { colorOfLine } from '../../../utils';
 
 /** A result comes without paths, so its legs run from stop to stop until they arrive. */
@@ -7,11 +8,11 @@ function pointsOf(leg: Leg): Point[] {
   return leg.path ? decodePath(leg.path) : [leg.from, ...(leg.intermediateStops ?? []), leg.to];
 }
 
-export function linesOf(legs: readonly Leg[]): MapLine[] {
+export function linesOf(legs: readonly Leg[], theme: Theme): MapLine[] {
   return legs.map(leg => ({
     id: `leg-${leg.index}`,
     points: pointsOf(leg),
-    color: colorOfLine(leg),
+    color: colorOfLine(leg, theme),
     dotted: leg.mode === 'walk',
   }));
 }
@@ -24,9 +25,9 @@ function pinAt(
   return { id, lat, lon, label: name, ...look };
 }
 
-export function pinsOf(legs: readonly Leg[]): MapPin[] {
+export function pinsOf(legs: readonly Leg[], theme: Theme): MapPin[] {
   const rideEnds = legs.filter(isRide).flatMap(ride => {
-    const look = { kind: 'change', color: colorOfLine(ride) } as const;
+    const look = { kind: 'change', color: colorOfLine(ride, theme) } as const;
     return [
       pinAt(ride.from, `board-${ride.index}`, look),
       pinAt(ride.to, `alight-${ride.index}`, look),

@@ -3,7 +3,8 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Text, Touchable } from '../../../components/ui';
-import { colors, sizes, spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 
 const SPEEDS = walkSpeedSchema.options;
 const NAMES: Record<WalkSpeed, string> = { slow: 'Slow', normal: 'Normal', fast: 'Fast' };
@@ -14,6 +15,7 @@ interface WalkSpeedSliderProps {
 }
 
 export function WalkSpeedSlider({ value, onChange }: WalkSpeedSliderProps): ReactElement {
+  const { colors } = useTheme();
   // Counted from 1, since the slider takes a value of 0 for no value.
   const position = SPEEDS.indexOf(value) + 1;
 

@@ -4,7 +4,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Row, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
-import { colors, radii, spacing, tones } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
+import { themedStyles, useTheme } from '../../../theme/useTheme';
 import { firstClash, layOutStrip, type Stretch } from '../utils/strip';
 
 interface BusyStripProps {
@@ -24,6 +25,7 @@ function across({ from, until }: Stretch): ViewStyle {
 
 /** Hatched, so that busy and free differ by more than colour. */
 function Hatching({ stretches }: { stretches: Stretch[] }): ReactElement {
+  const { colors } = useTheme();
   const id = useId();
 
   return (
@@ -49,6 +51,7 @@ function Hatching({ stretches }: { stretches: Stretch[] }): ReactElement {
 
 /** A car's free and busy hours with the chosen ones framed. Its card says the same in words. */
 export function BusyStrip({ times, busyTimes, asked = times }: BusyStripProps): ReactElement {
+  const styles = useStyles();
   const { labels, known, busy, chosen } = layOutStrip({ times, asked, busyTimes }, useNow());
 
   return (
@@ -87,7 +90,7 @@ export function BusyStrip({ times, busyTimes, asked = times }: BusyStripProps): 
 
 const LABEL_WIDTH = 56;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, tones }) => ({
   strip: { gap: spacing.xs, marginTop: spacing.xxs },
   track: {
     height: 12,
@@ -110,4 +113,4 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', top: 0, width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2 },
   firstLabel: { marginLeft: 0, textAlign: 'left' },
   lastLabel: { marginLeft: -LABEL_WIDTH, textAlign: 'right' },
-});
+}));

@@ -2,7 +2,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { Divider, ListRow, Text } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { isMyLocation } from '../../../utils';
 import type { NearPlace } from '../hooks/useNearPlace';
 
@@ -12,7 +11,7 @@ export function NearRows({ near, onChoosePlace, onLocate }: NearPlace): ReactEle
     <>
       <ListRow
         icon={MapPin}
-        iconColor={colors.primary}
+        iconColor="primary"
         title={near ? `Near ${isMyLocation(near) ? 'my location' : near.name}` : 'Choose a place'}
         trailing={
           <Text variant="strong" color="primary">
@@ -27,7 +26,7 @@ export function NearRows({ near, onChoosePlace, onLocate }: NearPlace): ReactEle
           <Divider />
           <ListRow
             icon={LocateFixed}
-            iconColor={colors.primary}
+            iconColor="primary"
             title="Show stations near me"
             onPress={onLocate}
           />

@@ -4,7 +4,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { OngoingBar } from '../../../components/common';
 import { useNow } from '../../../hooks';
-import { heroLineColors, tones } from '../../../theme/tokens';
 import { dotted } from '../../../utils';
 import { timeSeenFrom } from '../utils/carWords';
 import { adviseOnReturn } from '../utils/rentalDay';
@@ -41,8 +40,8 @@ export function RentalBarView(props: RentalBarViewProps): ReactElement {
   return (
     <OngoingBar
       icon={warning ? TriangleAlert : CarFront}
-      iconColor={warning ? heroLineColors.amber : undefined}
-      background={tones.car.text}
+      iconColor={warning ? 'heroAmber' : undefined}
+      background="carBar"
       headline={warning ?? headlineOf(booking, now)}
       note={dotted(booking.car.name, booking.plate, booking.station.name)}
       action="open booking"

@@ -2,7 +2,7 @@ import type { MobilityStation } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { DataAge } from '../../../components/common';
 import { ListRow, Text } from '../../../components/ui';
-import { tones } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { dotted, formatDistance, spoken } from '../../../utils';
 import { describeAvailability } from '../utils/stationWords';
 import { StationTile } from './StationTile';
@@ -13,6 +13,7 @@ interface StationRowProps {
 }
 
 export function StationRow({ station, onPress }: StationRowProps): ReactElement {
+  const { tones } = useTheme();
   const { name, kind, operator, distanceMetres } = station;
   const { label, tone } = describeAvailability(station);
   const distance = distanceMetres != null && formatDistance(distanceMetres);

@@ -7,18 +7,20 @@ import {
 } from '@halto/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, List, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { useDevice, type DateTimePickerProps } from '../../../device';
 import { useNow } from '../../../hooks';
 import { regionTimeZone } from '../../../store';
-import { colors, sizes, spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 import { formatDayTime } from '../../../utils';
 import { movedTo } from '../utils/draft';
 
 type TimeFieldProps = Omit<DateTimePickerProps, 'timeZone' | 'onCancel'> & { fixed?: boolean };
 
 function TimeField({ fixed, onPick, ...picker }: TimeFieldProps): ReactElement {
+  const styles = useStyles();
   const { DateTimePicker } = useDevice();
   const [isPicking, setIsPicking] = useState(false);
   const shown = formatDayTime(picker.value);
@@ -39,7 +41,7 @@ function TimeField({ fixed, onPick, ...picker }: TimeFieldProps): ReactElement {
         <Summary sentence={`${picker.title}: ${shown}`}>
           <Row gap="xxs">
             <Text variant="captionStrong">{picker.title}</Text>
-            {!fixed && <Icon source={ChevronDown} size={sizes.smallIcon} color={colors.primary} />}
+            {!fixed && <Icon source={ChevronDown} size={sizes.smallIcon} color="primary" />}
           </Row>
           <Text variant="heading" color={fixed ? 'textSecondary' : 'text'}>
             {shown}
@@ -75,6 +77,7 @@ export function TimesCard({
   onChange,
   children,
 }: TimesCardProps): ReactElement {
+  const styles = useStyles();
   const now = useNow();
   const pickUps = allowedPickUps(limits, now);
   const returns = allowedReturns(limits, new Date(times.pickUpAt));
@@ -106,9 +109,9 @@ export function TimesCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   times: { flexDirection: 'row' },
   field: { flex: 1, paddingHorizontal: spacing.card, paddingVertical: 10 },
   pressed: { backgroundColor: colors.muted },
   divider: { width: 1, marginVertical: 10, backgroundColor: colors.border },
-});
+}));

@@ -4,7 +4,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useMemo, type ReactElement } from 'react';
 import { MapPreview, QueryState } from '../../../components/common';
 import { EmptyState, List, ListRow, Screen, Text } from '../../../components/ui';
-import { tones } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { describeStep, dotted, formatDistance } from '../../../utils';
 import { ReturnBanner } from '../components/booking/ReturnBanner';
 import type { WayBack } from '../hooks/useWayBack';
@@ -22,6 +22,7 @@ function DriveMap({
   way,
   path,
 }: WayBackScreenViewProps & { path: string }): ReactElement {
+  const { tones } = useTheme();
   const camera = useMemo(() => ({ fit: decodePath(path) }), [path]);
 
   return (

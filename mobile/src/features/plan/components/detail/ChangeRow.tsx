@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BEYOND, DOTTED, TimelineRow } from '../../../../components/common';
 import { Icon, Summary, Text, Touchable } from '../../../../components/ui';
-import { radii, sizes, spacing, tones, type Tone } from '../../../../theme/tokens';
+import { radii, sizes, spacing, type Tone } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 import {
   describeCancellation,
   describeChange,
@@ -25,6 +26,7 @@ interface ChangeRowProps {
 
 /** The time to spare before a ride, and the way on without it. */
 export function ChangeRow({ ride, change, onOpenFallback }: ChangeRowProps): ReactElement {
+  const { tones } = useTheme();
   const risk = change ? riskOf(change) : 'lost';
   const { text: color, background } = tones[RISK_TONES[risk]];
   const spare = change ? describeChange(change) : describeCancellation(ride);

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Summary, Text, Touchable, type IconSource } from '../../../../components/ui';
-import { colors, sizes } from '../../../../theme/tokens';
+import { sizes } from '../../../../theme/tokens';
 
 interface FoldLabelProps {
   label: string;
@@ -29,7 +29,7 @@ export function FoldLabel({ label, icon, isOpen, isLink }: FoldLabelProps): Reac
         <Icon
           source={isOpen ? ChevronUp : ChevronDown}
           size={sizes.smallIcon}
-          color={isLink ? colors.primary : undefined}
+          color={isLink ? 'primary' : undefined}
         />
       )}
     </Row>

@@ -6,11 +6,13 @@ import { MapPreview } from '../../../../components/common';
 import { IconButton } from '../../../../components/ui';
 import { useDevice, type MapProps } from '../../../../device';
 import { spacing } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 import { linesOf, pinsOf } from '../../utils/mapShapes';
 
 export function useJourneyMap(legs: Leg[]): MapProps {
-  const lines = useMemo(() => linesOf(legs), [legs]);
-  const pins = useMemo(() => pinsOf(legs), [legs]);
+  const theme = useTheme();
+  const lines = useMemo(() => linesOf(legs, theme), [legs, theme]);
+  const pins = useMemo(() => pinsOf(legs, theme), [legs, theme]);
   // Set once, so that a refresh does not take the map away from where the rider moved it.
   const [camera] = useState(() => ({ fit: lines.flatMap(line => line.points) }));
 

@@ -1,11 +1,12 @@
 import { changesOf, isRide, type Journey, type Leg } from '@halto/contract';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Remote } from '../../../../api';
 import { describeTime, LineBadge, LiveTime, QueryState } from '../../../../components/common';
 import { Card, Divider, Summary, Text, Touchable } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
-import { colors, radii, sizes, spacing } from '../../../../theme/tokens';
+import { radii, sizes, spacing } from '../../../../theme/tokens';
+import { themedStyles } from '../../../../theme/useTheme';
 import {
   cancellationLabel,
   describeCancellation,
@@ -36,6 +37,7 @@ interface ChoiceRowProps {
 }
 
 function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
+  const styles = useStyles();
   const { width } = useWindowDimensions();
   const now = useNow(60_000);
   const [journey, ride] = choice;
@@ -89,6 +91,7 @@ export function OtherDeparturesView({
   others,
   onSwap,
 }: OtherDeparturesViewProps): ReactElement {
+  const styles = useStyles();
   const present: Choice = [journey, ride];
   const position = ridesBefore(journey.legs, ride).length;
 
@@ -127,7 +130,7 @@ export function OtherDeparturesView({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   list: { borderRadius: radii.m },
   row: {
     minHeight: sizes.touch,
@@ -142,4 +145,4 @@ const styles = StyleSheet.create({
   present: { backgroundColor: colors.primaryTint },
   outcome: { flexGrow: 1, flexShrink: 1, flexBasis: 74 },
   words: { textAlign: 'right' },
-});
+}));

@@ -12,6 +12,7 @@ import {
 import { Badge, Button, Icon, Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { sizes, spacing } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 import {
   colorOfLine,
   countOf,
@@ -115,6 +116,7 @@ interface RideRowsProps extends RideActions {
 }
 
 export function RideRows(props: RideRowsProps): ReactElement {
+  const theme = useTheme();
   const { ride, context, onBookTaxiBus } = props;
   const now = useNow(60_000);
   const [unfolded, setUnfolded] = useState<'stops' | 'departures' | null>(null);
@@ -124,7 +126,7 @@ export function RideRows(props: RideRowsProps): ReactElement {
   const showsStops = passed.length > 0 ? unfolded === 'stops' : undefined;
   const showsDepartures = unfolded === 'departures';
 
-  const color = colorOfLine(ride);
+  const color = colorOfLine(ride, theme);
   const { problems, facts } = marksOf(ride, context, now);
   const action = taxiBusAction(ride, context, now);
   const extent = `${countOf(passed.filter(stop => !stop.skipped).length + 1, 'stop')}, ${formatDuration(legMinutes(ride))}`;

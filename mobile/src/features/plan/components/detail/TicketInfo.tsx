@@ -2,7 +2,6 @@ import type { Journey } from '@halto/contract';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { List, ListRow, Text } from '../../../../components/ui';
-import { colors } from '../../../../theme/tokens';
 import { describeFare, formatPrice, NO_TICKET } from '../../utils/journeyWords';
 
 function whyNoTicket({ legs }: Journey, isOnSale: boolean): string {
@@ -28,7 +27,7 @@ export function TicketInfo({
       {fare ? (
         <ListRow
           icon={Ticket}
-          iconColor={colors.primary}
+          iconColor="primary"
           title={fare.productName}
           subtitle={
             describeFare(fare) + (isOnSale ? '' : '\nTicket sales are not available in the app')

@@ -3,7 +3,8 @@ import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BEYOND, DOTTED, DottedLine, type Track } from '../../../../components/common';
 import { Card } from '../../../../components/ui';
-import { spacing } from '../../../../theme/tokens';
+import { spacing, type Theme } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 import { colorOfLine } from '../../../../utils';
 import type { FlagContext } from '../../utils/flags';
 import { timelineOf, type TimelineEntry } from '../../utils/timeline';
@@ -14,9 +15,9 @@ import { WaypointRow } from './WaypointRow';
 
 const FIRST_SCREENFUL = 11;
 
-function trackOf(entry: TimelineEntry | undefined): Track {
+function trackOf(entry: TimelineEntry | undefined, theme: Theme): Track {
   if (!entry) return BEYOND;
-  return entry.kind === 'ride' ? colorOfLine(entry.leg) : DOTTED;
+  return entry.kind === 'ride' ? colorOfLine(entry.leg, theme) : DOTTED;
 }
 
 export interface TimelineActions extends RideActions {
@@ -36,6 +37,7 @@ export function Timeline({
   onOpenFallback,
   ...actions
 }: TimelineProps): ReactElement {
+  const theme = useTheme();
   const entries = timelineOf(legs);
   const drawn = entries.slice(
     0,
@@ -48,8 +50,8 @@ export function Timeline({
         return (
           <WaypointRow
             waypoint={entry}
-            above={trackOf(entries[index - 1])}
-            below={trackOf(entries[index + 1])}
+            above={trackOf(entries[index - 1], theme)}
+            below={trackOf(entries[index + 1], theme)}
             onOpenStop={onOpenStop}
           />
         );

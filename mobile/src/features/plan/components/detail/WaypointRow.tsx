@@ -10,7 +10,7 @@ import {
   type Track,
 } from '../../../../components/common';
 import { Row, Summary, Text, Touchable } from '../../../../components/ui';
-import { colors } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 import { cancellationLabel, colorOfLine, formatPlatform, spoken } from '../../../../utils';
 import type { Waypoint } from '../../utils/timeline';
 
@@ -27,9 +27,10 @@ export function WaypointRow({
   below,
   onOpenStop,
 }: WaypointRowProps): ReactElement {
+  const theme = useTheme();
   const { leg, isLeft, event, place, planned, live, platform, formerPlatform } = waypoint;
-  const endColor = below === BEYOND ? colors.primary : colors.text;
-  const color = isRide(leg) ? colorOfLine(leg) : endColor;
+  const endColor = below === BEYOND ? theme.colors.primary : theme.colors.text;
+  const color = isRide(leg) ? colorOfLine(leg, theme) : endColor;
 
   const sentence = spoken(
     leg.cancelled && cancellationLabel(leg),

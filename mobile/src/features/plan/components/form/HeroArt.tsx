@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colors, heroLineColors } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 
 /** A corner of a network map. */
 export function HeroArt(): ReactElement {
+  const { colors } = useTheme();
+
   return (
     <Svg
       aria-hidden
@@ -15,9 +17,9 @@ export function HeroArt(): ReactElement {
       style={styles.art}
     >
       <G fill="none" strokeWidth={7} strokeLinejoin="round" strokeLinecap="round">
-        <Path d="M20 -4V34L61 75H200" stroke={heroLineColors.blue} />
-        <Path d="M200 28H143L111 60V124" stroke={heroLineColors.green} />
-        <Path d="M60 124L84 100H200" stroke={heroLineColors.amber} />
+        <Path d="M20 -4V34L61 75H200" stroke={colors.heroBlue} />
+        <Path d="M200 28H143L111 60V124" stroke={colors.heroGreen} />
+        <Path d="M60 124L84 100H200" stroke={colors.heroAmber} />
       </G>
       <G fill={colors.white} stroke={colors.hero} strokeWidth={2.5}>
         <Circle cx={20} cy={26} r={6} />

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, IconButton, Row } from '../../../../components/ui';
 import type { PlanDraft, PlanField, PlanTime } from '../../../../store';
-import { colors, spacing } from '../../../../theme/tokens';
+import { spacing } from '../../../../theme/tokens';
 import { describePlanTime } from '../../utils/searchWords';
 import { PlaceField } from './PlaceField';
 import { TimeChoice } from './TimeChoice';
@@ -34,7 +34,7 @@ function PlaceFields({ draft, onChange, onPick, onUseMyLocation }: PlanFormProps
           <IconButton
             icon={LocateFixed}
             label="Use my location"
-            color={colors.primary}
+            color="primary"
             onPress={onUseMyLocation}
           />
         )}
@@ -48,7 +48,7 @@ function PlaceFields({ draft, onChange, onPick, onUseMyLocation }: PlanFormProps
         <IconButton
           icon={via ? X : Plus}
           label={via ? 'Remove via' : 'Add via'}
-          color={colors.textSecondary}
+          color="textSecondary"
           onPress={() => (via ? onChange({ via: null }) : onPick('via'))}
         />
       </PlaceField>
@@ -56,7 +56,7 @@ function PlaceFields({ draft, onChange, onPick, onUseMyLocation }: PlanFormProps
         <IconButton
           icon={ArrowUpDown}
           label="Swap start and destination"
-          color={colors.textSecondary}
+          color="textSecondary"
           onPress={() => onChange({ from: to, to: from })}
         />
       </PlaceField>

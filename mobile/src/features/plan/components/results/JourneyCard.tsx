@@ -1,6 +1,6 @@
 import type { Journey, Leg } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LiveMark, modeIcon } from '../../../../components/common';
 import {
   Badge,
@@ -12,7 +12,8 @@ import {
   Text,
   Touchable,
 } from '../../../../components/ui';
-import { colors, spacing } from '../../../../theme/tokens';
+import { spacing } from '../../../../theme/tokens';
+import { themedStyles } from '../../../../theme/useTheme';
 import { dotted, spoken } from '../../../../utils';
 import { flagsOf, type FlagContext } from '../../utils/flags';
 import { formatPrice, lacksTicket, NO_TICKET } from '../../utils/journeyWords';
@@ -43,6 +44,7 @@ interface JourneyCardProps extends CardContext {
 }
 
 function Overview(props: JourneyCardProps): ReactElement {
+  const styles = useStyles();
   const { journey, title, aside, instruction, note, isCurrent, dimmed } = props;
   const { cancelled, fare } = journey;
   const look = { struck: cancelled, color: dimmed ? ('textSecondary' as const) : undefined };
@@ -76,6 +78,7 @@ function Overview(props: JourneyCardProps): ReactElement {
 
 /** A journey at a glance, in the words of the list that shows it. */
 export function JourneyCard(props: JourneyCardProps): ReactElement {
+  const styles = useStyles();
   const { journey, sentence, dimmed, now, onOpen, onBookTaxiBus } = props;
   const flags = flagsOf(journey, props, now);
   const bookable = journey.cancelled
@@ -117,7 +120,7 @@ export function JourneyCard(props: JourneyCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   summary: { gap: 6, paddingHorizontal: spacing.card, paddingVertical: spacing.m },
   aside: { marginLeft: 'auto' },
   footer: { marginTop: -spacing.xs },
@@ -125,4 +128,4 @@ const styles = StyleSheet.create({
   dimmed: { backgroundColor: colors.page },
   pressed: { backgroundColor: colors.primaryTint },
   book: { borderRadius: 0 },
-});
+}));

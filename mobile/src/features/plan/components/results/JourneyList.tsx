@@ -1,11 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ErrorBanner } from '../../../../components/common';
 import { Button, Row, Text } from '../../../../components/ui';
 import type { PlanTime } from '../../../../store';
-import { colors, spacing } from '../../../../theme/tokens';
+import { spacing } from '../../../../theme/tokens';
+import { themedStyles } from '../../../../theme/useTheme';
 import type { Direction } from '../../hooks/useJourneyPages';
 import type { FoundJourneys } from '../../hooks/useJourneySearch';
 import { headingsOf, type ResultHeading } from '../../utils/resultHeadings';
@@ -26,6 +27,7 @@ function More({
   direction: Direction;
   found: FoundJourneys;
 }): ReactElement | null {
+  const styles = useStyles();
   const end = found[direction];
   if ('reason' in end) {
     return end.reason && end.reason !== found.emptyReason?.message ? (
@@ -48,6 +50,8 @@ function More({
 }
 
 function Heading({ day, gap }: ResultHeading): ReactElement {
+  const styles = useStyles();
+
   return (
     <Row spread wrap gap="xxs" style={styles.heading}>
       <Text variant="strong" role="heading">
@@ -76,6 +80,7 @@ export function JourneyList({
   footer,
   ...card
 }: JourneyListProps): ReactElement {
+  const styles = useStyles();
   const journeys = found?.journeys ?? [];
   // The cards below the fold follow a moment after those that the rider can see.
   const drawn = journeys.slice(
@@ -116,7 +121,7 @@ export function JourneyList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   list: { paddingTop: spacing.s, paddingBottom: spacing.l },
   block: { gap: spacing.s, paddingHorizontal: spacing.l, paddingBottom: spacing.s },
   heading: {
@@ -125,4 +130,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   more: { marginVertical: -6 },
-});
+}));

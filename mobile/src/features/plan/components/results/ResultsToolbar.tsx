@@ -4,10 +4,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip, IconButton, Row } from '../../../../components/ui';
 import type { PlanTime } from '../../../../store';
-import { colors, spacing } from '../../../../theme/tokens';
+import { spacing } from '../../../../theme/tokens';
+import { themedStyles } from '../../../../theme/useTheme';
 import { changedPreferences, describePlanTime } from '../../utils/searchWords';
 import { TimeChoice } from '../form/TimeChoice';
 import { DirectChip } from './DirectChip';
@@ -25,6 +26,7 @@ interface ResultsToolbarProps {
 }
 
 export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
+  const styles = useStyles();
   const { time, isChoosingTime } = props;
   const when = describePlanTime(time) ?? 'Now';
   const isNarrowed = changedPreferences(props.preferences).length > 0;
@@ -59,7 +61,7 @@ export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
           outlined
           icon={SlidersHorizontal}
           label="Preferences"
-          color={isNarrowed ? colors.primary : colors.textSecondary}
+          color={isNarrowed ? 'primary' : 'textSecondary'}
           style={isNarrowed && styles.narrowed}
           onPress={props.onPreferences}
         />
@@ -69,8 +71,8 @@ export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   toolbar: { gap: spacing.s, paddingBottom: 10 },
   chips: { gap: spacing.xs },
   narrowed: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
-});
+}));

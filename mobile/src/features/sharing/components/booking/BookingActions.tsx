@@ -21,7 +21,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button, List, ListRow } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { useIsSlow } from '../../../../hooks/useIsSlow';
-import { colors } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
 import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 import { REMINDER_MINUTES } from '../../services/reminders';
 import { dayAndTime } from '../../utils/carWords';
@@ -110,6 +110,7 @@ export function BookingMenu({
   onOpen,
   onAllowReminders,
 }: BookingActionsProps & { onAllowReminders?: () => void }): ReactElement {
+  const { colors } = useTheme();
   const { dial } = useOutsideLinks();
   const now = useNow();
   const { rows } = sortActions(booking, now);

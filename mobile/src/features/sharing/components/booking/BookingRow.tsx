@@ -1,8 +1,8 @@
 import { isOpenCarBooking, type CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
-import { colors, spacing } from '../../../../theme/tokens';
+import { spacing } from '../../../../theme/tokens';
+import { themedStyles } from '../../../../theme/useTheme';
 import { formatMoney, spoken } from '../../../../utils';
 import { capitalised, describeTimes } from '../../utils/carWords';
 import { describeBookingStatus } from '../../utils/bookingStatus';
@@ -15,6 +15,7 @@ interface BookingRowProps {
 }
 
 export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElement {
+  const styles = useStyles();
   const { car, station, finalCost } = booking;
   const { title, tone } = describeBookingStatus(booking, now);
   const news =
@@ -44,7 +45,7 @@ export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { paddingHorizontal: spacing.card, paddingVertical: spacing.m },
   pressed: { backgroundColor: colors.muted },
-});
+}));

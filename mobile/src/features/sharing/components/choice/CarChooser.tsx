@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '../../../../components/common';
 import { Banner, List, ListRow, showToast } from '../../../../components/ui';
-import { colors, spacing } from '../../../../theme/tokens';
+import { spacing } from '../../../../theme/tokens';
 import { formatDistance } from '../../../../utils';
 import type { CarChoice } from '../../hooks/useCarChoice';
 import { capitalised, describeTimes } from '../../utils/carWords';
@@ -42,7 +42,7 @@ function Alternatives({
           {nextFree && (
             <ListRow
               icon={CalendarClock}
-              iconColor={colors.primary}
+              iconColor="primary"
               title={capitalised(describeTimes(nextFree))}
               subtitle="The next free time here"
               onPress={() => onTimes(nextFree)}
@@ -51,7 +51,7 @@ function Alternatives({
           {nearestStation && (
             <ListRow
               icon={MapPin}
-              iconColor={colors.primary}
+              iconColor="primary"
               title={nearestStation.name}
               subtitle={`Has a car for your times, ${formatDistance(nearestStation.distanceMetres)} from here`}
               onPress={() => onOpenStation(nearestStation)}

@@ -1,8 +1,8 @@
 import { rentalMinutes, timePriceCents, type CarOffer, type RentalTimes } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
-import { colors, radii, spacing } from '../../../../theme/tokens';
+import { radii, spacing } from '../../../../theme/tokens';
+import { themedStyles } from '../../../../theme/useTheme';
 import { formatMoney, spoken } from '../../../../utils';
 import { describeCar, timeSeenFrom } from '../../utils/carWords';
 import { describeKmRate } from '../../utils/priceWords';
@@ -23,6 +23,7 @@ function describeFreeUntil({ busyTimes }: CarOffer, { pickUpAt }: RentalTimes): 
 }
 
 export function OfferCard({ offer, times, selected, onPress }: OfferCardProps): ReactElement {
+  const styles = useStyles();
   const { car, price, busyTimes, nextFree } = offer;
   const minutes = rentalMinutes(times);
   const details = describeCar(car);
@@ -57,7 +58,7 @@ export function OfferCard({ offer, times, selected, onPress }: OfferCardProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: {
     padding: spacing.card,
     paddingVertical: spacing.m,
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
   },
   content: { gap: spacing.s },
-});
+}));

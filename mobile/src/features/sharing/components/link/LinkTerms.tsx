@@ -4,7 +4,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { List, ListRow } from '../../../../components/ui';
-import { colors } from '../../../../theme/tokens';
 
 export function LinkTerms({ operator }: { operator: string }): ReactElement {
   const terms = [
@@ -29,7 +28,7 @@ export function LinkTerms({ operator }: { operator: string }): ReactElement {
   return (
     <List>
       {terms.map(term => (
-        <ListRow key={term.title} {...term} iconColor={colors.primary} />
+        <ListRow key={term.title} {...term} iconColor="primary" />
       ))}
     </List>
   );
