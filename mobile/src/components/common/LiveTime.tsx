@@ -15,7 +15,7 @@ interface CallTime {
 /** Says that a time comes from live data. */
 export function LiveMark(): ReactElement {
   return (
-    <View role="img" aria-label="Live">
+    <View collapsable={false} role="img" aria-label="Live">
       <Icon source={Rss} size={12} color="good" />
     </View>
   );

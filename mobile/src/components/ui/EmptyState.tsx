@@ -26,7 +26,7 @@ export function EmptyState({
   return (
     <View style={styles.state}>
       <IconTile source={icon} tone={tone} size={72} />
-      <View aria-live="polite" style={styles.texts}>
+      <View collapsable={false} aria-live="polite" style={styles.texts}>
         <Text variant="title" role="heading" centred>
           {title}
         </Text>

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode, RefObject } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useLayoutEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, StatusBar, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsVisible } from '../../hooks/useIsVisible';
 import { spacing } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { FormScroll } from './FormScroll';
@@ -18,9 +18,12 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
-function ScreenStatusBar({ onDark }: { onDark: boolean }): ReactElement | null {
-  const isVisible = useIsVisible();
-  return isVisible ? <StatusBar barStyle={onDark ? 'light-content' : 'dark-content'} /> : null;
+/** Through the screen's view controller, since `StatusBar` uses a call that iOS has deprecated. */
+function useStatusBar(isOnHero: boolean): void {
+  const screen = use(NavigationContext);
+  const statusBarStyle = useTheme().scheme === 'dark' || isOnHero ? 'light' : 'dark';
+
+  useLayoutEffect(() => screen?.setOptions({ statusBarStyle }), [screen, statusBarStyle]);
 }
 
 /** The frame of every screen. With no title it has no header, and starts in the hero's blue. */
@@ -38,6 +41,7 @@ export function Screen({
   // A margin, since a map that fills the body would run on through padding.
   const clearOfHomeBar = { marginBottom: footer ? 0 : bottom };
   const roomForHomeBar = footer ? Math.max(0, bottom - spacing.m) : bottom;
+  useStatusBar(!hasHeader);
 
   return (
     <KeyboardAvoidingView
@@ -46,7 +50,6 @@ export function Screen({
       keyboardVerticalOffset={-roomForHomeBar}
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
-      <ScreenStatusBar onDark={!hasHeader} />
       {hasHeader ? <Header {...header} /> : <View style={[styles.heroTop, { height: top }]} />}
 
       {scroll ? (

@@ -13,6 +13,8 @@ export function Summary({ sentence, standalone, ...rest }: SummaryProps): ReactE
   return (
     <View
       {...rest}
+      // Fabric drops a view that has only a role and a label, and the sentence with it.
+      collapsable={false}
       accessible={standalone}
       role={standalone ? 'group' : 'img'}
       aria-label={sentence}
