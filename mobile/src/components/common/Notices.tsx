@@ -8,7 +8,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device';
-import { radii, sizes, spacing, tones } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { toneOfNotice } from '../../utils';
 import { Button, Icon, Row, showToast, Text, Touchable } from '../ui';
 
@@ -30,6 +31,7 @@ function NoticeLink({ url }: { url: string }): ReactElement {
 }
 
 function NoticeBox({ notice }: { notice: Notice }): ReactElement {
+  const { tones } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { title, text, url, severity = 'warning' } = notice;
   const { text: color, background } = tones[toneOfNotice(notice)];

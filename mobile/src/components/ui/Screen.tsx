@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useLayoutEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, StatusBar, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
-import { themedStyles } from '../../theme/useTheme';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 
