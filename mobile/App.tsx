@@ -13,6 +13,7 @@ import { AppNavigator } from './src/navigation/AppNavigator';
 import { requestSignIn } from './src/navigation/requestSignIn';
 import { restoreSession } from './src/store/session';
 import { loadStoredStores } from './src/store/storedStore';
+import { ThemeProvider } from './src/theme/useTheme';
 
 interface AppProps {
   device: Device;
@@ -46,9 +47,11 @@ export function App({ device, apiUrl }: AppProps): ReactElement | null {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
-            <AppNavigator />
-            <ConfirmHost />
-            <ToastHost />
+            <ThemeProvider>
+              <AppNavigator />
+              <ConfirmHost />
+              <ToastHost />
+            </ThemeProvider>
           </QueryClientProvider>
         </DeviceContext>
       </SafeAreaProvider>

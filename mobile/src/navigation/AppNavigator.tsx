@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { useProfileRecovery } from '../api/useProfileRecovery';
 import { useRegionSync } from '../api/useRegionSync';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { useNotificationAccessSync } from '../hooks/useNotificationAccess';
-import { colors } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { features, screens } from './features';
 import { navigationRef } from './navigationRef';
 import { TabBar } from './TabBar';
@@ -19,10 +19,17 @@ import { useFreshStart } from './useFreshStart';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
 
-const theme: Theme = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
-};
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+
+  return useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return {
+      ...base,
+      colors: { ...base.colors, primary: colors.primary, background: colors.page },
+    };
+  }, [scheme, colors]);
+}
 
 interface ScreenFrameProps {
   name: RouteName;
@@ -75,6 +82,7 @@ export function AppNavigator(): ReactElement {
   useNotificationAccessSync();
   // A new key closes every screen, also one that would ask before it is left.
   const freshStarts = useFreshStart();
+  const theme = useNavigationTheme();
 
   return (
     <NavigationContainer

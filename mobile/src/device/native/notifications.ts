@@ -9,7 +9,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { colors } from '../../theme/tokens';
+import { themes } from '../../theme/tokens';
 import { createQueue } from '../../utils/queue';
 import type { LocalNotification, Notifications } from '../signals';
 
@@ -25,7 +25,7 @@ const SHORTEST_DELAY_MS = 1000;
 
 const androidLook = {
   smallIcon: 'ic_notification',
-  color: colors.primary,
+  color: themes.light.colors.primary,
   pressAction: { id: 'default' },
 };
 

@@ -22,7 +22,6 @@ import {
   Section,
   Text,
 } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { spoken } from '../../../utils';
 import { NameDialog, type NameDialogProps } from '../components/NameDialog';
 import { styles } from './AccountScreen.styles';
@@ -73,7 +72,7 @@ function Profile({ user, onEditName }: { user: User; onEditName: () => void }): 
         leading={<IconTile source={UserRound} tone="primary" size={48} />}
         title={<Text variant="heading">{name}</Text>}
         subtitle={user.email}
-        trailing={<Icon source={Pencil} size={18} color={colors.primary} />}
+        trailing={<Icon source={Pencil} size={18} color="primary" />}
         chevron={false}
         onPress={onEditName}
       />

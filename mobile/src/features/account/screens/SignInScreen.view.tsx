@@ -25,7 +25,7 @@ interface SignInScreenViewProps {
 
 function Opening({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <View aria-live="polite" style={styles.opening}>
+    <View collapsable={false} aria-live="polite" style={styles.opening}>
       <Text variant="display" role="heading">
         {title}
       </Text>

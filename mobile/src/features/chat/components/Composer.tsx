@@ -2,8 +2,7 @@ import { chatBodySchema } from '@halto/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { IconButton, Row, TextField } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
-import { styles } from '../screens/ChatScreen.styles';
+import { useStyles } from '../screens/ChatScreen.styles';
 
 export interface ComposerProps {
   draft: string;
@@ -12,6 +11,7 @@ export interface ComposerProps {
 }
 
 export function Composer({ draft, onChangeDraft, onSend }: ComposerProps): ReactElement {
+  const styles = useStyles();
   // The field has no maxLength, which would silently cut a pasted text.
   const { error } = chatBodySchema.safeParse(draft);
 
@@ -30,7 +30,7 @@ export function Composer({ draft, onChangeDraft, onSend }: ComposerProps): React
       <IconButton
         icon={SendHorizontal}
         label="Send"
-        color={colors.white}
+        color="onFill"
         disabled={error !== undefined}
         onPress={onSend}
         style={styles.send}

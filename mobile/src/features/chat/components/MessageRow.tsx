@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Icon, Row, Summary, Text } from '../../../components/ui';
 import { sizes } from '../../../theme/tokens';
 import { daysBetween, dotted, formatDay, formatTime } from '../../../utils';
-import { styles } from '../screens/ChatScreen.styles';
+import { useStyles } from '../screens/ChatScreen.styles';
 import type { ThreadItem, Unsent } from '../utils/thread';
 
 export interface UnsentActions {
@@ -38,6 +38,7 @@ export const MessageRow = memo(function MessageRow({
   onRetry,
   onDiscard,
 }: MessageRowProps): ReactElement {
+  const styles = useStyles();
   const isOwn = item.sender === 'user';
   const hasFailed = 'failure' in item && item.failure !== null;
   const state = describeState(item);
@@ -56,7 +57,7 @@ export const MessageRow = memo(function MessageRow({
         style={[styles.side, isOwn && styles.ownSide]}
       >
         <View style={[styles.bubble, isOwn && styles.ownBubble, hasFailed && styles.failedBubble]}>
-          <Text variant="bodyLarge" color={isOwn && !hasFailed ? 'white' : 'text'} selectable>
+          <Text variant="bodyLarge" color={isOwn && !hasFailed ? 'onFill' : 'text'} selectable>
             {item.body}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { styles } from '../screens/ChatScreen.styles';
+import { useStyles } from '../screens/ChatScreen.styles';
 import type { ThreadItem } from '../utils/thread';
 import { MessageRow, type UnsentActions } from './MessageRow';
 
@@ -16,6 +16,7 @@ interface ThreadProps extends UnsentActions {
 }
 
 export function Thread({ items, onLoadEarlier, onRetry, onDiscard }: ThreadProps): ReactElement {
+  const styles = useStyles();
   const list = useRef<FlashListRef<ThreadItem>>(null);
 
   // A rider who has scrolled up stays there when a reply comes, but not when they write.

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing, tones } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 
-export const styles = StyleSheet.create({
+export const useStyles = themedStyles(({ colors, tones }) => ({
   fill: { flex: 1 },
   empty: { paddingHorizontal: spacing.l, paddingTop: spacing.m },
   notices: { gap: spacing.s, paddingHorizontal: spacing.l },
@@ -29,4 +29,4 @@ export const styles = StyleSheet.create({
   typing: { position: 'absolute', left: spacing.l, bottom: spacing.s },
   composer: { alignItems: 'flex-start' },
   send: { marginTop: spacing.xxs, backgroundColor: colors.primary },
-});
+}));

@@ -11,7 +11,7 @@ import { Composer, type ComposerProps } from '../components/Composer';
 import type { UnsentActions } from '../components/MessageRow';
 import { Thread } from '../components/Thread';
 import { threadItems, type Failure, type Unsent } from '../utils/thread';
-import { styles } from './ChatScreen.styles';
+import { useStyles } from './ChatScreen.styles';
 
 interface ChatScreenViewProps extends ComposerProps, UnsentActions {
   access: 'open' | 'notOffered' | 'signedOut';
@@ -45,6 +45,7 @@ function Footer(props: ChatScreenViewProps): ReactElement {
 }
 
 export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
+  const styles = useStyles();
   const { access, thread, unsent, failure, earlierError, onLoadEarlier, onBack } = props;
   const messages = thread.data?.messages;
   const items = useMemo(
@@ -72,7 +73,7 @@ export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
       <View style={[styles.fill, isEmpty && styles.empty]}>
         {isEmpty && <EmptyState {...(isClosed ? NOT_OFFERED : INVITATION)} />}
         {items.length > 0 && <Thread {...props} items={items} />}
-        <View aria-live="polite" style={styles.typing}>
+        <View collapsable={false} aria-live="polite" style={styles.typing}>
           {thread.data?.agentTyping && !thread.error && (
             <Badge tone="primary" label="Service is typing…" />
           )}

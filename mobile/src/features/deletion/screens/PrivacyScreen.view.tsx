@@ -3,7 +3,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Card, Icon, List, ListRow, Screen, Section, Text } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { FactList } from '../components/FactList';
 import { LINKED, NOT_LINKED } from '../utils/privacyFacts';
 import { styles } from './PrivacyScreen.styles';
@@ -22,7 +21,7 @@ export function PrivacyScreenView({
   return (
     <Screen title="Privacy" onBack={onBack}>
       <Card tone="primary" style={styles.promise}>
-        <Icon source={ShieldCheck} color={colors.primary} />
+        <Icon source={ShieldCheck} color="primary" />
         <Text style={styles.promiseText}>
           Nothing is linked to a guest. If you have an account, you can delete it at any time.
         </Text>
@@ -37,7 +36,7 @@ export function PrivacyScreenView({
                 key={index}
                 title={name}
                 chevron={false}
-                trailing={url && <Icon source={ExternalLink} size={18} color={colors.primary} />}
+                trailing={url && <Icon source={ExternalLink} size={18} color="primary" />}
                 onPress={url ? () => onOpen(url) : undefined}
               />
             ))}

@@ -16,7 +16,6 @@ import {
   Screen,
   Text,
 } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { PaymentFailure, SalesUnavailable } from '../components/PaymentNotices';
 import type { PaymentState } from '../hooks/useSale';
 import { styles } from './PaymentMethodsScreen.styles';
@@ -81,7 +80,7 @@ function MethodList({
               <IconButton
                 icon={Trash}
                 label={`Remove ${method.label}`}
-                color={colors.textSecondary}
+                color="textSecondary"
                 onPress={() => onRemove(method)}
                 style={styles.remove}
               />

@@ -3,9 +3,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { List, ListRow, Text, Touchable } from '../../../components/ui';
-import { colors } from '../../../theme/tokens';
 import { dotted, formatMoney, formatValidity } from '../../../utils';
-import { styles } from '../screens/BuyTicketScreen.styles';
+import { useStyles } from '../screens/BuyTicketScreen.styles';
 import { nearestPrice } from '../utils/choice';
 
 interface ProductListProps {
@@ -21,6 +20,8 @@ export function ProductList({
   passengers,
   onChoose,
 }: ProductListProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <List role="radiogroup" aria-label="Ticket">
       {offer.products.map(product => {
@@ -38,7 +39,7 @@ export function ProductList({
           >
             <ListRow
               icon={isChosen ? CircleCheck : Circle}
-              iconColor={isChosen ? colors.primary : colors.outline}
+              iconColor={isChosen ? 'primary' : 'outline'}
               title={productName}
               subtitle={dotted(
                 `Valid ${formatValidity(validity)}`,

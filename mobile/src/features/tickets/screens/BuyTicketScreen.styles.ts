@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { colors } from '../../../theme/tokens';
+import { themedStyles } from '../../../theme/useTheme';
 
-export const styles = StyleSheet.create({ chosenProduct: { backgroundColor: colors.primaryTint } });
+export const useStyles = themedStyles(({ colors }) => ({
+  chosenProduct: { backgroundColor: colors.primaryTint },
+}));
