@@ -48,7 +48,12 @@ function leavesBetween(
   morning: number,
 ): boolean {
   const limits = { start, end: Infinity };
-  const chooser = new JourneyChooser(context, request, { direction: FORWARD, limits, all: false });
+  const chooser = new JourneyChooser(context, request, {
+    direction: FORWARD,
+    limits,
+    all: false,
+    wanted: 1,
+  });
 
   for (const next of chooser.withinLimits(cursorAtStart(start + MINUTE, 1))) {
     if (next.start >= morning) break;

@@ -12,8 +12,6 @@ import type { Router } from './Router';
 const WINDOW = { narrowest: 15 * MINUTE, widest: 4 * HOUR };
 /** Of more frequent departures, few begin a journey of their own. */
 const SHORTEST_HEADWAY = 2.5 * MINUTE;
-/** A page shows six, and needs those that it hides and some that follow. */
-const PATHS_PER_PAGE = 12;
 /** The search gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 
@@ -52,7 +50,7 @@ export class RangeSearch {
   }
 
   /** First to last. They are cut so that few hold the `wanted` number of journeys. */
-  *windowsFrom(time: number, wanted = PATHS_PER_PAGE): Generator<SearchWindow> {
+  *windowsFrom(time: number, wanted: number): Generator<SearchWindow> {
     const lastStart = this.request.limits?.end ?? Infinity;
     let giveUpAt = time + LONGEST_GAP;
     let missing = wanted;
@@ -75,7 +73,7 @@ export class RangeSearch {
   }
 
   /** Last to first. The first is narrow, since most callers look back only for a journey's rivals. */
-  *windowsBefore(time: number): Generator<SearchWindow> {
+  *windowsBefore(time: number, wanted: number): Generator<SearchWindow> {
     let giveUpAt = time - LONGEST_GAP;
     let width = WINDOW.narrowest;
 
@@ -86,7 +84,7 @@ export class RangeSearch {
 
       if (within.length > 0) {
         giveUpAt = from - LONGEST_GAP;
-        width = widthFor(PATHS_PER_PAGE / 2, (until - from) / within.length);
+        width = widthFor(wanted / 2, (until - from) / within.length);
       }
       until = within.length > 0 ? from : Math.min(from, this.previousStart(after, from) + MINUTE);
     }

@@ -38,6 +38,8 @@ interface Found {
 const KINDS = Barrier.cancelled | SPECIAL_RIDES;
 /** Polishing may put a start off by this much. */
 const MOST_POLISH = 8 * MINUTE;
+/** About every other path is hidden, or only proves that it hides nothing. */
+const PATHS_PER_JOURNEY = 2;
 
 export function cutAt({ start, end, barriers }: Candidate): Cut {
   return { start, end, kind: barriers & KINDS };
@@ -68,6 +70,7 @@ export class CandidateList {
     private readonly request: RaptorRequest,
     private readonly byClock: boolean,
     private readonly cursor: Cut & { side: Side },
+    private readonly wanted: number,
   ) {
     const links = request.direction > 0 ? request.access : request.egress;
     const penalties = links.map(link => link.penalty ?? 0);
@@ -195,11 +198,29 @@ export class CandidateList {
     );
     this.sources.set(avoid, {
       search,
-      earlier: search.windowsBefore(origin),
-      later: search.windowsFrom(origin),
+      earlier: search.windowsBefore(origin, this.wanted * PATHS_PER_JOURNEY),
+      later: pathByPath(search.windowsFrom(origin, this.wanted * PATHS_PER_JOURNEY)),
       from: origin,
       until: origin,
       endWithEffort: -Infinity,
     });
+  }
+}
+
+/** Cuts windows so finely that the paths beyond the last one asked about are never polished. */
+function* pathByPath(windows: Iterable<SearchWindow>): Generator<SearchWindow> {
+  for (const window of windows) {
+    const { within, after, until } = window;
+    if (within.length === 0) yield window;
+
+    for (const [index, path] of within.entries()) {
+      const later = within.slice(index + 1);
+      yield {
+        from: path.start,
+        until: Math.min(until, ...later.map(next => next.start)),
+        within: [path],
+        after: [...later, ...after],
+      };
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { JOURNEYS_PER_PAGE } from '@halto/contract';
 import {
   Barrier,
   floorMinute,
@@ -28,6 +29,8 @@ export interface Occasion {
   /** From the time asked for until, with a deadline that was still ahead, the time of asking. */
   limits: Span;
   all: boolean;
+  /** How many will likely be taken, if not a page of them. It changes only how fast they come. */
+  wanted?: number;
 }
 
 /**
@@ -104,9 +107,9 @@ export class JourneyChooser {
     const { access, egress } = this.accessEgress;
     if (access.size === 0 || egress.size === 0) return;
 
-    const { limits, all } = this.occasion;
+    const { limits, all, wanted = JOURNEYS_PER_PAGE } = this.occasion;
     const request = { ...this.raptorRequest, ...(part === Part.withinLimits && { limits }) };
-    const list = new CandidateList(this.context, this, request, all, cursor);
+    const list = new CandidateList(this.context, this, request, all, cursor, wanted);
     let pointless: Candidate[] = [];
 
     for (const journey of list.upTo(this.startsOf(part)[cursor.side > 0 ? 1 : 0])) {
