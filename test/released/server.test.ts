@@ -10,21 +10,23 @@ import { startShop } from '../server/sales';
 import { TEST_PUBLIC_URL } from '../server/testServer';
 import { releasedSchema, upgradeFromRelease } from './database';
 
-let operator, shop;
+let shop;
 
 beforeAll(async () => {
   const clock = createSettableClock(released.now);
-  operator = await startOperator({
+  const operator = await startOperator({
     clock,
     publicUrl: TEST_PUBLIC_URL,
     fleet: DEMO_FLEET,
     customers: [TEST_CUSTOMER],
   });
   shop = await startShop({ clock, settings: operator.settings, config: { gbfs: [operator.feed] } });
+  // This stand-in never issued the stored tokens, so it would end the link if it were asked.
+  await operator.close();
   await upgradeFromRelease(shop.database.url);
 });
 
-afterAll(() => Promise.all([operator.close(), shop.close()]));
+afterAll(() => shop.close());
 
 describe('the database of release 67346ed', () => {
   test('was made by the first migration as it stands, and has a row in every table', () => {
