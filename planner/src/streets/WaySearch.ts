@@ -62,8 +62,15 @@ export class WaySearch {
     this.queue = new FlatQueue(graph.arcEnd.length + 2, Int32Array, Int32Array);
   }
 
+  /** A search that is started again goes on from where it was. */
   start(origin: Anchor, profile: StreetProfile, heading: Heading, goal: Goal | null): void {
-    this.reset(profile, heading, goal);
+    // On foot, a way costs the same in both directions.
+    const backwards = heading === 'arriving' && !isOnFoot(profile);
+    const isTheSame =
+      origin === this.origin && profile === this.profile && backwards === this.backwards;
+    if (isTheSame && goal === this.goal) return;
+
+    this.reset(profile, backwards, goal);
     this.origin = origin;
 
     for (const arc of this.arcsAt(origin)) {
@@ -78,7 +85,7 @@ export class WaySearch {
 
   /** The cost of every junction, or `UNREACHED`. It holds until the next search. */
   costsFrom(junction: number, profile: StreetProfile): Int32Array {
-    this.reset(profile, 'leaving', null);
+    this.reset(profile, false, null);
     this.label(junction, 0, NONE);
     this.enqueue(junction);
     this.spread(UNREACHED, junction, junction);
@@ -114,15 +121,14 @@ export class WaySearch {
     return [~arc, ...arcs.reverse()];
   }
 
-  private reset(profile: StreetProfile, heading: Heading, goal: Goal | null): void {
+  private reset(profile: StreetProfile, backwards: boolean, goal: Goal | null): void {
     for (let at = 0; at < this.touchedCount; at++) this.cost[this.touched[at]] = UNREACHED;
     this.touchedCount = 0;
     this.queue.clear();
     this.searchNumber++;
 
     this.profile = profile;
-    // On foot, a way costs the same in both directions.
-    this.backwards = heading === 'arriving' && !isOnFoot(profile);
+    this.backwards = backwards;
     this.goal = goal;
   }
 
