@@ -40,3 +40,8 @@ export function t(key: TextKey, values?: TextValues): string {
   const replace = { ...everywhere, ...values };
   return i18next.t(key, { lng: currentLanguage(), count: values?.count, replace });
 }
+
+/** For finding a word in whichever language it is typed. */
+export function inEveryLanguage(key: TextKey): string[] {
+  return LANGUAGES.map(lng => i18next.t(key, { lng }));
+}

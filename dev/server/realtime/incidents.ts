@@ -13,16 +13,25 @@ export const ON_TIME: Incident = { delayMinutes: 0 };
 export const NOTICES = [
   {
     id: 'roadworks-poststrasse',
-    title: 'Bus 21 does not stop at Hauptpost',
-    text: 'The stop is too short for articulated buses during roadworks. Use Arbeitsagentur or Hauptbahnhof instead.',
+    title: { en: 'Bus 21 does not stop at Hauptpost', de: 'Bus 21 hält nicht an der Hauptpost' },
+    text: {
+      en: 'The stop is too short for articulated buses during roadworks. Use Arbeitsagentur or Hauptbahnhof instead.',
+      de: 'Wegen Bauarbeiten ist die Haltestelle zu kurz für Gelenkbusse. Bitte nutzen Sie die Haltestellen Arbeitsagentur oder Hauptbahnhof.',
+    },
     about: { routeId: '21' },
     severity: 'WARNING',
     url: 'https://example.org/roadworks',
   },
   {
     id: 'ticket-machine-ostbahnhof',
-    title: 'Ticket machine out of order at Ostbahnhof',
-    text: 'Please buy your ticket in the app before you board.',
+    title: {
+      en: 'Ticket machine out of order at Ostbahnhof',
+      de: 'Ticketautomat am Ostbahnhof außer Betrieb',
+    },
+    text: {
+      en: 'Please buy your ticket in the app before you board.',
+      de: 'Bitte kaufen Sie Ihr Ticket vor dem Einsteigen in der App.',
+    },
     about: { stopId: 'ostbahnhof' },
     severity: 'INFO',
     url: null,

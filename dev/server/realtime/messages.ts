@@ -36,6 +36,10 @@ export function tripUpdateEntity(run: Run, incident: Incident): Wire.IFeedEntity
   };
 }
 
+function translated(texts: Record<string, string>): Wire.ITranslatedString {
+  return { translation: Object.entries(texts).map(([language, text]) => ({ text, language })) };
+}
+
 export function alertEntity({
   id,
   title,
@@ -50,8 +54,8 @@ export function alertEntity({
       informedEntity: [about],
       severityLevel: Alert.SeverityLevel[severity],
       url: url && { translation: [{ text: url }] },
-      headerText: { translation: [{ text: title, language: 'en' }] },
-      descriptionText: { translation: [{ text, language: 'en' }] },
+      headerText: translated(title),
+      descriptionText: translated(text),
     },
   };
 }

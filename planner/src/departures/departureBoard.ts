@@ -1,4 +1,4 @@
-import { DEPARTURES_PER_BOARD, type Board, type Departure, type Notice } from '@halto/contract';
+import { DEPARTURES_PER_BOARD, t, type Board, type Departure, type Notice } from '@halto/contract';
 import { PlanningError } from '../errors';
 import { isInTimetable, outsideTimetable } from '../journeys/emptyReasons';
 import type { LiveSnapshot } from '../live';
@@ -10,6 +10,7 @@ import {
   directionAt,
   formerPlatformAt,
   instantOf,
+  lineName,
   lineOf,
   liveTimetable,
   modeAt,
@@ -52,7 +53,7 @@ function departureOf(
   return {
     tripId: timetable.tripIds[timetable.runs.trip[run]],
     runId: encodeRunId(timetable, upcoming),
-    line: line.name,
+    line: lineName(line),
     mode: modeAt(timetable, run, position),
     vehicle: line.vehicle,
     lineColor: line.color,
@@ -76,10 +77,7 @@ export function departureBoard(
   const timetable = liveTimetable(planned, live.overlay);
   const groupIndex = resolveStop(planned, stopId);
   if (groupIndex === null) {
-    throw new PlanningError(
-      'unknown_place',
-      'We do not know this stop, so please search for it again.',
-    );
+    throw new PlanningError('unknown_place', t('planning.refusal.unknownStop'));
   }
 
   const group = timetable.groups[groupIndex];

@@ -1,6 +1,6 @@
 import { RegionFileError } from '../errors';
 import type { Credit, Feed } from './feed';
-import type { Field } from './field';
+import { languageOf, type Field } from './field';
 import { table, type Table } from './table';
 
 export function agencyTable(feed: Feed): Table {
@@ -29,8 +29,14 @@ export function publisherTables(feed: Feed): Table[] {
     table({
       file: 'feed_info.txt',
       required: [],
-      optional: ['feed_publisher_name', 'feed_publisher_url'],
-      read: row => feed.publishers.push(creditOf(row.feed_publisher_name, row.feed_publisher_url)),
+      optional: ['feed_publisher_name', 'feed_publisher_url', 'feed_lang', 'default_lang'],
+      read(row) {
+        feed.publishers.push(creditOf(row.feed_publisher_name, row.feed_publisher_url));
+        feed.languages = {
+          own: languageOf(row.feed_lang.text()),
+          forOthers: languageOf(row.default_lang.text()),
+        };
+      },
     }),
     table({
       file: 'attributions.txt',

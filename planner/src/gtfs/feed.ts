@@ -1,4 +1,5 @@
 import type { Point, Vehicle } from '@halto/contract';
+import type { Named, Translations } from '../timetable/layout';
 
 /** One GTFS feed as read: ids are resolved to rows, and what could not be used is left out. */
 export interface Feed {
@@ -6,13 +7,15 @@ export interface Feed {
   agencies: Agency[];
   /** Those who ask to be named: the publisher and attributions.txt. */
   publishers: Credit[];
+  /** `feed_lang` and `default_lang`. Null for none, and for "mul". */
+  languages: Record<'own' | 'forOthers', string | null>;
   stops: FeedStop[];
   routes: Map<string, FeedRoute>;
   services: Map<string, FeedService>;
   trips: Map<string, FeedTrip>;
   calls: Calls;
   /** The values of `stop_headsign`. The first is empty. */
-  headsigns: string[];
+  headsigns: Named[];
   transfers: FeedTransfer[];
   /** One for each direction in which a row may be walked. */
   pathways: FeedPathway[];
@@ -29,11 +32,10 @@ export interface Agency extends Credit {
   timeZone: string;
 }
 
-export interface FeedStop {
+export interface FeedStop extends Named {
   /** Its place in `Feed.stops`. */
   index: number;
   id: string;
-  name: string;
   lat: number;
   lon: number;
   isStation: boolean;
@@ -49,6 +51,8 @@ export interface FeedRoute {
   agencyId: string;
   shortName: string;
   longName: string;
+  /** Of the short name, or of the long one if there is none. */
+  translations?: Translations;
   type: number;
   vehicle: Vehicle;
   color: string | null;
@@ -73,6 +77,8 @@ export interface FeedTrip {
   route: FeedRoute;
   service: FeedService;
   headsign: string;
+  /** Of the headsign. */
+  translations?: Translations;
   direction: number | null;
   blockId: string;
   shapeId: string;

@@ -171,6 +171,16 @@ export function nameOf(text: string): string {
   return oneLine.normalize().slice(0, LONGEST_NAME).toWellFormed().trim();
 }
 
+/** "de" for "de-CH" and "deu" too. Null for what names no one language. */
+export function languageOf(tag: string): string | null {
+  try {
+    const { language } = new Intl.Locale(tag.trim().replaceAll('_', '-'));
+    return /^(?!mul|und)[a-z]{2,3}$/.test(language) ? language : null;
+  } catch {
+    return null;
+  }
+}
+
 // What follows reads character codes, since a large feed has tens of millions of values.
 
 /** The number that a stretch of text spells, or -1 if it holds anything but digits. */

@@ -10,6 +10,7 @@ import { stopTable } from './stops';
 import { allocateCalls, stopTimeTable } from './stopTimes';
 import { openTable, type TextSink } from './table';
 import { transferTable } from './transfers';
+import { translationTable } from './translations';
 import { frequencyTable, routeTable, tripTable } from './trips';
 import { openArchive } from './zip';
 
@@ -30,12 +31,13 @@ export function startFeed(
     id,
     agencies: [],
     publishers: [],
+    languages: { own: null, forOthers: null },
     stops: [],
     routes: new Map(),
     services: new Map(),
     trips: new Map(),
     calls: allocateCalls(0),
-    headsigns: [''],
+    headsigns: [{ name: '' }],
     transfers: [],
     pathways: [],
     shapes: new Map(),
@@ -54,6 +56,7 @@ export function startFeed(
     transferTable(feed, stopsById),
     pathwayTable(feed, nodesById),
     shapeTable(feed),
+    translationTable(feed, stopsById, nodesById),
   ];
 
   return {

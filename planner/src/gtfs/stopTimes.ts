@@ -100,7 +100,7 @@ function stopFinder(stopsById: ReadonlyMap<string, FeedStop>): (field: Field) =>
   };
 }
 
-function headsignIndexer(headsigns: string[]): (field: Field) => number {
+function headsignIndexer(headsigns: Feed['headsigns']): (field: Field) => number {
   const indexes = new Map<string, number>();
 
   return field => {
@@ -108,7 +108,8 @@ function headsignIndexer(headsigns: string[]): (field: Field) => number {
 
     const text = field.text();
     let index = indexes.get(text);
-    if (index === undefined) indexes.set(text, (index = headsigns.push(field.name()) - 1));
+    if (index === undefined)
+      indexes.set(text, (index = headsigns.push({ name: field.name() }) - 1));
     return index;
   };
 }

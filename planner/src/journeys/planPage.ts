@@ -11,15 +11,7 @@ import { cutAt } from './choice/CandidateList';
 import { JourneyChooser, type Occasion } from './choice/JourneyChooser';
 import { isCancelled, type Candidate } from './choice/rule';
 import type { DirectWay } from './directWays';
-import {
-  isInTimetable,
-  NO_MORE_JOURNEYS,
-  ONLY_ON_FOOT,
-  outsideTimetable,
-  SAME_PLACE,
-  TOO_LATE,
-  whyNoJourney,
-} from './emptyReasons';
+import { because, isInTimetable, outsideTimetable, whyNoJourney } from './emptyReasons';
 import { endOfNight } from './endOfNight';
 import { cursorAtStart, decodeCursor, encodeCursor, type Cursor } from './ids/cursors';
 import { timeSchema } from './ids/tokens';
@@ -34,7 +26,7 @@ const LONGEST_WAIT_FOR_SERVICE = 3 * DAY_SECONDS;
 export function planPage(context: PlanningContext, query: JourneyQuery): JourneyPage {
   const { timetable } = context;
   const request = resolveRequest(timetable, query);
-  if (!request.via && isSamePlace(request.from, request.to)) return emptyPage(SAME_PLACE);
+  if (!request.via && isSamePlace(request.from, request.to)) return emptyPage(because('samePlace'));
 
   const occasion = occasionOf(context, query);
   if (query.cursor) {
@@ -83,9 +75,13 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
 
   const late = working.length === 0 ? latePage(chooser, direct) : null;
   if (late && !walk)
-    return { ...page, soonest: soonestOf(late), emptyReason: chosen.length > 0 ? null : TOO_LATE };
+    return {
+      ...page,
+      soonest: soonestOf(late),
+      emptyReason: chosen.length > 0 ? null : because('tooLate'),
+    };
   if (chosen.length > 0) return page;
-  if (late) return { ...page, emptyReason: ONLY_ON_FOOT };
+  if (late) return { ...page, emptyReason: because('onlyOnFoot') };
 
   const empty = emptyPage(whyNoJourney(chooser));
   return empty.emptyReason?.code === 'outside_region' ? empty : { ...page, ...empty, direct };
@@ -132,7 +128,7 @@ function lastPageTonight(chooser: JourneyChooser): JourneyPage | null {
 
 function furtherPage(chooser: JourneyChooser, cursor: Cursor): JourneyPage {
   const chosen = takePage(chooser.beyond(cursor));
-  if (chosen.length === 0) return emptyPage(NO_MORE_JOURNEYS);
+  if (chosen.length === 0) return emptyPage(because('noMoreJourneys'));
 
   if (cursor.side < 0) chosen.reverse();
   const [before, after] = cursorsAround(chooser, chosen).map(next =>

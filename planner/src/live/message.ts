@@ -1,5 +1,5 @@
-import type { Notice } from '@halto/contract';
 import type { Day, Period } from '../timetable/layout';
+import type { TranslatedNotice } from './noticeText';
 
 /**
  * What Halto reads of a GTFS-Realtime message. Ids are spelled as in the feed, times are epoch
@@ -60,7 +60,7 @@ export interface Prediction {
 }
 
 export interface Alert {
-  notice: Notice;
+  notice: TranslatedNotice;
   /** When services are affected. */
   periods: Period[];
   /** When riders are to be told, also ahead of time. */

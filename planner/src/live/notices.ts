@@ -13,6 +13,7 @@ import {
   type Timetable,
 } from '../timetable/layout';
 import type { Disruption } from './disruptions';
+import { shownNotice } from './noticeText';
 import type { LiveSnapshot } from './snapshot';
 
 const MOST_NOTICES_SHOWN = 20;
@@ -33,7 +34,7 @@ function noticesWhere(live: LiveSnapshot, applies: (disruption: Disruption) => b
     if (!applies(disruption)) continue;
 
     // Feeds repeat one notice for each line that it concerns.
-    const { notice } = disruption;
+    const notice = shownNotice(disruption.notice);
     if (!notices.some(other => saysTheSame(notice, other))) notices.push(notice);
     if (notices.length === MOST_NOTICES_SHOWN) break;
   }

@@ -1,16 +1,19 @@
 import type { Line, ListedPlace, Place } from '@halto/contract';
-import type { StopGroup, Timetable } from '../timetable/layout';
-import { addressName, NO_TOWN, type EntryIndex, type Gazetteer } from './gazetteer';
+import { lineName, type StopGroup, type Timetable, type TimetableLine } from '../timetable/layout';
+import { getOrCompute } from '../timetable/lists';
+import { addressName, NO_TOWN, type Category, type EntryIndex, type Gazetteer } from './gazetteer';
 import { mapPlace } from './placeIds';
 import { stopPlace } from './resolvePlace';
 import { textAt } from './text/texts';
 import { naturalOrder } from './text/words';
 
-/** A row of a list, before the rider's position is known. */
-export type Listing = Omit<ListedPlace, 'distanceMetres'>;
+/** A row of a list, before the rider's position is known and its category is put into words. */
+export type Listing = Omit<ListedPlace, 'distanceMetres' | 'category'> & { category: Category };
 
 /** Writes out the gazetteer's entries and houses as riders read them. */
 export class Catalogue {
+  private readonly lines = new Map<StopGroup, TimetableLine[]>();
+
   constructor(
     private readonly gazetteer: Gazetteer,
     private readonly timetable: Pick<Timetable, 'groups' | 'lines'>,
@@ -22,8 +25,10 @@ export class Catalogue {
     if (entry >= firstStop) {
       const group = this.groupOf(entry);
       return {
-        ...listing(stopPlace(group), 'Stop', town),
-        lines: linesAt(group, this.timetable.lines),
+        ...listing(stopPlace(group), 'stop', town),
+        lines: getOrCompute(this.lines, group, () => linesAt(group, this.timetable.lines)).map(
+          shownLine,
+        ),
       };
     }
 
@@ -35,7 +40,7 @@ export class Catalogue {
 
     return listing(
       mapPlace(entry < firstPoi ? 'address' : 'poi', name, position),
-      text(entries.category),
+      text(entries.category) as Category,
       locality || null,
     );
   }
@@ -49,7 +54,7 @@ export class Catalogue {
     );
     const position = { lat: houses.lat[house], lon: houses.lon[house] };
 
-    return listing(mapPlace('address', name, position), 'Address', this.townOf(street));
+    return listing(mapPlace('address', name, position), 'address', this.townOf(street));
   }
 
   townOf(entry: EntryIndex): string | null {
@@ -63,17 +68,21 @@ export class Catalogue {
   }
 }
 
-export function listing(place: Place, category: string, locality: string | null): Listing {
+export function listing(place: Place, category: Category, locality: string | null): Listing {
   return { ...place, category, locality, lines: [] };
 }
 
 /** To riders, routes of one name are one line, even a tram and the bus that replaces it. */
-function linesAt(group: StopGroup, lines: Timetable['lines']): Line[] {
+function linesAt(group: StopGroup, lines: Timetable['lines']): TimetableLine[] {
   const railFirst = (line: Line): number => (line.mode === 'rail' ? 0 : 1);
 
   return group.lines
     .map(line => lines[line])
     .sort((a, b) => railFirst(a) - railFirst(b) || naturalOrder(a.name, b.name))
-    .filter((line, at, sorted) => sorted.findIndex(({ name }) => name === line.name) === at)
-    .map(({ name, mode, vehicle, color }) => ({ name, mode, vehicle, color }));
+    .filter((line, at, sorted) => sorted.findIndex(({ name }) => name === line.name) === at);
+}
+
+function shownLine(line: TimetableLine): Line {
+  const { mode, vehicle, color } = line;
+  return { name: lineName(line), mode, vehicle, color };
 }

@@ -1,17 +1,18 @@
 import {
   metresBetween,
   NEARBY_STOP_METRES,
-  UNNAMED_POINT,
+  t,
   type BoundingBox,
   type ListedPlace,
   type Place,
   type Point,
 } from '@halto/contract';
 import { PointIndex, StreetNames, type StreetNetwork } from '../streets';
-import type { StopGroup, Timetable } from '../timetable/layout';
+import { shownName, type StopGroup, type Timetable } from '../timetable/layout';
 import { getOrCompute } from '../timetable/lists';
+import { barePoint } from './barePoints';
 import { Catalogue, listing, type Listing } from './Catalogue';
-import type { Gazetteer } from './gazetteer';
+import type { Category, Gazetteer } from './gazetteer';
 import { mapPlace } from './placeIds';
 import { tellApart, type FindLandmarks } from './tellApart';
 import { typedPoint } from './text/query';
@@ -36,7 +37,6 @@ export class PlaceFinder {
   private readonly streetNames: StreetNames;
   /** Busiest first. */
   private readonly stops: StopGroup[];
-  private readonly stopRows = new Map<number, Listing>();
   private readonly near: Record<'stops' | 'entries' | 'houses', PointIndex>;
   private readonly text: TextSearch;
 
@@ -64,41 +64,39 @@ export class PlaceFinder {
       : this.text.find(q, position, kind);
 
     const placed = rows.map(row => ({ ...row, locality: row.locality ?? this.areaOf(row) }));
-    return tellApart(placed, this.landmarksNear).map(row => seenFrom(position, row));
+    return seenFrom(position, tellApart(placed, this.landmarksNear));
   }
 
   /** First the very point under the best name for it, then the stop there, if there is one. */
   reverse(point: Point): ListedPlace[] {
     const stops = this.near.stops.nearest(point, NAMING_METRES.street, 1);
-    return [this.nameOf(point), ...stops.map(({ index }) => this.stopRow(index))].map(row =>
-      seenFrom(point, row),
-    );
+    return seenFrom(point, [this.nameOf(point), ...stops.map(({ index }) => this.stopRow(index))]);
   }
 
   nearbyStops(point: Point): ListedPlace[] {
-    return this.near.stops
+    const rows = this.near.stops
       .within(point, NEARBY_STOP_METRES)
-      .map(({ index }) => seenFrom(point, this.stopRow(index)));
+      .map(({ index }) => this.stopRow(index));
+    return seenFrom(point, rows);
   }
 
   stopsInBox(box: BoundingBox): ListedPlace[] {
-    return this.near.stops
+    const rows = this.near.stops
       .inBox(box)
       .sort((a, b) => a - b)
       .slice(0, MAX_STOPS_IN_BOX)
-      .map(index => seenFrom(null, this.stopRow(index)));
+      .map(index => this.stopRow(index));
+    return seenFrom(null, rows);
   }
 
   private stopRow(stop: number): Listing {
-    return getOrCompute(this.stopRows, stop, () =>
-      this.catalogue.entry(this.gazetteer.firstStop + stop),
-    );
+    return this.catalogue.entry(this.gazetteer.firstStop + stop);
   }
 
   private readonly landmarksNear: FindLandmarks = (point, maxMetres, count) =>
     this.near.stops
       .nearest(point, maxMetres, count)
-      .map(({ index, metres }) => ({ name: this.stops[index].name, metres }));
+      .map(({ index, metres }) => ({ name: shownName(this.stops[index]), metres }));
 
   private nameOf(point: Point): Listing {
     const [house] = this.near.houses.nearest(point, NAMING_METRES.house, 1);
@@ -111,11 +109,13 @@ export class PlaceFinder {
     if (poi) return movedTo(point, this.catalogue.entry(poi.index));
 
     const street = this.streetNames.nearest(point, NAMING_METRES.street);
-    const [stop] = this.landmarksNear(point, NEARBY_STOP_METRES, 1);
+    const [stop] = this.near.stops.nearest(point, NEARBY_STOP_METRES, 1);
     const [neighbour] = this.near.entries.nearest(point, TOWN_METRES.within, 1);
     return listing(
-      mapPlace('address', street ?? (stop ? `Near ${stop.name}` : UNNAMED_POINT), point),
-      street ? 'Street' : 'Place',
+      street
+        ? mapPlace('address', street, point)
+        : barePoint(point, stop && this.stops[stop.index]),
+      street ? 'street' : 'place',
       neighbour ? this.catalogue.townOf(neighbour.index) : null,
     );
   }
@@ -130,7 +130,7 @@ export class PlaceFinder {
       const town = pull > strongest && this.catalogue.townOf(this.gazetteer.firstStop + index);
       if (town) [area, strongest] = [town, pull];
     }
-    return area && area !== place.name ? `${area} area` : null;
+    return area && area !== place.name ? t('planning.locality.area', { town: area }) : null;
   }
 }
 
@@ -138,6 +138,13 @@ function movedTo(point: Point, { kind, name, category, locality }: Listing): Lis
   return listing(mapPlace(kind === 'poi' ? kind : 'address', name, point), category, locality);
 }
 
-function seenFrom(position: Point | null, row: Listing): ListedPlace {
-  return { ...row, distanceMetres: position && Math.round(metresBetween(position, row)) };
+function seenFrom(position: Point | null, rows: Listing[]): ListedPlace[] {
+  // A map's two hundred stops need one word.
+  const words = new Map<Category, string>();
+
+  return rows.map(row => ({
+    ...row,
+    category: getOrCompute(words, row.category, () => t(`planning.category.${row.category}`)),
+    distanceMetres: position && Math.round(metresBetween(position, row)),
+  }));
 }

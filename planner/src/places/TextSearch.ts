@@ -9,6 +9,7 @@ import { readingsOf } from './text/query';
 import { textAt } from './text/texts';
 import { wordsOf } from './text/words';
 import { TypedWord } from './TypedWord';
+import { Vocabulary } from './Vocabulary';
 
 /** Few rows are shown, so each is written out only when its turn comes. */
 interface Row {
@@ -37,6 +38,7 @@ const POINTS = {
 /** Ranks what fits a typed text. */
 export class TextSearch {
   private readonly houses: HouseFinder;
+  private readonly vocabulary: Vocabulary;
 
   constructor(
     private readonly gazetteer: Gazetteer,
@@ -44,6 +46,7 @@ export class TextSearch {
     private readonly centre: Point = { lat: 0, lon: 0 },
   ) {
     this.houses = new HouseFinder(gazetteer);
+    this.vocabulary = new Vocabulary(gazetteer);
   }
 
   find(text: string, position: Point | null, kind?: Place['kind']): Listing[] {
@@ -88,7 +91,12 @@ export class TextSearch {
 
   private wordReader(leeway: Leeway): (word: string) => TypedWord {
     const known = new Map<string, TypedWord>();
-    return word => getOrCompute(known, word, () => new TypedWord(this.gazetteer, word, leeway));
+    return word =>
+      getOrCompute(
+        known,
+        word,
+        () => new TypedWord(this.gazetteer, this.vocabulary.match(word, leeway)),
+      );
   }
 
   private rowsOf({ entry, houseNumber, share, score }: Hit, text: string): Row[] {

@@ -1,5 +1,5 @@
 import { NO_TOWN, Ruler, type EntryIndex, type Gazetteer, type TownIndex } from './gazetteer';
-import { matchWord, VAGUE_QUALITY, type Leeway, type WordMatches } from './text/matchWord';
+import { VAGUE_QUALITY, type WordMatches } from './text/matchWord';
 
 interface NamedTown {
   quality: number;
@@ -16,10 +16,9 @@ const MOST_NAMED_TOWNS = 4;
 
 /** How one typed word fits the names of entries, their details and their towns. */
 export class TypedWord {
-  readonly inTexts: WordMatches;
   /** The most that it fits any entry by its town or details. */
   readonly bestBesideName: number;
-  /** Beside its name, a street has only its town and the word "Street". */
+  /** Beside its name, a street has only its town and the word "street". */
   readonly mayDescribeStreet: boolean;
   /** By town, from 0 to 1. */
   private readonly inTowns: Float32Array;
@@ -27,11 +26,9 @@ export class TypedWord {
 
   constructor(
     private readonly gazetteer: Gazetteer,
-    word: string,
-    leeway: Leeway,
+    readonly inTexts: WordMatches,
   ) {
-    const { terms, towns } = gazetteer;
-    this.inTexts = matchWord(terms, word, leeway);
+    const { towns } = gazetteer;
     this.inTowns = new Float32Array(towns.length);
 
     let best = VAGUE_QUALITY;

@@ -1,6 +1,14 @@
-import type { Place } from '@halto/contract';
+import { t, type Place } from '@halto/contract';
 import { PlanningError } from '../errors';
-import type { GroupIndex, Stop, StopGroup, Timetable } from '../timetable/layout';
+import {
+  allNames,
+  shownName,
+  type GroupIndex,
+  type Stop,
+  type StopGroup,
+  type Timetable,
+} from '../timetable/layout';
+import { inRidersWords } from './barePoints';
 import { Ruler } from './gazetteer/points';
 import { parsePlaceId } from './placeIds';
 import { spellingOf } from './text/words';
@@ -18,8 +26,8 @@ const MOVE_METRES = { sameName: 300, renamed: 50 };
 
 const groupsById = new WeakMap<Stops['stops'], Map<string, GroupIndex>>();
 
-export function stopPlace({ id, name, lat, lon }: Stop | StopGroup): Place {
-  return { id, kind: 'stop', name, lat, lon };
+export function stopPlace(stop: Stop | StopGroup): Place {
+  return { id: stop.id, kind: 'stop', name: shownName(stop), lat: stop.lat, lon: stop.lon };
 }
 
 /** The group of the stop or station that has this id. */
@@ -41,11 +49,11 @@ function findGroup(timetable: Stops, id: string): GroupIndex | null {
 function findGroupAgain({ stops, groups }: Stops, saved: Place): GroupIndex | null {
   // What was a stop of its own may have become a part of a larger one, so platforms count too.
   const ruler = new Ruler(saved);
-  const near: { group: GroupIndex; name: string; metres: number }[] = [];
-  const consider = ({ name, lat, lon }: Stop | StopGroup, group: GroupIndex): void => {
-    const metres = ruler.metresTo(lat, lon);
+  const near: { group: GroupIndex; names: string[]; metres: number }[] = [];
+  const consider = (stop: Stop | StopGroup, group: GroupIndex): void => {
+    const metres = ruler.metresTo(stop.lat, stop.lon);
     if (metres <= MOVE_METRES.sameName && groups[group].callCount > 0)
-      near.push({ group, name, metres });
+      near.push({ group, names: [stop, groups[group]].flatMap(allNames), metres });
   };
   groups.forEach(consider);
   for (const stop of stops) consider(stop, stop.group);
@@ -53,7 +61,7 @@ function findGroupAgain({ stops, groups }: Stops, saved: Place): GroupIndex | nu
 
   const spelling = spellingOf(saved.name);
   const found =
-    near.find(({ name, group }) => [name, groups[group].name].map(spellingOf).includes(spelling)) ??
+    near.find(({ names }) => names.map(spellingOf).includes(spelling)) ??
     near.find(({ metres }) => metres <= MOVE_METRES.renamed);
   return found?.group ?? null;
 }
@@ -71,14 +79,13 @@ export function resolvePlace(timetable: Stops, id: string): ResolvedPlace {
   if (group !== null) return { place: stopPlace(timetable.groups[group]), group };
 
   const described = parsePlaceId(id);
-  if (!described)
-    throw new PlanningError(
-      'unknown_place',
-      'We do not know this place, so please search for it again.',
-    );
+  if (!described) throw new PlanningError('unknown_place', t('planning.refusal.unknownPlace'));
   // A saved stop that has closed still says where the rider wants to be.
   return {
-    place: described.kind === 'stop' ? { ...described, kind: 'address' } : described,
+    place:
+      described.kind === 'stop'
+        ? { ...described, kind: 'address' }
+        : inRidersWords(described, timetable.groups),
     group,
   };
 }

@@ -1,4 +1,4 @@
-import type { Point } from '@halto/contract';
+import { t, type Point } from '@halto/contract';
 import type { Listing } from './Catalogue';
 
 interface Landmark {
@@ -22,7 +22,7 @@ export function tellApart(rows: readonly Listing[], findLandmarks: FindLandmarks
     const alike = rows.filter(
       other => isNamesake(other) && (!row.locality || other.locality === row.locality),
     );
-    const isVague = alike.length > 1 || (row.category === 'Street' && !row.locality);
+    const isVague = alike.length > 1 || (row.category === 'street' && !row.locality);
     const landmarks = isVague ? findLandmarks(row, FURTHEST_LANDMARK_METRES, alike.length * 2) : [];
 
     const locality = landmarks
@@ -35,5 +35,7 @@ export function tellApart(rows: readonly Listing[], findLandmarks: FindLandmarks
 }
 
 function whereabouts({ name, metres }: Landmark): string {
-  return metres <= NEAR_METRES ? `near ${name}` : `${Math.round(metres / 1000)} km from ${name}`;
+  return metres <= NEAR_METRES
+    ? t('planning.locality.nearStop', { stop: name })
+    : t('planning.locality.farFromStop', { stop: name, kilometres: Math.round(metres / 1000) });
 }

@@ -3,9 +3,11 @@ import type { Feed, FeedRoute, FeedStop } from '../gtfs';
 import {
   NONE,
   type LineIndex,
+  type Named,
   type StopIndex,
   type Timetable,
   type TimetableLine,
+  type Translations,
   type TripIndex,
 } from './layout';
 import { getOrCompute } from './lists';
@@ -22,7 +24,7 @@ export interface NumberedFeed extends Feed {
   headsignIndexes: number[];
   lineIndexOf(route: FeedRoute): LineIndex;
   /** NONE for an empty one. */
-  headsignIndexOf(headsign: string): number;
+  headsignIndexOf(name: string, translations?: Translations): number;
 }
 
 const MODES: Record<Vehicle, Mode> = {
@@ -43,9 +45,13 @@ export function numberFeeds(
   const lines: TimetableLine[] = [];
   const lineIndexes = new Map<FeedRoute, LineIndex>();
   const tripIds: string[] = [];
-  const headsigns = new Map<string, number>();
-  const headsignIndexOf = (headsign: string): number =>
-    headsign === '' ? NONE : getOrCompute(headsigns, headsign, () => headsigns.size);
+  const headsigns: Named[] = [];
+  const headsignIndexes = new Map<string, number>();
+  const headsignIndexOf: NumberedFeed['headsignIndexOf'] = (name, translations) => {
+    if (name === '') return NONE;
+    const key = translations ? `${name}\n${JSON.stringify(translations)}` : name;
+    return getOrCompute(headsignIndexes, key, () => headsigns.push({ name, translations }) - 1);
+  };
 
   const numbered = feeds.map((feed): NumberedFeed => {
     const firstTrip = tripIds.length;
@@ -53,7 +59,7 @@ export function numberFeeds(
       lineIndexes.set(route, lines.push(toLine(feed, route)) - 1);
     for (const trip of feed.trips.values()) {
       tripIds.push(`${feed.id}:${trip.id}`);
-      headsignIndexOf(trip.headsign);
+      headsignIndexOf(trip.headsign, trip.translations);
     }
 
     return {
@@ -61,12 +67,12 @@ export function numberFeeds(
       firstTrip,
       stopIndexes: feed.stops.map(stop => stopIndexes.get(stop) ?? NONE),
       lineIndexOf: route => lineIndexes.get(route) ?? NONE,
-      headsignIndexes: feed.headsigns.map(headsignIndexOf),
+      headsignIndexes: feed.headsigns.map(sign => headsignIndexOf(sign.name, sign.translations)),
       headsignIndexOf,
     };
   });
 
-  return { feeds: numbered, lines, tripIds, headsigns: [...headsigns.keys()] };
+  return { feeds: numbered, lines, tripIds, headsigns };
 }
 
 function toLine(feed: Feed, route: FeedRoute): TimetableLine {
@@ -80,6 +86,7 @@ function toLine(feed: Feed, route: FeedRoute): TimetableLine {
     routeType: route.type,
     longDistance: LONG_DISTANCE_TYPES.includes(route.type),
     name: route.shortName || route.longName || route.id,
+    translations: route.translations,
     mode: MODES[route.vehicle],
     vehicle: route.vehicle,
     color: route.color,

@@ -36,7 +36,9 @@ export function packRuns(
     timings: timings.toArray(),
     sequenceRow: new Int32Array(drafts.map(run => addSequences(sequences, run))),
     sequences: new Uint32Array(sequences.toArray()),
-    headsign: new Int32Array(drafts.map(({ feed, trip }) => feed.headsignIndexOf(trip.headsign))),
+    headsign: new Int32Array(
+      drafts.map(({ feed, trip }) => feed.headsignIndexOf(trip.headsign, trip.translations)),
+    ),
     shape: new Int32Array(drafts.map(shapeOf)),
     direction: new Int8Array(drafts.map(({ trip }) => trip.direction ?? NONE)),
     stepFree: new Uint8Array(drafts.map(({ trip }) => allowanceOf(trip.stepFree))),

@@ -2,7 +2,14 @@ import { METRES_PER_DEGREE_NORTH, metresBetween, type Point } from '@halto/contr
 import { groupBy } from '../groupBy';
 import type { Feed, FeedStop } from '../gtfs';
 import { spellingOf } from '../places/text/words';
-import { NONE, type GroupIndex, type Stop, type StopGroup, type StopIndex } from './layout';
+import {
+  NONE,
+  type GroupIndex,
+  type Named,
+  type Stop,
+  type StopGroup,
+  type StopIndex,
+} from './layout';
 import { getOrCompute } from './lists';
 
 const NAMESAKE_METRES = 300;
@@ -64,8 +71,19 @@ export function joinGroups(
 function numbered(groups: StopGroup[], stops: Stop[]): StopGroup[] {
   for (const [index, group] of groups.entries()) {
     for (const stop of group.stops) stops[stop].group = index;
+    shareTranslations([group, ...group.stops.map(stop => stops[stop])]);
   }
   return groups;
+}
+
+/** A feed may translate only the station or only its platforms, and a second feed neither. */
+function shareTranslations(parts: Named[]): void {
+  const translated = parts.filter(part => part.translations);
+  for (const part of parts) {
+    part.translations ??= translated.find(
+      ({ name }) => spellingOf(name) === spellingOf(part.name),
+    )?.translations;
+  }
 }
 
 /** Against the standard, some feeds have trips call at a station itself. */
@@ -78,11 +96,12 @@ function platformsOf({ stops, trips, calls }: Feed): FeedStop[] {
 }
 
 function toStop(feed: Feed, stop: FeedStop): Stop {
-  const { id, name, lat, lon, station, code, platform, zone, stepFree } = stop;
+  const { id, name, translations, lat, lon, station, code, platform, zone, stepFree } = stop;
 
   return {
     id: `${feed.id}:${id}`,
     name,
+    translations,
     lat,
     lon,
     group: NONE,
@@ -94,8 +113,8 @@ function toStop(feed: Feed, stop: FeedStop): Stop {
   };
 }
 
-function toGroup({ id, name, lat, lon }: Stop, stops: StopIndex[]): StopGroup {
-  return { id, name, lat, lon, stops, lines: [], callCount: 0 };
+function toGroup({ id, name, translations, lat, lon }: Stop, stops: StopIndex[]): StopGroup {
+  return { id, name, translations, lat, lon, stops, lines: [], callCount: 0 };
 }
 
 /** One group in the middle of its parts, with the id and name of the first. */

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { z } from 'zod';
 import { PlanningError } from '../../errors';
 import { LONGEST_JOURNEY, MINUTE, type Direction, type Span } from '../../search';
@@ -38,10 +39,7 @@ export function decodeCursor(
 ): { cursor: Cursor; limits: Span } {
   const content = decodeToken(tokenSchema, token);
   if (content?.[0] !== direction) {
-    throw new PlanningError(
-      'bad_cursor',
-      'These results cannot be continued, so please search again.',
-    );
+    throw new PlanningError('bad_cursor', t('planning.refusal.badCursor'));
   }
 
   const [, side, kind, ...times] = content;

@@ -1,4 +1,4 @@
-import { placeIdSchema, routingPreferencesSchema } from '@halto/contract';
+import { placeIdSchema, routingPreferencesSchema, t } from '@halto/contract';
 import { z } from 'zod';
 import { PlanningError } from '../../errors';
 import type { Rides } from '../../search';
@@ -49,10 +49,7 @@ export function encodeJourneyId(timetable: Timetable, key: JourneyKey): string {
 export function decodeJourneyId(timetable: Timetable, id: string): JourneyKey {
   const content = decodeToken(idSchema, id);
   if (!content) {
-    throw new PlanningError(
-      'unknown_journey',
-      'We cannot find this journey, so please search again.',
-    );
+    throw new PlanningError('unknown_journey', t('planning.refusal.unknownJourney'));
   }
 
   if (content[0] === 'rides') return { kind: 'rides', rides: findRides(timetable, content[1]) };
@@ -101,8 +98,5 @@ function findRides(timetable: Timetable, names: z.infer<typeof ridesSchema>): Ri
 }
 
 export function outdatedJourney(): PlanningError {
-  return new PlanningError(
-    'journey_outdated',
-    'This journey is from an older timetable, so please search again.',
-  );
+  return new PlanningError('journey_outdated', t('planning.refusal.outdatedJourney'));
 }

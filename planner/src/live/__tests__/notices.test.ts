@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { shownNotice } from '../noticeText';
 import { decodeLiveMessage, noticesForRide } from '..';
 import { TEST_DATE, timeAt, timetableOf } from '../../__tests__/support';
 import { callCountOf, dayOfDate, runsOfTrip } from '../../timetable/layout';
@@ -94,7 +95,7 @@ describe('a notice', () => {
 describe('the words of a notice', () => {
   function noticeOf(fields) {
     const [entity]: Iterable<any> = decodeLiveMessage(messageOf([{ alert: fields }])).entities;
-    return entity?.alert.notice;
+    return entity && shownNotice(entity.alert.notice);
   }
 
   test('are plain text, also when pasted from a web page', () => {

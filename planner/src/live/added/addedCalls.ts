@@ -42,7 +42,7 @@ export function copiedCalls(
       stop: expected.stop[position],
       plannedStop,
       rules: patterns.rules[call],
-      headsign: patterns.headsign[call] === NONE ? null : headsigns[patterns.headsign[call]],
+      headsign: patterns.headsign[call] === NONE ? null : headsigns[patterns.headsign[call]].name,
       planned: timesAt(copy.timings, position),
       expected: timesAt(expected.timings, position),
       state: expected.callState[position],

@@ -23,8 +23,6 @@ import { plannedRun } from '../plannedRun';
 import type { AddedRun } from './addedRun';
 import { withReplacedLinks } from './replacedLinks';
 
-const EXTRA_LINE_NAME = 'Extra';
-
 type NumberArray = Int8Array | Uint8Array | Int32Array | Uint32Array;
 
 function extended<Numbers extends NumberArray>(
@@ -83,13 +81,13 @@ export function additionsOf(planned: Timetable, added: readonly AddedRun[]): Add
     names: {
       lines: Array.from(extraLines.indexes.keys(), line => extraLineLike(planned.lines[line])),
       tripIds: [...tripIds.indexes.keys()],
-      headsigns: [...headsigns.indexes.keys()],
+      headsigns: Array.from(headsigns.indexes.keys(), name => ({ name })),
     },
   };
 }
 
 function extraLineLike(line: TimetableLine): TimetableLine {
-  return { ...line, id: `${line.id}+`, name: EXTRA_LINE_NAME, color: null };
+  return { ...line, id: `${line.id}+`, isExtra: true, color: null };
 }
 
 function addPatterns(

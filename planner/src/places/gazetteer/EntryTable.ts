@@ -2,11 +2,13 @@ import type { Point } from '@halto/contract';
 import { Columns } from '../../gtfs/columns';
 import { sharedColumns } from '../sharedColumns';
 import type { TextPool } from '../text/texts';
-import type { Category } from './categories';
+import type { Kind } from './categories';
 import type { Entries, Gazetteer, TownIndex } from './gazetteer';
 
-export interface NewEntry extends Point, Category {
+export interface NewEntry extends Point, Pick<Kind, 'importance'> {
   name: string;
+  /** A point of interest's `Category`. For others, the words that riders add to the name. */
+  category: string;
   /** What else it goes by, each with its weight. */
   otherNames: [string, number][];
   town: TownIndex;

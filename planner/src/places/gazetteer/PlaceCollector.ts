@@ -46,7 +46,7 @@ export class PlaceCollector {
     // A square is often mapped both as a place and as a street.
     const byName = groupBy(streets, street => street.name);
     for (const poi of this.pois.finish(towns, this.languages)) {
-      const namesakes = poi.category === 'Square' ? byName.get(poi.name) : undefined;
+      const namesakes = poi.category === 'square' ? byName.get(poi.name) : undefined;
       if (!namesakes?.some(street => street.town === poi.town)) table.add(poi);
     }
 

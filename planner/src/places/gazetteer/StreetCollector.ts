@@ -75,7 +75,7 @@ export class StreetCollector {
         streets.push({
           name,
           otherNames,
-          category: 'Street',
+          category: 'street',
           importance: STREET_IMPORTANCE,
           town,
           lat,

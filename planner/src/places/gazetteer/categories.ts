@@ -1,36 +1,41 @@
+import type { TextKey } from '@halto/contract';
 import type { Tags } from '../../osm';
 
-export interface Category {
-  /** In a rider's words. */
-  category: string;
+type CategoryIn<Key> = Key extends `planning.category.${infer Name}` ? Name : never;
+
+/** What a place is. The catalogues have the words for it. */
+export type Category = CategoryIn<TextKey>;
+
+export interface Kind {
+  category: Category;
   /** From 0 to 1: how likely it is that riders travel there. */
   importance: number;
 }
 
-/** The keys that make a named thing a destination, each with the word for a vague value. */
-const GENERAL_WORDS = new Map(
-  Object.entries({
-    place: 'Area',
-    amenity: 'Place',
-    shop: 'Shop',
-    leisure: 'Leisure',
-    historic: 'Historic site',
-    tourism: 'Sight',
-    healthcare: 'Health care',
-    office: 'Office',
-    craft: 'Workshop',
-    aeroway: 'Airport',
-    natural: 'Nature',
-    landuse: 'Area',
-    building: 'Building',
+/** The keys that make a named thing a destination, each with the category of a vague value. */
+const GENERAL_CATEGORIES = new Map(
+  Object.entries<Category>({
+    place: 'area',
+    amenity: 'place',
+    shop: 'shop',
+    leisure: 'leisure',
+    historic: 'historicSite',
+    tourism: 'sight',
+    healthcare: 'healthCare',
+    office: 'office',
+    craft: 'workshop',
+    aeroway: 'airport',
+    natural: 'nature',
+    landuse: 'area',
+    building: 'building',
   }),
 );
 
-const KEYS = [...GENERAL_WORDS.keys()];
+const KEYS = [...GENERAL_CATEGORIES.keys()];
 
 const words = (text: string): Set<string> => new Set(text.trim().split(/\s+/));
 
-// Values that read well as they are, or with a word below, by how many riders go there.
+// Values that are a category of their own, or are given one below, by how many riders go there.
 const SETTLEMENTS = words('city town village suburb');
 const MAJOR = words(`
   aerodrome terminal university college hospital townhall stadium zoo theme_park castle museum
@@ -57,29 +62,28 @@ const LEFT_OUT = words(`
 /** Any other aeroway is a part of an airfield, or the helipad on a hospital or a tower. */
 const AIRPORTS = words('aerodrome terminal');
 
-const RIDERS_WORDS = new Map(
-  Object.entries({
-    aerodrome: 'Airport',
-    attraction: 'Sight',
-    biergarten: 'Beer garden',
-    cafe: 'Café',
-    doctors: 'Doctor',
-    fitness_centre: 'Gym',
-    fuel: 'Petrol station',
-    grave_yard: 'Cemetery',
-    mall: 'Shopping centre',
-    parking: 'Car park',
-    peak: 'Summit',
-    pitch: 'Sports ground',
-    quarter: 'District',
-    suburb: 'District',
-    terminal: 'Airport terminal',
-    townhall: 'Town hall',
-    water_park: 'Swimming pool',
+const RENAMED = new Map(
+  Object.entries<Category>({
+    aerodrome: 'airport',
+    attraction: 'sight',
+    biergarten: 'beerGarden',
+    doctors: 'doctor',
+    fitness_centre: 'gym',
+    fuel: 'petrolStation',
+    grave_yard: 'cemetery',
+    mall: 'shoppingCentre',
+    parking: 'carPark',
+    peak: 'summit',
+    pitch: 'sportsGround',
+    quarter: 'district',
+    suburb: 'district',
+    terminal: 'airportTerminal',
+    townhall: 'townHall',
+    water_park: 'swimmingPool',
   }),
 );
 
-const IMPORTANCE: [Set<string>, number][] = [
+export const IMPORTANCE: [Set<string>, number][] = [
   [SETTLEMENTS, 0.5],
   [MAJOR, 0.4],
   [COMMON, 0.25],
@@ -91,7 +95,7 @@ const VAGUE_IMPORTANCE = 0.1;
 const FAME_IMPORTANCE = 0.1;
 
 /** Null for what nobody searches for. Stops come from the timetable, and streets stand apart. */
-export function categorise(tags: Tags): Category | null {
+export function categorise(tags: Tags): Kind | null {
   const isSight = tags.tourism === 'attraction';
   if ((tags.highway ?? tags.railway ?? tags.public_transport) && !isSight) return null;
 
@@ -104,9 +108,9 @@ export function categorise(tags: Tags): Category | null {
   const value = values.find(candidate => IMPORTANCE.some(([known]) => known.has(candidate)));
   const rank = IMPORTANCE.find(([known]) => values.some(candidate => known.has(candidate)));
   if (!value || !rank)
-    return { category: GENERAL_WORDS.get(keys[0]) ?? '', importance: VAGUE_IMPORTANCE };
+    return { category: GENERAL_CATEGORIES.get(keys[0]) ?? 'place', importance: VAGUE_IMPORTANCE };
 
-  const spelledOut = value[0].toUpperCase() + value.slice(1).replaceAll('_', ' ');
+  const own = value.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()) as Category;
   const importance = rank[1] + (tags.wikipedia ? FAME_IMPORTANCE : 0);
-  return { category: RIDERS_WORDS.get(value) ?? spelledOut, importance };
+  return { category: RENAMED.get(value) ?? own, importance };
 }

@@ -1,6 +1,6 @@
 import { metresBetween, type Point } from '@halto/contract';
 import { PointIndex } from '../../streets';
-import type { StopGroup, Timetable } from '../../timetable/layout';
+import { allNames, type StopGroup, type Timetable } from '../../timetable/layout';
 import { MAIN_STATION_KEY } from '../text/mainStation';
 import { keyOf } from '../text/words';
 import { NAME_WEIGHT, type NewEntry } from './EntryTable';
@@ -132,7 +132,7 @@ function findMainStations(
   for (const stop of stops) if (isMainStationName(stop.localName)) found.set(stop, NAME_WEIGHT.own);
   for (const stop of stations.filter(({ town }) => town !== NO_TOWN)) {
     const [town] = towns[stop.town].names;
-    if (stop.localName === '' || platformNames(stop.group, network).includes(town))
+    if (stop.localName === '' || namesOf(stop.group, network).includes(town))
       found.set(stop, NAME_WEIGHT.alias);
   }
 
@@ -150,14 +150,15 @@ function otherNamesOf({ group, localName }: PlacedStop, network: Network): NewEn
     names.filter(name => name && name !== group.name).map(name => [name, weight]);
 
   return [
-    ...weighing([localName, ...platformNames(group, network)], NAME_WEIGHT.own),
+    ...weighing([...new Set([localName, ...namesOf(group, network)])], NAME_WEIGHT.own),
     ...weighing(isTrain(kindOf(group, network)) ? localName.split(/[-/]/) : [], HALF_NAME_WEIGHT),
     ...weighing(codesOf(group, network).map(keyOf), NAME_WEIGHT.alias),
   ];
 }
 
-function platformNames(group: StopGroup, { stops }: Network): string[] {
-  return [...new Set(group.stops.map(stop => stops[stop].name))];
+/** Its own and its platforms', in every language. */
+function namesOf(group: StopGroup, { stops }: Network): string[] {
+  return [group, ...group.stops.map(stop => stops[stop])].flatMap(allNames);
 }
 
 /** The codes on a stop's poles. Riders leave out the letters before a long number. */

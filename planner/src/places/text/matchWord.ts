@@ -11,6 +11,7 @@ export interface WordMatches {
   /** From 0 for no fit to 1 for the very word. */
   quality: Float32Array;
   part: Int32Array;
+  keepBest(text: TextId, quality: number, part: number): void;
 }
 
 export interface Leeway {
@@ -94,17 +95,20 @@ class Tally implements WordMatches {
     }
   }
 
+  keepBest(text: TextId, quality: number, part: number): void {
+    if (quality <= this.quality[text]) return;
+
+    if (this.quality[text] === 0) this.texts.push(text);
+    this.quality[text] = quality;
+    this.part[text] = part;
+  }
+
   private note(term: number, quality: number, typed: number): void {
     const { firstPosting, postings } = this.table;
 
     for (let at = firstPosting[term]; at < firstPosting[term + 1]; at++) {
-      const text = postings.text[at];
       const fit = postings.fragment[at] ? quality * FRAGMENT_WEIGHT : quality;
-      if (fit <= this.quality[text]) continue;
-
-      if (this.quality[text] === 0) this.texts.push(text);
-      this.quality[text] = fit;
-      this.part[text] = beginningOf(postings.part[at], typed);
+      this.keepBest(postings.text[at], fit, beginningOf(postings.part[at], typed));
     }
   }
 }

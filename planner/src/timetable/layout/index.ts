@@ -1,6 +1,7 @@
 export * from './calls';
 export * from './days';
 export * from './indexes';
+export * from './names';
 export * from './overlay';
 export * from './scopes';
 export * from './signs';

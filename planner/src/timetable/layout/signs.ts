@@ -1,10 +1,15 @@
-import { metresBetween, type Mode } from '@halto/contract';
+import { metresBetween, t, type Mode } from '@halto/contract';
 import { patternCall, plannedStopsOf, type Call } from './calls';
 import { NONE, type Position, type RunIndex } from './indexes';
+import { shownName } from './names';
 import { CallRule, type Timetable, type TimetableLine } from './timetable';
 
 export function lineOf({ lines, patterns, runs }: Timetable, run: RunIndex): TimetableLine {
   return lines[patterns.line[runs.pattern[run]]];
+}
+
+export function lineName(line: TimetableLine): string {
+  return line.isExtra ? t('planning.extraRun') : shownName(line);
 }
 
 /** A call's headsign, else the run's last stop or, if that is where it stands, the furthest one. */
@@ -12,16 +17,16 @@ export function directionAt(timetable: Timetable, run: RunIndex, position: Posit
   const { patterns, runs, headsigns, stops } = timetable;
   const atStop = patterns.headsign[patternCall(timetable, run, position)];
   const headsign = atStop === NONE ? runs.headsign[run] : atStop;
-  if (headsign !== NONE) return headsigns[headsign];
+  if (headsign !== NONE) return shownName(headsigns[headsign]);
 
   const ahead = plannedStopsOf(timetable, run).subarray(position);
   const [here, last] = [stops[ahead[0]], stops[ahead[ahead.length - 1]]];
-  if (here.group !== last.group && here.name !== last.name) return last.name;
+  if (here.group !== last.group && here.name !== last.name) return shownName(last);
 
   const furthest = ahead.reduce((best, stop) =>
     metresBetween(here, stops[stop]) > metresBetween(here, stops[best]) ? stop : best,
   );
-  return stops[furthest].name;
+  return shownName(stops[furthest]);
 }
 
 /** The mode of a ride that starts at a call: a taxi-bus wherever boarding must be booked. */

@@ -13,6 +13,7 @@ import type {
   StopIndex,
   TripIndex,
 } from './indexes';
+import type { Named } from './names';
 
 /**
  * All feeds of a region, on all their days. It is plain data that survives structured cloning.
@@ -30,7 +31,7 @@ export interface Timetable {
   lines: TimetableLine[];
   /** `feed:trip_id` by TripIndex. A trip of frequencies.txt has many runs, any other has one. */
   tripIds: string[];
-  headsigns: string[];
+  headsigns: Named[];
   patterns: Patterns;
   visits: Visits;
   runs: Runs;
@@ -49,10 +50,9 @@ export interface Timetable {
 }
 
 /** A platform or kerb where vehicles call. */
-export interface Stop extends Point {
+export interface Stop extends Point, Named {
   /** `feed:stop_id` */
   id: string;
-  name: string;
   group: GroupIndex;
   /** `feed:parent_station` */
   stationId: string | null;
@@ -65,17 +65,16 @@ export interface Stop extends Point {
 }
 
 /** What riders call a stop: a station with its platforms, or nearby stops of one name. */
-export interface StopGroup extends Point {
+export interface StopGroup extends Point, Named {
   /** A parent station's id, else that of a member. */
   id: string;
-  name: string;
   stops: StopIndex[];
   lines: LineIndex[];
   /** How many runs call here, as a measure of how busy it is. */
   callCount: number;
 }
 
-export interface TimetableLine extends Line {
+export interface TimetableLine extends Line, Named {
   /** `feed:route_id` */
   id: string;
   feed: string;
@@ -86,6 +85,8 @@ export interface TimetableLine extends Line {
   routeType: number;
   /** By its route type, or because region.json says so. */
   longDistance: boolean;
+  /** The line of a run that a live feed adds without naming one. */
+  isExtra?: true;
 }
 
 /** Bits of `Patterns.rules`. */
