@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { z } from 'zod';
 import { PlanningError } from '../errors';
 import { decodeToken, encodeToken } from '../journeys/ids/tokens';
@@ -12,14 +13,9 @@ export function encodeRunId({ tripIds, runs }: Timetable, { run, day }: DatedRun
 
 export function decodeRunId(timetable: Timetable, id: string): DatedRun {
   const key = decodeToken(runKeySchema, id);
-  if (!key)
-    throw new PlanningError(
-      'unknown_run',
-      'We cannot find this bus or train, so please search again.',
-    );
+  if (!key) throw new PlanningError('unknown_run', t('planning.refusal.unknownRun'));
 
   const run = runOfTrip(timetable, ...key);
-  if (!run)
-    throw new PlanningError('run_outdated', 'This bus or train is no longer in the timetable.');
+  if (!run) throw new PlanningError('run_outdated', t('planning.refusal.outdatedRun'));
   return run;
 }

@@ -6,6 +6,7 @@ import { noticesForRide, saysTheSame } from '../live/notices';
 import {
   directionAt,
   formerPlatformAt,
+  lineName,
   lineOf,
   liveTimetable,
   modeAt,
@@ -34,7 +35,7 @@ export function wholeRun(
   return {
     id,
     tripId: timetable.tripIds[timetable.runs.trip[dated.run]],
-    line: line.name,
+    line: lineName(line),
     mode: modeAt(timetable, dated.run, 0),
     vehicle: line.vehicle,
     lineColor: line.color,

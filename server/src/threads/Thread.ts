@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@halto/contract';
 import { Piscina } from 'piscina';
 import type { Outcome, ThreadTask } from './messages';
 
@@ -29,12 +30,12 @@ export class Thread<Input> {
   }
 
   /** Calls must not overlap. */
-  async run(input: () => Input): Promise<Outcome> {
+  async run(input: () => Input, language = DEFAULT_LANGUAGE): Promise<Outcome> {
     Atomics.store(this.stopFlag, 0, 0);
     const watchdog = setTimeout(() => void this.close(), HUNG_AFTER_MS);
 
     try {
-      return await this.piscina.run({ input: input(), stopFlag: this.stopFlag });
+      return await this.piscina.run({ input: input(), language, stopFlag: this.stopFlag });
     } catch (error) {
       return { fault: this.failure ?? error };
     } finally {

@@ -1,6 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ThreadHealth } from '@halto/contract';
+import {
+  currentLanguage,
+  t,
+  type Language,
+  type TextKey,
+  type ThreadHealth,
+} from '@halto/contract';
 import { ApiError, callerLeft } from '../errors';
+import { inLanguage } from '../language';
 import type { Log } from '../log';
 import type { Metrics } from '../metrics';
 import { FairQueue, type Search, type Turn } from './FairQueue';
@@ -29,6 +36,8 @@ interface PoolOptions<Input> {
 
 interface Job<Input> extends Search {
   input(): Input;
+  /** Kept, since a job may start or be refused in the course of someone else's request. */
+  language: Language;
   isOpen: boolean;
   end(outcome: Outcome): void;
 }
@@ -38,17 +47,13 @@ interface ThreadTurn<Input> extends Turn {
   isStopping: boolean;
 }
 
-function unavailable(code: string, message: string): Outcome {
-  return { fault: new ApiError(503, code, message) };
+function unavailable(code: string, text: TextKey): (job: { language: Language }) => Outcome {
+  return ({ language }) =>
+    inLanguage(language, () => ({ fault: new ApiError(503, code, t(text)) }));
 }
 
-const busy = (): Outcome =>
-  unavailable(
-    'planner_busy',
-    'Many people are planning journeys right now. Try again in a moment.',
-  );
-const tooSlow = (): Outcome =>
-  unavailable(STOPPED, 'This search took too long, so please try again.');
+const busy = unavailable('planner_busy', 'planning.refusal.busy');
+const tooSlow = unavailable(STOPPED, 'planning.refusal.tooSlow');
 
 /** Threads that clients share fairly, and that are replaced when they die. */
 export class ThreadPool<Input> {
@@ -75,7 +80,7 @@ export class ThreadPool<Input> {
       const timeAnswer = this.deps.metrics.searches.startTimer({ pool: this.options.name });
       const abandon = (): void => job.end({ fault: callerLeft() });
       const deadline = setTimeout(
-        () => job.end(this.queue.waiting.has(job) ? busy() : tooSlow()),
+        () => job.end(this.queue.waiting.has(job) ? busy(job) : tooSlow(job)),
         DEADLINE_MS,
       );
 
@@ -88,7 +93,8 @@ export class ThreadPool<Input> {
         timeAnswer({ outcome: labelOf(outcome) });
         resolve(outcome);
       };
-      const job: Job<Input> = { client, input, interruptions: 0, isOpen: true, end };
+      const language = currentLanguage();
+      const job: Job<Input> = { client, input, language, interruptions: 0, isOpen: true, end };
       if (signal?.aborted) return abandon();
 
       signal?.addEventListener('abort', abandon);
@@ -123,13 +129,14 @@ export class ThreadPool<Input> {
     const { queue } = this;
     const now = performance.now();
     if (this.closing.signal.aborted || (this.lastStartFailed && this.countUp() === 0))
-      for (const job of queue.waiting) job.end(busy());
+      for (const job of queue.waiting) job.end(busy(job));
 
     for (const thread of this.idleThreads()) {
       const job = queue.next(this.turns, now);
       if (job) void this.takeTurn(job, thread, now);
     }
-    if (queue.waiting.size > this.options.mostWaiting) queue.toRefuse()?.end(busy());
+    const surplus = queue.waiting.size > this.options.mostWaiting && queue.toRefuse();
+    if (surplus) surplus.end(busy(surplus));
 
     clearTimeout(this.review);
     if (queue.waiting.size === 0) return;
@@ -145,7 +152,7 @@ export class ThreadPool<Input> {
     this.turns.push(turn);
 
     const timeTurn = this.deps.metrics.turns.startTimer({ pool: this.options.name });
-    const outcome = await thread.run(job.input);
+    const outcome = await thread.run(job.input, job.language);
     timeTurn();
     this.turns = this.turns.filter(other => other !== turn);
     this.queue.charge(turn, performance.now());

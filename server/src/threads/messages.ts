@@ -1,10 +1,12 @@
-import type { ErrorBody } from '@halto/contract';
+import type { ErrorBody, Language } from '@halto/contract';
 import { PlanningError } from '@halto/planner';
+import { inLanguage } from '../language';
 
 export const STOPPED = 'search_stopped';
 
 export interface ThreadTask<Input> {
   input: Input;
+  language: Language;
   /** On shared memory. It turns 1 when the thread is to give this task up. */
   stopFlag: Int32Array;
 }
@@ -16,9 +18,10 @@ export type Outcome = { json: string } | { refusal: ErrorBody } | { fault: unkno
 export function answering<Input>(
   answer: (input: Input, shouldStop: () => boolean) => object,
 ): (task: ThreadTask<Input>) => Outcome {
-  return ({ input, stopFlag }) => {
+  return ({ input, language, stopFlag }) => {
     try {
-      return { json: JSON.stringify(answer(input, () => Atomics.load(stopFlag, 0) === 1)) };
+      const shouldStop = (): boolean => Atomics.load(stopFlag, 0) === 1;
+      return { json: JSON.stringify(inLanguage(language, () => answer(input, shouldStop))) };
     } catch (error) {
       return error instanceof PlanningError
         ? { refusal: { code: error.code, message: error.message } }

@@ -1,11 +1,6 @@
-import {
-  isRide,
-  type ErrorBody,
-  type JourneyQuery,
-  type OnwardQuery,
-  type WaysOn,
-} from '@halto/contract';
+import { isRide, type JourneyQuery, type OnwardQuery, type WaysOn } from '@halto/contract';
 import { resolvePlace } from '../../places/resolvePlace';
+import { because } from '../emptyReasons';
 import { transitJourney } from '../legs/journeys';
 import { planPage } from '../planPage';
 import { isSamePlace, type PlanningContext } from '../request';
@@ -14,22 +9,6 @@ import { afterRiding, fromRide, lastOnVehicle, type Itinerary } from './itinerar
 import { openAtLeg, openAtRide, type LegName } from './openJourney';
 import { WayOnSearch, type Progress, type WayOn } from './WayOnSearch';
 import { worthShowing } from './worthShowing';
-
-const RIDE_CANCELLED: ErrorBody = {
-  code: 'ride_cancelled',
-  message: 'This ride is cancelled, so please search from where you are.',
-};
-
-const RIDE_OVER: ErrorBody = {
-  code: 'ride_over',
-  message:
-    'No stop that is left on this ride leads to your destination, so please search from where you are.',
-};
-
-const ALL_CANCELLED: ErrorBody = {
-  code: 'all_cancelled',
-  message: 'The next journeys from here are all cancelled.',
-};
 
 export function planOnward(context: PlanningContext, name: LegName, query: OnwardQuery): WaysOn {
   const { from, at, all } = query;
@@ -56,7 +35,7 @@ function fromVehicle(
   if (journeys.length > 0) return { journeys, emptyReason: null };
   return {
     journeys,
-    emptyReason: alightingCall(context, ride).cancelled ? RIDE_CANCELLED : RIDE_OVER,
+    emptyReason: because(alightingCall(context, ride).cancelled ? 'rideCancelled' : 'rideOver'),
   };
 }
 
@@ -111,6 +90,6 @@ function fromPlace(
   const journeys = [...direct, ...rides].sort((a, b) => a.arriveAt.localeCompare(b.arriveAt));
   return {
     journeys,
-    emptyReason: journeys.length === 0 ? (page.emptyReason ?? ALL_CANCELLED) : null,
+    emptyReason: journeys.length === 0 ? (page.emptyReason ?? because('allCancelled')) : null,
   };
 }

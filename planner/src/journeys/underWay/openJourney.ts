@@ -1,4 +1,4 @@
-import { isRide, type Journey, type Leg } from '@halto/contract';
+import { isRide, t, type Journey, type Leg } from '@halto/contract';
 import { PlanningError } from '../../errors';
 import { findAccessEgress } from '../accessEgress';
 import { traceDirectWay } from '../directWays';
@@ -54,7 +54,8 @@ export function openAtLeg(
 ): OpenedJourney & { before: Leg[] } {
   const opened = openJourney(context, id, 'summary');
   const { legs } = opened.journey;
-  if (index >= legs.length) throw new PlanningError('unknown_leg', 'This journey has no such leg.');
+  if (index >= legs.length)
+    throw new PlanningError('unknown_leg', t('planning.refusal.unknownLeg'));
 
   return { ...opened, before: legs.slice(0, index) };
 }
@@ -66,7 +67,7 @@ export function openAtRide(
 ): { itinerary: Itinerary; index: number } {
   const { journey, itinerary, before } = openAtLeg(context, name);
   if (!itinerary || !isRide(journey.legs[name.index]))
-    throw new PlanningError('not_a_ride', 'This leg of the journey is not a ride.');
+    throw new PlanningError('not_a_ride', t('planning.refusal.notARide'));
 
   return { itinerary, index: before.filter(isRide).length };
 }

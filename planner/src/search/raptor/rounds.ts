@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { PlanningError } from '../../errors';
 import { NONE } from '../../timetable/layout';
 import { ceilMinute, floorMinute, NEVER } from '../clock';
@@ -44,7 +45,7 @@ function runRounds(search: Search): RaptorPath[] {
 
   while (states.some(state => state.hasRiders())) {
     if (search.shouldStop?.())
-      throw new PlanningError('search_stopped', 'This search took too long, so please try again.');
+      throw new PlanningError('search_stopped', t('planning.refusal.tooSlow'));
 
     openRound(search, search.round + 1);
     // Rides to the destination come first, so that their arrival already prunes all the others.
