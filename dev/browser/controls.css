@@ -3,7 +3,9 @@
   --tint: #eef2ff;
   --quiet: #5b6270;
   --border: #d5d9e0;
-  color: #16181d;
+  --text: #16181d;
+  --surface: white;
+  color: var(--text);
   accent-color: var(--primary);
 
   :where(h1, h2, strong) {
@@ -19,8 +21,8 @@
     padding: 0 8px;
     border: 1px solid var(--border);
     border-radius: 7px;
-    background: white;
-    color: #16181d;
+    background: var(--surface);
+    color: var(--text);
     font: inherit;
   }
 
@@ -42,6 +44,6 @@
   button.primary {
     border-color: var(--primary);
     background: var(--primary);
-    color: white;
+    color: var(--surface);
   }
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { autolinkingProblems } from './checks/autolinking';
 import { hermesApiProblems } from './checks/hermesApis';
 import { compilerProblems } from './checks/hermesCompiler';
+import { nativeProjectProblems } from './checks/nativeProjects';
 import { reactProblems, sourcesOf, standInProblems } from './checks/sources';
 import { bundleOf, mobileDir, platforms, repository } from './project';
 
@@ -42,4 +43,5 @@ const serverSources = readdirSync(serverDist, { recursive: true, encoding: 'utf8
 
 report('server: nothing from dev/ or test/', standInProblems(serverSources));
 report('every native library is linked on both phones', autolinkingProblems());
+report('both native projects are in step with the app', nativeProjectProblems());
 report('the app uses no API that Hermes lacks', hermesApiProblems([join(mobileDir, 'index.js')]));

@@ -1,3 +1,4 @@
+import { currentCatalogue } from '@halto/contract';
 import type { Device } from '../../../mobile/src/device';
 import type { PhoneControls } from './controls';
 import { simulateLocation } from './location';
@@ -21,7 +22,11 @@ export function simulateDevice(
     speech: {
       async speak(text) {
         log({ kind: 'spoke', text });
-        if (read().speaksAloud) speechSynthesis.speak(new SpeechSynthesisUtterance(text));
+        if (!read().speaksAloud) return;
+
+        const utterance = new SpeechSynthesisUtterance(text);
+        utterance.lang = currentCatalogue().locale;
+        speechSynthesis.speak(utterance);
       },
       stop() {
         if (read().speaksAloud) speechSynthesis.cancel();

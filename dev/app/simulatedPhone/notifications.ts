@@ -45,16 +45,17 @@ export function simulateNotifications(phone: PhoneControls): Notifications {
 
     show: async notification => deliver(phone, notification),
 
-    async schedule(notification, inMilliseconds) {
-      unschedule(phone, id => id === notification.id);
-      phone.update(({ scheduled }) => ({
-        scheduled: [...scheduled, { notification, dueAt: Date.now() + inMilliseconds }],
+    async reschedule(idPrefix, notifications) {
+      const entries = notifications.map(({ inMilliseconds, ...notification }) => ({
+        notification,
+        dueAt: Date.now() + inMilliseconds,
       }));
+
+      unschedule(phone, id => id.startsWith(idPrefix));
+      phone.update(({ scheduled }) => ({ scheduled: [...scheduled, ...entries] }));
     },
 
     clearShown: async () =>
       phone.update(({ log }) => ({ log: log.filter(entry => entry.kind !== 'notified') })),
-
-    cancel: async idPrefix => unschedule(phone, id => id.startsWith(idPrefix)),
   };
 }

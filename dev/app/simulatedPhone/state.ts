@@ -23,6 +23,7 @@ export interface PhoneState {
   /** How the rider answers the system's permission prompts. */
   allowsWhenAsked: boolean;
   language: string;
+  scheme: 'system' | 'light' | 'dark';
   online: boolean;
   hasMapsKey: boolean;
   tilesFail: boolean;
@@ -45,6 +46,7 @@ export const newPhone: PhoneState = {
   exactAlarms: true,
   allowsWhenAsked: true,
   language: 'en',
+  scheme: 'system',
   online: true,
   hasMapsKey: true,
   tilesFail: false,

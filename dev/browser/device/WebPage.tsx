@@ -31,7 +31,7 @@ export function WebPage(props: WebPageProps): ReactElement {
       title={props.title}
       src={props.url}
       onLoad={event => void reportLoad(event.currentTarget)}
-      style={{ flex: 1, width: '100%', border: 0 }}
+      style={{ flex: 1, width: '100%', border: 0, background: 'white' }}
     />
   );
 }

@@ -3,7 +3,6 @@
   flex: 1;
   flex-direction: column;
   justify-content: flex-end;
-  background: rgb(22 24 29 / 45%);
 
   form {
     display: grid;
@@ -11,7 +10,7 @@
     gap: 16px 10px;
     padding: 20px 16px 24px;
     border-radius: 20px 20px 0 0;
-    background: white;
+    background: var(--surface);
   }
 
   h2 {

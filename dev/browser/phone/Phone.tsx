@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { App } from '../../../mobile/App';
 import type { Device } from '../../../mobile/src/device';
+import { ThemeProvider } from '../../../mobile/src/theme/useTheme';
 import { createLocalBilling } from '../../app/billing';
 import { browserDevice } from '../device';
 import { usePhone } from './store';
@@ -14,15 +15,16 @@ export function Phone(): ReactElement {
   const hasMapsKey = usePhone(phone => phone.hasMapsKey);
   // A phone starts its apps anew when its language changes.
   const language = usePhone(phone => phone.language);
+  const scheme = usePhone(phone => phone.scheme);
 
   return (
-    <>
+    <ThemeProvider scheme={scheme === 'system' ? undefined : scheme}>
       <App
         key={language}
         device={hasMapsKey ? withMap : withoutMap}
         apiUrl={`${location.origin}/api`}
       />
       <PaymentSheet />
-    </>
+    </ThemeProvider>
   );
 }

@@ -14,6 +14,12 @@ const source = join(__dirname, '..');
 const files = readdirSync(source, { recursive: true, encoding: 'utf8' });
 const storyFiles = files.filter(file => file.endsWith('.stories.tsx'));
 
+/** Fabric flattens such a view away, and screen readers lose its sentence or its news. */
+function isLostOnPhones({ type, props }) {
+  const isRead = props.role === 'img' || props['aria-live'];
+  return type === 'View' && isRead && !props.accessible && props.collapsable !== false;
+}
+
 afterEach(() => jest.mocked(console.error).mockRestore?.());
 
 test('every screen has stories', () => {
@@ -45,6 +51,7 @@ describe.each(storyFiles)('%s', file => {
     expect([...screen.queryAllByText(/\S/), ...screen.queryAllByLabelText(/\S/)]).not.toHaveLength(
       0,
     );
+    expect(screen.UNSAFE_root.findAll(isLostOnPhones).length).toBe(0);
     expect(complaints).not.toHaveBeenCalled();
   });
 });

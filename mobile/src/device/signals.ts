@@ -13,6 +13,11 @@ export interface LocalNotification {
   vibrate: boolean;
 }
 
+export interface ScheduledNotification extends LocalNotification {
+  /** A delay and no instant, since the phone's clock may differ from the server's. */
+  inMilliseconds: number;
+}
+
 export interface Notifications {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
@@ -21,10 +26,8 @@ export interface Notifications {
   /** Opens the system's switch for that. */
   openAlarmSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
-  /** A delay and no instant, since the phone's clock may differ from the server's. */
-  schedule(notification: LocalNotification, inMilliseconds: number): Promise<void>;
-  /** Removes every scheduled notification whose id starts with `idPrefix`. */
-  cancel(idPrefix: string): Promise<void>;
+  /** Makes these the only scheduled notifications whose id starts with `idPrefix`. */
+  reschedule(idPrefix: string, notifications: ScheduledNotification[]): Promise<void>;
   /** Takes those that were shown off the lock screen and the list. */
   clearShown(): Promise<void>;
 }

@@ -77,6 +77,7 @@ export interface Theme {
   tones: Record<Tone, Record<'text' | 'background' | 'border', HexColor>>;
   /** For legs and lines that bring no colour of their own. */
   modeColors: Record<Mode | 'cancelled', HexColor>;
+  mapColors: Record<'land' | 'park' | 'water' | 'path' | 'street' | 'rail', HexColor>;
 }
 
 const light: Theme = {
@@ -103,6 +104,14 @@ const light: Theme = {
     carshare: '#0B6B8A',
     cancelled: '#6B7280',
   },
+  mapColors: {
+    land: '#EBEEE8',
+    park: '#D1E7C8',
+    water: '#B8D8F0',
+    path: '#F9FAF8',
+    street: '#FFFFFF',
+    rail: '#B9BEC7',
+  },
 };
 
 const dark: Theme = {
@@ -128,6 +137,14 @@ const dark: Theme = {
     taxibus: darkColors.warning,
     carshare: '#6CC9E8',
     cancelled: '#6B7280',
+  },
+  mapColors: {
+    land: '#16191F',
+    park: '#17271E',
+    water: '#12283D',
+    path: '#22262F',
+    street: '#2C313C',
+    rail: '#474E5C',
   },
 };
 

@@ -2,21 +2,23 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { themes, type ColorName, type HexColor, type Theme } from './tokens';
 
-const ThemeContext = createContext(themes.light);
+const SchemeContext = createContext<Theme['scheme'] | null>(null);
 
 interface ThemeProviderProps {
-  /** Left out, it is the phone's, also when that changes. */
+  /** Left out, it is that of a provider further out, or else the phone's, also as that changes. */
   scheme?: Theme['scheme'];
   children: ReactNode;
 }
 
 export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactElement {
   const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <ThemeContext value={themes[scheme ?? phoneScheme]}>{children}</ThemeContext>;
+  const outerScheme = use(SchemeContext);
+
+  return <SchemeContext value={scheme ?? outerScheme ?? phoneScheme}>{children}</SchemeContext>;
 }
 
 export function useTheme(): Theme {
-  return use(ThemeContext);
+  return themes[use(SchemeContext) ?? 'light'];
 }
 
 /** A token's name, or a colour that is worked out already, such as a line's or a tone's. */

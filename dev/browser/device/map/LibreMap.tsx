@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { useRef, type ReactElement } from 'react';
 import type { MapPin, MapProps } from '../../../../mobile/src/device';
 import { pinLayer, PinMark, PositionMark } from '../../../../mobile/src/device/MapMarks';
@@ -27,7 +28,7 @@ export function LibreMap(props: MapProps): ReactElement {
     <div ref={container}>
       {map && position && (
         <MapMarker map={map} point={position} layer={0}>
-          <div role="img" aria-label="Your position">
+          <div role="img" aria-label={t('phone.yourPosition')}>
             <PositionMark />
           </div>
         </MapMarker>

@@ -2,7 +2,6 @@
   position: absolute;
   inset: 0;
   isolation: isolate;
-  background: #ebeee8;
 
   > div {
     height: 100%;

@@ -5,9 +5,9 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import type { MapLine } from '../../../../mobile/src/device';
+import type { Theme } from '../../../../mobile/src/theme/tokens';
 import type { ShapeKind } from '../../../server/map/shapes';
 
-const WATER = '#b8d8f0';
 const round = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 function shapesOf(...kinds: ShapeKind[]): {
@@ -46,14 +46,14 @@ function line(kind: ShapeKind, color: string, far: number, near: number): LayerS
   };
 }
 
-const regionLayers: LayerSpecification[] = [
-  area('park', '#d1e7c8'),
-  area('water', WATER),
-  line('river', WATER, 3, 60),
-  { ...line('path', '#f9faf8', 0.2, 4), minzoom: 13.5 },
-  { ...line('street', 'white', 0.2, 15), minzoom: 10.5 },
-  line('mainRoad', 'white', 1, 24),
-  line('rail', '#b9bec7', 0.8, 3),
+const regionLayers = ({ colors, mapColors }: Theme): LayerSpecification[] => [
+  area('park', mapColors.park),
+  area('water', mapColors.water),
+  line('river', mapColors.water, 3, 60),
+  { ...line('path', mapColors.path, 0.2, 4), minzoom: 13.5 },
+  { ...line('street', mapColors.street, 0.2, 15), minzoom: 10.5 },
+  line('mainRoad', mapColors.street, 1, 24),
+  line('rail', mapColors.rail, 0.8, 3),
   {
     id: 'names',
     type: 'symbol',
@@ -65,7 +65,11 @@ const regionLayers: LayerSpecification[] = [
       'text-font': ['Inter-Medium'],
       'text-size': 11,
     },
-    paint: { 'text-color': '#5b6270', 'text-halo-color': 'white', 'text-halo-width': 1.5 },
+    paint: {
+      'text-color': colors.textSecondary,
+      'text-halo-color': colors.surface,
+      'text-halo-width': 1.5,
+    },
   },
 ];
 
@@ -90,7 +94,7 @@ const journeyLayers: LayerSpecification[] = [
 
 export function mapStyle(
   lines: MapLine[],
-  { withTiles }: { withTiles: boolean },
+  { theme, withTiles }: { theme: Theme; withTiles: boolean },
 ): StyleSpecification {
   const features = lines.map(({ points, color, dotted }): GeoJSON.Feature => ({
     type: 'Feature',
@@ -104,6 +108,6 @@ export function mapStyle(
       region: { type: 'vector', tiles: [`${location.origin}/dev/map/{z}/{x}/{y}`], maxzoom: 14 },
       lines: { type: 'geojson', data: { type: 'FeatureCollection', features } },
     },
-    layers: withTiles ? [...regionLayers, ...journeyLayers] : journeyLayers,
+    layers: withTiles ? [...regionLayers(theme), ...journeyLayers] : journeyLayers,
   };
 }

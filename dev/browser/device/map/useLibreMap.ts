@@ -5,6 +5,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { MapProps } from '../../../../mobile/src/device';
 import { cameraBox, cameraPadding } from '../../../../mobile/src/device/cameraBox';
+import { useTheme } from '../../../../mobile/src/theme/useTheme';
 import { usePhone } from '../../phone/store';
 import { listenForPresses } from './presses';
 import { mapStyle } from './style';
@@ -35,6 +36,7 @@ export function useLibreMap(container: RefObject<HTMLElement | null>, props: Map
   const { camera, lines, interactive = true } = props;
   const [map, setMap] = useState<Map | null>(null);
   const placedMap = useRef<Map>(null);
+  const theme = useTheme();
   const withTiles = usePhone(phone => !phone.tilesFail);
 
   const onPress = useEffectEvent(() => props.onPress?.());
@@ -80,8 +82,8 @@ export function useLibreMap(container: RefObject<HTMLElement | null>, props: Map
   }, [map, camera]);
 
   useEffect(() => {
-    map?.setStyle(mapStyle(lines ?? [], { withTiles }));
-  }, [map, lines, withTiles]);
+    map?.setStyle(mapStyle(lines ?? [], { theme, withTiles }));
+  }, [map, lines, theme, withTiles]);
 
   return map;
 }

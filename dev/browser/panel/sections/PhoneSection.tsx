@@ -4,6 +4,7 @@ import { updatePhone, usePhone } from '../../phone/store';
 import { Choice, Section, Toggle } from '../parts';
 
 const permissions = { undetermined: 'Not asked yet', denied: 'Denied', granted: 'Allowed' };
+const schemes = { system: 'As this computer', light: 'Light', dark: 'Dark' };
 const languages = Object.fromEntries(
   LANGUAGES.map(code => [code, new Intl.DisplayNames(code, { type: 'language' }).of(code) ?? code]),
 );
@@ -44,6 +45,12 @@ export function PhoneSection(): ReactElement {
         value={phone.language}
         options={languages}
         onChange={language => updatePhone({ language })}
+      />
+      <Choice
+        label="Theme"
+        value={phone.scheme}
+        options={schemes}
+        onChange={scheme => updatePhone({ scheme })}
       />
       <Choice
         label="Notifications"

@@ -1,3 +1,4 @@
+import { currentCatalogue, t } from '@halto/contract';
 import SystemPicker, {
   DateTimePickerAndroid,
   type IOSNativeProps,
@@ -5,6 +6,7 @@ import SystemPicker, {
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Dialog } from '../../components/ui';
+import { useTheme } from '../../theme/useTheme';
 import { nearestAllowedTime } from '../nearestAllowedTime';
 import type { DateTimePickerProps } from '../views';
 
@@ -61,6 +63,7 @@ function AndroidDialogs(props: DateTimePickerProps): null {
 }
 
 function IosWheels(props: DateTimePickerProps): ReactElement {
+  const { scheme } = useTheme();
   const [time, setTime] = useState(() => nearestAllowedTime(props.value, props));
 
   return (
@@ -69,14 +72,17 @@ function IosWheels(props: DateTimePickerProps): ReactElement {
         {...systemOptions(props)}
         mode="datetime"
         display="spinner"
-        locale="en-GB"
-        themeVariant="light"
+        locale={currentCatalogue().locale}
+        themeVariant={scheme}
         value={time}
         onValueChange={(_event, turnedTo) => setTime(turnedTo)}
         style={styles.wheels}
       />
-      <Button label="Done" onPress={() => props.onPick(nearestAllowedTime(time, props))} />
-      <Button label="Cancel" variant="link" onPress={props.onCancel} />
+      <Button
+        label={t('common.done')}
+        onPress={() => props.onPick(nearestAllowedTime(time, props))}
+      />
+      <Button label={t('common.cancel')} variant="link" onPress={props.onCancel} />
     </Dialog>
   );
 }

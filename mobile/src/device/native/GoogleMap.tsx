@@ -1,4 +1,4 @@
-import type { BoundingBox, Point } from '@halto/contract';
+import { t, type BoundingBox, type Point } from '@halto/contract';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import MapView, {
@@ -10,19 +10,13 @@ import MapView, {
   type MapMarkerProps,
   type Region,
 } from 'react-native-maps';
+import { useTheme } from '../../theme/useTheme';
 import { cameraBox, cameraPadding } from '../cameraBox';
 import type { MapCamera, MapProps } from '../map';
 import { pinLayer, PinMark, PositionMark } from '../MapMarks';
+import { dotPattern, LINE_WIDTH, mapStyle } from './googleMapLook';
 
 const CENTRE = { x: 0.5, y: 0.5 };
-const DOTS = [10, 14];
-
-// Google's own stops and shops would look like pins that do nothing.
-const QUIET_STYLE = ['poi', 'transit'].map(featureType => ({
-  featureType,
-  elementType: 'labels',
-  stylers: [{ visibility: 'off' }],
-}));
 
 function toLatLng({ lat, lon }: Point): LatLng {
   return { latitude: lat, longitude: lon };
@@ -65,7 +59,16 @@ function StillMarker({
   );
 }
 
-function Overlays({ lines, pins, position, onPinPress }: MapProps): ReactElement {
+/** A new look needs a new marker, and so a new key, since each is drawn only once. */
+function Overlays({
+  lines,
+  pins,
+  position,
+  onPinPress,
+  dots,
+}: MapProps & { dots: number[] }): ReactElement {
+  const { scheme } = useTheme();
+
   return (
     <>
       {lines?.map(({ id, points, color, dotted }) => (
@@ -73,20 +76,23 @@ function Overlays({ lines, pins, position, onPinPress }: MapProps): ReactElement
           key={id}
           coordinates={points.map(toLatLng)}
           strokeColor={color}
-          strokeWidth={5}
+          strokeWidth={LINE_WIDTH}
           lineCap="round"
-          lineDashPattern={dotted ? DOTS : undefined}
+          lineDashPattern={dotted ? dots : undefined}
         />
       ))}
       {position && (
-        <StillMarker coordinate={toLatLng(position)} accessibilityLabel="Your position">
+        <StillMarker
+          key={scheme}
+          coordinate={toLatLng(position)}
+          accessibilityLabel={t('phone.yourPosition')}
+        >
           <PositionMark />
         </StillMarker>
       )}
       {pins?.map(pin => (
         <StillMarker
-          // A new look needs a new marker, since each is drawn only once.
-          key={[pin.id, pin.kind, pin.color, pin.selected].join()}
+          key={[pin.id, pin.kind, pin.color, pin.selected, scheme].join()}
           coordinate={toLatLng(pin)}
           accessibilityLabel={pin.label}
           zIndex={pinLayer(pin)}
@@ -101,11 +107,14 @@ function Overlays({ lines, pins, position, onPinPress }: MapProps): ReactElement
 
 export function GoogleMap(props: MapProps): ReactElement {
   const { camera, interactive = true, onPress, onLongPress, onViewportChange } = props;
+  const theme = useTheme();
   const map = useRef<MapView>(null);
   const hasMoved = useRef(false);
   const [firstBox] = useState(() => cameraBox(camera));
   const [isReady, setReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
+  const [viewport, setViewport] = useState(firstBox);
+  const hasSize = height > 0;
 
   useEffect(() => {
     // Android throws when asked to fit anything into a map with no size.
@@ -121,12 +130,14 @@ export function GoogleMap(props: MapProps): ReactElement {
     if (!corners) return;
 
     const { southWest, northEast } = corners;
-    onViewportChange?.([
+    const box: BoundingBox = [
       southWest.longitude,
       southWest.latitude,
       northEast.longitude,
       northEast.latitude,
-    ]);
+    ];
+    setViewport(box);
+    onViewportChange?.(box);
   }
 
   // A still map gets no touches, so that a drag scrolls the screen. Its frame takes the tap.
@@ -138,13 +149,15 @@ export function GoogleMap(props: MapProps): ReactElement {
       {...(!interactive && { pointerEvents: 'box-only', onPress: () => onPress?.() })}
       accessible={!interactive}
       accessibilityLabel={props.accessibilityLabel}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHasSize(true)}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)
+      }
     >
       <MapView
         ref={map}
         style={StyleSheet.absoluteFill}
         provider={PROVIDER_GOOGLE}
-        customMapStyle={QUIET_STYLE}
+        customMapStyle={mapStyle(theme)}
         userInterfaceStyle="light"
         initialRegion={firstBox ? toRegion(firstBox) : undefined}
         rotateEnabled={false}
@@ -161,7 +174,7 @@ export function GoogleMap(props: MapProps): ReactElement {
           onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
         }
       >
-        <Overlays {...props} />
+        <Overlays {...props} dots={dotPattern(viewport, height)} />
       </MapView>
     </Frame>
   );

@@ -19,6 +19,9 @@ export interface LaunchProps {
 
 const TWO_PULSES = [0, 400, 200, 400];
 
+// By default an iPhone would call a Google address every minute, for an answer that is not used.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 // A phone has one location watch and one foreground service, which outlive Android's activity.
 const services = {
   location: createLocationService(createLocationPermission(), createForegroundService()),

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -23,7 +24,7 @@ export const keystore: Keystore = {
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
-    if (!saved) throw new Error('This phone could not keep your sign-in.');
+    if (!saved) throw new Error(t('phone.signInNotKept'));
   },
 
   async clear() {

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import notifee, {
   AlarmType,
   AndroidForegroundServiceType,
@@ -29,13 +30,18 @@ const androidLook = {
   pressAction: { id: 'default' },
 };
 
+function channelName(sound: boolean, vibrate: boolean): string {
+  if (sound) return t(vibrate ? 'phone.channels.soundAndVibration' : 'phone.channels.sound');
+  return t(vibrate ? 'phone.channels.vibration' : 'phone.channels.silent');
+}
+
 /** Android fixes sound and vibration for a whole channel, so each pairing has its own. */
 function channelFor({ sound, vibrate }: LocalNotification): Promise<string> {
   const signals = [sound && 'sound', vibrate && 'vibration'].filter(Boolean);
 
   return notifee.createChannel({
     id: ['alerts', ...signals].join('-'),
-    name: signals.length > 0 ? `Alerts with ${signals.join(' and ')}` : 'Silent alerts',
+    name: channelName(sound, vibrate),
     importance: AndroidImportance.HIGH,
     vibration: vibrate,
     ...(sound && { sound: 'default' }),
@@ -87,20 +93,24 @@ export function createNotifications(): Notifications {
         await notifee.displayNotification(await toNotifee(notification));
       }),
 
-    schedule(notification, inMilliseconds) {
-      const dueAt = Date.now() + inMilliseconds;
-      return inTurn(() => createTrigger(notification, dueAt));
+    reschedule(idPrefix, notifications) {
+      const askedAt = Date.now();
+      // notifee answers a cancel before it has deleted the record, which may by then be that of a
+      // new alarm with the same id. An id that stays is therefore only overwritten.
+      const isDropped = (id: string): boolean =>
+        id.startsWith(idPrefix) && !notifications.some(kept => kept.id === id);
+
+      return inTurn(async () => {
+        const dropped = (await notifee.getTriggerNotificationIds()).filter(isDropped);
+        if (dropped.length > 0) await notifee.cancelTriggerNotifications(dropped);
+
+        await Promise.all(
+          notifications.map(one => createTrigger(one, askedAt + one.inMilliseconds)),
+        );
+      });
     },
 
     clearShown: () => inTurn(() => notifee.cancelDisplayedNotifications()),
-
-    cancel: idPrefix =>
-      inTurn(async () => {
-        const ids = (await notifee.getTriggerNotificationIds()).filter(id =>
-          id.startsWith(idPrefix),
-        );
-        if (ids.length > 0) await notifee.cancelTriggerNotifications(ids);
-      }),
   };
 }
 
@@ -119,14 +129,19 @@ async function createTrigger(notification: LocalNotification, dueAt: number): Pr
 }
 
 export function createForegroundService(): ForegroundService {
-  // The service has no work of its own, and runs until it is stopped.
-  notifee.registerForegroundService(() => new Promise(() => undefined));
+  let task = Promise.resolve();
+  let endTask: (() => void) | undefined;
+
+  // The task has no work of its own. Until it ends, the app's timers run on in the background.
+  notifee.registerForegroundService(() => task);
 
   return {
     async show(notice) {
+      if (!endTask) task = new Promise(resolve => (endTask = resolve));
+
       const channelId = await notifee.createChannel({
         id: 'trip',
-        name: 'Trip under way',
+        name: t('phone.channels.trip'),
         importance: AndroidImportance.LOW,
         vibration: false,
       });
@@ -145,6 +160,10 @@ export function createForegroundService(): ForegroundService {
       });
     },
 
-    stop: () => notifee.stopForegroundService(),
+    stop() {
+      endTask?.();
+      endTask = undefined;
+      return notifee.stopForegroundService();
+    },
   };
 }

@@ -1,8 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, TextInput } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { Banner, Button, confirm, Screen, showToast, TextField } from '..';
+import { ThemeProvider } from '../../../theme/useTheme';
 import { ConfirmHost } from '../confirm';
 
 beforeEach(() => {
@@ -53,6 +55,23 @@ test('on iOS a field low on the screen moves above the keyboard, with room for i
     });
 
   expect(scrollRef.current.scrollTo.mock.calls).toEqual([[{ y: 294 }]]);
+});
+
+test.each([
+  ['light', 'Account', 'dark'],
+  ['light', undefined, 'light'],
+  ['dark', 'Account', 'light'],
+])('in the %s theme, the title %s gives a %s status bar', (scheme, title, statusBarStyle) => {
+  const setOptions = jest.fn();
+  render(
+    <NavigationContext value={{ setOptions }}>
+      <ThemeProvider scheme={scheme}>
+        <Screen title={title} scroll={false} />
+      </ThemeProvider>
+    </NavigationContext>,
+  );
+
+  expect(setOptions.mock.calls).toEqual([[{ statusBarStyle }]]);
 });
 
 test('a toast keeps clear of an open keyboard', () => {

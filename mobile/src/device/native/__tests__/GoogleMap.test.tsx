@@ -1,4 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform, useColorScheme } from 'react-native';
+import { themes } from '../../../theme/tokens';
+import { ThemeProvider } from '../../../theme/useTheme';
 import { GoogleMap } from '../GoogleMap';
 
 jest.mock('react-native-maps', () => ({
@@ -30,7 +33,7 @@ function show() {
     onLongPress: jest.fn(),
     onViewportChange: jest.fn(),
   };
-  render(<GoogleMap {...props} />, { createNodeMock: () => native });
+  render(<GoogleMap {...props} />, { wrapper: ThemeProvider, createNodeMock: () => native });
   return { native, props };
 }
 
@@ -87,4 +90,37 @@ test('a still map keeps touches from Google, and reports a tap', () => {
 
   expect(frame.props.pointerEvents).toBe('box-only');
   expect(props.onPress).toHaveBeenCalledTimes(1);
+});
+
+test("a walk's dots keep their size on the screen at any zoom and density", async () => {
+  const { native, props } = show();
+  const walk = { id: 'walk', points: [market, market], color: '#000000', dotted: true };
+  screen.rerender(<GoogleMap {...props} lines={[walk]} />);
+  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { height: 556 } } });
+
+  async function dotsWith(degreesInView: number) {
+    native.getMapBoundaries = async () => ({
+      southWest: { latitude: 60, longitude: 10 },
+      northEast: { latitude: 60 + degreesInView, longitude: 11 },
+    });
+    await act(async () => map().onRegionChangeComplete());
+    return screen.UNSAFE_getByType('Polyline').props.lineDashPattern.map(Math.round);
+  }
+
+  Platform.OS = 'ios';
+  expect(await dotsWith(0.01)).toEqual([10, 8]);
+  expect(await dotsWith(0.1)).toEqual([100, 80]);
+  Platform.OS = 'android';
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  expect(await dotsWith(0.1)).toEqual([15, 12]);
+});
+
+test('turns dark with the phone, and draws its pins anew', () => {
+  const { props } = show();
+  const lightPin = screen.getByLabelText('Marktplatz');
+  jest.mocked(useColorScheme).mockReturnValueOnce('dark');
+  screen.rerender(<GoogleMap {...props} />);
+
+  expect(map().customMapStyle[0].stylers).toEqual([{ color: themes.dark.mapColors.land }]);
+  expect(screen.getByLabelText('Marktplatz') === lightPin).toBe(false);
 });

@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { nativeDevice } from '..';
 
-jest.mock('@react-native-community/netinfo', () => ({ addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 jest.mock('@notifee/react-native', () => ({
   onBackgroundEvent: jest.fn(),
   registerForegroundService: jest.fn(),
@@ -21,6 +24,12 @@ test('has a map only with a key, and never a Billing or Push of its own', () => 
     billing: null,
     push: null,
   });
+});
+
+test('asks no outside address whether the phone is online', () => {
+  const [{ reachabilityShouldRun }] = jest.mocked(NetInfo.configure).mock.lastCall;
+
+  expect(reachabilityShouldRun()).toBe(false);
 });
 
 test('counts an unknown connection as online', () => {

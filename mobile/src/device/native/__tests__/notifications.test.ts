@@ -1,4 +1,5 @@
-import { NativeModules, Platform } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { speakOneOf } from '../../../language';
 
 // notifee's own JavaScript validates every call before it reaches this native module.
 const triggers = new Map();
@@ -15,16 +16,22 @@ const native = {
   requestPermission: async () => settings,
   getTriggerNotificationIds: async () => [...triggers.keys()],
   createTriggerNotification: async ({ id }, trigger) => triggers.set(id, trigger),
-  cancelAllNotificationsWithIds: async ids => ids.forEach(id => triggers.delete(id)),
+  cancelAllNotificationsWithIds: jest.fn(async ids => ids.forEach(id => triggers.delete(id))),
 };
 Platform.OS = 'android';
 NativeModules.NotifeeApiModule = native;
+const headlessTasks = new Map();
+jest
+  .spyOn(AppRegistry, 'registerHeadlessTask')
+  .mockImplementation((name, task) => headlessTasks.set(name, task));
 const { createForegroundService, createNotifications } = jest.requireActual('../notifications');
 
 const notifications = createNotifications();
 const cue = { id: 'cue:1', title: 'Get off soon', body: 'Marktplatz', sound: true, vibrate: true };
+const later = id => ({ ...cue, id, inMilliseconds: 60_000 });
 
 beforeEach(() => {
+  speakOneOf(['en']);
   jest.clearAllMocks();
   triggers.clear();
 });
@@ -40,6 +47,17 @@ test('each pairing of sound and vibration has its own channel', async () => {
   expect(native.displayNotification.mock.lastCall[0].android.channelId).toBe(buzzing.id);
 });
 
+test("a channel keeps its id, and so the rider's settings, in another language", async () => {
+  await notifications.show(cue);
+  speakOneOf(['de']);
+  await notifications.show(cue);
+
+  expect(native.createChannel.mock.calls.flat()).toMatchObject([
+    { id: 'alerts-sound-vibration', name: 'Alerts with sound and vibration' },
+    { id: 'alerts-sound-vibration', name: 'Hinweise mit Ton und Vibration' },
+  ]);
+});
+
 test('text stays text', async () => {
   await notifications.show({ ...cue, body: '<b>Park & Ride' });
 
@@ -47,22 +65,22 @@ test('text stays text', async () => {
 });
 
 test('showing a notification replaces its scheduled twin', async () => {
-  await notifications.schedule(cue, 0);
+  await notifications.reschedule('cue:', [{ ...cue, inMilliseconds: 0 }]);
   expect(triggers.size).toBe(1);
 
   await notifications.show(cue);
   expect(triggers.size).toBe(0);
 });
 
-test('cancels by prefix, in the order of the calls', async () => {
+test('replaces by prefix, in the order of the calls, and never cancels an id that stays', async () => {
   await Promise.all([
-    notifications.schedule(cue, 60_000),
-    notifications.schedule({ ...cue, id: 'car:1' }, 60_000),
-    notifications.cancel('cue:'),
-    notifications.schedule({ ...cue, id: 'cue:2' }, 60_000),
+    notifications.reschedule('cue:', [later('cue:1'), later('cue:2')]),
+    notifications.reschedule('car:', [later('car:1')]),
+    notifications.reschedule('cue:', [later('cue:2'), later('cue:3')]),
   ]);
 
-  expect([...triggers.keys()]).toEqual(['car:1', 'cue:2']);
+  expect([...triggers.keys()]).toEqual(['cue:2', 'car:1', 'cue:3']);
+  expect(native.cancelAllNotificationsWithIds.mock.calls.map(([ids]) => ids)).toEqual([['cue:1']]);
 });
 
 test('what was shown can be cleared', async () => {
@@ -76,7 +94,7 @@ test.each([
 ])('with the alarm permission at %d, the alarm is %j', async (alarm, alarmManager) => {
   settings.android.alarm = alarm;
   const before = Date.now();
-  await notifications.schedule(cue, 60_000);
+  await notifications.reschedule('cue:', [later(cue.id)]);
 
   expect(await notifications.canScheduleExactAlarms()).toBe(alarm === 1);
   expect(triggers.get(cue.id).alarmManager).toEqual(alarmManager);
@@ -105,4 +123,21 @@ test('the foreground service is of the location type', async () => {
     android: { asForegroundService: true, foregroundServiceTypes: [8] },
   });
   expect(native.stopForegroundService).toHaveBeenCalled();
+});
+
+test("the service's task ends with each trip, also when Android starts it late", async () => {
+  const service = createForegroundService();
+  const startTask = () => headlessTasks.get('app.notifee.foreground-service-headless-task')()({});
+
+  for (const notice of ['First trip', 'Second trip']) {
+    const ended = jest.fn();
+    await service.show(notice);
+    const task = startTask().then(ended);
+    await service.show('Another notice');
+    expect(ended).not.toHaveBeenCalled();
+
+    await service.stop();
+    await task;
+  }
+  await expect(startTask()).resolves.toBeUndefined();
 });

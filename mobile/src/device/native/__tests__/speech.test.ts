@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
+import { speakOneOf } from '../../../language';
 
 const engine = Object.fromEntries(
   [
@@ -24,6 +25,19 @@ test('speaks in another voice when British English is missing', async () => {
   await createSpeech().speak('Get off here');
 
   expect(engine.speak).toHaveBeenCalledWith('Get off here', {});
+});
+
+test('follows a change of language while the app runs', async () => {
+  const speech = createSpeech();
+  speakOneOf(['de-AT']);
+  await speech.speak('Hier aussteigen');
+  speakOneOf(['en-US']);
+  await speech.speak('Get off here');
+
+  expect(engine.setDefaultLanguage.mock.calls).toEqual([['de-DE'], ['en-GB']]);
+  expect(engine.setDefaultLanguage.mock.invocationCallOrder[0]).toBeLessThan(
+    engine.speak.mock.invocationCallOrder[0],
+  );
 });
 
 test('stays silent on a phone with no engine', async () => {

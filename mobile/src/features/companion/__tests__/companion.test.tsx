@@ -41,9 +41,10 @@ async function startOnTheBus(options = {}, time = '08:07') {
   const app = await renderApp(options);
   const { notifications, speech } = app.device;
   const scheduled = new Map<string, number>();
-  jest.mocked(notifications.cancel).mockImplementation(async () => scheduled.clear());
-  jest.mocked(notifications.schedule).mockImplementation(async ({ title }, inMs) => {
-    scheduled.set(title, now().getTime() + inMs);
+  jest.mocked(notifications.reschedule).mockImplementation(async (idPrefix, cues) => {
+    if (idPrefix !== 'companion:') return;
+    scheduled.clear();
+    for (const cue of cues) scheduled.set(cue.title, now().getTime() + cue.inMilliseconds);
   });
 
   app.api.on(journeysApi.read, ({ params }) =>

@@ -67,13 +67,13 @@ test('asks for exact alarms where reminders could be late, and then schedules th
   const { device, phone } = await openBooking({}, { phone: { exactAlarms: false } });
   await screen.findByText('Reminders may come late');
   await phone.setOnline(false);
-  const schedule = jest.mocked(device.notifications.schedule).mockClear();
+  const reschedule = jest.mocked(device.notifications.reschedule).mockClear();
 
   await tap('Allow');
   await phone.bringToFront();
 
   expect(screen.queryByText('Reminders may come late')).toBeNull();
-  expect(schedule).toHaveBeenCalledTimes(2);
+  expect(reschedule.mock.calls.flatMap(([, reminders]) => reminders)).toHaveLength(2);
 });
 
 test('a booking is readable from a cold start with no signal, and offers the phone', async () => {

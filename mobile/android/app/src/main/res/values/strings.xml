@@ -1,3 +1,4 @@
+<!-- Written by `npm run native:sync`. -->
 <resources>
-    <string name="app_name">Halto</string>
+    <string name="app_name">"Halto"</string>
 </resources>

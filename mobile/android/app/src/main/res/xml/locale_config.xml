@@ -1,0 +1,5 @@
+<!-- Written by `npm run native:sync`. -->
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="de" />
+</locale-config>
