@@ -73,6 +73,24 @@ test('watches on after a restart, and checks out a rider who walks away', async 
   );
 });
 
+test('the system holds a warning for a killed app, which fixes put off and a check-out ends', async () => {
+  const { phone } = await checkedIn();
+  await phone.moveTo(stops.marktplatz);
+  const [{ notification, dueAt }] = phone.state.scheduled;
+  expect(notification.title).toBe('Your trip is no longer being followed');
+
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 120_000);
+  await phone.moveTo(stops.marktplatz);
+  clock.mockRestore();
+  expect(phone.state.scheduled).toHaveLength(1);
+  expect(phone.state.scheduled[0].dueAt).toBeGreaterThanOrEqual(dueAt + 120_000);
+
+  await tap('Check out');
+  await tap('Yes, check out');
+  await waitFor(() => expect(phone.state.scheduled).toEqual([]));
+});
+
 test('keeps the barcode and a check-out with no signal, and sends its true time later', async () => {
   const { api, phone, move, open, restart } = await checkedIn();
   await phone.setOnline(false);

@@ -6,6 +6,7 @@ import { advance } from '../utils/track';
 import { describeCorrection, describeEnding } from '../utils/tripWords';
 import { useFollowing, type Ending, type FollowedTrip } from './followedTrip';
 import { answerAbout, tripSender } from './reports';
+import { createSilenceAlarm } from './silenceAlarm';
 import { knownStops } from './stopList';
 
 const NOTICE = 'You are checked in. Halto notices when you get off.';
@@ -53,15 +54,22 @@ let stopFollowing: (() => void) | undefined;
 
 /** Lives outside React, which Android unmounts when the app is swiped away. */
 export function followTrips(device: Device): void {
+  const alarm = createSilenceAlarm(device.notifications);
   let stopWatch: (() => void) | undefined;
+
+  function onFix(position: Position): void {
+    alarm.postpone();
+    onPosition(device, position);
+  }
 
   function watchIf(isWanted: boolean): void {
     holdSentPositions(isWanted);
     if (isWanted) {
       const options = { background: { notice: NOTICE } };
-      stopWatch ??= device.location.watch(position => onPosition(device, position), options);
-    } else {
-      stopWatch?.();
+      stopWatch ??= device.location.watch(onFix, options);
+    } else if (stopWatch) {
+      alarm.callOff();
+      stopWatch();
       stopWatch = undefined;
     }
   }

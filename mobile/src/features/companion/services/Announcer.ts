@@ -39,7 +39,7 @@ export class Announcer {
   silence(): void {
     this.lastSchedule = '';
     this.device.speech.stop();
-    void this.device.notifications.cancel(ID_PREFIX);
+    void this.device.notifications.reschedule(ID_PREFIX, []);
   }
 
   private schedule(cues: Cue[]): void {
@@ -59,9 +59,13 @@ export class Announcer {
     // A notification that may come late cannot count as given when its time has passed.
     const dependable = exactAlarms ? entries : [];
     useTrip.setState({ scheduled: dependable.map(({ id, dueAt }) => ({ id, dueAt })) });
-    void notifications.cancel(ID_PREFIX);
-    for (const { notification, dueAt } of entries)
-      void notifications.schedule(notification, dueAt - Date.now());
+    void notifications.reschedule(
+      ID_PREFIX,
+      entries.map(({ notification, dueAt }) => ({
+        ...notification,
+        inMilliseconds: dueAt - Date.now(),
+      })),
+    );
   }
 
   /** Cues that fall due together share one vibration and one sound. */

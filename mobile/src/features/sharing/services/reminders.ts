@@ -53,15 +53,13 @@ export async function scheduleReminders(
   const at = now();
   const reminders = bookings
     .flatMap(booking => Object.values(remindersOf(booking, at)))
-    .filter(reminder => reminder !== null);
+    .filter(reminder => reminder !== null)
+    .map(({ dueAt, ...words }) => ({
+      ...words,
+      sound: true,
+      vibrate: true,
+      inMilliseconds: dueAt.getTime() - at.getTime(),
+    }));
 
-  await Promise.allSettled([
-    notifications.cancel(ID_PREFIX),
-    ...reminders.map(({ dueAt, ...words }) =>
-      notifications.schedule(
-        { ...words, sound: true, vibrate: true },
-        dueAt.getTime() - at.getTime(),
-      ),
-    ),
-  ]);
+  await notifications.reschedule(ID_PREFIX, reminders).catch(() => undefined);
 }
