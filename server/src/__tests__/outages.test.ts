@@ -63,7 +63,7 @@ test.each([
   expect(asked.flatMap(query => query.mock.calls)).toEqual([['select 1']]);
 });
 
-test('migrations and jobs leave nothing in a session, which a pooler would hand to others', async () => {
+test('migrations and jobs keep no lock, setting or statement in a session, which a pooler swaps', async () => {
   const query = vi.spyOn(Client.prototype, 'query');
   const job = vi.fn(async () => {});
 

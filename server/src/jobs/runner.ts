@@ -91,10 +91,16 @@ export function startJobs(options: RunnerOptions, log: Log): RunningJobs {
   const stopped = once(signal, 'abort').then(() => true);
 
   async function runUntilEnded(): Promise<void> {
-    // A copy, since the queue keeps state for each options object.
-    const runner = await run({ ...options });
+    const taskList = { ...options.taskList };
 
-    if (await Promise.race([runner.promise, stopped])) await runner.stop();
+    try {
+      // A copy, since the queue keeps state for each options object.
+      const runner = await run({ ...options, taskList });
+      if (await Promise.race([runner.promise, stopped])) await runner.stop();
+    } finally {
+      // It keeps them for ever, and through the tasks a whole region.
+      for (const name of Object.keys(taskList)) delete taskList[name];
+    }
   }
 
   async function runUntilStopped(): Promise<void> {

@@ -132,7 +132,7 @@ export class ThreadPool<Input> {
       for (const job of queue.waiting) job.end(busy(job));
 
     for (const thread of this.idleThreads()) {
-      const job = queue.next(this.turns, now);
+      const job = queue.next(this.turns, this.idleThreads().length, now);
       if (job) void this.takeTurn(job, thread, now);
     }
     const surplus = queue.waiting.size > this.options.mostWaiting && queue.toRefuse();
@@ -156,6 +156,7 @@ export class ThreadPool<Input> {
     timeTurn();
     this.turns = this.turns.filter(other => other !== turn);
     this.queue.charge(turn, performance.now());
+    if ('json' in outcome) this.queue.noteFinished(performance.now() - startedAt);
 
     if (job.isOpen && 'refusal' in outcome && outcome.refusal.code === STOPPED) {
       job.interruptions++;

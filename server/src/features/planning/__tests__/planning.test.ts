@@ -1,7 +1,8 @@
-import { departuresApi, journeysApi, placesApi, pointId } from '@halto/contract';
+import { departuresApi, journeysApi, placesApi, pointId, regionApi } from '@halto/contract';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
 import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
+import { ThreadPool } from '../../../threads/ThreadPool';
 import { createSharedReader, createSharedWriter } from '../messages';
 import { MOST_WAITING_PER_WORKER } from '../searches';
 
@@ -98,6 +99,28 @@ test('past the bounded queue a search is refused before the others are answered,
   expect(outcomes.slice(0, 3)).toEqual(Array(3).fill('503 planner_busy'));
   expect(new Set(outcomes.slice(3))).toEqual(new Set(['answered']));
   expect((await server.guest.call(journeysApi.plan, { query })).journeys).toHaveLength(6);
+});
+
+test.each([`/journeys?${new URLSearchParams(query)}`, '/places?q=markt'])(
+  'the threads hear when the caller of %s hangs up',
+  async path => {
+    const leaving = new AbortController();
+    const run = vi
+      .spyOn(ThreadPool.prototype, 'run')
+      .mockImplementation(() => new Promise(() => leaving.abort()));
+
+    await expect(fetch(server.url + path, { signal: leaving.signal })).rejects.toThrow('aborted');
+
+    await expect.poll(() => run.mock.lastCall[1].signal.aborted).toBe(true);
+  },
+);
+
+test('/health is degraded while a thread is missing', async () => {
+  const threads = [{ pool: 'journeys', wanted: 2, up: 1, waiting: 0 }];
+  vi.spyOn(server.app.features.planning, 'threadHealth').mockReturnValueOnce(threads);
+
+  expect(await server.guest.call(regionApi.health)).toMatchObject({ status: 'degraded', threads });
+  expect(await server.guest.call(regionApi.health)).toMatchObject({ status: 'ok' });
 });
 
 test('a shared value is written and read once for each version', () => {

@@ -2,24 +2,29 @@ import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { departuresApi, journeysApi, placesApi, regionApi } from '@halto/contract';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+import { departuresApi, journeysApi, placesApi, regionApi, stationsApi } from '@halto/contract';
 import { describeRegion, importFolder, loadRegion } from '@halto/planner';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { afterAll, beforeAll, expect, inject, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
+import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
 import { createSettableClock } from '../../../../../dev/server/clock';
 import { startInbox } from '../../../../../dev/server/inbox';
 import { DEVELOPMENT_SETTINGS } from '../../../../../dev/server/settings';
+import { startSharingOperators } from '../../../../../dev/server/sharing';
 import { feedFiles } from '../../../../../planner/src/__tests__/support';
 import { folderOf, zipOf } from '../../../../../planner/src/__tests__/support/folders';
 import { delayed, messageOf } from '../../../../../planner/src/live/__tests__/messages';
 import { createApiClient, newEmail } from '../../../../../test/server/apiClient';
 import { createTestDatabase } from '../../../../../test/server/testDatabases';
+import { systemClock } from '../../../clock';
 import { connectClient } from '../../../db/migrate';
 import { listen } from '../../../http/listen';
 import { createLog } from '../../../log';
 import { startServer } from '../../../server';
 import { readSettings } from '../../../settings';
-import { SETTLED_AFTER_MS } from '../RegionFiles';
+import { RegionFiles, SETTLED_AFTER_MS } from '../RegionFiles';
 
 const OLD = zipOf(feedFiles('t: Mill 08:00, Pier 08:10'));
 const NEW = zipOf(feedFiles('early: Quarry 06:00, Mill 06:10', 't: Mill 08:30, Pier 08:40'));
@@ -125,6 +130,31 @@ test('a call that began before a change is answered after it', async () => {
   expect(await halto.call(regionApi.read)).toMatchObject({ name: 'Harbour' });
 });
 
+test('a region that has been replaced is not kept in memory', async () => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  const watch = vi.spyOn(RegionFiles.prototype, 'watch');
+  await serve({ 'test.zip': OLD });
+
+  async function swap() {
+    const region = await loadRegion(folderOf({ 'test.zip': NEW }), { cacheDir: folderOf() });
+    await watch.mock.lastCall[0](region);
+    return new WeakRef(region.timetable);
+  }
+  const [replaced, current] = [await swap(), await swap()];
+
+  await vi.waitFor(
+    () => {
+      collectGarbage();
+      expect([replaced, current].map(timetable => Boolean(timetable.deref()))).toEqual([
+        false,
+        true,
+      ]);
+    },
+    { timeout: 40_000, interval: 1000 },
+  );
+});
+
 test('a half-copied file leaves the last good region in service, through a restart too', async () => {
   const halto = await serve({ 'test.zip': OLD, 'region.json': '{ name: "Harbour" }' });
   halto.write('test.zip', NEW.subarray(0, 300));
@@ -159,6 +189,33 @@ test('so does a region.json that is broken, and an empty folder', async () => {
     /^The region's folder holds no GTFS feed/,
   );
   expect(await halto.ride()).toMatchObject({ plannedDep: '2027-01-05T07:00:00.000Z' });
+});
+
+test("stations outlast a change while their feed is down, and a region that lacks the operator's is refused", async () => {
+  const operators = await startSharingOperators({
+    clock: systemClock,
+    publicUrl: 'https://localhost',
+  });
+  const configOf = name => JSON.stringify({ ...operators.feeds, name });
+  const halto = await serve(
+    { 'test.zip': OLD, 'region.json': configOf('Before') },
+    operators.settings,
+  );
+  const nearby = async () =>
+    (await halto.call(stationsApi.nearby, { query: START_POSITION })).stations;
+  await expect.poll(nearby).not.toEqual([]);
+  await operators.close();
+
+  halto.write('region.json', '{}');
+  await halto.settle();
+  expect((await halto.call(regionApi.health)).timetable.problem).toMatch(
+    /^CARSHARE_FEED .* region.json/,
+  );
+
+  halto.write('region.json', configOf('After'));
+  await halto.settle();
+  expect(await halto.call(regionApi.read)).toMatchObject({ name: 'After' });
+  expect(await nearby()).not.toEqual([]);
 });
 
 test('files that change during their import are not cached as what they were before', async () => {
