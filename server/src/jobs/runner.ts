@@ -99,7 +99,7 @@ export function startJobs(options: RunnerOptions, log: Log): RunningJobs {
       if (await Promise.race([runner.promise, stopped])) await runner.stop();
     } finally {
       // It keeps them for ever, and through the tasks a whole region.
-      for (const name of Object.keys(taskList)) delete taskList[name];
+      for (const name of Object.keys(taskList)) taskList[name] = undefined;
     }
   }
 
