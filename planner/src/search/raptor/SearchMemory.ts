@@ -33,7 +33,7 @@ export class SearchMemory {
     const maxRides = request.maxTransfers + 1;
 
     const transfersInto = transferTimes.table(opposite(direction)).quickest;
-    this.findBounds({ schedule, transfersInto, avoid, maxRides }, request);
+    this.findBounds({ schedule, transfersInto, avoid, maxRides, hasVia: via !== null }, request);
 
     const callCount = schedule.calls.stop.length;
     if (this.markedCalls.drained.length < callCount) this.markedCalls = new SortedSet(callCount);
