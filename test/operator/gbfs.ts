@@ -1,19 +1,23 @@
 import { Hono } from 'hono';
 import { COMPANY } from './company';
 import { FUEL_NAMES, type CarModel, type FleetCar, type Site } from './fleet';
+import { inGerman } from './german';
 import type { Ledger } from './Ledger';
 
 const TTL_SECONDS = 15;
 
-function inEnglish(text: string): object[] {
-  return [{ text, language: 'en' }];
+function localized(text: string): object[] {
+  return [
+    { text, language: 'en' },
+    { text: inGerman(text), language: 'de' },
+  ];
 }
 
 function systemInformation({ fleet }: Ledger): object {
   return {
     system_id: COMPANY.id,
-    languages: ['en'],
-    name: inEnglish(COMPANY.name),
+    languages: ['en', 'de'],
+    name: localized(COMPANY.name),
     opening_hours: '24/7',
     feed_contact_email: 'feeds@lindauto.example',
     timezone: fleet.timeZone,
@@ -22,7 +26,7 @@ function systemInformation({ fleet }: Ledger): object {
 
 function stationInformation({ id, name, address, position }: Site): object {
   const web = `${COMPANY.website}/stations/${id}`;
-  return { station_id: id, name: inEnglish(name), address, ...position, rental_uris: { web } };
+  return { station_id: id, name: localized(name), address, ...position, rental_uris: { web } };
 }
 
 function stationStatus(ledger: Ledger, site: Site): object {
@@ -46,9 +50,9 @@ function vehicleType(model: CarModel): object {
     vehicle_type_id: model.id,
     form_factor: 'car',
     propulsion_type: FUEL_NAMES[model.fuel].gbfs,
-    name: inEnglish(model.carClass),
-    make: inEnglish(model.make),
-    model: inEnglish(model.model),
+    name: localized(model.carClass),
+    make: localized(model.make),
+    model: localized(model.model),
     rider_capacity: model.seats,
     max_range_meters: model.rangeKm * 1000,
     vehicle_accessories: [model.gearbox],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { centsSchema, errorBodySchema, instantSchema, uuidParamsSchema } from '../basics';
 import { endpoint } from '../endpoint';
+import { t } from '../language';
 import { carPriceSchema } from './carPrice';
 import { cancellationTermsSchema, carChoiceSchema, carSchema } from './offers';
 import { carDamageSchema, carInstructionSchema, carProblemSchema } from './rentalDay';
@@ -10,7 +11,7 @@ import { mobilityStationSchema } from './stations';
 const MOST_RENTAL_KM = 10_000;
 export const MOST_LISTED_CAR_BOOKINGS = 200;
 
-const DISTANCE = `Enter whole kilometres, up to ${MOST_RENTAL_KM}.`;
+const DISTANCE = { error: () => t('carBooking.wholeKilometres', { most: MOST_RENTAL_KM }) };
 export const rentalKmSchema = z.int(DISTANCE).min(0, DISTANCE).max(MOST_RENTAL_KM, DISTANCE);
 
 export const carBookingSchema = rentalTimesSchema.extend({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { typedText } from '../basics';
+import { t } from '../language';
 
 export const MAX_PROBLEM_LENGTH = 1000;
 
@@ -30,8 +31,10 @@ export type CarDamage = z.infer<typeof carDamageSchema>;
 export const carProblemSchema = z.object({
   kind: z.enum(
     ['damage', 'dirty', 'missing', 'wont_open', 'wont_lock', 'breakdown', 'accident', 'other'],
-    'Choose what kind of problem it is.',
+    { error: () => t('carBooking.problem.kindMissing') },
   ),
-  comment: typedText(MAX_PROBLEM_LENGTH).min(1, 'Say in a few words what is wrong.'),
+  comment: typedText(MAX_PROBLEM_LENGTH).min(1, {
+    error: () => t('carBooking.problem.commentMissing'),
+  }),
 });
 export type CarProblem = z.infer<typeof carProblemSchema>;

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { instantSchema } from '../basics';
+import { t } from '../language';
 
 export const rentalTimesSchema = z.object({ pickUpAt: instantSchema, returnAt: instantSchema });
 export type RentalTimes = z.infer<typeof rentalTimesSchema>;
@@ -83,21 +84,17 @@ export function coveringTimes(trip: RentalTimes, limits: RentalLimits, now: Date
 
 function gridProblem(instant: Date, limits: RentalLimits): string | null {
   return nextOnGrid(instant, limits) > instant
-    ? `Choose times in steps of ${limits.gridMinutes} minutes.`
+    ? t('carBooking.times.offGrid', { minutes: limits.gridMinutes })
     : null;
-}
-
-function days(count: number): string {
-  return count === 1 ? 'one day' : `${count} days`;
 }
 
 export function returnTimeProblem(times: RentalTimes, limits: RentalLimits): string | null {
   const back = new Date(times.returnAt);
   const { earliest, latest } = allowedReturns(limits, new Date(times.pickUpAt));
 
-  if (rentalMinutes(times) <= 0) return 'The return must be after the pick-up.';
-  if (back < earliest) return `A booking lasts at least ${limits.minMinutes} minutes.`;
-  if (back > latest) return `A booking lasts at most ${days(limits.maxDays)}.`;
+  if (rentalMinutes(times) <= 0) return t('carBooking.times.returnFirst');
+  if (back < earliest) return t('carBooking.times.tooShort', { minutes: limits.minMinutes });
+  if (back > latest) return t('carBooking.times.tooLong', { count: limits.maxDays });
   return gridProblem(back, limits);
 }
 
@@ -110,8 +107,8 @@ export function rentalTimesProblem(
   const pickUp = new Date(times.pickUpAt);
   const { earliest, latest } = allowedPickUps(limits, now);
 
-  if (pickUp < earliest) return 'This pick-up time has passed. Choose a later one.';
-  if (pickUp > latest) return `Cars can be booked up to ${days(limits.daysAhead)} ahead.`;
+  if (pickUp < earliest) return t('carBooking.times.passed');
+  if (pickUp > latest) return t('carBooking.times.tooFarAhead', { count: limits.daysAhead });
   return gridProblem(pickUp, limits) ?? returnTimeProblem(times, limits);
 }
 

@@ -3,6 +3,7 @@ import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import type Provider from 'oidc-provider';
 import { z } from 'zod';
 import { injectFaults } from '../faults';
+import { followAcceptLanguage } from '../german';
 import { HOLD_MS, type LedgerBooking } from '../Ledger';
 import { customerNumberOf, type OperatorEnvironment, type OperatorState } from '../state';
 import { bookingIdOf, bookingMessage, journalMessage, legMessage } from './messages';
@@ -176,7 +177,7 @@ function supportRoutes(routes: Routes, state: OperatorState): void {
 
 export function tompRoutes(provider: Provider, state: OperatorState): Routes {
   const routes = new Hono<OperatorEnvironment>();
-  routes.use(identify(provider, state));
+  routes.use(identify(provider, state), followAcceptLanguage);
 
   for (const add of [planningRoutes, bookingRoutes, legRoutes, supportRoutes]) add(routes, state);
   return routes;

@@ -3,6 +3,7 @@ import {
   carOffersApi,
   carTripsApi,
   linkedAccountsApi,
+  t,
   type CarBooking,
 } from '@halto/contract';
 import type { Customer } from '../../db/tables';
@@ -35,7 +36,7 @@ async function withOperator<Answer>(
   connected: Context | null,
   work: (context: Context) => Promise<Answer>,
 ): Promise<Answer> {
-  if (!connected) throw customRefusal('carshare_off', 'Cars cannot be booked in the app here.');
+  if (!connected) throw customRefusal('carshare_off', t('carBooking.off'));
 
   return work(connected).catch((error: unknown) => {
     throw error instanceof OperatorFault ? refusal(connected, 'operator_down', error) : error;

@@ -1,4 +1,4 @@
-import type { CarBooking, RentalTimes } from '@halto/contract';
+import { DEFAULT_LANGUAGE, type CarBooking, type RentalTimes } from '@halto/contract';
 import {
   boolean,
   index,
@@ -89,6 +89,8 @@ export const carBookings = pgTable(
     legId: text().notNull(),
     status: text().$type<CarBooking['status']>().notNull(),
 
+    /** What the operator is asked in, for good: in another, a car's class would seem to change. */
+    language: text().notNull().default(DEFAULT_LANGUAGE),
     operator: text().notNull(),
     operatorPhone: text().notNull(),
     station: jsonb().$type<CarBooking['station']>().notNull(),

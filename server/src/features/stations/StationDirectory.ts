@@ -1,14 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  currentLanguage,
+  LANGUAGES,
   metresBetween,
   MOST_NEARBY_STATIONS,
   MOST_STATIONS_IN_BOX,
   type BoundingBox,
+  type Language,
   type MobilityStation,
   type NearbyStation,
   type Point,
 } from '@halto/contract';
 import type { Conditions } from '@halto/planner';
+import { inLanguage } from '../../language';
 import type { Listing } from './gbfs/listings';
 import { spreadOut } from './spreadOut';
 
@@ -37,34 +41,59 @@ function toCarStation({ station, cars }: Listing): CarStation | null {
     : { id, name, lat, lon, emptyNow: available === 0 };
 }
 
-/** The stations of all feeds, as last read. */
+interface Edition {
+  feeds: Map<string, Map<string, Listing>>;
+  stations: MobilityStation[];
+  carStations: CarStation[];
+}
+
+const NOTHING_READ: Edition = { feeds: new Map(), stations: [], carStations: [] };
+
+/** The stations of all feeds, as last read, in the current language. */
 export class StationDirectory {
-  /** The very same array until its content changes. */
-  carStations: CarStation[] = [];
+  private readonly editions = new Map<Language, Edition>();
 
-  private readonly feeds = new Map<string, Map<string, Listing>>();
-  private stations: MobilityStation[] = [];
+  private get edition(): Edition {
+    return this.editions.get(currentLanguage()) ?? NOTHING_READ;
+  }
 
-  replace(feedId: string, listings: Map<string, Listing>): void {
-    this.feeds.set(feedId, listings);
-    const all = [...this.feeds.values()].flatMap(feed => [...feed.values()]);
-    this.stations = all.map(listing => listing.station);
+  /** The very same array for the same content, whatever the language. */
+  get carStations(): CarStation[] {
+    return this.edition.carStations;
+  }
 
+  /** `list` is called in each language. */
+  replace(feedId: string, list: () => Map<string, Listing>): void {
+    for (const language of LANGUAGES)
+      inLanguage(language, () => this.editions.set(language, this.revised(feedId, list())));
+  }
+
+  private revised(feedId: string, listings: Map<string, Listing>): Edition {
+    const feeds = new Map(this.edition.feeds).set(feedId, listings);
+    const all = [...feeds.values()].flatMap(feed => [...feed.values()]);
     const carStations = all.flatMap(listing => toCarStation(listing) ?? []);
-    if (!isDeepStrictEqual(carStations, this.carStations)) this.carStations = carStations;
+    const same = [...this.editions.values()].find(other =>
+      isDeepStrictEqual(other.carStations, carStations),
+    );
+
+    return {
+      feeds,
+      stations: all.map(listing => listing.station),
+      carStations: same?.carStations ?? carStations,
+    };
   }
 
   find(id: string): Listing | undefined {
     const [feedId] = id.split(':', 1);
-    return this.feeds.get(feedId)?.get(id);
+    return this.edition.feeds.get(feedId)?.get(id);
   }
 
   near(point: Point, isWanted: StationFilter): NearbyStation[] {
-    return nearest(this.stations.filter(isWanted), point, MOST_NEARBY_STATIONS);
+    return nearest(this.edition.stations.filter(isWanted), point, MOST_NEARBY_STATIONS);
   }
 
   inBox([west, south, east, north]: BoundingBox, isWanted: StationFilter): MobilityStation[] {
-    const inside = this.stations
+    const inside = this.edition.stations
       .filter(({ lat, lon }) => lon >= west && lon <= east && lat >= south && lat <= north)
       .filter(isWanted);
 

@@ -1,6 +1,7 @@
 import {
   CARSHARE_REFUSALS,
   stationsApi,
+  t,
   type MobilityKind,
   type MobilityStation,
 } from '@halto/contract';
@@ -17,7 +18,7 @@ export function requireListing(directory: StationDirectory, id: string): Listing
   const listing = directory.find(id);
   if (listing) return listing;
 
-  const message = 'The operator does not list this station or vehicle at the moment.';
+  const message = t('carBooking.stationNotListed');
   throw new ApiError(CARSHARE_REFUSALS.station_not_found, 'station_not_found', message);
 }
 

@@ -60,7 +60,7 @@ async function findEarlier(
 function draftRow(
   context: Context,
   order: Order,
-  { externalId }: Access,
+  { externalId, language }: Access,
   { station }: Listing,
   offer: BookableOption,
 ): NewRow {
@@ -78,6 +78,7 @@ function draftRow(
     // TOMP's rule for a booking that lists no legs. One that does will say so.
     legId: offer.reference,
     status: 'confirming',
+    language,
     operator: profile.name,
     operatorPhone: profile.phone,
     station: { id, name, address, lat, lon },

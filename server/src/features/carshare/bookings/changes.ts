@@ -1,7 +1,7 @@
 import { addDays, addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { users } from '../../../db/tables';
-import { queueMail } from '../../../mail/outbox';
+import { mailCustomer } from '../../../mail/outbox';
 import type { Context } from '../context';
 import { OperatorFault } from '../operator/CarshareOperator';
 import { carBookings, type BookingRow } from '../tables';
@@ -37,7 +37,6 @@ export async function saveChanges(
   // A code opens the key safe for the next customer too.
   const saved = { ...changes, endedAt, ...(endedAt && { sealedInstructions: null }) };
   const after = { ...lease, ...saved };
-  const mail = mailAbout(context, lease, after);
 
   await context.db.transaction(async transaction => {
     // The customer's row comes first, as it does when an account is deleted: no deadlock.
@@ -48,7 +47,7 @@ export async function saveChanges(
       .where(holdsLease(lease));
     if (!rowCount) throw new OperatorFault('unavailable', 'Its answer came too late to be used.');
 
-    if (mail) await queueMail(transaction, { ...mail, aboutUserId: lease.userId });
+    await mailCustomer(transaction, lease.userId, () => mailAbout(context, lease, after));
   });
   return after;
 }

@@ -4,6 +4,7 @@ import {
   carActions,
   chosenTimesProblem,
   returnTimeProblem,
+  t,
   type CarAction,
   type CarBooking,
   type RentalTimes,
@@ -68,7 +69,7 @@ export function extendCommand(returnAt: string): BookingCommand {
     goal: { returnAt: end, endedAt: null },
     whenRefused: 'change_refused',
     check({ profile, clock }, row) {
-      if (end <= max([row.returnAt, clock.now()])) refuseTimes('Choose a later return time.');
+      if (end <= max([row.returnAt, clock.now()])) refuseTimes(t('carBooking.times.notLater'));
       refuseTimes(returnTimeProblem({ ...timesOf(row), returnAt }, profile.limits));
     },
     send: ({ operator }, caller, row) => operator.command(caller, row.legId, 'extend', end),
@@ -115,7 +116,7 @@ function isRepeat(command: BookingCommand, row: BookingRow): boolean {
 
 function notAllowed(context: Context, { status }: BookingRow): ApiError {
   return status === 'cancelled'
-    ? customRefusal('action_not_allowed', 'This booking has been cancelled.')
+    ? customRefusal('action_not_allowed', t('carBooking.alreadyCancelled'))
     : refusal(context, 'action_not_allowed');
 }
 

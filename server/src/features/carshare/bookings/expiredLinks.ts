@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../../db/tables';
-import { queueMail } from '../../../mail/outbox';
+import { mailCustomer } from '../../../mail/outbox';
 import type { Context } from '../context';
 import { linkOf } from '../link/access';
 import { unseal } from '../link/sealed';
@@ -21,7 +21,6 @@ export function mailAboutExpiry(context: Context, userId: string): Promise<void>
 
     await transaction.update(linkedAccounts).set({ expiryMailed: true }).where(isUntold);
     const open = await openBookingRows(transaction, userId, context.clock.now());
-    if (open.length > 0)
-      await queueMail(transaction, { ...expiryMail(context, open), aboutUserId: userId });
+    if (open.length > 0) await mailCustomer(transaction, userId, () => expiryMail(context, open));
   });
 }

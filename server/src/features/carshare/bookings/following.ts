@@ -1,3 +1,5 @@
+import { pickLanguage } from '@halto/contract';
+import { inLanguage } from '../../../language';
 import type { Context } from '../context';
 import { seal, unseal } from '../link/sealed';
 import { carWithRange } from '../offers/rentals';
@@ -40,13 +42,14 @@ function stationChanges(
   const id = `${profile.provider}:${station?.id}`;
   if (!station || id === row.station.id) return {};
 
+  const listed = inLanguage(pickLanguage([row.language]), () => stations.find(id));
   // The feed may not list a station that is new or makeshift.
   const {
     name = station.id,
     address = null,
     lat = row.station.lat,
     lon = row.station.lon,
-  } = stations.find(id)?.station ?? station;
+  } = listed?.station ?? station;
   return { station: { id, name, address, lat, lon }, sealedInstructions: null };
 }
 

@@ -2,8 +2,9 @@ import {
   cancellationCost,
   carCost,
   formatMoney,
+  formatNumber,
   rentalMinutes,
-  type OperatorChange,
+  t,
 } from '@halto/contract';
 import type { Mail } from '../../../mail/mailer';
 import { mailTime } from '../../../mail/mailTime';
@@ -16,64 +17,78 @@ import { timesOf } from './queries';
 
 type BookingMail = Omit<Mail, 'to'>;
 
-function costsOf(context: Context, row: BookingRow): string {
-  const { operator, price, distanceKm } = row;
-  const money = (cents: number): string => formatMoney(cents, price.currency);
+type News = 'booked' | 'failed' | 'changed' | 'cancelled' | 'cancelledByOperator';
 
-  const { totalCents } = carCost(price, { minutes: rentalMinutes(timesOf(row)), km: distanceKm });
-  const estimate = `The estimated price is ${money(totalCents)} for ${distanceKm} km. ${operator} bills the distance you really drive.`;
-
-  const cost = cancellationCost({ ...row, ...timesOf(row) }, context.clock.now());
-  if (!cost) return `${estimate} If you cancel, ${operator}'s terms apply.`;
-  if (cost.feeCents > 0) return `${estimate} Cancelling costs ${money(cost.feeCents)}.`;
-  if (cost.lateFeeCents === 0) return `${estimate} Cancelling is free.`;
-  return `${estimate} Cancelling is free until ${mailTime(context, cost.freeUntil)}.`;
+function listed(...parts: (string | null)[]): string {
+  return parts.filter(Boolean).join(', ');
 }
 
-function compose(
-  context: Context,
-  row: BookingRow,
-  subject: string,
-  paragraphs: string[],
-): BookingMail {
-  const facts = [
-    `Car: ${[row.car.name, row.plate].filter(Boolean).join(', ')}`,
-    `Station: ${[row.station.name, row.station.address].filter(Boolean).join(', ')}`,
-    `Pick up: ${mailTime(context, row.pickUpAt)}`,
-    `Return: ${mailTime(context, row.returnAt)}`,
-    `Booking number: ${row.reference}`,
-  ];
-  const help = `For help, call ${row.operator} on ${row.operatorPhone}.`;
+function cancellationTerms(context: Context, row: BookingRow): string {
+  const cost = cancellationCost({ ...row, ...timesOf(row) }, context.clock.now());
+  if (!cost) return t('carBooking.mail.cancelling.byTerms', { operator: row.operator });
 
-  return { subject, text: [`${subject}.`, facts.join('\n'), ...paragraphs, help].join('\n\n') };
+  const fee = formatMoney(cost.feeCents, row.price.currency);
+  if (cost.feeCents > 0) return t('carBooking.mail.cancelling.costs', { fee });
+  if (cost.lateFeeCents === 0) return t('carBooking.mail.cancelling.free');
+  return t('carBooking.mail.cancelling.freeUntil', { time: mailTime(context, cost.freeUntil) });
+}
+
+function costsOf(context: Context, row: BookingRow): string {
+  const { operator, price, distanceKm: km } = row;
+  const { totalCents } = carCost(price, { minutes: rentalMinutes(timesOf(row)), km });
+  const total = formatMoney(totalCents, price.currency);
+
+  const estimate = t('carBooking.mail.estimate', { operator, total, km: formatNumber(km) });
+  return `${estimate} ${cancellationTerms(context, row)}`;
+}
+
+function compose(context: Context, row: BookingRow, news: News, paragraphs: string[]): BookingMail {
+  const { operator, operatorPhone: phone, reference } = row;
+  const subject = t(`carBooking.mail.subject.${news}`, { operator });
+  const facts = t('carBooking.mail.facts', {
+    car: listed(row.car.name, row.plate),
+    station: listed(row.station.name, row.station.address),
+    pickUp: mailTime(context, row.pickUpAt),
+    back: mailTime(context, row.returnAt),
+    reference,
+  });
+  const help = t('carBooking.mail.help', { operator, phone });
+
+  return { subject, text: [`${subject}.`, facts, ...paragraphs, help].join('\n\n') };
 }
 
 function describeChanges(context: Context, before: BookingRow, row: BookingRow): string[] {
-  const formerCar = [before.car.name, before.plate].filter(Boolean).join(', ');
-  const sentences: Record<OperatorChange, () => string> = {
-    station: () => `The station is now ${row.station.name}, and no longer ${before.station.name}.`,
-    car: () => `You get another car in place of the ${formerCar}.`,
-    times: () =>
-      `The times have changed. They were ${mailTime(context, before.pickUpAt)} to ${mailTime(context, before.returnAt)}.`,
-    price: () => 'The price has gone up.',
-  };
-  return operatorChangesBetween(before, row).map(change => sentences[change]());
+  return operatorChangesBetween(before, row).map(change =>
+    t(`carBooking.mail.change.${change}`, {
+      station: row.station.name,
+      formerStation: before.station.name,
+      formerCar: listed(before.car.name, before.plate),
+      formerPickUp: mailTime(context, before.pickUpAt),
+      formerReturn: mailTime(context, before.returnAt),
+    }),
+  );
 }
 
 export function expiryMail(context: Context, open: BookingRow[]): BookingMail {
-  const { name, phone } = context.profile;
-  const subject = `Your link to ${name} has expired`;
-  const bookings = open.map(
-    row => `${row.car.name} at ${row.station.name}, ${mailTime(context, row.pickUpAt)}`,
+  const { name: operator, phone } = context.profile;
+  const bookings = open.map(({ car, station, pickUpAt }) =>
+    t('carBooking.mail.expiry.booking', {
+      car: car.name,
+      station: station.name,
+      pickUp: mailTime(context, pickUpAt),
+    }),
   );
 
   const paragraphs = [
-    `${subject}, so Halto no longer checks these bookings:`,
+    t('carBooking.mail.expiry.lead', { operator }),
     bookings.join('\n'),
-    `They are not cancelled by this, but we cannot tell you if ${name} changes or cancels them. Link your account again under Sharing in the app.`,
-    `For help, call ${name} on ${phone}.`,
+    t('carBooking.mail.expiry.advice', { operator }),
+    t('carBooking.mail.help', { operator, phone }),
   ];
-  return { subject, text: paragraphs.join('\n\n') };
+  return {
+    subject: t('carBooking.mail.expiry.subject', { operator }),
+    text: paragraphs.join('\n\n'),
+  };
 }
 
 /** What the rider is mailed when a booking changes, if anything. Instructions never go by mail. */
@@ -81,28 +96,19 @@ export function mailAbout(context: Context, before: Lease, row: BookingRow): Boo
   const changes = describeChanges(context, before, row);
   if (before.status !== 'confirming' && changes.length > 0) {
     const costs = row.status === 'confirmed' ? [costsOf(context, row)] : [];
-    return compose(context, row, `${row.operator} has changed your booking`, [
-      ...changes,
-      ...costs,
-    ]);
+    return compose(context, row, 'changed', [...changes, ...costs]);
   }
   if (before.status === row.status || row.refusedAtOnce) return null;
 
-  if (row.failure) {
-    return compose(context, row, 'Your car could not be booked', [
-      describeFailure(row.failure, row.operator).message,
-    ]);
-  }
+  if (row.failure)
+    return compose(context, row, 'failed', [describeFailure(row.failure, row.operator).message]);
   if (before.status === 'confirming') {
-    const paragraphs = [...changes, 'Return the car to the same station.', costsOf(context, row)];
-    return compose(context, row, 'Your car is booked', paragraphs);
+    const paragraphs = [...changes, t('carBooking.mail.sameStation'), costsOf(context, row)];
+    return compose(context, row, 'booked', paragraphs);
   }
   if (row.status !== 'cancelled') return null;
 
   // A rider whose request got no answer does not know yet that it worked.
-  if (row.cancelAskedAt)
-    return before.riderWaits ? null : compose(context, row, 'Your booking is cancelled', []);
-
-  const advice = 'If you still need a car, you can book another in Halto.';
-  return compose(context, row, `${row.operator} has cancelled your booking`, [advice]);
+  if (row.cancelAskedAt) return before.riderWaits ? null : compose(context, row, 'cancelled', []);
+  return compose(context, row, 'cancelledByOperator', [t('carBooking.mail.bookAnother')]);
 }

@@ -1,4 +1,4 @@
-import { isOpenCarBooking, MOST_LISTED_CAR_BOOKINGS, type CarBooking } from '@halto/contract';
+import { isOpenCarBooking, MOST_LISTED_CAR_BOOKINGS, t, type CarBooking } from '@halto/contract';
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { advisoryLock } from '../../../db/locks';
@@ -110,6 +110,6 @@ export function listBookings(services: Services, userId: string): Promise<CarBoo
 /** Another customer's booking is refused just like one that does not exist. */
 export async function storedBooking(services: Services, bookingId: BookingId): Promise<CarBooking> {
   const [booking] = await selectBookings(services, bookingWith(bookingId));
-  if (!booking) throw customRefusal('booking_not_found', 'This booking was not found.');
+  if (!booking) throw customRefusal('booking_not_found', t('carBooking.notFound'));
   return booking;
 }

@@ -1,3 +1,4 @@
+import { currentLanguage } from '@halto/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { withDeadline } from '../deadline';
@@ -17,17 +18,19 @@ const REFRESH_BEFORE_EXPIRY_MS = 30_000;
 /** Calls to the operator in one customer's name, all under one deadline. */
 export interface Access {
   externalId: string;
+  language: string;
   call<Answer>(send: (caller: Caller) => Promise<Answer>): Promise<Answer>;
 }
 
 interface AccessOptions extends Grant {
+  language?: string;
   deadline: AbortSignal;
   refresh(stale: Tokens): Promise<Tokens>;
 }
 
 export function createAccess(
   { log }: Context,
-  { externalId, tokens, deadline, refresh }: AccessOptions,
+  { externalId, tokens, language = currentLanguage(), deadline, refresh }: AccessOptions,
 ): Access {
   let current = tokens;
   let isStale = (tokens.expiresAt ?? Infinity) < Date.now() + REFRESH_BEFORE_EXPIRY_MS;
@@ -35,11 +38,12 @@ export function createAccess(
   const attempt: Access['call'] = async send => {
     if (isStale) current = await withDeadline(deadline, refresh(current));
     isStale = false;
-    return send({ externalId, accessToken: current.accessToken, deadline });
+    return send({ externalId, accessToken: current.accessToken, language, deadline });
   };
 
   return {
     externalId,
+    language,
     async call(send) {
       try {
         return await attempt(send);
@@ -104,7 +108,7 @@ async function refreshLink(context: Context, userId: string, stale: Grant): Prom
 /** Never use the access inside a transaction: a refresh must commit by itself. */
 export async function openAccess(
   context: Context,
-  { userId, externalId }: { userId: string; externalId?: string },
+  { userId, externalId, language }: { userId: string; externalId?: string; language?: string },
   deadline: AbortSignal,
 ): Promise<Access> {
   const [link] = await context.db.select().from(linkedAccounts).where(linkOf(context, userId));
@@ -112,6 +116,7 @@ export async function openAccess(
 
   return createAccess(context, {
     ...grant,
+    language,
     deadline,
     refresh: tokens =>
       context.refreshes.share(tokens, () => refreshLink(context, userId, { ...grant, tokens })),

@@ -54,7 +54,7 @@ async function removeLink(
   context: Context,
   transaction: Queryable,
   userId: string,
-  cancelCommand: BookingRow[],
+  toCancel: BookingRow[],
 ): Promise<void> {
   const [link] = await transaction
     .delete(linkedAccounts)
@@ -64,7 +64,7 @@ async function removeLink(
   if (!tokens) return;
 
   const { externalId } = link;
-  const referencesToCancel = cancelCommand
+  const referencesToCancel = toCancel
     .filter(row => row.externalId === externalId)
     .map(row => row.reference);
   await queueEndedLink(context, transaction, { externalId, tokens, referencesToCancel });

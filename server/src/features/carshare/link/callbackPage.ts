@@ -1,17 +1,23 @@
+import { currentLanguage, t } from '@halto/contract';
+import { html } from 'hono/html';
 import type { Api } from '../../../http/api';
+import { APP_NAME } from '../../../language';
 
 const CALLBACK_PATH = '/linked-accounts/callback';
 
-const PAGE = `<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Halto</title>
-<main style="font: 16px/1.5 system-ui, sans-serif; margin: 4rem 1.5rem; text-align: center">
-<h1 style="font-size: 1.25rem">Back to Halto</h1>
-<p>An account is linked only in the Halto app that asked for it. You can close this page.</p>
-</main>
-</html>`;
+function page(): ReturnType<typeof html> {
+  return html`<!doctype html>
+    <html lang="${currentLanguage()}">
+      <meta charset="utf-8" />
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <meta name="color-scheme" content="light dark" />
+      <title>${APP_NAME}</title>
+      <main style="font: 16px/1.5 system-ui, sans-serif; margin: 4rem 1.5rem; text-align: center">
+        <h1 style="font-size: 1.25rem">${t('carBooking.callback.title')}</h1>
+        <p>${t('carBooking.callback.text')}</p>
+      </main>
+    </html>`;
+}
 
 export function redirectUriOf(publicUrl: string): string {
   return new URL(publicUrl + CALLBACK_PATH).href;
@@ -23,7 +29,7 @@ export function redirectUriOf(publicUrl: string): string {
  */
 export function serveCallbackPage(api: Api): void {
   api.pages.get(CALLBACK_PATH, context =>
-    context.html(PAGE, 200, {
+    context.html(page(), 200, {
       'Referrer-Policy': 'no-referrer',
       'Content-Security-Policy':
         "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'self'",

@@ -70,6 +70,8 @@ export interface Grant {
 export interface Caller {
   externalId: string;
   accessToken: string;
+  /** For the operator's own words. */
+  language: string;
   deadline: AbortSignal;
 }
 

@@ -1,3 +1,4 @@
+import { currentLanguage } from '@halto/contract';
 import * as oidc from 'openid-client';
 import { z } from 'zod';
 import type { Log } from '../../../log';
@@ -136,6 +137,7 @@ async function authorizationUrl(
     scope: ['openid', ...(knowsOffline ? ['offline_access'] : []), ...extraScopes].join(' '),
     // Without it, offline_access is dropped and no refresh token comes.
     prompt: 'consent',
+    ui_locales: currentLanguage(),
     ...signInParameters,
     redirect_uri: redirectUri,
     state,

@@ -1,5 +1,6 @@
 import { carOffersApi, regionApi, stationsApi } from '@halto/contract';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { createApiClient } from '../../../../../test/server/apiClient';
 import { startTestServer } from '../../../../../test/server/testServer';
 import { listen } from '../../../http/listen';
 import { GbfsFeed } from '../gbfs/GbfsFeed';
@@ -58,6 +59,28 @@ beforeAll(async () => {
 beforeEach(() => publish([2, 0, -1, 'closed']));
 afterEach(() => vi.restoreAllMocks());
 afterAll(() => server.close().then(host.close));
+
+test("a station is named in the rider's language, or else in English, or else as the feed has it", async () => {
+  const names = [
+    { en: 'Market', 'de-AT': 'Markt' },
+    { fr: 'Gare', de: ' ', en: 'Station' },
+    { fr: 'Mairie' },
+  ];
+  names.forEach((name, index) => {
+    files['station_information'].stations[index].name = Object.entries(name).map(
+      ([language, text]) => ({ language, text }),
+    );
+  });
+  await refresh();
+
+  async function namesIn(language) {
+    const guest = createApiClient(server.url, { 'accept-language': language });
+    const { stations } = await guest.call(stationsApi.nearby, { query: HERE });
+    return stations.map(({ name }) => name);
+  }
+  expect(await namesIn('de')).toEqual(['Markt', 'Station', 'Mairie', 'Station 3']);
+  expect(await namesIn('en')).toEqual(['Market', 'Station', 'Mairie', 'Station 3']);
+});
 
 test('finds stations by distance, by box and by id', async () => {
   const { guest } = server;

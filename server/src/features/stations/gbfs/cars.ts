@@ -1,4 +1,5 @@
-import type { Car } from '@halto/contract';
+import { t, type Car, type MobilityKind } from '@halto/contract';
+import { translated } from './fields';
 import type { Row } from './files';
 
 /** In milliseconds since the epoch. `until` is Infinity for a slot with no end. */
@@ -24,8 +25,9 @@ const FUELS = new Map<string | null, Car['fuel']>([
 
 const GEARBOXES = ['automatic', 'manual'] as const;
 
-export function modelName(type: Row<'vehicle_types'> | undefined): string | null {
-  return [type?.make, type?.model].filter(Boolean).join(' ') || (type?.name ?? null);
+export function modelName(type: Row<'vehicle_types'> | undefined, kind: MobilityKind): string {
+  const model = [type?.make, type?.model].flatMap(part => (part ? translated(part) : []));
+  return model.join(' ') || translated(type?.name ?? t(`carBooking.unnamed.${kind}`));
 }
 
 /** Feeds may cut one free time into several slots, such as one for each day. */
@@ -47,13 +49,14 @@ export function toStationCar(
   vehicle: Row<'vehicle_availability'>,
   type: Row<'vehicle_types'> | undefined,
 ): StationCar {
-  const name = modelName(type) ?? 'Car';
+  const name = modelName(type, 'carshare');
+  const typeName = type?.name ? translated(type.name) : null;
 
   return {
     car: {
       id: vehicle.vehicle_id,
       name,
-      carClass: type && type.name !== name ? type.name : null,
+      carClass: typeName === name ? null : typeName,
       seats: type?.rider_capacity || null,
       gearbox: GEARBOXES.find(gearbox => type?.vehicle_accessories?.includes(gearbox)) ?? null,
       fuel: FUELS.get(type?.propulsion_type ?? null) ?? null,

@@ -1,4 +1,11 @@
-import { instantSchema, latitudeSchema, longitudeSchema } from '@halto/contract';
+import {
+  currentLanguage,
+  DEFAULT_LANGUAGE,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  type Language,
+} from '@halto/contract';
 import { z } from 'zod';
 import { oneLine } from '../../../feeds/oneLine';
 
@@ -39,15 +46,34 @@ export const instant = z
   .transform(value => new Date(value))
   .pipe(z.date());
 
-const translations = z
-  .array(z.object({ text: z.string(), language: z.string().catch('') }))
-  .min(1)
-  .transform(list => (list.find(({ language }) => /^en\b/i.test(language)) ?? list[0]).text);
-
-export const text = z
-  .union([z.string(), z.number().transform(String), translations])
+const words = z
+  .union([z.string(), z.number().transform(String)])
   .transform(oneLine)
   .pipe(z.string().min(1));
+
+const translation = z.object({
+  text: words,
+  language: z
+    .string()
+    .catch('')
+    .transform(tag => tag.toLowerCase().split('-')[0]),
+});
+
+const translations = z
+  .array(optional(translation))
+  .transform(list => list.filter(one => one !== null))
+  .refine(list => list.length > 0);
+
+export const text = z.union([words, translations]);
+
+/** In the current language, or else in English, or else as the feed gives it first. */
+export function translated(given: z.output<typeof text>): string {
+  if (typeof given === 'string') return given;
+
+  const textIn = (wanted: Language): string | undefined =>
+    given.find(({ language }) => language === wanted)?.text;
+  return textIn(currentLanguage()) ?? textIn(DEFAULT_LANGUAGE) ?? given[0].text;
+}
 
 export const offerUrl = optional(
   z.object({ web: z.url({ protocol: /^https$/, normalize: true }) }).transform(({ web }) => web),

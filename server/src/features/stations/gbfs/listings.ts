@@ -1,5 +1,6 @@
 import type { MobilityKind, MobilityStation } from '@halto/contract';
 import { modelName, toStationCar, type StationCar } from './cars';
+import { translated } from './fields';
 import type { GbfsFiles, Row } from './files';
 import type { FeedSource } from './GbfsFeed';
 
@@ -74,6 +75,8 @@ function stationListings(system: System): Listing[] {
 
     const station: MobilityStation = {
       ...place,
+      name: translated(place.name),
+      address: place.address && translated(place.address),
       id: `${source.id}:${operatorId}`,
       kind: source.kind,
       operator,
@@ -107,7 +110,7 @@ function vehicleListings(system: System): Listing[] {
       id: `${source.id}:${operatorId}`,
       kind,
       operator,
-      name: modelName(type) ?? (kind === 'bike' ? 'Bike' : 'Car'),
+      name: modelName(type, kind),
       address: null,
       lat,
       lon,
@@ -123,12 +126,12 @@ function vehicleListings(system: System): Listing[] {
   });
 }
 
-/** Joins a feed's files into its stations and lone vehicles, by our id. */
+/** Joins a feed's files into its stations and lone vehicles, by our id, in the current language. */
 export function listingsOf(source: System['source'], files: GbfsFiles): Map<string, Listing> {
   const system: System = {
     source,
     files,
-    operator: files.system_information?.rows[0].name ?? source.id,
+    operator: translated(files.system_information?.rows[0].name ?? source.id),
     types: new Map(files.vehicle_types?.rows.map(row => [row.vehicle_type_id, row])),
   };
 

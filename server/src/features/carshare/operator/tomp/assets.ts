@@ -1,4 +1,4 @@
-import { carPartSchema, type Car, type CarDamage } from '@halto/contract';
+import { carPartSchema, t, type Car, type CarDamage } from '@halto/contract';
 import { z } from 'zod';
 import { anyCarId, type OperatorCar } from '../CarshareOperator';
 import { detail, idSchema, readableItems, words } from './fields';
@@ -71,7 +71,7 @@ export function toOperatorCar(
 
   const car: Car = {
     id: asset?.id ?? anyCarId(type.id),
-    name: model || (own?.name ?? shared?.name ?? 'Car'),
+    name: model || (own?.name ?? shared?.name ?? t('carBooking.unnamed.carshare')),
     carClass: type.assetSubClass ?? null,
     seats: own?.persons ?? shared?.persons ?? null,
     gearbox: GEARBOXES.get(own?.gearbox ?? shared?.gearbox) ?? null,

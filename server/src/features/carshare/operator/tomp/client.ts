@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CarshareSettings } from '../../../../settings/carshare';
-import { OperatorFault, type FaultKind } from '../CarshareOperator';
+import { OperatorFault, type Caller, type FaultKind } from '../CarshareOperator';
 
 const FAULT_KINDS: Record<number, FaultKind | undefined> = {
   400: 'invalid',
@@ -31,7 +31,7 @@ interface TompCall<Answer> {
 }
 
 export type TompClient = <Answer>(
-  caller: { accessToken?: string; deadline: AbortSignal },
+  caller: Pick<Caller, 'language' | 'deadline'> & Partial<Caller>,
   call: TompCall<Answer>,
 ) => Promise<Answer>;
 
@@ -41,7 +41,7 @@ export function createTompClient({
   maasId,
   apiVersion,
 }: CarshareSettings['tomp']): TompClient {
-  return async ({ accessToken, deadline }, { method, path, body, answer }) => {
+  return async ({ accessToken, language, deadline }, { method, path, body, answer }) => {
     const response = await fetch(url + path, {
       method,
       signal: deadline,
@@ -53,7 +53,7 @@ export function createTompClient({
         'maas-id': maasId,
         'X-API-Key': apiKey,
         Accept: 'application/json',
-        'Accept-Language': 'en',
+        'Accept-Language': language === 'en' ? language : `${language}, en;q=0.5`,
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         ...(body && { 'Content-Type': 'application/json' }),
       },
@@ -87,10 +87,8 @@ async function readAnswer<Answer>(response: Response, schema: z.ZodType<Answer>)
   const parsed = schema.safeParse(body);
   if (parsed.success) return parsed.data;
 
-  const [{ path, message }] = parsed.error.issues;
-  throw new OperatorFault(
-    'unavailable',
-    `Its answer is not TOMP at "${path.join('.')}": ${message}`,
-    { replyLost: true },
-  );
+  const [{ path, code }] = parsed.error.issues;
+  throw new OperatorFault('unavailable', `Its answer is not TOMP at "${path.join('.')}": ${code}`, {
+    replyLost: true,
+  });
 }

@@ -1,4 +1,4 @@
-import type { RentalTimes } from '@halto/contract';
+import { currentLanguage, type RentalTimes } from '@halto/contract';
 import { z } from 'zod';
 import type { CarshareSettings } from '../../../../settings/carshare';
 import {
@@ -149,7 +149,8 @@ export function tompBookings(
       post(caller, `${bookingPath(reference)}/events`, { operation, origin });
 
   return {
-    inquire: (rental, deadline) => plan(tomp, { deadline }, '/planning/inquiries', rental),
+    inquire: (rental, deadline) =>
+      plan(tomp, { language: currentLanguage(), deadline }, '/planning/inquiries', rental),
     async offer(caller, rental) {
       const options = await plan(tomp, caller, '/planning/offers', rental);
       return options.flatMap(({ reference, ...option }) =>
