@@ -236,3 +236,38 @@ test('find by time, book, unlock, report a problem, way back, return', async ({
     { state: 'FINISHED', reports: ['The left mirror is cracked.'] },
   ]);
 });
+
+test("a car is booked in German, with the operator's words, reminders and mail", async ({
+  page,
+  phone,
+  rider,
+  backstage,
+}) => {
+  await linkAccount(rider, TEST_CUSTOMER);
+  await phone.set({ language: 'de' });
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Sharing' }).click();
+
+  await button(page, 'Auto finden').click();
+  await button(page, /^Abholung:/).click();
+  await phone.pickTime({ date: '2027-01-09', time: '14:00' });
+  await page.getByRole('checkbox', { name: 'Kleinwagen' }).click();
+  await button(page, /^Renault Zoe.*280 Kilometer Reichweite.*4,80\s€.*Theaterplatz/).click();
+  await expect(shown(page, /^25 km à 0,28\s€\/km$/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Zahlungspflichtig buchen').click();
+
+  for (const text of ['Bestätigt', 'Sa, 9. Jan. 14:00', /^Beginnt in 4 Tagen/, /^Die Ladekarte/])
+    await expect(shown(page, text)).toBeVisible();
+  await expectAccessible(page);
+  await expectReminders(phone, 'Ihr Auto ist ab 14:00 bereit', 'Auto bis 16:00 zurückgeben');
+
+  await backstage.runJobs();
+  await expect.poll(backstage.inbox).toContainEqual(
+    expect.objectContaining({
+      to: rider.user.email,
+      subject: 'Ihr Auto ist gebucht',
+      text: expect.stringMatching(/Abholung: Sa, 9\. Jan\. 2027, 14:00.*11,80\s€ für 25 km/s),
+    }),
+  );
+});

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/ui';
@@ -13,7 +14,7 @@ export function CallButton({ operator, phone }: Hotline): ReactElement {
 
   return (
     <Button
-      label={`Call ${operator}`}
+      label={t('sharing.label.callOperator', { operator })}
       icon={Phone}
       variant="secondary"
       compact

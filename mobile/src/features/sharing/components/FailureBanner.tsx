@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -15,7 +16,7 @@ interface FailureBannerProps extends Hotline {
 export function FailureBanner({ title, error, operator, phone }: FailureBannerProps): ReactElement {
   const { dial } = useOutsideLinks();
   const message =
-    error.code === 'link_expired' ? `Your link to ${operator} has expired.` : error.message;
+    error.code === 'link_expired' ? t('sharing.link.hasExpired', { operator }) : error.message;
 
   return (
     <Banner
@@ -23,7 +24,7 @@ export function FailureBanner({ title, error, operator, phone }: FailureBannerPr
       icon={error.noConnection ? WifiOff : CircleAlert}
       title={title}
       message={message}
-      action={{ label: 'Call', onPress: () => dial(phone) }}
+      action={{ label: t('sharing.label.call'), onPress: () => dial(phone) }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -5,17 +6,25 @@ import { Divider, ListRow, Text } from '../../../components/ui';
 import { isMyLocation } from '../../../utils';
 import type { NearPlace } from '../hooks/useNearPlace';
 
+function describeNear({ near, isCentre }: NearPlace): string {
+  if (!near) return t('sharing.near.choose');
+  if (isMyLocation(near)) return t('sharing.near.me');
+  return t(isCentre ? 'sharing.near.centre' : 'sharing.near.place', { place: near.name });
+}
+
 /** Where a list of stations or cars is centred, and the ways to change that. */
-export function NearRows({ near, onChoosePlace, onLocate }: NearPlace): ReactElement {
+export function NearRows(props: NearPlace): ReactElement {
+  const { onChoosePlace, onLocate } = props;
+
   return (
     <>
       <ListRow
         icon={MapPin}
         iconColor="primary"
-        title={near ? `Near ${isMyLocation(near) ? 'my location' : near.name}` : 'Choose a place'}
+        title={describeNear(props)}
         trailing={
           <Text variant="strong" color="primary">
-            Change
+            {t('sharing.near.change')}
           </Text>
         }
         chevron={false}
@@ -27,7 +36,7 @@ export function NearRows({ near, onChoosePlace, onLocate }: NearPlace): ReactEle
           <ListRow
             icon={LocateFixed}
             iconColor="primary"
-            title="Show stations near me"
+            title={t('sharing.near.locate')}
             onPress={onLocate}
           />
         </>

@@ -1,4 +1,4 @@
-import type { CarBooking, Leg } from '@halto/contract';
+import { t, type CarBooking, type Leg } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -16,20 +16,20 @@ interface RentalBarViewProps {
 }
 
 function warningOf({ booking, drive }: RentalBarViewProps, now: Date): string | null {
-  if (now > new Date(booking.returnAt)) return 'Your car is overdue';
-  if (!booking.linked) return 'Your booking is no longer checked';
+  if (now > new Date(booking.returnAt)) return t('sharing.bar.overdue');
+  if (!booking.linked) return t('sharing.bar.unchecked');
 
   const advice = drive && adviseOnReturn(booking, drive, now);
   if (advice && advice.urgency !== 'later') return advice.title;
-  return booking.operatorChanges.length > 0 ? 'Your booking has changed' : null;
+  return booking.operatorChanges.length > 0 ? t('sharing.bar.changed') : null;
 }
 
 function headlineOf({ status, pickUpAt, returnAt }: CarBooking, now: Date): string {
-  if (status === 'started') return `Return your car by ${timeSeenFrom(now, returnAt)}`;
+  if (status === 'started') return t('sharing.bar.returnBy', { time: timeSeenFrom(now, returnAt) });
 
   return now < new Date(pickUpAt)
-    ? `Your car is ready at ${timeSeenFrom(now, pickUpAt)}`
-    : `The car is yours until ${timeSeenFrom(now, returnAt)}`;
+    ? t('sharing.bar.readyAt', { time: timeSeenFrom(now, pickUpAt) })
+    : t('sharing.bar.yoursUntil', { time: timeSeenFrom(now, returnAt) });
 }
 
 export function RentalBarView(props: RentalBarViewProps): ReactElement {
@@ -44,7 +44,7 @@ export function RentalBarView(props: RentalBarViewProps): ReactElement {
       background="carBar"
       headline={warning ?? headlineOf(booking, now)}
       note={dotted(booking.car.name, booking.plate, booking.station.name)}
-      action="open booking"
+      action={t('sharing.bar.open')}
       onPress={onOpen}
     />
   );

@@ -1,4 +1,4 @@
-import type { NearbyStation } from '@halto/contract';
+import { t, type NearbyStation } from '@halto/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import CarFront from 'lucide-react-native/icons/car-front';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -10,16 +10,10 @@ import { NearRows } from './NearRows';
 import { StationRow } from './StationRow';
 
 const KINDS = [
-  { value: undefined, label: 'All' },
-  { value: 'carshare', label: 'Cars', icon: CarFront },
-  { value: 'bike', label: 'Bikes', icon: Bike },
+  { value: undefined, label: 'sharing.stations.all' },
+  { value: 'carshare', label: 'sharing.stations.cars', icon: CarFront },
+  { value: 'bike', label: 'sharing.stations.bikes', icon: Bike },
 ] as const;
-
-const NOTHING_FOUND = {
-  all: 'No shared cars or bikes',
-  carshare: 'No shared cars',
-  bike: 'No shared bikes',
-};
 
 interface StationListProps extends NearbyStations {
   onOpen: (station: NearbyStation) => void;
@@ -29,11 +23,16 @@ export function StationList(props: StationListProps): ReactElement {
   const { kind, stations, onKind, onOpen } = props;
 
   return (
-    <Section title="Stations">
+    <Section title={t('sharing.stations.title')}>
       <List>
         <NearRows {...props} />
       </List>
-      <ChipGroup label="Kind of station" options={KINDS} value={kind} onChange={onKind} />
+      <ChipGroup
+        label={t('sharing.stations.kind')}
+        options={KINDS.map(option => ({ ...option, label: t(option.label) }))}
+        value={kind}
+        onChange={onKind}
+      />
       <QueryState query={stations} asOf={null} compact>
         {found =>
           found.stations.length > 0 ? (
@@ -45,8 +44,8 @@ export function StationList(props: StationListProps): ReactElement {
           ) : (
             <EmptyState
               icon={MapPinOff}
-              title={NOTHING_FOUND[kind ?? 'all']}
-              message="No operator lists any around here at the moment. Try another place."
+              title={t(`sharing.stations.none.${kind ?? 'all'}`)}
+              message={t('sharing.stations.noneText')}
             />
           )
         }

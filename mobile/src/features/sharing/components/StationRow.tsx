@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DataAge } from '../../../components/common';
 import { ListRow, Text } from '../../../components/ui';
 import { useTheme } from '../../../theme/useTheme';
-import { dotted, formatDistance, spoken } from '../../../utils';
+import { aloud, dotted, formatDistance } from '../../../utils';
 import { describeAvailability } from '../utils/stationWords';
 import { StationTile } from './StationTile';
 
@@ -16,16 +16,16 @@ export function StationRow({ station, onPress }: StationRowProps): ReactElement 
   const { tones } = useTheme();
   const { name, kind, operator, distanceMetres } = station;
   const { label, tone } = describeAvailability(station);
-  const distance = distanceMetres != null && formatDistance(distanceMetres);
+  const distance = (): string | false => distanceMetres != null && formatDistance(distanceMetres);
 
   return (
     <ListRow
-      aria-label={spoken(name, operator, label, distance)}
+      aria-label={aloud(() => [name, operator, label, distance()])}
       leading={<StationTile kind={kind} />}
       title={name}
       subtitle={
         <>
-          <Text variant="caption">{dotted(operator, distance)}</Text>
+          <Text variant="caption">{dotted(operator, distance())}</Text>
           <Text variant="captionStrong" style={{ color: tones[tone].text }}>
             {label}
           </Text>

@@ -2,6 +2,7 @@ import {
   allowedPickUps,
   allowedReturns,
   fitRentalTimes,
+  t,
   type RentalLimits,
   type RentalTimes,
 } from '@halto/contract';
@@ -87,7 +88,7 @@ export function TimesCard({
       {children}
       <View style={styles.times}>
         <TimeField
-          title="Pick up"
+          title={t('sharing.label.pickUp')}
           fixed={earliestReturn !== undefined}
           value={new Date(times.pickUpAt)}
           minimum={pickUps.earliest}
@@ -97,7 +98,7 @@ export function TimesCard({
         />
         <View style={styles.divider} />
         <TimeField
-          title="Return"
+          title={t('sharing.label.return')}
           value={new Date(times.returnAt)}
           minimum={earliestReturn ?? returns.earliest}
           maximum={returns.latest}

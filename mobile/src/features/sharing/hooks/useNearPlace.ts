@@ -1,4 +1,4 @@
-import type { Place } from '@halto/contract';
+import { t, type Place } from '@halto/contract';
 import { useState } from 'react';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { useSentPosition } from '../../../hooks/useSentPosition';
@@ -10,6 +10,8 @@ export interface NearPlace {
   near: Place | null;
   /** Set when `near` is the rider's own choice. */
   chosen?: Place;
+  /** Set when `near` is the region's centre, under the region's name. */
+  isCentre?: boolean;
   onChoosePlace: () => void;
   /** Given while the rider has not been asked for their position. */
   onLocate?: () => void;
@@ -24,14 +26,15 @@ export function useNearPlace(initial?: Place, stepMetres = 0): NearPlace {
   const [chosen, setChosen] = useState(initial);
 
   async function choosePlace(): Promise<void> {
-    const place = await pickPlace({ title: 'Near' });
+    const place = await pickPlace({ title: t('sharing.near.title') });
     if (place) setChosen(isMyLocation(place) ? undefined : place);
   }
 
-  const centre = region && placeAt(region.centre, `the centre of ${region.name}`);
+  const centre = region && placeAt(region.centre, region.name);
   return {
     near: chosen ?? (position ? myLocation(position) : centre),
     chosen,
+    isCentre: !chosen && !position,
     onChoosePlace: choosePlace,
     onLocate: permission === 'undetermined' && !chosen ? locate : undefined,
   };

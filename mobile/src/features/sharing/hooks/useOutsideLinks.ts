@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { showToast } from '../../../components/ui';
 import { useDevice } from '../../../device';
 
@@ -13,8 +14,9 @@ export function useOutsideLinks(): OutsideLinks {
     void device.openUrl(url).catch(() => showToast(otherwise));
 
   return {
-    openPage: url => open(url, 'This page could not be opened.'),
+    openPage: url => open(url, t('sharing.outside.noBrowser')),
     // A "(0)" after the country code is written, but not dialled.
-    dial: phone => open(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`, `Call ${phone} from a phone.`),
+    dial: phone =>
+      open(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`, t('sharing.outside.noDialler', { phone })),
   };
 }

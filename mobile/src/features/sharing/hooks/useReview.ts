@@ -7,6 +7,7 @@ import {
   linkedAccountsApi,
   needsLink,
   rentalsOverlap,
+  t,
   type CarBooking,
   type CarPrice,
 } from '@halto/contract';
@@ -99,7 +100,7 @@ export function useReview(
     );
 
     if (!navigation.isFocused())
-      showToast(`Your booking of the ${draft.car.name} is not confirmed.`);
+      showToast(t('sharing.review.notConfirmed', { car: draft.car.name }));
     else if (code === 'price_changed') await ownPrice.askAgain();
     else if (code && needsLink(code)) await link();
   }

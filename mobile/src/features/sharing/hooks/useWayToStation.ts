@@ -2,6 +2,7 @@ import {
   carActions,
   journeysApi,
   routingPreferencesOf,
+  t,
   type CarBooking,
   type Place,
   type RoutingPreferences,
@@ -49,7 +50,7 @@ export function useWayToStation(): { run: (goal: Goal) => void; pending: boolean
     // A position can take so long that the rider has gone elsewhere.
     if (!navigation.isFocused()) return null;
 
-    return here ? myLocation(here) : pickPlace({ title: 'From' });
+    return here ? myLocation(here) : pickPlace({ title: t('sharing.label.from') });
   }
 
   return useAction(async ({ station, booking }: Goal) => {

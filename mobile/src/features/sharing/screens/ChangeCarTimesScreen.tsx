@@ -5,6 +5,7 @@ import {
   carOffersApi,
   fitRentalTimes,
   rentalsOverlap,
+  t,
   type CarBooking,
   type RentalLimits,
   type RentalTimes,
@@ -114,7 +115,7 @@ export function ChangeCarTimesScreen({
   const hasEnded = booking && carActions(booking, now).length === 0;
   const news = hasEnded
     ? describeBookingStatus(booking, now).message
-    : isDone && `Now booked for ${describeTimes(booking)}`;
+    : isDone && t('sharing.change.done', { times: describeTimes(booking) });
   const isVisible = useIsVisible();
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import {
   hasTimeRate,
+  t,
   type BusyTime,
   type CarBooking,
   type RentalLimits,
@@ -72,7 +73,7 @@ function LaterReturn({ booking, limits, times, onTimes }: FormProps): ReactEleme
         onChange={onTimes}
       />
       <ChipGroup
-        label="Extra time"
+        label={t('sharing.change.extraTime')}
         options={options}
         value={new Date(times.returnAt).toISOString()}
         onChange={returnAt => onTimes({ ...times, returnAt })}
@@ -93,7 +94,10 @@ function Form(props: FormProps): ReactElement {
   return (
     <>
       <Card>
-        <CarHeading name={booking.car.name} details={[`Booked for ${describeTimes(booking)}`]} />
+        <CarHeading
+          name={booking.car.name}
+          details={[t('sharing.change.bookedFor', { times: describeTimes(booking) })]}
+        />
         {others && <BusyStrip times={times} {...others} />}
       </Card>
       {action === 'extend' ? (
@@ -105,22 +109,31 @@ function Form(props: FormProps): ReactElement {
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={`This car is taken ${describeTimes({ pickUpAt: clash.from, returnAt: clash.until })}.`}
-          title={isStuck ? 'This booking cannot be extended' : undefined}
+          message={t('sharing.change.taken', {
+            times: describeTimes({ pickUpAt: clash.from, returnAt: clash.until }),
+          })}
+          title={isStuck ? t('sharing.change.stuck') : undefined}
         >
           {isStuck && <CallButton operator={booking.operator} phone={booking.operatorPhone} />}
         </Banner>
       )}
       <List>
-        <KeyValueRow label="Estimate so far" value={formatEstimate(booking)} />
+        <KeyValueRow label={t('sharing.change.formerEstimate')} value={formatEstimate(booking)} />
         {hasTimeRate(booking.price) ? (
-          <KeyValueRow label="New estimate" value={formatEstimate(changed)} strong />
+          <KeyValueRow
+            label={t('sharing.change.newEstimate')}
+            value={formatEstimate(changed)}
+            strong
+          />
         ) : (
-          <KeyValueRow label="New price" value={`Set by ${booking.operator}`} />
+          <KeyValueRow
+            label={t('sharing.change.newPrice')}
+            value={t('sharing.change.setBy', { operator: booking.operator })}
+          />
         )}
       </List>
       <Text variant="caption" style={styles.assurance}>
-        If {booking.operator} cannot offer these times, your booking stays as it is.{' '}
+        {t('sharing.change.assurance', { operator: booking.operator })}{' '}
         {booking.status === 'confirmed' && describeCancellation(changed, now)}
       </Text>
     </>
@@ -141,7 +154,11 @@ function Footer({ action, booking, times, saving, onSave }: FormProps): ReactEle
         />
       )}
       <Button
-        label={action === 'extend' ? `Extend until ${until}` : 'Confirm new times'}
+        label={
+          action === 'extend'
+            ? t('sharing.change.extendUntil', { until })
+            : t('sharing.change.confirm')
+        }
         busy={saving.pending}
         disabled={isSameTimes(times, booking)}
         onPress={() => onSave(times)}
@@ -155,7 +172,7 @@ export function ChangeCarTimesScreenView(props: ChangeCarTimesScreenViewProps): 
 
   return (
     <Screen
-      title={action === 'extend' ? 'Extend booking' : 'Change times'}
+      title={t(`sharing.action.${action}`)}
       onBack={onBack}
       footer={change.data && <Footer {...props} {...change.data} />}
     >

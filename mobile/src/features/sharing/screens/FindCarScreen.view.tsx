@@ -1,4 +1,10 @@
-import type { CarOperator, NearbyCar, NearbyCars, RentalTimes } from '@halto/contract';
+import {
+  t,
+  type CarOperator,
+  type NearbyCar,
+  type NearbyCars,
+  type RentalTimes,
+} from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -33,17 +39,17 @@ function Cars({ cars, times, filter, onFilter, onChoose }: ResultsProps): ReactE
     return (
       <EmptyState
         icon={CalendarX}
-        title="No car is free around here"
-        message="Try a shorter time, another day or another place."
+        title={t('sharing.find.none')}
+        message={t('sharing.find.noneText')}
       />
     );
   if (shown.length === 0) {
     return (
       <EmptyState
         icon={CalendarX}
-        title="No car of this kind is free"
-        message="Try other times, or take another kind."
-        action={{ label: 'Show all free cars', onPress: () => onFilter(ANY_CAR) }}
+        title={t('sharing.find.noneOfKind')}
+        message={t('sharing.find.noneOfKindText')}
+        action={{ label: t('sharing.find.showAll'), onPress: () => onFilter(ANY_CAR) }}
       />
     );
   }
@@ -58,7 +64,7 @@ function Cars({ cars, times, filter, onFilter, onChoose }: ResultsProps): ReactE
           onPress={() => onChoose(found)}
         />
       ))}
-      <Text variant="caption">Prices are for the time. The distance comes on top.</Text>
+      <Text variant="caption">{t('sharing.find.priceNote')}</Text>
     </>
   );
 }
@@ -72,8 +78,8 @@ function Results(props: ResultsProps): ReactElement {
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message="Not every station could be asked, so more cars may be free."
-          action={{ label: 'Retry', onPress: found.retry, busy: found.retrying }}
+          message={t('sharing.find.incomplete')}
+          action={{ label: t('sharing.find.retry'), onPress: found.retry, busy: found.retrying }}
         />
       )}
       {cars.length > 0 && <CarFilters cars={cars} filter={filter} onChange={onFilter} />}
@@ -87,7 +93,7 @@ export function FindCarScreenView(props: FindCarScreenViewProps): ReactElement {
 
   if (!search.data) {
     return (
-      <Screen title="Find a car" onBack={onBack}>
+      <Screen title={t('sharing.find.title')} onBack={onBack}>
         <QueryState query={search} />
       </Screen>
     );
@@ -95,7 +101,7 @@ export function FindCarScreenView(props: FindCarScreenViewProps): ReactElement {
 
   const { operator, times } = search.data;
   return (
-    <Screen title="Find a car" subtitle={operator.name} onBack={onBack}>
+    <Screen title={t('sharing.find.title')} subtitle={operator.name} onBack={onBack}>
       <TimesCard times={times} limits={operator.limits} onChange={onTimes}>
         <NearRows {...place} />
       </TimesCard>

@@ -1,9 +1,8 @@
-import type { CarBooking } from '@halto/contract';
+import { t, type CarBooking } from '@halto/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, List, ListRow, Screen, Text } from '../../../components/ui';
 import { dotted } from '../../../utils';
-import { PART_NAMES } from '../utils/problemWords';
 
 interface KnownDamageScreenViewProps {
   booking: CarBooking;
@@ -20,19 +19,19 @@ export function KnownDamageScreenView({
 
   return (
     <Screen
-      title="Known damage"
+      title={t('sharing.damage.title')}
       subtitle={dotted(car.name, plate)}
       onBack={onBack}
-      footer={<Button label="Report new damage" onPress={onReport} />}
+      footer={<Button label={t('sharing.damage.report')} onPress={onReport} />}
     >
       {damages?.length ? (
         <>
-          <Text>{`${operator} knows of this already. Walk round the car before you drive off, and report anything else.`}</Text>
+          <Text>{t('sharing.damage.intro', { operator })}</Text>
           <List>
             {damages.map(({ part, description }, index) => (
               <ListRow
                 key={index}
-                title={PART_NAMES[part]}
+                title={t(`sharing.damage.part.${part}`)}
                 subtitle={<Text variant="caption">{description}</Text>}
               />
             ))}
@@ -42,8 +41,8 @@ export function KnownDamageScreenView({
         <EmptyState
           icon={CircleCheck}
           tone="good"
-          title={`${operator} knows of no damage`}
-          message="Walk round the car before you drive off, and report any that you find."
+          title={t('sharing.damage.none', { operator })}
+          message={t('sharing.damage.noneText')}
         />
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { showToast } from '../../../components/ui';
@@ -20,7 +21,7 @@ export function LinkAccountScreen({ navigation, route }: ScreenProps<'LinkAccoun
     onLinked(link) {
       isLinked.current = true;
       // The review of a chosen car says it itself.
-      if (!draft) showToast(`Your ${link.operator} account is linked`);
+      if (!draft) showToast(t('sharing.link.done', { operator: link.operator }));
       if (navigation.isFocused()) navigation.goBack();
     },
   });

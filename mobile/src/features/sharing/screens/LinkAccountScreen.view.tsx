@@ -1,4 +1,4 @@
-import type { CarOperator } from '@halto/contract';
+import { t, type CarOperator } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
@@ -15,24 +15,9 @@ import type { CarDraft } from '../utils/draft';
 import { describeLinkFailure } from '../utils/linkFailures';
 import { styles } from './LinkAccountScreen.styles';
 
-const OPENINGS = {
-  first: (operator: string) => ({
-    title: `Link your ${operator} account`,
-    message: 'Link it once, then book and manage cars here.',
-  }),
-  expired: (operator: string) => ({
-    title: `Your ${operator} link has expired`,
-    message: 'Link it again to carry on. Your bookings are not affected.',
-  }),
-  otherAccount: (operator: string) => ({
-    title: `Link your other ${operator} account`,
-    message: 'This booking was made on another account than the one that is linked now.',
-  }),
-};
-
 interface LinkAccountScreenViewProps {
   operator: Remote<CarOperator | null>;
-  reason: keyof typeof OPENINGS;
+  reason: 'first' | 'expired' | 'otherAccount';
   /** Null for a guest. */
   email: string | null;
   draft?: CarDraft;
@@ -49,7 +34,9 @@ function Footer({ operator, email, reason, attempt }: KnownOperatorProps): React
 
   const buttonLabel =
     step.name === 'failure' ? describeLinkFailure(step.failure, name).buttonLabel : null;
-  const label = email ? (buttonLabel ?? `Continue to ${name}`) : 'Sign in to Halto first';
+  const label = email
+    ? (buttonLabel ?? t('sharing.link.continue', { operator: name }))
+    : t('sharing.link.signInFirst');
 
   return (
     <>
@@ -61,7 +48,7 @@ function Footer({ operator, email, reason, attempt }: KnownOperatorProps): React
       />
       {signUpUrl && reason === 'first' ? (
         <Button
-          label="Not a customer yet?"
+          label={t('sharing.link.signUp')}
           variant="link"
           onPress={() => openPage(signUpUrl)}
           style={styles.signUp}
@@ -76,7 +63,7 @@ function Body({ operator, reason, draft, attempt: { step } }: KnownOperatorProps
     <Banner
       tone="primary"
       icon={CarFront}
-      title="Your choice is saved"
+      title={t('sharing.link.choiceSaved')}
       message={describeRental(draft)}
     />
   );
@@ -95,14 +82,18 @@ function Body({ operator, reason, draft, attempt: { step } }: KnownOperatorProps
   return step.name === 'checking' ? (
     <EmptyState
       icon={Link}
-      title="Linking your account"
-      message={`Checking with ${operator.name}.`}
+      title={t('sharing.link.checking')}
+      message={t('sharing.link.checkingText', { operator: operator.name })}
     >
       <Spinner />
     </EmptyState>
   ) : (
     <>
-      <EmptyState icon={Link} {...OPENINGS[reason](operator.name)} />
+      <EmptyState
+        icon={Link}
+        title={t(`sharing.link.opening.${reason}`, { operator: operator.name })}
+        message={t(`sharing.link.openingText.${reason}`)}
+      />
       {saved}
       <LinkTerms operator={operator.name} />
     </>
@@ -116,8 +107,8 @@ export function LinkAccountScreenView(props: LinkAccountScreenViewProps): ReactE
 
   return (
     <Screen
-      title="Link account"
-      subtitle={email ? `Signed in as ${email}` : undefined}
+      title={t('sharing.link.title')}
+      subtitle={email ? t('sharing.link.signedInAs', { email }) : undefined}
       onBack={onBack}
       footer={operator.data && <Footer {...props} operator={operator.data} />}
     >
@@ -128,8 +119,8 @@ export function LinkAccountScreenView(props: LinkAccountScreenViewProps): ReactE
           {() => (
             <EmptyState
               icon={CarFront}
-              title="Cars can no longer be booked here"
-              message="Use the operator's own app, or call them."
+              title={t('sharing.link.off')}
+              message={t('sharing.link.offText')}
             />
           )}
         </QueryState>

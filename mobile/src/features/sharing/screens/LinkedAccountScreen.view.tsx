@@ -1,4 +1,4 @@
-import type { LinkedAccount } from '@halto/contract';
+import { t, type LinkedAccount } from '@halto/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -17,19 +17,9 @@ import {
 import { formatInRegion } from '../../../utils';
 import { styles } from './LinkedAccountScreen.styles';
 
-const STATUS_BANNERS = {
-  linked: {
-    tone: 'good',
-    icon: CircleCheck,
-    title: 'Linked',
-    message: 'You can book and manage cars in Halto.',
-  },
-  expired: {
-    tone: 'warning',
-    icon: Unlink,
-    title: 'Link expired',
-    message: 'Your bookings stand. Link again to manage them and to book.',
-  },
+const LOOKS = {
+  linked: { tone: 'good', icon: CircleCheck },
+  expired: { tone: 'warning', icon: Unlink },
 } as const;
 
 interface LinkedAccountScreenViewProps {
@@ -45,14 +35,20 @@ interface LinkedAccountScreenViewProps {
 function LinkFacts({ link }: { link: LinkedAccount }): ReactElement {
   return (
     <>
-      <Banner {...STATUS_BANNERS[link.status]} />
+      <Banner
+        {...LOOKS[link.status]}
+        title={t(`sharing.linked.status.${link.status}`)}
+        message={t(`sharing.linked.statusText.${link.status}`)}
+      />
       <List>
-        <KeyValueRow label="Customer number" value={link.externalId} />
-        <KeyValueRow label="Linked on" value={formatInRegion(link.linkedAt, 'dayYear')} />
+        <KeyValueRow label={t('sharing.linked.customerNumber')} value={link.externalId} />
+        <KeyValueRow
+          label={t('sharing.linked.since')}
+          value={formatInRegion(link.linkedAt, 'dayYear')}
+        />
       </List>
       <Text variant="caption" style={styles.explanation}>
-        Halto knows your customer number and the bookings you make here. Your password and payment
-        details stay with {link.operator}.
+        {t('sharing.linked.privacy', { operator: link.operator })}
       </Text>
     </>
   );
@@ -64,14 +60,16 @@ export function LinkedAccountScreenView(props: LinkedAccountScreenViewProps): Re
   const footer = link.data && (
     <>
       <ErrorBanner error={unlinking.error} />
-      {link.data.status === 'expired' && <Button label="Link again" onPress={onLink} />}
+      {link.data.status === 'expired' && (
+        <Button label={t('sharing.link.again')} onPress={onLink} />
+      )}
       {isNeeded && (
         <Text variant="caption" centred>
-          You can unlink once the booking that is under way has ended.
+          {t('sharing.linked.needed')}
         </Text>
       )}
       <Button
-        label="Unlink account"
+        label={t('sharing.linked.unlink')}
         disabled={isNeeded}
         variant="dangerLink"
         busy={unlinking.pending}
@@ -82,8 +80,8 @@ export function LinkedAccountScreenView(props: LinkedAccountScreenViewProps): Re
 
   return (
     <Screen
-      title={link.data?.operator ?? 'Linked account'}
-      subtitle="Car sharing"
+      title={link.data?.operator ?? t('sharing.linked.title')}
+      subtitle={t('sharing.label.carSharing')}
       onBack={onBack}
       footer={footer}
     >
@@ -94,9 +92,9 @@ export function LinkedAccountScreenView(props: LinkedAccountScreenViewProps): Re
           ) : (
             <EmptyState
               icon={Link}
-              title="Not linked"
-              message="Halto cannot book in your name until you link an account."
-              action={{ label: 'Link account', onPress: onLink }}
+              title={t('sharing.linked.status.none')}
+              message={t('sharing.linked.statusText.none')}
+              action={{ label: t('sharing.link.title'), onPress: onLink }}
             />
           )
         }

@@ -1,4 +1,4 @@
-import { stationsApi } from '@halto/contract';
+import { stationsApi, t } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction, useApiQuery } from '../../../api';
 import { showToast } from '../../../components/ui';
@@ -41,7 +41,7 @@ export function MobilityDetailScreen({
 
     const known = link === undefined ? await readLink(choice.operator) : link;
     if (known?.status !== 'linked') return void openLinkFlow();
-    showToast(offers.error?.message ?? 'Choose a car that is free for your times.');
+    showToast(offers.error?.message ?? t('sharing.station.chooseFree'));
   }
   const book = useAction(goToReview, { onError: error => showToast(error.message) });
 

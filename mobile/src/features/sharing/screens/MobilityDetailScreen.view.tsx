@@ -1,5 +1,6 @@
 import {
   metresBetween,
+  t,
   type MobilityStation,
   type NearbyStation,
   type Point,
@@ -45,7 +46,7 @@ function StationMap(props: { station: MobilityStation; position: Point | null })
       camera={camera}
       position={props.position}
       pins={[{ id, kind, lat, lon, label: name, selected: true }]}
-      accessibilityLabel={`Map around ${name}`}
+      accessibilityLabel={t('sharing.station.map', { station: name })}
     />
   );
 }
@@ -64,10 +65,15 @@ function BookingFooter(props: MobilityDetailScreenViewProps): ReactElement {
       )}
       <Row wrap>
         {offersLink && (
-          <Button label="Link account" variant="secondary" onPress={onLink} style={styles.action} />
+          <Button
+            label={t('sharing.link.title')}
+            variant="secondary"
+            onPress={onLink}
+            style={styles.action}
+          />
         )}
         <Button
-          label="Book vehicle"
+          label={t('sharing.station.book')}
           busy={booking || (fetching && !error)}
           onPress={onBook}
           style={styles.action}
@@ -108,17 +114,25 @@ export function MobilityDetailScreenView(props: MobilityDetailScreenViewProps): 
   const distance = station && position && formatDistance(metresBetween(position, station));
 
   const offerButton = offerUrl ? (
-    <Button label="Open offer" icon={ExternalLink} onPress={() => openPage(offerUrl)} />
+    <Button
+      label={t('sharing.station.openOffer')}
+      icon={ExternalLink}
+      onPress={() => openPage(offerUrl)}
+    />
   ) : null;
 
   return (
     <Screen
-      title={station?.name ?? 'Station'}
+      title={station?.name ?? t('sharing.label.station')}
       subtitle={dotted(station?.operator, station?.address, distance)}
       onBack={onBack}
       actions={
         station && (
-          <IconButton icon={Route} label="Take me there" onPress={() => onPlanJourney(station)} />
+          <IconButton
+            icon={Route}
+            label={t('sharing.station.wayThere')}
+            onPress={() => onPlanJourney(station)}
+          />
         )
       }
       hero={station && <StationMap station={station} position={position} />}

@@ -1,4 +1,4 @@
-import type { CarBooking } from '@halto/contract';
+import { t, type CarBooking } from '@halto/contract';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, List, Screen, Section } from '../../../components/ui';
@@ -32,7 +32,7 @@ export function PastCarBookingsScreenView({
   const months = [...new Set(shown.map(({ month }) => month))];
 
   return (
-    <Screen title="Past bookings" onBack={onBack}>
+    <Screen title={t('sharing.past.title')} onBack={onBack}>
       {months.map(title => (
         <Section key={title} title={title}>
           <List>
@@ -46,7 +46,7 @@ export function PastCarBookingsScreenView({
       ))}
       {past.length > count && (
         <Button
-          label="Show older bookings"
+          label={t('sharing.past.more')}
           variant="link"
           onPress={() => setCount(count + PAGE_SIZE)}
           style={styles.more}
@@ -55,8 +55,8 @@ export function PastCarBookingsScreenView({
       {past.length === 0 && (
         <EmptyState
           icon={History}
-          title="No past bookings"
-          message="A booking comes here once the car is back or you have cancelled."
+          title={t('sharing.past.none')}
+          message={t('sharing.past.noneText')}
         />
       )}
     </Screen>

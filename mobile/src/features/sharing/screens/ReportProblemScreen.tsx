@@ -1,4 +1,4 @@
-import { carBookingsApi, carProblemSchema, type CarProblem } from '@halto/contract';
+import { carBookingsApi, carProblemSchema, t, type CarProblem } from '@halto/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { call } from '../../../api';
 import { useUnsavedText } from '../../../hooks/useUnsavedText';
@@ -16,7 +16,7 @@ export function ReportProblemScreen({
   const booking = useHeldBooking(id);
   const [form, setForm] = useState<ProblemForm>({ kind, comment: '' });
   const [hasTried, setHasTried] = useState(false);
-  const finish = useUnsavedText(form.comment.trim() !== '', 'Leave without sending?');
+  const finish = useUnsavedText(form.comment.trim() !== '', t('sharing.report.leave'));
   // Every try at the same words has the same key, so they reach the operator once at most.
   const keys = useRef(new Map<string, string>());
 
@@ -29,7 +29,7 @@ export function ReportProblemScreen({
       headers: { 'idempotency-key': key },
       body,
     });
-    finish(`${reported.operator} has your report.`);
+    finish(t('sharing.report.sent', { operator: reported.operator }));
     return reported;
   });
 

@@ -1,6 +1,7 @@
 import {
   carProblemSchema,
   MAX_PROBLEM_LENGTH,
+  t,
   type CarBooking,
   type CarProblem,
 } from '@halto/contract';
@@ -19,12 +20,9 @@ import { dotted } from '../../../utils';
 import { CallButton } from '../components/CallButton';
 import { FailureBanner } from '../components/FailureBanner';
 import { failureTitle } from '../utils/failureTitle';
-import { isUrgent, PROBLEM_NAMES } from '../utils/problemWords';
 
-const KINDS = carProblemSchema.shape.kind.options.map(value => ({
-  value,
-  label: PROBLEM_NAMES[value],
-}));
+/** With any other, the rider is stuck, and a written report may lie unread for hours. */
+const CAN_WAIT: CarProblem['kind'][] = ['damage', 'dirty', 'other'];
 
 export interface ProblemForm {
   kind: CarProblem['kind'] | undefined;
@@ -44,6 +42,10 @@ interface ReportProblemScreenViewProps {
 export function ReportProblemScreenView(props: ReportProblemScreenViewProps): ReactElement {
   const { booking, form, errors, sending, onChange, onSend, onBack } = props;
   const hotline = { operator: booking.operator, phone: booking.operatorPhone };
+  const kinds = carProblemSchema.shape.kind.options.map(value => ({
+    value,
+    label: t(`sharing.report.kind.${value}`),
+  }));
 
   const footer = (
     <>
@@ -54,21 +56,25 @@ export function ReportProblemScreenView(props: ReportProblemScreenViewProps): Re
           error={sending.error}
         />
       )}
-      <Button label={`Send to ${booking.operator}`} busy={sending.pending} onPress={onSend} />
+      <Button
+        label={t('sharing.report.send', { operator: booking.operator })}
+        busy={sending.pending}
+        onPress={onSend}
+      />
     </>
   );
 
   return (
     <Screen
-      title="Report a problem"
+      title={t('sharing.report.title')}
       subtitle={dotted(booking.car.name, booking.plate)}
       onBack={onBack}
       footer={footer}
     >
-      <Section title="What is wrong?">
+      <Section title={t('sharing.report.question')}>
         <ChipGroup
-          label="Kind of problem"
-          options={KINDS}
+          label={t('sharing.report.kinds')}
+          options={kinds}
           value={form.kind}
           onChange={kind => onChange({ ...form, kind })}
         />
@@ -78,22 +84,18 @@ export function ReportProblemScreenView(props: ReportProblemScreenViewProps): Re
           </Text>
         ) : null}
       </Section>
-      {form.kind && isUrgent(form.kind) && (
+      {form.kind && !CAN_WAIT.includes(form.kind) && (
         <Banner
           tone="warning"
-          title={
-            form.kind === 'accident'
-              ? 'If anyone is hurt, call the emergency services first'
-              : undefined
-          }
-          message="A report may not be read at once. For help now, call."
+          title={form.kind === 'accident' ? t('sharing.report.emergency') : undefined}
+          message={t('sharing.report.urgent')}
         >
           <CallButton {...hotline} />
         </Banner>
       )}
       <TextField
-        label="Describe it"
-        hint={`This goes to ${booking.operator} with your booking number.`}
+        label={t('sharing.report.comment')}
+        hint={t('sharing.report.hint', { operator: booking.operator })}
         multiline
         numberOfLines={4}
         textAlignVertical="top"

@@ -1,4 +1,4 @@
-import { coveringTimes, rentalsOverlap } from '@halto/contract';
+import { coveringTimes, rentalsOverlap, t } from '@halto/contract';
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { showToast } from '../../../components/ui';
@@ -48,7 +48,7 @@ export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>)
   const catchUp = useEffectEvent(() => {
     abandonDraft(draft);
     navigation.setParams({ draft: { ...draft, ...times } });
-    showToast(`The pick-up is now ${formatTime(times.pickUpAt)}.`);
+    showToast(t('sharing.review.movedOn', { time: formatTime(times.pickUpAt) }));
   });
 
   useEffect(() => {

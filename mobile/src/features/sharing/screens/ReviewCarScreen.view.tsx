@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -52,7 +53,7 @@ function Costs({ draft }: { draft: CarDraft }): ReactElement {
           value={formatMoney(line.cents, currency)}
         />
       ))}
-      <KeyValueRow label="Estimated price" value={formatEstimate(draft)} strong />
+      <KeyValueRow label={t('sharing.review.estimate')} value={formatEstimate(draft)} strong />
     </List>
   );
 }
@@ -64,8 +65,8 @@ function Terms({ draft }: { draft: CarDraft }): ReactElement {
 
   const terms = [
     { icon: CalendarX, text: cancelling },
-    { icon: FileText, text: `${name} bills you, for the distance you really drive.` },
-    { icon: MapPin, text: `Return the car to ${draft.station.name}.` },
+    { icon: FileText, text: t('sharing.review.billing', { operator: name }) },
+    { icon: MapPin, text: t('sharing.review.returnTo', { station: draft.station.name }) },
   ];
 
   return (
@@ -80,7 +81,7 @@ function Terms({ draft }: { draft: CarDraft }): ReactElement {
       ))}
       {termsUrl ? (
         <Button
-          label={`${name}'s terms`}
+          label={t('sharing.review.terms', { operator: name })}
           variant="link"
           onPress={() => openPage(termsUrl)}
           style={styles.termsLink}
@@ -96,8 +97,11 @@ export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactEleme
 
   return (
     <Screen
-      title="Review booking"
-      subtitle={dotted(draft.operator.name, `about ${formatEstimate(draft)}`)}
+      title={t('sharing.review.title')}
+      subtitle={dotted(
+        draft.operator.name,
+        t('sharing.review.about', { price: formatEstimate(draft) }),
+      )}
       onBack={onBack}
       footer={<ReviewFooter review={review} onChooseAgain={onChooseAgain} />}
     >
@@ -105,8 +109,8 @@ export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactEleme
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          title="This would be a second car"
-          message={`You have already asked for the ${describeRental(overlapping)}.`}
+          title={t('sharing.review.secondCar')}
+          message={t('sharing.review.secondCarText', { rental: describeRental(overlapping) })}
         />
       )}
       <Card>
@@ -114,9 +118,9 @@ export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactEleme
         {draft.busyTimes && <BusyStrip times={draft} busyTimes={draft.busyTimes} />}
       </Card>
       <List>
-        <KeyValueRow label="Pick up" value={formatDayTime(draft.pickUpAt)} />
-        <KeyValueRow label="Return" value={formatDayTime(draft.returnAt)} />
-        <KeyValueRow label="Station" value={draft.station.name} />
+        <KeyValueRow label={t('sharing.label.pickUp')} value={formatDayTime(draft.pickUpAt)} />
+        <KeyValueRow label={t('sharing.label.return')} value={formatDayTime(draft.returnAt)} />
+        <KeyValueRow label={t('sharing.label.station')} value={draft.station.name} />
       </List>
       <DistanceChoice km={draft.distanceKm} onChange={onDistance} />
       <Costs draft={draft} />

@@ -1,4 +1,4 @@
-import { stationsApi, type NearbyStation } from '@halto/contract';
+import { stationsApi, t, type NearbyStation } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { setAnswer, useAction } from '../../../api';
 import { showToast } from '../../../components/ui';
@@ -16,7 +16,7 @@ export function SharingScreen({ navigation }: ScreenProps<'Sharing'>): ReactElem
   const operator = useOperator().data;
   const openLinkFlow = useLinkFlow();
   const discard = useAction(discardDraft, {
-    onSuccess: booking => booking && showToast('This car was booked after all. Open it to cancel.'),
+    onSuccess: booking => booking && showToast(t('sharing.list.bookedAfterAll')),
     onError: error => showToast(error.message),
   });
 

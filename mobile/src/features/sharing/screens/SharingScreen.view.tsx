@@ -1,4 +1,4 @@
-import { isOpenCarBooking, type CarBooking, type NearbyStation } from '@halto/contract';
+import { isOpenCarBooking, t, type CarBooking, type NearbyStation } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -43,18 +43,18 @@ function UnfinishedBooking({
     <Banner
       tone={unanswered ? 'warning' : 'primary'}
       icon={unanswered ? Hourglass : CarFront}
-      title={unanswered ? 'This booking got no answer' : 'Not booked yet'}
+      title={unanswered ? t('sharing.list.unanswered') : t('sharing.list.unfinished')}
       message={describeRental(draft)}
     >
       <Row>
         <Button
-          label="Finish booking"
+          label={t('sharing.list.finish')}
           variant="secondary"
           compact
           onPress={() => onResume(draft)}
           style={styles.resume}
         />
-        <Button label="Discard" variant="link" onPress={() => onDiscard(draft)} />
+        <Button label={t('sharing.list.discard')} variant="link" onPress={() => onDiscard(draft)} />
       </Row>
     </Banner>
   );
@@ -71,20 +71,20 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
   if (!hasBookings && drafts.length === 0) return null;
 
   return (
-    <Section title="Your bookings">
+    <Section title={t('sharing.list.title')}>
       {current.length > 0 && (
         <SavedCopyNotice
           error={bookings.error}
           onSignIn={onSignIn}
-          message="Your bookings are saved on this phone."
+          message={t('sharing.list.saved')}
         />
       )}
       {unchecked && (
         <Banner
           tone="warning"
           icon={Unlink}
-          message={`With no link to ${unchecked.operator}, we hear of no change or cancellation, and send no reminders.`}
-          action={{ label: 'Link', onPress: onLink }}
+          message={t('sharing.list.unchecked', { operator: unchecked.operator })}
+          action={{ label: t('sharing.list.link'), onPress: onLink }}
         />
       )}
       {drafts.map(saved => (
@@ -98,7 +98,7 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
           {past.length > 0 && (
             <ListRow
               icon={History}
-              title="Past bookings"
+              title={t('sharing.past.title')}
               trailing={String(past.length)}
               onPress={onOpenPast}
             />
@@ -111,8 +111,10 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
 
 export function SharingScreenView(props: SharingScreenViewProps): ReactElement {
   return (
-    <Screen title="Sharing">
-      {props.onFindCar && <Button label="Find a car" icon={Search} onPress={props.onFindCar} />}
+    <Screen title={t('sharing.title')}>
+      {props.onFindCar && (
+        <Button label={t('sharing.find.title')} icon={Search} onPress={props.onFindCar} />
+      )}
       <Bookings {...props} />
       <StationList {...props.nearby} onOpen={props.onOpenStation} />
     </Screen>

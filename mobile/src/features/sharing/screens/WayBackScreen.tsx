@@ -1,4 +1,4 @@
-import type { Place } from '@halto/contract';
+import { t, type Place } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import { usePlacePicker } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
@@ -15,7 +15,7 @@ export function WayBackScreen({ navigation, route }: ScreenProps<'WayBack'>): Re
   const way = useWayBack(booking, start);
 
   async function chooseStart(): Promise<void> {
-    const place = await pickPlace({ title: 'From' });
+    const place = await pickPlace({ title: t('sharing.label.from') });
     if (place && !isMyLocation(place)) setStart(place);
   }
 

@@ -1,4 +1,4 @@
-import { decodePath, type CarBooking, type Leg } from '@halto/contract';
+import { decodePath, t, type CarBooking, type Leg } from '@halto/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useMemo, type ReactElement } from 'react';
@@ -32,7 +32,7 @@ function DriveMap({
       position={way.from}
       lines={[{ id: 'drive', points: camera.fit, color: tones.car.text, dotted: false }]}
       pins={[{ ...station, kind: 'carshare', label: station.name, selected: true }]}
-      accessibilityLabel={`Map of the way to ${station.name}`}
+      accessibilityLabel={t('sharing.wayBack.map', { station: station.name })}
     />
   );
 }
@@ -55,12 +55,14 @@ function Directions({
             trailing={formatDistance(step.distanceMetres)}
           />
         ))}
-        <ListRow icon={Flag} title={`Park at ${name}`} subtitle={address} />
+        <ListRow
+          icon={Flag}
+          title={t('sharing.wayBack.park', { station: name })}
+          subtitle={address}
+        />
       </List>
       <Text variant="caption">
-        {drive.estimated
-          ? 'The map has no roads here, so the time is a rough guess.'
-          : 'The time does not allow for traffic.'}
+        {drive.estimated ? t('sharing.wayBack.guessed') : t('sharing.wayBack.noTraffic')}
       </Text>
     </>
   );
@@ -73,9 +75,9 @@ function Body(props: WayBackScreenViewProps): ReactElement {
     return (
       <EmptyState
         icon={LocateOff}
-        title="We do not know where you are"
-        message="Tell us where you set off from, and we work out when."
-        action={{ label: 'Choose a start', onPress: onChooseStart }}
+        title={t('sharing.wayBack.noPosition')}
+        message={t('sharing.wayBack.noPositionText')}
+        action={{ label: t('sharing.wayBack.chooseStart'), onPress: onChooseStart }}
       />
     );
   if (way.atStation)
@@ -83,8 +85,8 @@ function Body(props: WayBackScreenViewProps): ReactElement {
       <EmptyState
         icon={Flag}
         tone="good"
-        title={`You are at ${booking.station.name}`}
-        message="Park where you found the car, and take all your things."
+        title={t('sharing.wayBack.arrived', { station: booking.station.name })}
+        message={t('sharing.wayBack.arrivedText')}
       />
     );
 
@@ -101,7 +103,7 @@ export function WayBackScreenView(props: WayBackScreenViewProps): ReactElement {
 
   return (
     <Screen
-      title="Way back"
+      title={t('sharing.wayBack.title')}
       subtitle={dotted(name, address)}
       onBack={props.onBack}
       hero={path ? <DriveMap {...props} path={path} /> : null}

@@ -1,6 +1,7 @@
 import {
   carBookingsApi,
   isOpenCarBooking,
+  t,
   type CarBooking,
   type RentalTimes,
 } from '@halto/contract';
@@ -9,17 +10,13 @@ import { create } from 'zustand';
 import type { Remote } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import { now } from '../../../store';
-import { countOf } from '../../../utils';
 import { isSameTimes, timesOf } from '../utils/draft';
 
 function signOutWarning({ bookings }: { bookings: CarBooking[] }): string | null {
   const open = bookings.filter(booking => isOpenCarBooking(booking, now()));
-  if (open.some(booking => booking.status === 'started'))
-    return 'You have a car out. You cannot lock, extend or return it here until you sign in again.';
+  if (open.some(booking => booking.status === 'started')) return t('sharing.signOut.carOut');
 
-  return open.length > 0
-    ? `You keep your ${countOf(open.length, 'car booking')}, but get no reminders on this phone.`
-    : null;
+  return open.length > 0 ? t('sharing.signOut.bookings', { count: open.length }) : null;
 }
 
 const ADDED_IN_VERSION_2 = {

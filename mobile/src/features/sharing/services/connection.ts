@@ -1,4 +1,4 @@
-import { regionApi } from '@halto/contract';
+import { regionApi, t } from '@halto/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { ApiError, call } from '../../../api';
 
@@ -10,6 +10,6 @@ export async function requireConnection(): Promise<void> {
   if (!onlineManager.isOnline()) await Promise.allSettled([call(regionApi.read)]);
   if (onlineManager.isOnline()) return;
 
-  const message = 'No connection. Find a spot with signal and try again.';
+  const message = t('sharing.notSent');
   throw new ApiError('unreachable', { code: NOT_SENT, message });
 }

@@ -1,4 +1,4 @@
-import { carBookingsApi, endsBookingAttempt, needsLink, type CarBooking } from '@halto/contract';
+import { carBookingsApi, endsBookingAttempt, needsLink, t, type CarBooking } from '@halto/contract';
 import { call, toApiError, type ApiError } from '../../../api';
 import { createStoredStore, now } from '../../../store';
 import { randomUuid } from '../../../utils/randomUuid';
@@ -21,7 +21,7 @@ const useDraftStore = createStoredStore<{ saved: SavedDraft[] }>({
   owner: 'account',
   signOutWarning: ({ saved }) =>
     saved.some(entry => entry.unanswered && isStillAhead(entry, now()))
-      ? 'A car that you tried to book may be booked. If so, you get an e-mail.'
+      ? t('sharing.signOut.unanswered')
       : null,
 });
 

@@ -1,4 +1,4 @@
-import type { CarBooking } from '@halto/contract';
+import { t, type CarBooking } from '@halto/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Notifications } from '../../../device';
 import { now } from '../../../store';
@@ -28,13 +28,13 @@ export function remindersOf(
 
   const start = before(
     pickUpAt,
-    `Your car is ready at ${formatTime(pickUpAt)}`,
+    t('sharing.bar.readyAt', { time: formatTime(pickUpAt) }),
     dotted(car.name, plate, station.name),
   );
   const end = before(
     returnAt,
-    `Return your car by ${formatTime(returnAt)}`,
-    `The ${car.name} goes back to ${station.name}. Running late? Extend the booking.`,
+    t('sharing.bar.returnBy', { time: formatTime(returnAt) }),
+    t('sharing.returnReminder', { car: car.name, station: station.name }),
   );
 
   // With no link, the operator may have cancelled it without our knowing.

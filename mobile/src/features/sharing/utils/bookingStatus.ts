@@ -1,4 +1,4 @@
-import { isOpenCarBooking, rentalsOverlap, type CarBooking } from '@halto/contract';
+import { isOpenCarBooking, rentalsOverlap, t, type CarBooking } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -25,40 +25,51 @@ interface StatusWords {
 function whileConfirmed(booking: CarBooking, now: Date): StatusWords {
   const { operator, pickUpAt, returnAt, remoteAccess } = booking;
   if (now >= new Date(returnAt))
-    return { title: 'Ended', message: 'The booked time is over.', tone: 'neutral', icon: Flag };
+    return {
+      title: t('sharing.status.ended'),
+      message: t('sharing.status.endedText'),
+      tone: 'neutral',
+      icon: Flag,
+    };
 
   if (!booking.linked) {
-    const message = `We cannot tell whether ${operator} has changed or cancelled this booking.`;
-    return { title: 'No longer checked', message, tone: 'warning', icon: Unlink };
+    const message = t('sharing.status.uncheckedText', { operator });
+    return { title: t('sharing.status.unchecked'), message, tone: 'warning', icon: Unlink };
   }
 
   if (now < new Date(pickUpAt)) {
-    const message = `Starts in ${formatDuration(minutesUntil(pickUpAt, now))}.`;
-    return { title: 'Confirmed', message, tone: 'good', icon: CircleCheck };
+    const duration = formatDuration(minutesUntil(pickUpAt, now), { afterPreposition: true });
+    const message = t('sharing.status.startsIn', { duration });
+    return { title: t('sharing.status.confirmed'), message, tone: 'good', icon: CircleCheck };
   }
 
-  const yours = `The car is yours until ${timeSeenFrom(now, returnAt)}.`;
-  const message = remoteAccess ? yours : `${yours} Open it as you always do with ${operator}.`;
-  return { title: 'Ready for you', message, tone: 'good', icon: KeyRound };
+  const message = t(remoteAccess ? 'sharing.status.yours' : 'sharing.status.yoursToOpen', {
+    operator,
+    time: timeSeenFrom(now, returnAt),
+  });
+  return { title: t('sharing.status.ready'), message, tone: 'good', icon: KeyRound };
 }
 
-const DOORS = {
-  locked: { title: 'Car locked', icon: Lock },
-  unlocked: { title: 'Car unlocked', icon: LockOpen },
-  unknown: { title: 'Under way', icon: KeyRound },
-};
+const DOOR_ICONS = { locked: Lock, unlocked: LockOpen, unknown: KeyRound };
 
-function whileStarted({ doors, returnAt, operator }: CarBooking, now: Date): StatusWords {
+function whileStarted(booking: CarBooking, now: Date): StatusWords {
+  const { returnAt, operator } = booking;
+  const doors = booking.doors ?? 'unknown';
   const minutesLeft = minutesUntil(returnAt, now);
   const due = timeSeenFrom(now, returnAt);
 
   if (minutesLeft < 0) {
-    const message = `The car ${doors ? `is ${doors}, and ` : ''}was due back by ${due}. Extend the booking, or call ${operator}.`;
-    return { title: 'Overdue', message, tone: 'danger', icon: TriangleAlert };
+    const message = t(`sharing.status.overdueText.${doors}`, { due, operator });
+    return { title: t('sharing.status.overdue'), message, tone: 'danger', icon: TriangleAlert };
   }
 
-  const message = `Return it by ${due}. You have ${formatDuration(minutesLeft)} left.`;
-  return { ...DOORS[doors ?? 'unknown'], message, tone: 'car' };
+  const message = t('sharing.status.timeLeft', { due, duration: formatDuration(minutesLeft) });
+  return {
+    title: t(`sharing.status.doors.${doors}`),
+    message,
+    tone: 'car',
+    icon: DOOR_ICONS[doors],
+  };
 }
 
 export function describeBookingStatus(booking: CarBooking, now: Date): StatusWords {
@@ -66,25 +77,35 @@ export function describeBookingStatus(booking: CarBooking, now: Date): StatusWor
 
   switch (booking.status) {
     case 'confirming': {
-      const message = `${operator} has not answered yet, so do not book another car. We keep asking, and will e-mail you the result.`;
-      return { title: 'Being confirmed', message, tone: 'warning', icon: Hourglass };
+      const message = t('sharing.status.confirmingText', { operator });
+      return { title: t('sharing.status.confirming'), message, tone: 'warning', icon: Hourglass };
     }
     case 'confirmed':
       return whileConfirmed(booking, now);
     case 'started':
       return whileStarted(booking, now);
     case 'finished':
-      return { title: 'Returned', message: 'Your rental has ended.', tone: 'neutral', icon: Flag };
+      return {
+        title: t('sharing.status.returned'),
+        message: t('sharing.status.returnedText'),
+        tone: 'neutral',
+        icon: Flag,
+      };
     case 'failed': {
-      const message = failure?.message ?? `${operator} did not accept this booking.`;
-      return { title: 'Not booked', message, tone: 'danger', icon: CircleX };
+      const message = failure?.message ?? t('sharing.status.failedText', { operator });
+      return { title: t('sharing.status.failed'), message, tone: 'danger', icon: CircleX };
     }
     case 'cancelled': {
       const byRider = cancelledBy === 'rider';
       const message = byRider
-        ? 'You cancelled this booking.'
-        : `This booking was cancelled at ${operator}. The car is no longer kept for you.`;
-      return { title: 'Cancelled', message, tone: byRider ? 'neutral' : 'danger', icon: CalendarX };
+        ? t('sharing.status.cancelledByRider')
+        : t('sharing.status.cancelledByOperator', { operator });
+      return {
+        title: t('sharing.status.cancelled'),
+        message,
+        tone: byRider ? 'neutral' : 'danger',
+        icon: CalendarX,
+      };
     }
   }
 }

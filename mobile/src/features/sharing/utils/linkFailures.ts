@@ -1,4 +1,4 @@
-import { LINK_ATTEMPT_MINUTES } from '@halto/contract';
+import { LINK_ATTEMPT_MINUTES, t } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -26,51 +26,61 @@ type Wording = (operator: string) => Partial<FailureWords>;
 const WORDINGS: Partial<Record<string, Wording>> = {
   closed: operator => ({
     icon: Unlink,
-    title: 'Not linked yet',
-    message: `You closed ${operator}'s page before the link was made. Nothing was shared.`,
-    buttonLabel: `Back to ${operator}`,
+    title: t('sharing.linkFailure.closed'),
+    message: t('sharing.linkFailure.closedText', { operator }),
+    buttonLabel: t('sharing.linkFailure.back', { operator }),
   }),
   page_failed: operator => ({
     icon: WifiOff,
-    title: `${operator}'s page did not load`,
-    message: 'Check your signal and load it again. Nothing was shared.',
-    buttonLabel: 'Load it again',
+    title: t('sharing.linkFailure.pageFailed', { operator }),
+    message: t('sharing.linkFailure.pageFailedText'),
+    buttonLabel: t('sharing.linkFailure.reload'),
   }),
   link_timed_out: operator => ({
     icon: TimerOff,
-    title: 'That took too long',
-    message: `For your safety, ${operator}'s page works for ${LINK_ATTEMPT_MINUTES} minutes only.`,
-    buttonLabel: 'Start again',
+    title: t('sharing.linkFailure.timedOut'),
+    message: t('sharing.linkFailure.timedOutText', { operator, minutes: LINK_ATTEMPT_MINUTES }),
+    buttonLabel: t('sharing.linkFailure.startAgain'),
   }),
   link_expired: operator => ({
     icon: Unlink,
-    title: 'The new link has already expired',
-    message: `${operator} ended it straight away. If that happens again, ask them about your account.`,
-    buttonLabel: 'Link again',
+    title: t('sharing.linkFailure.expired'),
+    message: t('sharing.linkFailure.expiredText', { operator }),
+    buttonLabel: t('sharing.link.again'),
   }),
   link_declined: operator => ({
     icon: Hand,
-    title: 'You declined the link',
-    message: `Nothing was shared. To book cars here, allow Halto on ${operator}'s page.`,
+    title: t('sharing.linkFailure.declined'),
+    message: t('sharing.linkFailure.declinedText', { operator }),
   }),
   link_taken: () => ({
     icon: UsersRound,
-    title: 'Already linked elsewhere',
-    buttonLabel: 'Link another account',
+    title: t('sharing.linkFailure.taken'),
+    buttonLabel: t('sharing.linkFailure.linkAnother'),
   }),
-  link_invalid: () => ({ title: 'This attempt has ended', buttonLabel: 'Start again' }),
-  booking_under_way: () => ({ icon: CarFront, title: 'A booking is under way' }),
-  operator_down: operator => ({ icon: CloudOff, title: `${operator} is not answering` }),
+  link_invalid: () => ({
+    title: t('sharing.linkFailure.invalid'),
+    buttonLabel: t('sharing.linkFailure.startAgain'),
+  }),
+  booking_under_way: () => ({ icon: CarFront, title: t('sharing.linkFailure.underWay') }),
+  operator_down: operator => ({
+    icon: CloudOff,
+    title: t('sharing.linkFailure.operatorDown', { operator }),
+  }),
 };
 
 export function describeLinkFailure(failure: LinkFailure, operator: string): FailureWords {
-  const usual = { icon: CircleAlert, title: 'The link was not made', buttonLabel: 'Try again' };
+  const usual = {
+    icon: CircleAlert,
+    title: t('sharing.linkFailure.usual'),
+    buttonLabel: t('common.retry'),
+  };
   if (typeof failure === 'string')
     return { ...usual, message: '', ...WORDINGS[failure]?.(operator) };
 
   if (failure.noConnection) {
-    const message = 'Check your signal and try again.';
-    return { ...usual, icon: WifiOff, title: 'No connection', message };
+    const message = t('sharing.linkFailure.offlineText');
+    return { ...usual, icon: WifiOff, title: t('sharing.label.noConnection'), message };
   }
   return { ...usual, message: failure.message, ...WORDINGS[failure.code ?? '']?.(operator) };
 }

@@ -1,6 +1,6 @@
-import type { CancellationCost, CarBooking } from '@halto/contract';
+import { t, type CancellationCost, type CarBooking } from '@halto/contract';
 import type { confirm } from '../../../components/ui';
-import { countOf, dotted, formatDuration, formatMoney, formatTime } from '../../../utils';
+import { dotted, formatDuration, formatMoney, formatTime } from '../../../utils';
 
 type Question = Parameters<typeof confirm>[0];
 
@@ -9,66 +9,71 @@ export function cancelQuestion(
   cost: CancellationCost | null,
 ): Question {
   const question = {
-    title: 'Cancel this booking?',
-    cancelLabel: 'Keep booking',
+    title: t('sharing.askCancel.title'),
+    cancelLabel: t('sharing.askCancel.keep'),
     destructive: true,
   };
   if (!cost) {
-    const message = `${operator}'s terms apply, so there may be a fee.`;
-    return { ...question, message, confirmLabel: 'Cancel anyway' };
+    const message = t('sharing.askCancel.byTerms', { operator });
+    return { ...question, message, confirmLabel: t('sharing.askCancel.anyway') };
   }
   if (cost.feeCents === 0)
-    return { ...question, message: 'Cancelling now is free.', confirmLabel: 'Cancel for free' };
+    return {
+      ...question,
+      message: t('sharing.askCancel.free'),
+      confirmLabel: t('sharing.askCancel.forFree'),
+    };
 
   const fee = formatMoney(cost.feeCents, price.currency);
-  const message = `Free cancellation has ended. ${operator} will bill you ${fee}.`;
-  return { ...question, message, confirmLabel: `Cancel for ${fee}` };
+  const message = t('sharing.askCancel.late', { operator, fee });
+  return { ...question, message, confirmLabel: t('sharing.askCancel.forFee', { fee }) };
 }
 
 export function startQuestion({ car, plate, damages }: CarBooking): Question {
   const check = damages?.length
-    ? `Before you drive off, compare it with the known damage (${damages.length}) and report anything new.`
-    : 'Before you drive off, look it over and report any damage.';
+    ? t('sharing.askStart.compare', { damages: damages.length })
+    : t('sharing.askStart.lookOver');
 
   return {
-    title: 'Are you at the car?',
-    message: `${dotted(car.name, plate)}\nThis opens its doors and starts your rental. ${check}`,
-    confirmLabel: 'Unlock and start',
-    cancelLabel: 'Not yet',
+    title: t('sharing.askStart.title'),
+    message: `${dotted(car.name, plate)}\n${t('sharing.askStart.effect')} ${check}`,
+    confirmLabel: t('sharing.askStart.confirm'),
+    cancelLabel: t('sharing.label.notYet'),
   };
 }
 
 export function lateQuestion(station: string, arriveAt: string, minutesLate: number): Question {
   return {
-    title: `You will be ${formatDuration(minutesLate)} late`,
-    message: `The soonest you can be at ${station} is ${formatTime(arriveAt)}. You pay from the pick-up time, unless you move the booking.`,
-    confirmLabel: 'Move the booking',
-    cancelLabel: 'Keep it and show the way',
+    title: t('sharing.askLate.title', { duration: formatDuration(minutesLate) }),
+    message: t('sharing.askLate.text', { station, time: formatTime(arriveAt) }),
+    confirmLabel: t('sharing.askLate.move'),
+    cancelLabel: t('sharing.askLate.keep'),
   };
 }
 
 export function returnQuestion({ car, station }: CarBooking): Question {
-  const parked = car.fuel === 'electric' ? 'parked and plugged in' : 'parked';
+  const check =
+    car.fuel === 'electric' ? 'sharing.askReturn.checkElectric' : 'sharing.askReturn.check';
 
   return {
-    title: 'Return the car?',
-    message: `Check that it is ${parked} at ${station.name}, and that you have all your things. You cannot open it again.`,
-    confirmLabel: 'Lock and return',
-    cancelLabel: 'Not yet',
+    title: t('sharing.askReturn.title'),
+    message: t(check, { station: station.name }),
+    confirmLabel: t('sharing.askReturn.confirm'),
+    cancelLabel: t('sharing.label.notYet'),
   };
 }
 
 export function unlinkQuestion(operator: string, upcomingCount: number): Question {
   const message =
     upcomingCount > 0
-      ? `You have ${countOf(upcomingCount, 'upcoming booking')}. Unlinking cancels nothing: ${operator} still bills you, and you cannot open, change or cancel a car here until you link again.`
-      : `Halto can then no longer book in your name. Your ${operator} account stays as it is.`;
+      ? t('sharing.askUnlink.upcoming', { operator, count: upcomingCount })
+      : t('sharing.askUnlink.text', { operator });
 
   return {
-    title: `Unlink ${operator}?`,
+    title: t('sharing.askUnlink.title', { operator }),
     message,
-    confirmLabel: 'Unlink',
-    cancelLabel: 'Keep the link',
+    confirmLabel: t('sharing.askUnlink.confirm'),
+    cancelLabel: t('sharing.askUnlink.keep'),
     destructive: true,
   };
 }

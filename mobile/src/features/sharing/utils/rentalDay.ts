@@ -1,4 +1,4 @@
-import { isOpenCarBooking, type CarBooking, type Leg } from '@halto/contract';
+import { isOpenCarBooking, t, type CarBooking, type Leg } from '@halto/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { formatDuration, legMinutes, minutesUntil } from '../../../utils';
@@ -46,15 +46,24 @@ export function adviseOnReturn(
   const driveMinutes = legMinutes(drive);
   const minutesLeft = Math.max(0, minutesUntil(returnAt, now));
   const minutesShort = driveMinutes + RETURNING_MINUTES - minutesLeft;
-  const message = `The drive to ${station.name} takes about ${formatDuration(driveMinutes)}, and the car is due at ${timeSeenFrom(now, returnAt)}.`;
+  const message = t('sharing.wayBack.drive', {
+    station: station.name,
+    duration: formatDuration(driveMinutes),
+    time: timeSeenFrom(now, returnAt),
+  });
 
   if (driveMinutes > minutesLeft) {
-    const title = `You cannot be back before ${timeSeenFrom(now, addMinutes(now, driveMinutes))}`;
+    const title = t('sharing.wayBack.tooLate', {
+      time: timeSeenFrom(now, addMinutes(now, driveMinutes)),
+    });
     return { urgency: 'tooLate', title, message, minutesShort };
   }
 
   const setOffAt = subMinutes(returnAt, driveMinutes + RETURNING_MINUTES);
-  const title = minutesShort >= 0 ? 'Set off now' : `Set off by ${timeSeenFrom(now, setOffAt)}`;
+  const title =
+    minutesShort >= 0
+      ? t('sharing.wayBack.setOffNow')
+      : t('sharing.wayBack.setOffBy', { time: timeSeenFrom(now, setOffAt) });
   return {
     urgency: minutesShort >= -LEAD_MINUTES ? 'soon' : 'later',
     title,

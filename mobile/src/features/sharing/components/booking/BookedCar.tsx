@@ -1,4 +1,4 @@
-import type { CarBooking } from '@halto/contract';
+import { t, type CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Text } from '../../../../components/ui';
@@ -11,11 +11,16 @@ import { CarHeading } from '../CarHeading';
 export function BookedCar({ booking }: { booking: CarBooking }): ReactElement {
   const { car, plate, station, status, chargePercent } = booking;
   const isOff = status === 'cancelled' || status === 'failed';
-  const plateLabel = plate ?? (status === 'confirmed' ? 'Plate to follow' : null);
+  const plateLabel = plate ?? (status === 'confirmed' ? t('sharing.booking.plateToFollow') : null);
   // Days ahead, the charge says nothing about what the rider will find.
   const charge =
-    isRentalAtHand(booking, useNow()) && chargePercent !== null && `${chargePercent}% charged`;
-  const times = { 'Pick up': booking.pickUpAt, Return: booking.returnAt };
+    isRentalAtHand(booking, useNow()) &&
+    chargePercent !== null &&
+    t('sharing.booking.charge', { percent: chargePercent });
+  const times = [
+    [t('sharing.label.pickUp'), booking.pickUpAt],
+    [t('sharing.label.return'), booking.returnAt],
+  ];
 
   return (
     <Card>
@@ -25,7 +30,7 @@ export function BookedCar({ booking }: { booking: CarBooking }): ReactElement {
         mark={plateLabel ? <Badge label={plateLabel} /> : null}
       />
       <Row style={styles.times}>
-        {Object.entries(times).map(([label, instant]) => (
+        {times.map(([label, instant]) => (
           <View key={label} accessible style={styles.time}>
             <Text variant="captionStrong">{label}</Text>
             <Text variant="title" struck={isOff}>

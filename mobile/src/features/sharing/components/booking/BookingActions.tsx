@@ -2,8 +2,10 @@ import {
   carActions,
   isOpenCarBooking,
   mayReportCarProblem,
+  t,
   type CarAction,
   type CarBooking,
+  type TextKey,
 } from '@halto/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -25,21 +27,20 @@ import { useTheme } from '../../../../theme/useTheme';
 import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 import { REMINDER_MINUTES } from '../../services/reminders';
 import { dayAndTime } from '../../utils/carWords';
-import { PROBLEM_NAMES } from '../../utils/problemWords';
 import { isRentalAtHand, mayHaveCar } from '../../utils/rentalDay';
 
-const ACTIONS = {
-  unlock: { label: 'Unlock car', icon: LockOpen },
-  lock: { label: 'Lock car', icon: Lock },
-  return: { label: 'Return car', icon: Flag },
-  change: { label: 'Change times', icon: Clock },
-  extend: { label: 'Extend booking', icon: ClockPlus },
-  cancel: { label: 'Cancel booking', icon: X },
+const ICONS = {
+  unlock: LockOpen,
+  lock: Lock,
+  return: Flag,
+  change: Clock,
+  extend: ClockPlus,
+  cancel: X,
 };
 
-const SECOND_TRIES: Partial<Record<CarAction, string>> = {
-  unlock: 'Still locked? Unlock again',
-  lock: 'Still open? Lock again',
+const SECOND_TRIES: Partial<Record<CarAction, TextKey>> = {
+  unlock: 'sharing.booking.unlockAgain',
+  lock: 'sharing.booking.lockAgain',
 };
 
 export interface BookingActionsProps {
@@ -72,7 +73,7 @@ export function BookingButtons(props: BookingActionsProps): ReactElement {
     const isLost = booking.status === 'failed' || booking.cancelledBy === 'operator';
     return (
       <Button
-        label={isLost ? 'Find another car' : 'Book again'}
+        label={isLost ? t('sharing.booking.findAnother') : t('sharing.booking.bookAgain')}
         variant={isLost ? 'primary' : 'secondary'}
         onPress={() => onBookAgain(booking)}
       />
@@ -84,7 +85,8 @@ export function BookingButtons(props: BookingActionsProps): ReactElement {
       {buttons.map((action, index) => (
         <Button
           key={action}
-          {...ACTIONS[action]}
+          label={t(`sharing.action.${action}`)}
+          icon={ICONS[action]}
           variant={index === 0 ? 'primary' : 'secondary'}
           busy={running === action}
           onPress={() => onAction(action, booking)}
@@ -92,7 +94,7 @@ export function BookingButtons(props: BookingActionsProps): ReactElement {
       ))}
       {booking.status === 'confirmed' && (
         <Button
-          label="Get me to the car"
+          label={t('sharing.booking.wayThere')}
           icon={Route}
           variant={buttons.length === 0 ? 'primary' : 'secondary'}
           busy={findingWay}
@@ -126,8 +128,8 @@ export function BookingMenu({
   const rowFor = (action: CarAction): ReactElement => (
     <ListRow
       key={action}
-      icon={ACTIONS[action].icon}
-      title={(booking.doors && SECOND_TRIES[action]) ?? ACTIONS[action].label}
+      icon={ICONS[action]}
+      title={t((booking.doors && SECOND_TRIES[action]) ?? `sharing.action.${action}`)}
       danger={action === 'cancel'}
       trailing={
         isSlow && running === action && <ActivityIndicator aria-hidden color={colors.primary} />
@@ -141,33 +143,43 @@ export function BookingMenu({
       {onAllowReminders && (
         <ListRow
           icon={Bell}
-          title="Turn on reminders"
-          subtitle={`${REMINDER_MINUTES} min before pick-up and return`}
+          title={t('sharing.booking.allowReminders')}
+          subtitle={t('sharing.booking.reminderTimes', { minutes: REMINDER_MINUTES })}
           onPress={onAllowReminders}
         />
       )}
       {mayHaveCar(booking, now) && (
-        <ListRow icon={Route} title="Way back to the station" onPress={() => onOpen('WayBack')} />
+        <ListRow
+          icon={Route}
+          title={t('sharing.booking.wayBack')}
+          onPress={() => onOpen('WayBack')}
+        />
       )}
       {rows.filter(action => action !== 'cancel').map(rowFor)}
       {isAtHand && booking.damages && (
         <ListRow
           icon={ClipboardList}
-          title={`Known damage (${booking.damages.length})`}
+          title={t('sharing.booking.knownDamage', { damages: booking.damages.length })}
           onPress={() => onOpen('KnownDamage')}
         />
       )}
       {mayReport && (
         <ListRow
           icon={TriangleAlert}
-          title="Report a problem"
-          subtitle={report && `Sent ${dayAndTime(report.at)}: ${PROBLEM_NAMES[report.kind]}`}
+          title={t('sharing.report.title')}
+          subtitle={
+            report &&
+            t('sharing.booking.reported', {
+              time: dayAndTime(report.at),
+              problem: t(`sharing.report.kind.${report.kind}`),
+            })
+          }
           onPress={() => onOpen('ReportProblem')}
         />
       )}
       <ListRow
         icon={Phone}
-        title={`Call ${booking.operator}`}
+        title={t('sharing.label.callOperator', { operator: booking.operator })}
         subtitle={booking.operatorPhone}
         onPress={() => dial(booking.operatorPhone)}
       />

@@ -1,8 +1,8 @@
-import { cancellationCost, carActions, type CarBooking } from '@halto/contract';
+import { cancellationCost, carActions, formatNumber, t, type CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { KeyValueRow, List } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
-import { formatMoney } from '../../../../utils';
+import { formatAmount, formatMoney } from '../../../../utils';
 import { dayAndTime } from '../../utils/carWords';
 import { formatEstimate } from '../../utils/priceWords';
 
@@ -14,12 +14,23 @@ interface Cost {
 
 function cancelling(booking: CarBooking, now: Date): Cost {
   const cost = cancellationCost(booking, now);
-  if (!cost) return { label: 'Cancelling', value: `${booking.operator}'s terms apply` };
-  if (cost.lateFeeCents === 0) return { label: 'Cancelling', value: 'Free' };
+  if (!cost)
+    return {
+      label: t('sharing.costs.cancelling'),
+      value: t('sharing.costs.byTerms', { operator: booking.operator }),
+    };
+  if (cost.lateFeeCents === 0)
+    return { label: t('sharing.costs.cancelling'), value: t('sharing.costs.free') };
 
   return cost.feeCents > 0
-    ? { label: 'Cancelling costs', value: formatMoney(cost.feeCents, booking.price.currency) }
-    : { label: 'Free cancellation', value: `until ${dayAndTime(cost.freeUntil)}` };
+    ? {
+        label: t('sharing.costs.cancellingFee'),
+        value: formatMoney(cost.feeCents, booking.price.currency),
+      }
+    : {
+        label: t('sharing.costs.freeCancellation'),
+        value: t('sharing.costs.until', { time: dayAndTime(cost.freeUntil) }),
+      };
 }
 
 function costsOf(booking: CarBooking, now: Date): Cost[] {
@@ -28,10 +39,17 @@ function costsOf(booking: CarBooking, now: Date): Cost[] {
   if (finalCost) {
     const driven = finalCost.distanceKm;
     return [
-      ...(driven ? [{ label: 'Driven', value: `${Math.round(driven)} km` }] : []),
-      ...(finalCost.cents > 0 ? [{ label: 'Billed by', value: operator }] : []),
+      ...(driven
+        ? [
+            {
+              label: t('sharing.costs.driven'),
+              value: formatAmount(Math.round(driven), 'kilometres'),
+            },
+          ]
+        : []),
+      ...(finalCost.cents > 0 ? [{ label: t('sharing.costs.billedBy'), value: operator }] : []),
       {
-        label: 'Final cost',
+        label: t('sharing.costs.final'),
         value: formatMoney(finalCost.cents, finalCost.currency),
         strong: true,
       },
@@ -39,9 +57,15 @@ function costsOf(booking: CarBooking, now: Date): Cost[] {
   }
   if (status === 'cancelled' || status === 'failed') return [];
 
-  const estimate = { label: `Estimated price, ${distanceKm} km`, value: formatEstimate(booking) };
+  const estimate = {
+    label: t('sharing.costs.estimate', { km: formatNumber(distanceKm) }),
+    value: formatEstimate(booking),
+  };
   if (status === 'finished')
-    return [estimate, { label: 'Final cost', value: `To follow from ${operator}` }];
+    return [
+      estimate,
+      { label: t('sharing.costs.final'), value: t('sharing.costs.toFollow', { operator }) },
+    ];
 
   return carActions(booking, now).includes('cancel')
     ? [estimate, cancelling(booking, now)]

@@ -1,10 +1,10 @@
-import { isOpenCarBooking, type CarBooking } from '@halto/contract';
+import { isOpenCarBooking, t, type CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { themedStyles } from '../../../../theme/useTheme';
-import { formatMoney, spoken } from '../../../../utils';
-import { capitalised, describeTimes } from '../../utils/carWords';
+import { aloud, formatMoney } from '../../../../utils';
+import { formatTimes } from '../../utils/carWords';
 import { describeBookingStatus } from '../../utils/bookingStatus';
 import { CarHeading } from '../CarHeading';
 
@@ -21,13 +21,13 @@ export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElem
   const news =
     isOpenCarBooking(booking, now) &&
     booking.operatorChanges.length > 0 &&
-    `Changed by ${booking.operator}`;
-  const details = [capitalised(describeTimes(booking)), station.name];
+    t('sharing.list.changed', { operator: booking.operator });
+  const details = [formatTimes(booking), station.name];
   const cost = finalCost && formatMoney(finalCost.cents, finalCost.currency);
 
   return (
     <Touchable onPress={() => onOpen(booking)} pressedStyle={styles.pressed}>
-      <Summary sentence={spoken(car.name, title, news, ...details, cost)} style={styles.row}>
+      <Summary sentence={aloud(() => [car.name, title, news, ...details, cost])} style={styles.row}>
         <CarHeading
           name={car.name}
           details={details}

@@ -1,8 +1,8 @@
-import type { CarBooking, CarInstruction } from '@halto/contract';
+import { t, type CarBooking, type CarInstruction } from '@halto/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Card, Chip, Row, Summary, Text } from '../../../../components/ui';
-import { spoken } from '../../../../utils';
+import { aloud } from '../../../../utils';
 import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 
 function Instruction({ instruction }: { instruction: CarInstruction }): ReactElement {
@@ -14,7 +14,10 @@ function Instruction({ instruction }: { instruction: CarInstruction }): ReactEle
     case 'code':
       // Spelt out, or a screen reader would say "four thousand eight hundred".
       return (
-        <Summary standalone sentence={spoken(instruction.label, [...instruction.code].join(' '))}>
+        <Summary
+          standalone
+          sentence={aloud(() => [instruction.label, [...instruction.code].join(' ')])}
+        >
           <Row spread wrap>
             <Text>{instruction.label}</Text>
             <Text variant="title" tabular>
@@ -28,7 +31,7 @@ function Instruction({ instruction }: { instruction: CarInstruction }): ReactEle
       return (
         <Row>
           <Chip
-            label={`Open ${host}`}
+            label={t('sharing.booking.openHost', { host })}
             icon={ExternalLink}
             onPress={() => openPage(instruction.url)}
           />
@@ -43,7 +46,9 @@ export function Instructions({ booking }: { booking: CarBooking }): ReactElement
 
   return (
     <Card>
-      <Text variant="captionStrong" role="heading">{`From ${booking.operator}`}</Text>
+      <Text variant="captionStrong" role="heading">
+        {t('sharing.booking.instructions', { operator: booking.operator })}
+      </Text>
       {booking.instructions.map((instruction, index) => (
         <Instruction key={index} instruction={instruction} />
       ))}

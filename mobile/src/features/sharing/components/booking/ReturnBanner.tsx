@@ -1,4 +1,4 @@
-import type { CarBooking, Leg } from '@halto/contract';
+import { t, type CarBooking, type Leg } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Banner, Button } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
@@ -19,7 +19,7 @@ export function ReturnBanner({ booking, drive, onExtend }: ReturnBannerProps): R
     <Banner tone={TONES[urgency]} title={title} message={message}>
       {minutesShort > 0 && booking.linked && (
         <Button
-          label="Keep the car longer"
+          label={t('sharing.wayBack.extend')}
           variant="secondary"
           compact
           onPress={() => onExtend(minutesShort)}

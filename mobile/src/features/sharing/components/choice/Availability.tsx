@@ -1,4 +1,4 @@
-import type { MobilityStation } from '@halto/contract';
+import { t, type MobilityStation } from '@halto/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ function Availability({ station, large }: StationProps & { large?: boolean }): R
   return (
     <View accessible style={styles.texts}>
       <Text variant={large ? 'title' : 'strong'}>{describeAvailability(station).label}</Text>
-      <Text variant="caption">Updated {updated}</Text>
+      <Text variant="caption">{t('sharing.station.updated', { updated })}</Text>
     </View>
   );
 }
@@ -36,7 +36,11 @@ export function AvailabilityLine({ station }: StationProps): ReactElement {
     <Row>
       <Availability station={station} />
       {offerUrl ? (
-        <Chip label="Open offer" icon={ExternalLink} onPress={() => openPage(offerUrl)} />
+        <Chip
+          label={t('sharing.station.openOffer')}
+          icon={ExternalLink}
+          onPress={() => openPage(offerUrl)}
+        />
       ) : null}
     </Row>
   );
@@ -45,7 +49,6 @@ export function AvailabilityLine({ station }: StationProps): ReactElement {
 /** All that is known of a station whose vehicles are hired elsewhere. */
 export function StationFacts({ station }: StationProps): ReactElement {
   const { kind, operator, address, freeFloating, offerUrl } = station;
-  const hired = kind === 'bike' ? 'bikes are hired' : 'cars are booked';
 
   return (
     <>
@@ -56,13 +59,18 @@ export function StationFacts({ station }: StationProps): ReactElement {
         </Row>
       </Card>
       <List>
-        <KeyValueRow label="Operator" value={operator} />
-        {address ? <KeyValueRow label="Address" value={address} /> : null}
-        {freeFloating && <KeyValueRow label="Parked" value="Away from any station" />}
+        <KeyValueRow label={t('sharing.station.operator')} value={operator} />
+        {address ? <KeyValueRow label={t('sharing.station.address')} value={address} /> : null}
+        {freeFloating && (
+          <KeyValueRow
+            label={t('sharing.station.parked')}
+            value={t('sharing.station.freeFloating')}
+          />
+        )}
       </List>
       <Text variant="caption" style={styles.note}>
-        These {hired} with {operator} directly.{' '}
-        {offerUrl ? 'Open their offer to see prices.' : 'Use their app or website.'}
+        {t(`sharing.station.hiredElsewhere.${kind}`, { operator })}{' '}
+        {offerUrl ? t('sharing.station.seeOffer') : t('sharing.station.useTheirApp')}
       </Text>
     </>
   );

@@ -1,4 +1,10 @@
-import type { CarOffer, CarOffers, NearbyStation, RentalTimes } from '@halto/contract';
+import {
+  t,
+  type CarOffer,
+  type CarOffers,
+  type NearbyStation,
+  type RentalTimes,
+} from '@halto/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -9,7 +15,7 @@ import { Banner, List, ListRow, showToast } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { formatDistance } from '../../../../utils';
 import type { CarChoice } from '../../hooks/useCarChoice';
-import { capitalised, describeTimes } from '../../utils/carWords';
+import { describeTimes, formatTimes } from '../../utils/carWords';
 import { CallButton } from '../CallButton';
 import { TimesCard } from '../TimesCard';
 import { OfferCard } from './OfferCard';
@@ -34,8 +40,8 @@ function Alternatives({
       <Banner
         tone="warning"
         icon={CalendarX}
-        title="No car is free here for these times"
-        message={hasAny ? null : 'Try a shorter time, another day or another station.'}
+        title={t('sharing.station.noneFree')}
+        message={hasAny ? null : t('sharing.station.noneFreeText')}
       />
       {hasAny && (
         <List>
@@ -43,8 +49,8 @@ function Alternatives({
             <ListRow
               icon={CalendarClock}
               iconColor="primary"
-              title={capitalised(describeTimes(nextFree))}
-              subtitle="The next free time here"
+              title={formatTimes(nextFree)}
+              subtitle={t('sharing.station.nextFree')}
               onPress={() => onTimes(nextFree)}
             />
           )}
@@ -53,7 +59,9 @@ function Alternatives({
               icon={MapPin}
               iconColor="primary"
               title={nearestStation.name}
-              subtitle={`Has a car for your times, ${formatDistance(nearestStation.distanceMetres)} from here`}
+              subtitle={t('sharing.station.otherStation', {
+                distance: formatDistance(nearestStation.distanceMetres),
+              })}
               onPress={() => onOpenStation(nearestStation)}
             />
           )}
@@ -73,7 +81,7 @@ export function CarChooser(props: CarChooserProps): ReactElement {
     if (price || !nextFree || offers.fetching) return;
 
     props.onTimes(nextFree);
-    showToast(`Moved to ${describeTimes(nextFree)}`);
+    showToast(t('sharing.station.moved', { times: describeTimes(nextFree) }));
   }
 
   return (
@@ -88,11 +96,11 @@ export function CarChooser(props: CarChooserProps): ReactElement {
               <Banner
                 tone="warning"
                 icon={CalendarX}
-                title={`The ${unavailable.name} is not free for these times`}
-                message="Choose another car, or change the times."
+                title={t('sharing.station.chosenBusy', { car: unavailable.name })}
+                message={t('sharing.station.chosenBusyText')}
               />
             )}
-            <View role="radiogroup" aria-label="Cars" style={styles.cars}>
+            <View role="radiogroup" aria-label={t('sharing.stations.cars')} style={styles.cars}>
               {cars.map(offer => (
                 <OfferCard
                   key={offer.car.id}

@@ -1,9 +1,9 @@
-import { rentalMinutes, timePriceCents, type CarOffer, type RentalTimes } from '@halto/contract';
+import { rentalMinutes, t, timePriceCents, type CarOffer, type RentalTimes } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
 import { radii, spacing } from '../../../../theme/tokens';
 import { themedStyles } from '../../../../theme/useTheme';
-import { formatMoney, spoken } from '../../../../utils';
+import { aloud, formatMoney } from '../../../../utils';
 import { describeCar, timeSeenFrom } from '../../utils/carWords';
 import { describeKmRate } from '../../utils/priceWords';
 import { BusyStrip } from '../BusyStrip';
@@ -19,21 +19,20 @@ interface OfferCardProps {
 /** What the strip shows at a glance. */
 function describeFreeUntil({ busyTimes }: CarOffer, { pickUpAt }: RentalTimes): string | null {
   const next = busyTimes?.find(({ from }) => Date.parse(from) > Date.parse(pickUpAt));
-  return next ? `free until ${timeSeenFrom(pickUpAt, next.from)}` : null;
+  return next ? t('sharing.station.freeUntil', { time: timeSeenFrom(pickUpAt, next.from) }) : null;
 }
 
 export function OfferCard({ offer, times, selected, onPress }: OfferCardProps): ReactElement {
   const styles = useStyles();
   const { car, price, busyTimes, nextFree } = offer;
   const minutes = rentalMinutes(times);
-  const details = describeCar(car);
 
   const cost = price && formatMoney(timePriceCents(price, minutes), price.currency);
   const kmRate = price && describeKmRate(price, minutes);
   const wait = nextFree
-    ? `Free from ${timeSeenFrom(times.pickUpAt, nextFree.pickUpAt)}`
-    : 'Not free';
-  const state = price ? spoken(cost, kmRate, describeFreeUntil(offer, times)) : wait;
+    ? t('sharing.station.freeFrom', { time: timeSeenFrom(times.pickUpAt, nextFree.pickUpAt) })
+    : t('sharing.station.notFree');
+  const state = price ? [cost, kmRate, describeFreeUntil(offer, times)] : [wait];
 
   return (
     <Touchable
@@ -43,10 +42,13 @@ export function OfferCard({ offer, times, selected, onPress }: OfferCardProps): 
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
-      <Summary sentence={spoken(car.name, ...details, state)} style={styles.content}>
+      <Summary
+        sentence={aloud(() => [car.name, ...describeCar(car), ...state])}
+        style={styles.content}
+      >
         <CarHeading
           name={car.name}
-          details={details}
+          details={describeCar(car)}
           note={kmRate}
           mark={
             cost ? <Text variant="heading">{cost}</Text> : <Badge label={wait} tone="warning" />

@@ -2,6 +2,7 @@ import {
   allowedPickUps,
   rentalMinutes,
   returnTimeProblem,
+  t,
   type RentalLimits,
   type RentalTimes,
 } from '@halto/contract';
@@ -9,14 +10,13 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup, Row } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
+import { formatDuration } from '../../../../utils';
 import { isSameTimes, movedTo } from '../../utils/draft';
 
-const LENGTHS = [
-  { value: 60, label: '1 h' },
-  { value: 120, label: '2 h' },
-  { value: 240, label: '4 h' },
-  { value: 1440, label: '1 day' },
-];
+function usualLengths(): { value: number; label: string }[] {
+  const hours = [60, 120, 240].map(value => ({ value, label: formatDuration(value) }));
+  return [...hours, { value: 1440, label: t('sharing.station.oneDay') }];
+}
 
 interface QuickTimesProps {
   times: RentalTimes;
@@ -35,14 +35,14 @@ export function QuickTimes({ times, limits, onChange }: QuickTimesProps): ReactE
   return (
     <Row spread wrap>
       <Chip
-        label="Now"
-        aria-label="Now: pick up at once"
+        label={t('sharing.station.now')}
+        aria-label={t('sharing.station.nowSpoken')}
         selected={isSameTimes(times, atOnce)}
         onPress={() => onChange(atOnce)}
       />
       <ChipGroup
-        label="How long"
-        options={LENGTHS.filter(({ value }) => !returnTimeProblem(lasting(value), limits))}
+        label={t('sharing.station.length')}
+        options={usualLengths().filter(({ value }) => !returnTimeProblem(lasting(value), limits))}
         value={rentalMinutes(times)}
         onChange={minutes => onChange(lasting(minutes))}
       />

@@ -1,4 +1,4 @@
-import type { NearbyCar } from '@halto/contract';
+import { t, type NearbyCar } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Chip, Row } from '../../../../components/ui';
 import type { CarFilter } from '../../utils/carFilter';
@@ -10,8 +10,8 @@ interface CarFiltersProps {
 }
 
 const TRAITS = [
-  ['electric', 'Electric'],
-  ['automatic', 'Automatic'],
+  ['electric', 'sharing.car.fuel.electric'],
+  ['automatic', 'sharing.car.gearbox.automatic'],
 ] as const;
 
 export function CarFilters({ cars, filter, onChange }: CarFiltersProps): ReactElement {
@@ -24,7 +24,7 @@ export function CarFilters({ cars, filter, onChange }: CarFiltersProps): ReactEl
     classes.includes(name) ? classes.filter(other => other !== name) : [...classes, name];
 
   return (
-    <Row wrap gap="xs" role="group" aria-label="Kind of car">
+    <Row wrap gap="xs" role="group" aria-label={t('sharing.find.filters')}>
       {offered.map(name => (
         <Chip
           key={name}
@@ -38,7 +38,7 @@ export function CarFilters({ cars, filter, onChange }: CarFiltersProps): ReactEl
         <Chip
           key={trait}
           role="checkbox"
-          label={label}
+          label={t(label)}
           selected={filter[trait]}
           onPress={() => onChange({ ...filter, [trait]: !filter[trait] })}
         />

@@ -1,4 +1,10 @@
-import { rentalMinutes, timePriceCents, type NearbyCar, type RentalTimes } from '@halto/contract';
+import {
+  rentalMinutes,
+  t,
+  timePriceCents,
+  type NearbyCar,
+  type RentalTimes,
+} from '@halto/contract';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -6,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { usePreferences } from '../../../../store';
 import { sizes, spacing } from '../../../../theme/tokens';
-import { formatDistance, formatDuration, formatMoney, spoken } from '../../../../utils';
+import { aloud, formatDistance, formatDuration, formatMoney } from '../../../../utils';
 import { describeCar } from '../../utils/carWords';
 import { describeKmRate } from '../../utils/priceWords';
 import { walkMinutesTo } from '../../utils/stationWords';
@@ -24,29 +30,35 @@ export function FoundCar({
   onPress,
 }: FoundCarProps): ReactElement {
   const minutes = rentalMinutes(times);
-  const details = describeCar(car);
+
   const cost = formatMoney(timePriceCents(price, minutes), price.currency);
   const kmRate = describeKmRate(price, minutes);
 
   const walk = walkMinutesTo(station, usePreferences().walkSpeed);
-  const way = walk
-    ? `${formatDuration(walk)} walk to ${station.name}`
-    : `${formatDistance(station.distanceMetres)} to ${station.name}`;
+  const describeWay = (): string =>
+    walk
+      ? t('sharing.find.walk', { duration: formatDuration(walk), station: station.name })
+      : t('sharing.find.distance', {
+          distance: formatDistance(station.distanceMetres),
+          station: station.name,
+        });
 
   return (
     <Touchable onPress={onPress}>
       <Card>
-        <Summary sentence={spoken(car.name, ...details, cost, kmRate, way)}>
+        <Summary
+          sentence={aloud(() => [car.name, ...describeCar(car), cost, kmRate, describeWay()])}
+        >
           <CarHeading
             name={car.name}
-            details={details}
+            details={describeCar(car)}
             note={kmRate}
             mark={<Text variant="heading">{cost}</Text>}
           >
             <Row gap="xs" style={styles.way}>
               <Icon source={walk ? Footprints : MapPin} size={sizes.smallIcon} />
               <Text variant="caption" color="text" style={styles.words}>
-                {way}
+                {describeWay()}
               </Text>
             </Row>
           </CarHeading>

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -14,7 +15,7 @@ interface ConsentPageProps extends Pick<LinkAttempt, 'complete' | 'fail'> {
 export function ConsentPage({ consent, complete, fail }: ConsentPageProps): ReactElement {
   const { WebPage } = useDevice();
   const [host, setHost] = useState<string | null>(null);
-  const title = `Sign in at ${consent.operator.name}`;
+  const title = t('sharing.link.signInAt', { operator: consent.operator.name });
 
   const heading = (
     <>
@@ -24,7 +25,7 @@ export function ConsentPage({ consent, complete, fail }: ConsentPageProps): Reac
       <Row gap="xs">
         {host !== null && <Icon source={Lock} size={12} />}
         <Text variant="caption" numberOfLines={1} ellipsizeMode="head" style={styles.host}>
-          {host ?? 'Loading…'}
+          {host ?? t('sharing.link.loading')}
         </Text>
       </Row>
     </>
@@ -33,7 +34,7 @@ export function ConsentPage({ consent, complete, fail }: ConsentPageProps): Reac
   return (
     <Screen
       title={heading}
-      actions={<IconButton icon={X} label="Close" onPress={() => fail('closed')} />}
+      actions={<IconButton icon={X} label={t('common.close')} onPress={() => fail('closed')} />}
       scroll={false}
     >
       <WebPage

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -9,20 +10,20 @@ export function LinkTerms({ operator }: { operator: string }): ReactElement {
   const terms = [
     {
       icon: ShieldCheck,
-      title: `You sign in at ${operator}`,
-      subtitle: `Halto does not store your ${operator} password.`,
+      title: t('sharing.linkTerms.signIn', { operator }),
+      subtitle: t('sharing.linkTerms.signInText', { operator }),
     },
     {
       icon: IdCard,
-      title: 'What is shared',
-      subtitle: 'Your customer number, and the bookings you make here with their costs.',
+      title: t('sharing.linkTerms.shared'),
+      subtitle: t('sharing.linkTerms.sharedText'),
     },
     {
       icon: Calendar,
-      title: 'Halto books in your name',
-      subtitle: `${operator} bills you as it does today.`,
+      title: t('sharing.linkTerms.books'),
+      subtitle: t('sharing.linkTerms.booksText', { operator }),
     },
-    { icon: X, title: 'Unlink at any time', subtitle: 'Under Account, Linked accounts.' },
+    { icon: X, title: t('sharing.linkTerms.unlink'), subtitle: t('sharing.linkTerms.unlinkText') },
   ];
 
   return (

@@ -1,13 +1,9 @@
-import type { LinkedAccount } from '@halto/contract';
+import { t, type LinkedAccount } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactElement } from 'react';
 import { Badge, List, ListRow, Section } from '../../../../components/ui';
 
-const STATUSES = {
-  linked: { label: 'Linked', tone: 'good' },
-  expired: { label: 'Link expired', tone: 'warning' },
-  none: { label: 'Not linked', tone: 'neutral' },
-} as const;
+const TONES = { linked: 'good', expired: 'warning', none: 'neutral' } as const;
 
 interface LinkedAccountsSectionViewProps {
   operator: string;
@@ -21,14 +17,20 @@ export function LinkedAccountsSectionView({
   link,
   onPress,
 }: LinkedAccountsSectionViewProps): ReactElement {
+  const status = link?.status ?? 'none';
+
   return (
-    <Section title="Linked accounts">
+    <Section title={t('sharing.linked.section')}>
       <List>
         <ListRow
           icon={CarFront}
           title={operator}
-          subtitle="Car sharing"
-          trailing={link !== undefined && <Badge {...STATUSES[link?.status ?? 'none']} />}
+          subtitle={t('sharing.label.carSharing')}
+          trailing={
+            link !== undefined && (
+              <Badge label={t(`sharing.linked.status.${status}`)} tone={TONES[status]} />
+            )
+          }
           onPress={onPress}
         />
       </List>

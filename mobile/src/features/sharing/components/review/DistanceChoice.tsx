@@ -1,7 +1,8 @@
-import { rentalKmSchema } from '@halto/contract';
+import { rentalKmSchema, t } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ChipGroup, Section, TextField } from '../../../../components/ui';
+import { formatAmount } from '../../../../utils';
 
 const USUAL_KM = [10, 25, 50, 100];
 const WIDTH_FOR_ALL_CHIPS = 390;
@@ -19,7 +20,7 @@ interface DistanceChoiceProps {
 export function DistanceChoice({ km, onChange }: DistanceChoiceProps): ReactElement {
   const isNarrow = useWindowDimensions().width < WIDTH_FOR_ALL_CHIPS;
   const usual = isNarrow ? USUAL_KM.slice(0, -1) : USUAL_KM;
-  const options = usual.map(value => ({ value, label: `${value} km` }));
+  const options = usual.map(value => ({ value, label: formatAmount(value, 'kilometres') }));
   const [typed, setTyped] = useState(usual.includes(km) ? null : String(km));
 
   function choose(value: number | null): void {
@@ -34,16 +35,16 @@ export function DistanceChoice({ km, onChange }: DistanceChoiceProps): ReactElem
   }
 
   return (
-    <Section title="How far will you drive?">
+    <Section title={t('sharing.distance.title')}>
       <ChipGroup
-        label="Distance"
-        options={[...options, { value: null, label: 'Other' }]}
+        label={t('sharing.distance.label')}
+        options={[...options, { value: null, label: t('sharing.distance.other') }]}
         value={typed === null ? km : null}
         onChange={choose}
       />
       {typed !== null && (
         <TextField
-          label="Kilometres, there and back"
+          label={t('sharing.distance.field')}
           value={typed}
           placeholder={String(km)}
           error={typed && parseKm(typed).error?.issues[0].message}

@@ -1,4 +1,4 @@
-import { needsLink } from '@halto/contract';
+import { needsLink, t, type TextKey } from '@halto/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,11 +10,11 @@ import type { Review } from '../../hooks/useReview';
 import { formatEstimate } from '../../utils/priceWords';
 import { FailureBanner } from '../FailureBanner';
 
-const TITLES: Partial<Record<string, string>> = {
-  car_taken: 'This car is taken',
-  hold_expired: 'The car was released',
-  customer_blocked: 'Account blocked',
-  booking_unsettled: 'Another booking is still open',
+const TITLES: Partial<Record<string, TextKey>> = {
+  car_taken: 'sharing.review.carTaken',
+  hold_expired: 'sharing.review.released',
+  customer_blocked: 'sharing.review.blocked',
+  booking_unsettled: 'sharing.review.unsettled',
 };
 
 /** Confirming the same car and times again would only be refused again. */
@@ -37,38 +37,45 @@ function News({ review }: { review: Review }): ReactElement | null {
       <Banner
         tone="warning"
         icon={Hourglass}
-        title={problem?.noConnection ? 'No connection' : 'No answer yet'}
-        message="The car may be booked. Try again to find out: it is never booked twice."
-        action={{ label: 'Call', onPress: () => dial(phone) }}
+        title={
+          problem?.noConnection ? t('sharing.label.noConnection') : t('sharing.review.unanswered')
+        }
+        message={t('sharing.review.unansweredText')}
+        action={{ label: t('sharing.label.call'), onPress: () => dial(phone) }}
       />
     );
   }
   if (problem) {
-    const title = TITLES[problem.code ?? ''] ?? 'Not booked';
+    const title = t(TITLES[problem.code ?? ''] ?? 'sharing.status.failed');
     return <FailureBanner title={title} error={problem} operator={name} phone={phone} />;
   }
   if (formerPrice) {
     const former = formatEstimate({ ...draft, price: formerPrice });
-    const message = `It comes to ${formatEstimate(draft)} now, and was ${former}. Nothing is booked yet.`;
+    const message = t('sharing.review.priceChangedText', { price: formatEstimate(draft), former });
     return (
-      <Banner tone="warning" icon={TriangleAlert} title="The price has changed" message={message} />
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('sharing.review.priceChanged')}
+        message={message}
+      />
     );
   }
 
-  const message = 'Nothing is booked yet. Confirm to finish.';
+  const message = t('sharing.review.linkedText');
   return justLinked ? (
     <Banner
       tone="good"
       icon={CircleCheck}
-      title={`Your ${name} account is linked`}
+      title={t('sharing.link.done', { operator: name })}
       message={message}
     />
   ) : null;
 }
 
 function confirmLabel({ unanswered, problem, formerPrice }: Review): string {
-  if (unanswered || problem) return 'Try again';
-  return formerPrice ? 'Confirm new price' : 'Confirm booking';
+  if (unanswered || problem) return t('common.retry');
+  return formerPrice ? t('sharing.review.confirmNewPrice') : t('sharing.review.confirm');
 }
 
 interface ReviewFooterProps {
@@ -80,11 +87,13 @@ function MainButton({ review, onChooseAgain }: ReviewFooterProps): ReactElement 
   const isSlow = useIsSlow(review.waiting);
   const refusal = review.problem?.code ?? '';
 
-  if (needsLink(refusal)) return <Button label="Link account" onPress={review.link} />;
+  if (needsLink(refusal)) return <Button label={t('sharing.link.title')} onPress={review.link} />;
   if (NEEDS_NEW_CHOICE.includes(refusal))
-    return <Button label="Choose another car or time" onPress={onChooseAgain} />;
+    return <Button label={t('sharing.review.chooseAgain')} onPress={onChooseAgain} />;
 
-  const label = isSlow ? `Asking ${review.draft.operator.name}` : confirmLabel(review);
+  const label = isSlow
+    ? t('sharing.review.asking', { operator: review.draft.operator.name })
+    : confirmLabel(review);
   return <Button label={label} busy={review.waiting} onPress={review.confirm} />;
 }
 
