@@ -1,6 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz';
+import { formatDate } from '@halto/contract';
 import type { Services } from '../feature';
 
 export function mailTime({ region }: Services, instant: Date): string {
-  return formatInTimeZone(instant, region.timeZone, 'EEE d MMM yyyy, HH:mm');
+  return formatDate(instant, region.timeZone, 'moment');
 }

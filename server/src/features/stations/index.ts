@@ -36,7 +36,7 @@ function pollFeed(feed: GbfsFeed, directory: StationDirectory, log: Log): Pollin
     const before = feed.files;
     const pause = await feed.poll(signal);
     if (feed.files !== before)
-      directory.replace(feed.source.id, listingsOf(feed.source, feed.files));
+      directory.replace(feed.source.id, () => listingsOf(feed.source, feed.files));
     return pause;
   }, log);
 

@@ -1,4 +1,4 @@
-import { isOpenCarBooking, type CarBooking, type Leg } from '@halto/contract';
+import { isOpenCarBooking, t, type CarBooking, type Leg } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
@@ -48,10 +48,15 @@ function BookingStatus({ booking, mayRemind }: KnownBookingProps): ReactElement 
   const { message, ...look } = describeBookingStatus(booking, now);
 
   const { start, end } = remindersOf(booking, now);
-  const promise = ` We will remind you ${REMINDER_MINUTES} min before${start ? '' : ' the return'}.`;
+  const promise = t(start ? 'sharing.booking.willRemind' : 'sharing.booking.willRemindOfReturn', {
+    minutes: REMINDER_MINUTES,
+  });
 
   return (
-    <StatusCard {...look} message={mayRemind && (start || end) ? message + promise : message} />
+    <StatusCard
+      {...look}
+      message={mayRemind && (start || end) ? `${message} ${promise}` : message}
+    />
   );
 }
 
@@ -70,7 +75,7 @@ function Details(props: KnownBookingProps): ReactElement {
       <SavedCopyNotice
         error={checkError}
         onSignIn={onSignIn}
-        message="This booking is saved on this phone."
+        message={t('sharing.booking.saved')}
       />
       {isOpen && <OperatorChanges booking={booking} />}
       {drive && <ReturnBanner booking={booking} drive={drive} onExtend={onExtend} />}
@@ -80,10 +85,10 @@ function Details(props: KnownBookingProps): ReactElement {
         <Banner
           tone="warning"
           icon={Unlink}
-          title={`Last checked ${dayAndTime(booking.checkedAt)}`}
-          message={`Link your ${booking.operator} account again to follow and manage this booking.`}
+          title={t('sharing.booking.lastChecked', { time: dayAndTime(booking.checkedAt) })}
+          message={t('sharing.booking.linkAgain', { operator: booking.operator })}
         >
-          <Button label="Link again" variant="secondary" compact onPress={onLink} />
+          <Button label={t('sharing.link.again')} variant="secondary" compact onPress={onLink} />
         </Banner>
       )}
       <BookedCar booking={booking} />
@@ -111,7 +116,7 @@ export function CarBookingScreenView(props: CarBookingScreenViewProps): ReactEle
 
   return (
     <Screen
-      title="Your booking"
+      title={t('sharing.booking.title')}
       subtitle={dotted(booking?.operator, booking?.reference)}
       onBack={onBack}
       footer={footer}
@@ -121,8 +126,8 @@ export function CarBookingScreenView(props: CarBookingScreenViewProps): ReactEle
       ) : (
         <EmptyState
           icon={CalendarX}
-          title="This booking is not on this phone"
-          message="Sign in with the account that made it, and find it under Sharing."
+          title={t('sharing.booking.missing')}
+          message={t('sharing.booking.missingText')}
         />
       )}
     </Screen>
