@@ -2,6 +2,7 @@ ALTER TABLE "taxibus_bookings" DROP CONSTRAINT "taxibus_bookings_reason";--> sta
 ALTER TABLE "checkin_trips" ALTER COLUMN "zones" SET DEFAULT '{}';--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
+ALTER TABLE "car_bookings" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
 ALTER TABLE "car_bookings" ADD COLUMN "type_id" text;--> statement-breakpoint
 ALTER TABLE "car_bookings" ADD COLUMN "sealed_instructions" text;--> statement-breakpoint
 ALTER TABLE "car_bookings" ADD COLUMN "damages" jsonb;--> statement-breakpoint
