@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirm, showToast } from '../components/ui';
@@ -10,7 +11,11 @@ export function useUnsavedText(isUnsaved: boolean, question: string): (news: str
   usePreventRemove(isUnsaved, async ({ data }) => {
     const mayLeave =
       isFinished.current ||
-      (await confirm({ title: question, confirmLabel: 'Leave', cancelLabel: 'Keep editing' }));
+      (await confirm({
+        title: question,
+        confirmLabel: t('common.unsaved.leave'),
+        cancelLabel: t('common.unsaved.keepEditing'),
+      }));
     if (mayLeave) navigation.dispatch(data.action);
   });
 

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -24,7 +25,7 @@ function TabButton({ tab, selected, onPress }: TabButtonProps): ReactElement {
     <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
       <Icon source={tab.icon} size={24} color={color} />
       <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {tab.name}
+        {t(`common.tabs.${tab.name}`)}
       </Text>
       <View style={styles.badge}>
         {badges.map((Badge, index) => (

@@ -2,10 +2,11 @@ import {
   LONG_WAIT_SECONDS,
   shownTime,
   spareSeconds,
+  t,
   TIGHT_CHANGE_SECONDS,
   type Change,
-  type Fallback,
   type Leg,
+  type Vehicle,
 } from '@halto/contract';
 import { formatDuration, formatTime } from './time';
 import { formatLine } from './words';
@@ -26,32 +27,36 @@ export function longWaitMinutes(change: Change): number | null {
 
 /** "1 min to spare after 2 min on foot". */
 export function describeChange(change: Change): string {
-  if (change.onto.skips) return 'This connection no longer works';
-  if (change.onto.cancelled) return 'This connection is cancelled';
+  if (change.onto.skips) return t('journey.change.broken');
+  if (change.onto.cancelled) return t('journey.change.cancelled');
 
-  const spareMinutes = Math.floor(spareSeconds(change) / 60);
-  if (spareMinutes < 0) return `You would miss it by ${formatDuration(-spareMinutes)}`;
+  const minutes = Math.floor(spareSeconds(change) / 60);
+  if (minutes < 0) return t('journey.change.missed', { duration: formatDuration(-minutes) });
 
-  const spare = spareMinutes === 0 ? 'Under 1 min' : formatDuration(spareMinutes);
-  if (change.walkSeconds === 0) return `${spare} to change`;
-  return `${spare} to spare after ${formatDuration(Math.ceil(change.walkSeconds / 60))} on foot`;
+  const spare = formatDuration(Math.max(1, minutes));
+  if (change.walkSeconds === 0)
+    return t(minutes === 0 ? 'journey.change.timeUnder' : 'journey.change.time', { spare });
+
+  const walk = formatDuration(Math.ceil(change.walkSeconds / 60));
+  return t(minutes === 0 ? 'journey.change.spareUnder' : 'journey.change.spare', { spare, walk });
 }
 
-function describeWayOn(fallback: Fallback | null): string {
-  if (!fallback) return 'nothing else tonight';
-
-  const arrival = `arrive ${formatTime(shownTime(fallback.arriveAt, 'arrival'))}`;
-  if (fallback.line === null) return `walk the rest, ${arrival}`;
-
-  const bare = /^\d/.test(fallback.line) ? `line ${fallback.line}` : fallback.line;
-  const line = fallback.vehicle ? formatLine(fallback) : bare;
-  return `${line} at ${formatTime(fallback.departAt)}, ${arrival}`;
+/** A fallback that an older app has stored does not know its vehicle. */
+function nameOfLine(line: string, vehicle?: Vehicle): string {
+  if (vehicle) return formatLine({ line, vehicle });
+  return /^\d/.test(line) ? t('journey.fallback.line', { line }) : line;
 }
 
 /** "If you miss it: S 2 at 08:48, arrive 09:03". Null until the server has worked that out. */
-export function describeFallback({ ifMissed }: Leg, isLost: boolean): string | null {
-  if (ifMissed === undefined) return null;
+export function describeFallback({ ifMissed: way }: Leg, isLost: boolean): string | null {
+  if (way === undefined) return null;
 
-  const way = describeWayOn(ifMissed);
-  return isLost ? `Instead: ${way}` : `If you miss it: ${way}`;
+  const occasion = isLost ? 'instead' : 'ifMissed';
+  if (!way) return t(`journey.fallback.none.${occasion}`);
+
+  const arrival = formatTime(shownTime(way.arriveAt, 'arrival'));
+  if (way.line === null) return t(`journey.fallback.walk.${occasion}`, { arrival });
+
+  const line = nameOfLine(way.line, way.vehicle);
+  return t(`journey.fallback.ride.${occasion}`, { line, time: formatTime(way.departAt), arrival });
 }

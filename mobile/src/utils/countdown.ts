@@ -1,4 +1,4 @@
-import { expectedDeparture, isRide, type Journey } from '@halto/contract';
+import { expectedDeparture, isRide, t, type Journey } from '@halto/contract';
 import { formatDuration, minutesUntil } from './time';
 import { formatLine } from './words';
 
@@ -15,6 +15,10 @@ export function hasLeft({ legs, departAt }: Journey, now: Date): boolean {
     : minutesUntil(now, departAt) >= NOW_LASTS_MINUTES;
 }
 
+function span(minutes: number): { duration: string } {
+  return { duration: formatDuration(minutes, { afterPreposition: true }) };
+}
+
 /** "Leave in 4 min" within an hour of the departure, and "Left 3 min ago" ever after. */
 export function describeCountdown(journey: Journey, now: Date): string | null {
   const minutes = minutesUntil(journey.departAt, now);
@@ -22,12 +26,13 @@ export function describeCountdown(journey: Journey, now: Date): string | null {
 
   const ride = journey.legs.find(isRide);
   // A walk from "now" starts on the next full minute.
-  if (minutes > (ride ? 0 : 1)) return `Leave in ${formatDuration(minutes)}`;
-  if (!ride && hasLeft(journey, now)) return `Due to start ${formatDuration(-minutes)} ago`;
-  if (!ride || minutes === 0) return 'Leave now';
+  if (minutes > (ride ? 0 : 1)) return t('journey.countdown.leaveIn', span(minutes));
+  if (!ride && hasLeft(journey, now)) return t('journey.countdown.wasDue', span(-minutes));
+  if (!ride || minutes === 0) return t('journey.countdown.leaveNow');
 
+  const line = formatLine(ride);
   const untilRide = minutesUntil(expectedDeparture(ride), now);
-  if (untilRide < 0) return `Left ${formatDuration(-untilRide)} ago`;
-  if (untilRide === 0) return `${formatLine(ride)} leaves now`;
-  return `${formatLine(ride)} leaves in ${formatDuration(untilRide)}`;
+  if (untilRide < 0) return t('journey.countdown.left', span(-untilRide));
+  if (untilRide === 0) return t('journey.countdown.rideNow', { line });
+  return t('journey.countdown.rideIn', { line, ...span(untilRide) });
 }

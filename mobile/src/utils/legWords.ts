@@ -5,9 +5,9 @@ import {
   isLate,
   isRide,
   shownTime,
+  t,
   taxiBusDeadline,
   type Leg,
-  type Mode,
 } from '@halto/contract';
 import type { Tone } from '../theme/tokens';
 import { formatDistance } from './amounts';
@@ -24,15 +24,16 @@ export function legMinutes(leg: Leg): number {
   );
 }
 
-const STREET_VERBS: Partial<Record<Mode, string>> = { bike: 'Cycle', carshare: 'Drive' };
-
-export function streetVerb(leg: Leg): string {
-  return STREET_VERBS[leg.mode] ?? 'Walk';
+export function streetMode({ mode }: Leg): 'walk' | 'bike' | 'carshare' {
+  return mode === 'bike' || mode === 'carshare' ? mode : 'walk';
 }
 
 /** "Walk 2 min, 120 m". */
 export function describeStreetLeg(leg: Leg): string {
-  const effort = `${streetVerb(leg)} ${leg.estimated ? 'about ' : ''}${formatDuration(legMinutes(leg))}`;
+  const mode = streetMode(leg);
+  const effort = t(leg.estimated ? `journey.streetEstimated.${mode}` : `journey.street.${mode}`, {
+    duration: formatDuration(legMinutes(leg)),
+  });
   return leg.distanceMetres ? `${effort}, ${formatDistance(leg.distanceMetres)}` : effort;
 }
 
@@ -70,17 +71,22 @@ export function canStillBook(ride: Leg, now: Date): boolean {
 
 /** Why a cancelled ride is of no use: "S 2 is cancelled" or "Bus 21 does not stop at Hauptpost". */
 export function describeCancellation(ride: Leg): string {
-  return `${formatLine(ride)} ${ride.skips ? `does not stop at ${ride[ride.skips].name}` : 'is cancelled'}`;
+  const line = formatLine(ride);
+  return ride.skips
+    ? t('journey.cancelled.stop', { line, stop: ride[ride.skips].name })
+    : t('journey.cancelled.line', { line });
 }
 
 /** The same, beside other runs of its line: "S 2 at 08:18 is cancelled". */
 export function describeCancelledRun(ride: Leg): string {
   return ride.skips
     ? describeCancellation(ride)
-    : `${formatLine(ride)} at ${formatTime(ride.plannedDep)} is cancelled`;
+    : t('journey.cancelled.run', { line: formatLine(ride), time: formatTime(ride.plannedDep) });
 }
 
 /** The same, where the ride's line stands beside it. */
 export function cancellationLabel(ride: Leg): string {
-  return ride.skips ? `Does not stop at ${ride[ride.skips].name}` : 'Cancelled';
+  return ride.skips
+    ? t('journey.cancelled.stopLabel', { stop: ride[ride.skips].name })
+    : t('journey.cancelled.label');
 }

@@ -1,4 +1,4 @@
-import { t, type Vehicle } from '@halto/contract';
+import { t, type Leg, type Vehicle } from '@halto/contract';
 import { countOf } from './amounts';
 import { formatDuration } from './time';
 
@@ -25,10 +25,19 @@ export function formatDelay(minutes: number): string {
   });
 }
 
-/** "Platform 5" or "Platform 5 (was 2)". Some languages have one word for trains, one for the rest. */
+/** Some languages have one word for where trains stop, and one for the rest. */
+function platformKind(vehicle?: Vehicle): 'track' | 'kerb' {
+  return vehicle === 'train' || vehicle === 'metro' ? 'track' : 'kerb';
+}
+
+/** "platform 5", for the middle of a sentence. */
+export function mentionPlatform(platform: string, vehicle?: Vehicle): string {
+  return t(`journey.platform.${platformKind(vehicle)}`, { platform });
+}
+
+/** "Platform 5" or "Platform 5 (was 2)". */
 export function formatPlatform(platform: string, former?: string, vehicle?: Vehicle): string {
-  const kind = vehicle === 'train' || vehicle === 'metro' ? 'track' : 'kerb';
-  const words = t(`formats.platform.${kind}`, { platform });
+  const words = t(`formats.platform.${platformKind(vehicle)}`, { platform });
   return former ? t('formats.platform.changed', { platform: words, former }) : words;
 }
 
@@ -45,4 +54,10 @@ export function formatLine({
 
   const namesItself = vehicle === 'train' && /^\D+\d/.test(line);
   return namesItself ? line : `${kind} ${line}`;
+}
+
+/** "Bus 12 to Klinikum". */
+export function describeService(ride: Pick<Leg, 'line' | 'vehicle' | 'direction'>): string {
+  const line = formatLine(ride);
+  return ride.direction ? t('journey.service', { line, direction: ride.direction }) : line;
 }

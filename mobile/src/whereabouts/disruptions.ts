@@ -1,4 +1,11 @@
-import { changesOf, spareSeconds, type Change, type Leg } from '@halto/contract';
+import {
+  changesOf,
+  expectedDeparture,
+  spareSeconds,
+  t,
+  type Change,
+  type Leg,
+} from '@halto/contract';
 import {
   describeCancellation,
   describeFallback,
@@ -33,21 +40,23 @@ function tightChange(change: Change): Trouble {
   const { onto } = change;
   const minutes = Math.floor(spareSeconds(change) / 60);
   if (minutes < 0) {
-    const title = `You may miss ${formatLine(onto)} at ${onto.from.name}`;
+    const title = t('journey.disruption.doubtful', {
+      line: formatLine(onto),
+      stop: onto.from.name,
+    });
     return { kind: 'doubtful', tone: 'danger', title };
   }
 
-  const title =
-    minutes === 0
-      ? 'Under 1 min to spare for your transfer'
-      : `Only ${formatDuration(minutes)} to spare for your transfer`;
+  const title = t(minutes === 0 ? 'journey.disruption.tightUnder' : 'journey.disruption.tight', {
+    spare: formatDuration(Math.max(1, minutes)),
+  });
   return { kind: 'tight', tone: 'warning', title };
 }
 
 export function describeLoss(ride: Leg): string {
   return ride.cancelled
     ? describeCancellation(ride)
-    : `You will miss ${formatLine(ride)} at ${ride.from.name}`;
+    : t('journey.disruption.missed', { line: formatLine(ride), stop: ride.from.name });
 }
 
 function loss(ride: Leg): Trouble {
@@ -57,9 +66,10 @@ function loss(ride: Leg): Trouble {
 
 /** A vehicle with no live data may simply be late. */
 function leftBehind(ride: Leg): Trouble {
-  const title = ride.liveDep
-    ? `${formatLine(ride)} left at ${formatTime(ride.liveDep)}`
-    : `${formatLine(ride)} was due at ${formatTime(ride.plannedDep)}, and may be late`;
+  const title = t(ride.liveDep ? 'journey.disruption.left' : 'journey.disruption.wasDue', {
+    line: formatLine(ride),
+    time: formatTime(expectedDeparture(ride)),
+  });
   return { kind: 'leftBehind', tone: 'warning', title };
 }
 

@@ -1,5 +1,7 @@
+import { t } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
+import { APP_NAME } from '../../language';
 import { EmptyState, Screen } from '../ui';
 
 interface CrashBoundaryProps {
@@ -19,13 +21,13 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
     if (!this.state.hasCrashed) return this.props.children;
 
     return (
-      <Screen title="Halto" onBack={this.props.onBack}>
+      <Screen title={APP_NAME} onBack={this.props.onBack}>
         <EmptyState
           icon={CircleAlert}
           tone="warning"
-          title="This screen could not be shown"
-          message="Nothing that you saved is lost."
-          action={{ label: 'Retry', onPress: () => this.setState({ hasCrashed: false }) }}
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          action={{ label: t('common.retry'), onPress: () => this.setState({ hasCrashed: false }) }}
         />
       </Screen>
     );

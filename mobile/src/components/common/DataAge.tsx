@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
@@ -14,7 +15,7 @@ export function DataAge({ asOf }: { asOf: Date | string }): ReactElement | null 
     <Row gap="xs">
       <Icon source={History} size={sizes.smallIcon} color="warning" />
       <Text variant="captionStrong" color="warning">
-        Updated {formatAge(asOf, now)}
+        {t('common.updated', { age: formatAge(asOf, now) })}
       </Text>
     </Row>
   );

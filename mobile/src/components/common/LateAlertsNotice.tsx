@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../device';
@@ -5,7 +6,11 @@ import { useNotificationAccess } from '../../hooks/useNotificationAccess';
 import { Banner } from '../ui';
 
 /** Asks for Android's exact alarms, or draws nothing. `alerts` names what would be late. */
-export function LateAlertsNotice({ alerts }: { alerts: string }): ReactElement | null {
+export function LateAlertsNotice({
+  alerts,
+}: {
+  alerts: 'cues' | 'reminders';
+}): ReactElement | null {
   const { notifications } = useDevice();
   if (useNotificationAccess().exactAlarms) return null;
 
@@ -13,9 +18,12 @@ export function LateAlertsNotice({ alerts }: { alerts: string }): ReactElement |
     <Banner
       tone="warning"
       icon={AlarmClock}
-      title={`${alerts} may come late`}
-      message="Allow “Alarms & reminders”, so that they reach a locked phone on time."
-      action={{ label: 'Allow', onPress: () => void notifications.openAlarmSettings() }}
+      title={t(`common.lateAlerts.${alerts}`)}
+      message={t('common.lateAlerts.advice')}
+      action={{
+        label: t('common.lateAlerts.allow'),
+        onPress: () => void notifications.openAlarmSettings(),
+      }}
     />
   );
 }

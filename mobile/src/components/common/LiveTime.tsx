@@ -1,4 +1,4 @@
-import { delayMinutes, isLate, shownTime, type CallEvent } from '@halto/contract';
+import { delayMinutes, isLate, shownTime, t, type CallEvent } from '@halto/contract';
 import Rss from 'lucide-react-native/icons/rss';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ interface CallTime {
 /** Says that a time comes from live data. */
 export function LiveMark(): ReactElement {
   return (
-    <View collapsable={false} role="img" aria-label="Live">
+    <View collapsable={false} role="img" aria-label={t('common.live')}>
       <Icon source={Rss} size={12} color="good" />
     </View>
   );

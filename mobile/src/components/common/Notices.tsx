@@ -1,4 +1,4 @@
-import type { Notice } from '@halto/contract';
+import { t, type Notice } from '@halto/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -23,8 +23,8 @@ function NoticeLink({ url }: { url: string }): ReactElement {
     <Button
       variant="link"
       icon={ExternalLink}
-      label="Read more on the web"
-      onPress={() => device.openUrl(url).catch(() => showToast('This page could not be opened.'))}
+      label={t('common.notice.readMore')}
+      onPress={() => device.openUrl(url).catch(() => showToast(t('common.notice.linkFailed')))}
       style={styles.link}
     />
   );
@@ -43,7 +43,7 @@ function NoticeBox({ notice }: { notice: Notice }): ReactElement {
       <View style={styles.title}>
         {severity === 'severe' && (
           <Text variant="caption" style={{ color }}>
-            Severe disruption
+            {t('common.notice.severe')}
           </Text>
         )}
         <Text variant="captionStrong" style={{ color }}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { usePaint, type Paint } from '../../theme/useTheme';
-import { spoken } from '../../utils';
+import { aloud, dotted } from '../../utils';
 import { Icon, Summary, Text, Touchable, type IconSource } from '../ui';
 
 interface OngoingBarProps {
@@ -12,6 +12,8 @@ interface OngoingBarProps {
   background: Paint;
   headline: string;
   note: string;
+  /** The headline and the note for the ear, where they have units. */
+  sentence?: string;
   /** What a tap does, for screen readers: "open companion". */
   action: string;
   onPress: () => void;
@@ -24,7 +26,10 @@ export function OngoingBar(props: OngoingBarProps): ReactElement {
 
   return (
     <Touchable onPress={onPress} style={{ backgroundColor }}>
-      <Summary sentence={spoken(headline, note, action)} style={styles.bar}>
+      <Summary
+        sentence={aloud(() => [props.sentence ?? dotted(headline, note), action])}
+        style={styles.bar}
+      >
         <Icon source={icon} color={iconColor} />
         <View style={styles.texts}>
           <Text variant="strong" color="white" numberOfLines={1}>

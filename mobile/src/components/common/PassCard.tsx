@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -26,7 +27,12 @@ const Barcode = memo(function Barcode({ value, of }: { value: string; of: string
   const { colors } = useTheme();
 
   return (
-    <View accessible role="img" aria-label={`Barcode: ${of}`} style={styles.barcode}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('common.pass.barcode', { title: of })}
+      style={styles.barcode}
+    >
       <QRCode
         value={value}
         size={BARCODE_SIZE}
@@ -83,7 +89,7 @@ export function PassCard({
       )}
       {number ? (
         <Text variant="caption" centred selectable style={styles.number}>
-          Ticket number {number}
+          {t('common.pass.number', { number })}
         </Text>
       ) : null}
     </Card>

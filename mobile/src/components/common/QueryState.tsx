@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,31 +16,33 @@ interface ErrorProps {
 /** A failed call in one line, or nothing when there is no error. */
 export function ErrorBanner({ error, onRetry, busy }: ErrorProps): ReactElement | null {
   if (!error) return null;
-  const action = onRetry && { label: 'Retry', onPress: onRetry, busy };
+  const action = onRetry && { label: t('common.retry'), onPress: onRetry, busy };
 
   if (!error.noConnection)
     return <Banner tone="danger" icon={CircleAlert} message={error.message} action={action} />;
 
-  const advice = action ? null : 'Check your signal and try again.';
-  return <Banner icon={WifiOff} title="No connection" message={advice} action={action} />;
+  const advice = action ? null : t('common.offline.advice');
+  return (
+    <Banner icon={WifiOff} title={t('common.offline.title')} message={advice} action={action} />
+  );
 }
 
 function ErrorState({ error, onRetry, busy }: ErrorProps): ReactElement {
-  const action = onRetry && { label: 'Retry', onPress: onRetry, busy };
+  const action = onRetry && { label: t('common.retry'), onPress: onRetry, busy };
 
   return error?.noConnection ? (
     <EmptyState
       icon={WifiOff}
       tone="neutral"
-      title="No connection"
-      message="This will load by itself as soon as Halto can be reached."
+      title={t('common.offline.title')}
+      message={t('common.offline.willLoad')}
       action={action}
     />
   ) : (
     <EmptyState
       icon={CircleAlert}
       tone="warning"
-      title="That did not work"
+      title={t('common.failure')}
       message={error?.message}
       action={action}
     />

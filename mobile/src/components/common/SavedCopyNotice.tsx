@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { ApiError } from '../../api';
@@ -16,15 +17,16 @@ export function SavedCopyNotice({
   message,
   onSignIn,
 }: SavedCopyNoticeProps): ReactElement | null {
-  if (error?.noConnection) return <Banner icon={WifiOff} title="No connection" message={message} />;
+  if (error?.noConnection)
+    return <Banner icon={WifiOff} title={t('common.offline.title')} message={message} />;
   if (onSignIn)
     return (
       <Banner
-        title="You were signed out"
+        title={t('common.savedCopy.signedOut')}
         message={message}
-        action={{ label: 'Sign in', onPress: onSignIn }}
+        action={{ label: t('common.signIn'), onPress: onSignIn }}
       />
     );
 
-  return error && <Banner title="Halto is not answering" message={message} />;
+  return error && <Banner title={t('common.savedCopy.noAnswer')} message={message} />;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { spoken } from '../../utils';
+import { aloud } from '../../utils';
 import { Card, Icon, Row, Text, type IconSource } from '../ui';
 import { LiveRegion } from '../ui/LiveRegion';
 
@@ -24,7 +24,7 @@ export function StatusCard({ title, reason, message, tone, icon }: StatusCardPro
     <Card tone={tone}>
       <Row gap="m">
         <Icon source={icon} size={26} color={color} />
-        <LiveRegion news={spoken(title, reason)} style={styles.texts}>
+        <LiveRegion news={aloud(() => [title, reason])} style={styles.texts}>
           <Text variant="heading" role="heading" style={{ color }}>
             {title}
           </Text>

@@ -1,7 +1,7 @@
-import type { ListedPlace } from '@halto/contract';
+import { t, type ListedPlace } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatDistance, spoken } from '../../utils';
+import { aloud, formatDistance } from '../../utils';
 import { ListRow, Row, Text } from '../ui';
 import { LineBadge } from './LineBadge';
 
@@ -18,8 +18,14 @@ export function StopRow({
   const { lines } = stop;
   const shown = lines.length > MOST_BADGES ? lines.slice(0, MOST_BADGES - 1) : lines;
   const moreCount = lines.length - shown.length;
-  const distance = stop.distanceMetres === null ? null : formatDistance(stop.distanceMetres);
-  const lineNames = shown.length > 0 && `served by ${shown.map(line => line.name).join(', ')}`;
+  const distance = (): string | null =>
+    stop.distanceMetres === null ? null : formatDistance(stop.distanceMetres);
+  const lineNames =
+    shown.length > 0 &&
+    t(moreCount > 0 ? 'common.stop.someLines' : 'common.stop.lines', {
+      lines: shown.map(line => line.name).join(', '),
+      more: moreCount,
+    });
 
   const badges = shown.length > 0 && (
     <Row wrap gap="xs" style={styles.lines}>
@@ -34,8 +40,8 @@ export function StopRow({
     <ListRow
       title={stop.name}
       subtitle={badges}
-      trailing={distance}
-      aria-label={spoken(stop.name, distance, lineNames, moreCount > 0 && `and ${moreCount} more`)}
+      trailing={distance()}
+      aria-label={aloud(() => [stop.name, distance(), lineNames])}
       onPress={onPress}
     />
   );

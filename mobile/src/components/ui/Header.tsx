@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,7 +26,7 @@ export function Header({ title, subtitle, onBack, actions, toolbar }: HeaderProp
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
-        {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+        {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
         <View style={[styles.titles, !onBack && styles.first, !actions && styles.last]}>
           {typeof title === 'string' ? (
             <Text variant={onBack ? 'heading' : 'display'} role="heading" numberOfLines={2}>

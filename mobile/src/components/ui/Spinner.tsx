@@ -1,10 +1,11 @@
+import { t } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { useTheme } from '../../theme/useTheme';
 
 /** Holds its place at once and starts to spin after a second, so quick answers do not flicker. */
-export function Spinner({ label = 'Loading' }: { label?: string }): ReactElement {
+export function Spinner({ label = t('common.loading') }: { label?: string }): ReactElement {
   const { colors } = useTheme();
   const isSlow = useIsSlow(true);
 

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -12,8 +13,8 @@ interface StepperProps {
   title: string;
   subtitle?: string;
   icon?: IconSource;
-  /** The plural of what is counted, for the buttons "Fewer passengers" and "More passengers". */
-  unit: string;
+  /** What is counted, for the buttons "Fewer passengers" and "More passengers". */
+  unit: 'passengers' | 'transfers';
   value: number;
   min: number;
   max: number;
@@ -33,7 +34,7 @@ export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProp
       <IconButton
         outlined
         icon={Minus}
-        label={`Fewer ${unit}`}
+        label={t(`common.stepper.fewer.${unit}`)}
         color="primary"
         disabled={value <= min}
         onPress={() => stepTo(value - 1)}
@@ -44,7 +45,7 @@ export function Stepper({ unit, value, min, max, onChange, ...row }: StepperProp
       <IconButton
         outlined
         icon={Plus}
-        label={`More ${unit}`}
+        label={t(`common.stepper.more.${unit}`)}
         color="primary"
         disabled={value >= max}
         onPress={() => stepTo(value + 1)}

@@ -1,14 +1,13 @@
-import { isRide, type Leg } from '@halto/contract';
+import { isRide, t, type Leg } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineBadge, modeIcon } from '../../../components/common';
 import { Badge, Icon, Row, Summary, Text } from '../../../components/ui';
 import { fontSizes, radii, spacing } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
-import { describeStreetLeg, spoken } from '../../../utils';
+import { aloud, describeService, describeStreetLeg } from '../../../utils';
 import type { Whereabouts } from '../../../whereabouts';
-import { nextActionOf } from '../utils/nextAction';
-import { describeService } from '../utils/words';
+import { headlineOf, nextActionOf } from '../utils/nextAction';
 
 /** "59 min" fits the narrowest phone at full size, and "1 h 50 min" does not. */
 const LONGEST_LARGE_COUNTDOWN = 6;
@@ -20,7 +19,9 @@ function LegTitle({ leg }: { leg: Leg }): ReactElement {
     <Row style={styles.shrinking}>
       {isRide(leg) ? <LineBadge ride={leg} /> : <Icon source={modeIcon(leg)} color="white" />}
       <Text variant="heading" color="white" style={styles.shrinking}>
-        {isRide(leg) ? leg.direction && `to ${leg.direction}` : describeStreetLeg(leg)}
+        {isRide(leg)
+          ? leg.direction && t('journey.direction', { direction: leg.direction })
+          : describeStreetLeg(leg)}
       </Text>
     </Row>
   );
@@ -56,13 +57,16 @@ export function ActionPanel({ whereabouts, isCurrent }: ActionPanelProps): React
   const { now, stage } = whereabouts;
   const { leg, from, until } = stage;
 
-  const sentence = spoken(
-    countdown ? `${label} ${countdown}` : label,
-    place,
-    detail,
-    countdown && (isRide(leg) ? describeService(leg) : describeStreetLeg(leg)),
-    countdown && delay?.label,
-  );
+  const sentence = aloud(() => {
+    const said = nextActionOf(whereabouts);
+    return [
+      headlineOf(said),
+      place,
+      said.detail,
+      countdown && (isRide(leg) ? describeService(leg) : describeStreetLeg(leg)),
+      countdown && delay && said.delay?.label,
+    ];
+  });
 
   return (
     <Summary standalone sentence={sentence} style={styles.panel}>

@@ -1,23 +1,24 @@
-import { isRide, type Leg } from '@halto/contract';
+import { isRide, t, type Leg } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { describeTime, LineBadge, LiveTime, modeIcon } from '../../../components/common';
 import { List, ListRow, Section } from '../../../components/ui';
 import {
+  aloud,
   cancellationLabel,
+  describeService,
   describeStep,
   dotted,
   formatDistance,
   formatDuration,
   legMinutes,
-  spoken,
 } from '../../../utils';
 import type { Whereabouts } from '../../../whereabouts';
-import { departurePlatform, describeService, describeWay } from '../utils/words';
+import { departurePlatform, describeWay } from '../utils/words';
 
 function noteOn(ride: Leg, isLost: boolean): string {
-  if (isLost) return ride.cancelled ? cancellationLabel(ride) : 'Leaves before you arrive';
-  if (ride.staySeated) return 'Stay seated';
-  return dotted(departurePlatform(ride), ride.bookingRequired && 'Runs only when booked');
+  if (isLost) return ride.cancelled ? cancellationLabel(ride) : t('companion.next.lost');
+  if (ride.staySeated) return t('journey.staySeated');
+  return dotted(departurePlatform(ride), ride.bookingRequired && t('journey.onlyWhenBooked'));
 }
 
 interface RideRowProps {
@@ -28,14 +29,13 @@ interface RideRowProps {
 
 function RideRow({ ride, isLost, isCurrent }: RideRowProps): ReactElement {
   const time = { planned: ride.plannedDep, live: ride.liveDep, event: 'departure' } as const;
-  const note = noteOn(ride, isLost);
 
   return (
     <ListRow
-      aria-label={spoken(describeService(ride), note, describeTime(time))}
+      aria-label={aloud(() => [describeService(ride), noteOn(ride, isLost), describeTime(time)])}
       leading={<LineBadge ride={ride} />}
-      title={`to ${ride.direction ?? ride.to.name}`}
-      subtitle={note}
+      title={t('journey.direction', { direction: ride.direction ?? ride.to.name })}
+      subtitle={noteOn(ride, isLost)}
       trailing={<LiveTime {...time} cancelled={isLost} isCurrent={isCurrent} />}
     />
   );
@@ -57,7 +57,7 @@ export function WhatComesNext({ whereabouts, isCurrent }: WhatComesNextProps): R
   return (
     <>
       {steps.length > 1 && (
-        <Section title="The way">
+        <Section title={t('companion.next.steps')}>
           <List>
             {steps.map((step, index) => (
               <ListRow
@@ -70,7 +70,7 @@ export function WhatComesNext({ whereabouts, isCurrent }: WhatComesNextProps): R
         </Section>
       )}
       {later.length > 0 && (
-        <Section title="Next">
+        <Section title={t('companion.next.legs')}>
           <List>
             {later.map(leg =>
               isRide(leg) ? (

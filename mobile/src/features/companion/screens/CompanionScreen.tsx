@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { confirm } from '../../../components/ui';
 import { useDevice } from '../../../device';
@@ -48,10 +49,10 @@ export function CompanionScreen({ navigation, route }: ScreenProps<'Companion'>)
 
   async function askToEnd(): Promise<void> {
     const isSure = await confirm({
-      title: 'End the companion?',
-      message: 'It will no longer tell you when to change or get off.',
-      confirmLabel: 'End',
-      cancelLabel: 'Keep going',
+      title: t('companion.end.question'),
+      message: t('companion.end.warning'),
+      confirmLabel: t('companion.end.confirm'),
+      cancelLabel: t('companion.end.keep'),
     });
     if (isSure) end();
   }

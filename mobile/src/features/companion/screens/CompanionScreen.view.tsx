@@ -1,4 +1,4 @@
-import type { Journey, Leg } from '@halto/contract';
+import { t, type Journey, type Leg } from '@halto/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Flag from 'lucide-react-native/icons/flag';
@@ -11,7 +11,7 @@ import type { Remote } from '../../../api';
 import { LateAlertsNotice, QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
 import { useIsCurrent } from '../../../hooks';
-import { knownSince } from '../../../utils';
+import { knownSince, placeName } from '../../../utils';
 import { disruptionsOf, type Disruption, type Whereabouts } from '../../../whereabouts';
 import { ActionPanel } from '../components/ActionPanel';
 import { WhatComesNext } from '../components/WhatComesNext';
@@ -38,10 +38,10 @@ function Controls({ isVoiceOn, onToggleVoice, onHide }: CompanionScreenViewProps
 
   return (
     <Row spread style={styles.controls}>
-      <IconButton icon={ChevronDown} label="Hide companion" color="white" onPress={onHide} />
+      <IconButton icon={ChevronDown} label={t('companion.hide')} color="white" onPress={onHide} />
       <IconButton
         icon={isVoiceOn ? Volume2 : VolumeX}
-        label={isVoiceOn ? 'Turn voice off' : 'Turn voice on'}
+        label={isVoiceOn ? t('companion.voiceOff') : t('companion.voiceOn')}
         color="white"
         onPress={onToggleVoice}
       />
@@ -51,11 +51,11 @@ function Controls({ isVoiceOn, onToggleVoice, onHide }: CompanionScreenViewProps
 
 function NoJourney({ onHide }: CompanionScreenViewProps): ReactElement {
   return (
-    <Screen title="Companion" onBack={onHide}>
+    <Screen title={t('companion.title')} onBack={onHide}>
       <EmptyState
         icon={Navigation}
-        title="This journey is over"
-        message="To be guided again, open a journey that is still to come and start the companion."
+        title={t('companion.over.title')}
+        message={t('companion.over.message')}
       />
     </Screen>
   );
@@ -67,8 +67,12 @@ function Arrived({
   onDone,
 }: CompanionScreenViewProps & { place: string }): ReactElement {
   return (
-    <Screen title="Companion" onBack={onHide} footer={<Button label="Done" onPress={onDone} />}>
-      <EmptyState icon={Flag} tone="good" title="You have arrived" message={place} />
+    <Screen
+      title={t('companion.title')}
+      onBack={onHide}
+      footer={<Button label={t('common.done')} onPress={onDone} />}
+    >
+      <EmptyState icon={Flag} tone="good" title={t('companion.arrived')} message={place} />
     </Screen>
   );
 }
@@ -80,9 +84,18 @@ function Trouble({
 }: CompanionScreenViewProps & { disruption: Disruption }): ReactElement {
   return (
     <Banner tone={tone} title={title} message={fallback}>
-      <Button label="Find another way" variant="secondary" compact onPress={onFindAnotherWay} />
+      <Button
+        label={t('journey.findAnotherWay')}
+        variant="secondary"
+        compact
+        onPress={onFindAnotherWay}
+      />
       {kind === 'leftBehind' && (
-        <Button label="I am on it" variant="link" onPress={() => onConfirmAboard(ride)} />
+        <Button
+          label={t('companion.confirmAboard')}
+          variant="link"
+          onPress={() => onConfirmAboard(ride)}
+        />
       )}
     </Banner>
   );
@@ -96,7 +109,7 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
   if (!whereabouts) return <NoJourney {...props} />;
 
   const { journey, stage, ride } = whereabouts;
-  if (stage.kind === 'arrived') return <Arrived {...props} place={stage.leg.to.name} />;
+  if (stage.kind === 'arrived') return <Arrived {...props} place={placeName(stage.leg.to)} />;
 
   const disruption = disruptionsOf(whereabouts).at(0);
 
@@ -109,9 +122,13 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
   const footer = (
     <Row wrap style={styles.footer}>
       {ride && !disruption && (
-        <Button label="Find another way" variant="link" onPress={props.onFindAnotherWay} />
+        <Button
+          label={t('journey.findAnotherWay')}
+          variant="link"
+          onPress={props.onFindAnotherWay}
+        />
       )}
-      <Button label="End companion" variant="link" onPress={props.onEnd} />
+      <Button label={t('companion.end.button')} variant="link" onPress={props.onEnd} />
     </Row>
   );
 
@@ -119,14 +136,17 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
     <Screen hero={hero} footer={footer}>
       {disruption && <Trouble {...props} disruption={disruption} />}
       {ride && <QueryState query={{ ...refresh, data: journey, updatedAt }} />}
-      {!props.areNotificationsOff && <LateAlertsNotice alerts="Cues" />}
+      {!props.areNotificationsOff && <LateAlertsNotice alerts="cues" />}
       <WhatComesNext whereabouts={whereabouts} isCurrent={isCurrent} />
       {props.areNotificationsOff && (
         <Banner
           icon={BellOff}
-          title="Notifications are off"
-          message="Halto needs them to play a sound and to reach a locked phone."
-          action={{ label: 'Settings', onPress: props.onOpenSettings }}
+          title={t('companion.notificationsOff.title')}
+          message={t('companion.notificationsOff.message')}
+          action={{
+            label: t('companion.notificationsOff.settings'),
+            onPress: props.onOpenSettings,
+          }}
         />
       )}
     </Screen>

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import type { Device, LocalNotification } from '../../../device';
 import { useNotificationAccess } from '../../../hooks';
 import { toServerTime, usePreferences } from '../../../store';
-import { spoken } from '../../../utils';
+import { forSpeech } from '../../../utils';
 import type { Whereabouts } from '../../../whereabouts';
 import { cuesOf } from '../utils/cues';
 import type { Cue } from '../utils/guidanceCues';
@@ -29,11 +29,15 @@ export class Announcer {
   update(whereabouts: Whereabouts): void {
     const trip = useTrip.getState();
     const notified = trip.scheduled.filter(({ dueAt }) => dueAt <= Date.now()).map(({ id }) => id);
-    const { due, coming, given } = cuesOf(whereabouts, [...trip.given, ...notified]);
+    const told = [...trip.given, ...notified];
+    const { due, coming, given } = cuesOf(whereabouts, told);
 
     remember('given', given);
     this.schedule(coming);
-    if (due.length > 0) this.signal(due);
+    if (due.length === 0) return;
+
+    this.say(forSpeech(() => cuesOf(whereabouts, told).due));
+    this.signal(due);
   }
 
   silence(): void {
@@ -68,16 +72,19 @@ export class Announcer {
     );
   }
 
+  private say(cues: Cue[]): void {
+    if (!usePreferences.getState().signalVoice) return;
+    for (const { title, body } of cues) void this.device.speech.speak(`${title}. ${body}`);
+  }
+
   /** Cues that fall due together share one vibration and one sound. */
   private signal(cues: Cue[]): void {
     const { device } = this;
-    const { signalVoice, signalVibrate, signalSound } = usePreferences.getState();
+    const { signalVibrate, signalSound } = usePreferences.getState();
     // A locked phone may keep the voice silent, so there the cue is always shown.
     const isLocked = !!useNotificationAccess.getState().mayNotify && !focusManager.isFocused();
 
     cues.forEach((cue, index) => {
-      if (signalVoice) void device.speech.speak(spoken(`${cue.title}. ${cue.body}`));
-
       const sound = signalSound && index === 0;
       const vibrate = signalVibrate && index === 0;
       if (vibrate && !isLocked) device.vibrate();

@@ -1,4 +1,4 @@
-import { isRide, type Journey, type Leg, type Point } from '@halto/contract';
+import { isRide, t, type Journey, type Leg, type Point } from '@halto/contract';
 import type { Device } from '../../../device';
 import { askToNotify, checkNotificationAccess } from '../../../hooks/useNotificationAccess';
 import { now as serverNow } from '../../../store';
@@ -19,7 +19,6 @@ const REFRESH_MS = 30_000;
 // A locked phone cannot start a watch, and one that ran all night would drain it.
 const WATCHES_AHEAD_MS = 60 * 60_000;
 const ENDS_AFTER_ARRIVAL_MS = 30 * 60_000;
-const WATCH_OPTIONS = { background: { notice: 'Halto is guiding you on your journey.' } };
 
 interface Guide {
   device: Device;
@@ -36,11 +35,12 @@ function watchIf(isWanted: boolean): void {
   if (!guide) return;
 
   if (isWanted) {
+    const options = { background: { notice: t('companion.watchNotice') } };
     guide.stopWatch ??= guide.device.location.watch(position => {
       noteFix(position);
       // Timers stand still on a locked phone, while positions keep coming.
       advance();
-    }, WATCH_OPTIONS);
+    }, options);
   } else {
     guide.stopWatch?.();
     guide.stopWatch = undefined;

@@ -1,4 +1,4 @@
-import { journeysApi, type Journey, type Place } from '@halto/contract';
+import { journeysApi, t, type Journey, type Place } from '@halto/contract';
 import { create } from 'zustand';
 import { call, toApiError, type ApiError } from '../../../api';
 import { createStoredStore, now as serverNow, type PlanTime } from '../../../store';
@@ -47,7 +47,7 @@ export const useTrip = createStoredStore<Trip>({
   version: 1,
   initial: NO_TRIP,
   owner: 'phone',
-  signOutWarning: ({ journey }) => journey && 'The companion stops guiding you.',
+  signOutWarning: ({ journey }) => journey && t('companion.signOutWarning'),
 });
 
 export const useGuideStatus = create<GuideStatus>(() => ({

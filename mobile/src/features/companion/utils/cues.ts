@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { disruptionsOf, type Disruption, type Whereabouts } from '../../../whereabouts';
 import { cueId, guidanceCues, type Cue } from './guidanceCues';
 
@@ -11,14 +12,17 @@ interface Cues {
 /** These are told anew if they come back after all was well. A tight transfer would nag. */
 const RECURRING: Disruption['kind'][] = ['missed', 'skipped', 'cancelled', 'leftBehind'];
 
-const OFFER = 'Halto can find you another way.';
-
 function troubleCue({ journey, now }: Whereabouts, disruption: Disruption): Cue {
   const { ride, kind, title, fallback } = disruption;
   const cue = { id: cueId(journey.legs, ride, kind), from: now, until: Infinity };
-  if (kind !== 'leftBehind') return { ...cue, title, body: OFFER };
+  const offer = t('companion.cue.offer');
+  if (kind !== 'leftBehind') return { ...cue, title, body: offer };
 
-  return { ...cue, title: `Missed it? ${title}`, body: fallback ? `${fallback}.` : OFFER };
+  return {
+    ...cue,
+    title: t('companion.cue.missed', { reason: title }),
+    body: fallback ? `${fallback}.` : offer,
+  };
 }
 
 /** The beginnings of the ids of cues that turned out not to hold, and so may be needed again. */

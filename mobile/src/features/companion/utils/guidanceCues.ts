@@ -1,12 +1,13 @@
-import { expectedArrival, isRide, type Leg } from '@halto/contract';
+import { expectedArrival, isRide, t, type Leg } from '@halto/contract';
 import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import {
-  countOf,
+  describeService,
   describeStep,
   formatDistance,
   formatDuration,
   formatLine,
   legMinutes,
+  placeName,
 } from '../../../utils';
 import {
   ALIGHT_NOTICE_MS,
@@ -22,14 +23,7 @@ import {
   type Stage,
   type Whereabouts,
 } from '../../../whereabouts';
-import {
-  arrivalTime,
-  departureTime,
-  describeDeparture,
-  describeService,
-  describeWay,
-  formatWait,
-} from './words';
+import { arrivalTime, departureFacts, describeWay, formatWait } from './words';
 
 export interface Cue {
   /** Stays the same for as long as the cue need not be repeated. */
@@ -55,9 +49,9 @@ function streetWords(legs: readonly Leg[], leg: Leg): Words {
   const next = legs.at(leg.index + 1);
   const start = leg.steps?.at(0);
   const sentences = [
-    `It takes ${formatDuration(legMinutes(leg))}.`,
+    t('companion.cue.takes', { duration: formatDuration(legMinutes(leg)) }),
     start?.street && `${describeStep(start)}.`,
-    next && isRide(next) && `${formatLine(next)} leaves at ${departureTime(next)}.`,
+    next && isRide(next) && t('companion.cue.lineLeaves', departureFacts(next)),
   ];
 
   return { title: describeWay(legs, leg), body: sentences.filter(Boolean).join(' ') };
@@ -68,24 +62,28 @@ function rideWords({ journey: { legs }, now }: Whereabouts, ride: Leg): Words {
   const halts = (ride.intermediateStops ?? []).filter(
     stop => !stop.skipped && Date.parse(expectedArrival(stop)) >= now,
   );
-  const length = continuation ? '' : ` for ${countOf(halts.length + 1, 'stop')}`;
+  const stop = ride.to.name;
+  const boarded = t(continuation ? 'companion.cue.ride' : 'companion.cue.rideStops', {
+    line: formatLine(ride),
+    count: halts.length + 1,
+  });
 
   return {
     title: ride.staySeated
-      ? `Stay seated, this is now ${describeService(ride)}`
-      : `Ride ${formatLine(ride)}${length}`,
+      ? t('companion.cue.nowRunsAs', { service: describeService(ride) })
+      : boarded,
     body: continuation
-      ? `Stay seated at ${ride.to.name}, where it goes on as ${formatLine(continuation)}.`
-      : `You reach ${ride.to.name} at ${arrivalTime(ride)}.`,
+      ? t('companion.cue.goesOnAs', { stop, line: formatLine(continuation) })
+      : t('companion.cue.reach', { stop, time: arrivalTime(ride) }),
   };
 }
 
 function afterAlighting({ journey, lost }: Whereabouts, ride: Leg): string {
   const next = rideAfter(journey.legs, ride);
-  if (!next) return 'This is your last ride.';
+  if (!next) return t('companion.cue.lastRide');
   if (next === lost) return `${describeLoss(next)}.`;
 
-  return `Change to ${formatLine(next)}, ${describeDeparture(next)}.`;
+  return t('companion.cue.change', departureFacts(next));
 }
 
 /** By the live time, or sooner when the position shows that the stop is close. */
@@ -107,10 +105,13 @@ function alightingCues(whereabouts: Whereabouts, stage: Stage, given: readonly s
   const warned = given.filter(one => one.startsWith(id)).map(one => Number(one.slice(id.length)));
   if (warned.some(before => delay < before + WARN_AGAIN_MINUTES)) return [];
 
-  const wait = formatWait(arrives - Math.max(now, from));
+  const stop = leg.to.name;
+  const duration = formatWait(arrives - Math.max(now, from));
   const warning = {
     id: `${id}${delay}`,
-    title: wait ? `Get off at ${leg.to.name} in ${wait}` : `Get off at ${leg.to.name} now`,
+    title: duration
+      ? t('companion.cue.getOffIn', { stop, duration })
+      : t('companion.cue.getOffNow', { stop }),
     body: afterAlighting(whereabouts, leg),
     from,
     until,
@@ -119,8 +120,8 @@ function alightingCues(whereabouts: Whereabouts, stage: Stage, given: readonly s
 
   const correction = {
     id: cueId(journey.legs, leg, `stay-on-${warned.length}`),
-    title: `Stay on, ${formatLine(leg)} is running late`,
-    body: `You now reach ${leg.to.name} at ${arrivalTime(leg)}.`,
+    title: t('companion.cue.stayOn', { line: formatLine(leg) }),
+    body: t('companion.cue.reachLater', { stop, time: arrivalTime(leg) }),
     from: stage.from,
     until: from,
   };
@@ -151,7 +152,7 @@ function turnCues(whereabouts: Whereabouts, { leg, from }: Stage, given: readonl
   // A slow walker needs the way for as long as the ride can be caught.
   const next = rideAfter(legs, leg);
   const until = next ? departureOf(next) : Infinity;
-  const body = `Carry on for ${formatDistance(turn.step.distanceMetres)}.`;
+  const body = t('companion.cue.carryOn', { distance: formatDistance(turn.step.distanceMetres) });
   return [{ id: ids[turn.index], title: describeStep(turn.step), body, from: now, until }];
 }
 
@@ -170,14 +171,14 @@ function stageCues(whereabouts: Whereabouts, stage: Stage, given: readonly strin
           // A change of platform is told, also to a rider who has been sent to the old one.
           id: leg.formerPlatform ? `${timing.id}-${leg.platform}` : timing.id,
           from: leg.index === 0 ? until - FIRST_BOARDING_NOTICE_MS : from,
-          title: `Take ${describeService(leg)}`,
-          body: `It leaves ${describeDeparture(leg)}.`,
+          title: t('companion.cue.take', { service: describeService(leg) }),
+          body: t('companion.cue.leaves', departureFacts(leg)),
         },
       ];
     case 'ride':
       return rideCues(whereabouts, stage, given);
     case 'arrived':
-      return [{ ...timing, title: 'You have arrived', body: `${leg.to.name}.` }];
+      return [{ ...timing, title: t('companion.arrived'), body: `${placeName(leg.to)}.` }];
     case 'leave':
       return [];
   }

@@ -1,10 +1,27 @@
-import { expectedArrival, expectedDeparture, isRide, shownTime, type Leg } from '@halto/contract';
+import {
+  expectedArrival,
+  expectedDeparture,
+  isRide,
+  shownTime,
+  t,
+  type Leg,
+  type TextValues,
+} from '@halto/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { formatDuration, formatLine, formatPlatform, formatTime, streetVerb } from '../../../utils';
+import {
+  formatDuration,
+  formatLine,
+  formatPlatform,
+  formatTime,
+  mentionPlatform,
+  placeName,
+  streetMode,
+} from '../../../utils';
 
 /** "2 min", or null once the time has come. */
 export function formatWait(milliseconds: number): string | null {
-  return milliseconds > 0 ? formatDuration(Math.ceil(milliseconds / millisecondsInMinute)) : null;
+  const minutes = Math.ceil(milliseconds / millisecondsInMinute);
+  return minutes > 0 ? formatDuration(minutes, { afterPreposition: true }) : null;
 }
 
 export function departureTime(leg: Leg): string {
@@ -15,25 +32,24 @@ export function arrivalTime(leg: Leg): string {
   return formatTime(shownTime(expectedArrival(leg), 'arrival'));
 }
 
-export function departurePlatform({ platform, formerPlatform }: Leg): string | null {
-  return platform ? formatPlatform(platform, formerPlatform) : null;
+export function departurePlatform({ platform, formerPlatform, vehicle }: Leg): string | null {
+  return platform ? formatPlatform(platform, formerPlatform, vehicle) : null;
 }
 
-/** "Bus 12 to Klinikum". */
-export function describeService(ride: Leg): string {
-  return ride.direction ? `${formatLine(ride)} to ${ride.direction}` : formatLine(ride);
-}
-
-/** "at 08:18 from Platform 2". */
-export function describeDeparture(ride: Leg): string {
-  return `at ${departureTime(ride)} from ${departurePlatform(ride) ?? ride.from.name}`;
+/** When and where a ride leaves, as the values of a text. */
+export function departureFacts(ride: Leg): TextValues {
+  const place = departurePlatform(ride) ?? ride.from.name;
+  return { line: formatLine(ride), time: departureTime(ride), place };
 }
 
 /** "Walk to Marktplatz" or, within a station, "Walk to platform 2". */
 export function describeWay(legs: readonly Leg[], leg: Leg): string {
   const next = legs.at(leg.index + 1);
+  const mode = streetMode(leg);
   if (!next || !isRide(next) || leg.from.name !== leg.to.name)
-    return `${streetVerb(leg)} to ${leg.to.name}`;
+    return t(`journey.goTo.${mode}`, { place: placeName(leg.to) });
 
-  return `${streetVerb(leg)} to ${next.platform ? `platform ${next.platform}` : formatLine(next)}`;
+  return next.platform
+    ? t(`journey.goTo.${mode}`, { place: mentionPlatform(next.platform, next.vehicle) })
+    : t(`companion.cue.goToLine.${mode}`, { line: formatLine(next) });
 }

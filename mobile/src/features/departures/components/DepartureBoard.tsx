@@ -1,4 +1,4 @@
-import type { Board, Departure } from '@halto/contract';
+import { expectedDeparture, t, type Board, type Departure } from '@halto/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -6,19 +6,13 @@ import type { Remote } from '../../../api';
 import { Notices, QueryState } from '../../../components/common';
 import { Banner, EmptyState, List, Text } from '../../../components/ui';
 import { useFontScale, useIsCurrent, useNow } from '../../../hooks';
-import { formatDay } from '../../../utils';
+import { otherDay } from '../../../utils';
 import { boardDays } from '../utils/boardDays';
 import { DepartureRow } from './DepartureRow';
 
 const SMALL_PHONE = { width: 360, height: 740 };
 const BADGE_FRAME_WIDTH = 36;
 const BADGE_LETTER_WIDTH = 8;
-
-const NOTHING_LEAVES = {
-  icon: CalendarOff,
-  title: 'No departures',
-  message: 'Nothing is due to leave from this stop. Try one close by.',
-};
 
 /** Room for the longest line name, or null where there is too little for a column of them. */
 function useLineWidth(departures: readonly Departure[]): number | null {
@@ -47,7 +41,7 @@ function Rows({
     <>
       {boardDays(departures).map(({ day, rows }, index) => (
         <Fragment key={index}>
-          {(index > 0 || day !== formatDay(now)) && (
+          {(index > 0 || otherDay(expectedDeparture(rows[0].departure), now) !== null) && (
             <Text variant="section" role="heading">
               {day}
             </Text>
@@ -94,7 +88,11 @@ export function DepartureBoard({
         <>
           <Notices notices={notices} />
           {departures.length === 0 ? (
-            <Empty {...NOTHING_LEAVES} />
+            <Empty
+              icon={CalendarOff}
+              title={t('departures.none.title')}
+              message={t('departures.none.message')}
+            />
           ) : (
             <Rows
               departures={preview ? departures.slice(0, previewRows) : departures}

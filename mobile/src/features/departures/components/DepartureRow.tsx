@@ -1,4 +1,4 @@
-import { delayMinutes, isLate, type Departure, type Notice } from '@halto/contract';
+import { delayMinutes, isLate, t, type Departure, type Notice } from '@halto/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,12 +6,7 @@ import { LineBadge, LiveTime, Notices } from '../../../components/common';
 import { Badge, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
 import { dotted, formatDelay, formatLine, formatPlatform } from '../../../utils';
-import {
-  BOOKING_REQUIRED,
-  countdown,
-  describeAbsence,
-  describeDeparture,
-} from '../utils/departureWords';
+import { countdown, describeAbsence, describeDeparture } from '../utils/departureWords';
 
 interface StatusProps {
   departure: Departure;
@@ -39,8 +34,8 @@ function Boarding({ platform, formerPlatform, mode, vehicle }: Departure): React
   const mustBook = mode === 'taxibus';
   const standsOut = mustBook || formerPlatform !== undefined;
   const words = dotted(
-    platform && formatPlatform(platform, formerPlatform),
-    mustBook && BOOKING_REQUIRED,
+    platform && formatPlatform(platform, formerPlatform, vehicle),
+    mustBook && t('departures.bookingRequired'),
   );
 
   return (
@@ -116,7 +111,11 @@ export function DepartureRow({
   return (
     <View style={styles.row}>
       {onOpen ? (
-        <Touchable accessibilityHint="Shows its whole run" onPress={onOpen} style={styles.target}>
+        <Touchable
+          accessibilityHint={t('departures.showsRun')}
+          onPress={onOpen}
+          style={styles.target}
+        >
           {summary}
         </Touchable>
       ) : (

@@ -1,4 +1,4 @@
-import type { Place, Run, RunCall } from '@halto/contract';
+import { t, type Place, type Run, type RunCall } from '@halto/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import {
 import { Badge, Button, Card, Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { colorOfLine, formatPlatform, paled, plainPlace, spoken } from '../../../utils';
+import { aloud, colorOfLine, formatPlatform, paled, plainPlace } from '../../../utils';
 import { reachedCall, type Span } from '../utils/runCalls';
 
 /** More stops than this before the rider's would push theirs off the screen. */
@@ -49,19 +49,19 @@ function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }):
   const color = colorOfLine(run, theme);
   const shade = (isRidden: boolean): string => (isRidden ? color : paled(color, theme));
   const time = timeOf(run, call, index === last);
-  const vehicle = run.liveAt && isCurrent ? 'About here' : 'Due about here';
+  const vehicle = run.liveAt && isCurrent ? t('departures.run.here') : t('departures.run.dueHere');
 
-  const sentence = spoken(
+  const sentence = aloud(() => [
     name,
-    skipped ? 'does not stop here' : describeTime(time),
-    showsPlatform && platform && formatPlatform(platform, formerPlatform),
-    isOwn && 'on your way',
-    hasVehicle && 'the vehicle is about here',
-  );
+    skipped ? t('journey.stopSkippedAloud') : describeTime(time),
+    showsPlatform && platform && formatPlatform(platform, formerPlatform, run.vehicle),
+    isOwn && t('departures.run.ownPart'),
+    hasVehicle && t('departures.run.hereAloud'),
+  ]);
 
   return (
     <Touchable
-      accessibilityHint="Shows the departures"
+      accessibilityHint={t('journey.showsDepartures')}
       onPress={() => props.onOpenStop(plainPlace(call))}
     >
       <Summary sentence={sentence}>
@@ -77,13 +77,19 @@ function CallRow(props: RunCallsProps & { index: number; hasVehicle: boolean }):
                 <Text variant={isOwn ? 'strong' : 'body'} struck={isOff} style={styles.name}>
                   {name}
                 </Text>
-                {showsPlatform && <PlatformBadge platform={platform} former={formerPlatform} />}
+                {showsPlatform && (
+                  <PlatformBadge
+                    platform={platform}
+                    former={formerPlatform}
+                    vehicle={run.vehicle}
+                  />
+                )}
               </Row>
               <View style={styles.chevron}>
                 <Icon source={ChevronRight} size={sizes.smallIcon} />
               </View>
             </Row>
-            {skipped && <Badge label="Does not stop" tone="danger" />}
+            {skipped && <Badge label={t('journey.stopSkipped')} tone="danger" />}
             {hasVehicle && <Badge label={vehicle} tone="primary" icon={modeIcon(run)} />}
           </View>
         </TimelineStop>
@@ -105,7 +111,7 @@ export function RunCalls(props: RunCallsProps): ReactElement {
       {folded > 0 && (
         <Button
           variant="link"
-          label={`Show ${folded} earlier stops`}
+          label={t('departures.run.showEarlier', { count: folded })}
           onPress={() => setFolded(0)}
         />
       )}

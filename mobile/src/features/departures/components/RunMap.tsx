@@ -1,4 +1,4 @@
-import { decodePath, metresBetween, type Point, type Run } from '@halto/contract';
+import { decodePath, metresBetween, t, type Point, type Run } from '@halto/contract';
 import { useMemo, type ReactElement } from 'react';
 import { MapPreview } from '../../../components/common';
 import { useTheme } from '../../../theme/useTheme';
@@ -48,5 +48,5 @@ export function RunMap({ run, first, last }: { run: Run } & Span): ReactElement 
     };
   }, [camera, calls, first, last, color, theme]);
 
-  return <MapPreview accessibilityLabel="Map of the run" camera={camera} {...shapes} />;
+  return <MapPreview accessibilityLabel={t('departures.run.map')} camera={camera} {...shapes} />;
 }

@@ -1,4 +1,4 @@
-import type { Board, Departure } from '@halto/contract';
+import { t, type Board, type Departure } from '@halto/contract';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
@@ -23,15 +23,15 @@ export function DeparturesScreenView({
   onBack,
 }: DeparturesScreenViewProps): ReactElement {
   const isCurrent = useIsCurrent(board, board.data?.liveAt ?? board.updatedAt);
-  const source = board.data?.liveAt ? 'live' : 'timetable';
+  const source = board.data?.liveAt ? t('departures.live') : t('departures.timetable');
 
   return (
     <Screen
       title={stopName}
-      subtitle={dotted('Departures', isCurrent && source)}
+      subtitle={dotted(t('departures.title'), isCurrent && source)}
       onBack={onBack}
       actions={
-        <IconButton icon={Route} label="Plan a journey from here" onPress={onPlanFromHere} />
+        <IconButton icon={Route} label={t('departures.planFromHere')} onPress={onPlanFromHere} />
       }
     >
       <DepartureBoard board={board} onOpenRun={onOpenRun} />

@@ -1,11 +1,11 @@
-import type { Place, Run } from '@halto/contract';
+import { t, type Place, type Run } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { Notices, QueryState } from '../../../components/common';
 import { Banner, Screen } from '../../../components/ui';
 import { useIsCurrent, useNow } from '../../../hooks';
-import { dotted, formatDelay, formatLine, otherDay } from '../../../utils';
+import { describeService, dotted, formatDelay, formatLine, otherDay } from '../../../utils';
 import { RunCalls } from '../components/RunCalls';
 import { RunMap } from '../components/RunMap';
 import type { RunPart } from '../routes';
@@ -23,7 +23,7 @@ function timingOf(run: Run, now: Date, isCurrent: boolean): string | null {
   if (run.cancelled) return null;
 
   const delay = currentDelay(run, now);
-  if (delay === null) return 'timetable';
+  if (delay === null) return t('departures.timetable');
   return delay !== 0 || isCurrent ? formatDelay(delay) : null;
 }
 
@@ -36,7 +36,7 @@ export function RunScreenView({ ride, run, onOpenStop, onBack }: RunScreenViewPr
 
   return (
     <Screen
-      title={ride.direction ? `${line} to ${ride.direction}` : line}
+      title={describeService(ride)}
       subtitle={dotted(
         otherDay(ride.plannedDep, now),
         data?.operator,
@@ -49,7 +49,11 @@ export function RunScreenView({ ride, run, onOpenStop, onBack }: RunScreenViewPr
         {found => (
           <>
             {found.cancelled && (
-              <Banner tone="danger" icon={CircleAlert} title={`${line} is cancelled`} />
+              <Banner
+                tone="danger"
+                icon={CircleAlert}
+                title={t('journey.cancelled.line', { line })}
+              />
             )}
             <Notices notices={found.notices} />
             <RunCalls

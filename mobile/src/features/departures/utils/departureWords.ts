@@ -1,15 +1,13 @@
-import { delayMinutes, expectedDeparture, type Departure } from '@halto/contract';
+import { delayMinutes, expectedDeparture, t, type Departure } from '@halto/contract';
 import {
+  aloud,
+  describeService,
   formatDelay,
   formatDuration,
-  formatLine,
   formatPlatform,
   formatTime,
   minutesUntil,
-  spoken,
 } from '../../../utils';
-
-export const BOOKING_REQUIRED = 'Booking required';
 
 const LONGEST_COUNTDOWN_MINUTES = 120;
 
@@ -18,35 +16,37 @@ export function countdown(departure: Departure, now: Date): string | null {
   const minutes = minutesUntil(expectedDeparture(departure), now);
 
   if (minutes > LONGEST_COUNTDOWN_MINUTES) return null;
-  if (minutes === 0) return 'now';
-  return minutes > 0 ? `in ${formatDuration(minutes)}` : `${formatDuration(-minutes)} ago`;
+  if (minutes === 0) return t('departures.now');
+  const duration = formatDuration(Math.abs(minutes), { afterPreposition: true });
+  return t(minutes > 0 ? 'departures.in' : 'formats.ago', { duration });
 }
 
 export function describeAbsence({ skipped }: Departure): string {
-  return skipped ? 'Does not stop here' : 'Cancelled';
+  return skipped ? t('departures.skipped') : t('journey.cancelled.label');
 }
 
 /** A row in one sentence, with its problems first. */
 export function describeDeparture(departure: Departure, now: Date): string {
   const { plannedDep, liveDep, platform, formerPlatform } = departure;
-  const ride = `${formatLine(departure)} to ${departure.direction}`;
+  const ride = describeService(departure);
   const notices = departure.notices.map(notice => notice.title);
-  const planned = `planned for ${formatTime(plannedDep)}`;
-  if (departure.cancelled) return spoken(describeAbsence(departure), ...notices, ride, planned);
+  const planned = t('departures.plannedFor', { time: formatTime(plannedDep) });
+  if (departure.cancelled)
+    return aloud(() => [describeAbsence(departure), ...notices, ride, planned]);
 
   const delay = delayMinutes(plannedDep, liveDep, 'departure');
   const isOffPlan = delay !== null && delay !== 0;
 
-  return spoken(
+  return aloud(() => [
     isOffPlan && formatDelay(delay),
-    formerPlatform && 'Platform changed',
+    formerPlatform && t('departures.platformChanged'),
     ...notices,
     ride,
     formatTime(expectedDeparture(departure)),
     countdown(departure, now),
     isOffPlan && planned,
     delay === 0 && formatDelay(delay),
-    platform && formatPlatform(platform, formerPlatform),
-    departure.mode === 'taxibus' && BOOKING_REQUIRED,
-  );
+    platform && formatPlatform(platform, formerPlatform, departure.vehicle),
+    departure.mode === 'taxibus' && t('departures.bookingRequired'),
+  ]);
 }

@@ -1,8 +1,9 @@
+import { t } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { modeIcon } from '../../../components/common';
 import { Chip, Row } from '../../../components/ui';
 import { useStyles } from '../screens/MapScreen.styles';
-import { LAYER_NAMES, LAYERS, type Layer } from '../utils/spots';
+import { LAYERS, type Layer } from '../utils/spots';
 
 interface LayerChipsProps {
   layers: readonly Layer[];
@@ -17,12 +18,12 @@ export function LayerChips({ layers, onChange }: LayerChipsProps): ReactElement 
   }
 
   return (
-    <Row wrap role="group" aria-label="Layers" style={styles.layers}>
+    <Row wrap role="group" aria-label={t('map.layers')} style={styles.layers}>
       {LAYERS.map(layer => (
         <Chip
           key={layer}
           role="checkbox"
-          label={LAYER_NAMES[layer]}
+          label={t(`map.layer.${layer}`)}
           icon={modeIcon({ mode: layer === 'stop' ? 'bus' : layer })}
           selected={layers.includes(layer)}
           onPress={() => toggle(layer)}

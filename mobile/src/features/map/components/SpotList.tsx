@@ -1,4 +1,4 @@
-import { NEARBY_STOP_METRES } from '@halto/contract';
+import { NEARBY_STOP_METRES, t } from '@halto/contract';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
@@ -8,16 +8,16 @@ import { EmptyState, List, ListRow, Section } from '../../../components/ui';
 import { formatDistance } from '../../../utils';
 import { StationRow } from '../../sharing';
 import type { LayerSpots } from '../hooks/useLayers';
-import { isStation, LAYER_NAMES, type Layer, type Spot } from '../utils/spots';
+import { isStation, type Layer, type Spot } from '../utils/spots';
 
 /** Shared among the layers that are switched on. */
 const MOST_ROWS = 30;
 
-const NONE_FOUND: Record<Layer, string> = {
-  stop: `No stop within ${formatDistance(NEARBY_STOP_METRES)}`,
-  carshare: 'No shared cars found',
-  bike: 'No rental bikes found',
-};
+function describeNone(layer: Layer): string {
+  return layer === 'stop'
+    ? t('common.noStopWithin', { distance: formatDistance(NEARBY_STOP_METRES) })
+    : t(`map.noneFound.${layer}`);
+}
 
 interface SpotListProps {
   layers: readonly Layer[];
@@ -28,11 +28,7 @@ interface SpotListProps {
 export function SpotList({ layers, spots, onSelect }: SpotListProps): ReactElement {
   if (layers.length === 0) {
     return (
-      <EmptyState
-        icon={Layers}
-        title="Nothing to show"
-        message="Switch on stops, cars or bikes above."
-      />
+      <EmptyState icon={Layers} title={t('map.noLayer.title')} message={t('map.noLayer.message')} />
     );
   }
 
@@ -41,7 +37,7 @@ export function SpotList({ layers, spots, onSelect }: SpotListProps): ReactEleme
     if (!rows) return null;
 
     return (
-      <Section key={layer} title={LAYER_NAMES[layer]}>
+      <Section key={layer} title={t(`map.layer.${layer}`)}>
         <List>
           {rows.map(spot =>
             isStation(spot) ? (
@@ -55,7 +51,7 @@ export function SpotList({ layers, spots, onSelect }: SpotListProps): ReactEleme
               <StopRow key={spot.id} stop={spot} onPress={() => onSelect(spot)} />
             ),
           )}
-          {rows.length === 0 && <ListRow icon={MapPinOff} title={NONE_FOUND[layer]} />}
+          {rows.length === 0 && <ListRow icon={MapPinOff} title={describeNone(layer)} />}
         </List>
       </Section>
     );

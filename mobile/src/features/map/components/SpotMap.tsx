@@ -1,4 +1,4 @@
-import type { BoundingBox, Point } from '@halto/contract';
+import { t, type BoundingBox, type Point } from '@halto/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -27,12 +27,10 @@ export interface SpotMapProps {
 }
 
 function hintFor(foundCount: number | undefined, shownCount: number, spanMetres: number): string {
-  if (foundCount === 0) return 'Nothing here. Zoom out or find a place';
+  if (foundCount === 0) return t('map.hint.empty');
 
   const hidesSome = foundCount !== undefined && shownCount < foundCount;
-  return hidesSome && spanMetres > OVERVIEW_METRES
-    ? 'Zoom in to see more'
-    : 'Press and hold a point to plan with it';
+  return hidesSome && spanMetres > OVERVIEW_METRES ? t('map.hint.zoomIn') : t('map.hint.hold');
 }
 
 function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): ReactElement {
@@ -44,7 +42,7 @@ function Status({ spots, hint }: { spots: Remote<unknown>; hint: string }): Reac
 
   return (
     <Row style={styles.hint}>
-      {isSlow && <ActivityIndicator aria-label="Loading" color={colors.primary} />}
+      {isSlow && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
       <Text variant="caption" color="text" centred style={styles.hintText}>
         {hint}
       </Text>
@@ -73,7 +71,7 @@ export function SpotMap(
     <View style={styles.fill}>
       <Map
         camera={camera}
-        accessibilityLabel="Map of stops, cars and bikes"
+        accessibilityLabel={t('map.description')}
         pins={pins}
         position={position}
         onPinPress={pin => onSelect(shown.find(spot => pinOf(spot).id === pin.id) ?? selected)}
@@ -90,7 +88,7 @@ export function SpotMap(
         <IconButton
           outlined
           icon={LocateFixed}
-          label="Show my location"
+          label={t('map.locate')}
           color="primary"
           onPress={onLocate}
           style={styles.locate}

@@ -1,4 +1,4 @@
-import { metresBetween, type Board, type Point } from '@halto/contract';
+import { metresBetween, t, type Board, type Point } from '@halto/contract';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,17 +7,13 @@ import { DataAge } from '../../../components/common';
 import { Badge, Button, IconButton, Row, Text } from '../../../components/ui';
 import type { PlanField } from '../../../store';
 import { spacing } from '../../../theme/tokens';
-import { dotted, formatDistance } from '../../../utils';
+import { dotted, formatDistance, placeName } from '../../../utils';
 import { DepartureBoard } from '../../departures';
 import { describeAvailability, StationTile } from '../../sharing';
-import { isStation, KIND_NAMES, type Spot } from '../utils/spots';
+import { isStation, type Spot } from '../utils/spots';
 import { Sheet } from './Sheet';
 
-const PLAN_FIELDS: [PlanField, string][] = [
-  ['from', 'Start'],
-  ['via', 'Via'],
-  ['to', 'Destination'],
-];
+const PLAN_FIELDS: PlanField[] = ['from', 'via', 'to'];
 
 interface SpotSheetProps {
   spot: Spot;
@@ -29,10 +25,12 @@ interface SpotSheetProps {
 }
 
 function describeSpot(spot: Spot, position: Point | null): string {
-  const distance = position && `${formatDistance(metresBetween(position, spot))} from you`;
+  const distance =
+    position &&
+    t('map.sheet.distance', { distance: formatDistance(metresBetween(position, spot)) });
 
   if (isStation(spot)) return dotted(spot.operator, distance);
-  return dotted(spot.kind === 'stop' && KIND_NAMES.stop, distance);
+  return dotted(spot.kind === 'stop' && t('map.kind.stop'), distance);
 }
 
 export function SpotSheet({
@@ -46,23 +44,23 @@ export function SpotSheet({
   const details = describeSpot(spot, position);
 
   return (
-    <Sheet label={spot.name} onClose={onClose}>
+    <Sheet label={placeName(spot)} onClose={onClose}>
       <Row gap="m">
         {isStation(spot) && <StationTile kind={spot.kind} />}
         <View style={styles.titles}>
           <Text variant="title" role="heading">
-            {spot.name}
+            {placeName(spot)}
           </Text>
           {details !== '' && <Text variant="caption">{details}</Text>}
         </View>
-        <IconButton icon={X} label="Close" onPress={onClose} style={styles.close} />
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} style={styles.close} />
       </Row>
 
-      <Row wrap role="group" aria-label="Plan a journey with this place">
-        {PLAN_FIELDS.map(([field, label]) => (
+      <Row wrap role="group" aria-label={t('map.sheet.plan')}>
+        {PLAN_FIELDS.map(field => (
           <Button
             key={field}
-            label={label}
+            label={t(`map.sheet.use.${field}`)}
             variant="secondary"
             compact
             onPress={() => onPlan(field, spot)}
@@ -74,7 +72,7 @@ export function SpotSheet({
       {spot.kind === 'stop' && (
         <>
           <DepartureBoard board={board} preview />
-          <Button label="All departures" onPress={() => onOpen(spot)} />
+          <Button label={t('map.sheet.allDepartures')} onPress={() => onOpen(spot)} />
         </>
       )}
       {isStation(spot) && (
@@ -84,7 +82,7 @@ export function SpotSheet({
             <DataAge asOf={spot.updatedAt} />
           </Row>
           <Button
-            label={spot.bookable ? 'Details and booking' : 'Details'}
+            label={spot.bookable ? t('map.sheet.detailsAndBooking') : t('map.sheet.details')}
             onPress={() => onOpen(spot)}
           />
         </>

@@ -3,12 +3,14 @@ import { useMemo, useState } from 'react';
 import { cameraBox } from '../../../device/cameraBox';
 import { useSentPosition } from '../../../hooks';
 import { useRegion } from '../../../store';
+import { placeName } from '../../../utils';
 import { viewAboveSheet, viewOf, withinWorld, type View } from '../utils/viewport';
 
 /** What the list is centred on, and how the map shows it. */
 export interface Focus {
   point: Point;
-  /** Finishes "Near …". */
+  kind: 'rider' | 'middle' | 'region' | 'place';
+  /** Of the region or the place. */
   name: string;
   camera: View;
 }
@@ -25,24 +27,23 @@ interface FocusControls {
   holdViewport: () => void;
 }
 
-const RIDER = 'my location';
 const NEIGHBOURHOOD_METRES = 1100;
 const UNMOVED_METRES = 30;
 /** How much of the map, from its top, stays in sight above each kind of sheet. */
 const CLEAR_SHARES = { tall: 0.25, short: 0.6 };
 
-function around({ lat, lon }: Point, name: string): Focus {
+function around({ lat, lon }: Point, kind: Focus['kind'], name = ''): Focus {
   const point = { lat, lon };
-  return { point, name, camera: { centre: point, spanMetres: NEIGHBOURHOOD_METRES } };
+  return { point, kind, name, camera: { centre: point, spanMetres: NEIGHBOURHOOD_METRES } };
 }
 
 function middleOf(camera: View): Focus {
-  return { point: camera.centre, name: 'the middle of the map', camera };
+  return { point: camera.centre, kind: 'middle', name: '', camera };
 }
 
 /** A place that was searched for opens its sheet, so it stands at the top of its neighbourhood. */
 function aboveItsSheet(place: Place): Focus {
-  const focus = around(place, place.name);
+  const focus = around(place, 'place', placeName(place));
   const box = cameraBox(focus.camera);
   return { ...focus, camera: (box && viewAboveSheet(box, place, 0)) ?? focus.camera };
 }
@@ -58,10 +59,7 @@ function useFirstFocus(position: Point | null, follows: boolean): Focus | null {
   if (latestRegion && !region) setRegion(latestRegion);
 
   return useMemo(
-    () =>
-      rider
-        ? around(rider, RIDER)
-        : region && around(region.centre, `the centre of ${region.name}`),
+    () => (rider ? around(rider, 'rider') : region && around(region.centre, 'region', region.name)),
     [rider, region],
   );
 }
@@ -71,7 +69,7 @@ export function useFocus(position: Point | null, showsMap: boolean): FocusContro
   const [reported, setReported] = useState<BoundingBox | null>(null);
   const first = useFirstFocus(useSentPosition(position), !showsMap);
 
-  const followsRider = !showsMap && chosen?.name === RIDER;
+  const followsRider = !showsMap && chosen?.kind === 'rider';
   const focus = chosen && !followsRider ? chosen : first;
   // Pins load even if a map that cannot reach its tiles never says what it shows.
   const viewport = useMemo(() => reported ?? (focus && cameraBox(focus.camera)), [reported, focus]);
@@ -80,7 +78,7 @@ export function useFocus(position: Point | null, showsMap: boolean): FocusContro
     focus,
     viewport,
     setViewport: box => setReported(withinWorld(box)),
-    showRider: point => setChosen(around(point, RIDER)),
+    showRider: point => setChosen(around(point, 'rider')),
     showPlace: place => setChosen(aboveItsSheet(place)),
 
     liftAboveSheet(point, sheet) {

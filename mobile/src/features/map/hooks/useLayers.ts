@@ -61,7 +61,7 @@ export function useLayersInBox(
   const stop = useApiQuery(placesApi.stopsInBox, stops);
   const carshare = useApiQuery(stationsApi.inBox, stations('carshare'), WITH_FRESH_COUNTS);
   const bike = useApiQuery(stationsApi.inBox, stations('bike'), WITH_FRESH_COUNTS);
-  return useJoined({ stop, carshare, bike }, layers, 'the map');
+  return useJoined({ stop, carshare, bike }, layers, 'viewport');
 }
 
 /** What lies round a point, nearest first. */
@@ -74,5 +74,5 @@ export function useLayersAround(focus: Focus | null, layers: readonly Layer[]): 
   const stop = useApiQuery(placesApi.nearbyStops, stops);
   const carshare = useApiQuery(stationsApi.nearby, stations('carshare'), WITH_FRESH_COUNTS);
   const bike = useApiQuery(stationsApi.nearby, stations('bike'), WITH_FRESH_COUNTS);
-  return useJoined({ stop, carshare, bike }, layers, focus?.name ?? null);
+  return useJoined({ stop, carshare, bike }, layers, focus && focus.kind + focus.name);
 }

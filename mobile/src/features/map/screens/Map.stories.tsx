@@ -28,7 +28,12 @@ const meta = {
   component: MapScreenView,
   args: {
     showsMap: true,
-    focus: { point: position, name: 'my location', camera: { centre: position, spanMetres: 1100 } },
+    focus: {
+      point: position,
+      kind: 'rider',
+      name: '',
+      camera: { centre: position, spanMetres: 1100 },
+    },
     viewport: null,
     position,
     layers: LAYERS,

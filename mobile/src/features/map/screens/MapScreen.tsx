@@ -1,4 +1,4 @@
-import { regionApi, type Point } from '@halto/contract';
+import { regionApi, t, type Point } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import { ApiError, refresh, type Remote } from '../../../api';
 import { showToast } from '../../../components/ui';
@@ -6,7 +6,7 @@ import { useDevice } from '../../../device';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { showTab, type ScreenProps } from '../../../navigation';
 import { setPlanPlace, type PlanField } from '../../../store';
-import { isMyLocation, NO_POSITION, placeAt, plainPlace } from '../../../utils';
+import { isMyLocation, placeAt, plainPlace } from '../../../utils';
 import { useFocus } from '../hooks/useFocus';
 import { useLayersAround, useLayersInBox } from '../hooks/useLayers';
 import { useSelection } from '../hooks/useSelection';
@@ -14,9 +14,8 @@ import { isStation, LAYERS, type Spot } from '../utils/spots';
 import { MapScreenView } from './MapScreen.view';
 
 /** A new install that has never reached the server does not know where its region lies. */
-const REGION_UNKNOWN: Remote<never> = {
+const REGION_UNKNOWN: Omit<Remote<never>, 'error'> = {
   data: undefined,
-  error: new ApiError('unreachable'),
   fetching: false,
   updatedAt: null,
   retry: () => void refresh(regionApi.read),
@@ -57,7 +56,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   }
 
   async function search(): Promise<void> {
-    const place = await pickPlace({ title: 'Find' });
+    const place = await pickPlace({ title: t('map.searchTitle') });
     if (!place) return;
 
     if (isMyLocation(place)) camera.showRider(place);
@@ -68,7 +67,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   async function showRider(): Promise<void> {
     const found = position ?? (await locate());
     if (found) camera.showRider(found);
-    else showToast(NO_POSITION);
+    else showToast(t('common.noPosition'));
   }
 
   function open(spot: Spot): void {
@@ -83,7 +82,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
       viewport={viewport}
       position={position}
       layers={layers}
-      spots={focus ? spots : REGION_UNKNOWN}
+      spots={focus ? spots : { ...REGION_UNKNOWN, error: new ApiError('unreachable') }}
       selected={selected}
       board={board}
       onSelect={choose}

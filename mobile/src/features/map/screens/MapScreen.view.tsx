@@ -1,4 +1,4 @@
-import type { Board } from '@halto/contract';
+import { t, type Board } from '@halto/contract';
 import ListIcon from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -33,15 +33,15 @@ interface MapScreenViewProps extends SpotMapProps {
 
 function Actions({ showsMap, onLocate, onSearch, onSwitchView }: MapScreenViewProps): ReactElement {
   const other = showsMap
-    ? { icon: ListIcon, label: 'Show as a list' }
-    : { icon: MapIcon, label: 'Show on the map' };
+    ? { icon: ListIcon, label: t('map.showList') }
+    : { icon: MapIcon, label: t('map.showMap') };
 
   return (
     <>
       {!showsMap && onLocate && (
-        <IconButton icon={LocateFixed} label="Show my location" onPress={onLocate} />
+        <IconButton icon={LocateFixed} label={t('map.locate')} onPress={onLocate} />
       )}
-      <IconButton icon={Search} label="Find a place" onPress={onSearch} />
+      <IconButton icon={Search} label={t('map.search')} onPress={onSearch} />
       {onSwitchView && <IconButton {...other} onPress={onSwitchView} />}
     </>
   );
@@ -58,7 +58,7 @@ function Body(props: MapScreenViewProps): ReactElement {
   return (
     <>
       {/* Another place starts at the top of its list. */}
-      <ScrollView key={focus.name} tabIndex={0} contentContainerStyle={styles.list}>
+      <ScrollView key={focus.kind + focus.name} tabIndex={0} contentContainerStyle={styles.list}>
         <SpotList layers={layers} spots={spots} onSelect={onSelect} />
       </ScrollView>
       {selected && (
@@ -78,8 +78,8 @@ export function MapScreenView(props: MapScreenViewProps): ReactElement {
 
   return (
     <Screen
-      title="Map"
-      subtitle={focus && !showsMap ? `Near ${focus.name}` : undefined}
+      title={t('common.tabs.Map')}
+      subtitle={focus && !showsMap ? t(`map.near.${focus.kind}`, { name: focus.name }) : undefined}
       actions={<Actions {...props} />}
       toolbar={<LayerChips layers={layers} onChange={props.onChangeLayers} />}
       scroll={false}

@@ -1,23 +1,17 @@
-import type { ListedPlace, MobilityKind, MobilityStation, Place } from '@halto/contract';
+import {
+  t,
+  type ListedPlace,
+  type MobilityKind,
+  type MobilityStation,
+  type Place,
+} from '@halto/contract';
 import type { MapPin } from '../../../device';
-import { spoken } from '../../../utils';
+import { aloud } from '../../../utils';
 import { describeAvailability } from '../../sharing';
 
 export type Layer = 'stop' | MobilityKind;
 
 export const LAYERS: readonly Layer[] = ['stop', 'carshare', 'bike'];
-
-export const LAYER_NAMES: Record<Layer, string> = {
-  stop: 'Stops',
-  carshare: 'Cars',
-  bike: 'Bikes',
-};
-
-export const KIND_NAMES: Record<Layer, string> = {
-  stop: 'Stop',
-  carshare: 'Car sharing',
-  bike: 'Rental bikes',
-};
 
 /** What a layer is made of. */
 export type LayerSpot = ListedPlace | MobilityStation;
@@ -35,10 +29,10 @@ export function pinOf(spot: Spot): MapPin {
   const pin = { id: `${spot.kind} ${spot.id}`, lat, lon };
 
   if (isStation(spot)) {
-    const label = spoken(name, KIND_NAMES[spot.kind], describeAvailability(spot).label);
+    const label = aloud(() => [name, t(`map.kind.${spot.kind}`), describeAvailability(spot).label]);
     return { ...pin, kind: spot.kind, label };
   }
   return spot.kind === 'stop'
-    ? { ...pin, kind: 'stop', label: spoken(name, KIND_NAMES.stop) }
+    ? { ...pin, kind: 'stop', label: aloud(() => [name, t('map.kind.stop')]) }
     : { ...pin, kind: 'destination', label: name };
 }

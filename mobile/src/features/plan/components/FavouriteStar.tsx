@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/ui';
@@ -11,7 +12,7 @@ export function FavouriteStar({ isFavourite, onSaveFavourite }: FavouriteStarPro
   return (
     <IconButton
       icon={Star}
-      label={isFavourite ? 'Saved as a favourite' : 'Save favourite'}
+      label={isFavourite ? t('plan.favourite.saved') : t('plan.favourite.save')}
       color={isFavourite ? 'primary' : 'text'}
       filled={isFavourite}
       onPress={onSaveFavourite}

@@ -1,4 +1,4 @@
-import { NEARBY_STOP_METRES, type ListedPlace, type Place } from '@halto/contract';
+import { NEARBY_STOP_METRES, t, type ListedPlace, type Place } from '@halto/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
@@ -16,11 +16,6 @@ export interface NearbyStopsProps {
   onOpenStop: (stop: Place) => void;
 }
 
-const PROMPTS = {
-  notAsked: { title: 'Show stops near me', subtitle: 'Your location is never linked to you' },
-  searching: { title: 'Looking for your position', subtitle: 'Tap to try again' },
-};
-
 export function NearbyStops({
   location,
   stops,
@@ -30,12 +25,12 @@ export function NearbyStops({
 }: NearbyStopsProps): ReactElement {
   if (location === 'denied') {
     return (
-      <Section title="Departures">
+      <Section title={t('departures.title')}>
         <List>
           <ListRow
             icon={Search}
-            title="Find a stop"
-            subtitle="See what leaves next"
+            title={t('plan.nearby.find')}
+            subtitle={t('plan.nearby.findNote')}
             onPress={onFindStop}
           />
         </List>
@@ -44,7 +39,10 @@ export function NearbyStops({
   }
 
   return (
-    <Section title="Nearby stops" action={{ label: 'Find a stop', onPress: onFindStop }}>
+    <Section
+      title={t('plan.nearby.title')}
+      action={{ label: t('plan.nearby.find'), onPress: onFindStop }}
+    >
       {location === 'found' ? (
         <QueryState query={stops} asOf={null} compact>
           {found => (
@@ -55,8 +53,8 @@ export function NearbyStops({
               {found.stops.length === 0 && (
                 <ListRow
                   icon={MapPinOff}
-                  title={`No stop within ${formatDistance(NEARBY_STOP_METRES)}`}
-                  subtitle="Find one by name, or plan a journey above"
+                  title={t('common.noStopWithin', { distance: formatDistance(NEARBY_STOP_METRES) })}
+                  subtitle={t('plan.nearby.noneNote')}
                 />
               )}
             </List>
@@ -65,7 +63,8 @@ export function NearbyStops({
       ) : (
         <List>
           <ListRow
-            {...PROMPTS[location]}
+            title={t(`plan.nearby.prompt.${location}`)}
+            subtitle={t(`plan.nearby.note.${location}`)}
             icon={LocateFixed}
             iconColor="primary"
             onPress={onLocate}

@@ -1,17 +1,23 @@
-import type { ListedPlace } from '@halto/contract';
+import { t, type ListedPlace } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
 import { IconTile, List, ListRow, Text } from '../../../components/ui';
-import { dotted, formatDistance, spoken } from '../../../utils';
+import { aloud, dotted, formatDistance } from '../../../utils';
 import { highlight } from '../utils/highlight';
 import { placeIcon } from '../utils/placeIcon';
 
 const MOST_LINES = 6;
 
 function describePlace({ category, locality, lines }: ListedPlace): string {
-  const names = lines.slice(0, MOST_LINES).map(line => line.name);
-  const more = lines.length > MOST_LINES ? ` and ${lines.length - MOST_LINES} more` : '';
-
-  return dotted(category, locality, names.join(', ') + more);
+  const names = lines
+    .slice(0, MOST_LINES)
+    .map(line => line.name)
+    .join(', ');
+  const more = lines.length - MOST_LINES;
+  return dotted(
+    category,
+    locality,
+    more > 0 ? t('plan.search.someLines', { lines: names, more }) : names,
+  );
 }
 
 interface PlaceRowProps {
@@ -26,10 +32,10 @@ const PlaceRow = memo(function PlaceRow({
   typed = '',
   onChoose,
 }: PlaceRowProps): ReactElement {
-  const details = describePlace(place);
-  const distance = place.distanceMetres === null ? null : formatDistance(place.distanceMetres);
+  const distance = (): string | null =>
+    place.distanceMetres === null ? null : formatDistance(place.distanceMetres);
   const warning = place.unmappedNumber
-    ? `Number ${place.unmappedNumber} is not on our map, so this is the middle of the street`
+    ? t('plan.search.unmappedNumber', { number: place.unmappedNumber })
     : null;
 
   return (
@@ -42,7 +48,7 @@ const PlaceRow = memo(function PlaceRow({
       ))}
       subtitle={
         <>
-          <Text variant="caption">{details}</Text>
+          <Text variant="caption">{describePlace(place)}</Text>
           {warning && (
             <Text variant="caption" color="warning">
               {warning}
@@ -50,9 +56,9 @@ const PlaceRow = memo(function PlaceRow({
           )}
         </>
       }
-      trailing={distance}
+      trailing={distance()}
       chevron={false}
-      aria-label={spoken(place.name, warning, details, distance)}
+      aria-label={aloud(() => [place.name, warning, describePlace(place), distance()])}
       onPress={() => onChoose(place)}
     />
   );

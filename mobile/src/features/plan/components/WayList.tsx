@@ -1,28 +1,15 @@
-import { isRide, type Journey, type WaysOn } from '@halto/contract';
+import { isRide, t, type Journey, type WaysOn } from '@halto/contract';
 import { compareAsc } from 'date-fns/compareAsc';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
-import { EmptyState, Text } from '../../../components/ui';
+import { EmptyState, Sentence, Text } from '../../../components/ui';
 import { useIsCurrent, useNow } from '../../../hooks';
-import {
-  describeCountdown,
-  describeStreetLeg,
-  dotted,
-  formatLine,
-  knownSince,
-  spoken,
-} from '../../../utils';
+import { aloud, describeCountdown, describeStreetLeg, dotted, knownSince } from '../../../utils';
 import { asTravelled, trailFrom, type Start, type Whereabouts } from '../../../whereabouts';
-import { describeTransfers, formatPrice } from '../utils/journeyWords';
-import {
-  describeArrival,
-  describeCost,
-  dueAt,
-  instructionFor,
-  type Instruction,
-} from '../utils/wayWords';
+import { describeLines, describeTransfers, formatPrice } from '../utils/journeyWords';
+import { describeArrival, describeCost, dueAt, instructionFor } from '../utils/wayWords';
 import { JourneyCard, type CardContext } from './results/JourneyCard';
 
 interface WayCardProps extends CardContext {
@@ -32,45 +19,35 @@ interface WayCardProps extends CardContext {
   start: Start;
 }
 
-function NextStep({ sentence, place }: Instruction): ReactElement {
-  const at = sentence.lastIndexOf(place);
-
-  return (
-    <>
-      {sentence.slice(0, at)}
-      <Text variant="strong">{place}</Text>
-      {sentence.slice(at + place.length)}
-    </>
-  );
-}
-
 function WayCard({ way, planned, start, ...context }: WayCardProps): ReactElement {
   const title = describeArrival(way, planned, context.now);
-  const cost = describeCost(way, dueAt(planned));
-  const instruction = instructionFor(way, planned, start);
+  const [text, values] = instructionFor(way, planned, start);
+  const place = <Text variant="strong">{values.place}</Text>;
   const rides = way.legs.filter(isRide);
-  const note = dotted(
-    !isRide(way.legs[0]) && describeCountdown(way, context.now),
-    rides.length > 0 ? describeTransfers(way) : describeStreetLeg(way.legs[0]),
-  );
-  const lines = rides.map(formatLine).join(' then ');
+
+  const cost = (): string => describeCost(way, dueAt(planned));
+  const note = (): string =>
+    dotted(
+      !isRide(way.legs[0]) && describeCountdown(way, context.now),
+      rides.length > 0 ? describeTransfers(way) : describeStreetLeg(way.legs[0]),
+    );
 
   return (
     <JourneyCard
       {...context}
       journey={way}
       title={title}
-      aside={cost}
-      instruction={<NextStep {...instruction} />}
-      note={note}
-      sentence={spoken(
+      aside={cost()}
+      instruction={<Sentence text={text} parts={{ ...values, place }} />}
+      note={note()}
+      sentence={aloud(() => [
         title,
-        cost,
-        instruction.sentence,
-        lines,
-        note,
+        cost(),
+        t(text, values),
+        rides.length > 0 && describeLines(rides),
+        note(),
         way.fare && formatPrice(way.fare),
-      )}
+      ])}
     />
   );
 }
@@ -99,8 +76,8 @@ export function WayList({ ways, whereabouts, onOpen, ...context }: WayListProps)
         choices.length === 0 ? (
           <EmptyState
             icon={RouteOff}
-            title="No other way from here"
-            message={emptyReason?.message ?? 'The next journeys all need a ride that is cancelled.'}
+            title={t('plan.way.none')}
+            message={emptyReason?.message ?? t('plan.way.allCancelled')}
           />
         ) : (
           choices.map(({ way, shown }) => (

@@ -1,6 +1,7 @@
 import {
   metresBetween,
   routingPreferencesOf,
+  t,
   type Place,
   type Point,
   type RoutingPreferences,
@@ -57,8 +58,7 @@ export function useFixedSearch(asked: JourneySearch): FixedSearch & { isPending:
     const hasMoved = known && position && metresBetween(known, position) > SAME_SPOT_METRES;
     if (!isPending && !hasMoved) return;
 
-    if (riderIn(asked) && !position)
-      showToast('Your location is not available. This search uses the last one known.');
+    if (riderIn(asked) && !position) showToast(t('plan.results.oldPosition'));
     const rider = position ?? known;
     setFixed(fix(rider ? withRiderAt(asked, rider) : asked));
   });

@@ -1,4 +1,4 @@
-import { placesApi, type Place } from '@halto/contract';
+import { placesApi, t, type Place } from '@halto/contract';
 import { useApiQuery } from '../../../api';
 import type { LocationPermission } from '../../../device';
 import { useLocation, usePlacePicker, useSentPosition } from '../../../hooks';
@@ -30,7 +30,8 @@ export function useNearbyStops(): NearbyStopsProps {
     location: position ? 'found' : WITHOUT_POSITION[permission],
     stops,
     onLocate: locate,
-    onFindStop: async () => openStop(await pickPlace({ title: 'Stop', stopsOnly: true })),
+    onFindStop: async () =>
+      openStop(await pickPlace({ title: t('map.kind.stop'), stopsOnly: true })),
     onOpenStop: openStop,
   };
 }

@@ -1,14 +1,12 @@
-import type { Place } from '@halto/contract';
+import { t, type Place } from '@halto/contract';
 import { showToast } from '../../../components/ui';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { setPlanPlace, usePlanDraft, usePreferences, type PlanField } from '../../../store';
-import { myLocation, NO_POSITION } from '../../../utils';
+import { myLocation } from '../../../utils';
 import type { PlanFormProps } from '../components/form/PlanForm';
 import { atPosition } from '../utils/draft';
 import { changedPreferences } from '../utils/searchWords';
-
-const FIELD_TITLES: Record<PlanField, string> = { from: 'From', via: 'Via', to: 'To' };
 
 export function usePlanForm(): PlanFormProps {
   const navigation = useAppNavigation();
@@ -17,7 +15,7 @@ export function usePlanForm(): PlanFormProps {
   const draft = atPosition(usePlanDraft(), position);
 
   async function pick(field: PlanField): Promise<Place | null> {
-    const place = await pickPlace({ title: FIELD_TITLES[field] });
+    const place = await pickPlace({ title: t(`journey.field.${field}`) });
     if (place) setPlanPlace(field, place);
     return place;
   }
@@ -25,7 +23,7 @@ export function usePlanForm(): PlanFormProps {
   async function startHere(): Promise<void> {
     const found = await locate();
     if (found) setPlanPlace('from', myLocation(found));
-    else showToast(NO_POSITION);
+    else showToast(t('common.noPosition'));
   }
 
   /** Asks for whichever end is still missing, instead of refusing. */

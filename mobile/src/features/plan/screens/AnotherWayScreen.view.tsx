@@ -1,11 +1,11 @@
-import { shownTime } from '@halto/contract';
+import { shownTime, t } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { modeIcon } from '../../../components/common';
 import { Banner, ChipGroup, Screen, type IconSource } from '../../../components/ui';
-import { describeCancelledRun, formatTime, isMyLocation } from '../../../utils';
+import { describeCancelledRun, formatTime, isMyLocation, placeName } from '../../../utils';
 import { disruptionsOf, type Start, type Whereabouts } from '../../../whereabouts';
 import { describeStart, dueAt } from '../utils/wayWords';
 import { styles } from './AnotherWayScreen.styles';
@@ -28,12 +28,13 @@ function iconOf({ kind, leg }: Start): IconSource {
 
 function subtitleOf(start: Start, now: number): string {
   const time = formatTime(new Date(start.kind === 'onFoot' ? start.at : now));
-  if (start.kind === 'aboard') return `Now, ${time}`;
+  if (start.kind === 'aboard') return t('plan.way.now', { time });
 
   const place = start.kind === 'onFoot' ? start.place : start.leg.from;
+  const values = { place: placeName(place), time };
   if (start.kind === 'notSetOff')
-    return isMyLocation(place) ? 'From where you start' : `From ${place.name}`;
-  return isMyLocation(place) ? `From your location, ${time}` : `From ${place.name}, ${time}`;
+    return t(isMyLocation(place) ? 'plan.way.fromStart' : 'plan.way.fromPlace', values);
+  return t(isMyLocation(place) ? 'plan.way.fromHereAt' : 'plan.way.fromPlaceAt', values);
 }
 
 export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactElement {
@@ -50,14 +51,14 @@ export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactEle
 
   return (
     <Screen
-      title={`On to ${legs[legs.length - 1].to.name}`}
+      title={t('plan.way.title', { place: placeName(legs[legs.length - 1].to) })}
       subtitle={subtitleOf(start, whereabouts.now)}
       onBack={props.onBack}
       toolbar={
         starts.length > 1 && (
           <View style={styles.starts}>
             <ChipGroup
-              label="Where you are"
+              label={t('plan.start.title')}
               options={options}
               value={start.kind}
               onChange={props.onCorrect}
@@ -72,7 +73,9 @@ export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactEle
           title={
             disruption.ride.cancelled ? describeCancelledRun(disruption.ride) : disruption.title
           }
-          message={`You were due at ${formatTime(shownTime(dueAt(whereabouts.journey), 'arrival'))}.`}
+          message={t('plan.way.due', {
+            time: formatTime(shownTime(dueAt(whereabouts.journey), 'arrival')),
+          })}
         />
       )}
       {props.children}

@@ -1,4 +1,4 @@
-import { isRide, type Journey, type Leg } from '@halto/contract';
+import { isRide, t, type Journey, type Leg } from '@halto/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -57,24 +57,32 @@ function UnderWay({
   const { state, ride } = whereabouts;
   if (state === 'notSetOff' || !ride) return null;
 
-  return <Button label="Find another way" variant="secondary" compact onPress={onFindAnotherWay} />;
+  return (
+    <Button
+      label={t('journey.findAnotherWay')}
+      variant="secondary"
+      compact
+      onPress={onFindAnotherWay}
+    />
+  );
 }
 
 function Actions(props: JourneyDetailScreenViewProps): ReactElement {
   const { journey, onBuyTicket, onBookCar } = props;
   const { width } = useWindowDimensions();
   if (breakdownOf(props))
-    return <Button label="Find another way" onPress={props.onFindAnotherWay} />;
+    return <Button label={t('journey.findAnotherWay')} onPress={props.onFindAnotherWay} />;
 
   const drive = driveOf(journey);
-  const booking = drive && { label: 'Book vehicle', onPress: () => onBookCar(drive) };
-  const purchase = journey.fare && onBuyTicket && { label: 'Buy ticket', onPress: onBuyTicket };
+  const booking = drive && { label: t('plan.detail.bookCar'), onPress: () => onBookCar(drive) };
+  const purchase = journey.fare &&
+    onBuyTicket && { label: t('plan.detail.buyTicket'), onPress: onBuyTicket };
   const main = booking ?? purchase;
 
   return (
     <Row wrap>
       <Button
-        label="Start companion"
+        label={t('plan.detail.startCompanion')}
         variant={main ? 'secondary' : 'primary'}
         icon={main && width < ROOM_FOR_ICONS ? undefined : Navigation}
         onPress={props.onStartCompanion}
@@ -104,7 +112,7 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
       onBack={props.onBack}
       actions={
         <>
-          <IconButton icon={Share2} label="Share this journey" onPress={props.onShare} />
+          <IconButton icon={Share2} label={t('plan.detail.share')} onPress={props.onShare} />
           <FavouriteStar {...props} />
         </>
       }
@@ -120,10 +128,10 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
         <Banner
           tone="car"
           icon={CarFront}
-          title="The car goes back to its station"
+          title={t('plan.detail.carGoesBack')}
           message={[
-            `Book it for long enough to return it to ${drive.from.name}.`,
-            ...(carCost ? [`About ${carCost} there and back, with an hour's stay.`] : []),
+            t('plan.detail.carReturn', { station: drive.from.name }),
+            ...(carCost ? [t('plan.detail.carCost', { cost: carCost })] : []),
           ].join(' ')}
         />
       )}

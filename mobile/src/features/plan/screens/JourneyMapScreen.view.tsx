@@ -2,6 +2,7 @@ import type { Journey, Point } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components/ui';
 import { useDevice } from '../../../device';
+import { describeRoute } from '../../../utils';
 import { useJourneyMap } from '../components/detail/JourneyMap';
 import { formatSpan } from '../utils/journeyWords';
 
@@ -22,7 +23,7 @@ export function JourneyMapScreenView({
 
   return (
     <Screen
-      title={`${legs[0].from.name} to ${legs[legs.length - 1].to.name}`}
+      title={describeRoute(legs[0].from, legs[legs.length - 1].to)}
       subtitle={formatSpan(journey)}
       onBack={onBack}
       scroll={false}

@@ -1,10 +1,10 @@
-import type { ListedPlace, Place } from '@halto/contract';
+import { t, type ListedPlace, type Place } from '@halto/contract';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { showToast } from '../../../components/ui';
 import { useLocation } from '../../../hooks';
 import { answerPlacePicker } from '../../../hooks/usePlacePicker';
 import type { ScreenProps } from '../../../navigation';
-import { myLocation, NO_POSITION, plainPlace } from '../../../utils';
+import { myLocation, plainPlace } from '../../../utils';
 import { useFavouritePlaces } from '../../favourites';
 import { usePlaceMatches } from '../hooks/usePlaceMatches';
 import { clearRecentPlaces, rememberPlace, useRecentPlaces } from '../services/recentPlaces';
@@ -46,7 +46,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
   async function chooseMyLocation(): Promise<void> {
     const found = position ?? (await locate());
     if (found) finish(myLocation(found));
-    else showToast(NO_POSITION);
+    else showToast(t('common.noPosition'));
   }
 
   return (

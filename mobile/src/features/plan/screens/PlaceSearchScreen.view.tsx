@@ -2,6 +2,7 @@ import {
   isSamePlace,
   MAX_SEARCH_LENGTH,
   MIN_SEARCH_LENGTH,
+  t,
   type ListedPlace,
 } from '@halto/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -52,7 +53,9 @@ function SearchField({ title, stopsOnly, text, onType }: PlaceSearchScreenViewPr
       label={title}
       hideLabel
       icon={Search}
-      placeholder={stopsOnly ? 'Name of a stop' : `${title}: place or address`}
+      placeholder={
+        stopsOnly ? t('plan.search.stopPrompt') : t('plan.search.prompt', { field: title })
+      }
       value={text}
       onChangeText={onType}
       maxLength={MAX_SEARCH_LENGTH}
@@ -64,7 +67,7 @@ function SearchField({ title, stopsOnly, text, onType }: PlaceSearchScreenViewPr
         text !== '' && (
           <IconButton
             icon={X}
-            label="Clear text"
+            label={t('plan.search.clearText')}
             color="textSecondary"
             onPress={() => onType('')}
           />
@@ -88,14 +91,16 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
   function showMatches(places: ListedPlace[]): ReactElement | null {
     const list = <PlaceList places={places} typed={searched} onChoose={onChoose} />;
     if (favourites.length > 0)
-      return places.length > 0 ? <Section title="Other places">{list}</Section> : null;
+      return places.length > 0 ? (
+        <Section title={t('plan.search.otherPlaces')}>{list}</Section>
+      ) : null;
     if (places.length > 0) return list;
 
     return (
       <EmptyState
         icon={SearchX}
-        title="Nothing found"
-        message="Check the spelling, or try another name."
+        title={t('plan.search.none')}
+        message={t('plan.search.noneAdvice')}
       />
     );
   }
@@ -106,7 +111,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
         <List>
           <ListRow
             leading={<IconTile source={LocateFixed} tone="primary" />}
-            title="My location"
+            title={t('common.myLocation')}
             chevron={false}
             onPress={onMyLocation}
           />
@@ -114,7 +119,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
       )}
 
       {favourites.length > 0 && (
-        <Section title="From your favourites">
+        <Section title={t('plan.search.favourites')}>
           <PlaceList places={favourites} typed={text} onChoose={props.onChooseFavourite} />
         </Section>
       )}
@@ -127,8 +132,12 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
 
       {recent.length > 0 && (
         <Section
-          title="Recent"
-          action={{ label: 'Clear', 'aria-label': 'Clear recent searches', onPress: onClearRecent }}
+          title={t('plan.search.recent')}
+          action={{
+            label: t('plan.search.clearRecent'),
+            'aria-label': t('plan.search.clearRecentAloud'),
+            onPress: onClearRecent,
+          }}
         >
           <PlaceList places={recent} onChoose={onChoose} />
         </Section>
@@ -136,8 +145,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
 
       {!isSearching && favourites.length + recent.length === 0 && (
         <Text color="textSecondary" centred style={styles.hint}>
-          Type two letters or more of a stop, an address or a place. What you choose is remembered
-          on this phone only.
+          {t('plan.search.help')}
         </Text>
       )}
     </Screen>

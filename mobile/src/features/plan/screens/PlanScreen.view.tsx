@@ -1,6 +1,8 @@
+import { t } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen, Text } from '../../../components/ui';
+import { APP_NAME } from '../../../language';
 import { HeroArt } from '../components/form/HeroArt';
 import { useStyles } from './PlanScreen.styles';
 
@@ -17,10 +19,10 @@ export function PlanScreenView({ form, children }: PlanScreenViewProps): ReactEl
         <HeroArt />
         <View style={styles.greeting}>
           <Text variant="strong" color="onHero">
-            Halto
+            {APP_NAME}
           </Text>
           <Text variant="display" color="white" role="heading">
-            Where to?
+            {t('plan.form.title')}
           </Text>
         </View>
       </View>

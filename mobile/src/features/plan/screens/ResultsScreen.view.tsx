@@ -1,4 +1,4 @@
-import type { RoutingPreferences } from '@halto/contract';
+import { t, type RoutingPreferences } from '@halto/contract';
 import Moon from 'lucide-react-native/icons/moon';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { QueryState } from '../../../components/common';
 import { Banner, Button, Screen } from '../../../components/ui';
 import { useIsCurrent, useNow } from '../../../hooks';
 import type { PlanTime } from '../../../store';
-import { dotted, knownSince } from '../../../utils';
+import { describeRoute, dotted, knownSince, placeName } from '../../../utils';
 import { FavouriteStar, type FavouriteStarProps } from '../components/FavouriteStar';
 import type { CardContext } from '../components/results/JourneyCard';
 import { JourneyList } from '../components/results/JourneyList';
@@ -67,7 +67,7 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
           variant="secondary"
           compact
           icon={RotateCw}
-          label="Search again from now"
+          label={t('plan.results.searchAgain')}
           onPress={() => changeTime(time)}
         />
       )}
@@ -78,8 +78,11 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
 
   return (
     <Screen
-      title={`${places.from.name} to ${places.to.name}`}
-      subtitle={dotted(places.via && `via ${places.via.name}`, ...changedPreferences(preferences))}
+      title={describeRoute(places.from, places.to)}
+      subtitle={dotted(
+        places.via && t('plan.results.via', { place: placeName(places.via) }),
+        ...changedPreferences(preferences),
+      )}
       onBack={props.onBack}
       actions={<FavouriteStar {...props} />}
       toolbar={

@@ -2,12 +2,14 @@ import {
   expectedDeparture,
   isRide,
   shownTime,
+  t,
   type Fare,
   type Journey,
   type Leg,
+  type TextKey,
 } from '@halto/contract';
 import {
-  countOf,
+  aloud,
   describeCountdown,
   describeStreetLeg,
   dotted,
@@ -18,11 +20,9 @@ import {
   formatValidity,
   formatZones,
   hasLeft,
+  mentionPlatform,
   otherDay,
-  spoken,
 } from '../../../utils';
-
-export const NO_TICKET = 'Ticket not available in app';
 
 function arrivalTime(journey: Journey): string {
   return formatTime(shownTime(journey.arriveAt, 'arrival'));
@@ -34,7 +34,7 @@ export function formatSpan(journey: Journey): string {
 }
 
 export function describeTransfers({ transfers }: Journey): string {
-  return transfers === 0 ? 'Direct' : countOf(transfers, 'transfer');
+  return transfers === 0 ? t('plan.card.direct') : t('plan.card.transfers', { count: transfers });
 }
 
 /** The journey needs a ticket that the app cannot sell. */
@@ -46,35 +46,42 @@ export function formatPrice(fare: Fare): string {
   return formatMoney(fare.priceCents, fare.currency);
 }
 
-/** "Zone 100 to 110 · valid for 90 min". */
+/** "Zone 100 to 110 · Valid for 90 min". */
 export function describeFare(fare: Fare): string {
-  return dotted(formatZones(fare), `valid ${formatValidity(fare.validity)}`);
+  return dotted(formatZones(fare), formatValidity(fare.validity));
 }
 
-function speakBoarding(ride: Leg): string {
-  const time = formatTime(expectedDeparture(ride));
-  if (!ride.platform) return `${time} from ${ride.from.name}`;
-  return `${time} from ${ride.from.name}, platform ${ride.platform}`;
+/** When and where to stand for a ride: a text and its values. */
+export function boardingOf(ride: Leg): [TextKey, Record<'time' | 'stop' | 'platform', string>] {
+  const platform = ride.platform ? mentionPlatform(ride.platform, ride.vehicle) : '';
+  return [
+    platform ? 'plan.card.boardingAtPlatform' : 'plan.card.boarding',
+    { time: formatTime(expectedDeparture(ride)), stop: ride.from.name, platform },
+  ];
+}
+
+/** "Bus 12 then S 2". */
+export function describeLines(rides: Leg[]): string {
+  return rides.map(formatLine).reduce((before, line) => t('plan.card.then', { before, line }));
 }
 
 /** A whole result in one sentence. That it has left comes first, so that nobody listens in vain. */
 export function speakJourney(journey: Journey, now: Date): string {
   const { fare, cancelled } = journey;
   const rides = journey.legs.filter(isRide);
-  const countdown = describeCountdown(journey, now);
   const isGone = hasLeft(journey, now);
 
-  return spoken(
-    isGone && countdown,
+  return aloud(() => [
+    isGone && describeCountdown(journey, now),
     otherDay(journey.departAt, now),
-    `Depart ${formatTime(journey.departAt)}, arrive ${arrivalTime(journey)}`,
+    t('plan.card.span', { departure: formatTime(journey.departAt), arrival: arrivalTime(journey) }),
     formatDuration(journey.durationMin),
     ...(rides.length > 0
-      ? [rides.map(formatLine).join(' then '), describeTransfers(journey)]
+      ? [describeLines(rides), describeTransfers(journey)]
       : journey.legs.map(describeStreetLeg)),
     fare && !cancelled && formatPrice(fare),
-    lacksTicket(journey) && NO_TICKET,
-    !isGone && countdown,
-    rides.length > 0 && speakBoarding(rides[0]),
-  );
+    lacksTicket(journey) && t('plan.noTicket'),
+    !isGone && describeCountdown(journey, now),
+    rides.length > 0 && t(...boardingOf(rides[0])),
+  ]);
 }

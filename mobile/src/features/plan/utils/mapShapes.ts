@@ -1,7 +1,7 @@
 import { decodePath, isRide, type Leg, type Place, type Point } from '@halto/contract';
 import type { MapLine, MapPin } from '../../../device';
 import type { Theme } from '../../../theme/tokens';
-import { colorOfLine } from '../../../utils';
+import { colorOfLine, placeName } from '../../../utils';
 
 /** A result comes without paths, so its legs run from stop to stop until they arrive. */
 function pointsOf(leg: Leg): Point[] {
@@ -17,12 +17,8 @@ export function linesOf(legs: readonly Leg[], theme: Theme): MapLine[] {
   }));
 }
 
-function pinAt(
-  { lat, lon, name }: Place,
-  id: string,
-  look: Pick<MapPin, 'kind' | 'color'>,
-): MapPin {
-  return { id, lat, lon, label: name, ...look };
+function pinAt(place: Place, id: string, look: Pick<MapPin, 'kind' | 'color'>): MapPin {
+  return { id, lat: place.lat, lon: place.lon, label: placeName(place), ...look };
 }
 
 export function pinsOf(legs: readonly Leg[], theme: Theme): MapPin[] {

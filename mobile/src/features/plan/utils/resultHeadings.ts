@@ -1,4 +1,4 @@
-import { isRide, type Journey } from '@halto/contract';
+import { isRide, t, type Journey } from '@halto/contract';
 import { daysBetween, formatDay, formatDuration, minutesUntil } from '../../../utils';
 
 /** By day, a shorter gap is only a thin timetable. */
@@ -21,7 +21,7 @@ function describeGap(journey: Journey, above: Journey[], searchedFrom?: string):
 
   const minutes = minutesUntil(journey.departAt, since);
   const isNotable = minutes >= NOTABLE_GAP_MINUTES || (last?.lastTonight && !journey.lastTonight);
-  return isNotable ? `Nothing leaves for ${formatDuration(minutes)}` : null;
+  return isNotable ? t('plan.results.gap', { duration: formatDuration(minutes) }) : null;
 }
 
 /**

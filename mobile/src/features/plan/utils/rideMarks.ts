@@ -1,4 +1,4 @@
-import type { Leg } from '@halto/contract';
+import { t, type Leg } from '@halto/contract';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
@@ -17,25 +17,29 @@ function timingMarks(ride: Leg, isCurrent: boolean): Mark[] {
   const timing = punctualityOf(ride);
   if (!timing || (timing.tone === 'good' && !isCurrent)) return [];
 
-  const words = timing.onArrival ? `arrives ${timing.words}` : timing.words;
-  const label = words[0].toUpperCase() + words.slice(1);
+  const leaving = timing.tone === 'good' ? t('plan.mark.onTime') : timing.words;
+  const label = timing.onArrival ? t('plan.mark.arrives', { delay: timing.words }) : leaving;
   return [{ label, tone: timing.tone, icon: isCurrent ? Rss : undefined }];
 }
 
 function accessMark({ stepFree }: Leg, needs: Needs): Mark {
   const icon = Accessibility;
   if (stepFree === null)
-    return { label: 'Access unknown', tone: needs.stepFree ? 'warning' : 'neutral', icon };
+    return {
+      label: t('plan.mark.accessUnknown'),
+      tone: needs.stepFree ? 'warning' : 'neutral',
+      icon,
+    };
 
   return stepFree
-    ? { label: 'Step-free', tone: 'good', icon }
-    : { label: 'Not step-free', tone: 'warning', icon };
+    ? { label: t('plan.mark.stepFree'), tone: 'good', icon }
+    : { label: t('plan.mark.notStepFree'), tone: 'warning', icon };
 }
 
 function bikeMark({ bikeAllowed }: Leg): Mark {
   return bikeAllowed
-    ? { label: 'Takes bikes', tone: 'good', icon: Bike }
-    : { label: 'Bike carriage not confirmed', tone: 'warning', icon: Bike };
+    ? { label: t('plan.mark.takesBikes'), tone: 'good', icon: Bike }
+    : { label: t('plan.flag.bikeUnknown'), tone: 'warning', icon: Bike };
 }
 
 /** The badges of a ride, with those that a screen reader should hear first set apart. */
@@ -54,8 +58,9 @@ export function marksOf(
     accessMark(ride, needs),
   ];
   if (ride.staySeated)
-    marks.unshift({ label: 'Stay seated: same vehicle', tone: 'primary', icon: Armchair });
-  if (ride.longDistance) marks.push({ label: 'Long-distance', tone: 'primary', icon: TrainFront });
+    marks.unshift({ label: t('plan.mark.staySeated'), tone: 'primary', icon: Armchair });
+  if (ride.longDistance)
+    marks.push({ label: t('plan.flag.longDistance'), tone: 'primary', icon: TrainFront });
   if (needs.bikeCarriage) marks.push(bikeMark(ride));
 
   const isProblem = ({ tone }: Mark): boolean => tone !== 'good' && tone !== 'neutral';

@@ -3,11 +3,13 @@ import {
   expectedDeparture,
   isRide,
   shownTime,
+  t,
   type Journey,
   type Leg,
 } from '@halto/contract';
 import {
   cancellationLabel,
+  describeRoute,
   describeStreetLeg,
   dotted,
   formatInRegion,
@@ -15,6 +17,7 @@ import {
   formatPlatform,
   formatTime,
   isMyLocation,
+  placeName,
   punctualityOf,
 } from '../../../utils';
 import { formatSpan } from './journeyWords';
@@ -25,9 +28,15 @@ function rideLine(ride: Leg): string {
   const timing = punctualityOf(ride);
 
   return dotted(
-    `${leaves} ${formatLine(ride)} from ${ride.from.name} to ${ride.to.name}, arrives ${arrives}`,
-    ride.platform && formatPlatform(ride.platform),
-    ride.staySeated && 'Stay seated',
+    t('plan.share.ride', {
+      leaves,
+      line: formatLine(ride),
+      from: ride.from.name,
+      to: ride.to.name,
+      arrives,
+    }),
+    ride.platform && formatPlatform(ride.platform, undefined, ride.vehicle),
+    ride.staySeated && t('journey.staySeated'),
     ride.cancelled && cancellationLabel(ride),
     timing?.tone !== 'good' && timing?.words,
   );
@@ -37,12 +46,12 @@ function rideLine(ride: Leg): string {
 export function shareTextOf(journey: Journey): string {
   const { legs } = journey;
   const rides = legs.filter(isRide);
-  const names = legs
-    .flatMap(leg => [leg.from, leg.to])
-    .flatMap(place => (isMyLocation(place) ? [] : place.name));
+  const places = legs.flatMap(leg => [leg.from, leg.to]).filter(place => !isMyLocation(place));
 
   return [
-    names.length > 1 ? `${names[0]} to ${names[names.length - 1]}` : names.at(0),
+    places.length > 1
+      ? describeRoute(places[0], places[places.length - 1])
+      : places.map(placeName).at(0),
     `${formatInRegion(journey.departAt, 'weekdayDay')}, ${formatSpan(journey)}`,
     ...(rides.length > 0 ? rides.map(rideLine) : legs.map(describeStreetLeg)),
   ].join('\n');

@@ -5,17 +5,25 @@ import {
   isRide,
   shownTime,
   spareSeconds,
+  t,
   type Journey,
   type Leg,
+  type TextKey,
 } from '@halto/contract';
-import { formatDuration, formatLine, formatTime, minutesUntil, otherDay } from '../../../utils';
+import {
+  formatDuration,
+  formatLine,
+  formatTime,
+  mentionPlatform,
+  minutesUntil,
+  otherDay,
+  placeName,
+  streetMode,
+} from '../../../utils';
 import { continuationOf, type Start } from '../../../whereabouts';
 
-/** A sentence, and the place in it that is set in bold. */
-export interface Instruction {
-  sentence: string;
-  place: string;
-}
+/** A text and its values, of which the place is set in bold. */
+type Instruction = [TextKey, { place: string } & Record<string, string>];
 
 /** When the journey was to arrive, before any delay. */
 export function dueAt({ legs }: Journey): string {
@@ -31,15 +39,16 @@ export function describeArrival({ arriveAt }: Journey, planned: Journey, now: Da
   const time = formatTime(shownTime(arriveAt, 'arrival'));
   const day = otherDay(arriveAt, now);
   return day && day !== otherDay(planned.arriveAt, now)
-    ? `${day}, arrive ${time}`
-    : `Arrive ${time}`;
+    ? t('plan.way.arriveOn', { day, time })
+    : t('plan.way.arrive', { time });
 }
 
 /** "6 min later". */
 export function describeCost(journey: Journey, due: string): string {
   const minutes = minutesLost(journey, due);
-  if (minutes === 0) return 'As planned';
-  return minutes > 0 ? `${formatDuration(minutes)} later` : `${formatDuration(-minutes)} sooner`;
+  if (minutes === 0) return t('plan.way.asPlanned');
+  const duration = formatDuration(Math.abs(minutes));
+  return t(minutes > 0 ? 'plan.way.later' : 'plan.way.sooner', { duration });
 }
 
 /** The extra time that a swapped ride leaves for the change after it, if the arrival is the same. */
@@ -52,7 +61,7 @@ export function describeGain(
   if (!change || !before || minutesLost(journey, planned.arriveAt) !== 0) return null;
 
   const minutes = Math.floor((spareSeconds(change) - spareSeconds(before)) / 60);
-  return minutes > 0 ? `${formatDuration(minutes)} more to change` : null;
+  return minutes > 0 ? t('plan.way.moreToChange', { duration: formatDuration(minutes) }) : null;
 }
 
 /** The leg at whose end the rider leaves this ride's vehicle. */
@@ -68,10 +77,7 @@ function instructAboard({ legs }: Journey, planned: Leg): Instruction {
   const staysOn =
     place !== planned.to.name && Date.parse(exit.plannedArr) >= Date.parse(planned.plannedArr);
 
-  return {
-    place,
-    sentence: staysOn ? `Stay on until ${place}, ${time}` : `Get off at ${place}, ${time}`,
-  };
+  return [staysOn ? 'plan.way.stayOn' : 'plan.way.getOff', { place, time }];
 }
 
 /** What a rider does next who takes this way in place of the planned one. */
@@ -79,29 +85,29 @@ export function instructionFor(way: Journey, planned: Journey, start: Start): In
   if (start.kind === 'aboard') return instructAboard(way, lastLegOn(planned.legs, start.leg));
 
   const ride = way.legs.find(isRide);
-  const place = ride?.from.name ?? way.legs[way.legs.length - 1].to.name;
-  const isCycling = way.legs[0].mode === 'bike';
-  if (!ride) return { place, sentence: isCycling ? `Cycle to ${place}` : `Walk to ${place}` };
+  const place = placeName(ride?.from ?? way.legs[way.legs.length - 1].to);
+  const mode = streetMode(way.legs[0]);
+  if (!ride) return [`journey.goTo.${mode}`, { place }];
 
-  const [line, time] = [formatLine(ride), formatTime(expectedDeparture(ride))];
-  if (way.legs[0].from.name !== place) {
-    const sentence = isCycling
-      ? `Cycle to ${place} for ${line} at ${time}`
-      : `Walk to ${place} for ${line} at ${time}`;
-    return { place, sentence };
-  }
-  const sentence = ride.platform
-    ? `Take ${line} at ${time} from ${place}, platform ${ride.platform}`
-    : `Take ${line} at ${time} from ${place}`;
-  return { place, sentence };
+  const values = { place, line: formatLine(ride), time: formatTime(expectedDeparture(ride)) };
+  if (way.legs[0].from.name !== ride.from.name)
+    return [mode === 'bike' ? 'plan.way.cycleFor' : 'plan.way.walkFor', values];
+  if (!ride.platform) return ['plan.way.take', values];
+
+  const platform = mentionPlatform(ride.platform, ride.vehicle);
+  return ['plan.way.takeAtPlatform', { ...values, platform }];
 }
 
 /** A start as the rider would state it. `guess` is the one that the app chose. */
 export function describeStart(start: Start, guess: Start): string {
   if (start.kind !== 'onFoot')
-    return start.kind === 'aboard' ? `I am on ${formatLine(start.leg)}` : 'I have not set off';
-  if (guess.kind === 'aboard') return 'I am not on it';
+    return start.kind === 'aboard'
+      ? t('plan.start.aboard', { line: formatLine(start.leg) })
+      : t('plan.start.notSetOff');
+  if (guess.kind === 'aboard') return t('plan.start.notAboard');
 
   const { place } = start;
-  return place.kind === 'stop' ? `I am at ${place.name}` : 'I am on my way';
+  return place.kind === 'stop'
+    ? t('plan.start.atStop', { stop: place.name })
+    : t('plan.start.onTheWay');
 }

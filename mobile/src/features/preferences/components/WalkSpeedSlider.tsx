@@ -1,4 +1,4 @@
-import { walkSpeedSchema, type WalkSpeed } from '@halto/contract';
+import { t, walkSpeedSchema, type WalkSpeed } from '@halto/contract';
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,6 @@ import { sizes, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
 const SPEEDS = walkSpeedSchema.options;
-const NAMES: Record<WalkSpeed, string> = { slow: 'Slow', normal: 'Normal', fast: 'Fast' };
 
 interface WalkSpeedSliderProps {
   value: WalkSpeed;
@@ -22,14 +21,14 @@ export function WalkSpeedSlider({ value, onChange }: WalkSpeedSliderProps): Reac
   return (
     <Card style={styles.card}>
       <Slider
-        aria-label="Walking speed"
+        aria-label={t('preferences.walkSpeed')}
         aria-valuemin={1}
         aria-valuemax={SPEEDS.length}
         aria-valuenow={position}
-        aria-valuetext={NAMES[value]}
+        aria-valuetext={t(`preferences.speed.${value}`)}
         // On a phone, the slider ignores aria props.
-        accessibilityLabel="Walking speed"
-        accessibilityValue={{ text: NAMES[value] }}
+        accessibilityLabel={t('preferences.walkSpeed')}
+        accessibilityValue={{ text: t(`preferences.speed.${value}`) }}
         minimumValue={1}
         maximumValue={SPEEDS.length}
         step={1}
@@ -41,7 +40,7 @@ export function WalkSpeedSlider({ value, onChange }: WalkSpeedSliderProps): Reac
         thumbTintColor={colors.primary}
         style={styles.slider}
       />
-      <Row spread role="radiogroup" aria-label="Walking speed">
+      <Row spread role="radiogroup" aria-label={t('preferences.walkSpeed')}>
         {SPEEDS.map(speed => (
           <Touchable
             key={speed}
@@ -51,7 +50,7 @@ export function WalkSpeedSlider({ value, onChange }: WalkSpeedSliderProps): Reac
             style={styles.mark}
           >
             <Text variant="strong" centred color={speed === value ? 'primary' : 'textSecondary'}>
-              {NAMES[speed]}
+              {t(`preferences.speed.${speed}`)}
             </Text>
           </Touchable>
         ))}

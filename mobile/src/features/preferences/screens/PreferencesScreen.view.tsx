@@ -1,4 +1,4 @@
-import { MOST_TRANSFERS, type Mode, type Preferences } from '@halto/contract';
+import { MOST_TRANSFERS, t, type Mode, type Preferences } from '@halto/contract';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bell from 'lucide-react-native/icons/bell';
@@ -13,19 +13,12 @@ import { WalkSpeedSlider } from '../components/WalkSpeedSlider';
 import { usesMode, withMode } from '../utils/modes';
 import { styles } from './PreferencesScreen.styles';
 
-const MODES: { mode: Mode; title: string; subtitle: string }[] = [
-  { mode: 'bus', title: 'Bus', subtitle: 'Buses and ferries' },
-  { mode: 'rail', title: 'Rail', subtitle: 'Trains, trams and metro' },
-  { mode: 'taxibus', title: 'Taxi-bus', subtitle: 'Runs only when booked' },
-  { mode: 'walk', title: 'Walking', subtitle: 'All the way on foot' },
-  { mode: 'bike', title: 'Cycling', subtitle: 'To the station or all the way' },
-  { mode: 'carshare', title: 'Car sharing', subtitle: 'From a station near the start' },
-];
+const MODES: Mode[] = ['bus', 'rail', 'taxibus', 'walk', 'bike', 'carshare'];
 
 const SIGNALS = [
-  { signal: 'signalVoice', title: 'Voice', icon: Volume2 },
-  { signal: 'signalVibrate', title: 'Vibration', icon: Vibrate },
-  { signal: 'signalSound', title: 'Sound', icon: Bell },
+  { signal: 'signalVoice', icon: Volume2 },
+  { signal: 'signalVibrate', icon: Vibrate },
+  { signal: 'signalSound', icon: Bell },
 ] as const;
 
 interface PreferencesScreenViewProps {
@@ -40,25 +33,25 @@ export function PreferencesScreenView({
   onBack,
 }: PreferencesScreenViewProps): ReactElement {
   return (
-    <Screen title="Preferences" subtitle="Saved as you change them" onBack={onBack}>
+    <Screen title={t('preferences.title')} subtitle={t('preferences.subtitle')} onBack={onBack}>
       <List>
         <ToggleRow
           icon={Accessibility}
-          title="Step-free only"
-          subtitle="Leaves out stairs, and stops and vehicles with steps"
+          title={t('preferences.stepFree')}
+          subtitle={t('preferences.stepFreeNote')}
           value={preferences.stepFree}
           onChange={stepFree => onChange({ stepFree })}
         />
         <ToggleRow
           icon={Bike}
-          title="Take my bike along"
-          subtitle="Leaves out rides that carry no bikes"
+          title={t('preferences.bikeCarriage')}
+          subtitle={t('preferences.bikeCarriageNote')}
           value={preferences.bikeCarriage}
           onChange={bikeCarriage => onChange({ bikeCarriage })}
         />
         <Stepper
           icon={ArrowRightLeft}
-          title="Maximum transfers"
+          title={t('preferences.maxTransfers')}
           unit="transfers"
           value={preferences.maxTransfers}
           min={0}
@@ -67,22 +60,23 @@ export function PreferencesScreenView({
         />
       </List>
 
-      <Section title="Walking speed">
+      <Section title={t('preferences.walkSpeed')}>
         <WalkSpeedSlider
           value={preferences.walkSpeed}
           onChange={walkSpeed => onChange({ walkSpeed })}
         />
         <Text variant="caption" style={styles.note}>
-          It also sets how long you need to change platforms.
+          {t('preferences.walkSpeedNote')}
         </Text>
       </Section>
 
-      <Section title="Ways to travel">
+      <Section title={t('preferences.modes')}>
         <List>
-          {MODES.map(({ mode, ...words }) => (
+          {MODES.map(mode => (
             <ToggleRow
               key={mode}
-              {...words}
+              title={t(`preferences.mode.${mode}`)}
+              subtitle={t(`preferences.modeNote.${mode}`)}
               icon={modeIcon({ mode })}
               value={usesMode(preferences, mode)}
               onChange={isOn => onChange(withMode(preferences, mode, isOn))}
@@ -90,27 +84,28 @@ export function PreferencesScreenView({
           ))}
           <ToggleRow
             icon={TrainTrack}
-            title="Long-distance trains"
-            subtitle="Also coaches. Regional and monthly tickets are not valid on them"
+            title={t('preferences.longDistance')}
+            subtitle={t('preferences.longDistanceNote')}
             value={preferences.longDistance}
             onChange={longDistance => onChange({ longDistance })}
           />
         </List>
       </Section>
 
-      <Section title="Companion signals">
+      <Section title={t('preferences.signals')}>
         <List>
-          {SIGNALS.map(({ signal, ...row }) => (
+          {SIGNALS.map(({ signal, icon }) => (
             <ToggleRow
               key={signal}
-              {...row}
+              icon={icon}
+              title={t(`preferences.signal.${signal}`)}
               value={preferences[signal]}
               onChange={isOn => onChange({ [signal]: isOn })}
             />
           ))}
         </List>
         <Text variant="caption" style={styles.note}>
-          How the companion tells you when to change or get off.
+          {t('preferences.signalsNote')}
         </Text>
       </Section>
     </Screen>

@@ -95,7 +95,7 @@ function Details(props: KnownBookingProps): ReactElement {
       {!hasBegun && <BookingCosts booking={booking} />}
       <BookingButtons {...props} />
       {isOpen && <Instructions booking={booking} />}
-      {mayRemind && hasReminders && <LateAlertsNotice alerts="Reminders" />}
+      {mayRemind && hasReminders && <LateAlertsNotice alerts="reminders" />}
       <BookingMenu {...props} onAllowReminders={couldRemind ? onAllowReminders : undefined} />
       {hasBegun && <BookingCosts booking={booking} />}
     </>

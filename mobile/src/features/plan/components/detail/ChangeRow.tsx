@@ -1,4 +1,4 @@
-import type { Change, Leg } from '@halto/contract';
+import { t, type Change, type Leg } from '@halto/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +7,11 @@ import { Icon, Summary, Text, Touchable } from '../../../../components/ui';
 import { radii, sizes, spacing, type Tone } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import {
+  aloud,
   describeCancellation,
   describeChange,
   describeFallback,
   riskOf,
-  spoken,
   type ChangeRisk,
 } from '../../../../utils';
 
@@ -29,14 +29,17 @@ export function ChangeRow({ ride, change, onOpenFallback }: ChangeRowProps): Rea
   const { tones } = useTheme();
   const risk = change ? riskOf(change) : 'lost';
   const { text: color, background } = tones[RISK_TONES[risk]];
-  const spare = change ? describeChange(change) : describeCancellation(ride);
-  const fallback = describeFallback(ride, risk === 'lost');
+  const describe = (): [string, string | null] => [
+    change ? describeChange(change) : describeCancellation(ride),
+    describeFallback(ride, risk === 'lost'),
+  ];
+  const [spare, fallback] = describe();
   const journeyId = ride.ifMissed?.journeyId;
 
   const box = (
     <Summary
       standalone={!journeyId}
-      sentence={spoken(spare, fallback)}
+      sentence={aloud(describe)}
       style={[styles.box, { backgroundColor: background }]}
     >
       <View style={styles.texts}>
@@ -58,7 +61,7 @@ export function ChangeRow({ ride, change, onOpenFallback }: ChangeRowProps): Rea
       <View style={[styles.place, change?.walkSeconds ? styles.afterWalk : null]}>
         {journeyId ? (
           <Touchable
-            accessibilityHint="Opens that journey"
+            accessibilityHint={t('plan.detail.opensFallback')}
             onPress={() => onOpenFallback(journeyId)}
           >
             {box}

@@ -1,4 +1,4 @@
-import type { Leg } from '@halto/contract';
+import { t, type Leg } from '@halto/contract';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ export function useJourneyMap(legs: Leg[]): MapProps {
   // Set once, so that a refresh does not take the map away from where the rider moved it.
   const [camera] = useState(() => ({ fit: lines.flatMap(line => line.points) }));
 
-  return { accessibilityLabel: 'Map of the journey', camera, lines, pins };
+  return { accessibilityLabel: t('plan.detail.map'), camera, lines, pins };
 }
 
 export function JourneyMap({
@@ -35,7 +35,7 @@ export function JourneyMap({
       <IconButton
         outlined
         icon={Maximize2}
-        label="Enlarge the map"
+        label={t('plan.detail.enlargeMap')}
         onPress={onEnlarge}
         style={styles.enlarge}
       />

@@ -1,4 +1,4 @@
-import { changesOf, isRide, type Journey, type Leg } from '@halto/contract';
+import { changesOf, isRide, t, type Journey, type Leg } from '@halto/contract';
 import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Remote } from '../../../../api';
@@ -8,11 +8,11 @@ import { useNow } from '../../../../hooks';
 import { radii, sizes, spacing } from '../../../../theme/tokens';
 import { themedStyles } from '../../../../theme/useTheme';
 import {
+  aloud,
   cancellationLabel,
   describeCancellation,
   formatLine,
   riskOf,
-  spoken,
 } from '../../../../utils';
 import { departureOf, ridesBefore } from '../../../../whereabouts';
 import { describeArrival, describeCost, describeGain } from '../../utils/wayWords';
@@ -27,7 +27,9 @@ function flawOf([{ legs }, ride]: Choice): string | null {
 
   const cancelled = legs.find(leg => leg.cancelled);
   if (cancelled) return describeCancellation(cancelled);
-  return changesOf(legs).some(change => riskOf(change) === 'lost') ? 'Misses a connection' : null;
+  return changesOf(legs).some(change => riskOf(change) === 'lost')
+    ? t('plan.others.missesChange')
+    : null;
 }
 
 interface ChoiceRowProps {
@@ -46,8 +48,11 @@ function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
 
   const flaw = flawOf(choice);
   const outcome = flaw ?? describeArrival(journey, present[0], now);
-  const gain = !flaw && describeGain(choice, present);
-  const cost = !flaw && !isPresent && (gain || describeCost(journey, present[0].arriveAt));
+  const describeEffect = (): string | false =>
+    !flaw &&
+    !isPresent &&
+    (describeGain(choice, present) ?? describeCost(journey, present[0].arriveAt));
+  const cost = describeEffect();
 
   return (
     <Touchable
@@ -57,7 +62,7 @@ function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
       style={isPresent && styles.present}
     >
       <Summary
-        sentence={spoken(describeTime(time), formatLine(ride), outcome, cost)}
+        sentence={aloud(() => [describeTime(time), formatLine(ride), outcome, describeEffect()])}
         style={styles.row}
       >
         <LiveTime {...time} stacked cancelled={ride.cancelled} />
@@ -109,12 +114,12 @@ export function OtherDeparturesView({
     <QueryState query={others} compact>
       {({ journeys }) =>
         journeys.length === 0 ? (
-          <Text variant="caption">There is no other departure that you can reach.</Text>
+          <Text variant="caption">{t('plan.others.none')}</Text>
         ) : (
           <Card
             flush
             role="radiogroup"
-            aria-label={`Departures from ${ride.from.name}`}
+            aria-label={t('plan.others.list', { stop: ride.from.name })}
             style={styles.list}
           >
             {choicesAmong(journeys).map((choice, index) => (

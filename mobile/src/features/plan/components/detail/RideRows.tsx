@@ -1,4 +1,4 @@
-import { isLate, delayMinutes, type IntermediateStop, type Leg } from '@halto/contract';
+import { delayMinutes, isLate, t, type IntermediateStop, type Leg } from '@halto/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,14 +14,13 @@ import { useNow } from '../../../../hooks';
 import { sizes, spacing } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import {
+  aloud,
   colorOfLine,
-  countOf,
+  describeService,
   formatDelay,
   formatDuration,
-  formatLine,
   formatTime,
   legMinutes,
-  spoken,
 } from '../../../../utils';
 import type { FlagContext } from '../../utils/flags';
 import { marksOf } from '../../utils/rideMarks';
@@ -31,10 +30,10 @@ import { Fold, FoldLabel } from './Fold';
 function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }): ReactElement {
   const { name, skipped, via, plannedDep: planned, liveDep: live } = stop;
   const delay = skipped ? null : delayMinutes(planned, live, 'departure');
-  const sentence = spoken(
-    via ? `Via ${name}` : name,
-    skipped ? 'does not stop here' : describeTime({ planned, live, event: 'departure' }),
-  );
+  const sentence = aloud(() => [
+    via ? t('plan.detail.via', { stop: name }) : name,
+    skipped ? t('journey.stopSkippedAloud') : describeTime({ planned, live, event: 'departure' }),
+  ]);
 
   return (
     <Summary standalone sentence={sentence}>
@@ -53,10 +52,10 @@ function PassedStop({ stop, color }: { stop: IntermediateStop; color: string }):
           <Text variant={via ? 'strong' : 'body'} struck={skipped} style={styles.words}>
             {name}
           </Text>
-          {via && <Badge label="Via" tone="primary" />}
+          {via && <Badge label={t('journey.field.via')} tone="primary" />}
           {skipped && (
             <Text variant="captionStrong" color="danger">
-              Does not stop
+              {t('journey.stopSkipped')}
             </Text>
           )}
           {live && delay ? (
@@ -82,6 +81,10 @@ function directionOf(ride: Leg): string {
   return ride.direction ?? ride.to.name;
 }
 
+function serviceOf(ride: Leg): string {
+  return describeService({ ...ride, direction: directionOf(ride) });
+}
+
 interface ServiceProps extends Pick<RideActions, 'onOpenRun'> {
   ride: Leg;
   /** Its badges, which a screen reader hears with the stops. */
@@ -92,13 +95,13 @@ function Service({ ride, onOpenRun, children }: ServiceProps): ReactElement {
   return (
     <Touchable disabled={!ride.runId} onPress={() => onOpenRun(ride)}>
       <Summary
-        sentence={`Whole run of ${formatLine(ride)} to ${directionOf(ride)}`}
+        sentence={t('plan.detail.wholeRun', { service: serviceOf(ride) })}
         style={styles.service}
       >
         <Row>
           <LineBadge ride={ride} />
           <Text struck={ride.cancelled} style={styles.words}>
-            {`to ${directionOf(ride)}`}
+            {t('journey.direction', { direction: directionOf(ride) })}
           </Text>
           {ride.runId ? <Icon source={ChevronRight} size={sizes.smallIcon} /> : null}
         </Row>
@@ -129,13 +132,15 @@ export function RideRows(props: RideRowsProps): ReactElement {
   const color = colorOfLine(ride, theme);
   const { problems, facts } = marksOf(ride, context, now);
   const action = taxiBusAction(ride, context, now);
-  const extent = `${countOf(passed.filter(stop => !stop.skipped).length + 1, 'stop')}, ${formatDuration(legMinutes(ride))}`;
-  const sentence = spoken(
+  const count = passed.filter(stop => !stop.skipped).length + 1;
+  const extent = (): string =>
+    t('plan.detail.extent', { count, duration: formatDuration(legMinutes(ride)) });
+  const sentence = aloud(() => [
     ...problems.map(mark => mark.label),
-    `${formatLine(ride)} to ${directionOf(ride)}`,
-    extent,
+    serviceOf(ride),
+    extent(),
     ...facts.map(mark => mark.label),
-  );
+  ]);
 
   return (
     <>
@@ -158,7 +163,7 @@ export function RideRows(props: RideRowsProps): ReactElement {
         </View>
         <Row wrap spread style={styles.folds}>
           <Fold sentence={sentence} isOpen={showsStops} onToggle={() => toggle('stops')}>
-            <FoldLabel label={extent} isOpen={showsStops} />
+            <FoldLabel label={extent()} isOpen={showsStops} />
           </Fold>
           {!ride.staySeated && (
             <Fold
@@ -166,7 +171,7 @@ export function RideRows(props: RideRowsProps): ReactElement {
               isOpen={showsDepartures}
               onToggle={() => toggle('departures')}
             >
-              <FoldLabel isLink label="Other departures" isOpen={showsDepartures} />
+              <FoldLabel isLink label={t('plan.others.title')} isOpen={showsDepartures} />
             </Fold>
           )}
         </Row>

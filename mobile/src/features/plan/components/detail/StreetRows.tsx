@@ -1,4 +1,4 @@
-import type { Leg, StreetStep, Turn } from '@halto/contract';
+import { t, type Leg, type StreetStep, type Turn } from '@halto/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -10,7 +10,14 @@ import { StyleSheet } from 'react-native';
 import { DOTTED, modeIcon, TimelineRow } from '../../../../components/common';
 import { Icon, Summary, Text, type IconSource } from '../../../../components/ui';
 import { sizes, spacing } from '../../../../theme/tokens';
-import { describeStep, describeStreetLeg, dotted, formatDistance, spoken } from '../../../../utils';
+import {
+  aloud,
+  describeStep,
+  describeStreetLeg,
+  dotted,
+  formatDistance,
+  placeName,
+} from '../../../../utils';
 import { Fold, FoldLabel } from './Fold';
 
 const TURN_ICONS: Record<Turn, IconSource> = {
@@ -26,25 +33,27 @@ const TURN_ICONS: Record<Turn, IconSource> = {
 };
 
 function StepRow({ step }: { step: StreetStep }): ReactElement {
-  const distance = formatDistance(step.distanceMetres);
-
   return (
-    <Summary standalone sentence={spoken(describeStep(step), distance)} style={styles.step}>
+    <Summary
+      standalone
+      sentence={aloud(() => [describeStep(step), formatDistance(step.distanceMetres)])}
+      style={styles.step}
+    >
       <Icon source={TURN_ICONS[step.turn]} size={sizes.smallIcon} />
       <Text variant="caption" color="text" style={styles.instruction}>
         {describeStep(step)}
       </Text>
       <Text variant="caption" tabular>
-        {distance}
+        {formatDistance(step.distanceMetres)}
       </Text>
     </Summary>
   );
 }
 
 function describeAccess({ mode, stepFree }: Leg, needsStepFree: boolean): string | null {
-  if (stepFree === false) return 'not step-free';
+  if (stepFree === false) return t('plan.detail.hasSteps');
   if (!needsStepFree || mode !== 'walk') return null;
-  return stepFree ? 'step-free' : 'may have steps';
+  return stepFree ? t('plan.detail.stepFree') : t('plan.detail.mayHaveSteps');
 }
 
 export function StreetRows({
@@ -57,16 +66,16 @@ export function StreetRows({
   const [isUnfolded, setIsUnfolded] = useState(false);
   const { steps = [] } = leg;
   const isOpen = steps.length > 0 ? isUnfolded : undefined;
-  const summary = dotted(describeStreetLeg(leg), describeAccess(leg, needsStepFree));
+  const summary = (): string => dotted(describeStreetLeg(leg), describeAccess(leg, needsStepFree));
 
   return (
     <TimelineRow track={DOTTED}>
       <Fold
-        sentence={spoken(summary, `to ${leg.to.name}`)}
+        sentence={aloud(() => [summary(), t('journey.toPlace', { place: placeName(leg.to) })])}
         isOpen={isOpen}
         onToggle={() => setIsUnfolded(!isUnfolded)}
       >
-        <FoldLabel icon={modeIcon(leg)} label={summary} isOpen={isOpen} />
+        <FoldLabel icon={modeIcon(leg)} label={summary()} isOpen={isOpen} />
       </Fold>
       {isOpen && steps.map((step, index) => <StepRow key={index} step={step} />)}
     </TimelineRow>

@@ -1,16 +1,13 @@
-import type { Journey } from '@halto/contract';
+import { t, type Journey } from '@halto/contract';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { List, ListRow, Text } from '../../../../components/ui';
-import { describeFare, formatPrice, NO_TICKET } from '../../utils/journeyWords';
+import { describeFare, formatPrice } from '../../utils/journeyWords';
 
 function whyNoTicket({ legs }: Journey, isOnSale: boolean): string {
-  if (legs.some(leg => leg.longDistance))
-    return 'Regional tickets are not valid on a long-distance ride. Buy your ticket from the operator.';
+  if (legs.some(leg => leg.longDistance)) return t('plan.ticket.longDistance');
 
-  return isOnSale
-    ? 'A ride is outside the tariff area. Buy your ticket from the operator.'
-    : 'Buy your ticket from the operator.';
+  return isOnSale ? t('plan.ticket.outsideTariff') : t('plan.ticket.fromOperator');
 }
 
 export function TicketInfo({
@@ -30,12 +27,16 @@ export function TicketInfo({
           iconColor="primary"
           title={fare.productName}
           subtitle={
-            describeFare(fare) + (isOnSale ? '' : '\nTicket sales are not available in the app')
+            isOnSale ? describeFare(fare) : `${describeFare(fare)}\n${t('plan.ticket.notOnSale')}`
           }
           trailing={<Text variant="heading">{formatPrice(fare)}</Text>}
         />
       ) : (
-        <ListRow icon={Ticket} title={NO_TICKET} subtitle={whyNoTicket(journey, isOnSale)} />
+        <ListRow
+          icon={Ticket}
+          title={t('plan.noTicket')}
+          subtitle={whyNoTicket(journey, isOnSale)}
+        />
       )}
     </List>
   );

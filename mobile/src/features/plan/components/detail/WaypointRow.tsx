@@ -1,4 +1,4 @@
-import { isRide, type Place } from '@halto/contract';
+import { isRide, t, type Place } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -11,7 +11,13 @@ import {
 } from '../../../../components/common';
 import { Row, Summary, Text, Touchable } from '../../../../components/ui';
 import { useTheme } from '../../../../theme/useTheme';
-import { cancellationLabel, colorOfLine, formatPlatform, spoken } from '../../../../utils';
+import {
+  aloud,
+  cancellationLabel,
+  colorOfLine,
+  formatPlatform,
+  placeName,
+} from '../../../../utils';
 import type { Waypoint } from '../../utils/timeline';
 
 interface WaypointRowProps {
@@ -32,11 +38,14 @@ export function WaypointRow({
   const endColor = below === BEYOND ? theme.colors.primary : theme.colors.text;
   const color = isRide(leg) ? colorOfLine(leg, theme) : endColor;
 
-  const sentence = spoken(
+  const sentence = aloud(() => [
     leg.cancelled && cancellationLabel(leg),
-    `${isLeft ? 'Leave' : 'Reach'} ${place.name} at ${describeTime(waypoint)}`,
-    platform && formatPlatform(platform, formerPlatform),
-  );
+    t(isLeft ? 'plan.detail.leave' : 'plan.detail.reach', {
+      place: placeName(place),
+      time: describeTime(waypoint),
+    }),
+    platform && formatPlatform(platform, formerPlatform, leg.vehicle),
+  ]);
 
   const row = (
     <TimelineStop
@@ -49,9 +58,9 @@ export function WaypointRow({
     >
       <Row spread wrap gap="xs" style={styles.place}>
         <Text variant="strong" style={styles.name}>
-          {place.name}
+          {placeName(place)}
         </Text>
-        <PlatformBadge platform={platform} former={formerPlatform} />
+        <PlatformBadge platform={platform} former={formerPlatform} vehicle={leg.vehicle} />
       </Row>
     </TimelineStop>
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider, Row, Text, Touchable } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
+import { placeName } from '../../../../utils';
 
 interface PlaceFieldProps {
   label: string;
@@ -20,7 +21,7 @@ export function PlaceField({
   onPress,
   children,
 }: PlaceFieldProps): ReactElement {
-  const shown = place?.name ?? prompt;
+  const shown = place ? placeName(place) : prompt;
 
   return (
     <>

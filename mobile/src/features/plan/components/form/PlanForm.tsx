@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -29,33 +30,43 @@ function PlaceFields({ draft, onChange, onPick, onUseMyLocation }: PlanFormProps
 
   return (
     <View>
-      <PlaceField label="From" place={from} prompt="Choose a start" onPress={() => onPick('from')}>
+      <PlaceField
+        label={t('journey.field.from')}
+        place={from}
+        prompt={t('plan.form.chooseStart')}
+        onPress={() => onPick('from')}
+      >
         {onUseMyLocation && (
           <IconButton
             icon={LocateFixed}
-            label="Use my location"
+            label={t('plan.form.useMyLocation')}
             color="primary"
             onPress={onUseMyLocation}
           />
         )}
       </PlaceField>
       <PlaceField
-        label={via ? 'Via' : 'Via (optional)'}
+        label={via ? t('journey.field.via') : t('plan.form.optionalVia')}
         place={via}
-        prompt="Add a stop on the way"
+        prompt={t('plan.form.chooseVia')}
         onPress={() => onPick('via')}
       >
         <IconButton
           icon={via ? X : Plus}
-          label={via ? 'Remove via' : 'Add via'}
+          label={via ? t('plan.form.removeVia') : t('plan.form.addVia')}
           color="textSecondary"
           onPress={() => (via ? onChange({ via: null }) : onPick('via'))}
         />
       </PlaceField>
-      <PlaceField label="To" place={to} prompt="Choose a destination" onPress={() => onPick('to')}>
+      <PlaceField
+        label={t('journey.field.to')}
+        place={to}
+        prompt={t('plan.form.chooseDestination')}
+        onPress={() => onPick('to')}
+      >
         <IconButton
           icon={ArrowUpDown}
-          label="Swap start and destination"
+          label={t('plan.form.swap')}
           color="textSecondary"
           onPress={() => onChange({ from: to, to: from })}
         />
@@ -80,20 +91,20 @@ export function PlanForm(props: PlanFormProps): ReactElement {
       <Row wrap>
         <Chip
           icon={Clock}
-          label={when ?? 'Depart now'}
+          label={when ?? t('plan.form.departNow')}
           selected={when !== null}
           aria-expanded={isChoosingTime}
           onPress={() => setIsChoosingTime(!isChoosingTime)}
         />
         <Chip
           icon={SlidersHorizontal}
-          label="Preferences"
+          label={t('preferences.title')}
           selected={hasOwnPreferences}
           onPress={onPreferences}
         />
       </Row>
       {isChoosingTime && <TimeChoice time={draft.time} onChange={setTime} />}
-      <Button label="Search" onPress={onSearch} />
+      <Button label={t('plan.form.search')} onPress={onSearch} />
     </View>
   );
 }

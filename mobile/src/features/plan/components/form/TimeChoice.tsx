@@ -1,16 +1,12 @@
+import { t } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import { ChipGroup } from '../../../../components/ui';
 import { useDevice } from '../../../../device';
 import { now, regionTimeZone, type PlanTime } from '../../../../store';
 
-const OPTIONS = [
-  { value: 'now', label: 'Now' },
-  { value: 'depart', label: 'Depart at' },
-  { value: 'arrive', label: 'Arrive by' },
-  { value: 'last', label: 'Last one tonight' },
-] as const;
+const MODES = ['now', 'depart', 'arrive', 'last'] as const;
 
-type TimeMode = (typeof OPTIONS)[number]['value'];
+type TimeMode = (typeof MODES)[number];
 
 function modeOf({ at, arriveBy, lastTonight }: PlanTime): TimeMode {
   if (lastTonight) return 'last';
@@ -35,10 +31,15 @@ export function TimeChoice({ time, onChange }: TimeChoiceProps): ReactElement {
 
   return (
     <>
-      <ChipGroup label="When" options={OPTIONS} value={modeOf(time)} onChange={choose} />
+      <ChipGroup
+        label={t('plan.form.when')}
+        options={MODES.map(value => ({ value, label: t(`plan.time.${value}`) }))}
+        value={modeOf(time)}
+        onChange={choose}
+      />
       {picking && (
         <DateTimePicker
-          title={picking.arriveBy ? 'Arrive by' : 'Depart at'}
+          title={picking.arriveBy ? t('plan.time.arrive') : t('plan.time.depart')}
           value={picking.from}
           timeZone={regionTimeZone()}
           onPick={picked => onChange({ at: picked.toISOString(), arriveBy: picking.arriveBy })}

@@ -1,4 +1,4 @@
-import type { Journey, Leg } from '@halto/contract';
+import { t, type Journey, type Leg } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { LiveMark, modeIcon } from '../../../../components/common';
@@ -14,9 +14,9 @@ import {
 } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
 import { themedStyles } from '../../../../theme/useTheme';
-import { dotted, spoken } from '../../../../utils';
+import { aloud, dotted } from '../../../../utils';
 import { flagsOf, type FlagContext } from '../../utils/flags';
-import { formatPrice, lacksTicket, NO_TICKET } from '../../utils/journeyWords';
+import { formatPrice, lacksTicket } from '../../utils/journeyWords';
 import { taxiBusAction } from '../../utils/taxiBusAction';
 import { LegBar } from './LegBar';
 
@@ -89,7 +89,10 @@ export function JourneyCard(props: JourneyCardProps): ReactElement {
     <Card flush style={dimmed && styles.dimmed}>
       <Touchable onPress={() => onOpen(journey)} pressedStyle={styles.pressed}>
         <Summary
-          sentence={spoken(...flags.map(flag => flag.label), sentence)}
+          sentence={aloud(() => [
+            ...flagsOf(journey, props, now).map(flag => flag.label),
+            sentence,
+          ])}
           style={styles.summary}
         >
           <Overview {...props} />
@@ -98,7 +101,7 @@ export function JourneyCard(props: JourneyCardProps): ReactElement {
               {flags.map(({ label, tone }) => (
                 <Badge key={label} label={label} tone={dimmed ? 'neutral' : tone} />
               ))}
-              {lacksTicket(journey) && <Badge label={NO_TICKET} />}
+              {lacksTicket(journey) && <Badge label={t('plan.noTicket')} />}
             </Row>
           )}
         </Summary>

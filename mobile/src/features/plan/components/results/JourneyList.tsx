@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
@@ -14,11 +15,6 @@ import type { CardContext } from './JourneyCard';
 import { ResultCard } from './ResultCard';
 
 const FIRST_SCREENFUL = 3;
-
-const BUTTONS = {
-  earlier: { label: 'Earlier', icon: ChevronUp },
-  later: { label: 'Later', icon: ChevronDown },
-};
 
 function More({
   direction,
@@ -40,7 +36,8 @@ function More({
 
   return (
     <Button
-      {...BUTTONS[direction]}
+      label={t(`plan.results.more.${direction}`)}
+      icon={direction === 'earlier' ? ChevronUp : ChevronDown}
       variant="link"
       busy={end.loading}
       onPress={end.load}

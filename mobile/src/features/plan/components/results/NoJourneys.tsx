@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import RouteOff from 'lucide-react-native/icons/route-off';
@@ -7,15 +8,7 @@ import type { FoundJourneys } from '../../hooks/useJourneySearch';
 import type { CardContext } from './JourneyCard';
 import { ResultCard } from './ResultCard';
 
-const LABELS = {
-  places: 'Change places',
-  time: 'Change time',
-  preferences: 'Change preferences',
-  withoutVia: 'Search without the via',
-  fromNow: 'Show journeys from now',
-};
-
-type Remedy = keyof typeof LABELS;
+type Remedy = 'places' | 'time' | 'preferences' | 'withoutVia' | 'fromNow';
 
 /** What may help against each cause, the likeliest first. */
 const REMEDIES: Partial<Record<string, Remedy[]>> = {
@@ -39,7 +32,9 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
   const { emptyReason, soonest, walkFirst } = found;
   const buttons = (names: Remedy[]): ReactElement[] =>
     names
-      .flatMap(name => (remedies[name] ? { label: LABELS[name], onPress: remedies[name] } : []))
+      .flatMap(name =>
+        remedies[name] ? { label: t(`plan.results.remedy.${name}`), onPress: remedies[name] } : [],
+      )
       .map((button, index) => (
         <Button
           key={button.label}
@@ -56,11 +51,11 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
         <Banner
           tone="warning"
           icon={ClockAlert}
-          title="Too late to make it"
-          message={emptyReason?.message ?? 'Every journey that would arrive in time is cancelled.'}
+          title={t('plan.results.tooLate')}
+          message={emptyReason?.message ?? t('plan.results.allCancelled')}
         />
         {soonest && (
-          <Section title="Soonest arrival">
+          <Section title={t('plan.results.soonest')}>
             <ResultCard journey={soonest} {...card} />
           </Section>
         )}
@@ -84,7 +79,7 @@ export function NoJourneys({ found, remedies, ...card }: NoJourneysProps): React
   return (
     <EmptyState
       icon={code === 'outside_timetable' ? CalendarX : RouteOff}
-      title="No journey by bus or rail"
+      title={t('plan.results.none')}
       message={message}
     >
       {buttons(REMEDIES[code] ?? USUAL_REMEDIES)}

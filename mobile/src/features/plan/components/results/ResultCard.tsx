@@ -1,53 +1,38 @@
-import {
-  delayMinutes,
-  expectedDeparture,
-  isLate,
-  isRide,
-  type Journey,
-  type Leg,
-} from '@halto/contract';
+import { delayMinutes, isLate, isRide, t, type Journey, type Leg } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
-import { Text } from '../../../../components/ui';
+import { Sentence, Text } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import type { ColorName } from '../../../../theme/tokens';
 import {
+  aloud,
   describeCountdown,
   dotted,
   formatDuration,
-  formatTime,
   hasLeft,
   otherDay,
-  spoken,
 } from '../../../../utils';
-import { describeTransfers, formatSpan, speakJourney } from '../../utils/journeyWords';
+import { boardingOf, describeTransfers, formatSpan, speakJourney } from '../../utils/journeyWords';
 import { JourneyCard, type CardContext } from './JourneyCard';
 
 /** When and where to stand for the first vehicle. */
 function Boarding({ ride, color }: { ride: Leg; color: ColorName }): ReactElement {
+  const [text, values] = boardingOf(ride);
   const isRed =
     color === 'text' && isLate(delayMinutes(ride.plannedDep, ride.liveDep, 'departure'));
   const time = (
     <Text variant="strong" tabular struck={ride.cancelled} color={isRed ? 'danger' : color}>
-      {formatTime(expectedDeparture(ride))}
+      {values.time}
     </Text>
   );
   const stop = (
     <Text variant="strong" color={color}>
-      {ride.from.name}
+      {values.stop}
     </Text>
   );
 
-  if (!ride.platform)
-    return (
-      <>
-        {time} from {stop}
-      </>
-    );
-  return (
-    <>
-      {time} from {stop}, platform&nbsp;{ride.platform}
-    </>
-  );
+  const platform = values.platform.replace(/ /g, '\u00a0');
+
+  return <Sentence text={text} parts={{ time, stop, platform }} />;
 }
 
 interface ResultCardProps extends Omit<CardContext, 'now'> {
@@ -65,7 +50,7 @@ export const ResultCard = memo(function ResultCard({
   const ride = journey.legs.find(isRide);
   const isGone = hasLeft(journey, now);
   const color = isGone || journey.cancelled ? 'textSecondary' : 'text';
-  const whyWalk = arriveBy ? 'Walking lets you leave last' : 'Walking gets you there first';
+  const whyWalk = arriveBy ? t('plan.card.walkLeavesLast') : t('plan.card.walkArrivesFirst');
 
   return (
     <JourneyCard
@@ -89,7 +74,7 @@ export const ResultCard = memo(function ResultCard({
         describeCountdown(journey, now),
         ride && describeTransfers(journey),
       )}
-      sentence={spoken(speakJourney(journey, now), !ride && whyWalk)}
+      sentence={aloud(() => [speakJourney(journey, now), !ride && whyWalk])}
     />
   );
 });

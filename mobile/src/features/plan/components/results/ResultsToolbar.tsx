@@ -1,4 +1,4 @@
-import type { Journey, RoutingPreferences } from '@halto/contract';
+import { t, type Journey, type RoutingPreferences } from '@halto/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
@@ -28,7 +28,7 @@ interface ResultsToolbarProps {
 export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
   const styles = useStyles();
   const { time, isChoosingTime } = props;
-  const when = describePlanTime(time) ?? 'Now';
+  const when = describePlanTime(time) ?? t('plan.time.now');
   const isNarrowed = changedPreferences(props.preferences).length > 0;
   const quickestFirst = [...props.direct].sort((a, b) => a.durationMin - b.durationMin);
 
@@ -44,7 +44,7 @@ export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
             icon={Clock}
             trailingIcon={isChoosingTime ? ChevronUp : ChevronDown}
             label={when}
-            aria-label={`Time: ${when}`}
+            aria-label={t('plan.results.time', { time: when })}
             aria-expanded={isChoosingTime}
             onPress={props.onToggleTime}
           />
@@ -60,7 +60,7 @@ export function ResultsToolbar(props: ResultsToolbarProps): ReactElement {
         <IconButton
           outlined
           icon={SlidersHorizontal}
-          label="Preferences"
+          label={t('preferences.title')}
           color={isNarrowed ? 'primary' : 'textSecondary'}
           style={isNarrowed && styles.narrowed}
           onPress={props.onPreferences}
