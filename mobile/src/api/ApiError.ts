@@ -1,4 +1,4 @@
-import { errorBodySchema } from '@halto/contract';
+import { errorBodySchema, t } from '@halto/contract';
 import { AxiosError, isAxiosError } from 'axios';
 
 /**
@@ -6,14 +6,6 @@ import { AxiosError, isAxiosError } from 'axios';
  * (a 5xx), the request may or may not have taken effect.
  */
 type ApiErrorKind = 'unreachable' | 'timeout' | 'refused' | 'failed' | 'signedOut';
-
-const OWN_MESSAGES: Record<ApiErrorKind, string> = {
-  unreachable: 'No connection. Check your signal and try again.',
-  timeout: 'No connection. The server took too long to answer.',
-  refused: 'That did not work. Please try again.',
-  failed: 'Something went wrong on our side. Please try again.',
-  signedOut: 'Sign in to continue.',
-};
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -26,7 +18,7 @@ export class ApiError extends Error {
   readonly final: boolean;
 
   constructor(kind: ApiErrorKind, reason?: { code: string; message: string }, status?: number) {
-    super(reason?.message ?? OWN_MESSAGES[kind]);
+    super(reason?.message ?? t(`common.error.${kind}`));
     this.kind = kind;
     this.code = reason?.code ?? null;
     this.final = kind === 'refused' && reason !== undefined && status !== 429;

@@ -185,7 +185,7 @@ test("keeps the server's time, also over an offline restart", async () => {
   await phone.setOnline(false);
   await restart();
 
-  expect(formatInRegion(now(), 'yyyy-MM-dd HH:mm')).toBe('2031-03-02 17:30');
+  expect(formatInRegion(now(), 'moment')).toBe('Sun 2 Mar 2031, 17:30');
 });
 
 test('an unreachable server shows "No connection" with a retry', async () => {

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
@@ -54,7 +55,11 @@ export function ConfirmHost(): ReactElement | null {
         variant={open.destructive ? 'danger' : 'primary'}
         onPress={() => answer(true)}
       />
-      <Button label={open.cancelLabel ?? 'Cancel'} variant="secondary" onPress={dismissQuestion} />
+      <Button
+        label={open.cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={dismissQuestion}
+      />
     </Dialog>
   );
 }

@@ -1,6 +1,7 @@
 import {
   changesOf,
   isRide,
+  t,
   taxiBusBookingFor,
   taxiBusDeadline,
   taxiBusRefusalFor,
@@ -52,33 +53,40 @@ export function bookingFlags(ride: Leg, { bookings }: FlagContext, now: Date): F
   if (!ride.bookingRequired || ride.cancelled) return [];
 
   const status = taxiBusBookingFor(ride, bookings)?.status;
-  if (status === 'confirmed') return flag('good', 'Your taxi-bus is confirmed');
-  if (status === 'requested') return flag('warning', 'Your taxi-bus is requested');
+  if (status === 'confirmed') return flag('good', t('plan.flag.taxiBusConfirmed'));
+  if (status === 'requested') return flag('warning', t('plan.flag.taxiBusRequested'));
 
   const refusal = taxiBusRefusalFor(ride, bookings);
-  if (refusal) return flag('danger', `Your taxi-bus was turned down: ${refusal}`);
-  if (!canStillBook(ride, now)) return flag('warning', 'Taxi-bus booking has closed');
+  if (refusal) return flag('danger', t('plan.flag.taxiBusRefused', { reason: refusal }));
+  if (!canStillBook(ride, now)) return flag('warning', t('plan.flag.bookingClosed'));
 
-  return flag('warning', `Book the taxi-bus by ${formatTime(taxiBusDeadline(ride.plannedDep))}`);
+  const time = formatTime(taxiBusDeadline(ride.plannedDep));
+  return flag('warning', t('plan.flag.bookBy', { time }));
 }
 
 function rideFlags(ride: Leg, context: FlagContext, now: Date): Flag[] {
-  const name = formatLine(ride);
+  const line = formatLine(ride);
   const timing = punctualityOf(ride);
-  const { platform, formerPlatform, notices = [] } = ride;
+  const { platform, formerPlatform, vehicle, notices = [] } = ride;
 
   return [
     ...flag('danger', ride.cancelled && describeCancellation(ride)),
     ...(timing && timing.tone !== 'good'
-      ? flag(timing.tone, `${name} ${timing.onArrival ? 'arrives' : 'is'} ${timing.words}`)
+      ? flag(
+          timing.tone,
+          t(timing.onArrival ? 'plan.flag.arrivesOffTime' : 'plan.flag.leavesOffTime', {
+            line,
+            delay: timing.words,
+          }),
+        )
       : []),
     ...flag(
       'warning',
-      platform && formerPlatform && `${name}: ${formatPlatform(platform, formerPlatform)}`,
+      platform && formerPlatform && `${line}: ${formatPlatform(platform, formerPlatform, vehicle)}`,
     ),
     ...bookingFlags(ride, context, now),
     ...notices.flatMap(notice => flag(toneOfNotice(notice), notice.title)),
-    ...flag('neutral', ride.longDistance && 'Long-distance'),
+    ...flag('neutral', ride.longDistance && t('plan.flag.longDistance')),
   ];
 }
 
@@ -87,9 +95,13 @@ function changeFlags(change: Change): Flag[] {
   const wait = longWaitMinutes(change);
 
   return [
-    ...flag('danger', risk === 'lost' && 'A connection will be missed'),
-    ...flag('warning', risk === 'tight' && 'Tight transfer'),
-    ...flag('warning', wait !== null && `${formatDuration(wait)} wait at ${change.onto.from.name}`),
+    ...flag('danger', risk === 'lost' && t('plan.flag.missedChange')),
+    ...flag('warning', risk === 'tight' && t('plan.flag.tightChange')),
+    ...flag(
+      'warning',
+      wait !== null &&
+        t('plan.flag.wait', { duration: formatDuration(wait), stop: change.onto.from.name }),
+    ),
   ];
 }
 
@@ -103,14 +115,14 @@ export function flagsOf(journey: Journey, context: FlagContext, now: Date): Flag
   const flags = [
     ...changes.flatMap(changeFlags),
     ...rides.flatMap(ride => rideFlags(ride, context, now)),
-    ...flag('neutral', lastTonight && 'Last one tonight'),
+    ...flag('neutral', lastTonight && t('plan.time.last')),
     ...flag(
       'neutral',
-      needs.stepFree && legs.some(leg => leg.stepFree === null) && 'Step-free access not confirmed',
+      needs.stepFree && legs.some(leg => leg.stepFree === null) && t('plan.flag.stepFreeUnknown'),
     ),
     ...flag(
       'neutral',
-      needs.bikeCarriage && rides.some(ride => !ride.bikeAllowed) && 'Bike carriage not confirmed',
+      needs.bikeCarriage && rides.some(ride => !ride.bikeAllowed) && t('plan.flag.bikeUnknown'),
     ),
   ];
 

@@ -1,4 +1,4 @@
-import { taxiBusBookingFor, taxiBusRefusalFor, type Leg } from '@halto/contract';
+import { t, taxiBusBookingFor, taxiBusRefusalFor, type Leg } from '@halto/contract';
 import { canStillBook } from '../../../utils';
 import type { FlagContext } from './flags';
 
@@ -8,12 +8,12 @@ export function taxiBusAction(
   { bookings, booksElsewhere }: FlagContext,
   now: Date,
 ): string | null {
-  if (taxiBusBookingFor(ride, bookings)) return 'Show booking';
+  if (taxiBusBookingFor(ride, bookings)) return t('plan.taxiBus.showBooking');
 
   const isOpen = canStillBook(ride, now);
   if (taxiBusRefusalFor(ride, bookings) && !ride.cancelled)
-    return isOpen ? 'Ask again' : 'Show reason';
+    return isOpen ? t('plan.taxiBus.askAgain') : t('plan.taxiBus.showReason');
   if (!isOpen) return null;
 
-  return booksElsewhere ? 'How to book' : 'Book taxi-bus';
+  return booksElsewhere ? t('plan.taxiBus.howToBook') : t('plan.taxiBus.book');
 }

@@ -167,7 +167,7 @@ export function RideRows(props: RideRowsProps): ReactElement {
           </Fold>
           {!ride.staySeated && (
             <Fold
-              sentence={`Other departures from ${ride.from.name}`}
+              sentence={t('plan.others.from', { stop: ride.from.name })}
               isOpen={showsDepartures}
               onToggle={() => toggle('departures')}
             >

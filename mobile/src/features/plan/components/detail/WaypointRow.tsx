@@ -74,7 +74,7 @@ export function WaypointRow({
 
   return (
     <Touchable
-      accessibilityHint="Shows the departures"
+      accessibilityHint={t('journey.showsDepartures')}
       onPress={() => onOpenStop(place)}
       style={styles.stop}
     >
