@@ -1,20 +1,23 @@
-import { WHOLE_NETWORK, type Validity, type ZoneSpan } from '@halto/contract';
+import { t, WHOLE_NETWORK, type Validity, type ZoneSpan } from '@halto/contract';
+import { formatAmount } from './speech';
 import { formatDuration } from './time';
 
 type Zones = Omit<ZoneSpan, 'zones'> & Partial<ZoneSpan>;
 
 /** "Zone 100", "Zone 100 to 110" or "Zone 100 to 120 via 110". */
 export function formatZones({ tariffZoneFrom: from, tariffZoneTo: to, zones = [] }: Zones): string {
-  if (from === WHOLE_NETWORK) return 'Whole network';
+  if (from === WHOLE_NETWORK) return t('journey.zones.wholeNetwork');
 
-  const ends = from === to ? `Zone ${from}` : `Zone ${from} to ${to}`;
-  const between = zones.filter(zone => zone !== from && zone !== to);
-
-  return between.length > 0 ? `${ends} via ${between.join(', ')}` : ends;
+  const via = zones.filter(zone => zone !== from && zone !== to).join(', ');
+  if (from === to) return t(via ? 'journey.zones.oneVia' : 'journey.zones.one', { from, via });
+  return t(via ? 'journey.zones.spanVia' : 'journey.zones.span', { from, to, via });
 }
 
-/** "for 90 min" or "until 03:00", to follow the word "valid". */
+/** "Valid for 90 min" or "Valid until 03:00". */
 export function formatValidity(validity: Validity): string {
-  if ('until' in validity) return `until ${validity.until}`;
-  return `for ${validity.minutes < 120 ? `${validity.minutes} min` : formatDuration(validity.minutes)}`;
+  if ('until' in validity) return t('journey.validity.until', { time: validity.until });
+
+  const { minutes } = validity;
+  const duration = minutes < 120 ? formatAmount(minutes, 'minutes') : formatDuration(minutes);
+  return t('journey.validity.for', { duration });
 }

@@ -42,7 +42,7 @@ export function ProductList({
               iconColor={isChosen ? 'primary' : 'outline'}
               title={productName}
               subtitle={dotted(
-                `Valid ${formatValidity(validity)}`,
+                formatValidity(validity),
                 groupSize !== null && `for up to ${groupSize}`,
               )}
               trailing={
