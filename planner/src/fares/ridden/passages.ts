@@ -19,7 +19,7 @@ import { getOrCompute, rangeOf } from '../../timetable/lists';
 import type { Range } from './hops';
 
 /** A phone cannot tell a station from the bus stop in front of it. */
-const NEXT_DOOR_METRES = 150;
+const NEXT_DOOR_METRES = 200;
 
 /** A run on its way from one stop to a later one. */
 export interface Passage extends DatedRun {

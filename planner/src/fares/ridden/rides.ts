@@ -152,15 +152,20 @@ function isWalk(from: Halt, to: Halt): boolean {
 
 /** Drops the short chains that lie within a longer drive. That may lay their neighbours open too. */
 function withoutChanceFits(start: Halt, hops: readonly Hop[], chains: Chain[]): Chain[] {
-  function gotOn({ first }: Chain, before?: Chain): boolean {
-    const lastOnFoot = first === 0 ? start : before?.next === first && hops[first - 1].to;
-    return lastOnFoot ? isWalk(lastOnFoot, hops[first].from) : false;
+  function gotOn({ first, fit }: Chain, before?: Chain): boolean {
+    if (first === 0) return isWalk(start, hops[0].from);
+    if (before?.fit.run === fit.run) return true;
+
+    const [last, hop] = [hops[first - 1], hops[first]];
+    const wasOnFoot = before?.next === first || !wentStraightOn(last, hop);
+    return wasOnFoot && last.to !== null && isWalk(last.to, hop.from);
   }
 
-  function gotOff({ next }: Chain, after?: Chain): boolean {
+  function gotOff({ next, fit }: Chain, after?: Chain): boolean {
+    if (after?.first === next || after?.fit.run === fit.run) return true;
+
     const onward = hops.at(next);
-    if (!onward || onward.unseenSeconds === null || after?.first === next) return true;
-    return !wentStraightOn(hops[next - 1], onward);
+    return !onward || onward.unseenSeconds === null || !wentStraightOn(hops[next - 1], onward);
   }
 
   const kept = chains.filter((chain, index) => {

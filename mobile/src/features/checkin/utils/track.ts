@@ -160,18 +160,8 @@ function step(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
   const isFast = speed >= PACE.walking;
   const isSpurt = isFast && sureMetres(before.fastSince, fix) >= METRES.spurt;
 
-  const last = lastFix(before);
-  const gap = secondsBetween(last, fix);
-  const movesOff =
-    isFast && before.phase !== 'riding' && before.fastSince.timestamp === last.timestamp;
-  const logged = movesOff
-    ? moveOff(before, stopAt(stops, last) ?? stopReached(before), last)
-    : before;
-
   const track: Track = {
-    ...(gap > TUNNEL_SECONDS.shortest && before.phase === 'riding'
-      ? withUnseen(logged, gap)
-      : logged),
+    ...logWayTo(before, fix, isFast, stops),
     recent: withLatest(before.recent, fix),
     leapAt: null,
     fastSince: isFast ? before.fastSince : fix,
@@ -185,8 +175,20 @@ function step(before: Track, fix: Fix, stops: readonly CheckInStop[]): Track {
   if (track.phase === 'riding' || hasSetOff(track, fix))
     return { ...(speed > PACE.cycling ? withRide(track) : track), phase: 'riding' };
 
+  if (isFast) return track;
   if (sureMetres(track.strollingSince, fix) < METRES.walk) return arriveIfAtStop(track, fix, stops);
   return { ...track, phase: 'walking', departure: null };
+}
+
+/** Notes a gap in a ride's positions, or the stop from which the phone has just picked up speed. */
+function logWayTo(track: Track, fix: Fix, isFast: boolean, stops: readonly CheckInStop[]): Track {
+  const last = lastFix(track);
+  const gap = secondsBetween(last, fix);
+  if (track.phase === 'riding')
+    return gap > TUNNEL_SECONDS.shortest ? withUnseen(track, gap) : track;
+
+  const movesOff = isFast && track.fastSince.timestamp === last.timestamp;
+  return movesOff ? moveOff(track, stopAt(stops, last) ?? stopReached(track), last) : track;
 }
 
 /** A vehicle that has arrived at the edge of a stop leaves from it, wherever the next fix falls. */
