@@ -22,6 +22,8 @@ import { isServed, passagesBetween, type Passage } from './passages';
 
 /** The share of its running time that a vehicle may gain or lose between two halts. */
 const DRIFT = 0.15;
+/** A late vehicle catches up sooner than its feed says. */
+const MOST_SECONDS_BEFORE_LIVE = 150;
 const MOST_STRAY_HALTS = 2;
 const MOST_FITS = 16;
 
@@ -124,9 +126,13 @@ function fitPassage(network: Network, stretch: Stretch, passage: Passage): Fit |
   const seconds = calls[alight].plannedArrival - calls[board].plannedDeparture;
   const drift = SLACK + DRIFT * seconds;
 
+  const [mostEarly, mostLate] =
+    calls[alight].liveArrival === null
+      ? [SLACK, LATENESS.most]
+      : [MOST_SECONDS_BEFORE_LIVE, LATENESS.slight];
   const isInTime =
-    behind.every(([, most]) => most >= -SLACK) &&
-    lateness <= (calls[alight].liveArrival === null ? LATENESS.most : LATENESS.slight) &&
+    behind.every(([, most]) => most >= -mostEarly) &&
+    lateness <= mostLate &&
     gapBetween(...behind) <= drift;
   if (!isInTime) return null;
 

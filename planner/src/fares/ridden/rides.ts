@@ -16,6 +16,7 @@ const EVIDENCE = {
   least: 0.5,
   /** A car meets a few red lights beside a bus's stops, but nobody gets on before or off after. */
   forOpenEnd: 3,
+  forUntimedEnd: 2,
 };
 /** Seconds of lateness that are believed for each hop after the first. */
 const LATENESS_PER_HOP = 7 * 60;
@@ -161,11 +162,15 @@ function withoutChanceFits(start: Halt, hops: readonly Hop[], chains: Chain[]): 
     return wasOnFoot && last.to !== null && isWalk(last.to, hop.from);
   }
 
-  function gotOff({ next, fit }: Chain, after?: Chain): boolean {
+  function gotOff({ next, fit, evidence }: Chain, after?: Chain): boolean {
     if (after?.first === next || after?.fit.run === fit.run) return true;
 
     const onward = hops.at(next);
-    return !onward || onward.unseenSeconds === null || !wentStraightOn(hops[next - 1], onward);
+    if (!onward) return true;
+
+    // A phone that does not tell when it left may have gone straight on.
+    if (onward.unseenSeconds === null) return evidence >= EVIDENCE.forUntimedEnd;
+    return !wentStraightOn(hops[next - 1], onward);
   }
 
   const kept = chains.filter((chain, index) => {

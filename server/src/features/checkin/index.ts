@@ -52,7 +52,7 @@ export function createCheckIn(
   return {
     onSale,
     find: search => findTrips(deps, search),
-    listDisputed: () => listDisputed(db),
+    listDisputed: () => listDisputed(deps),
     findStops: typed => findStops(stops, planning, typed),
     quote: (tripId, endStopId) => quoteSettlement(deps, tripId, endStopId),
     settle: (tripId, endStopId) => settleTrip(deps, tripId, endStopId),

@@ -5,6 +5,7 @@ import {
   type DisputeReason,
   type Place,
 } from '@halto/contract';
+import { explainHops } from '@halto/planner';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
@@ -15,6 +16,7 @@ import { ridesOf } from './dayPrices';
 import type { CheckInDeps } from './deps';
 import { withFares } from './fares';
 import { presentTrip, readHistory } from './history';
+import { firstHalt, hopsOf } from './hops';
 import type { StopDirectory } from './stops';
 import { checkInTrips as trips, type TripRow } from './tables';
 import { afterSettling } from './transitions';
@@ -28,6 +30,8 @@ export interface DisputedTrip extends Pick<
 > {
   email: string;
   reason: DisputeReason;
+  /** Where the last ride that a run explains ends. A car may have reached `lastPlace`. */
+  riddenTo: Place | null;
 }
 
 export type FoundTrip = CheckInTrip & { email: string };
@@ -57,8 +61,8 @@ export async function findTrips(deps: CheckInDeps, search: string): Promise<Foun
 }
 
 /** Those that have waited longest. */
-export async function listDisputed(db: Queryable): Promise<DisputedTrip[]> {
-  const rows = await db
+export async function listDisputed(deps: CheckInDeps): Promise<DisputedTrip[]> {
+  const rows = await deps.db
     .select({ trip: trips, email: users.email })
     .from(trips)
     .innerJoin(users, eq(users.id, trips.userId))
@@ -67,8 +71,15 @@ export async function listDisputed(db: Queryable): Promise<DisputedTrip[]> {
     .limit(MOST_LISTED);
 
   return rows.flatMap(({ trip, email }) =>
-    trip.disputeReason ? { ...trip, email, reason: trip.disputeReason } : [],
+    trip.disputeReason
+      ? { ...trip, email, reason: trip.disputeReason, riddenTo: riddenTo(deps, trip) }
+      : [],
   );
+}
+
+function riddenTo(deps: CheckInDeps, trip: TripRow): Place | null {
+  const last = explainHops(firstHalt(trip), hopsOf(deps, trip)).rides.at(-1);
+  return (last && deps.stops.find(last.stopId)?.place) ?? null;
 }
 
 export function findStops(stops: StopDirectory, planning: Planning, typed: string): Place[] {

@@ -145,7 +145,10 @@ export function afterSettling(trip: TripRow, stop: TariffStop | null, matching: 
 
   const { rides } = explainHops(firstHalt(trip), hopsUpTo(stop.place, hopsOf(matching, trip)));
   const explained = end(matching, trip, rides);
-  if (explained.lastPlace.id === stop.place.id) return explained;
+  if (explained.lastPlace.id === stop.place.id) {
+    const wasLongDistance = rides.length > 0 && rides.every(ride => ride.zones.length === 0);
+    return wasLongDistance ? { ...explained, exemption: 'waived' } : explained;
+  }
 
   const from = matching.stops.find(explained.lastPlace.id)?.platforms ?? [];
   const zones = fewestZonesBetween(tariff, timetable, from, stop.platforms);

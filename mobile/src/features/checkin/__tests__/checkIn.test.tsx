@@ -1,4 +1,5 @@
 import { checkInApi, type Point } from '@halto/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Trace } from '../../../../../dev/browser/ride/Trace';
 import { Refusal } from '../../../../../test/api/standIn';
@@ -246,4 +247,23 @@ test.each([
   await openCheckIn({ prepare: api => api.on(checkInApi.list, () => history) });
 
   expect(await screen.findByText(why)).toBeOnTheScreen();
+});
+
+test('follows a trip on that was stored in the first format', async () => {
+  const { api, move, restart } = await checkedIn();
+  await move(stops.stadtpark, 10);
+  await waitFor(() => expect(api.requests(checkInApi.report)).toHaveLength(1));
+  const { state } = JSON.parse((await AsyncStorage.getItem('halto.followedTrip'))!);
+  for (const added of ['end', 'departure', 'ride']) delete state.trip.track[added];
+  await AsyncStorage.setItem('halto.followedTrip', JSON.stringify({ state, version: 1 }));
+
+  await restart();
+  await move(stops.hauptbahnhof, 10);
+  await move({ lat: 49.561, lon: 10.188 }, 1.4);
+
+  await waitFor(() =>
+    expect(api.requests(checkInApi.end)).toMatchObject([
+      { body: { stopId: stops.hauptbahnhof.id } },
+    ]),
+  );
 });

@@ -205,7 +205,7 @@ describe('after six hours', () => {
 
   test('the trip is disputed at its last known stop, and the rider can check in again', async () => {
     expect(await staff().listDisputed()).toMatchObject([
-      { email: rider.user.email, reason: 'timed_out' },
+      { email: rider.user.email, reason: 'timed_out', riddenTo: { name: 'Waldheim' } },
     ]);
     expect(await latest()).toMatchObject({
       status: 'disputed',

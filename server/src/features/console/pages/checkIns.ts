@@ -44,7 +44,11 @@ function resolveStop(site: Site, typed: string): Place {
 function stopField(site: Site, trip: DisputedTrip, refused?: RefusedForm): Html {
   const candidates = refused ? site.checkIn.findStops(refused.typed) : [];
   if (candidates.length === 0)
-    return html`<input name="stop" value="${refused?.typed ?? trip.lastPlace.name}" required />`;
+    return html`<input
+      name="stop"
+      value="${refused?.typed ?? (trip.riddenTo ?? trip.startPlace).name}"
+      required
+    />`;
 
   const options = candidates.map(({ id, name }) => {
     const hasNamesake = candidates.some(other => other.name === name && other.id !== id);
@@ -74,7 +78,9 @@ function confirmForm(site: Site, { id, stop, fareCents, currency }: Proposal): H
       <input type="hidden" name="stop" value="${stop.id}" />
       <input type="hidden" name="cents" value="${fareCents}" />
       <button>Settle for ${formatMoney(fareCents, currency)}</button>
-      <a href="${site.link(PATH)}" autofocus>Choose another stop</a>
+      <button class="secondary" formmethod="get" formaction="${site.link(PATH)}" autofocus>
+        Change stop
+      </button>
     </form>
   `;
 }
@@ -97,6 +103,7 @@ function card(site: Site, trip: DisputedTrip, { refused, proposal }: Outcome): H
       Rider: trip.email,
       'Checked in': `${site.time(trip.startAt)} · ${trip.startPlace.name}`,
       'Last seen': `${site.time(trip.lastSeenAt)} · ${trip.lastPlace.name}`,
+      'Rides found': trip.riddenTo ? `As far as ${trip.riddenTo.name}` : 'None',
       Reason: REASONS[trip.reason],
       ...(isProposed && factsOf(proposal)),
     },
