@@ -14,6 +14,8 @@ import {
 /** A hop from one of a run's stops to its next counts 1, and each doubt halves that. */
 const EVIDENCE = {
   least: 0.5,
+  /** Where several runs fit, one of them is likely to by chance. */
+  leastAmongSeveral: 1,
   /** A car meets a few red lights beside a bus's stops, but nobody gets on before or off after. */
   forOpenEnd: 3,
   forUntimedEnd: 2,
@@ -131,6 +133,7 @@ function bestCover(chainsByHop: Chain[][]): Chain[] {
 
   for (const [index, chains] of chainsByHop.entries()) {
     const covers = chains
+      .filter(chain => chains.length === 1 || chain.evidence >= EVIDENCE.leastAmongSeveral)
       .filter(chain => isBelievable(chain) && mayEnd(chain))
       .map(chain => {
         const before = upTo[chain.first];
