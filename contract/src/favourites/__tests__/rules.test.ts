@@ -10,6 +10,11 @@ test.each([
   ['another label', { label: 'Library' }, true],
   ['a stop under a new id', { from: { ...lectures.from, id: 'lindach:4711' } }, true],
   ['a stop under a new name', { from: { ...lectures.from, name: 'Markt' } }, true],
+  [
+    'a stop saved in another language',
+    { from: { ...lectures.from, id: 'x', name: 'Market' } },
+    true,
+  ],
   ['a namesake in another town', { from: { ...stops.seestadt, name: 'Marktplatz' } }, false],
   ['another stop under the old id', { from: { ...stops.campus, id: lectures.from.id } }, false],
   ['no via', { via: null }, false],

@@ -1,4 +1,5 @@
 export * from './feedText';
+export * from './languages';
 export * from './runText';
 export * from './times';
 export * from './timetables';

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { shownNotice } from '../noticeText';
 import { decodeLiveMessage, noticesForRide } from '..';
-import { TEST_DATE, timeAt, timetableOf } from '../../__tests__/support';
+import { speaking, TEST_DATE, timeAt, timetableOf } from '../../__tests__/support';
 import { callCountOf, dayOfDate, runsOfTrip } from '../../timetable/layout';
 import { alert, liveOf, messageOf, words } from './messages';
 
@@ -110,7 +110,7 @@ describe('the words of a notice', () => {
     });
   });
 
-  test('are in English, else in no stated language, else in the first', () => {
+  test('are in the rider’s language, else in English, in no stated language or in the first', () => {
     const titleAmong = (...languages) =>
       noticeOf({
         headerText: {
@@ -121,6 +121,10 @@ describe('the words of a notice', () => {
     expect(titleAmong('de', undefined, 'en-GB')).toBe('in en-GB');
     expect(titleAmong('de', undefined)).toBe('in undefined');
     expect(titleAmong('de', 'fr')).toBe('in de');
+    speaking('de', () => {
+      expect(titleAmong('en', undefined, 'DE_at')).toBe('in DE_at');
+      expect(titleAmong('den', undefined, 'en')).toBe('in en');
+    });
   });
 
   test('come from the description or the effect when there is no header', () => {
@@ -129,6 +133,7 @@ describe('the words of a notice', () => {
       text: 'Use the ramp',
     });
     expect(noticeOf({ effect: 4 })).toMatchObject({ title: 'Diversion', text: null });
+    expect(speaking('de', () => noticeOf({ effect: 4 }).title)).toBe('Umleitung');
     expect(noticeOf({})).toBeUndefined();
   });
 
