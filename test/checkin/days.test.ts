@@ -55,7 +55,7 @@ function playDay(region: LoadedRegion, stops: StopDirectory, morning: number, se
     const checkOut = detect(
       outing,
       { lastPlace: place, lastSeenAt: startAt.toISOString() },
-      stops.list.stops,
+      stops.list().stops,
       outing.start,
     );
     const trip: Partial<TripRow> = {

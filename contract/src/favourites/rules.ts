@@ -30,8 +30,12 @@ export function isSamePlace(one: Place | null, other: Place | null): boolean {
 
   const hasSameId = one.id === other.id;
   const hasSameName = one.name === other.name;
-  if (hasSameId === hasSameName) return hasSameId;
-  return metresBetween(one, other) <= SAME_SPOT_METRES;
+  if (hasSameId !== hasSameName) return metresBetween(one, other) <= SAME_SPOT_METRES;
+
+  // A saved stop's id holds its name, so another language changes both.
+  return (
+    hasSameId || (one.kind === 'stop' && other.kind === 'stop' && pointId(one) === pointId(other))
+  );
 }
 
 export type FavouritePlaces = Pick<Favourite, 'from' | 'via' | 'to'>;

@@ -8,9 +8,10 @@ import { changeTrip, startTrip } from './trips';
 export function serveCheckIn(api: Api, deps: CheckInDeps): void {
   const { stops } = deps;
 
-  api.serve(checkInApi.stops, ({ query }) =>
-    query.knownVersion === stops.list.version ? { ...stops.list, stops: null } : stops.list,
-  );
+  api.serve(checkInApi.stops, ({ query }) => {
+    const list = stops.list();
+    return query.knownVersion === list.version ? { ...list, stops: null } : list;
+  });
   api.serve(checkInApi.list, ({ customer }) => readHistory(deps, customer.id));
 
   api.serve(checkInApi.start, async ({ customer, body }) =>

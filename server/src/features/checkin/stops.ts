@@ -1,6 +1,13 @@
 import { createHash } from 'node:crypto';
-import { metresBetween, STOP_RADIUS_METRES, type CheckInStop, type Place } from '@halto/contract';
-import { tariffZoneOf, type LoadedRegion } from '@halto/planner';
+import {
+  currentLanguage,
+  metresBetween,
+  STOP_RADIUS_METRES,
+  type CheckInStop,
+  type Language,
+  type Place,
+} from '@halto/contract';
+import { shownName, tariffZoneOf, type LoadedRegion } from '@halto/planner';
 import { ApiError } from '../../errors';
 
 export interface TariffStop {
@@ -11,8 +18,16 @@ export interface TariffStop {
   inArea: boolean;
 }
 
+interface StopList {
+  version: string;
+  stops: CheckInStop[];
+}
+
 export interface StopDirectory {
-  list: { version: string; stops: CheckInStop[] };
+  /** In the rider's language. */
+  list(): StopList;
+  /** Trips are stored under the feed's own names, and this gives the rider's. */
+  translated<Stop extends Pick<Place, 'id' | 'name'>>(stop: Stop): Stop;
   /** Takes the id of a stop or of one of its platforms. */
   find(id: string): TariffStop | null;
   /** Refuses a stop that is unknown or outside the tariff area. */
@@ -54,12 +69,23 @@ export function createStopDirectory({ timetable, tariff }: LoadedRegion): StopDi
     });
   }
 
-  const version = createHash('sha256').update(JSON.stringify(stops)).digest('base64url');
+  const groups = new Map(timetable.groups.map(group => [group.id, group]));
+  const translated: StopDirectory['translated'] = stop => {
+    const group = groups.get(stop.id);
+    return group?.name === stop.name ? { ...stop, name: shownName(group) } : stop;
+  };
+
+  const lists: Partial<Record<Language, StopList>> = {};
   return {
-    list: { version, stops },
+    list: () => (lists[currentLanguage()] ??= withVersion(stops.map(translated))),
+    translated,
     find: id => byId.get(id) ?? null,
     inArea: id => requireInArea(byId.get(id)),
   };
+}
+
+function withVersion(stops: CheckInStop[]): StopList {
+  return { version: createHash('sha256').update(JSON.stringify(stops)).digest('base64url'), stops };
 }
 
 function requireInArea(stop: TariffStop | undefined): TariffStop {

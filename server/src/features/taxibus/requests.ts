@@ -5,6 +5,7 @@ import {
   taxiBusDeadline,
   type Journey,
   type Leg,
+  type Place,
   type TaxiBusRequest,
 } from '@halto/contract';
 import { subHours } from 'date-fns';
@@ -35,7 +36,8 @@ export async function requestRide(
   if (settings.staffEmails.length === 0)
     throw new ApiError(409, 'not_offered', 'Taxi-bus booking is not offered in this app.');
 
-  const { ride, details } = readDetails(await readRides(planning, request.ridesId), request);
+  const journey = await readRides(planning, request.ridesId);
+  const { ride, details } = readDetails(deps.region, journey, request);
 
   return db.transaction(async tx => {
     await lockBookings(tx, userId);
@@ -66,12 +68,17 @@ async function readRides(planning: Planning, id: string): Promise<Journey> {
 }
 
 function readDetails(
+  { timetable }: Services['region'],
   { id, legs }: Journey,
   { rideIndex, passengers, bike }: TaxiBusRequest,
 ): { ride: Leg; details: RideDetails } {
   const ride = legs.filter(isRide).at(rideIndex);
   if (!ride?.bookingRequired || !ride.tripId)
     throw new ApiError(422, 'not_a_taxibus', 'This part of the journey needs no booking.');
+
+  // The driver reads these, and they must not change with the rider's language.
+  const ownName = (place: Place): string =>
+    (timetable.stops.find(stop => stop.id === place.id) ?? place).name;
 
   const details = {
     journeyId: id,
@@ -80,9 +87,9 @@ function readDetails(
     bike,
     tripId: ride.tripId,
     line: ride.line ?? '',
-    pickupStop: ride.from.name,
+    pickupStop: ownName(ride.from),
     pickupAt: new Date(ride.plannedDep),
-    dropOffStop: ride.to.name,
+    dropOffStop: ownName(ride.to),
     dropOffAt: new Date(ride.plannedArr),
   };
   return { ride, details };
