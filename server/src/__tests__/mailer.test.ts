@@ -1,6 +1,8 @@
 import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
+import { connect, createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
+import { startInbox } from '../../../dev/server/inbox';
+import { systemClock } from '../clock';
 import { createMailer, MailError } from '../mail/mailer';
 
 test.each([
@@ -26,11 +28,12 @@ test.each([
 });
 
 test('a mail counts as sent when the relay takes 7 s to acknowledge it', async () => {
-  const relay = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _, done) => stream.resume().on('end', () => setTimeout(done, 7000)),
+  const inbox = await startInbox(systemClock);
+  const relay = createServer(halto => {
+    const smtp = halto.pipe(connect(Number(new URL(inbox.smtpUrl).port), '127.0.0.1'));
+    smtp.on('data', reply => setTimeout(() => halto.write(reply), inbox.messages.length * 7000));
   }).listen(0, '127.0.0.1');
+  onTestFinished(inbox.close);
   onTestFinished(() => void relay.close());
   await once(relay, 'listening');
 
@@ -39,4 +42,5 @@ test('a mail counts as sent when the relay takes 7 s to acknowledge it', async (
   await expect(
     mailer.send({ to: 'rider@example.org', subject: 'Booked', text: '' }),
   ).resolves.toBeUndefined();
+  expect(inbox.messages).toHaveLength(1);
 });
