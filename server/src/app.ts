@@ -3,12 +3,11 @@ import type { Health } from '@halto/contract';
 import type { LoadedRegion } from '@halto/planner';
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { RunnerOptions } from 'graphile-worker';
-import { createFeatures, type Features } from './composition';
+import { createFeatures, type Features, type Handover } from './composition';
 import { openDatabase } from './db/database';
 import type { Feature, Services } from './feature';
 import type { PaymentProvider } from './features/payments';
 import { checkHealth, serveRegion } from './features/region';
-import type { Stations } from './features/stations';
 import { createApi } from './http/api';
 import type { HttpEnvironment } from './http/environment';
 import { createRouter } from './http/router';
@@ -59,9 +58,9 @@ export function createApp({ paymentProvider, ...deps }: AppDeps): Promise<App> {
 async function assembleApp(
   services: Services,
   paymentProvider: PaymentProvider | null,
-  runningStations?: Stations,
+  handover?: Handover,
 ): Promise<App> {
-  const features = await createFeatures(services, paymentProvider, runningStations);
+  const features = await createFeatures(services, paymentProvider, handover);
   const all: Feature[] = Object.values(features);
   const health = (): Promise<Health> => checkHealth(services, all);
 
@@ -94,11 +93,12 @@ async function assembleApp(
     jobs: jobRunnerOptions(services, cronJobs, tasks),
     health,
     async withRegion(region) {
-      // Stations need no timetable, and what they know must outlast an outage of their feed.
       const keepsStations = isDeepStrictEqual(region.config.gbfs, services.region.config.gbfs);
-      const kept = keepsStations ? features.stations : undefined;
+      const next = await assembleApp({ ...services, region }, paymentProvider, {
+        runningStations: keepsStations ? features.stations : undefined,
+        liveMessages: features.realtime.lastMessages(),
+      });
 
-      const next = await assembleApp({ ...services, region }, paymentProvider, kept);
       const { realtime, stations } = next.features;
       await Promise.all([realtime.refresh(), keepsStations || stations.refresh()]);
       return next;

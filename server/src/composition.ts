@@ -9,7 +9,7 @@ import { createFavourites } from './features/favourites';
 import { createPayments, type PaymentProvider, type Payments } from './features/payments';
 import { createPlanning, type Planning } from './features/planning';
 import { createPreferences } from './features/preferences';
-import { createRealtime, type Realtime } from './features/realtime';
+import { createRealtime, type LiveMessages, type Realtime } from './features/realtime';
 import { createStations, type Stations } from './features/stations';
 import { createSubscriptions, type Subscriptions } from './features/subscriptions';
 import { createTaxiBus, type TaxiBus } from './features/taxibus';
@@ -33,13 +33,19 @@ export interface Features {
   deletion: Feature;
 }
 
-/** `runningStations` are taken over from another app. If a feature cannot start, nothing new is left running. */
+/** What an app on an earlier region knows, so that a feed's outage loses nothing at a change. */
+export interface Handover {
+  runningStations?: Stations;
+  liveMessages?: LiveMessages;
+}
+
+/** If a feature cannot start, nothing new is left running. */
 export async function createFeatures(
   services: Services,
   provider: PaymentProvider | null,
-  runningStations?: Stations,
+  { runningStations, liveMessages }: Handover = {},
 ): Promise<Features> {
-  const realtime = createRealtime(services);
+  const realtime = createRealtime(services, liveMessages);
   const stations = runningStations ?? createStations(services);
   let planning: Planning | undefined;
 

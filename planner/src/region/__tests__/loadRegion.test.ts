@@ -177,7 +177,8 @@ describe('the cache', () => {
     const second = await load(folderOf({ ...town(), 'region.json': '{"name": "New"}' }), cacheDir);
 
     expect(first.steps).toContain('Reading test.zip');
-    expect(second).toEqual({ region: { ...first.region, name: 'New' }, steps: [] });
+    const origin = { ...first.region.origin, json: { ...first.region.origin.json, name: 'New' } };
+    expect(second).toEqual({ region: { ...first.region, name: 'New', origin }, steps: [] });
   });
 
   test('is not used for a feed that has changed', async () => {

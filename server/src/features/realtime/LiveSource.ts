@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { FeedHealth } from '@halto/contract';
 import {
   isSilent,
@@ -16,11 +15,19 @@ const LIMITS = { maxBytes: 32 * 1024 * 1024, timeoutMs: 10_000 };
 const SILENCE = `Its last message is more than ${SILENT_AFTER_MINUTES} minutes old.`;
 const NO_MATCH = 'None of its trip updates matches the timetable.';
 
+export interface LiveMessage {
+  bytes: Uint8Array;
+  receivedAt: Date;
+  /** When the feed last answered with these very bytes. */
+  servedAt: Date;
+}
+
 /** One address that serves GTFS-Realtime. */
 export class LiveSource {
   /** A failed poll leaves it in place until it is too old. */
   latest: LiveFeed | null = null;
-  private latestDigest = '';
+  /** What `latest` was read from. Set before the first poll, it is read even if the feed is down. */
+  message: LiveMessage | undefined;
   /** Alerts alone may rightly stay the same for weeks. */
   private hasSentTripUpdates = false;
   private problem: string | null = 'It has not answered yet.';
@@ -30,6 +37,10 @@ export class LiveSource {
     private readonly config: RegionConfig['realtime'][number],
     private readonly deps: Pick<Services, 'clock' | 'log'> & { thread: LiveThread },
   ) {}
+
+  get address(): string {
+    return this.config.url;
+  }
 
   async poll(signal: AbortSignal): Promise<void> {
     try {
@@ -65,20 +76,30 @@ export class LiveSource {
   }
 
   private async fetchMessage(signal: AbortSignal): Promise<void> {
-    const { feed, url, headers } = this.config;
+    if (this.message && !this.latest)
+      await this.read(this.message).catch(() => (this.message = undefined));
+
+    const { url, headers } = this.config;
     const bytes = await download(url, { ...LIMITS, headers, signal });
     const receivedAt = this.deps.clock.now();
 
     // The same message again is no news, so a frozen feed falls silent even without a timestamp.
-    const digest = createHash('sha256').update(bytes).digest('hex');
-    if (this.latest && digest === this.latestDigest) {
+    if (this.latest && this.message && Buffer.compare(bytes, this.message.bytes) === 0) {
       this.latest = { ...this.latest, servedAt: receivedAt };
-      return;
-    }
+      this.message.servedAt = receivedAt;
+    } else await this.read({ bytes, receivedAt, servedAt: receivedAt });
+  }
 
+  private async read(message: LiveMessage): Promise<void> {
+    const { bytes, receivedAt, servedAt } = message;
+    const { feed } = this.config;
     const addedBefore = this.latest?.added ?? [];
-    this.latest = await this.deps.thread.read({ feed, bytes, receivedAt, addedBefore });
-    this.latestDigest = digest;
+
+    this.latest = {
+      ...(await this.deps.thread.read({ feed, bytes, receivedAt, addedBefore })),
+      servedAt,
+    };
+    this.message = message;
     this.hasSentTripUpdates ||= this.latest.matchedShare !== null;
   }
 }

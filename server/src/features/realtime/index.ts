@@ -1,7 +1,7 @@
 import type { LiveSnapshot } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import { startPolling } from '../../feeds/polling';
-import { LiveSource } from './LiveSource';
+import { LiveSource, type LiveMessage } from './LiveSource';
 import { LiveThread } from './LiveThread';
 import { Snapshots } from './Snapshots';
 
@@ -11,16 +11,23 @@ const POLL_EVERY_MS = 20_000;
 /** With fewer runs and no live feed, a planner thread builds a day sooner than a thread starts. */
 const FEWEST_RUNS_TO_SHARE = 5000;
 
+/** By the address that served them. */
+export type LiveMessages = Map<string, LiveMessage | undefined>;
+
 export interface Realtime extends Feature {
   /** The live data of this moment. It never waits for a feed. */
   snapshot(): LiveSnapshot;
   /** Calls `listener` whenever there is a new snapshot. */
   onChange(listener: () => void): void;
+  lastMessages(): LiveMessages;
   /** Polls every feed now. */
   refresh(): Promise<void>;
 }
 
-export function createRealtime({ region, clock, log, workersDir }: Services): Realtime {
+export function createRealtime(
+  { region, clock, log, workersDir }: Services,
+  earlier?: LiveMessages,
+): Realtime {
   const thread = new LiveThread(region.timetable, log, workersDir);
   const snapshots = new Snapshots(thread, { region, clock });
   const listeners: (() => void)[] = [];
@@ -30,6 +37,7 @@ export function createRealtime({ region, clock, log, workersDir }: Services): Re
     (config, place) =>
       new LiveSource(`${config.feed}#${place + 1}`, config, { clock, log, thread }),
   );
+  for (const source of sources) source.message = earlier?.get(source.address);
   const needsThread = sources.length > 0 || region.timetable.firstAddedRun >= FEWEST_RUNS_TO_SHARE;
 
   const renewal = startPolling(async () => {
@@ -50,6 +58,7 @@ export function createRealtime({ region, clock, log, workersDir }: Services): Re
   return {
     snapshot: () => snapshots.current(),
     onChange: listener => void listeners.push(listener),
+    lastMessages: () => new Map(sources.map(source => [source.address, source.message])),
     feedHealth: () => sources.map(source => source.health()),
     async refresh() {
       await Promise.all(pollings.map(polling => polling.refresh()));

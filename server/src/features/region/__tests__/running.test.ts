@@ -30,14 +30,14 @@ const OLD = zipOf(feedFiles('t: Mill 08:00, Pier 08:10'));
 const NEW = zipOf(feedFiles('early: Quarry 06:00, Mill 06:10', 't: Mill 08:30, Pier 08:40'));
 const ends = { query: { from: 'test:Mill', to: 'test:Pier' } };
 
+const startLiveFeed = () =>
+  listen(() => new Response(messageOf([delayed('t', 120)], {})), { host: '127.0.0.1', port: 0 });
+
 let database, inbox, liveFeed;
 beforeAll(async () => {
   database = await createTestDatabase(inject('templateDatabaseUrl'));
   inbox = await startInbox({ now: () => new Date() });
-  liveFeed = await listen(() => new Response(messageOf([delayed('t', 120)], {})), {
-    host: '127.0.0.1',
-    port: 0,
-  });
+  liveFeed = await startLiveFeed();
 });
 afterAll(() => Promise.all([database.drop(), inbox.close(), liveFeed.close()]));
 
@@ -112,6 +112,20 @@ test('changed files take over once they have settled, with live times and no fai
     places: [{ name: 'Quarry' }],
   });
   expect(await halto.call(regionApi.health)).toMatchObject({ status: 'ok' });
+});
+
+test('live times outlast a change while their feed is down', async () => {
+  const feed = await startLiveFeed();
+  const configOf = name => JSON.stringify({ name, realtime: [{ feed: 'test', url: feed.url }] });
+  const halto = await serve({ 'test.zip': OLD, 'region.json': configOf('Before') });
+  await expect.poll(halto.ride).toMatchObject({ liveDep: '2027-01-05T07:02:00.000Z' });
+  await feed.close();
+
+  halto.write('region.json', configOf('After'));
+  await halto.settle();
+
+  expect(await halto.call(regionApi.read)).toMatchObject({ name: 'After' });
+  expect(await halto.ride()).toMatchObject({ liveDep: '2027-01-05T07:02:00.000Z' });
 });
 
 test('a call that began before a change is answered after it', async () => {
