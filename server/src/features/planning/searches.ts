@@ -1,5 +1,6 @@
 import type { ThreadHealth } from '@halto/contract';
 import { shareSnapshot, type Conditions, type PlaceFinder, type PlaceQuery } from '@halto/planner';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Services } from '../../feature';
 import type { Outcome } from '../../threads/messages';
 import { ThreadPool, type Caller } from '../../threads/ThreadPool';
@@ -10,6 +11,9 @@ import { toApiError } from './refusals';
 // Each is a few seconds of work in the largest region.
 export const MOST_WAITING_PER_WORKER = 80;
 const MOST_WAITING_FOR_PLACES = 1000;
+
+/** So far off, a thread has to build the day's schedule first. */
+const FAR_DAYS = 7;
 
 // A search makes little garbage, and with V8's own limits each thread would hoard 40 MB more.
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1000 };
@@ -51,12 +55,23 @@ export async function startSearches(
   });
 
   return {
-    journeys: (call, caller) => journeys.run(() => taskOf(call), caller).then(jsonOf),
+    journeys(call, { client, signal }) {
+      // Phones at one address cannot be told apart, but their usual searches can from costly ones.
+      const share = isCostly(call, services.clock.now()) ? `${client} costly` : client;
+      return journeys.run(() => taskOf(call), { client: share, signal }).then(jsonOf);
+    },
     places: (query, caller) => places.run(() => query, caller).then(jsonOf),
     prepare: () => journeys.warmUp(),
     health: () => [journeys.health(), places.health()],
     close,
   };
+}
+
+function isCostly(call: PlannerCall, now: Date): boolean {
+  if (call.kind !== 'plan') return false;
+
+  const { via, at } = call.query;
+  return Boolean(via) || Math.abs(differenceInDays(at ?? now, now)) >= FAR_DAYS;
 }
 
 function journeyPool(services: Services, warmUp: () => Task): ThreadPool<Task> {

@@ -115,6 +115,22 @@ test.each([`/journeys?${new URLSearchParams(query)}`, '/places?q=markt'])(
   },
 );
 
+test("an address's costly searches take turns apart from its usual ones", async () => {
+  const run = vi.spyOn(ThreadPool.prototype, 'run');
+
+  for (const changes of [
+    {},
+    { at: '2027-01-06T08:00:00Z' },
+    { at: '2027-06-01T08:00:00Z' },
+    { via: 'lindach:klinikum' },
+  ])
+    await server.guest.call(journeysApi.plan, { query: { ...query, ...changes } });
+
+  const [now, tomorrow, far, via] = run.mock.calls.map(([, caller]) => caller.client);
+  expect([tomorrow, via]).toEqual([now, far]);
+  expect(far).not.toBe(now);
+});
+
 test('/health is degraded while a thread is missing', async () => {
   const threads = [{ pool: 'journeys', wanted: 2, up: 1, waiting: 0 }];
   vi.spyOn(server.app.features.planning, 'threadHealth').mockReturnValueOnce(threads);
