@@ -1,9 +1,11 @@
+import { currentCatalogue } from '@halto/contract';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { StoryFrame } from '../../../dev/storybook/StoryFrame';
 import { createTestDevice } from '../../../test/app/testDevice';
 import { region } from '../../../test/fixtures';
+import { speakOneOf } from '../language';
 import { rememberRegion } from '../store/region';
 import { themes } from '../theme/tokens';
 
@@ -20,7 +22,36 @@ function isLostOnPhones({ type, props }) {
   return type === 'View' && isRead && !props.accessible && props.collapsable !== false;
 }
 
-afterEach(() => jest.mocked(console.error).mockRestore?.());
+const LOOKS = [
+  { language: 'en', scheme: 'light' },
+  { language: 'de', scheme: 'dark' },
+] as const;
+
+/** A key in place of its text, or a placeholder that got no value. */
+const UNFINISHED = new RegExp(
+  String.raw`(^|\s)(${Object.keys(currentCatalogue().texts).join('|')})\.\w|\{\{|\bundefined\b`,
+);
+
+const WORDED_PROPS = [
+  'children',
+  'aria-label',
+  'accessibilityLabel',
+  'accessibilityHint',
+  'placeholder',
+];
+
+/** All that a rider can see or hear. */
+function wordsOnScreen(): string[] {
+  return screen.root
+    .findAll(node => typeof node.type === 'string')
+    .flatMap(({ props }) => WORDED_PROPS.flatMap(name => props[name]))
+    .filter(words => typeof words === 'string' && words.trim());
+}
+
+afterEach(() => {
+  jest.mocked(console.error).mockRestore?.();
+  speakOneOf(['en']);
+});
 
 test('every screen has stories', () => {
   const views = files.filter(file => file.endsWith('Screen.view.tsx'));
@@ -42,15 +73,20 @@ describe.each(storyFiles)('%s', file => {
     const Story = story.render ?? meta.render ?? meta.component;
     rememberRegion(region);
 
-    await renderAsync(
-      <StoryFrame device={createTestDevice().device} scheme={scheme}>
-        <Story {...meta.args} {...story.args} />
-      </StoryFrame>,
-    );
+    for (const { language, scheme } of LOOKS) {
+      speakOneOf([language]);
+      await renderAsync(
+        <StoryFrame device={createTestDevice().device} scheme={scheme}>
+          <Story {...meta.args} {...story.args} />
+        </StoryFrame>,
+      );
 
-    expect([...screen.queryAllByText(/\S/), ...screen.queryAllByLabelText(/\S/)]).not.toHaveLength(
-      0,
-    );
+      const words = wordsOnScreen();
+      expect(words).not.toHaveLength(0);
+      expect(words.filter(text => UNFINISHED.test(text))).toEqual([]);
+      await screen.unmountAsync();
+    }
+
     expect(screen.UNSAFE_root.findAll(isLostOnPhones).length).toBe(0);
     expect(complaints).not.toHaveBeenCalled();
   });

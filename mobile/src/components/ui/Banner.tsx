@@ -13,7 +13,7 @@ interface BannerProps {
   icon?: IconSource;
   title?: string;
   message?: string | null;
-  /** A short link at the right. */
+  /** A link at the right, or underneath where it would squeeze the text. */
   action?: { label: string; onPress: () => void; busy?: boolean };
   /** Goes under the text, such as a full-width button. */
   children?: ReactNode;
@@ -36,20 +36,22 @@ export function Banner({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: background, borderColor: border }]}
     >
-      <Row gap="m">
-        {icon && <Icon source={icon} color={color} />}
-        <LiveRegion news={[title, message].filter(Boolean).join('. ')} style={styles.texts}>
-          {title ? (
-            <Text variant="strong" style={{ color }}>
-              {title}
-            </Text>
-          ) : null}
-          {message ? (
-            <Text variant={title ? 'caption' : 'body'} style={{ color }}>
-              {message}
-            </Text>
-          ) : null}
-        </LiveRegion>
+      <Row wrap gap="m" style={styles.line}>
+        <Row gap="m" style={styles.news}>
+          {icon && <Icon source={icon} color={color} />}
+          <LiveRegion news={[title, message].filter(Boolean).join('. ')} style={styles.texts}>
+            {title ? (
+              <Text variant="strong" style={{ color }}>
+                {title}
+              </Text>
+            ) : null}
+            {message ? (
+              <Text variant={title ? 'caption' : 'body'} style={{ color }}>
+                {message}
+              </Text>
+            ) : null}
+          </LiveRegion>
+        </Row>
         {action && <Button {...action} variant="link" style={styles.action} />}
       </Row>
       {children}
@@ -65,6 +67,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.l,
   },
+  line: { rowGap: 0 },
+  news: { flexGrow: 1, flexShrink: 1, flexBasis: 172 },
   texts: { flex: 1, gap: 1 },
-  action: { maxWidth: '45%', marginVertical: -spacing.s, marginHorizontal: -spacing.s },
+  action: { marginVertical: -spacing.s, marginLeft: 'auto', marginRight: -spacing.s },
 });

@@ -1,6 +1,8 @@
 import { at, here, journeys, region } from '../../../../test/fixtures';
 import { rememberRegion } from '../../store/region';
 import {
+  aloud,
+  dotted,
   formatDay,
   formatDelay,
   formatDistance,
@@ -8,7 +10,6 @@ import {
   formatLine,
   formatMoney,
   formatTime,
-  spoken,
   withChosenNames,
 } from '..';
 
@@ -53,9 +54,14 @@ test('writes amounts as riders read them', () => {
 });
 
 test('spells units out for a screen reader, and leaves names alone', () => {
-  expect(spoken('1 h 1 min', null, '1.4 km · 5 m', 'Gate 2 main hall')).toBe(
-    '1 hour 1 minute, 1.4 kilometres, 5 metres, Gate 2 main hall',
-  );
+  expect(
+    aloud(() => [
+      formatDuration(61),
+      null,
+      dotted(formatDistance(1400), formatDistance(5)),
+      'Gate 2 m',
+    ]),
+  ).toBe('1 hour 1 minute, 1.4 kilometres, 5 metres, Gate 2 m');
 });
 
 test('puts the name that the rider chose back into a journey', () => {

@@ -13,14 +13,17 @@ import {
 } from '../../../../../test/fixtures';
 import { commute, delayed, staySeated } from '../../../../../test/fixtures/guidedJourneys';
 import { during } from '../../../../../dev/storybook/whereabouts';
+import { speakOneOf } from '../../../language';
 import { rememberRegion } from '../../../store/region';
 import { disruptionsOf, NO_TRAIL, refreshedJourney, whereaboutsOf } from '../../../whereabouts';
+import { forSpeech } from '../../../utils';
 import { cuesOf } from '../utils/cues';
 import { nextActionOf } from '../utils/nextAction';
 
 const { marktplatz, rathaus, stadtpark } = stops;
 
 beforeEach(() => rememberRegion(region));
+afterEach(() => speakOneOf(['en']));
 
 /** A rider whom the companion follows. Each call gives the titles of what is new. */
 function listener(given: string[] = []) {
@@ -59,6 +62,17 @@ describe('by the clock', () => {
       '08:28:00 Get off at Campus in 2 min. This is your last ride.',
       '08:30:00 Walk to Universität Nord. It takes 3 min. Start along Lindenstraße.',
       '08:33:00 You have arrived. Universität Nord.',
+    ]);
+  });
+
+  test('the German voice spells units out, and tells a Gleis from a Steig', () => {
+    speakOneOf(['de']);
+
+    expect(forSpeech(() => script(commute(1))).slice(0, 4)).toEqual([
+      '08:05:00 Zu Fuß bis Marktplatz. Das dauert 2 Minuten. Auf Lindenstraße starten. Bus 12 fährt um 08:07 Uhr.',
+      '08:06:00 Nehmen Sie Bus 12 Richtung Klinikum. Abfahrt um 08:07 Uhr ab Steig B.',
+      '08:07:00 Fahren Sie 3 Haltestellen mit Bus 12. Sie erreichen Hauptbahnhof um 08:13 Uhr.',
+      '08:11:00 In 2 Minuten aussteigen: Hauptbahnhof. Weiter mit S 2 um 08:18 Uhr ab Gleis 2.',
     ]);
   });
 

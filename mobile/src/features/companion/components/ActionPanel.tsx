@@ -9,8 +9,8 @@ import { aloud, describeService, describeStreetLeg } from '../../../utils';
 import type { Whereabouts } from '../../../whereabouts';
 import { headlineOf, nextActionOf } from '../utils/nextAction';
 
-/** "59 min" fits the narrowest phone at full size, and "1 h 50 min" does not. */
-const LONGEST_LARGE_COUNTDOWN = 6;
+/** So many letters fit the narrowest phone at full size. */
+const COUNTDOWN_LETTERS = 8;
 
 function LegTitle({ leg }: { leg: Leg }): ReactElement {
   const styles = useStyles();
@@ -28,7 +28,7 @@ function LegTitle({ leg }: { leg: Leg }): ReactElement {
 }
 
 function Countdown({ text }: { text: string }): ReactElement {
-  const fontSize = fontSizes.countdown * (text.length > LONGEST_LARGE_COUNTDOWN ? 0.7 : 1);
+  const fontSize = fontSizes.countdown * Math.min(1, COUNTDOWN_LETTERS / text.length);
 
   return (
     <Text

@@ -6,7 +6,7 @@ import {
   type Place,
 } from '@halto/contract';
 import type { MapPin } from '../../../device';
-import { aloud } from '../../../utils';
+import { aloud, placeName } from '../../../utils';
 import { describeAvailability } from '../../sharing';
 
 export type Layer = 'stop' | MobilityKind;
@@ -34,5 +34,5 @@ export function pinOf(spot: Spot): MapPin {
   }
   return spot.kind === 'stop'
     ? { ...pin, kind: 'stop', label: aloud(() => [name, t('map.kind.stop')]) }
-    : { ...pin, kind: 'destination', label: name };
+    : { ...pin, kind: 'destination', label: placeName(spot) };
 }

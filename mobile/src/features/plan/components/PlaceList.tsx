@@ -1,7 +1,7 @@
 import { t, type ListedPlace } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
 import { IconTile, List, ListRow, Text } from '../../../components/ui';
-import { aloud, dotted, formatDistance } from '../../../utils';
+import { aloud, dotted, formatDistance, placeName } from '../../../utils';
 import { highlight } from '../utils/highlight';
 import { placeIcon } from '../utils/placeIcon';
 
@@ -41,7 +41,7 @@ const PlaceRow = memo(function PlaceRow({
   return (
     <ListRow
       leading={<IconTile source={placeIcon(place)} />}
-      title={highlight(place.name, typed).map(({ text, matched }, index) => (
+      title={highlight(placeName(place), typed).map(({ text, matched }, index) => (
         <Text key={index} variant={matched ? 'section' : 'bodyLarge'}>
           {text}
         </Text>
@@ -58,7 +58,7 @@ const PlaceRow = memo(function PlaceRow({
       }
       trailing={distance()}
       chevron={false}
-      aria-label={aloud(() => [place.name, warning, describePlace(place), distance()])}
+      aria-label={aloud(() => [placeName(place), warning, describePlace(place), distance()])}
       onPress={() => onChoose(place)}
     />
   );
