@@ -7,7 +7,6 @@ import { createTestDevice } from '../../../test/app/testDevice';
 import { region } from '../../../test/fixtures';
 import { speakOneOf } from '../language';
 import { rememberRegion } from '../store/region';
-import { themes } from '../theme/tokens';
 
 // Storybook ships as ES modules alone.
 jest.mock('storybook/actions', () => ({ action: () => jest.fn() }), { virtual: true });
@@ -42,16 +41,12 @@ const WORDED_PROPS = [
 
 /** All that a rider can see or hear. */
 function wordsOnScreen(): string[] {
-  return screen.root
-    .findAll(node => typeof node.type === 'string')
+  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string')
     .flatMap(({ props }) => WORDED_PROPS.flatMap(name => props[name]))
     .filter(words => typeof words === 'string' && words.trim());
 }
 
-afterEach(() => {
-  jest.mocked(console.error).mockRestore?.();
-  speakOneOf(['en']);
-});
+afterEach(() => jest.mocked(console.error).mockRestore?.());
 
 test('every screen has stories', () => {
   const views = files.filter(file => file.endsWith('Screen.view.tsx'));
@@ -63,30 +58,24 @@ test('every screen has stories', () => {
 describe.each(storyFiles)('%s', file => {
   const { default: meta, ...stories } = jest.requireActual(join(source, file));
 
-  const cases = Object.keys(stories).flatMap(name =>
-    Object.values(themes).map(({ scheme }) => ({ name, scheme })),
-  );
+  const cases = Object.keys(stories).flatMap(name => LOOKS.map(look => ({ name, ...look })));
 
-  test.each(cases)('$name renders in the $scheme with no warning', async ({ name, scheme }) => {
+  test.each(cases)('$name renders in $language, $scheme', async ({ name, language, scheme }) => {
     const complaints = jest.spyOn(console, 'error');
     const story = stories[name];
     const Story = story.render ?? meta.render ?? meta.component;
     rememberRegion(region);
+    speakOneOf([language]);
 
-    for (const { language, scheme } of LOOKS) {
-      speakOneOf([language]);
-      await renderAsync(
-        <StoryFrame device={createTestDevice().device} scheme={scheme}>
-          <Story {...meta.args} {...story.args} />
-        </StoryFrame>,
-      );
+    await renderAsync(
+      <StoryFrame device={createTestDevice().device} scheme={scheme}>
+        <Story {...meta.args} {...story.args} />
+      </StoryFrame>,
+    );
 
-      const words = wordsOnScreen();
-      expect(words).not.toHaveLength(0);
-      expect(words.filter(text => UNFINISHED.test(text))).toEqual([]);
-      await screen.unmountAsync();
-    }
-
+    const words = wordsOnScreen();
+    expect(words).not.toHaveLength(0);
+    expect(words.filter(text => UNFINISHED.test(text))).toEqual([]);
     expect(screen.UNSAFE_root.findAll(isLostOnPhones).length).toBe(0);
     expect(complaints).not.toHaveBeenCalled();
   });
