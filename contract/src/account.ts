@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { doneSchema, instantSchema, typedText } from './basics';
 import { endpoint } from './endpoint';
+import { t } from './language';
 
 export const SIGN_IN_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
@@ -9,18 +10,20 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, 'This e-mail address is too long.')
+  .max(254, { error: () => t('account.refusal.addressTooLong') })
   .regex(z.regexes.html5Email, {
-    error: 'Enter an e-mail address such as name@example.org.',
+    error: () => t('account.refusal.badAddress'),
     abort: true,
   })
-  .regex(/\.[^.@]+$/, 'Enter an e-mail address such as name@example.org.');
+  .regex(/\.[^.@]+$/, { error: () => t('account.refusal.badAddress') });
 
 /** People copy a code with the spaces around it, or type it in two groups. */
 export const signInCodeSchema = z
   .string()
   .overwrite(code => code.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`), 'Enter the six digits from the e-mail.');
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`), {
+    error: () => t('account.refusal.badCode'),
+  });
 
 export const displayNameSchema = typedText(80);
 

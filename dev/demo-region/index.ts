@@ -5,9 +5,16 @@ import { demoMap } from './map';
 import { demoGtfs } from './network/gtfs';
 import { DEMO_TARIFF } from './tariff';
 
+const LINKS = {
+  imprint: 'https://example.org/lindach/imprint',
+  privacy: 'https://example.org/lindach/privacy',
+  terms: 'https://example.org/lindach/terms',
+  accessibility: 'https://example.org/lindach/accessibility',
+};
+
 /** Writes Lindach as a region folder whose timetable is valid around `today`. */
 export async function writeDemoRegion(dir: string, today: Date): Promise<void> {
-  const settings = { name: 'Lindach', tariff: DEMO_TARIFF };
+  const settings = { name: 'Lindach', tariff: DEMO_TARIFF, links: LINKS };
 
   await mkdir(dir, { recursive: true });
   await Promise.all([

@@ -1,3 +1,4 @@
+import type { LegalPage } from '@halto/contract';
 import { z } from 'zod';
 import { tariffSchema, type Tariff } from '../fares';
 import type { Credit } from '../gtfs';
@@ -9,10 +10,11 @@ interface RemoteFeed {
   headers?: Record<string, string>;
 }
 
-/** The feeds that the server polls, with their secrets filled in. */
+/** For the server alone: the feeds that it polls, with their secrets filled in, and its links. */
 export interface RegionConfig {
   realtime: (RemoteFeed & { feed: string })[];
   gbfs: (RemoteFeed & { id: string; kind: 'carshare' | 'bike' })[];
+  links: Partial<Record<LegalPage, string>>;
 }
 
 export interface RegionJson extends RegionConfig {
@@ -28,6 +30,12 @@ export type SecretSource = (name: string) => string | undefined;
 
 const text = z.string().trim().normalize().min(1, 'It is empty').max(200);
 const webAddress = z.url({ protocol: /^https?$/, error: 'It must be an http or https address' });
+
+// Normalised, since a phone may not open an address with a space or an umlaut in it.
+const link = z
+  .url({ protocol: /^https$/, normalize: true, error: 'It must be an https address' })
+  .nullish()
+  .transform(url => url ?? undefined);
 
 export async function readConfig(
   { config, feeds }: RegionFolder,
@@ -71,6 +79,10 @@ function configSchema(feedIds: string[], secretOf: SecretSource): z.ZodType<Regi
     tariff: tariffSchema.nullable().default(null),
     longDistance: list(text),
     credits: list(z.strictObject({ name: text, url: webAddress.nullable().default(null) })),
+    links: z
+      .strictObject({ imprint: link, privacy: link, terms: link, accessibility: link })
+      .nullish()
+      .transform(links => links ?? {}),
   });
 }
 

@@ -1,3 +1,4 @@
+import { LEGAL_PAGES } from '@halto/contract';
 import { tariffZoneOf } from '../fares';
 import type { LoadedRegion } from './loadRegion';
 import { describeSkipped, type FeedReport } from './report';
@@ -26,6 +27,7 @@ export function describeRegion(region: LoadedRegion): string {
       counts({ 'realtime feed': config.realtime.length, 'GBFS system': config.gbfs.length }),
     ],
     ['Credits', region.credits.map(credit => credit.name).join('; ')],
+    ['Links', LEGAL_PAGES.filter(page => config.links[page]).join(', ') || 'none'],
   ];
   const width = Math.max(...facts.map(([label]) => label.length));
 

@@ -1,5 +1,6 @@
 export { DataAge } from './DataAge';
 export { LateAlertsNotice } from './LateAlertsNotice';
+export { LegalLinks, useLegalLinks } from './LegalLinks';
 export { LineBadge } from './LineBadge';
 export { describeTime, LiveMark, LiveTime } from './LiveTime';
 export { MapPreview } from './MapPreview';

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from '@halto/contract';
+import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES, t } from '@halto/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -34,33 +34,17 @@ function usableCodeOf(secrets: Secrets, { email, audience }: CodeRecipient): SQL
 }
 
 function codeMail({ email, audience }: CodeRecipient, code: string): Mail {
-  const product = audience === 'app' ? 'Halto' : 'Halto service console';
-
   return {
     to: email,
-    subject: `Your ${product} sign-in code`,
-    text: [
-      `Your code is ${code}.`,
-      `It works once, for ${SIGN_IN_CODE_MINUTES} minutes. Never give it to anyone.`,
-      'If you did not ask for it, you can ignore this message.',
-    ].join('\n\n'),
+    subject: t(`account.codeMail.subject.${audience}`),
+    text: t('account.codeMail.text', { code, minutes: SIGN_IN_CODE_MINUTES }),
   };
 }
 
 function notMailed(cause: unknown): ApiError {
   return cause instanceof MailError && cause.addressRefused
-    ? new ApiError(
-        422,
-        'address_refused',
-        'We cannot send mail to this address. Check its spelling.',
-        { cause },
-      )
-    : new ApiError(
-        503,
-        'mail_down',
-        'We cannot send e-mail right now. Try again in a few minutes.',
-        { cause },
-      );
+    ? new ApiError(422, 'address_refused', t('account.refusal.addressRefused'), { cause })
+    : new ApiError(503, 'mail_down', t('account.refusal.mailDown'), { cause });
 }
 
 /** Mails a new code, which replaces any earlier one. It never looks at who has an account. */
@@ -127,13 +111,9 @@ export async function redeemCode(
 
   if (tried && !tried.usable) return;
   if (tried && tried.tries < MOST_TRIES) {
-    throw new ApiError(
-      400,
-      'wrong_code',
-      'That code is not right. Check the newest e-mail and try again.',
-    );
+    throw new ApiError(400, 'wrong_code', t('account.refusal.wrongCode'));
   }
-  throw new ApiError(400, 'code_expired', 'That code no longer works. Ask for a new one.');
+  throw new ApiError(400, 'code_expired', t('account.refusal.codeExpired'));
 }
 
 export async function forgetCodesOf(db: Queryable, secrets: Secrets, email: string): Promise<void> {
@@ -159,18 +139,14 @@ async function enforceCodeLimits(
   const sameClient = eq(signInCodes.clientHash, clientHash);
   const limits = [
     { who: sameAddress, most: 20, minutes: MINUTES_PER_DAY, retry: 'tomorrow' },
-    { who: sameClient, most: perClientAndHour, minutes: 60, retry: 'in an hour' },
-    { who: sameAddress, most: 5, minutes: 15, retry: 'in 15 minutes' },
-  ];
+    { who: sameClient, most: perClientAndHour, minutes: 60, retry: 'inAnHour' },
+    { who: sameAddress, most: 5, minutes: 15, retry: 'inAQuarterHour' },
+  ] as const;
 
   for (const { who, most, minutes, retry } of limits) {
     const recent = gt(signInCodes.createdAt, subMinutes(createdAt, minutes));
     if ((await transaction.$count(signInCodes, and(who, recent))) >= most) {
-      throw new ApiError(
-        429,
-        'too_many_codes',
-        `Too many codes were asked for. Try again ${retry}.`,
-      );
+      throw new ApiError(429, 'too_many_codes', t(`account.refusal.tooManyCodes.${retry}`));
     }
   }
 }

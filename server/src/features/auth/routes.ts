@@ -1,4 +1,4 @@
-import { accountApi } from '@halto/contract';
+import { accountApi, t } from '@halto/contract';
 import type { MiddlewareHandler } from 'hono';
 import { ApiError } from '../../errors';
 import type { Services } from '../../feature';
@@ -18,7 +18,7 @@ export function requireCustomer(services: Services): MiddlewareHandler<HttpEnvir
     const customer = token && (await resumeSession(services, token));
     if (!customer) {
       context.header('WWW-Authenticate', 'Bearer');
-      throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+      throw new ApiError(401, 'signed_out', t('refusal.signedOut'));
     }
 
     await noteLanguage(services, customer, context.var.language);

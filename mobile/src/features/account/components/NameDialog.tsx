@@ -1,4 +1,4 @@
-import { displayNameSchema } from '@halto/contract';
+import { displayNameSchema, t } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import type { ApiError } from '../../../api';
 import { Button, Dialog, TextField } from '../../../components/ui';
@@ -19,9 +19,9 @@ export function NameDialog({ name, saving, onSave, onClose }: NameDialogProps): 
   }
 
   return (
-    <Dialog title="Your name" message="Our service team sees it when you write." onClose={onClose}>
+    <Dialog title={t('account.name.title')} message={t('account.name.purpose')} onClose={onClose}>
       <TextField
-        label="Name"
+        label={t('account.name.label')}
         value={text}
         error={parsed.error?.issues[0].message ?? saving.error?.message}
         onChangeText={setText}
@@ -32,8 +32,8 @@ export function NameDialog({ name, saving, onSave, onClose }: NameDialogProps): 
         enterKeyHint="done"
         autoFocus
       />
-      <Button label="Save" busy={saving.pending} onPress={save} />
-      <Button label="Cancel" variant="link" onPress={onClose} />
+      <Button label={t('common.save')} busy={saving.pending} onPress={save} />
+      <Button label={t('common.cancel')} variant="link" onPress={onClose} />
     </Dialog>
   );
 }

@@ -1,4 +1,4 @@
-import { accountApi } from '@halto/contract';
+import { accountApi, t } from '@halto/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { call, setAnswer, useAction, useApiQuery } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -20,12 +20,11 @@ import { AccountScreenView } from './AccountScreen.view';
 const OPEN_TO_GUESTS = ['Preferences', 'Privacy'];
 
 async function confirmAndSignOut(): Promise<void> {
-  const usual = 'Your account stays as it is. This phone forgets it, and your recent searches.';
-  const message = [usual, ...signOutWarnings()].join('\n\n');
+  const message = [t('account.signOut.outcome'), ...signOutWarnings()].join('\n\n');
   const isSure = await confirm({
-    title: 'Sign out?',
+    title: t('account.signOut.question'),
     message,
-    confirmLabel: 'Yes, sign out',
+    confirmLabel: t('account.signOut.confirm'),
     destructive: true,
   });
   if (isSure) await signOut();

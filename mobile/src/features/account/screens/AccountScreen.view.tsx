@@ -1,6 +1,7 @@
-import type { User } from '@halto/contract';
+import { LEGAL_PAGES, t, type User } from '@halto/contract';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,6 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLegalLinks } from '../../../components/common';
 import {
   Button,
   Card,
@@ -22,7 +24,7 @@ import {
   Section,
   Text,
 } from '../../../components/ui';
-import { spoken } from '../../../utils';
+import { aloud } from '../../../utils';
 import { NameDialog, type NameDialogProps } from '../components/NameDialog';
 import { styles } from './AccountScreen.styles';
 
@@ -49,26 +51,28 @@ function Invitation({ owner, onSignIn }: AccountScreenViewProps): ReactElement {
       <Row gap="m">
         <IconTile source={UserRound} tone="primary" size={48} />
         <View style={styles.invitationTexts}>
-          <Text variant="heading">{owner ? 'You were signed out' : 'You travel as a guest'}</Text>
+          <Text variant="heading">
+            {owner ? t('account.home.signedOut') : t('account.home.guest')}
+          </Text>
           <Text variant="caption">
             {owner
-              ? `Sign in again as ${owner.email}. Your tickets and bookings are still on this phone.`
-              : 'Sign in to buy tickets, book cars and keep your favourites on any phone.'}
+              ? t('account.home.signInAgain', { email: owner.email })
+              : t('account.home.invitation')}
           </Text>
         </View>
       </Row>
-      <Button label="Sign in" onPress={onSignIn} />
+      <Button label={t('common.signIn')} onPress={onSignIn} />
     </Card>
   );
 }
 
 function Profile({ user, onEditName }: { user: User; onEditName: () => void }): ReactElement {
-  const name = user.displayName || 'Add your name';
+  const name = user.displayName || t('account.name.add');
 
   return (
     <List>
       <ListRow
-        aria-label={spoken(name, user.email, 'Edit name')}
+        aria-label={aloud(() => [name, user.email, t('account.name.edit')])}
         leading={<IconTile source={UserRound} tone="primary" size={48} />}
         title={<Text variant="heading">{name}</Text>}
         subtitle={user.email}
@@ -82,24 +86,24 @@ function Profile({ user, onEditName }: { user: User; onEditName: () => void }): 
 
 function Travel({ offered, onOpen }: AccountScreenViewProps): ReactElement {
   return (
-    <Section title="Travel">
+    <Section title={t('account.home.travel')}>
       <List>
         <ListRow
           icon={SlidersHorizontal}
-          title="Preferences"
+          title={t('account.home.preferences')}
           onPress={() => onOpen('Preferences')}
         />
         {offered.payments && (
           <ListRow
             icon={CreditCard}
-            title="Payment methods"
+            title={t('account.home.paymentMethods')}
             onPress={() => onOpen('PaymentMethods')}
           />
         )}
         {offered.taxiBusBooking && (
           <ListRow
             icon={CarTaxiFront}
-            title="Taxi-bus bookings"
+            title={t('taxiBus.list.title')}
             onPress={() => onOpen('TaxiBusBookings')}
           />
         )}
@@ -110,16 +114,41 @@ function Travel({ offered, onOpen }: AccountScreenViewProps): ReactElement {
 
 function Help({ offered, chatBadge, onOpen }: AccountScreenViewProps): ReactElement {
   return (
-    <Section title="Help">
+    <Section title={t('account.home.help')}>
       <List>
         <ListRow
           icon={MessageCircle}
-          title="Service chat"
-          subtitle={!offered.chat && 'Not offered in this region'}
+          title={t('chat.title')}
+          subtitle={!offered.chat && t('account.home.notOffered')}
           trailing={chatBadge}
           onPress={() => onOpen('Chat')}
         />
-        <ListRow icon={ShieldCheck} title="Privacy" onPress={() => onOpen('Privacy')} />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('account.home.privacy')}
+          onPress={() => onOpen('Privacy')}
+        />
+      </List>
+    </Section>
+  );
+}
+
+function Legal(): ReactElement | null {
+  const links = useLegalLinks(LEGAL_PAGES);
+  if (links.length === 0) return null;
+
+  return (
+    <Section title={t('account.home.legal')}>
+      <List>
+        {links.map(({ title, open }) => (
+          <ListRow
+            key={title}
+            title={title}
+            trailing={<Icon source={ExternalLink} size={18} color="primary" />}
+            chevron={false}
+            onPress={open}
+          />
+        ))}
       </List>
     </Section>
   );
@@ -129,7 +158,7 @@ export function AccountScreenView(props: AccountScreenViewProps): ReactElement {
   const { owner, isSignedIn, linkedAccounts, nameDialog, onEditName, onOpen, onSignOut } = props;
 
   return (
-    <Screen title="Account">
+    <Screen title={t('account.home.title')}>
       {owner && isSignedIn ? (
         <Profile user={owner} onEditName={onEditName} />
       ) : (
@@ -138,18 +167,19 @@ export function AccountScreenView(props: AccountScreenViewProps): ReactElement {
       <Travel {...props} />
       {isSignedIn && linkedAccounts}
       <Help {...props} />
+      <Legal />
       {owner && (
         <List style={styles.leaving}>
           <ListRow
             icon={LogOut}
-            title={isSignedIn ? 'Sign out' : 'Remove account from this phone'}
+            title={isSignedIn ? t('account.signOut.action') : t('account.signOut.forget')}
             chevron={false}
             onPress={onSignOut}
           />
           {isSignedIn && (
             <ListRow
               icon={Trash}
-              title="Delete account"
+              title={t('deletion.screen.title')}
               danger
               onPress={() => onOpen('DeleteAccount')}
             />

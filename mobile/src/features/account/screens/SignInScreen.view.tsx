@@ -1,8 +1,9 @@
-import { SIGN_IN_CODE_MINUTES } from '@halto/contract';
+import { SIGN_IN_CODE_MINUTES, t } from '@halto/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Row, Screen, Text, TextField } from '../../../components/ui';
+import { LegalLinks } from '../../../components/common';
+import { Banner, Button, Row, Screen, Sentence, Text, TextField } from '../../../components/ui';
 import { styles } from './SignInScreen.styles';
 
 interface SignInScreenViewProps {
@@ -40,16 +41,12 @@ function AddressStep(props: SignInScreenViewProps): ReactElement {
   return (
     <>
       {wasSignedOut ? (
-        <Opening title="Welcome back">
-          Your sign-in has ended. Get a new code, and carry on where you were.
-        </Opening>
+        <Opening title={t('account.signIn.welcomeBack')}>{t('account.signIn.ended')}</Opening>
       ) : (
-        <Opening title="Your e-mail address">
-          We send you a code, so there is no password. If you are new, this creates your account.
-        </Opening>
+        <Opening title={t('account.signIn.yourAddress')}>{t('account.signIn.howItWorks')}</Opening>
       )}
       <TextField
-        label="E-mail address"
+        label={t('account.signIn.address')}
         placeholder="name@example.org"
         value={text}
         error={error}
@@ -62,9 +59,12 @@ function AddressStep(props: SignInScreenViewProps): ReactElement {
         enterKeyHint="send"
         autoFocus
       />
-      <Row style={styles.help}>
-        <Button label="What we keep about you" variant="link" onPress={props.onPrivacy} />
-      </Row>
+      <View>
+        <Row style={styles.help}>
+          <Button label={t('account.signIn.whatWeKeep')} variant="link" onPress={props.onPrivacy} />
+        </Row>
+        <LegalLinks />
+      </View>
     </>
   );
 }
@@ -74,13 +74,15 @@ function CodeStep(props: SignInScreenViewProps): ReactElement {
 
   return (
     <>
-      <Opening title="Check your e-mail">
-        We sent six digits to <Text variant="strong">{sentTo}</Text>. They work for{' '}
-        {SIGN_IN_CODE_MINUTES} minutes.
+      <Opening title={t('account.signIn.checkMail')}>
+        <Sentence
+          text="account.signIn.codeSent"
+          parts={{ email: <Text variant="strong">{sentTo}</Text>, minutes: SIGN_IN_CODE_MINUTES }}
+        />
       </Opening>
       <TextField
-        label="Code"
-        hint="Nothing there? Look in your spam folder."
+        label={t('account.signIn.code')}
+        hint={t('account.signIn.spamHint')}
         value={text}
         error={error}
         onChangeText={onType}
@@ -90,12 +92,19 @@ function CodeStep(props: SignInScreenViewProps): ReactElement {
         selectTextOnFocus
         autoFocus
       />
-      {sentAgain && (
-        <Banner tone="good" icon={MailCheck} message="We sent a new code. Only that one works." />
-      )}
+      {sentAgain && <Banner tone="good" icon={MailCheck} message={t('account.signIn.sentAgain')} />}
       <Row wrap spread style={styles.help}>
-        <Button label="Send a new code" variant="link" busy={sending} onPress={props.onSendAgain} />
-        <Button label="Change address" variant="link" onPress={props.onChangeAddress} />
+        <Button
+          label={t('account.signIn.sendAgain')}
+          variant="link"
+          busy={sending}
+          onPress={props.onSendAgain}
+        />
+        <Button
+          label={t('account.signIn.changeAddress')}
+          variant="link"
+          onPress={props.onChangeAddress}
+        />
       </Row>
     </>
   );
@@ -105,13 +114,13 @@ export function SignInScreenView(props: SignInScreenViewProps): ReactElement {
   const { sentTo, sending, signingIn, onSubmit, onBack } = props;
 
   const submit = sentTo ? (
-    <Button label="Sign in" busy={signingIn} onPress={onSubmit} />
+    <Button label={t('common.signIn')} busy={signingIn} onPress={onSubmit} />
   ) : (
-    <Button label="Send code" busy={sending} onPress={onSubmit} />
+    <Button label={t('account.signIn.send')} busy={sending} onPress={onSubmit} />
   );
 
   return (
-    <Screen title="Sign in to Halto" onBack={onBack} footer={submit}>
+    <Screen title={t('account.signIn.title')} onBack={onBack} footer={submit}>
       {sentTo ? <CodeStep {...props} /> : <AddressStep {...props} />}
     </Screen>
   );

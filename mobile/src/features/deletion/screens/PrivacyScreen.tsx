@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { showToast } from '../../../components/ui';
-import { useDevice } from '../../../device';
+import { useOpenPage } from '../../../hooks/useOpenPage';
 import type { ScreenProps } from '../../../navigation';
 import { useRegion } from '../../../store';
 import { PrivacyScreenView } from './PrivacyScreen.view';
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
-  const device = useDevice();
-
   return (
     <PrivacyScreenView
       credits={useRegion()?.credits ?? []}
-      onOpen={url => device.openUrl(url).catch(() => showToast('This page could not be opened.'))}
+      onOpen={useOpenPage()}
       onBack={navigation.goBack}
     />
   );

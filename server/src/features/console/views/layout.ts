@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import { APP_NAME } from '../../../language';
 import type { PageContext, Site } from '../site';
 import { badge, type Html } from './parts';
 
@@ -61,13 +62,13 @@ export async function render(site: Site, context: PageContext, page: Page): Prom
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="htmx-config" content="${HTMX_CONFIG}" />
-        <title>${page.title} · Halto service</title>
+        <title>${page.title} · ${APP_NAME} service</title>
         <link rel="stylesheet" href="${site.link('/assets/console.css')}" />
         <script defer src="${site.link('/assets/htmx.js')}"></script>
       </head>
       <body class="${page.shape}">
         <header>
-          <p class="brand"><strong>Halto</strong> service</p>
+          <p class="brand"><strong>${APP_NAME}</strong> service</p>
           ${staffEmail && navigation(site, staffEmail, page)}
         </header>
         <main>
