@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { t } from './language';
 
 export const instantSchema = z.iso.datetime({
   offset: true,
-  error: 'Expected a time with its offset, such as 2027-01-07T08:00:00+01:00.',
+  error: () => t('refusal.input.instant'),
 });
 
 export const centsSchema = z.int().nonnegative();
@@ -12,8 +13,8 @@ export function typedText(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine(text => !text.includes('\0'), 'The text holds a character that cannot be saved.');
+    .max(maxLength, { error: () => t('refusal.input.tooLong', { most: maxLength }) })
+    .refine(text => !text.includes('\0'), { error: () => t('refusal.input.badCharacter') });
 }
 
 export const uuidParamsSchema = z.object({ id: z.uuid() });

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from './geo';
+import { t } from './language';
 
-const numberText = z.string().trim().min(1, 'Expected a number.').transform(Number);
+const numberText = z
+  .string()
+  .trim()
+  .min(1, { error: () => t('refusal.input.number') })
+  .transform(Number);
 
 export function queryNumber(schema: z.ZodNumber): z.ZodType<number, string> {
   return numberText.pipe(schema);
@@ -39,15 +44,12 @@ export const queryLongitude = queryNumber(longitudeSchema);
 
 export type BoundingBox = [west: number, south: number, east: number, north: number];
 
+const NO_BOX = { error: (): string => t('refusal.input.boundingBox') };
+
 export const queryBoundingBox: z.ZodType<BoundingBox, string> = commaSeparated
   .transform((items): unknown => items.map(Number))
   .pipe(
     z
-      .tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema], {
-        error: 'Expected west,south,east,north.',
-      })
-      .refine(
-        ([west, south, east, north]) => west <= east && south <= north,
-        'Expected west,south,east,north.',
-      ),
+      .tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema], NO_BOX)
+      .refine(([west, south, east, north]) => west <= east && south <= north, NO_BOX),
   );

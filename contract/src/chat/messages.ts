@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { doneSchema, instantSchema, typedText } from '../basics';
 import { endpoint } from '../endpoint';
+import { t } from '../language';
 import { queryNumber } from '../query';
 
 const MAX_CHAT_MESSAGE_LENGTH = 2000;
 export const CHAT_PAGE_SIZE = 50;
 
-export const chatBodySchema = typedText(MAX_CHAT_MESSAGE_LENGTH).min(1, 'Write a message first.');
+export const chatBodySchema = typedText(MAX_CHAT_MESSAGE_LENGTH).min(1, {
+  error: () => t('chat.refusal.empty'),
+});
 
 const messageNumberSchema = z.int32().nonnegative();
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { uuidParamsSchema } from '../basics';
-import { centsSchema, doneSchema } from '../basics';
+import { centsSchema, doneSchema, uuidParamsSchema } from '../basics';
 import { endpoint } from '../endpoint';
 import { carBookingSchema } from '../sharing';
 import { monthSchema } from '../ticketing';

@@ -1,19 +1,15 @@
 import type { ErrorBody } from '../basics';
 import { metresBetween } from '../geo';
-import { pointId, type Place } from '../planning';
+import { t } from '../language';
+import { placeName, pointId, type Place } from '../planning';
 import type { Favourite } from './favourites';
 
 export const MOST_FAVOURITES = 50;
 
 const SAME_SPOT_METRES = 50;
 
-const TOO_MANY: ErrorBody = {
-  code: 'too_many_favourites',
-  message: `You have reached the limit of ${MOST_FAVOURITES} favourites. Delete some to make room.`,
-};
-
 export function favouriteName({ label, to }: Pick<Favourite, 'label' | 'to'>): string {
-  return label || to.name;
+  return label || placeName(to);
 }
 
 /**
@@ -57,11 +53,15 @@ export function favouriteRefusal(
   if (duplicate) {
     return {
       code: 'duplicate_favourite',
-      message: `This journey is already a favourite: “${favouriteName(duplicate)}”.`,
+      message: t('favourites.refusal.duplicate', { name: favouriteName(duplicate) }),
     };
   }
 
-  return list.length >= MOST_FAVOURITES ? TOO_MANY : null;
+  if (list.length < MOST_FAVOURITES) return null;
+  return {
+    code: 'too_many_favourites',
+    message: t('favourites.refusal.tooMany', { most: MOST_FAVOURITES }),
+  };
 }
 
 /** Why these favourites cannot be kept together, or null if they can. */

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { instantSchema, typedText, uuidParamsSchema } from '../basics';
 import { endpoint } from '../endpoint';
+import { t } from '../language';
 import { journeyIdSchema } from '../planning';
 
 export const MOST_TAXIBUS_PASSENGERS = 8;
 const MAX_REJECTION_LENGTH = 300;
 
-const PASSENGER_RANGE = `A taxi-bus takes 1 to ${MOST_TAXIBUS_PASSENGERS} passengers.`;
+const PASSENGER_RANGE = {
+  error: (): string => t('taxiBus.refusal.passengers', { most: MOST_TAXIBUS_PASSENGERS }),
+};
 const passengersSchema = z
   .int(PASSENGER_RANGE)
   .min(1, PASSENGER_RANGE)

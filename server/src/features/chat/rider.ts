@@ -1,4 +1,10 @@
-import type { ChatMessage, ChatPage, ChatRange, ChatStatus } from '@halto/contract';
+import {
+  t,
+  type ChatMessage,
+  type ChatPage,
+  type ChatRange,
+  type ChatStatus,
+} from '@halto/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -61,7 +67,7 @@ export async function sendAsRider(
   draft: Draft,
 ): Promise<ChatMessage> {
   if (settings.staffEmails.length === 0)
-    throw new ApiError(409, 'not_offered', 'The service chat is not offered in this region.');
+    throw new ApiError(409, 'not_offered', t('chat.refusal.notOffered'));
 
   return db.transaction(async tx => {
     await tx
@@ -73,7 +79,7 @@ export async function sendAsRider(
       .from(conversations)
       .where(eq(conversations.userId, userId))
       .for('update');
-    if (!conversation) throw new ApiError(401, 'signed_out', 'This account was deleted.');
+    if (!conversation) throw new ApiError(401, 'signed_out', t('refusal.accountDeleted'));
 
     const sentAt = clock.now();
     const waitingSince = conversation.waitingSince ?? sentAt;

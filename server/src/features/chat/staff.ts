@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatRange } from '@halto/contract';
+import { t, type ChatMessage, type ChatRange } from '@halto/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
@@ -39,11 +39,7 @@ const RIDER = { email: users.email, displayName: users.displayName };
 const QUEUE_ORDER = [conversations.waitingSince, desc(conversations.lastSentAt), conversations.id];
 
 function unknownConversation(): ApiError {
-  return new ApiError(
-    404,
-    'unknown_conversation',
-    'There is no such conversation. The rider may have deleted their account.',
-  );
+  return new ApiError(404, 'unknown_conversation', t('chat.refusal.unknownConversation'));
 }
 
 export async function listConversations(db: Queryable, page: number): Promise<ConversationList> {
@@ -149,6 +145,5 @@ export async function markDone(db: Queryable, id: string, seenNumber: number): P
     .update(conversations)
     .set({ waitingSince: null })
     .where(and(eq(conversations.id, id), eq(conversations.lastNumber, seenNumber)));
-  if (rowCount === 0)
-    throw new ApiError(409, 'new_message', 'A new message has come. Read it first.');
+  if (rowCount === 0) throw new ApiError(409, 'new_message', t('chat.refusal.newMessage'));
 }

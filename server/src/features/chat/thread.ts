@@ -1,4 +1,4 @@
-import { CHAT_PAGE_SIZE, type ChatMessage, type ChatRange } from '@halto/contract';
+import { CHAT_PAGE_SIZE, t, type ChatMessage, type ChatRange } from '@halto/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -9,8 +9,8 @@ export type Draft = Pick<MessageRow, 'id' | 'body'>;
 
 const RIDER_LIMITS = [
   { most: 300, minutes: 24 * 60, retry: 'tomorrow' },
-  { most: 20, minutes: 1, retry: 'in a minute' },
-];
+  { most: 20, minutes: 1, retry: 'inAMinute' },
+] as const;
 
 export function toMessage(row: MessageRow, { readNumber }: ConversationRow): ChatMessage {
   return {
@@ -49,7 +49,7 @@ async function enforceRiderLimits(tx: Queryable, conversationId: string, now: Da
   for (const { most, minutes, retry } of RIDER_LIMITS) {
     const isRecent = gt(messages.sentAt, subMinutes(now, minutes));
     if ((await tx.$count(messages, and(isRiders, isRecent))) >= most)
-      throw new ApiError(429, 'too_many_messages', `Too many messages. Try again ${retry}.`);
+      throw new ApiError(429, 'too_many_messages', t(`chat.refusal.tooMany.${retry}`));
   }
 }
 
@@ -70,12 +70,7 @@ export async function appendMessage(
   // PostgreSQL has stored half an emoji as U+FFFD.
   if (earlier?.sender === sender && earlier.body === body.toWellFormed())
     return toMessage(earlier, conversation);
-  if (earlier)
-    throw new ApiError(
-      409,
-      'id_reused',
-      'This was not sent, as another message went in its place.',
-    );
+  if (earlier) throw new ApiError(409, 'id_reused', t('chat.refusal.idReused'));
   if (sender === 'user') await enforceRiderLimits(tx, conversationId, sentAt);
 
   const row = { ...message, conversationId, number: lastNumber + 1 };

@@ -2,6 +2,7 @@ import {
   deletionApi,
   isCarBookingUnderWay,
   monthAt,
+  t,
   type DeletionPreview,
   type Month,
   type Subscription,
@@ -66,11 +67,7 @@ async function refuseWhileCarIsOut(
   const bookings = await carshare.openBookingsOf(userId);
 
   if (bookings.some(booking => isCarBookingUnderWay(booking, clock.now()))) {
-    throw new ApiError(
-      409,
-      'booking_under_way',
-      'Your account cannot be deleted while a car booking is under way or being confirmed.',
-    );
+    throw new ApiError(409, 'booking_under_way', t('deletion.refusal.carUnderWay'));
   }
 }
 

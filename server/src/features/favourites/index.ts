@@ -2,6 +2,7 @@ import {
   favouriteListRefusal,
   FAVOURITES_CHANGED,
   favouritesApi,
+  t,
   type FavouriteList,
 } from '@halto/contract';
 import { and, eq } from 'drizzle-orm';
@@ -41,11 +42,7 @@ async function replaceList(
     : db.update(favouriteLists).set(list).where(isUnchanged));
 
   if (rowCount === 0) {
-    throw new ApiError(
-      409,
-      FAVOURITES_CHANGED,
-      'Your favourites were just changed on another phone. Please try again.',
-    );
+    throw new ApiError(409, FAVOURITES_CHANGED, t('favourites.refusal.changed'));
   }
   return list;
 }

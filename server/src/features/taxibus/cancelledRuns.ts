@@ -21,10 +21,9 @@ async function rideOf(
   }
 }
 
-function reasonOf(ride: Leg): string {
-  return ride.skips
-    ? `This run no longer calls at ${ride[ride.skips].name}.`
-    : 'The operator has cancelled this run.';
+function causeOf({ skips }: Leg): BookingRow['cause'] {
+  if (!skips) return 'runCancelled';
+  return skips === 'from' ? 'pickupSkipped' : 'dropOffSkipped';
 }
 
 /** Cancels each booking whose run, by the live times, does not go or skips one of its stops. */
@@ -43,9 +42,7 @@ export async function followCancelledRuns(
     if (!ride?.cancelled) return;
 
     await changeStatus(deps, { id: booking.id }, ({ status }) =>
-      OPEN_TAXIBUS_STATUSES.includes(status)
-        ? { status: 'cancelled', reason: reasonOf(ride) }
-        : null,
+      OPEN_TAXIBUS_STATUSES.includes(status) ? { status: 'cancelled', cause: causeOf(ride) } : null,
     );
   });
 }

@@ -1,53 +1,52 @@
-import { taxiBusAnswerDue } from '@halto/contract';
+import { DEFAULT_LANGUAGE, t, taxiBusAnswerDue } from '@halto/contract';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
 import { enqueue, handleTask, type TaskHandler } from '../../jobs/tasks';
+import { inLanguage } from '../../language';
 import { mailTime } from '../../mail/mailTime';
-import { queueMail } from '../../mail/outbox';
-import { bookingNumber } from './records';
+import { mailCustomer, queueMail } from '../../mail/outbox';
+import { bookingNumber, reasonOf } from './records';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
-const SUBJECTS: Record<BookingRow['status'], string> = {
-  requested: 'Your taxi-bus is requested',
-  confirmed: 'Your taxi-bus is confirmed',
-  rejected: 'Your taxi-bus request was rejected',
-  cancelled: 'Your taxi-bus is cancelled',
-};
-
 function factsOf(services: Services, row: BookingRow): string {
+  const { line, passengers } = row;
+
   return [
-    `Line: ${row.line}`,
-    `Pick-up: ${row.pickupStop}, ${mailTime(services, row.pickupAt)}`,
-    `Drop-off: ${row.dropOffStop}, ${mailTime(services, row.dropOffAt)}`,
-    `Passengers: ${row.passengers}${row.bike ? ', with a bike' : ''}`,
-    `Booking number: ${bookingNumber(row.number)}`,
+    t('taxiBus.mail.line', { line }),
+    t('taxiBus.mail.pickup', { stop: row.pickupStop, time: mailTime(services, row.pickupAt) }),
+    t('taxiBus.mail.dropOff', { stop: row.dropOffStop, time: mailTime(services, row.dropOffAt) }),
+    t(row.bike ? 'taxiBus.mail.passengersWithBike' : 'taxiBus.mail.passengers', { passengers }),
+    t('taxiBus.mail.number', { number: bookingNumber(row.number) }),
   ].join('\n');
 }
 
 function adviceFor(services: Services, row: BookingRow): string {
+  const reason = reasonOf(row) ?? '';
+
   switch (row.status) {
     case 'requested':
-      return `It is not confirmed yet. You will have an answer by ${mailTime(services, taxiBusAnswerDue(row.pickupAt))}.`;
+      return t('taxiBus.mail.answerDue', {
+        due: mailTime(services, taxiBusAnswerDue(row.pickupAt)),
+      });
     case 'confirmed':
-      return 'Be at the stop in good time. If your plans change, please cancel in Halto.';
+      return t('taxiBus.mail.beThere');
     case 'rejected':
-      return `Reason: ${row.reason}`;
+      return t('taxiBus.mail.reason', { reason });
     case 'cancelled':
-      return row.reason
-        ? `You will not be picked up. Reason: ${row.reason}`
-        : 'You will not be picked up.';
+      return reason ? t('taxiBus.mail.calledOff', { reason }) : t('taxiBus.mail.noPickup');
   }
 }
 
 export async function mailRider(services: Services, tx: Queryable, row: BookingRow): Promise<void> {
   if (!row.userId) return;
 
-  const subject = SUBJECTS[row.status];
-  const text = [`${subject}.`, adviceFor(services, row), factsOf(services, row)].join('\n\n');
-
-  await queueMail(tx, { aboutUserId: row.userId, subject, text });
+  await mailCustomer(tx, row.userId, () => {
+    const subject = t(`taxiBus.news.${row.status}`);
+    const text = [`${subject}.`, adviceFor(services, row), factsOf(services, row)].join('\n\n');
+    return { subject, text };
+  });
 }
 
 export async function askStaff(services: Services, tx: Queryable, row: BookingRow): Promise<void> {
@@ -55,8 +54,10 @@ export async function askStaff(services: Services, tx: Queryable, row: BookingRo
 
   const { staffEmails, publicUrl } = services.settings;
   const subject = `Taxi-bus request ${bookingNumber(row.number)}`;
-  const due = mailTime(services, taxiBusAnswerDue(row.pickupAt));
-  const text = `${factsOf(services, row)}\n\nConfirm or reject it by ${due}:\n${publicUrl}/console/taxi-bus`;
+  const text = inLanguage(DEFAULT_LANGUAGE, () => {
+    const due = mailTime(services, taxiBusAnswerDue(row.pickupAt));
+    return `${factsOf(services, row)}\n\nConfirm or reject it by ${due}:\n${publicUrl}/console/taxi-bus`;
+  });
 
   for (const to of staffEmails) await queueMail(tx, { aboutUserId: row.userId, to, subject, text });
 }

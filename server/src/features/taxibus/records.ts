@@ -1,4 +1,4 @@
-import { OPEN_TAXIBUS_STATUSES, type TaxiBusBooking } from '@halto/contract';
+import { OPEN_TAXIBUS_STATUSES, t, type TaxiBusBooking } from '@halto/contract';
 import { subHours } from 'date-fns';
 import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -14,6 +14,12 @@ export function bookingNumber(serial: number): string {
   return `TB-${serial}`;
 }
 
+export function reasonOf({ reason, cause, pickupStop, dropOffStop }: BookingRow): string | null {
+  if (cause === 'pickupSkipped') return t('taxiBus.cause.stopSkipped', { stop: pickupStop });
+  if (cause === 'dropOffSkipped') return t('taxiBus.cause.stopSkipped', { stop: dropOffStop });
+  return cause ? t(`taxiBus.cause.${cause}`) : reason;
+}
+
 export function describeBooking(row: BookingRow): Omit<TaxiBusBooking, 'userId'> {
   return {
     id: row.id,
@@ -23,7 +29,7 @@ export function describeBooking(row: BookingRow): Omit<TaxiBusBooking, 'userId'>
     passengers: row.passengers,
     bike: row.bike,
     status: row.status,
-    reason: row.reason,
+    reason: reasonOf(row),
     tripId: row.tripId,
     line: row.line,
     pickupStop: row.pickupStop,
@@ -71,7 +77,7 @@ export async function findBooking(db: Queryable, { id, userId }: BookingKey): Pr
     .select()
     .from(bookings)
     .where(and(eq(bookings.id, id), userId ? eq(bookings.userId, userId) : undefined));
-  if (!row) throw new ApiError(404, 'unknown_booking', 'This booking does not exist.');
+  if (!row) throw new ApiError(404, 'unknown_booking', t('taxiBus.refusal.unknownBooking'));
   return row;
 }
 

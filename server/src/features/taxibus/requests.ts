@@ -1,6 +1,7 @@
 import {
   isRide,
   OPEN_TAXIBUS_STATUSES,
+  t,
   TAXIBUS_NOTICE_MINUTES,
   taxiBusDeadline,
   type Journey,
@@ -24,7 +25,7 @@ const MOST_REQUESTS_A_DAY = 60;
 
 type RideDetails = Omit<
   BookingRow,
-  'id' | 'userId' | 'number' | 'status' | 'reason' | 'requestedAt'
+  'id' | 'userId' | 'number' | 'status' | 'reason' | 'cause' | 'requestedAt'
 >;
 
 export async function requestRide(
@@ -34,7 +35,7 @@ export async function requestRide(
 ): Promise<BookingRow> {
   const { db, clock, settings, planning } = deps;
   if (settings.staffEmails.length === 0)
-    throw new ApiError(409, 'not_offered', 'Taxi-bus booking is not offered in this app.');
+    throw new ApiError(409, 'not_offered', t('taxiBus.refusal.notOffered'));
 
   const journey = await readRides(planning, request.ridesId);
   const { ride, details } = readDetails(deps.region, journey, request);
@@ -74,7 +75,7 @@ function readDetails(
 ): { ride: Leg; details: RideDetails } {
   const ride = legs.filter(isRide).at(rideIndex);
   if (!ride?.bookingRequired || !ride.tripId)
-    throw new ApiError(422, 'not_a_taxibus', 'This part of the journey needs no booking.');
+    throw new ApiError(422, 'not_a_taxibus', t('taxiBus.refusal.notATaxiBus'));
 
   // The driver reads these, and they must not change with the rider's language.
   const ownName = (place: Place): string =>
@@ -117,25 +118,21 @@ async function findRepeated(
 
   if (open.passengers === details.passengers && open.bike === details.bike) return open;
 
-  throw new ApiError(
-    409,
-    'already_booked',
-    'You have already booked this ride. To change it, cancel that booking first.',
-  );
+  throw new ApiError(409, 'already_booked', t('taxiBus.refusal.alreadyBooked'));
 }
 
 function checkRide(ride: Leg, { bike, pickupAt }: RideDetails, now: Date): void {
-  if (ride.cancelled) throw new ApiError(409, 'ride_cancelled', 'This ride is cancelled.');
+  if (ride.cancelled) throw new ApiError(409, 'ride_cancelled', t('taxiBus.refusal.rideCancelled'));
 
   if (now > taxiBusDeadline(pickupAt)) {
     throw new ApiError(
       422,
       'too_late',
-      `A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pick-up.`,
+      t('taxiBus.refusal.tooLate', { minutes: TAXIBUS_NOTICE_MINUTES }),
     );
   }
   if (bike && ride.bikeAllowed === false)
-    throw new ApiError(422, 'no_bikes', 'This taxi-bus does not take bikes.');
+    throw new ApiError(422, 'no_bikes', t('taxiBus.refusal.noBikes'));
 }
 
 async function checkLimits(tx: Queryable, userId: string, now: Date): Promise<void> {
@@ -143,16 +140,12 @@ async function checkLimits(tx: Queryable, userId: string, now: Date): Promise<vo
     throw new ApiError(
       409,
       'too_many_bookings',
-      `You can have at most ${MOST_OPEN_BOOKINGS} taxi-bus bookings at a time.`,
+      t('taxiBus.refusal.tooManyBookings', { most: MOST_OPEN_BOOKINGS }),
     );
   }
 
   const isRecent = and(eq(bookings.userId, userId), gt(bookings.requestedAt, subHours(now, 24)));
   if ((await tx.$count(bookings, isRecent)) >= MOST_REQUESTS_A_DAY) {
-    throw new ApiError(
-      429,
-      'too_many_requests',
-      'You have made too many taxi-bus requests today. Try again tomorrow.',
-    );
+    throw new ApiError(429, 'too_many_requests', t('taxiBus.refusal.tooManyRequests'));
   }
 }

@@ -1,6 +1,7 @@
 import {
   isOpenTaxiBusBooking,
   rejectionReasonSchema,
+  t,
   TAXIBUS_ANSWER_MINUTES,
   taxiBusAnswerDue,
 } from '@halto/contract';
@@ -14,12 +15,9 @@ import { callOffPickup, mailRider } from './mails';
 import { bookingNumber, findBooking, isCurrent, lockBookings, type BookingKey } from './records';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
-type StatusChange = Pick<BookingRow, 'status' | 'reason'>;
+type StatusChange = Pick<typeof bookings.$inferInsert, 'status' | 'reason' | 'cause'>;
 
-const UNANSWERED: StatusChange = {
-  status: 'rejected',
-  reason: 'Nobody was able to confirm this ride in time.',
-};
+const UNANSWERED: StatusChange = { status: 'rejected', cause: 'unanswered' };
 
 const NO_RIDER = {
   userId: null,
@@ -28,6 +26,7 @@ const NO_RIDER = {
   pickupStop: '',
   dropOffStop: '',
   reason: null,
+  cause: null,
 };
 
 /** `decide` sees the booking under its lock, and gives null to leave it as it is. */
@@ -55,7 +54,7 @@ export function cancelBooking(services: Services, key: Required<BookingKey>): Pr
   return changeStatus(services, key, row => {
     if (row.status === 'cancelled' || row.status === 'rejected') return null;
     if (!isOpenTaxiBusBooking(row, services.clock.now()))
-      throw new ApiError(409, 'pickup_passed', 'The pick-up time has passed.');
+      throw new ApiError(409, 'pickup_passed', t('taxiBus.refusal.pickupPassed'));
 
     return { status: 'cancelled', reason: null };
   });
@@ -74,11 +73,11 @@ async function answer(
       throw new ApiError(
         409,
         'already_answered',
-        `${bookingNumber(number)} is already ${status}, so your answer was not saved.`,
+        t('taxiBus.refusal.alreadyAnswered', { number: bookingNumber(number), status }),
       );
     }
     if (change.status === 'confirmed' && services.clock.now() >= taxiBusAnswerDue(pickupAt))
-      throw new ApiError(409, 'answer_too_late', 'It is too late to confirm this request.');
+      throw new ApiError(409, 'answer_too_late', t('taxiBus.refusal.answerTooLate'));
 
     return change;
   });

@@ -24,7 +24,10 @@ export const taxiBusBookings = pgTable(
     passengers: integer().notNull(),
     bike: boolean().notNull(),
     status: text({ enum: ['requested', 'confirmed', 'rejected', 'cancelled'] }).notNull(),
+    /** As staff typed it. */
     reason: text(),
+    /** Why the server itself ended the booking. Each reader gets it in their own language. */
+    cause: text({ enum: ['unanswered', 'runCancelled', 'pickupSkipped', 'dropOffSkipped'] }),
     tripId: text().notNull(),
     line: text().notNull(),
     pickupStop: text().notNull(),
@@ -41,7 +44,7 @@ export const taxiBusBookings = pgTable(
       .where(sql`status = 'requested'`),
     check(
       'taxibus_bookings_reason',
-      sql`status = 'cancelled' or (reason is not null) = (status = 'rejected')`,
+      sql`status = 'cancelled' or (coalesce(reason, cause) is not null) = (status = 'rejected')`,
     ),
   ],
 );

@@ -1,4 +1,4 @@
-import { chatBodySchema } from '@halto/contract';
+import { chatBodySchema, t } from '@halto/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { IconButton, Row, TextField } from '../../../components/ui';
@@ -18,9 +18,9 @@ export function Composer({ draft, onChangeDraft, onSend }: ComposerProps): React
   return (
     <Row style={styles.composer}>
       <TextField
-        label="Message"
+        label={t('chat.composer.label')}
         hideLabel
-        placeholder="Write a message"
+        placeholder={t('chat.composer.placeholder')}
         multiline
         value={draft}
         onChangeText={onChangeDraft}
@@ -29,7 +29,7 @@ export function Composer({ draft, onChangeDraft, onSend }: ComposerProps): React
       />
       <IconButton
         icon={SendHorizontal}
-        label="Send"
+        label={t('chat.composer.send')}
         color="onFill"
         disabled={error !== undefined}
         onPress={onSend}

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,8 +20,14 @@ interface MessageRowProps extends UnsentActions {
 }
 
 function describeState(item: ThreadItem): string {
-  if ('failure' in item) return item.failure ? `Not sent. ${item.failure}` : 'Sending…';
-  return dotted(formatTime(item.sentAt), item.sender === 'user' && item.delivered && 'Delivered');
+  if ('failure' in item)
+    return item.failure
+      ? t('chat.message.notSent', { reason: item.failure })
+      : t('chat.message.sending');
+  return dotted(
+    formatTime(item.sentAt),
+    item.sender === 'user' && item.delivered && t('chat.message.delivered'),
+  );
 }
 
 function newDay(item: ThreadItem, previous: ThreadItem | undefined): string | null {
@@ -53,7 +60,7 @@ export const MessageRow = memo(function MessageRow({
       )}
       <Summary
         standalone
-        sentence={`${isOwn ? 'You' : 'Service'}: ${item.body} (${state})`}
+        sentence={t(`chat.message.from.${item.sender}`, { body: item.body, state })}
         style={[styles.side, isOwn && styles.ownSide]}
       >
         <View style={[styles.bubble, isOwn && styles.ownBubble, hasFailed && styles.failedBubble]}>
@@ -72,8 +79,12 @@ export const MessageRow = memo(function MessageRow({
       </Summary>
       {hasFailed && (
         <Row gap="xxs" style={styles.failedActions}>
-          <Button label="Discard" variant="dangerLink" onPress={() => onDiscard(item)} />
-          <Button label="Send again" variant="link" onPress={onRetry} />
+          <Button
+            label={t('chat.message.discard')}
+            variant="dangerLink"
+            onPress={() => onDiscard(item)}
+          />
+          <Button label={t('chat.message.sendAgain')} variant="link" onPress={onRetry} />
         </Row>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -13,9 +14,9 @@ import { ChatScreenView } from './ChatScreen.view';
 
 async function confirmAndDiscard(message: Unsent): Promise<void> {
   const isSure = await confirm({
-    title: 'Discard this message?',
-    confirmLabel: 'Yes, discard it',
-    cancelLabel: 'Keep it',
+    title: t('chat.discard.question'),
+    confirmLabel: t('chat.discard.confirm'),
+    cancelLabel: t('chat.discard.keep'),
     destructive: true,
   });
   if (isSure) dropUnsent([message]);
@@ -37,7 +38,7 @@ export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
       access={isOffered ? ridersAccess : 'notOffered'}
       thread={thread}
       unsent={unsent}
-      failure={failure && (failure.noConnection ? 'No connection.' : failure.message)}
+      failure={failure && (failure.noConnection ? t('chat.message.noConnection') : failure.message)}
       earlierError={earlier.error}
       draft={draft}
       onChangeDraft={setDraft}

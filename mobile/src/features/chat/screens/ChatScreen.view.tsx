@@ -1,4 +1,4 @@
-import type { ChatPage } from '@halto/contract';
+import { t, type ChatPage } from '@halto/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useMemo, type ReactElement } from 'react';
@@ -24,23 +24,25 @@ interface ChatScreenViewProps extends ComposerProps, UnsentActions {
   onBack: () => void;
 }
 
-const NOT_OFFERED = {
-  icon: MessageCircleOff,
-  tone: 'neutral',
-  title: 'Chat is not offered',
-  message: 'This region has no service chat. Please contact your transport company directly.',
-} as const;
+const notOffered = () =>
+  ({
+    icon: MessageCircleOff,
+    tone: 'neutral',
+    title: t('chat.notOffered.title'),
+    message: t('chat.notOffered.message'),
+  }) as const;
 
-const INVITATION = {
-  icon: MessageCircle,
-  title: 'How can we help?',
-  message: 'Ask about a journey, a ticket or a booking. Our service team answers here.',
-};
+const invitation = () =>
+  ({
+    icon: MessageCircle,
+    title: t('chat.invitation.title'),
+    message: t('chat.invitation.message'),
+  }) as const;
 
 function Footer(props: ChatScreenViewProps): ReactElement {
-  if (props.access === 'notOffered') return <Banner {...NOT_OFFERED} />;
+  if (props.access === 'notOffered') return <Banner {...notOffered()} />;
   if (props.access === 'signedOut')
-    return <Button label="Sign in to write" onPress={props.onSignIn} />;
+    return <Button label={t('chat.signIn')} onPress={props.onSignIn} />;
   return <Composer {...props} />;
 }
 
@@ -59,7 +61,7 @@ export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
 
   return (
     <Screen
-      title="Service chat"
+      title={t('chat.title')}
       onBack={onBack}
       scroll={false}
       footer={!isClosed && <Footer {...props} />}
@@ -71,11 +73,11 @@ export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
         </View>
       )}
       <View style={[styles.fill, isEmpty && styles.empty]}>
-        {isEmpty && <EmptyState {...(isClosed ? NOT_OFFERED : INVITATION)} />}
+        {isEmpty && <EmptyState {...(isClosed ? notOffered() : invitation())} />}
         {items.length > 0 && <Thread {...props} items={items} />}
         <View collapsable={false} aria-live="polite" style={styles.typing}>
           {thread.data?.agentTyping && !thread.error && (
-            <Badge tone="primary" label="Service is typing…" />
+            <Badge tone="primary" label={t('chat.typing')} />
           )}
         </View>
       </View>

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@halto/contract';
+import { t, type ChatMessage } from '@halto/contract';
 import type { Push } from '../../../device';
 import { navigationRef } from '../../../navigation';
 import { createStoredStore } from '../../../store';
@@ -35,5 +35,5 @@ export function announce(push: Push | null, reply: ChatMessage): void {
   const isInChat = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Chat';
 
   if (noteKnown(reply) && !isInChat)
-    void Promise.allSettled([push?.show({ title: 'Halto service', body: reply.body })]);
+    void Promise.allSettled([push?.show({ title: t('chat.notificationTitle'), body: reply.body })]);
 }

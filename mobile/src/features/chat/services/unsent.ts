@@ -1,4 +1,4 @@
-import { chatApi, chatBodySchema } from '@halto/contract';
+import { chatApi, chatBodySchema, t } from '@halto/contract';
 import { call, createSender, refresh } from '../../../api';
 import { createStoredStore } from '../../../store';
 import { randomUuid } from '../../../utils/randomUuid';
@@ -12,9 +12,7 @@ export const useUnsent = createStoredStore<{ draft: string; unsent: Unsent[] }>(
   initial: { draft: '', unsent: [] },
   owner: 'account',
   signOutWarning: ({ draft, unsent }) =>
-    draft.trim() || unsent.length > 0
-      ? 'A chat message has not been sent, and will be lost.'
-      : null,
+    draft.trim() || unsent.length > 0 ? t('chat.signOutWarning') : null,
 });
 
 export function setDraft(draft: string): void {

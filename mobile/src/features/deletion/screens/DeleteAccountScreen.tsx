@@ -1,4 +1,4 @@
-import { deletionApi } from '@halto/contract';
+import { deletionApi, t } from '@halto/contract';
 import { useEffect, type ReactElement } from 'react';
 import { refresh, useAction, useApiQuery } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -18,10 +18,10 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   async function confirmAndDelete(): Promise<void> {
     const isSure = await confirm({
-      title: 'Delete your account?',
-      message: 'This cannot be undone.',
-      confirmLabel: 'Yes, delete it',
-      cancelLabel: 'Keep my account',
+      title: t('deletion.confirm.question'),
+      message: t('deletion.confirm.warning'),
+      confirmLabel: t('deletion.confirm.delete'),
+      cancelLabel: t('deletion.confirm.keep'),
       destructive: true,
     });
     if (isSure) deleting.run();

@@ -1,4 +1,4 @@
-import { isCarBookingUnderWay, type CarBooking, type DeletionPreview } from '@halto/contract';
+import { isCarBookingUnderWay, t, type CarBooking, type DeletionPreview } from '@halto/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { ApiError, Remote } from '../../../api';
 import { ErrorBanner, QueryState } from '../../../components/common';
-import { Banner, Button, Screen, Text } from '../../../components/ui';
+import { Banner, Button, Screen, Sentence, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { FactList, type Fact } from '../components/FactList';
 import { consequencesOf } from '../utils/consequences';
@@ -34,22 +34,16 @@ const ICONS = {
   checkIn: Timer,
 };
 
-const NOTHING_OPEN: Fact = {
-  icon: CircleCheck,
-  title: 'Nothing is open',
-  text: 'You have no valid tickets, monthly ticket, bookings or unbilled trips.',
-};
-
-const DATA: Fact[] = [
+const dataFacts = (): Fact[] => [
   {
     icon: Trash,
-    title: 'Removed',
-    text: 'Your profile, preferences, favourites, payment methods, linked accounts, trips, bookings, chat and sign-ins.',
+    title: t('deletion.screen.removed.title'),
+    text: t('deletion.screen.removed.text'),
   },
   {
     icon: Archive,
-    title: 'Kept, as the law requires',
-    text: 'Tickets and payments, without your name, address or places.',
+    title: t('deletion.screen.kept.title'),
+    text: t('deletion.screen.kept.text'),
   },
 ];
 
@@ -59,7 +53,15 @@ function openMatters(preview: DeletionPreview, now: Date): Fact[] {
     title,
     text: outcome,
   }));
-  return facts.length > 0 ? facts : [NOTHING_OPEN];
+  if (facts.length > 0) return facts;
+
+  return [
+    {
+      icon: CircleCheck,
+      title: t('deletion.screen.nothingOpen.title'),
+      text: t('deletion.screen.nothingOpen.text'),
+    },
+  ];
 }
 
 function CarInTheWay({
@@ -69,16 +71,11 @@ function CarInTheWay({
 }): ReactElement {
   const message =
     status === 'started'
-      ? `Return the ${car.name} first.`
-      : `Wait until ${operator} has answered your booking of the ${car.name}.`;
+      ? t('deletion.screen.returnCar', { car: car.name })
+      : t('deletion.screen.awaitOperator', { operator, car: car.name });
 
   return (
-    <Banner
-      tone="warning"
-      icon={CarFront}
-      title="You cannot delete your account yet"
-      message={message}
-    />
+    <Banner tone="warning" icon={CarFront} title={t('deletion.screen.notYet')} message={message} />
   );
 }
 
@@ -91,7 +88,7 @@ export function DeleteAccountScreenView(props: DeleteAccountScreenViewProps): Re
     <>
       <ErrorBanner error={deleting.error} />
       <Button
-        label="Delete my account"
+        label={t('deletion.screen.delete')}
         variant="danger"
         disabled={carInTheWay !== undefined || preview.error !== null}
         busy={deleting.pending || preview.fetching}
@@ -101,25 +98,27 @@ export function DeleteAccountScreenView(props: DeleteAccountScreenViewProps): Re
   );
 
   return (
-    <Screen title="Delete account" onBack={onBack} footer={footer}>
+    <Screen title={t('deletion.screen.title')} onBack={onBack} footer={footer}>
       <Text style={styles.introduction}>
-        This deletes the account of <Text variant="strong">{email}</Text> for good. You can go on
-        using Halto as a guest.
+        <Sentence
+          text="deletion.screen.introduction"
+          parts={{ email: <Text variant="strong">{email}</Text> }}
+        />
       </Text>
       {carInTheWay && <CarInTheWay booking={carInTheWay} />}
       {isPaymentWaiting && (
         <Banner
           tone="warning"
           icon={Hourglass}
-          title="A payment is still being confirmed"
-          message="If you delete your account before that is done, you lose what you paid."
+          title={t('deletion.screen.paymentWaiting.title')}
+          message={t('deletion.screen.paymentWaiting.text')}
         />
       )}
       <QueryState query={preview} asOf={null}>
         {data => (
           <>
-            <FactList title="Tickets and bookings" facts={openMatters(data, now)} />
-            <FactList title="Your data" facts={DATA} />
+            <FactList title={t('deletion.screen.openMatters')} facts={openMatters(data, now)} />
+            <FactList title={t('deletion.screen.data')} facts={dataFacts()} />
           </>
         )}
       </QueryState>

@@ -1,10 +1,10 @@
-import type { Region } from '@halto/contract';
+import { t, type Region } from '@halto/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Card, Icon, List, ListRow, Screen, Section, Text } from '../../../components/ui';
 import { FactList } from '../components/FactList';
-import { LINKED, NOT_LINKED } from '../utils/privacyFacts';
+import { linkedFacts, unlinkedFacts } from '../utils/privacyFacts';
 import { styles } from './PrivacyScreen.styles';
 
 interface PrivacyScreenViewProps {
@@ -19,17 +19,15 @@ export function PrivacyScreenView({
   onBack,
 }: PrivacyScreenViewProps): ReactElement {
   return (
-    <Screen title="Privacy" onBack={onBack}>
+    <Screen title={t('deletion.privacy.title')} onBack={onBack}>
       <Card tone="primary" style={styles.promise}>
         <Icon source={ShieldCheck} color="primary" />
-        <Text style={styles.promiseText}>
-          Nothing is linked to a guest. If you have an account, you can delete it at any time.
-        </Text>
+        <Text style={styles.promiseText}>{t('deletion.privacy.promise')}</Text>
       </Card>
-      <FactList title="Linked to your account" facts={LINKED} />
-      <FactList title="Not linked to you" facts={NOT_LINKED} />
+      <FactList title={t('deletion.privacy.linked')} facts={linkedFacts()} />
+      <FactList title={t('deletion.privacy.notLinked')} facts={unlinkedFacts()} />
       {credits.length > 0 && (
-        <Section title="Data in this app comes from">
+        <Section title={t('deletion.privacy.credits')}>
           <List>
             {credits.map(({ name, url }, index) => (
               <ListRow

@@ -2,10 +2,11 @@ import {
   cancellationCost,
   formatMonth,
   isCarBookingUnderWay,
+  t,
   type CarBooking,
   type DeletionPreview,
 } from '@halto/contract';
-import { countOf, dotted, formatDayTime, formatMoney } from '../../../utils';
+import { dotted, formatDayTime, formatMoney } from '../../../utils';
 
 export interface Consequence {
   kind: 'ticket' | 'monthly' | 'car' | 'taxiBus' | 'checkIn';
@@ -26,8 +27,8 @@ function ofTickets({ validTickets }: DeletionPreview): Consequence | null {
 
   return {
     kind: 'ticket',
-    title: countOf(validTickets, 'valid ticket'),
-    outcome: `You lose ${validTickets === 1 ? 'it' : 'them'}, with no refund.`,
+    title: t('deletion.consequence.tickets.title', { count: validTickets }),
+    outcome: t('deletion.consequence.tickets.lost', { count: validTickets }),
   };
 }
 
@@ -37,11 +38,11 @@ function ofMonthlyTicket({ monthlyTicket }: DeletionPreview): Consequence | null
 
   return {
     kind: 'monthly',
-    title: 'Monthly ticket',
+    title: t('deletion.consequence.monthly.title'),
     outcome: sentences(
-      'It ends now.',
-      lostMonth && `You lose the rest of ${formatMonth(lostMonth)}, with no refund.`,
-      refundMonth && `Your payment for ${formatMonth(refundMonth)} will be refunded.`,
+      t('deletion.consequence.monthly.ends'),
+      lostMonth && t('deletion.consequence.monthly.lost', { month: formatMonth(lostMonth) }),
+      refundMonth && t('deletion.consequence.monthly.refund', { month: formatMonth(refundMonth) }),
     ),
   };
 }
@@ -49,13 +50,13 @@ function ofMonthlyTicket({ monthlyTicket }: DeletionPreview): Consequence | null
 function carOutcome(booking: CarBooking, now: Date): string {
   const { operator, operatorPhone, price } = booking;
   if (!booking.linked)
-    return `It stays booked, as Halto is not linked to that ${operator} account. To cancel it, call ${unbroken(operatorPhone)}.`;
+    return t('deletion.consequence.car.stays', { operator, phone: unbroken(operatorPhone) });
 
   const cost = cancellationCost(booking, now);
-  if (!cost) return `It will be cancelled. ${operator} may charge a fee.`;
+  if (!cost) return t('deletion.consequence.car.unknownFee', { operator });
   return cost.feeCents > 0
-    ? `It will be cancelled, for a fee of ${formatMoney(cost.feeCents, price.currency)}.`
-    : 'It will be cancelled free of charge.';
+    ? t('deletion.consequence.car.fee', { fee: formatMoney(cost.feeCents, price.currency) })
+    : t('deletion.consequence.car.free');
 }
 
 function ofCarBookings({ carBookings }: DeletionPreview, now: Date): Consequence[] {
@@ -73,8 +74,8 @@ function ofTaxiBuses({ taxiBusBookings }: DeletionPreview): Consequence | null {
 
   return {
     kind: 'taxiBus',
-    title: countOf(taxiBusBookings, 'taxi-bus booking'),
-    outcome: `${taxiBusBookings === 1 ? 'It' : 'They'} will be cancelled.`,
+    title: t('deletion.consequence.taxiBus.title', { count: taxiBusBookings }),
+    outcome: t('deletion.consequence.taxiBus.cancelled', { count: taxiBusBookings }),
   };
 }
 
@@ -85,13 +86,16 @@ function ofCheckIns({ checkIn }: DeletionPreview): Consequence | null {
 
   return {
     kind: 'checkIn',
-    title: trips > 0 ? countOf(trips, 'unbilled trip') : 'Unpaid trips',
+    title:
+      trips > 0
+        ? t('deletion.consequence.checkIn.title', { count: trips })
+        : t('deletion.consequence.checkIn.unpaid'),
     outcome: sentences(
-      isCheckedIn && 'Your current trip ends at its last known stop.',
+      isCheckedIn && t('deletion.consequence.checkIn.ends'),
       dueCents > 0 && currency
-        ? `You will be charged ${formatMoney(dueCents, currency)} now.`
-        : 'There is nothing to pay.',
-      disputedTrips > 0 && 'Disputed trips are not charged.',
+        ? t('deletion.consequence.checkIn.charge', { amount: formatMoney(dueCents, currency) })
+        : t('deletion.consequence.checkIn.nothingDue'),
+      disputedTrips > 0 && t('deletion.consequence.checkIn.disputed'),
     ),
   };
 }

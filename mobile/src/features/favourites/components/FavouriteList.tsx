@@ -1,4 +1,4 @@
-import { favouriteName, type Favourite } from '@halto/contract';
+import { favouriteName, t, type Favourite } from '@halto/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
@@ -38,7 +38,7 @@ function Details({
     <>
       <Text variant="caption">{describePlaces(favourite)}</Text>
       {overflow > 0 && favourite.userId === null && (
-        <Badge quiet tone="warning" icon={Smartphone} label="On this phone only" />
+        <Badge quiet tone="warning" icon={Smartphone} label={t('favourites.list.phoneOnly')} />
       )}
     </>
   );
@@ -84,7 +84,7 @@ export function FavouriteList({
             {onEdit && (
               <IconButton
                 icon={Pencil}
-                label={`Edit ${favouriteName(favourite)}`}
+                label={t('favourites.list.edit', { name: favouriteName(favourite) })}
                 color="textSecondary"
                 onPress={() => onEdit(favourite)}
                 style={styles.edit}

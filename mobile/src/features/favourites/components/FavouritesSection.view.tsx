@@ -1,10 +1,9 @@
-import type { Favourite } from '@halto/contract';
+import { t, type Favourite } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ComponentType, ReactElement } from 'react';
 import { QueryState } from '../../../components/common';
 import { List, ListRow, Section } from '../../../components/ui';
 import type { Favourites } from '../hooks/useFavourites';
-import { NO_FAVOURITES } from '../utils/words';
 import { FavouriteList, type LiveRowProps } from './FavouriteList';
 
 /** More would push the nearby stops out of reach. */
@@ -25,11 +24,15 @@ export function FavouritesSectionView({
   onShowAll,
 }: FavouritesSectionViewProps): ReactElement {
   const isUnread = account !== null && account.data === undefined;
-  const label = all.length > MOST_ON_HOME ? `Show all ${all.length}` : 'Edit';
-  const action = { label, 'aria-label': `${label} favourites`, onPress: onShowAll };
+  const total = all.length;
+  const [label, spokenLabel] =
+    total > MOST_ON_HOME
+      ? [t('favourites.home.showAll', { total }), t('favourites.home.showAllSpoken', { total })]
+      : [t('common.edit'), t('favourites.home.editSpoken')];
+  const action = { label, 'aria-label': spokenLabel, onPress: onShowAll };
 
   return (
-    <Section title="Favourites" action={all.length > 0 ? action : undefined}>
+    <Section title={t('favourites.title')} action={all.length > 0 ? action : undefined}>
       {isUnread && <QueryState query={account} compact />}
       {all.length > 0 && (
         <FavouriteList
@@ -41,7 +44,11 @@ export function FavouritesSectionView({
       )}
       {all.length === 0 && !isUnread && (
         <List>
-          <ListRow icon={Star} title={NO_FAVOURITES.title} subtitle={NO_FAVOURITES.message} />
+          <ListRow
+            icon={Star}
+            title={t('favourites.none.title')}
+            subtitle={t('favourites.none.message')}
+          />
         </List>
       )}
     </Section>

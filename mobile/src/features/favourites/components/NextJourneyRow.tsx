@@ -2,9 +2,9 @@ import {
   expectedDeparture,
   favouriteName,
   isRide,
+  t,
   type Favourite,
   type Journey,
-  type Leg,
 } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -15,6 +15,7 @@ import { useNow } from '../../../hooks';
 import { spacing } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 import {
+  aloud,
   describeCancelledRun,
   describeCountdown,
   describeStreetLeg,
@@ -22,7 +23,6 @@ import {
   formatTime,
   otherDay,
   punctualityOf,
-  spoken,
 } from '../../../utils';
 import type { NextJourney } from '../hooks/useNextJourney';
 import { describePlaces } from '../utils/words';
@@ -30,18 +30,25 @@ import { describePlaces } from '../utils/words';
 function describeLeaving(journey: Journey, now: Date): string {
   const day = otherDay(journey.departAt, now);
   const time = formatTime(journey.departAt);
-  return describeCountdown(journey, now) ?? (day ? `${day} ${time}` : `Leave at ${time}`);
+  return (
+    describeCountdown(journey, now) ??
+    (day ? `${day} ${time}` : t('favourites.next.leaveAt', { time }))
+  );
 }
 
-/** "08:15, 3 min late, from Theater". */
-function describeBoarding(ride: Leg): { words: string; isLate: boolean } {
+/** "08:15, 3 min late, from Theater", or the walk if there is no ride. */
+function describeStart({ legs }: Journey): { words: string; isLate: boolean } {
+  const ride = legs.find(isRide);
+  if (!ride) return { words: describeStreetLeg(legs[0]), isLate: false };
+
   const time = formatTime(expectedDeparture(ride));
+  const stop = ride.from.name;
   const timing = punctualityOf(ride);
   if (!timing || timing.onArrival || timing.tone === 'good')
-    return { words: `${time} from ${ride.from.name}`, isLate: false };
+    return { words: t('favourites.next.boarding', { time, stop }), isLate: false };
 
   return {
-    words: `${time}, ${timing.words}, from ${ride.from.name}`,
+    words: t('favourites.next.boardingDelayed', { time, delay: timing.words, stop }),
     isLate: timing.tone === 'danger',
   };
 }
@@ -56,8 +63,10 @@ function troubleOf({ journey, cancelled }: NextJourney): string | undefined {
     .flatMap((ride, index) => {
       const timing = punctualityOf(ride);
       if (timing?.tone !== 'danger') return [];
-      if (timing.onArrival) return `${formatLine(ride)} arrives ${timing.words}`;
-      return index > 0 ? `${formatLine(ride)} is ${timing.words}` : [];
+
+      const late = { line: formatLine(ride), delay: timing.words };
+      if (timing.onArrival) return t('favourites.next.arrivesLate', late);
+      return index > 0 ? t('favourites.next.leavesLate', late) : [];
     })
     .at(0);
 }
@@ -70,26 +79,24 @@ interface NextJourneyRowProps {
 
 export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps): ReactElement {
   const styles = useStyles();
-  const { legs } = next.journey;
-  const ride = legs.find(isRide);
+  const now = useNow(60_000);
+  const ride = next.journey.legs.find(isRide);
   const name = favouriteName(favourite);
-  const leaving = describeLeaving(next.journey, useNow(60_000));
-  const first = ride
-    ? describeBoarding(ride)
-    : { words: describeStreetLeg(legs[0]), isLate: false };
+  const leaving = describeLeaving(next.journey, now);
+  const first = describeStart(next.journey);
   const trouble = troubleOf(next);
 
   return (
     <Touchable onPress={onPress} pressedStyle={styles.pressed}>
       <Summary
-        sentence={spoken(
+        sentence={aloud(() => [
           name,
           describePlaces(favourite),
-          trouble,
-          leaving,
+          troubleOf(next),
+          describeLeaving(next.journey, now),
           ride && formatLine(ride),
-          first.words,
-        )}
+          describeStart(next.journey).words,
+        ])}
         style={styles.row}
       >
         <Icon source={Star} color="primary" />

@@ -1,12 +1,6 @@
-import { isSamePlace, type ListedPlace, type Place } from '@halto/contract';
+import { isSamePlace, t, type ListedPlace, type Place } from '@halto/contract';
 import { isMyLocation, withLastingId } from '../../../utils';
 import { useFavourites } from './useFavourites';
-
-const CATEGORIES: Record<Place['kind'], string> = {
-  stop: 'Stop',
-  address: 'Address',
-  poi: 'Place',
-};
 
 /** Each place of the favourites once, newest first. Its favourite's label tells it from namesakes. */
 export function useFavouritePlaces(): ListedPlace[] {
@@ -17,7 +11,7 @@ export function useFavouritePlaces(): ListedPlace[] {
     .filter(({ place }, at, all) => all.findIndex(other => isSamePlace(other.place, place)) === at)
     .map(({ place, label }) => ({
       ...withLastingId(place),
-      category: CATEGORIES[place.kind],
+      category: t(`favourites.placeKind.${place.kind}`),
       locality: label || null,
       lines: [],
       distanceMetres: null,

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { useState } from 'react';
 import { useUnsavedText } from '../../../hooks/useUnsavedText';
 
@@ -11,7 +12,7 @@ interface LabelForm {
 /** The name being typed, which is not thrown away without a question. */
 export function useLabelForm(savedLabel: string): LabelForm {
   const [label, setLabel] = useState(savedLabel);
-  const finish = useUnsavedText(label.trim() !== savedLabel, 'Leave without saving?');
+  const finish = useUnsavedText(label.trim() !== savedLabel, t('favourites.form.leave'));
 
   return { label, setLabel, finish };
 }

@@ -1,4 +1,4 @@
-import type { Favourite, Place } from '@halto/contract';
+import { t, type Favourite, type Place } from '@halto/contract';
 import { showToast } from '../../../components/ui';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
@@ -17,8 +17,8 @@ export function usePlanFavourite(): (favourite: Favourite) => Promise<void> {
     if (!navigation.isFocused()) return null;
     if (found) return myLocation(found);
 
-    showToast('Your location is not available. Search for where you are.');
-    return pickPlace({ title: 'I am at' });
+    showToast(t('favourites.noPosition.advice'));
+    return pickPlace({ title: t('favourites.noPosition.title') });
   }
 
   return async favourite => {

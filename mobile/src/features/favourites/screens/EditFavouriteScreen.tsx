@@ -1,4 +1,4 @@
-import { favouriteName } from '@halto/contract';
+import { favouriteName, t } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -20,16 +20,16 @@ export function EditFavouriteScreen({
 
   const save = useAction(() => renameFavourite(favourite, label.trim()), {
     signedIn,
-    onSuccess: () => finish('Favourite saved'),
+    onSuccess: () => finish(t('favourites.form.saved')),
   });
   const remove = useAction(() => deleteFavourite(favourite), {
     signedIn,
-    onSuccess: () => finish('Favourite deleted'),
+    onSuccess: () => finish(t('favourites.form.deleted')),
   });
 
   async function askToDelete(): Promise<void> {
-    const title = `Delete “${favouriteName(favourite)}”?`;
-    if (!(await confirm({ title, confirmLabel: 'Delete', destructive: true }))) return;
+    const title = t('favourites.form.deleteQuestion', { name: favouriteName(favourite) });
+    if (!(await confirm({ title, confirmLabel: t('common.delete'), destructive: true }))) return;
 
     save.reset();
     remove.run();
@@ -37,7 +37,7 @@ export function EditFavouriteScreen({
 
   return (
     <FavouriteFormScreenView
-      title="Edit favourite"
+      title={t('favourites.form.editTitle')}
       favourite={favourite}
       label={label}
       error={save.error ?? remove.error}

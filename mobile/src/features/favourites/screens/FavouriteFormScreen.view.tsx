@@ -1,4 +1,4 @@
-import { MAX_FAVOURITE_LABEL_LENGTH, type Favourite } from '@halto/contract';
+import { MAX_FAVOURITE_LABEL_LENGTH, placeName, t, type Favourite } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import type { ApiError } from '../../../api';
@@ -28,14 +28,14 @@ function Places({ favourite }: { favourite: Favourite }): ReactElement {
   return (
     <>
       <List>
-        <KeyValueRow label="From" value={favourite.from.name} />
-        {favourite.via && <KeyValueRow label="Via" value={favourite.via.name} />}
-        <KeyValueRow label="To" value={favourite.to.name} />
+        <KeyValueRow label={t('favourites.form.from')} value={placeName(favourite.from)} />
+        {favourite.via && (
+          <KeyValueRow label={t('favourites.form.via')} value={placeName(favourite.via)} />
+        )}
+        <KeyValueRow label={t('favourites.form.to')} value={placeName(favourite.to)} />
       </List>
       {needsPosition(favourite) && (
-        <Text variant="caption">
-          “My location” is wherever you are when you tap the favourite. Your position is not saved.
-        </Text>
+        <Text variant="caption">{t('favourites.form.myLocationNote')}</Text>
       )}
     </>
   );
@@ -49,7 +49,7 @@ export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): Re
       <Screen
         title={title}
         onBack={onBack}
-        footer={<Button label="Show favourites" onPress={refusal.onShowAll} />}
+        footer={<Button label={t('favourites.form.showAll')} onPress={refusal.onShowAll} />}
       >
         <Banner tone="danger" icon={CircleAlert} message={refusal.message} />
         <Places favourite={favourite} />
@@ -64,14 +64,19 @@ export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): Re
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button label="Save" busy={save.pending} disabled={remove?.pending} onPress={save.run} />
+          <Button
+            label={t('common.save')}
+            busy={save.pending}
+            disabled={remove?.pending}
+            onPress={save.run}
+          />
         </>
       }
     >
       <TextField
-        label="Name"
-        hint={`Such as Work or Home, in up to ${MAX_FAVOURITE_LABEL_LENGTH} characters`}
-        placeholder={favourite.to.name}
+        label={t('favourites.form.name')}
+        hint={t('favourites.form.nameHint', { most: MAX_FAVOURITE_LABEL_LENGTH })}
+        placeholder={placeName(favourite.to)}
         value={label}
         onChangeText={onType}
         maxLength={MAX_FAVOURITE_LABEL_LENGTH}
@@ -82,7 +87,7 @@ export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): Re
       <Places favourite={favourite} />
       {remove && (
         <Button
-          label="Delete favourite"
+          label={t('favourites.form.delete')}
           variant="dangerLink"
           busy={remove.pending}
           disabled={save.pending}

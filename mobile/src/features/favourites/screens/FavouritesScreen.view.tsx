@@ -1,11 +1,10 @@
-import { MOST_FAVOURITES, type Favourite } from '@halto/contract';
+import { MOST_FAVOURITES, t, type Favourite } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { QueryState } from '../../../components/common';
 import { EmptyState, Screen } from '../../../components/ui';
 import { FavouriteList } from '../components/FavouriteList';
 import type { Favourites } from '../hooks/useFavourites';
-import { NO_FAVOURITES } from '../utils/words';
 
 interface FavouritesScreenViewProps extends Favourites {
   onPlan: (favourite: Favourite) => void;
@@ -20,13 +19,22 @@ export function FavouritesScreenView({
   ...list
 }: FavouritesScreenViewProps): ReactElement {
   const isComplete = account === null || account.data !== undefined;
-  const count = `${all.length - list.overflow} of ${MOST_FAVOURITES} saved`;
+  const count = t('favourites.list.saved', {
+    saved: all.length - list.overflow,
+    most: MOST_FAVOURITES,
+  });
 
   return (
-    <Screen title="Favourites" subtitle={isComplete ? count : undefined} onBack={onBack}>
+    <Screen title={t('favourites.title')} subtitle={isComplete ? count : undefined} onBack={onBack}>
       {account && <QueryState query={account} asOf={null} compact={all.length > 0} />}
       {all.length > 0 && <FavouriteList favourites={all} {...list} />}
-      {all.length === 0 && isComplete && <EmptyState icon={Star} {...NO_FAVOURITES} />}
+      {all.length === 0 && isComplete && (
+        <EmptyState
+          icon={Star}
+          title={t('favourites.none.title')}
+          message={t('favourites.none.message')}
+        />
+      )}
     </Screen>
   );
 }

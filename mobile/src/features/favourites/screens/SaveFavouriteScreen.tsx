@@ -1,4 +1,4 @@
-import { favouriteRefusal } from '@halto/contract';
+import { favouriteRefusal, t } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
@@ -20,7 +20,7 @@ export function SaveFavouriteScreen({
 
   const save = useAction(
     () => addFavourite({ ...favourite, label: label.trim(), userId: currentSession().userId }),
-    { signedIn: useAccountOwner() !== null, onSuccess: () => finish('Saved to your favourites') },
+    { signedIn: useAccountOwner() !== null, onSuccess: () => finish(t('favourites.form.added')) },
   );
 
   function showAll(): void {
@@ -30,7 +30,7 @@ export function SaveFavouriteScreen({
 
   return (
     <FavouriteFormScreenView
-      title="Save favourite"
+      title={t('favourites.form.saveTitle')}
       favourite={favourite}
       label={label}
       refusal={refusal && { message: refusal.message, onShowAll: showAll }}

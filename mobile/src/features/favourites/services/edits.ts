@@ -2,6 +2,7 @@ import {
   favouriteRefusal,
   FAVOURITES_CHANGED,
   favouritesApi,
+  t,
   type Favourite,
 } from '@halto/contract';
 import { ApiError, call, toApiError } from '../../../api';
@@ -54,7 +55,7 @@ export function renameFavourite(favourite: Favourite, label: string): Promise<vo
     if (!list.some(({ id }) => id === favourite.id)) {
       throw new ApiError('refused', {
         code: 'unknown_favourite',
-        message: 'This favourite has been deleted in the meantime.',
+        message: t('favourites.refusal.deleted'),
       });
     }
     return list.map(other => (other.id === favourite.id ? { ...other, label } : other));

@@ -1,6 +1,7 @@
 import {
   favouritesApi,
   favouritesMissingFrom,
+  t,
   withLabelsOf,
   type Favourite,
 } from '@halto/contract';
@@ -22,9 +23,7 @@ export const usePhoneFavourites = createStoredStore<PhoneFavourites>({
   leftovers: 'setAside',
   beforeWipe: setFavouritesAside,
   signOutWarning: ({ favourites }) =>
-    favourites.length > 0
-      ? 'Favourites that are on this phone only are hidden until you sign in here again.'
-      : null,
+    favourites.length > 0 ? t('favourites.signOutWarning') : null,
 });
 
 async function setFavouritesAside({ favourites, setAside }: PhoneFavourites): Promise<void> {

@@ -1,16 +1,16 @@
-import { MOST_FAVOURITES, type Favourite } from '@halto/contract';
-import { countOf } from '../../../utils';
-
-export const NO_FAVOURITES = {
-  title: 'No favourites yet',
-  message: 'Tap the star on a journey to keep it here.',
-};
+import { MOST_FAVOURITES, placeName, t, type Favourite } from '@halto/contract';
+import { describeRoute } from '../../../utils';
 
 export function describePlaces({ from, via, to }: Favourite): string {
-  return via ? `${from.name} to ${to.name} via ${via.name}` : `${from.name} to ${to.name}`;
+  return via
+    ? t('favourites.list.fromViaTo', {
+        from: placeName(from),
+        via: placeName(via),
+        to: placeName(to),
+      })
+    : describeRoute(from, to);
 }
 
 export function describeOverflow(count: number): string {
-  const stay = countOf(count, 'more stays', 'more stay');
-  return `Your account is full at ${MOST_FAVOURITES} favourites. ${stay} on this phone until there is room.`;
+  return t('favourites.list.overflow', { count, most: MOST_FAVOURITES });
 }

@@ -1,4 +1,4 @@
-import { shownTime, type TaxiBusBooking } from '@halto/contract';
+import { shownTime, t, type TaxiBusBooking } from '@halto/contract';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -29,13 +29,13 @@ export function RideCard(ride: RideCardProps): ReactElement {
       <ListRow
         icon={CircleDot}
         title={ride.pickupStop}
-        subtitle="Pick-up"
+        subtitle={t('taxiBus.ride.pickup')}
         trailing={<Time at={ride.pickupAt} />}
       />
       <ListRow
         icon={MapPin}
         title={ride.dropOffStop}
-        subtitle="Drop-off"
+        subtitle={t('taxiBus.ride.dropOff')}
         trailing={<Time at={shownTime(ride.dropOffAt, 'arrival')} />}
       />
     </List>

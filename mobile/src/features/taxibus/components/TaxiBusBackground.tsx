@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { useEffect, useRef } from 'react';
 import { showToast } from '../../../components/ui';
 import { isAnyOpen, savedBookings } from '../services/bookings';
@@ -14,7 +15,8 @@ export function TaxiBusBackground(): null {
   useEffect(() => {
     const confirmed = former.current?.filter(({ status }) => status === 'confirmed');
     const off = bookings?.find(({ id, reason }) => reason && confirmed?.some(one => one.id === id));
-    if (off) showToast(`Your taxi-bus from ${off.pickupStop} is cancelled: ${off.reason}`);
+    if (off?.reason)
+      showToast(t('taxiBus.calledOff', { stop: off.pickupStop, reason: off.reason }));
     former.current = bookings;
   }, [bookings]);
 

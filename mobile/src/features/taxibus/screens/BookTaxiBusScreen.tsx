@@ -1,6 +1,7 @@
 import {
   isRide,
   overlappingTaxiBusBooking,
+  t,
   taxiBusApi,
   taxiBusBookingFor,
   taxiBusRefusalFor,
@@ -40,7 +41,7 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
       onSuccess(booking) {
         void saveBooking(booking);
         if (navigation.isFocused()) openBooking(booking);
-        else showToast('Your taxi-bus is requested');
+        else showToast(t('taxiBus.news.requested'));
       },
       // The request may have arrived although its answer did not.
       onError: () => refresh(taxiBusApi.list),

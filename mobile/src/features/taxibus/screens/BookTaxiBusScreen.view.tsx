@@ -1,5 +1,6 @@
 import {
   MOST_TAXIBUS_PASSENGERS,
+  t,
   TAXIBUS_NOTICE_MINUTES,
   taxiBusDeadline,
   type Leg,
@@ -54,8 +55,8 @@ function obstacleOf(props: BookTaxiBusScreenViewProps, now: Date): ReactElement 
     return (
       <EmptyState
         icon={CarTaxiFront}
-        title="You have already asked for this ride"
-        action={{ label: 'Show booking', onPress: () => onOpenBooking(existing) }}
+        title={t('taxiBus.book.alreadyAsked')}
+        action={{ label: t('taxiBus.book.showBooking'), onPress: () => onOpenBooking(existing) }}
       />
     );
   }
@@ -64,8 +65,8 @@ function obstacleOf(props: BookTaxiBusScreenViewProps, now: Date): ReactElement 
       <EmptyState
         icon={CarTaxiFront}
         tone="neutral"
-        title="Taxi-bus booking is not offered in this app"
-        message="This ride runs only when booked. Please book it with its operator."
+        title={t('taxiBus.book.notOffered')}
+        message={t('taxiBus.book.bookElsewhere')}
       />
     );
   }
@@ -75,9 +76,9 @@ function obstacleOf(props: BookTaxiBusScreenViewProps, now: Date): ReactElement 
     <EmptyState
       icon={Clock}
       tone="warning"
-      title="Booking has closed"
-      message={`A taxi-bus must be booked at least ${TAXIBUS_NOTICE_MINUTES} minutes before pick-up.`}
-      action={{ label: 'Choose a later journey', onPress: onBack }}
+      title={t('taxiBus.book.closed')}
+      message={t('taxiBus.refusal.tooLate', { minutes: TAXIBUS_NOTICE_MINUTES })}
+      action={{ label: t('taxiBus.book.chooseLater'), onPress: onBack }}
     />
   );
 }
@@ -87,7 +88,7 @@ function PartyForm({ ride, party, onChange }: BookTaxiBusScreenViewProps): React
     <List>
       <Stepper
         icon={Users}
-        title="Passengers"
+        title={t('taxiBus.ride.passengers')}
         unit="passengers"
         value={party.passengers}
         min={1}
@@ -95,11 +96,11 @@ function PartyForm({ ride, party, onChange }: BookTaxiBusScreenViewProps): React
         onChange={passengers => onChange({ ...party, passengers })}
       />
       {ride.bikeAllowed === false ? (
-        <ListRow icon={Bike} title="This taxi-bus does not take bikes" />
+        <ListRow icon={Bike} title={t('taxiBus.book.noBikes')} />
       ) : (
         <ToggleRow
           icon={Bike}
-          title="Take a bike"
+          title={t('taxiBus.book.bike')}
           value={party.bike}
           onChange={bike => onChange({ ...party, bike })}
         />
@@ -116,12 +117,12 @@ export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactE
   const footer = (
     <>
       <ErrorBanner error={request.error} />
-      <Button label="Confirm" busy={request.pending} onPress={onConfirm} />
+      <Button label={t('taxiBus.book.confirm')} busy={request.pending} onPress={onConfirm} />
     </>
   );
 
   return (
-    <Screen title="Book taxi-bus" onBack={onBack} footer={obstacle ? null : footer}>
+    <Screen title={t('taxiBus.book.title')} onBack={onBack} footer={obstacle ? null : footer}>
       <RideCard
         line={ride.line ?? ''}
         pickupStop={ride.from.name}
@@ -129,24 +130,27 @@ export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactE
         dropOffStop={ride.to.name}
         dropOffAt={ride.plannedArr}
       />
-      {refusal && (
-        <Banner tone="danger" title="Your last request was turned down" message={refusal} />
-      )}
+      {refusal && <Banner tone="danger" title={t('taxiBus.book.turnedDown')} message={refusal} />}
       {obstacle ?? (
         <>
           {overlapping && (
             <Banner
               tone="warning"
-              title="You have another booking on this taxi-bus"
-              message={`It goes from ${overlapping.pickupStop} to ${overlapping.dropOffStop}, and stays until you cancel it.`}
+              title={t('taxiBus.book.overlap.title')}
+              message={t('taxiBus.book.overlap.message', {
+                from: overlapping.pickupStop,
+                to: overlapping.dropOffStop,
+              })}
             />
           )}
           <PartyForm {...props} />
           <Banner
             tone="primary"
             icon={Clock}
-            title={`Book by ${formatDeadline(taxiBusDeadline(ride.plannedDep), now)}`}
-            message="The service team then confirms your ride. A booking is not a ticket."
+            title={t('taxiBus.book.deadline', {
+              deadline: formatDeadline(taxiBusDeadline(ride.plannedDep), now),
+            })}
+            message={t('taxiBus.book.whatFollows')}
           />
         </>
       )}

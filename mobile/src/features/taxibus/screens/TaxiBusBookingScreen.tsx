@@ -1,4 +1,4 @@
-import { taxiBusApi } from '@halto/contract';
+import { t, taxiBusApi } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { call, useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -20,10 +20,10 @@ export function TaxiBusBookingScreen({
 
   async function askToCancel(): Promise<void> {
     const isSure = await confirm({
-      title: 'Cancel this booking?',
-      message: 'The taxi-bus will not pick you up.',
-      confirmLabel: 'Yes, cancel it',
-      cancelLabel: 'Keep booking',
+      title: t('taxiBus.cancel.question'),
+      message: t('taxiBus.cancel.outcome'),
+      confirmLabel: t('taxiBus.cancel.confirm'),
+      cancelLabel: t('taxiBus.cancel.keep'),
       destructive: true,
     });
     if (isSure) cancel.run();

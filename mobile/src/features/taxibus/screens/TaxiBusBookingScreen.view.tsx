@@ -1,4 +1,4 @@
-import { isOpenTaxiBusBooking, type TaxiBusBooking } from '@halto/contract';
+import { isOpenTaxiBusBooking, t, type TaxiBusBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import type { ApiError, Remote } from '../../../api';
 import { ErrorBanner, QueryState, StatusCard } from '../../../components/common';
@@ -15,21 +15,22 @@ interface TaxiBusBookingScreenViewProps {
 }
 
 function Details({ booking, now }: { booking: TaxiBusBooking; now: Date }): ReactElement {
-  const { label, ...look } = STATUS_LOOKS[booking.status];
-
   return (
     <>
       <StatusCard
-        {...look}
-        title={label}
+        {...STATUS_LOOKS[booking.status]}
+        title={t(`taxiBus.status.${booking.status}`)}
         reason={booking.reason}
         message={explainStatus(booking, now)}
       />
       <RideCard {...booking} />
       <List>
-        <KeyValueRow label="Passengers" value={String(booking.passengers)} />
-        <KeyValueRow label="Bike" value={booking.bike ? 'Yes' : 'No'} />
-        <KeyValueRow label="Booking number" value={booking.number} />
+        <KeyValueRow label={t('taxiBus.ride.passengers')} value={String(booking.passengers)} />
+        <KeyValueRow
+          label={t('taxiBus.booking.bike')}
+          value={booking.bike ? t('taxiBus.booking.withBike') : t('taxiBus.booking.withoutBike')}
+        />
+        <KeyValueRow label={t('taxiBus.booking.number')} value={booking.number} />
       </List>
     </>
   );
@@ -44,7 +45,7 @@ export function TaxiBusBookingScreenView(props: TaxiBusBookingScreenViewProps): 
     <>
       <ErrorBanner error={cancellation.error} />
       <Button
-        label="Cancel booking"
+        label={t('taxiBus.cancel.action')}
         variant="dangerLink"
         busy={cancellation.pending}
         onPress={onCancel}
@@ -53,7 +54,7 @@ export function TaxiBusBookingScreenView(props: TaxiBusBookingScreenViewProps): 
   );
 
   return (
-    <Screen title="Taxi-bus booking" onBack={onBack} footer={footer}>
+    <Screen title={t('taxiBus.booking.title')} onBack={onBack} footer={footer}>
       <QueryState query={booking} asOf={isOpen ? booking.updatedAt : null}>
         {data => <Details booking={data} now={now} />}
       </QueryState>

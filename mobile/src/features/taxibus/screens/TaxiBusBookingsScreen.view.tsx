@@ -1,4 +1,4 @@
-import { isOpenTaxiBusBooking, type TaxiBusBooking } from '@halto/contract';
+import { isOpenTaxiBusBooking, t, type TaxiBusBooking } from '@halto/contract';
 import { compareAsc } from 'date-fns/compareAsc';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import type { ReactElement } from 'react';
@@ -40,10 +40,13 @@ function Group({ title, bookings, onOpen }: GroupProps): ReactElement | null {
         {bookings.map(booking => (
           <ListRow
             key={booking.id}
-            title={`${booking.pickupStop} to ${booking.dropOffStop}`}
+            title={t('common.fromTo', { from: booking.pickupStop, to: booking.dropOffStop })}
             subtitle={
               <Row wrap style={styles.facts}>
-                <Badge {...STATUS_LOOKS[booking.status]} />
+                <Badge
+                  {...STATUS_LOOKS[booking.status]}
+                  label={t(`taxiBus.status.${booking.status}`)}
+                />
                 <Text variant="caption">
                   {dotted(formatDayTime(booking.pickupAt), booking.line)}
                 </Text>
@@ -69,16 +72,16 @@ export function TaxiBusBookingsScreenView(props: TaxiBusBookingsScreenViewProps)
   const canAge = bookings.some(booking => isOpenTaxiBusBooking(booking, now));
 
   return (
-    <Screen title="Taxi-bus bookings" onBack={onBack}>
+    <Screen title={t('taxiBus.list.title')} onBack={onBack}>
       <QueryState query={list} asOf={canAge ? list.updatedAt : null} />
-      <Group title="Coming up" bookings={coming} onOpen={onOpen} />
-      <Group title="Past" bookings={past} onOpen={onOpen} />
+      <Group title={t('taxiBus.list.coming')} bookings={coming} onOpen={onOpen} />
+      <Group title={t('taxiBus.list.past')} bookings={past} onOpen={onOpen} />
       {list.data?.bookings.length === 0 && (
         <EmptyState
           icon={CarTaxiFront}
-          title="No taxi-bus bookings"
-          message="When a journey includes a taxi-bus, you can book it from the results."
-          action={{ label: 'Plan a journey', onPress: onPlan }}
+          title={t('taxiBus.list.none')}
+          message={t('taxiBus.list.howToBook')}
+          action={{ label: t('taxiBus.list.plan'), onPress: onPlan }}
         />
       )}
     </Screen>

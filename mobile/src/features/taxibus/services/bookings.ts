@@ -1,4 +1,4 @@
-import { isOpenTaxiBusBooking, taxiBusApi, type TaxiBusBooking } from '@halto/contract';
+import { isOpenTaxiBusBooking, t, taxiBusApi, type TaxiBusBooking } from '@halto/contract';
 import { createMirror } from '../../../api/mirror';
 import { now } from '../../../store';
 
@@ -10,8 +10,7 @@ export const savedBookings = createMirror({
   version: 1,
   endpoint: taxiBusApi.list,
   request: {},
-  signOutWarning: ({ bookings }) =>
-    isAnyOpen(bookings) ? 'Your taxi-bus booking is not cancelled.' : null,
+  signOutWarning: ({ bookings }) => (isAnyOpen(bookings) ? t('taxiBus.signOutWarning') : null),
 });
 
 /** The server has the booking, so a full disk is no error. */
