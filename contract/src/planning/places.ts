@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { pointSchema, type Point } from '../geo';
+import { t } from '../language';
 import { queryBoundingBox, queryLatitude, queryLongitude } from '../query';
 import { modeSchema } from './preferences';
 
@@ -58,6 +59,15 @@ export const NEARBY_STOP_METRES = 1000;
 
 /** The name of a coordinate for which no better one is known. */
 export const UNNAMED_POINT = 'Point on the map';
+
+/** The name that marks a place as the rider's position, whatever the language. */
+export const MY_LOCATION = 'My location';
+
+/** The name to show of any place that may be the rider's position or a bare point. */
+export function placeName({ name }: Pick<Place, 'name'>): string {
+  if (name === MY_LOCATION) return t('common.myLocation');
+  return name === UNNAMED_POINT ? t('common.unnamedPoint') : name;
+}
 
 /** The id of a bare coordinate, which `from`, `via` and `to` take like any place id. */
 export function pointId({ lat, lon }: Point): string {

@@ -86,7 +86,6 @@ function checkFeatures(header: Uint8Array): void {
     if (field !== FILE_HEADER.requiredFeature) continue;
 
     const feature = pbf.readString();
-    if (!KNOWN_FEATURES.has(feature))
-      throw new MapFault(`uses "${feature}", which Halto cannot read`);
+    if (!KNOWN_FEATURES.has(feature)) throw new MapFault(`uses "${feature}", which cannot be read`);
   }
 }

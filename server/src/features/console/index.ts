@@ -3,6 +3,7 @@ import { csrf } from 'hono/csrf';
 import { secureHeaders } from 'hono/secure-headers';
 import type { Feature } from '../../feature';
 import type { Api } from '../../http/api';
+import { CONSOLE_PATH, isConsolePath } from '../../http/consolePath';
 import { answerErrors, toApiError } from '../../http/errors';
 import { serveAssets } from './assets';
 import { serveCheckIns } from './pages/checkIns';
@@ -14,14 +15,7 @@ import { serveTaxiBus } from './pages/taxiBus';
 import { serveThread } from './pages/thread';
 import { serveTickets } from './pages/tickets';
 import { closeSession, forgetExpiredSessions, signedInStaff } from './sessions';
-import {
-  CONSOLE_PATH,
-  createSite,
-  type ConsoleDeps,
-  type PageContext,
-  type Pages,
-  type Site,
-} from './site';
+import { createSite, type ConsoleDeps, type PageContext, type Pages, type Site } from './site';
 
 const [NONE, SELF] = [["'none'"], ["'self'"]];
 
@@ -82,8 +76,7 @@ function serveConsole({ pages: router }: Api, site: Site): void {
   const logAndAnswer = answerErrors(site.log);
   router.onError((error, context) => {
     const asJson = logAndAnswer(error, context);
-    const isConsole = `${context.req.path}/`.startsWith(`${CONSOLE_PATH}/`);
-    return isConsole ? errorPage(site, context, toApiError(error)) : asJson;
+    return isConsolePath(context.req.path) ? errorPage(site, context, toApiError(error)) : asJson;
   });
 }
 

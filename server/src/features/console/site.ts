@@ -1,5 +1,6 @@
 import type { Context, Hono } from 'hono';
 import type { Services } from '../../feature';
+import { CONSOLE_PATH } from '../../http/consolePath';
 import type { HttpEnvironment } from '../../http/environment';
 import type { Auth } from '../auth';
 import type { Chat } from '../chat';
@@ -8,8 +9,6 @@ import type { Payments } from '../payments';
 import type { Subscriptions } from '../subscriptions';
 import type { TaxiBus } from '../taxibus';
 import type { Tickets } from '../tickets';
-
-export const CONSOLE_PATH = '/console';
 
 export interface ConsoleDeps extends Services {
   auth: Auth;

@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 import type { ApiError } from '../../../errors';
-import { CONSOLE_PATH, type PageContext, type Site } from '../site';
+import { CONSOLE_PATH } from '../../../http/consolePath';
+import type { PageContext, Site } from '../site';
 import { render } from '../views/layout';
 import { heading } from '../views/parts';
 
