@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../../../test/api/standIn';
 import { renderApp, tap } from '../../../../../test/app';
 import { signInAsRider } from '../../../../../test/app/signInAsRider';
-import { rider } from '../../../../../test/fixtures';
+import { region, rider } from '../../../../../test/fixtures';
 
 async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -97,4 +97,36 @@ test('signing out with no connection revokes that token, and no other, later', a
   await phone.setOnline(true);
   await waitFor(() => expect([...api.sessions.keys()]).toEqual([phone.state.token]));
   expect(phone.state.token).not.toBe(token);
+});
+
+test("Account opens each of the publisher's pages, and sign-in the two that apply", async () => {
+  const { device } = await openAccount(false);
+  for (const page of [
+    'Imprint',
+    'Privacy policy',
+    'Terms and conditions',
+    'Accessibility statement',
+  ])
+    await tap(page);
+  expect(device.openUrl.mock.calls.flat()).toEqual(Object.values(region.links));
+
+  await tap('Sign in');
+  await tap('Terms and conditions', 'link');
+  expect(device.openUrl).toHaveBeenLastCalledWith(region.links.terms);
+  expect(screen.getAllByRole('link')).toHaveLength(2);
+
+  device.openUrl.mockRejectedValue(new Error('No browser'));
+  await tap('Privacy policy', 'link');
+  expect(await screen.findByText('This page could not be opened.')).toBeOnTheScreen();
+});
+
+test('a region from before there were links shows none', async () => {
+  await renderApp({ prepare: api => delete api.controls.region.links });
+  await tap('Account', 'tab');
+  await screen.findByText('Help');
+  expect(screen.queryByText('Legal')).toBeNull();
+
+  await tap('Sign in');
+  await screen.findByText('Send code');
+  expect(screen.queryByRole('link')).toBeNull();
 });

@@ -1,6 +1,12 @@
-import { isSamePlace, t, type ListedPlace, type Place } from '@halto/contract';
+import { isSamePlace, t, type ListedPlace, type Place, type TextKey } from '@halto/contract';
 import { isMyLocation, withLastingId } from '../../../utils';
 import { useFavourites } from './useFavourites';
+
+const CATEGORIES: Record<Place['kind'], TextKey> = {
+  stop: 'planning.category.stop',
+  address: 'planning.category.address',
+  poi: 'planning.category.place',
+};
 
 /** Each place of the favourites once, newest first. Its favourite's label tells it from namesakes. */
 export function useFavouritePlaces(): ListedPlace[] {
@@ -11,7 +17,7 @@ export function useFavouritePlaces(): ListedPlace[] {
     .filter(({ place }, at, all) => all.findIndex(other => isSamePlace(other.place, place)) === at)
     .map(({ place, label }) => ({
       ...withLastingId(place),
-      category: t(`favourites.placeKind.${place.kind}`),
+      category: t(CATEGORIES[place.kind]),
       locality: label || null,
       lines: [],
       distanceMetres: null,
