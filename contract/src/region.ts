@@ -3,6 +3,10 @@ import { instantSchema } from './basics';
 import { endpoint } from './endpoint';
 import { pointSchema } from './geo';
 
+/** The publisher's own pages, in the order in which the app lists them. */
+export const LEGAL_PAGES = ['imprint', 'privacy', 'terms', 'accessibility'] as const;
+export type LegalPage = (typeof LEGAL_PAGES)[number];
+
 export const regionSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
@@ -11,6 +15,8 @@ export const regionSchema = z.object({
   /** The timetable's first and last service day. */
   timetable: z.object({ firstDay: z.iso.date(), lastDay: z.iso.date() }),
   credits: z.array(z.object({ name: z.string(), url: z.string().nullable() })),
+  /** An https address for each page that there is. A region that an older app stored has none. */
+  links: z.partialRecord(z.enum(LEGAL_PAGES), z.string()).optional(),
   onSale: z.object({ tickets: z.boolean(), monthlyTicket: z.boolean(), checkIn: z.boolean() }),
   /** Both need staff to answer. */
   offered: z.object({ chat: z.boolean(), taxiBusBooking: z.boolean() }),

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { ContentfulStatusCode, UnofficialStatusCode } from 'hono/utils/http-status';
 
 /** A refusal, answered as `{code, message}`. The message is shown to the rider. */
@@ -17,5 +18,5 @@ export class SetupError extends Error {}
 
 /** Nobody reads this answer. Its status, which is nginx's, keeps it apart from faults in the log. */
 export function callerLeft(): ApiError {
-  return new ApiError(499 as UnofficialStatusCode, 'caller_left', 'The request was broken off.');
+  return new ApiError(499 as UnofficialStatusCode, 'caller_left', t('refusal.brokenOff'));
 }

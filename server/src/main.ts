@@ -1,4 +1,5 @@
 import { systemClock } from './clock';
+import { APP_NAME } from './language';
 import { runCommand, waitForStopSignal } from './lifecycle';
 import { createLog } from './log';
 import { startServer } from './server';
@@ -10,9 +11,9 @@ await runCommand(async () => {
 
   const server = await startServer({ settings, log, clock: systemClock, paymentProvider: null });
   const toldToStop = waitForStopSignal();
-  log.info({ url: server.url, metricsUrl: server.metricsUrl }, 'Halto is listening');
+  log.info({ url: server.url, metricsUrl: server.metricsUrl }, `${APP_NAME} is listening`);
 
   await toldToStop;
-  log.info('Halto is stopping');
+  log.info(`${APP_NAME} is stopping`);
   await server.close();
 });

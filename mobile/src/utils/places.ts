@@ -1,15 +1,15 @@
 import {
+  MY_LOCATION,
+  placeName,
   pointId,
   savedStopId,
   t,
-  UNNAMED_POINT,
   type Journey,
   type Place,
   type Point,
 } from '@halto/contract';
 
-// eslint-disable-next-line no-restricted-syntax -- It marks stored places, whatever the language.
-const MY_LOCATION = 'My location';
+export { placeName };
 
 /** A bare coordinate as a place to plan with. */
 export function placeAt({ lat, lon }: Point, name: string): Place {
@@ -22,12 +22,6 @@ export function myLocation(position: Point): Place {
 
 export function isMyLocation(place: Place): boolean {
   return place.name === MY_LOCATION;
-}
-
-/** The name to show of any place that may be the rider's position or a bare point. */
-export function placeName({ name }: Pick<Place, 'name'>): string {
-  if (name === MY_LOCATION) return t('common.myLocation');
-  return name === UNNAMED_POINT ? t('common.unnamedPoint') : name;
 }
 
 /** "Marktplatz to Rathaus". */

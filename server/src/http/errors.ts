@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@halto/contract';
+import { t, type ErrorBody } from '@halto/contract';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { z } from 'zod';
@@ -7,41 +7,40 @@ import { ApiError, callerLeft } from '../errors';
 import type { Log } from '../log';
 import type { HttpEnvironment } from './environment';
 
-export function invalidRequest({ issues: [issue] }: z.core.$ZodError): ApiError {
-  const field = issue.path.length > 0 ? `"${issue.path.join('.')}"` : 'The request';
-  const missing = issue.code === 'invalid_type' && issue.message.endsWith('undefined');
-  const message = missing
-    ? `${field} is missing.`
-    : `${field} is not valid. ${issue.message.replace(/\.?$/, '.')}`;
+function lacks(input: unknown, [key, ...rest]: PropertyKey[]): boolean {
+  if (key === undefined || typeof input !== 'object' || input === null) return input === undefined;
+  return lacks(Reflect.get(input, key), rest);
+}
 
-  return new ApiError(400, 'invalid_request', message);
+export function invalidRequest({ issues: [issue] }: z.core.$ZodError, input: unknown): ApiError {
+  const field = issue.path.join('.');
+  const fault = lacks(input, issue.path) ? 'refusal.missingField' : 'refusal.invalidField';
+  const cause = issue.message.replace(/\.?$/, '.');
+
+  return new ApiError(
+    400,
+    'invalid_request',
+    t(field ? fault : 'refusal.invalidRequest', { field, cause }),
+  );
 }
 
 /** What to tell the caller about anything that was thrown. */
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (refersToDeletedUser(error))
-    return new ApiError(401, 'signed_out', 'This account was deleted.');
+    return new ApiError(401, 'signed_out', t('refusal.accountDeleted'));
 
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(
       error.status,
       'invalid_request',
-      `${error.message || 'The request was refused'}.`,
+      error.message ? t('refusal.unreadable', { cause: error.message }) : t('refusal.refused'),
     );
   }
   if (isDatabaseOutage(error)) {
-    return new ApiError(
-      503,
-      'database_down',
-      'This is not available right now. Try again in a moment.',
-    );
+    return new ApiError(503, 'database_down', t('refusal.unavailable'));
   }
-  return new ApiError(
-    500,
-    'server_fault',
-    'Something went wrong on our side. Try again in a moment.',
-  );
+  return new ApiError(500, 'server_fault', t('refusal.fault'));
 }
 
 export function answerErrors(log: Log): ErrorHandler<HttpEnvironment> {

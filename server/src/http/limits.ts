@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
@@ -13,7 +14,7 @@ export function limitRate(callsPerMinute: number): MiddlewareHandler<HttpEnviron
   return async (context, next) => {
     await limiter.consume(context.var.client).catch(({ msBeforeNext }: RateLimiterRes) => {
       context.header('Retry-After', String(Math.ceil(msBeforeNext / 1000)));
-      throw new ApiError(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+      throw new ApiError(429, 'too_many_requests', t('refusal.tooManyRequests'));
     });
     await next();
   };
@@ -24,6 +25,6 @@ export const limitBody = bodyLimit({
   onError(context) {
     // The rest of the body is never read, so the connection cannot carry another request.
     context.header('Connection', 'close');
-    throw new ApiError(413, 'too_large', `A request may hold at most ${MAX_BODY_KILOBYTES} kB.`);
+    throw new ApiError(413, 'too_large', t('refusal.tooLarge', { most: MAX_BODY_KILOBYTES }));
   },
 });

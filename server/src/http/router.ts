@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import type { MiddlewareHandler } from 'hono';
 import { ApiError } from '../errors';
@@ -22,7 +23,8 @@ export function createRouter(services: Services): OpenAPIHono<HttpEnvironment> {
   const { settings, log } = services;
   const router = new OpenAPIHono<HttpEnvironment>({
     defaultHook(result): void {
-      if (!result.success) throw invalidRequest(result.error);
+      if (!result.success)
+        throw invalidRequest(result.error, 'data' in result ? result.data : null);
     },
   });
 
@@ -43,7 +45,7 @@ export function createRouter(services: Services): OpenAPIHono<HttpEnvironment> {
 
   router.onError(answerErrors(log));
   router.notFound(() => {
-    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
+    throw new ApiError(404, 'not_found', t('refusal.notFound'));
   });
   return router;
 }

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DEFAULT_LANGUAGE } from '@halto/contract';
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Clock } from '../clock';
 import type { Services } from '../feature';
+import { inLanguage } from '../language';
 import type { Log } from '../log';
 import type { CronJob, TaskHandler } from './tasks';
 
@@ -17,7 +19,8 @@ function observed({ name, run }: TaskHandler, { log, metrics }: JobDeps): Task {
     const timeJob = metrics.jobs.startTimer({ task: name });
 
     try {
-      await run(payload);
+      // The queue's connection may have been opened by a request, whose language it then carries.
+      await inLanguage(DEFAULT_LANGUAGE, () => run(payload));
       timeJob({ outcome: 'done' });
     } catch (error) {
       timeJob({ outcome: 'failed' });

@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import { emailSchema } from '@halto/contract';
 import { z } from 'zod';
 import { SetupError } from '../errors';
+import { APP_NAME } from '../language';
 import { carshareSettingsSchema } from './carshare';
 import { listSetting, secureUrlSetting, wholeNumberSetting } from './fields';
 
@@ -17,7 +18,7 @@ export const DEFAULT_PLANNER_WORKERS = Math.min(
 );
 
 const SECRET_KEY = 'must be 64 hex digits; `openssl rand -hex 32` makes one';
-const MAIL_FROM = 'must be a sender such as "Halto <halto@example.org>"';
+const MAIL_FROM = `must be a sender such as "${APP_NAME} <mail@example.org>"`;
 
 const staffEmail = z
   .string()

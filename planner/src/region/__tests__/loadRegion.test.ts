@@ -129,7 +129,24 @@ describe('region.json', () => {
     ]);
   });
 
+  test('takes links as people paste them', async () => {
+    const links = { imprint: ' HTTPS://Example.org/über uns ', terms: null };
+    expect((await loadWith({ links })).config.links).toEqual({
+      imprint: 'https://example.org/%C3%BCber%20uns',
+    });
+  });
+
+  test.each(['http://example.org', 'example.org/terms', 'javascript:alert(1)', '', 7])(
+    'refuses the link %j by name',
+    async terms => {
+      await expect(loadWith({ links: { terms } })).rejects.toThrow(
+        'region.json: "links.terms" is not valid. It must be an https address.',
+      );
+    },
+  );
+
   test.each([
+    [{ links: { agb: 'https://example.org' } }, 'region.json: "links.agb" is not a known key.'],
     [{ tarif: {} }, 'region.json: "tarif" is not a known key.'],
     [{ gbfs: [{ id: 'cars', kind: 'carshare' }] }, 'region.json: "gbfs[0].url" is missing.'],
     [
@@ -149,7 +166,7 @@ describe('region.json', () => {
 
   test('of any content is read or refused by name', async () => {
     const [dir, cacheDir] = [folderOf(town()), folderOf()];
-    const key = fc.constantFrom('name', 'realtime', 'gbfs', 'tariff', 'credits');
+    const key = fc.constantFrom('name', 'realtime', 'gbfs', 'tariff', 'credits', 'links');
 
     await fc.assert(
       fc.asyncProperty(

@@ -21,6 +21,7 @@ function describeRegion({ region, clock, settings, onSale }: RegionDeps): Region
     now: clock.now().toISOString(),
     timetable: { firstDay: region.firstDay, lastDay: region.lastDay },
     credits: region.credits,
+    links: region.config.links,
     onSale,
     offered: { chat: hasStaff, taxiBusBooking: hasStaff },
   };
