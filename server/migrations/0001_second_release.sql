@@ -17,5 +17,6 @@ ALTER TABLE "checkin_trips" ADD COLUMN "covered_by" text;--> statement-breakpoin
 ALTER TABLE "preferences" ADD COLUMN "long_distance" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD COLUMN "former_cents" integer;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD COLUMN "former_until" date;--> statement-breakpoint
+ALTER TABLE "taxibus_bookings" ADD COLUMN "cause" text;--> statement-breakpoint
 CREATE INDEX "checkin_trips_number" ON "checkin_trips" USING btree ("number");--> statement-breakpoint
-ALTER TABLE "taxibus_bookings" ADD CONSTRAINT "taxibus_bookings_reason" CHECK (status = 'cancelled' or (reason is not null) = (status = 'rejected'));
+ALTER TABLE "taxibus_bookings" ADD CONSTRAINT "taxibus_bookings_reason" CHECK (status = 'cancelled' or (coalesce(reason, cause) is not null) = (status = 'rejected'));
