@@ -3,6 +3,8 @@ import type { CarBooking } from './bookings';
 import { timePriceCents } from './carPrice';
 import { rentalMinutes } from './rentalTimes';
 
+const LATE_RETURN_HOURS = 3;
+
 export type CarAction = 'change' | 'extend' | 'cancel' | 'unlock' | 'lock' | 'return';
 
 export function carActions(
@@ -43,6 +45,19 @@ export function mayReportCarProblem(
 
   const hadCar = booking.status === 'confirmed' || booking.status === 'finished';
   return hadCar && now.getTime() < Date.parse(booking.returnAt) + millisecondsInDay;
+}
+
+/** An operator may report neither start nor return, and a late rider must still open the key safe. */
+export function mayNeedCarInstructions(
+  booking: Pick<CarBooking, 'status' | 'returnAt'>,
+  now: Date,
+): boolean {
+  if (booking.status === 'started') return true;
+
+  const stands = booking.status === 'confirming' || booking.status === 'confirmed';
+  return (
+    stands && now.getTime() < Date.parse(booking.returnAt) + LATE_RETURN_HOURS * millisecondsInHour
+  );
 }
 
 /** Such a booking needs the link, so neither the link nor the account can be removed. */

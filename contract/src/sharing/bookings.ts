@@ -37,7 +37,7 @@ export const carBookingSchema = rentalTimesSchema.extend({
   cancellation: cancellationTermsSchema.nullable(),
   remoteAccess: z.boolean(),
   doors: z.enum(['locked', 'unlocked']).nullable(),
-  /** Empty again once the booking has ended. */
+  /** Empty again once the rider can no longer need them. */
   instructions: z.array(carInstructionSchema).default([]),
   /** Null when the operator does not say, which is not the same as none. */
   damages: z.array(carDamageSchema).nullable().default(null),
@@ -69,7 +69,9 @@ const carOrderSchema = carChoiceSchema.extend({
 export type CarOrder = z.infer<typeof carOrderSchema>;
 
 const onceOnlyHeaders = z.object({
-  'idempotency-key': z.string().regex(/^[!-~]{8,200}$/, 'Use 8 to 200 visible characters.'),
+  'idempotency-key': z
+    .string()
+    .regex(/^[!-~]{8,200}$/, { error: () => t('carBooking.unusableKey') }),
 });
 
 const onBooking = {

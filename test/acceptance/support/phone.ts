@@ -53,9 +53,9 @@ export function phoneOf(page: Page) {
     /** Answers the open date-time picker, by the region's clock: '2027-01-08' and '14:30'. */
     async pickTime({ date, time }: { date?: string; time: string }) {
       const picker = page.locator('.picker');
-      if (date) await picker.getByLabel('Date').fill(date);
-      await picker.getByLabel('Time').fill(time);
-      await picker.getByRole('button', { name: 'Done' }).click();
+      if (date) await picker.locator('[type=date]').fill(date);
+      await picker.locator('[type=time]').fill(time);
+      await picker.locator('button.primary').click();
     },
   };
 }

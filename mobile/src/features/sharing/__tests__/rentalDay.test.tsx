@@ -38,6 +38,20 @@ test("the bar leads to the operator's instructions and the known damage, also wi
   expect(await screen.findByText('Bumper: scratch, about 10 cm')).toBeOnTheScreen();
 });
 
+test('a late rider whose rental was never reported as started still has the PIN', async () => {
+  await renderWith({
+    ...handover,
+    ...between('06:00', '07:45'),
+    status: 'confirmed',
+    remoteAccess: false,
+  });
+  await tap('Sharing', 'tab');
+  await tap(/^Past bookings/);
+  await tap(/^Renault Zoe, Ended/);
+
+  expect(await screen.findByLabelText('Key safe PIN, 4 8 2 1')).toBeOnTheScreen();
+});
+
 test('a report needs a kind and words, keeps them on a failure, and is retried under one key', async () => {
   const { api } = await renderWith({});
   await tap(/open booking$/);

@@ -66,7 +66,7 @@ function BookingFooter(props: MobilityDetailScreenViewProps): ReactElement {
       <Row wrap>
         {offersLink && (
           <Button
-            label={t('sharing.link.title')}
+            label={t('sharing.station.link')}
             variant="secondary"
             onPress={onLink}
             style={styles.action}

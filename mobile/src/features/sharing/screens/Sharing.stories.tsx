@@ -62,7 +62,8 @@ export const NoPositionYet: Story = {
   args: {
     nearby: {
       ...nearby,
-      near: { ...here, name: 'the centre of Lindach' },
+      near: { ...here, name: 'Lindach' },
+      isCentre: true,
       onLocate: action('locate'),
     },
   },

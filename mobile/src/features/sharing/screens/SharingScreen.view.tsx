@@ -84,8 +84,9 @@ function Bookings(props: SharingScreenViewProps): ReactElement | null {
           tone="warning"
           icon={Unlink}
           message={t('sharing.list.unchecked', { operator: unchecked.operator })}
-          action={{ label: t('sharing.list.link'), onPress: onLink }}
-        />
+        >
+          <Button label={t('sharing.link.again')} variant="secondary" compact onPress={onLink} />
+        </Banner>
       )}
       {drafts.map(saved => (
         <UnfinishedBooking key={saved.key} {...props} saved={saved} />

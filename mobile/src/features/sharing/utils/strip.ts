@@ -32,14 +32,16 @@ function floorOnClocks(time: number, unit: number): number {
   return time - (time % millisecondsInMinute) - (sinceMidnight % unit);
 }
 
-function labelAt(time: number, step: number, isLast: boolean): string {
+function labelAt(time: number, step: number, index: number): string {
+  // Five dates do not fit on a small phone.
+  if (step >= millisecondsInDay && index % 2 === 1) return '';
   // Noon names the right day even when the clocks change on the way.
   if (step >= millisecondsInDay)
     return formatInRegion(new Date(time + millisecondsInDay / 2), 'day');
 
   const hour = formatTime(new Date(time)).slice(0, 2);
   if (hour !== '00') return hour;
-  return isLast ? '24' : formatInRegion(new Date(time), 'weekday');
+  return index === STEPS ? '24' : formatInRegion(new Date(time), 'weekday');
 }
 
 /** Lays out a car's hours around the chosen times. `asked` is the search that gave `busyTimes`. */
@@ -63,7 +65,7 @@ export function layOutStrip(
 
   return {
     labels: Array.from({ length: STEPS + 1 }, (_, index) =>
-      labelAt(start + index * step, step, index === STEPS),
+      labelAt(start + index * step, step, index),
     ),
     known: stretch(
       Math.max(present, Date.parse(asked.pickUpAt) - millisecondsInDay),

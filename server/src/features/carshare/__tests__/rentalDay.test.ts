@@ -2,6 +2,7 @@ import { carBookingsApi, carOffersApi } from '@halto/contract';
 import { describe, expect, test } from 'vitest';
 import { COMPANY } from '../../../../../test/operator/company';
 import { linkAccount } from '../../../../../test/operator/consent';
+import { carBookings } from '../tables';
 import {
   at,
   bookedRider,
@@ -42,6 +43,20 @@ test("the operator's PIN, advice and known damage reach the rider, and neither m
 
   await rider.call(unlock, { params });
   expect((await rider.call(carBookingsApi.return, { params })).instructions).toEqual([]);
+});
+
+test('with no word of the return, the PIN stays for a late rider, and then goes', async () => {
+  const { rider, booking, params } = await bookedRider(during('08:00', '09:00'));
+
+  clock.set(new Date(at('09:20')));
+  expect((await rider.call(read, { params })).instructions).toEqual(booking.instructions);
+
+  clock.set(new Date(at('12:01')));
+  expect((await rider.call(list)).bookings[0].instructions).toEqual([]);
+  await server.runJobs();
+  expect(await server.db.select().from(carBookings)).toMatchObject([
+    { status: 'confirmed', sealedInstructions: null },
+  ]);
 });
 
 describe('a report', () => {

@@ -1,3 +1,4 @@
+import { mayNeedCarInstructions } from '@halto/contract';
 import { addDays, addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { users } from '../../../db/tables';
@@ -7,6 +8,7 @@ import { OperatorFault } from '../operator/CarshareOperator';
 import { carBookings, type BookingRow } from '../tables';
 import { holdsLease, type Lease } from './lease';
 import { mailAbout } from './mails';
+import { timesOf } from './queries';
 
 export type Changes = Partial<Omit<BookingRow, 'id' | 'leaseId'>>;
 
@@ -34,8 +36,10 @@ export async function saveChanges(
 ): Promise<Lease> {
   const now = context.clock.now();
   const endedAt = lease.endedAt ?? (ENDED.includes(changes.status ?? lease.status) ? now : null);
+  const changed = { ...lease, ...changes };
   // A code opens the key safe for the next customer too.
-  const saved = { ...changes, endedAt, ...(endedAt && { sealedInstructions: null }) };
+  const keepsCode = mayNeedCarInstructions({ ...changed, ...timesOf(changed) }, now);
+  const saved = { ...changes, endedAt, ...(!keepsCode && { sealedInstructions: null }) };
   const after = { ...lease, ...saved };
 
   await context.db.transaction(async transaction => {

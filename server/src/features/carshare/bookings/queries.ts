@@ -1,4 +1,10 @@
-import { isOpenCarBooking, MOST_LISTED_CAR_BOOKINGS, t, type CarBooking } from '@halto/contract';
+import {
+  isOpenCarBooking,
+  mayNeedCarInstructions,
+  MOST_LISTED_CAR_BOOKINGS,
+  t,
+  type CarBooking,
+} from '@halto/contract';
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { advisoryLock } from '../../../db/locks';
@@ -16,15 +22,17 @@ export function timesOf(row: BookingRow): Pick<CarBooking, 'pickUpAt' | 'returnA
 }
 
 export function toBooking(
-  { settings, secrets }: Services,
+  { settings, secrets, clock }: Services,
   row: BookingRow,
   hasLink: boolean,
 ): CarBooking {
   // A booking outlives the connection to its operator.
   const profile = settings.carshare?.feed === row.provider ? settings.carshare.profile : null;
   const canceller = row.cancelAskedAt ? 'rider' : 'operator';
-  const { access = [], advice = [] } =
-    unseal(secrets, 'car instructions', row.sealedInstructions) ?? {};
+  const sealed = mayNeedCarInstructions({ ...row, ...timesOf(row) }, clock.now())
+    ? row.sealedInstructions
+    : null;
+  const { access = [], advice = [] } = unseal(secrets, 'car instructions', sealed) ?? {};
 
   return {
     ...timesOf(row),

@@ -74,7 +74,9 @@ function News({ review }: { review: Review }): ReactElement | null {
 }
 
 function confirmLabel({ unanswered, problem, formerPrice }: Review): string {
-  if (unanswered || problem) return t('common.retry');
+  if (unanswered) return t('common.retry');
+  // In German, every button that places an order says that it costs money.
+  if (problem) return t('sharing.review.confirmAgain');
   return formerPrice ? t('sharing.review.confirmNewPrice') : t('sharing.review.confirm');
 }
 
