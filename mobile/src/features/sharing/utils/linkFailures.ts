@@ -73,14 +73,14 @@ export function describeLinkFailure(failure: LinkFailure, operator: string): Fai
   const usual = {
     icon: CircleAlert,
     title: t('sharing.linkFailure.usual'),
-    buttonLabel: t('common.retry'),
+    buttonLabel: t('sharing.label.tryAgain'),
   };
   if (typeof failure === 'string')
     return { ...usual, message: '', ...WORDINGS[failure]?.(operator) };
 
   if (failure.noConnection) {
     const message = t('sharing.linkFailure.offlineText');
-    return { ...usual, icon: WifiOff, title: t('sharing.label.noConnection'), message };
+    return { ...usual, icon: WifiOff, title: t('common.offline.title'), message };
   }
   return { ...usual, message: failure.message, ...WORDINGS[failure.code ?? '']?.(operator) };
 }

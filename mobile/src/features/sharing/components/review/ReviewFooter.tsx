@@ -37,9 +37,7 @@ function News({ review }: { review: Review }): ReactElement | null {
       <Banner
         tone="warning"
         icon={Hourglass}
-        title={
-          problem?.noConnection ? t('sharing.label.noConnection') : t('sharing.review.unanswered')
-        }
+        title={problem?.noConnection ? t('common.offline.title') : t('sharing.review.unanswered')}
         message={t('sharing.review.unansweredText')}
         action={{ label: t('sharing.label.call'), onPress: () => dial(phone) }}
       />
@@ -74,7 +72,7 @@ function News({ review }: { review: Review }): ReactElement | null {
 }
 
 function confirmLabel({ unanswered, problem, formerPrice }: Review): string {
-  if (unanswered) return t('common.retry');
+  if (unanswered) return t('sharing.label.tryAgain');
   // In German, every button that places an order says that it costs money.
   if (problem) return t('sharing.review.confirmAgain');
   return formerPrice ? t('sharing.review.confirmNewPrice') : t('sharing.review.confirm');
