@@ -1,4 +1,10 @@
-import { isOpenCarBooking, t, type CarBooking, type Leg } from '@halto/contract';
+import {
+  isOpenCarBooking,
+  mayNeedCarInstructions,
+  t,
+  type CarBooking,
+  type Leg,
+} from '@halto/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
@@ -94,7 +100,7 @@ function Details(props: KnownBookingProps): ReactElement {
       <BookedCar booking={booking} />
       {!hasBegun && <BookingCosts booking={booking} />}
       <BookingButtons {...props} />
-      {isOpen && <Instructions booking={booking} />}
+      {mayNeedCarInstructions(booking, now) && <Instructions booking={booking} />}
       {mayRemind && hasReminders && <LateAlertsNotice alerts="reminders" />}
       <BookingMenu {...props} onAllowReminders={couldRemind ? onAllowReminders : undefined} />
       {hasBegun && <BookingCosts booking={booking} />}
