@@ -18,6 +18,9 @@ test('the development panel drives the phone beside it', async ({ page }) => {
   await page.getByLabel('Offline', { exact: true }).uncheck();
   await expect(app.getByText('Campus', { exact: true })).toBeVisible();
 
+  await page.getByLabel('Theme').selectOption('dark');
+  await expect(app.getByRole('tablist')).toHaveCSS('background-color', 'rgb(26, 29, 36)');
+
   await page.getByLabel('Location permission').selectOption('denied');
   await expect(app.getByText('Nearby stops')).toBeHidden();
 });
