@@ -1,9 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DeviceContext, type Device } from '../../mobile/src/device';
 import type { Theme } from '../../mobile/src/theme/tokens';
-import { ThemeProvider } from '../../mobile/src/theme/useTheme';
+import { ThemeProvider, useTheme } from '../../mobile/src/theme/useTheme';
+
+/** Shows round a story that is less than a screen. */
+function Page({ children }: { children: ReactNode }): ReactElement {
+  return <View style={{ flex: 1, backgroundColor: useTheme().colors.page }}>{children}</View>;
+}
 
 /** What a view may count on. It has no navigation and no server. */
 export function StoryFrame({
@@ -19,7 +25,9 @@ export function StoryFrame({
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <DeviceContext value={device}>
-          <ThemeProvider scheme={scheme}>{children}</ThemeProvider>
+          <ThemeProvider scheme={scheme}>
+            <Page>{children}</Page>
+          </ThemeProvider>
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
