@@ -2,11 +2,24 @@ import { metresBetween, type Point } from '@halto/contract';
 import { tariffZoneOf, type LoadedRegion, type TripMade } from '@halto/planner';
 import { Trace } from '../../dev/browser/ride/Trace';
 import { nextCalls } from '../../planner/src/departures/nextCalls';
-import { EMPTY_OVERLAY, lineOf, readRun } from '../../planner/src/timetable/layout';
+import {
+  EMPTY_OVERLAY,
+  lineOf,
+  readRun,
+  type Call,
+  type Stop,
+  type TimetableLine,
+} from '../../planner/src/timetable/layout';
 import { shifted, unseen } from './receiver';
 
-const secondsPerFix = (metresPerSecond: number) =>
+const secondsPerFix = (metresPerSecond: number): number =>
   metresPerSecond > 0 && metresPerSecond < 2 ? 15 : 4;
+
+interface RunAhead {
+  tripId: string;
+  line: TimetableLine;
+  calls: (Call & Stop)[];
+}
 
 export interface RideOptions {
   lateSeconds?: number;
@@ -32,12 +45,12 @@ export class Outing {
     this.trace = new Trace(from, secondsPerFix);
   }
 
-  get now() {
+  get now(): number {
     return this.start + this.trace.last.second;
   }
 
   /** The next regional runs from a stop, each with its calls from there to the tariff's border. */
-  departures(group: { stops: number[] }, count: number) {
+  departures(group: { stops: number[] }, count: number): RunAhead[] {
     const { timetable, tariff } = this.region;
 
     return nextCalls(timetable, EMPTY_OVERLAY, group.stops, this.now + 120, count)
@@ -45,7 +58,7 @@ export class Outing {
         const calls = readRun(timetable, EMPTY_OVERLAY, leaving)
           .calls.slice(leaving.position)
           .map(call => ({ ...call, ...timetable.stops[call.stop] }))
-          .map(call => ({ ...call, zone: tariffZoneOf(tariff!, call.zone) }));
+          .map(call => ({ ...call, zone: tariff && tariffZoneOf(tariff, call.zone) }));
         const border = calls.findIndex(call => call.zone === null);
         const tripId = timetable.tripIds[timetable.runs.trip[leaving.run]];
         return {
@@ -58,7 +71,7 @@ export class Outing {
   }
 
   /** A phone that lies still gives few positions. */
-  stand(seconds: number) {
+  stand(seconds: number): void {
     const { trace } = this;
     const until = trace.last.second + seconds;
 
@@ -68,17 +81,17 @@ export class Outing {
     trace.wait(until - trace.last.second);
   }
 
-  walk(to: Point) {
+  walk(to: Point): void {
     this.trace.follow([to], 1.3);
   }
 
-  pointAway(metres: number) {
+  pointAway(metres: number): Point {
     const angle = this.random() * 2 * Math.PI;
     return shifted(this.trace.last, metres * Math.cos(angle), metres * Math.sin(angle));
   }
 
   /** By car or bike. A red light is as likely anywhere on the way as beside a stop. */
-  drive(way: Point[], metresPerSecond: number, lights = 0) {
+  drive(way: Point[], metresPerSecond: number, lights = 0): void {
     for (const point of way) {
       if (this.random() < lights)
         this.meetRedLight(point, metresPerSecond, 15 + this.random() * 45);
@@ -86,7 +99,7 @@ export class Outing {
     }
   }
 
-  ride({ line, calls }: ReturnType<Outing['departures']>[number], options: RideOptions = {}) {
+  ride({ line, calls }: RunAhead, options: RideOptions = {}): void {
     const { lateSeconds = 0, isUnseen } = options;
     const { passes = 0, lights = 0 } = line.mode === 'rail' ? {} : options;
     const [first, ...onward] = calls;
@@ -96,11 +109,11 @@ export class Outing {
     const made = {
       start: this.now * 1000,
       end: 0,
-      zones: [...new Set(calls.map(call => call.zone!))],
+      zones: [...new Set(calls.flatMap(call => call.zone ?? []))],
     };
 
     for (const call of onward) {
-      const moveOn = () => {
+      const moveOn = (): void => {
         const seconds = Math.max(20, call.plannedArrival + lateSeconds - this.now - 20);
         const needed = metresBetween(this.trace.last, call) / seconds;
         const pace = Math.min(line.mode === 'rail' ? 45 : 20, Math.max(8, needed));
@@ -119,7 +132,7 @@ export class Outing {
     this.rides.push(made);
   }
 
-  private meetRedLight(before: Point, metresPerSecond: number, seconds: number) {
+  private meetRedLight(before: Point, metresPerSecond: number, seconds: number): void {
     const { lat, lon } = this.trace.last;
     const share = this.random();
     const light = { lat: lat + (before.lat - lat) * share, lon: lon + (before.lon - lon) * share };

@@ -9,12 +9,12 @@ export function randomOuting(
   stops: StopDirectory,
   start: number,
   random: () => number,
-) {
+): { outing: Outing; delays: Record<string, number>; story: string } {
   const { groups } = region.timetable;
-  const between = (least: number, most: number) => least + random() * (most - least);
-  const oneOf = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
-  const served = groups.filter(group => group.callCount > 0 && stops.find(group.id)!.inArea);
-  const near = (metres: number) =>
+  const between = (least: number, most: number): number => least + random() * (most - least);
+  const oneOf = <Item>(items: Item[]): Item => items[Math.floor(random() * items.length)];
+  const served = groups.filter(group => group.callCount > 0 && stops.find(group.id)?.inArea);
+  const near = (metres: number): typeof groups =>
     served.filter(group => metresBetween(group, outing.trace.last) < metres);
 
   let here = oneOf(served);
@@ -43,7 +43,7 @@ export function randomOuting(
       },
     );
     delays[run.tripId] = Math.round(lateSeconds + between(-45, 45));
-    here = groups[calls.at(-1)!.group];
+    here = groups[calls[calls.length - 1].group];
     story.push(
       `${run.line.name}, ${Math.round(lateSeconds)} s late, ${calls.length - 1} stops to ${here.name}`,
     );

@@ -1,5 +1,6 @@
 import type { Point } from '@halto/contract';
 import type { Trace, Waypoint } from '../../dev/browser/ride/Trace';
+import type { Position } from '../../mobile/src/device/location';
 
 export type Move = (trace: Trace) => void;
 
@@ -7,7 +8,7 @@ export function shifted({ lat, lon }: Point, north: number, east = 0): Point {
   return { lat: lat + north / 111_195, lon: lon + east / 71_475 };
 }
 
-export function seededRandom(seed: number) {
+export function seededRandom(seed: number): () => number {
   let state = seed;
   return () => ((state = Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
 }
@@ -23,9 +24,13 @@ export function unseen(...moves: Move[]): Move {
 }
 
 /** Blurs each fix, and now and then loses it or its speed, or throws it far off. */
-export function noisyReceiver(seed: number, hasSpeed: boolean) {
+export function noisyReceiver(
+  seed: number,
+  hasSpeed: boolean,
+): (waypoint: Waypoint, mayFail?: boolean) => Position | null {
   const random = seededRandom(seed);
-  const blur = (deviation: number) => (random() + random() + random() - 1.5) * 2 * deviation;
+  const blur = (deviation: number): number =>
+    (random() + random() + random() - 1.5) * 2 * deviation;
 
   return (waypoint: Waypoint, mayFail = true) => {
     const luck = mayFail ? random() : 1;

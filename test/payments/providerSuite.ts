@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { deletionApi, subscriptionsApi } from '@halto/contract';
 import type { PaymentProvider } from '@halto/server';
-import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, assert, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import type { SignedInClient } from '../server/apiClient';
 import { subscribe, type Pay } from '../server/purchases';
 import { refundsDueTo } from '../server/sales';
 import { TEST_START } from '../server/testDay';
 import { startTestServer, type TestServer } from '../server/testServer';
+
+type ChargeRequest = Parameters<PaymentProvider['charge']>[0];
 
 /** A provider in its test mode, with the demo tariff as its price list. */
 interface Sandbox {
@@ -17,19 +20,21 @@ interface Sandbox {
 }
 
 /** What any payment provider must do, on its own and behind the real server. */
-export function describeProvider(name: string, { provider, pay, centsTaken }: Sandbox) {
+export function describeProvider(name: string, { provider, pay, centsTaken }: Sandbox): void {
   let takenBefore: number;
-  const taken = async () => (await centsTaken()) - takenBefore;
+  const taken = async (): Promise<number> => (await centsTaken()) - takenBefore;
 
   beforeEach(async () => {
     takenBefore = await centsTaken();
   });
 
-  async function newCharge(card: 'approving' | 'refusing' = 'approving') {
-    const { method } = (await provider.verify(await pay('enrolment', 1, card)))!;
+  async function newCharge(card: 'approving' | 'refusing' = 'approving'): Promise<ChargeRequest> {
+    const method = (await provider.verify(await pay('enrolment', 1, card)))?.method;
+    assert(method, 'An enrolment must store a payment method.');
+
     return {
       key: randomUUID(),
-      methodReference: method!.reference,
+      methodReference: method.reference,
       amountCents: 340,
       currency: 'EUR',
     };
@@ -98,7 +103,7 @@ export function describeProvider(name: string, { provider, pay, centsTaken }: Sa
   describe(`${name}, renewing a monthly ticket`, () => {
     let server: TestServer;
     const reallyCharge = provider.charge.bind(provider);
-    const lost = () => Promise.reject(new Error('The connection was lost.'));
+    const lost = (): Promise<never> => Promise.reject(new Error('The connection was lost.'));
 
     beforeAll(async () => {
       server = await startTestServer({ paymentProvider: provider });
@@ -106,7 +111,9 @@ export function describeProvider(name: string, { provider, pay, centsTaken }: Sa
     afterAll(() => server.close());
 
     /** The first attempt goes through `network`. Gives the rider, and that attempt's request. */
-    async function renewThrough(network: PaymentProvider['charge']) {
+    async function renewThrough(
+      network: PaymentProvider['charge'],
+    ): Promise<{ rider: SignedInClient; request: ChargeRequest }> {
       server.clock.set(TEST_START);
       const rider = await server.signIn();
       await subscribe(rider, pay, '2027-01-01');
@@ -122,7 +129,8 @@ export function describeProvider(name: string, { provider, pay, centsTaken }: Sa
       ['loses its answer', request => reallyCharge(request).then(lost)],
     ])('takes the money once when a charge %s', async (_, network) => {
       const { rider, request } = await renewThrough(network);
-      const read = async () => (await rider.call(subscriptionsApi.read)).subscription;
+      const read = async (): Promise<unknown> =>
+        (await rider.call(subscriptionsApi.read)).subscription;
       expect(await read()).toMatchObject({ lastPaidMonth: '2027-01-01', dueMonth: null });
 
       await server.runJobs();

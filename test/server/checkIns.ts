@@ -29,7 +29,7 @@ export async function sightingsOnTheWay(
 ): Promise<Sighting[]> {
   const { journeys } = await client.call(journeysApi.plan, { query: { from, to } });
   const [{ id }] = journeys
-    .filter(({ legs }) => isRide(legs[0]) && isRide(legs.at(-1)!))
+    .filter(({ legs }) => isRide(legs[0]) && isRide(legs[legs.length - 1]))
     .sort((a, b) => a.arriveAt.localeCompare(b.arriveAt));
   const { legs } = await client.call(journeysApi.read, { params: { id } });
 

@@ -254,7 +254,7 @@ test('follows a trip on that was stored in the first format', async () => {
   await move(stops.stadtpark, 10);
   await waitFor(() => expect(api.requests(checkInApi.report)).toHaveLength(1));
   const { state } = JSON.parse((await AsyncStorage.getItem('halto.followedTrip'))!);
-  for (const added of ['end', 'departure', 'ride']) delete state.trip.track[added];
+  for (const added of ['end', 'departure', 'ride']) state.trip.track[added] = undefined;
   await AsyncStorage.setItem('halto.followedTrip', JSON.stringify({ state, version: 1 }));
 
   await restart();

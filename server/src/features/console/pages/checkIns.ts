@@ -152,12 +152,12 @@ async function settleOrPropose(
 export function serveCheckIns(pages: Pages, site: Site): void {
   async function answer(
     context: PageContext,
-    act: (id: string) => Promise<Proposal | void>,
+    act: (id: string) => Promise<Proposal | undefined>,
   ): Promise<Response> {
     const id = idInPath(context);
     const outcome: Outcome = {};
 
-    const error = await refusalOf(async () => (outcome.proposal = (await act(id)) ?? undefined));
+    const error = await refusalOf(async () => (outcome.proposal = await act(id)));
     if (error) outcome.refused = { id, typed: await formField(context, 'stop'), error };
 
     if (error || outcome.proposal) return showDisputes(site, context, outcome);
@@ -168,5 +168,7 @@ export function serveCheckIns(pages: Pages, site: Site): void {
   pages.post(`${PATH}/:id/settle`, context =>
     answer(context, id => settleOrPropose(site, context, id)),
   );
-  pages.post(`${PATH}/:id/waive`, context => answer(context, id => site.checkIn.settle(id, null)));
+  pages.post(`${PATH}/:id/waive`, context =>
+    answer(context, id => site.checkIn.settle(id, null).then(() => undefined)),
+  );
 }
