@@ -9,6 +9,7 @@ import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { rider, stops } from '../../../../../test/fixtures';
 import { activeTripOf, tripOf } from '../../../../../test/fixtures/checkIns';
 import { now, signOut, signOutWarnings, startSession } from '../../../store';
+import { knownStops } from '../services/stopList';
 
 const BARCODE = 'Barcode: From Marktplatz';
 
@@ -200,8 +201,10 @@ test('reports a stop that the rider names as reached unseen', async () => {
     phone: { permission: 'always', position: stops.hauptbahnhof },
     prepare: standIn => (standIn.controls.checkIn.trips = [activeTripOf()]),
   });
+  await waitFor(() => expect(knownStops()).not.toEqual([]));
 
   await tap('Check out');
+  await screen.findByText('Does your trip end at Hauptbahnhof?');
   await tap('Yes, check out');
 
   await screen.findByLabelText(/Provisional/);
