@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { z } from 'zod';
+import { formatDate, t } from '../language';
 import { instantOnClocks } from './validity';
-import { formatDate } from '../language';
 
 export const LAST_DAY_TO_START_THIS_MONTH = 9;
 export const RENEWAL_DAYS_AHEAD = 5;
@@ -11,7 +11,7 @@ export const PRICE_NOTICE_DAYS = 30;
 /** A month is named by its first day, so months sort as text. */
 export const monthSchema = z.iso
   .date()
-  .endsWith('-01', 'Expected the first day of a month, such as 2027-02-01.');
+  .endsWith('-01', { error: () => t('subscription.refusal.notAMonth') });
 export type Month = z.infer<typeof monthSchema>;
 
 export function monthAt(instant: Date, timeZone: string): Month {

@@ -1,4 +1,4 @@
-import { methodInUse, type PaymentMethod } from '@halto/contract';
+import { methodInUse, t, type PaymentMethod } from '@halto/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/ui';
@@ -17,5 +17,7 @@ export function PaymentMethodRow({
   onPress,
 }: PaymentMethodRowProps): ReactElement {
   const subtitle = methods && (methodInUse(methods)?.label ?? whenNone);
-  return <ListRow icon={CreditCard} title="Payment method" subtitle={subtitle} onPress={onPress} />;
+  return (
+    <ListRow icon={CreditCard} title={t('payments.method')} subtitle={subtitle} onPress={onPress} />
+  );
 }

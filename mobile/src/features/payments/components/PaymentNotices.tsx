@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import TicketX from 'lucide-react-native/icons/ticket-x';
@@ -17,8 +18,8 @@ export function PaymentFailure({
     <Banner
       tone="danger"
       icon={CircleAlert}
-      title="Payment failed"
-      message={`${refusal} You have not been charged.`}
+      title={t('payments.failed.title')}
+      message={t('payments.failed.message', { reason: refusal })}
     />
   );
 }
@@ -28,8 +29,8 @@ export function PaymentWaiting(): ReactElement {
     <Banner
       tone="warning"
       icon={Clock}
-      title="Paid, and waiting for your ticket"
-      message="There is no need to pay again. It appears by itself as soon as Halto can be reached."
+      title={t('payments.waiting.title')}
+      message={t('payments.waiting.message')}
     />
   );
 }
@@ -39,8 +40,8 @@ export function SalesUnavailable(): ReactElement {
     <EmptyState
       icon={TicketX}
       tone="neutral"
-      title="Sales are not available"
-      message="Buy your ticket at a ticket office, from a machine or from the driver."
+      title={t('payments.notOnSale.title')}
+      message={t('payments.notOnSale.message')}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { Refund } from '@halto/contract';
+import { t, type Refund } from '@halto/contract';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/ui';
@@ -12,11 +12,11 @@ export function RefundsDue({ refunds }: { refunds: Refund[] }): ReactElement {
           key={id}
           tone="primary"
           icon={Undo2}
-          title={`${formatMoney(amountCents, currency)} is due back to you`}
+          title={t('payments.refund.title', { amount: formatMoney(amountCents, currency) })}
           message={
             boughtName
-              ? `Customer service refunds your payment for ${boughtName}.`
-              : 'You paid twice, or a payment fitted no order. Customer service refunds it.'
+              ? t('payments.refund.bought', { product: boughtName })
+              : t('payments.refund.unmatched')
           }
         />
       ))}

@@ -1,4 +1,4 @@
-import { ENROLMENT_PRODUCT, type PaymentMethod } from '@halto/contract';
+import { ENROLMENT_PRODUCT, t, type PaymentMethod } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm, showToast } from '../../../components/ui';
@@ -14,9 +14,6 @@ import {
 import { useWaitingReceipts } from '../services/receipts';
 import { PaymentMethodsScreenView } from './PaymentMethodsScreen.view';
 
-const LAST_METHOD_WARNING =
-  'Without a payment method you cannot check in, and a monthly ticket cannot renew.';
-
 export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods'>): ReactElement {
   const methods = usePaymentMethods();
   const isSignedIn = useUser() !== null;
@@ -24,12 +21,12 @@ export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods
 
   async function confirmAndRemove({ id, label, active }: PaymentMethod): Promise<void> {
     const isLast = active && !methods.data?.some(other => other.active && other.id !== id);
-    const message = isLast ? LAST_METHOD_WARNING : undefined;
+    const message = isLast ? t('payments.methods.lastWarning') : undefined;
 
     const question = {
-      title: `Remove ${label}?`,
+      title: t('payments.methods.removeQuestion', { method: label }),
       message,
-      confirmLabel: 'Remove',
+      confirmLabel: t('common.remove'),
       destructive: true,
     };
     if (await confirm(question)) await removePaymentMethod(id);

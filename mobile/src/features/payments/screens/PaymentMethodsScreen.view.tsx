@@ -1,4 +1,4 @@
-import { methodInUse, type PaymentMethod } from '@halto/contract';
+import { methodInUse, t, type PaymentMethod } from '@halto/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
@@ -41,15 +41,15 @@ function MethodState({
   if (!method.active)
     return (
       <Text variant="caption" color="danger">
-        Refused. Add it again to use it.
+        {t('payments.methods.refused')}
       </Text>
     );
   return isInUse ? (
     <Text variant="captionStrong" color="good">
-      In use
+      {t('payments.methods.inUse')}
     </Text>
   ) : (
-    <Text variant="caption">Spare</Text>
+    <Text variant="caption">{t('payments.methods.spare')}</Text>
   );
 }
 
@@ -61,8 +61,8 @@ function MethodList({
     return (
       <EmptyState
         icon={CreditCard}
-        title="No payment method yet"
-        message="Add one to check in and to renew a monthly ticket. Adding it costs nothing."
+        title={t('payments.methods.empty.title')}
+        message={t('payments.methods.empty.message')}
       />
     );
   }
@@ -79,7 +79,7 @@ function MethodList({
             trailing={
               <IconButton
                 icon={Trash}
-                label={`Remove ${method.label}`}
+                label={t('payments.methods.remove', { method: method.label })}
                 color="textSecondary"
                 onPress={() => onRemove(method)}
                 style={styles.remove}
@@ -89,8 +89,7 @@ function MethodList({
         ))}
       </List>
       <Text variant="caption" style={styles.note}>
-        Check-in trips and monthly renewals are charged to the method you added last. If that is
-        refused, a spare one takes over.
+        {t('payments.methods.order')}
       </Text>
     </>
   );
@@ -108,19 +107,18 @@ export function PaymentMethodsScreenView({
   const footer = isOnSale && (
     <>
       <PaymentFailure payment={payment} />
-      <Button label="Add a payment method" icon={Plus} busy={payment.pending} onPress={onAdd} />
+      <Button
+        label={t('payments.methods.add')}
+        icon={Plus}
+        busy={payment.pending}
+        onPress={onAdd}
+      />
     </>
   );
 
   return (
-    <Screen title="Payment methods" onBack={onBack} footer={footer}>
-      {isWaiting && (
-        <Banner
-          tone="warning"
-          icon={Clock}
-          message="Your new payment method appears as soon as Halto can be reached."
-        />
-      )}
+    <Screen title={t('payments.methods.title')} onBack={onBack} footer={footer}>
+      {isWaiting && <Banner tone="warning" icon={Clock} message={t('payments.methods.waiting')} />}
       {isOnSale || methods.data?.length ? (
         <QueryState query={methods} asOf={null}>
           {list => <MethodList methods={list} onRemove={onRemove} />}

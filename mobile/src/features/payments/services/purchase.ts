@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { ApiError } from '../../../api';
 import type { Billing, PurchaseResult } from '../../../device';
 import { currentSession } from '../../../store';
@@ -12,11 +13,6 @@ interface Order {
 
 export type Sale<Bought> = Delivery<Bought> | Exclude<PurchaseResult, { outcome: 'paid' }>;
 
-const INTERRUPTED = {
-  code: 'payment_interrupted',
-  message: 'The payment was interrupted. If you were charged, your purchase will appear by itself.',
-};
-
 /** Opens the payment sheet, and hands its receipt to the server. */
 export async function purchase<Bought>(
   billing: Billing,
@@ -28,7 +24,10 @@ export async function purchase<Bought>(
 
   const result = await billing.purchase(productCode, passengers).catch(() => {
     void restorePurchases(billing);
-    throw new ApiError('failed', INTERRUPTED);
+    throw new ApiError('failed', {
+      code: 'payment_interrupted',
+      message: t('payments.interrupted'),
+    });
   });
   if (result.outcome !== 'paid') return result;
 

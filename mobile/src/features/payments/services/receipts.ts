@@ -2,6 +2,7 @@ import {
   kindOfProduct,
   paymentsApi,
   RECEIPT_REFUSALS,
+  t,
   type ProductKind,
   type ReceiptClaim,
 } from '@halto/contract';
@@ -30,9 +31,7 @@ const useReceiptStore = createStoredStore<{ receipts: SavedReceipt[] }>({
   owner: 'phone',
   leftovers: 'receipts',
   signOutWarning: ({ receipts }) =>
-    receipts.some(saved => isOwn(saved) && !saved.restored)
-      ? 'A payment is still being confirmed. It will be finished when you sign in here again.'
-      : null,
+    receipts.some(saved => isOwn(saved) && !saved.restored) ? t('payments.signOutWarning') : null,
 });
 
 const beingSent = new Set<string>();

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { Tone } from '../../../theme/tokens';
 
 interface Period {
@@ -17,8 +18,8 @@ export function hasBegun({ validFrom }: Period, now: Date): boolean {
 }
 
 export function periodStatus(period: Period, now: Date): { label: string; tone: Tone } {
-  if (hasExpired(period, now)) return { label: 'Expired', tone: 'neutral' };
+  if (hasExpired(period, now)) return { label: t('payments.period.expired'), tone: 'neutral' };
   return hasBegun(period, now)
-    ? { label: 'Valid', tone: 'good' }
-    : { label: 'Not yet valid', tone: 'warning' };
+    ? { label: t('payments.period.valid'), tone: 'good' }
+    : { label: t('payments.period.upcoming'), tone: 'warning' };
 }

@@ -1,4 +1,4 @@
-import { formatMonth, type Subscription } from '@halto/contract';
+import { formatMonth, t, type Subscription } from '@halto/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { ReactElement } from 'react';
 import { PassCard } from '../../../components/common/PassCard';
@@ -22,13 +22,16 @@ export function MonthCard({
   return (
     <PassCard
       title={subscription.productName}
-      subtitle={dotted(formatMonth(ticket.month), '1 passenger')}
+      subtitle={dotted(formatMonth(ticket.month), t('tickets.passengers', { count: 1 }))}
       status={periodStatus(ticket, now)}
       barcode={ticket.barcode}
       number={subscription.externalRef}
       facts={[
-        { label: 'First day', value: formatInRegion(ticket.validFrom, DAY_STYLE) },
-        { label: 'Last day', value: formatInRegion(subMinutes(ticket.validUntil, 1), DAY_STYLE) },
+        { label: t('subscription.firstDay'), value: formatInRegion(ticket.validFrom, DAY_STYLE) },
+        {
+          label: t('subscription.lastDay'),
+          value: formatInRegion(subMinutes(ticket.validUntil, 1), DAY_STYLE),
+        },
       ]}
     />
   );

@@ -1,4 +1,4 @@
-import { formatMonth, type Subscription } from '@halto/contract';
+import { formatMonth, t, type Subscription } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
@@ -30,8 +30,8 @@ export function RenewalNotice({
       <Banner
         tone="warning"
         icon={Clock}
-        title="No barcode for this month yet"
-        message="It appears once this phone is online and the renewal is confirmed."
+        title={t('subscription.renewal.noBarcode.title')}
+        message={t('subscription.renewal.noBarcode.message')}
       />
     );
   }
@@ -41,16 +41,18 @@ export function RenewalNotice({
       <Banner
         tone={ticket ? 'warning' : 'danger'}
         icon={CircleAlert}
-        title={`${formatMonth(dueMonth)} is not paid`}
+        title={t('subscription.renewal.unpaid', { month: formatMonth(dueMonth) })}
         message={
           ticket
-            ? `Your ticket for ${formatMonth(ticket.month)} stays valid.`
-            : 'Your barcode is hidden until the month is paid.'
+            ? t('subscription.renewal.staysValid', { month: formatMonth(ticket.month) })
+            : t('subscription.renewal.hidden')
         }
       >
         {onPay && (
           <Button
-            label={`Pay ${formatMoney(dueCents(subscription), currency)} now`}
+            label={t('subscription.renewal.pay', {
+              price: formatMoney(dueCents(subscription), currency),
+            })}
             variant="secondary"
             compact
             busy={payment.pending}

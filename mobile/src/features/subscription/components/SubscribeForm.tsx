@@ -2,6 +2,7 @@ import {
   formatMonth,
   LAST_DAY_TO_START_THIS_MONTH,
   RENEWAL_DAYS_AHEAD,
+  t,
   type Month,
   type SubscriptionOffer,
 } from '@halto/contract';
@@ -9,6 +10,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { LegalLinks } from '../../../components/common';
 import {
   Banner,
   Button,
@@ -55,51 +57,56 @@ export function SubscribeForm({
           {productName}
         </Text>
         <Text variant="display" tabular>
-          {price} <Text color="textSecondary">a month</Text>
+          {price} <Text color="textSecondary">{t('subscription.offer.priceUnit')}</Text>
         </Text>
       </Card>
 
-      <Section title="Start month">
+      <Section title={t('subscription.startMonth')}>
         <ChipGroup
-          label="Start month"
+          label={t('subscription.startMonth')}
           options={startMonths.map(month => ({ value: month, label: formatMonth(month) }))}
           value={startMonth}
           onChange={onChooseMonth}
         />
         <Text variant="caption">
           {startMonths.includes(currentMonth)
-            ? 'A month that has begun costs the full price.'
-            : `A ticket can start in the current month only until the ${LAST_DAY_TO_START_THIS_MONTH}th.`}
+            ? t('subscription.offer.fullPrice')
+            : t('subscription.offer.tooLate', { day: LAST_DAY_TO_START_THIS_MONTH })}
         </Text>
       </Section>
 
       <List>
-        <ListRow icon={CreditCard} title="Payment method" subtitle="You choose it when you pay." />
+        <ListRow
+          icon={CreditCard}
+          title={t('payments.method')}
+          subtitle={t('subscription.offer.chooseMethod')}
+        />
         <ListRow
           icon={RefreshCw}
-          title="Renews every month"
-          subtitle={`The same method is charged ${RENEWAL_DAYS_AHEAD} days ahead.`}
+          title={t('subscription.offer.renews')}
+          subtitle={t('subscription.offer.chargedAhead', { days: RENEWAL_DAYS_AHEAD })}
         />
         <ListRow
           icon={CalendarX}
-          title="Cancel at any time"
-          subtitle="It then ends with the month."
+          title={t('subscription.offer.cancelAnyTime')}
+          subtitle={t('subscription.offer.endsWithMonth')}
         />
       </List>
 
       {hasFailed && payment.refusal === null && !payment.pending && (
         <Banner
           tone="danger"
-          title="Payment failed"
-          message="Your monthly ticket has not started. Pay again to get its barcode."
+          title={t('payments.failed.title')}
+          message={t('subscription.offer.notStarted')}
         />
       )}
       <PaymentFailure payment={payment} />
       <Button
-        label={`Subscribe and pay ${price}`}
+        label={t('subscription.offer.subscribe', { price })}
         busy={payment.pending}
         onPress={() => onSubscribe(startMonth)}
       />
+      <LegalLinks />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { formatMonth, type PaymentMethod, type Subscription } from '@halto/contract';
+import { formatMonth, t, type PaymentMethod, type Subscription } from '@halto/contract';
 import type { ReactElement } from 'react';
 import type { ApiError } from '../../../api';
 import { ErrorBanner } from '../../../components/common';
@@ -27,18 +27,19 @@ export function SubscriptionDetails({
 }: SubscriptionControls & { subscription: Subscription }): ReactElement {
   const { status, startMonth, lastPaidMonth, priceCents, formerPrice, currency } = subscription;
   const lastPaid = formatMonth(lastPaidMonth ?? startMonth);
-  const monthly = (cents: number): string => `${formatMoney(cents, currency)} a month`;
+  const monthly = (cents: number): string =>
+    t('subscription.details.monthlyPrice', { price: formatMoney(cents, currency) });
 
   if (status === 'cancelling') {
     return (
       <>
         <Banner
-          title="Renewal cancelled"
-          message={`Your ticket is valid until the end of ${lastPaid}.`}
+          title={t('subscription.details.cancelled')}
+          message={t('subscription.details.validUntil', { month: lastPaid })}
         />
         <ErrorBanner error={changeError} />
         <Button
-          label={`Keep it for ${monthly(priceCents)}`}
+          label={t('subscription.details.resume', { price: formatMoney(priceCents, currency) })}
           variant="secondary"
           busy={isChanging}
           onPress={() => onResume(subscription)}
@@ -50,24 +51,27 @@ export function SubscriptionDetails({
   return (
     <>
       <List>
-        <KeyValueRow label="Price" value={monthly(formerPrice?.cents ?? priceCents)} />
+        <KeyValueRow
+          label={t('subscription.details.price')}
+          value={monthly(formerPrice?.cents ?? priceCents)}
+        />
         {formerPrice && (
           <KeyValueRow
-            label={`From ${formatMonth(formerPrice.until)}`}
+            label={t('subscription.details.priceFrom', { month: formatMonth(formerPrice.until) })}
             value={monthly(priceCents)}
           />
         )}
-        <KeyValueRow label="Start month" value={formatMonth(startMonth)} />
-        <KeyValueRow label="Last month paid" value={lastPaid} />
+        <KeyValueRow label={t('subscription.startMonth')} value={formatMonth(startMonth)} />
+        <KeyValueRow label={t('subscription.details.lastPaid')} value={lastPaid} />
         <PaymentMethodRow
           methods={methods}
-          whenNone="None. Add one so that the ticket can renew."
+          whenNone={t('subscription.details.noMethod')}
           onPress={onOpenMethods}
         />
       </List>
       <ErrorBanner error={changeError} />
       <Button
-        label="Cancel monthly ticket"
+        label={t('subscription.details.cancel')}
         variant="dangerLink"
         busy={isChanging}
         onPress={() => onCancel(subscription)}

@@ -2,6 +2,7 @@ import {
   MONTHLY_PRODUCT,
   paymentsApi,
   subscriptionsApi,
+  t,
   type Month,
   type Subscription,
 } from '@halto/contract';
@@ -24,10 +25,10 @@ import { MonthlyPanelView } from './MonthlyPanel.view';
 
 function confirmCancelling(subscription: Subscription): Promise<boolean> {
   return confirm({
-    title: 'Cancel your monthly ticket?',
+    title: t('subscription.cancelling.question'),
     message: cancelMessage(subscription),
-    confirmLabel: 'Yes, cancel it',
-    cancelLabel: 'Keep it',
+    confirmLabel: t('subscription.cancelling.confirm'),
+    cancelLabel: t('subscription.cancelling.keep'),
     destructive: true,
   });
 }

@@ -1,4 +1,4 @@
-import type { Subscription, SubscriptionOffer } from '@halto/contract';
+import { t, type Subscription, type SubscriptionOffer } from '@halto/contract';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
@@ -55,7 +55,7 @@ export function MonthlyPanelView(props: MonthlyPanelViewProps): ReactElement {
   return (
     <>
       <SavedCopyNotice
-        message="Your monthly ticket is saved on this phone."
+        message={t('subscription.savedCopy')}
         error={current.error}
         onSignIn={onSignIn}
       />

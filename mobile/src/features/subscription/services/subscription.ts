@@ -3,6 +3,7 @@ import {
   MONTHLY_PRODUCT,
   paymentsApi,
   subscriptionsApi,
+  t,
   type Month,
   type Subscription,
 } from '@halto/contract';
@@ -20,9 +21,7 @@ const mirror = createMirror({
   endpoint: subscriptionsApi.read,
   request: {},
   signOutWarning: ({ subscription }) =>
-    subscription && isRunning(subscription, now())
-      ? 'Your monthly ticket goes on, but you cannot show it on this phone until you sign in again.'
-      : null,
+    subscription && isRunning(subscription, now()) ? t('subscription.signOutWarning') : null,
 });
 
 export const { useSync: useSubscriptionSync, useAnswer: useSubscription } = mirror;
@@ -53,7 +52,7 @@ export async function subscribe(billing: Billing, startMonth: Month): Promise<Sa
   const ordered = await keep(await call(subscriptionsApi.order, { body: { startMonth } }));
   if (ordered.dueMonth) return pay(billing, ordered);
 
-  showToast(`${formatMonth(startMonth)} is paid already`);
+  showToast(t('subscription.paidAlready', { month: formatMonth(startMonth) }));
   return { outcome: 'delivered', bought: ordered };
 }
 

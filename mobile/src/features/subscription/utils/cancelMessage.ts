@@ -1,4 +1,4 @@
-import { formatMonth, monthAt, type Subscription } from '@halto/contract';
+import { formatMonth, monthAt, t, type Subscription } from '@halto/contract';
 import { now, regionTimeZone } from '../../../store';
 
 /** What cancelling now would do. */
@@ -7,7 +7,8 @@ export function cancelMessage({ tickets }: Subscription): string {
   const ahead = tickets.find(({ month }) => month > current);
 
   const end = tickets.some(({ month }) => month === current)
-    ? `It stays valid until the end of ${formatMonth(current)} and is not renewed.`
-    : 'It ends now, and nothing more is charged.';
-  return ahead ? `${end} Customer service will refund ${formatMonth(ahead.month)}.` : end;
+    ? t('subscription.cancelling.staysValid', { month: formatMonth(current) })
+    : t('subscription.cancelling.endsNow');
+  const refund = ahead && t('subscription.cancelling.refund', { month: formatMonth(ahead.month) });
+  return refund ? `${end} ${refund}` : end;
 }

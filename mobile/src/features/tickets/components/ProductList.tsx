@@ -1,4 +1,4 @@
-import type { TicketOffer, TicketProduct } from '@halto/contract';
+import { t, type TicketOffer, type TicketProduct } from '@halto/contract';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function ProductList({
   const styles = useStyles();
 
   return (
-    <List role="radiogroup" aria-label="Ticket">
+    <List role="radiogroup" aria-label={t('tickets.buy.product')}>
       {offer.products.map(product => {
         const { productCode, productName, validity, groupSize } = product;
         const isChosen = product === chosen;
@@ -43,7 +43,7 @@ export function ProductList({
               title={productName}
               subtitle={dotted(
                 formatValidity(validity),
-                groupSize !== null && `for up to ${groupSize}`,
+                groupSize !== null && t('tickets.buy.groupSize', { most: groupSize }),
               )}
               trailing={
                 <Text variant="heading" tabular>

@@ -1,7 +1,7 @@
-import type { Ticket } from '@halto/contract';
+import { t, type Ticket } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { PassCard } from '../../../components/common/PassCard';
-import { countOf, dotted, formatDayTime, formatZones } from '../../../utils';
+import { dotted, formatDayTime, formatZones } from '../../../utils';
 import { ticketStatus } from '../utils/ticketStatus';
 
 interface TicketCardProps {
@@ -12,14 +12,14 @@ interface TicketCardProps {
 
 export function TicketCard({ ticket, now, children }: TicketCardProps): ReactElement {
   const period = [
-    { label: 'Valid from', value: formatDayTime(ticket.validFrom) },
-    { label: 'Valid until', value: formatDayTime(ticket.validUntil) },
+    { label: t('tickets.validFrom'), value: formatDayTime(ticket.validFrom) },
+    { label: t('tickets.validUntil'), value: formatDayTime(ticket.validUntil) },
   ];
 
   return (
     <PassCard
       title={ticket.productName}
-      subtitle={dotted(formatZones(ticket), countOf(ticket.passengers, 'passenger'))}
+      subtitle={dotted(formatZones(ticket), t('tickets.passengers', { count: ticket.passengers }))}
       status={ticketStatus(ticket, now)}
       barcode={ticket.barcode}
       number={ticket.number}

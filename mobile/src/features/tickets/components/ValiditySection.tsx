@@ -1,14 +1,11 @@
-import { shownTime, type TicketOffer, type TicketOrder } from '@halto/contract';
+import { shownTime, t, type TicketOffer, type TicketOrder } from '@halto/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Banner, ChipGroup, KeyValueRow, List, Section, Text } from '../../../components/ui';
 import { formatDayTime, formatTime } from '../../../utils';
 import type { Choice } from '../utils/choice';
 
-const STARTS = [
-  { value: 'now', label: 'From now' },
-  { value: 'departure', label: 'From departure' },
-] as const;
+const STARTS = ['now', 'departure'] as const;
 
 interface ValiditySectionProps {
   choice: Choice;
@@ -16,16 +13,23 @@ interface ValiditySectionProps {
 }
 
 export function ValiditySection({ choice, onChoose }: ValiditySectionProps): ReactElement {
+  const starts = STARTS.map(value => ({ value, label: t(`tickets.validity.from.${value}`) }));
+
   return (
-    <Section title="Validity">
+    <Section title={t('tickets.validity.title')}>
       {choice.hasDeparted ? (
-        <Text variant="caption">The departure time has passed, so the ticket starts now.</Text>
+        <Text variant="caption">{t('tickets.validity.departed')}</Text>
       ) : (
-        <ChipGroup label="Start" options={STARTS} value={choice.start} onChange={onChoose} />
+        <ChipGroup
+          label={t('tickets.validity.start')}
+          options={starts}
+          value={choice.start}
+          onChange={onChoose}
+        />
       )}
       <List>
-        <KeyValueRow label="Valid from" value={formatDayTime(choice.validFrom)} />
-        <KeyValueRow label="Valid until" value={formatDayTime(choice.validUntil)} />
+        <KeyValueRow label={t('tickets.validFrom')} value={formatDayTime(choice.validFrom)} />
+        <KeyValueRow label={t('tickets.validUntil')} value={formatDayTime(choice.validUntil)} />
       </List>
     </Section>
   );
@@ -37,8 +41,11 @@ function OutlastedWarning({ validUntil, outlastedBy }: Choice): ReactElement | n
       <Banner
         tone="warning"
         icon={TriangleAlert}
-        title={`This ticket ends at ${formatTime(validUntil)}`}
-        message={`The ${outlastedBy.productName} lasts longer, until ${formatTime(outlastedBy.validUntil)}.`}
+        title={t('tickets.validity.endsAt', { time: formatTime(validUntil) })}
+        message={t('tickets.validity.outlasted', {
+          product: outlastedBy.productName,
+          time: formatTime(outlastedBy.validUntil),
+        })}
       />
     )
   );
@@ -55,14 +62,16 @@ export function EndsEarlyWarning({
 
   const canStartLater = choice.start === 'now' && !choice.hasDeparted;
   const advice = canStartLater
-    ? 'Start it from the departure, or choose another ticket.'
-    : 'Choose a ticket that lasts longer.';
+    ? t('tickets.validity.startLater')
+    : t('tickets.validity.chooseLonger');
 
   return (
     <Banner
       tone="warning"
       icon={TriangleAlert}
-      title={`This ticket ends before you arrive at ${formatTime(shownTime(offer.arriveAt, 'arrival'))}`}
+      title={t('tickets.validity.endsBeforeArrival', {
+        time: formatTime(shownTime(offer.arriveAt, 'arrival')),
+      })}
       message={advice}
     />
   );

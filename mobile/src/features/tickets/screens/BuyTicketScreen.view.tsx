@@ -1,11 +1,11 @@
-import { isRide, type Journey, type TicketOffer } from '@halto/contract';
+import { isRide, t, type Journey, type TicketOffer } from '@halto/contract';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
-import { QueryState } from '../../../components/common';
+import { LegalLinks, QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, List, Screen, Stepper } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { dotted, formatMoney, formatZones } from '../../../utils';
@@ -18,8 +18,6 @@ import {
 import { ProductList } from '../components/ProductList';
 import { EndsEarlyWarning, ValiditySection } from '../components/ValiditySection';
 import { nearestPrice, completeChoice, type Choice, type PartialChoice } from '../utils/choice';
-
-const TITLE = 'Buy ticket';
 
 interface BuyTicketScreenViewProps {
   offer: Remote<TicketOffer> | 'notOnSale' | 'outsideTariff';
@@ -38,7 +36,7 @@ interface BuyTicketScreenViewProps {
 
 function describeRides({ legs }: Journey): string {
   const rides = legs.filter(isRide);
-  return `${rides[0].from.name} to ${rides[rides.length - 1].to.name}`;
+  return t('common.fromTo', { from: rides[0].from.name, to: rides[rides.length - 1].to.name });
 }
 
 function NoOffer({ offer }: Pick<BuyTicketScreenViewProps, 'offer'>): ReactElement {
@@ -49,8 +47,8 @@ function NoOffer({ offer }: Pick<BuyTicketScreenViewProps, 'offer'>): ReactEleme
     <EmptyState
       icon={MapPinOff}
       tone="neutral"
-      title="Ticket not available in app"
-      message="This journey leaves the tariff area. Buy its ticket at the station or from the operator."
+      title={t('plan.noTicket')}
+      message={t('tickets.buy.outsideTariff')}
     />
   );
 }
@@ -62,16 +60,16 @@ function JourneyNotices({ journey, coveredBy }: BuyTicketScreenViewProps): React
         <Banner
           tone="good"
           icon={TicketCheck}
-          title="You already have a ticket for this journey"
-          message={`${coveredBy}, in your wallet.`}
+          title={t('tickets.buy.covered.title')}
+          message={t('tickets.buy.covered.message', { product: coveredBy })}
         />
       ) : null}
       {journey.cancelled && (
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          title="This journey is cancelled"
-          message="The ticket is valid on any other service in the same zones."
+          title={t('tickets.buy.cancelled.title')}
+          message={t('tickets.buy.cancelled.message')}
         />
       )}
     </>
@@ -85,7 +83,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
   const offer = typeof props.offer === 'string' ? undefined : props.offer.data;
   if (!offer) {
     return (
-      <Screen title={TITLE} onBack={onBack}>
+      <Screen title={t('tickets.buy.title')} onBack={onBack}>
         <NoOffer offer={props.offer} />
       </Screen>
     );
@@ -98,7 +96,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
       <EndsEarlyWarning offer={offer} choice={choice} />
       <PaymentFailure payment={payment} />
       <Button
-        label={`Pay ${formatMoney(choice.priceCents, offer.currency)}`}
+        label={t('tickets.buy.pay', { price: formatMoney(choice.priceCents, offer.currency) })}
         busy={payment.pending}
         disabled={!onPay}
         onPress={() => onPay?.(choice)}
@@ -108,7 +106,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
 
   return (
     <Screen
-      title={TITLE}
+      title={t('tickets.buy.title')}
       subtitle={dotted(describeRides(journey), formatZones(offer))}
       onBack={onBack}
       footer={footer}
@@ -123,7 +121,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
       <List>
         <Stepper
           icon={Users}
-          title="Passengers"
+          title={t('tickets.buy.passengers')}
           unit="passengers"
           value={choice.passengers}
           min={nearestPrice(choice.product).passengers}
@@ -132,6 +130,7 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
         />
       </List>
       <ValiditySection choice={choice} onChoose={start => onChange({ start })} />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { Ticket } from '@halto/contract';
+import { t, type Ticket } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { Button, KeyValueRow, List, Screen, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
@@ -6,11 +6,6 @@ import { formatMoney } from '../../../utils';
 import { hasExpired } from '../../payments';
 import { TicketCard } from '../components/TicketCard';
 import { styles } from './TicketScreen.styles';
-
-const WHY_NO_BARCODE: Partial<Record<Ticket['status'], string>> = {
-  refunded: 'This ticket was refunded to the payment method that you used. It is no longer valid.',
-  failed: 'The payment was refused, so this ticket was not issued. You have not been charged.',
-};
 
 interface TicketScreenViewProps {
   ticket: Ticket;
@@ -25,27 +20,29 @@ export function TicketScreenView({
   onBack,
 }: TicketScreenViewProps): ReactElement {
   const now = useNow();
-  const explanation = WHY_NO_BARCODE[ticket.status];
+  const { status } = ticket;
   const footer = onOpenWallet && (
-    <Button label="Open wallet" variant="secondary" onPress={onOpenWallet} />
+    <Button label={t('tickets.ticket.openWallet')} variant="secondary" onPress={onOpenWallet} />
   );
 
   return (
-    <Screen title="Your ticket" onBack={onBack} footer={footer}>
+    <Screen title={t('tickets.ticket.title')} onBack={onBack} footer={footer}>
       <TicketCard ticket={ticket} now={now}>
-        {explanation ? (
+        {(status === 'refunded' || status === 'failed') && (
           <Text color="textSecondary" style={styles.explanation}>
-            {explanation}
+            {t(`tickets.ticket.whyNoBarcode.${status}`)}
           </Text>
-        ) : null}
+        )}
       </TicketCard>
       <List>
-        <KeyValueRow label="Price" value={formatMoney(ticket.priceCents, ticket.currency)} />
+        <KeyValueRow
+          label={t('tickets.ticket.price')}
+          value={formatMoney(ticket.priceCents, ticket.currency)}
+        />
       </List>
-      {ticket.status === 'issued' && !hasExpired(ticket, now) && (
+      {status === 'issued' && !hasExpired(ticket, now) && (
         <Text variant="caption" centred style={styles.note}>
-          It is saved in your wallet and opens with no signal. For a refund, give customer service
-          the ticket number.
+          {t('tickets.ticket.saved')}
         </Text>
       )}
     </Screen>

@@ -1,13 +1,10 @@
+import { t } from '@halto/contract';
 import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { Screen, UnderlineTabs } from '../../../components/ui';
 import type { TicketsTab } from '../routes';
 
-const TABS = [
-  { value: 'wallet', label: 'Wallet' },
-  { value: 'checkIn', label: 'Check in' },
-  { value: 'monthly', label: 'Monthly ticket' },
-] as const;
+const TABS: TicketsTab[] = ['wallet', 'checkIn', 'monthly'];
 
 interface TicketsScreenViewProps {
   tab: TicketsTab;
@@ -24,6 +21,7 @@ export function TicketsScreenView({
   children,
 }: TicketsScreenViewProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const tabs = TABS.map(value => ({ value, label: t(`tickets.tabs.${value}`) }));
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -31,10 +29,15 @@ export function TicketsScreenView({
 
   return (
     <Screen
-      title="Tickets"
+      title={t('common.tabs.Tickets')}
       scrollRef={scrollRef}
       toolbar={
-        <UnderlineTabs label="Kinds of ticket" options={TABS} value={tab} onChange={onChangeTab} />
+        <UnderlineTabs
+          label={t('tickets.kinds')}
+          options={tabs}
+          value={tab}
+          onChange={onChangeTab}
+        />
       }
     >
       {children}

@@ -1,4 +1,4 @@
-import type { Subscription, Ticket, WalletPage } from '@halto/contract';
+import { t, type Subscription, type Ticket, type WalletPage } from '@halto/contract';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
@@ -36,16 +36,16 @@ function NothingValid({ isOnSale, onPlan, onSignIn }: WalletPanelViewProps): Rea
   return onSignIn ? (
     <EmptyState
       icon={TicketIcon}
-      title="Your tickets live here"
-      message="Sign in to buy tickets and show them, even with no signal."
-      action={{ label: 'Sign in', onPress: onSignIn }}
+      title={t('tickets.wallet.guest.title')}
+      message={t('tickets.wallet.guest.message')}
+      action={{ label: t('common.signIn'), onPress: onSignIn }}
     />
   ) : (
     <EmptyState
       icon={TicketIcon}
-      title="No valid ticket"
-      message="Plan a journey, and buy the ticket that fits it."
-      action={{ label: 'Plan a journey', onPress: onPlan }}
+      title={t('tickets.wallet.empty.title')}
+      message={t('tickets.wallet.empty.message')}
+      action={{ label: t('tickets.wallet.empty.plan'), onPress: onPlan }}
     />
   );
 }
@@ -71,7 +71,7 @@ export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
   return (
     <>
       <SavedCopyNotice
-        message="Your tickets are saved on this phone."
+        message={t('tickets.wallet.savedCopy')}
         error={wallet.error}
         onSignIn={onSignIn}
       />
@@ -79,8 +79,8 @@ export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
       {needsAttention && (
         <Banner
           tone="warning"
-          message="Your monthly ticket is not renewed yet."
-          action={{ label: 'Details', onPress: onOpenMonthly }}
+          message={t('tickets.wallet.notRenewed')}
+          action={{ label: t('tickets.wallet.details'), onPress: onOpenMonthly }}
         />
       )}
 
@@ -94,17 +94,22 @@ export function WalletPanelView(props: WalletPanelViewProps): ReactElement {
       )}
 
       <TicketGroup
-        title="More tickets"
+        title={t('tickets.wallet.more')}
         tickets={usable.slice(MOST_OPEN_CARDS)}
         showsStatus
         {...groupProps}
       />
-      <TicketGroup title="Refunded or failed" tickets={voided} showsStatus {...groupProps} />
-      <TicketGroup title="Expired" tickets={expired} {...groupProps} />
+      <TicketGroup
+        title={t('tickets.wallet.voided')}
+        tickets={voided}
+        showsStatus
+        {...groupProps}
+      />
+      <TicketGroup title={t('tickets.wallet.expired')} tickets={expired} {...groupProps} />
       <ErrorBanner error={older.error} />
       {older.onLoad && (
         <Button
-          label="Show older tickets"
+          label={t('tickets.wallet.older')}
           variant="link"
           busy={older.pending}
           onPress={older.onLoad}

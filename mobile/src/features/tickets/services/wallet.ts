@@ -1,17 +1,14 @@
-import { ticketsApi, type Ticket, type TicketOrder, type WalletPage } from '@halto/contract';
+import { t, ticketsApi, type Ticket, type TicketOrder, type WalletPage } from '@halto/contract';
 import { call, queueCall } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import type { Billing } from '../../../device';
 import { now } from '../../../store';
-import { countOf } from '../../../utils';
 import { purchase, type Redeem, type Sale } from '../../payments';
 import { groupTickets } from '../utils/ticketStatus';
 
 function signOutWarning({ tickets }: WalletPage): string | null {
   const count = groupTickets(tickets, now()).usable.length;
-  if (count === 0) return null;
-
-  return `You have ${countOf(count, 'valid ticket')}, which you cannot show on this phone until you sign in again.`;
+  return count > 0 ? t('tickets.wallet.signOutWarning', { count }) : null;
 }
 
 const mirror = createMirror({

@@ -1,4 +1,4 @@
-import type { Ticket } from '@halto/contract';
+import { t, type Ticket } from '@halto/contract';
 import type { Tone } from '../../../theme/tokens';
 import { hasBegun, hasExpired, periodStatus } from '../../payments';
 
@@ -27,12 +27,11 @@ export function groupTickets(tickets: Ticket[], now: Date): TicketGroups {
   };
 }
 
-const UNISSUED = {
-  pending: { label: 'Pending', tone: 'warning' },
-  refunded: { label: 'Refunded', tone: 'neutral' },
-  failed: { label: 'Failed', tone: 'danger' },
-} as const;
+const TONES = { pending: 'warning', refunded: 'neutral', failed: 'danger' } as const;
 
 export function ticketStatus(ticket: Ticket, now: Date): { label: string; tone: Tone } {
-  return ticket.status === 'issued' ? periodStatus(ticket, now) : UNISSUED[ticket.status];
+  const { status } = ticket;
+  if (status === 'issued') return periodStatus(ticket, now);
+
+  return { label: t(`tickets.status.${status}`), tone: TONES[status] };
 }
