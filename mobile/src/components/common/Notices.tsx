@@ -7,24 +7,24 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device';
+import { useOpenPage } from '../../hooks/useOpenPage';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { toneOfNotice } from '../../utils';
-import { Button, Icon, Row, showToast, Text, Touchable } from '../ui';
+import { Button, Icon, Row, Text, Touchable } from '../ui';
 
 /** Each severity has its own shape, so that colour never tells them apart alone. */
 const ICONS = { info: Info, warning: TriangleAlert, severe: OctagonAlert };
 
 function NoticeLink({ url }: { url: string }): ReactElement {
-  const device = useDevice();
+  const openPage = useOpenPage();
 
   return (
     <Button
       variant="link"
       icon={ExternalLink}
       label={t('common.notice.readMore')}
-      onPress={() => device.openUrl(url).catch(() => showToast(t('common.notice.linkFailed')))}
+      onPress={() => openPage(url)}
       style={styles.link}
     />
   );
