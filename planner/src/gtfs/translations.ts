@@ -10,6 +10,7 @@ interface Translated {
 
 /** A column whose values riders read. */
 interface ShownColumn {
+  table: string;
   /** Null for a record whose value is never shown. */
   find(id: Field, subId: Field): Translated | null;
   values(): [record: Translated, value: string][];
@@ -38,9 +39,15 @@ export function translationTable(
       'field_value',
     ],
     read(row) {
-      const file = row.table_name.id().replace(/\.txt$/, '');
-      const column = columns.get(`${file}.${row.field_name.id()}`.toLowerCase());
+      const column = columns.get(row.field_name.id().toLowerCase());
       if (!column) return;
+      if (
+        row.table_name
+          .id()
+          .toLowerCase()
+          .replace(/\.txt$/, '') !== column.table
+      )
+        row.table_name.refuse('is not the table of that field_name');
 
       const tag = row.language.id();
       const language = getOrCompute(
@@ -97,6 +104,7 @@ function shownColumns(
     const isShown = ({ shortName }: { shortName: string }): boolean =>
       (shortName === '') === (key === 'longName');
     return {
+      table: 'routes',
       find: id => [id.lookUp(routes, 'routes.txt')].find(isShown) ?? null,
       values: () => [...routes.values()].filter(isShown).map(route => [route, route[key]]),
     };
@@ -104,19 +112,22 @@ function shownColumns(
 
   return new Map(
     Object.entries<ShownColumn>({
-      'stops.stop_name': {
+      stop_name: {
+        table: 'stops',
         find: id =>
           stopsById.get(id.text()) ??
           (nodesById.has(id.text()) ? null : id.refuse('is not in stops.txt')),
         values: () => stops.map(stop => [stop, stop.name]),
       },
-      'routes.route_short_name': routeColumn('shortName'),
-      'routes.route_long_name': routeColumn('longName'),
-      'trips.trip_headsign': {
+      route_short_name: routeColumn('shortName'),
+      route_long_name: routeColumn('longName'),
+      trip_headsign: {
+        table: 'trips',
         find: id => id.lookUp(trips, 'trips.txt'),
         values: () => Array.from(trips.values(), trip => [trip, trip.headsign]),
       },
-      'stop_times.stop_headsign': {
+      stop_headsign: {
+        table: 'stop_times',
         find: (id, sequence) => ownHeadsign(feed, id.lookUp(trips, 'trips.txt'), sequence),
         values: () => headsigns.map(headsign => [headsign, headsign.name]),
       },

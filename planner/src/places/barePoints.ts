@@ -29,7 +29,5 @@ export function inRidersWords(place: Place, groups: readonly StopGroup[]): Place
 }
 
 function nameBeside(stop: StopGroup | undefined): string {
-  return stop
-    ? t('planning.point.nearStop', { stop: shownName(stop) })
-    : t('planning.point.unnamed');
+  return stop ? t('planning.point.nearStop', { stop: shownName(stop) }) : t('common.unnamedPoint');
 }

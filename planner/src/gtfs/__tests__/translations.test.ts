@@ -72,6 +72,7 @@ test('bad rows are skipped and counted, and rows about what riders never see are
       'stop door location_type=2 parent_station=S x=1',
       stopName('language=de translation=Tür record_id=door'),
       row('stops.stop_desc', 'language=de translation=X record_id=A'),
+      row('stop.stop_name', 'language=de translation=X record_id=A'),
       stopName('language=German translation=X record_id=A'),
       stopName('language=de translation= record_id=A'),
       stopName('language=de translation=X record_id=gone'),
@@ -82,6 +83,7 @@ test('bad rows are skipped and counted, and rows about what riders never see are
   );
 
   expect(skipped.map(({ count, reason }) => `${count}: ${reason}`)).toEqual([
+    '1: table_name is not the table of that field_name',
     '1: language is not a language code such as de',
     '1: translation is empty',
     '2: record_id is not in stops.txt',
