@@ -9,6 +9,7 @@ import {
 import bindings from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { shownNotice } from '../../planner/src/live/noticeText';
 import { WIRE_TYPES } from '../../planner/src/live/wire';
 import { dataPath, loadRealRegion } from './realData';
 
@@ -91,9 +92,9 @@ test("Brest's 12 notices decode with no timetable", async () => {
   const alerts = [...decoded].flatMap(entity => (entity.kind === 'alert' ? entity.alert : []));
 
   expect(alerts).toHaveLength(12);
-  expect(alerts.some(({ notice }) => notice.title.includes('Déviation'))).toBe(true);
+  expect(alerts.some(({ notice }) => shownNotice(notice).title.includes('Déviation'))).toBe(true);
   for (const { notice, entities, periods } of alerts) {
-    expect(notice.text).toBeTruthy();
+    expect(shownNotice(notice).text).toBeTruthy();
     expect(entities[0]).toMatchObject({
       routeId: expect.any(String),
       routeType: null,

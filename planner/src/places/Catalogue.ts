@@ -1,6 +1,5 @@
 import type { Line, ListedPlace, Place } from '@halto/contract';
 import { lineName, type StopGroup, type Timetable, type TimetableLine } from '../timetable/layout';
-import { getOrCompute } from '../timetable/lists';
 import { addressName, NO_TOWN, type Category, type EntryIndex, type Gazetteer } from './gazetteer';
 import { mapPlace } from './placeIds';
 import { stopPlace } from './resolvePlace';
@@ -12,8 +11,6 @@ export type Listing = Omit<ListedPlace, 'distanceMetres' | 'category'> & { categ
 
 /** Writes out the gazetteer's entries and houses as riders read them. */
 export class Catalogue {
-  private readonly lines = new Map<StopGroup, TimetableLine[]>();
-
   constructor(
     private readonly gazetteer: Gazetteer,
     private readonly timetable: Pick<Timetable, 'groups' | 'lines'>,
@@ -26,9 +23,7 @@ export class Catalogue {
       const group = this.groupOf(entry);
       return {
         ...listing(stopPlace(group), 'stop', town),
-        lines: getOrCompute(this.lines, group, () => linesAt(group, this.timetable.lines)).map(
-          shownLine,
-        ),
+        lines: linesAt(group, this.timetable.lines).map(shownLine),
       };
     }
 

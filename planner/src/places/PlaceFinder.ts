@@ -1,8 +1,10 @@
 import {
+  currentLanguage,
   metresBetween,
   NEARBY_STOP_METRES,
   t,
   type BoundingBox,
+  type Language,
   type ListedPlace,
   type Place,
   type Point,
@@ -37,6 +39,7 @@ export class PlaceFinder {
   private readonly streetNames: StreetNames;
   /** Busiest first. */
   private readonly stops: StopGroup[];
+  private readonly stopRows: Partial<Record<Language, Map<number, Listing>>> = {};
   private readonly near: Record<'stops' | 'entries' | 'houses', PointIndex>;
   private readonly text: TextSearch;
 
@@ -90,7 +93,8 @@ export class PlaceFinder {
   }
 
   private stopRow(stop: number): Listing {
-    return this.catalogue.entry(this.gazetteer.firstStop + stop);
+    const rows = (this.stopRows[currentLanguage()] ??= new Map<number, Listing>());
+    return getOrCompute(rows, stop, () => this.catalogue.entry(this.gazetteer.firstStop + stop));
   }
 
   private readonly landmarksNear: FindLandmarks = (point, maxMetres, count) =>

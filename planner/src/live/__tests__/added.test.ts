@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildSnapshot, FeedIndex, readLiveFeed } from '..';
-import { instantAt, regionOf, timeAt } from '../../__tests__/support';
+import { instantAt, regionOf, speaking, timeAt } from '../../__tests__/support';
 import { inWords, townOf } from '../../journeys/__tests__/support/town';
 import { boardOf } from './boards';
 import {
@@ -78,6 +78,7 @@ describe('an added run', () => {
   test('needs only stops and times, and then has the vehicle that is usual there', () => {
     const { first } = planned.withLive(extra(ADDED, {}, 'B 08:10, C 08:25'));
     expect(first('B', 'C', '08:00').legs).toMatchObject([{ line: 'Extra', vehicle: 'train' }]);
+    expect(speaking('de', () => first('B', 'C', '08:00').legs[0].line)).toBe('Zusatzfahrt');
   });
 
   test('may call at a stop that nothing else serves, and leaves out one that is unknown', () => {
