@@ -8,7 +8,7 @@ import { sendCallOffs } from './mails';
 import {
   countOpen,
   countUnanswered,
-  describeBooking,
+  describeToRider,
   findBooking,
   listBookings,
   listRequests,
@@ -46,21 +46,21 @@ export function createTaxiBus(deps: Services & { planning: Planning }): TaxiBus 
   const { db, clock } = deps;
 
   function routes(api: Api): void {
-    api.serve(taxiBusApi.book, async ({ customer, body }) => ({
-      ...describeBooking(await requestRide(deps, customer.id, body)),
-      userId: customer.id,
-    }));
+    api.serve(taxiBusApi.book, async ({ customer, body }) =>
+      describeToRider(await requestRide(deps, customer.id, body), customer.id),
+    );
     api.serve(taxiBusApi.list, async ({ customer }) => ({
       bookings: await listBookings(db, customer.id, clock.now()),
     }));
-    api.serve(taxiBusApi.read, async ({ customer, params }) => ({
-      ...describeBooking(await findBooking(db, { id: params.id, userId: customer.id })),
-      userId: customer.id,
-    }));
-    api.serve(taxiBusApi.cancel, async ({ customer, params }) => ({
-      ...describeBooking(await cancelBooking(deps, { id: params.id, userId: customer.id })),
-      userId: customer.id,
-    }));
+    api.serve(taxiBusApi.read, async ({ customer, params }) =>
+      describeToRider(await findBooking(db, { id: params.id, userId: customer.id }), customer.id),
+    );
+    api.serve(taxiBusApi.cancel, async ({ customer, params }) =>
+      describeToRider(
+        await cancelBooking(deps, { id: params.id, userId: customer.id }),
+        customer.id,
+      ),
+    );
   }
 
   return {

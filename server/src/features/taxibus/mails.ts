@@ -7,7 +7,7 @@ import { enqueue, handleTask, type TaskHandler } from '../../jobs/tasks';
 import { inLanguage } from '../../language';
 import { mailTime } from '../../mail/mailTime';
 import { mailCustomer, queueMail } from '../../mail/outbox';
-import { bookingNumber, reasonOf } from './records';
+import { bookingNumber, reasonOf, withShownNames } from './records';
 import { taxiBusBookings as bookings, type BookingRow } from './tables';
 
 function factsOf(services: Services, row: BookingRow): string {
@@ -43,8 +43,9 @@ export async function mailRider(services: Services, tx: Queryable, row: BookingR
   if (!row.userId) return;
 
   await mailCustomer(tx, row.userId, () => {
+    const shown = withShownNames(row);
     const subject = t(`taxiBus.news.${row.status}`);
-    const text = [`${subject}.`, adviceFor(services, row), factsOf(services, row)].join('\n\n');
+    const text = [`${subject}.`, adviceFor(services, shown), factsOf(services, shown)].join('\n\n');
     return { subject, text };
   });
 }

@@ -1,4 +1,5 @@
 import { OPEN_TAXIBUS_STATUSES, t, type TaxiBusBooking } from '@halto/contract';
+import { shownName } from '@halto/planner';
 import { subHours } from 'date-fns';
 import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -20,7 +21,7 @@ export function reasonOf({ reason, cause, pickupStop, dropOffStop }: BookingRow)
   return cause ? t(`taxiBus.cause.${cause}`) : reason;
 }
 
-export function describeBooking(row: BookingRow): Omit<TaxiBusBooking, 'userId'> {
+function describeBooking(row: BookingRow): Omit<TaxiBusBooking, 'userId'> {
   return {
     id: row.id,
     number: bookingNumber(row.number),
@@ -37,6 +38,21 @@ export function describeBooking(row: BookingRow): Omit<TaxiBusBooking, 'userId'>
     dropOffStop: row.dropOffStop,
     dropOffAt: row.dropOffAt.toISOString(),
   };
+}
+
+export function withShownNames(row: BookingRow): BookingRow {
+  const { pickup, dropOff } = row.stopTranslations;
+
+  return {
+    ...row,
+    pickupStop: shownName({ name: row.pickupStop, translations: pickup }),
+    dropOffStop: shownName({ name: row.dropOffStop, translations: dropOff }),
+  };
+}
+
+/** The app finds a ride's booking by the stops' names, so they must read as in a journey. */
+export function describeToRider(row: BookingRow, userId: string): TaxiBusBooking {
+  return { ...describeBooking(withShownNames(row)), userId };
 }
 
 /** Puts whatever changes one customer's bookings in a row, until the transaction ends. */
@@ -63,7 +79,7 @@ export async function listBookings(
     .where(eq(bookings.userId, userId))
     .orderBy(desc(isOpen(now)), desc(bookings.pickupAt), desc(bookings.number))
     .limit(MOST_LISTED);
-  return rows.map(row => ({ ...describeBooking(row), userId }));
+  return rows.map(row => describeToRider(row, userId));
 }
 
 /** Staff name no `userId`. To a customer, another's booking does not exist. */

@@ -6,7 +6,6 @@ import {
   taxiBusDeadline,
   type Journey,
   type Leg,
-  type Place,
   type TaxiBusRequest,
 } from '@halto/contract';
 import { subHours } from 'date-fns';
@@ -77,9 +76,9 @@ function readDetails(
   if (!ride?.bookingRequired || !ride.tripId)
     throw new ApiError(422, 'not_a_taxibus', t('taxiBus.refusal.notATaxiBus'));
 
-  // The driver reads these, and they must not change with the rider's language.
-  const ownName = (place: Place): string =>
-    (timetable.stops.find(stop => stop.id === place.id) ?? place).name;
+  const [pickup, dropOff] = [ride.from, ride.to].map(place =>
+    timetable.stops.find(stop => stop.id === place.id),
+  );
 
   const details = {
     journeyId: id,
@@ -88,10 +87,11 @@ function readDetails(
     bike,
     tripId: ride.tripId,
     line: ride.line ?? '',
-    pickupStop: ownName(ride.from),
+    pickupStop: (pickup ?? ride.from).name,
     pickupAt: new Date(ride.plannedDep),
-    dropOffStop: ownName(ride.to),
+    dropOffStop: (dropOff ?? ride.to).name,
     dropOffAt: new Date(ride.plannedArr),
+    stopTranslations: { pickup: pickup?.translations, dropOff: dropOff?.translations },
   };
   return { ride, details };
 }

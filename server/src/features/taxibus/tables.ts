@@ -1,9 +1,11 @@
+import type { Translations } from '@halto/planner';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   timestamp,
@@ -34,6 +36,11 @@ export const taxiBusBookings = pgTable(
     pickupAt: timestamp({ withTimezone: true }).notNull(),
     dropOffStop: text().notNull(),
     dropOffAt: timestamp({ withTimezone: true }).notNull(),
+    /** For the rider. Staff and drivers read the feed's own names, whoever has booked. */
+    stopTranslations: jsonb()
+      .$type<{ pickup?: Translations; dropOff?: Translations }>()
+      .notNull()
+      .default({}),
     requestedAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [

@@ -40,6 +40,16 @@ test('the rider is told and asked first; then the phone forgets account and remi
   expect(await stored()).not.toMatch(new RegExp(`${rider.id}|${rider.email}|Theaterplatz`));
 });
 
+test('a rider who is out in a car is not told that nothing is open', async () => {
+  const { api } = await renderApp({ signedIn: true });
+  const carBookings = [carBooking({ status: 'started' })];
+  api.on(deletionApi.preview, () => ({ ...nothingOpen, carBookings }));
+  await openDeletion();
+
+  await screen.findByText('You cannot delete your account yet');
+  expect(screen.queryByText('Nothing is open')).toBeNull();
+});
+
 test('a failure is shown, and the account stays on the phone', async () => {
   const { api } = await renderApp({ signedIn: true });
   api.on(deletionApi.deleteAccount, () => {

@@ -7,7 +7,9 @@ export interface Fact {
   text: string;
 }
 
-export function FactList({ title, facts }: { title: string; facts: Fact[] }): ReactElement {
+export function FactList({ title, facts }: { title: string; facts: Fact[] }): ReactElement | null {
+  if (facts.length === 0) return null;
+
   return (
     <Section title={title}>
       <List>

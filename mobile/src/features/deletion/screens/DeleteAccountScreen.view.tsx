@@ -53,7 +53,8 @@ function openMatters(preview: DeletionPreview, now: Date): Fact[] {
     title,
     text: outcome,
   }));
-  if (facts.length > 0) return facts;
+  // A car that is under way is open too, but has its own banner.
+  if (facts.length > 0 || preview.carBookings.length > 0) return facts;
 
   return [
     {

@@ -37,7 +37,6 @@ export function EditFavouriteScreen({
 
   return (
     <FavouriteFormScreenView
-      title={t('favourites.form.editTitle')}
       favourite={favourite}
       label={label}
       error={save.error ?? remove.error}

@@ -9,7 +9,6 @@ const meta = {
   title: 'Favourites/Form',
   component: FavouriteFormScreenView,
   args: {
-    title: 'Save favourite',
     favourite: favourites.lectures,
     label: '',
     error: null,
@@ -37,7 +36,6 @@ export const Refused: Story = {
 export const Offline: Story = { args: { label: 'Lectures', error: offline.error } };
 export const Edit: Story = {
   args: {
-    title: 'Edit favourite',
     label: 'Lectures',
     remove: { run: action('delete'), pending: false },
   },

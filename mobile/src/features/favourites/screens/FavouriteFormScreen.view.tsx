@@ -12,7 +12,6 @@ interface Command {
 }
 
 interface FavouriteFormScreenViewProps {
-  title: string;
   favourite: Favourite;
   label: string;
   /** Why it cannot be saved under any name. */
@@ -42,7 +41,8 @@ function Places({ favourite }: { favourite: Favourite }): ReactElement {
 }
 
 export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): ReactElement {
-  const { title, favourite, label, refusal, error, save, remove, onType, onBack } = props;
+  const { favourite, label, refusal, error, save, remove, onType, onBack } = props;
+  const title = t(remove ? 'favourites.form.editTitle' : 'favourites.form.saveTitle');
 
   if (refusal) {
     return (

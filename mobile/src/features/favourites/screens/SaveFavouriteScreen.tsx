@@ -30,7 +30,6 @@ export function SaveFavouriteScreen({
 
   return (
     <FavouriteFormScreenView
-      title={t('favourites.form.saveTitle')}
       favourite={favourite}
       label={label}
       refusal={refusal && { message: refusal.message, onShowAll: showAll }}

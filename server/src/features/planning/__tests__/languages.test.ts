@@ -11,6 +11,7 @@ import {
   runsApi,
   savedStopId,
   taxiBusApi,
+  taxiBusBookingFor,
 } from '@halto/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { feedFiles, pointAt } from '../../../../../planner/src/__tests__/support';
@@ -158,5 +159,8 @@ test('check-in lists stops in each language, and a driver gets the names of the 
 
   expect(lists.map(list => list.stops[0].name)).toEqual(['Genf', 'Geneva']);
   expect(lists[0].version).not.toBe(lists[1].version);
-  expect(booking.pickupStop).toBe('Genève');
+  expect(taxiBusBookingFor(journeys[0].legs[0], [booking]).pickupStop).toBe('Geneva');
+  expect(await server.app.features.taxiBus.listRequests()).toMatchObject([
+    { pickupStop: 'Genève' },
+  ]);
 });
