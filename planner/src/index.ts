@@ -6,4 +6,4 @@ export * from './live';
 export * from './places';
 export * from './region';
 export * from './runs';
-export { shownName } from './timetable/layout';
+export { shownName, type Translations } from './timetable/layout';
