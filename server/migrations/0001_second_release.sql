@@ -18,5 +18,6 @@ ALTER TABLE "preferences" ADD COLUMN "long_distance" boolean DEFAULT true NOT NU
 ALTER TABLE "subscriptions" ADD COLUMN "former_cents" integer;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD COLUMN "former_until" date;--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" ADD COLUMN "cause" text;--> statement-breakpoint
+ALTER TABLE "taxibus_bookings" ADD COLUMN "stop_translations" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 CREATE INDEX "checkin_trips_number" ON "checkin_trips" USING btree ("number");--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" ADD CONSTRAINT "taxibus_bookings_reason" CHECK (status = 'cancelled' or (coalesce(reason, cause) is not null) = (status = 'rejected'));
