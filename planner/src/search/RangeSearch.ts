@@ -49,8 +49,15 @@ export class RangeSearch {
     return paths.slice(0, count);
   }
 
-  /** First to last. They are cut so that few hold the `wanted` number of journeys. */
-  *windowsFrom(time: number, wanted: number): Generator<SearchWindow> {
+  /**
+   * First to last. They are cut so that few hold the `wanted` number of journeys. Once a caller has
+   * seen some, it may know better until when it will need them.
+   */
+  *windowsFrom(
+    time: number,
+    wanted: number,
+    neededUntil?: (from: number) => number | null,
+  ): Generator<SearchWindow> {
     const lastStart = this.request.limits?.end ?? Infinity;
     let giveUpAt = time + LONGEST_GAP;
     let missing = wanted;
@@ -58,7 +65,9 @@ export class RangeSearch {
 
     for (let from = time; from < giveUpAt && from <= lastStart;) {
       const { ends } = this.dayAround(from);
-      const until = Math.min(from + widthFor(missing, headway), ends);
+      const needed = neededUntil?.(from) ?? null;
+      const width = needed === null ? widthFor(missing, headway) : widthFor(1, needed - from);
+      const until = Math.min(from + width, ends);
       const { within, after } = this.range(from, until);
       yield { from, until, within, after };
 

@@ -10,7 +10,15 @@ import type { Cut, Side } from '../ids/cursors';
 import type { JourneyEnds } from '../legs/streetLegs';
 import { optimisePath } from '../optimisePath';
 import type { PlanningContext } from '../request';
-import { hides, isCancelled, rivalBounds, SPECIAL_RIDES, weightsFor, type Candidate } from './rule';
+import {
+  hides,
+  isCancelled,
+  rivalBounds,
+  rivalsLag,
+  SPECIAL_RIDES,
+  weightsFor,
+  type Candidate,
+} from './rule';
 import { walksPastShortRides } from './shortRides';
 import { weigh } from './weigh';
 
@@ -38,8 +46,10 @@ interface Found {
 const KINDS = Barrier.cancelled | SPECIAL_RIDES;
 /** Polishing may put a start off by this much. */
 const MOST_POLISH = 8 * MINUTE;
-/** About every other path is hidden, or only proves that it hides nothing. */
-const PATHS_PER_JOURNEY = 2;
+/** Most paths are hidden, or only prove that they hide nothing. */
+const PATHS_PER_JOURNEY = 2.5;
+/** Each window adds this share to all before it, so a guess that keeps falling short costs little. */
+const LEAST_GROWTH = 0.2;
 
 export function cutAt({ start, end, barriers }: Candidate): Cut {
   return { start, end, kind: barriers & KINDS };
@@ -187,6 +197,21 @@ export class CandidateList {
     return end + this.leastPenalty + transfers * weightsFor(this.ends.request.preferences).transfer;
   }
 
+  /** A guess, from how often journeys have come that nothing hides. */
+  private neededUntil(searchedUntil: number): number | null {
+    const all = this.found.map(one => one.journey);
+    const shown = all.filter(journey => this.byClock || !all.some(rival => hides(rival, journey)));
+    const last = shown.at(-1);
+    if (!last) return null;
+
+    const searched = searchedUntil - this.origin;
+    const headway = (searched + this.leastPenalty - this.penalty) / shown.length;
+    return Math.max(
+      last.start + (this.wanted - shown.length) * headway + rivalsLag(last),
+      searchedUntil + searched * LEAST_GROWTH,
+    );
+  }
+
   private open(avoid: number): void {
     if (this.sources.has(avoid)) return;
 
@@ -199,7 +224,9 @@ export class CandidateList {
     this.sources.set(avoid, {
       search,
       earlier: search.windowsBefore(origin, this.wanted * PATHS_PER_JOURNEY),
-      later: pathByPath(search.windowsFrom(origin, this.wanted * PATHS_PER_JOURNEY)),
+      later: pathByPath(
+        search.windowsFrom(origin, this.wanted * PATHS_PER_JOURNEY, from => this.neededUntil(from)),
+      ),
       from: origin,
       until: origin,
       endWithEffort: -Infinity,

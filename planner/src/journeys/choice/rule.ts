@@ -61,8 +61,13 @@ export function rivalBounds(journey: Candidate): { start: number; endWithEffort:
   const { start, end, effort } = journey;
   return {
     start: start - Math.max(TWIN_SECONDS, effort),
-    endWithEffort: end + effort + Math.max(TWIN_SECONDS, durationOf(journey) / MOST_PATIENCE),
+    endWithEffort: end + effort + rivalsLag(journey),
   };
+}
+
+/** By how much a rival's end plus effort may exceed the journey's. */
+export function rivalsLag(journey: Candidate): number {
+  return Math.max(TWIN_SECONDS, durationOf(journey) / MOST_PATIENCE);
 }
 
 export interface WholeWay {
