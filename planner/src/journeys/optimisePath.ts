@@ -74,13 +74,14 @@ class PathOptimiser {
     const index = end === 'board' ? 0 : this.rides.length - 1;
     const ride = this.rides[index];
 
-    const options = this.usableCalls(ride, end).flatMap(({ position, stop, time }) => {
+    const options: { position: Position; cost: number; metres: number }[] = [];
+    for (const { position, stop, time } of this.usableCalls(ride, end)) {
       const way = ways.get(stop);
-      if (!way) return [];
+      if (!way) continue;
       const cost =
         ceilMinute(way.seconds) + (end === 'board' ? -floorMinute(time) : ceilMinute(time));
-      return { position, cost, metres: way.metres };
-    });
+      options.push({ position, cost, metres: way.metres });
+    }
     const present = options.find(option => option.position === ride[end]);
 
     this.takeBest(
@@ -97,14 +98,23 @@ class PathOptimiser {
 
   moveTransfer(index: number): void {
     const { context, request } = this;
-    const { first, to } = request.transferTimes.table(FORWARD).quickest;
+    const { first, to, seconds } = request.transferTimes.table(FORWARD).quickest;
     const [off, onto] = this.rides.slice(index - 1);
-    const boardings = groupBy(this.usableCalls(onto, 'board'), call => call.stop);
+    const usable = this.usableCalls(onto, 'board');
+    const boardings = groupBy(usable, call => call.stop);
+    const lastChance = Math.max(...usable.map(call => call.time));
     const candidates: Candidate[] = [];
 
     for (const alighting of this.usableCalls(off, 'alight')) {
+      if (alighting.time > lastChance) continue;
+
       for (let edge = first[alighting.stop]; edge < first[alighting.stop + 1]; edge++) {
-        for (const boarding of boardings.get(to[edge]) ?? []) {
+        const atStop = boardings.get(to[edge]);
+        if (!atStop) continue;
+
+        for (const boarding of atStop) {
+          if (alighting.time + seconds[edge] > boarding.time) continue;
+
           const left = vehicleOf(context, off, alighting.stop);
           const boarded = vehicleOf(context, onto, boarding.stop);
           const spareSeconds =
@@ -135,7 +145,9 @@ class PathOptimiser {
 
   private keepsVia(rides: readonly Ride[]): boolean {
     const { via } = this.request;
-    if (via?.kind !== 'stops') return true;
+    const isUnmoved = ({ board, alight }: Ride, index: number): boolean =>
+      board === this.rides[index].board && alight === this.rides[index].alight;
+    if (via?.kind !== 'stops' || rides.every(isUnmoved)) return true;
     return rides.some(ride =>
       callsOfRide(this.context, ride).some(call => via.stops.includes(call.stop)),
     );

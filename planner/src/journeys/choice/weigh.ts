@@ -28,7 +28,7 @@ export function weigh(
   const alightings = rides.map(ride => alightingCall(context, ride));
 
   // Those before each ride, and then those after the last.
-  const ways = Array.from({ length: rides.length + 1 }, (_, index): Way[] => {
+  const ways = [...rides, null].map((_, index): Way[] => {
     const isTransfer = index > 0 && index < rides.length && index !== ridesBeforeVia;
     const metres =
       isTransfer && !rides[index].seated
@@ -44,9 +44,9 @@ export function weigh(
   const arrival = ceilMinute(arrives[last]) + sum(ways[last + 1], way => ceilMinute(way.seconds));
 
   const streetSeconds = ways.map(some => sum(some, way => way.seconds));
-  const waits = rides.flatMap(({ seated }, index) =>
-    index === 0 || seated ? [] : leaves[index] - arrives[index - 1] - streetSeconds[index],
-  );
+  const waits = [...rides.keys()]
+    .filter(index => index > 0 && !rides[index].seated)
+    .map(index => leaves[index] - arrives[index - 1] - streetSeconds[index]);
   const rideSeconds = rides.map((_, index) => arrives[index] - leaves[index]);
   // Polishing may have moved a change away from a skipped stop, or from one that needs booking.
   const barriers = rides.reduce(
@@ -64,7 +64,7 @@ export function weigh(
     start: isForward ? departure : -arrival,
     end: isForward ? arrival : -departure,
     effort: effortOf(weightsFor(preferences), sum(streetSeconds, Number), waits),
-    streetMetres: sum(ways.flat(), way => way.metres),
+    streetMetres: sum(ways, some => sum(some, way => way.metres)),
     longestRide: rides[rideSeconds.indexOf(Math.max(...rideSeconds))],
   };
 }

@@ -41,9 +41,9 @@ export function streetLegsBefore(
   const onto = index < rides.length ? boardingCall(context, rides[index]).stop : null;
   const placeOf = (stop: StopIndex): Place => stopPlace(context.timetable.stops[stop]);
   const leg = (from: Place, to: Place, known?: StreetWay | null): StreetLeg => ({
-    ...(known ?? measureWalk(context, from, to, preferencesOf(ends))),
     from,
     to,
+    ...(known ?? measureWalk(context, from, to, preferencesOf(ends))),
   });
 
   const viaWays = index === ridesBeforeVia ? ends?.accessEgress.via : null;

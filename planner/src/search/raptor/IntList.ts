@@ -4,19 +4,18 @@ export class IntList {
   length = 0;
 
   push(item: number): void {
-    if (this.length === this.items.length) this.grow();
+    this.reserve(1);
     this.items[this.length++] = item;
   }
 
-  /** Makes room for a few items at the end, and returns where they go. */
-  extend(count: number): number {
-    this.length += count;
-    if (this.length > this.items.length) this.grow();
-    return this.length - count;
+  /** Hot loops make room first and then write to `items`, since a call in them slows every read. */
+  reserve(count: number): Int32Array {
+    if (this.length + count > this.items.length) this.grow(2 * (this.length + count));
+    return this.items;
   }
 
-  private grow(): void {
-    const larger = new Int32Array(2 * this.items.length);
+  private grow(capacity: number): void {
+    const larger = new Int32Array(capacity);
     larger.set(this.items);
     this.items = larger;
   }

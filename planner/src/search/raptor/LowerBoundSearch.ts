@@ -23,6 +23,7 @@ export class LowerBoundSearch {
     const { firstOfBucket, queued } = this;
     firstOfBucket.fill(NONE);
     queued.length = 0;
+    queued.reserve(3 * seconds.length);
     for (let stop = 0; stop < seconds.length; stop++) {
       if (seconds[stop] < NEVER) this.enqueue(stop, seconds[stop]);
     }
@@ -33,7 +34,7 @@ export class LowerBoundSearch {
         return cap(seconds, reached);
 
       for (let at = firstOfBucket[bucket]; at >= 0; at = firstOfBucket[bucket]) {
-        const { items } = queued;
+        const items = queued.reserve(6 * seconds.length);
         const stop = items[at];
         firstOfBucket[bucket] = items[at + 2];
         if (items[at + 1] !== seconds[stop]) continue;
@@ -58,8 +59,8 @@ export class LowerBoundSearch {
 
   private enqueue(stop: number, seconds: number): void {
     const bucket = Math.min(BUCKET_COUNT - 1, seconds >> BUCKET_SHIFT);
-    const at = this.queued.extend(3);
-    const { items } = this.queued;
+    const { items, length: at } = this.queued;
+    this.queued.length += 3;
 
     items[at] = stop;
     items[at + 1] = seconds;

@@ -29,8 +29,23 @@ export class PathTree {
   }
 
   add(kind: number, parent: StepIndex, slot: SlotIndex, call: CallIndex, time = 0): StepIndex {
-    const step = this.fields.extend(5);
-    const { items } = this.fields;
+    this.reserve(1);
+    return this.addReserved(kind, parent, slot, call, time);
+  }
+
+  reserve(steps: number): void {
+    this.fields.reserve(5 * steps);
+  }
+
+  addReserved(
+    kind: number,
+    parent: StepIndex,
+    slot: SlotIndex,
+    call: CallIndex,
+    time = 0,
+  ): StepIndex {
+    const { items, length: step } = this.fields;
+    this.fields.length += 5;
     items[step] = kind;
     items[step + 1] = parent;
     items[step + 2] = slot;

@@ -59,6 +59,8 @@ export class RaptorState {
     this.lowerBounds = new Int32Array(stopCount);
     this.fewestRides = new RideBounds(stopCount);
 
+    this.markedStops.reserve(stopCount);
+    this.reachedStops.reserve(stopCount);
     this.markedAfter = new Int32Array(stopCount).fill(NONE);
     this.formerReadyTimes = new Int32Array(stopCount);
     this.reachedAfter = new Int32Array(stopCount).fill(NONE);
@@ -94,6 +96,10 @@ export class RaptorState {
   }
 
   openRound(round: number): void {
+    const { markedStops, readyTimes, stopRow } = this;
+    for (let at = 0; at < markedStops.length; at++)
+      readyTimes.handOn(stopRow + markedStops.items[at]);
+
     this.arrivals.open(round);
     this.stopRow = this.readyTimes.open(round);
     this.callRow = this.riddenSlots.open(round);

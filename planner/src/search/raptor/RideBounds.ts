@@ -12,14 +12,10 @@ export interface Network extends Pick<RaptorRequest, 'avoid'> {
   /** Listed by the stop that they lead to. */
   transfersInto: Edges;
   maxRides: number;
-  hasVia: boolean;
 }
 
-/**
- * The search gives up at a level with more than these stops and this share of all. A journey over a
- * via has few rides to spare, so it gains from deeper levels.
- */
-const WIDEST_LEVEL = { stops: 4, share: 0.05, shareWithVia: 0.4 };
+/** The search gives up at a level with more than these stops and this share of all. */
+const WIDEST_LEVEL = { stops: 4, share: 0.05 };
 
 const continuedFrom = new WeakMap<InSeatTransfers, Edges>();
 
@@ -74,8 +70,8 @@ export class RideBounds {
 
   /** Wide levels cost the most to find, and prune only the first rounds, which are small. */
   private spread(network: Network, seed: (rides: number) => void): void {
-    const { stops, share, shareWithVia } = WIDEST_LEVEL;
-    const widest = Math.max(stops, (network.hasVia ? shareWithVia : share) * this.afterStop.length);
+    const { stops, share } = WIDEST_LEVEL;
+    const widest = Math.max(stops, share * this.afterStop.length);
 
     for (let depth = 1; depth <= network.maxRides; depth++) {
       if (this.spreadTo(depth, network, seed) > widest) return;

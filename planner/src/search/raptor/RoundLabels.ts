@@ -30,9 +30,11 @@ export class RoundLabels {
     return row;
   }
 
-  /** What some rides reach, more rides reach too. */
-  lower(cell: number, value: number): void {
+  /** What some rides reach, more rides reach too. It must follow once a cell has been lowered. */
+  handOn(cell: number): void {
     const { values, openLength, itemCount } = this;
-    for (let at = cell; at < openLength && values[at] > value; at += itemCount) values[at] = value;
+    const value = values[cell];
+    for (let at = cell + itemCount; at < openLength && values[at] > value; at += itemCount)
+      values[at] = value;
   }
 }

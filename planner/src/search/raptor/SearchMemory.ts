@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { StopIndex } from '../../timetable/layout';
 import { FORWARD, NEVER, opposite } from '../clock';
 import { orient, type RaptorRequest, type Via } from '../request';
@@ -8,7 +9,7 @@ import { PathTree } from './PathTree';
 import { RaptorState } from './RaptorState';
 import type { Network } from './RideBounds';
 import type { Access, Search } from './search';
-import { SortedSet } from './SortedSet';
+import { BitSorter } from './BitSorter';
 
 /** The memory that one search after another works in. It grows to fit the largest schedule. */
 export class SearchMemory {
@@ -16,9 +17,9 @@ export class SearchMemory {
   private readonly lowerBoundSearch = new LowerBoundSearch();
   private readonly finalState: RaptorState;
   private readonly stateBeforeVia: RaptorState;
-  private markedCalls = new SortedSet(0);
+  private markedCalls = new BitSorter(0);
   /** What the states' bounds hold for. They do so too for a rider who avoids more. */
-  private bounded: { network: Network; goal: string } | null = null;
+  private bounded: { network: Network; goal: unknown[] } | null = null;
 
   constructor(stopCount: number) {
     this.finalState = new RaptorState(stopCount, null);
@@ -33,10 +34,10 @@ export class SearchMemory {
     const maxRides = request.maxTransfers + 1;
 
     const transfersInto = transferTimes.table(opposite(direction)).quickest;
-    this.findBounds({ schedule, transfersInto, avoid, maxRides, hasVia: via !== null }, request);
+    this.findBounds({ schedule, transfersInto, avoid, maxRides }, request);
 
     const callCount = schedule.calls.stop.length;
-    if (this.markedCalls.drained.length < callCount) this.markedCalls = new SortedSet(callCount);
+    if (this.markedCalls.items.length < callCount) this.markedCalls = new BitSorter(callCount);
 
     const states = via ? [stateBeforeVia, finalState] : [finalState];
     const sinceZero = (time: number): number =>
@@ -69,8 +70,9 @@ export class SearchMemory {
   private findBounds(network: Network, request: RaptorRequest): void {
     const { finalState, bounded } = this;
     const { access, egress, via } = request;
-    const goal = JSON.stringify([egress, via]);
-    if (bounded?.goal === goal && isPartOf(network, bounded.network)) return;
+    const goal = [egress, via];
+    if (bounded && isDeepStrictEqual(bounded.goal, goal) && isPartOf(network, bounded.network))
+      return;
 
     finalState.clearPlaces();
     setLinks(finalState.egressSeconds, egress);

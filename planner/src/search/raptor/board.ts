@@ -16,8 +16,8 @@ import type { Search } from './search';
  */
 export function boardVehicles(search: Search, state: RaptorState, lastRides: boolean): void {
   const mostRides = lastRides ? 1 : search.maxRides;
-  markCalls(search, state, mostRides);
-  boardMarkedCalls(search, state, mostRides);
+  const count = markCalls(search, state, mostRides);
+  if (count > 0) boardMarkedCalls(search, state, mostRides, count);
   if (!lastRides) state.unmarkStops();
 }
 
@@ -69,13 +69,16 @@ function firstSlotUpTo(
   return slot;
 }
 
-function markCalls(search: Search, state: RaptorState, mostRides: number): void {
+/** Returns how many they are. */
+function markCalls(search: Search, state: RaptorState, mostRides: number): number {
   const { schedule, markedCalls, latestEnds, round } = search;
   const { first, call: calls, periods } = schedule.boardings;
   const { markedStops, formerReadyTimes, lowerBounds } = state;
   const { fromStop } = state.fewestRides;
   const readyTimes = state.readyTimes.values;
   const readyRow = state.stopRow - schedule.stopCount;
+  const marked = markedCalls.items;
+  let count = 0;
 
   for (let at = 0; at < markedStops.length; at++) {
     const stop = markedStops.items[at];
@@ -87,13 +90,21 @@ function markCalls(search: Search, state: RaptorState, mostRides: number): void 
 
     const useful = periodsBetween(ready, Math.min(formerReadyTimes[stop], lastUseful));
     for (let boarding = first[stop], end = first[stop + 1]; boarding < end; boarding++) {
-      markedCalls.addIf(calls[boarding], periods[boarding] & useful);
+      // A branch here would be mispredicted every other time.
+      marked[count] = calls[boarding];
+      count += 1 - (Math.clz32(periods[boarding] & useful) >> 5);
     }
   }
+  return count;
 }
 
 /** The calls come in the order of travel, so a ride lasts until an earlier run can be caught. */
-function boardMarkedCalls(search: Search, state: RaptorState, mostRides: number): void {
+function boardMarkedCalls(
+  search: Search,
+  state: RaptorState,
+  mostRides: number,
+  count: number,
+): void {
   const { schedule, markedCalls, tree, latestEnds, round } = search;
   const { lanes, laneOfCall, timings } = schedule;
   const { stop: stops, boardBarriers } = schedule.calls;
@@ -110,11 +121,12 @@ function boardMarkedCalls(search: Search, state: RaptorState, mostRides: number)
   let bestSlot = 0;
   let isRiding = false;
 
-  const count = markedCalls.drain();
-  const { drained } = markedCalls;
+  const sorted = markedCalls.sort(count);
+  const boarded = rides.reserve(2 * count);
+  tree.reserve(count);
 
   for (let at = 0; at < count; at++) {
-    const call = drained[at];
+    const call = sorted[at];
     if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;
 
     if (call > lastCall) {
@@ -148,9 +160,9 @@ function boardMarkedCalls(search: Search, state: RaptorState, mostRides: number)
     bestSlot = slot;
     if (starts[slot] + timings[rows[slot] + departure] > lastUseful) continue;
 
-    if (isRiding) rides.items[rides.length - 1] = call;
-    rides.push(tree.add(StepKind.boarded, markedAfter[stop], slot, call));
-    rides.push(lastCall);
+    if (isRiding) boarded[rides.length - 1] = call;
+    boarded[rides.length++] = tree.addReserved(StepKind.boarded, markedAfter[stop], slot, call);
+    boarded[rides.length++] = lastCall;
     isRiding = true;
   }
 }

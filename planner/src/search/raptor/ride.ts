@@ -14,7 +14,7 @@ import type { Search } from './search';
 /** Rides every vehicle that was boarded, and lists the steps off them that beat all before. */
 export function rideVehicles(search: Search, state: RaptorState): void {
   const { tree } = search;
-  const { rides, reachedStops, reachedAfter, reachedAtCall } = state;
+  const { rides, reachedStops, reachedAfter, reachedAtCall, alightings, arrivals, stopRow } = state;
 
   // Staying seated adds rides while this runs.
   for (let at = 0; at < rides.length; at += 2) {
@@ -23,12 +23,19 @@ export function rideVehicles(search: Search, state: RaptorState): void {
   }
   rides.length = 0;
 
+  tree.reserve(reachedStops.length);
+  alightings.reserve(reachedStops.length);
   for (let at = 0; at < reachedStops.length; at++) {
     const stop = reachedStops.items[at];
     const step = reachedAfter[stop];
-    const time = state.arrivals.values[state.stopRow + stop];
-    state.alightings.push(
-      tree.add(StepKind.alighted, step, tree.slot(step), reachedAtCall[stop], time),
+    const time = arrivals.values[stopRow + stop];
+    arrivals.handOn(stopRow + stop);
+    alightings.items[alightings.length++] = tree.addReserved(
+      StepKind.alighted,
+      step,
+      tree.slot(step),
+      reachedAtCall[stop],
+      time,
     );
     reachedAfter[stop] = NONE;
   }
@@ -45,7 +52,7 @@ function ride(
   const { schedule, tree, avoid } = search;
   const { timings } = schedule;
   const { stop: stops, alightBarriers } = schedule.calls;
-  const { next, arrivals, riddenSlots, lowerBounds, stopRow, callRow } = state;
+  const { next, arrivals, riddenSlots, reachedStops, lowerBounds, stopRow, callRow } = state;
   const latestEnd = search.latestEnds[search.round - 1 + state.fewestRides.fromCall[from]];
   if (next !== null && state.isVia[stops[from]])
     return ride(search, next, step, from, lastCallOf(schedule, from));
@@ -58,15 +65,18 @@ function ride(
   // Only a rider who waited at a stop could have taken the lane's later runs as well.
   const waited = tree.kind(step) === StepKind.boarded;
 
-  for (let call = from + 1; call <= until; call++) {
-    if (ridden[callRow + call - 1] <= slot) return;
-    if (waited) riddenSlots.lower(callRow + call - 1, slot);
+  let call = from;
+  let isTooLate = false;
+  let isAtVia = false;
 
-    const stop = stops[call];
+  while (call < until && ridden[callRow + call] > slot) {
+    if (waited) ridden[callRow + call] = slot;
+
+    const stop = stops[++call];
     const time = start + timings[row + 2 * call];
-    if (time + lowerBounds[stop] > latestEnd) return;
-    if (next !== null && state.isVia[stop])
-      return ride(search, next, step, call - 1, lastCallOf(schedule, call));
+    isTooLate = time + lowerBounds[stop] > latestEnd;
+    isAtVia = next !== null && state.isVia[stop] === 1;
+    if (isTooLate || isAtVia) break;
 
     const barriers = alightBarriers[call];
     if (barriers & avoid || (barriers & Barrier.taxibus && time > search.lastPickup)) continue;
@@ -74,14 +84,18 @@ function ride(
     if (barriers & Barrier.constrained) {
       state.alightings.push(tree.add(StepKind.alighted, step, slot, call, time));
     } else if (time < earliest[stopRow + stop]) {
-      arrivals.lower(stopRow + stop, time);
-      if (state.reachedAfter[stop] === NONE) state.reachedStops.push(stop);
+      earliest[stopRow + stop] = time;
+      if (state.reachedAfter[stop] === NONE) reachedStops.items[reachedStops.length++] = stop;
       state.reachedAfter[stop] = step;
       state.reachedAtCall[stop] = call;
     }
   }
 
-  if (until === lastCallOf(schedule, from)) staySeated(search, state, step);
+  for (let left = from; left < call; left++) riddenSlots.handOn(callRow + left);
+
+  if (isTooLate) return;
+  if (next !== null && isAtVia) ride(search, next, step, call - 1, lastCallOf(schedule, call));
+  else if (call === until && call === lastCallOf(schedule, call)) staySeated(search, state, step);
 }
 
 /** Carries a rider at the end of a lane on into the runs that its vehicles continue as. */
@@ -123,8 +137,11 @@ function followVehicle(search: Search, state: RaptorState, step: StepIndex): voi
     if (!canStaySeated(search, from, lastCall, transfer)) continue;
 
     // A run behind one already ridden reaches no stop sooner, but may continue differently.
-    const isBehind = state.next === null && state.seatedSlots.values[state.laneRow + lane] <= slot;
-    state.seatedSlots.lower(state.laneRow + lane, slot);
+    const { seatedSlots, laneRow } = state;
+    const firstSeated = seatedSlots.values[laneRow + lane];
+    const isBehind = state.next === null && firstSeated <= slot;
+    seatedSlots.values[laneRow + lane] = Math.min(firstSeated, slot);
+    seatedSlots.handOn(laneRow + lane);
 
     const seated = tree.add(StepKind.stayedSeated, step, slot, firstCall);
     if (isBehind) {

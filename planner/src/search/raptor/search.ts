@@ -3,7 +3,7 @@ import type { Schedule } from '../schedule/schedule';
 import type { StopLink, TransferTable, TransferTimes } from '../TransferTimes';
 import type { PathTree } from './PathTree';
 import type { RaptorState } from './RaptorState';
-import type { SortedSet } from './SortedSet';
+import type { BitSorter } from './BitSorter';
 
 /** A stop where a journey may begin. */
 export interface Access extends StopLink {
@@ -34,7 +34,7 @@ export interface Search {
 
   tree: PathTree;
   /** The calls at which someone waits. */
-  markedCalls: SortedSet;
+  markedCalls: BitSorter;
   /** How many rides the riders have taken, counting the one that they are on. */
   round: number;
   /** By its number of rides, the latest end at which a journey is still worth showing. It never rises. */

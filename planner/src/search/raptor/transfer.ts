@@ -101,11 +101,11 @@ function markStop(
     return;
 
   if (state.markedAfter[stop] === NONE) {
-    state.markedStops.push(stop);
+    state.markedStops.items[state.markedStops.length++] = stop;
     state.formerReadyTimes[stop] = former;
   }
   state.markedAfter[stop] = after;
-  state.readyTimes.lower(state.stopRow + stop, ready);
+  state.readyTimes.values[state.stopRow + stop] = ready;
 }
 
 /** The slow way, for the few stops where the time to transfer depends on the vehicles. */
