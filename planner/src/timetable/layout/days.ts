@@ -1,4 +1,5 @@
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { getOrCompute } from '../lists';
 import type { Day, ServiceIndex } from './indexes';
 import type { Calendar, Timetable } from './timetable';
 
@@ -56,8 +57,13 @@ export function serviceDaysBetween(timetable: Timetable, from: number, until: nu
 }
 
 /** A time in epoch seconds, as the API writes it. */
+const MOST_REMEMBERED_INSTANTS = 10_000;
+const instants = new Map<number, string>();
+
+/** A page writes hundreds of these, and most are whole minutes of today. */
 export function instantOf(time: number): string {
-  return new Date(time * 1000).toISOString();
+  if (instants.size >= MOST_REMEMBERED_INSTANTS) instants.clear();
+  return getOrCompute(instants, time, () => new Date(time * 1000).toISOString());
 }
 
 export function optionalInstantOf(time: number | null): string | null {
