@@ -45,3 +45,7 @@ export function t(key: TextKey, values?: TextValues): string {
 export function inEveryLanguage(key: TextKey): string[] {
   return LANGUAGES.map(lng => i18next.t(key, { lng }));
 }
+
+export function isTextKey(key: string): key is TextKey {
+  return i18next.exists(key);
+}

@@ -149,6 +149,7 @@ function seenFrom(position: Point | null, rows: Listing[]): ListedPlace[] {
   return rows.map(row => ({
     ...row,
     category: getOrCompute(words, row.category, () => t(`planning.category.${row.category}`)),
+    categoryCode: row.category,
     distanceMetres: position && Math.round(metresBetween(position, row)),
   }));
 }

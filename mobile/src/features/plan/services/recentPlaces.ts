@@ -1,4 +1,4 @@
-import type { ListedPlace } from '@halto/contract';
+import { isSamePlace, type ListedPlace } from '@halto/contract';
 import { createStoredStore } from '../../../store';
 import { withLastingId } from '../../../utils';
 
@@ -14,7 +14,9 @@ export const useRecentPlaces = createStoredStore<{ places: ListedPlace[] }>({
 
 export function rememberPlace(chosen: ListedPlace): void {
   const place = { ...withLastingId(chosen), distanceMetres: null, unmappedNumber: undefined };
-  const others = useRecentPlaces.getState().places.filter(({ id }) => id !== place.id);
+  const others = useRecentPlaces
+    .getState()
+    .places.filter(other => other.kind !== place.kind || !isSamePlace(other, place));
   const places = [place, ...others].slice(0, MOST_RECENT_PLACES);
 
   useRecentPlaces.setState({ places });

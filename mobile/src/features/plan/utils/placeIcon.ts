@@ -11,22 +11,25 @@ import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { modeIcon } from '../../../components/common';
 import type { IconSource } from '../../../components/ui';
+import { categoryCodeOf } from './placeCategory';
 
 const CATEGORY_ICONS: [RegExp, IconSource][] = [
   [/university|college|school|kindergarten/i, GraduationCap],
   [/library/i, Library],
   [/hospital|clinic|doctor|dentist|pharmacy/i, Cross],
-  [/restaurant|caf[eé]|food|^pub$|^bar$/i, Utensils],
+  [/restaurant|cafe|food|^pub$|^bar$/i, Utensils],
   [/shop|market|store|bakery/i, ShoppingBag],
-  [/hotel|hostel|guest house/i, BedDouble],
-  [/museum|theatre|town hall|castle|monument|worship/i, Landmark],
+  [/hotel|hostel|guestHouse/i, BedDouble],
+  [/museum|theatre|townHall|castle|monument|worship/i, Landmark],
   [/^park$|garden|zoo|playground/i, Trees],
 ];
 
-export function placeIcon({ kind, category, lines }: ListedPlace): IconSource {
+export function placeIcon(place: ListedPlace): IconSource {
+  const { kind, lines } = place;
   if (kind === 'address') return MapPin;
   if (kind === 'stop')
     return modeIcon(lines.find(line => line.mode === 'rail') ?? lines[0] ?? { mode: 'bus' });
 
-  return CATEGORY_ICONS.find(([words]) => words.test(category))?.[1] ?? Building;
+  const code = categoryCodeOf(place);
+  return CATEGORY_ICONS.find(([codes]) => codes.test(code))?.[1] ?? Building;
 }
