@@ -43,6 +43,8 @@ export type Place = z.infer<typeof placeSchema>;
 export const listedPlaceSchema = placeSchema.extend({
   /** In a rider's words: "Stop", "Street", "Address", "University". */
   category: z.string(),
+  /** The same in every language: "stop", "university", "townHall". */
+  categoryCode: z.string().optional(),
   /** "Campusallee 1, Lindach", "Lindach", "Lindach area" or "near Marktplatz". */
   locality: z.string().nullable(),
   lines: z.array(lineSchema),

@@ -3,18 +3,20 @@ import { memo, type ReactElement } from 'react';
 import { IconTile, List, ListRow, Text } from '../../../components/ui';
 import { aloud, dotted, formatDistance, placeName } from '../../../utils';
 import { highlight } from '../utils/highlight';
+import { categoryName } from '../utils/placeCategory';
 import { placeIcon } from '../utils/placeIcon';
 
 const MOST_LINES = 6;
 
-function describePlace({ category, locality, lines }: ListedPlace): string {
+function describePlace(place: ListedPlace): string {
+  const { locality, lines } = place;
   const names = lines
     .slice(0, MOST_LINES)
     .map(line => line.name)
     .join(', ');
   const more = lines.length - MOST_LINES;
   return dotted(
-    category,
+    categoryName(place),
     locality,
     more > 0 ? t('plan.search.someLines', { lines: names, more }) : names,
   );

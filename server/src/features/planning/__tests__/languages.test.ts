@@ -87,7 +87,9 @@ test('riders who plan at once each get their own names and notices, under one id
 test('a stop is found by any of its names, and one saved in English opens in German', async () => {
   for (const q of ['Genf', 'geneve', 'Ginevra']) {
     const { places } = await german.call(placesApi.search, { query: { q } });
-    expect(places).toMatchObject([{ id: 'lake:A', name: 'Genf', category: 'Haltestelle' }]);
+    expect(places).toMatchObject([
+      { id: 'lake:A', name: 'Genf', category: 'Haltestelle', categoryCode: 'stop' },
+    ]);
   }
 
   // So far from where it stands now that only its name can tell.
