@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LegalLinks } from '../../../components/common';
 import {
   Banner,
   Button,
@@ -125,6 +126,7 @@ export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactEleme
       <DistanceChoice km={draft.distanceKm} onChange={onDistance} />
       <Costs draft={draft} />
       <Terms draft={draft} />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -73,7 +73,7 @@ function News({ review }: { review: Review }): ReactElement | null {
 
 function confirmLabel({ unanswered, problem, formerPrice }: Review): string {
   if (unanswered) return t('sharing.label.tryAgain');
-  // In German, every button that places an order says that it costs money.
+  // In German, a button that places a new order says that it costs money.
   if (problem) return t('sharing.review.confirmAgain');
   return formerPrice ? t('sharing.review.confirmNewPrice') : t('sharing.review.confirm');
 }
