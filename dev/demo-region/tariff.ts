@@ -5,18 +5,26 @@ export const DEMO_TARIFF = {
   products: [
     {
       code: 'single',
-      name: 'Single ticket',
+      name: { en: 'Single ticket', de: 'Einzelticket' },
       validMinutes: 90,
       centsByZonesTouched: [280, 340, 460],
     },
-    { code: 'day', name: 'Day ticket', validUntil: '03:00', centsByZonesTouched: [680, 820, 1090] },
+    {
+      code: 'day',
+      name: { en: 'Day ticket', de: 'Tagesticket' },
+      validUntil: '03:00',
+      centsByZonesTouched: [680, 820, 1090],
+    },
     {
       code: 'group',
-      name: 'Group day ticket',
+      name: { en: 'Group day ticket', de: 'Gruppen-Tagesticket' },
       validUntil: '03:00',
       groupSize: 5,
       centsByZonesTouched: [1290, 1560, 1990],
     },
   ],
-  monthly: { name: 'Nationwide monthly ticket', cents: 6300 },
+  monthly: {
+    name: { en: 'Nationwide monthly ticket', de: 'Bundesweites Monatsticket' },
+    cents: 6300,
+  },
 };

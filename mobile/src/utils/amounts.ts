@@ -7,8 +7,3 @@ export function formatDistance(metres: number): string {
 
   return formatAmount(Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0)), 'kilometres');
 }
-
-/** "1 stop" or "4 stops". */
-export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
-}

@@ -1,5 +1,5 @@
 import type { Fare, ZoneSpan } from '@halto/contract';
-import type { StopIndex, Timetable } from '../timetable/layout';
+import { shownName, type StopIndex, type Timetable } from '../timetable/layout';
 import { tariffZoneOf } from './area';
 import { priceLevel } from './prices';
 import { standardProducts, type Tariff } from './tariff';
@@ -40,7 +40,7 @@ export function fareFor(
   const fares = standardProducts(tariff).map(product => ({
     tariffZoneFrom,
     tariffZoneTo,
-    productName: product.name,
+    productName: shownName(product),
     currency: tariff.currency,
     validity: product.validity,
     ...priceLevel(product, zones.length),

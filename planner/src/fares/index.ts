@@ -6,5 +6,11 @@ export { productsFor } from './prices';
 export { fitHop } from './ridden/fitHop';
 export type { Halt, Hop, RideMade } from './ridden/hops';
 export { explainHops } from './ridden/rides';
-export { standardProducts, tariffSchema, type Product, type Tariff } from './tariff';
+export {
+  shownProductName,
+  standardProducts,
+  tariffSchema,
+  type Product,
+  type Tariff,
+} from './tariff';
 export { zoneAt, zonesSchema } from './zones';

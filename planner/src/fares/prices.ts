@@ -1,4 +1,5 @@
 import { MAX_TICKET_PASSENGERS, type TicketProduct } from '@halto/contract';
+import { shownName } from '../timetable/layout';
 import { SMALLEST_GROUP, type Product, type Tariff } from './tariff';
 
 const PARTY_SIZES = Array.from({ length: MAX_TICKET_PASSENGERS }, (_, index) => index + 1);
@@ -18,12 +19,12 @@ export function priceLevel(
 /** Every product at the level for so many zones, in the tariff's order. */
 export function productsFor(tariff: Tariff, zoneCount: number): TicketProduct[] {
   return tariff.products.map(product => {
-    const { name, validity, groupSize } = product;
+    const { validity, groupSize } = product;
     const { productCode, priceCents } = priceLevel(product, zoneCount);
 
     return {
       productCode,
-      productName: name,
+      productName: shownName(product),
       validity,
       groupSize,
       prices: partyPrices(priceCents, groupSize),

@@ -1,14 +1,14 @@
-import { MAX_TICKET_PASSENGERS, type Validity } from '@halto/contract';
+import { DEFAULT_LANGUAGE, MAX_TICKET_PASSENGERS, type Validity } from '@halto/contract';
 import { z } from 'zod';
+import { allNames, shownName, type Named } from '../timetable/layout';
 
 export const SMALLEST_GROUP = 2;
 
 const MOST_CENTS = 100_000_000;
 const MOST_VALID_MINUTES = 31 * 24 * 60;
 
-export interface Product {
+export interface Product extends Named {
   code: string;
-  name: string;
   validity: Validity;
   /** The price levels. The last one also covers any more zones. */
   centsByZonesTouched: number[];
@@ -24,11 +24,30 @@ export interface Tariff {
   /** The tariff area. None for a flat fare, which holds at every stop. */
   zones: string[];
   products: Product[];
-  monthly: { name: string; cents: number } | null;
+  monthly: (Named & { cents: number }) | null;
 }
 
 const name = z.string().trim().normalize().min(1, 'It is empty').max(80);
 const cents = z.int('It must be a whole number of cents, such as 280').min(1).max(MOST_CENTS);
+
+const namesByLanguage = z
+  .record(z.string(), name)
+  .refine(names => Object.keys(names).length > 0, 'It is empty')
+  .refine(
+    names => Object.keys(names).every(language => /^[a-z]{2,3}$/.test(language)),
+    'Each language must be a plain code in lower case, such as en or de',
+  );
+
+const productName = z.union(
+  [name, namesByLanguage],
+  'It must be a name, or one for each language, such as { "en": "Day ticket", "de": "Tageskarte" }',
+);
+
+/** The name that is stored, and that riders of any other language see, is the English or the first. */
+function named(written: z.infer<typeof productName>): Named {
+  if (typeof written === 'string') return { name: written };
+  return { name: written[DEFAULT_LANGUAGE] ?? Object.values(written)[0], translations: written };
+}
 
 /** Zones are often numbers, which people and GIS tools write without quotes. */
 export const zoneNameSchema = z
@@ -51,7 +70,7 @@ const productSchema = z
       .string()
       .trim()
       .regex(/^[\w-]{1,40}$/, 'It must be up to 40 letters, digits, - or _'),
-    name,
+    name: productName,
     validMinutes: z.int().min(1).max(MOST_VALID_MINUTES).nullish(),
     validUntil: timeOfDay.nullish(),
     centsByZonesTouched: z
@@ -62,7 +81,8 @@ const productSchema = z
     groupSize: z.int().min(SMALLEST_GROUP).max(MAX_TICKET_PASSENGERS).nullable().default(null),
     concession: z.boolean('It must be true or false').nullable().default(null),
   })
-  .transform(({ validMinutes: minutes, validUntil: until, ...product }, context): Product => {
+  .transform(({ validMinutes: minutes, validUntil: until, ...terms }, context): Product => {
+    const product = { ...terms, ...named(terms.name) };
     if (minutes && !until) return { ...product, validity: { minutes } };
     if (until && !minutes) return { ...product, validity: { until } };
 
@@ -84,7 +104,11 @@ export const tariffSchema: z.ZodType<Tariff> = z
       .refine(haveOwnCodes, 'Each product needs a code of its own')
       .superRefine(askWhichIsConcession, { when: ({ issues }) => issues.length === 0 })
       .default([]),
-    monthly: z.strictObject({ name, cents }).nullable().default(null),
+    monthly: z
+      .strictObject({ name: productName, cents })
+      .transform(terms => ({ ...terms, ...named(terms.name) }))
+      .nullable()
+      .default(null),
   })
   .refine(({ zones, products }) => zones.length > 0 || products.every(hasOnePrice), {
     path: ['zones'],
@@ -94,6 +118,13 @@ export const tariffSchema: z.ZodType<Tariff> = z
 /** Those that anyone may buy for themselves, and that can therefore be a fare. */
 export function standardProducts({ products }: Tariff): Product[] {
   return products.filter(product => product.groupSize === null && !product.concession);
+}
+
+/** A stored name in the reader's language, as long as the tariff has a product of that name. */
+export function shownProductName(tariff: Tariff | null, storedName: string): string {
+  const sold = tariff ? [...tariff.products, tariff.monthly] : [];
+  const product = sold.find(other => other && allNames(other).includes(storedName));
+  return product ? shownName(product) : storedName;
 }
 
 function hasOnePrice(product: Product): boolean {

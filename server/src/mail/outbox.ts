@@ -11,18 +11,14 @@ import { outgoingMail } from './tables';
 
 const sendMailTask = { name: 'send_mail', payload: z.object({ id: z.uuid() }) };
 
-/**
- * Sends the mail once the transaction commits, and keeps trying while the mail server is down.
- * Without `to`, it goes to the customer whom it is about.
- */
+/** Sends the mail once the transaction commits, and keeps trying while the mail server is down. */
 export async function queueMail(
   transaction: Queryable,
-  mail: Omit<Mail, 'to'> & { aboutUserId: string; to?: string },
+  mail: Mail & { aboutUserId: string },
 ): Promise<void> {
-  const ownAddress = sql`(select email from ${users} where id = ${mail.aboutUserId})`;
   const [queued] = await transaction
     .insert(outgoingMail)
-    .values({ to: ownAddress, ...mail })
+    .values(mail)
     .returning({ id: outgoingMail.id });
   await enqueue(transaction, sendMailTask, queued, queued.id);
 }

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { dayFare, fareFor, productsFor, tariffSchema, zoneAt, zonesSchema, zonesTouched } from '..';
+import {
+  dayFare,
+  fareFor,
+  productsFor,
+  shownProductName,
+  tariffSchema,
+  zoneAt,
+  zonesSchema,
+  zonesTouched,
+} from '..';
 import { stopIndexOf, timetableOf } from '../../__tests__/support';
 
 const single = {
@@ -152,6 +161,16 @@ describe('a tariff', () => {
   });
 
   test.each([
+    [{ de: 'Einzelticket', en: 'Single' }, 'Einzelticket', 'Single'],
+    [{ de: 'Einzelticket', fr: 'Billet' }, 'Billet', 'Einzelticket'],
+    ['One-hour ticket', 'Two-hour ticket', 'Two-hour ticket'],
+  ])('that names a product %j shows a stored "%s" in English as "%s"', (name, stored, shown) => {
+    const named = tariffSchema.parse({ ...written, products: [{ ...single, name }] });
+
+    expect(shownProductName(named, stored)).toBe(shown);
+  });
+
+  test.each([
     [{ products: [{ ...single, centsByZonesTouched: [2.8] }] }, 'whole number of cents'],
     [{ products: [{ ...single, centsByZonesTouched: [300, 200] }] }, 'must not cost less'],
     [{ products: [{ ...single, validUntil: '03:00' }] }, 'either validMinutes or validUntil'],
@@ -159,6 +178,11 @@ describe('a tariff', () => {
     [{ products: [{ ...day, validUntil: '3 am' }] }, 'time of day'],
     [{ products: [single, single] }, 'code of its own'],
     [{ products: [single, child] }, '"Single" and "Child" differ in price alone. Which'],
+    [{ products: [{ ...single, name: ' ' }] }, 'It is empty'],
+    [{ products: [{ ...single, name: {} }] }, 'It is empty'],
+    [{ products: [{ ...single, name: { en: 'Single', de: '' } }] }, 'It is empty'],
+    [{ products: [{ ...single, name: { 'de-DE': 'Einzelticket' } }] }, 'such as en or de'],
+    [{ monthly: { name: ['Monthly'], cents: 6300 } }, 'one for each language'],
     [{ zones: [] }, 'list the zones'],
     [{ currency: '€' }, 'such as EUR'],
   ])('with %j is refused with its cause', (change, cause) => {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { tariffDayAt } from '@halto/contract';
-import { format, parseISO } from 'date-fns';
+import { DEFAULT_LANGUAGE, formatDate, t, tariffDayAt } from '@halto/contract';
 import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { forEachSettled } from '../../jobs/tasks';
-import { queueMail } from '../../mail/outbox';
-import { WHY_UNPAID, type ChargeResult, type Unpaid } from '../payments';
+import { inLanguage } from '../../language';
+import { mailCustomer } from '../../mail/outbox';
+import type { ChargeResult, Unpaid } from '../payments';
 import { totalFare } from './dayPrices';
 import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readHeldTickets, type RidersDay } from './fares';
@@ -117,7 +117,7 @@ export function totalOf(unpaid: BillRow[]): number {
 }
 
 function dayOf({ tariffDay }: BillRow): string {
-  return format(parseISO(tariffDay), 'd MMMM yyyy');
+  return formatDate(`${tariffDay}T12:00Z`, 'UTC', 'longDay');
 }
 
 /** Throws while the result is unknown, which leaves the bill for the next run. */
@@ -127,7 +127,7 @@ async function collect({ db, payments }: CheckInDeps, bill: BillRow): Promise<Pa
     userId,
     key: `checkin ${id}`,
     purpose: 'checkin',
-    description: `Check-in trips, ${dayOf(bill)}`,
+    description: inLanguage(DEFAULT_LANGUAGE, () => `Check-in trips, ${dayOf(bill)}`),
     amountCents,
     currency,
   });
@@ -158,12 +158,11 @@ async function recordDebt(tx: Queryable, bill: BillRow, status: Unpaid): Promise
     .where(and(eq(bills.id, bill.id), eq(bills.status, bill.status)));
   if (!rowCount || bill.status !== 'due') return;
 
-  await queueMail(tx, {
-    aboutUserId: bill.userId,
-    subject: `Your trips of ${dayOf(bill)} are not paid`,
-    text: [
-      `We could not take the payment for your check-in trips of ${dayOf(bill)}. ${WHY_UNPAID[status]}`,
-      'To pay it and check in again, open Halto, go to Tickets, then Check in, and add a payment method.',
-    ].join('\n\n'),
+  await mailCustomer(tx, bill.userId, () => {
+    const values = { day: dayOf(bill), reason: t(`payments.unpaid.${status}`) };
+    return {
+      subject: t('checkIn.unpaidMail.subject', values),
+      text: t('checkIn.unpaidMail.text', values),
+    };
   });
 }

@@ -1,4 +1,5 @@
 import { tripDeadline, type CheckInTrip, type TripHistory } from '@halto/contract';
+import { shownProductName } from '@halto/planner';
 import { desc, eq } from 'drizzle-orm';
 import { OWED, readBills, totalOf } from './billing';
 import type { CheckInDeps } from './deps';
@@ -60,7 +61,7 @@ async function toTrip(deps: CheckInDeps, row: TripRow, owed: BillRow[]): Promise
     fareCents: row.fareCents,
     currency: row.currency,
     exemption: isPriced ? row.exemption : null,
-    coveredBy: row.coveredBy,
+    coveredBy: row.coveredBy && shownProductName(deps.region.tariff, row.coveredBy),
     owed: row.fareCents !== 0 && owed.some(bill => bill.id === row.billId),
   };
 }

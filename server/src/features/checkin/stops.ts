@@ -3,6 +3,7 @@ import {
   currentLanguage,
   metresBetween,
   STOP_RADIUS_METRES,
+  t,
   type CheckInStop,
   type Language,
   type Place,
@@ -80,17 +81,17 @@ export function createStopDirectory({ timetable, tariff }: LoadedRegion): StopDi
     list: () => (lists[currentLanguage()] ??= withVersion(stops.map(translated))),
     translated,
     find: id => byId.get(id) ?? null,
-    inArea: id => requireInArea(byId.get(id)),
+    inArea(id) {
+      const stop = byId.get(id);
+      if (!stop) throw new ApiError(404, 'unknown_stop', t('checkIn.refusal.unknownStop'));
+      if (stop.inArea) return stop;
+
+      const message = t('checkIn.refusal.outsideArea', { stop: translated(stop.place).name });
+      throw new ApiError(422, 'outside_tariff_area', message);
+    },
   };
 }
 
 function withVersion(stops: CheckInStop[]): StopList {
   return { version: createHash('sha256').update(JSON.stringify(stops)).digest('base64url'), stops };
-}
-
-function requireInArea(stop: TariffStop | undefined): TariffStop {
-  if (!stop) throw new ApiError(404, 'unknown_stop', 'This stop is not in the timetable.');
-  if (stop.inArea) return stop;
-
-  throw new ApiError(422, 'outside_tariff_area', `${stop.place.name} is outside the tariff area.`);
 }

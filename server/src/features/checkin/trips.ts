@@ -1,4 +1,4 @@
-import { LONGEST_TRIP_HOURS, tariffDayAt } from '@halto/contract';
+import { LONGEST_TRIP_HOURS, t, tariffDayAt } from '@halto/contract';
 import { subHours } from 'date-fns';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -11,7 +11,7 @@ import { checkInTrips as trips, type TripRow } from './tables';
 const MOST_TRIPS_A_DAY = 30;
 
 export function unknownTrip(): ApiError {
-  return new ApiError(404, 'unknown_trip', 'This trip does not exist any more.');
+  return new ApiError(404, 'unknown_trip', t('checkIn.refusal.unknownTrip'));
 }
 
 export async function startTrip(
@@ -56,7 +56,7 @@ export async function startTrip(
       })
       .onConflictDoNothing()
       .returning();
-    if (!trip) throw new ApiError(409, 'already_checked_in', 'You are already checked in.');
+    if (!trip) throw new ApiError(409, 'already_checked_in', t('checkIn.refusal.alreadyCheckedIn'));
     return trip;
   });
 }
@@ -68,7 +68,7 @@ async function checkMayStart(
   tariffDay: string,
 ): Promise<void> {
   if (!(await payments.hasActiveMethod(tx, userId))) {
-    const message = 'Add a payment method that can be charged before you check in.';
+    const message = t('checkIn.refusal.noMethod');
     throw new ApiError(409, 'payment_method_required', message);
   }
 
@@ -77,7 +77,7 @@ async function checkMayStart(
     and(eq(trips.userId, userId), eq(trips.tariffDay, tariffDay)),
   );
   if (made >= MOST_TRIPS_A_DAY) {
-    const message = `You can check in ${MOST_TRIPS_A_DAY} times a day. Buy a ticket for this trip.`;
+    const message = t('checkIn.refusal.tooManyTrips', { most: MOST_TRIPS_A_DAY });
     throw new ApiError(429, 'too_many_trips', message);
   }
 }

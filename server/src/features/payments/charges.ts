@@ -3,25 +3,18 @@ import type { Queryable } from '../../db/database';
 import { forEachSettled } from '../../jobs/tasks';
 import { activeMethod, deactivateMethod } from './methods';
 import { askProvider, type PaymentDeps } from './provider';
-import { payments, type PaymentRow } from './tables';
+import { payments, type Bought, type PaymentRow } from './tables';
 
-export interface Charge {
+export interface Charge extends Bought {
   userId: string;
   /** Names the debt. It is paid once, however often and on however many servers it is charged. */
   key: string;
   purpose: 'monthly' | 'checkin';
-  /** For the ledger, which outlives the account: no names and no places. */
-  description: string;
   amountCents: number;
   currency: string;
 }
 
 export type Unpaid = 'refused' | 'no_method';
-
-export const WHY_UNPAID: Record<Unpaid, string> = {
-  refused: 'The payment was refused.',
-  no_method: 'Your account has no payment method that we can charge.',
-};
 
 /** `amountCents` is what the key was first charged with. */
 export type ChargeResult =

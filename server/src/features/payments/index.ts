@@ -19,7 +19,7 @@ import {
 } from './refunds';
 import { servePayments } from './routes';
 
-export { WHY_UNPAID, type ChargeResult, type Unpaid } from './charges';
+export type { ChargeResult, Unpaid } from './charges';
 export { lockSales } from './lock';
 export {
   salesUnavailable,
@@ -29,6 +29,7 @@ export {
 } from './provider';
 export { receiptUsed } from './receipts';
 export type { RefundDue } from './refunds';
+export type { Bought } from './tables';
 export { newTicketNumber, readTicketNumber } from './ticketNumbers';
 
 export interface Payments extends Feature {

@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import pTimeout from 'p-timeout';
 import { ApiError } from '../../errors';
 import type { Services } from '../../feature';
@@ -43,7 +44,7 @@ export type PaymentDeps = Services & { provider: PaymentProvider | null };
 const PROVIDER_TIMEOUT_MS = 10_000;
 
 export function salesUnavailable(): ApiError {
-  return new ApiError(409, 'sales_unavailable', 'Ticket sales are not available in this app.');
+  return new ApiError(409, 'sales_unavailable', t('payments.refusal.notOnSale'));
 }
 
 export async function askProvider<Answer>(
@@ -55,7 +56,7 @@ export async function askProvider<Answer>(
   try {
     return await pTimeout(ask(provider), { milliseconds: PROVIDER_TIMEOUT_MS });
   } catch (cause) {
-    const message = 'The payment service is not answering. Try again in a moment.';
+    const message = t('payments.refusal.providerDown');
     throw new ApiError(503, 'payment_provider_down', message, { cause });
   }
 }

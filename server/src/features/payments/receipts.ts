@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { kindOfProduct, type ReceiptClaim, type ReceiptRefusal } from '@halto/contract';
+import { kindOfProduct, t, type ReceiptClaim, type ReceiptRefusal } from '@halto/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { advisoryLock } from '../../db/locks';
@@ -8,7 +8,7 @@ import { ApiError } from '../../errors';
 import { lockSales } from './lock';
 import { storeMethod } from './methods';
 import { askProvider, type PaymentDeps, type Purchase } from './provider';
-import { payments, type PaymentRow } from './tables';
+import { payments, type Bought, type PaymentRow } from './tables';
 
 export interface Redemption extends ReceiptClaim {
   userId: string;
@@ -16,7 +16,7 @@ export interface Redemption extends ReceiptClaim {
    * Hands over what was bought and names it for the ledger, or gives null if no order fits. It
    * runs under the customer's sales lock, and succeeds once for each payment.
    */
-  fulfil(tx: Queryable, purchase: Purchase, paymentId: string): Promise<string | null>;
+  fulfil(tx: Queryable, purchase: Purchase, paymentId: string): Promise<Bought | null>;
 }
 
 function refusal(code: ReceiptRefusal, message: string): ApiError {
@@ -24,24 +24,20 @@ function refusal(code: ReceiptRefusal, message: string): ApiError {
 }
 
 export function receiptUsed(): ApiError {
-  return refusal('receipt_used', 'This payment has already been used.');
+  return refusal('receipt_used', t('payments.refusal.receiptUsed'));
 }
 
 /** Gives the payment's id, also when its owner sends the receipt again. */
 export async function redeem(deps: PaymentDeps, redemption: Redemption): Promise<string> {
   const purchase = await askProvider(deps, provider => provider.verify(redemption.receipt));
-  if (!purchase)
-    throw refusal('receipt_invalid', 'The payment service does not know this payment.');
+  if (!purchase) throw refusal('receipt_invalid', t('payments.refusal.receiptInvalid'));
 
   const payment = await deps.db.transaction(tx =>
     recordReceipt(tx, redemption, purchase, deps.clock.now()),
   );
-  if (!payment) throw refusal('receipt_mismatch', 'This payment was for something else.');
+  if (!payment) throw refusal('receipt_mismatch', t('payments.refusal.otherPurchase'));
   if (payment.purpose === 'unmatched') {
-    throw refusal(
-      'receipt_mismatch',
-      'The order was paid already, or your payment does not match it. Customer service will refund it.',
-    );
+    throw refusal('receipt_mismatch', t('payments.refusal.unmatched'));
   }
   return payment.id;
 }
@@ -97,9 +93,9 @@ async function recordReceipt(
 /** Money that bought nothing is owed back. */
 function ledgerEntry(
   { productCode, passengers }: Purchase,
-  bought: string | null,
-): Pick<PaymentRow, 'purpose' | 'status' | 'description'> {
+  bought: Bought | null,
+): Bought & Pick<PaymentRow, 'purpose' | 'status'> {
   return bought === null
     ? { purpose: 'unmatched', status: 'refund_due', description: `${passengers} × ${productCode}` }
-    : { purpose: kindOfProduct(productCode), status: 'paid', description: bought };
+    : { purpose: kindOfProduct(productCode), status: 'paid', ...bought };
 }

@@ -1,4 +1,5 @@
-import type { Refund } from '@halto/contract';
+import { formatMonth, t, type Refund } from '@halto/contract';
+import { shownName, shownProductName, type Tariff } from '@halto/planner';
 import { and, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
@@ -6,7 +7,7 @@ import { ApiError } from '../../errors';
 import { forEachSettled } from '../../jobs/tasks';
 import { lockSales } from './lock';
 import { askProvider, type PaymentDeps } from './provider';
-import { payments } from './tables';
+import { payments, type PaymentRow } from './tables';
 
 const MOST_LISTED = 200;
 
@@ -68,18 +69,31 @@ export async function listRefundsDue(db: Queryable): Promise<RefundDue[]> {
   }));
 }
 
-export async function listOwedTo(db: Queryable, userId: string): Promise<Refund[]> {
+function boughtName(
+  tariff: Tariff | null,
+  { purpose, description, month }: PaymentRow,
+): string | null {
+  if (purpose === 'unmatched') return null;
+  if (!month || !tariff?.monthly) return shownProductName(tariff, description);
+
+  return t('subscription.monthOf', {
+    product: shownName(tariff.monthly),
+    month: formatMonth(month),
+  });
+}
+
+export async function listOwedTo({ db, region }: PaymentDeps, userId: string): Promise<Refund[]> {
   const rows = await db
     .select()
     .from(payments)
     .where(and(eq(payments.userId, userId), isOwedBack))
     .orderBy(payments.createdAt);
 
-  return rows.map(({ id, purpose, description, amountCents, currency }) => ({
-    id,
-    boughtName: purpose === 'unmatched' ? null : description,
-    amountCents,
-    currency,
+  return rows.map(row => ({
+    id: row.id,
+    boughtName: boughtName(region.tariff, row),
+    amountCents: row.amountCents,
+    currency: row.currency,
   }));
 }
 

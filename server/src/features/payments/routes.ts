@@ -7,7 +7,9 @@ import { redeem, type Redemption } from './receipts';
 import { listOwedTo } from './refunds';
 
 const acceptEnrolment: Redemption['fulfil'] = (_, { productCode }) =>
-  Promise.resolve(productCode === ENROLMENT_PRODUCT ? 'Payment method added' : null);
+  Promise.resolve(
+    productCode === ENROLMENT_PRODUCT ? { description: 'Payment method added' } : null,
+  );
 
 export function servePayments(api: Api, deps: PaymentDeps, barcodes: Barcodes): void {
   async function methodList(userId: string): Promise<{ paymentMethods: PaymentMethod[] }> {
@@ -17,7 +19,7 @@ export function servePayments(api: Api, deps: PaymentDeps, barcodes: Barcodes): 
   api.serve(paymentsApi.barcodeKeys, () => barcodes.publicKeys);
   api.serve(paymentsApi.listMethods, ({ customer }) => methodList(customer.id));
   api.serve(paymentsApi.listRefunds, async ({ customer }) => ({
-    refunds: await listOwedTo(deps.db, customer.id),
+    refunds: await listOwedTo(deps, customer.id),
   }));
 
   api.serve(paymentsApi.addMethod, async ({ customer, body }) => {

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  date,
   index,
   integer,
   pgTable,
@@ -34,7 +35,10 @@ export const payments = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     purpose: text({ enum: ['ticket', 'monthly', 'enrolment', 'checkin', 'unmatched'] }).notNull(),
+    /** In English. It outlives the account, so it holds no names and no places. */
     description: text().notNull(),
+    /** The one that a monthly ticket's payment is for. */
+    month: date(),
     amountCents: integer().notNull(),
     currency: text().notNull(),
     /** While it is `pending` or `refunding`, the money may or may not have moved. */
@@ -63,3 +67,6 @@ export const payments = pgTable(
 );
 
 export type PaymentRow = typeof payments.$inferSelect;
+
+/** What the ledger says that a payment was for. */
+export type Bought = Pick<typeof payments.$inferInsert, 'description' | 'month'>;

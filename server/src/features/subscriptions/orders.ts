@@ -1,10 +1,12 @@
 import {
+  DEFAULT_LANGUAGE,
   formatMonth,
   LAST_DAY_TO_START_THIS_MONTH,
   monthAt,
   MONTHLY_PRODUCT,
   shiftMonth,
   startMonthsAt,
+  t,
   type Month,
   type ReceiptClaim,
   type SubscriptionOffer,
@@ -12,7 +14,14 @@ import {
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
-import { newTicketNumber, receiptUsed, salesUnavailable, type Purchase } from '../payments';
+import { inLanguage } from '../../language';
+import {
+  newTicketNumber,
+  receiptUsed,
+  salesUnavailable,
+  type Bought,
+  type Purchase,
+} from '../payments';
 import { reuseEarlierPayment } from './paidBefore';
 import {
   currentTerms,
@@ -53,13 +62,12 @@ export async function orderSubscription(
 ): Promise<void> {
   const { productName, priceCents, currency, startMonths } = readOffer(deps);
   if (!startMonths.includes(startMonth)) {
-    const choices = startMonths.map(formatMonth).join(' or ');
-    const rule = `The current month can be chosen until the ${LAST_DAY_TO_START_THIS_MONTH}th.`;
-    throw new ApiError(
-      422,
-      'start_month_unavailable',
-      `The ticket can start in ${choices}. ${rule}`,
+    const [first, second] = startMonths.map(formatMonth);
+    const message = t(
+      second ? 'subscription.refusal.twoStartMonths' : 'subscription.refusal.oneStartMonth',
+      { first, second, day: LAST_DAY_TO_START_THIS_MONTH },
     );
+    throw new ApiError(422, 'start_month_unavailable', message);
   }
   const order = { productName, priceCents, currency, startMonth, orderedAt: deps.clock.now() };
 
@@ -72,7 +80,7 @@ export async function orderSubscription(
       await tx.update(subscriptions).set(order).where(eq(subscriptions.id, state.id));
       await tx.delete(subscriptionMonths).where(eq(subscriptionMonths.subscriptionId, state.id));
     } else {
-      throw new ApiError(409, 'already_subscribed', 'You already have a monthly ticket.');
+      throw new ApiError(409, 'already_subscribed', t('subscription.refusal.alreadySubscribed'));
     }
 
     const ordered = await readState(deps, tx, userId);
@@ -99,7 +107,7 @@ export async function redeemMonth(
         .update(subscriptions)
         .set({ knownCents: purchase.amountCents })
         .where(eq(subscriptions.id, state.id));
-      return describeMonth(state, month);
+      return boughtMonth(state, month);
     },
   });
 
@@ -122,8 +130,11 @@ function paysFor(
   );
 }
 
-export function describeMonth({ productName }: Terms, month: Month): string {
-  return `${productName}, ${formatMonth(month)}`;
+export function boughtMonth({ productName }: Terms, month: Month): Bought {
+  const description = inLanguage(DEFAULT_LANGUAGE, () =>
+    t('subscription.monthOf', { product: productName, month: formatMonth(month) }),
+  );
+  return { description, month };
 }
 
 export async function noteRefusal(tx: Queryable, state: SubscriptionState): Promise<void> {
@@ -155,11 +166,7 @@ export async function resume(
   state: SubscriptionState,
 ): Promise<void> {
   if (statusOf(state) === 'ended')
-    throw new ApiError(
-      409,
-      'subscription_ended',
-      'This monthly ticket has ended. Order a new one.',
-    );
+    throw new ApiError(409, 'subscription_ended', t('subscription.refusal.ended'));
 
   await tx.update(subscriptions).set({ lastMonth: null }).where(eq(subscriptions.id, state.id));
 

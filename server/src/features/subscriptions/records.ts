@@ -6,6 +6,7 @@ import {
   type MonthTicket,
   type Subscription,
 } from '@halto/contract';
+import { shownProductName } from '@halto/planner';
 import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
@@ -122,7 +123,7 @@ export async function readSubscription(
     id,
     userId,
     externalRef: number,
-    productName,
+    productName: shownProductName(deps.region.tariff, productName),
     priceCents,
     currency,
     formerPrice: formerPriceOf(state, priceCents),

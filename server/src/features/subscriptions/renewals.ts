@@ -5,23 +5,19 @@ import {
   PRICE_NOTICE_DAYS,
   RENEWAL_DAYS_AHEAD,
   shiftMonth,
+  t,
   type Month,
 } from '@halto/contract';
+import { shownProductName } from '@halto/planner';
 import { addHours } from 'date-fns';
 import { and, eq, exists, gte, isNull, ne, not, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
 import { ApiError } from '../../errors';
 import { forEachSettled } from '../../jobs/tasks';
-import { queueMail } from '../../mail/outbox';
-import {
-  lockSales,
-  salesUnavailable,
-  WHY_UNPAID,
-  type ChargeResult,
-  type Unpaid,
-} from '../payments';
-import { describeMonth } from './orders';
+import { mailCustomer } from '../../mail/outbox';
+import { lockSales, salesUnavailable, type ChargeResult, type Unpaid } from '../payments';
+import { boughtMonth } from './orders';
 import { reuseEarlierPayment } from './paidBefore';
 import { currentTerms, withMonths, writeMonth, type SubscriptionDeps, type Terms } from './records';
 import {
@@ -113,7 +109,7 @@ export async function renewNow(deps: SubscriptionDeps, subscriber: Subscriber): 
 
   const month = await whileLocked(run, subscriber, async (tx, state) => {
     if (state.knownCents === null)
-      throw new ApiError(409, 'not_started', 'The first month is paid when you subscribe.');
+      throw new ApiError(409, 'not_started', t('subscription.refusal.notStarted'));
 
     const due = dueMonth(state);
     if (due) await writeMonth(tx, state.id, due, { status: 'charging' });
@@ -121,7 +117,8 @@ export async function renewNow(deps: SubscriptionDeps, subscriber: Subscriber): 
   });
 
   const outcome = month ? await chargeMonth(run, subscriber, month) : 'paid';
-  if (outcome !== 'paid') throw new ApiError(409, 'renewal_unpaid', WHY_UNPAID[outcome]);
+  if (outcome !== 'paid')
+    throw new ApiError(409, 'renewal_unpaid', t(`payments.unpaid.${outcome}`));
 }
 
 function findDue(run: RenewalRun): Promise<Subscriber[]> {
@@ -149,7 +146,7 @@ async function chargeMonth(
     userId,
     key: `monthly ${id} ${month}`,
     purpose: 'monthly',
-    description: describeMonth(terms, month),
+    ...boughtMonth(terms, month),
     amountCents: priceOf(row, month, terms.priceCents),
     currency: terms.currency,
   });
@@ -206,15 +203,18 @@ async function recordRefusal(
   await writeMonth(tx, state.id, month, { status: 'refused' });
   if (state.lastMonth !== null) return;
 
-  const paragraphs = [
-    `We could not take the payment for your monthly ticket for ${formatMonth(month)}. ${WHY_UNPAID[why]}`,
-    month > state.current && `Your ticket for ${formatMonth(state.current)} stays valid.`,
-    'To get the new barcode, open Halto, go to Tickets, then Monthly ticket, and pay there.',
-  ];
-  await queueMail(tx, {
-    aboutUserId: state.userId,
-    subject: `Your monthly ticket for ${formatMonth(month)} is not paid`,
-    text: paragraphs.filter(Boolean).join('\n\n'),
+  await mailCustomer(tx, state.userId, () => {
+    const values = { month: formatMonth(month), reason: t(`payments.unpaid.${why}`) };
+    const paragraphs = [
+      t('subscription.unpaidMail.failed', values),
+      month > state.current &&
+        t('subscription.renewal.staysValid', { month: formatMonth(state.current) }),
+      t('subscription.unpaidMail.howToPay'),
+    ];
+    return {
+      subject: t('subscription.unpaidMail.subject', values),
+      text: paragraphs.filter(Boolean).join('\n\n'),
+    };
   });
 }
 
@@ -235,7 +235,7 @@ async function announceNewPrice(run: RenewalRun): Promise<void> {
 }
 
 async function announce(
-  { terms, firstAfterNotice }: RenewalRun,
+  { terms, region, firstAfterNotice }: RenewalRun,
   tx: Queryable,
   state: SubscriptionState,
 ): Promise<void> {
@@ -248,22 +248,27 @@ async function announce(
   const formerCents = priceOf(state, next, knownCents);
   const formerUntil = terms.priceCents > formerCents ? firstAfterNotice : next;
 
-  const from = formatMonth(formerUntil);
-  const money = (cents: number): string => formatMoney(cents, terms.currency);
-  const paragraphs = [
-    `From ${from}, your ${terms.productName} costs ${money(terms.priceCents)} a month instead of ${money(knownCents)}.`,
-    formerUntil > next && `Until then you pay ${money(formerCents)} a month.`,
-    `Each month is charged up to ${RENEWAL_DAYS_AHEAD} days ahead. If you cancel before a month begins, you pay nothing for it or get your money back.`,
-    'To cancel, open Halto and go to Tickets, then Monthly ticket.',
-  ];
-
   await tx
     .update(subscriptions)
     .set({ knownCents: terms.priceCents, formerCents, formerUntil })
     .where(eq(subscriptions.id, id));
-  await queueMail(tx, {
-    aboutUserId: userId,
-    subject: `Your monthly ticket has a new price from ${from}`,
-    text: paragraphs.filter(Boolean).join('\n\n'),
+  await mailCustomer(tx, userId, () => {
+    const money = (cents: number): string => formatMoney(cents, terms.currency);
+    const values = {
+      month: formatMonth(formerUntil),
+      product: shownProductName(region.tariff, terms.productName),
+      price: money(terms.priceCents),
+      oldPrice: money(knownCents),
+    };
+    const paragraphs = [
+      t('subscription.priceMail.newPrice', values),
+      formerUntil > next && t('subscription.priceMail.untilThen', { price: money(formerCents) }),
+      t('subscription.priceMail.charging', { days: RENEWAL_DAYS_AHEAD }),
+      t('subscription.priceMail.howToCancel'),
+    ];
+    return {
+      subject: t('subscription.priceMail.subject', values),
+      text: paragraphs.filter(Boolean).join('\n\n'),
+    };
   });
 }

@@ -1,4 +1,5 @@
-import { subscriptionsApi, type Subscription } from '@halto/contract';
+import { subscriptionsApi, t, type Subscription } from '@halto/contract';
+import { shownProductName } from '@halto/planner';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import type { Api, Call } from '../../http/api';
@@ -8,7 +9,7 @@ import { renewNow } from './renewals';
 import type { SubscriptionState } from './state';
 
 function unknownSubscription(): ApiError {
-  return new ApiError(404, 'unknown_subscription', 'This monthly ticket does not exist any more.');
+  return new ApiError(404, 'unknown_subscription', t('subscription.refusal.unknown'));
 }
 
 export function serveSubscriptions(api: Api, deps: SubscriptionDeps): void {
@@ -30,7 +31,10 @@ export function serveSubscriptions(api: Api, deps: SubscriptionDeps): void {
     return answer(customer.id);
   }
 
-  api.serve(subscriptionsApi.offer, () => readOffer(deps));
+  api.serve(subscriptionsApi.offer, () => {
+    const offer = readOffer(deps);
+    return { ...offer, productName: shownProductName(deps.region.tariff, offer.productName) };
+  });
   api.serve(subscriptionsApi.read, async ({ customer }) => ({
     subscription: await readSubscription(deps, customer.id),
   }));

@@ -21,13 +21,13 @@ export async function redeemTicket(
       if (!order) return null;
 
       await issue(deps, tx, order, newPaymentId);
-      return order.productName;
+      return { description: order.productName };
     },
   });
 
   const [row] = await deps.db.select().from(tickets).where(eq(tickets.paymentId, paymentId));
   if (!row || (claim.orderId && claim.orderId !== row.id)) throw receiptUsed();
-  return toTicket(row, userId);
+  return toTicket(deps.region, row, userId);
 }
 
 /** The newest unpaid order that fits. A failed one comes last: a receipt outweighs a refusal. */

@@ -3,6 +3,7 @@ import {
   expectedDeparture,
   isRide,
   shownTime,
+  t,
   type Journey,
   type Leg,
   type TicketOffer,
@@ -20,11 +21,7 @@ export function createOfferMaker({
   return journey => {
     const rides = journey.legs.filter(isRide);
     if (rides.some(ride => ride.longDistance)) {
-      throw new ApiError(
-        422,
-        'outside_tariff',
-        'Ticket not available in app: regional tickets are not valid on long-distance services.',
-      );
+      throw new ApiError(422, 'outside_tariff', t('tickets.refusal.longDistance'));
     }
 
     const stops = rides.flatMap(ride => [ride.from, ...(ride.intermediateStops ?? []), ride.to]);
@@ -35,11 +32,7 @@ export function createOfferMaker({
         stops.map(stop => zoneOfStop.get(stop.id) ?? null),
       );
     if (!span) {
-      throw new ApiError(
-        422,
-        'outside_tariff',
-        'Ticket not available in app: this journey leaves the tariff area.',
-      );
+      throw new ApiError(422, 'outside_tariff', t('tickets.refusal.outsideTariff'));
     }
 
     return {

@@ -1,5 +1,7 @@
 import {
+  DEFAULT_LANGUAGE,
   priceForPassengers,
+  t,
   ticketPeriod,
   type Ticket,
   type TicketOffer,
@@ -7,11 +9,13 @@ import {
   type TicketProduct,
   type ZoneSpan,
 } from '@halto/contract';
+import { shownProductName } from '@halto/planner';
 import { subDays, subHours } from 'date-fns';
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import type { Services } from '../../feature';
+import { inLanguage } from '../../language';
 import { lockSales, newTicketNumber } from '../payments';
 import { tickets } from './tables';
 import { countUsable, toTicket } from './wallet';
@@ -42,7 +46,9 @@ export function orderTicket(
         userId,
         number: newTicketNumber(),
         productCode,
-        productName,
+        productName: inLanguage(DEFAULT_LANGUAGE, () =>
+          shownProductName(region.tariff, productName),
+        ),
         passengers: order.passengers,
         priceCents: order.priceCents,
         currency,
@@ -53,23 +59,19 @@ export function orderTicket(
         orderedAt: now,
       })
       .returning();
-    return toTicket(row, userId);
+    return toTicket(region, row, userId);
   });
 }
 
 function chosenProduct({ products }: TicketOffer, order: TicketOrder): TicketProduct {
   const product = products.find(({ productCode }) => productCode === order.productCode);
-  if (!product) throw new ApiError(422, 'product_unfit', 'This ticket does not fit the journey.');
+  if (!product) throw new ApiError(422, 'product_unfit', t('tickets.refusal.unfit'));
 
   const price = priceForPassengers(product, order.passengers);
   if (price === null)
-    throw new ApiError(
-      422,
-      'product_unfit',
-      'This ticket is not sold for that number of passengers.',
-    );
+    throw new ApiError(422, 'product_unfit', t('tickets.refusal.unfitPassengers'));
   if (price !== order.priceCents)
-    throw new ApiError(409, 'price_changed', 'The price has changed. Check it and try again.');
+    throw new ApiError(409, 'price_changed', t('tickets.refusal.priceChanged'));
   return product;
 }
 
@@ -83,22 +85,22 @@ async function checkLimits(tx: Queryable, userId: string, now: Date): Promise<vo
     ),
   );
   if (unpaid >= MOST_UNPAID_ORDERS_A_DAY) {
-    throw new ApiError(
-      429,
-      'too_many_orders',
-      'Too many orders were left unpaid. Try again tomorrow.',
-    );
+    throw new ApiError(429, 'too_many_orders', t('tickets.refusal.tooManyOrders'));
   }
   if ((await countUsable(tx, userId, now)) >= MOST_USABLE_TICKETS) {
     throw new ApiError(
       409,
       'wallet_full',
-      `Your wallet holds at most ${MOST_USABLE_TICKETS} tickets that have not expired.`,
+      t('tickets.refusal.walletFull', { most: MOST_USABLE_TICKETS }),
     );
   }
 }
 
-export async function failTicket({ db }: Services, userId: string, id: string): Promise<Ticket> {
+export async function failTicket(
+  { db, region }: Services,
+  userId: string,
+  id: string,
+): Promise<Ticket> {
   const isOwn = and(eq(tickets.id, id), eq(tickets.userId, userId));
   await db
     .update(tickets)
@@ -106,8 +108,8 @@ export async function failTicket({ db }: Services, userId: string, id: string): 
     .where(and(isOwn, eq(tickets.status, 'pending')));
 
   const [row] = await db.select().from(tickets).where(isOwn);
-  if (!row) throw new ApiError(404, 'unknown_ticket', 'This ticket does not exist.');
-  return toTicket(row, userId);
+  if (!row) throw new ApiError(404, 'unknown_ticket', t('tickets.refusal.unknown'));
+  return toTicket(region, row, userId);
 }
 
 export async function dropUnpaidOrders(db: Queryable, now: Date): Promise<void> {

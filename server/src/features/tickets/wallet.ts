@@ -1,4 +1,5 @@
 import type { Ticket, WalletPage } from '@halto/contract';
+import { shownProductName, type LoadedRegion } from '@halto/planner';
 import { and, desc, eq, gt, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import type { Services } from '../../feature';
@@ -26,13 +27,13 @@ export function describeTicket(row: TicketRow): Omit<Ticket, 'userId'> {
   };
 }
 
-export function toTicket(row: TicketRow, userId: string): Ticket {
-  return { ...describeTicket(row), userId };
+export function toTicket({ tariff }: LoadedRegion, row: TicketRow, userId: string): Ticket {
+  return { ...describeTicket(row), userId, productName: shownProductName(tariff, row.productName) };
 }
 
 /** The first page holds every ticket that can still be used, so a phone needs no other. */
 export async function readWallet(
-  { db, clock }: Services,
+  { db, clock, region }: Services,
   userId: string,
   cursor?: string,
 ): Promise<WalletPage> {
@@ -58,7 +59,7 @@ export async function readWallet(
 
   const page = past.slice(0, PAST_TICKETS_PER_PAGE);
   return {
-    tickets: [...current, ...page].map(row => toTicket(row, userId)),
+    tickets: [...current, ...page].map(row => toTicket(region, row, userId)),
     older: past.length > page.length ? page[page.length - 1].id : null,
   };
 }

@@ -9,6 +9,7 @@ import { signInAsRider } from '../../../../../test/app/signInAsRider';
 import { rider, stops } from '../../../../../test/fixtures';
 import { activeTripOf, tripOf } from '../../../../../test/fixtures/checkIns';
 import { now, signOut, signOutWarnings, startSession } from '../../../store';
+import { keepTrip } from '../services/history';
 import { knownStops } from '../services/stopList';
 
 const BARCODE = 'Barcode: From Marktplatz';
@@ -250,6 +251,9 @@ test.each([
   await openCheckIn({ prepare: api => api.on(checkInApi.list, () => history) });
 
   expect(await screen.findByText(why)).toBeOnTheScreen();
+
+  await act(() => keepTrip(tripOf(2)));
+  expect(screen.getByText(why)).toBeOnTheScreen();
 });
 
 test('follows a trip on that was stored in the first format', async () => {

@@ -1,4 +1,4 @@
-import type { CheckInTrip } from '@halto/contract';
+import { t, type CheckInTrip } from '@halto/contract';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { ErrorBanner } from '../../../components/common';
@@ -23,13 +23,17 @@ function Unwatched({ isFollowed, onAllowAlways }: ActiveTripProps): ReactElement
     <Banner
       tone="warning"
       icon={MapPinOff}
-      title="Check out when you get off"
+      title={t('checkIn.active.unwatched.title')}
       message={
         isFollowed
-          ? 'Location is no longer set to “Always”, so Halto cannot do it for you.'
-          : 'This phone is not following the trip, so it cannot do it for you.'
+          ? t('checkIn.active.unwatched.noLocation')
+          : t('checkIn.active.unwatched.otherPhone')
       }
-      action={isFollowed ? { label: 'Allow', onPress: onAllowAlways } : undefined}
+      action={
+        isFollowed
+          ? { label: t('checkIn.active.unwatched.allow'), onPress: onAllowAlways }
+          : undefined
+      }
     />
   );
 }
@@ -43,22 +47,25 @@ export function ActiveTrip(props: ActiveTripProps): ReactElement {
     <>
       {!isWatched && <Unwatched {...props} />}
       <PassCard
-        title={`From ${trip.startPlace.name}`}
-        subtitle={dotted('Check-in trip', '1 passenger')}
-        status={{ label: 'Checked in', tone: 'good' }}
+        title={t('checkIn.from', { stop: trip.startPlace.name })}
+        subtitle={dotted(t('checkIn.active.product'), t('tickets.passengers', { count: 1 }))}
+        status={{ label: t('checkIn.active.status'), tone: 'good' }}
         barcode={trip.barcode}
         number={trip.number}
         facts={[
-          { label: 'Since', value: formatDayTime(trip.startAt) },
-          { label: 'Trip time', value: formatElapsed(trip.startAt, now) },
+          { label: t('checkIn.active.since'), value: formatDayTime(trip.startAt) },
+          { label: t('checkIn.active.elapsed'), value: formatElapsed(trip.startAt, now) },
         ]}
       />
       <ErrorBanner error={checkOut.error} />
-      <Button label="Check out" busy={checkOut.pending} onPress={() => checkOut.run(trip)} />
+      <Button
+        label={t('checkIn.active.checkOut')}
+        busy={checkOut.pending}
+        onPress={() => checkOut.run(trip)}
+      />
       {isWatched && (
         <Text variant="caption" centred>
-          Stay checked in when you change. Halto checks you out once you walk away. You pay only for
-          rides by bus and train.
+          {t('checkIn.active.advice')}
         </Text>
       )}
     </>

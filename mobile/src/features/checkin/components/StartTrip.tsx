@@ -1,9 +1,9 @@
-import type { CheckInStop, PaymentMethod } from '@halto/contract';
+import { t, type CheckInStop, type PaymentMethod } from '@halto/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ErrorBanner } from '../../../components/common';
+import { ErrorBanner, LegalLinks } from '../../../components/common';
 import { Banner, Button, List, ListRow, Text } from '../../../components/ui';
 import { dotted, formatDistance } from '../../../utils';
 import { PaymentMethodRow } from '../../payments';
@@ -26,10 +26,11 @@ interface StartTripProps extends StartControls {
 }
 
 function describeStop(stop: StartControls['stop']): string {
-  if (stop === undefined) return 'The one nearest to you';
-  if (stop === null) return `None within ${formatDistance(STOP_REACH_METRES)}`;
+  if (stop === undefined) return t('checkIn.start.nearestStop');
+  if (stop === null)
+    return t('checkIn.start.noStop', { distance: formatDistance(STOP_REACH_METRES) });
 
-  return dotted(stop.name, !stop.inArea && 'outside the tariff area');
+  return dotted(stop.name, !stop.inArea && t('checkIn.start.outsideArea'));
 }
 
 export function StartTrip(props: StartTripProps): ReactElement {
@@ -40,35 +41,32 @@ export function StartTrip(props: StartTripProps): ReactElement {
       <List>
         <View style={styles.intro}>
           <Text variant="title" role="heading">
-            Just get on and ride
+            {t('checkIn.start.title')}
           </Text>
-          <Text color="textSecondary">
-            Check in before you board, and Halto notices when you get off. You pay the cheapest fare
-            for the day, and never more than a day ticket.
-          </Text>
+          <Text color="textSecondary">{t('checkIn.start.introduction')}</Text>
         </View>
-        <ListRow icon={MapPin} title="Start stop" subtitle={describeStop(stop)} />
+        <ListRow icon={MapPin} title={t('checkIn.start.stop')} subtitle={describeStop(stop)} />
         <ListRow
           icon={LocateFixed}
-          title="Location"
-          subtitle={hasAlways ? 'Always allowed' : 'Needs to be set to “Always”'}
+          title={t('checkIn.start.location')}
+          subtitle={hasAlways ? t('checkIn.start.hasAlways') : t('checkIn.start.needsAlways')}
           onPress={hasAlways ? undefined : props.onAllowAlways}
         />
         <PaymentMethodRow
           methods={methods}
-          whenNone="None. Add one to check in."
+          whenNone={t('checkIn.start.noMethod')}
           onPress={props.onOpenMethods}
         />
       </List>
 
-      {holdsMonthlyTicket && (
-        <Banner
-          tone="primary"
-          message="Your monthly ticket covers your trips, so they cost nothing."
-        />
-      )}
+      {holdsMonthlyTicket && <Banner tone="primary" message={t('checkIn.start.monthlyTicket')} />}
       <ErrorBanner error={checkIn.error} />
-      <Button label="Check in" busy={checkIn.pending} onPress={() => checkIn.run()} />
+      <Button
+        label={t('checkIn.start.checkIn')}
+        busy={checkIn.pending}
+        onPress={() => checkIn.run()}
+      />
+      <LegalLinks />
     </>
   );
 }

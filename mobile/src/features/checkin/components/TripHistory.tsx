@@ -1,9 +1,9 @@
-import { instantOnClocks, TARIFF_DAY_END, type CheckInTrip } from '@halto/contract';
+import { instantOnClocks, t, TARIFF_DAY_END, type CheckInTrip } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, KeyValueRow, List, ListRow, Section, Text } from '../../../components/ui';
 import { regionTimeZone } from '../../../store';
-import { formatDay, formatMoney, formatTime, spoken } from '../../../utils';
+import { aloud, formatDay, formatMoney, formatTime } from '../../../utils';
 import { styles } from '../screens/CheckInPanel.styles';
 import { pastDays, type TripDay } from '../utils/tripList';
 import { noteOn, routeOf, standingOf } from '../utils/tripWords';
@@ -17,15 +17,18 @@ const TripRow = memo(function TripRow({
   trip,
   onAsk,
 }: Asking & { trip: CheckInTrip }): ReactElement {
-  const times = `${formatTime(trip.boardedAt ?? trip.startAt)} to ${formatTime(trip.endAt ?? trip.lastSeenAt)}`;
+  const times = t('checkIn.history.times', {
+    from: formatTime(trip.boardedAt ?? trip.startAt),
+    to: formatTime(trip.endAt ?? trip.lastSeenAt),
+  });
   const fare = trip.fareCents !== null && formatMoney(trip.fareCents, trip.currency);
   const standing = standingOf(trip);
   const note = noteOn(trip);
-  const number = `Trip ${trip.number}`;
+  const number = t('checkIn.history.number', { number: trip.number });
 
   return (
     <ListRow
-      aria-label={spoken(routeOf(trip), times, fare, standing.label, note, number)}
+      aria-label={aloud(() => [routeOf(trip), times, fare, standing.label, note, number])}
       title={routeOf(trip)}
       subtitle={[times, note, number].filter(Boolean).join('\n')}
       onPress={onAsk && (() => onAsk(trip))}
@@ -54,13 +57,14 @@ function Day({ tariffDay, trips, onAsk }: Asking & TripDay): ReactElement {
           <TripRow key={trip.id} trip={trip} onAsk={onAsk} />
         ))}
         {fares.length > 1 && (
-          <KeyValueRow label="The day’s fare" value={formatMoney(total, trips[0].currency)} />
+          <KeyValueRow
+            label={t('checkIn.history.dayFare')}
+            value={formatMoney(total, trips[0].currency)}
+          />
         )}
       </List>
       {trips.some(trip => trip.status === 'ended' && trip.fareCents) && (
-        <Text variant="caption">
-          Charged in one payment after the day ends at {TARIFF_DAY_END}.
-        </Text>
+        <Text variant="caption">{t('checkIn.history.chargedLater', { time: TARIFF_DAY_END })}</Text>
       )}
     </Section>
   );
@@ -69,8 +73,8 @@ function Day({ tariffDay, trips, onAsk }: Asking & TripDay): ReactElement {
 export function TripHistory({ trips, onAsk }: Asking & { trips: CheckInTrip[] }): ReactElement {
   if (trips.length === 0) {
     return (
-      <Section title="Your trips">
-        <Text color="textSecondary">None yet. Each trip appears here with its fare.</Text>
+      <Section title={t('checkIn.history.title')}>
+        <Text color="textSecondary">{t('checkIn.history.empty')}</Text>
       </Section>
     );
   }
@@ -81,9 +85,7 @@ export function TripHistory({ trips, onAsk }: Asking & { trips: CheckInTrip[] })
       {days.map(day => (
         <Day key={day.tariffDay} {...day} onAsk={onAsk} />
       ))}
-      {onAsk && days.length > 0 && (
-        <Text variant="caption">Tap a trip to ask customer service about it.</Text>
-      )}
+      {onAsk && days.length > 0 && <Text variant="caption">{t('checkIn.history.tapToAsk')}</Text>}
     </>
   );
 }

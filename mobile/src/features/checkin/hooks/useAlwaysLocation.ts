@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import { confirm } from '../../../components/ui';
 import { useDevice } from '../../../device';
 
@@ -9,20 +10,19 @@ export function useAlwaysLocation(): () => Promise<boolean> {
     if ((await device.location.permission()) === 'always') return true;
 
     const agrees = await confirm({
-      title: 'Set location to “Always”',
-      message:
-        'To check you out by itself, Halto follows your trip while your phone is locked. Only stops and times leave your phone.',
-      confirmLabel: 'Continue',
-      cancelLabel: 'Not now',
+      title: t('checkIn.location.ask.title'),
+      message: t('checkIn.location.ask.message'),
+      confirmLabel: t('common.continue'),
+      cancelLabel: t('checkIn.notNow'),
     });
     if (!agrees) return false;
     if ((await device.location.requestPermission('always')) === 'always') return true;
 
     const opensSettings = await confirm({
-      title: 'Check-in needs “Always”',
-      message: 'In Settings, open Location and choose “Always” or “Allow all the time”.',
-      confirmLabel: 'Open Settings',
-      cancelLabel: 'Not now',
+      title: t('checkIn.location.settings.title'),
+      message: t('checkIn.location.settings.message'),
+      confirmLabel: t('checkIn.location.settings.open'),
+      cancelLabel: t('checkIn.notNow'),
     });
     if (opensSettings) await device.openSettings();
     return false;

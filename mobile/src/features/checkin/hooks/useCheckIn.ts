@@ -1,4 +1,4 @@
-import { checkInApi, paymentsApi, type CheckInStop } from '@halto/contract';
+import { checkInApi, paymentsApi, t, type CheckInStop } from '@halto/contract';
 import { useEffect } from 'react';
 import { ApiError, refresh, useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
@@ -24,8 +24,8 @@ async function findStartStop(location: LocationService): Promise<CheckInStop> {
   if (stop) return stop;
 
   const message = fix
-    ? `There is no stop within ${formatDistance(STOP_REACH_METRES)}. Check in when you reach yours.`
-    : 'Your phone cannot tell where you are. Switch on precise location, or try again outdoors.';
+    ? t('checkIn.start.tooFar', { distance: formatDistance(STOP_REACH_METRES) })
+    : t('checkIn.start.noPosition');
   throw new ApiError('refused', { code: 'no_stop', message });
 }
 
@@ -45,10 +45,10 @@ export function useCheckIn(isCheckedIn: boolean): TripAction {
 
   async function offerMethods(): Promise<void> {
     const adds = await confirm({
-      title: 'Add a payment method',
-      message: 'Your trips are charged after the day is over, so check-in needs one that works.',
-      confirmLabel: 'Add one now',
-      cancelLabel: 'Not now',
+      title: t('payments.methods.add'),
+      message: t('checkIn.start.whyMethod'),
+      confirmLabel: t('checkIn.start.addMethod'),
+      cancelLabel: t('checkIn.notNow'),
     });
     if (adds) navigation.navigate('PaymentMethods');
   }

@@ -1,4 +1,4 @@
-import type { CheckInTrip } from '@halto/contract';
+import { t, type CheckInTrip } from '@halto/contract';
 import { useAction } from '../../../api';
 import { confirm, showToast } from '../../../components/ui';
 import { useDevice } from '../../../device';
@@ -10,17 +10,21 @@ import { nearestStop } from '../utils/nearestStop';
 import type { NamedStop } from '../utils/logbook';
 import type { TripAction } from './useCheckIn';
 
-const STAY = { confirmLabel: 'Yes, check out', cancelLabel: 'Stay checked in' };
-
 /** Null if the rider stays checked in. */
 type Answer = { stop: NamedStop | null } | null;
 
-async function askAtKnownStop(stop: NamedStop, hasRidden: boolean): Promise<Answer> {
-  const message = hasRidden
-    ? 'Stay checked in if you are changing here.'
-    : 'You have not ridden anywhere, so there is nothing to pay.';
+function confirmCheckOut(
+  title: string,
+  message: string,
+  cancelLabel = t('checkIn.checkOut.stay'),
+): Promise<boolean> {
+  return confirm({ title, message, confirmLabel: t('checkIn.checkOut.confirm'), cancelLabel });
+}
 
-  return (await confirm({ title: `Check out at ${stop.name}?`, message, ...STAY }))
+async function askAtKnownStop(stop: NamedStop, hasRidden: boolean): Promise<Answer> {
+  const message = hasRidden ? t('checkIn.checkOut.changing') : t('checkIn.checkOut.notRidden');
+
+  return (await confirmCheckOut(t('checkIn.checkOut.atStop', { stop: stop.name }), message))
     ? { stop }
     : null;
 }
@@ -28,20 +32,17 @@ async function askAtKnownStop(stop: NamedStop, hasRidden: boolean): Promise<Answ
 async function askInDoubt(nearby: NamedStop | null): Promise<Answer> {
   const gotOffNearby =
     nearby &&
-    (await confirm({
-      title: `Does your trip end at ${nearby.name}?`,
-      message: 'It is the nearest stop, but your phone did not notice you getting off.',
-      confirmLabel: STAY.confirmLabel,
-      cancelLabel: 'No',
-    }));
+    (await confirmCheckOut(
+      t('checkIn.checkOut.nearby.title', { stop: nearby.name }),
+      t('checkIn.checkOut.nearby.message'),
+      t('checkIn.checkOut.nearby.no'),
+    ));
   if (gotOffNearby) return { stop: nearby };
 
-  const leavesItToStaff = await confirm({
-    title: 'Check out without an end stop?',
-    message:
-      'Your phone cannot tell where you got off. Customer service then settles the trip, and nothing is charged until they have.',
-    ...STAY,
-  });
+  const leavesItToStaff = await confirmCheckOut(
+    t('checkIn.checkOut.noStop.title'),
+    t('checkIn.checkOut.noStop.message'),
+  );
   return leavesItToStaff ? { stop: null } : null;
 }
 
@@ -62,6 +63,6 @@ export function useCheckOut(): TripAction<CheckInTrip> {
     if (!answer) return;
 
     await endTrip(trip, { ...answer, at: at.toISOString() });
-    showToast('You are checked out');
+    showToast(t('checkIn.checkOut.done'));
   });
 }

@@ -1,4 +1,4 @@
-import { paymentsApi, type CheckInTrip } from '@halto/contract';
+import { paymentsApi, t, type CheckInTrip } from '@halto/contract';
 import { useCallback, type ReactElement } from 'react';
 import { refresh } from '../../../api';
 import { useLocation, useNow, useOnResume, useSignedInAction } from '../../../hooks';
@@ -50,7 +50,7 @@ export function CheckInPanel(): ReactElement {
   const hasChat = useRegion()?.offered.chat ?? true;
   const askAbout = useCallback(
     ({ number }: CheckInTrip) => {
-      addToDraft(`About my trip ${number}: `);
+      addToDraft(t('checkIn.history.question', { number }));
       navigation.navigate('Chat');
     },
     [navigation],

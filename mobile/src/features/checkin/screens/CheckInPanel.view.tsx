@@ -1,4 +1,9 @@
-import { LONGEST_TRIP_HOURS, type CheckInTrip, type TripHistory as History } from '@halto/contract';
+import {
+  LONGEST_TRIP_HOURS,
+  t,
+  type CheckInTrip,
+  type TripHistory as History,
+} from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
@@ -31,8 +36,10 @@ interface CheckInPanelViewProps {
 /** A trip that is over on the phone, while the saved list still has it as active. */
 function EndNotice({ history, active, unsent }: CheckInPanelViewProps): ReactElement | null {
   if (unsent) {
-    const message = `${describeEnding(unsent)} This is saved, and is sent as soon as Halto can be reached.`;
-    return <Banner tone="primary" icon={Clock} title="Checked out" message={message} />;
+    const message = t('checkIn.unsent.message', { ending: describeEnding(unsent) });
+    return (
+      <Banner tone="primary" icon={Clock} title={t('checkIn.unsent.title')} message={message} />
+    );
   }
   if (active || !history.data?.trips.some(trip => trip.status === 'active')) return null;
 
@@ -40,8 +47,8 @@ function EndNotice({ history, active, unsent }: CheckInPanelViewProps): ReactEle
     <Banner
       tone="warning"
       icon={Clock}
-      title={`Your trip ended after ${LONGEST_TRIP_HOURS} hours`}
-      message="Check in again to travel on."
+      title={t('checkIn.timedOut.title', { hours: LONGEST_TRIP_HOURS })}
+      message={t('checkIn.timedOut.message')}
     />
   );
 }
@@ -53,12 +60,8 @@ function Debt({ trips, owedCents, wasRefused }: History): ReactElement | null {
     <Banner
       tone="danger"
       icon={CircleAlert}
-      title={`${formatMoney(owedCents, trips[0].currency)} is still to pay`}
-      message={
-        wasRefused === false
-          ? 'You had no payment method that we could charge. Once you have one, we charge it within the hour.'
-          : 'Your payment was refused. Once you have a payment method that works, we charge it within the hour.'
-      }
+      title={t('checkIn.debt.title', { amount: formatMoney(owedCents, trips[0].currency) })}
+      message={wasRefused === false ? t('checkIn.debt.noMethod') : t('checkIn.debt.refused')}
     />
   );
 }
@@ -73,7 +76,7 @@ export function CheckInPanelView(props: CheckInPanelViewProps): ReactElement {
       {history.data && (
         <>
           <SavedCopyNotice
-            message="Your trips are saved on this phone."
+            message={t('checkIn.savedCopy')}
             error={history.error}
             onSignIn={onSignIn}
           />

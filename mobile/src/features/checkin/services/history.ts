@@ -1,4 +1,4 @@
-import { checkInApi, type CheckInTrip } from '@halto/contract';
+import { checkInApi, t, type CheckInTrip } from '@halto/contract';
 import { createMirror } from '../../../api/mirror';
 import { now } from '../../../store';
 import { activeTrip } from '../utils/tripList';
@@ -11,7 +11,7 @@ const mirror = createMirror({
   request: {},
   signOutWarning: ({ trips }) =>
     activeTrip(trips, now()) && !useFollowing.getState().trip?.ending
-      ? 'Your check-in trip is still open. If you sign out, this phone can no longer show or end it.'
+      ? t('checkIn.signOutWarning')
       : null,
 });
 
@@ -21,6 +21,6 @@ export function keepTrip(trip: CheckInTrip): Promise<void> {
   return mirror.update(history => {
     const others = history?.trips.filter(({ id }) => id !== trip.id) ?? [];
     const trips = [trip, ...others].sort((a, b) => Date.parse(b.startAt) - Date.parse(a.startAt));
-    return { owedCents: history?.owedCents ?? 0, trips };
+    return { owedCents: 0, ...history, trips };
   });
 }

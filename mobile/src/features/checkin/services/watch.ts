@@ -1,3 +1,4 @@
+import { t } from '@halto/contract';
 import type { Device, Position } from '../../../device';
 import { holdSentPositions } from '../../../hooks/useSentPosition';
 import { toServerTime } from '../../../store';
@@ -8,8 +9,6 @@ import { useFollowing, type Ending, type FollowedTrip } from './followedTrip';
 import { answerAbout, tripSender } from './reports';
 import { createSilenceAlarm } from './silenceAlarm';
 import { knownStops } from './stopList';
-
-const NOTICE = 'You are checked in. Halto notices when you get off.';
 
 function endingOf({ track, deadline }: FollowedTrip, at: Date): Ending | null {
   const { stop, timestamp } = track.end;
@@ -23,7 +22,7 @@ async function checkOut({ notifications }: Device, id: string, ending: Ending): 
   const notify = (body: string, isNews: boolean): void =>
     void notifications.show({
       id: 'checked-out',
-      title: 'You are checked out',
+      title: t('checkIn.checkOut.done'),
       body,
       sound: isNews,
       vibrate: isNews,
@@ -65,7 +64,7 @@ export function followTrips(device: Device): void {
   function watchIf(isWanted: boolean): void {
     holdSentPositions(isWanted);
     if (isWanted) {
-      const options = { background: { notice: NOTICE } };
+      const options = { background: { notice: t('checkIn.following') } };
       stopWatch ??= device.location.watch(onFix, options);
     } else if (stopWatch) {
       alarm.callOff();

@@ -1,20 +1,8 @@
-import { LONGEST_TRIP_HOURS, type CheckInTrip, type DisputeReason } from '@halto/contract';
+import { LONGEST_TRIP_HOURS, t, type CheckInTrip } from '@halto/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Tone } from '../../../theme/tokens';
 import { formatTime } from '../../../utils';
 import type { Ending } from '../services/followedTrip';
-
-const DISPUTES: Record<DisputeReason, string> = {
-  timed_out: `No check-out within ${LONGEST_TRIP_HOURS} hours.`,
-  end_unknown: 'We do not know where it ended.',
-  outside_area: 'It left the tariff area or used a long-distance service.',
-};
-
-const EXEMPTIONS: Record<NonNullable<CheckInTrip['exemption']>, string> = {
-  no_ride: 'We found no ride by bus or train.',
-  monthly_ticket: 'Covered by your monthly ticket.',
-  waived: 'Customer service waived the fare.',
-};
 
 /** "0:04:07". Without the hour it would read as a time of day. */
 export function formatElapsed(startAt: string, now: Date): string {
@@ -24,8 +12,8 @@ export function formatElapsed(startAt: string, now: Date): string {
 
 export function describeEnding({ stop, at }: Ending): string {
   return stop
-    ? `Your trip ended at ${stop.name} at ${formatTime(at)}.`
-    : 'We could not tell where your trip ended. Customer service settles it.';
+    ? t('checkIn.ending.atStop', { stop: stop.name, time: formatTime(at) })
+    : t('checkIn.ending.unknown');
 }
 
 /** Null where the server's matching leaves what the phone has said true. */
@@ -36,26 +24,29 @@ export function describeCorrection(
   if (status !== 'ended' || lastPlace.id === stop?.id) return null;
 
   return exemption === 'no_ride'
-    ? EXEMPTIONS.no_ride
+    ? t('checkIn.exemption.no_ride')
     : describeEnding({ stop: lastPlace, at: lastSeenAt });
 }
 
 export function routeOf({ startPlace, lastPlace, exemption }: CheckInTrip): string {
   if (exemption === 'no_ride') return startPlace.name;
-  if (lastPlace.id === startPlace.id) return `From ${startPlace.name}`;
+  if (lastPlace.id === startPlace.id) return t('checkIn.from', { stop: startPlace.name });
 
-  return `${startPlace.name} to ${lastPlace.name}`;
+  return t('common.fromTo', { from: startPlace.name, to: lastPlace.name });
 }
 
 export function standingOf({ status, owed, exemption, coveredBy, fareCents }: CheckInTrip): {
   label: string;
   tone: Tone;
 } {
-  if (status === 'disputed') return { label: 'Disputed', tone: 'warning' };
-  if (exemption || (coveredBy && fareCents === 0)) return { label: 'No charge', tone: 'good' };
-  if (status !== 'billed') return { label: 'Provisional', tone: 'neutral' };
+  if (status === 'disputed') return { label: t('checkIn.standing.disputed'), tone: 'warning' };
+  if (exemption || (coveredBy && fareCents === 0))
+    return { label: t('checkIn.standing.free'), tone: 'good' };
+  if (status !== 'billed') return { label: t('checkIn.standing.provisional'), tone: 'neutral' };
 
-  return owed ? { label: 'Unpaid', tone: 'danger' } : { label: 'Billed', tone: 'good' };
+  return owed
+    ? { label: t('checkIn.standing.unpaid'), tone: 'danger' }
+    : { label: t('checkIn.standing.billed'), tone: 'good' };
 }
 
 /** Why a trip has no fare, or costs nothing. */
@@ -65,13 +56,15 @@ export function noteOn({
   coveredBy,
   fareCents,
 }: CheckInTrip): string | null {
-  if (disputeReason)
-    return `${DISPUTES[disputeReason]} Nothing is charged until customer service settles it.`;
-  if (exemption) return EXEMPTIONS[exemption];
+  if (disputeReason) {
+    const reason = t(`checkIn.dispute.${disputeReason}`, { hours: LONGEST_TRIP_HOURS });
+    return t('checkIn.note.disputed', { reason });
+  }
+  if (exemption) return t(`checkIn.exemption.${exemption}`);
   if (coveredBy)
-    return fareCents === 0
-      ? `Covered by your ${coveredBy}.`
-      : `Partly covered by your ${coveredBy}.`;
+    return t(fareCents === 0 ? 'checkIn.note.covered' : 'checkIn.note.partlyCovered', {
+      product: coveredBy,
+    });
 
-  return fareCents === 0 ? 'Covered by your other fares that day.' : null;
+  return fareCents === 0 ? t('checkIn.note.otherFares') : null;
 }
