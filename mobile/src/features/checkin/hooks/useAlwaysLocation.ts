@@ -12,7 +12,7 @@ export function useAlwaysLocation(): () => Promise<boolean> {
     const agrees = await confirm({
       title: t('checkIn.location.ask.title'),
       message: t('checkIn.location.ask.message'),
-      confirmLabel: t('common.continue'),
+      confirmLabel: t('checkIn.location.ask.continue'),
       cancelLabel: t('checkIn.notNow'),
     });
     if (!agrees) return false;
