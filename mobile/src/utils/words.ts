@@ -1,21 +1,5 @@
 import { t, type Leg, type Vehicle } from '@halto/contract';
-import { countOf } from './amounts';
 import { formatDuration } from './time';
-
-type Part = string | false | null | undefined;
-
-const UNITS: Record<string, string> = { min: 'minute', h: 'hour', km: 'kilometre', m: 'metre' };
-
-/** One sentence for a screen reader or the voice, with its units spelled out. */
-export function spoken(...parts: Part[]): string {
-  return parts
-    .filter(Boolean)
-    .join(', ')
-    .replace(/ · /g, ', ')
-    .replace(/(\d+(?:\.\d+)?) (min|h|km|m)(?=$|[\s,.:;)])/g, (_, amount: string, unit: string) =>
-      countOf(Number(amount), UNITS[unit]),
-    );
-}
 
 /** "3 min late", "2 min early" or "on time". */
 export function formatDelay(minutes: number): string {
