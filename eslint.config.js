@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 import { borders } from './eslint.borders.js';
+import { texts } from './eslint.texts.js';
 
 const tests = ['**/__tests__/**', '**/*.{test,spec}.{ts,tsx}', 'test/{acceptance,app,feeds}/**'];
 
@@ -58,4 +59,5 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   borders([...tests, '**/*.stories.tsx']),
+  texts([...tests, '**/*.stories.tsx']),
 );

@@ -5,13 +5,16 @@ const PHRASE = String.raw`/[A-Za-z]{2}[,.:]? +[A-Za-z]{2}|^ [a-z]{2,}( |$)|^[A-Z
 const WORD = String.raw`/^[A-Z][a-z]+/`;
 const SHOWN = String.raw`/^(aria-label|\w*([lL]abel|[tT]itle|[mM]essage|[nN]ote|[hH]int)|placeholder|body|action|headline)$/`;
 
-/** What a developer or whoever runs the server reads stays English. */
-const FOR_DEVELOPERS = 'NewExpression[callee.name=/^(Error|TypeError|RangeError)$/] *';
+const NOT_FOR_RIDERS = [
+  'NewExpression[callee.name=/^(Error|TypeError|RangeError)$/] *',
+  'Property[key.name=/^(authorization|boxShadow)$/] *',
+  'JSXAttribute[name.name="preserveAspectRatio"] *',
+].join();
 
 const wordsInCode = [
   'JSXText[value=/[A-Za-z]{2}/]',
-  `Literal[value=${PHRASE}]:not(${FOR_DEVELOPERS})`,
-  `TemplateElement[value.raw=${PHRASE}]:not(${FOR_DEVELOPERS})`,
+  `Literal[value=${PHRASE}]:not(${NOT_FOR_RIDERS})`,
+  `TemplateElement[value.raw=${PHRASE}]:not(${NOT_FOR_RIDERS})`,
   `JSXAttribute[name.name=${SHOWN}] Literal[value=${WORD}]`,
   `Property[key.name=${SHOWN}] > Literal[value=${WORD}]`,
 ].map(selector => ({ selector, message }));
