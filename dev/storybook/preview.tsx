@@ -1,5 +1,7 @@
 import { LANGUAGES } from '@halto/contract';
 import type { Preview } from '@storybook/react-vite';
+import { action } from 'storybook/actions';
+import { BackContext } from '../../mobile/src/components/ui';
 import { speakOneOf } from '../../mobile/src/language';
 import { rememberRegion } from '../../mobile/src/store/region';
 import { region } from '../../test/fixtures';
@@ -30,9 +32,11 @@ const preview: Preview = {
     rememberRegion(region);
   },
   decorators: [
-    (Story, { globals }) => (
+    (Story, { globals, parameters }) => (
       <StoryFrame key={globals.language} device={browserDevice} scheme={globals.scheme}>
-        <Story />
+        <BackContext value={parameters.isTab ? null : action('back')}>
+          <Story />
+        </BackContext>
       </StoryFrame>
     ),
   ],

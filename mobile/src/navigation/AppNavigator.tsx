@@ -7,6 +7,7 @@ import { useOutbox } from '../api/outbox';
 import { useProfileRecovery } from '../api/useProfileRecovery';
 import { useRegionSync } from '../api/useRegionSync';
 import { CrashBoundary } from '../components/common/CrashBoundary';
+import { BackContext } from '../components/ui';
 import { useNotificationAccessSync } from '../hooks/useNotificationAccess';
 import { useTheme } from '../theme/useTheme';
 import { features, screens } from './features';
@@ -33,7 +34,7 @@ function useNavigationTheme(): Theme {
 
 interface ScreenFrameProps {
   name: RouteName;
-  onBack: (() => void) | undefined;
+  onBack: (() => void) | null;
   children: ReactNode;
 }
 
@@ -47,7 +48,9 @@ function ScreenFrame({ name, onBack, children }: ScreenFrameProps): ReactElement
 
   return (
     <SafeAreaInsetsContext value={remaining}>
-      <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
+      <BackContext value={onBack}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </BackContext>
     </SafeAreaInsetsContext>
   );
 }
@@ -60,10 +63,7 @@ function TabStack({ first }: { first: TabName }): ReactElement {
       // From iOS 26 on, a swipe anywhere would go back, also one that moves a map or a slider.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, navigation, children }) => (
-        <ScreenFrame
-          name={route.name}
-          onBack={route.name === first ? undefined : navigation.goBack}
-        >
+        <ScreenFrame name={route.name} onBack={route.name === first ? null : navigation.goBack}>
           {children}
         </ScreenFrame>
       )}

@@ -1,16 +1,11 @@
 import { t } from '@halto/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { Component, type ReactNode } from 'react';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { APP_NAME } from '../../language';
 import { EmptyState, Screen } from '../ui';
 
-interface CrashBoundaryProps {
-  onBack: (() => void) | undefined;
-  children: ReactNode;
-}
-
 /** Keeps a fault in one screen from closing the app, and with it the rider's tickets. */
-export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: boolean }> {
+export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
@@ -21,7 +16,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
     if (!this.state.hasCrashed) return this.props.children;
 
     return (
-      <Screen title={APP_NAME} onBack={this.props.onBack}>
+      <Screen title={APP_NAME}>
         <EmptyState
           icon={CircleAlert}
           tone="warning"

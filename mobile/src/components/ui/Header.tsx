@@ -1,6 +1,6 @@
 import { t } from '@halto/contract';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
@@ -8,20 +8,23 @@ import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+/** Leaves the screen. Null on the first screen of a tab. */
+export const BackContext = createContext<(() => void) | null>(null);
+
 export interface HeaderProps {
   /** Text, or a control such as a search field. It is large on a screen with no way back. */
   title?: ReactNode;
   subtitle?: string;
-  onBack?: () => void;
   /** Icon buttons at the right. */
   actions?: ReactNode;
   /** Tabs or chips under the title. */
   toolbar?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, actions, toolbar }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, actions, toolbar }: HeaderProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const onBack = use(BackContext);
 
   return (
     <View style={[styles.header, { paddingTop: top }]}>

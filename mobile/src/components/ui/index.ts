@@ -6,6 +6,7 @@ export { Chip, ChipGroup } from './Chip';
 export { confirm } from './confirm';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { BackContext } from './Header';
 export { Icon, IconTile, type IconSource } from './Icon';
 export { KeyValueRow, ListRow } from './ListRow';
 export { Row } from './Row';

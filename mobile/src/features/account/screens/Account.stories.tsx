@@ -10,6 +10,7 @@ const section = { operator: link.operator, onPress: action('open link') };
 
 const meta = {
   title: 'Account/Account',
+  parameters: { isTab: true },
   component: AccountScreenView,
   args: {
     owner: rider,

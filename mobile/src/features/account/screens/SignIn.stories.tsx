@@ -19,7 +19,6 @@ const meta = {
     onSendAgain: action('send again'),
     onChangeAddress: action('change address'),
     onPrivacy: action('privacy'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof SignInScreenView>;
 

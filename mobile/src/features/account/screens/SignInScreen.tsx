@@ -64,7 +64,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       onSendAgain={() => sent && sendCode.run(sent.email)}
       onChangeAddress={changeAddress}
       onPrivacy={() => navigation.navigate('Privacy')}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -21,7 +21,6 @@ interface SignInScreenViewProps {
   onSendAgain: () => void;
   onChangeAddress: () => void;
   onPrivacy: () => void;
-  onBack: () => void;
 }
 
 function Opening({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -111,7 +110,7 @@ function CodeStep(props: SignInScreenViewProps): ReactElement {
 }
 
 export function SignInScreenView(props: SignInScreenViewProps): ReactElement {
-  const { sentTo, sending, signingIn, onSubmit, onBack } = props;
+  const { sentTo, sending, signingIn, onSubmit } = props;
 
   const submit = sentTo ? (
     <Button label={t('common.signIn')} busy={signingIn} onPress={onSubmit} />
@@ -120,7 +119,7 @@ export function SignInScreenView(props: SignInScreenViewProps): ReactElement {
   );
 
   return (
-    <Screen title={t('account.signIn.title')} onBack={onBack} footer={submit}>
+    <Screen title={t('account.signIn.title')} footer={submit}>
       {sentTo ? <CodeStep {...props} /> : <AddressStep {...props} />}
     </Screen>
   );

@@ -24,7 +24,6 @@ const meta = {
     onDiscard: action('discard'),
     onLoadEarlier: action('load earlier'),
     onSignIn: action('sign in'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof ChatScreenView>;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
 import { useDevice } from '../../../device';
-import { requestSignIn, type ScreenProps } from '../../../navigation';
+import { requestSignIn } from '../../../navigation';
 import { useRegion, useUser } from '../../../store';
 import { useThread } from '../hooks/useThread';
 import { registerOnce } from '../services/announcements';
@@ -22,7 +22,7 @@ async function confirmAndDiscard(message: Unsent): Promise<void> {
   if (isSure) dropUnsent([message]);
 }
 
-export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
+export function ChatScreen(): ReactElement {
   const { push } = useDevice();
   const isOffered = useRegion()?.offered.chat ?? true;
   const ridersAccess = useUser() ? 'open' : 'signedOut';
@@ -50,7 +50,6 @@ export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
       onDiscard={confirmAndDiscard}
       onLoadEarlier={() => firstNumber > 1 && earlier.run(firstNumber)}
       onSignIn={requestSignIn}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -21,7 +21,6 @@ interface ChatScreenViewProps extends ComposerProps, UnsentActions {
   earlierError: ApiError | null;
   onLoadEarlier: () => void;
   onSignIn: () => void;
-  onBack: () => void;
 }
 
 const notOffered = () =>
@@ -48,7 +47,7 @@ function Footer(props: ChatScreenViewProps): ReactElement {
 
 export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
   const styles = useStyles();
-  const { access, thread, unsent, failure, earlierError, onLoadEarlier, onBack } = props;
+  const { access, thread, unsent, failure, earlierError, onLoadEarlier } = props;
   const messages = thread.data?.messages;
   const items = useMemo(
     () => threadItems(messages ?? [], unsent, failure),
@@ -60,12 +59,7 @@ export function ChatScreenView(props: ChatScreenViewProps): ReactElement {
   const isClosed = isEmpty && access === 'notOffered';
 
   return (
-    <Screen
-      title={t('chat.title')}
-      onBack={onBack}
-      scroll={false}
-      footer={!isClosed && <Footer {...props} />}
-    >
+    <Screen title={t('chat.title')} scroll={false} footer={!isClosed && <Footer {...props} />}>
       {access === 'open' && (
         <View style={[styles.notices, hasNotice && styles.noticesShown]}>
           <QueryState query={thread} asOf={null} compact={items.length > 0} />

@@ -22,6 +22,7 @@ const start: StartControls = {
 
 const meta = {
   title: 'Tickets/Check in',
+  parameters: { isTab: true },
   component: CheckInPanelView,
   render: args => (
     <Screen title="Tickets">

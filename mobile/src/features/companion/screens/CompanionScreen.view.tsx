@@ -51,7 +51,7 @@ function Controls({ isVoiceOn, onToggleVoice, onHide }: CompanionScreenViewProps
 
 function NoJourney({ onHide }: CompanionScreenViewProps): ReactElement {
   return (
-    <Screen title={t('companion.title')} onBack={onHide}>
+    <Screen title={t('companion.title')}>
       <EmptyState
         icon={Navigation}
         title={t('companion.over.title')}
@@ -69,7 +69,6 @@ function Arrived({
   return (
     <Screen
       title={t('companion.title')}
-      onBack={onHide}
       footer={<Button label={t('common.done')} onPress={onDone} />}
     >
       <EmptyState icon={Flag} tone="good" title={t('companion.arrived')} message={place} />

@@ -15,7 +15,6 @@ const meta = {
     isPaymentWaiting: false,
     deleting: { pending: false, error: null },
     onDelete: action('delete'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof DeleteAccountScreenView>;
 

@@ -2,13 +2,12 @@ import { deletionApi, t } from '@halto/contract';
 import { useEffect, type ReactElement } from 'react';
 import { refresh, useAction, useApiQuery } from '../../../api';
 import { confirm } from '../../../components/ui';
-import type { ScreenProps } from '../../../navigation';
 import { useAccountOwner } from '../../../store';
 import { useWaitingReceipts } from '../../payments';
 import { deleteAccount } from '../services/deletion';
 import { DeleteAccountScreenView } from './DeleteAccountScreen.view';
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const receipts = [...useWaitingReceipts('ticket'), ...useWaitingReceipts('monthly')];
   const deleting = useAction(deleteAccount, { signedIn: true });
 
@@ -34,7 +33,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       isPaymentWaiting={receipts.length > 0}
       deleting={deleting}
       onDelete={confirmAndDelete}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -23,7 +23,6 @@ interface DeleteAccountScreenViewProps {
   isPaymentWaiting: boolean;
   deleting: { pending: boolean; error: ApiError | null };
   onDelete: () => void;
-  onBack: () => void;
 }
 
 const ICONS = {
@@ -81,7 +80,7 @@ function CarInTheWay({
 }
 
 export function DeleteAccountScreenView(props: DeleteAccountScreenViewProps): ReactElement {
-  const { email, preview, isPaymentWaiting, deleting, onDelete, onBack } = props;
+  const { email, preview, isPaymentWaiting, deleting, onDelete } = props;
   const now = useNow();
   const carInTheWay = preview.data?.carBookings.find(booking => isCarBookingUnderWay(booking, now));
 
@@ -99,7 +98,7 @@ export function DeleteAccountScreenView(props: DeleteAccountScreenViewProps): Re
   );
 
   return (
-    <Screen title={t('deletion.screen.title')} onBack={onBack} footer={footer}>
+    <Screen title={t('deletion.screen.title')} footer={footer}>
       <Text style={styles.introduction}>
         <Sentence
           text="deletion.screen.introduction"

@@ -9,7 +9,6 @@ const meta = {
   args: {
     credits: [...region.credits, { name: 'Lindauto', url: null }],
     onOpen: action('open'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof PrivacyScreenView>;
 

@@ -10,16 +10,11 @@ import { styles } from './PrivacyScreen.styles';
 interface PrivacyScreenViewProps {
   credits: Region['credits'];
   onOpen: (url: string) => void;
-  onBack: () => void;
 }
 
-export function PrivacyScreenView({
-  credits,
-  onOpen,
-  onBack,
-}: PrivacyScreenViewProps): ReactElement {
+export function PrivacyScreenView({ credits, onOpen }: PrivacyScreenViewProps): ReactElement {
   return (
-    <Screen title={t('deletion.privacy.title')} onBack={onBack}>
+    <Screen title={t('deletion.privacy.title')}>
       <Card tone="primary" style={styles.promise}>
         <Icon source={ShieldCheck} color="primary" />
         <Text style={styles.promiseText}>{t('deletion.privacy.promise')}</Text>

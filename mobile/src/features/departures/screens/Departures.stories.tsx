@@ -13,7 +13,6 @@ const meta = {
     board: loaded(board),
     onPlanFromHere: action('plan from here'),
     onOpenRun: action('open run'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof DeparturesScreenView>;
 

@@ -21,7 +21,6 @@ export function DeparturesScreen({ navigation, route }: ScreenProps<'Departures'
       board={board}
       onPlanFromHere={planFromHere}
       onOpenRun={departure => navigation.push('Run', { ride: { ...departure, from: stop } })}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -12,7 +12,6 @@ interface DeparturesScreenViewProps {
   board: Remote<Board>;
   onPlanFromHere: () => void;
   onOpenRun: (departure: Departure) => void;
-  onBack: () => void;
 }
 
 export function DeparturesScreenView({
@@ -20,7 +19,6 @@ export function DeparturesScreenView({
   board,
   onPlanFromHere,
   onOpenRun,
-  onBack,
 }: DeparturesScreenViewProps): ReactElement {
   const isCurrent = useIsCurrent(board, board.data?.liveAt ?? board.updatedAt);
   const source = board.data?.liveAt ? t('departures.live') : t('departures.timetable');
@@ -29,7 +27,6 @@ export function DeparturesScreenView({
     <Screen
       title={stopName}
       subtitle={dotted(t('departures.title'), isCurrent && source)}
-      onBack={onBack}
       actions={
         <IconButton icon={Route} label={t('departures.planFromHere')} onPress={onPlanFromHere} />
       }

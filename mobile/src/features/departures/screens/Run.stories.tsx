@@ -10,7 +10,7 @@ const [, bus] = commute().legs;
 const meta = {
   title: 'Departures/Run',
   component: RunScreenView,
-  args: { ride: bus, run: loaded(busRun), onOpenStop: action('open stop'), onBack: action('back') },
+  args: { ride: bus, run: loaded(busRun), onOpenStop: action('open stop') },
 } satisfies Meta<typeof RunScreenView>;
 
 export default meta;

@@ -14,7 +14,6 @@ export function RunScreen({ navigation, route }: ScreenProps<'Run'>): ReactEleme
       ride={ride}
       run={useApiQuery(runsApi.read, request, { pollMs: REFRESH_MS })}
       onOpenStop={stop => navigation.push('Departures', { stop })}
-      onBack={navigation.goBack}
     />
   );
 }

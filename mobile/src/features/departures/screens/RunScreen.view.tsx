@@ -15,7 +15,6 @@ interface RunScreenViewProps {
   ride: RunPart;
   run: Remote<Run>;
   onOpenStop: (stop: Place) => void;
-  onBack: () => void;
 }
 
 /** A delay stands until there is other news, but only current data can say "on time". */
@@ -27,7 +26,7 @@ function timingOf(run: Run, now: Date, isCurrent: boolean): string | null {
   return delay !== 0 || isCurrent ? formatDelay(delay) : null;
 }
 
-export function RunScreenView({ ride, run, onOpenStop, onBack }: RunScreenViewProps): ReactElement {
+export function RunScreenView({ ride, run, onOpenStop }: RunScreenViewProps): ReactElement {
   const { data } = run;
   const now = useNow();
   const asOf = data?.liveAt ?? run.updatedAt;
@@ -42,7 +41,6 @@ export function RunScreenView({ ride, run, onOpenStop, onBack }: RunScreenViewPr
         data?.operator,
         data && timingOf(data, now, isCurrent),
       )}
-      onBack={onBack}
       hero={data && <RunMap run={data} {...spanOf(data, ride)} />}
     >
       <QueryState query={run} asOf={asOf}>

@@ -8,10 +8,7 @@ import { useLabelForm } from '../hooks/useLabelForm';
 import { deleteFavourite, renameFavourite } from '../services/edits';
 import { FavouriteFormScreenView } from './FavouriteFormScreen.view';
 
-export function EditFavouriteScreen({
-  navigation,
-  route,
-}: ScreenProps<'EditFavourite'>): ReactElement {
+export function EditFavouriteScreen({ route }: ScreenProps<'EditFavourite'>): ReactElement {
   const opened = route.params.favourite;
   // It may move from the phone to the account while this screen is open.
   const favourite = useFavourites().all.find(({ id }) => id === opened.id) ?? opened;
@@ -43,7 +40,6 @@ export function EditFavouriteScreen({
       save={save}
       remove={{ run: askToDelete, pending: remove.pending }}
       onType={setLabel}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -14,7 +14,6 @@ const meta = {
     error: null,
     save: { run: action('save'), pending: false },
     onType: action('type'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof FavouriteFormScreenView>;
 

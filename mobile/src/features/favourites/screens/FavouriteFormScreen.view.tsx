@@ -20,7 +20,6 @@ interface FavouriteFormScreenViewProps {
   save: Command;
   remove?: Command;
   onType: (label: string) => void;
-  onBack: () => void;
 }
 
 function Places({ favourite }: { favourite: Favourite }): ReactElement {
@@ -41,14 +40,13 @@ function Places({ favourite }: { favourite: Favourite }): ReactElement {
 }
 
 export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): ReactElement {
-  const { favourite, label, refusal, error, save, remove, onType, onBack } = props;
+  const { favourite, label, refusal, error, save, remove, onType } = props;
   const title = t(remove ? 'favourites.form.editTitle' : 'favourites.form.saveTitle');
 
   if (refusal) {
     return (
       <Screen
         title={title}
-        onBack={onBack}
         footer={<Button label={t('favourites.form.showAll')} onPress={refusal.onShowAll} />}
       >
         <Banner tone="danger" icon={CircleAlert} message={refusal.message} />
@@ -60,7 +58,6 @@ export function FavouriteFormScreenView(props: FavouriteFormScreenViewProps): Re
   return (
     <Screen
       title={title}
-      onBack={onBack}
       footer={
         <>
           <ErrorBanner error={error} />

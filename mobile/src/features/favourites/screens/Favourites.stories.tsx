@@ -17,7 +17,6 @@ const meta = {
     account: null,
     onPlan: action('plan'),
     onEdit: action('edit'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof FavouritesScreenView>;
 

@@ -10,7 +10,6 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
       {...useFavourites()}
       onPlan={usePlanFavourite()}
       onEdit={favourite => navigation.navigate('EditFavourite', { favourite })}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -9,13 +9,11 @@ import type { Favourites } from '../hooks/useFavourites';
 interface FavouritesScreenViewProps extends Favourites {
   onPlan: (favourite: Favourite) => void;
   onEdit: (favourite: Favourite) => void;
-  onBack: () => void;
 }
 
 export function FavouritesScreenView({
   all,
   account,
-  onBack,
   ...list
 }: FavouritesScreenViewProps): ReactElement {
   const isComplete = account === null || account.data !== undefined;
@@ -25,7 +23,7 @@ export function FavouritesScreenView({
   });
 
   return (
-    <Screen title={t('favourites.title')} subtitle={isComplete ? count : undefined} onBack={onBack}>
+    <Screen title={t('favourites.title')} subtitle={isComplete ? count : undefined}>
       {account && <QueryState query={account} asOf={null} compact={all.length > 0} />}
       {all.length > 0 && <FavouriteList favourites={all} {...list} />}
       {all.length === 0 && isComplete && (

@@ -36,7 +36,6 @@ export function SaveFavouriteScreen({
       error={save.error}
       save={save}
       onType={setLabel}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -25,6 +25,7 @@ const spots = {
 
 const meta = {
   title: 'Map/Map',
+  parameters: { isTab: true },
   component: MapScreenView,
   args: {
     showsMap: true,

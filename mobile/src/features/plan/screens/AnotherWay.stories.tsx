@@ -26,7 +26,6 @@ function AnotherWay({ whereabouts, found }: Situation): ReactElement {
       starts={starts}
       start={starts[0]}
       onCorrect={action('correct')}
-      onBack={action('back')}
     >
       <WayList
         ways={found}

@@ -76,7 +76,6 @@ export function AnotherWayScreen({ navigation, route }: ScreenProps<'AnotherWay'
       starts={starts}
       start={start}
       onCorrect={setCorrected}
-      onBack={navigation.goBack}
     >
       {/* Keyed, so that the ways from one start are never shown as those from another. */}
       <Ways

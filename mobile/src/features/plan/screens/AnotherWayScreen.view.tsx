@@ -16,7 +16,6 @@ interface AnotherWayScreenViewProps {
   starts: Start[];
   start: Start;
   onCorrect: (kind: Start['kind']) => void;
-  onBack: () => void;
   /** The ways from `start`. */
   children: ReactNode;
 }
@@ -53,7 +52,6 @@ export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactEle
     <Screen
       title={t('plan.way.title', { place: placeName(legs[legs.length - 1].to) })}
       subtitle={subtitleOf(start, whereabouts.now)}
-      onBack={props.onBack}
       toolbar={
         starts.length > 1 && (
           <View style={styles.starts}>

@@ -44,7 +44,6 @@ const meta = {
     onStartCompanion: action('start companion'),
     onFindAnotherWay: action('find another way'),
     onSaveFavourite: action('save favourite'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof JourneyDetailScreenView>;
 

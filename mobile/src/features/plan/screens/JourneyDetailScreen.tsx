@@ -98,7 +98,6 @@ function Detail({ navigation, route }: ScreenProps<'JourneyDetail'>): ReactEleme
       onStartCompanion={() => navigation.navigate('Companion', { ...known(), search: places })}
       onFindAnotherWay={findAnotherWay}
       onSaveFavourite={() => navigation.navigate('SaveFavourite', places)}
-      onBack={navigation.goBack}
     />
   );
 }

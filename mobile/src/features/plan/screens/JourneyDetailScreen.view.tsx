@@ -34,7 +34,6 @@ interface JourneyDetailScreenViewProps extends Omit<FlagContext, 'isCurrent'>, F
   onBuyTicket?: () => void;
   onStartCompanion: () => void;
   onFindAnotherWay: () => void;
-  onBack: () => void;
 }
 
 export const OUTDATED = 'journey_outdated';
@@ -109,7 +108,6 @@ export function JourneyDetailScreenView(props: JourneyDetailScreenViewProps): Re
         formatDuration(journey.durationMin),
         hasRides && describeTransfers(journey),
       )}
-      onBack={props.onBack}
       actions={
         <>
           <IconButton icon={Share2} label={t('plan.detail.share')} onPress={props.onShare} />

@@ -6,7 +6,7 @@ import { JourneyMapScreenView } from './JourneyMapScreen.view';
 const meta = {
   title: 'Plan/Journey map',
   component: JourneyMapScreenView,
-  args: { journey: journeys.tightTransfer, position: stops.stadtpark, onBack: action('back') },
+  args: { journey: journeys.tightTransfer, position: stops.stadtpark },
 } satisfies Meta<typeof JourneyMapScreenView>;
 
 export default meta;

@@ -3,14 +3,8 @@ import { useLocation } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { JourneyMapScreenView } from './JourneyMapScreen.view';
 
-export function JourneyMapScreen({ navigation, route }: ScreenProps<'JourneyMap'>): ReactElement {
+export function JourneyMapScreen({ route }: ScreenProps<'JourneyMap'>): ReactElement {
   const { position } = useLocation();
 
-  return (
-    <JourneyMapScreenView
-      journey={route.params.journey}
-      position={position}
-      onBack={navigation.goBack}
-    />
-  );
+  return <JourneyMapScreenView journey={route.params.journey} position={position} />;
 }

@@ -9,13 +9,11 @@ import { formatSpan } from '../utils/journeyWords';
 interface JourneyMapScreenViewProps {
   journey: Journey;
   position: Point | null;
-  onBack: () => void;
 }
 
 export function JourneyMapScreenView({
   journey,
   position,
-  onBack,
 }: JourneyMapScreenViewProps): ReactElement {
   const { Map } = useDevice();
   const { legs } = journey;
@@ -25,7 +23,6 @@ export function JourneyMapScreenView({
     <Screen
       title={describeRoute(legs[0].from, legs[legs.length - 1].to)}
       subtitle={formatSpan(journey)}
-      onBack={onBack}
       scroll={false}
     >
       {Map && <Map {...map} position={position} />}

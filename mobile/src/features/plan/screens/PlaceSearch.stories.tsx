@@ -20,7 +20,6 @@ const meta = {
     onChooseFavourite: action('choose favourite'),
     onMyLocation: action('my location'),
     onClearRecent: action('clear recent'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof PlaceSearchScreenView>;
 

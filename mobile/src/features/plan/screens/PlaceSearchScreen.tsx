@@ -63,7 +63,6 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
       onChooseFavourite={finish}
       onMyLocation={stopsOnly || permission === 'denied' ? undefined : chooseMyLocation}
       onClearRecent={clearRecentPlaces}
-      onBack={navigation.goBack}
     />
   );
 }

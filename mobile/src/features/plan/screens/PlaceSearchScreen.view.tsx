@@ -44,7 +44,6 @@ interface PlaceSearchScreenViewProps {
   onChooseFavourite: (place: ListedPlace) => void;
   onMyLocation?: () => void;
   onClearRecent: () => void;
-  onBack: () => void;
 }
 
 function SearchField({ title, stopsOnly, text, onType }: PlaceSearchScreenViewProps): ReactElement {
@@ -78,7 +77,7 @@ function SearchField({ title, stopsOnly, text, onType }: PlaceSearchScreenViewPr
 }
 
 export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactElement {
-  const { text, searched, matches, onChoose, onMyLocation, onClearRecent, onBack } = props;
+  const { text, searched, matches, onChoose, onMyLocation, onClearRecent } = props;
   const isSearching = text.trim().length >= MIN_SEARCH_LENGTH;
 
   const favourites = props.favourites
@@ -106,7 +105,7 @@ export function PlaceSearchScreenView(props: PlaceSearchScreenViewProps): ReactE
   }
 
   return (
-    <Screen title={<SearchField {...props} />} onBack={onBack}>
+    <Screen title={<SearchField {...props} />}>
       {!isSearching && onMyLocation && (
         <List>
           <ListRow

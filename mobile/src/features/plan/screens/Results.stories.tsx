@@ -59,7 +59,6 @@ const meta = {
     onRemoveVia: action('remove via'),
     onSaveFavourite: action('save favourite'),
     onPreferences: action('preferences'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof ResultsScreenView>;
 

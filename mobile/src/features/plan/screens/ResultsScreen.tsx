@@ -59,7 +59,6 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       onChangePlaces={changePlaces}
       onSaveFavourite={() => navigation.navigate('SaveFavourite', { from, via, to })}
       onPreferences={() => navigation.navigate('Preferences')}
-      onBack={navigation.goBack}
     />
   );
 }

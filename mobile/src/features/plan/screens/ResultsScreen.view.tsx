@@ -33,7 +33,6 @@ interface ResultsScreenViewProps
   onRemoveVia: () => void;
   onChangePlaces: () => void;
   onPreferences: () => void;
-  onBack: () => void;
 }
 
 export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
@@ -83,7 +82,6 @@ export function ResultsScreenView(props: ResultsScreenViewProps): ReactElement {
         places.via && t('plan.results.via', { place: placeName(places.via) }),
         ...changedPreferences(preferences),
       )}
-      onBack={props.onBack}
       actions={<FavouriteStar {...props} />}
       toolbar={
         <ResultsToolbar

@@ -6,7 +6,7 @@ import { PreferencesScreenView } from './PreferencesScreen.view';
 const meta = {
   title: 'Plan/Preferences',
   component: PreferencesScreenView,
-  args: { preferences: DEFAULT_PREFERENCES, onChange: action('change'), onBack: action('back') },
+  args: { preferences: DEFAULT_PREFERENCES, onChange: action('change') },
 } satisfies Meta<typeof PreferencesScreenView>;
 
 export default meta;

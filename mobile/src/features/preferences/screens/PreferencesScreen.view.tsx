@@ -24,16 +24,14 @@ const SIGNALS = [
 interface PreferencesScreenViewProps {
   preferences: Preferences;
   onChange: (change: Partial<Preferences>) => void;
-  onBack: () => void;
 }
 
 export function PreferencesScreenView({
   preferences,
   onChange,
-  onBack,
 }: PreferencesScreenViewProps): ReactElement {
   return (
-    <Screen title={t('preferences.title')} subtitle={t('preferences.subtitle')} onBack={onBack}>
+    <Screen title={t('preferences.title')} subtitle={t('preferences.subtitle')}>
       <List>
         <ToggleRow
           icon={Accessibility}

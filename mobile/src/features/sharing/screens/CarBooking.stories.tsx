@@ -31,7 +31,6 @@ const meta = {
     onBookAgain: action('book again'),
     onAllowReminders: action('allow reminders'),
     onLink: action('link'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof CarBookingScreenView>;
 

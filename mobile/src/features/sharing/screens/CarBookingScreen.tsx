@@ -60,7 +60,6 @@ export function CarBookingScreen({ navigation, route }: ScreenProps<'CarBooking'
       onAllowReminders={allowReminders}
       onLink={() => openLinkFlow({ replacesLink: true })}
       onSignIn={useUser() ? undefined : requestSignIn}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -44,7 +44,6 @@ interface CarBookingScreenViewProps extends Omit<BookingActionsProps, 'booking'>
   onLink: () => void;
   /** Given while the sign-in has expired. */
   onSignIn?: () => void;
-  onBack: () => void;
 }
 
 type KnownBookingProps = CarBookingScreenViewProps & { booking: CarBooking };
@@ -109,7 +108,7 @@ function Details(props: KnownBookingProps): ReactElement {
 }
 
 export function CarBookingScreenView(props: CarBookingScreenViewProps): ReactElement {
-  const { booking, failure, onBack } = props;
+  const { booking, failure } = props;
 
   const footer = booking && failure && (
     <FailureBanner
@@ -124,7 +123,6 @@ export function CarBookingScreenView(props: CarBookingScreenViewProps): ReactEle
     <Screen
       title={t('sharing.booking.title')}
       subtitle={dotted(booking?.operator, booking?.reference)}
-      onBack={onBack}
       footer={footer}
     >
       {booking ? (

@@ -20,7 +20,6 @@ const meta = {
     saving: { pending: false, error: null },
     onTimes: action('times'),
     onSave: action('save'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof ChangeCarTimesScreenView>;
 

@@ -17,7 +17,6 @@ const meta = {
     onTimes: action('times'),
     onFilter: action('filter'),
     onChoose: action('choose'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof FindCarScreenView>;
 

@@ -14,7 +14,7 @@ import { FindCarScreenView } from './FindCarScreen.view';
 /** Each search asks the operator about many stations, so a stroll must not set off a new one. */
 const SEARCH_AGAIN_METRES = 500;
 
-export function FindCarScreen({ navigation, route }: ScreenProps<'FindCar'>): ReactElement {
+export function FindCarScreen({ route }: ScreenProps<'FindCar'>): ReactElement {
   const now = useNow();
   const operator = useOperator();
   const place = useNearPlace(route.params.near, SEARCH_AGAIN_METRES);
@@ -43,7 +43,6 @@ export function FindCarScreen({ navigation, route }: ScreenProps<'FindCar'>): Re
       onTimes={setWanted}
       onFilter={setFilter}
       onChoose={car => search && review.run(draftOf(search.operator, car, search.times))}
-      onBack={navigation.goBack}
     />
   );
 }

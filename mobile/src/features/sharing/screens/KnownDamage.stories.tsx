@@ -9,7 +9,6 @@ const meta = {
   args: {
     booking: carBooking(handover),
     onReport: action('report'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof KnownDamageScreenView>;
 

@@ -15,7 +15,6 @@ export function KnownDamageScreen({
     <KnownDamageScreenView
       booking={booking}
       onReport={() => navigation.replace('ReportProblem', { id, kind: 'damage' })}
-      onBack={navigation.goBack}
     />
   );
 }

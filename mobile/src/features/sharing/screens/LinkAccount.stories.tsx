@@ -27,7 +27,6 @@ const meta = {
     email: rider.email,
     draft: carDraft,
     attempt: attemptAt({ name: 'intro' }),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof LinkAccountScreenView>;
 

@@ -14,7 +14,6 @@ const meta = {
     unlinking: { pending: false, error: null },
     onLink: action('link'),
     onUnlink: action('unlink'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof LinkedAccountScreenView>;
 

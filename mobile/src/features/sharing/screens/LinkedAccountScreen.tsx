@@ -2,7 +2,6 @@ import { isCarBookingUnderWay, isOpenCarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm } from '../../../components/ui';
-import type { ScreenProps } from '../../../navigation';
 import { now } from '../../../store';
 import { useLinkFlow } from '../hooks/useLinkFlow';
 import { useBookings } from '../services/bookings';
@@ -10,7 +9,7 @@ import { unlink, useLink, useOperator } from '../services/links';
 import { unlinkQuestion } from '../utils/questions';
 import { LinkedAccountScreenView } from './LinkedAccountScreen.view';
 
-export function LinkedAccountScreen({ navigation }: ScreenProps<'LinkedAccount'>): ReactElement {
+export function LinkedAccountScreen(): ReactElement {
   const openLinkFlow = useLinkFlow();
   const operator = useOperator().data;
   const bookings = useBookings().data ?? [];
@@ -29,7 +28,6 @@ export function LinkedAccountScreen({ navigation }: ScreenProps<'LinkedAccount'>
       unlinking={unlinking}
       onLink={() => openLinkFlow()}
       onUnlink={confirmAndUnlink}
-      onBack={navigation.goBack}
     />
   );
 }

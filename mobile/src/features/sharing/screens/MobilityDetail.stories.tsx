@@ -31,7 +31,6 @@ const meta = {
     onPlanJourney: action('plan journey'),
     onBook: action('book'),
     onLink: action('link'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof MobilityDetailScreenView>;
 

@@ -6,7 +6,7 @@ import { PastCarBookingsScreenView } from './PastCarBookingsScreen.view';
 const meta = {
   title: 'Sharing/Past bookings',
   component: PastCarBookingsScreenView,
-  args: { bookings: pastCarBookings, onOpen: action('open'), onBack: action('back') },
+  args: { bookings: pastCarBookings, onOpen: action('open') },
 } satisfies Meta<typeof PastCarBookingsScreenView>;
 
 export default meta;

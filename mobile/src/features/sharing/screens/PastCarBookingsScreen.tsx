@@ -10,7 +10,6 @@ export function PastCarBookingsScreen({
     <PastCarBookingsScreenView
       bookings={useBookings().data ?? []}
       onOpen={({ id }) => navigation.navigate('CarBooking', { id })}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -14,7 +14,6 @@ const meta = {
     sending: { pending: false, error: null },
     onChange: action('change'),
     onSend: action('send'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof ReportProblemScreenView>;
 

@@ -31,7 +31,6 @@ const meta = {
     review,
     onDistance: action('distance'),
     onChooseAgain: action('choose again'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof ReviewCarScreenView>;
 

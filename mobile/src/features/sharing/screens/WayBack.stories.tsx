@@ -14,7 +14,6 @@ const meta = {
     way,
     onChooseStart: action('choose start'),
     onExtend: action('extend'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof WayBackScreenView>;
 

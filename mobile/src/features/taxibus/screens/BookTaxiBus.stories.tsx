@@ -16,7 +16,7 @@ const meta = {
     onChange: action('change'),
     onConfirm: action('confirm'),
     onOpenBooking: action('open booking'),
-    onBack: action('back'),
+    onChooseLater: action('choose later'),
   },
 } satisfies Meta<typeof BookTaxiBusScreenView>;
 

@@ -60,7 +60,7 @@ export function BookTaxiBusScreen({ navigation, route }: ScreenProps<'BookTaxiBu
       onChange={setParty}
       onConfirm={() => ridesId && book.run(ridesId)}
       onOpenBooking={openBooking}
-      onBack={navigation.goBack}
+      onChooseLater={navigation.goBack}
     />
   );
 }

@@ -44,12 +44,12 @@ interface BookTaxiBusScreenViewProps {
   onChange: (party: Party) => void;
   onConfirm: () => void;
   onOpenBooking: (booking: TaxiBusBooking) => void;
-  onBack: () => void;
+  onChooseLater: () => void;
 }
 
 /** What stands in place of the form when the ride cannot be booked. */
 function obstacleOf(props: BookTaxiBusScreenViewProps, now: Date): ReactElement | null {
-  const { ride, isOffered, existing, onOpenBooking, onBack } = props;
+  const { ride, isOffered, existing, onOpenBooking, onChooseLater } = props;
 
   if (existing) {
     return (
@@ -78,7 +78,7 @@ function obstacleOf(props: BookTaxiBusScreenViewProps, now: Date): ReactElement 
       tone="warning"
       title={t('taxiBus.book.closed')}
       message={t('taxiBus.refusal.tooLate', { minutes: TAXIBUS_NOTICE_MINUTES })}
-      action={{ label: t('taxiBus.book.chooseLater'), onPress: onBack }}
+      action={{ label: t('taxiBus.book.chooseLater'), onPress: onChooseLater }}
     />
   );
 }
@@ -110,7 +110,7 @@ function PartyForm({ ride, party, onChange }: BookTaxiBusScreenViewProps): React
 }
 
 export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactElement {
-  const { ride, overlapping, refusal, request, onConfirm, onBack } = props;
+  const { ride, overlapping, refusal, request, onConfirm } = props;
   const now = useNow();
   const obstacle = obstacleOf(props, now);
 
@@ -122,7 +122,7 @@ export function BookTaxiBusScreenView(props: BookTaxiBusScreenViewProps): ReactE
   );
 
   return (
-    <Screen title={t('taxiBus.book.title')} onBack={onBack} footer={obstacle ? null : footer}>
+    <Screen title={t('taxiBus.book.title')} footer={obstacle ? null : footer}>
       <RideCard
         line={ride.line ?? ''}
         pickupStop={ride.from.name}

@@ -11,7 +11,6 @@ const meta = {
     booking: loaded(taxiBusBooking()),
     cancellation: { pending: false, error: null },
     onCancel: action('cancel'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof TaxiBusBookingScreenView>;
 

@@ -8,7 +8,6 @@ import { saveBooking } from '../services/bookings';
 import { TaxiBusBookingScreenView } from './TaxiBusBookingScreen.view';
 
 export function TaxiBusBookingScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'TaxiBusBooking'>): ReactElement {
   const list = useBookings();
@@ -34,7 +33,6 @@ export function TaxiBusBookingScreen({
       booking={booking}
       cancellation={cancel}
       onCancel={() => void askToCancel()}
-      onBack={navigation.goBack}
     />
   );
 }

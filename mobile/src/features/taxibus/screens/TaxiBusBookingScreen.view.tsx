@@ -11,7 +11,6 @@ interface TaxiBusBookingScreenViewProps {
   booking: Remote<TaxiBusBooking>;
   cancellation: { pending: boolean; error: ApiError | null };
   onCancel: () => void;
-  onBack: () => void;
 }
 
 function Details({ booking, now }: { booking: TaxiBusBooking; now: Date }): ReactElement {
@@ -37,7 +36,7 @@ function Details({ booking, now }: { booking: TaxiBusBooking; now: Date }): Reac
 }
 
 export function TaxiBusBookingScreenView(props: TaxiBusBookingScreenViewProps): ReactElement {
-  const { booking, cancellation, onCancel, onBack } = props;
+  const { booking, cancellation, onCancel } = props;
   const now = useNow();
   const isOpen = booking.data && isOpenTaxiBusBooking(booking.data, now);
 
@@ -54,7 +53,7 @@ export function TaxiBusBookingScreenView(props: TaxiBusBookingScreenViewProps): 
   );
 
   return (
-    <Screen title={t('taxiBus.booking.title')} onBack={onBack} footer={footer}>
+    <Screen title={t('taxiBus.booking.title')} footer={footer}>
       <QueryState query={booking} asOf={isOpen ? booking.updatedAt : null}>
         {data => <Details booking={data} now={now} />}
       </QueryState>

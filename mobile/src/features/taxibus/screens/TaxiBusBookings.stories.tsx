@@ -19,7 +19,6 @@ const meta = {
     list: loaded({ bookings }),
     onOpen: action('open'),
     onPlan: action('plan'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof TaxiBusBookingsScreenView>;
 

@@ -11,7 +11,6 @@ export function TaxiBusBookingsScreen({
       list={useBookings()}
       onOpen={({ id }) => navigation.navigate('TaxiBusBooking', { id })}
       onPlan={() => showTab('Plan')}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -23,7 +23,6 @@ interface TaxiBusBookingsScreenViewProps {
   list: Remote<{ bookings: TaxiBusBooking[] }>;
   onOpen: (booking: TaxiBusBooking) => void;
   onPlan: () => void;
-  onBack: () => void;
 }
 
 interface GroupProps extends Pick<TaxiBusBookingsScreenViewProps, 'onOpen'> {
@@ -61,7 +60,7 @@ function Group({ title, bookings, onOpen }: GroupProps): ReactElement | null {
 }
 
 export function TaxiBusBookingsScreenView(props: TaxiBusBookingsScreenViewProps): ReactElement {
-  const { list, onOpen, onPlan, onBack } = props;
+  const { list, onOpen, onPlan } = props;
   const now = useNow();
 
   const bookings = list.data?.bookings ?? [];
@@ -72,7 +71,7 @@ export function TaxiBusBookingsScreenView(props: TaxiBusBookingsScreenViewProps)
   const canAge = bookings.some(booking => isOpenTaxiBusBooking(booking, now));
 
   return (
-    <Screen title={t('taxiBus.list.title')} onBack={onBack}>
+    <Screen title={t('taxiBus.list.title')}>
       <QueryState query={list} asOf={canAge ? list.updatedAt : null} />
       <Group title={t('taxiBus.list.coming')} bookings={coming} onOpen={onOpen} />
       <Group title={t('taxiBus.list.past')} bookings={past} onOpen={onOpen} />
