@@ -137,7 +137,6 @@ export function ChangeCarTimesScreen({
       saving={saving}
       onTimes={choose}
       onSave={saving.run}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -51,7 +51,6 @@ interface ChangeCarTimesScreenViewProps {
   saving: { pending: boolean; error: ApiError | null };
   onTimes: (times: RentalTimes) => void;
   onSave: (times: RentalTimes) => void;
-  onBack: () => void;
 }
 
 type FormProps = TimesChange & ChangeCarTimesScreenViewProps;
@@ -168,12 +167,11 @@ function Footer({ action, booking, times, saving, onSave }: FormProps): ReactEle
 }
 
 export function ChangeCarTimesScreenView(props: ChangeCarTimesScreenViewProps): ReactElement {
-  const { action, change, onBack } = props;
+  const { action, change } = props;
 
   return (
     <Screen
       title={t(`sharing.action.${action}`)}
-      onBack={onBack}
       footer={change.data && <Footer {...props} {...change.data} />}
     >
       <QueryState query={change} asOf={null}>

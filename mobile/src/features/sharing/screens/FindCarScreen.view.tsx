@@ -27,7 +27,6 @@ interface FindCarScreenViewProps {
   onTimes: (times: RentalTimes) => void;
   onFilter: (filter: CarFilter) => void;
   onChoose: (car: NearbyCar) => void;
-  onBack: () => void;
 }
 
 type ResultsProps = FindCarScreenViewProps & NearbyCars & { times: RentalTimes };
@@ -89,11 +88,11 @@ function Results(props: ResultsProps): ReactElement {
 }
 
 export function FindCarScreenView(props: FindCarScreenViewProps): ReactElement {
-  const { search, place, found, onTimes, onBack } = props;
+  const { search, place, found, onTimes } = props;
 
   if (!search.data) {
     return (
-      <Screen title={t('sharing.find.title')} onBack={onBack}>
+      <Screen title={t('sharing.find.title')}>
         <QueryState query={search} />
       </Screen>
     );
@@ -101,7 +100,7 @@ export function FindCarScreenView(props: FindCarScreenViewProps): ReactElement {
 
   const { operator, times } = search.data;
   return (
-    <Screen title={t('sharing.find.title')} subtitle={operator.name} onBack={onBack}>
+    <Screen title={t('sharing.find.title')} subtitle={operator.name}>
       <TimesCard times={times} limits={operator.limits} onChange={onTimes}>
         <NearRows {...place} />
       </TimesCard>

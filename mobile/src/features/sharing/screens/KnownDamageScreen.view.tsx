@@ -7,13 +7,11 @@ import { dotted } from '../../../utils';
 interface KnownDamageScreenViewProps {
   booking: CarBooking;
   onReport: () => void;
-  onBack: () => void;
 }
 
 export function KnownDamageScreenView({
   booking,
   onReport,
-  onBack,
 }: KnownDamageScreenViewProps): ReactElement {
   const { car, plate, operator, damages } = booking;
 
@@ -21,7 +19,6 @@ export function KnownDamageScreenView({
     <Screen
       title={t('sharing.damage.title')}
       subtitle={dotted(car.name, plate)}
-      onBack={onBack}
       footer={<Button label={t('sharing.damage.report')} onPress={onReport} />}
     >
       {damages?.length ? (

@@ -37,7 +37,6 @@ export function LinkAccountScreen({ navigation, route }: ScreenProps<'LinkAccoun
       email={useUser()?.email ?? null}
       draft={draft}
       attempt={attempt}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -22,7 +22,6 @@ interface LinkAccountScreenViewProps {
   email: string | null;
   draft?: CarDraft;
   attempt: LinkAttempt;
-  onBack: () => void;
 }
 
 type KnownOperatorProps = Omit<LinkAccountScreenViewProps, 'operator'> & { operator: CarOperator };
@@ -101,7 +100,7 @@ function Body({ operator, reason, draft, attempt: { step } }: KnownOperatorProps
 }
 
 export function LinkAccountScreenView(props: LinkAccountScreenViewProps): ReactElement {
-  const { operator, email, attempt, onBack } = props;
+  const { operator, email, attempt } = props;
   if (attempt.step.name === 'consent')
     return <ConsentPage {...attempt} consent={attempt.step.consent} />;
 
@@ -109,7 +108,6 @@ export function LinkAccountScreenView(props: LinkAccountScreenViewProps): ReactE
     <Screen
       title={t('sharing.link.title')}
       subtitle={email ? t('sharing.link.signedInAs', { email }) : undefined}
-      onBack={onBack}
       footer={operator.data && <Footer {...props} operator={operator.data} />}
     >
       {operator.data ? (

@@ -29,7 +29,6 @@ interface LinkedAccountScreenViewProps {
   unlinking: { pending: boolean; error: ApiError | null };
   onLink: () => void;
   onUnlink: () => void;
-  onBack: () => void;
 }
 
 function LinkFacts({ link }: { link: LinkedAccount }): ReactElement {
@@ -55,7 +54,7 @@ function LinkFacts({ link }: { link: LinkedAccount }): ReactElement {
 }
 
 export function LinkedAccountScreenView(props: LinkedAccountScreenViewProps): ReactElement {
-  const { link, isNeeded, unlinking, onLink, onUnlink, onBack } = props;
+  const { link, isNeeded, unlinking, onLink, onUnlink } = props;
 
   const footer = link.data && (
     <>
@@ -82,7 +81,6 @@ export function LinkedAccountScreenView(props: LinkedAccountScreenViewProps): Re
     <Screen
       title={link.data?.operator ?? t('sharing.linked.title')}
       subtitle={t('sharing.label.carSharing')}
-      onBack={onBack}
       footer={footer}
     >
       <QueryState query={link} asOf={null}>

@@ -60,7 +60,6 @@ export function MobilityDetailScreen({
       onPlanJourney={found => way.run({ station: found })}
       onBook={book.run}
       onLink={() => openLinkFlow()}
-      onBack={navigation.goBack}
     />
   );
 }

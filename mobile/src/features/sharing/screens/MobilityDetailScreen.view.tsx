@@ -33,7 +33,6 @@ interface MobilityDetailScreenViewProps {
   onPlanJourney: (station: MobilityStation) => void;
   onBook: () => void;
   onLink: () => void;
-  onBack: () => void;
 }
 
 function StationMap(props: { station: MobilityStation; position: Point | null }): ReactElement {
@@ -107,7 +106,7 @@ function Body(props: MobilityDetailScreenViewProps): ReactElement {
 }
 
 export function MobilityDetailScreenView(props: MobilityDetailScreenViewProps): ReactElement {
-  const { position, onPlanJourney, onBack } = props;
+  const { position, onPlanJourney } = props;
   const { openPage } = useOutsideLinks();
   const station = props.station.data;
   const offerUrl = station?.offerUrl;
@@ -125,7 +124,6 @@ export function MobilityDetailScreenView(props: MobilityDetailScreenViewProps): 
     <Screen
       title={station?.name ?? t('sharing.label.station')}
       subtitle={dotted(station?.operator, station?.address, distance)}
-      onBack={onBack}
       actions={
         station && (
           <IconButton

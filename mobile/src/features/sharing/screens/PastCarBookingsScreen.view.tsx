@@ -13,7 +13,6 @@ const PAGE_SIZE = 20;
 interface PastCarBookingsScreenViewProps {
   bookings: CarBooking[];
   onOpen: (booking: CarBooking) => void;
-  onBack: () => void;
 }
 
 function monthOf({ pickUpAt }: CarBooking): string {
@@ -23,7 +22,6 @@ function monthOf({ pickUpAt }: CarBooking): string {
 export function PastCarBookingsScreenView({
   bookings,
   onOpen,
-  onBack,
 }: PastCarBookingsScreenViewProps): ReactElement {
   const now = useNow();
   const [count, setCount] = useState(PAGE_SIZE);
@@ -32,7 +30,7 @@ export function PastCarBookingsScreenView({
   const months = [...new Set(shown.map(({ month }) => month))];
 
   return (
-    <Screen title={t('sharing.past.title')} onBack={onBack}>
+    <Screen title={t('sharing.past.title')}>
       {months.map(title => (
         <Section key={title} title={title}>
           <List>

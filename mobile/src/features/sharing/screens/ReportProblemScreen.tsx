@@ -8,10 +8,7 @@ import { useHeldBooking } from '../hooks/useBooking';
 import { useBookingAction } from '../hooks/useBookingAction';
 import { ReportProblemScreenView, type ProblemForm } from './ReportProblemScreen.view';
 
-export function ReportProblemScreen({
-  navigation,
-  route,
-}: ScreenProps<'ReportProblem'>): ReactElement | null {
+export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>): ReactElement | null {
   const { id, kind } = route.params;
   const booking = useHeldBooking(id);
   const [form, setForm] = useState<ProblemForm>({ kind, comment: '' });
@@ -51,7 +48,6 @@ export function ReportProblemScreen({
       sending={sending}
       onChange={setForm}
       onSend={send}
-      onBack={navigation.goBack}
     />
   );
 }

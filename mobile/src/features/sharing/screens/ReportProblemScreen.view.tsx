@@ -36,11 +36,10 @@ interface ReportProblemScreenViewProps {
   sending: { pending: boolean; error: ApiError | null };
   onChange: (form: ProblemForm) => void;
   onSend: () => void;
-  onBack: () => void;
 }
 
 export function ReportProblemScreenView(props: ReportProblemScreenViewProps): ReactElement {
-  const { booking, form, errors, sending, onChange, onSend, onBack } = props;
+  const { booking, form, errors, sending, onChange, onSend } = props;
   const hotline = { operator: booking.operator, phone: booking.operatorPhone };
   const kinds = carProblemSchema.shape.kind.options.map(value => ({
     value,
@@ -68,7 +67,6 @@ export function ReportProblemScreenView(props: ReportProblemScreenViewProps): Re
     <Screen
       title={t('sharing.report.title')}
       subtitle={dotted(booking.car.name, booking.plate)}
-      onBack={onBack}
       footer={footer}
     >
       <Section title={t('sharing.report.question')}>

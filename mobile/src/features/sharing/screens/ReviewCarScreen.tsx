@@ -65,11 +65,6 @@ export function ReviewCarScreen({ navigation, route }: ScreenProps<'ReviewCar'>)
   }
 
   return (
-    <ReviewCarScreenView
-      review={review}
-      onDistance={setDistanceKm}
-      onChooseAgain={chooseAgain}
-      onBack={navigation.goBack}
-    />
+    <ReviewCarScreenView review={review} onDistance={setDistanceKm} onChooseAgain={chooseAgain} />
   );
 }

@@ -39,7 +39,6 @@ interface ReviewCarScreenViewProps {
   review: Review;
   onDistance: (km: number) => void;
   onChooseAgain: () => void;
-  onBack: () => void;
 }
 
 function Costs({ draft }: { draft: CarDraft }): ReactElement {
@@ -93,7 +92,7 @@ function Terms({ draft }: { draft: CarDraft }): ReactElement {
 }
 
 export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactElement {
-  const { review, onDistance, onChooseAgain, onBack } = props;
+  const { review, onDistance, onChooseAgain } = props;
   const { draft, overlapping } = review;
 
   return (
@@ -103,7 +102,6 @@ export function ReviewCarScreenView(props: ReviewCarScreenViewProps): ReactEleme
         draft.operator.name,
         t('sharing.review.about', { price: formatEstimate(draft) }),
       )}
-      onBack={onBack}
       footer={<ReviewFooter review={review} onChooseAgain={onChooseAgain} />}
     >
       {overlapping && (

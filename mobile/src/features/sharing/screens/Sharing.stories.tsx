@@ -22,6 +22,7 @@ const nearby = {
 
 const meta = {
   title: 'Sharing/Sharing',
+  parameters: { isTab: true },
   component: SharingScreenView,
   args: {
     drafts: [],

@@ -26,7 +26,6 @@ export function WayBackScreen({ navigation, route }: ScreenProps<'WayBack'>): Re
       way={way}
       onChooseStart={chooseStart}
       onExtend={minutes => navigation.navigate('ChangeCarTimes', { id, action: 'extend', minutes })}
-      onBack={navigation.goBack}
     />
   );
 }

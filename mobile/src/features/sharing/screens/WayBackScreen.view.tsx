@@ -14,7 +14,6 @@ interface WayBackScreenViewProps {
   way: WayBack;
   onChooseStart: () => void;
   onExtend: (minutes: number) => void;
-  onBack: () => void;
 }
 
 function DriveMap({
@@ -105,7 +104,6 @@ export function WayBackScreenView(props: WayBackScreenViewProps): ReactElement {
     <Screen
       title={t('sharing.wayBack.title')}
       subtitle={dotted(name, address)}
-      onBack={props.onBack}
       hero={path ? <DriveMap {...props} path={path} /> : null}
     >
       <Body {...props} />

@@ -3,7 +3,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Row, Screen, Spinner, Text } from '../../../../components/ui';
+import {
+  BackContext,
+  Icon,
+  IconButton,
+  Row,
+  Screen,
+  Spinner,
+  Text,
+} from '../../../../components/ui';
 import { useDevice } from '../../../../device';
 import type { Consent, LinkAttempt } from '../../hooks/useLinkAttempt';
 
@@ -32,25 +40,28 @@ export function ConsentPage({ consent, complete, fail }: ConsentPageProps): Reac
   );
 
   return (
-    <Screen
-      title={heading}
-      actions={<IconButton icon={X} label={t('common.close')} onPress={() => fail('closed')} />}
-      scroll={false}
-    >
-      <WebPage
-        url={consent.authorizationUrl}
-        title={title}
-        redirectUri={consent.redirectUri}
-        onRedirect={callbackUrl => complete(consent, callbackUrl)}
-        onLoaded={setHost}
-        onLoadFailure={() => fail('page_failed')}
-      />
-      {host === null && (
-        <View style={styles.waiting}>
-          <Spinner />
-        </View>
-      )}
-    </Screen>
+    // The cross takes the place of the way back.
+    <BackContext value={null}>
+      <Screen
+        title={heading}
+        actions={<IconButton icon={X} label={t('common.close')} onPress={() => fail('closed')} />}
+        scroll={false}
+      >
+        <WebPage
+          url={consent.authorizationUrl}
+          title={title}
+          redirectUri={consent.redirectUri}
+          onRedirect={callbackUrl => complete(consent, callbackUrl)}
+          onLoaded={setHost}
+          onLoadFailure={() => fail('page_failed')}
+        />
+        {host === null && (
+          <View style={styles.waiting}>
+            <Spinner />
+          </View>
+        )}
+      </Screen>
+    </BackContext>
   );
 }
 
