@@ -15,7 +15,6 @@ const meta = {
     isWaiting: false,
     onAdd: action('add'),
     onRemove: action('remove'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof PaymentMethodsScreenView>;
 

@@ -2,7 +2,6 @@ import { ENROLMENT_PRODUCT, t, type PaymentMethod } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api';
 import { confirm, showToast } from '../../../components/ui';
-import type { ScreenProps } from '../../../navigation';
 import { useUser } from '../../../store';
 import { useIsOnSale } from '../hooks/useIsOnSale';
 import { useSale } from '../hooks/useSale';
@@ -14,7 +13,7 @@ import {
 import { useWaitingReceipts } from '../services/receipts';
 import { PaymentMethodsScreenView } from './PaymentMethodsScreen.view';
 
-export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods'>): ReactElement {
+export function PaymentMethodsScreen(): ReactElement {
   const methods = usePaymentMethods();
   const isSignedIn = useUser() !== null;
   const { payment, pay } = useSale(addPaymentMethod);
@@ -41,7 +40,6 @@ export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods
       isWaiting={useWaitingReceipts(ENROLMENT_PRODUCT).length > 0 && !payment.pending}
       onAdd={pay}
       onRemove={remove.run}
-      onBack={navigation.goBack}
     />
   );
 }

@@ -28,7 +28,6 @@ interface PaymentMethodsScreenViewProps {
   isWaiting: boolean;
   onAdd: () => void;
   onRemove: (method: PaymentMethod) => void;
-  onBack: () => void;
 }
 
 function MethodState({
@@ -102,7 +101,6 @@ export function PaymentMethodsScreenView({
   isWaiting,
   onAdd,
   onRemove,
-  onBack,
 }: PaymentMethodsScreenViewProps): ReactElement {
   const footer = isOnSale && (
     <>
@@ -117,7 +115,7 @@ export function PaymentMethodsScreenView({
   );
 
   return (
-    <Screen title={t('payments.methods.title')} onBack={onBack} footer={footer}>
+    <Screen title={t('payments.methods.title')} footer={footer}>
       {isWaiting && <Banner tone="warning" icon={Clock} message={t('payments.methods.waiting')} />}
       {isOnSale || methods.data?.length ? (
         <QueryState query={methods} asOf={null}>

@@ -14,6 +14,7 @@ import { MonthlyPanelView } from './MonthlyPanel.view';
 
 const meta = {
   title: 'Tickets/Monthly ticket',
+  parameters: { isTab: true },
   component: MonthlyPanelView,
   render: args => (
     <Screen title="Tickets">

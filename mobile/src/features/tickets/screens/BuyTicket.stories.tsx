@@ -18,7 +18,6 @@ const meta = {
     isWaiting: false,
     onChange: action('change'),
     onPay: action('pay'),
-    onBack: action('back'),
   },
 } satisfies Meta<typeof BuyTicketScreenView>;
 

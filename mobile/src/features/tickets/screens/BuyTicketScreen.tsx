@@ -55,7 +55,6 @@ export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>)
       isWaiting={isWaiting}
       onChange={change => setPicked({ ...picked, ...change })}
       onPay={isPaid ? undefined : payFor}
-      onBack={navigation.goBack}
     />
   );
 }

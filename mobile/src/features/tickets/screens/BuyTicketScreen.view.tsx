@@ -31,7 +31,6 @@ interface BuyTicketScreenViewProps {
   onChange: (picked: PartialChoice) => void;
   /** Left out once this order is paid. */
   onPay?: (choice: Choice) => void;
-  onBack: () => void;
 }
 
 function describeRides({ legs }: Journey): string {
@@ -77,13 +76,13 @@ function JourneyNotices({ journey, coveredBy }: BuyTicketScreenViewProps): React
 }
 
 export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactElement {
-  const { journey, picked, payment, isWaiting, onChange, onPay, onBack } = props;
+  const { journey, picked, payment, isWaiting, onChange, onPay } = props;
   const now = useNow();
 
   const offer = typeof props.offer === 'string' ? undefined : props.offer.data;
   if (!offer) {
     return (
-      <Screen title={t('tickets.buy.title')} onBack={onBack}>
+      <Screen title={t('tickets.buy.title')}>
         <NoOffer offer={props.offer} />
       </Screen>
     );
@@ -108,7 +107,6 @@ export function BuyTicketScreenView(props: BuyTicketScreenViewProps): ReactEleme
     <Screen
       title={t('tickets.buy.title')}
       subtitle={dotted(describeRides(journey), formatZones(offer))}
-      onBack={onBack}
       footer={footer}
     >
       <JourneyNotices {...props} />

@@ -6,7 +6,7 @@ import { TicketScreenView } from './TicketScreen.view';
 const meta = {
   title: 'Tickets/Ticket',
   component: TicketScreenView,
-  args: { ticket: tickets.valid, onBack: action('back') },
+  args: { ticket: tickets.valid },
 } satisfies Meta<typeof TicketScreenView>;
 
 export default meta;

@@ -22,11 +22,5 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): Reac
   }
 
   if (!isOwn) return null;
-  return (
-    <TicketScreenView
-      ticket={ticket}
-      onOpenWallet={isFromWallet ? undefined : openWallet}
-      onBack={navigation.goBack}
-    />
-  );
+  return <TicketScreenView ticket={ticket} onOpenWallet={isFromWallet ? undefined : openWallet} />;
 }

@@ -11,14 +11,9 @@ interface TicketScreenViewProps {
   ticket: Ticket;
   /** Left out when the rider came from the wallet. */
   onOpenWallet?: () => void;
-  onBack: () => void;
 }
 
-export function TicketScreenView({
-  ticket,
-  onOpenWallet,
-  onBack,
-}: TicketScreenViewProps): ReactElement {
+export function TicketScreenView({ ticket, onOpenWallet }: TicketScreenViewProps): ReactElement {
   const now = useNow();
   const { status } = ticket;
   const footer = onOpenWallet && (
@@ -26,7 +21,7 @@ export function TicketScreenView({
   );
 
   return (
-    <Screen title={t('tickets.ticket.title')} onBack={onBack} footer={footer}>
+    <Screen title={t('tickets.ticket.title')} footer={footer}>
       <TicketCard ticket={ticket} now={now}>
         {(status === 'refunded' || status === 'failed') && (
           <Text color="textSecondary" style={styles.explanation}>

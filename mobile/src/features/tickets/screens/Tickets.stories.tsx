@@ -11,6 +11,7 @@ const noOlder = { tickets: [], pending: false, error: null };
 
 const meta = {
   title: 'Tickets/Wallet',
+  parameters: { isTab: true },
   component: WalletPanelView,
   render: args => (
     <TicketsScreenView tab="wallet" onChangeTab={action('tab')}>
