@@ -1,3 +1,4 @@
+/** Riders read a `reason` as it is, so it must be in the phone's language. */
 export type PurchaseResult =
   | { outcome: 'paid'; receipt: string }
   | { outcome: 'refused'; reason: string }

@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { lockSales } from '../payments';
-import { closeDays, collectBills, OWED, readBills, totalOf, type PaymentOutcome } from './billing';
+import { closeDays, collectBills, OWED, readBills, totalOf } from './billing';
 import { totalFare } from './dayPrices';
 import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readDay } from './fares';
@@ -56,7 +56,7 @@ export async function readOpenTrips(deps: CheckInDeps, userId: string): Promise<
   };
 }
 
-export async function settleAccount(deps: CheckInDeps, userId: string): Promise<PaymentOutcome> {
+export async function settleAccount(deps: CheckInDeps, userId: string): Promise<void> {
   const unbilled = await readUnbilled(deps, userId);
 
   const active = unbilled.find(trip => trip.status === 'active');
@@ -64,7 +64,7 @@ export async function settleAccount(deps: CheckInDeps, userId: string): Promise<
   for (const tariffDay of daysOf(unbilled)) await closeDays(deps, [{ userId, tariffDay }]);
 
   // With sales switched off nothing can be charged, and that must not hold up a deletion.
-  return deps.tariff ? collectBills(deps, userId, ['due', ...OWED]) : 'paid';
+  if (deps.tariff) await collectBills(deps, userId, ['due', ...OWED]);
 }
 
 export async function deleteTrips(tx: Queryable, userId: string): Promise<void> {

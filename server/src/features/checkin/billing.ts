@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/database';
 import { forEachSettled } from '../../jobs/tasks';
 import { inLanguage } from '../../language';
 import { mailCustomer } from '../../mail/outbox';
-import type { ChargeResult, Unpaid } from '../payments';
+import type { Unpaid } from '../payments';
 import { totalFare } from './dayPrices';
 import type { CheckInDeps } from './deps';
 import { priceEndedTrips, readHeldTickets, type RidersDay } from './fares';
@@ -89,7 +89,7 @@ async function markBilled(tx: Queryable, billed: TripRow[]): Promise<void> {
   await tx.execute(sql`
     update ${trips}
     set status = 'billed', bill_id = fare.bill, fare_cents = fare.cents, exemption = fare.exemption,
-      covered_by = fare.ticket
+      covered_by = fare.ticket, products = null
     from unnest(
       ${column('id')}::uuid[], ${column('billId')}::uuid[],
       ${column('fareCents')}::int[], ${column('exemption')}::text[], ${column('coveredBy')}::text[]
@@ -97,8 +97,6 @@ async function markBilled(tx: Queryable, billed: TripRow[]): Promise<void> {
     where ${trips.id} = fare.id
   `);
 }
-
-export type PaymentOutcome = ChargeResult['outcome'];
 
 export function readBills(
   db: Queryable,
@@ -121,7 +119,7 @@ function dayOf({ tariffDay }: BillRow): string {
 }
 
 /** Throws while the result is unknown, which leaves the bill for the next run. */
-async function collect({ db, payments }: CheckInDeps, bill: BillRow): Promise<PaymentOutcome> {
+async function collect({ db, payments }: CheckInDeps, bill: BillRow): Promise<void> {
   const { id, userId, amountCents, currency } = bill;
   const { outcome } = await payments.charge({
     userId,
@@ -135,19 +133,14 @@ async function collect({ db, payments }: CheckInDeps, bill: BillRow): Promise<Pa
   if (outcome === 'paid') await db.update(bills).set({ status: 'paid' }).where(eq(bills.id, id));
   else if (![outcome, 'refused'].includes(bill.status))
     await db.transaction(tx => recordDebt(tx, bill, outcome));
-  return outcome;
 }
 
 export async function collectBills(
   deps: CheckInDeps,
   userId: string,
   statuses: BillRow['status'][],
-): Promise<PaymentOutcome> {
-  const outcomes: PaymentOutcome[] = [];
-  for (const bill of await readBills(deps.db, userId, statuses)) {
-    outcomes.push(await collect(deps, bill));
-  }
-  return outcomes.includes('refused') ? 'refused' : 'paid';
+): Promise<void> {
+  for (const bill of await readBills(deps.db, userId, statuses)) await collect(deps, bill);
 }
 
 /** The rider hears of it once, and before they next stand at a stop. */

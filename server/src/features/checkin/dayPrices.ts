@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { dayFare, type Tariff, type TripMade } from '@halto/planner';
 import type { HeldTicket } from '../tickets';
 import type { TripRow } from './tables';
@@ -29,11 +30,21 @@ function leftToPay(ride: TripMade, held: HeldTicket[]): TripMade[] {
   return zones.length > 0 ? [{ start: ride.start, end: ride.end - GRACE_MS, zones }] : [];
 }
 
+/** Prices may rise before a trip is billed or settled, so those of its day stay on offer. */
+function withPricesOf(day: TripRow[], tariff: Tariff): Tariff {
+  const products = [...tariff.products];
+  for (const former of day.flatMap(trip => trip.products ?? [])) {
+    if (!products.some(product => isDeepStrictEqual(product, former))) products.push(former);
+  }
+  return { ...tariff, products };
+}
+
 /**
  * The ended trips of one rider's day, each with what it adds to the day's fare. The tickets that
  * they hold count first. Billed trips count as paid, so one that comes late costs the difference.
  */
 export function priceDay(tariff: Tariff, day: TripRow[], held: HeldTicket[]): TripRow[] {
+  const prices = withPricesOf(day, tariff);
   const counted = day.filter(trip => trip.status === 'billed' && !trip.exemption);
 
   return day
@@ -44,7 +55,7 @@ export function priceDay(tariff: Tariff, day: TripRow[], held: HeldTicket[]): Tr
       const unpaid = [...counted, trip].flatMap(ridesOf).flatMap(ride => leftToPay(ride, held));
       const priced = {
         ...trip,
-        fareCents: Math.max(0, dayFare(tariff, unpaid) - totalFare(counted)),
+        fareCents: Math.max(0, dayFare(prices, unpaid) - totalFare(counted)),
         coveredBy:
           ridesOf(trip)
             .flatMap(ride => validFor(ride, held))

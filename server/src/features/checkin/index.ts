@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/database';
 import type { Feature } from '../../feature';
 import type { Planning } from '../planning';
 import { deleteTrips, readOpenTrips, settleAccount, type OpenTrips } from './account';
-import { billPastDays, type PaymentOutcome } from './billing';
+import { billPastDays } from './billing';
 import type { CheckInDeps } from './deps';
 import { serveCheckIn } from './routes';
 import {
@@ -35,7 +35,7 @@ export interface CheckIn extends Feature {
   settle(tripId: string, endStopId: string | null): Promise<void>;
   readOpen(userId: string): Promise<OpenTrips>;
   /** Before deleting an account, outside any transaction: charges all but its disputed trips. */
-  settleAccount(userId: string): Promise<PaymentOutcome>;
+  settleAccount(userId: string): Promise<void>;
   /** For deleting an account. The ledger keeps only the days and the amounts. */
   forget(tx: Queryable, userId: string): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import type { CheckInTrip, DisputeReason, Place } from '@halto/contract';
-import type { Hop, TripMade } from '@halto/planner';
+import type { Hop, Product, TripMade } from '@halto/planner';
 import { sql } from 'drizzle-orm';
 import {
   date,
@@ -62,6 +62,8 @@ export const checkInTrips = pgTable(
     zones: text().array().notNull().default([]),
     /** `no_ride` until it ends with one. */
     exemption: text().$type<NonNullable<CheckInTrip['exemption']>>(),
+    /** The prices at check-in, until it is billed. */
+    products: jsonb().$type<Product[]>(),
     fareCents: integer(),
     /** The name of a ticket that covers all or some of it. */
     coveredBy: text(),

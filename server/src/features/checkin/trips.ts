@@ -1,4 +1,5 @@
 import { LONGEST_TRIP_HOURS, t, tariffDayAt } from '@halto/contract';
+import { standardProducts } from '@halto/planner';
 import { subHours } from 'date-fns';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -52,6 +53,7 @@ export async function startTrip(
         lastPlace: place,
         hops: [],
         exemption: 'no_ride',
+        products: standardProducts(tariff),
         currency: tariff.currency,
       })
       .onConflictDoNothing()
