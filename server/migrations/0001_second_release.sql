@@ -13,6 +13,7 @@ ALTER TABLE "car_bookings" ADD COLUMN "asked_times" jsonb;--> statement-breakpoi
 ALTER TABLE "linked_accounts" ADD COLUMN "expiry_mailed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "checkin_trips" ADD COLUMN "hops" jsonb;--> statement-breakpoint
 ALTER TABLE "checkin_trips" ADD COLUMN "rides" jsonb;--> statement-breakpoint
+ALTER TABLE "checkin_trips" ADD COLUMN "products" jsonb;--> statement-breakpoint
 ALTER TABLE "checkin_trips" ADD COLUMN "covered_by" text;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "month" date;--> statement-breakpoint
 ALTER TABLE "preferences" ADD COLUMN "long_distance" boolean DEFAULT true NOT NULL;--> statement-breakpoint
