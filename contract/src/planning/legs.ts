@@ -131,3 +131,7 @@ export type Leg = z.infer<typeof legSchema>;
 export function isRide(leg: Pick<Leg, 'mode'>): boolean {
   return leg.mode === 'bus' || leg.mode === 'rail' || leg.mode === 'taxibus';
 }
+
+export function isWalk({ legs }: { legs: readonly Leg[] }): boolean {
+  return legs.every(leg => leg.mode === 'walk');
+}

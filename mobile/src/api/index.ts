@@ -4,5 +4,5 @@ export { queueCall } from './outbox';
 export { queryKeyOf, refresh, setAnswer } from './queryClient';
 export { useRemote, type Remote } from './remote';
 export { createSender } from './sender';
-export { useAction } from './useAction';
+export { useAction, type Action, type ActionState } from './useAction';
 export { useApiQuery } from './useApiQuery';

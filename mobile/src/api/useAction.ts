@@ -10,19 +10,21 @@ interface ActionOptions<Input, Result> {
   onError?: (error: ApiError, input: Input) => unknown;
 }
 
-interface Action<Input> {
-  /** Does nothing while a run is under way, and never throws. */
-  run: (input: Input) => void;
+export interface ActionState {
   pending: boolean;
   error: ApiError | null;
-  reset: () => void;
+}
+
+export interface Action<Input = void> extends ActionState {
+  /** Does nothing while a run is under way, and never throws. */
+  run: (input: Input) => void;
 }
 
 /** Something the rider sets off that changes data on the server. */
 export function useAction<Result, Input = void>(
   perform: (input: Input) => Promise<Result>,
   { signedIn, onSuccess, onError }: ActionOptions<Input, Result> = {},
-): Action<Input> {
+): Action<Input> & { reset: () => void } {
   // A second tap can land before the render that disables the button.
   const isRunning = useRef(false);
 

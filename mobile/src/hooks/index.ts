@@ -5,6 +5,7 @@ export { useIsCurrent } from './useIsCurrent';
 export { useIsVisible } from './useIsVisible';
 export { useLocation } from './useLocation';
 export { useNow } from './useNow';
+export { useOpenPage } from './useOpenPage';
 export { usePlacePicker } from './usePlacePicker';
 export { askToNotify, useNotificationAccess } from './useNotificationAccess';
 export { useSentPosition } from './useSentPosition';

@@ -12,15 +12,13 @@ export interface Tab {
   icon: IconSource;
 }
 
-const allTabs: Tab[] = [
+export const tabs: Tab[] = [
   { name: 'Plan', icon: Route },
   { name: 'Map', icon: MapIcon },
   { name: 'Sharing', icon: CarFront },
   { name: 'Tickets', icon: Ticket },
   { name: 'Account', icon: UserRound },
 ];
-
-export const tabs = allTabs.filter(tab => screens.has(tab.name));
 
 export function showsTabBar(screen: RouteName): boolean {
   return screens.get(screen)?.tabBar ?? tabs.some(tab => tab.name === screen);

@@ -3,7 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { AccountRoutes } from '../features/account/routes';
 import type { ChatRoutes } from '../features/chat/routes';
-import type { CheckinRoutes } from '../features/checkin/routes';
 import type { CompanionRoutes } from '../features/companion/routes';
 import type { DeletionRoutes } from '../features/deletion/routes';
 import type { DeparturesRoutes } from '../features/departures/routes';
@@ -13,13 +12,11 @@ import type { PaymentsRoutes } from '../features/payments/routes';
 import type { PlanRoutes } from '../features/plan/routes';
 import type { PreferencesRoutes } from '../features/preferences/routes';
 import type { SharingRoutes } from '../features/sharing/routes';
-import type { SubscriptionRoutes } from '../features/subscription/routes';
 import type { TaxibusRoutes } from '../features/taxibus/routes';
 import type { TicketsRoutes } from '../features/tickets/routes';
 
 export type Routes = AccountRoutes &
   ChatRoutes &
-  CheckinRoutes &
   CompanionRoutes &
   DeletionRoutes &
   DeparturesRoutes &
@@ -29,7 +26,6 @@ export type Routes = AccountRoutes &
   PlanRoutes &
   PreferencesRoutes &
   SharingRoutes &
-  SubscriptionRoutes &
   TaxibusRoutes &
   TicketsRoutes;
 

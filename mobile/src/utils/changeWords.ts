@@ -1,6 +1,5 @@
 import {
   LONG_WAIT_SECONDS,
-  shownTime,
   spareSeconds,
   t,
   TIGHT_CHANGE_SECONDS,
@@ -8,7 +7,7 @@ import {
   type Leg,
   type Vehicle,
 } from '@halto/contract';
-import { formatDuration, formatTime } from './time';
+import { formatArrival, formatDuration, formatTime } from './time';
 import { formatLine } from './words';
 
 export type ChangeRisk = 'easy' | 'tight' | 'lost';
@@ -54,7 +53,7 @@ export function describeFallback({ ifMissed: way }: Leg, isLost: boolean): strin
   const occasion = isLost ? 'instead' : 'ifMissed';
   if (!way) return t(`journey.fallback.none.${occasion}`);
 
-  const arrival = formatTime(shownTime(way.arriveAt, 'arrival'));
+  const arrival = formatArrival(way.arriveAt);
   if (way.line === null) return t(`journey.fallback.walk.${occasion}`, { arrival });
 
   const line = nameOfLine(way.line, way.vehicle);

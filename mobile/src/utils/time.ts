@@ -1,10 +1,10 @@
-import { formatDate, t, type DateStyle } from '@halto/contract';
+import { formatDate, shownTime, t, type DateStyle } from '@halto/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { now, regionTimeZone } from '../store/region';
 import { formatAmount } from './speech';
 
-type Instant = Date | string;
+export type Instant = Date | string;
 
 /** Making a format takes far longer than using it, so each zone's is kept. */
 function regionFormat(options: Intl.DateTimeFormatOptions): (instant: Instant) => string {
@@ -23,6 +23,10 @@ function regionFormat(options: Intl.DateTimeFormatOptions): (instant: Instant) =
 // date-fns-tz passes through the phone's zone, and is an hour off in that zone's skipped hour.
 /** "08:04" on the region's clocks, whatever the phone's zone. */
 export const formatTime = regionFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+
+export function formatArrival(instant: string): string {
+  return formatTime(shownTime(instant, 'arrival'));
+}
 
 /** "07/01/2027". */
 const numericDate = regionFormat({ day: '2-digit', month: '2-digit', year: 'numeric' });

@@ -1,4 +1,5 @@
 import {
+  isWalk,
   JOURNEYS_PER_PAGE,
   type ErrorBody,
   type Journey,
@@ -59,7 +60,7 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   const chosen = takePage(chooser.withinLimits());
   const working = chosen.filter(journey => !isCancelled(journey));
   const direct = directJourneys(chooser);
-  const walk = direct.find(({ legs }) => legs.every(leg => leg.mode === 'walk'));
+  const walk = direct.find(isWalk);
   const hasBike = direct.some(({ legs }) => legs[0].mode === 'bike');
   const walkEnd = walk && !hasBike && !all ? limits.start + walk.durationMin * MINUTE : null;
   const walkFirst = walkEnd !== null && working.every(journey => walkEnd <= journey.end);

@@ -1,5 +1,5 @@
 import { DEFAULT_LANGUAGE } from '@halto/contract';
-import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { pgTable, text, timestamp, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 
 /** Every feature's tables refer to this one. */
 export const users = pgTable('users', {
@@ -12,3 +12,8 @@ export const users = pgTable('users', {
 });
 
 export type Customer = typeof users.$inferSelect;
+
+/** A column for the customer whose account a row goes with. */
+export function ownerId(): PgUUIDBuilderInitial<''> {
+  return uuid().references(() => users.id, { onDelete: 'cascade' });
+}

@@ -1,14 +1,12 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../db/tables';
+import { ownerId } from '../db/tables';
 
 /** Mail waits here and not in the job's payload, so that it goes when its customer does. */
 export const outgoingMail = pgTable(
   'outgoing_mail',
   {
     id: uuid().primaryKey().defaultRandom(),
-    aboutUserId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    aboutUserId: ownerId().notNull(),
     to: text().notNull(),
     subject: text().notNull(),
     text: text().notNull(),

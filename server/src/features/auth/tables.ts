@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { ownerId } from '../../db/tables';
 
 /** A row outlives its code, since the limits on asking count these rows. */
 export const signInCodes = pgTable(
@@ -24,9 +24,7 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerId().notNull(),
     lastUsedAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [index('sessions_user').on(table.userId)],

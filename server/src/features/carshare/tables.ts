@@ -11,12 +11,10 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { ownerId } from '../../db/tables';
 
 const customerAtProvider = {
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: ownerId().notNull(),
   provider: text().notNull(),
 };
 

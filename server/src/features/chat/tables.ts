@@ -9,17 +9,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { ownerId } from '../../db/tables';
 
 /** One for each customer. Its row lock puts the messages in order. */
 export const conversations = pgTable(
   'chat_conversations',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .unique('chat_conversations_user')
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerId().notNull().unique('chat_conversations_user'),
     lastNumber: integer().notNull().default(0),
     lastSentAt: timestamp({ withTimezone: true }).notNull(),
     /** The last message that the rider was shown. */

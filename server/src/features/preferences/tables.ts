@@ -1,12 +1,10 @@
 import { DEFAULT_PREFERENCES, type Mode, type WalkSpeed } from '@halto/contract';
-import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { boolean, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { ownerId } from '../../db/tables';
 
 /** Give a new column `.notNull().default(DEFAULT_PREFERENCES.name)`, for the rows that exist. */
 export const preferences = pgTable('preferences', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: ownerId().primaryKey(),
   modes: text().array().$type<Mode[]>().notNull(),
   bikeCarriage: boolean().notNull(),
   stepFree: boolean().notNull(),

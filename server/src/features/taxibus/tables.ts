@@ -11,7 +11,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { ownerId } from '../../db/tables';
 
 /** A booking keeps its own names and times, so it outlasts a change of timetable. */
 export const taxiBusBookings = pgTable(
@@ -19,7 +19,7 @@ export const taxiBusBookings = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     /** Null for a deleted account's pick-up, which staff see as cancelled until it has passed. */
-    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerId(),
     number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 10_001 }),
     journeyId: text().notNull(),
     legIndex: integer().notNull(),

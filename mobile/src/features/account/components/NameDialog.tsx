@@ -1,11 +1,11 @@
 import { displayNameSchema, t } from '@halto/contract';
 import { useState, type ReactElement } from 'react';
-import type { ApiError } from '../../../api';
+import type { ActionState } from '../../../api';
 import { Button, Dialog, TextField } from '../../../components/ui';
 
 export interface NameDialogProps {
   name: string;
-  saving: { pending: boolean; error: ApiError | null };
+  saving: ActionState;
   onSave: (name: string) => void;
   onClose: () => void;
 }

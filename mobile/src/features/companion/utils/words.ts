@@ -2,13 +2,13 @@ import {
   expectedArrival,
   expectedDeparture,
   isRide,
-  shownTime,
   t,
   type Leg,
   type TextValues,
 } from '@halto/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 import {
+  formatArrival,
   formatDuration,
   formatLine,
   formatPlatform,
@@ -29,7 +29,7 @@ export function departureTime(leg: Leg): string {
 }
 
 export function arrivalTime(leg: Leg): string {
-  return formatTime(shownTime(expectedArrival(leg), 'arrival'));
+  return formatArrival(expectedArrival(leg));
 }
 
 export function departurePlatform({ platform, formerPlatform, vehicle }: Leg): string | null {

@@ -9,7 +9,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import type { ApiError, Remote } from '../../../api';
+import type { ActionState, Remote } from '../../../api';
 import { ErrorBanner, QueryState } from '../../../components/common';
 import { Banner, Button, Screen, Sentence, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
@@ -21,7 +21,7 @@ interface DeleteAccountScreenViewProps {
   email: string;
   preview: Remote<DeletionPreview>;
   isPaymentWaiting: boolean;
-  deleting: { pending: boolean; error: ApiError | null };
+  deleting: ActionState;
   onDelete: () => void;
 }
 

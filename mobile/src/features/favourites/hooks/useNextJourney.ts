@@ -1,5 +1,6 @@
 import {
   changesOf,
+  isWalk,
   journeysApi,
   routingPreferencesOf,
   type Favourite,
@@ -23,7 +24,7 @@ export interface NextJourney {
 }
 
 function nextOf({ journeys, direct, walkFirst }: JourneyPage, now: Date): NextJourney | null {
-  const walk = direct.find(({ legs }) => legs.every(leg => leg.mode === 'walk'));
+  const walk = direct.find(isWalk);
   if (walk && walkFirst) return { journey: walk };
 
   const coming = journeys.filter(journey => !hasLeft(journey, now));

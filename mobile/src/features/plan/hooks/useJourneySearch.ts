@@ -1,4 +1,4 @@
-import type { Journey, JourneyQuery } from '@halto/contract';
+import { isWalk, type Journey, type JourneyQuery } from '@halto/contract';
 import { compareAsc } from 'date-fns/compareAsc';
 import { useRemote, type Remote } from '../../../api';
 import type { FixedSearch } from './useFixedSearch';
@@ -11,10 +11,6 @@ export interface FoundJourneys
   firstPage: Journey[];
   /** The other ways that need no timetable. */
   direct: Journey[];
-}
-
-function isWalk({ legs }: Journey): boolean {
-  return legs.every(leg => leg.mode === 'walk');
 }
 
 /** Each journey once, as last heard of, in order of departure. */

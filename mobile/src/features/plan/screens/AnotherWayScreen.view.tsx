@@ -1,11 +1,17 @@
-import { shownTime, t } from '@halto/contract';
+import { t } from '@halto/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { modeIcon } from '../../../components/common';
 import { Banner, ChipGroup, Screen, type IconSource } from '../../../components/ui';
-import { describeCancelledRun, formatTime, isMyLocation, placeName } from '../../../utils';
+import {
+  describeCancelledRun,
+  formatArrival,
+  formatTime,
+  isMyLocation,
+  placeName,
+} from '../../../utils';
 import { disruptionsOf, type Start, type Whereabouts } from '../../../whereabouts';
 import { describeStart, dueAt } from '../utils/wayWords';
 import { styles } from './AnotherWayScreen.styles';
@@ -72,7 +78,7 @@ export function AnotherWayScreenView(props: AnotherWayScreenViewProps): ReactEle
             disruption.ride.cancelled ? describeCancelledRun(disruption.ride) : disruption.title
           }
           message={t('plan.way.due', {
-            time: formatTime(shownTime(dueAt(whereabouts.journey), 'arrival')),
+            time: formatArrival(dueAt(whereabouts.journey)),
           })}
         />
       )}

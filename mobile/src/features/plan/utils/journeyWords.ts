@@ -1,7 +1,6 @@
 import {
   expectedDeparture,
   isRide,
-  shownTime,
   t,
   type Fare,
   type Journey,
@@ -13,6 +12,7 @@ import {
   describeCountdown,
   describeStreetLeg,
   dotted,
+  formatArrival,
   formatDuration,
   formatLine,
   formatMoney,
@@ -24,13 +24,9 @@ import {
   otherDay,
 } from '../../../utils';
 
-function arrivalTime(journey: Journey): string {
-  return formatTime(shownTime(journey.arriveAt, 'arrival'));
-}
-
 /** "08:04 – 08:33". */
 export function formatSpan(journey: Journey): string {
-  return `${formatTime(journey.departAt)} – ${arrivalTime(journey)}`;
+  return `${formatTime(journey.departAt)} – ${formatArrival(journey.arriveAt)}`;
 }
 
 export function describeTransfers({ transfers }: Journey): string {
@@ -74,7 +70,10 @@ export function speakJourney(journey: Journey, now: Date): string {
   return aloud(() => [
     isGone && describeCountdown(journey, now),
     otherDay(journey.departAt, now),
-    t('plan.card.span', { departure: formatTime(journey.departAt), arrival: arrivalTime(journey) }),
+    t('plan.card.span', {
+      departure: formatTime(journey.departAt),
+      arrival: formatArrival(journey.arriveAt),
+    }),
     formatDuration(journey.durationMin),
     ...(rides.length > 0
       ? [describeLines(rides), describeTransfers(journey)]

@@ -2,7 +2,6 @@ import {
   expectedArrival,
   expectedDeparture,
   isRide,
-  shownTime,
   t,
   type Journey,
   type Leg,
@@ -12,6 +11,7 @@ import {
   describeRoute,
   describeStreetLeg,
   dotted,
+  formatArrival,
   formatInRegion,
   formatLine,
   formatPlatform,
@@ -24,7 +24,7 @@ import { formatSpan } from './journeyWords';
 
 function rideLine(ride: Leg): string {
   const leaves = formatTime(expectedDeparture(ride));
-  const arrives = formatTime(shownTime(expectedArrival(ride), 'arrival'));
+  const arrives = formatArrival(expectedArrival(ride));
   const timing = punctualityOf(ride);
 
   return dotted(

@@ -11,6 +11,7 @@ import {
   type TextKey,
 } from '@halto/contract';
 import {
+  formatArrival,
   formatDuration,
   formatLine,
   formatTime,
@@ -36,7 +37,7 @@ function minutesLost({ arriveAt }: Journey, due: string): number {
 
 /** "Arrive 08:39", with the day if that is not the planned one. */
 export function describeArrival({ arriveAt }: Journey, planned: Journey, now: Date): string {
-  const time = formatTime(shownTime(arriveAt, 'arrival'));
+  const time = formatArrival(arriveAt);
   const day = otherDay(arriveAt, now);
   return day && day !== otherDay(planned.arriveAt, now)
     ? t('plan.way.arriveOn', { day, time })
@@ -73,7 +74,7 @@ function lastLegOn(legs: readonly Leg[], ride: Leg): Leg {
 function instructAboard({ legs }: Journey, planned: Leg): Instruction {
   const exit = lastLegOn(legs, legs[0]);
   const place = exit.to.name;
-  const time = formatTime(shownTime(expectedArrival(exit), 'arrival'));
+  const time = formatArrival(expectedArrival(exit));
   const staysOn =
     place !== planned.to.name && Date.parse(exit.plannedArr) >= Date.parse(planned.plannedArr);
 

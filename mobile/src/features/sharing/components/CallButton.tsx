@@ -2,7 +2,7 @@ import { t } from '@halto/contract';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/ui';
-import { useOutsideLinks } from '../hooks/useOutsideLinks';
+import { useDial } from '../hooks/useDial';
 
 export interface Hotline {
   operator: string;
@@ -10,7 +10,7 @@ export interface Hotline {
 }
 
 export function CallButton({ operator, phone }: Hotline): ReactElement {
-  const { dial } = useOutsideLinks();
+  const dial = useDial();
 
   return (
     <Button

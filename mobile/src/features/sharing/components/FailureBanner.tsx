@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { ApiError } from '../../../api';
 import { Banner } from '../../../components/ui';
-import { useOutsideLinks } from '../hooks/useOutsideLinks';
+import { useDial } from '../hooks/useDial';
 import type { Hotline } from './CallButton';
 
 interface FailureBannerProps extends Hotline {
@@ -14,7 +14,7 @@ interface FailureBannerProps extends Hotline {
 
 /** Says what went wrong, and offers the operator's phone, which works where data does not. */
 export function FailureBanner({ title, error, operator, phone }: FailureBannerProps): ReactElement {
-  const { dial } = useOutsideLinks();
+  const dial = useDial();
   const message =
     error.code === 'link_expired' ? t('sharing.link.hasExpired', { operator }) : error.message;
 

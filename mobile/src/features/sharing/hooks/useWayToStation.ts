@@ -7,7 +7,7 @@ import {
   type Place,
   type RoutingPreferences,
 } from '@halto/contract';
-import { call, useAction } from '../../../api';
+import { call, useAction, type Action } from '../../../api';
 import { confirm } from '../../../components/ui';
 import { useLocation, usePlacePicker } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
@@ -39,7 +39,7 @@ async function soonestArrival(
 }
 
 /** Searches for a journey to a station, which arrives by the pick-up if one still can. */
-export function useWayToStation(): { run: (goal: Goal) => void; pending: boolean } {
+export function useWayToStation(): Action<Goal> {
   const navigation = useAppNavigation();
   const pickPlace = usePlacePicker();
   const preferences = routingPreferencesOf(usePreferences());

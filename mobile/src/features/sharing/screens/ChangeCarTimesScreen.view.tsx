@@ -8,7 +8,7 @@ import {
 } from '@halto/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import type { ApiError, Remote } from '../../../api';
+import type { ActionState, Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import {
   Banner,
@@ -48,7 +48,7 @@ export interface TimesChange {
 interface ChangeCarTimesScreenViewProps {
   action: 'change' | 'extend';
   change: Remote<TimesChange>;
-  saving: { pending: boolean; error: ApiError | null };
+  saving: ActionState;
   onTimes: (times: RentalTimes) => void;
   onSave: (times: RentalTimes) => void;
 }

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import { Banner, Button, EmptyState, Screen, Spinner } from '../../../components/ui';
+import { useOpenPage } from '../../../hooks';
 import { CallButton } from '../components/CallButton';
 import { ConsentPage } from '../components/link/ConsentPage';
 import { LinkTerms } from '../components/link/LinkTerms';
 import type { LinkAttempt } from '../hooks/useLinkAttempt';
-import { useOutsideLinks } from '../hooks/useOutsideLinks';
 import { describeRental } from '../utils/carWords';
 import type { CarDraft } from '../utils/draft';
 import { describeLinkFailure } from '../utils/linkFailures';
@@ -27,7 +27,7 @@ interface LinkAccountScreenViewProps {
 type KnownOperatorProps = Omit<LinkAccountScreenViewProps, 'operator'> & { operator: CarOperator };
 
 function Footer({ operator, email, reason, attempt }: KnownOperatorProps): ReactElement {
-  const { openPage } = useOutsideLinks();
+  const openPage = useOpenPage();
   const { name, signUpUrl } = operator;
   const { step } = attempt;
 

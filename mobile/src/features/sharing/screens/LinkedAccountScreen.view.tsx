@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import type { ApiError, Remote } from '../../../api';
+import type { ActionState, Remote } from '../../../api';
 import { ErrorBanner, QueryState } from '../../../components/common';
 import {
   Banner,
@@ -26,7 +26,7 @@ interface LinkedAccountScreenViewProps {
   link: Remote<LinkedAccount | null>;
   /** A car is out, or a booking is still being confirmed. */
   isNeeded: boolean;
-  unlinking: { pending: boolean; error: ApiError | null };
+  unlinking: ActionState;
   onLink: () => void;
   onUnlink: () => void;
 }

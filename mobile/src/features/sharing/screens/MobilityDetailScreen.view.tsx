@@ -12,11 +12,11 @@ import { useMemo, type ReactElement } from 'react';
 import type { Remote } from '../../../api';
 import { MapPreview, QueryState } from '../../../components/common';
 import { Button, IconButton, Row, Screen, Text } from '../../../components/ui';
+import { useOpenPage } from '../../../hooks';
 import { dotted, formatDistance } from '../../../utils';
 import { AvailabilityLine, StationFacts } from '../components/choice/Availability';
 import { CarChooser } from '../components/choice/CarChooser';
 import type { CarChoice } from '../hooks/useCarChoice';
-import { useOutsideLinks } from '../hooks/useOutsideLinks';
 import { describeTimes } from '../utils/carWords';
 import { styles } from './MobilityDetailScreen.styles';
 
@@ -107,7 +107,7 @@ function Body(props: MobilityDetailScreenViewProps): ReactElement {
 
 export function MobilityDetailScreenView(props: MobilityDetailScreenViewProps): ReactElement {
   const { position, onPlanJourney } = props;
-  const { openPage } = useOutsideLinks();
+  const openPage = useOpenPage();
   const station = props.station.data;
   const offerUrl = station?.offerUrl;
   const distance = station && position && formatDistance(metresBetween(position, station));

@@ -6,7 +6,7 @@ import {
   type CarProblem,
 } from '@halto/contract';
 import type { ReactElement } from 'react';
-import type { ApiError } from '../../../api';
+import type { ActionState } from '../../../api';
 import {
   Banner,
   Button,
@@ -33,7 +33,7 @@ interface ReportProblemScreenViewProps {
   booking: CarBooking;
   form: ProblemForm;
   errors: Partial<Record<keyof ProblemForm, string>>;
-  sending: { pending: boolean; error: ApiError | null };
+  sending: ActionState;
   onChange: (form: ProblemForm) => void;
   onSend: () => void;
 }

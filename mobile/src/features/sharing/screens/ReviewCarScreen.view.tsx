@@ -18,12 +18,11 @@ import {
   Text,
 } from '../../../components/ui';
 import { dotted, formatDayTime, formatMoney } from '../../../utils';
-import { useNow } from '../../../hooks';
+import { useNow, useOpenPage } from '../../../hooks';
 import { BusyStrip } from '../components/BusyStrip';
 import { CarHeading } from '../components/CarHeading';
 import { DistanceChoice } from '../components/review/DistanceChoice';
 import { ReviewFooter } from '../components/review/ReviewFooter';
-import { useOutsideLinks } from '../hooks/useOutsideLinks';
 import type { Review } from '../hooks/useReview';
 import { describeCar, describeRental } from '../utils/carWords';
 import type { CarDraft } from '../utils/draft';
@@ -59,7 +58,7 @@ function Costs({ draft }: { draft: CarDraft }): ReactElement {
 }
 
 function Terms({ draft }: { draft: CarDraft }): ReactElement {
-  const { openPage } = useOutsideLinks();
+  const openPage = useOpenPage();
   const { name, cancellation, termsUrl } = draft.operator;
   const cancelling = describeCancellation({ ...draft, operator: name, cancellation }, useNow());
 

@@ -1,9 +1,14 @@
 import { t, type Car, type RentalTimes } from '@halto/contract';
 import { now } from '../../../store';
-import { daysBetween, dotted, formatAmount, formatDayTime, formatTime } from '../../../utils';
+import {
+  daysBetween,
+  dotted,
+  formatAmount,
+  formatDayTime,
+  formatTime,
+  type Instant,
+} from '../../../utils';
 import type { Rental } from './draft';
-
-type Instant = Date | string;
 
 const NEAR_DAYS = [
   'sharing.time.yesterday',

@@ -11,7 +11,7 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import type { ApiError } from '../../../api';
+import type { ActionState } from '../../../api';
 import { ErrorBanner } from '../../../components/common';
 import {
   Banner,
@@ -40,7 +40,7 @@ interface BookTaxiBusScreenViewProps {
   /** Why their last request for this ride was turned down. */
   refusal?: string | null;
   party: Party;
-  request: { pending: boolean; error: ApiError | null };
+  request: ActionState;
   onChange: (party: Party) => void;
   onConfirm: () => void;
   onOpenBooking: (booking: TaxiBusBooking) => void;

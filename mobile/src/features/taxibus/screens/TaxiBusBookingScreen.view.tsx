@@ -1,6 +1,6 @@
 import { isOpenTaxiBusBooking, t, type TaxiBusBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
-import type { ApiError, Remote } from '../../../api';
+import type { ActionState, Remote } from '../../../api';
 import { ErrorBanner, QueryState, StatusCard } from '../../../components/common';
 import { Button, KeyValueRow, List, Screen } from '../../../components/ui';
 import { useNow } from '../../../hooks';
@@ -9,7 +9,7 @@ import { explainStatus, STATUS_LOOKS } from '../utils/statusWords';
 
 interface TaxiBusBookingScreenViewProps {
   booking: Remote<TaxiBusBooking>;
-  cancellation: { pending: boolean; error: ApiError | null };
+  cancellation: ActionState;
   onCancel: () => void;
 }
 

@@ -24,7 +24,7 @@ import { Button, List, ListRow } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { useIsSlow } from '../../../../hooks/useIsSlow';
 import { useTheme } from '../../../../theme/useTheme';
-import { useOutsideLinks } from '../../hooks/useOutsideLinks';
+import { useDial } from '../../hooks/useDial';
 import { REMINDER_MINUTES } from '../../services/reminders';
 import { dayAndTime } from '../../utils/carWords';
 import { isRentalAtHand, mayHaveCar } from '../../utils/rentalDay';
@@ -113,7 +113,7 @@ export function BookingMenu({
   onAllowReminders,
 }: BookingActionsProps & { onAllowReminders?: () => void }): ReactElement {
   const { colors } = useTheme();
-  const { dial } = useOutsideLinks();
+  const dial = useDial();
   const now = useNow();
   const { rows } = sortActions(booking, now);
   const isSlow = useIsSlow(running !== null);

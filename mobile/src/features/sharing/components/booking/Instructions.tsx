@@ -2,11 +2,11 @@ import { t, type CarBooking, type CarInstruction } from '@halto/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Card, Chip, Row, Summary, Text } from '../../../../components/ui';
+import { useOpenPage } from '../../../../hooks';
 import { aloud } from '../../../../utils';
-import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 
 function Instruction({ instruction }: { instruction: CarInstruction }): ReactElement {
-  const { openPage } = useOutsideLinks();
+  const openPage = useOpenPage();
 
   switch (instruction.kind) {
     case 'text':

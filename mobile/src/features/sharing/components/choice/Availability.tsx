@@ -3,10 +3,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, KeyValueRow, List, Row, Text } from '../../../../components/ui';
-import { useNow } from '../../../../hooks';
+import { useNow, useOpenPage } from '../../../../hooks';
 import { spacing } from '../../../../theme/tokens';
 import { dotted, formatAge } from '../../../../utils';
-import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 import { timeSeenFrom } from '../../utils/carWords';
 import { describeAvailability } from '../../utils/stationWords';
 import { StationTile } from '../StationTile';
@@ -29,7 +28,7 @@ function Availability({ station, large }: StationProps & { large?: boolean }): R
 
 /** One line above the cars of a station that can be booked. */
 export function AvailabilityLine({ station }: StationProps): ReactElement {
-  const { openPage } = useOutsideLinks();
+  const openPage = useOpenPage();
   const { offerUrl } = station;
 
   return (

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Banner, Button } from '../../../../components/ui';
 import { useIsSlow } from '../../../../hooks/useIsSlow';
-import { useOutsideLinks } from '../../hooks/useOutsideLinks';
+import { useDial } from '../../hooks/useDial';
 import type { Review } from '../../hooks/useReview';
 import { formatEstimate } from '../../utils/priceWords';
 import { FailureBanner } from '../FailureBanner';
@@ -30,7 +30,7 @@ const NEEDS_NEW_CHOICE = [
 function News({ review }: { review: Review }): ReactElement | null {
   const { draft, problem, formerPrice, unanswered, justLinked } = review;
   const { name, phone } = draft.operator;
-  const { dial } = useOutsideLinks();
+  const dial = useDial();
 
   if (unanswered) {
     return (

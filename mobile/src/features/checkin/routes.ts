@@ -1,1 +1,0 @@
-export type CheckinRoutes = Record<never, never>;
