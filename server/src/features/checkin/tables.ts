@@ -12,16 +12,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { ownerId } from '../../db/tables';
 
 /** An amount that no longer changes. A day has a second one only if a trip came late. */
 export const checkInBills = pgTable(
   'checkin_bills',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerId().notNull(),
     tariffDay: date().notNull(),
     amountCents: integer().notNull(),
     currency: text().notNull(),
@@ -40,9 +38,7 @@ export const checkInTrips = pgTable(
   'checkin_trips',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerId().notNull(),
     number: text().notNull(),
     status: text().$type<CheckInTrip['status']>().notNull(),
     disputeReason: text().$type<DisputeReason>(),

@@ -11,15 +11,13 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../../db/tables';
+import { ownerId, users } from '../../db/tables';
 
 export const paymentMethods = pgTable(
   'payment_methods',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerId().notNull(),
     reference: text().notNull(),
     label: text().notNull(),
     active: boolean().notNull(),

@@ -1,12 +1,12 @@
 import { t, type CheckInTrip } from '@halto/contract';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
+import type { Action } from '../../../api';
 import { ErrorBanner } from '../../../components/common';
 import { PassCard } from '../../../components/common/PassCard';
 import { Banner, Button, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { dotted, formatDayTime } from '../../../utils';
-import type { TripAction } from '../hooks/useCheckIn';
 import { formatElapsed } from '../utils/tripWords';
 
 interface ActiveTripProps {
@@ -14,7 +14,7 @@ interface ActiveTripProps {
   /** Whether this is the phone that checked in. */
   isFollowed: boolean;
   hasAlways: boolean;
-  checkOut: TripAction<CheckInTrip>;
+  checkOut: Action<CheckInTrip>;
   onAllowAlways: () => void;
 }
 

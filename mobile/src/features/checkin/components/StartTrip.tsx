@@ -3,11 +3,11 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Action } from '../../../api';
 import { ErrorBanner, LegalLinks } from '../../../components/common';
 import { Banner, Button, List, ListRow, Text } from '../../../components/ui';
 import { dotted, formatDistance } from '../../../utils';
 import { PaymentMethodRow } from '../../payments';
-import type { TripAction } from '../hooks/useCheckIn';
 import { styles } from '../screens/CheckInPanel.styles';
 import { STOP_REACH_METRES } from '../utils/nearestStop';
 
@@ -16,7 +16,7 @@ export interface StartControls {
   stop: CheckInStop | null | undefined;
   methods: PaymentMethod[] | undefined;
   holdsMonthlyTicket: boolean;
-  checkIn: TripAction;
+  checkIn: Action;
   onOpenMethods: () => void;
 }
 

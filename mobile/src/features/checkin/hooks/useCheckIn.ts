@@ -1,6 +1,6 @@
 import { checkInApi, paymentsApi, t, type CheckInStop } from '@halto/contract';
 import { useEffect } from 'react';
-import { ApiError, refresh, useAction } from '../../../api';
+import { ApiError, refresh, useAction, type Action } from '../../../api';
 import { confirm } from '../../../components/ui';
 import { useDevice, type LocationService } from '../../../device';
 import { useAppNavigation } from '../../../navigation';
@@ -9,12 +9,6 @@ import { knownStops, updateStops } from '../services/stopList';
 import { currentFix, startTrip } from '../services/trips';
 import { nearestStop, STOP_REACH_METRES } from '../utils/nearestStop';
 import { useAlwaysLocation } from './useAlwaysLocation';
-
-export interface TripAction<Input = void> {
-  run: (input: Input) => void;
-  pending: boolean;
-  error: ApiError | null;
-}
 
 const NO_METHOD = 'payment_method_required';
 
@@ -29,7 +23,7 @@ async function findStartStop(location: LocationService): Promise<CheckInStop> {
   throw new ApiError('refused', { code: 'no_stop', message });
 }
 
-export function useCheckIn(isCheckedIn: boolean): TripAction {
+export function useCheckIn(isCheckedIn: boolean): Action {
   const { location, notifications } = useDevice();
   const navigation = useAppNavigation();
   const allowAlways = useAlwaysLocation();

@@ -1,5 +1,5 @@
 import { t, type CheckInTrip } from '@halto/contract';
-import { useAction } from '../../../api';
+import { useAction, type Action } from '../../../api';
 import { confirm, showToast } from '../../../components/ui';
 import { useDevice } from '../../../device';
 import { now } from '../../../store';
@@ -8,7 +8,6 @@ import { asFollowed, currentFix, endTrip } from '../services/trips';
 import { stopOfCheckOut } from '../utils/beOut';
 import { nearestStop } from '../utils/nearestStop';
 import type { NamedStop } from '../utils/logbook';
-import type { TripAction } from './useCheckIn';
 
 /** Null if the rider stays checked in. */
 type Answer = { stop: NamedStop | null } | null;
@@ -46,7 +45,7 @@ async function askInDoubt(nearby: NamedStop | null): Promise<Answer> {
   return leavesItToStaff ? { stop: null } : null;
 }
 
-export function useCheckOut(): TripAction<CheckInTrip> {
+export function useCheckOut(): Action<CheckInTrip> {
   const { location } = useDevice();
 
   return useAction(async (trip: CheckInTrip) => {

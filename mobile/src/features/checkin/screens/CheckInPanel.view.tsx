@@ -7,7 +7,7 @@ import {
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import type { Remote } from '../../../api';
+import type { Action, Remote } from '../../../api';
 import { QueryState } from '../../../components/common';
 import { SavedCopyNotice } from '../../../components/common/SavedCopyNotice';
 import { Banner } from '../../../components/ui';
@@ -16,13 +16,12 @@ import { SalesUnavailable } from '../../payments';
 import { ActiveTrip } from '../components/ActiveTrip';
 import { StartTrip, type StartControls } from '../components/StartTrip';
 import { TripHistory } from '../components/TripHistory';
-import type { TripAction } from '../hooks/useCheckIn';
 import type { Ending } from '../services/followedTrip';
 import { describeEnding } from '../utils/tripWords';
 
 interface CheckInPanelViewProps {
   history: Remote<History>;
-  active: { trip: CheckInTrip; isFollowed: boolean; checkOut: TripAction<CheckInTrip> } | null;
+  active: { trip: CheckInTrip; isFollowed: boolean; checkOut: Action<CheckInTrip> } | null;
   /** A check-out that the server has yet to hear of. */
   unsent: Ending | null;
   /** Null when check-in is not on sale. */

@@ -13,7 +13,7 @@ export interface PaymentState {
 
 /** A purchase that the rider sets off. A guest signs in first, and a double tap pays once. */
 export function useSale<Input = void>(
-  sell: (billing: Billing, input: Input) => Promise<Sale<unknown>>,
+  sell: (billing: Billing, input: Input) => Promise<Sale>,
   onError?: (error: ApiError) => unknown,
 ): { payment: PaymentState; pay: (input: Input) => void } {
   const { billing } = useDevice();

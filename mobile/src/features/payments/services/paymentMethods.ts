@@ -9,11 +9,11 @@ export function usePaymentMethods(): Remote<PaymentMethod[]> {
   return { ...query, data: query.data?.paymentMethods };
 }
 
-export const redeemEnrolment: Redeem<void> = async ({ receipt }) => {
+export const redeemEnrolment: Redeem = async ({ receipt }) => {
   setAnswer(paymentsApi.listMethods, {}, await call(paymentsApi.addMethod, { body: { receipt } }));
 };
 
-export function addPaymentMethod(billing: Billing): Promise<Sale<void>> {
+export function addPaymentMethod(billing: Billing): Promise<Sale> {
   return purchase(billing, { productCode: ENROLMENT_PRODUCT, passengers: 1 }, redeemEnrolment);
 }
 

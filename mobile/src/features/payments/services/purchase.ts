@@ -11,14 +11,14 @@ interface Order {
   orderId?: string;
 }
 
-export type Sale<Bought> = Delivery<Bought> | Exclude<PurchaseResult, { outcome: 'paid' }>;
+export type Sale = Delivery | Exclude<PurchaseResult, { outcome: 'paid' }>;
 
 /** Opens the payment sheet, and hands its receipt to the server. */
-export async function purchase<Bought>(
+export async function purchase(
   billing: Billing,
   { productCode, passengers, orderId }: Order,
-  redeem: Redeem<Bought>,
-): Promise<Sale<Bought>> {
+  redeem: Redeem,
+): Promise<Sale> {
   const { userId } = currentSession();
   if (!userId) throw new ApiError('signedOut');
 

@@ -19,9 +19,9 @@ export interface SavedReceipt extends ReceiptClaim {
 }
 
 /** Sends a receipt to the server, and keeps what it bought on the phone. */
-export type Redeem<Bought> = (claim: ReceiptClaim) => Promise<Bought>;
+export type Redeem = (claim: ReceiptClaim) => Promise<void>;
 
-export type Delivery<Bought> = { outcome: 'delivered'; bought: Bought } | { outcome: 'waiting' };
+export type Delivery = { outcome: 'delivered' | 'waiting' };
 
 // A receipt is money, so it outlasts a sign-out and waits for its own account to come back.
 const useReceiptStore = createStoredStore<{ receipts: SavedReceipt[] }>({
@@ -61,10 +61,7 @@ export function useWaitingReceipts(kind: ProductKind): SavedReceipt[] {
 }
 
 /** The receipt stays saved until the server has ruled on it. Throws if it ruled against it. */
-export async function deliver<Bought>(
-  saved: SavedReceipt,
-  redeem: Redeem<Bought>,
-): Promise<Delivery<Bought>> {
+export async function deliver(saved: SavedReceipt, redeem: Redeem): Promise<Delivery> {
   const { receipt, orderId } = saved;
   const others = (receipts: SavedReceipt[]): SavedReceipt[] =>
     receipts.filter(other => other.receipt !== receipt);
@@ -75,9 +72,9 @@ export async function deliver<Bought>(
       await change(receipts => [...others(receipts), saved]);
     if (!isOwn(saved)) return { outcome: 'waiting' };
 
-    const bought = await redeem({ receipt, orderId });
+    await redeem({ receipt, orderId });
     await change(others);
-    return { outcome: 'delivered', bought };
+    return { outcome: 'delivered' };
   } catch (error) {
     if (!RECEIPT_REFUSALS.some(code => code === toApiError(error).code))
       return { outcome: 'waiting' };
@@ -90,7 +87,7 @@ export async function deliver<Bought>(
   }
 }
 
-export async function deliverSaved(kind: ProductKind, redeem: Redeem<unknown>): Promise<void> {
+export async function deliverSaved(kind: ProductKind, redeem: Redeem): Promise<void> {
   // Those that name their order go first, or a restored one might be given that order.
   const queue = useReceiptStore
     .getState()

@@ -32,14 +32,14 @@ async function keep(subscription: Subscription): Promise<Subscription> {
   return subscription;
 }
 
-export const redeemMonth: Redeem<Subscription> = async body => {
+export const redeemMonth: Redeem = async body => {
   const subscription = await call(subscriptionsApi.redeem, { body });
   // The card that paid is now the one that renews.
   void refresh(paymentsApi.listMethods);
-  return keep(subscription);
+  await keep(subscription);
 };
 
-async function pay(billing: Billing, { id }: Subscription): Promise<Sale<Subscription>> {
+async function pay(billing: Billing, { id }: Subscription): Promise<Sale> {
   const order = { productCode: MONTHLY_PRODUCT, passengers: 1, orderId: id };
   const sale = await purchase(billing, order, redeemMonth);
 
@@ -48,27 +48,24 @@ async function pay(billing: Billing, { id }: Subscription): Promise<Sale<Subscri
   return sale;
 }
 
-export async function subscribe(billing: Billing, startMonth: Month): Promise<Sale<Subscription>> {
+export async function subscribe(billing: Billing, startMonth: Month): Promise<Sale> {
   const ordered = await keep(await call(subscriptionsApi.order, { body: { startMonth } }));
   if (ordered.dueMonth) return pay(billing, ordered);
 
   showToast(t('subscription.paidAlready', { month: formatMonth(startMonth) }));
-  return { outcome: 'delivered', bought: ordered };
+  return { outcome: 'delivered' };
 }
 
 /** The payment sheet would take the new price, so it only stores a method for the server to charge. */
-async function payFormerPrice(billing: Billing, { id }: Subscription): Promise<Sale<Subscription>> {
+async function payFormerPrice(billing: Billing, { id }: Subscription): Promise<Sale> {
   const enrolment = await addPaymentMethod(billing);
-  if (enrolment.outcome !== 'delivered') return enrolment;
-
-  return {
-    outcome: 'delivered',
-    bought: await keep(await call(subscriptionsApi.renew, { params: { id } })),
-  };
+  if (enrolment.outcome === 'delivered')
+    await keep(await call(subscriptionsApi.renew, { params: { id } }));
+  return enrolment;
 }
 
 /** Asks the server first: a renewal or another phone may have paid since the screen was drawn. */
-export async function payDueMonth(billing: Billing): Promise<Sale<Subscription>> {
+export async function payDueMonth(billing: Billing): Promise<Sale> {
   const { subscription } = await call(subscriptionsApi.read);
   await mirror.update(() => ({ subscription }));
   if (!subscription?.dueMonth) return { outcome: 'dismissed' };

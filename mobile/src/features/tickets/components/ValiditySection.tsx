@@ -1,8 +1,8 @@
-import { shownTime, t, type TicketOffer, type TicketOrder } from '@halto/contract';
+import { t, type TicketOffer, type TicketOrder } from '@halto/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Banner, ChipGroup, KeyValueRow, List, Section, Text } from '../../../components/ui';
-import { formatDayTime, formatTime } from '../../../utils';
+import { formatArrival, formatDayTime, formatTime } from '../../../utils';
 import type { Choice } from '../utils/choice';
 
 const STARTS = ['now', 'departure'] as const;
@@ -70,7 +70,7 @@ export function EndsEarlyWarning({
       tone="warning"
       icon={TriangleAlert}
       title={t('tickets.validity.endsBeforeArrival', {
-        time: formatTime(shownTime(offer.arriveAt, 'arrival')),
+        time: formatArrival(offer.arriveAt),
       })}
       message={advice}
     />

@@ -1,10 +1,10 @@
 import { ticketsApi, type TicketOrder } from '@halto/contract';
 import { useEffect, useState, type ReactElement } from 'react';
-import { refresh, useApiQuery } from '../../../api';
+import { call, refresh, useApiQuery } from '../../../api';
 import type { ScreenProps } from '../../../navigation';
 import { useIsOnSale, useSale, useWaitingReceipts } from '../../payments';
 import { useSubscription } from '../../subscription';
-import { orderTicket, payForTicket, useWallet } from '../services/wallet';
+import { payForTicket, useWallet } from '../services/wallet';
 import type { Choice, PartialChoice } from '../utils/choice';
 import { coveringTicket } from '../utils/coverage';
 import { BuyTicketScreenView } from './BuyTicketScreen.view';
@@ -24,7 +24,7 @@ export function BuyTicketScreen({ navigation, route }: ScreenProps<'BuyTicket'>)
 
   const { payment, pay } = useSale<TicketOrder>(
     async (billing, order) => {
-      const ticket = await orderTicket(order);
+      const ticket = await call(ticketsApi.order, { body: order });
       setOrderId(ticket.id);
       return payForTicket(billing, ticket);
     },

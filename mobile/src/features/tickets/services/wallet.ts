@@ -1,4 +1,4 @@
-import { t, ticketsApi, type Ticket, type TicketOrder, type WalletPage } from '@halto/contract';
+import { t, ticketsApi, type Ticket, type WalletPage } from '@halto/contract';
 import { call, queueCall } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import type { Billing } from '../../../device';
@@ -21,27 +21,21 @@ const mirror = createMirror({
 
 export const { useSync: useWalletSync, useAnswer: useWallet } = mirror;
 
-async function keep(ticket: Ticket): Promise<Ticket> {
+export const redeemTicket: Redeem = async body => {
+  const ticket = await call(ticketsApi.redeem, { body });
+
   await mirror.update(page => ({
     tickets: [ticket, ...(page?.tickets ?? []).filter(other => other.id !== ticket.id)].sort(
       (a, b) => Date.parse(b.validUntil) - Date.parse(a.validUntil),
     ),
     older: page?.older ?? null,
   }));
-  return ticket;
-}
-
-export const redeemTicket: Redeem<Ticket> = async body =>
-  keep(await call(ticketsApi.redeem, { body }));
-
-export function orderTicket(order: TicketOrder): Promise<Ticket> {
-  return call(ticketsApi.order, { body: order });
-}
+};
 
 export async function payForTicket(
   billing: Billing,
   { id, productCode, passengers }: Ticket,
-): Promise<Sale<Ticket>> {
+): Promise<Sale> {
   const sale = await purchase(billing, { productCode, passengers, orderId: id }, redeemTicket);
 
   if (sale.outcome === 'refused') await queueCall(ticketsApi.reportRefusal, { params: { id } });

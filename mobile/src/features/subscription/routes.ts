@@ -1,1 +1,0 @@
-export type SubscriptionRoutes = Record<never, never>;
