@@ -55,6 +55,8 @@ export const journeyPageSchema = z.object({
   direct: z.array(journeySchema),
   /** Present when the walk in `direct` beats every journey. It then counts as one of the six. */
   walkFirst: z.boolean().optional(),
+  /** When a whole first page is cancelled: the best journey beyond it, as one of the six. */
+  stillRunning: journeySchema.optional(),
   earlier: z.string().nullable(),
   later: z.string().nullable(),
   /** Why `journeys` is empty, when it is. */

@@ -16,7 +16,10 @@ const timeQuerySchema = z.object({ at: instantSchema.optional() });
 const onwardQuerySchema = timeQuerySchema.extend({
   /** Where a rider is who is not aboard. The legs before the one named are behind them. */
   from: placeIdSchema.optional(),
-  /** How far behind its expected times the rider's position shows the vehicle to be. */
+  /**
+   * How far behind its expected times the rider's position shows the vehicle to be. It decides the
+   * ways and their order. Their times stay those that their ids give, and the caller moves them.
+   */
   lateSeconds: queryNumber(
     z.int().min(-MOST_SECONDS_OFF_TIME).max(MOST_SECONDS_OFF_TIME),
   ).optional(),

@@ -31,6 +31,10 @@ export function callsOfRide(context: PlanningContext, ride: Ride): Call[] {
   return calls;
 }
 
+export function platformsAt({ timetable }: PlanningContext, { stop }: Call): StopIndex[] {
+  return timetable.groups[timetable.stops[stop].group].stops;
+}
+
 export function vehicleOf(
   { timetable }: PlanningContext,
   { run }: Ride,

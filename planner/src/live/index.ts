@@ -1,3 +1,4 @@
+export { restoreRuns, savedRunsOf, type SavedRun } from './added/savedRuns';
 export { decodeLiveMessage } from './decodeMessage';
 export { FeedIndex } from './FeedIndex';
 export { isSilent, readLiveFeed, SILENT_AFTER_MINUTES, type LiveFeed } from './liveFeed';

@@ -21,7 +21,7 @@ export interface RegionJson extends RegionConfig {
   name: string | null;
   tariff: Tariff | null;
   /** Feeds, and agencies as `feed:agency_id`, all of whose lines are long-distance. */
-  longDistance: string[];
+  longDistance: string[] | null;
   credits: Credit[];
 }
 
@@ -77,7 +77,7 @@ function configSchema(feedIds: string[], secretOf: SecretSource): z.ZodType<Regi
       'Each entry needs an id of its own',
     ),
     tariff: tariffSchema.nullable().default(null),
-    longDistance: list(text),
+    longDistance: z.array(text).nullable().default(null),
     credits: list(z.strictObject({ name: text, url: webAddress.nullable().default(null) })),
     links: z
       .strictObject({ imprint: link, privacy: link, terms: link, accessibility: link })

@@ -7,11 +7,11 @@ import { loadRegion } from '../../region';
 const single = { code: 'single', name: 'Single', validMinutes: 90, centsByZonesTouched: [200] };
 const tariff = { currency: 'EUR', zones: ['1'], products: [single] };
 
-async function townWith(routeType: number, longDistance: string[]) {
+async function townWith(routeType: number, longDistance?: string[], name = 'train') {
   const files = feedFiles(
     'stop A zone_id=1',
     'stop B zone_id=1',
-    `route train route_type=${routeType}`,
+    `route train route_type=${routeType} route_short_name="${name}"`,
     'train: A 08:00, B 08:10',
   );
   const dir = folderOf({
@@ -39,6 +39,19 @@ test.each([
 test('a regional train keeps its fare', async () => {
   const { first } = await townWith(106, []);
   expect(first('A', 'B', '07:55', { longDistance: false }).fare?.priceCents).toBe(200);
+});
+
+test.each([
+  ['IC 2017', 2, undefined, true],
+  ['ICE5', 100, undefined, true],
+  ['IC 2017', 2, [], undefined],
+  ['IC 2017', 106, undefined, undefined],
+  ['EN 1', 3, undefined, undefined],
+  ['ENZ', 2, undefined, undefined],
+  ['NJ Coast', 2, undefined, undefined],
+])('%s of route type %i, with %j listed, is long-distance: %s', async (name, type, listed, is) => {
+  const { first } = await townWith(type, listed, name);
+  expect(first('A', 'B', '07:55').legs[0].longDistance).toBe(is);
 });
 
 test('an entry that names no line is refused', async () => {

@@ -76,14 +76,38 @@ describe('effort is weighed against time', () => {
       ['one: A 08:00, B 08:20', 'two: A 08:00, M 08:10, B 08:20'],
       ['two: A 08:00, M 08:10, B 08:20', 'one: A 08:00, B 08:20'],
     ])('a cancelled journey stays beside another with its times', (...runs) => {
-      const { today, withLive } = town(...runs);
+      const { withLive } = town(...runs);
       const query = ['A', 'B', arriveBy ? '08:30' : '07:55', { arriveBy }] as const;
-      const [usual] = today(...query);
 
-      const shown = withLive(cancelled(usual.split(' ')[2])).today(...query);
+      for (const [lost, working] of [
+        ['one', 'two'],
+        ['two', 'one'],
+      ]) {
+        expect(
+          withLive(cancelled(lost))
+            .today(...query)
+            .sort(),
+        ).toEqual([`A 08:00 ${working} B 08:20`, `cancelled: A 08:00 ${lost} B 08:20`]);
+      }
+    });
 
-      expect(shown).toHaveLength(2);
-      expect(shown).toContain(`cancelled: ${usual}`);
+    test('so does one that differs only after a change, if that could have been made', () => {
+      const { withLive } = town(
+        'in: A 08:00, B 08:10',
+        'gone: B 08:11, C 08:30',
+        'one: B 08:15, C 08:30',
+        'two: B 08:17, M 08:20, C 08:30',
+      );
+      const lostTo = (trip: string) =>
+        withLive(cancelled(trip))
+          .today('A', 'C', arriveBy ? '08:30' : '07:55', { arriveBy })
+          .filter(journey => journey.startsWith('cancelled'));
+
+      expect(['gone', 'one', 'two'].map(lostTo)).toEqual([
+        [],
+        ['cancelled: A 08:00 in B 08:10, B 08:15 one C 08:30'],
+        ['cancelled: A 08:00 in B 08:10, B 08:17 two C 08:30'],
+      ]);
     });
   });
 

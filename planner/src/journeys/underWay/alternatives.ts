@@ -10,11 +10,11 @@ import {
   type RaptorRequest,
   type Ride,
 } from '../../search';
-import type { Call, StopIndex } from '../../timetable/layout';
+import { canChange } from '../canChange';
 import { transitJourney } from '../legs/journeys';
 import { shownSeconds, streetLegsBefore } from '../legs/streetLegs';
 import type { PlanningContext } from '../request';
-import { alightingCall, arrivesAt, boardingCall, leavesAt, vehicleOf } from '../rideCalls';
+import { alightingCall, arrivesAt, boardingCall, leavesAt, platformsAt } from '../rideCalls';
 import { boardsTwice, isViaAhead, type Itinerary } from './itinerary';
 import { openAtRide, type LegName } from './openJourney';
 import { WayOnSearch } from './WayOnSearch';
@@ -87,8 +87,6 @@ class RideSwapper {
   private otherDepartures(): DirectRide[] {
     const { context, planned } = this;
     const { timetable, router, live } = context;
-    const platformsAt = ({ stop }: Call): StopIndex[] =>
-      timetable.groups[timetable.stops[stop].group].stops;
 
     const from = Math.max(this.now, planned.leaves - LOOKS_BACK);
     const until = planned.leaves + LOOKS_AHEAD;
@@ -101,8 +99,8 @@ class RideSwapper {
     );
     const all = directRides(schedule, {
       ...this.request,
-      fromStops: platformsAt(boardingCall(context, planned.ride)),
-      toStops: platformsAt(alightingCall(context, planned.ride)),
+      fromStops: platformsAt(context, boardingCall(context, planned.ride)),
+      toStops: platformsAt(context, alightingCall(context, planned.ride)),
       from,
       until,
     });
@@ -143,7 +141,6 @@ class RideSwapper {
 
   private canReach({ ride, leaves }: DirectRide): boolean {
     const { context, itinerary, index } = this;
-    const { transferTimes } = this.request;
     const streetSeconds = (to: Ride): number =>
       shownSeconds(streetLegsBefore(context, itinerary.ends, this.swapped(to), index));
 
@@ -153,19 +150,10 @@ class RideSwapper {
       return Math.min(this.now, setsOff) + streetSeconds(ride) <= leaves;
     }
 
-    const off = itinerary.rides[index - 1];
-    const alighting = alightingCall(context, off);
-    if (leaves < arrivesAt(alighting) || boardsTwice([...itinerary.rides.slice(0, index), ride]))
-      return false;
-
-    const seconds =
-      index === itinerary.ridesBeforeVia
-        ? streetSeconds(ride) + transferTimes.policy.slackSeconds
-        : transferTimes.secondsBetween(
-            vehicleOf(context, off, alighting.stop),
-            vehicleOf(context, ride, boardingCall(context, ride).stop),
-          );
-    return arrivesAt(alighting) + seconds <= leaves;
+    return (
+      !boardsTwice([...itinerary.rides.slice(0, index), ride]) &&
+      canChange(context, this.request.transferTimes, this.swapped(ride), index)
+    );
   }
 
   /** The rider gets off at the same stop, unless staying on saves a transfer and loses no time. */

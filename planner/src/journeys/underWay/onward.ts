@@ -1,4 +1,10 @@
-import { isRide, type JourneyQuery, type OnwardQuery, type WaysOn } from '@halto/contract';
+import {
+  isRide,
+  type JourneyPage,
+  type JourneyQuery,
+  type OnwardQuery,
+  type WaysOn,
+} from '@halto/contract';
 import { resolvePlace } from '../../places/resolvePlace';
 import { because } from '../emptyReasons';
 import { transitJourney } from '../legs/journeys';
@@ -73,23 +79,27 @@ function fromPlace(
   const isViaAhead =
     via && !passed.some(({ id }) => isSamePlace(resolvePlace(context.timetable, id), via));
 
-  const page = planPage(
-    { ...context, carStations: [] },
-    {
-      ...(before.some(isRide) ? afterRiding(preferences) : preferences),
-      ...start,
-      via: isViaAhead ? via.place.id : undefined,
-      to: to.place.id,
-    },
-  );
+  const plan = (workingOnly: boolean): JourneyPage =>
+    planPage(
+      { ...context, carStations: [] },
+      {
+        ...(before.some(isRide) ? afterRiding(preferences) : preferences),
+        ...start,
+        via: isViaAhead ? via.place.id : undefined,
+        to: to.place.id,
+        workingOnly,
+      },
+    );
 
-  const rides = page.journeys.filter(journey => !journey.cancelled);
+  const page = plan(true);
+  const rides = page.journeys;
   const direct = page.direct.filter(
     ({ arriveAt }) => rides.length === 0 || rides.some(ride => arriveAt <= ride.arriveAt),
   );
   const journeys = [...direct, ...rides].sort((a, b) => a.arriveAt.localeCompare(b.arriveAt));
   return {
     journeys,
-    emptyReason: journeys.length === 0 ? (page.emptyReason ?? because('allCancelled')) : null,
+    emptyReason:
+      journeys.length === 0 ? (plan(false).emptyReason ?? because('allCancelled')) : null,
   };
 }

@@ -130,6 +130,25 @@ describe('an added run', () => {
     expect(() => planned.read(id)).toThrow('search again');
   });
 
+  test('keeps its journey for hours after it has ended and left the feed', () => {
+    const { id } = planned.withLive(relief()).first('A', 'C', '08:05');
+    const readAt = (...clocks: string[]) =>
+      after(['08:00', relief()], ...clocks.map((clock): [string] => [clock])).read(id);
+
+    expect(inWords(readAt('08:31', '08:50'))).toBe('A 08:10 7 B 08:30, B 08:45 train C 09:00');
+    expect(() => readAt('08:31', '15:00')).toThrow('search again');
+    expect(() => readAt('08:05', '08:50')).toThrow('search again');
+  });
+
+  test('leaves alone the run that had its trip id before', () => {
+    const { id } = planned.withLive(relief()).first('A', 'C', '08:05');
+    const next = relief('A 08:50, B 09:10');
+    const { read, today } = after(['08:00', relief()], ['08:35', next], ['08:36', next]);
+
+    expect(inWords(read(id))).toBe('A 08:10 7 B 08:30, B 08:45 train C 09:00');
+    expect(today('A', 'B', '08:36')[0]).toBe('A 08:50 7 B 09:10');
+  });
+
   test('that is called off stays struck through', () => {
     const { today } = after(
       ['08:00', relief()],

@@ -9,6 +9,18 @@ import { readAddedRun } from './readAddedRun';
 const MOST_ADDED_RUNS = 10_000;
 /** A stop that vanishes longer than this before its time was not passed, but taken off the run. */
 const EARLY_DROP_SECONDS = 300;
+/** Feeds drop a run that has ended, but its riders may be on their next ride for this long. */
+const KEPT_AFTER_END_SECONDS = 6 * 3600;
+
+function endOf({ calls }: AddedRun): number {
+  return calls[calls.length - 1].expected[0];
+}
+
+/** A shuttle may use one trip id for one run after another. */
+function takesOver(next: AddedRun, earlier: AddedRun): boolean {
+  const isSameStart = next.day === earlier.day && next.start === earlier.start;
+  return isSameStart || next.calls[0].expected[1] < endOf(earlier);
+}
 
 /** Collects the added runs of one message. */
 export class AddedRunList {
@@ -35,8 +47,27 @@ export class AddedRunList {
     return true;
   }
 
-  /** A feed that is giving up ADDED sends each run in both forms, under one trip id. */
   runs(): AddedRun[] {
+    const listed = this.listed();
+    return [...listed, ...this.ended(listed)].slice(0, MOST_ADDED_RUNS);
+  }
+
+  private ended(listed: AddedRun[]): AddedRun[] {
+    const listedByTrip = groupBy(listed, run => run.tripId);
+
+    return [...this.earlier.values()].flat().filter(run => {
+      const sinceEnd = this.feedTime - endOf(run);
+      return (
+        sinceEnd >= -EARLY_DROP_SECONDS &&
+        sinceEnd < KEPT_AFTER_END_SECONDS &&
+        run.calls[0].expected[1] < this.feedTime &&
+        !listedByTrip.get(run.tripId)?.some(next => takesOver(next, run))
+      );
+    });
+  }
+
+  /** A feed that is giving up ADDED sends each run in both forms, under one trip id. */
+  private listed(): AddedRun[] {
     const inNewForm = new Set(
       this.found
         .filter(({ update }) => update.adds === 'new' || update.adds === 'duplicated')

@@ -83,7 +83,7 @@ export interface TimetableLine extends Line, Named {
   /** As the feed spells them, for matching disruption notices. */
   agencyId: string;
   routeType: number;
-  /** By its route type, or because region.json says so. */
+  /** By its route type or name, or because region.json says so. */
   longDistance: boolean;
   /** The line of a run that a live feed adds without naming one. */
   isExtra?: true;

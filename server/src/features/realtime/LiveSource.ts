@@ -9,6 +9,7 @@ import {
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import type { Services } from '../../feature';
 import { download, DownloadError } from '../../feeds/download';
+import type { AddedRunStore } from './AddedRunStore';
 import type { LiveThread } from './LiveThread';
 
 const LIMITS = { maxBytes: 32 * 1024 * 1024, timeoutMs: 10_000 };
@@ -35,7 +36,10 @@ export class LiveSource {
   constructor(
     private readonly id: string,
     private readonly config: RegionConfig['realtime'][number],
-    private readonly deps: Pick<Services, 'clock' | 'log'> & { thread: LiveThread },
+    private readonly deps: Pick<Services, 'clock' | 'log'> & {
+      thread: LiveThread;
+      store: AddedRunStore;
+    },
   ) {}
 
   get address(): string {
@@ -56,6 +60,10 @@ export class LiveSource {
         this.deps.log.warn({ feed: this.id, problem }, 'A live feed failed');
       this.problem = problem;
     }
+  }
+
+  close(): Promise<void> {
+    return this.deps.store.close();
   }
 
   health(): FeedHealth {
@@ -93,13 +101,14 @@ export class LiveSource {
   private async read(message: LiveMessage): Promise<void> {
     const { bytes, receivedAt, servedAt } = message;
     const { feed } = this.config;
-    const addedBefore = this.latest?.added ?? [];
+    const addedBefore = this.latest?.added ?? (await this.deps.store.load());
 
     this.latest = {
       ...(await this.deps.thread.read({ feed, bytes, receivedAt, addedBefore })),
       servedAt,
     };
     this.message = message;
+    this.deps.store.save(this.latest.added);
     this.hasSentTripUpdates ||= this.latest.matchedShare !== null;
   }
 }

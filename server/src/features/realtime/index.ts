@@ -1,6 +1,7 @@
 import type { LiveSnapshot } from '@halto/planner';
 import type { Feature, Services } from '../../feature';
 import { startPolling } from '../../feeds/polling';
+import { AddedRunStore } from './AddedRunStore';
 import { LiveSource, type LiveMessage } from './LiveSource';
 import { LiveThread } from './LiveThread';
 import { Snapshots } from './Snapshots';
@@ -25,7 +26,7 @@ export interface Realtime extends Feature {
 }
 
 export function createRealtime(
-  { region, clock, log, workersDir }: Services,
+  { region, db, clock, log, workersDir }: Services,
   earlier?: LiveMessages,
 ): Realtime {
   const thread = new LiveThread(region.timetable, log, workersDir);
@@ -33,10 +34,11 @@ export function createRealtime(
   const listeners: (() => void)[] = [];
 
   // An address can hold a key, so a source goes by its feed and its place in region.json.
-  const sources = region.config.realtime.map(
-    (config, place) =>
-      new LiveSource(`${config.feed}#${place + 1}`, config, { clock, log, thread }),
-  );
+  const sources = region.config.realtime.map((config, place) => {
+    const id = `${config.feed}#${place + 1}`;
+    const store = new AddedRunStore(id, { db, log, region });
+    return new LiveSource(id, config, { clock, log, thread, store });
+  });
   for (const source of sources) source.message = earlier?.get(source.address);
   const needsThread = sources.length > 0 || region.timetable.firstAddedRun >= FEWEST_RUNS_TO_SHARE;
 
@@ -65,6 +67,7 @@ export function createRealtime(
     },
     async close() {
       await Promise.all([...pollings.map(polling => polling.stop()), thread.close()]);
+      await Promise.all(sources.map(source => source.close()));
     },
   };
 }

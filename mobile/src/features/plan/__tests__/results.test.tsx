@@ -128,6 +128,12 @@ test('so it does when all that would make the deadline is cancelled', async () =
   expect(screen.getAllByLabelText(/Depart 08:(19|34)/)).toHaveLength(2);
 });
 
+test('a page of cancelled journeys has the one that still runs', async () => {
+  await openResults({ journeys: [journeys.cancelled], stillRunning: journeys.disrupted });
+
+  expect(await screen.findAllByLabelText(/Depart 08:(19|34)/)).toHaveLength(2);
+});
+
 test('places too close for a ride lead to the walk', async () => {
   await openResults({ ...nothing('no_ride_needed'), direct: [results.shortWalk], walkFirst: true });
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { instantAt } from '../../../__tests__/support';
-import { cancelled, delayed, SKIPPED, update } from '../../../live/__tests__/messages';
+import { cancelled, delayed, noService, SKIPPED, update } from '../../../live/__tests__/messages';
 import { inWords, spot, town } from '../../__tests__/support/town';
 import { riderOn } from './rider';
 
@@ -116,6 +116,27 @@ describe('a rider who is not aboard', () => {
       steps.first('A', 'Z', '07:55', { stepFree: true }),
     );
     expect(rider.onward(1, '08:11', { from: 'test:B' })[0]).toBe('B 08:35 later Z 08:50');
+  });
+
+  test('is led past a whole page of cancelled journeys, as a search is', () => {
+    const usual = town(
+      'bus: A 08:00, Z 08:20',
+      'frequencies trip_id=bus start_time=08:00:00 end_time=12:00:00 headway_secs=600',
+      'relief: A 10:05, Z 10:50',
+    );
+    const strike = usual.withLive(noService([{ routeId: 'bus' }]));
+    const rider = riderOn(strike, usual.first('A', 'Z', '07:55'));
+    const relief = 'A 10:05 relief Z 10:50';
+
+    expect(rider.onward(0, '07:58', { from: 'test:A' })[0]).toBe(relief);
+    expect(strike.page('A', 'Z', '07:58').journeys).toHaveLength(5);
+    expect(
+      [
+        strike.page('A', 'Z', '07:58').stillRunning!,
+        strike.page('A', 'Z', '12:10', { arriveBy: true }).stillRunning!,
+        strike.page('A', 'Z', '09:30', { arriveBy: true }).soonest!,
+      ].map(inWords),
+    ).toEqual([relief, relief, relief]);
   });
 
   test('may walk the rest, but no longer has the bike', () => {

@@ -2,15 +2,18 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { departuresApi, journeysApi, regionApi } from '@halto/contract';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
   alert,
   cancelled,
   delayed,
   messageOf,
+  NEW,
+  update,
 } from '../../../../../planner/src/live/__tests__/messages';
 import { TEST_START } from '../../../../../test/server/testDay';
 import { startTestServer } from '../../../../../test/server/testServer';
+import { addedRuns } from '../tables';
 
 const BUS = '12-0-0758';
 const KEY = 'secret-feed-key';
@@ -146,6 +149,35 @@ test.each([
     expect(JSON.stringify([report, server.logLines])).not.toContain(KEY);
   },
 );
+
+test('a server that starts later knows the stops that an added run has passed', async () => {
+  const stops = ['marktplatz', 'hauptbahnhof', 'klinikum'];
+  const calls = stops.map((stopId, at) => ({
+    stopId,
+    departure: { time: START / 1000 + 60 * (at + 1) },
+  }));
+  const relief = (passed: number) =>
+    send([update({ tripId: 'relief', scheduleRelationship: NEW }, calls.slice(passed))]);
+  await poll(relief(0));
+  const query = { from: 'lindach:marktplatz', to: 'lindach:klinikum', at: TEST_START };
+  const [{ id, departAt }] = (await server.guest.call(journeysApi.plan, { query })).journeys;
+  await expect.poll(() => server.db.$count(addedRuns)).toBe(1);
+
+  await poll(relief(2));
+  const { clock, database } = server;
+  const later = await startTestServer({
+    clock,
+    database,
+    config: server.app.services.region.config,
+  });
+  onTestFinished(() => later.close());
+  await later.app.features.realtime.refresh();
+
+  expect(await later.guest.call(journeysApi.read, { params: { id } })).toMatchObject({
+    departAt,
+    legs: [{ tripId: 'lindach:relief' }],
+  });
+});
 
 test('planning does not wait for a slow feed', async () => {
   const asked = once(operator, 'held');
