@@ -24,7 +24,9 @@ import { findCarWay } from './sharedCar';
 
 const LONGEST_WAIT_FOR_SERVICE = 3 * DAY_SECONDS;
 
-export function planPage(context: PlanningContext, query: JourneyQuery): JourneyPage {
+type PageQuery = JourneyQuery & Pick<Occasion, 'workingOnly'>;
+
+export function planPage(context: PlanningContext, query: PageQuery): JourneyPage {
   const { timetable } = context;
   const request = resolveRequest(timetable, query);
   if (!request.via && isSamePlace(request.from, request.to)) return emptyPage(because('samePlace'));
@@ -44,7 +46,7 @@ export function planPage(context: PlanningContext, query: JourneyQuery): Journey
   return (query.lastTonight ? lastPageTonight(chooser) : null) ?? firstPage(chooser);
 }
 
-function occasionOf(context: PlanningContext, query: Partial<JourneyQuery>): Occasion {
+function occasionOf(context: PlanningContext, query: Partial<PageQuery>): Occasion {
   const direction = query.arriveBy && !query.lastTonight ? BACKWARD : FORWARD;
   const now = context.now.getTime() / 1000;
   const time = query.at ? Date.parse(query.at) / 1000 : now;
@@ -52,7 +54,12 @@ function occasionOf(context: PlanningContext, query: Partial<JourneyQuery>): Occ
   const start = ceilMinute(direction * time);
   const isDeadlineAhead = direction === BACKWARD && time > now;
   const end = isDeadlineAhead ? Math.max(start, -ceilMinute(now)) : Infinity;
-  return { direction, limits: { start, end }, all: query.all ?? false };
+  return {
+    direction,
+    limits: { start, end },
+    all: query.all ?? false,
+    workingOnly: query.workingOnly,
+  };
 }
 
 function firstPage(chooser: JourneyChooser): JourneyPage {
@@ -65,16 +72,19 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   const walkEnd = walk && !hasBike && !all ? limits.start + walk.durationMin * MINUTE : null;
   const walkFirst = walkEnd !== null && working.every(journey => walkEnd <= journey.end);
 
+  const late = working.length === 0 ? latePage(chooser, direct) : null;
+  const stillRunning = isFull(chosen) && working.length === 0 && bestWorking(chooser);
+
   const hasDeadline = limits.end < Infinity;
-  const shown = chosen.slice(0, JOURNEYS_PER_PAGE - (walkFirst ? 1 : 0));
+  const shown = chosen.slice(0, JOURNEYS_PER_PAGE - (walkFirst ? 1 : 0) - (stillRunning ? 1 : 0));
   const [before, after] = cursorsAround(chooser, shown);
   const page = {
     ...pageOf(chooser, shown, before, hasDeadline || isFull(chosen) ? after : null),
     direct,
     ...(walkFirst && { walkFirst }),
+    ...(stillRunning && { stillRunning }),
   };
 
-  const late = working.length === 0 ? latePage(chooser, direct) : null;
   if (late && !walk)
     return {
       ...page,
@@ -88,13 +98,24 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   return empty.emptyReason?.code === 'outside_region' ? empty : { ...page, ...empty, direct };
 }
 
+/** In a strike, the first ride that works may be many pages away. */
+function bestWorking({ context, request, occasion }: JourneyChooser): Journey | undefined {
+  const chooser = new JourneyChooser(context, request, { ...occasion, workingOnly: true });
+  const best = takePage(chooser.withinLimits())
+    .sort((a, b) => a.end - b.end)
+    .at(0);
+  return best && transitJourney(context, chooser, best, 'summary');
+}
+
 /** The page for a rider who sets off now, if it is the deadline that leaves no journey. */
 function latePage(chooser: JourneyChooser, directInTime: Journey[]): JourneyPage | null {
   const { context, request, occasion } = chooser;
   const { limits, all } = occasion;
   if (limits.end - limits.start > LONGEST_WAIT_FOR_SERVICE) return null;
 
-  const page = firstPage(new JourneyChooser(context, request, occasionOf(context, { all })));
+  const page = firstPage(
+    new JourneyChooser(context, request, occasionOf(context, { all, workingOnly: true })),
+  );
   if (page.emptyReason?.code === 'no_ride_needed')
     return directInTime.length === 0 && page.direct.length > 0 ? page : null;
   if (page.emptyReason) return !chooser.metPointless && chooser.hasJourney() ? page : null;

@@ -6,6 +6,7 @@ import {
   type RaptorRequest,
   type SearchWindow,
 } from '../../search';
+import { cancelledTwin } from '../cancelledTwin';
 import type { Cut, Side } from '../ids/cursors';
 import type { JourneyEnds } from '../legs/streetLegs';
 import { optimisePath } from '../optimisePath';
@@ -87,7 +88,7 @@ export class CandidateList {
     this.penalty = Math.max(0, ...penalties);
     this.leastPenalty = Math.min(this.penalty, ...penalties);
     this.origin = cursor.side > 0 ? this.searchStartFor(cursor.start) : cursor.start + MINUTE;
-    this.open(request.avoid & ~Barrier.cancelled);
+    this.open(request.avoid);
   }
 
   /** From the cursor on, as far as a start. Of those at one cut, the one with the least effort. */
@@ -163,14 +164,16 @@ export class CandidateList {
   }
 
   private add(avoid: number, { search }: Source, paths: readonly RaptorPath[]): void {
+    const request = { ...this.request, avoid };
+    const isAsPlanned = !(avoid & Barrier.cancelled);
+
     for (const path of paths) {
-      const journey = this.polish(path, { ...this.request, avoid });
-      this.found.push({
-        journey,
-        cut: cutAt(journey),
-        endWithEffort: this.endWithEffort(path),
-        isAsPlanned: !(avoid & Barrier.cancelled),
-      });
+      const polished = this.polish(path, request);
+      const twin = isAsPlanned && cancelledTwin(this.context, this.ends, request, polished);
+      const endWithEffort = this.endWithEffort(path);
+
+      for (const journey of twin ? [polished, twin] : [polished])
+        this.found.push({ journey, cut: cutAt(journey), endWithEffort, isAsPlanned });
     }
     for (const barriers of [Barrier.cancelled, this.byClock ? 0 : SPECIAL_RIDES]) {
       if (search.barriersMet & barriers) this.open(avoid | barriers);

@@ -29,6 +29,8 @@ export interface Occasion {
   /** From the time asked for until, with a deadline that was still ahead, the time of asking. */
   limits: Span;
   all: boolean;
+  /** Cancelled journeys are left out, so that they cannot crowd out those that work. */
+  workingOnly?: boolean;
   /** How many will likely be taken, if not a page of them. It changes only how fast they come. */
   wanted?: number;
 }
@@ -107,8 +109,9 @@ export class JourneyChooser {
     const { access, egress } = this.accessEgress;
     if (access.size === 0 || egress.size === 0) return;
 
-    const { limits, all, wanted = JOURNEYS_PER_PAGE } = this.occasion;
-    const request = { ...this.raptorRequest, ...(part === Part.withinLimits && { limits }) };
+    const { limits, all, workingOnly, wanted = JOURNEYS_PER_PAGE } = this.occasion;
+    const avoid = this.raptorRequest.avoid & ~(workingOnly ? 0 : Barrier.cancelled);
+    const request = { ...this.raptorRequest, avoid, ...(part === Part.withinLimits && { limits }) };
     const list = new CandidateList(this.context, this, request, all, cursor, wanted);
     let pointless: Candidate[] = [];
 

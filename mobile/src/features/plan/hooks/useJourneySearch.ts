@@ -17,7 +17,7 @@ export interface FoundJourneys
 function journeysOf(pages: Page[], walks: Journey[]): Journey[] {
   const heard = [...pages]
     .sort((a, b) => a.receivedAt - b.receivedAt)
-    .flatMap(page => page.journeys);
+    .flatMap(page => page.journeys.concat(page.stillRunning ?? []));
   const distinct = new Map(heard.map(journey => [journey.id, journey])).values();
 
   return [...walks, ...distinct].sort(
