@@ -1,3 +1,8 @@
+CREATE TABLE "added_runs" (
+	"source" text PRIMARY KEY NOT NULL,
+	"runs" json NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" DROP CONSTRAINT "taxibus_bookings_reason";--> statement-breakpoint
 ALTER TABLE "checkin_trips" ALTER COLUMN "zones" SET DEFAULT '{}';--> statement-breakpoint
 ALTER TABLE "taxibus_bookings" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
