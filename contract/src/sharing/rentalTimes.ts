@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { isEqual } from 'date-fns/isEqual';
 import { z } from 'zod';
 import { instantSchema } from '../basics';
 import { t } from '../language';
@@ -26,6 +27,12 @@ export function nextOnGrid(instant: Date, limits: RentalLimits): Date {
 
 export function rentalMinutes({ pickUpAt, returnAt }: RentalTimes): number {
   return (Date.parse(returnAt) - Date.parse(pickUpAt)) / millisecondsInMinute;
+}
+
+type Times = Record<keyof RentalTimes, Date | string>;
+
+export function isSameTimes(one: Times, other: Times): boolean {
+  return isEqual(one.pickUpAt, other.pickUpAt) && isEqual(one.returnAt, other.returnAt);
 }
 
 /** A rental may start at the very moment that another ends. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface SummaryProps extends ViewProps {
   /** It should hold the first visible words, so that voice control can find the row. */
@@ -20,4 +21,13 @@ export function Summary({ sentence, standalone, ...rest }: SummaryProps): ReactE
       aria-label={sentence}
     />
   );
+}
+
+/** A summary that leads somewhere only at times, and otherwise takes the focus itself. */
+export function TappableSummary({
+  tap,
+  ...summary
+}: SummaryProps & { tap: TouchableProps | undefined }): ReactElement {
+  const content = <Summary {...summary} standalone={!tap} />;
+  return tap ? <Touchable {...tap}>{content}</Touchable> : content;
 }

@@ -15,7 +15,7 @@ export { Section } from './Section';
 export * from './Sentence';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';
-export { Summary } from './Summary';
+export { Summary, TappableSummary } from './Summary';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { showToast } from './toast';

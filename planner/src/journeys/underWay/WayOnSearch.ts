@@ -13,15 +13,8 @@ import { weigh } from '../choice/weigh';
 import { optimisePath } from '../optimisePath';
 import { raptorRequestFor } from '../raptorRequest';
 import type { PlanningContext } from '../request';
-import { arrivesAt, callsOfRide } from '../rideCalls';
-import {
-  boardsTwice,
-  isViaAhead,
-  lastOnVehicle,
-  transfersOf,
-  withWayOn,
-  type Itinerary,
-} from './itinerary';
+import { arrivesAt, boardsTwice, callsOfRide } from '../rideCalls';
+import { isViaAhead, lastOnVehicle, transfersOf, withWayOn, type Itinerary } from './itinerary';
 
 /** A whole journey, of which the search has planned the rest. */
 export type WayOn = Itinerary & Candidate;

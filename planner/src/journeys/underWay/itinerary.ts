@@ -88,10 +88,6 @@ export function transfersOf(rides: readonly Ride[]): number {
   return rides.filter(ride => !ride.seated).length - 1;
 }
 
-export function boardsTwice(rides: readonly Ride[]): boolean {
-  return new Set(rides.map(({ run, day }) => `${run} ${day}`)).size < rides.length;
-}
-
 /** A journey named by its rides alone goes from its first stop to its last. */
 export function betweenItsStops(context: PlanningContext, rides: Ride[]): Itinerary {
   const { timetable } = context;

@@ -51,6 +51,10 @@ export function refusal({ profile }: Context, code: RefusalCode, cause?: unknown
   return customRefusal(code, usualMessage(code, profile.name), cause);
 }
 
+export function refuseTimes(problem: string | null): void {
+  if (problem) throw customRefusal('invalid_times', problem);
+}
+
 /** A `catch` handler for work that may be left undone. It lets a missing link pass too. */
 export function ignoreOperatorFaults({ log }: Context): (error: unknown) => undefined {
   return error => {

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineBadge, LiveTime, Notices } from '../../../components/common';
-import { Badge, Row, Summary, Text, Touchable } from '../../../components/ui';
+import { Badge, Row, TappableSummary, Text } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
 import { dotted, formatDelay, formatLine, formatPlatform } from '../../../utils';
 import { countdown, describeAbsence, describeDeparture } from '../utils/departureWords';
@@ -68,59 +68,51 @@ export function DepartureRow({
   const { direction, plannedDep, liveDep, cancelled } = departure;
   const namedNotices = departure.notices.filter(notice => !fullNotices.includes(notice));
 
-  const summary = (
-    <Summary
-      standalone={!onOpen}
-      sentence={describeDeparture(departure, now)}
-      style={styles.summary}
-    >
-      {lineWidth !== null && (
-        <View style={[styles.line, { width: lineWidth }]}>
-          <View style={styles.badge}>
-            <LineBadge ride={departure} />
-          </View>
-        </View>
-      )}
-      <View style={styles.texts}>
-        <Row wrap style={styles.pair}>
-          {lineWidth === null && <LineBadge ride={departure} hideIcon />}
-          <Text variant="strong" struck={cancelled} style={styles.direction}>
-            {direction}
-          </Text>
-          <View style={styles.end}>
-            <LiveTime
-              planned={plannedDep}
-              live={liveDep}
-              event="departure"
-              cancelled={cancelled}
-              isCurrent={isCurrent}
-            />
-          </View>
-        </Row>
-        <Row wrap style={styles.pair}>
-          <Boarding {...departure} />
-          <Status departure={departure} now={now} />
-        </Row>
-        {namedNotices.map(({ id, title }) => (
-          <Badge key={id} quiet tone="warning" icon={TriangleAlert} label={title} />
-        ))}
-      </View>
-    </Summary>
-  );
+  const tap = onOpen && {
+    accessibilityHint: t('departures.showsRun'),
+    onPress: onOpen,
+    style: styles.target,
+  };
 
   return (
     <View style={styles.row}>
-      {onOpen ? (
-        <Touchable
-          accessibilityHint={t('departures.showsRun')}
-          onPress={onOpen}
-          style={styles.target}
-        >
-          {summary}
-        </Touchable>
-      ) : (
-        summary
-      )}
+      <TappableSummary
+        tap={tap}
+        sentence={describeDeparture(departure, now)}
+        style={styles.summary}
+      >
+        {lineWidth !== null && (
+          <View style={[styles.line, { width: lineWidth }]}>
+            <View style={styles.badge}>
+              <LineBadge ride={departure} />
+            </View>
+          </View>
+        )}
+        <View style={styles.texts}>
+          <Row wrap style={styles.pair}>
+            {lineWidth === null && <LineBadge ride={departure} hideIcon />}
+            <Text variant="strong" struck={cancelled} style={styles.direction}>
+              {direction}
+            </Text>
+            <View style={styles.end}>
+              <LiveTime
+                planned={plannedDep}
+                live={liveDep}
+                event="departure"
+                cancelled={cancelled}
+                isCurrent={isCurrent}
+              />
+            </View>
+          </Row>
+          <Row wrap style={styles.pair}>
+            <Boarding {...departure} />
+            <Status departure={departure} now={now} />
+          </Row>
+          {namedNotices.map(({ id, title }) => (
+            <Badge key={id} quiet tone="warning" icon={TriangleAlert} label={title} />
+          ))}
+        </View>
+      </TappableSummary>
       <Notices notices={fullNotices} />
     </View>
   );

@@ -8,19 +8,16 @@ import {
 } from '@halto/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { queryKeyOf, refresh, useAction, type ApiError } from '../../../api';
+import { queryKeyOf, refresh, useAction, type Action, type ApiError } from '../../../api';
 import { now } from '../../../store';
 import { keepBooking } from '../services/bookings';
 import { requireConnection } from '../services/connection';
 import { isInDoubt } from '../utils/failureTitle';
 import { useLinkFlow } from './useLinkFlow';
 
-interface BookingAction<Input> {
+interface BookingAction<Input> extends Action<Input> {
   /** What was last asked for. */
   latest: Input | undefined;
-  run: (input: Input) => void;
-  pending: boolean;
-  error: ApiError | null;
   reset: () => void;
 }
 

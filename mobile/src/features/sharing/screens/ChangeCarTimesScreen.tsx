@@ -4,6 +4,7 @@ import {
   carBookingsApi,
   carOffersApi,
   fitRentalTimes,
+  isSameTimes,
   rentalsOverlap,
   t,
   type CarBooking,
@@ -24,7 +25,7 @@ import { useOwnTimes } from '../services/bookings';
 import { useOperator } from '../services/links';
 import { describeBookingStatus } from '../utils/bookingStatus';
 import { describeTimes } from '../utils/carWords';
-import { isSameTimes, movedTo, timesOf } from '../utils/draft';
+import { movedTo, timesOf } from '../utils/draft';
 import { extendedBy, freePartOf } from '../utils/extension';
 import { withoutOwnTimes } from '../utils/strip';
 import { ChangeCarTimesScreenView, type TimesChange } from './ChangeCarTimesScreen.view';

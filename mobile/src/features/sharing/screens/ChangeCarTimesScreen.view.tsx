@@ -1,5 +1,6 @@
 import {
   hasTimeRate,
+  isSameTimes,
   t,
   type BusyTime,
   type CarBooking,
@@ -28,7 +29,6 @@ import { CarHeading } from '../components/CarHeading';
 import { FailureBanner } from '../components/FailureBanner';
 import { TimesCard } from '../components/TimesCard';
 import { describeTimes, timeSeenFrom } from '../utils/carWords';
-import { isSameTimes } from '../utils/draft';
 import { extendedBy } from '../utils/extension';
 import { failureTitle } from '../utils/failureTitle';
 import { describeCancellation, formatEstimate } from '../utils/priceWords';

@@ -1,4 +1,4 @@
-import { coveringTimes, rentalsOverlap, t } from '@halto/contract';
+import { coveringTimes, isSameTimes, rentalsOverlap, t } from '@halto/contract';
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { showToast } from '../../../components/ui';
@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../../navigation';
 import { formatTime } from '../../../utils';
 import { useReview } from '../hooks/useReview';
 import { abandonDraft } from '../services/drafts';
-import { isSameTimes, timesOf } from '../utils/draft';
+import { timesOf } from '../utils/draft';
 import { ReviewCarScreenView } from './ReviewCarScreen.view';
 
 const OUTDATED_SCREENS = ['FindCar', 'MobilityDetail', 'ReviewCar', 'CarBooking'];

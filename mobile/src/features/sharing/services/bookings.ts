@@ -1,6 +1,7 @@
 import {
   carBookingsApi,
   isOpenCarBooking,
+  isSameTimes,
   t,
   type CarBooking,
   type RentalTimes,
@@ -10,7 +11,7 @@ import { create } from 'zustand';
 import type { Remote } from '../../../api';
 import { createMirror } from '../../../api/mirror';
 import { now } from '../../../store';
-import { isSameTimes, timesOf } from '../utils/draft';
+import { timesOf } from '../utils/draft';
 
 function signOutWarning({ bookings }: { bookings: CarBooking[] }): string | null {
   const open = bookings.filter(booking => isOpenCarBooking(booking, now()));

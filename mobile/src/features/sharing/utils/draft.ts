@@ -1,4 +1,5 @@
 import {
+  isSameTimes,
   rentalMinutes,
   type BusyTime,
   type CarBooking,
@@ -49,13 +50,6 @@ export function movedTo(pickUp: Date, times: RentalTimes): RentalTimes {
 
 export function choiceOf(rental: Rental): CarChoice {
   return { stationId: rental.station.id, carId: rental.car.id, ...timesOf(rental) };
-}
-
-export function isSameTimes(one: RentalTimes, other: RentalTimes): boolean {
-  return (
-    Date.parse(one.pickUpAt) === Date.parse(other.pickUpAt) &&
-    Date.parse(one.returnAt) === Date.parse(other.returnAt)
-  );
 }
 
 export function isSameChoice(one: Rental, other: Rental): boolean {

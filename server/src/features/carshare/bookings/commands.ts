@@ -22,7 +22,13 @@ import {
   type Instructions,
   type OperatorBooking,
 } from '../operator/CarshareOperator';
-import { customRefusal, ignoreOperatorFaults, refusal, type RefusalCode } from '../refusals';
+import {
+  customRefusal,
+  ignoreOperatorFaults,
+  refusal,
+  refuseTimes,
+  type RefusalCode,
+} from '../refusals';
 import { carBookings, type BookingRow } from '../tables';
 import { saveChanges, type Changes } from './changes';
 import { addInstructions, changesFrom } from './following';
@@ -40,10 +46,6 @@ export interface BookingCommand {
   check?(context: Context, row: BookingRow): void;
   /** Gives the booking where the operator's answer holds it. */
   send(context: Context, caller: Caller, row: BookingRow): Promise<OperatorBooking | Instructions>;
-}
-
-function refuseTimes(problem: string | null): void {
-  if (problem) throw customRefusal('invalid_times', problem);
 }
 
 export function changeCommand(times: RentalTimes): BookingCommand {

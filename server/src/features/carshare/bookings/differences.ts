@@ -1,14 +1,9 @@
-import { isDearerCarPrice, rentalMinutes, type OperatorChange } from '@halto/contract';
+import { isDearerCarPrice, isSameTimes, rentalMinutes, type OperatorChange } from '@halto/contract';
 import { isEqual } from 'date-fns';
 import type { BookingFailure, BookingRow } from '../tables';
 import { timesOf } from './queries';
 
-type Times = Record<'pickUpAt' | 'returnAt', Date | string>;
 type Vehicle = Pick<BookingRow, 'car' | 'typeId'>;
-
-function isSameTimes(one: Times, other: Times): boolean {
-  return isEqual(one.pickUpAt, other.pickUpAt) && isEqual(one.returnAt, other.returnAt);
-}
 
 /** Another model will do if it is alike in all that the rider could choose it by. */
 export function isOtherClass(before: Vehicle, after: Vehicle): boolean {

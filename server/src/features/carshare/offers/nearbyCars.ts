@@ -7,7 +7,7 @@ import {
   type NearbyStation,
 } from '@halto/contract';
 import type { Context } from '../context';
-import { customRefusal, ignoreOperatorFaults, refusal } from '../refusals';
+import { ignoreOperatorFaults, refusal, refuseTimes } from '../refusals';
 import { freeOffers } from './offers';
 import { rentalAt } from './rentals';
 
@@ -22,8 +22,7 @@ export async function findNearbyCars(
 ): Promise<NearbyCars> {
   const { stations, operator, inquiries, profile, clock } = context;
   const deadline = AbortSignal.timeout(SEARCH_DEADLINE_MS);
-  const problem = rentalTimesProblem(search, profile.limits, clock.now());
-  if (problem) throw customRefusal('invalid_times', problem);
+  refuseTimes(rentalTimesProblem(search, profile.limits, clock.now()));
 
   const nearest = stations
     .near(search, ({ bookable, open }) => bookable && open)

@@ -14,7 +14,7 @@ import {
   type OperatorCar,
   type Rental,
 } from '../operator/CarshareOperator';
-import { customRefusal, refusal } from '../refusals';
+import { refusal, refuseTimes } from '../refusals';
 
 /** The station of a search, once it is clear that the search could be booked. */
 export function checkSearch(
@@ -25,8 +25,7 @@ export function checkSearch(
   const listing = context.stations.listing(search.stationId);
   if (!listing.station.bookable) throw refusal(context, 'station_not_bookable');
 
-  const problem = timesProblem(search, context.profile.limits, context.clock.now());
-  if (problem) throw customRefusal('invalid_times', problem);
+  refuseTimes(timesProblem(search, context.profile.limits, context.clock.now()));
   return listing;
 }
 

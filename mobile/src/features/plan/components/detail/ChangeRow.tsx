@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BEYOND, DOTTED, TimelineRow } from '../../../../components/common';
-import { Icon, Summary, Text, Touchable } from '../../../../components/ui';
+import { Icon, TappableSummary, Text } from '../../../../components/ui';
 import { radii, sizes, spacing, type Tone } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import {
@@ -36,39 +36,33 @@ export function ChangeRow({ ride, change, onOpenFallback }: ChangeRowProps): Rea
   const [spare, fallback] = describe();
   const journeyId = ride.ifMissed?.journeyId;
 
-  const box = (
-    <Summary
-      standalone={!journeyId}
-      sentence={aloud(describe)}
-      style={[styles.box, { backgroundColor: background }]}
-    >
-      <View style={styles.texts}>
-        <Text variant="captionStrong" style={{ color }}>
-          {spare}
-        </Text>
-        {fallback ? (
-          <Text variant="caption" style={{ color }}>
-            {fallback}
-          </Text>
-        ) : null}
-      </View>
-      {journeyId ? <Icon source={ChevronRight} size={sizes.smallIcon} color={color} /> : null}
-    </Summary>
-  );
+  const tap = journeyId
+    ? {
+        accessibilityHint: t('plan.detail.opensFallback'),
+        onPress: () => onOpenFallback(journeyId),
+      }
+    : undefined;
 
   return (
     <TimelineRow track={ride.index === 0 ? BEYOND : DOTTED}>
       <View style={[styles.place, change?.walkSeconds ? styles.afterWalk : null]}>
-        {journeyId ? (
-          <Touchable
-            accessibilityHint={t('plan.detail.opensFallback')}
-            onPress={() => onOpenFallback(journeyId)}
-          >
-            {box}
-          </Touchable>
-        ) : (
-          box
-        )}
+        <TappableSummary
+          tap={tap}
+          sentence={aloud(describe)}
+          style={[styles.box, { backgroundColor: background }]}
+        >
+          <View style={styles.texts}>
+            <Text variant="captionStrong" style={{ color }}>
+              {spare}
+            </Text>
+            {fallback ? (
+              <Text variant="caption" style={{ color }}>
+                {fallback}
+              </Text>
+            ) : null}
+          </View>
+          {journeyId ? <Icon source={ChevronRight} size={sizes.smallIcon} color={color} /> : null}
+        </TappableSummary>
       </View>
     </TimelineRow>
   );

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Summary, Text, Touchable, type IconSource } from '../../../../components/ui';
+import { Icon, Row, TappableSummary, Text, type IconSource } from '../../../../components/ui';
 import { sizes } from '../../../../theme/tokens';
 
 interface FoldLabelProps {
@@ -46,18 +46,12 @@ interface FoldProps {
 
 /** The summary of a leg, which unfolds its stops or steps if it has any. */
 export function Fold({ sentence, isOpen, onToggle, children }: FoldProps): ReactElement {
-  const isFixed = isOpen === undefined;
-  const summary = (
-    <Summary sentence={sentence} standalone={isFixed} style={styles.fold}>
-      {children}
-    </Summary>
-  );
-  if (isFixed) return summary;
+  const tap = isOpen === undefined ? undefined : { 'aria-expanded': isOpen, onPress: onToggle };
 
   return (
-    <Touchable aria-expanded={isOpen} onPress={onToggle}>
-      {summary}
-    </Touchable>
+    <TappableSummary tap={tap} sentence={sentence} style={styles.fold}>
+      {children}
+    </TappableSummary>
   );
 }
 

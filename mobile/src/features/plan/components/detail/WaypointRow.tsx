@@ -9,7 +9,7 @@ import {
   TimelineStop,
   type Track,
 } from '../../../../components/common';
-import { Row, Summary, Text, Touchable } from '../../../../components/ui';
+import { Row, TappableSummary, Text } from '../../../../components/ui';
 import { useTheme } from '../../../../theme/useTheme';
 import {
   aloud,
@@ -47,39 +47,30 @@ export function WaypointRow({
     platform && formatPlatform(platform, formerPlatform, leg.vehicle),
   ]);
 
-  const row = (
-    <TimelineStop
-      above={above}
-      below={below}
-      color={color}
-      time={
-        <LiveTime stacked planned={planned} live={live} event={event} cancelled={leg.cancelled} />
-      }
-    >
-      <Row spread wrap gap="xs" style={styles.place}>
-        <Text variant="strong" style={styles.name}>
-          {placeName(place)}
-        </Text>
-        <PlatformBadge platform={platform} former={formerPlatform} vehicle={leg.vehicle} />
-      </Row>
-    </TimelineStop>
-  );
-
-  if (place.kind !== 'stop')
-    return (
-      <Summary standalone sentence={sentence}>
-        {row}
-      </Summary>
-    );
+  const tap = {
+    accessibilityHint: t('journey.showsDepartures'),
+    onPress: () => onOpenStop(place),
+    style: styles.stop,
+  };
 
   return (
-    <Touchable
-      accessibilityHint={t('journey.showsDepartures')}
-      onPress={() => onOpenStop(place)}
-      style={styles.stop}
-    >
-      <Summary sentence={sentence}>{row}</Summary>
-    </Touchable>
+    <TappableSummary tap={place.kind === 'stop' ? tap : undefined} sentence={sentence}>
+      <TimelineStop
+        above={above}
+        below={below}
+        color={color}
+        time={
+          <LiveTime stacked planned={planned} live={live} event={event} cancelled={leg.cancelled} />
+        }
+      >
+        <Row spread wrap gap="xs" style={styles.place}>
+          <Text variant="strong" style={styles.name}>
+            {placeName(place)}
+          </Text>
+          <PlatformBadge platform={platform} former={formerPlatform} vehicle={leg.vehicle} />
+        </Row>
+      </TimelineStop>
+    </TappableSummary>
   );
 }
 

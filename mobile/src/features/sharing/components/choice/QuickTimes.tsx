@@ -1,5 +1,6 @@
 import {
   allowedPickUps,
+  isSameTimes,
   rentalMinutes,
   returnTimeProblem,
   t,
@@ -11,7 +12,7 @@ import type { ReactElement } from 'react';
 import { Chip, ChipGroup, Row } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { formatDuration } from '../../../../utils';
-import { isSameTimes, movedTo } from '../../utils/draft';
+import { movedTo } from '../../utils/draft';
 
 function usualLengths(): { value: number; label: string }[] {
   const hours = [60, 120, 240].map(value => ({ value, label: formatDuration(value) }));
