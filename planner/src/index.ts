@@ -6,4 +6,5 @@ export * from './live';
 export * from './places';
 export * from './region';
 export * from './runs';
+export { createOpener, share, type Shared } from './sharedValues';
 export { shownName, type Translations } from './timetable/layout';

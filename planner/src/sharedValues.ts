@@ -57,3 +57,13 @@ export function openShared<Value extends object>(block: Shared<Value>): Value {
   weights.set(value, Buffer.allocUnsafeSlow(block.bytes.byteLength));
   return value;
 }
+
+/** Opens a block again only when it is another one than last time. */
+export function createOpener<Value extends object>(): (block: Shared<Value>) => Value {
+  let last: { key: string; value: Value } | undefined;
+
+  return block => {
+    if (last?.key !== block.key) last = { key: block.key, value: openShared(block) };
+    return last.value;
+  };
+}

@@ -1,11 +1,17 @@
 import type { ThreadHealth } from '@halto/contract';
-import { shareSnapshot, type Conditions, type PlaceFinder, type PlaceQuery } from '@halto/planner';
+import {
+  share,
+  shareSnapshot,
+  type Conditions,
+  type PlaceFinder,
+  type PlaceQuery,
+} from '@halto/planner';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Services } from '../../feature';
 import type { Outcome } from '../../threads/messages';
 import { ThreadPool, type Caller } from '../../threads/ThreadPool';
 import { workerEntry } from '../../workerEntry';
-import { createSharedWriter, type PlannerCall, type Task, type WorkerRegion } from './messages';
+import type { PlannerCall, Task, WorkerRegion } from './messages';
 import { toApiError } from './refusals';
 
 // Each is a few seconds of work in the largest region.
@@ -32,15 +38,9 @@ export async function startSearches(
   services: Services,
   conditions: () => Conditions,
 ): Promise<Searches> {
-  const shareStations = createSharedWriter();
   function taskOf(call: PlannerCall): Task {
     const { now, live, carStations } = conditions();
-    return {
-      call,
-      now: now.getTime(),
-      live: shareSnapshot(live),
-      carStations: shareStations(carStations),
-    };
+    return { call, now: now.getTime(), live: shareSnapshot(live), carStations: share(carStations) };
   }
 
   const journeys = journeyPool(services, () => taskOf({ kind: 'prepare' }));

@@ -1,11 +1,16 @@
 import { workerData } from 'node:worker_threads';
-import { createSnapshotOpener, JourneyPlanner, type Conditions } from '@halto/planner';
+import {
+  createOpener,
+  createSnapshotOpener,
+  JourneyPlanner,
+  type Conditions,
+} from '@halto/planner';
 import { answering } from '../../threads/messages';
-import { createSharedReader, type PlannerCall, type Task, type WorkerRegion } from './messages';
+import type { PlannerCall, Task, WorkerRegion } from './messages';
 
 const planner = new JourneyPlanner(workerData as WorkerRegion);
 const readLive = createSnapshotOpener();
-const readStations = createSharedReader<Conditions['carStations']>();
+const readStations = createOpener<Conditions['carStations']>();
 
 export const work = answering(({ call, now, live, carStations }: Task, shouldStop) =>
   answer(call, {

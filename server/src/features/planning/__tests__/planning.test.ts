@@ -1,9 +1,9 @@
 import { departuresApi, journeysApi, placesApi, pointId, regionApi } from '@halto/contract';
+import { createOpener, share } from '@halto/planner';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { START_POSITION } from '../../../../../dev/demo-region/landmarks';
 import { startTestServer, type TestServer } from '../../../../../test/server/testServer';
 import { ThreadPool } from '../../../threads/ThreadPool';
-import { createSharedReader, createSharedWriter } from '../messages';
 import { MOST_WAITING_PER_WORKER } from '../searches';
 
 const query = { from: 'lindach:marktplatz', to: 'lindach:waldheim' };
@@ -140,9 +140,9 @@ test('/health is degraded while a thread is missing', async () => {
 });
 
 test('a shared value is written and read once for each version', () => {
-  const [write, read] = [createSharedWriter(), createSharedReader()];
+  const read = createOpener();
   const [calm, late] = [{ delays: Int32Array.of(0) }, { delays: Int32Array.of(180) }];
-  const send = (value: object) => read(structuredClone(write(value)));
+  const send = (value: object) => read(structuredClone(share(value)));
 
   expect(send(calm)).toBe(send(calm));
   expect(send(late)).toEqual(late);
