@@ -43,3 +43,9 @@ export function vehicleOf(
   const { patterns, runs } = timetable;
   return { stop, line: patterns.line[runs.pattern[run]], trip: runs.trip[run] };
 }
+
+export function boardsTwice(rides: readonly Ride[]): boolean {
+  return rides.some(({ run, day }, index) =>
+    rides.slice(0, index).some(other => other.run === run && other.day === day),
+  );
+}

@@ -17,6 +17,7 @@ import { DirectWays } from '../directWays';
 import { cursorAtStart, type Cursor } from '../ids/cursors';
 import { raptorRequestFor } from '../raptorRequest';
 import type { JourneyRequest, PlanningContext } from '../request';
+import { boardsTwice } from '../rideCalls';
 import { streetModes } from '../streetWays';
 import { CandidateList } from './CandidateList';
 import { isPointless, weightsFor, type Candidate } from './rule';
@@ -143,7 +144,8 @@ export class JourneyChooser {
   }
 
   private isWorthRiding(journey: Candidate): boolean {
-    if (boardsTwice(journey)) return false;
+    // Only a detour to a via can lead back to a run that was left.
+    if (boardsTwice(journey.rides)) return false;
     if (this.occasion.all) return true;
 
     const { preferences } = this.request;
@@ -180,11 +182,4 @@ export class JourneyChooser {
 function isHopeless(pointless: readonly Candidate[]): boolean {
   const spread = Math.abs(pointless[pointless.length - 1].start - pointless[0].start);
   return pointless.length >= MOST_POINTLESS_IN_A_ROW || spread >= DAY_SECONDS;
-}
-
-/** Only a detour to a via can lead back to a run that was left. */
-function boardsTwice({ rides }: Candidate): boolean {
-  return rides.some(({ run, day }, index) =>
-    rides.slice(0, index).some(other => other.run === run && other.day === day),
-  );
 }

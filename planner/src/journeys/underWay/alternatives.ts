@@ -14,8 +14,15 @@ import { canChange } from '../canChange';
 import { transitJourney } from '../legs/journeys';
 import { shownSeconds, streetLegsBefore } from '../legs/streetLegs';
 import type { PlanningContext } from '../request';
-import { alightingCall, arrivesAt, boardingCall, leavesAt, platformsAt } from '../rideCalls';
-import { boardsTwice, isViaAhead, type Itinerary } from './itinerary';
+import {
+  alightingCall,
+  arrivesAt,
+  boardingCall,
+  boardsTwice,
+  leavesAt,
+  platformsAt,
+} from '../rideCalls';
+import { isViaAhead, type Itinerary } from './itinerary';
 import { openAtRide, type LegName } from './openJourney';
 import { WayOnSearch } from './WayOnSearch';
 import { worthShowing } from './worthShowing';
