@@ -1,6 +1,7 @@
 import {
   emailSchema,
   MAX_SEARCH_LENGTH,
+  t,
   type CheckInTrip,
   type DisputeReason,
   type Place,
@@ -101,7 +102,7 @@ async function readTrip(db: Queryable, id: string): Promise<TripRow> {
 
 function settled(deps: CheckInDeps, trip: TripRow, endStopId: string | null): TripRow {
   if (trip.status !== 'disputed')
-    throw new ApiError(409, 'not_disputed', 'This trip is no longer disputed.');
+    throw new ApiError(409, 'not_disputed', t('checkIn.refusal.notDisputed'));
   return afterSettling(trip, endStopId === null ? null : deps.stops.inArea(endStopId), deps);
 }
 

@@ -127,7 +127,7 @@ export async function completeRefund(
     .for('update');
   if (payment?.status === 'refunded') return;
   if (payment?.status !== 'refunding' || payment.reference === null) {
-    throw new ApiError(409, 'not_refundable', 'This payment cannot be refunded.');
+    throw new ApiError(409, 'not_refundable', t('payments.refusal.notRefundable'));
   }
 
   const { reference, amountCents, currency, userId } = payment;

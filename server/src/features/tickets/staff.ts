@@ -1,4 +1,4 @@
-import { emailSchema, type Ticket } from '@halto/contract';
+import { emailSchema, t, type Ticket } from '@halto/contract';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { users } from '../../db/tables';
@@ -48,7 +48,7 @@ function completeRefund({ db, payments }: TicketDeps, paymentId: string): Promis
 export async function refundTicket(deps: TicketDeps, id: string): Promise<void> {
   const [ticket] = await deps.db.select().from(tickets).where(eq(tickets.id, id));
   if (!ticket?.paymentId)
-    throw new ApiError(409, 'not_refundable', 'Only a ticket that was paid for can be refunded.');
+    throw new ApiError(409, 'not_refundable', t('tickets.refusal.notRefundable'));
 
   await deps.payments.beginRefund(ticket.paymentId);
   await completeRefund(deps, ticket.paymentId);

@@ -1,10 +1,4 @@
-import {
-  checkInApi,
-  journeysApi,
-  paymentsApi,
-  subscriptionsApi,
-  ticketsApi,
-} from '@halto/contract';
+import { journeysApi, paymentsApi, subscriptionsApi, ticketsApi } from '@halto/contract';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
   createApiClient,
