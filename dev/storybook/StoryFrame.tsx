@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { action } from 'storybook/actions';
+import { BackContext } from '../../mobile/src/components/ui';
 import { DeviceContext, type Device } from '../../mobile/src/device';
 import type { Theme } from '../../mobile/src/theme/tokens';
 import { ThemeProvider, useTheme } from '../../mobile/src/theme/useTheme';
@@ -15,10 +17,13 @@ function Page({ children }: { children: ReactNode }): ReactElement {
 export function StoryFrame({
   device,
   scheme,
+  isTab,
   children,
 }: {
   device: Device;
   scheme?: Theme['scheme'];
+  /** A tab's first screen has no way back. */
+  isTab?: boolean;
   children: ReactNode;
 }): ReactElement {
   return (
@@ -26,7 +31,9 @@ export function StoryFrame({
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <ThemeProvider scheme={scheme}>
-            <Page>{children}</Page>
+            <BackContext value={isTab ? null : action('back')}>
+              <Page>{children}</Page>
+            </BackContext>
           </ThemeProvider>
         </DeviceContext>
       </SafeAreaProvider>

@@ -1,7 +1,5 @@
 import { LANGUAGES } from '@halto/contract';
 import type { Preview } from '@storybook/react-vite';
-import { action } from 'storybook/actions';
-import { BackContext } from '../../mobile/src/components/ui';
 import { speakOneOf } from '../../mobile/src/language';
 import { rememberRegion } from '../../mobile/src/store/region';
 import { region } from '../../test/fixtures';
@@ -33,10 +31,13 @@ const preview: Preview = {
   },
   decorators: [
     (Story, { globals, parameters }) => (
-      <StoryFrame key={globals.language} device={browserDevice} scheme={globals.scheme}>
-        <BackContext value={parameters.isTab ? null : action('back')}>
-          <Story />
-        </BackContext>
+      <StoryFrame
+        key={globals.language}
+        device={browserDevice}
+        scheme={globals.scheme}
+        isTab={parameters.isTab}
+      >
+        <Story />
       </StoryFrame>
     ),
   ],

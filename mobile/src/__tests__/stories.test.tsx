@@ -68,7 +68,7 @@ describe.each(storyFiles)('%s', file => {
     speakOneOf([language]);
 
     await renderAsync(
-      <StoryFrame device={createTestDevice().device} scheme={scheme}>
+      <StoryFrame device={createTestDevice().device} scheme={scheme} isTab={meta.parameters?.isTab}>
         <Story {...meta.args} {...story.args} />
       </StoryFrame>,
     );

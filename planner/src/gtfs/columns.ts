@@ -1,4 +1,4 @@
-type Column = Uint8Array | Int32Array | Uint32Array | Float32Array | Float64Array;
+export type Column = Uint8Array | Int32Array | Uint32Array | Float32Array | Float64Array;
 
 /** A table of millions of rows, one typed array for each column. */
 export class Columns<Arrays extends Record<keyof Arrays, Column>> {

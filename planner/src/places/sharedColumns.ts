@@ -1,6 +1,5 @@
+import type { Column } from '../gtfs/columns';
 import { sharedCopy } from '../sharedArrays';
-
-type Column = Uint8Array | Int32Array | Uint32Array | Float32Array | Float64Array;
 
 /** The first rows of some columns, on memory that threads share. */
 export function sharedColumns<Arrays extends Record<keyof Arrays, Column>>(

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { aloud } from '../../utils';
-import { Card, Icon, Row, Text, type IconSource } from '../ui';
+import { Card, Icon, OptionalText, Row, Text, type IconSource } from '../ui';
 import { LiveRegion } from '../ui/LiveRegion';
 
 interface StatusCardProps {
@@ -28,7 +28,7 @@ export function StatusCard({ title, reason, message, tone, icon }: StatusCardPro
           <Text variant="heading" role="heading" style={{ color }}>
             {title}
           </Text>
-          {reason ? <Text>{reason}</Text> : null}
+          <OptionalText>{reason}</OptionalText>
           <Text variant="caption">{message}</Text>
         </LiveRegion>
       </Row>

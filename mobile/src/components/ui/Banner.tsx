@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { LiveRegion } from './LiveRegion';
 import { Row } from './Row';
-import { Text } from './Text';
+import { OptionalText } from './Text';
 
 interface BannerProps {
   tone?: Tone;
@@ -40,16 +40,12 @@ export function Banner({
         <Row gap="m" style={styles.news}>
           {icon && <Icon source={icon} color={color} />}
           <LiveRegion news={[title, message].filter(Boolean).join('. ')} style={styles.texts}>
-            {title ? (
-              <Text variant="strong" style={{ color }}>
-                {title}
-              </Text>
-            ) : null}
-            {message ? (
-              <Text variant={title ? 'caption' : 'body'} style={{ color }}>
-                {message}
-              </Text>
-            ) : null}
+            <OptionalText variant="strong" style={{ color }}>
+              {title}
+            </OptionalText>
+            <OptionalText variant={title ? 'caption' : 'body'} style={{ color }}>
+              {message}
+            </OptionalText>
           </LiveRegion>
         </Row>
         {action && <Button {...action} variant="link" style={styles.action} />}

@@ -51,7 +51,7 @@ export function Button({
       disabled={disabled || busy}
       // Android would name the button "busy", and keep that name afterwards.
       aria-busy={busy && Platform.OS !== 'android'}
-      pressedStyle={{ backgroundColor: colors[look.pressed] }}
+      pressedColor={look.pressed}
       style={[
         styles.button,
         { backgroundColor: fill && colors[fill] },

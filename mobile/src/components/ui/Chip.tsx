@@ -42,7 +42,7 @@ export function Chip(props: ChipProps): ReactElement {
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, selected && styles.selected]}
-      pressedStyle={styles.pressed}
+      pressedColor="muted"
     >
       {icon && <Icon source={icon} size={16} color={selected ? 'primary' : undefined} />}
       {sentence ? <Summary sentence={sentence}>{words}</Summary> : words}
@@ -98,6 +98,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radii.round,
   },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
-  pressed: { backgroundColor: colors.muted },
   label: { flexShrink: 1, fontSize: fontSizes.chip },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { floatingShadow, radii, spacing } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
-import { Text } from './Text';
+import { OptionalText, Text } from './Text';
 
 interface DialogProps {
   title: string;
@@ -24,7 +24,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
             <Text variant="title" role="heading">
               {title}
             </Text>
-            {message ? <Text color="textSecondary">{message}</Text> : null}
+            <OptionalText color="textSecondary">{message}</OptionalText>
             <View style={styles.controls}>{children}</View>
           </ScrollView>
         </View>

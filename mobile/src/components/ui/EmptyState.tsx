@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme/tokens';
 import { Button } from './Button';
 import { IconTile, type IconSource } from './Icon';
-import { Text } from './Text';
+import { OptionalText, Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -30,11 +30,9 @@ export function EmptyState({
         <Text variant="title" role="heading" centred>
           {title}
         </Text>
-        {message ? (
-          <Text color="textSecondary" centred>
-            {message}
-          </Text>
-        ) : null}
+        <OptionalText color="textSecondary" centred>
+          {message}
+        </OptionalText>
       </View>
       {action && <Button {...action} variant="secondary" compact style={styles.action} />}
       {children}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { OptionalText, Text } from './Text';
 
 /** Leaves the screen. Null on the first screen of a tab. */
 export const BackContext = createContext<(() => void) | null>(null);
@@ -38,11 +38,9 @@ export function Header({ title, subtitle, actions, toolbar }: HeaderProps): Reac
           ) : (
             title
           )}
-          {subtitle ? (
-            <Text variant="caption" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <OptionalText variant="caption" numberOfLines={2}>
+            {subtitle}
+          </OptionalText>
         </View>
         {actions}
       </View>

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
-import { themedStyles, type Paint } from '../../theme/useTheme';
+import type { Paint } from '../../theme/useTheme';
 import { Icon, type IconSource } from './Icon';
 import { Summary } from './Summary';
 import { Text } from './Text';
@@ -30,7 +30,6 @@ function asCaption(content: ReactNode): ReactNode {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const styles = useStyles();
   const { title, subtitle, icon, iconColor, leading, trailing, onPress, danger } = props;
   const { chevron = onPress !== undefined, 'aria-label': label } = props;
 
@@ -59,7 +58,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   if (!onPress) return row;
 
   return (
-    <Touchable onPress={onPress} pressedStyle={styles.pressed}>
+    <Touchable onPress={onPress} pressedColor="muted">
       {row}
     </Touchable>
   );
@@ -73,8 +72,6 @@ interface KeyValueRowProps {
 }
 
 export function KeyValueRow({ label, value, strong }: KeyValueRowProps): ReactElement {
-  const styles = useStyles();
-
   return (
     <View accessible style={[styles.row, styles.pair]}>
       <Text
@@ -91,7 +88,7 @@ export function KeyValueRow({ label, value, strong }: KeyValueRowProps): ReactEl
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touch + spacing.xs,
     flexDirection: 'row',
@@ -100,9 +97,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: spacing.card,
     paddingVertical: 10,
   },
-  pressed: { backgroundColor: colors.muted },
   texts: { flex: 1, gap: 1 },
   pair: { minHeight: sizes.touch },
   key: { maxWidth: '65%' },
   value: { flex: 1, textAlign: 'right' },
-}));
+});

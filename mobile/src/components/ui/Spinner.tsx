@@ -5,13 +5,15 @@ import { useIsSlow } from '../../hooks/useIsSlow';
 import { useTheme } from '../../theme/useTheme';
 
 /** Holds its place at once and starts to spin after a second, so quick answers do not flicker. */
-export function Spinner({ label = t('common.loading') }: { label?: string }): ReactElement {
+export function Spinner(): ReactElement {
   const { colors } = useTheme();
   const isSlow = useIsSlow(true);
 
   return (
     <View style={styles.place}>
-      {isSlow && <ActivityIndicator aria-label={label} size="large" color={colors.primary} />}
+      {isSlow && (
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
+      )}
     </View>
   );
 }

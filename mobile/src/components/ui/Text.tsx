@@ -59,6 +59,11 @@ export function Text({
   );
 }
 
+/** Draws nothing without words, where an empty `Text` would still take its place in a layout. */
+export function OptionalText(props: TextProps): ReactElement | null {
+  return props.children ? <Text {...props} /> : null;
+}
+
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },

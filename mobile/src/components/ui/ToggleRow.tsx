@@ -30,7 +30,7 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactEle
       aria-label={row.title}
       accessibilityHint={row.subtitle}
       onPress={() => onChange(!value)}
-      pressedStyle={styles.pressed}
+      pressedColor="muted"
     >
       <ListRow {...row} trailing={track} />
     </Touchable>
@@ -38,7 +38,6 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactEle
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  pressed: { backgroundColor: colors.muted },
   track: { width: 46, padding: 3, backgroundColor: colors.outline, borderRadius: radii.round },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, backgroundColor: colors.onFill, borderRadius: radii.round },

@@ -16,7 +16,7 @@ export * from './Sentence';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';
 export { Summary, TappableSummary } from './Summary';
-export { Text } from './Text';
+export { OptionalText, Text } from './Text';
 export { TextField } from './TextField';
 export { showToast } from './toast';
 export { ToggleRow } from './ToggleRow';

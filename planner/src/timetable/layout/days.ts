@@ -56,11 +56,11 @@ export function serviceDaysBetween(timetable: Timetable, from: number, until: nu
   return days;
 }
 
-/** A time in epoch seconds, as the API writes it. */
 const MOST_REMEMBERED_INSTANTS = 10_000;
+/** A page writes hundreds of these, and most are whole minutes of today. */
 const instants = new Map<number, string>();
 
-/** A page writes hundreds of these, and most are whole minutes of today. */
+/** A time in epoch seconds, as the API writes it. */
 export function instantOf(time: number): string {
   if (instants.size >= MOST_REMEMBERED_INSTANTS) instants.clear();
   return getOrCompute(instants, time, () => new Date(time * 1000).toISOString());

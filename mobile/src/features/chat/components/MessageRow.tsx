@@ -2,7 +2,7 @@ import { t } from '@halto/contract';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Icon, Row, Summary, Text } from '../../../components/ui';
+import { Button, Icon, OptionalText, Row, Summary, Text } from '../../../components/ui';
 import { sizes } from '../../../theme/tokens';
 import { daysBetween, dotted, formatDay, formatTime } from '../../../utils';
 import { useStyles } from '../screens/ChatScreen.styles';
@@ -53,11 +53,9 @@ export const MessageRow = memo(function MessageRow({
 
   return (
     <View style={[styles.message, isLast && styles.lastMessage]}>
-      {day && (
-        <Text variant="captionStrong" centred style={styles.day}>
-          {day}
-        </Text>
-      )}
+      <OptionalText variant="captionStrong" centred style={styles.day}>
+        {day}
+      </OptionalText>
       <Summary
         standalone
         sentence={t(`chat.message.from.${item.sender}`, { body: item.body, state })}

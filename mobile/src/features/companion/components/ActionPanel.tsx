@@ -2,7 +2,7 @@ import { isRide, t, type Leg } from '@halto/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineBadge, modeIcon } from '../../../components/common';
-import { Badge, Icon, Row, Summary, Text } from '../../../components/ui';
+import { Badge, Icon, OptionalText, Row, Summary, Text } from '../../../components/ui';
 import { fontSizes, radii, spacing } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
 import { aloud, describeService, describeStreetLeg } from '../../../utils';
@@ -83,7 +83,7 @@ export function ActionPanel({ whereabouts, isCurrent }: ActionPanelProps): React
       <Text variant="display" color="white">
         {place}
       </Text>
-      {detail ? <Text color="onHero">{detail}</Text> : null}
+      <OptionalText color="onHero">{detail}</OptionalText>
       {countdown !== null && Number.isFinite(until - from) && (
         <View style={styles.track}>
           <View style={[styles.done, { width: `${(100 * (now - from)) / (until - from)}%` }]} />

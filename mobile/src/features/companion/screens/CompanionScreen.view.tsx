@@ -49,7 +49,7 @@ function Controls({ isVoiceOn, onToggleVoice, onHide }: CompanionScreenViewProps
   );
 }
 
-function NoJourney({ onHide }: CompanionScreenViewProps): ReactElement {
+function NoJourney(): ReactElement {
   return (
     <Screen title={t('companion.title')}>
       <EmptyState
@@ -61,11 +61,7 @@ function NoJourney({ onHide }: CompanionScreenViewProps): ReactElement {
   );
 }
 
-function Arrived({
-  place,
-  onHide,
-  onDone,
-}: CompanionScreenViewProps & { place: string }): ReactElement {
+function Arrived({ place, onDone }: CompanionScreenViewProps & { place: string }): ReactElement {
   return (
     <Screen
       title={t('companion.title')}
@@ -105,7 +101,7 @@ export function CompanionScreenView(props: CompanionScreenViewProps): ReactEleme
   const { whereabouts, refresh } = props;
   const updatedAt = whereabouts && knownSince([whereabouts.journey], null);
   const isCurrent = useIsCurrent(refresh, updatedAt);
-  if (!whereabouts) return <NoJourney {...props} />;
+  if (!whereabouts) return <NoJourney />;
 
   const { journey, stage, ride } = whereabouts;
   if (stage.kind === 'arrived') return <Arrived {...props} place={placeName(stage.leg.to)} />;

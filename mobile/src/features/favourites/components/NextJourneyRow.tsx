@@ -8,12 +8,11 @@ import {
 } from '@halto/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineBadge } from '../../../components/common';
-import { Icon, Row, Summary, Text, Touchable } from '../../../components/ui';
+import { Icon, OptionalText, Row, Summary, Text, Touchable } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { spacing } from '../../../theme/tokens';
-import { themedStyles } from '../../../theme/useTheme';
 import {
   aloud,
   describeCancelledRun,
@@ -78,7 +77,6 @@ interface NextJourneyRowProps {
 }
 
 export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps): ReactElement {
-  const styles = useStyles();
   const now = useNow(60_000);
   const ride = next.journey.legs.find(isRide);
   const name = favouriteName(favourite);
@@ -87,7 +85,7 @@ export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps
   const trouble = troubleOf(next);
 
   return (
-    <Touchable onPress={onPress} pressedStyle={styles.pressed}>
+    <Touchable onPress={onPress} pressedColor="muted">
       <Summary
         sentence={aloud(() => [
           name,
@@ -117,18 +115,16 @@ export function NextJourneyRow({ favourite, next, onPress }: NextJourneyRowProps
               {first.words}
             </Text>
           </Row>
-          {trouble ? (
-            <Text variant="caption" color="danger">
-              {trouble}
-            </Text>
-          ) : null}
+          <OptionalText variant="caption" color="danger">
+            {trouble}
+          </OptionalText>
         </View>
       </Summary>
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -136,8 +132,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.s,
   },
-  pressed: { backgroundColor: colors.muted },
   texts: { flex: 1, gap: spacing.xxs },
   head: { rowGap: 0 },
   words: { flexShrink: 1 },
-}));
+});

@@ -1,6 +1,6 @@
 import { t, type ListedPlace } from '@halto/contract';
 import { memo, type ReactElement } from 'react';
-import { IconTile, List, ListRow, Text } from '../../../components/ui';
+import { IconTile, List, ListRow, OptionalText, Text } from '../../../components/ui';
 import { aloud, dotted, formatDistance, placeName } from '../../../utils';
 import { highlight } from '../utils/highlight';
 import { categoryName } from '../utils/placeCategory';
@@ -51,11 +51,9 @@ const PlaceRow = memo(function PlaceRow({
       subtitle={
         <>
           <Text variant="caption">{describePlace(place)}</Text>
-          {warning && (
-            <Text variant="caption" color="warning">
-              {warning}
-            </Text>
-          )}
+          <OptionalText variant="caption" color="warning">
+            {warning}
+          </OptionalText>
         </>
       }
       trailing={distance()}

@@ -1,5 +1,4 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
-import { action } from 'storybook/actions';
 import { journeys, stops } from '../../../../../test/fixtures';
 import { JourneyMapScreenView } from './JourneyMapScreen.view';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '../../../components/ui';
+import { OptionalText, Row, Text } from '../../../components/ui';
 import { StationTile } from './StationTile';
 
 interface CarHeadingProps {
@@ -33,7 +33,7 @@ export function CarHeading({ name, details, mark, note, children }: CarHeadingPr
           <Text variant="caption" style={styles.words}>
             {details.at(-1)}
           </Text>
-          {note ? <Text variant="caption">{note}</Text> : null}
+          <OptionalText variant="caption">{note}</OptionalText>
         </Row>
         {children}
       </View>

@@ -37,7 +37,7 @@ function TimeField({ fixed, onPick, ...picker }: TimeFieldProps): ReactElement {
         disabled={fixed}
         onPress={() => setIsPicking(true)}
         style={styles.field}
-        pressedStyle={styles.pressed}
+        pressedColor="muted"
       >
         <Summary sentence={`${picker.title}: ${shown}`}>
           <Row gap="xxs">
@@ -113,6 +113,5 @@ export function TimesCard({
 const useStyles = themedStyles(({ colors }) => ({
   times: { flexDirection: 'row' },
   field: { flex: 1, paddingHorizontal: spacing.card, paddingVertical: 10 },
-  pressed: { backgroundColor: colors.muted },
   divider: { width: 1, marginVertical: 10, backgroundColor: colors.border },
 }));

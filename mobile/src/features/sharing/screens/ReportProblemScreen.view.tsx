@@ -11,9 +11,9 @@ import {
   Banner,
   Button,
   ChipGroup,
+  OptionalText,
   Screen,
   Section,
-  Text,
   TextField,
 } from '../../../components/ui';
 import { dotted } from '../../../utils';
@@ -76,11 +76,9 @@ export function ReportProblemScreenView(props: ReportProblemScreenViewProps): Re
           value={form.kind}
           onChange={kind => onChange({ ...form, kind })}
         />
-        {errors.kind ? (
-          <Text variant="caption" color="danger" role="alert">
-            {errors.kind}
-          </Text>
-        ) : null}
+        <OptionalText variant="caption" color="danger" role="alert">
+          {errors.kind}
+        </OptionalText>
       </Section>
       {form.kind && !CAN_WAIT.includes(form.kind) && (
         <Banner

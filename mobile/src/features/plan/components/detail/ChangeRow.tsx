@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BEYOND, DOTTED, TimelineRow } from '../../../../components/common';
-import { Icon, TappableSummary, Text } from '../../../../components/ui';
+import { Icon, OptionalText, TappableSummary, Text } from '../../../../components/ui';
 import { radii, sizes, spacing, type Tone } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import {
@@ -55,11 +55,9 @@ export function ChangeRow({ ride, change, onOpenFallback }: ChangeRowProps): Rea
             <Text variant="captionStrong" style={{ color }}>
               {spare}
             </Text>
-            {fallback ? (
-              <Text variant="caption" style={{ color }}>
-                {fallback}
-              </Text>
-            ) : null}
+            <OptionalText variant="caption" style={{ color }}>
+              {fallback}
+            </OptionalText>
           </View>
           {journeyId ? <Icon source={ChevronRight} size={sizes.smallIcon} color={color} /> : null}
         </TappableSummary>

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Remote } from '../../../../api';
 import { describeTime, LineBadge, LiveTime, QueryState } from '../../../../components/common';
-import { Card, Divider, Summary, Text, Touchable } from '../../../../components/ui';
+import { Card, Divider, OptionalText, Summary, Text, Touchable } from '../../../../components/ui';
 import { useNow } from '../../../../hooks';
 import { radii, sizes, spacing } from '../../../../theme/tokens';
 import { themedStyles } from '../../../../theme/useTheme';
@@ -71,11 +71,9 @@ function ChoiceRow({ choice, present, onSwap }: ChoiceRowProps): ReactElement {
           <Text variant="caption" color={flaw ? 'danger' : 'text'} style={styles.words}>
             {outcome}
           </Text>
-          {cost ? (
-            <Text variant="caption" style={styles.words}>
-              {cost}
-            </Text>
-          ) : null}
+          <OptionalText variant="caption" style={styles.words}>
+            {cost}
+          </OptionalText>
         </View>
       </Summary>
     </Touchable>

@@ -87,7 +87,7 @@ export function JourneyCard(props: JourneyCardProps): ReactElement {
 
   return (
     <Card flush style={dimmed && styles.dimmed}>
-      <Touchable onPress={() => onOpen(journey)} pressedStyle={styles.pressed}>
+      <Touchable onPress={() => onOpen(journey)} pressedColor="primaryTint">
         <Summary
           sentence={aloud(() => [
             ...flagsOf(journey, props, now).map(flag => flag.label),
@@ -129,6 +129,5 @@ const useStyles = themedStyles(({ colors }) => ({
   footer: { marginTop: -spacing.xs },
   note: { flex: 1 },
   dimmed: { backgroundColor: colors.page },
-  pressed: { backgroundColor: colors.primaryTint },
   book: { borderRadius: 0 },
 }));

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ErrorBanner } from '../../../../components/common';
-import { Button, Row, Text } from '../../../../components/ui';
+import { Button, OptionalText, Row, Text } from '../../../../components/ui';
 import type { PlanTime } from '../../../../store';
 import { spacing } from '../../../../theme/tokens';
 import { themedStyles } from '../../../../theme/useTheme';
@@ -54,7 +54,7 @@ function Heading({ day, gap }: ResultHeading): ReactElement {
       <Text variant="strong" role="heading">
         {day}
       </Text>
-      {gap && <Text variant="caption">{gap}</Text>}
+      <OptionalText variant="caption">{gap}</OptionalText>
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import { isOpenCarBooking, t, type CarBooking } from '@halto/contract';
 import type { ReactElement } from 'react';
-import { Badge, Summary, Text, Touchable } from '../../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, OptionalText, Summary, Touchable } from '../../../../components/ui';
 import { spacing } from '../../../../theme/tokens';
-import { themedStyles } from '../../../../theme/useTheme';
 import { aloud, formatMoney } from '../../../../utils';
 import { formatTimes } from '../../utils/carWords';
 import { describeBookingStatus } from '../../utils/bookingStatus';
@@ -15,7 +15,6 @@ interface BookingRowProps {
 }
 
 export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElement {
-  const styles = useStyles();
   const { car, station, finalCost } = booking;
   const { title, tone } = describeBookingStatus(booking, now);
   const news =
@@ -26,7 +25,7 @@ export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElem
   const cost = finalCost && formatMoney(finalCost.cents, finalCost.currency);
 
   return (
-    <Touchable onPress={() => onOpen(booking)} pressedStyle={styles.pressed}>
+    <Touchable onPress={() => onOpen(booking)} pressedColor="muted">
       <Summary sentence={aloud(() => [car.name, title, news, ...details, cost])} style={styles.row}>
         <CarHeading
           name={car.name}
@@ -34,18 +33,15 @@ export function BookingRow({ booking, now, onOpen }: BookingRowProps): ReactElem
           note={cost}
           mark={<Badge label={title} tone={tone} />}
         >
-          {news ? (
-            <Text variant="captionStrong" color="warning">
-              {news}
-            </Text>
-          ) : null}
+          <OptionalText variant="captionStrong" color="warning">
+            {news}
+          </OptionalText>
         </CarHeading>
       </Summary>
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: spacing.m },
-  pressed: { backgroundColor: colors.muted },
-}));
+});
