@@ -17,6 +17,25 @@ describe('effort is weighed against time', () => {
     ]);
   });
 
+  test('the soonest arrival stays, though a later one has its long walk at the other end', () => {
+    const { today, allPages } = town(
+      'calendar service_id=daily start_date=20270310 end_date=20270314',
+      'stop A x=0',
+      'stop Far x=-1000',
+      'stop Near x=30000',
+      'stop B x=31000',
+      'first: A 08:01, Near 08:20',
+      'second: Far 08:27, B 08:45',
+    );
+
+    expect(today('A', 'B', '08:00')).toEqual([
+      'A 08:01 first Near 08:20, walk 1300 m',
+      'walk 1300 m, Far 08:27 second B 08:45',
+    ]);
+    const ids = allPages('A', 'B', '08:00').flatMap(page => page.journeys.map(({ id }) => id));
+    expect(ids).toEqual([...new Set(ids)]);
+  });
+
   test('a tram stands once, though it can be left in two ways a minute apart', () => {
     const { today } = town(
       'stop T x=0',

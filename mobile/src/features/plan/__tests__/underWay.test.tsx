@@ -1,4 +1,4 @@
-import { journeysApi, underWayApi, type Journey } from '@halto/contract';
+import { isRide, journeysApi, underWayApi, type Journey } from '@halto/contract';
 import { screen } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../../../test/app';
 import {
@@ -6,6 +6,7 @@ import {
   callAt,
   here,
   journeyOf,
+  journeys,
   lines,
   places,
   ride,
@@ -13,6 +14,7 @@ import {
 } from '../../../../../test/fixtures';
 import { commute } from '../../../../../test/fixtures/guidedJourneys';
 import { ways } from '../../../../../test/fixtures/underWay';
+import { NO_TRAIL, trailAboard } from '../../../whereabouts';
 import { guidedAs } from '../../companion';
 
 const noTrain = commute(0, { cancelled: true });
@@ -71,6 +73,25 @@ test('a run that the phone knows to be cancelled is not offered again', async ()
 
   await screen.findByLabelText(/Arrive 09:03/);
   expect(screen.queryByLabelText(/Arrive 08:33/)).toBeNull();
+});
+
+test('the ways on from a vehicle count the delay that only the position has shown', async () => {
+  const { api, open } = await openDetail(journeys.oneBus, {
+    time: '08:25',
+    phone: { permission: 'denied' },
+  });
+  const stayingOn = journeyOf('staying-on', journeys.oneBus.legs.filter(isRide));
+  api.on(underWayApi.onward, () => ({ journeys: [stayingOn], emptyReason: null }));
+  const trail = { ...trailAboard(stayingOn, stayingOn.legs[0], NO_TRAIL), lateMs: 600_000 };
+  await open('AnotherWay', {
+    journey: journeys.oneBus,
+    search: { from: here, to: places.university },
+    trail,
+  });
+
+  expect(stayingOn.arriveAt).toBe(at('08:46'));
+  await screen.findByLabelText(/10 minutes late, Arrive 08:56, .*Get off at Campus, 08:56/);
+  expect(api.requests(underWayApi.onward).at(-1).query).toEqual({ lateSeconds: 600 });
 });
 
 test('one tap swaps another departure in, and a running companion follows', async () => {
