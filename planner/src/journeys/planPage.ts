@@ -19,6 +19,7 @@ import { timeSchema } from './ids/tokens';
 import { departureOf, EARLY_START, getsThrough, withLastTonight } from './lastTonight';
 import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
+import { overlookedQuickest } from './overlookedQuickest';
 import { isSamePlace, resolveRequest, type PlanningContext } from './request';
 import { findCarWay } from './sharedCar';
 
@@ -66,6 +67,9 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   const { limits, all } = chooser.occasion;
   const chosen = takePage(chooser.withinLimits());
   const working = chosen.filter(journey => !isCancelled(journey));
+  const quickest = overlookedQuickest(chooser, working);
+  if (quickest) working.push(quickest);
+
   const direct = directJourneys(chooser);
   const walk = direct.find(isWalk);
   const hasBike = direct.some(({ legs }) => legs[0].mode === 'bike');
@@ -76,10 +80,16 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   const stillRunning = isFull(chosen) && working.length === 0 && bestWorking(chooser);
 
   const hasDeadline = limits.end < Infinity;
-  const shown = chosen.slice(0, JOURNEYS_PER_PAGE - (walkFirst ? 1 : 0) - (stillRunning ? 1 : 0));
+  const otherCards = [walkFirst, stillRunning, quickest].filter(Boolean).length;
+  const shown = chosen.slice(0, JOURNEYS_PER_PAGE - otherCards);
   const [before, after] = cursorsAround(chooser, shown);
   const page = {
-    ...pageOf(chooser, shown, before, hasDeadline || isFull(chosen) ? after : null),
+    ...pageOf(
+      chooser,
+      shown.concat(quickest ?? []),
+      before,
+      hasDeadline || isFull(chosen) ? after : null,
+    ),
     direct,
     ...(walkFirst && { walkFirst }),
     ...(stillRunning && { stillRunning }),

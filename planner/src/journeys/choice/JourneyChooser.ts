@@ -143,7 +143,7 @@ export class JourneyChooser {
     return [Math.max(start, end - LONGEST_JOURNEY), Infinity];
   }
 
-  private isWorthRiding(journey: Candidate): boolean {
+  isWorthRiding(journey: Candidate): boolean {
     // Only a detour to a via can lead back to a run that was left.
     if (boardsTwice(journey.rides)) return false;
     if (this.occasion.all) return true;
