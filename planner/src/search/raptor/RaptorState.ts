@@ -1,4 +1,4 @@
-import { NONE, type Column } from '../../timetable/layout';
+import { NONE, type Column, type StopIndex } from '../../timetable/layout';
 import { NEVER } from '../clock';
 import type { CallIndex, Schedule } from '../schedule/schedule';
 import { IntList } from './IntList';
@@ -87,6 +87,15 @@ export class RaptorState {
     // A search that was stopped leaves its riders behind.
     this.unmarkStops();
     this.rides.length = this.alightings.length = 0;
+  }
+
+  mark(stop: StopIndex, after: StepIndex, formerReadyTime: number): void {
+    const { markedStops, markedAfter } = this;
+    if (markedAfter[stop] === NONE) {
+      markedStops.items[markedStops.length++] = stop;
+      this.formerReadyTimes[stop] = formerReadyTime;
+    }
+    markedAfter[stop] = after;
   }
 
   unmarkStops(): void {

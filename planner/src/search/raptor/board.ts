@@ -127,8 +127,6 @@ function boardMarkedCalls(
 
   for (let at = 0; at < count; at++) {
     const call = sorted[at];
-    if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;
-
     if (call > lastCall) {
       const lane = laneOfCall[call];
       lastCall = lanes.firstCall[lane + 1] - 1;
@@ -144,6 +142,7 @@ function boardMarkedCalls(
     const ready = readyTimes[readyRow + stop];
     const departure = 2 * call + 1;
     if (starts[bestSlot - 1] + timings[rows[bestSlot - 1] + departure] < ready) continue;
+    if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;
 
     const lastUseful = latestEnds[round - 1 + fromCall[call]] - lowerBounds[stop];
     if (ready > lastUseful) continue;

@@ -18,11 +18,12 @@ import type { Search } from './search';
 
 /** Takes everyone who got off to the stops where they can get on again. */
 export function relaxTransfers(search: Search, state: RaptorState): void {
-  const { schedule, tree, transferTable } = search;
+  const { schedule, tree, transferTable, latestEnds, round } = search;
   const { first, to, seconds } = transferTable.usual;
   const { alightings, stopRow, lowerBounds } = state;
   const readyTimes = state.readyTimes.values;
-  const latestEnd = search.latestEnds[search.round + 1];
+  const { fromStop } = state.fewestRides;
+  const latestEnd = latestEnds[round + 1];
 
   for (let at = 0; at < alightings.length; at++) {
     const step = alightings.items[at];
@@ -39,8 +40,11 @@ export function relaxTransfers(search: Search, state: RaptorState): void {
     for (let edge = first[stop], end = first[stop + 1]; edge < end; edge++) {
       const next = to[edge];
       const ready = time + seconds[edge];
-      if (ready < readyTimes[stopRow + next] && ready + lowerBounds[next] <= latestEnd)
-        markStop(search, state, step, next, ready);
+      const former = readyTimes[stopRow + next];
+      if (ready >= former || ready + lowerBounds[next] > latestEnds[round + fromStop[next]]) continue;
+
+      readyTimes[stopRow + next] = ready;
+      state.mark(next, step, former);
     }
   }
 
@@ -100,12 +104,8 @@ function markStop(
   )
     return;
 
-  if (state.markedAfter[stop] === NONE) {
-    state.markedStops.items[state.markedStops.length++] = stop;
-    state.formerReadyTimes[stop] = former;
-  }
-  state.markedAfter[stop] = after;
   state.readyTimes.values[state.stopRow + stop] = ready;
+  state.mark(stop, after, former);
 }
 
 /** The slow way, for the few stops where the time to transfer depends on the vehicles. */

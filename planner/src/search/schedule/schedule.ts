@@ -9,7 +9,7 @@ import type {
   TripIndex,
 } from '../../timetable/layout';
 import type { BarrierArray } from '../barriers';
-import { MINUTE, type Direction } from '../clock';
+import type { Direction } from '../clock';
 import type { Edges, RowLists } from '../lists';
 
 export type LaneIndex = Index<'lane'>;
@@ -75,12 +75,13 @@ export interface Schedule extends Lanes {
   inSeat: InSeatTransfers;
 }
 
-/** A schedule's two days are 32 periods, so that a set of them is the bits of one integer. */
-const PERIOD = 90 * MINUTE;
-
+/**
+ * A schedule's two days are 32 periods, so that a set of them is the bits of one integer. A period
+ * lasts 2 ** 14 / 3 seconds, or about 91 minutes, which needs no division.
+ */
 export function periodsBetween(from: number, until: number): number {
-  const first = Math.min(31, Math.max(0, (from / PERIOD) | 0));
-  const last = Math.min(31, Math.max(0, (until / PERIOD) | 0));
+  const first = Math.min(31, Math.max(0, (3 * from) >> 14));
+  const last = Math.min(31, Math.max(0, (3 * until) >> 14));
   return (-1 << first) & (-1 >>> (31 - last));
 }
 
