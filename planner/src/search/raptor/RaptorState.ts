@@ -30,6 +30,9 @@ export class RaptorState {
   /** By slot, the first round that followed its continuations. */
   continuedInRound = new Uint8Array();
 
+  /** In this round, riders are of no use whose time plus lower bound is greater. */
+  latestEnd = NEVER;
+
   // Where the current round starts in each of the labels.
   stopRow = 0;
   callRow = 0;
@@ -109,6 +112,7 @@ export class RaptorState {
     for (let at = 0; at < markedStops.length; at++)
       readyTimes.handOn(stopRow + markedStops.items[at]);
 
+    this.latestEnd = NEVER;
     this.arrivals.open(round);
     this.stopRow = this.readyTimes.open(round);
     this.callRow = this.riddenSlots.open(round);

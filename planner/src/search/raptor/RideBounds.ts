@@ -2,7 +2,7 @@ import { getOrCompute } from '../../timetable/lists';
 import { NEVER } from '../clock';
 import { EdgeCollector, listOfEachRow, type Edges } from '../lists';
 import type { RaptorRequest, Via } from '../request';
-import type { CallIndex, InSeatTransfers, Schedule } from '../schedule/schedule';
+import { callsAt, type CallIndex, type InSeatTransfers, type Schedule } from '../schedule/schedule';
 import type { StopLink } from '../TransferTimes';
 import { IntList } from './IntList';
 
@@ -55,13 +55,10 @@ export class RideBounds {
       });
     }
 
-    const {
-      callsAtStop: { first, rows },
-      laneOfCall,
-    } = network.schedule;
-    const calls = via.stops
-      .flatMap(stop => [...rows.subarray(first[stop], first[stop + 1])])
-      .flatMap(call => (laneOfCall[call - 1] === laneOfCall[call] ? [call - 1, call] : [call]));
+    const { laneOfCall } = network.schedule;
+    const calls = callsAt(network.schedule, via.stops).flatMap(call =>
+      laneOfCall[call - 1] === laneOfCall[call] ? [call - 1, call] : [call],
+    );
     this.spread(network, rides => {
       for (const call of calls)
         if (past.fromCall[call] === rides) this.rideBack(network, call, rides);

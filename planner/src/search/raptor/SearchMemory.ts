@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { StopIndex } from '../../timetable/layout';
 import { FORWARD, NEVER, opposite } from '../clock';
 import { orient, type RaptorRequest, type Via } from '../request';
-import type { Schedule } from '../schedule/schedule';
+import { callsAt, type Schedule } from '../schedule/schedule';
 import type { StopLink } from '../TransferTimes';
 import { LowerBoundSearch } from './LowerBoundSearch';
 import { PathTree } from './PathTree';
@@ -53,6 +53,7 @@ export class SearchMemory {
       accesses: accessesOf(request, states[0], finalState),
       egresses: [...request.egress, ...egressesOverVia(request)],
       fromVia: via?.kind === 'point' ? via.outbound : [],
+      viaCalls: via?.kind === 'stops' ? callsAt(schedule, via.stops) : [],
       maxRides,
       avoid,
       firstPickup: direction === FORWARD ? pickup : -NEVER,

@@ -73,7 +73,7 @@ function firstSlotUpTo(
 function markCalls(search: Search, state: RaptorState, mostRides: number): number {
   const { schedule, markedCalls, latestEnds, round } = search;
   const { first, call: calls, periods } = schedule.boardings;
-  const { markedStops, formerReadyTimes, lowerBounds } = state;
+  const { markedStops, formerReadyTimes, lowerBounds, latestEnd } = state;
   const { fromStop } = state.fewestRides;
   const readyTimes = state.readyTimes.values;
   const readyRow = state.stopRow - schedule.stopCount;
@@ -85,7 +85,8 @@ function markCalls(search: Search, state: RaptorState, mostRides: number): numbe
     if (fromStop[stop] > mostRides) continue;
 
     const ready = readyTimes[readyRow + stop];
-    const lastUseful = latestEnds[round - 1 + fromStop[stop]] - lowerBounds[stop];
+    const lastUseful =
+      Math.min(latestEnd, latestEnds[round - 1 + fromStop[stop]]) - lowerBounds[stop];
     if (ready > lastUseful) continue;
 
     const useful = periodsBetween(ready, Math.min(formerReadyTimes[stop], lastUseful));
@@ -109,7 +110,7 @@ function boardMarkedCalls(
   const { lanes, laneOfCall, timings } = schedule;
   const { stop: stops, boardBarriers } = schedule.calls;
   const { start: starts, row: rows } = schedule.slots;
-  const { rides, callRow, lowerBounds, markedAfter } = state;
+  const { rides, callRow, lowerBounds, markedAfter, latestEnd } = state;
   const { fromCall } = state.fewestRides;
   const readyTimes = state.readyTimes.values;
   const readyRow = state.stopRow - schedule.stopCount;
@@ -144,7 +145,8 @@ function boardMarkedCalls(
     if (starts[bestSlot - 1] + timings[rows[bestSlot - 1] + departure] < ready) continue;
     if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;
 
-    const lastUseful = latestEnds[round - 1 + fromCall[call]] - lowerBounds[stop];
+    const lastUseful =
+      Math.min(latestEnd, latestEnds[round - 1 + fromCall[call]]) - lowerBounds[stop];
     if (ready > lastUseful) continue;
 
     const slot = firstCatchable(

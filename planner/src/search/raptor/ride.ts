@@ -53,7 +53,10 @@ function ride(
   const { timings } = schedule;
   const { stop: stops, alightBarriers } = schedule.calls;
   const { next, arrivals, riddenSlots, reachedStops, lowerBounds, stopRow, callRow } = state;
-  const latestEnd = search.latestEnds[search.round - 1 + state.fewestRides.fromCall[from]];
+  const latestEnd = Math.min(
+    state.latestEnd,
+    search.latestEnds[search.round - 1 + state.fewestRides.fromCall[from]],
+  );
   if (next !== null && state.isVia[stops[from]])
     return ride(search, next, step, from, lastCallOf(schedule, from));
 

@@ -12,6 +12,7 @@ import { ORIGIN, StepKind } from './PathTree';
 import { rideVehicles } from './ride';
 import type { Access, Search } from './search';
 import { enterFromStreet, relaxTransfers } from './transfer';
+import { pruneBeforeVia } from './viaPruning';
 
 /** RAPTOR from one start time. Returns what beats later starts. */
 export function searchFromStops(
@@ -59,6 +60,7 @@ function runRounds(search: Search): RaptorPath[] {
       ];
     }
 
+    pruneBeforeVia(search);
     takeRides(search, false);
 
     for (const state of states) {

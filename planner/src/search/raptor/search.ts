@@ -1,5 +1,5 @@
 import type { Span } from '../request';
-import type { Schedule } from '../schedule/schedule';
+import type { CallIndex, Schedule } from '../schedule/schedule';
 import type { StopLink, TransferTable, TransferTimes } from '../TransferTimes';
 import type { PathTree } from './PathTree';
 import type { RaptorState } from './RaptorState';
@@ -24,6 +24,8 @@ export interface Search {
   egresses: readonly StopLink[];
   /** The ways from the via point back to stops. */
   fromVia: readonly StopLink[];
+  /** The calls at the via's stops. */
+  viaCalls: readonly CallIndex[];
   maxRides: number;
   avoid: number;
   /** Taxi-bus pickups lie between these. Only one of the two binds, by the direction. */

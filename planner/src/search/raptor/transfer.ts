@@ -23,7 +23,7 @@ export function relaxTransfers(search: Search, state: RaptorState): void {
   const { alightings, stopRow, lowerBounds } = state;
   const readyTimes = state.readyTimes.values;
   const { fromStop } = state.fewestRides;
-  const latestEnd = latestEnds[round + 1];
+  const latestEnd = Math.min(state.latestEnd, latestEnds[round + 1]);
 
   for (let at = 0; at < alightings.length; at++) {
     const step = alightings.items[at];
@@ -41,7 +41,10 @@ export function relaxTransfers(search: Search, state: RaptorState): void {
       const next = to[edge];
       const ready = time + seconds[edge];
       const former = readyTimes[stopRow + next];
-      if (ready >= former || ready + lowerBounds[next] > latestEnds[round + fromStop[next]]) continue;
+      if (ready >= former) continue;
+
+      const soonestEnd = ready + lowerBounds[next];
+      if (soonestEnd > latestEnd || soonestEnd > latestEnds[round + fromStop[next]]) continue;
 
       readyTimes[stopRow + next] = ready;
       state.mark(next, step, former);

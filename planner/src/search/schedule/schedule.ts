@@ -117,6 +117,13 @@ export function firstSlotFrom(
   return low;
 }
 
+export function callsAt(
+  { callsAtStop: { first, rows } }: Schedule,
+  stops: readonly StopIndex[],
+): CallIndex[] {
+  return stops.flatMap(stop => [...rows.subarray(first[stop], first[stop + 1])]);
+}
+
 export function vehicleAt({ calls, lanes, laneOfCall }: Schedule, call: CallIndex): TransferSide {
   const lane = laneOfCall[call];
   return { stop: calls.stop[call], line: lanes.line[lane], trip: lanes.trip[lane] };
