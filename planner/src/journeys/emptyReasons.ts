@@ -63,9 +63,11 @@ export function isInTimetable(
   { overnight }: { overnight: boolean },
 ): boolean {
   const { firstDay, dayCount, latestTime } = calendar;
-  const midnight = fromZonedTime(dateOfDay(firstDay), timeZone).getTime() / 1000;
+  const hasBegun =
+    time >= serviceDayStart(timeZone, firstDay + 1) ||
+    time >= fromZonedTime(dateOfDay(firstDay), timeZone).getTime() / 1000;
   const extraSeconds = overnight ? Math.max(0, latestTime - DAY_SECONDS) : 0;
-  return time >= midnight && time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds;
+  return hasBegun && time <= serviceDayStart(timeZone, firstDay + dayCount) + extraSeconds;
 }
 
 /** Why a first page is empty. Something is blamed only if a search without it finds a journey. */

@@ -13,6 +13,9 @@ export const EARLY_START = 30 * MINUTE;
 /** An hourly night bus leaves no such gap. */
 const NIGHT_GAP = 2 * HOUR;
 
+/** Whether a journey that gets through leaves between two times. */
+type IsFollowed = (start: number, morning: number) => boolean;
+
 export function departureOf({ departAt }: Journey): number {
   return floorMinute(Date.parse(departAt) / 1000);
 }
@@ -29,6 +32,7 @@ export function withLastTonight(
   journey: Journey,
   { rides }: Rides,
   page: readonly Journey[] = [],
+  afterPage?: IsFollowed,
 ): Journey {
   if (!getsThrough(journey)) return journey;
 
@@ -37,16 +41,12 @@ export function withLastTonight(
   const next = page.find(other => departureOf(other) > leaves && getsThrough(other));
   const isFollowed = next
     ? departureOf(next) < morning
-    : repeats(context, rides, morning - leaves) || leavesBetween(context, request, leaves, morning);
+    : repeats(context, rides, morning - leaves) ||
+      (afterPage ?? searchAfter(context, request, leaves))(leaves, morning);
   return isFollowed ? journey : { ...journey, lastTonight: true };
 }
 
-function leavesBetween(
-  context: PlanningContext,
-  request: JourneyRequest,
-  start: number,
-  morning: number,
-): boolean {
+function searchAfter(context: PlanningContext, request: JourneyRequest, start: number): IsFollowed {
   const limits = { start, end: Infinity };
   const chooser = new JourneyChooser(context, request, {
     direction: FORWARD,
@@ -54,10 +54,28 @@ function leavesBetween(
     all: false,
     wanted: 1,
   });
+  return lookAhead(chooser, chooser.withinLimits(cursorAtStart(start + MINUTE, 1)));
+}
 
-  for (const next of chooser.withinLimits(cursorAtStart(start + MINUTE, 1))) {
+/** It looks once, so it is for journeys that all leave at the same time. */
+export function lookAhead(chooser: JourneyChooser, journeys: Iterable<Candidate>): IsFollowed {
+  let isFollowed: boolean | undefined;
+  return (start, morning) => (isFollowed ??= leavesBetween(chooser, journeys, start, morning));
+}
+
+function leavesBetween(
+  chooser: JourneyChooser,
+  journeys: Iterable<Candidate>,
+  start: number,
+  morning: number,
+): boolean {
+  for (const next of journeys) {
     if (next.start >= morning) break;
-    if (getsThrough(transitJourney(context, chooser, next, 'summary'))) return true;
+    if (
+      next.start > start &&
+      getsThrough(transitJourney(chooser.context, chooser, next, 'summary'))
+    )
+      return true;
   }
   return false;
 }

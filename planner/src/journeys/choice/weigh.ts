@@ -23,7 +23,7 @@ export function weigh(
   path: RaptorPath,
 ): Candidate {
   const { preferences } = ends.request;
-  const { rides, ridesBeforeVia } = path;
+  const { rides, ridesBeforeVia, transfers } = path;
   const boardings = rides.map(ride => boardingCall(context, ride));
   const alightings = rides.map(ride => alightingCall(context, ride));
 
@@ -59,7 +59,9 @@ export function weigh(
   const isForward = direction === FORWARD;
 
   return {
-    ...path,
+    rides,
+    ridesBeforeVia,
+    transfers,
     barriers: path.barriers & barriers,
     start: isForward ? departure : -arrival,
     end: isForward ? arrival : -departure,

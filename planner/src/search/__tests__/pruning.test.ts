@@ -33,3 +33,17 @@ test("one rider's bounds do not hide what the next may take", () => {
   expect(today('A', 'Z', '07:55', { maxTransfers: 0 })).toEqual(['A 08:00 bus Z 09:00']);
   expect(today('A', 'Z', '07:55')).toContain('A 08:00 feeder B 08:05, B 08:10 train Z 08:20');
 });
+
+test('a late rider still counts at a via where nobody can get on the run', () => {
+  const { today } = town(
+    'early: A 08:00, V 08:05',
+    'slow: V 08:10, Z 10:00',
+    'feeder: A 08:00, B 08:10',
+    'link: B 08:15, C 08:20',
+    'express: C 08:30, V 08:40 pickup_type=1, Z 08:50',
+  );
+
+  expect(today('A', 'Z', '07:55', { via: 'V' })).toContain(
+    'A 08:00 feeder B 08:10, B 08:15 link C 08:20, C 08:30 express Z 08:50',
+  );
+});

@@ -104,6 +104,7 @@ function ride(
 /** Carries a rider at the end of a lane on into the runs that its vehicles continue as. */
 function staySeated(search: Search, state: RaptorState, step: StepIndex): void {
   const { schedule, tree } = search;
+  if (schedule.inSeat.slot.length === 0) return;
   if (tree.kind(step) === StepKind.stayedSeated) return followVehicle(search, state, step);
 
   const { firstOfSlot } = schedule.inSeat;

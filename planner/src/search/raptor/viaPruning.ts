@@ -12,6 +12,9 @@ import {
 import type { RaptorState } from './RaptorState';
 import type { Search } from './search';
 
+/** With fewer riders, looking at the via's calls costs more than it saves. */
+const CALLS_PER_RIDER = 8;
+
 /**
  * Target pruning for a via stop. A rider before it is of use only by coming in time for a run on
  * which nobody has left it yet, or by getting off there sooner than anybody has.
@@ -19,7 +22,7 @@ import type { Search } from './search';
 export function pruneBeforeVia(search: Search): void {
   const [before] = search.states;
   const { length } = search.viaCalls;
-  const isWorthIt = length > 0 && length <= before.markedStops.length;
+  const isWorthIt = length > 0 && length <= CALLS_PER_RIDER * before.markedStops.length;
   if (before.next && isWorthIt) before.latestEnd = latestEndOverVia(search, before.next);
 }
 
