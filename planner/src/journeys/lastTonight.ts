@@ -2,6 +2,7 @@ import { changesOf, spareSeconds, type Journey } from '@halto/contract';
 import { floorMinute, FORWARD, HOUR, MINUTE, type Ride, type Rides } from '../search';
 import { runsOnDay } from '../timetable/layout';
 import { JourneyChooser } from './choice/JourneyChooser';
+import type { Candidate } from './choice/rule';
 import { endOfNight } from './endOfNight';
 import { cursorAtStart } from './ids/cursors';
 import { transitJourney } from './legs/journeys';

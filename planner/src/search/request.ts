@@ -24,6 +24,7 @@ export interface RaptorRequest {
   access: readonly StopLink[];
   egress: readonly StopLink[];
   via: Via | null;
+  /** At most 29, since labels keep their round in five bits. */
   maxTransfers: number;
   /** The Barrier bits that stop this rider. */
   avoid: number;

@@ -83,6 +83,18 @@ describe('the last journey tonight', () => {
     expect(read(page('A', 'B', '00:30').journeys[0].id).lastTonight).toBe(true);
   });
 
+  test('is neither of two that leave together at the end of a page, if another line follows', () => {
+    const { page } = town(
+      'slow: A 06:00, B 06:40',
+      'frequencies trip_id=slow start_time=06:00:00 end_time=10:30:00 headway_secs=3600',
+      'out: A 10:00, C 10:10',
+      'on: C 10:15, B 10:25',
+      'other: A 12:00, D 12:10, B 12:40',
+    );
+
+    expect(departures(page('A', 'B', '06:00')).slice(-2)).toEqual(['10:00', '10:00']);
+  });
+
   test('is the one before, if the last is cancelled', () => {
     const { page } = town(
       'one route_id=N: A 17:00, B 17:20',

@@ -4,7 +4,7 @@ import type { CallIndex, Schedule } from '../schedule/schedule';
 import { IntList } from './IntList';
 import type { StepIndex } from './PathTree';
 import { RideBounds } from './RideBounds';
-import { RoundLabels } from './RoundLabels';
+import { Labels } from './Labels';
 
 const NO_ROUND = 0xff;
 
@@ -20,23 +20,18 @@ export class RaptorState {
 
   // These outlast one start of a range: what a later start reached, an earlier one need not.
   /** By stop, arrivals by vehicle. Riders may walk on from these, unlike from `readyTimes`. */
-  readonly arrivals = new RoundLabels();
+  readonly arrivals = new Labels();
   /** By stop, when a rider can get on, with any transfer done. */
-  readonly readyTimes = new RoundLabels();
+  readonly readyTimes = new Labels();
   /** By call, the first slot on which a rider has left it. */
-  readonly riddenSlots = new RoundLabels();
+  readonly riddenSlots = new Labels();
   /** By lane, the first slot into which a rider stayed seated. */
-  readonly seatedSlots = new RoundLabels();
+  readonly seatedSlots = new Labels();
   /** By slot, the first round that followed its continuations. */
   continuedInRound = new Uint8Array();
 
   /** In this round, riders are of no use whose time plus lower bound is greater. */
   latestEnd = NEVER;
-
-  // Where the current round starts in each of the labels.
-  stopRow = 0;
-  callRow = 0;
-  laneRow = 0;
 
   // What one phase of a round hands to the next, which empties it again.
   readonly markedStops = new IntList();
@@ -77,11 +72,11 @@ export class RaptorState {
     this.lowerBounds.fill(NEVER);
   }
 
-  clearLabels({ stopCount, lanes, calls, slots }: Schedule, lastRound: number): void {
-    this.arrivals.reset(stopCount, lastRound);
-    this.readyTimes.reset(stopCount, lastRound);
-    this.riddenSlots.reset(calls.stop.length, lastRound);
-    this.seatedSlots.reset(lanes.line.length, lastRound);
+  clearLabels({ stopCount, lanes, calls, slots }: Schedule): void {
+    this.arrivals.reset(stopCount);
+    this.readyTimes.reset(stopCount);
+    this.riddenSlots.reset(calls.stop.length);
+    this.seatedSlots.reset(lanes.line.length);
 
     if (this.continuedInRound.length < slots.run.length)
       this.continuedInRound = new Uint8Array(slots.run.length);
@@ -105,18 +100,6 @@ export class RaptorState {
     const { markedStops, markedAfter } = this;
     for (let at = 0; at < markedStops.length; at++) markedAfter[markedStops.items[at]] = NONE;
     markedStops.length = 0;
-  }
-
-  openRound(round: number): void {
-    const { markedStops, readyTimes, stopRow } = this;
-    for (let at = 0; at < markedStops.length; at++)
-      readyTimes.handOn(stopRow + markedStops.items[at]);
-
-    this.latestEnd = NEVER;
-    this.arrivals.open(round);
-    this.stopRow = this.readyTimes.open(round);
-    this.callRow = this.riddenSlots.open(round);
-    this.laneRow = this.seatedSlots.open(round);
   }
 
   hasRiders(): boolean {

@@ -73,10 +73,8 @@ function firstSlotUpTo(
 function markCalls(search: Search, state: RaptorState, mostRides: number): number {
   const { schedule, markedCalls, latestEnds, round } = search;
   const { first, call: calls, periods } = schedule.boardings;
-  const { markedStops, formerReadyTimes, lowerBounds, latestEnd } = state;
+  const { markedStops, readyTimes, formerReadyTimes, lowerBounds, latestEnd } = state;
   const { fromStop } = state.fewestRides;
-  const readyTimes = state.readyTimes.values;
-  const readyRow = state.stopRow - schedule.stopCount;
   const marked = markedCalls.items;
   let count = 0;
 
@@ -84,7 +82,7 @@ function markCalls(search: Search, state: RaptorState, mostRides: number): numbe
     const stop = markedStops.items[at];
     if (fromStop[stop] > mostRides) continue;
 
-    const ready = readyTimes[readyRow + stop];
+    const ready = readyTimes.get(stop, round);
     const lastUseful =
       Math.min(latestEnd, latestEnds[round - 1 + fromStop[stop]]) - lowerBounds[stop];
     if (ready > lastUseful) continue;
@@ -110,11 +108,8 @@ function boardMarkedCalls(
   const { lanes, laneOfCall, timings } = schedule;
   const { stop: stops, boardBarriers } = schedule.calls;
   const { start: starts, row: rows } = schedule.slots;
-  const { rides, callRow, lowerBounds, markedAfter, latestEnd } = state;
+  const { rides, readyTimes, riddenSlots, lowerBounds, markedAfter, latestEnd } = state;
   const { fromCall } = state.fewestRides;
-  const readyTimes = state.readyTimes.values;
-  const readyRow = state.stopRow - schedule.stopCount;
-  const riddenSlots = state.riddenSlots.values;
   const avoid = search.avoid | Barrier.constrained;
 
   let lastCall = -1;
@@ -136,11 +131,11 @@ function boardMarkedCalls(
       isRiding = false;
     }
 
-    bestSlot = Math.min(bestSlot, riddenSlots[callRow + call]);
+    bestSlot = Math.min(bestSlot, riddenSlots.get(call, round));
     if (bestSlot === firstSlot) continue;
 
     const stop = stops[call];
-    const ready = readyTimes[readyRow + stop];
+    const ready = readyTimes.get(stop, round);
     const departure = 2 * call + 1;
     if (starts[bestSlot - 1] + timings[rows[bestSlot - 1] + departure] < ready) continue;
     if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;

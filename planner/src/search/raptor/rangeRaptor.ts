@@ -78,7 +78,7 @@ function searchAfresh(search: Search, start: number, maxRides: number): RaptorPa
 
 function clear(search: Search, maxRides: number): void {
   search.maxRides = maxRides;
-  for (const state of search.states) state.clearLabels(search.schedule, maxRides);
+  for (const state of search.states) state.clearLabels(search.schedule);
   const penalty = search.egresses.reduce((most, link) => Math.max(most, link.penalty ?? 0), 0);
   search.latestEnds
     .fill(Math.min(NEVER - 1, search.limits.end + penalty))

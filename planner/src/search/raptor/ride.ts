@@ -14,7 +14,7 @@ import type { Search } from './search';
 /** Rides every vehicle that was boarded, and lists the steps off them that beat all before. */
 export function rideVehicles(search: Search, state: RaptorState): void {
   const { tree } = search;
-  const { rides, reachedStops, reachedAfter, reachedAtCall, alightings, arrivals, stopRow } = state;
+  const { rides, reachedStops, reachedAfter, reachedAtCall, alightings, arrivals } = state;
 
   // Staying seated adds rides while this runs.
   for (let at = 0; at < rides.length; at += 2) {
@@ -28,8 +28,7 @@ export function rideVehicles(search: Search, state: RaptorState): void {
   for (let at = 0; at < reachedStops.length; at++) {
     const stop = reachedStops.items[at];
     const step = reachedAfter[stop];
-    const time = arrivals.values[stopRow + stop];
-    arrivals.handOn(stopRow + stop);
+    const time = arrivals.get(stop, search.round);
     alightings.items[alightings.length++] = tree.addReserved(
       StepKind.alighted,
       step,
@@ -49,56 +48,47 @@ function ride(
   from: CallIndex,
   until: CallIndex,
 ): void {
-  const { schedule, tree, avoid } = search;
+  const { schedule, tree, avoid, round } = search;
   const { timings } = schedule;
   const { stop: stops, alightBarriers } = schedule.calls;
-  const { next, arrivals, riddenSlots, reachedStops, lowerBounds, stopRow, callRow } = state;
+  const { next, arrivals, riddenSlots, reachedStops, lowerBounds } = state;
   const latestEnd = Math.min(
     state.latestEnd,
-    search.latestEnds[search.round - 1 + state.fewestRides.fromCall[from]],
+    search.latestEnds[round - 1 + state.fewestRides.fromCall[from]],
   );
   if (next !== null && state.isVia[stops[from]])
     return ride(search, next, step, from, lastCallOf(schedule, from));
 
-  const ridden = riddenSlots.values;
-  const earliest = arrivals.values;
   const slot = tree.slot(step);
   const start = schedule.slots.start[slot];
   const row = schedule.slots.row[slot];
   // Only a rider who waited at a stop could have taken the lane's later runs as well.
   const waited = tree.kind(step) === StepKind.boarded;
 
-  let call = from;
-  let isTooLate = false;
-  let isAtVia = false;
+  for (let call = from + 1; call <= until; call++) {
+    if (riddenSlots.get(call - 1, round) <= slot) return;
+    if (waited) riddenSlots.set(call - 1, round, slot);
 
-  while (call < until && ridden[callRow + call] > slot) {
-    if (waited) ridden[callRow + call] = slot;
-
-    const stop = stops[++call];
+    const stop = stops[call];
     const time = start + timings[row + 2 * call];
-    isTooLate = time + lowerBounds[stop] > latestEnd;
-    isAtVia = next !== null && state.isVia[stop] === 1;
-    if (isTooLate || isAtVia) break;
+    if (time + lowerBounds[stop] > latestEnd) return;
+    if (next !== null && state.isVia[stop])
+      return ride(search, next, step, call - 1, lastCallOf(schedule, call));
 
     const barriers = alightBarriers[call];
     if (barriers & avoid || (barriers & Barrier.taxibus && time > search.lastPickup)) continue;
 
     if (barriers & Barrier.constrained) {
       state.alightings.push(tree.add(StepKind.alighted, step, slot, call, time));
-    } else if (time < earliest[stopRow + stop]) {
-      earliest[stopRow + stop] = time;
+    } else if (time < arrivals.get(stop, round)) {
+      arrivals.set(stop, round, time);
       if (state.reachedAfter[stop] === NONE) reachedStops.items[reachedStops.length++] = stop;
       state.reachedAfter[stop] = step;
       state.reachedAtCall[stop] = call;
     }
   }
 
-  for (let left = from; left < call; left++) riddenSlots.handOn(callRow + left);
-
-  if (isTooLate) return;
-  if (next !== null && isAtVia) ride(search, next, step, call - 1, lastCallOf(schedule, call));
-  else if (call === until && call === lastCallOf(schedule, call)) staySeated(search, state, step);
+  if (until === lastCallOf(schedule, from)) staySeated(search, state, step);
 }
 
 /** Carries a rider at the end of a lane on into the runs that its vehicles continue as. */
@@ -141,11 +131,9 @@ function followVehicle(search: Search, state: RaptorState, step: StepIndex): voi
     if (!canStaySeated(search, from, lastCall, transfer)) continue;
 
     // A run behind one already ridden reaches no stop sooner, but may continue differently.
-    const { seatedSlots, laneRow } = state;
-    const firstSeated = seatedSlots.values[laneRow + lane];
-    const isBehind = state.next === null && firstSeated <= slot;
-    seatedSlots.values[laneRow + lane] = Math.min(firstSeated, slot);
-    seatedSlots.handOn(laneRow + lane);
+    const isFirst = slot < state.seatedSlots.get(lane, round);
+    const isBehind = state.next === null && !isFirst;
+    if (isFirst) state.seatedSlots.set(lane, round, slot);
 
     const seated = tree.add(StepKind.stayedSeated, step, slot, firstCall);
     if (isBehind) {

@@ -78,7 +78,7 @@ function takeRides(search: Search, lastRides: boolean): void {
 
 function openRound(search: Search, round: number): void {
   search.round = round;
-  for (const state of search.states) state.openRound(round);
+  for (const state of search.states) state.latestEnd = NEVER;
 }
 
 /** The round's earliest end, if that is worth showing. Of equal ones, the least walk wins. */

@@ -20,8 +20,7 @@ import type { Search } from './search';
 export function relaxTransfers(search: Search, state: RaptorState): void {
   const { schedule, tree, transferTable, latestEnds, round } = search;
   const { first, to, seconds } = transferTable.usual;
-  const { alightings, stopRow, lowerBounds } = state;
-  const readyTimes = state.readyTimes.values;
+  const { alightings, readyTimes, lowerBounds } = state;
   const { fromStop } = state.fewestRides;
   const latestEnd = Math.min(state.latestEnd, latestEnds[round + 1]);
 
@@ -40,13 +39,13 @@ export function relaxTransfers(search: Search, state: RaptorState): void {
     for (let edge = first[stop], end = first[stop + 1]; edge < end; edge++) {
       const next = to[edge];
       const ready = time + seconds[edge];
-      const former = readyTimes[stopRow + next];
+      const former = readyTimes.get(next, round);
       if (ready >= former) continue;
 
       const soonestEnd = ready + lowerBounds[next];
       if (soonestEnd > latestEnd || soonestEnd > latestEnds[round + fromStop[next]]) continue;
 
-      readyTimes[stopRow + next] = ready;
+      readyTimes.set(next, round, ready);
       state.mark(next, step, former);
     }
   }
@@ -99,7 +98,7 @@ function markStop(
   stop: StopIndex,
   ready: number,
 ): void {
-  const former = state.readyTimes.values[state.stopRow + stop];
+  const former = state.readyTimes.get(stop, search.round);
   if (ready >= former) return;
   if (
     ready + state.lowerBounds[stop] >
@@ -107,7 +106,7 @@ function markStop(
   )
     return;
 
-  state.readyTimes.values[state.stopRow + stop] = ready;
+  state.readyTimes.set(stop, search.round, ready);
   state.mark(stop, after, former);
 }
 
@@ -127,13 +126,8 @@ function relaxConstrainedTransfers(
     boardConstrainedCalls(search, state, alighting, stop, time, vehicle);
     if (!isConstrained) continue;
 
-    markStop(
-      search,
-      state,
-      alighting,
-      stop,
-      time + transferSeconds(search, vehicle, anyVehicleAt(stop)),
-    );
+    const seconds = transferSeconds(search, vehicle, anyVehicleAt(stop));
+    if (seconds < NEVER) markStop(search, state, alighting, stop, time + seconds);
   }
 }
 
@@ -175,7 +169,7 @@ function boardConstrainedCalls(
 function canImprove(search: Search, state: RaptorState, slot: SlotIndex, call: CallIndex): boolean {
   const { schedule, latestEnds, round } = search;
   const endSlot = schedule.lanes.firstSlot[schedule.laneOfCall[call] + 1];
-  if (slot >= Math.min(endSlot, state.riddenSlots.values[state.callRow + call])) return false;
+  if (slot >= Math.min(endSlot, state.riddenSlots.get(call, round))) return false;
 
   const secondsLeft = state.lowerBounds[schedule.calls.stop[call]];
   return departureAt(schedule, slot, call) + secondsLeft <= latestEnds[round + 1];

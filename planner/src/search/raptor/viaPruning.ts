@@ -29,7 +29,7 @@ export function pruneBeforeVia(search: Search): void {
 function latestEndOverVia(search: Search, past: RaptorState): number {
   const { schedule, latestEnds, round, viaCalls } = search;
   const { calls, laneOfCall } = schedule;
-  const ridden = past.riddenSlots.values;
+  const { riddenSlots, arrivals } = past;
   let latest = -NEVER;
 
   for (const call of viaCalls) {
@@ -37,12 +37,12 @@ function latestEndOverVia(search: Search, past: RaptorState): number {
     const secondsLeft = past.lowerBounds[stop];
     const tooLate = latestEnds[round] - secondsLeft + 1;
     const isConstrained = calls.alightBarriers[call] & Barrier.constrained;
-    const reached = isConstrained ? NEVER : past.arrivals.values[past.stopRow + stop];
+    const reached = isConstrained ? NEVER : arrivals.get(stop, round);
 
     const riddenIn =
-      laneOfCall[call - 1] === laneOfCall[call] ? ridden[past.callRow + call - 1] : 0;
+      laneOfCall[call - 1] === laneOfCall[call] ? riddenSlots.get(call - 1, round) : 0;
     const riddenOut =
-      laneOfCall[call + 1] === laneOfCall[call] ? ridden[past.callRow + call] : riddenIn;
+      laneOfCall[call + 1] === laneOfCall[call] ? riddenSlots.get(call, round) : riddenIn;
     const lastChance = Math.max(
       lastDeparture(schedule, call, riddenOut, tooLate),
       lastDeparture(schedule, call, riddenIn, Math.min(reached, tooLate)),
