@@ -16,7 +16,7 @@ import { because, isInTimetable, outsideTimetable, whyNoJourney } from './emptyR
 import { endOfNight } from './endOfNight';
 import { cursorAtStart, decodeCursor, encodeCursor, type Cursor } from './ids/cursors';
 import { timeSchema } from './ids/tokens';
-import { departureOf, EARLY_START, getsThrough, withLastTonight } from './lastTonight';
+import { departureOf, EARLY_START, getsThrough, lookAhead, withLastTonight } from './lastTonight';
 import { directJourney, transitJourney } from './legs/journeys';
 import { shownSeconds } from './legs/streetLegs';
 import { overlookedQuickest } from './overlookedQuickest';
@@ -64,8 +64,9 @@ function occasionOf(context: PlanningContext, query: Partial<PageQuery>): Occasi
 }
 
 function firstPage(chooser: JourneyChooser): JourneyPage {
-  const { limits, all } = chooser.occasion;
-  const chosen = takePage(chooser.withinLimits());
+  const { direction, limits, all } = chooser.occasion;
+  const rest = chooser.withinLimits();
+  const chosen = takePage(rest);
   const working = chosen.filter(journey => !isCancelled(journey));
   const quickest = overlookedQuickest(chooser, working);
   if (quickest) working.push(quickest);
@@ -83,12 +84,14 @@ function firstPage(chooser: JourneyChooser): JourneyPage {
   const otherCards = [walkFirst, stillRunning, quickest].filter(Boolean).length;
   const shown = chosen.slice(0, JOURNEYS_PER_PAGE - otherCards);
   const [before, after] = cursorsAround(chooser, shown);
+  const following = direction === FORWARD && isFull(shown) ? rest : undefined;
   const page = {
     ...pageOf(
       chooser,
       shown.concat(quickest ?? []),
       before,
       hasDeadline || isFull(chosen) ? after : null,
+      following,
     ),
     direct,
     ...(walkFirst && { walkFirst }),
@@ -169,9 +172,11 @@ function furtherPage(chooser: JourneyChooser, cursor: Cursor): JourneyPage {
   return pageOf(chooser, chosen, before, after);
 }
 
-function takePage(journeys: Iterable<Candidate>): Candidate[] {
+/** The rest can still be taken afterwards. */
+function takePage(journeys: Iterator<Candidate>): Candidate[] {
   const page: Candidate[] = [];
-  for (const journey of journeys) if (page.push(journey) === JOURNEYS_PER_PAGE) break;
+  for (let next = journeys.next(); !next.done; next = journeys.next())
+    if (page.push(next.value) === JOURNEYS_PER_PAGE) break;
   return page;
 }
 
@@ -192,6 +197,7 @@ function pageOf(
   chosen: readonly Candidate[],
   before: Cursor | null,
   after: Cursor | null,
+  following?: Iterable<Candidate>,
 ): JourneyPage {
   const { context, request, occasion } = chooser;
   const { direction, limits } = occasion;
@@ -203,8 +209,16 @@ function pageOf(
   const inOrder = described.toSorted(
     (a, b) => a.departAt.localeCompare(b.departAt) || a.arriveAt.localeCompare(b.arriveAt),
   );
+  const afterPage = following && lookAhead(chooser, following);
   const journeys = inOrder.map(journey =>
-    withLastTonight(context, request, journey, chosen[described.indexOf(journey)], inOrder),
+    withLastTonight(
+      context,
+      request,
+      journey,
+      chosen[described.indexOf(journey)],
+      inOrder,
+      afterPage,
+    ),
   );
   return { journeys, direct: [], earlier, later, emptyReason: null };
 }
