@@ -97,7 +97,7 @@ test('staff reject one taxi-bus with a reason, and confirm another', async ({
   await expectAccessible(staff);
   await staff.getByLabel('Reason').fill('All vehicles are taken.');
   await answer('Reject', 'Rejected');
-  await expect(page.getByText('All vehicles are taken.')).toBeVisible();
+  await expect(page.getByText('All vehicles are taken.', { exact: true })).toBeVisible();
 
   await request();
   await answer('Confirm', 'Confirmed');

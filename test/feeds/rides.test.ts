@@ -1,6 +1,7 @@
 import {
   changesOf,
   isRide,
+  LONG_WAIT_SECONDS,
   pointId,
   shownTime,
   spareSeconds,
@@ -65,6 +66,25 @@ function split(prefixedId: string) {
   return { feed, id: rest.join(':') };
 }
 
+function beaten(journeys: Journey[], isAsGood: (a: Journey, b: Journey) => boolean) {
+  return journeys.filter(one => journeys.some(other => other !== one && isAsGood(other, one)));
+}
+
+const isAsQuick = (a: Journey, b: Journey) =>
+  shownTime(a.departAt, 'departure') >= shownTime(b.departAt, 'departure') &&
+  shownTime(a.arriveAt, 'arrival') <= shownTime(b.arriveAt, 'arrival') &&
+  a.transfers <= b.transfers;
+
+const HARDSHIPS: ((journey: Journey) => number)[] = [
+  ({ legs }) => legs.reduce((sum, leg) => sum + (leg.durationSeconds ?? 0), 0),
+  ({ legs }) =>
+    changesOf(legs).reduce(
+      (sum, change) => sum + Math.max(0, spareSeconds(change) - LONG_WAIT_SECONDS),
+      0,
+    ),
+  ({ legs }) => Number(legs.some(leg => leg.longDistance || leg.bookingRequired)),
+];
+
 describe.each(Object.entries(REGION_MORNINGS))('journeys in %s', (name, morning) => {
   const conditions = { now: new Date(morning), live: NO_LIVE_DATA, carStations: [] };
   let planner: JourneyPlanner;
@@ -117,17 +137,18 @@ describe.each(Object.entries(REGION_MORNINGS))('journeys in %s', (name, morning)
     }
   });
 
-  test('none is matched or beaten by another of its page', () => {
-    const isAsGood = (a: Journey, b: Journey) =>
-      shownTime(a.departAt, 'departure') >= shownTime(b.departAt, 'departure') &&
-      shownTime(a.arriveAt, 'arrival') <= shownTime(b.arriveAt, 'arrival') &&
-      a.transfers <= b.transfers;
-
-    for (const { journeys } of pages) {
-      expect(
-        journeys.filter(one => journeys.some(other => other !== one && isAsGood(other, one))),
-      ).toEqual([]);
+  test('by the clock, none is matched or beaten by another of its page', () => {
+    for (const { query } of pages) {
+      const { journeys } = planner.plan({ ...query, all: true }, conditions);
+      expect(beaten(journeys, isAsQuick)).toEqual([]);
     }
+  });
+
+  test('a chosen one that another beats by the clock is gentler, or needs no special ride', () => {
+    const isAsGood = (a: Journey, b: Journey) =>
+      isAsQuick(a, b) && HARDSHIPS.every(measure => measure(a) <= measure(b));
+
+    for (const { journeys } of pages) expect(beaten(journeys, isAsGood)).toEqual([]);
   });
 
   test('the first of each page is rebuilt from its id, with paths', () => {

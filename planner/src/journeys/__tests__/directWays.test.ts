@@ -24,9 +24,11 @@ function request(to: string, preferences: Partial<RoutingPreferences>, via?: str
 }
 
 function ways(to: string, preferences: Partial<RoutingPreferences> = {}, { via = '' } = {}) {
-  return new DirectWays(streets, request(to, preferences, via)).allowed().map(({ legs }) =>
-    legs.map(leg => `${leg.mode} to ${leg.to.name} in ${leg.seconds} s`).join(', '),
-  );
+  return new DirectWays(streets, request(to, preferences, via))
+    .allowed()
+    .map(({ legs }) =>
+      legs.map(leg => `${leg.mode} to ${leg.to.name} in ${leg.seconds} s`).join(', '),
+    );
 }
 
 describe('walking and cycling', () => {
