@@ -18,6 +18,8 @@ export const sightingSchema = z.object({
   stopId: placeIdSchema,
   at: instantSchema,
   leaving: z.boolean().optional(),
+  /** On leaving: how long the phone stood here, if a vehicle had brought it from no stop. */
+  haltedSeconds: z.int().min(0).optional(),
   /** On arriving: how long the phone had no position since it left the last stop. */
   unseenSeconds: z.int().min(0).optional(),
 });

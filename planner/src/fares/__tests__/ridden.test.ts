@@ -7,8 +7,11 @@ const tariff = tariffSchema.parse({ currency: 'EUR', zones: ['1', '2', '3'] });
 const timetable = timetableOf(
   'bus: A 08:00, B 08:05, C 08:10, D 08:15, Far 08:20',
   'other: Side 06:00, A 06:05',
+  'town: A 12:00, P 12:02, Q 12:04, R 12:06, S 12:08, T 12:10, U 12:12, V 12:14, W 12:16, C 12:18, D 12:20',
+  'feeder: P 12:03, C 12:06',
   'ice: A 10:00, D 10:06',
   'route ice route_type=101',
+  ...[...'PQRSTUVW'].map(stop => `stop ${stop} zone_id=1`),
   ...Object.entries({ A: 1, B: 1, C: 2, D: 3, Far: 9, Side: 3 }).map(
     ([stop, zone]) => `stop ${stop} zone_id=${zone}`,
   ),
@@ -20,7 +23,10 @@ function halt(text: string) {
   return { ...timetable.stops[stopIndexOf(timetable, stopId)], stopId, time: timeAt(clock) };
 }
 
-/** Hops read `A 08:00 > B 08:05`, with `~` for the arrow where the phone had no position. */
+/**
+ * Hops read `A 08:00 > B 08:05`, with `~` for the arrow where the phone had no position. In
+ * `A 08:00 40`, a vehicle from no stop had brought it 40 s before.
+ */
 function explain(way: string, ...liveNews) {
   const network = {
     timetable,
@@ -34,6 +40,7 @@ function explain(way: string, ...liveNews) {
     const [from, to] = text.split(/ [>~] /).map(halt);
     const hop: Hop = {
       from,
+      haltedSeconds: Number(text.split(' ')[2]) || undefined,
       to: to ?? null,
       unseenSeconds: text.includes('~') ? to.time - from.time : 0,
       fits: [],
@@ -70,6 +77,21 @@ describe('without live times', () => {
     ['a vehicle ahead of the run', 'A 07:56 > B 08:01, B 08:01 > C 08:06', []],
     ['a car that halts nowhere between', 'A 08:00 > D 08:15', []],
     ['a car that drives on after one red light', 'A 08:00 > B 08:05, B 08:06', []],
+    ['a car from home that meets a red light at a stop', 'A 08:00 40 > B 08:05', []],
+    ['a ride after being dropped at the stop', 'A 08:00 300 > B 08:05', ['B 1']],
+    ['a lift with a red light at one stop in three', 'A 12:00 > R 12:06, R 12:06 > S 12:08', []],
+    [
+      'a slow lift long after the run',
+      'A 12:09 > Q 12:13, Q 12:13 > S 12:17, S 12:17 > T 12:19',
+      [],
+    ],
+    ['a lift that fits two runs for a hop each', 'A 12:00 > P 12:02, P 12:03 > C 12:06', []],
+    ['a change between two short rides', 'A 12:00 > P 12:02, P 12:05 > C 12:08', ['P 1', 'C 12']],
+    [
+      'a lift that follows the bus just left',
+      'A 12:00 > P 12:02, P 12:02 > Q 12:04, Q 12:04 > R 12:06, R 12:06 > S 12:08, S 12:08 > C 12:18, C 12:18 > D 12:20',
+      ['S 1'],
+    ],
     ['an unseen way that no run makes', 'A 09:00 ~ D 09:20', ['doubt']],
   ])('%s', (_, way, rides) => {
     expect(explain(way)).toEqual(rides);

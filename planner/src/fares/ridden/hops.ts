@@ -13,6 +13,8 @@ export interface Halt extends Point {
  */
 export interface Hop {
   from: Halt;
+  /** How long the phone stood at `from`, if a vehicle had brought it there from no stop. */
+  haltedSeconds?: number;
   /** Null while the vehicle has reached no other stop, as a car may never do. */
   to: Halt | null;
   /**
@@ -53,6 +55,11 @@ const LONGEST_RED_LIGHT_SECONDS = 120;
 /** Whether the phone left again so soon that the rider may never have got off. */
 export function wentStraightOn({ to }: Hop, onward: Hop): boolean {
   return to === null || onward.from.time - to.time <= LONGEST_RED_LIGHT_SECONDS;
+}
+
+/** Whether a drive that began at no stop may only have paused where this hop begins. */
+export function beganMidway({ haltedSeconds = Infinity }: Hop): boolean {
+  return haltedSeconds <= LONGEST_RED_LIGHT_SECONDS;
 }
 
 export function gapBetween(a: Range, b: Range): number {

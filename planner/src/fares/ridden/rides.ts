@@ -1,5 +1,6 @@
 import { metresBetween } from '@halto/contract';
 import {
+  beganMidway,
   gapBetween,
   LATENESS,
   latenessOf,
@@ -20,12 +21,12 @@ const EVIDENCE = {
   forOpenEnd: 3,
   forUntimedEnd: 2,
 };
-/** Seconds of lateness that are believed for each hop after the first. */
-const LATENESS_PER_HOP = 7 * 60;
+/** Seconds of lateness that are believed for each halt on the way that no doubt cancels. */
+const LATENESS_PER_HALT = 7 * 60;
 /** No car keeps a run's times at so many stops, however many others the run passes. */
 const HALTS_BEYOND_CHANCE = 5;
 /** With more, the rider may have changed to a car that went the same way. */
-const LAST_HOP = { doubts: 3, secondsLost: 120 };
+const AT_THE_END = { lingeringDoubts: 2, secondsLost: 120 };
 
 const CHANGE = { metres: 1000, metresPerSecond: 2, blurMetres: 200 };
 
@@ -38,6 +39,8 @@ interface Chain {
   next: number;
   halts: number;
   doubts: number;
+  /** Those that no halt has cancelled since. */
+  lingeringDoubts: number;
   evidence: number;
   lateness: number;
 }
@@ -84,6 +87,7 @@ function chainsByLastHop(hops: readonly Hop[]): Chain[][] {
         next: index + 1,
         halts: (before?.halts ?? 0) + 1,
         doubts: (before?.doubts ?? 0) + fit.doubts,
+        lingeringDoubts: Math.max(0, (before?.lingeringDoubts ?? 0) + fit.doubts - 1),
         evidence: (before?.evidence ?? 0) + 0.5 ** fit.doubts,
         lateness: Math.max(before?.lateness ?? 0, latenessOf(fit)),
       };
@@ -98,17 +102,19 @@ function staysOnBoard(arriving: Fit, leaving: Fit): boolean {
 
 /** On a busy line some run is always a little late, so more lateness takes more evidence. */
 function isBelievable({ halts, doubts, evidence, lateness }: Chain, openEnds = 0): boolean {
-  const left = evidence - openEnds * EVIDENCE.forOpenEnd;
+  const spent = openEnds * EVIDENCE.forOpenEnd;
+  // The last halt proves nothing: a lift ends at a stop too.
+  const haltsOnTheWay = halts - 1;
   return (
-    (doubts <= halts || halts >= HALTS_BEYOND_CHANCE) &&
-    left >= EVIDENCE.least &&
-    lateness <= LATENESS.slight + Math.max(0, Math.floor(left) - 1) * LATENESS_PER_HOP
+    (doubts <= Math.max(1, haltsOnTheWay) || halts >= HALTS_BEYOND_CHANCE) &&
+    evidence - spent >= EVIDENCE.least &&
+    lateness <= LATENESS.slight + Math.max(0, haltsOnTheWay - doubts - spent) * LATENESS_PER_HALT
   );
 }
 
-function mayEnd({ fit, before }: Chain): boolean {
+function mayEnd({ fit, before, lingeringDoubts }: Chain): boolean {
   const lost = before ? gapBetween(before.fit.behind[1], fit.behind[1]) : 0;
-  return fit.doubts <= LAST_HOP.doubts && lost <= LAST_HOP.secondsLost;
+  return lingeringDoubts <= AT_THE_END.lingeringDoubts && lost <= AT_THE_END.secondsLost;
 }
 
 interface Cover {
@@ -156,12 +162,15 @@ function isWalk(from: Halt, to: Halt): boolean {
 
 /** Drops the short chains that lie within a longer drive. That may lay their neighbours open too. */
 function withoutChanceFits(start: Halt, hops: readonly Hop[], chains: Chain[]): Chain[] {
-  function gotOn({ first, fit }: Chain, before?: Chain): boolean {
-    if (first === 0) return isWalk(start, hops[0].from);
+  function gotOn({ first, fit, evidence }: Chain, before?: Chain): boolean {
     if (before?.fit.run === fit.run) return true;
+    if (beganMidway(hops[first])) return false;
+    if (first === 0) return isWalk(start, hops[0].from);
 
     const [last, hop] = [hops[first - 1], hops[first]];
-    const wasOnFoot = before?.next === first || !wentStraightOn(last, hop);
+    // Two chance fits in a row look like a quick change, so the two together need evidence for it.
+    const hasChanged = before?.next === first && before.evidence + evidence >= EVIDENCE.forOpenEnd;
+    const wasOnFoot = hasChanged || !wentStraightOn(last, hop);
     return wasOnFoot && last.to !== null && isWalk(last.to, hop.from);
   }
 

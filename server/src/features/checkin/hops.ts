@@ -47,7 +47,7 @@ export function hopsAfter(
   matching: Matching,
   trip: TripRow,
   halt: Halt,
-  { leaving, unseenSeconds = 0 }: Pick<Sighting, 'leaving' | 'unseenSeconds'>,
+  { leaving, haltedSeconds, unseenSeconds = 0 }: Omit<Sighting, 'stopId' | 'at'>,
 ): Hop[] {
   const hops = hopsOf(matching, trip);
   const last = hops.at(-1);
@@ -56,13 +56,14 @@ export function hopsAfter(
 
   if (leaving) {
     const before = open?.from.stopId === halt.stopId ? closed : hops;
-    return withHop(matching, before, { from: halt, to: null, unseenSeconds: 0 });
+    return withHop(matching, before, { from: halt, haltedSeconds, to: null, unseenSeconds: 0 });
   }
 
   const from = open?.from ?? lastHalt(trip);
   const isTimed = open !== null || unseenSeconds > 0;
   return withHop(matching, closed, {
     from,
+    haltedSeconds: open?.haltedSeconds,
     to: halt,
     unseenSeconds: isTimed ? Math.min(unseenSeconds, halt.time - from.time) : null,
   });

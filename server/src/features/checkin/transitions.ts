@@ -33,7 +33,7 @@ function note(
   matching: Matching,
   trip: TripRow,
   { place }: TariffStop,
-  { at, ...how }: Pick<Sighting, 'leaving' | 'unseenSeconds'> & { at: Date },
+  { at, ...how }: Omit<Sighting, 'stopId' | 'at'> & { at: Date },
 ): TripRow {
   const hops = hopsAfter(matching, trip, haltAt(place, at), how);
   return { ...trip, hops, lastPlace: how.leaving ? trip.lastPlace : place, lastSeenAt: at };

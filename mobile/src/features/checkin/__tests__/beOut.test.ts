@@ -72,6 +72,18 @@ test.each(
   });
 });
 
+test('tells how long a vehicle stood at a stop only if it came from none', () => {
+  const fromHome = [walk(200), stand(3), ride(400), stand(0.7), ride(600), stand(1)];
+
+  forManyPhones(fromHome, ({ track }) => {
+    expect(track.sightings[0].stopId).toBe('B');
+    expect(track.sightings[0].haltedSeconds).toBeLessThan(60);
+  });
+  forManyPhones(toC, ({ track }) => {
+    expect(track.sightings.filter(sighting => 'haltedSeconds' in sighting)).toEqual([]);
+  });
+});
+
 test('a run after getting off does not move the end', () => {
   forManyPhones([...toB, ride(600, 3.3), stand(1), walkOff], ({ left }) => {
     expect(left?.stopId).toBe('B');

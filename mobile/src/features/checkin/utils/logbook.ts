@@ -17,9 +17,10 @@ export function withDeparture<Log extends Logbook>(
   log: Log,
   stop: NamedStop,
   timestamp: number,
+  how: Pick<Sighting, 'haltedSeconds'>,
 ): Log {
   const at = new Date(timestamp).toISOString();
-  return { ...log, departure: { stopId: stop.id, at, leaving: true }, ride: null };
+  return { ...log, departure: { stopId: stop.id, at, leaving: true, ...how }, ride: null };
 }
 
 /** The phone has gone faster than a bike, so it left its stop in a vehicle. */

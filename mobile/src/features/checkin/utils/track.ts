@@ -197,7 +197,11 @@ function stopReached({ phase, halt, end }: Track): NamedStop | null {
 }
 
 function moveOff(track: Track, stop: NamedStop | null, { timestamp }: Fix): Track {
-  return stop ? withDeparture(track, stop, timestamp) : track;
+  if (!stop) return track;
+
+  const cameFromNoStop = track.phase === 'halted' && !track.ride && !stopReached(track);
+  const haltedSeconds = Math.max(0, Math.round((timestamp - track.halt.timestamp) / 1000));
+  return withDeparture(track, stop, timestamp, cameFromNoStop ? { haltedSeconds } : {});
 }
 
 /** A vehicle may halt short of its stop and creep up to it. */
