@@ -7,11 +7,11 @@ const tariff = tariffSchema.parse({ currency: 'EUR', zones: ['1', '2', '3'] });
 const timetable = timetableOf(
   'bus: A 08:00, B 08:05, C 08:10, D 08:15, Far 08:20',
   'other: Side 06:00, A 06:05',
-  'town: A 12:00, P 12:02, Q 12:04, R 12:06, S 12:08, T 12:10, U 12:12, V 12:14, W 12:16, C 12:18, D 12:20',
+  'town: A 12:00, P 12:02, Q 12:04, R 12:06, S 12:08, T 12:10, U 12:12, V 12:13, W 12:14, X 12:15, Y 12:16, C 12:18, D 12:20',
   'feeder: P 12:03, C 12:06',
   'ice: A 10:00, D 10:06',
   'route ice route_type=101',
-  ...[...'PQRSTUVW'].map(stop => `stop ${stop} zone_id=1`),
+  ...[...'PQRSTUVWXY'].map(stop => `stop ${stop} zone_id=1`),
   ...Object.entries({ A: 1, B: 1, C: 2, D: 3, Far: 9, Side: 3 }).map(
     ([stop, zone]) => `stop ${stop} zone_id=${zone}`,
   ),
