@@ -75,7 +75,7 @@ class PathOptimiser {
     const ride = this.rides[index];
 
     const options: { position: Position; cost: number; metres: number }[] = [];
-    for (const { position, stop, time } of this.usableCalls(ride, end)) {
+    for (const { position, stop, time } of this.usableCalls(ride, end, ways)) {
       const way = ways.get(stop);
       if (!way) continue;
       const cost =
@@ -153,7 +153,7 @@ class PathOptimiser {
     );
   }
 
-  private usableCalls(ride: Ride, end: 'board' | 'alight'): UsableCall[] {
+  private usableCalls(ride: Ride, end: 'board' | 'alight', among?: WaysByStop): UsableCall[] {
     const { timetable } = this.context;
     const { avoid, bookableFrom } = this.request;
     const [from, until] =
@@ -164,6 +164,8 @@ class PathOptimiser {
 
     for (let position = from; position < until; position++) {
       const call = callAt(this.context, ride, position);
+      if (among && !among.has(call.stop)) continue;
+
       const atCall = barriersAt(timetable, ride.run, position, call);
       const barriers = end === 'board' ? atCall.boarding : atCall.alighting;
       const time = end === 'board' ? leavesAt(call) : arrivesAt(call);

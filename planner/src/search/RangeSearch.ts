@@ -2,7 +2,7 @@ import { DAY_SECONDS, type Day, type LiveOverlay } from '../timetable/layout';
 import { getOrCompute } from '../timetable/lists';
 import { ceilMinute, dayAt, dayBegins, HOUR, LONGEST_JOURNEY, MINUTE, opposite } from './clock';
 import { latestEndBeside } from './dominance';
-import { guessHeadway } from './headway';
+import { guessHeadway, SHORTEST_HEADWAY } from './headway';
 import { rangeRaptor, raptorAboard, type RangeResult } from './raptor/rangeRaptor';
 import type { Search } from './raptor/search';
 import type { Aboard, RaptorPath, RaptorRequest } from './request';
@@ -10,8 +10,6 @@ import type { Router } from './Router';
 
 /** Each window begins with a search that costs as much as several of the journeys in it. */
 const WINDOW = { narrowest: 15 * MINUTE, widest: 4 * HOUR };
-/** Of more frequent departures, few begin a journey of their own. */
-const SHORTEST_HEADWAY = 2.5 * MINUTE;
 /** The search gives up after this long without a journey. It bridges a weekend. */
 const LONGEST_GAP = 3 * DAY_SECONDS;
 

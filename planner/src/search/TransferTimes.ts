@@ -35,7 +35,7 @@ export interface TransferTable {
   usual: Edges;
   /** The quickest that any two vehicles allow. */
   quickest: Edges;
-  /** 1 for the stops from which a constrained transfer may start. */
+  /** 1 for the stops of constrained transfers, and those from which a walk leads to one. */
   nearConstraints: Uint8Array;
 }
 
@@ -160,7 +160,7 @@ function stopsNear(rules: readonly TransferRule[], { first, to }: Edges): Uint8A
   const isConstrained = new Uint8Array(first.length - 1);
   for (const rule of rules) isConstrained[rule.from.stop] = isConstrained[rule.to.stop] = 1;
 
-  const isNear = new Uint8Array(isConstrained.length);
+  const isNear = isConstrained.slice();
   for (let stop = 0; stop < isNear.length; stop++) {
     for (let edge = first[stop]; edge < first[stop + 1]; edge++)
       isNear[stop] |= isConstrained[to[edge]];

@@ -1,4 +1,4 @@
-import { HOUR } from './clock';
+import { HOUR, MINUTE } from './clock';
 import type { Search } from './raptor/search';
 import { firstSlotFrom, periodsBetween } from './schedule/schedule';
 import type { StopLink } from './TransferTimes';
@@ -6,6 +6,8 @@ import type { StopLink } from './TransferTimes';
 const COUNTED = 2 * HOUR;
 /** One may be quicker, and another have fewer transfers. */
 const JOURNEYS_PER_DEPARTURE = 1.3;
+/** Of more frequent departures, few begin a journey of their own. */
+export const SHORTEST_HEADWAY = 2.5 * MINUTE;
 
 /** A guess at the time between journeys: that between departures, at the quieter end. */
 export function guessHeadway({ schedule, accesses, egresses }: Search, time: number): number {
@@ -23,8 +25,14 @@ export function guessHeadway({ schedule, accesses, egresses }: Search, time: num
     return count;
   }
 
-  const busiest = (links: readonly StopLink[]): number => Math.max(0, ...links.map(departuresAt));
-  return (
-    COUNTED / JOURNEYS_PER_DEPARTURE / Math.max(1, Math.min(busiest(accesses), busiest(egresses)))
-  );
+  function atBusiest(links: readonly StopLink[], least: number): number {
+    let headway = COUNTED / JOURNEYS_PER_DEPARTURE;
+    for (const link of links) {
+      headway = Math.min(headway, COUNTED / JOURNEYS_PER_DEPARTURE / departuresAt(link));
+      if (headway <= least) return least;
+    }
+    return headway;
+  }
+
+  return atBusiest(egresses, atBusiest(accesses, SHORTEST_HEADWAY));
 }

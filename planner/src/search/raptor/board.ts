@@ -17,7 +17,7 @@ import type { Search } from './search';
 export function boardVehicles(search: Search, state: RaptorState, lastRides: boolean): void {
   const mostRides = lastRides ? 1 : search.maxRides;
   const count = markCalls(search, state, mostRides);
-  if (count > 0) boardMarkedCalls(search, state, mostRides, count);
+  if (count > 0) boardMarkedCalls(search, state, lastRides, count);
   if (!lastRides) state.unmarkStops();
 }
 
@@ -101,7 +101,7 @@ function markCalls(search: Search, state: RaptorState, mostRides: number): numbe
 function boardMarkedCalls(
   search: Search,
   state: RaptorState,
-  mostRides: number,
+  lastRides: boolean,
   count: number,
 ): void {
   const { schedule, markedCalls, tree, latestEnds, round } = search;
@@ -123,6 +123,8 @@ function boardMarkedCalls(
 
   for (let at = 0; at < count; at++) {
     const call = sorted[at];
+    if ((fromCall[call] === 1) !== lastRides) continue;
+
     if (call > lastCall) {
       const lane = laneOfCall[call];
       lastCall = lanes.firstCall[lane + 1] - 1;
@@ -138,7 +140,7 @@ function boardMarkedCalls(
     const ready = readyTimes.get(stop, round);
     const departure = 2 * call + 1;
     if (starts[bestSlot - 1] + timings[rows[bestSlot - 1] + departure] < ready) continue;
-    if (boardBarriers[call] & avoid || fromCall[call] > mostRides) continue;
+    if (boardBarriers[call] & avoid) continue;
 
     const lastUseful =
       Math.min(latestEnd, latestEnds[round - 1 + fromCall[call]]) - lowerBounds[stop];

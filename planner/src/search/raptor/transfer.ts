@@ -62,7 +62,8 @@ export function enterFromStreet(
   ready: number,
 ): void {
   markStop(search, state, after, stop, ready);
-  boardConstrainedCalls(search, state, after, stop, ready);
+  if (search.transferTable.nearConstraints[stop])
+    boardConstrainedCalls(search, state, after, stop, ready);
 }
 
 function passViaPoint(
