@@ -43,9 +43,9 @@ function listBoardings(
 ): Schedule['boardings'] {
   const { lanes, calls } = packed;
   // Calls where nobody gets on go into one more list, which is never read.
-  const stops = calls.stop.map((stop, call) =>
-    calls.boardBarriers[call] & Barrier.forbidden ? stopCount : stop,
-  );
+  const stops = calls.stop.slice();
+  for (let call = 0; call < stops.length; call++)
+    if (calls.boardBarriers[call] & Barrier.forbidden) stops[call] = stopCount;
   const { first, rows } = listRows(stops, stopCount + 1);
 
   const periodsOfLane = lanes.line.map((_, lane) => {
@@ -59,7 +59,10 @@ function listBoardings(
     }
     return periods;
   });
-  return { first, call: rows, periods: rows.map(call => periodsOfLane[laneOfCall[call]]) };
+
+  const periods = new Int32Array(rows.length);
+  for (let row = 0; row < rows.length; row++) periods[row] = periodsOfLane[laneOfCall[rows[row]]];
+  return { first, call: rows, periods };
 }
 
 function findHops(

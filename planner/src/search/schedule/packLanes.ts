@@ -44,15 +44,10 @@ function append(
   to: number,
   shift = 0,
 ): void {
+  const items = list.reserve(to - from);
   const start = list.length;
   list.length += to - from;
-  if (list.length > list.items.length) {
-    const larger = new Int32Array(4 * list.length);
-    larger.set(list.items);
-    list.items = larger;
-  }
 
-  const { items } = list;
   for (let row = from; row < to; row++) items[start + row - from] = source[row] + shift;
 }
 
@@ -60,13 +55,24 @@ function arrayOf({ items, length }: IntList): Int32Array {
   return items.slice(0, length);
 }
 
-class LaneWriter {
-  readonly lanes = listsOf('firstCall', 'firstSlot', 'line', 'trip', 'vehicleBarriers');
-  readonly timings = new IntList();
-  private readonly calls = listsOf('stop', 'boardBarriers', 'alightBarriers');
-  private readonly slots = listsOf('run', 'day', 'start', 'row');
+/** Every writer uses these: growing them anew for each day would keep the garbage collector busy. */
+const scratch = {
+  lanes: listsOf('firstCall', 'firstSlot', 'line', 'trip', 'vehicleBarriers'),
+  calls: listsOf('stop', 'boardBarriers', 'alightBarriers'),
+  slots: listsOf('run', 'day', 'start', 'row'),
+  runs: listsOf('timings'),
+};
 
-  constructor(private readonly input: ScheduleInput) {}
+class LaneWriter {
+  readonly lanes = scratch.lanes;
+  readonly timings = scratch.runs.timings;
+  private readonly calls = scratch.calls;
+  private readonly slots = scratch.slots;
+
+  constructor(private readonly input: ScheduleInput) {
+    for (const lists of Object.values(scratch))
+      for (const list of Object.values(lists)) list.length = 0;
+  }
 
   addPattern(pattern: PatternIndex): void {
     const plannedRows = new Map<number, number>();
