@@ -39,8 +39,9 @@ export class PlaceFinder {
   private readonly streetNames: StreetNames;
   /** Busiest first. */
   private readonly stops: StopGroup[];
+  private readonly stopsInTowns: (Point & { callCount: number; town: string })[];
   private readonly stopRows: Partial<Record<Language, Map<number, Listing>>> = {};
-  private readonly near: Record<'stops' | 'entries' | 'houses', PointIndex>;
+  private readonly near: Record<'stops' | 'stopsInTowns' | 'entries' | 'houses', PointIndex>;
   private readonly text: TextSearch;
 
   constructor(
@@ -51,8 +52,13 @@ export class PlaceFinder {
     this.catalogue = new Catalogue(gazetteer, timetable);
     this.streetNames = new StreetNames(streets);
     this.stops = Array.from(gazetteer.stopGroups, group => timetable.groups[group]);
+    this.stopsInTowns = this.stops.flatMap(({ lat, lon, callCount }, stop) => {
+      const town = this.catalogue.townOf(gazetteer.firstStop + stop);
+      return town ? { lat, lon, callCount, town } : [];
+    });
     this.near = {
       stops: PointIndex.of(this.stops),
+      stopsInTowns: PointIndex.of(this.stopsInTowns),
       entries: new PointIndex(gazetteer.entries, gazetteer.trees.entries),
       houses: new PointIndex(gazetteer.houses, gazetteer.trees.houses),
     };
@@ -129,10 +135,10 @@ export class PlaceFinder {
     let area: string | null = null;
     let strongest = (this.stops.at(0)?.callCount ?? 0) / PULL_METRES ** 2;
 
-    for (const { index, metres } of this.near.stops.within(place, TOWN_METRES.area)) {
-      const pull = this.stops[index].callCount / metres ** 2;
-      const town = pull > strongest && this.catalogue.townOf(this.gazetteer.firstStop + index);
-      if (town) [area, strongest] = [town, pull];
+    for (const { index, metres } of this.near.stopsInTowns.within(place, TOWN_METRES.area)) {
+      const { callCount, town } = this.stopsInTowns[index];
+      const pull = callCount / metres ** 2;
+      if (pull > strongest) [area, strongest] = [town, pull];
     }
     return area && area !== place.name ? t('planning.locality.area', { town: area }) : null;
   }
