@@ -21,6 +21,7 @@ import { bookTaxiBus } from '../../../../../test/server/taxiBus';
 import { TEST_START } from '../../../../../test/server/testDay';
 import { TEST_PUBLIC_URL } from '../../../../../test/server/testServer';
 import { users } from '../../../db/tables';
+import { addedRuns } from '../../realtime/tables';
 
 const clock = createSettableClock(TEST_START);
 export let operator: StandInOperator;
@@ -125,6 +126,7 @@ async function fillPersonalTables(rider) {
 export async function fillEveryTable(rider) {
   await fillTripTables(rider);
   await fillPersonalTables(rider);
+  await shop.db.insert(addedRuns).values({ source: 'lindach', runs: [] }).onConflictDoNothing();
   await signInAsStaff(shop.url, () => shop.inbox.messages, rider.user.email);
 
   await linkAccount(rider, TEST_CUSTOMER);
